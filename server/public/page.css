@@ -1,0 +1,228 @@
+@font-face {
+  font-family: Inter;
+  font-display: swap;
+  src: url('fonts/400Regular/Inter_400Regular.ttf');
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 600;
+  font-display: swap;
+  src: url('fonts/600SemiBold/Poppins_600SemiBold.ttf');
+}
+
+:root {
+  color-scheme: light dark;
+  --background: #f8fafc;
+  --surface: #ffffff;
+  --border: #e2e8f0;
+  --text-primary: #0f172a;
+  --text-secondary: #5b6b82;
+  --header: #065f46;
+  --primary: #047857;
+  --on-primary: #ffffff;
+  --primary-container: #dcfce7;
+  --warning: #a34a08;
+  --warning-container: #fef3c7;
+  --error: #b91c1c;
+  --error-container: #fee2e2;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #0b1412;
+    --surface: #14211e;
+    --border: #27403a;
+    --text-primary: #ecf5f1;
+    --text-secondary: #9db5ad;
+    --header: #0a3a2d;
+    --primary: #34d399;
+    --on-primary: #04281c;
+    --primary-container: #10352a;
+    --warning: #fbbf24;
+    --warning-container: #3a2c0b;
+    --error: #fca5a5;
+    --error-container: #3f1717;
+  }
+}
+
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+
+body {
+  background: var(--background);
+  color: var(--text-primary);
+  font:
+    16px/24px Inter,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+header {
+  background: var(--header);
+  border-radius: 0 0 28px 28px;
+  padding: 24px 0 64px;
+}
+
+.brand,
+main {
+  max-width: 520px;
+  margin-inline: auto;
+  padding-inline: 20px;
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  color: #ffffff;
+  font:
+    600 22px Poppins,
+    sans-serif;
+}
+
+.brand img {
+  width: 44px;
+}
+
+main {
+  display: grid;
+  gap: 12px;
+  margin-top: -44px;
+  padding-bottom: 32px;
+}
+
+h1 {
+  font:
+    600 24px/30px Poppins,
+    sans-serif;
+}
+
+h2 {
+  font:
+    600 18px/24px Poppins,
+    sans-serif;
+}
+
+a {
+  color: var(--primary);
+}
+
+.card {
+  display: grid;
+  gap: 12px;
+  padding: 20px;
+  background: var(--surface);
+  border: 1px solid var(--border);
+  border-radius: 16px;
+}
+
+.secondary {
+  color: var(--text-secondary);
+}
+
+.amount {
+  font:
+    600 36px/44px Poppins,
+    sans-serif;
+}
+
+.button {
+  display: grid;
+  place-items: center;
+  width: 100%;
+  min-height: 52px;
+  padding: 8px 16px;
+  border: 0;
+  border-radius: 14px;
+  background: var(--primary);
+  color: var(--on-primary);
+  font:
+    600 16px Poppins,
+    sans-serif;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+.button.tonal {
+  background: var(--primary-container);
+  color: var(--primary);
+}
+
+.button.plain {
+  background: none;
+  color: var(--primary);
+}
+
+.cover {
+  width: 100%;
+  aspect-ratio: 2;
+  border-radius: 12px;
+  object-fit: cover;
+}
+
+.banner {
+  padding: 8px 12px;
+  border-radius: 12px;
+  font-size: 14px;
+  line-height: 20px;
+}
+
+label {
+  display: grid;
+  gap: 4px;
+  color: var(--text-secondary);
+  font-size: 14px;
+}
+
+input {
+  min-height: 50px;
+  padding: 0 16px;
+  border: 1px solid var(--text-secondary);
+  border-radius: 12px;
+  background: var(--surface);
+  color: var(--text-primary);
+  font:
+    16px Inter,
+    sans-serif;
+}
+
+.notice {
+  justify-items: center;
+  padding-block: 32px;
+  text-align: center;
+}
+
+.symbol {
+  display: grid;
+  place-items: center;
+  width: 88px;
+  height: 88px;
+  border-radius: 50%;
+  font-size: 40px;
+}
+
+.symbol::before {
+  content: '!';
+}
+
+.symbol.success::before {
+  content: '✓';
+}
+
+.success {
+  background: var(--primary-container);
+  color: var(--primary);
+}
+
+.warning {
+  background: var(--warning-container);
+  color: var(--warning);
+}
+
+.error {
+  background: var(--error-container);
+  color: var(--error);
+}

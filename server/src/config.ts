@@ -1,0 +1,64 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { StartupError } from './startup.ts';
+
+const positiveInteger = z.coerce.number().int().positive();
+
+export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
+
+export const httpUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .transform((url) => url.replace(/\/+$/, ''));
+
+const configSchema = z
+  .object({
+    DATABASE_URL: databaseUrlSchema,
+    DATABASE_POOL_SIZE: positiveInteger.min(4).default(10),
+    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    HOST: z.string().optional(),
+    PUBLIC_BASE_URL: httpUrlSchema,
+    MEDIA_DIRECTORY: z.string(),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    RATE_LIMIT_PER_USER: positiveInteger.default(600),
+    RATE_LIMIT_PER_ADDRESS: positiveInteger.default(12_000),
+    LOG_LEVEL: z
+      .enum(['debug', 'info', 'warn', 'error', 'silent'])
+      .default('info'),
+  })
+  .transform((variables) => ({
+    databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
+    port: variables.PORT,
+    host: variables.HOST,
+    publicBaseUrl: variables.PUBLIC_BASE_URL,
+    mediaDirectory: resolve(variables.MEDIA_DIRECTORY),
+    trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    userRequestsPerMinute: variables.RATE_LIMIT_PER_USER,
+    addressRequestsPerMinute: variables.RATE_LIMIT_PER_ADDRESS,
+    logLevel: variables.LOG_LEVEL,
+  }));
+
+export type Config = z.output<typeof configSchema>;
+
+/** Validates environment variables; an empty value counts as unset. */
+export function parseEnvironment<Output>(
+  schema: z.ZodType<Output>,
+  environment: NodeJS.ProcessEnv,
+): Output {
+  const variables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  const result = schema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'not set' : undefined),
+  });
+  if (result.success) return result.data;
+
+  const lines = result.error.issues.map(
+    (issue) => `  ${issue.path.join('.')}: ${issue.message}`,
+  );
+  throw new StartupError(['Invalid configuration:', ...lines].join('\n'));
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment(configSchema, environment);
+}

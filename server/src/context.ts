@@ -1,0 +1,32 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from './config.ts';
+import type { IdentityVerifier } from './integrations/identity/identityVerifier.ts';
+import type { PaymentGateway } from './integrations/payments/paymentGateway.ts';
+import type { PushSender } from './integrations/push/pushSender.ts';
+import type { WeatherProvider } from './integrations/weather/weatherProvider.ts';
+import type { Clock } from './utils/clock.ts';
+
+/** What an entry point hands to the server, and the server to each use case. */
+export interface Context {
+  config: Config;
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+  paymentGateway: PaymentGateway;
+  identityVerifier: IdentityVerifier;
+  pushSender: PushSender;
+  /** Absent until the operator configures a provider. */
+  weatherProvider?: WeatherProvider;
+}
+
+export interface Session {
+  id: string;
+  userId: string;
+  role: 'traveller' | 'staff';
+}
+
+export type SessionLookup = (
+  context: Context,
+  token: string,
+) => Promise<Session | undefined>;

@@ -1,0 +1,49 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from '../config.ts';
+import { StartupError } from '../startup.ts';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+const POOL_WAIT_TIMEOUT_MS = 30_000;
+
+// By default, pg shifts a DATE to the process time zone and returns INT8 as text.
+pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function createPool(config: Config, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: config.databaseUrl,
+    max: config.databasePoolSize,
+    connectionTimeoutMillis: POOL_WAIT_TIMEOUT_MS,
+  });
+  // Without these listeners, a dropped connection terminates the process.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+/** Runs a start-up or command-line step on a connection of its own. */
+export async function runWithConnection<Result>(
+  databaseUrl: string,
+  operation: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}): start it, or set DATABASE_URL to a running server.`,
+    );
+  }
+  try {
+    return await operation(client);
+  } finally {
+    await client.end();
+  }
+}

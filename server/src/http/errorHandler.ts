@@ -1,0 +1,51 @@
+import type { ErrorRequestHandler, Response } from 'express';
+import { NotFoundError, RateLimitError, RequestError } from './errors.ts';
+
+export function toRequestError(error: unknown): RequestError {
+  if (error instanceof RequestError) return error;
+
+  // Express and its body parsers mark a client's mistake with `expose`.
+  const { status, expose } = error as { status?: number; expose?: boolean };
+  if (expose && status === 404) return new NotFoundError('file');
+  if (expose && status === 413) {
+    return new RequestError(413, 'too_large', 'That is too large to send.');
+  }
+  if (status && (expose || error instanceof URIError)) {
+    return new RequestError(
+      status,
+      'invalid_input',
+      "We couldn't read that request.",
+    );
+  }
+  return new RequestError(
+    500,
+    'internal_error',
+    'Something went wrong on our side. Please try again.',
+  );
+}
+
+/** Sets the status and headers for `error`; the caller sends the body. */
+export function prepareErrorResponse(
+  response: Response,
+  error: Error,
+): RequestError {
+  const requestError = toRequestError(error);
+  response.status(requestError.status);
+  // pino-http adds response.err to the request's log line.
+  if (requestError.status >= 500) response.err = error;
+  if (error instanceof RateLimitError) {
+    response.set('Retry-After', String(error.retryAfterSeconds));
+  }
+  return requestError;
+}
+
+export const handleError: ErrorRequestHandler = (
+  error: Error,
+  _request,
+  response,
+  next,
+) => {
+  if (response.headersSent) return next(error);
+  const { code, message, fieldErrors } = prepareErrorResponse(response, error);
+  response.json({ code, message, fieldErrors });
+};

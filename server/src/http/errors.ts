@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+export const errorResponseSchema = z
+  .object({
+    code: z.string(),
+    message: z.string().meta({ description: 'Written for the user.' }),
+    fieldErrors: z.record(z.string(), z.string()).optional().meta({
+      description: 'Messages by field path, such as `travellerNames.1`.',
+    }),
+  })
+  .meta({ id: 'ErrorResponse' });
+
+export type FieldErrors = Record<string, string>;
+
+/** A refused request. The app shows `message` to the user as it is. */
+export class RequestError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fieldErrors?: FieldErrors,
+  ) {
+    super(message);
+  }
+}
+
+export class InvalidInputError extends RequestError {
+  constructor(fieldErrors: FieldErrors) {
+    const [message = 'Check what you entered.'] = Object.values(fieldErrors);
+    super(400, 'invalid_input', message, fieldErrors);
+  }
+}
+
+export class UnauthorizedError extends RequestError {
+  constructor(message = 'Please sign in to continue.') {
+    super(401, 'unauthorized', message);
+  }
+}
+
+export class ForbiddenError extends RequestError {
+  constructor() {
+    super(403, 'forbidden', 'Only staff can do this.');
+  }
+}
+
+export class NotFoundError extends RequestError {
+  constructor(resourceName: string) {
+    super(404, 'not_found', `We couldn't find that ${resourceName}.`);
+  }
+}
+
+/** A valid request that a business rule refuses. */
+export class ConflictError extends RequestError {
+  constructor(code: string, message: string, fieldErrors?: FieldErrors) {
+    super(409, code, message, fieldErrors);
+  }
+}
+
+export class RateLimitError extends RequestError {
+  constructor(readonly retryAfterSeconds: number) {
+    super(
+      429,
+      'rate_limited',
+      'Too many attempts. Wait a minute and try again.',
+    );
+  }
+}
+
+/** A provider did not answer; the same request can succeed later. */
+export class UnavailableError extends RequestError {
+  constructor(message: string, cause: unknown) {
+    super(503, 'unavailable', message);
+    this.cause = cause;
+  }
+}

@@ -1,0 +1,70 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { z } from 'zod';
+
+const MAX_AMOUNT_PAISE = 1_00_00_000_00;
+const MIN_YEAR = 2000;
+const MAX_YEAR = 2100;
+
+export const idParamsSchema = z.object({ id: z.uuid() });
+
+function hasSupportedYear(isoText: string): boolean {
+  const year = Number(isoText.slice(0, 4));
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
+export const calendarDateSchema = z.iso
+  .date('Enter a valid date.')
+  .refine(hasSupportedYear, 'Check the year.');
+
+export const instantSchema = z.iso
+  .datetime({ offset: true, error: 'Enter a valid date and time.' })
+  .refine(hasSupportedYear, 'Check the year.')
+  .transform((text) => new Date(text));
+
+export const paiseSchema = z
+  .int('Enter an amount in rupees.')
+  .min(0, "The amount can't be negative.")
+  .max(MAX_AMOUNT_PAISE, 'Enter at most ₹1,00,00,000.');
+
+/** Trimmed text, which may be empty unless the caller adds `.min(1)`. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return (
+    z
+      .string()
+      .trim()
+      .max(maxLength)
+      // PostgreSQL stores neither NUL nor an unpaired surrogate.
+      .refine(
+        (text) => !/[\0\p{Surrogate}]/u.test(text),
+        "This has a character that we can't save.",
+      )
+  );
+}
+
+export const personNameSchema = createTextSchema(80).min(1, 'Enter a name.');
+
+function createPhoneSchema(
+  message: string,
+  isAllowedType: (type?: string) => boolean,
+): z.ZodType<string, string> {
+  return z.string(message).transform((text, context): string => {
+    const phoneNumber = parsePhoneNumberFromString(text, 'IN');
+    if (phoneNumber?.isValid() && isAllowedType(phoneNumber.getType())) {
+      return phoneNumber.number;
+    }
+    context.addIssue({ code: 'custom', message });
+    return z.NEVER;
+  });
+}
+
+/** Normalises to E.164. A number without a prefix is Indian. */
+export const mobilePhoneSchema = createPhoneSchema(
+  'Enter a mobile number, such as 98765 43210.',
+  (type) => type === 'MOBILE' || type === 'FIXED_LINE_OR_MOBILE',
+);
+
+/** Also accepts the landline or toll-free number of a business. */
+export const businessPhoneSchema = createPhoneSchema(
+  'Enter a phone number with its area code.',
+  () => true,
+);

@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+import { InvalidInputError, type FieldErrors } from './errors.ts';
+
+/** The message of an issue whose schema defines none. */
+function describeIssue(issue: z.core.$ZodRawIssue): string {
+  if (issue.input === undefined) return 'This is required.';
+  if (issue.code === 'too_big') {
+    return `Enter at most ${issue.maximum}${getUnitSuffix(issue.origin)}.`;
+  }
+  if (issue.code === 'too_small') {
+    if (issue.input === '') return 'This is required.';
+    return `Enter at least ${issue.minimum}${getUnitSuffix(issue.origin)}.`;
+  }
+  return 'This is not a valid value.';
+}
+
+function getUnitSuffix(origin: string): string {
+  return origin === 'string' ? ' characters' : '';
+}
+
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+): Output {
+  const result = schema.safeParse(input, { error: describeIssue });
+  if (result.success) return result.data;
+
+  const fieldErrors: FieldErrors = {};
+  for (const issue of result.error.issues) {
+    fieldErrors[issue.path.join('.')] ??= issue.message;
+  }
+  throw new InvalidInputError(fieldErrors);
+}

@@ -1,0 +1,123 @@
+import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { WebSocketServer, type WebSocket } from 'ws';
+import type { Context, Session, SessionLookup } from '../context.ts';
+import { toRequestError } from '../http/errorHandler.ts';
+import {
+  NotFoundError,
+  RateLimitError,
+  UnauthorizedError,
+} from '../http/errors.ts';
+import { createRateLimiter } from '../http/rateLimiter.ts';
+import type { SocketHandler } from './socketEvents.ts';
+import { receiveMessages } from './socketMessages.ts';
+import {
+  createSocketRegistry,
+  sendMessage,
+  type SocketRegistry,
+} from './socketRegistry.ts';
+
+const HEARTBEAT_INTERVAL_MS = 25_000;
+const HEARTBEAT_MESSAGE = JSON.stringify({ type: 'heartbeat' });
+const MAX_MESSAGE_BYTES = 16 * 1024;
+const MAX_SOCKETS_PER_USER = 10;
+
+interface SocketServerOptions {
+  httpServer: Server;
+  findSession: SessionLookup;
+  handlers: SocketHandler[];
+}
+
+/**
+ * The ping frame detects a dead client. A client cannot observe ping frames, so
+ * the heartbeat event lets it detect a dead connection too.
+ */
+function startHeartbeat(socket: WebSocket): void {
+  let isAwaitingPong = false;
+  const interval = setInterval(() => {
+    if (isAwaitingPong) return socket.terminate();
+    isAwaitingPong = true;
+    socket.ping();
+    sendMessage(socket, HEARTBEAT_MESSAGE);
+  }, HEARTBEAT_INTERVAL_MS);
+  socket.on('pong', () => {
+    isAwaitingPong = false;
+  });
+  socket.once('close', () => clearInterval(interval));
+}
+
+/** Serves `/ws?token=<session token>`. */
+export function createSocketServer(
+  context: Context,
+  { httpServer, findSession, handlers }: SocketServerOptions,
+): { sockets: SocketRegistry; close(): void } {
+  const sockets = createSocketRegistry();
+  const userLimiter = createRateLimiter(context.config.userRequestsPerMinute);
+  const webSocketServer = new WebSocketServer({
+    noServer: true,
+    maxPayload: MAX_MESSAGE_BYTES,
+  });
+
+  function registerSocket(
+    socket: WebSocket,
+    session: Session,
+    token: string,
+  ): void {
+    // ws closes the socket after a protocol error; unhandled, the error is fatal.
+    socket.on('error', (error) =>
+      context.logger.debug({ err: error }, 'Socket error'),
+    );
+    sockets.add(socket, session);
+    startHeartbeat(socket);
+    receiveMessages(context, {
+      socket,
+      handlers,
+      async authorizeMessage() {
+        await userLimiter.consume(session.userId);
+        return findSession(context, token);
+      },
+    });
+  }
+
+  async function upgradeConnection(
+    request: IncomingMessage,
+    stream: Duplex,
+    head: Buffer,
+  ): Promise<void> {
+    const url = URL.parse(request.url ?? '', context.config.publicBaseUrl);
+    if (url?.pathname !== '/ws') throw new NotFoundError('page');
+
+    const token = url.searchParams.get('token');
+    const session = token ? await findSession(context, token) : undefined;
+    if (!token || !session) throw new UnauthorizedError();
+    await userLimiter.consume(session.userId);
+    if (sockets.countUserSockets(session.userId) >= MAX_SOCKETS_PER_USER) {
+      throw new RateLimitError(HEARTBEAT_INTERVAL_MS / 1000);
+    }
+
+    webSocketServer.handleUpgrade(request, stream, head, (socket) =>
+      registerSocket(socket, session, token),
+    );
+  }
+
+  httpServer.on('upgrade', (request, stream, head) => {
+    stream.on('error', () => stream.destroy());
+    upgradeConnection(request, stream, head).catch((error: unknown) => {
+      const { status } = toRequestError(error);
+      if (status >= 500)
+        context.logger.error({ err: error }, 'Socket upgrade failed');
+      stream.end(
+        `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`,
+        () => stream.destroy(),
+      );
+    });
+  });
+
+  return {
+    sockets,
+    close() {
+      webSocketServer.close();
+      for (const socket of webSocketServer.clients) socket.terminate();
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import pg from 'pg';
+import type { Context } from '../context.ts';
+import type { SocketRegistry } from './socketRegistry.ts';
+import {
+  NOTIFICATION_CHANNEL,
+  type Topic,
+  type TopicMessage,
+} from './topics.ts';
+
+const RECONNECT_DELAY_MS = 1_000;
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+/** Delivers the messages that any process publishes to this process's sockets. */
+export async function startTopicListener(
+  context: Context,
+  sockets: SocketRegistry,
+  topics: Topic<unknown>[],
+): Promise<{ stop(): Promise<void> }> {
+  const topicsByName = new Map(topics.map((topic) => [topic.name, topic]));
+  let client: pg.Client;
+  let reconnectTimeout: NodeJS.Timeout | undefined;
+  let isStopped = false;
+  let deliveryQueue = Promise.resolve();
+
+  function logError(error: unknown): void {
+    context.logger.warn({ err: error }, 'Topic listener error');
+  }
+
+  async function deliverMessage(json: string): Promise<void> {
+    try {
+      const { name, payload } = JSON.parse(json) as TopicMessage;
+      await topicsByName.get(name)?.deliver(sockets, payload, context);
+    } catch (error) {
+      logError(error);
+      // The message is lost, so the clients must refetch.
+      sockets.disconnect({ everyone: true });
+    }
+  }
+
+  async function connectClient(): Promise<void> {
+    client = new pg.Client({
+      connectionString: context.config.databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+    });
+    client.on('error', logError);
+    client.once('end', scheduleReconnect);
+    client.on('notification', ({ payload = '' }) => {
+      // One at a time, so that sockets receive events in commit order.
+      deliveryQueue = deliveryQueue.then(() => deliverMessage(payload));
+    });
+    await client.connect();
+    await client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
+    // Sockets that were open without a listener have missed events.
+    sockets.disconnect({ everyone: true });
+  }
+
+  function scheduleReconnect(): void {
+    if (isStopped) return;
+    reconnectTimeout = setTimeout(
+      () => void connectClient().catch(logError),
+      RECONNECT_DELAY_MS,
+    );
+  }
+
+  await connectClient();
+  return {
+    async stop() {
+      isStopped = true;
+      clearTimeout(reconnectTimeout);
+      await client.end();
+      await deliveryQueue;
+    },
+  };
+}
