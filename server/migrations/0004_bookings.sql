@@ -1,0 +1,54 @@
+CREATE TABLE bookings (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  code text NOT NULL UNIQUE,
+  -- Null for a booking that staff entered for a customer without an account.
+  user_id uuid REFERENCES users,
+  departure_id uuid NOT NULL REFERENCES departures,
+  travellers integer NOT NULL CHECK (travellers BETWEEN 1 AND 10),
+  -- The first name is the lead traveller's.
+  traveller_names text[] NOT NULL,
+  -- Set only for a package with age limits.
+  traveller_ages integer[],
+  lead_phone text NOT NULL,
+  price_per_person_paise bigint NOT NULL,
+  discount_paise bigint NOT NULL,
+  total_paise bigint NOT NULL CHECK (total_paise > 0),
+  advance_paise bigint NOT NULL CHECK (advance_paise BETWEEN 1 AND total_paise),
+  -- Net of approved and automatic refunds.
+  paid_paise bigint NOT NULL DEFAULT 0 CHECK (paid_paise BETWEEN 0 AND total_paise),
+  -- An amount under the gateway's minimum of 100 paise is never left due.
+  due_paise bigint NOT NULL GENERATED ALWAYS AS (
+    CASE WHEN status IN ('cancelled', 'expired') OR total_paise - paid_paise < 100
+      THEN 0 ELSE total_paise - paid_paise END
+  ) STORED,
+  balance_due_date date NOT NULL,
+  -- The operator's policy at the time of booking.
+  refund_policy jsonb NOT NULL,
+  -- The cancellation fee that applied when the booking was rescheduled.
+  minimum_fee_pct integer NOT NULL DEFAULT 0,
+  status text NOT NULL CHECK (status IN (
+    'pending_payment', 'advance_paid', 'fully_paid', 'confirmed',
+    'on_trip', 'completed', 'cancelled', 'expired'
+  )),
+  hold_expires_at timestamptz(3) NOT NULL,
+  source text NOT NULL CHECK (source IN ('app', 'staff')),
+  created_by uuid NOT NULL REFERENCES users,
+  idempotency_key text,
+  created_at timestamptz(3) NOT NULL,
+  UNIQUE (created_by, idempotency_key)
+);
+CREATE INDEX ON bookings (user_id, created_at, id);
+CREATE INDEX ON bookings (created_at, id);
+CREATE INDEX ON bookings (departure_id);
+CREATE INDEX ON bookings (hold_expires_at) WHERE status = 'pending_payment';
+
+CREATE TABLE booking_stages (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  booking_id uuid NOT NULL REFERENCES bookings,
+  status text NOT NULL,
+  -- Null when a payment or a scheduled task caused the change.
+  changed_by uuid REFERENCES users,
+  reason text,
+  changed_at timestamptz(3) NOT NULL
+);
+CREATE INDEX ON booking_stages (booking_id, id);

@@ -1,0 +1,96 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import type { Context } from './context.ts';
+import { createHttpApp } from './http/createHttpApp.ts';
+import { runQueuedJobs, startJobWorker } from './jobs/jobQueue.ts';
+import { startScheduler } from './jobs/scheduler.ts';
+import { modules } from './modules/index.ts';
+import { findSession } from './modules/users/sessions.ts';
+import { createSocketServer } from './realtime/socketServer.ts';
+import { startTopicListener } from './realtime/topicListener.ts';
+import { coreTopics } from './realtime/topics.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+// Longer than a proxy's usual 60 s, so that the proxy closes idle connections.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export interface Server {
+  /** Accepts HTTP requests and sockets; resolves to the bound port. */
+  listen(): Promise<number>;
+  /** Starts the job worker and the scheduler. */
+  startBackgroundWork(): Promise<void>;
+  /** Runs every scheduled task once, then every queued job. */
+  runBackgroundWorkOnce(): Promise<void>;
+  /** Finishes the work in progress, then closes every connection and the pool. */
+  close(): Promise<void>;
+}
+
+/** `middleware` runs before every route. */
+export function createServer(
+  context: Context,
+  middleware: RequestHandler[] = [],
+): Server {
+  const tasks = modules.flatMap((module) => module.scheduledTasks ?? []);
+  const jobs = modules.flatMap((module) => module.jobs ?? []);
+  const topics = modules.flatMap((module) => module.topics ?? []);
+
+  const httpServer = createHttpServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createHttpApp(context, {
+      middleware,
+      findSession,
+      routes: modules.flatMap((module) => module.routes ?? []),
+      routers: modules.flatMap(
+        (module) => module.createRouter?.(context) ?? [],
+      ),
+    }),
+  );
+  const socketServer = createSocketServer(context, {
+    httpServer,
+    findSession,
+    handlers: modules.flatMap((module) => module.socketHandlers ?? []),
+  });
+  const runningServices: { stop(): Promise<void> }[] = [];
+
+  return {
+    async listen() {
+      runningServices.push(
+        await startTopicListener(context, socketServer.sockets, [
+          ...coreTopics,
+          ...topics,
+        ]),
+      );
+      httpServer.listen(context.config.port, context.config.host);
+      await once(httpServer, 'listening');
+      return (httpServer.address() as AddressInfo).port;
+    },
+
+    async startBackgroundWork() {
+      runningServices.push(
+        await startJobWorker(context, jobs),
+        startScheduler(context, tasks),
+      );
+    },
+
+    async runBackgroundWorkOnce() {
+      for (const task of tasks) await task.run(context);
+      await runQueuedJobs(context, jobs);
+    },
+
+    async close() {
+      const httpClosed = once(httpServer, 'close');
+      const timeout = setTimeout(
+        () => httpServer.closeAllConnections(),
+        SHUTDOWN_TIMEOUT_MS,
+      );
+      httpServer.close();
+      socketServer.close();
+      await httpClosed;
+      clearTimeout(timeout);
+      await Promise.all(runningServices.map((service) => service.stop()));
+      await context.pool.end();
+    },
+  };
+}

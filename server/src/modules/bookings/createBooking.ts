@@ -1,0 +1,119 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { isEqual } from 'es-toolkit';
+import type { Context, Session } from '../../context.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
+import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import { formatRupees } from '../../utils/money.ts';
+import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
+import { assertOnSale } from '../catalogue/seats.ts';
+import { getUserForUpdate } from '../users/queries.ts';
+import type { User } from '../users/schemas.ts';
+import { assertWithinHoldLimits, createHold } from './holds.ts';
+import { findBookingByIdempotencyKey } from './queries.ts';
+import { calculateBookingAmounts } from './quoteBooking.ts';
+import { getBooking } from './readBookings.ts';
+import type { Booking, BookingRequest } from './schemas.ts';
+
+const HOLD_DURATION_MINUTES = 15;
+
+export interface CreateBookingInput extends BookingRequest {
+  idempotencyKey?: string;
+}
+
+export async function createBooking(
+  context: Context,
+  session: Session,
+  input: CreateBookingInput,
+): Promise<Booking> {
+  const now = context.clock.now();
+
+  const bookingId = await runInTransaction(
+    context.pool,
+    async (transaction) => {
+      const departure = await findDepartureForUpdate(
+        transaction,
+        input.departureId,
+        now,
+      );
+      if (!departure) throw new NotFoundError('departure');
+      const user = await getUserForUpdate(transaction, session.userId);
+
+      const repeatedBookingId = await findRepeatedBookingId(
+        transaction,
+        user.id,
+        input,
+      );
+      if (repeatedBookingId) return repeatedBookingId;
+
+      const amounts = calculateBookingAmounts(departure, input.travellers, now);
+      assertNoDeletionRequest(user);
+      assertOnSale(departure);
+      assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
+      await assertWithinHoldLimits(transaction, user.id, now);
+
+      return createHold(transaction, departure, {
+        ...amounts,
+        userId: user.id,
+        departureId: departure.id,
+        travellerNames: input.travellerNames,
+        leadPhone: input.leadPhone,
+        refundPolicy: departure.refundPolicy,
+        holdExpiresAt: addMinutes(now, HOLD_DURATION_MINUTES),
+        source: 'app',
+        createdBy: user.id,
+        idempotencyKey: input.idempotencyKey ?? null,
+        createdAt: now,
+      });
+    },
+  );
+
+  return getBooking(context, session, bookingId);
+}
+
+/** The caller has locked `createdBy`, so a concurrent repeat is already visible. */
+export async function findRepeatedBookingId(
+  transaction: Transaction,
+  createdBy: string,
+  input: CreateBookingInput,
+): Promise<string | undefined> {
+  if (!input.idempotencyKey) return undefined;
+  const booking = await findBookingByIdempotencyKey(
+    transaction,
+    createdBy,
+    input.idempotencyKey,
+  );
+  if (!booking) return undefined;
+
+  const isSameRequest =
+    booking.departureId === input.departureId &&
+    booking.leadPhone === input.leadPhone &&
+    isEqual(booking.travellerNames, input.travellerNames);
+  if (isSameRequest) return booking.id;
+  throw new ConflictError(
+    'idempotency_key_reused',
+    `This request already made booking ${booking.code}, with other details.`,
+  );
+}
+
+function assertNoDeletionRequest(user: User): void {
+  if (!user.deletedRequestedAt) return;
+  throw new ConflictError(
+    'deletion_requested',
+    'Your account is due to be deleted. Keep it, from your profile, to book again.',
+  );
+}
+
+function assertExpectedTotal(
+  expectedTotalPaise: number | undefined,
+  totalPaise: number,
+): void {
+  if (expectedTotalPaise === undefined || expectedTotalPaise === totalPaise)
+    return;
+  throw new ConflictError(
+    'price_changed',
+    `The price has changed. The total is now ${formatRupees(totalPaise)}.`,
+  );
+}

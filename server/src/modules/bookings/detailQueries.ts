@@ -1,0 +1,84 @@
+import {
+  empty,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../database/query.ts';
+import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { refundJson } from '../payments/refunds/queries.ts';
+import { bookingColumns, bookingTables, type BookingRow } from './queries.ts';
+import type { Booking } from './schemas.ts';
+
+export type BookingDetailRow = BookingRow &
+  Pick<Booking, 'stageHistory' | 'payments' | 'refunds' | 'hasSplit'>;
+
+// One statement reads one snapshot, so the payments always agree with paid_paise.
+const bookingDetailColumns = sql`
+  ${bookingColumns},
+  to_json(ARRAY(
+    SELECT json_build_object('status', status, 'at', changed_at)
+    FROM booking_stages WHERE booking_id = bookings.id ORDER BY id
+  )) AS stage_history,
+  to_json(ARRAY(
+    SELECT json_build_object(
+      'id', id, 'bookingId', booking_id, 'purpose', purpose, 'payerName', payer_name,
+      'amountPaise', amount_paise, 'walletDebitPaise', wallet_debit_paise,
+      'method', method, 'settledMethod', settled_method, 'emiMonths', emi_months,
+      'providerRef', provider_ref, 'status', status, 'createdAt', created_at
+    )
+    FROM payments WHERE booking_id = bookings.id ORDER BY sequence_number
+  )) AS payments,
+  to_json(ARRAY(
+    SELECT ${refundJson} FROM refunds WHERE booking_id = bookings.id ORDER BY created_at
+  )) AS refunds,
+  (SELECT count(*) > 0 FROM split_shares WHERE booking_id = bookings.id) AS has_split`;
+
+/** Reads one page, newest first, of the bookings that satisfy `condition`. */
+export function listBookingDetails(
+  database: Database,
+  condition: Sql,
+  cursor?: CreationKey,
+): Promise<BookingDetailRow[]> {
+  const isAfterCursor = cursor
+    ? sql`AND (bookings.created_at, bookings.id) < (${cursor.createdAt}, ${cursor.id})`
+    : empty;
+  return queryRows(
+    database,
+    sql`
+      SELECT ${bookingDetailColumns} FROM ${bookingTables}
+      WHERE ${condition} ${isAfterCursor}
+      ORDER BY bookings.created_at DESC, bookings.id DESC
+      LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+}
+
+export async function findBookingDetail(
+  database: Database,
+  bookingId: string,
+): Promise<BookingDetailRow | undefined> {
+  const [row] = await listBookingDetails(
+    database,
+    sql`bookings.id = ${bookingId}`,
+  );
+  return row;
+}
+
+export function listUserBookingDetails(
+  database: Database,
+  userId: string,
+  cursor?: CreationKey,
+): Promise<BookingDetailRow[]> {
+  return listBookingDetails(
+    database,
+    sql`bookings.user_id = ${userId}`,
+    cursor,
+  );
+}
+
+export function listAllBookingDetails(
+  database: Database,
+  cursor?: CreationKey,
+): Promise<BookingDetailRow[]> {
+  return listBookingDetails(database, sql`true`, cursor);
+}

@@ -1,0 +1,85 @@
+import type { Transaction } from '../../database/transaction.ts';
+import { ConflictError } from '../../http/errors.ts';
+import { getStartOfIndiaDay, toIndiaDate } from '../../utils/calendarDates.ts';
+import { generateReadableCode } from '../../utils/randomCodes.ts';
+import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
+import type { Departure } from '../catalogue/schemas.ts';
+import { reserveSeats } from '../catalogue/seats.ts';
+import {
+  countUnpaidHolds,
+  insertBooking,
+  markBookingPending,
+  type BookingRow,
+  type NewBooking,
+} from './queries.ts';
+import { publishBookingChange } from './stages.ts';
+
+const MAX_OPEN_HOLDS = 3;
+const MAX_ENDED_HOLDS_PER_DAY = 5;
+const BOOKING_CODE_LENGTH = 6;
+
+/** Reserves the seats and stores the booking. The caller has locked `departure`. */
+export async function createHold(
+  transaction: Transaction,
+  departure: Departure,
+  booking: NewBooking,
+): Promise<string> {
+  await reserveSeats(transaction, departure, booking.travellers);
+  let inserted: { id: string } | undefined;
+  while (!inserted) {
+    const code = `PM-${generateReadableCode(BOOKING_CODE_LENGTH)}`;
+    inserted = await insertBooking(transaction, booking, code);
+  }
+  await publishBookingChange(transaction, booking);
+  return inserted.id;
+}
+
+/**
+ * Takes the seats of an expired booking again, for an advance that arrived late.
+ * Returns the booking unchanged when the seats are gone or sales have closed.
+ */
+export async function reinstateHold(
+  transaction: Transaction,
+  booking: BookingRow,
+  now: Date,
+): Promise<BookingRow> {
+  const departure = await findDepartureForUpdate(
+    transaction,
+    booking.departureId,
+    now,
+  );
+  if (!departure?.isOnSale || departure.seatsLeft < booking.travellers)
+    return booking;
+
+  await reserveSeats(transaction, departure, booking.travellers);
+  return { ...booking, ...(await markBookingPending(transaction, booking.id)) };
+}
+
+/** True from `holdExpiresAt` on, also before the scheduled task expires the booking. */
+export function hasHoldEnded(booking: BookingRow, now: Date): boolean {
+  if (booking.status !== 'pending_payment') return false;
+  if (booking.source === 'staff' && booking.paidPaise > 0) return false;
+  return booking.holdExpiresAt <= now;
+}
+
+/** Stops one account from blocking a departure. The caller has locked the user. */
+export async function assertWithinHoldLimits(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const start = getStartOfIndiaDay(toIndiaDate(now));
+  const counts = await countUnpaidHolds(transaction, userId, { start, now });
+  if (counts.openCount >= MAX_OPEN_HOLDS) {
+    throw new ConflictError(
+      'too_many_holds',
+      `You already have ${MAX_OPEN_HOLDS} unpaid bookings. Pay for one or cancel one first.`,
+    );
+  }
+  if (counts.endedUnpaidCount >= MAX_ENDED_HOLDS_PER_DAY) {
+    throw new ConflictError(
+      'too_many_holds',
+      `${MAX_ENDED_HOLDS_PER_DAY} of your bookings ended unpaid today. Try again tomorrow, or chat with us.`,
+    );
+  }
+}

@@ -1,0 +1,64 @@
+import type { Context, Session } from '../../context.ts';
+import {
+  getCreationKey,
+  toPage,
+  type CreationKey,
+  type Page,
+} from '../../http/pagination.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
+import { buildOptionalPicture } from '../media/pictures.ts';
+import { listRefundWindows } from '../operator/refundWindows.ts';
+import { assertBookingAccess } from './access.ts';
+import {
+  findBookingDetail,
+  listAllBookingDetails,
+  listUserBookingDetails,
+  type BookingDetailRow,
+} from './detailQueries.ts';
+import type { Booking } from './schemas.ts';
+
+export function buildBooking(
+  { config, clock }: Context,
+  row: BookingDetailRow,
+): Booking {
+  return {
+    ...row,
+    cover: buildOptionalPicture(config, row.coverImageId),
+    refundWindows: listRefundWindows(row, toIndiaDate(clock.now())),
+  };
+}
+
+export function buildBookingPage(
+  context: Context,
+  rows: BookingDetailRow[],
+): Page<Booking> {
+  const { items, nextCursor } = toPage(rows, getCreationKey);
+  return { items: items.map((row) => buildBooking(context, row)), nextCursor };
+}
+
+export async function getBooking(
+  context: Context,
+  session: Session,
+  bookingId: string,
+): Promise<Booking> {
+  const row = await findBookingDetail(context.pool, bookingId);
+  assertBookingAccess(row, session);
+  return buildBooking(context, row);
+}
+
+export async function listUserBookings(
+  context: Context,
+  userId: string,
+  cursor?: CreationKey,
+): Promise<Page<Booking>> {
+  const rows = await listUserBookingDetails(context.pool, userId, cursor);
+  return buildBookingPage(context, rows);
+}
+
+export async function listAllBookings(
+  context: Context,
+  cursor?: CreationKey,
+): Promise<Page<Booking>> {
+  const rows = await listAllBookingDetails(context.pool, cursor);
+  return buildBookingPage(context, rows);
+}

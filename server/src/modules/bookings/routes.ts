@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/inputSchemas.ts';
+import {
+  createPageSchema,
+  creationCursorSchema,
+} from '../../http/pagination.ts';
+import { createBooking } from './createBooking.ts';
+import { quoteBooking } from './quoteBooking.ts';
+import { getBooking, listUserBookings } from './readBookings.ts';
+import {
+  bookingRequestSchema,
+  bookingSchema,
+  quoteRequestSchema,
+  quoteSchema,
+} from './schemas.ts';
+
+export const bookingRoutes: Route[] = [
+  defineRoute({
+    operationId: 'getQuote',
+    summary: 'Price a booking without holding seats',
+    method: 'get',
+    path: '/quotes',
+    access: 'public',
+    tags: ['Packages'],
+    query: quoteRequestSchema,
+    response: quoteSchema,
+    handle: (context, { query }) => quoteBooking(context, query),
+  }),
+  defineRoute({
+    operationId: 'createBooking',
+    summary: 'Book seats and hold them for 15 minutes',
+    method: 'post',
+    path: '/bookings',
+    access: 'user',
+    tags: ['Bookings', 'Packages'],
+    acceptsIdempotencyKey: true,
+    body: bookingRequestSchema,
+    status: 201,
+    response: bookingSchema,
+    handle: (context, { session, body, idempotencyKey }) =>
+      createBooking(context, session, { ...body, idempotencyKey }),
+  }),
+  defineRoute({
+    operationId: 'listBookings',
+    summary: "List the user's bookings, newest first",
+    method: 'get',
+    path: '/bookings',
+    access: 'user',
+    tags: ['Bookings'],
+    query: z.object({ cursor: creationCursorSchema }),
+    response: createPageSchema(bookingSchema),
+    handle: (context, { session, query }) =>
+      listUserBookings(context, session.userId, query.cursor),
+  }),
+  defineRoute({
+    operationId: 'getBooking',
+    summary: 'Get a booking with its payments and refunds',
+    method: 'get',
+    path: '/bookings/:id',
+    access: 'user',
+    tags: ['Bookings'],
+    params: idParamsSchema,
+    response: bookingSchema,
+    handle: (context, { session, params }) =>
+      getBooking(context, session, params.id),
+  }),
+];

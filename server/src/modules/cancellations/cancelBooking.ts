@@ -1,0 +1,78 @@
+import type { Context, Session } from '../../context.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { ConflictError } from '../../http/errors.ts';
+import { formatRupees } from '../../utils/money.ts';
+import { assertBookingAccess } from '../bookings/access.ts';
+import { findBookingForUpdate } from '../bookings/queries.ts';
+import { getBooking } from '../bookings/readBookings.ts';
+import type { Booking } from '../bookings/schemas.ts';
+import { notifyStaff } from '../notifications/sendPush.ts';
+import { failOpenAttempts } from '../payments/attempts.ts';
+import { insertRequestedRefund } from '../payments/refunds/queries.ts';
+import { closeBooking, refundIncompleteAdvance } from './closeBooking.ts';
+import {
+  calculateCancellationQuote,
+  isExpiringHold,
+  REFUND_REASON_BY_PARTY,
+  resolveCancellingParty,
+} from './quoteCancellation.ts';
+import type { CancellationRequest } from './schemas.ts';
+
+export async function cancelBooking(
+  context: Context,
+  session: Session,
+  bookingId: string,
+  request: CancellationRequest,
+): Promise<Booking> {
+  await runInTransaction(context.pool, async (transaction) => {
+    const now = context.clock.now();
+    const booking = await findBookingForUpdate(transaction, bookingId);
+    assertBookingAccess(booking, session);
+    const party = resolveCancellingParty(booking, session, request.cancelledBy);
+    const quote = await calculateCancellationQuote(
+      transaction,
+      booking,
+      party,
+      now,
+    );
+    assertExpectedRefund(request.expectedRefundPaise, quote.refundPaise);
+
+    await closeBooking(transaction, booking, {
+      status: 'cancelled',
+      changedAt: now,
+      changedBy: session.userId,
+      reason: request.reason,
+    });
+    await failOpenAttempts(transaction, booking, now);
+    if (isExpiringHold(booking))
+      return refundIncompleteAdvance(transaction, booking, now);
+
+    const policyAmountPaise = quote.refundPaise + quote.rewardDeductionPaise;
+    if (policyAmountPaise === 0) return;
+    await insertRequestedRefund(transaction, {
+      bookingId,
+      policyAmountPaise,
+      rewardDeductionPaise: quote.rewardDeductionPaise,
+      reason: REFUND_REASON_BY_PARTY[party],
+      createdAt: now,
+    });
+    await notifyStaff(transaction, {
+      title: 'Refund to approve',
+      body: `${booking.code} was cancelled, with ${formatRupees(quote.refundPaise)} to return.`,
+      path: 'staff/refunds',
+    });
+  });
+  return getBooking(context, session, bookingId);
+}
+
+function assertExpectedRefund(
+  expectedRefundPaise: number | undefined,
+  refundPaise: number,
+): void {
+  if (expectedRefundPaise === undefined || expectedRefundPaise === refundPaise)
+    return;
+  throw new ConflictError(
+    'refund_changed',
+    `The refund is now ${formatRupees(refundPaise)}. Check it before you cancel.`,
+  );
+}

@@ -1,0 +1,48 @@
+import type { Transaction } from '../../database/transaction.ts';
+import {
+  addPaidAmount,
+  type BookingRow,
+  type StageEntry,
+} from '../bookings/queries.ts';
+import { recordStage } from '../bookings/stages.ts';
+import { releaseSeats } from '../catalogue/seats.ts';
+import { expireOpenShares } from '../payments/links/queries.ts';
+import { createAutomaticRefund } from '../payments/refunds/issueRefund.ts';
+import {
+  applyRewardReversals,
+  planRewardReversals,
+} from './rewardReversals.ts';
+
+/** Ends a locked, live booking and releases its seats. */
+export async function closeBooking(
+  transaction: Transaction,
+  booking: BookingRow,
+  entry: StageEntry & { status: 'cancelled' | 'expired' },
+): Promise<void> {
+  await recordStage(transaction, booking, entry);
+  await releaseSeats(transaction, booking.departureId, booking.travellers);
+  await expireOpenShares(transaction, booking.id);
+}
+
+/** Returns everything to the payers of an advance that was never completed. */
+export async function refundIncompleteAdvance(
+  transaction: Transaction,
+  booking: BookingRow,
+  now: Date,
+): Promise<void> {
+  const amountPaise = booking.paidPaise;
+  if (amountPaise === 0) return;
+
+  const reason = 'incomplete_advance';
+  const { reversals } = await planRewardReversals(transaction, booking, {
+    reason,
+    amountPaise,
+  });
+  await addPaidAmount(transaction, booking.id, -amountPaise);
+  await createAutomaticRefund(transaction, booking, {
+    reason,
+    amountPaise,
+    now,
+  });
+  await applyRewardReversals(transaction, reversals, now);
+}

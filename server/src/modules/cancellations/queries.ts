@@ -1,0 +1,46 @@
+import {
+  empty,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../database/query.ts';
+import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { bookingTables } from '../bookings/queries.ts';
+import { refundJson } from '../payments/refunds/queries.ts';
+import type { RefundQueue, RefundQueueItem } from './schemas.ts';
+
+/** A refund to approve, to retry or to return by hand. */
+export const refundNeedsAction = sql`(
+  refunds.status IN ('requested', 'failed') OR (refunds.status = 'processing' AND EXISTS (
+    SELECT FROM refund_allocations
+    WHERE refund_id = refunds.id AND destination = 'manual' AND status = 'processing'
+  ))
+)`;
+
+const conditionByQueue: Record<RefundQueue, Sql> = {
+  needs_action: refundNeedsAction,
+  processing: sql`refunds.status = 'processing' AND NOT ${refundNeedsAction}`,
+  succeeded: sql`refunds.status = 'succeeded'`,
+};
+
+export function listRefundQueue(
+  database: Database,
+  queue: RefundQueue,
+  cursor?: CreationKey,
+): Promise<RefundQueueItem[]> {
+  const isAfterCursor = cursor
+    ? sql`AND (refunds.created_at, refunds.id) < (${cursor.createdAt}, ${cursor.id})`
+    : empty;
+  return queryRows(
+    database,
+    sql`
+      SELECT refunds.id, refunds.created_at, ${refundJson} AS refund,
+        bookings.code AS booking_code, bookings.traveller_names[1] AS lead_name,
+        bookings.paid_paise, packages.title AS package_title, departures.start_date
+      FROM ${bookingTables} JOIN refunds ON refunds.booking_id = bookings.id
+      WHERE ${conditionByQueue[queue]} ${isAfterCursor}
+      ORDER BY refunds.created_at DESC, refunds.id DESC
+      LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+}

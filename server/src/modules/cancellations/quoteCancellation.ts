@@ -1,0 +1,90 @@
+import type { Context, Session } from '../../context.ts';
+import type { Database } from '../../database/query.ts';
+import { ConflictError, ForbiddenError } from '../../http/errors.ts';
+import { assertBookingAccess } from '../bookings/access.ts';
+import { findBooking, type BookingRow } from '../bookings/queries.ts';
+import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
+import type { RefundRow } from '../payments/refunds/queries.ts';
+import { planRewardReversals } from './rewardReversals.ts';
+import type { CancellationQuote, CancellingParty } from './schemas.ts';
+
+export const REFUND_REASON_BY_PARTY: Record<
+  CancellingParty,
+  RefundRow['reason']
+> = {
+  traveller: 'cancellation',
+  operator: 'operator_cancellation',
+};
+
+export function resolveCancellingParty(
+  booking: BookingRow,
+  session: Session,
+  requestedParty?: CancellingParty,
+): CancellingParty {
+  if (requestedParty === 'operator' && session.role !== 'staff')
+    throw new ForbiddenError();
+  return (
+    requestedParty ??
+    (booking.userId === session.userId ? 'traveller' : 'operator')
+  );
+}
+
+/** Such a hold is refunded in full when it expires, so cancelling it is free too. */
+export function isExpiringHold(booking: BookingRow): boolean {
+  return booking.status === 'pending_payment' && booking.source === 'app';
+}
+
+function assertCancellable({ status }: BookingRow): void {
+  if (status === 'cancelled' || status === 'expired') {
+    throw new ConflictError(
+      'booking_ended',
+      `This booking is already ${status}.`,
+    );
+  }
+  if (status === 'on_trip' || status === 'completed') {
+    throw new ConflictError(
+      'trip_started',
+      "A trip that has started can't be cancelled.",
+    );
+  }
+}
+
+export async function calculateCancellationQuote(
+  database: Database,
+  booking: BookingRow,
+  party: CancellingParty,
+  now: Date,
+): Promise<CancellationQuote> {
+  assertCancellable(booking);
+  const isFree = party === 'operator' || isExpiringHold(booking);
+  const { feePct, feePaise } = isFree
+    ? { feePct: 0, feePaise: 0 }
+    : getCurrentRefundWindow(booking, now);
+
+  const amountPaise = Math.max(0, booking.paidPaise - feePaise);
+  const { rewardReversalPaise, rewardDeductionPaise } =
+    await planRewardReversals(database, booking, {
+      reason: REFUND_REASON_BY_PARTY[party],
+      amountPaise,
+    });
+  return {
+    paidPaise: booking.paidPaise,
+    feePct,
+    feePaise,
+    rewardReversalPaise,
+    rewardDeductionPaise,
+    refundPaise: amountPaise - rewardDeductionPaise,
+  };
+}
+
+export async function quoteCancellation(
+  { pool, clock }: Context,
+  session: Session,
+  bookingId: string,
+  requestedParty?: CancellingParty,
+): Promise<CancellationQuote> {
+  const booking = await findBooking(pool, bookingId);
+  assertBookingAccess(booking, session);
+  const party = resolveCancellingParty(booking, session, requestedParty);
+  return calculateCancellationQuote(pool, booking, party, clock.now());
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { createTextSchema, paiseSchema } from '../../http/inputSchemas.ts';
+import { refundSchema } from '../payments/refunds/schemas.ts';
+
+export const cancellingPartySchema = z.enum(['traveller', 'operator']).meta({
+  id: 'CancellingParty',
+  description:
+    'Whose decision it is; only staff can choose. The operator charges no fee.',
+});
+
+export type CancellingParty = z.output<typeof cancellingPartySchema>;
+
+export const cancellationQuoteSchema = z
+  .object({
+    paidPaise: z.int(),
+    feePct: z.int(),
+    feePaise: z.int(),
+    rewardReversalPaise: z
+      .int()
+      .meta({ description: "Taken back from the traveller's wallet." }),
+    rewardDeductionPaise: z
+      .int()
+      .meta({ description: 'Rewards already spent, taken off the refund.' }),
+    refundPaise: z.int(),
+  })
+  .meta({ id: 'CancellationQuote' });
+
+export type CancellationQuote = z.output<typeof cancellationQuoteSchema>;
+
+export const cancellationRequestSchema = z
+  .object({
+    cancelledBy: cancellingPartySchema.optional(),
+    reason: createTextSchema(300).optional(),
+    expectedRefundPaise: paiseSchema.optional().meta({
+      description: 'The refund on the screen; a different one is refused.',
+    }),
+  })
+  .meta({ id: 'CancellationRequest' });
+
+export type CancellationRequest = z.output<typeof cancellationRequestSchema>;
+
+export const refundApprovalSchema = z
+  .object({
+    amountPaise: paiseSchema
+      .optional()
+      .meta({ description: "Replaces the policy's amount." }),
+    reason: createTextSchema(300).optional(),
+  })
+  .meta({ id: 'RefundApproval' });
+
+export type RefundApproval = z.output<typeof refundApprovalSchema>;
+
+export const refundQueueSchema = z
+  .enum(['needs_action', 'processing', 'succeeded'])
+  .meta({ id: 'RefundQueue' });
+
+export type RefundQueue = z.output<typeof refundQueueSchema>;
+
+export const refundQueueItemSchema = z
+  .object({
+    id: z.string(),
+    createdAt: z.date(),
+    refund: refundSchema,
+    bookingCode: z.string(),
+    leadName: z.string(),
+    packageTitle: z.string(),
+    startDate: z.iso.date(),
+    paidPaise: z.int(),
+  })
+  .meta({ id: 'RefundQueueItem' });
+
+export type RefundQueueItem = z.input<typeof refundQueueItemSchema>;

@@ -1,0 +1,121 @@
+import {
+  queryOneRow,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../database/query.ts';
+import type { RefundPolicy } from '../operator/schemas.ts';
+import {
+  buildActiveDealJoin,
+  buildOnSaleCondition,
+} from './departureQueries.ts';
+import type { CategorySummary, PackageSummary } from './schemas.ts';
+import type { ItineraryDayInput, PackageInput } from './staffSchemas.ts';
+
+export interface PackageSummaryRow extends Omit<
+  PackageSummary,
+  'deal' | 'cover'
+> {
+  coverImageId: string | null;
+  discountPct: number | null;
+  dealEndsAt: Date | null;
+}
+
+/** Selects a PackageSummaryRow from `packages` with buildPackageSummaryJoins. */
+export const packageSummaryColumns = sql`
+  packages.id, packages.title, packages.category, packages.days,
+  packages.price_per_person_paise, packages.image_ids[1] AS cover_image_id,
+  packages.destination_ids, packages.featured, packages.active, packages.rating_count,
+  round(packages.rating_sum::numeric / greatest(packages.rating_count, 1), 2)::float
+    AS rating_avg,
+  ARRAY(
+    SELECT name FROM destinations WHERE id = ANY (packages.destination_ids)
+    ORDER BY array_position(packages.destination_ids, id)
+  ) AS destination_names,
+  flash_deals.discount_pct, flash_deals.ends_at AS deal_ends_at,
+  next_departure.start_date AS next_departure_date,
+  coalesce(next_departure.seats_left, 0) AS seats_left`;
+
+export function buildPackageSummaryJoins(now: Date): Sql {
+  return sql`
+    ${buildActiveDealJoin(now)}
+    LEFT JOIN LATERAL (
+      SELECT start_date, seats_total - seats_booked AS seats_left
+      FROM departures
+      WHERE departures.package_id = packages.id AND seats_booked < seats_total
+        AND ${buildOnSaleCondition(now)}
+      ORDER BY start_date LIMIT 1
+    ) AS next_departure ON true`;
+}
+
+export interface PackageRow extends PackageSummaryRow {
+  summary: string;
+  itinerary: ItineraryDayInput[];
+  inclusions: string[];
+  exclusions: string[];
+  imageIds: string[];
+  highestAltitudeMetres: number | null;
+  minAge: number | null;
+  maxAge: number | null;
+  checklist: string[];
+  refundPolicy: RefundPolicy;
+}
+
+export function findPackage(
+  database: Database,
+  packageId: string,
+  now: Date,
+): Promise<PackageRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT ${packageSummaryColumns}, summary, itinerary, inclusions, exclusions,
+        image_ids, min_age, max_age, checklist,
+        greatest(highest_altitude_metres, (
+          SELECT max(altitude_metres) FROM destinations
+          WHERE id = ANY (packages.destination_ids)
+        )) AS highest_altitude_metres,
+        (SELECT refund_policy FROM operator_settings)
+      FROM packages ${buildPackageSummaryJoins(now)}
+      WHERE packages.id = ${packageId}`,
+  );
+}
+
+export function listCategorySummaries(
+  database: Database,
+): Promise<CategorySummary[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT category, count(*) AS package_count,
+        min(price_per_person_paise) AS from_price_paise
+      FROM packages WHERE active
+      GROUP BY category
+      ORDER BY array_position('{honeymoon,yatra,solo,group}', category)`,
+  );
+}
+
+export function insertPackage(
+  database: Database,
+  input: PackageInput,
+  now: Date,
+): Promise<{ id: string }> {
+  return queryOneRow(
+    database,
+    sql`
+      INSERT INTO packages (
+        title, summary, category, days, price_per_person_paise, itinerary,
+        inclusions, exclusions, destination_ids, image_ids, highest_altitude_metres,
+        min_age, max_age, checklist, featured, active, created_at
+      ) VALUES (
+        ${input.title}, ${input.summary}, ${input.category}, ${input.days},
+        ${input.pricePerPersonPaise}, ${JSON.stringify(input.itinerary)},
+        ${input.inclusions}, ${input.exclusions}, ${input.destinationIds},
+        ${input.images}, ${input.highestAltitudeMetres}, ${input.minAge},
+        ${input.maxAge}, ${input.checklist}, ${input.featured}, ${input.active}, ${now}
+      )
+      RETURNING id`,
+  );
+}

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { pictureSchema } from '../media/schemas.ts';
+import { refundTierSchema } from '../operator/schemas.ts';
+
+export const MAX_TRAVELLERS = 10;
+
+export const categorySchema = z
+  .enum(['honeymoon', 'yatra', 'solo', 'group'], 'Choose a category.')
+  .meta({ id: 'Category' });
+
+export type Category = z.output<typeof categorySchema>;
+
+export const categorySummarySchema = z
+  .object({
+    category: categorySchema,
+    packageCount: z.int(),
+    fromPricePaise: z.int(),
+  })
+  .meta({ id: 'CategorySummary' });
+
+export type CategorySummary = z.output<typeof categorySummarySchema>;
+
+export const destinationSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    highlights: z.array(z.string()),
+    lat: z.number(),
+    lon: z.number(),
+    altitudeMetres: z.int(),
+    bestSeason: z.string(),
+    hasWeather: z.boolean(),
+    picture: pictureSchema.nullable(),
+  })
+  .meta({ id: 'Destination' });
+
+export type Destination = z.output<typeof destinationSchema>;
+
+export const departureSchema = z
+  .object({
+    id: z.string(),
+    packageId: z.string(),
+    startDate: z.iso.date(),
+    endDate: z.iso.date(),
+    seatsTotal: z.int(),
+    seatsBooked: z.int(),
+    seatsLeft: z.int(),
+    fixedGroup: z.boolean(),
+    active: z.boolean(),
+  })
+  .meta({ id: 'Departure' });
+
+export type Departure = z.output<typeof departureSchema>;
+
+const departureOfferSchema = z
+  .object({
+    ...departureSchema.shape,
+    advancePerPersonPaise: z.int(),
+    freeCancellationUntil: z.iso.date().nullable(),
+  })
+  .meta({ id: 'DepartureOffer' });
+
+const activeDealSchema = z
+  .object({
+    discountPct: z.int(),
+    endsAt: z.date(),
+    pricePerPersonPaise: z.int(),
+  })
+  .meta({ id: 'ActiveDeal' });
+
+export const packageSummarySchema = z
+  .object({
+    id: z.string(),
+    title: z.string(),
+    category: categorySchema,
+    days: z.int(),
+    pricePerPersonPaise: z.int().meta({ description: 'The list price.' }),
+    deal: activeDealSchema.nullable(),
+    cover: pictureSchema.nullable(),
+    destinationIds: z.array(z.string()),
+    destinationNames: z.array(z.string()),
+    seatsLeft: z
+      .int()
+      .meta({ description: 'Of the next departure with free seats.' }),
+    nextDepartureDate: z.iso.date().nullable(),
+    ratingAvg: z.number(),
+    ratingCount: z.int(),
+    featured: z.boolean(),
+    active: z.boolean(),
+  })
+  .meta({ id: 'PackageSummary' });
+
+export type PackageSummary = z.output<typeof packageSummarySchema>;
+
+const itineraryDaySchema = z
+  .object({
+    day: z.int(),
+    title: z.string(),
+    text: z.string(),
+    picture: pictureSchema.nullable(),
+  })
+  .meta({ id: 'ItineraryDay' });
+
+export const travelPackageSchema = z
+  .object({
+    ...packageSummarySchema.shape,
+    summary: z.string(),
+    itinerary: z.array(itineraryDaySchema),
+    inclusions: z.array(z.string()),
+    exclusions: z.array(z.string()),
+    images: z
+      .array(z.string())
+      .meta({ description: 'The full-size URLs of `pictures`.' }),
+    pictures: z.array(pictureSchema),
+    highestAltitudeMetres: z.int().nullable(),
+    minAge: z.int().nullable(),
+    maxAge: z.int().nullable(),
+    checklist: z.array(z.string()),
+    refundPolicy: z.array(refundTierSchema),
+    departures: z.array(departureOfferSchema),
+  })
+  .meta({ id: 'TravelPackage' });
+
+export type TravelPackage = z.output<typeof travelPackageSchema>;

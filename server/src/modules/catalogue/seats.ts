@@ -1,0 +1,35 @@
+import type { Transaction } from '../../database/transaction.ts';
+import { ConflictError } from '../../http/errors.ts';
+import { addBookedSeats, type DepartureTerms } from './departureQueries.ts';
+import type { Departure } from './schemas.ts';
+
+export function assertOnSale(departure: DepartureTerms): void {
+  if (departure.isOnSale) return;
+  throw new ConflictError(
+    'sales_closed',
+    'This date is no longer open for booking. Please choose another.',
+  );
+}
+
+/** The caller holds the lock on `departure`. */
+export async function reserveSeats(
+  transaction: Transaction,
+  departure: Departure,
+  seatCount: number,
+): Promise<void> {
+  if (seatCount > departure.seatsLeft) {
+    const message = `Only ${departure.seatsLeft} seats left`;
+    throw new ConflictError('not_enough_seats', message, {
+      travellers: message,
+    });
+  }
+  await addBookedSeats(transaction, departure.id, seatCount);
+}
+
+export function releaseSeats(
+  transaction: Transaction,
+  departureId: string,
+  seatCount: number,
+): Promise<void> {
+  return addBookedSeats(transaction, departureId, -seatCount);
+}

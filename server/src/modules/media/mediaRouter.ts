@@ -1,0 +1,17 @@
+import express, { Router } from 'express';
+import { crossOriginResourcePolicy } from 'helmet';
+import type { Context } from '../../context.ts';
+
+/** A media file never changes under its name, so clients cache it for good. */
+export function createMediaRouter({ config }: Context): Router {
+  return Router().use(
+    '/media',
+    crossOriginResourcePolicy({ policy: 'cross-origin' }),
+    express.static(config.mediaDirectory, {
+      immutable: true,
+      maxAge: '1y',
+      index: false,
+      redirect: false,
+    }),
+  );
+}

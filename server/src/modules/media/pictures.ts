@@ -1,0 +1,29 @@
+import type { Config } from '../../config.ts';
+import type { Picture } from './schemas.ts';
+
+export type ImageSize = 'thumb' | 'card' | 'full';
+
+/** The path below MEDIA_DIRECTORY, and below `/media` in a URL. */
+export function getImagePath(imageId: string, size: ImageSize): string {
+  return `images/${imageId}-${size}.webp`;
+}
+
+export function buildMediaUrl(config: Config, path: string): string {
+  return `${config.publicBaseUrl}/media/${path}`;
+}
+
+export function buildPicture(config: Config, imageId: string): Picture {
+  return {
+    id: imageId,
+    thumbUrl: buildMediaUrl(config, getImagePath(imageId, 'thumb')),
+    cardUrl: buildMediaUrl(config, getImagePath(imageId, 'card')),
+    fullUrl: buildMediaUrl(config, getImagePath(imageId, 'full')),
+  };
+}
+
+export function buildOptionalPicture(
+  config: Config,
+  imageId: string | null | undefined,
+): Picture | null {
+  return imageId ? buildPicture(config, imageId) : null;
+}

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+export const pictureSchema = z
+  .object({
+    id: z.string(),
+    thumbUrl: z.string(),
+    cardUrl: z.string(),
+    fullUrl: z.string(),
+  })
+  .meta({ id: 'Picture' });
+
+export type Picture = z.output<typeof pictureSchema>;

@@ -1,0 +1,32 @@
+import {
+  queryOneRow,
+  sql,
+  writeOneRow,
+  type Database,
+} from '../../database/query.ts';
+import type { Operator } from './schemas.ts';
+
+export function getOperator(database: Database): Promise<Operator> {
+  return queryOneRow(
+    database,
+    sql`
+      SELECT name, helpline_phone, whatsapp_phone, gstin, refund_policy
+      FROM operator_settings`,
+  );
+}
+
+export function updateOperator(
+  database: Database,
+  operator: Operator,
+): Promise<void> {
+  return writeOneRow(
+    database,
+    sql`
+      UPDATE operator_settings
+      SET name = ${operator.name},
+        helpline_phone = ${operator.helplinePhone},
+        whatsapp_phone = ${operator.whatsappPhone},
+        gstin = ${operator.gstin},
+        refund_policy = ${JSON.stringify(operator.refundPolicy)}`,
+  );
+}

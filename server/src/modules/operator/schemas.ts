@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+export const refundTierSchema = z
+  .object({
+    minDaysBefore: z.int().min(0).max(365),
+    feePct: z.int().min(0).max(100),
+  })
+  .meta({ id: 'RefundTierInput', outputId: 'RefundTier' });
+
+/** Ordered by `minDaysBefore`, descending; the last tier has 0. */
+export type RefundPolicy = z.output<typeof refundTierSchema>[];
+
+export const refundWindowSchema = z
+  .object({
+    lastDate: z.iso.date().nullable().meta({
+      description:
+        'Null for the final window, which lasts until the trip starts.',
+    }),
+    feePct: z.int(),
+    feePaise: z.int(),
+  })
+  .meta({ id: 'RefundWindow' });
+
+export type RefundWindow = z.output<typeof refundWindowSchema>;
+
+export const operatorSchema = z
+  .object({
+    name: z.string(),
+    helplinePhone: z.string().nullable(),
+    whatsappPhone: z.string().nullable(),
+    gstin: z.string().nullable(),
+    refundPolicy: z.array(refundTierSchema),
+  })
+  .meta({ id: 'Operator' });
+
+export type Operator = z.output<typeof operatorSchema>;

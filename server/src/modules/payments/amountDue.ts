@@ -1,0 +1,67 @@
+import { ConflictError } from '../../http/errors.ts';
+import { hasHoldEnded } from '../bookings/holds.ts';
+import type { BookingRow } from '../bookings/queries.ts';
+import type { SplitShareRow } from './links/queries.ts';
+import { MIN_CHARGE_PAISE } from './paymentRules.ts';
+import type { PaymentPurpose } from './schemas.ts';
+
+export interface AmountDue {
+  purpose: PaymentPurpose;
+  duePaise: number;
+}
+
+export function getCurrentPurpose(booking: BookingRow): PaymentPurpose {
+  return booking.status === 'pending_payment' ? 'advance' : 'balance';
+}
+
+/** The unpaid part of the advance, of one share of it, or of the balance. */
+export function calculateUnpaidPaise(
+  booking: BookingRow,
+  purpose: PaymentPurpose,
+  share?: SplitShareRow,
+): number {
+  if (purpose === 'balance') return booking.duePaise;
+  if (booking.status !== 'pending_payment') return 0;
+
+  const unpaidAdvancePaise = booking.advancePaise - booking.paidPaise;
+  if (!share) return unpaidAdvancePaise;
+  return share.status === 'open'
+    ? Math.min(share.amountPaise, unpaidAdvancePaise)
+    : 0;
+}
+
+export function assertPayable(booking: BookingRow, now: Date): void {
+  if (booking.status === 'cancelled') {
+    throw new ConflictError(
+      'booking_cancelled',
+      'This booking was cancelled, so there is nothing to pay.',
+    );
+  }
+  if (booking.status === 'expired' || hasHoldEnded(booking, now)) {
+    throw new ConflictError(
+      'hold_expired',
+      'The seat hold has ended. Please book again.',
+    );
+  }
+  if (booking.duePaise === 0) {
+    throw new ConflictError('nothing_due', 'This booking is fully paid.');
+  }
+}
+
+/** What a payment that starts now has to cover. Throws when nothing can be paid. */
+export function getAmountDue(
+  booking: BookingRow,
+  now: Date,
+  share?: SplitShareRow,
+): AmountDue {
+  assertPayable(booking, now);
+  const purpose = share ? 'advance' : getCurrentPurpose(booking);
+  const unpaidPaise = calculateUnpaidPaise(booking, purpose, share);
+  if (unpaidPaise === 0) {
+    throw new ConflictError(
+      'nothing_due',
+      'This share no longer needs to be paid.',
+    );
+  }
+  return { purpose, duePaise: Math.max(unpaidPaise, MIN_CHARGE_PAISE) };
+}

@@ -1,0 +1,180 @@
+import { clamp } from 'es-toolkit';
+import type { Transaction } from '../../database/transaction.ts';
+import { reinstateHold } from '../bookings/holds.ts';
+import { addPaidAmount, type BookingRow } from '../bookings/queries.ts';
+import type { BookingStatus } from '../bookings/schemas.ts';
+import { publishBookingChange, recordStage } from '../bookings/stages.ts';
+import { awardReferral } from '../rewards/awardReferral.ts';
+import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
+import { calculateCashbackPaise } from '../rewards/rewardRules.ts';
+import { applyWalletEntry, debitAvailableBalance } from '../rewards/wallet.ts';
+import { calculateUnpaidPaise } from './amountDue.ts';
+import { failOpenAttempts } from './attempts.ts';
+import {
+  expireOpenShares,
+  findSplitShare,
+  markSharePaid,
+} from './links/queries.ts';
+import { isLinkMethod, isRecordedMethod } from './paymentRules.ts';
+import { markPaymentSucceeded, type PaymentRow } from './queries.ts';
+import { createAutomaticRefund } from './refunds/issueRefund.ts';
+
+/**
+ * Records received money: the booking takes what is unpaid, and the rest is
+ * refunded. The caller has locked the booking, and `payment` is not yet settled.
+ */
+export async function applyPayment(
+  transaction: Transaction,
+  lockedBooking: BookingRow,
+  payment: PaymentRow,
+  now: Date,
+): Promise<void> {
+  const canReinstate =
+    lockedBooking.status === 'expired' &&
+    !payment.splitShareId &&
+    payment.amountPaise >= lockedBooking.advancePaise;
+  const booking = canReinstate
+    ? await reinstateHold(transaction, lockedBooking, now)
+    : lockedBooking;
+  await listWalletOwnersForUpdate(transaction, booking.userId);
+
+  const unpaidPaise = await getUnpaidPaise(transaction, booking, payment);
+  if (unpaidPaise > 0)
+    await failCompetingAttempts(transaction, booking, payment, now);
+  const walletDebitPaise = await collectWalletDebit(
+    transaction,
+    booking,
+    payment,
+    { unpaidPaise, now },
+  );
+  await markPaymentSucceeded(
+    transaction,
+    { ...payment, walletDebitPaise },
+    now,
+  );
+
+  const receivedPaise = payment.amountPaise + walletDebitPaise;
+  const appliedPaise = Math.min(receivedPaise, unpaidPaise);
+  const surplusPaise = receivedPaise - appliedPaise;
+  if (appliedPaise > 0) {
+    if (payment.splitShareId)
+      await markSharePaid(transaction, payment.splitShareId, payment.id);
+    await awardCashback(transaction, booking, payment, { surplusPaise, now });
+    await creditBooking(transaction, booking, appliedPaise, now);
+  }
+  if (surplusPaise > 0) {
+    const isLate =
+      booking.status === 'expired' || booking.status === 'cancelled';
+    await createAutomaticRefund(transaction, booking, {
+      reason: isLate ? 'late_payment' : 'surplus',
+      amountPaise: surplusPaise,
+      paymentId: payment.id,
+      now,
+    });
+  }
+  await publishBookingChange(transaction, booking);
+}
+
+async function getUnpaidPaise(
+  transaction: Transaction,
+  booking: BookingRow,
+  payment: PaymentRow,
+): Promise<number> {
+  // Staff can record more than the advance in one payment.
+  if (isRecordedMethod(payment.method)) return booking.duePaise;
+  const share = await findSplitShare(transaction, payment.splitShareId);
+  return calculateUnpaidPaise(booking, payment.purpose, share);
+}
+
+/** Another open attempt for the same amount would now collect it a second time. */
+function failCompetingAttempts(
+  transaction: Transaction,
+  booking: BookingRow,
+  payment: PaymentRow,
+  now: Date,
+): Promise<void> {
+  return failOpenAttempts(
+    transaction,
+    booking,
+    now,
+    (attempt) =>
+      attempt.id !== payment.id &&
+      attempt.splitShareId === payment.splitShareId,
+  );
+}
+
+/** A failed attempt's debit was restored; this takes what is needed and still there. */
+async function collectWalletDebit(
+  transaction: Transaction,
+  booking: BookingRow,
+  payment: PaymentRow,
+  { unpaidPaise, now }: { unpaidPaise: number; now: Date },
+): Promise<number> {
+  if (payment.status === 'created') return payment.walletDebitPaise;
+  if (!booking.userId) return 0;
+  return debitAvailableBalance(transaction, {
+    userId: booking.userId,
+    amountPaise: clamp(
+      unpaidPaise - payment.amountPaise,
+      0,
+      payment.walletDebitPaise,
+    ),
+    reason: 'late_redeem',
+    refId: payment.id,
+    bookingId: booking.id,
+    createdAt: now,
+  });
+}
+
+async function awardCashback(
+  transaction: Transaction,
+  booking: BookingRow,
+  payment: PaymentRow,
+  { surplusPaise, now }: { surplusPaise: number; now: Date },
+): Promise<void> {
+  if (
+    !booking.userId ||
+    payment.settledMethod !== 'upi' ||
+    isLinkMethod(payment.method)
+  )
+    return;
+  await applyWalletEntry(transaction, {
+    userId: booking.userId,
+    amountPaise: calculateCashbackPaise(
+      Math.max(0, payment.amountPaise - surplusPaise),
+    ),
+    reason: 'upi_cashback',
+    refId: payment.id,
+    bookingId: booking.id,
+    createdAt: now,
+  });
+}
+
+async function creditBooking(
+  transaction: Transaction,
+  booking: BookingRow,
+  amountPaise: number,
+  now: Date,
+): Promise<void> {
+  const amounts = await addPaidAmount(transaction, booking.id, amountPaise);
+  const status = getStatusAfterPayment({ ...booking, ...amounts });
+  if (status === booking.status) return;
+
+  await recordStage(transaction, booking, { status, changedAt: now });
+  if (booking.status !== 'pending_payment') return;
+  await expireOpenShares(transaction, booking.id);
+  await failOpenAttempts(transaction, booking, now);
+  await awardReferral(transaction, booking, now);
+}
+
+/** A payment never moves a stage backwards. */
+function getStatusAfterPayment({
+  status,
+  duePaise,
+  paidPaise,
+  advancePaise,
+}: BookingRow): BookingStatus {
+  if (status !== 'pending_payment' && status !== 'advance_paid') return status;
+  if (duePaise === 0) return 'fully_paid';
+  return paidPaise >= advancePaise ? 'advance_paid' : status;
+}

@@ -1,0 +1,103 @@
+import type { Context } from '../../../context.ts';
+import {
+  renderNoticePage,
+  renderPage,
+  type HtmlPage,
+  type Notice,
+} from '../../../http/htmlPages.ts';
+import {
+  formatCalendarDate,
+  formatIndiaTime,
+} from '../../../utils/calendarDates.ts';
+import { formatRupees } from '../../../utils/money.ts';
+import { hasHoldEnded } from '../../bookings/holds.ts';
+import type { BookingRow } from '../../bookings/queries.ts';
+import { buildOptionalPicture } from '../../media/pictures.ts';
+import { getAmountDue } from '../amountDue.ts';
+import type { SplitShareRow } from './queries.ts';
+
+export interface LinkTarget {
+  booking: BookingRow;
+  share?: SplitShareRow;
+}
+
+const LABEL_BY_PURPOSE = { advance: 'Advance', balance: 'Balance' };
+
+/** Says why a link cannot be paid; undefined when it can. */
+export function getClosedLinkNotice(
+  { booking, share }: LinkTarget,
+  now: Date,
+): Notice | undefined {
+  const title = booking.packageTitle;
+  if (booking.status === 'cancelled') {
+    return {
+      tone: 'warning',
+      title: 'This booking was cancelled',
+      message: `There is nothing to pay for ${title}. Any refund goes back to the account that paid.`,
+    };
+  }
+  if (booking.status === 'expired' || hasHoldEnded(booking, now)) {
+    return {
+      tone: 'warning',
+      title: 'This link has expired',
+      message: `The seats on ${title} are no longer held. Anyone who paid gets their money back in 5 to 7 working days.`,
+    };
+  }
+  if (share?.status === 'paid') {
+    return {
+      tone: 'success',
+      title: 'Your share is paid',
+      message: `Thank you. We received your ${formatRupees(share.amountPaise)} for ${title}.`,
+    };
+  }
+  if (share?.status === 'expired') {
+    return {
+      tone: 'warning',
+      title: 'This share is no longer needed',
+      message: `The advance for ${title} was paid or split another way. If you paid here, you get your money back.`,
+    };
+  }
+  if (booking.duePaise === 0) {
+    return {
+      tone: 'success',
+      title: 'Fully paid',
+      message: `Thank you. Nothing more is due for ${title}.`,
+    };
+  }
+  return undefined;
+}
+
+export function renderPaymentLinkPage(
+  { config, clock }: Context,
+  target: LinkTarget,
+  form: { payerName?: string; errorMessage?: string },
+): HtmlPage {
+  const now = clock.now();
+  const notice = getClosedLinkNotice(target, now);
+  if (notice) return renderNoticePage(notice);
+
+  const { booking, share } = target;
+  const { purpose, duePaise } = getAmountDue(booking, now, share);
+  const imageUrl =
+    buildOptionalPicture(config, booking.coverImageId)?.cardUrl ?? null;
+  const amount = formatRupees(duePaise);
+  const hasDeadline = hasHoldEnded(booking, booking.holdExpiresAt);
+  return renderPage('payment-link', {
+    title: booking.packageTitle,
+    preview: {
+      description: `Pay ${amount} securely. No app needed.`,
+      imageUrl,
+    },
+    imageUrl,
+    dates: `${formatCalendarDate(booking.startDate)} to ${formatCalendarDate(booking.endDate)}`,
+    code: booking.code,
+    amountLabel: share ? 'Your share' : LABEL_BY_PURPOSE[purpose],
+    amount,
+    amountPaise: duePaise,
+    paidAmount:
+      !share && booking.paidPaise > 0 ? formatRupees(booking.paidPaise) : null,
+    deadline: hasDeadline ? formatIndiaTime(booking.holdExpiresAt) : null,
+    payerName: form.payerName ?? '',
+    errorMessage: form.errorMessage ?? null,
+  });
+}

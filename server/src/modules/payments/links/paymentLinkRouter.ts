@@ -1,0 +1,84 @@
+import express, { Router } from 'express';
+import { z } from 'zod';
+import type { Context } from '../../../context.ts';
+import { NotFoundError, RequestError } from '../../../http/errors.ts';
+import { handlePageError, sendPage } from '../../../http/htmlPages.ts';
+import { personNameSchema } from '../../../http/inputSchemas.ts';
+import { parseInput } from '../../../http/parseInput.ts';
+import { createRateLimiter } from '../../../http/rateLimiter.ts';
+import { isSecretToken } from '../../../utils/randomCodes.ts';
+import { findBooking } from '../../bookings/queries.ts';
+import { buildCheckoutUrl } from '../paymentUrls.ts';
+import { startAttempt } from '../startAttempt.ts';
+import { renderPaymentLinkPage, type LinkTarget } from './paymentLinkPage.ts';
+import { findPaymentLink, findSplitShare } from './queries.ts';
+
+const ATTEMPTS_PER_MINUTE = 20;
+const FAILURE_MESSAGE = "That payment didn't go through. You can try again.";
+
+const formSchema = z.object({
+  payerName: z.string().default(''),
+  amountPaise: z.coerce.number().optional(),
+});
+
+async function getLinkTarget(
+  { pool }: Context,
+  token: string,
+): Promise<LinkTarget> {
+  const link = isSecretToken(token) && (await findPaymentLink(pool, token));
+  const booking = link && (await findBooking(pool, link.bookingId));
+  if (!link || !booking) throw new NotFoundError('payment link');
+  return { booking, share: await findSplitShare(pool, link.splitShareId) };
+}
+
+/** The page on which someone without the app or an account pays. */
+export function createPaymentLinkRouter(context: Context): Router {
+  const attemptLimiter = createRateLimiter(ATTEMPTS_PER_MINUTE);
+  const router = Router();
+
+  router.get('/:token', async (request, response) => {
+    const target = await getLinkTarget(context, request.params.token);
+    const errorMessage =
+      request.query.result === 'failed' ? FAILURE_MESSAGE : undefined;
+    sendPage(
+      response,
+      renderPaymentLinkPage(context, target, { errorMessage }),
+    );
+  });
+
+  router.post('/:token', express.urlencoded(), async (request, response) => {
+    const target = await getLinkTarget(context, request.params.token);
+    const { payerName, amountPaise } = parseInput(
+      formSchema,
+      request.body ?? {},
+    );
+    try {
+      await attemptLimiter.consume(request.params.token);
+      const payment = await startAttempt(context, target.booking, {
+        bookingId: target.booking.id,
+        method: target.share ? 'split_share' : 'link',
+        splitShareId: target.share?.id ?? null,
+        payerName: parseInput(personNameSchema, payerName),
+        expectedAmountPaise: amountPaise,
+        walletDebitPaise: 0,
+        createdBy: null,
+      });
+      response.redirect(
+        303,
+        buildCheckoutUrl(context.config, payment.checkoutToken),
+      );
+    } catch (error) {
+      if (!(error instanceof RequestError)) throw error;
+      response.status(error.status);
+      sendPage(
+        response,
+        renderPaymentLinkPage(context, target, {
+          payerName,
+          errorMessage: error.message,
+        }),
+      );
+    }
+  });
+
+  return Router().use('/pay', router, handlePageError);
+}

@@ -1,0 +1,142 @@
+import {
+  queryOneRow,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  writeOneRow,
+  writeRows,
+  type Database,
+} from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import type { SplitShare } from './schemas.ts';
+
+export interface SplitShareRow extends Omit<SplitShare, 'url'> {
+  token: string;
+}
+
+export interface PaymentLink {
+  token: string;
+  bookingId: string;
+  splitShareId: string | null;
+}
+
+const selectShares = sql`
+  SELECT id, split_shares.booking_id, payer_phone, amount_paise, payment_id, status, token
+  FROM split_shares JOIN payment_links ON split_share_id = id`;
+
+export async function findSplitShare(
+  database: Database,
+  shareId: string | null,
+): Promise<SplitShareRow | undefined> {
+  if (!shareId) return undefined;
+  return queryOptionalRow(database, sql`${selectShares} WHERE id = ${shareId}`);
+}
+
+export function listCurrentShares(
+  database: Database,
+  bookingId: string,
+): Promise<SplitShareRow[]> {
+  return queryRows(
+    database,
+    sql`
+      ${selectShares}
+      WHERE split_shares.booking_id = ${bookingId} AND NOT replaced ORDER BY position`,
+  );
+}
+
+export function insertSplitShare(
+  transaction: Transaction,
+  share: Pick<
+    SplitShareRow,
+    'bookingId' | 'payerPhone' | 'amountPaise' | 'token'
+  >,
+  position: number,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      WITH share AS (
+        INSERT INTO split_shares (booking_id, position, payer_phone, amount_paise, status)
+        VALUES (${share.bookingId}, ${position}, ${share.payerPhone}, ${share.amountPaise}, 'open')
+        RETURNING id, booking_id
+      )
+      INSERT INTO payment_links (token, booking_id, split_share_id)
+      SELECT ${share.token}, booking_id, id FROM share`,
+  );
+}
+
+export async function markSharesReplaced(
+  transaction: Transaction,
+  bookingId: string,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`
+      UPDATE split_shares SET status = 'expired', replaced = true
+      WHERE booking_id = ${bookingId}`,
+  );
+}
+
+export function markSharePaid(
+  transaction: Transaction,
+  shareId: string,
+  paymentId: string,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      UPDATE split_shares SET status = 'paid', payment_id = ${paymentId}
+      WHERE id = ${shareId} AND status = 'open'`,
+  );
+}
+
+export async function expireOpenShares(
+  transaction: Transaction,
+  bookingId: string,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`
+      UPDATE split_shares SET status = 'expired'
+      WHERE booking_id = ${bookingId} AND status = 'open'`,
+  );
+}
+
+export function findPaymentLink(
+  database: Database,
+  token: string,
+): Promise<PaymentLink | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT token, booking_id, split_share_id FROM payment_links WHERE token = ${token}`,
+  );
+}
+
+export function getLinkToken(
+  database: Database,
+  { bookingId, splitShareId }: Omit<PaymentLink, 'token'>,
+): Promise<{ token: string }> {
+  const condition = splitShareId
+    ? sql`split_share_id = ${splitShareId}`
+    : sql`split_share_id IS NULL AND booking_id = ${bookingId}`;
+  return queryOneRow(
+    database,
+    sql`SELECT token FROM payment_links WHERE ${condition}`,
+  );
+}
+
+/** Keeps the existing token, so that a link already sent stays valid. */
+export function upsertBookingLink(
+  database: Database,
+  bookingId: string,
+  token: string,
+): Promise<{ token: string }> {
+  return queryOneRow(
+    database,
+    sql`
+      INSERT INTO payment_links (token, booking_id) VALUES (${token}, ${bookingId})
+      ON CONFLICT (booking_id) WHERE split_share_id IS NULL
+        DO UPDATE SET token = payment_links.token
+      RETURNING token`,
+  );
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { mobilePhoneSchema, paiseSchema } from '../../../http/inputSchemas.ts';
+
+const SHARE_COUNT_MESSAGE = 'Split the advance between 2 and 5 people.';
+
+export const splitShareSchema = z
+  .object({
+    id: z.string(),
+    bookingId: z.string(),
+    payerPhone: z.string(),
+    amountPaise: z.int(),
+    paymentId: z.string().nullable(),
+    status: z.enum(['open', 'paid', 'expired']),
+    url: z.string(),
+  })
+  .meta({ id: 'SplitShare' });
+
+export type SplitShare = z.output<typeof splitShareSchema>;
+
+export const splitRequestSchema = z
+  .object({
+    shares: z
+      .array(
+        z.object({
+          payerPhone: mobilePhoneSchema,
+          amountPaise: paiseSchema.min(100, 'A share is at least ₹1.'),
+        }),
+      )
+      .min(2, SHARE_COUNT_MESSAGE)
+      .max(5, SHARE_COUNT_MESSAGE)
+      .superRefine((shares, context) => {
+        const phones = shares.map((share) => share.payerPhone);
+        const repeatIndex = phones.findIndex(
+          (phone, index) => phones.indexOf(phone) < index,
+        );
+        if (repeatIndex === -1) return;
+        context.addIssue({
+          code: 'custom',
+          path: [repeatIndex, 'payerPhone'],
+          message: 'This number already has a share.',
+        });
+      }),
+  })
+  .meta({ id: 'SplitRequest' });
+
+export type SplitRequest = z.output<typeof splitRequestSchema>;

@@ -1,0 +1,55 @@
+import { floorPercentToPaisa, formatRupees } from '../../utils/money.ts';
+import {
+  calculateCashbackPaise,
+  WALLET_LIMIT_PCT,
+} from '../rewards/rewardRules.ts';
+import {
+  EMI_MONTH_OPTIONS,
+  recordedMethodSchema,
+  type MethodOffers,
+  type PaymentSummary,
+  type RecordedPayment,
+} from './schemas.ts';
+
+export const MIN_CHARGE_PAISE = 100;
+export const ATTEMPT_LIFETIME_MINUTES = 30;
+
+const MAX_UPI_PAISE = 1_00_000_00;
+const MIN_EMI_PAISE = 3_000_00;
+
+export function buildMethodOffers(amountPaise: number): MethodOffers {
+  return {
+    amountPaise,
+    upiCashbackPaise: calculateCashbackPaise(amountPaise),
+    upiUnavailableReason:
+      amountPaise > MAX_UPI_PAISE
+        ? `UPI is for payments up to ${formatRupees(MAX_UPI_PAISE)}`
+        : null,
+    emiPlans: EMI_MONTH_OPTIONS.map((months) => ({
+      months,
+      monthlyPaise: Math.ceil(amountPaise / months),
+    })),
+    emiUnavailableReason:
+      amountPaise < MIN_EMI_PAISE
+        ? `EMI is for payments of ${formatRupees(MIN_EMI_PAISE)} or more`
+        : null,
+  };
+}
+
+/** Leaves at least the gateway's minimum to charge. */
+export function calculateWalletLimitPaise(balancePaise: number): number {
+  return Math.min(
+    floorPercentToPaisa(balancePaise, WALLET_LIMIT_PCT),
+    balancePaise - MIN_CHARGE_PAISE,
+  );
+}
+
+export function isRecordedMethod(
+  method: PaymentSummary['method'],
+): method is RecordedPayment['method'] {
+  return recordedMethodSchema.safeParse(method).success;
+}
+
+export function isLinkMethod(method: PaymentSummary['method']): boolean {
+  return method === 'split_share' || method === 'link';
+}

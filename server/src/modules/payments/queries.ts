@@ -1,0 +1,196 @@
+import {
+  queryOneRow,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  writeOneRow,
+  type Database,
+} from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import type { PaymentOutcome, PaymentSummary } from './schemas.ts';
+
+export interface PaymentRow extends PaymentSummary {
+  splitShareId: string | null;
+  checkoutToken: string;
+  idempotencyKey: string | null;
+  createdBy: string | null;
+}
+
+export interface NewPayment extends Omit<
+  PaymentRow,
+  'status' | 'settledMethod'
+> {
+  reference?: string;
+}
+
+const paymentColumns = sql`
+  id, booking_id, purpose, split_share_id, payer_name, amount_paise,
+  wallet_debit_paise, method, settled_method, emi_months, provider_ref,
+  checkout_token, status, idempotency_key, created_by, created_at`;
+
+export function insertPayment(
+  transaction: Transaction,
+  payment: NewPayment,
+): Promise<PaymentRow> {
+  return queryOneRow(
+    transaction,
+    sql`
+      INSERT INTO payments (
+        id, booking_id, purpose, split_share_id, payer_name, amount_paise,
+        wallet_debit_paise, method, emi_months, provider_ref, checkout_token, status,
+        reference, idempotency_key, created_by, created_at, next_check_at
+      ) VALUES (
+        ${payment.id}, ${payment.bookingId}, ${payment.purpose}, ${payment.splitShareId},
+        ${payment.payerName}, ${payment.amountPaise}, ${payment.walletDebitPaise},
+        ${payment.method}, ${payment.emiMonths}, ${payment.providerRef},
+        ${payment.checkoutToken}, 'created', ${payment.reference},
+        ${payment.idempotencyKey}, ${payment.createdBy},
+        ${payment.createdAt}, ${payment.createdAt}
+      )
+      RETURNING ${paymentColumns}`,
+  );
+}
+
+export function getPaymentForUpdate(
+  transaction: Transaction,
+  paymentId: string,
+): Promise<PaymentRow> {
+  return queryOneRow(
+    transaction,
+    sql`SELECT ${paymentColumns} FROM payments WHERE id = ${paymentId} FOR NO KEY UPDATE`,
+  );
+}
+
+export type PaymentOutcomeRow = PaymentRow &
+  Pick<PaymentOutcome, 'cashbackPaise' | 'refundedPaise'>;
+
+export function findPaymentOutcome(
+  database: Database,
+  paymentId: string,
+): Promise<PaymentOutcomeRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT ${paymentColumns},
+        (
+          SELECT coalesce(sum(amount_paise), 0)::bigint FROM wallet_entries
+          WHERE booking_id = payments.booking_id AND ref_id = payments.id::text
+            AND reason = 'upi_cashback'
+        ) AS cashback_paise,
+        (
+          SELECT coalesce(sum(amount_paise), 0)::bigint FROM refund_allocations
+          WHERE payment_id = payments.id
+        ) AS refunded_paise
+      FROM payments WHERE id = ${paymentId}`,
+  );
+}
+
+export function findPaymentByProviderRef(
+  database: Database,
+  providerRef: string,
+): Promise<PaymentRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT ${paymentColumns} FROM payments WHERE provider_ref = ${providerRef}`,
+  );
+}
+
+export function findPaymentByCheckoutToken(
+  database: Database,
+  token: string,
+): Promise<PaymentRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT ${paymentColumns} FROM payments WHERE checkout_token = ${token}`,
+  );
+}
+
+export function findPaymentByIdempotencyKey(
+  database: Database,
+  bookingId: string,
+  idempotencyKey: string,
+): Promise<PaymentRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT ${paymentColumns} FROM payments
+      WHERE booking_id = ${bookingId} AND idempotency_key = ${idempotencyKey}`,
+  );
+}
+
+export function listOpenAttempts(
+  database: Database,
+  bookingId: string,
+): Promise<PaymentRow[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${paymentColumns} FROM payments
+      WHERE booking_id = ${bookingId} AND status = 'created' ORDER BY id`,
+  );
+}
+
+export function listOpenAttemptsCreatedBefore(
+  database: Database,
+  cutoff: Date,
+): Promise<PaymentRow[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${paymentColumns} FROM payments
+      WHERE status = 'created' AND created_at <= ${cutoff}`,
+  );
+}
+
+export function markPaymentFailed(
+  transaction: Transaction,
+  paymentId: string,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`UPDATE payments SET status = 'failed' WHERE id = ${paymentId} AND status = 'created'`,
+  );
+}
+
+export function markPaymentSucceeded(
+  transaction: Transaction,
+  payment: PaymentRow,
+  now: Date,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      UPDATE payments
+      SET status = 'succeeded', succeeded_at = ${now}, next_check_at = NULL,
+        amount_paise = ${payment.amountPaise},
+        wallet_debit_paise = ${payment.walletDebitPaise},
+        settled_method = ${payment.settledMethod}, emi_months = ${payment.emiMonths}
+      WHERE id = ${payment.id} AND status IN ('created', 'failed')`,
+  );
+}
+
+/**
+ * Returns payments that are due for a check and schedules their next one. The
+ * interval is a quarter of the payment's age; the last check is after 3 days.
+ */
+export function claimPaymentsToReconcile(
+  database: Database,
+  now: Date,
+  limit: number,
+): Promise<PaymentRow[]> {
+  return queryRows(
+    database,
+    sql`
+      WITH due AS MATERIALIZED (
+        SELECT id AS due_id, ${now} - created_at AS age FROM payments
+        WHERE next_check_at <= ${now}
+        ORDER BY next_check_at LIMIT ${limit}
+        FOR NO KEY UPDATE SKIP LOCKED
+      )
+      UPDATE payments
+      SET next_check_at = CASE WHEN age < interval '3 days'
+        THEN ${now}::timestamptz + greatest(age / 4, interval '30 seconds') END
+      FROM due WHERE id = due_id
+      RETURNING ${paymentColumns}`,
+  );
+}

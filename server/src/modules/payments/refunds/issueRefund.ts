@@ -1,0 +1,91 @@
+import type { Transaction } from '../../../database/transaction.ts';
+import { enqueueJob } from '../../../jobs/jobQueue.ts';
+import { formatRupees } from '../../../utils/money.ts';
+import type { BookingRow } from '../../bookings/queries.ts';
+import { notifyUser } from '../../notifications/sendPush.ts';
+import { applyWalletEntry } from '../../rewards/wallet.ts';
+import {
+  insertAllocation,
+  listRefundablePayments,
+  type RefundablePayment,
+} from './allocationQueries.ts';
+import { planAllocations } from './planAllocations.ts';
+import {
+  insertRequestedRefund,
+  markRefundApproved,
+  type Approval,
+  type RefundRow,
+} from './queries.ts';
+import { refreshRefundStatus } from './refreshRefundStatus.ts';
+import { sendRefundJob } from './sendRefund.ts';
+
+/**
+ * Starts returning a requested refund from `payments`. The caller has locked the
+ * booking, and takes the amount off `paidPaise` if it was counted there.
+ */
+export async function issueRefund(
+  transaction: Transaction,
+  booking: BookingRow,
+  refund: RefundRow,
+  { payments, ...approval }: Approval & { payments: RefundablePayment[] },
+): Promise<void> {
+  const now = approval.approvedAt;
+  await markRefundApproved(transaction, refund, approval);
+
+  const allocations = planAllocations(
+    payments,
+    refund.amountPaise,
+    booking.userId !== null,
+  );
+  for (const allocation of allocations) {
+    const { id } = await insertAllocation(transaction, refund.id, allocation);
+    if (allocation.destination !== 'wallet' || !booking.userId) continue;
+    await applyWalletEntry(transaction, {
+      userId: booking.userId,
+      amountPaise: allocation.amountPaise,
+      reason: 'refund',
+      refId: id,
+      bookingId: booking.id,
+      createdAt: now,
+    });
+  }
+
+  if (allocations.some(({ destination }) => destination === 'gateway')) {
+    await enqueueJob(transaction, sendRefundJob, { refundId: refund.id });
+    await notifyUser(transaction, booking.userId, {
+      title: 'Refund on its way',
+      body: `We're returning ${formatRupees(refund.amountPaise)} for ${booking.packageTitle}.`,
+      path: `bookings/${booking.id}`,
+    });
+  }
+  await refreshRefundStatus(transaction, booking, refund.id, now);
+}
+
+interface AutomaticRefund {
+  reason: 'late_payment' | 'surplus' | 'incomplete_advance';
+  amountPaise: number;
+  /** Restricts the refund to one payment. */
+  paymentId?: string;
+  now: Date;
+}
+
+/** A refund that needs no approval, of money that has earned no rewards. */
+export async function createAutomaticRefund(
+  transaction: Transaction,
+  booking: BookingRow,
+  { reason, amountPaise, paymentId, now }: AutomaticRefund,
+): Promise<void> {
+  const refund = await insertRequestedRefund(transaction, {
+    bookingId: booking.id,
+    policyAmountPaise: amountPaise,
+    rewardDeductionPaise: 0,
+    reason,
+    createdAt: now,
+  });
+  const payments = await listRefundablePayments(transaction, booking.id);
+  await issueRefund(transaction, booking, refund, {
+    payments: payments.filter(({ id }) => !paymentId || id === paymentId),
+    approvedBy: null,
+    approvedAt: now,
+  });
+}

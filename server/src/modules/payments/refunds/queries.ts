@@ -1,0 +1,116 @@
+import {
+  queryOneRow,
+  queryOptionalRow,
+  sql,
+  writeOneRow,
+  type Database,
+} from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import type { Refund } from './schemas.ts';
+
+export type RefundRow = Omit<Refund, 'allocations'>;
+
+const refundColumns = sql`
+  id, booking_id, amount_paise, policy_amount_paise, reward_deduction_paise,
+  reason, status, note, approved_at, completed_at, created_at`;
+
+/** A row of `refunds` as a Refund in JSON. */
+export const refundJson = sql`
+  json_build_object(
+    'id', refunds.id, 'bookingId', refunds.booking_id,
+    'amountPaise', refunds.amount_paise, 'policyAmountPaise', refunds.policy_amount_paise,
+    'rewardDeductionPaise', refunds.reward_deduction_paise, 'reason', refunds.reason,
+    'status', refunds.status, 'note', refunds.note, 'approvedAt', refunds.approved_at,
+    'completedAt', refunds.completed_at, 'createdAt', refunds.created_at,
+    'allocations', ARRAY(
+      SELECT json_build_object(
+        'destination', destination, 'status', status, 'amountPaise', sum(amount_paise)
+      )
+      FROM refund_allocations WHERE refund_id = refunds.id
+      GROUP BY destination, status ORDER BY destination, status
+    )
+  )`;
+
+export function findRefund(
+  database: Database,
+  refundId: string,
+): Promise<RefundRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT ${refundColumns} FROM refunds WHERE id = ${refundId}`,
+  );
+}
+
+export function insertRequestedRefund(
+  transaction: Transaction,
+  refund: Pick<
+    RefundRow,
+    | 'bookingId'
+    | 'policyAmountPaise'
+    | 'rewardDeductionPaise'
+    | 'reason'
+    | 'createdAt'
+  >,
+): Promise<RefundRow> {
+  return queryOneRow(
+    transaction,
+    sql`
+      INSERT INTO refunds (
+        booking_id, amount_paise, policy_amount_paise, reward_deduction_paise,
+        reason, status, created_at
+      ) VALUES (
+        ${refund.bookingId}, ${refund.policyAmountPaise - refund.rewardDeductionPaise},
+        ${refund.policyAmountPaise}, ${refund.rewardDeductionPaise},
+        ${refund.reason}, 'requested', ${refund.createdAt}
+      )
+      RETURNING ${refundColumns}`,
+  );
+}
+
+export interface Approval {
+  /** Null for an automatic refund. */
+  approvedBy: string | null;
+  approvedAt: Date;
+}
+
+export function markRefundApproved(
+  transaction: Transaction,
+  refund: RefundRow,
+  approval: Approval,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      UPDATE refunds
+      SET status = 'processing', amount_paise = ${refund.amountPaise},
+        reward_deduction_paise = ${refund.rewardDeductionPaise}, note = ${refund.note},
+        approved_by = ${approval.approvedBy}, approved_at = ${approval.approvedAt}
+      WHERE id = ${refund.id} AND status = 'requested'`,
+  );
+}
+
+/** Derives the status from the allocations; resolves to the refund if it changed. */
+export function updateRefundStatus(
+  transaction: Transaction,
+  refundId: string,
+  now: Date,
+): Promise<RefundRow | undefined> {
+  return queryOptionalRow(
+    transaction,
+    sql`
+      WITH derived AS (
+        SELECT CASE
+          WHEN bool_or(status = 'failed') THEN 'failed'
+          WHEN bool_or(status = 'processing') THEN 'processing'
+          ELSE 'succeeded'
+        END AS new_status
+        FROM refund_allocations WHERE refund_id = ${refundId}
+      )
+      UPDATE refunds
+      SET status = new_status,
+        completed_at = CASE WHEN new_status = 'succeeded' THEN ${now}::timestamptz END
+      FROM derived
+      WHERE id = ${refundId} AND status NOT IN ('requested', new_status)
+      RETURNING ${refundColumns}`,
+  );
+}

@@ -1,0 +1,74 @@
+import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/inputSchemas.ts';
+import { bookingSchema } from '../bookings/schemas.ts';
+import { createPayment } from './createPayment.ts';
+import { getPaymentOptions } from './getPaymentOptions.ts';
+import { pollPayment } from './pollPayment.ts';
+import { recordPayment } from './recordPayment.ts';
+import {
+  paymentOptionsSchema,
+  paymentOutcomeSchema,
+  paymentRequestSchema,
+  paymentSchema,
+  recordedPaymentSchema,
+} from './schemas.ts';
+
+export const paymentRoutes: Route[] = [
+  defineRoute({
+    operationId: 'getPaymentOptions',
+    summary: 'Get the amount due now and the ways to pay it',
+    method: 'get',
+    path: '/bookings/:id/payment-options',
+    access: 'user',
+    tags: ['Bookings', 'Rewards'],
+    params: idParamsSchema,
+    response: paymentOptionsSchema,
+    handle: (context, { session, params }) =>
+      getPaymentOptions(context, session, params.id),
+  }),
+  defineRoute({
+    operationId: 'createPayment',
+    summary: 'Start a payment of the unpaid advance, or else of the balance',
+    method: 'post',
+    path: '/payments',
+    access: 'user',
+    tags: ['Bookings', 'Rewards'],
+    acceptsIdempotencyKey: true,
+    body: paymentRequestSchema,
+    status: 201,
+    response: paymentSchema,
+    handle: (context, { session, body, idempotencyKey }) =>
+      createPayment(context, session, { ...body, idempotencyKey }),
+  }),
+  defineRoute({
+    operationId: 'getPayment',
+    summary: 'Get a payment, after asking the gateway about an unsettled one',
+    method: 'get',
+    path: '/payments/:id',
+    access: 'user',
+    tags: ['Bookings'],
+    params: idParamsSchema,
+    response: paymentOutcomeSchema,
+    handle: (context, { session, params }) =>
+      pollPayment(context, session, params.id),
+  }),
+  defineRoute({
+    operationId: 'recordPayment',
+    summary: 'Record cash, a bank transfer or a direct UPI payment',
+    method: 'post',
+    path: '/staff/bookings/:id/payments',
+    access: 'staff',
+    tags: ['Bookings'],
+    acceptsIdempotencyKey: true,
+    params: idParamsSchema,
+    body: recordedPaymentSchema,
+    status: 201,
+    response: bookingSchema,
+    handle: (context, { session, params, body, idempotencyKey }) =>
+      recordPayment(context, session, {
+        ...body,
+        bookingId: params.id,
+        idempotencyKey,
+      }),
+  }),
+];

@@ -1,0 +1,193 @@
+import { randomUUID } from 'node:crypto';
+import { isEqual } from 'es-toolkit';
+import type { Context } from '../../context.ts';
+import type { Database } from '../../database/query.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
+import { ConflictError, UnavailableError } from '../../http/errors.ts';
+import type {
+  GatewayMethod,
+  OrderRequest,
+} from '../../integrations/payments/paymentGateway.ts';
+import { formatRupees } from '../../utils/money.ts';
+import { generateSecretToken } from '../../utils/randomCodes.ts';
+import { getBookingForUpdate } from '../bookings/access.ts';
+import type { BookingRow } from '../bookings/queries.ts';
+import { debitAvailableBalance } from '../rewards/wallet.ts';
+import { getAmountDue } from './amountDue.ts';
+import { failOpenAttempts, findRepeatedPayment } from './attempts.ts';
+import { findSplitShare } from './links/queries.ts';
+import {
+  buildMethodOffers,
+  calculateWalletLimitPaise,
+} from './paymentRules.ts';
+import { insertPayment, type PaymentRow } from './queries.ts';
+
+export interface AttemptRequest {
+  bookingId: string;
+  method: GatewayMethod;
+  emiMonths?: number;
+  walletDebitPaise: number;
+  expectedAmountPaise?: number;
+  splitShareId: string | null;
+  payerName: string;
+  createdBy: string | null;
+  idempotencyKey?: string;
+}
+
+type Charge = Pick<PaymentRow, 'purpose' | 'amountPaise'>;
+
+/**
+ * Creates the gateway's order, then stores the attempt under the booking's lock.
+ * An order whose attempt is not stored has no checkout page, so nobody can pay it.
+ */
+export async function startAttempt(
+  context: Context,
+  booking: BookingRow,
+  request: AttemptRequest,
+): Promise<PaymentRow> {
+  const { pool, clock } = context;
+  const earlierPayment = await findRepeatedPayment(pool, request);
+  if (earlierPayment) return earlierPayment;
+
+  const paymentId = randomUUID();
+  const charge = await calculateCharge(pool, booking, request, clock.now());
+  const providerRef = await createOrder(context, {
+    paymentId,
+    bookingId: booking.id,
+    amountPaise: charge.amountPaise,
+    method: request.method,
+    emiMonths: request.emiMonths,
+  });
+
+  return runInTransaction(pool, async (transaction) => {
+    const now = clock.now();
+    const lockedBooking = await getBookingForUpdate(transaction, booking.id);
+    const concurrentPayment = await findRepeatedPayment(transaction, request);
+    if (concurrentPayment) return concurrentPayment;
+
+    const currentCharge = await calculateCharge(
+      transaction,
+      lockedBooking,
+      request,
+      now,
+    );
+    if (!isEqual(currentCharge, charge))
+      throw createAmountChangedError(currentCharge);
+
+    await failOpenAttempts(
+      transaction,
+      lockedBooking,
+      now,
+      (attempt) => attempt.splitShareId === request.splitShareId,
+    );
+    const payment = await insertPayment(transaction, {
+      ...request,
+      ...charge,
+      id: paymentId,
+      providerRef,
+      emiMonths: request.emiMonths ?? null,
+      checkoutToken: generateSecretToken(),
+      idempotencyKey: request.idempotencyKey ?? null,
+      createdAt: now,
+    });
+    await debitWallet(transaction, lockedBooking, payment);
+    return payment;
+  });
+}
+
+async function calculateCharge(
+  database: Database,
+  booking: BookingRow,
+  request: AttemptRequest,
+  now: Date,
+): Promise<Charge> {
+  const share = await findSplitShare(database, request.splitShareId);
+  const { purpose, duePaise } = getAmountDue(booking, now, share);
+  const charge = { purpose, amountPaise: duePaise - request.walletDebitPaise };
+
+  const { expectedAmountPaise = charge.amountPaise } = request;
+  if (expectedAmountPaise !== charge.amountPaise)
+    throw createAmountChangedError(charge);
+  if (request.walletDebitPaise > 0 && purpose === 'advance') {
+    throw new ConflictError(
+      'wallet_not_allowed',
+      'Your wallet can pay part of a balance, but not an advance.',
+    );
+  }
+  const walletLimitPaise = calculateWalletLimitPaise(duePaise);
+  if (request.walletDebitPaise > walletLimitPaise) {
+    throw new ConflictError(
+      'wallet_limit',
+      `Your wallet can pay up to ${formatRupees(walletLimitPaise)} of this balance.`,
+    );
+  }
+  assertMethodAvailable(request.method, charge.amountPaise);
+  return charge;
+}
+
+function assertMethodAvailable(
+  method: GatewayMethod,
+  amountPaise: number,
+): void {
+  const { upiUnavailableReason, emiUnavailableReason } =
+    buildMethodOffers(amountPaise);
+  if (method === 'upi' && upiUnavailableReason) {
+    throw new ConflictError('method_unavailable', upiUnavailableReason);
+  }
+  if (method === 'emi' && emiUnavailableReason) {
+    throw new ConflictError('method_unavailable', emiUnavailableReason);
+  }
+}
+
+function createAmountChangedError({
+  purpose,
+  amountPaise,
+}: Charge): ConflictError {
+  return new ConflictError(
+    'amount_changed',
+    `A payment has just reached this booking. The ${purpose} to pay is now ${formatRupees(amountPaise)}.`,
+  );
+}
+
+async function createOrder(
+  { paymentGateway }: Context,
+  order: OrderRequest,
+): Promise<string> {
+  try {
+    return (await paymentGateway.createOrder(order)).providerRef;
+  } catch (error) {
+    throw new UnavailableError(
+      "The payment service isn't answering. No money was taken. Please try again.",
+      error,
+    );
+  }
+}
+
+async function debitWallet(
+  transaction: Transaction,
+  booking: BookingRow,
+  payment: PaymentRow,
+): Promise<void> {
+  if (payment.walletDebitPaise === 0) return;
+  if (!booking.userId) {
+    throw new Error(
+      `debitWallet: booking has no userId (bookingId=${booking.id})`,
+    );
+  }
+  const debitPaise = await debitAvailableBalance(transaction, {
+    userId: booking.userId,
+    amountPaise: payment.walletDebitPaise,
+    reason: 'redeem',
+    refId: payment.id,
+    bookingId: booking.id,
+    createdAt: payment.createdAt,
+  });
+  if (debitPaise === payment.walletDebitPaise) return;
+  throw new ConflictError(
+    'wallet_too_low',
+    `Your wallet holds only ${formatRupees(debitPaise)}.`,
+  );
+}

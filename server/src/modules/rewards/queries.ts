@@ -1,0 +1,130 @@
+import {
+  empty,
+  queryRows,
+  sql,
+  writeOneRow,
+  writeRows,
+  type Database,
+} from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
+import type { CalendarDate } from '../../utils/calendarDates.ts';
+import type { WalletEntry } from './schemas.ts';
+
+export interface NewWalletEntry extends Omit<
+  WalletEntry,
+  'id' | 'packageTitle'
+> {
+  bookingId: string | null;
+}
+
+/** Changes the ledger and the balance together. False when the entry exists. */
+export async function insertWalletEntry(
+  transaction: Transaction,
+  entry: NewWalletEntry,
+): Promise<boolean> {
+  const rowCount = await writeRows(
+    transaction,
+    sql`
+      WITH entry AS (
+        INSERT INTO wallet_entries
+          (user_id, amount_paise, reason, ref_id, booking_id, created_at)
+        VALUES (
+          ${entry.userId}, ${entry.amountPaise}, ${entry.reason},
+          ${entry.refId}, ${entry.bookingId}, ${entry.createdAt}
+        )
+        ON CONFLICT (user_id, reason, ref_id) DO NOTHING
+        RETURNING user_id, amount_paise
+      )
+      UPDATE users SET wallet_paise = wallet_paise + entry.amount_paise
+      FROM entry WHERE users.id = entry.user_id`,
+  );
+  return rowCount === 1;
+}
+
+export interface WalletOwner {
+  id: string;
+  isErased: boolean;
+}
+
+/** Locks the wallets that one booking can change: the user's and their referrer's. */
+export function listWalletOwnersForUpdate(
+  transaction: Transaction,
+  userId: string | null,
+): Promise<WalletOwner[]> {
+  return queryRows(
+    transaction,
+    sql`
+      SELECT id, erased_at IS NOT NULL AS is_erased FROM users
+      WHERE id IN (${userId}, (SELECT referred_by FROM users WHERE id = ${userId}))
+      ORDER BY id FOR NO KEY UPDATE`,
+  );
+}
+
+export function listBookingRewards(
+  database: Database,
+  bookingId: string,
+): Promise<NewWalletEntry[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT user_id, amount_paise, reason, ref_id, booking_id, created_at
+      FROM wallet_entries
+      WHERE booking_id = ${bookingId} AND reason IN ('upi_cashback', 'referral')
+      ORDER BY id`,
+  );
+}
+
+/** A referrer's entry has no package title: the booking is their friend's. */
+export function listWalletEntries(
+  database: Database,
+  userId: string,
+  beforeId?: string,
+): Promise<WalletEntry[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT entries.id::text, user_id, amount_paise, reason, ref_id, created_at,
+        (
+          SELECT packages.title FROM bookings
+          JOIN departures ON departures.id = bookings.departure_id
+          JOIN packages ON packages.id = departures.package_id
+          WHERE bookings.id = entries.booking_id AND bookings.user_id = entries.user_id
+        ) AS package_title
+      FROM wallet_entries AS entries
+      WHERE user_id = ${userId} ${beforeId ? sql`AND entries.id < ${beforeId}` : empty}
+      ORDER BY entries.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+}
+
+export function insertCheckIn(
+  transaction: Transaction,
+  checkIn: { userId: string; date: CalendarDate; streakCount: number },
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      WITH check_in AS (
+        INSERT INTO check_ins (user_id, date)
+        VALUES (${checkIn.userId}, ${checkIn.date})
+        RETURNING user_id, date
+      )
+      UPDATE users
+      SET streak_count = ${checkIn.streakCount}, last_checkin_date = check_in.date
+      FROM check_in WHERE users.id = check_in.user_id`,
+  );
+}
+
+export function listCheckInsOfMonth(
+  database: Database,
+  userId: string,
+  dateInMonth: CalendarDate,
+): Promise<{ date: CalendarDate }[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT date FROM check_ins, date_trunc('month', ${dateInMonth}::timestamp) AS month
+      WHERE user_id = ${userId} AND date >= month AND date < month + interval '1 month'
+      ORDER BY date`,
+  );
+}

@@ -1,0 +1,16 @@
+import { floorPercentToPaisa } from '../../utils/money.ts';
+
+export const REFERRAL_REWARD_PAISE = 500_00;
+export const STREAK_REWARD_PAISE = 50_00;
+export const STREAK_REWARD_DAY = 7;
+export const WALLET_LIMIT_PCT = 10;
+
+const CASHBACK_PCT = 2;
+const MAX_CASHBACK_PAISE = 500_00;
+
+export function calculateCashbackPaise(upiAmountPaise: number): number {
+  return Math.min(
+    floorPercentToPaisa(upiAmountPaise, CASHBACK_PCT),
+    MAX_CASHBACK_PAISE,
+  );
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+export const walletEntrySchema = z
+  .object({
+    id: z.string(),
+    userId: z.string(),
+    amountPaise: z.int(),
+    reason: z
+      .enum([
+        'referral',
+        'upi_cashback',
+        'streak',
+        'redeem',
+        'redeem_reversal',
+        'late_redeem',
+        'cashback_reversal',
+        'referral_reversal',
+        'refund',
+        'forfeit',
+      ])
+      .meta({ id: 'WalletReason' }),
+    refId: z.string(),
+    packageTitle: z.string().nullable(),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'WalletEntry' });
+
+export type WalletEntry = z.output<typeof walletEntrySchema>;
+
+export const rewardsSchema = z
+  .object({
+    walletPaise: z.int(),
+    walletLimitPct: z.int(),
+    referralCode: z.string(),
+    referralRewardPaise: z.int(),
+    streakCount: z.int().meta({ description: '0 once a day has been missed.' }),
+    lastCheckinDate: z.iso.date().nullable(),
+    streakRewardDay: z.int(),
+    streakRewardPaise: z.int(),
+  })
+  .meta({ id: 'Rewards' });
+
+export type Rewards = z.output<typeof rewardsSchema>;

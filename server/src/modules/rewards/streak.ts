@@ -1,0 +1,52 @@
+import type { Context } from '../../context.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { ConflictError } from '../../http/errors.ts';
+import {
+  countDaysBetween,
+  toIndiaDate,
+  type CalendarDate,
+} from '../../utils/calendarDates.ts';
+import { getUser, getUserForUpdate } from '../users/queries.ts';
+import type { User } from '../users/schemas.ts';
+import { insertCheckIn } from './queries.ts';
+import { STREAK_REWARD_DAY, STREAK_REWARD_PAISE } from './rewardRules.ts';
+import { applyWalletEntry } from './wallet.ts';
+
+export function getCurrentStreakCount(user: User, today: CalendarDate): number {
+  if (!user.lastCheckinDate) return 0;
+  return countDaysBetween(user.lastCheckinDate, today) <= 1
+    ? user.streakCount
+    : 0;
+}
+
+export function checkInUser(
+  { pool, clock }: Context,
+  userId: string,
+): Promise<User> {
+  const now = clock.now();
+  const today = toIndiaDate(now);
+
+  return runInTransaction(pool, async (transaction) => {
+    const user = await getUserForUpdate(transaction, userId);
+    if (user.lastCheckinDate && user.lastCheckinDate >= today) {
+      throw new ConflictError(
+        'already_checked_in',
+        "You've already checked in today. Come back tomorrow.",
+      );
+    }
+
+    const streakCount = getCurrentStreakCount(user, today) + 1;
+    await insertCheckIn(transaction, { userId, date: today, streakCount });
+    if (streakCount === STREAK_REWARD_DAY) {
+      await applyWalletEntry(transaction, {
+        userId,
+        amountPaise: STREAK_REWARD_PAISE,
+        reason: 'streak',
+        refId: today,
+        bookingId: null,
+        createdAt: now,
+      });
+    }
+    return getUser(transaction, userId);
+  });
+}

@@ -1,0 +1,42 @@
+import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { getUser } from './queries.ts';
+import {
+  signInRequestSchema,
+  signInResultSchema,
+  userSchema,
+} from './schemas.ts';
+import { revokeSession } from './sessions.ts';
+import { signInUser } from './signInUser.ts';
+
+export const userRoutes: Route[] = [
+  defineRoute({
+    operationId: 'signIn',
+    summary: 'Exchange a Google or Apple ID token for a session',
+    method: 'post',
+    path: '/auth/google',
+    access: 'public',
+    tags: [],
+    body: signInRequestSchema,
+    response: signInResultSchema,
+    handle: (context, { body }) => signInUser(context, body),
+  }),
+  defineRoute({
+    operationId: 'signOut',
+    summary: 'Revoke the current session',
+    method: 'delete',
+    path: '/auth/session',
+    access: 'user',
+    tags: [],
+    handle: (context, { session }) => revokeSession(context, session),
+  }),
+  defineRoute({
+    operationId: 'getMe',
+    summary: 'Get the signed-in user',
+    method: 'get',
+    path: '/me',
+    access: 'user',
+    tags: ['Me'],
+    response: userSchema,
+    handle: ({ pool }, { session }) => getUser(pool, session.userId),
+  }),
+];

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { createTextSchema } from '../../http/inputSchemas.ts';
+
+export const themeSchema = z
+  .enum(['system', 'light', 'dark'])
+  .meta({ id: 'ThemePreference' });
+
+export const userSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    phone: z.string().nullable(),
+    email: z.string(),
+    role: z.enum(['traveller', 'staff']),
+    referralCode: z.string(),
+    referredBy: z.string().nullable(),
+    theme: themeSchema,
+    notificationsEnabled: z.boolean(),
+    walletPaise: z.int(),
+    streakCount: z.int(),
+    lastCheckinDate: z.iso.date().nullable(),
+    deletedRequestedAt: z.date().nullable(),
+  })
+  .meta({ id: 'User' });
+
+export type User = z.output<typeof userSchema>;
+
+export const signInRequestSchema = z
+  .object({
+    idToken: createTextSchema(8192).min(1),
+    referralCode: createTextSchema(40).toUpperCase().optional(),
+    nonce: createTextSchema(200).optional(),
+    name: createTextSchema(80).optional().meta({
+      description: 'Apple gives the name to the app, not in the token.',
+    }),
+    authorizationCode: createTextSchema(1024).optional().meta({
+      description: "Apple's code, for revocation at account deletion.",
+    }),
+  })
+  .meta({ id: 'SignInRequest' });
+
+export type SignInRequest = z.output<typeof signInRequestSchema>;
+
+export const signInResultSchema = z
+  .object({
+    token: z.string(),
+    user: userSchema,
+    referralOutcome: z.enum(['none', 'applied', 'existing_user']),
+  })
+  .meta({ id: 'SignInResult' });
+
+export type SignInResult = z.output<typeof signInResultSchema>;

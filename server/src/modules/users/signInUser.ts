@@ -1,0 +1,125 @@
+import type { Context } from '../../context.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
+import {
+  InvalidInputError,
+  UnauthorizedError,
+  UnavailableError,
+} from '../../http/errors.ts';
+import type { VerifiedIdentity } from '../../integrations/identity/identityVerifier.ts';
+import { generateReadableCode } from '../../utils/randomCodes.ts';
+import {
+  findUserByIdentityForUpdate,
+  findUserByReferralCode,
+  insertIdentity,
+  insertUser,
+  updateIdentityRefreshToken,
+} from './queries.ts';
+import type { SignInRequest, SignInResult, User } from './schemas.ts';
+import { createSession } from './sessions.ts';
+
+const REFERRAL_CODE_LENGTH = 8;
+const DEFAULT_NAME = 'Traveller';
+
+export async function signInUser(
+  context: Context,
+  request: SignInRequest,
+): Promise<SignInResult> {
+  const identity = await verifyIdentity(context, request);
+  const now = context.clock.now();
+
+  const result = await runInTransaction(context.pool, async (transaction) => {
+    const existingUser = await findUserByIdentityForUpdate(
+      transaction,
+      identity,
+    );
+    const user =
+      existingUser ?? (await createUser(transaction, identity, request, now));
+    return {
+      token: await createSession(transaction, user.id, now),
+      user,
+      referralOutcome: getReferralOutcome(request, existingUser),
+    };
+  });
+
+  if (identity.provider === 'apple' && request.authorizationCode) {
+    await storeAppleRefreshToken(context, identity, request.authorizationCode);
+  }
+  return result;
+}
+
+async function verifyIdentity(
+  { identityVerifier }: Context,
+  { idToken, nonce }: SignInRequest,
+): Promise<VerifiedIdentity> {
+  const identity = await identityVerifier
+    .verifyIdToken(idToken, nonce)
+    .catch((error: unknown) => {
+      throw new UnavailableError(
+        "We couldn't check your sign-in just now. Please try again.",
+        error,
+      );
+    });
+  if (identity) return identity;
+  throw new UnauthorizedError(
+    "We couldn't verify that account. Please sign in again.",
+  );
+}
+
+async function createUser(
+  transaction: Transaction,
+  identity: VerifiedIdentity,
+  request: SignInRequest,
+  now: Date,
+): Promise<User> {
+  const profile = {
+    name: identity.name || request.name || DEFAULT_NAME,
+    email: identity.email ?? '',
+    referredBy: await resolveReferrerId(transaction, request.referralCode),
+  };
+  let user: User | undefined;
+  while (!user) {
+    const referralCode = generateReadableCode(REFERRAL_CODE_LENGTH);
+    user = await insertUser(transaction, { ...profile, referralCode }, now);
+  }
+  await insertIdentity(transaction, identity, user.id);
+  return user;
+}
+
+async function resolveReferrerId(
+  transaction: Transaction,
+  referralCode: string | undefined,
+): Promise<string | null> {
+  if (!referralCode) return null;
+  const referrer = await findUserByReferralCode(transaction, referralCode);
+  if (referrer) return referrer.id;
+  throw new InvalidInputError({
+    referralCode:
+      "That referral code isn't valid. Check it, or leave it empty.",
+  });
+}
+
+function getReferralOutcome(
+  request: SignInRequest,
+  existingUser: User | undefined,
+): SignInResult['referralOutcome'] {
+  if (!request.referralCode) return 'none';
+  return existingUser ? 'existing_user' : 'applied';
+}
+
+/** A failure does not refuse the sign-in: the next sign-in brings a new code. */
+async function storeAppleRefreshToken(
+  { identityVerifier, pool, logger }: Context,
+  identity: VerifiedIdentity,
+  authorizationCode: string,
+): Promise<void> {
+  try {
+    const refreshToken =
+      await identityVerifier.exchangeAppleCode(authorizationCode);
+    await updateIdentityRefreshToken(pool, identity, refreshToken);
+  } catch (error) {
+    logger.warn({ err: error }, 'Apple authorization code exchange failed');
+  }
+}
