@@ -1,0 +1,100 @@
+import { join } from 'node:path';
+import type { Pool } from 'pg';
+import { z } from 'zod';
+import {
+  queryOneRow,
+  sql,
+  writeOneRow,
+  writeRows,
+} from '../src/database/query.ts';
+import { renderPage } from '../src/http/htmlPages.ts';
+import type {
+  PaymentGateway,
+  Verification,
+} from '../src/integrations/payments/paymentGateway.ts';
+import { isLinkMethod } from '../src/modules/payments/paymentRules.ts';
+import { formatRupees } from '../src/utils/money.ts';
+
+const TEMPLATE_DIRECTORY = join(import.meta.dirname, 'templates');
+
+export const orderResultSchema = z.object({
+  status: z.enum(['succeeded', 'failed']),
+  /** Set when the payer changed the method at checkout. */
+  method: z.string().optional(),
+});
+
+export interface FakePaymentGateway extends PaymentGateway {
+  /** Records the result at the gateway without telling the server. */
+  setOrderResult(
+    providerRef: string,
+    result: z.output<typeof orderResultSchema>,
+  ): Promise<void>;
+}
+
+/** Orders end as `setOrderResult` says; refunds succeed at once. */
+export function createFakePaymentGateway(pool: Pool): FakePaymentGateway {
+  return {
+    async setOrderResult(providerRef, { status, method }) {
+      await writeRows(
+        pool,
+        sql`
+          UPDATE dev.gateway_orders
+          SET status = ${status}, method = coalesce(${method}, method)
+          WHERE provider_ref = ${providerRef} AND status <> 'succeeded'`,
+      );
+    },
+
+    async createOrder({ paymentId, amountPaise, method, emiMonths }) {
+      const providerRef = `order_${paymentId.replaceAll('-', '')}`;
+      const usedMethod = isLinkMethod(method) ? 'upi' : method;
+      await writeOneRow(
+        pool,
+        sql`
+          INSERT INTO dev.gateway_orders (provider_ref, amount_paise, method, emi_months)
+          VALUES (${providerRef}, ${amountPaise}, ${usedMethod}, ${emiMonths})`,
+      );
+      return { providerRef };
+    },
+
+    verify: (providerRef) =>
+      queryOneRow<Verification>(
+        pool,
+        sql`
+          SELECT status, amount_paise, method, emi_months
+          FROM dev.gateway_orders WHERE provider_ref = ${providerRef}`,
+      ),
+
+    async createRefund({ idempotencyKey, providerRef, amountPaise }) {
+      const refundRef = `refund_${idempotencyKey}`;
+      await writeRows(
+        pool,
+        sql`
+          INSERT INTO dev.gateway_refunds (refund_ref, provider_ref, amount_paise)
+          VALUES (${refundRef}, ${providerRef}, ${amountPaise})
+          ON CONFLICT DO NOTHING`,
+      );
+      return { refundRef, status: 'succeeded' };
+    },
+
+    getRefundStatus: () => Promise.resolve('succeeded'),
+
+    renderCheckoutPage: (request) =>
+      renderPage(
+        'fake-checkout',
+        {
+          ...request,
+          title: 'Test payment',
+          amount: formatRupees(request.amountPaise),
+        },
+        TEMPLATE_DIRECTORY,
+      ),
+
+    isCallbackValid: () => true,
+
+    // The fake's webhook body is the order's reference.
+    parseWebhook: (rawBody) => ({
+      kind: 'payment',
+      providerRef: encodeURIComponent(rawBody.toString()),
+    }),
+  };
+}

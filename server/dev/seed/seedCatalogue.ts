@@ -1,0 +1,135 @@
+import { join } from 'node:path';
+import { memoize, range } from 'es-toolkit';
+import type { Context } from '../../src/context.ts';
+import { createDeparture } from '../../src/modules/catalogue/createDeparture.ts';
+import { createPackage } from '../../src/modules/catalogue/createPackage.ts';
+import { updateDestinationImage } from '../../src/modules/catalogue/destinationQueries.ts';
+import { packageInputSchema } from '../../src/modules/catalogue/staffSchemas.ts';
+import { storeImage } from '../../src/modules/media/storeImage.ts';
+import {
+  addCalendarDays,
+  toIndiaDate,
+  type CalendarDate,
+} from '../../src/utils/calendarDates.ts';
+import type { DemoPackage } from './packages/demoPackage.ts';
+import { groupPackages } from './packages/group.ts';
+import { honeymoonPackages } from './packages/honeymoon.ts';
+import { soloPackages } from './packages/solo.ts';
+import { yatraPackages } from './packages/yatra.ts';
+
+export const ARTWORK_DIRECTORY = join(import.meta.dirname, 'artwork');
+
+const SATURDAY = 6;
+const DEPARTURES_PER_PACKAGE = 10;
+
+const ARTWORK_BY_DESTINATION = {
+  srinagar: 'srinagar-tulip-garden',
+  'dal-lake': 'dal-lake-sunrise',
+  gulmarg: 'gulmarg-gondola',
+  pahalgam: 'pahalgam-lidder-river',
+  sonmarg: 'sonmarg-glacier',
+  doodhpathri: 'doodhpathri-meadow',
+  'gurez-valley': 'gurez-habba-khatoon',
+  'amarnath-cave': 'amarnath-cave',
+};
+
+export interface DemoCatalogue {
+  getPackageId(title: string): string;
+  /** Stores a picture of the artwork directory once, and returns its id. */
+  storeArtwork: (name: string) => Promise<string>;
+}
+
+function listStartDates(
+  { seasonMonths }: DemoPackage,
+  today: CalendarDate,
+): CalendarDate[] {
+  return range(10, 375)
+    .map((dayOffset) => addCalendarDays(today, dayOffset))
+    .filter((date) => new Date(date).getUTCDay() === SATURDAY)
+    .filter(
+      (date) =>
+        seasonMonths?.includes(new Date(date).getUTCMonth() + 1) ?? true,
+    )
+    .slice(0, DEPARTURES_PER_PACKAGE);
+}
+
+async function seedPackage(
+  context: Context,
+  demoPackage: DemoPackage,
+  storeArtwork: DemoCatalogue['storeArtwork'],
+): Promise<string> {
+  const artworkNames = new Set([
+    demoPackage.cover,
+    ...demoPackage.itinerary.map(([, , artwork]) => artwork),
+  ]);
+  const itinerary = demoPackage.itinerary.map(
+    async ([title, text, artwork], index) => ({
+      day: index + 1,
+      title,
+      text,
+      imageId: await storeArtwork(artwork),
+    }),
+  );
+  const input = packageInputSchema.parse({
+    ...demoPackage,
+    days: itinerary.length,
+    itinerary: await Promise.all(itinerary),
+    images: await Promise.all(
+      [...artworkNames].map((name) => storeArtwork(name)),
+    ),
+    active: true,
+  });
+  const { id: packageId } = await createPackage(context, input);
+
+  for (const startDate of listStartDates(
+    demoPackage,
+    toIndiaDate(context.clock.now()),
+  )) {
+    await createDeparture(context, {
+      packageId,
+      startDate,
+      seatsTotal: demoPackage.seatsTotal,
+      fixedGroup: demoPackage.category === 'group',
+    });
+  }
+  return packageId;
+}
+
+export async function seedCatalogue(context: Context): Promise<DemoCatalogue> {
+  const storeArtwork = memoize((name: string) =>
+    storeImage(context.config, join(ARTWORK_DIRECTORY, `${name}.webp`)),
+  );
+  await Promise.all(
+    Object.entries(ARTWORK_BY_DESTINATION).map(
+      async ([destinationId, artwork]) =>
+        updateDestinationImage(
+          context.pool,
+          destinationId,
+          await storeArtwork(artwork),
+        ),
+    ),
+  );
+
+  const idsByTitle = new Map<string, string>();
+  for (const demoPackage of [
+    ...honeymoonPackages,
+    ...yatraPackages,
+    ...soloPackages,
+    ...groupPackages,
+  ]) {
+    idsByTitle.set(
+      demoPackage.title,
+      await seedPackage(context, demoPackage, storeArtwork),
+    );
+  }
+
+  return {
+    storeArtwork,
+    getPackageId(title) {
+      const packageId = idsByTitle.get(title);
+      if (!packageId)
+        throw new Error(`getPackageId: unknown package (title=${title})`);
+      return packageId;
+    },
+  };
+}

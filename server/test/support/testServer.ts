@@ -1,0 +1,104 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { inject, onTestFinished } from 'vitest';
+import { createDevContext } from '../../dev/devContext.ts';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  replaceDatabaseName,
+} from '../../dev/devDatabase.ts';
+import { createDevRouter } from '../../dev/devRouter.ts';
+import { parseConfig } from '../../src/config.ts';
+import { createServer } from '../../src/createServer.ts';
+import { updateUserRole } from '../../src/modules/users/queries.ts';
+import { createApiClient, readBody } from './apiClient.ts';
+
+/** 1 March 2027, 10:00 in India. The clock moves only when a test moves it. */
+const TEST_START_TIME = '2027-03-01T04:30:00Z';
+
+export async function createTestDatabase() {
+  const templateUrl = inject('templateUrl');
+  const name = `pamposh_test_${randomBytes(8).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(templateUrl, name);
+  await createDatabaseIfMissing(databaseUrl, templateUrl);
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
+}
+
+export async function createTemporaryDirectory() {
+  const directory = await mkdtemp(join(tmpdir(), 'pamposh-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  return directory;
+}
+
+/**
+ * Starts a server on a new database, for the current test. `environment` overrides
+ * configuration variables, and the other options replace parts of the context.
+ */
+export async function startTestServer({
+  environment = {},
+  ...contextOverrides
+} = {}) {
+  const config = parseConfig({
+    DATABASE_URL: environment.DATABASE_URL ?? (await createTestDatabase()),
+    MEDIA_DIRECTORY: await createTemporaryDirectory(),
+    PUBLIC_BASE_URL: 'https://pamposh.test',
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    ...environment,
+  });
+  const context = {
+    ...createDevContext(config, { now: () => new Date(TEST_START_TIME) }),
+    ...contextOverrides,
+  };
+  const runBackgroundWork = () => server.runBackgroundWorkOnce();
+  const server = createServer(context, [
+    createDevRouter(context, runBackgroundWork),
+  ]);
+  const url = `http://127.0.0.1:${await server.listen()}`;
+  onTestFinished(() => server.close());
+
+  const guest = createApiClient(url);
+
+  async function signIn(email = 'aarav.sharma@example.com', request = {}) {
+    const { token, user } = await readBody(
+      guest.post('/auth/google', { idToken: `fake:${email}`, ...request }),
+    );
+    return { ...createApiClient(url, token), token, user };
+  }
+
+  async function signInStaff(email = 'staff@example.com') {
+    const staff = await signIn(email);
+    await updateUserRole(context.pool, staff.user.id, 'staff');
+    return staff;
+  }
+
+  /** Moves the clock, then runs the scheduled tasks and the queued jobs. */
+  async function advanceClock(durationSeconds: number) {
+    context.clock.advance(durationSeconds);
+    await runBackgroundWork();
+  }
+
+  function advanceClockTo(isoInstant: string) {
+    return advanceClock(
+      (Date.parse(isoInstant) - context.clock.now().getTime()) / 1000,
+    );
+  }
+
+  return {
+    url,
+    context,
+    guest,
+    signIn,
+    signInStaff,
+    advanceClock,
+    advanceClockTo,
+    runBackgroundWork,
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
