@@ -1,14 +1,28 @@
 import type { ServerModule } from '../serverModule.ts';
+import { accountsModule } from './accounts/index.ts';
+import { advisoriesModule } from './advisories/index.ts';
 import { bookingsModule } from './bookings/index.ts';
 import { cancellationsModule } from './cancellations/index.ts';
 import { catalogueModule } from './catalogue/index.ts';
+import { chatModule } from './chat/index.ts';
+import { checklistsModule } from './checklists/index.ts';
+import { dealsModule } from './deals/index.ts';
 import { healthModule } from './health/index.ts';
 import { mediaModule } from './media/index.ts';
 import { notificationsModule } from './notifications/index.ts';
+import { operationsModule } from './operations/index.ts';
 import { operatorModule } from './operator/index.ts';
 import { paymentsModule } from './payments/index.ts';
+import { receiptsModule } from './receipts/index.ts';
+import { reelsModule } from './reels/index.ts';
+import { reschedulingModule } from './rescheduling/index.ts';
+import { reviewsModule } from './reviews/index.ts';
 import { rewardsModule } from './rewards/index.ts';
 import { usersModule } from './users/index.ts';
+import { vouchersModule } from './vouchers/index.ts';
+import { waitlistModule } from './waitlist/index.ts';
+import { weatherModule } from './weather/index.ts';
+import { wishlistModule } from './wishlist/index.ts';
 
 export const modules: ServerModule[] = [
   healthModule,
@@ -21,4 +35,18 @@ export const modules: ServerModule[] = [
   cancellationsModule,
   rewardsModule,
   notificationsModule,
+  weatherModule,
+  receiptsModule,
+  dealsModule,
+  reelsModule,
+  wishlistModule,
+  chatModule,
+  reviewsModule,
+  accountsModule,
+  operationsModule,
+  vouchersModule,
+  advisoriesModule,
+  reschedulingModule,
+  checklistsModule,
+  waitlistModule,
 ];
