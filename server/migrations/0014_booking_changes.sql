@@ -1,0 +1,9 @@
+-- Changes to a booking other than its stage and money, for the activity list.
+CREATE TABLE booking_changes (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  booking_id uuid NOT NULL REFERENCES bookings,
+  description text NOT NULL,
+  changed_by uuid NOT NULL REFERENCES users,
+  changed_at timestamptz(3) NOT NULL
+);
+CREATE INDEX ON booking_changes (booking_id, id);

@@ -1,0 +1,22 @@
+import { sql, writeOneRow } from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
+
+export interface BookingChange {
+  bookingId: string;
+  /** Shown to staff. It outlives account erasure, so it holds no name or phone. */
+  description: string;
+  changedBy: string;
+  changedAt: Date;
+}
+
+export function recordBookingChange(
+  transaction: Transaction,
+  { bookingId, description, changedBy, changedAt }: BookingChange,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      INSERT INTO booking_changes (booking_id, description, changed_by, changed_at)
+      VALUES (${bookingId}, ${description}, ${changedBy}, ${changedAt})`,
+  );
+}
