@@ -1,0 +1,109 @@
+import type { Pool } from 'pg';
+
+/** Each query returns the rows that violate its invariant. */
+const QUERY_BY_INVARIANT = {
+  'seats_booked equals the travellers of the live bookings': `
+    SELECT departures.id, seats_booked, sum(travellers) AS travellers
+    FROM departures LEFT JOIN bookings
+      ON departure_id = departures.id AND bookings.status NOT IN ('cancelled', 'expired')
+    GROUP BY departures.id HAVING seats_booked <> coalesce(sum(travellers), 0)`,
+
+  'wallet_paise equals the sum of the ledger': `
+    SELECT users.id, wallet_paise, sum(amount_paise) AS ledger_paise
+    FROM users LEFT JOIN wallet_entries ON user_id = users.id
+    GROUP BY users.id HAVING wallet_paise <> coalesce(sum(amount_paise), 0)`,
+
+  'paid_paise equals the settled payments minus the approved refunds': `
+    SELECT id, paid_paise, received_paise, refunded_paise FROM bookings,
+      LATERAL (
+        SELECT coalesce(sum(amount_paise + wallet_debit_paise), 0) AS received_paise
+        FROM payments WHERE booking_id = bookings.id AND status IN ('succeeded', 'refunded')
+      ) AS received,
+      LATERAL (
+        SELECT coalesce(sum(amount_paise), 0) AS refunded_paise
+        FROM refunds WHERE booking_id = bookings.id AND status <> 'requested'
+      ) AS refunded
+    WHERE paid_paise <> received_paise - refunded_paise`,
+
+  'the booking status agrees with paid_paise': `
+    SELECT id, status, paid_paise FROM bookings WHERE CASE status
+      WHEN 'pending_payment' THEN paid_paise >= advance_paise
+      WHEN 'advance_paid' THEN paid_paise < advance_paise OR due_paise = 0
+      WHEN 'fully_paid' THEN due_paise > 0
+      WHEN 'expired' THEN paid_paise > 0
+    END`,
+
+  'the ledger holds the wallet debit of each payment that has not failed': `
+    SELECT payments.id, status, wallet_debit_paise, sum(entries.amount_paise) AS ledger_paise
+    FROM payments LEFT JOIN wallet_entries AS entries
+      ON ref_id = payments.id::text AND reason IN ('redeem', 'redeem_reversal', 'late_redeem')
+    GROUP BY payments.id
+    HAVING coalesce(-sum(entries.amount_paise), 0)
+      <> CASE status WHEN 'failed' THEN 0 ELSE wallet_debit_paise END`,
+
+  'an advance, share or balance has at most one open attempt': `
+    SELECT booking_id, split_share_id FROM payments WHERE status = 'created'
+    GROUP BY booking_id, split_share_id HAVING count(*) > 1`,
+
+  'only a booking that awaits its advance has open shares': `
+    SELECT split_shares.id FROM split_shares JOIN bookings ON bookings.id = booking_id
+    WHERE split_shares.status = 'open' AND bookings.status <> 'pending_payment'`,
+
+  'a reversal never exceeds its reward': `
+    SELECT user_id, ref_id FROM wallet_entries
+    WHERE reason IN ('upi_cashback', 'cashback_reversal', 'referral', 'referral_reversal')
+    GROUP BY user_id, ref_id HAVING sum(amount_paise) < 0`,
+
+  'the allocations of an approved refund sum to its amount': `
+    SELECT refunds.id, refunds.amount_paise, sum(allocations.amount_paise) AS allocated_paise
+    FROM refunds LEFT JOIN refund_allocations AS allocations ON refund_id = refunds.id
+    GROUP BY refunds.id
+    HAVING coalesce(sum(allocations.amount_paise), 0)
+      <> CASE refunds.status WHEN 'requested' THEN 0 ELSE refunds.amount_paise END`,
+
+  'the refund status agrees with its allocations': `
+    SELECT refunds.id, refunds.status
+    FROM refunds JOIN refund_allocations AS allocations ON refund_id = refunds.id
+    GROUP BY refunds.id
+    HAVING (refunds.status = 'succeeded') <> bool_and(allocations.status = 'succeeded')
+      OR (refunds.status = 'failed') <> bool_or(allocations.status = 'failed')`,
+
+  'the allocations of a payment never exceed what it received': `
+    SELECT payments.id, source, sum(allocations.amount_paise) AS allocated_paise
+    FROM payments JOIN refund_allocations AS allocations ON payment_id = payments.id
+    GROUP BY payments.id, source
+    HAVING payments.status IN ('created', 'failed') OR sum(allocations.amount_paise)
+      > CASE source WHEN 'charge' THEN payments.amount_paise ELSE wallet_debit_paise END`,
+
+  'the gateway captured exactly the settled payments': `
+    SELECT provider_ref, payments.status, orders.status AS gateway_status
+    FROM dev.gateway_orders AS orders JOIN payments USING (provider_ref)
+    WHERE (orders.status = 'succeeded') <> (payments.status IN ('succeeded', 'refunded'))
+      OR orders.amount_paise <> payments.amount_paise`,
+
+  'the gateway refunded exactly the succeeded gateway allocations': `
+    SELECT provider_ref, allocated_paise, refunded_paise
+    FROM (
+      SELECT provider_ref, sum(allocations.amount_paise) AS allocated_paise
+      FROM refund_allocations AS allocations JOIN payments ON payments.id = payment_id
+      WHERE destination = 'gateway' AND allocations.status = 'succeeded'
+      GROUP BY provider_ref
+    ) AS allocated FULL JOIN (
+      SELECT provider_ref, sum(amount_paise) AS refunded_paise
+      FROM dev.gateway_refunds GROUP BY provider_ref
+    ) AS refunded USING (provider_ref)
+    WHERE allocated_paise IS DISTINCT FROM refunded_paise`,
+};
+
+/**
+ * Returns one message for each row in which seats, wallets or money disagree. An
+ * order that succeeded at the fake gateway and is not yet settled counts as one.
+ */
+export async function findReconciliationErrors(pool: Pool): Promise<string[]> {
+  const errors: string[] = [];
+  for (const [invariant, query] of Object.entries(QUERY_BY_INVARIANT)) {
+    const { rows } = await pool.query(query);
+    errors.push(...rows.map((row) => `${invariant}: ${JSON.stringify(row)}`));
+  }
+  return errors;
+}
