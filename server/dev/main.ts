@@ -6,6 +6,7 @@ import { closeOnSignal, runEntryPoint } from '../src/startup.ts';
 import { createDevContext } from './devContext.ts';
 import { devDatabaseUrl, prepareDevDatabase } from './devDatabase.ts';
 import { createDevRouter } from './devRouter.ts';
+import { fixtureWeatherProvider } from './fixtureWeatherProvider.ts';
 import { getLanAddress } from './lanAddress.ts';
 import { seedEmptyDatabase } from './seed/seedDatabase.ts';
 
@@ -21,7 +22,10 @@ await runEntryPoint(async () => {
   });
   await prepareDevDatabase(config.databaseUrl);
 
-  const context = createDevContext(config);
+  const context = {
+    ...createDevContext(config),
+    weatherProvider: fixtureWeatherProvider,
+  };
   await seedEmptyDatabase(context, {
     includeDemoData: process.env.SEED_DEMO_DATA !== 'false',
   });
