@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../serverModule.ts';
+import { receiptRoutes } from './routes.ts';
 
-export const receiptsModule: ServerModule = {};
+export const receiptsModule: ServerModule = { routes: receiptRoutes };
