@@ -1,3 +1,9 @@
+-- A generated column cannot call array_to_string, which is immutable only for text.
+CREATE FUNCTION build_booking_search_text(code text, phone text, names text[])
+RETURNS text LANGUAGE sql IMMUTABLE AS $$
+  SELECT lower(translate(array_to_string(ARRAY[code, phone] || names, ' '), '-.''’', ''))
+$$;
+
 CREATE TABLE bookings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   code text NOT NULL UNIQUE,
@@ -10,6 +16,9 @@ CREATE TABLE bookings (
   -- Set only for a package with age limits.
   traveller_ages integer[],
   lead_phone text NOT NULL,
+  search_text text NOT NULL GENERATED ALWAYS AS (
+    build_booking_search_text(code, lead_phone, traveller_names)
+  ) STORED,
   price_per_person_paise bigint NOT NULL,
   discount_paise bigint NOT NULL,
   total_paise bigint NOT NULL CHECK (total_paise > 0),
@@ -41,6 +50,10 @@ CREATE INDEX ON bookings (user_id, created_at, id);
 CREATE INDEX ON bookings (created_at, id);
 CREATE INDEX ON bookings (departure_id);
 CREATE INDEX ON bookings (hold_expires_at) WHERE status = 'pending_payment';
+CREATE INDEX ON bookings (status, created_at, id);
+CREATE INDEX ON bookings (balance_due_date) INCLUDE (due_paise)
+  WHERE due_paise > 0 AND paid_paise > 0 AND (status <> 'pending_payment' OR source = 'staff');
+CREATE INDEX ON bookings USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE booking_stages (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -49,6 +62,10 @@ CREATE TABLE booking_stages (
   -- Null when a payment or a scheduled task caused the change.
   changed_by uuid REFERENCES users,
   reason text,
-  changed_at timestamptz(3) NOT NULL
+  changed_at timestamptz(3) NOT NULL,
+  -- An undone stage leaves the traveller's tracker and stays in the activity list.
+  undone_by uuid REFERENCES users,
+  undo_reason text,
+  undone_at timestamptz(3)
 );
 CREATE INDEX ON booking_stages (booking_id, id);

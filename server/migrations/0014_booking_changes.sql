@@ -7,3 +7,6 @@ CREATE TABLE booking_changes (
   changed_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON booking_changes (booking_id, id);
+
+-- The payments export reads refunds by their approval time.
+CREATE INDEX ON refunds (approved_at, id) WHERE approved_at IS NOT NULL;

@@ -3,15 +3,9 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { getBookingForUpdate } from './access.ts';
 import { getBooking } from './readBookings.ts';
-import type { Booking, BookingStatus, StageChange } from './schemas.ts';
+import type { Booking, StageChange } from './schemas.ts';
+import { assertExpectedStage, getNextStage } from './stageRules.ts';
 import { recordStage } from './stages.ts';
-
-const NEXT_STAFF_STAGE: Partial<Record<BookingStatus, BookingStatus>> = {
-  advance_paid: 'confirmed',
-  fully_paid: 'confirmed',
-  confirmed: 'on_trip',
-  on_trip: 'completed',
-};
 
 export async function changeBookingStage(
   context: Context,
@@ -21,13 +15,8 @@ export async function changeBookingStage(
 ): Promise<Booking> {
   await runInTransaction(context.pool, async (transaction) => {
     const booking = await getBookingForUpdate(transaction, bookingId);
-    if (expectedStatus && expectedStatus !== booking.status) {
-      throw new ConflictError(
-        'stale_stage',
-        'This booking has changed since you opened it. Check its stage and try again.',
-      );
-    }
-    if (NEXT_STAFF_STAGE[booking.status] !== status) {
+    assertExpectedStage(booking, expectedStatus);
+    if (getNextStage(booking) !== status) {
       throw new ConflictError(
         'invalid_stage',
         'A paid booking moves one stage at a time: confirmed, on trip, then completed.',

@@ -1,5 +1,6 @@
 import { sql, writeOneRow } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import type { BookingCorrection } from './staffSchemas.ts';
 
 export interface BookingChange {
   bookingId: string;
@@ -18,5 +19,18 @@ export function recordBookingChange(
     sql`
       INSERT INTO booking_changes (booking_id, description, changed_by, changed_at)
       VALUES (${bookingId}, ${description}, ${changedBy}, ${changedAt})`,
+  );
+}
+
+export function updateBookingContact(
+  transaction: Transaction,
+  bookingId: string,
+  { travellerNames, leadPhone }: Required<BookingCorrection>,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      UPDATE bookings SET traveller_names = ${travellerNames}, lead_phone = ${leadPhone}
+      WHERE id = ${bookingId}`,
   );
 }

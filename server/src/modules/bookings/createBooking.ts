@@ -11,6 +11,7 @@ import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
 import { assertOnSale } from '../catalogue/seats.ts';
 import { getUserForUpdate } from '../users/queries.ts';
 import type { User } from '../users/schemas.ts';
+import { parseEligibleAges } from './eligibility.ts';
 import { assertWithinHoldLimits, createHold } from './holds.ts';
 import { findBookingByIdempotencyKey } from './queries.ts';
 import { calculateBookingAmounts } from './quoteBooking.ts';
@@ -51,6 +52,7 @@ export async function createBooking(
       const amounts = calculateBookingAmounts(departure, input.travellers, now);
       assertNoDeletionRequest(user);
       assertOnSale(departure);
+      const travellerAges = parseEligibleAges(departure, input);
       assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
       await assertWithinHoldLimits(transaction, user.id, now);
 
@@ -59,6 +61,7 @@ export async function createBooking(
         userId: user.id,
         departureId: departure.id,
         travellerNames: input.travellerNames,
+        travellerAges,
         leadPhone: input.leadPhone,
         refundPolicy: departure.refundPolicy,
         holdExpiresAt: addMinutes(now, HOLD_DURATION_MINUTES),
@@ -77,7 +80,7 @@ export async function createBooking(
 export async function findRepeatedBookingId(
   transaction: Transaction,
   createdBy: string,
-  input: CreateBookingInput,
+  input: CreateBookingInput & { agreedTotalPaise?: number },
 ): Promise<string | undefined> {
   if (!input.idempotencyKey) return undefined;
   const booking = await findBookingByIdempotencyKey(
@@ -90,7 +93,10 @@ export async function findRepeatedBookingId(
   const isSameRequest =
     booking.departureId === input.departureId &&
     booking.leadPhone === input.leadPhone &&
-    isEqual(booking.travellerNames, input.travellerNames);
+    isEqual(booking.travellerNames, input.travellerNames) &&
+    (!booking.travellerAges ||
+      isEqual(booking.travellerAges, input.travellerAges)) &&
+    (!input.agreedTotalPaise || input.agreedTotalPaise === booking.totalPaise);
   if (isSameRequest) return booking.id;
   throw new ConflictError(
     'idempotency_key_reused',
@@ -106,7 +112,7 @@ function assertNoDeletionRequest(user: User): void {
   );
 }
 
-function assertExpectedTotal(
+export function assertExpectedTotal(
   expectedTotalPaise: number | undefined,
   totalPaise: number,
 ): void {

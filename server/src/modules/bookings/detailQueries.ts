@@ -7,18 +7,25 @@ import {
 } from '../../database/query.ts';
 import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
 import { refundJson } from '../payments/refunds/queries.ts';
-import { bookingColumns, bookingTables, type BookingRow } from './queries.ts';
+import {
+  bookingColumns,
+  bookingTables,
+  hasOpenBalance,
+  type BookingRow,
+} from './queries.ts';
 import type { Booking } from './schemas.ts';
 
 export type BookingDetailRow = BookingRow &
-  Pick<Booking, 'stageHistory' | 'payments' | 'refunds' | 'hasSplit'>;
+  Pick<Booking, 'stageHistory' | 'payments' | 'refunds' | 'hasSplit'> & {
+    hasOpenBalance: boolean;
+  };
 
 // One statement reads one snapshot, so the payments always agree with paid_paise.
 const bookingDetailColumns = sql`
-  ${bookingColumns},
+  ${bookingColumns}, ${hasOpenBalance} AS has_open_balance,
   to_json(ARRAY(
     SELECT json_build_object('status', status, 'at', changed_at)
-    FROM booking_stages WHERE booking_id = bookings.id ORDER BY id
+    FROM booking_stages WHERE booking_id = bookings.id AND undone_at IS NULL ORDER BY id
   )) AS stage_history,
   to_json(ARRAY(
     SELECT json_build_object(
@@ -74,11 +81,4 @@ export function listUserBookingDetails(
     sql`bookings.user_id = ${userId}`,
     cursor,
   );
-}
-
-export function listAllBookingDetails(
-  database: Database,
-  cursor?: CreationKey,
-): Promise<BookingDetailRow[]> {
-  return listBookingDetails(database, sql`true`, cursor);
 }

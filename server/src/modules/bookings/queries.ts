@@ -15,6 +15,8 @@ export interface NewBooking extends BookingAmounts {
   userId: string | null;
   departureId: string;
   travellerNames: string[];
+  /** Null unless the package has age limits. */
+  travellerAges: number[] | null;
   leadPhone: string;
   refundPolicy: RefundPolicy;
   holdExpiresAt: Date;
@@ -42,7 +44,8 @@ export interface BookingRow extends NewBooking {
 /** Selects a BookingRow from bookingTables. */
 export const bookingColumns = sql`
   bookings.id, bookings.code, bookings.user_id, bookings.departure_id,
-  bookings.travellers, bookings.traveller_names, bookings.lead_phone,
+  bookings.travellers, bookings.traveller_names, bookings.traveller_ages,
+  bookings.lead_phone,
   bookings.price_per_person_paise, bookings.discount_paise, bookings.total_paise,
   bookings.advance_paise, bookings.paid_paise, bookings.due_paise,
   bookings.balance_due_date, bookings.refund_policy, bookings.minimum_fee_pct,
@@ -57,6 +60,12 @@ export const bookingTables = sql`
   bookings
   JOIN departures ON departures.id = bookings.departure_id
   JOIN packages ON packages.id = departures.package_id`;
+
+/** Money is owed on a booking that can no longer expire. Matches a partial index. */
+export const hasOpenBalance = sql`(
+  bookings.due_paise > 0 AND bookings.paid_paise > 0
+  AND (bookings.status <> 'pending_payment' OR bookings.source = 'staff')
+)`;
 
 export function findBooking(
   database: Database,
@@ -135,13 +144,14 @@ export function insertBooking(
     sql`
       WITH inserted AS (
         INSERT INTO bookings (
-          code, user_id, departure_id, travellers, traveller_names, lead_phone,
+          code, user_id, departure_id, travellers,
+          traveller_names, traveller_ages, lead_phone,
           price_per_person_paise, discount_paise, total_paise, advance_paise,
           balance_due_date, refund_policy, status, hold_expires_at,
           source, created_by, idempotency_key, created_at
         ) VALUES (
           ${code}, ${booking.userId}, ${booking.departureId}, ${booking.travellers},
-          ${booking.travellerNames}, ${booking.leadPhone},
+          ${booking.travellerNames}, ${booking.travellerAges}, ${booking.leadPhone},
           ${booking.pricePerPersonPaise}, ${booking.discountPaise},
           ${booking.totalPaise}, ${booking.advancePaise}, ${booking.balanceDueDate},
           ${JSON.stringify(booking.refundPolicy)}, 'pending_payment',

@@ -14,12 +14,34 @@ import { listRefundWindows } from '../operator/refundWindows.ts';
 import { buildMethodOffers } from '../payments/paymentRules.ts';
 import type { BookingAmounts, Quote, QuoteRequest } from './schemas.ts';
 
+type BookingPrice = Pick<
+  BookingAmounts,
+  'pricePerPersonPaise' | 'discountPaise' | 'totalPaise'
+>;
+
+/** Keeps price × travellers − discount = total, also above the list price. */
+function calculateAgreedPrice(
+  departure: DepartureTerms,
+  travellers: number,
+  totalPaise: number,
+): BookingPrice {
+  const pricePerPersonPaise = Math.max(
+    departure.pricePerPersonPaise,
+    Math.ceil(totalPaise / travellers),
+  );
+  const discountPaise = pricePerPersonPaise * travellers - totalPaise;
+  return { pricePerPersonPaise, discountPaise, totalPaise };
+}
+
 export function calculateBookingAmounts(
   departure: DepartureTerms,
   travellers: number,
   now: Date,
+  agreedTotalPaise?: number,
 ): BookingAmounts {
-  const price = calculatePrice(departure, travellers);
+  const price = agreedTotalPaise
+    ? calculateAgreedPrice(departure, travellers, agreedTotalPaise)
+    : calculatePrice(departure, travellers);
   return {
     travellers,
     pricePerPersonPaise: departure.pricePerPersonPaise,
@@ -27,6 +49,23 @@ export function calculateBookingAmounts(
     ...calculatePaymentSchedule(
       price.totalPaise,
       departure.startDate,
+      toIndiaDate(now),
+    ),
+  };
+}
+
+export function buildQuote(
+  departure: DepartureTerms,
+  amounts: BookingAmounts,
+  now: Date,
+): Quote {
+  return {
+    ...amounts,
+    balancePaise: amounts.totalPaise - amounts.advancePaise,
+    seatsLeft: departure.seatsLeft,
+    offers: buildMethodOffers(amounts.advancePaise),
+    refundWindows: listRefundWindows(
+      { ...departure, ...amounts },
       toIndiaDate(now),
     ),
   };
@@ -42,14 +81,5 @@ export async function quoteBooking(
   assertOnSale(departure);
 
   const amounts = calculateBookingAmounts(departure, travellers, now);
-  return {
-    ...amounts,
-    balancePaise: amounts.totalPaise - amounts.advancePaise,
-    seatsLeft: departure.seatsLeft,
-    offers: buildMethodOffers(amounts.advancePaise),
-    refundWindows: listRefundWindows(
-      { ...departure, ...amounts },
-      toIndiaDate(now),
-    ),
-  };
+  return buildQuote(departure, amounts, now);
 }

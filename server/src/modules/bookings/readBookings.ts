@@ -5,26 +5,30 @@ import {
   type CreationKey,
   type Page,
 } from '../../http/pagination.ts';
-import { toIndiaDate } from '../../utils/calendarDates.ts';
+import { countDaysBetween, toIndiaDate } from '../../utils/calendarDates.ts';
 import { buildOptionalPicture } from '../media/pictures.ts';
 import { listRefundWindows } from '../operator/refundWindows.ts';
 import { assertBookingAccess } from './access.ts';
 import {
   findBookingDetail,
-  listAllBookingDetails,
   listUserBookingDetails,
   type BookingDetailRow,
 } from './detailQueries.ts';
 import type { Booking } from './schemas.ts';
+import { getNextStage } from './stageRules.ts';
 
 export function buildBooking(
   { config, clock }: Context,
   row: BookingDetailRow,
 ): Booking {
+  const today = toIndiaDate(clock.now());
+  const isOverdue = row.hasOpenBalance && row.balanceDueDate <= today;
   return {
     ...row,
     cover: buildOptionalPicture(config, row.coverImageId),
-    refundWindows: listRefundWindows(row, toIndiaDate(clock.now())),
+    refundWindows: listRefundWindows(row, today),
+    overdueDays: isOverdue ? countDaysBetween(row.balanceDueDate, today) : null,
+    nextStage: getNextStage(row),
   };
 }
 
@@ -52,13 +56,5 @@ export async function listUserBookings(
   cursor?: CreationKey,
 ): Promise<Page<Booking>> {
   const rows = await listUserBookingDetails(context.pool, userId, cursor);
-  return buildBookingPage(context, rows);
-}
-
-export async function listAllBookings(
-  context: Context,
-  cursor?: CreationKey,
-): Promise<Page<Booking>> {
-  const rows = await listAllBookingDetails(context.pool, cursor);
   return buildBookingPage(context, rows);
 }

@@ -1,7 +1,12 @@
 import { queryRows, sql } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
-import { bookingColumns, bookingTables, type BookingRow } from './queries.ts';
+import {
+  bookingColumns,
+  bookingTables,
+  hasOpenBalance,
+  type BookingRow,
+} from './queries.ts';
 
 export interface DueReminder extends BookingRow {
   daysBefore: number;
@@ -20,8 +25,7 @@ export function claimDueReminders(
         SELECT id, balance_due_date, days_before
         FROM unnest(ARRAY[3, 1, 0]) AS days_before
         JOIN bookings ON balance_due_date = ${today}::date + days_before
-        WHERE due_paise > 0 AND paid_paise > 0
-          AND (status <> 'pending_payment' OR source = 'staff')
+        WHERE ${hasOpenBalance}
         ORDER BY id
         ON CONFLICT DO NOTHING
         RETURNING booking_id, days_before

@@ -28,6 +28,15 @@ export const bookingStatusSchema = z
 
 export type BookingStatus = z.output<typeof bookingStatusSchema>;
 
+export const staffStageSchema = z
+  .enum(['confirmed', 'on_trip', 'completed'])
+  .meta({
+    id: 'StaffStage',
+    description: 'A stage that staff move a booking to.',
+  });
+
+export type StaffStage = z.output<typeof staffStageSchema>;
+
 const TRAVELLER_COUNT_MESSAGE = `Choose 1 to ${MAX_TRAVELLERS} travellers.`;
 
 export const travellerCountSchema = z
@@ -65,25 +74,46 @@ export const quoteSchema = z
 
 export type Quote = z.output<typeof quoteSchema>;
 
-export const bookingRequestSchema = z
+const MAX_AGE_YEARS = 120;
+const AGE_MESSAGE = 'Enter an age in years.';
+
+const travellerAgeSchema = z
+  .int(AGE_MESSAGE)
+  .min(0, AGE_MESSAGE)
+  .max(MAX_AGE_YEARS, AGE_MESSAGE);
+
+export const NAME_COUNT_MESSAGE = 'Enter a name for each traveller.';
+
+export const travellerNamesSchema = z
+  .array(personNameSchema)
+  .max(MAX_TRAVELLERS)
+  .meta({ description: 'One for each traveller, the lead first.' });
+
+/** The fields that a traveller's request and a staff member's share. */
+export const bookingFieldsSchema = z
   .object({
     departureId: z.uuid('Choose a departure.'),
     travellers: travellerCountSchema,
-    travellerNames: z
-      .array(personNameSchema)
+    travellerNames: travellerNamesSchema,
+    travellerAges: z
+      .array(travellerAgeSchema)
       .max(MAX_TRAVELLERS)
-      .meta({ description: 'One for each traveller, the lead first.' }),
+      .optional()
+      .meta({
+        description:
+          'In the order of the names. Required for a package with age limits, and otherwise not stored.',
+      }),
     leadPhone: mobilePhoneSchema,
     expectedTotalPaise: paiseSchema.optional(),
   })
   .refine(
     ({ travellers, travellerNames }) => travellerNames.length === travellers,
-    {
-      path: ['travellerNames'],
-      error: 'Enter a name for each traveller.',
-    },
-  )
-  .meta({ id: 'BookingRequest' });
+    { path: ['travellerNames'], error: NAME_COUNT_MESSAGE },
+  );
+
+export const bookingRequestSchema = bookingFieldsSchema.meta({
+  id: 'BookingRequest',
+});
 
 export type BookingRequest = z.output<typeof bookingRequestSchema>;
 
@@ -99,11 +129,19 @@ export const bookingSchema = z
     startDate: z.iso.date(),
     endDate: z.iso.date(),
     travellerNames: z.array(z.string()),
+    travellerAges: z.array(z.int()).nullable(),
     leadPhone: z.string(),
     ...amountsSchema.shape,
     paidPaise: z.int(),
     duePaise: z.int(),
+    overdueDays: z
+      .int()
+      .nullable()
+      .meta({
+        description: '0 on the due date; null unless a balance is overdue.',
+      }),
     status: bookingStatusSchema,
+    nextStage: staffStageSchema.nullable(),
     stageHistory: z.array(
       z.object({ status: bookingStatusSchema, at: z.coerce.date() }),
     ),

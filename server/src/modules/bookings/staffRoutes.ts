@@ -1,25 +1,91 @@
-import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
-import {
-  createPageSchema,
-  creationCursorSchema,
-} from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { changeBookingStage } from './changeBookingStage.ts';
-import { listAllBookings } from './readBookings.ts';
-import { bookingSchema, stageChangeSchema } from './schemas.ts';
+import { correctBooking } from './correctBooking.ts';
+import { createStaffBooking, quoteStaffBooking } from './createStaffBooking.ts';
+import { countQueueBookings, listQueueBookings } from './queueQueries.ts';
+import { buildBookingPage } from './readBookings.ts';
+import { bookingSchema, quoteSchema, stageChangeSchema } from './schemas.ts';
+import {
+  bookingCorrectionSchema,
+  bookingCountsSchema,
+  bookingSearchSchema,
+  queueRequestSchema,
+  staffBookingRequestSchema,
+  staffQuoteRequestSchema,
+  stageUndoSchema,
+} from './staffSchemas.ts';
+import { undoBookingStage } from './undoBookingStage.ts';
 
 export const staffBookingRoutes: Route[] = [
   defineRoute({
     operationId: 'listStaffBookings',
-    summary: 'List all bookings, newest first',
+    summary: 'Search and filter all bookings, newest first',
     method: 'get',
     path: '/staff/bookings',
     access: 'staff',
     tags: ['Bookings'],
-    query: z.object({ cursor: creationCursorSchema }),
+    query: queueRequestSchema,
     response: createPageSchema(bookingSchema),
-    handle: (context, { query }) => listAllBookings(context, query.cursor),
+    handle: async (context, { query }) => {
+      const today = toIndiaDate(context.clock.now());
+      const rows = await listQueueBookings(context.pool, query, today);
+      return buildBookingPage(context, rows);
+    },
+  }),
+  defineRoute({
+    operationId: 'countStaffBookings',
+    summary: 'Count the bookings that match a search under each filter',
+    method: 'get',
+    path: '/staff/booking-counts',
+    access: 'staff',
+    tags: ['Bookings'],
+    query: bookingSearchSchema,
+    response: bookingCountsSchema,
+    handle: async ({ pool, clock }, { query }) => {
+      const today = toIndiaDate(clock.now());
+      return { items: await countQueueBookings(pool, query.search, today) };
+    },
+  }),
+  defineRoute({
+    operationId: 'getStaffQuote',
+    summary: 'Price a phone or walk-in booking without holding seats',
+    method: 'get',
+    path: '/staff/quotes',
+    access: 'staff',
+    tags: ['Packages'],
+    query: staffQuoteRequestSchema,
+    response: quoteSchema,
+    handle: (context, { query }) => quoteStaffBooking(context, query),
+  }),
+  defineRoute({
+    operationId: 'createStaffBooking',
+    summary: 'Book seats for a phone or walk-in customer without an account',
+    method: 'post',
+    path: '/staff/bookings',
+    access: 'staff',
+    tags: ['Bookings', 'Packages'],
+    acceptsIdempotencyKey: true,
+    body: staffBookingRequestSchema,
+    status: 201,
+    response: bookingSchema,
+    handle: (context, { session, body, idempotencyKey }) =>
+      createStaffBooking(context, session, { ...body, idempotencyKey }),
+  }),
+  defineRoute({
+    operationId: 'correctBooking',
+    summary: "Correct a booking's names or phone number",
+    method: 'patch',
+    path: '/staff/bookings/:id',
+    access: 'staff',
+    tags: ['Bookings', 'Checklists', 'Vouchers'],
+    params: idParamsSchema,
+    body: bookingCorrectionSchema,
+    response: bookingSchema,
+    handle: (context, { session, params, body }) =>
+      correctBooking(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'changeBookingStage',
@@ -33,5 +99,18 @@ export const staffBookingRoutes: Route[] = [
     response: bookingSchema,
     handle: (context, { session, params, body }) =>
       changeBookingStage(context, session, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'undoBookingStage',
+    summary: 'Undo the last stage change that staff made',
+    method: 'post',
+    path: '/staff/bookings/:id/stage/undo',
+    access: 'staff',
+    tags: ['Bookings'],
+    params: idParamsSchema,
+    body: stageUndoSchema,
+    response: bookingSchema,
+    handle: (context, { session, params, body }) =>
+      undoBookingStage(context, session, params.id, body),
   }),
 ];

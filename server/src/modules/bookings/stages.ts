@@ -40,6 +40,18 @@ export const bookingStageTopic: Topic<{
   },
 };
 
+export function publishStage(
+  transaction: Transaction,
+  { id, userId }: BookingRow,
+  status: BookingStatus,
+): Promise<void> {
+  return publishMessage(transaction, bookingStageTopic, {
+    bookingId: id,
+    userId,
+    status,
+  });
+}
+
 /** Changes the stage, with its history entry, live event and push notification. */
 export async function recordStage(
   transaction: Transaction,
@@ -47,11 +59,7 @@ export async function recordStage(
   entry: StageEntry,
 ): Promise<void> {
   await updateBookingStage(transaction, booking.id, entry);
-  await publishMessage(transaction, bookingStageTopic, {
-    bookingId: booking.id,
-    userId: booking.userId,
-    status: entry.status,
-  });
+  await publishStage(transaction, booking, entry.status);
   await notifyUser(transaction, booking.userId, {
     title: NOTIFICATION_TITLE_BY_STATUS[entry.status],
     body: `${booking.packageTitle} · ${booking.code}`,

@@ -1,0 +1,57 @@
+import { isEqual } from 'es-toolkit';
+import type { Context, Session } from '../../context.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { InvalidInputError } from '../../http/errors.ts';
+import { publishInvalidation } from '../../realtime/topics.ts';
+import { getBookingForUpdate } from './access.ts';
+import { recordBookingChange, updateBookingContact } from './changeQueries.ts';
+import type { BookingRow } from './queries.ts';
+import { getBooking } from './readBookings.ts';
+import { NAME_COUNT_MESSAGE, type Booking } from './schemas.ts';
+import type { BookingCorrection } from './staffSchemas.ts';
+
+/** Returns undefined when nothing differs. */
+function describeCorrection(
+  booking: BookingRow,
+  { travellerNames, leadPhone }: Required<BookingCorrection>,
+): string | undefined {
+  const hasNewNames = !isEqual(travellerNames, booking.travellerNames);
+  const hasNewPhone = leadPhone !== booking.leadPhone;
+  if (hasNewNames && hasNewPhone) return 'Names and phone number corrected';
+  if (hasNewNames) return 'Names corrected';
+  return hasNewPhone ? 'Phone number corrected' : undefined;
+}
+
+export async function correctBooking(
+  context: Context,
+  session: Session,
+  bookingId: string,
+  correction: BookingCorrection,
+): Promise<Booking> {
+  await runInTransaction(context.pool, async (transaction) => {
+    const booking = await getBookingForUpdate(transaction, bookingId);
+    const contact = {
+      travellerNames: correction.travellerNames ?? booking.travellerNames,
+      leadPhone: correction.leadPhone ?? booking.leadPhone,
+    };
+    if (contact.travellerNames.length !== booking.travellers) {
+      throw new InvalidInputError({ travellerNames: NAME_COUNT_MESSAGE });
+    }
+    const description = describeCorrection(booking, contact);
+    if (!description) return;
+
+    await updateBookingContact(transaction, bookingId, contact);
+    await recordBookingChange(transaction, {
+      bookingId,
+      description,
+      changedBy: session.userId,
+      changedAt: context.clock.now(),
+    });
+    await publishInvalidation(
+      transaction,
+      { userId: booking.userId, staff: true },
+      ['Bookings', 'Checklists', 'Vouchers'],
+    );
+  });
+  return getBooking(context, session, bookingId);
+}

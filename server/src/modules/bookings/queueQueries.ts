@@ -1,0 +1,89 @@
+import { maxBy } from 'es-toolkit';
+import {
+  join,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../database/query.ts';
+import type { CalendarDate } from '../../utils/calendarDates.ts';
+import { listBookingDetails, type BookingDetailRow } from './detailQueries.ts';
+import { hasOpenBalance } from './queries.ts';
+import { parseSearchTerms } from './searchTerms.ts';
+import {
+  bookingFilterSchema,
+  MAX_QUEUE_COUNT,
+  type BookingCount,
+  type BookingFilter,
+  type QueueRequest,
+} from './staffSchemas.ts';
+
+export function buildFilterCondition(
+  filter: BookingFilter,
+  today: CalendarDate,
+): Sql {
+  const conditionByFilter: Record<BookingFilter, Sql> = {
+    all: sql`true`,
+    overdue: sql`${hasOpenBalance} AND bookings.balance_due_date <= ${today}`,
+    to_confirm: sql`bookings.status IN ('advance_paid', 'fully_paid')`,
+    balance_due: hasOpenBalance,
+    held: sql`bookings.status = 'pending_payment'`,
+    confirmed: sql`bookings.status = 'confirmed'`,
+    on_trip: sql`bookings.status = 'on_trip'`,
+    completed: sql`bookings.status = 'completed'`,
+    cancelled: sql`bookings.status = 'cancelled'`,
+    expired: sql`bookings.status = 'expired'`,
+  };
+  return conditionByFilter[filter];
+}
+
+function buildSearchCondition(search: string | undefined): Sql {
+  if (!search) return sql`true`;
+  const patterns = parseSearchTerms(search).map((term) => `%${term}%`);
+  const longestPattern = maxBy(patterns, (pattern) => pattern.length);
+  if (!longestPattern) return sql`false`;
+  // The trigram index serves a single pattern, but not ALL.
+  return sql`
+    bookings.search_text LIKE lower(${longestPattern})
+    AND bookings.search_text ILIKE ALL (${patterns})`;
+}
+
+export function listQueueBookings(
+  database: Database,
+  { filter, search, cursor }: QueueRequest,
+  today: CalendarDate,
+): Promise<BookingDetailRow[]> {
+  return listBookingDetails(
+    database,
+    sql`${buildFilterCondition(filter, today)} AND ${buildSearchCondition(search)}`,
+    cursor,
+  );
+}
+
+export function countQueueBookings(
+  database: Database,
+  search: string | undefined,
+  today: CalendarDate,
+): Promise<BookingCount[]> {
+  // A search runs once for all filters. Without one, each filter uses its own index.
+  const materialization = search ? sql`MATERIALIZED` : sql`NOT MATERIALIZED`;
+  const countRows = bookingFilterSchema.options.map(
+    (filter) => sql`(${filter}, (
+      SELECT count(*) FROM (
+        SELECT FROM matches AS bookings WHERE ${buildFilterCondition(filter, today)}
+        LIMIT ${MAX_QUEUE_COUNT + 1}
+      ) AS counted
+    ))`,
+  );
+  return queryRows(
+    database,
+    sql`
+      WITH matches AS ${materialization} (
+        SELECT status, source, paid_paise, due_paise, balance_due_date
+        FROM bookings WHERE ${buildSearchCondition(search)}
+      )
+      SELECT filter, least(match_count, ${MAX_QUEUE_COUNT}) AS count,
+        match_count > ${MAX_QUEUE_COUNT} AS is_capped
+      FROM (VALUES ${join(countRows)}) AS counts (filter, match_count)`,
+  );
+}

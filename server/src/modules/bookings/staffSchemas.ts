@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  instantSchema,
+  mobilePhoneSchema,
+  paiseSchema,
+} from '../../http/inputSchemas.ts';
+import { creationCursorSchema } from '../../http/pagination.ts';
+import {
+  bookingFieldsSchema,
+  bookingStatusSchema,
+  quoteRequestSchema,
+  travellerNamesSchema,
+} from './schemas.ts';
+
+export const MAX_QUEUE_COUNT = 1000;
+
+export const bookingFilterSchema = z
+  .enum([
+    'all',
+    'overdue',
+    'to_confirm',
+    'balance_due',
+    'held',
+    'confirmed',
+    'on_trip',
+    'completed',
+    'cancelled',
+    'expired',
+  ])
+  .meta({ id: 'BookingFilter' });
+
+export type BookingFilter = z.output<typeof bookingFilterSchema>;
+
+export const bookingSearchSchema = z.object({
+  search: createTextSchema(100)
+    .optional()
+    .meta({
+      description: "Part of a traveller's name, the phone or the code.",
+    }),
+});
+
+export const queueRequestSchema = z.object({
+  ...bookingSearchSchema.shape,
+  filter: bookingFilterSchema.default('all'),
+  cursor: creationCursorSchema,
+});
+
+export type QueueRequest = z.output<typeof queueRequestSchema>;
+
+export const bookingCountsSchema = z
+  .object({
+    items: z.array(
+      z.object({
+        filter: bookingFilterSchema,
+        count: z.int(),
+        isCapped: z
+          .boolean()
+          .meta({
+            description: `More than ${MAX_QUEUE_COUNT} match, and counting stopped.`,
+          }),
+      }),
+    ),
+  })
+  .meta({ id: 'BookingCounts' });
+
+export type BookingCount = z.output<
+  typeof bookingCountsSchema
+>['items'][number];
+
+const agreedTotalSchema = paiseSchema.min(100, 'Enter at least ₹1.');
+
+export const staffQuoteRequestSchema = z.object({
+  ...quoteRequestSchema.shape,
+  agreedTotalPaise: z.coerce.number().pipe(agreedTotalSchema).optional(),
+});
+
+export type StaffQuoteRequest = z.output<typeof staffQuoteRequestSchema>;
+
+export const staffBookingRequestSchema = bookingFieldsSchema
+  .safeExtend({
+    holdExpiresAt: instantSchema.meta({
+      description:
+        'A time after the start date is reduced to the end of that date.',
+    }),
+    agreedTotalPaise: agreedTotalSchema
+      .optional()
+      .meta({ description: 'Replaces the list price and any deal.' }),
+  })
+  .meta({ id: 'StaffBookingRequest' });
+
+export type StaffBookingRequest = z.output<typeof staffBookingRequestSchema>;
+
+export const bookingCorrectionSchema = z
+  .object({
+    travellerNames: travellerNamesSchema.optional(),
+    leadPhone: mobilePhoneSchema.optional(),
+  })
+  .meta({ id: 'BookingCorrection' });
+
+export type BookingCorrection = z.output<typeof bookingCorrectionSchema>;
+
+export const stageUndoSchema = z
+  .object({
+    expectedStatus: bookingStatusSchema,
+    reason: createTextSchema(300).min(1, 'Say why you are undoing this.'),
+  })
+  .meta({ id: 'StageUndo' });
+
+export type StageUndo = z.output<typeof stageUndoSchema>;

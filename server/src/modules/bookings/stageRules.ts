@@ -1,0 +1,36 @@
+import { ConflictError } from '../../http/errors.ts';
+import type { BookingRow } from './queries.ts';
+import type { BookingStatus, StaffStage } from './schemas.ts';
+
+const NEXT_STAFF_STAGE: Partial<Record<BookingStatus, StaffStage>> = {
+  advance_paid: 'confirmed',
+  fully_paid: 'confirmed',
+  confirmed: 'on_trip',
+  on_trip: 'completed',
+};
+
+export function getNextStage({ status }: BookingRow): StaffStage | null {
+  return NEXT_STAFF_STAGE[status] ?? null;
+}
+
+/** The stage that an undo returns to; null unless staff set the current one. */
+export function getPreviousStage({
+  status,
+  duePaise,
+}: BookingRow): BookingStatus | null {
+  if (status === 'completed') return 'on_trip';
+  if (status === 'on_trip') return 'confirmed';
+  if (status !== 'confirmed') return null;
+  return duePaise === 0 ? 'fully_paid' : 'advance_paid';
+}
+
+export function assertExpectedStage(
+  booking: BookingRow,
+  expectedStatus: BookingStatus | undefined,
+): void {
+  if (!expectedStatus || expectedStatus === booking.status) return;
+  throw new ConflictError(
+    'stale_stage',
+    'This booking has changed since you opened it. Check its stage and try again.',
+  );
+}

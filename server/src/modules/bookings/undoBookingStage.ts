@@ -1,0 +1,45 @@
+import type { Context, Session } from '../../context.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { ConflictError } from '../../http/errors.ts';
+import { getBookingForUpdate } from './access.ts';
+import { getBooking } from './readBookings.ts';
+import type { Booking } from './schemas.ts';
+import type { StageUndo } from './staffSchemas.ts';
+import { assertExpectedStage, getPreviousStage } from './stageRules.ts';
+import { publishStage } from './stages.ts';
+import { hasReview, revertBookingStage } from './undoQueries.ts';
+
+/** Sends no push: "Advance received" would announce a payment that nobody made. */
+export async function undoBookingStage(
+  context: Context,
+  session: Session,
+  bookingId: string,
+  { expectedStatus, reason }: StageUndo,
+): Promise<Booking> {
+  await runInTransaction(context.pool, async (transaction) => {
+    const booking = await getBookingForUpdate(transaction, bookingId);
+    assertExpectedStage(booking, expectedStatus);
+    const status = getPreviousStage(booking);
+    if (!status) {
+      throw new ConflictError(
+        'nothing_to_undo',
+        'Only a move to confirmed, on trip or completed can be undone.',
+      );
+    }
+    if (await hasReview(transaction, bookingId)) {
+      throw new ConflictError(
+        'already_reviewed',
+        'The traveller has reviewed this trip, so it stays completed.',
+      );
+    }
+
+    await revertBookingStage(transaction, bookingId, {
+      status,
+      reason,
+      changedBy: session.userId,
+      changedAt: context.clock.now(),
+    });
+    await publishStage(transaction, booking, status);
+  });
+  return getBooking(context, session, bookingId);
+}

@@ -1,0 +1,114 @@
+import {
+  empty,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
+import type { CalendarDate } from '../../utils/calendarDates.ts';
+import {
+  bookingColumns,
+  bookingTables,
+  type BookingRow,
+} from '../bookings/queries.ts';
+import { departureColumns } from '../catalogue/departureQueries.ts';
+import type { ScheduledDeparture, ScheduleRequest } from './schemas.ts';
+
+const LEAVING_SOON_DAYS = 14;
+const LEAVING_SOON_LIMIT = 5;
+
+export interface ScheduledDepartureRow extends Omit<
+  ScheduledDeparture,
+  'cover'
+> {
+  coverImageId: string | null;
+}
+
+const selectDepartures = sql`
+  SELECT ${departureColumns}, packages.title AS package_title,
+    packages.image_ids[1] AS cover_image_id, packages.min_age, packages.max_age
+  FROM departures JOIN packages ON packages.id = departures.package_id`;
+
+const holdsSeats = sql`bookings.status NOT IN ('cancelled', 'expired')`;
+
+export function findScheduledDeparture(
+  database: Database,
+  departureId: string,
+): Promise<ScheduledDepartureRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`${selectDepartures} WHERE departures.id = ${departureId}`,
+  );
+}
+
+/** A departure that has left, or is inactive, is listed only if it has travellers. */
+export function listCurrentDepartures(
+  database: Database,
+  { scope, packageId, cursor }: ScheduleRequest,
+  today: CalendarDate,
+): Promise<ScheduledDepartureRow[]> {
+  const orIsOpen = sql`OR (departures.active AND packages.active AND departures.start_date >= ${today})`;
+  const isAfterCursor = cursor
+    ? sql`AND (departures.start_date, departures.id) > (${cursor.startDate}, ${cursor.id})`
+    : empty;
+  // The bound on start_date alone lets the index skip the past seasons.
+  return queryRows(
+    database,
+    sql`
+      ${selectDepartures}
+      WHERE departures.start_date > ${today}::date - (SELECT max(days) FROM packages)
+        AND departures.start_date + packages.days > ${today}
+        AND (departures.seats_booked > 0 ${scope === 'all' ? orIsOpen : empty})
+        ${packageId ? sql`AND departures.package_id = ${packageId}` : empty}
+        ${isAfterCursor}
+      ORDER BY departures.start_date, departures.id
+      LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+}
+
+export function listDeparturesLeavingSoon(
+  database: Database,
+  today: CalendarDate,
+): Promise<ScheduledDepartureRow[]> {
+  return queryRows(
+    database,
+    sql`
+      ${selectDepartures}
+      WHERE departures.start_date BETWEEN ${today} AND ${today}::date + ${LEAVING_SOON_DAYS}::int
+        AND departures.seats_booked > 0
+      ORDER BY departures.start_date, departures.id
+      LIMIT ${LEAVING_SOON_LIMIT}`,
+  );
+}
+
+export function listManifestBookings(
+  database: Database,
+  departureId: string,
+): Promise<BookingRow[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${bookingColumns} FROM ${bookingTables}
+      WHERE bookings.departure_id = ${departureId} AND ${holdsSeats}
+      ORDER BY lower(bookings.traveller_names[1]), bookings.id`,
+  );
+}
+
+/** Omits a booking that is cancelled or rescheduled during the wait for its lock. */
+export function listManifestBookingsForUpdate(
+  transaction: Transaction,
+  departureId: string,
+): Promise<BookingRow[]> {
+  return queryRows(
+    transaction,
+    sql`
+      WITH locked AS (
+        SELECT ${bookingColumns} FROM ${bookingTables}
+        WHERE bookings.departure_id = ${departureId} AND ${holdsSeats}
+        ORDER BY bookings.id FOR NO KEY UPDATE OF bookings
+      )
+      SELECT * FROM locked ORDER BY lower(lead_name), id`,
+  );
+}

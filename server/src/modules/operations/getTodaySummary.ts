@@ -1,0 +1,32 @@
+import { range, sumBy } from 'es-toolkit';
+import type { Context } from '../../context.ts';
+import { addCalendarDays, toIndiaDate } from '../../utils/calendarDates.ts';
+import { listDeparturesLeavingSoon } from './departureQueries.ts';
+import { buildScheduledDeparture } from './listSchedule.ts';
+import type { TodaySummary } from './schemas.ts';
+import { getOpenTotals, sumPaymentsByDay } from './todayQueries.ts';
+
+const CHART_DAYS = 7;
+
+export async function getTodaySummary({
+  pool,
+  config,
+  clock,
+}: Context): Promise<TodaySummary> {
+  const today = toIndiaDate(clock.now());
+  const chartDates = range(CHART_DAYS).map((daysAgo) =>
+    addCalendarDays(today, -daysAgo),
+  );
+  const [collectedByDay, openTotals, departures] = await Promise.all([
+    sumPaymentsByDay(pool, chartDates),
+    getOpenTotals(pool, today),
+    listDeparturesLeavingSoon(pool, today),
+  ]);
+  return {
+    ...openTotals,
+    date: today,
+    collectedByDay,
+    collectedPaise: sumBy(collectedByDay, (day) => day.amountPaise),
+    leavingSoon: departures.map((row) => buildScheduledDeparture(config, row)),
+  };
+}

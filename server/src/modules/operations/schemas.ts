@@ -1,0 +1,151 @@
+import { z } from 'zod';
+import { calendarDateSchema } from '../../http/inputSchemas.ts';
+import { createCursorSchema } from '../../http/pagination.ts';
+import {
+  bookingSchema,
+  bookingStatusSchema,
+  staffStageSchema,
+} from '../bookings/schemas.ts';
+import { departureSchema } from '../catalogue/schemas.ts';
+import { pictureSchema } from '../media/schemas.ts';
+
+export const scheduledDepartureSchema = z
+  .object({
+    ...departureSchema.shape,
+    packageTitle: z.string(),
+    cover: pictureSchema.nullable(),
+    minAge: z.int().nullable(),
+    maxAge: z.int().nullable(),
+  })
+  .meta({ id: 'ScheduledDeparture' });
+
+export type ScheduledDeparture = z.output<typeof scheduledDepartureSchema>;
+
+export const scheduleRequestSchema = z.object({
+  scope: z
+    .enum(['all', 'booked'])
+    .default('all')
+    .meta({
+      description: '`booked` omits the departures that nobody has booked.',
+    }),
+  packageId: z.uuid().optional(),
+  cursor: createCursorSchema(
+    z.object({ startDate: calendarDateSchema, id: z.uuid() }),
+  ),
+});
+
+export type ScheduleRequest = z.output<typeof scheduleRequestSchema>;
+
+export const todaySummarySchema = z
+  .object({
+    date: z.iso.date(),
+    collectedPaise: z
+      .int()
+      .meta({
+        description:
+          'Received in the last 7 days, before refunds and without wallet debits.',
+      }),
+    collectedByDay: z
+      .array(z.object({ date: z.iso.date(), amountPaise: z.int() }))
+      .meta({ description: 'Seven days, today last.' }),
+    duePaise: z
+      .int()
+      .meta({ description: 'All open balances; an unpaid hold has none.' }),
+    overdueCount: z.int(),
+    refundActionCount: z.int(),
+    toConfirmCount: z.int(),
+    leavingSoon: z.array(scheduledDepartureSchema),
+  })
+  .meta({ id: 'TodaySummary' });
+
+export type TodaySummary = z.output<typeof todaySummarySchema>;
+
+const manifestBookingSchema = bookingSchema
+  .pick({
+    id: true,
+    code: true,
+    userId: true,
+    status: true,
+    travellers: true,
+    travellerNames: true,
+    travellerAges: true,
+    leadPhone: true,
+    totalPaise: true,
+    paidPaise: true,
+    duePaise: true,
+    nextStage: true,
+  })
+  .meta({ id: 'ManifestBooking' });
+
+export const manifestSchema = z
+  .object({
+    departure: scheduledDepartureSchema,
+    bookings: z.array(manifestBookingSchema),
+    travellerCount: z.int(),
+    paidPaise: z.int(),
+    duePaise: z.int(),
+  })
+  .meta({ id: 'Manifest' });
+
+export type Manifest = z.output<typeof manifestSchema>;
+
+export const departureStageChangeSchema = z
+  .object({ status: staffStageSchema })
+  .meta({ id: 'DepartureStageChange' });
+
+export const departureStageResultSchema = z
+  .object({
+    changedCount: z.int(),
+    skipped: z.array(
+      z.object({
+        bookingId: z.string(),
+        code: z.string(),
+        leadName: z.string(),
+        reason: z.string().meta({ description: 'Written for the user.' }),
+      }),
+    ),
+  })
+  .meta({ id: 'DepartureStageResult' });
+
+export type DepartureStageResult = z.output<typeof departureStageResultSchema>;
+
+const activityEntrySchema = z
+  .object({
+    id: z.string(),
+    kind: z.enum([
+      'stage',
+      'undo',
+      'payment',
+      'refund_approved',
+      'refund_completed',
+      'change',
+    ]),
+    description: z.string().meta({ description: 'Written for the user.' }),
+    note: z
+      .string()
+      .nullable()
+      .meta({ description: 'The reason or payment reference that was typed.' }),
+    actorName: z
+      .string()
+      .nullable()
+      .meta({ description: 'Null for an automatic change.' }),
+    at: z.date(),
+  })
+  .meta({ id: 'ActivityEntry' });
+
+export type ActivityEntry = z.output<typeof activityEntrySchema>;
+
+export const bookingActivitySchema = z
+  .object({
+    items: z.array(activityEntrySchema).meta({ description: 'Newest first.' }),
+    undo: z
+      .object({
+        expectedStatus: bookingStatusSchema,
+        previousStatus: bookingStatusSchema,
+      })
+      .nullable()
+      .meta({ description: 'Null when no stage change can be undone.' }),
+  })
+  .meta({ id: 'BookingActivity' });
+
+export type BookingActivity = z.output<typeof bookingActivitySchema>;

@@ -1,0 +1,54 @@
+import {
+  queryOneRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../database/query.ts';
+import {
+  getStartOfIndiaDay,
+  type CalendarDate,
+} from '../../utils/calendarDates.ts';
+import { hasOpenBalance } from '../bookings/queries.ts';
+import { buildFilterCondition } from '../bookings/queueQueries.ts';
+import { refundNeedsAction } from '../cancellations/queries.ts';
+import type { TodaySummary } from './schemas.ts';
+
+type OpenTotals = Pick<
+  TodaySummary,
+  'duePaise' | 'overdueCount' | 'refundActionCount' | 'toConfirmCount'
+>;
+
+export function sumPaymentsByDay(
+  database: Database,
+  dates: CalendarDate[],
+): Promise<TodaySummary['collectedByDay']> {
+  const dayStarts = dates.map((date) => getStartOfIndiaDay(date));
+  return queryRows(
+    database,
+    sql`
+      SELECT date, (
+        SELECT coalesce(sum(amount_paise), 0)::bigint FROM payments
+        WHERE succeeded_at >= starts_at AND succeeded_at < starts_at + interval '24 hours'
+      ) AS amount_paise
+      FROM unnest(${dates}::date[], ${dayStarts}::timestamptz[]) AS days (date, starts_at)
+      ORDER BY date`,
+  );
+}
+
+export function getOpenTotals(
+  database: Database,
+  today: CalendarDate,
+): Promise<OpenTotals> {
+  return queryOneRow(
+    database,
+    sql`
+      SELECT
+        (SELECT coalesce(sum(due_paise), 0)::bigint FROM bookings WHERE ${hasOpenBalance})
+          AS due_paise,
+        (SELECT count(*) FROM bookings WHERE ${buildFilterCondition('overdue', today)})
+          AS overdue_count,
+        (SELECT count(*) FROM bookings WHERE ${buildFilterCondition('to_confirm', today)})
+          AS to_confirm_count,
+        (SELECT count(*) FROM refunds WHERE ${refundNeedsAction}) AS refund_action_count`,
+  );
+}
