@@ -1,3 +1,9 @@
 import type { ServerModule } from '../../serverModule.ts';
+import { applyCurrentAdvisories } from './applyAdvisories.ts';
+import { advisoryRoutes } from './routes.ts';
+import { staffAdvisoryRoutes } from './staffRoutes.ts';
 
-export const advisoriesModule: ServerModule = {};
+export const advisoriesModule: ServerModule = {
+  routes: [...advisoryRoutes, ...staffAdvisoryRoutes],
+  scheduledTasks: [{ run: applyCurrentAdvisories, intervalSeconds: 60 }],
+};

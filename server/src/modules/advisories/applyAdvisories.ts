@@ -1,0 +1,91 @@
+import type { Context } from '../../context.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { publishInvalidation } from '../../realtime/topics.ts';
+import { formatCalendarDate, toIndiaDate } from '../../utils/calendarDates.ts';
+import type { BookingRow } from '../bookings/queries.ts';
+import { notifyUser, type Notification } from '../notifications/sendPush.ts';
+import {
+  claimAffectedBookings,
+  claimReopenedBookings,
+  endAffectedHolds,
+} from './bookingQueries.ts';
+import {
+  findAdvisoryForUpdate,
+  listCurrentAdvisories,
+  type AdvisoryRow,
+} from './queries.ts';
+import { isAwaitingTrip } from './readAdvisories.ts';
+
+export async function getAdvisoryForUpdate(
+  transaction: Transaction,
+  advisoryId: string,
+): Promise<AdvisoryRow> {
+  const advisory = await findAdvisoryForUpdate(transaction, advisoryId);
+  if (!advisory) throw new NotFoundError('advisory');
+  return advisory;
+}
+
+/**
+ * Brings holds and notifications in line with the stored advisory. It is
+ * idempotent, and locks the advisory before any booking.
+ */
+export async function applyAdvisory(
+  transaction: Transaction,
+  advisoryId: string,
+  now: Date,
+): Promise<void> {
+  const advisory = await getAdvisoryForUpdate(transaction, advisoryId);
+  if (advisory.isClosure) await endAffectedHolds(transaction, advisoryId, now);
+
+  const affectedBookings = await claimAffectedBookings(transaction, advisoryId);
+  for (const booking of affectedBookings) {
+    await notifyUser(
+      transaction,
+      booking.userId,
+      buildAdvisoryNotification(advisory, booking),
+    );
+  }
+  if (affectedBookings.length > 0)
+    await publishInvalidation(transaction, { staff: true }, ['Advisories']);
+
+  for (const booking of await claimReopenedBookings(transaction, advisoryId)) {
+    await notifyUser(transaction, booking.userId, {
+      title: 'The closure no longer affects your trip',
+      body: `${booking.packageTitle} · ${formatCalendarDate(booking.startDate)}`,
+      path: `bookings/${booking.id}`,
+    });
+  }
+}
+
+/** Reaches the bookings that were made, paid or moved after an advisory was saved. */
+export async function applyCurrentAdvisories({
+  pool,
+  clock,
+}: Context): Promise<void> {
+  const now = clock.now();
+  for (const { id } of await listCurrentAdvisories(pool, toIndiaDate(now))) {
+    await runInTransaction(pool, (transaction) =>
+      applyAdvisory(transaction, id, now),
+    );
+  }
+}
+
+function buildAdvisoryNotification(
+  { destinationName, text, isClosure }: AdvisoryRow,
+  booking: BookingRow,
+): Notification {
+  return {
+    title: isClosure
+      ? `${destinationName} is closed`
+      : `Travel update for ${destinationName}`,
+    body:
+      isClosure && isAwaitingTrip(booking)
+        ? `Choose another date for ${booking.packageTitle}, or cancel with no fee. ${text}`
+        : text,
+    path: `bookings/${booking.id}`,
+  };
+}

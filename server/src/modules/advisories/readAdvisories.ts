@@ -1,0 +1,47 @@
+import type { Context, Session } from '../../context.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
+import { assertBookingAccess } from '../bookings/access.ts';
+import { findBooking, type BookingRow } from '../bookings/queries.ts';
+import { listDepartureAdvisories } from './queries.ts';
+import type { BookingAdvisories, StaffAdvisory } from './schemas.ts';
+import { findStaffAdvisory } from './staffQueries.ts';
+
+/** Excludes a traveller's own hold, which a closure ends. */
+export function isAwaitingTrip({ status, source }: BookingRow): boolean {
+  if (status === 'pending_payment') return source === 'staff';
+  return (
+    status === 'advance_paid' ||
+    status === 'fully_paid' ||
+    status === 'confirmed'
+  );
+}
+
+export async function getBookingAdvisories(
+  { pool }: Context,
+  session: Session,
+  bookingId: string,
+): Promise<BookingAdvisories> {
+  const booking = await findBooking(pool, bookingId);
+  assertBookingAccess(booking, session);
+  const advisories = await listDepartureAdvisories(pool, booking.departureId);
+  return {
+    advisories,
+    needsClosureChoice:
+      isAwaitingTrip(booking) &&
+      advisories.some((advisory) => advisory.isClosure),
+  };
+}
+
+export async function getStaffAdvisory(
+  { pool, clock }: Context,
+  advisoryId: string,
+): Promise<StaffAdvisory> {
+  const advisory = await findStaffAdvisory(
+    pool,
+    advisoryId,
+    toIndiaDate(clock.now()),
+  );
+  if (!advisory) throw new NotFoundError('advisory');
+  return advisory;
+}

@@ -1,0 +1,89 @@
+import {
+  empty,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../database/query.ts';
+import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import type { CalendarDate } from '../../utils/calendarDates.ts';
+import { bookingColumns, bookingTables } from '../bookings/queries.ts';
+import { closureAnswer } from './bookingQueries.ts';
+import { advisoryColumns, advisoryTables } from './queries.ts';
+import type {
+  ClosureAnswer,
+  ClosureBooking,
+  ClosureBookingKey,
+  StaffAdvisory,
+} from './schemas.ts';
+
+const notifiedBookingTables = sql`
+  ${bookingTables} JOIN advisory_notifications ON booking_id = bookings.id`;
+
+function buildStaffAdvisoryQuery(condition: Sql, today: CalendarDate): Sql {
+  return sql`
+    WITH advisories AS (
+      SELECT * FROM advisories WHERE ${condition}
+      ORDER BY created_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}
+    )
+    SELECT ${advisoryColumns}, answers.*,
+      CASE
+        WHEN lifted_at IS NOT NULL THEN 'lifted'
+        WHEN end_date < ${today} THEN 'ended'
+        ELSE 'current'
+      END AS status
+    FROM ${advisoryTables}, LATERAL (
+      SELECT count(*) FILTER (WHERE ${closureAnswer} = 'pending') AS pending_count,
+        count(*) FILTER (WHERE ${closureAnswer} = 'moved') AS moved_count,
+        count(*) FILTER (WHERE ${closureAnswer} = 'cancelled') AS cancelled_count,
+        count(*) FILTER (WHERE ${closureAnswer} = 'departed') AS departed_count
+      FROM ${notifiedBookingTables}
+      WHERE advisory_id = advisories.id AND closed_start_date IS NOT NULL
+    ) AS answers
+    ORDER BY advisories.created_at DESC, advisories.id DESC`;
+}
+
+export function findStaffAdvisory(
+  database: Database,
+  advisoryId: string,
+  today: CalendarDate,
+): Promise<StaffAdvisory | undefined> {
+  return queryOptionalRow(
+    database,
+    buildStaffAdvisoryQuery(sql`id = ${advisoryId}`, today),
+  );
+}
+
+export function listStaffAdvisories(
+  database: Database,
+  today: CalendarDate,
+  cursor?: CreationKey,
+): Promise<StaffAdvisory[]> {
+  const isAfterCursor = cursor
+    ? sql`(created_at, id) < (${cursor.createdAt}, ${cursor.id})`
+    : sql`true`;
+  return queryRows(database, buildStaffAdvisoryQuery(isAfterCursor, today));
+}
+
+export function listClosureBookings(
+  database: Database,
+  advisoryId: string,
+  { answer, cursor }: { answer?: ClosureAnswer; cursor?: ClosureBookingKey },
+): Promise<ClosureBooking[]> {
+  const hasAnswer = answer
+    ? sql`${closureAnswer} = ${answer}`
+    : sql`${closureAnswer} IS NOT NULL`;
+  const isAfterCursor = cursor
+    ? sql`AND (closed_start_date, booking_id) > (${cursor.closedStartDate}, ${cursor.id})`
+    : empty;
+  return queryRows(
+    database,
+    sql`
+      SELECT ${bookingColumns}, closed_start_date, ${closureAnswer} AS answer
+      FROM ${notifiedBookingTables}
+      WHERE advisory_id = ${advisoryId} AND ${hasAnswer} ${isAfterCursor}
+      ORDER BY closed_start_date, booking_id
+      LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+}

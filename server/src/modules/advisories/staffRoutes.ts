@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/inputSchemas.ts';
+import {
+  createCursorSchema,
+  createPageSchema,
+  creationCursorSchema,
+  getCreationKey,
+  toPage,
+} from '../../http/pagination.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
+import { previewClosure } from './previewClosure.ts';
+import { getStaffAdvisory } from './readAdvisories.ts';
+import {
+  advisoryInputSchema,
+  advisoryScopeSchema,
+  closureAnswerSchema,
+  closureBookingKeySchema,
+  closureBookingSchema,
+  closurePreviewSchema,
+  staffAdvisorySchema,
+} from './schemas.ts';
+import {
+  createAdvisory,
+  editAdvisory,
+  liftAdvisory,
+} from './staffAdvisoryActions.ts';
+import { listClosureBookings, listStaffAdvisories } from './staffQueries.ts';
+
+export const staffAdvisoryRoutes: Route[] = [
+  defineRoute({
+    operationId: 'listStaffAdvisories',
+    summary: 'List all advisories, newest first',
+    method: 'get',
+    path: '/staff/advisories',
+    access: 'staff',
+    tags: ['Advisories', 'Bookings'],
+    query: z.object({ cursor: creationCursorSchema }),
+    response: createPageSchema(staffAdvisorySchema),
+    handle: async ({ pool, clock }, { query }) =>
+      toPage(
+        await listStaffAdvisories(pool, toIndiaDate(clock.now()), query.cursor),
+        getCreationKey,
+      ),
+  }),
+  defineRoute({
+    operationId: 'getStaffAdvisory',
+    summary: 'Get an advisory with the counts of its answers',
+    method: 'get',
+    path: '/staff/advisories/:id',
+    access: 'staff',
+    tags: ['Advisories', 'Bookings'],
+    params: idParamsSchema,
+    response: staffAdvisorySchema,
+    handle: (context, { params }) => getStaffAdvisory(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'getClosurePreview',
+    summary:
+      'Count the bookings, travellers and money that a closure would affect',
+    method: 'get',
+    path: '/staff/closure-preview',
+    access: 'staff',
+    tags: ['Bookings'],
+    query: advisoryScopeSchema,
+    response: closurePreviewSchema,
+    handle: (context, { query }) => previewClosure(context, query),
+  }),
+  defineRoute({
+    operationId: 'createAdvisory',
+    summary: 'Post an advisory and notify the affected travellers',
+    method: 'post',
+    path: '/staff/advisories',
+    access: 'staff',
+    tags: ['Advisories', 'Packages'],
+    body: advisoryInputSchema,
+    status: 201,
+    response: staffAdvisorySchema,
+    handle: (context, { session, body }) =>
+      createAdvisory(context, session, body),
+  }),
+  defineRoute({
+    operationId: 'editAdvisory',
+    summary: 'Edit an advisory and notify the newly affected travellers',
+    method: 'put',
+    path: '/staff/advisories/:id',
+    access: 'staff',
+    tags: ['Advisories', 'Packages'],
+    params: idParamsSchema,
+    body: advisoryInputSchema,
+    response: staffAdvisorySchema,
+    handle: (context, { params, body }) =>
+      editAdvisory(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'liftAdvisory',
+    summary: 'Lift an advisory, which reopens the sales that it stopped',
+    method: 'post',
+    path: '/staff/advisories/:id/lift',
+    access: 'staff',
+    tags: ['Advisories', 'Packages'],
+    params: idParamsSchema,
+    response: staffAdvisorySchema,
+    handle: (context, { params }) => liftAdvisory(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'listClosureBookings',
+    summary:
+      "List a closure's bookings with their answers, earliest trip first",
+    method: 'get',
+    path: '/staff/advisories/:id/bookings',
+    access: 'staff',
+    tags: ['Advisories', 'Bookings'],
+    params: idParamsSchema,
+    query: z.object({
+      answer: closureAnswerSchema.optional(),
+      cursor: createCursorSchema(closureBookingKeySchema),
+    }),
+    response: createPageSchema(closureBookingSchema),
+    handle: async ({ pool }, { params, query }) =>
+      toPage(
+        await listClosureBookings(pool, params.id, query),
+        ({ closedStartDate, id }) => ({ closedStartDate, id }),
+      ),
+  }),
+];
