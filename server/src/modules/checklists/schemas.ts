@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { createTextSchema } from '../../http/inputSchemas.ts';
+
+export const checklistSchema = z
+  .object({
+    bookingId: z.string(),
+    packageTitle: z.string(),
+    startDate: z.iso.date(),
+    items: z.array(z.object({ text: z.string(), isCompleted: z.boolean() })),
+    completedCount: z.int(),
+  })
+  .meta({ id: 'Checklist' });
+
+export type Checklist = z.output<typeof checklistSchema>;
+
+export const checklistItemUpdateSchema = z
+  .object({ text: createTextSchema(120), isCompleted: z.boolean() })
+  .meta({ id: 'ChecklistItemUpdate' });
+
+export type ChecklistItemUpdate = z.output<typeof checklistItemUpdateSchema>;
+
+export const bookingReadinessSchema = z
+  .object({
+    bookingId: z.string(),
+    itemCount: z.int(),
+    missingItems: z.array(z.string()),
+    voucherState: z.enum(['latest', 'outdated', 'missing']).meta({
+      description:
+        "The newest voucher that any of the traveller's phones has stored.",
+    }),
+  })
+  .meta({ id: 'BookingReadiness' });
+
+export type BookingReadiness = z.output<typeof bookingReadinessSchema>;

@@ -1,0 +1,99 @@
+import { hash } from 'node:crypto';
+import type { Context, Session } from '../../context.ts';
+import type { Database } from '../../database/query.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { listDepartureAdvisories } from '../advisories/queries.ts';
+import type { Advisory } from '../advisories/schemas.ts';
+import { assertBookingAccess } from '../bookings/access.ts';
+import { buildOptionalPicture } from '../media/pictures.ts';
+import {
+  findDepartureDetails,
+  findVoucherRow,
+  listUserVoucherRows,
+  VOUCHER_STATUSES,
+  type VoucherRow,
+} from './queries.ts';
+import {
+  voucherContentSchema,
+  type Voucher,
+  type VoucherContent,
+  type VoucherDetails,
+} from './schemas.ts';
+import { mergeVoucherDetails } from './voucherDetails.ts';
+
+/**
+ * The version is a hash of the content, so the modules that change a payment, a
+ * name or an itinerary have no counter to maintain.
+ */
+export function buildVersionedContent(
+  row: VoucherRow,
+  advisories: Advisory[],
+): VoucherContent & { version: string } {
+  // Parsing drops the other properties of `row` and fixes the order of the keys.
+  const content = voucherContentSchema.parse({
+    ...row,
+    ...mergeVoucherDetails(row),
+    advisories,
+  });
+  return {
+    ...content,
+    version: hash('sha256', JSON.stringify(content), 'base64url'),
+  };
+}
+
+async function loadVoucher(
+  { pool, config }: Context,
+  session: Session,
+  row: VoucherRow,
+): Promise<Voucher> {
+  const advisories = await listDepartureAdvisories(pool, row.departureId);
+  const content = buildVersionedContent(row, advisories);
+  return {
+    ...content,
+    bookingId: row.id,
+    status: row.status,
+    cover: buildOptionalPicture(config, row.coverImageId),
+    isAcknowledged: row.acknowledgements.some(
+      ({ sessionId, version }) =>
+        sessionId === session.id && version === content.version,
+    ),
+  };
+}
+
+export async function listVouchers(
+  context: Context,
+  session: Session,
+): Promise<Voucher[]> {
+  const rows = await listUserVoucherRows(context.pool, session.userId);
+  return Promise.all(rows.map((row) => loadVoucher(context, session, row)));
+}
+
+export async function getVoucher(
+  context: Context,
+  session: Session,
+  bookingId: string,
+): Promise<Voucher> {
+  const row = await findVoucherRow(context.pool, bookingId);
+  assertBookingAccess(row, session);
+  if (!VOUCHER_STATUSES.includes(row.status))
+    throw new NotFoundError('trip pass');
+  return loadVoucher(context, session, row);
+}
+
+export async function getVoucherRow(
+  database: Database,
+  bookingId: string,
+): Promise<VoucherRow> {
+  const row = await findVoucherRow(database, bookingId);
+  if (!row) throw new NotFoundError('booking');
+  return row;
+}
+
+export async function getDepartureDetails(
+  database: Database,
+  departureId: string,
+): Promise<VoucherDetails> {
+  const details = await findDepartureDetails(database, departureId);
+  if (!details) throw new NotFoundError('departure');
+  return details;
+}

@@ -1,0 +1,45 @@
+import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/inputSchemas.ts';
+import { createPageSchema, toSinglePage } from '../../http/pagination.ts';
+import { acknowledgeVoucher } from './acknowledgeVoucher.ts';
+import { getVoucher, listVouchers } from './readVouchers.ts';
+import { voucherAcknowledgementSchema, voucherSchema } from './schemas.ts';
+
+export const voucherRoutes: Route[] = [
+  defineRoute({
+    operationId: 'listVouchers',
+    summary:
+      "List the vouchers of the user's live paid bookings, earliest trip first",
+    method: 'get',
+    path: '/vouchers',
+    access: 'user',
+    tags: ['Vouchers', 'Bookings', 'Advisories', 'Operator'],
+    response: createPageSchema(voucherSchema),
+    handle: async (context, { session }) =>
+      toSinglePage(await listVouchers(context, session)),
+  }),
+  defineRoute({
+    operationId: 'getVoucher',
+    summary: 'Get the voucher of a live paid booking',
+    method: 'get',
+    path: '/bookings/:id/voucher',
+    access: 'user',
+    tags: ['Vouchers', 'Bookings', 'Advisories', 'Operator'],
+    params: idParamsSchema,
+    response: voucherSchema,
+    handle: (context, { session, params }) =>
+      getVoucher(context, session, params.id),
+  }),
+  defineRoute({
+    operationId: 'acknowledgeVoucher',
+    summary: 'Record the version of a voucher that this phone has stored',
+    method: 'put',
+    path: '/bookings/:id/voucher/acknowledgement',
+    access: 'user',
+    tags: ['Vouchers'],
+    params: idParamsSchema,
+    body: voucherAcknowledgementSchema,
+    handle: (context, { session, params, body }) =>
+      acknowledgeVoucher(context, session, params.id, body.version),
+  }),
+];

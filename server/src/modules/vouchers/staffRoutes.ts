@@ -1,0 +1,58 @@
+import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/inputSchemas.ts';
+import { getDepartureDetails, getVoucherRow } from './readVouchers.ts';
+import { saveDepartureVoucher, saveVoucherOverride } from './saveVouchers.ts';
+import { voucherDetailsSchema, voucherOverrideSchema } from './schemas.ts';
+import { voucherInputSchema } from './staffSchemas.ts';
+
+export const staffVoucherRoutes: Route[] = [
+  defineRoute({
+    operationId: 'getDepartureVoucher',
+    summary: "Get a departure's pickup, driver, vehicle, stays and note",
+    method: 'get',
+    path: '/staff/departures/:id/voucher',
+    access: 'staff',
+    tags: ['Vouchers'],
+    params: idParamsSchema,
+    response: voucherDetailsSchema,
+    handle: ({ pool }, { params }) => getDepartureDetails(pool, params.id),
+  }),
+  defineRoute({
+    operationId: 'saveDepartureVoucher',
+    summary: "Replace a departure's voucher details and notify its travellers",
+    method: 'put',
+    path: '/staff/departures/:id/voucher',
+    access: 'staff',
+    tags: ['Vouchers'],
+    params: idParamsSchema,
+    body: voucherInputSchema,
+    response: voucherDetailsSchema,
+    handle: (context, { params, body }) =>
+      saveDepartureVoucher(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'getVoucherOverride',
+    summary: "Get a booking's own voucher details, beside its departure's",
+    method: 'get',
+    path: '/staff/bookings/:id/voucher-override',
+    access: 'staff',
+    tags: ['Vouchers', 'Bookings'],
+    params: idParamsSchema,
+    response: voucherOverrideSchema,
+    handle: ({ pool }, { params }) => getVoucherRow(pool, params.id),
+  }),
+  defineRoute({
+    operationId: 'saveVoucherOverride',
+    summary:
+      "Replace a booking's own voucher details; empty sections follow the departure",
+    method: 'put',
+    path: '/staff/bookings/:id/voucher-override',
+    access: 'staff',
+    tags: ['Vouchers'],
+    params: idParamsSchema,
+    body: voucherInputSchema,
+    response: voucherOverrideSchema,
+    handle: (context, { params, body }) =>
+      saveVoucherOverride(context, params.id, body),
+  }),
+];
