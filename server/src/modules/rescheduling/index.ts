@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../serverModule.ts';
+import { reschedulingRoutes } from './routes.ts';
 
-export const reschedulingModule: ServerModule = {};
+export const reschedulingModule: ServerModule = { routes: reschedulingRoutes };
