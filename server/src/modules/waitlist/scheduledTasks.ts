@@ -1,0 +1,36 @@
+import type { Context } from '../../context.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { publishInvalidation } from '../../realtime/topics.ts';
+import { formatCalendarDate } from '../../utils/calendarDates.ts';
+import { notifyUser } from '../notifications/sendPush.ts';
+import {
+  deleteDepartedEntries,
+  listNotifiableEntriesForUpdate,
+  markEntryNotified,
+} from './queries.ts';
+
+/** Notifies every party that fits. No seat is reserved: the first to book gets it. */
+export function notifyWaitlist({ pool, clock }: Context): Promise<void> {
+  const now = clock.now();
+  return runInTransaction(pool, async (transaction) => {
+    for (const entry of await listNotifiableEntriesForUpdate(
+      transaction,
+      now,
+    )) {
+      await markEntryNotified(transaction, entry, now);
+      await notifyUser(transaction, entry.userId, {
+        title: 'Seats have opened',
+        body: `${entry.packageTitle} on ${formatCalendarDate(entry.startDate)} has room for you. Book before the seats go.`,
+        path: `packages/${entry.packageId}`,
+      });
+      await publishInvalidation(transaction, { userId: entry.userId }, [
+        'Waitlist',
+        'Packages',
+      ]);
+    }
+  });
+}
+
+export function pruneWaitlist({ pool, clock }: Context): Promise<void> {
+  return deleteDepartedEntries(pool, clock.now());
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { travellerCountSchema } from '../bookings/schemas.ts';
+import { pictureSchema } from '../media/schemas.ts';
+
+export const waitlistRequestSchema = z
+  .object({ travellers: travellerCountSchema })
+  .meta({ id: 'WaitlistRequest' });
+
+export const waitlistEntrySchema = z
+  .object({
+    departureId: z.string(),
+    travellers: z.int(),
+    packageId: z.string(),
+    packageTitle: z.string(),
+    cover: pictureSchema.nullable(),
+    startDate: z.iso.date(),
+    endDate: z.iso.date(),
+    seatsLeft: z.int(),
+    isOnSale: z.boolean(),
+    isBookable: z
+      .boolean()
+      .meta({ description: 'On sale now, with seats for the party.' }),
+    notifiedAt: z.date().nullable(),
+  })
+  .meta({ id: 'WaitlistEntry' });
+
+export type WaitlistEntry = z.output<typeof waitlistEntrySchema>;
