@@ -1,4 +1,4 @@
--- A thread exists from its first message. Its row lock orders its messages.
+-- A thread exists from its first message.
 CREATE TABLE chat_threads (
   user_id uuid PRIMARY KEY REFERENCES users,
   last_sequence_number integer NOT NULL,

@@ -34,7 +34,6 @@ CREATE TABLE review_reports (
   is_resolved boolean NOT NULL DEFAULT false,
   PRIMARY KEY (review_id, user_id)
 );
-CREATE INDEX ON review_reports (user_id);
 
 -- The API exposes id, never author_id.
 CREATE TABLE hidden_authors (

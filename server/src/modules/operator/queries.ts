@@ -4,15 +4,21 @@ import {
   writeOneRow,
   type Database,
 } from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
 import type { Operator } from './schemas.ts';
 
+const selectOperator = sql`
+  SELECT name, helpline_phone, whatsapp_phone, gstin, refund_policy
+  FROM operator_settings`;
+
 export function getOperator(database: Database): Promise<Operator> {
-  return queryOneRow(
-    database,
-    sql`
-      SELECT name, helpline_phone, whatsapp_phone, gstin, refund_policy
-      FROM operator_settings`,
-  );
+  return queryOneRow(database, selectOperator);
+}
+
+export function getOperatorForUpdate(
+  transaction: Transaction,
+): Promise<Operator> {
+  return queryOneRow(transaction, sql`${selectOperator} FOR NO KEY UPDATE`);
 }
 
 export function updateOperator(

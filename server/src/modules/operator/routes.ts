@@ -1,6 +1,8 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { changeOperator } from './changeOperator.ts';
 import { getOperator } from './queries.ts';
 import { operatorSchema } from './schemas.ts';
+import { operatorChangesSchema } from './staffSchemas.ts';
 
 export const operatorRoutes: Route[] = [
   defineRoute({
@@ -12,5 +14,17 @@ export const operatorRoutes: Route[] = [
     tags: ['Operator'],
     response: operatorSchema,
     handle: ({ pool }) => getOperator(pool),
+  }),
+  defineRoute({
+    operationId: 'updateOperator',
+    summary:
+      "Change the operator's details, or the refund policy of new bookings",
+    method: 'patch',
+    path: '/staff/operator',
+    access: 'staff',
+    tags: ['Operator', 'Packages'],
+    body: operatorChangesSchema,
+    response: operatorSchema,
+    handle: (context, { body }) => changeOperator(context, body),
   }),
 ];

@@ -34,6 +34,19 @@ export function getUserForUpdate(
   );
 }
 
+/** Resolves to undefined for an unknown or erased user. */
+export function findActiveUserForUpdate(
+  transaction: Transaction,
+  userId: string,
+): Promise<User | undefined> {
+  return queryOptionalRow(
+    transaction,
+    sql`
+      SELECT ${userColumns} FROM users
+      WHERE id = ${userId} AND erased_at IS NULL FOR NO KEY UPDATE`,
+  );
+}
+
 export function findUserByReferralCode(
   database: Database,
   referralCode: string,
@@ -59,6 +72,20 @@ export function insertUser(
       VALUES (${user.name}, ${user.email}, ${user.referralCode}, ${user.referredBy}, ${now})
       ON CONFLICT (referral_code) DO NOTHING
       RETURNING ${userColumns}`,
+  );
+}
+
+export function updateUserSettings(
+  transaction: Transaction,
+  user: User,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      UPDATE users
+      SET name = ${user.name}, phone = ${user.phone}, theme = ${user.theme},
+        notifications_enabled = ${user.notificationsEnabled}
+      WHERE id = ${user.id}`,
   );
 }
 

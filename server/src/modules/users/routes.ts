@@ -3,10 +3,12 @@ import { getUser } from './queries.ts';
 import {
   signInRequestSchema,
   signInResultSchema,
+  userChangesSchema,
   userSchema,
 } from './schemas.ts';
 import { revokeSession } from './sessions.ts';
 import { signInUser } from './signInUser.ts';
+import { updateMe } from './updateMe.ts';
 
 export const userRoutes: Route[] = [
   defineRoute({
@@ -38,5 +40,16 @@ export const userRoutes: Route[] = [
     tags: ['Me'],
     response: userSchema,
     handle: ({ pool }, { session }) => getUser(pool, session.userId),
+  }),
+  defineRoute({
+    operationId: 'updateMe',
+    summary: "Change the signed-in user's details and settings",
+    method: 'patch',
+    path: '/me',
+    access: 'user',
+    tags: ['Me'],
+    body: userChangesSchema,
+    response: userSchema,
+    handle: (context, { session, body }) => updateMe(context, session, body),
   }),
 ];

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { createTextSchema } from '../../http/inputSchemas.ts';
+import {
+  createTextSchema,
+  mobilePhoneSchema,
+  personNameSchema,
+} from '../../http/inputSchemas.ts';
 
 export const themeSchema = z
   .enum(['system', 'light', 'dark'])
@@ -50,3 +54,42 @@ export const signInResultSchema = z
   .meta({ id: 'SignInResult' });
 
 export type SignInResult = z.output<typeof signInResultSchema>;
+
+/** What staff see of an account. */
+export const contactSchema = userSchema
+  .pick({ id: true, name: true, email: true, phone: true })
+  .meta({ id: 'Contact' });
+
+export type Contact = z.output<typeof contactSchema>;
+
+const EMAIL_MESSAGE = 'Enter an email address, such as name@gmail.com.';
+
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_MESSAGE)
+  .regex(z.regexes.email, EMAIL_MESSAGE);
+
+/** Null, or a field that was left empty, clears the stored value. */
+export function createClearableSchema(
+  schema: z.ZodType<string, string>,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => text?.trim() || null)
+    .pipe(schema.nullable());
+}
+
+export const userChangesSchema = z
+  .object({
+    name: personNameSchema,
+    phone: createClearableSchema(mobilePhoneSchema),
+    theme: themeSchema,
+    notificationsEnabled: z.boolean(),
+  })
+  .partial()
+  .meta({ id: 'UserChanges' });
+
+export type UserChanges = z.output<typeof userChangesSchema>;

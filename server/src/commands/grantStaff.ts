@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { databaseUrlSchema, parseEnvironment } from '../config.ts';
+import { assertDatabaseMigrated } from '../database/migrations.ts';
+import { runWithConnection } from '../database/pool.ts';
+import { RequestError } from '../http/errors.ts';
+import { emailSchema } from '../modules/users/schemas.ts';
+import { grantStaff } from '../modules/users/staffRoles.ts';
+import { runEntryPoint, StartupError } from '../startup.ts';
+
+await runEntryPoint(async () => {
+  const commandArguments = z
+    .tuple([emailSchema])
+    .safeParse(process.argv.slice(2));
+  if (!commandArguments.success) {
+    throw new StartupError('Usage: npm run grant-staff -- <email>');
+  }
+  const [email] = commandArguments.data;
+  const { DATABASE_URL } = parseEnvironment(
+    z.object({ DATABASE_URL: databaseUrlSchema }),
+    process.env,
+  );
+  await assertDatabaseMigrated(DATABASE_URL);
+
+  try {
+    await runWithConnection(DATABASE_URL, (client) =>
+      grantStaff(client, email),
+    );
+  } catch (error) {
+    if (error instanceof RequestError) throw new StartupError(error.message);
+    throw error;
+  }
+  console.log(`${email} is now staff.`);
+});

@@ -1,0 +1,71 @@
+import { orderBy } from 'es-toolkit';
+import { z } from 'zod';
+import {
+  businessPhoneSchema,
+  createTextSchema,
+} from '../../http/inputSchemas.ts';
+import { createClearableSchema } from '../users/schemas.ts';
+import { isValidGstin } from './gstin.ts';
+import { refundTierSchema, type RefundPolicy } from './schemas.ts';
+
+const MAX_REFUND_TIERS = 8;
+
+const gstinSchema = z
+  .string()
+  .transform((text) => text.replace(/[\s-]/g, '').toUpperCase())
+  .refine(
+    isValidGstin,
+    "That GSTIN isn't valid. Check its 15 characters against your certificate.",
+  );
+
+function checkRefundTiers(tiers: RefundPolicy, context: z.RefinementCtx): void {
+  for (const [index, { minDaysBefore, feePct }] of tiers.entries()) {
+    if (
+      tiers.slice(0, index).some((tier) => tier.minDaysBefore === minDaysBefore)
+    ) {
+      context.addIssue({
+        code: 'custom',
+        path: [index, 'minDaysBefore'],
+        message: 'Another row already has this number of days.',
+      });
+    }
+    if (
+      tiers.some(
+        (tier) => tier.minDaysBefore > minDaysBefore && tier.feePct > feePct,
+      )
+    ) {
+      context.addIssue({
+        code: 'custom',
+        path: [index, 'feePct'],
+        message: "The fee can't go down as the trip gets closer.",
+      });
+    }
+  }
+}
+
+const refundPolicySchema = z
+  .array(refundTierSchema)
+  .max(MAX_REFUND_TIERS, {
+    error: `Use at most ${MAX_REFUND_TIERS} rows.`,
+    abort: true,
+  })
+  .refine(
+    (tiers) => tiers.some((tier) => tier.minDaysBefore === 0),
+    'Add a row for 0 days, so that a last-minute cancellation is covered.',
+  )
+  .superRefine(checkRefundTiers)
+  .transform((tiers) => orderBy(tiers, ['minDaysBefore'], ['desc']));
+
+export const operatorChangesSchema = z
+  .object({
+    name: createTextSchema(80).min(1, 'Enter the name of your business.'),
+    helplinePhone: createClearableSchema(businessPhoneSchema),
+    // WhatsApp Business also accepts a landline.
+    whatsappPhone: createClearableSchema(businessPhoneSchema),
+    gstin: createClearableSchema(gstinSchema),
+    refundPolicy: refundPolicySchema,
+  })
+  .partial()
+  .meta({ id: 'OperatorChanges' });
+
+export type OperatorChanges = z.output<typeof operatorChangesSchema>;
