@@ -1,3 +1,20 @@
 import type { ServerModule } from '../../serverModule.ts';
+import {
+  PUSH_DELAY_SECONDS,
+  pushUnreadMessages,
+} from './pushUnreadMessages.ts';
+import { chatRoutes } from './routes.ts';
+import { chatMessageEventSchema, chatReadEventSchema } from './schemas.ts';
+import { chatSendHandler } from './sendChatMessage.ts';
+import { staffChatRoutes } from './staffRoutes.ts';
+import { chatMessageTopic, chatReadTopic } from './topics.ts';
 
-export const chatModule: ServerModule = {};
+export const chatModule: ServerModule = {
+  routes: [...chatRoutes, ...staffChatRoutes],
+  scheduledTasks: [
+    { run: pushUnreadMessages, intervalSeconds: PUSH_DELAY_SECONDS },
+  ],
+  topics: [chatMessageTopic, chatReadTopic],
+  socketEvents: [chatMessageEventSchema, chatReadEventSchema],
+  socketHandlers: [chatSendHandler],
+};

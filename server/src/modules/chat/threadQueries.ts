@@ -1,0 +1,96 @@
+import {
+  empty,
+  queryOneRow,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  writeRows,
+  type Database,
+  type Sql,
+} from '../../database/query.ts';
+import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
+import type {
+  ChatThread,
+  InboxEntry,
+  InboxKey,
+  Participant,
+} from './schemas.ts';
+
+type ThreadState = Pick<
+  ChatThread,
+  'unreadCount' | 'lastSequenceNumber' | 'isUnanswered'
+>;
+
+function buildUnreadCountColumn(readerRole: Participant['role']): Sql {
+  return sql`(
+    SELECT count(*) FROM chat_messages
+    WHERE user_id = chat_threads.user_id AND sender_role <> ${readerRole} AND read_at IS NULL
+  ) AS unread_count`;
+}
+
+export async function getThreadState(
+  database: Database,
+  reader: Participant,
+): Promise<ThreadState> {
+  const state = await queryOptionalRow<ThreadState>(
+    database,
+    sql`
+      SELECT last_sequence_number, is_unanswered, ${buildUnreadCountColumn(reader.role)}
+      FROM chat_threads WHERE user_id = ${reader.userId}`,
+  );
+  return (
+    state ?? { unreadCount: 0, lastSequenceNumber: 0, isUnanswered: false }
+  );
+}
+
+/** Reads one page: unanswered threads first, and within each group the newest. */
+export function listInboxEntries(
+  database: Database,
+  cursor?: InboxKey,
+): Promise<InboxEntry[]> {
+  const isAfterCursor = cursor
+    ? sql`
+      WHERE (is_unanswered, last_sent_at, chat_threads.user_id)
+        < (${cursor.isUnanswered}, ${cursor.lastSentAt}, ${cursor.userId})`
+    : empty;
+  return queryRows(
+    database,
+    sql`
+      SELECT chat_threads.user_id, users.name AS traveller_name, is_unanswered, last_sent_at,
+        last_message.text AS last_text, last_message.sender_role AS last_sender_role,
+        ${buildUnreadCountColumn('staff')}
+      FROM chat_threads
+      JOIN users ON users.id = chat_threads.user_id
+      CROSS JOIN LATERAL (
+        SELECT text, sender_role FROM chat_messages WHERE user_id = chat_threads.user_id
+        ORDER BY sequence_number DESC LIMIT 1
+      ) AS last_message
+      ${isAfterCursor}
+      ORDER BY is_unanswered DESC, last_sent_at DESC, chat_threads.user_id DESC
+      LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+}
+
+export async function countUnansweredThreads(
+  database: Database,
+): Promise<number> {
+  const { count } = await queryOneRow<{ count: number }>(
+    database,
+    sql`SELECT count(*) FROM chat_threads WHERE is_unanswered`,
+  );
+  return count;
+}
+
+/** Changes nothing when the thread has a message newer than `sequenceNumber`. */
+export async function markThreadAnswered(
+  database: Database,
+  userId: string,
+  sequenceNumber: number,
+): Promise<void> {
+  await writeRows(
+    database,
+    sql`
+      UPDATE chat_threads SET is_unanswered = false
+      WHERE user_id = ${userId} AND last_sequence_number <= ${sequenceNumber}`,
+  );
+}
