@@ -1,0 +1,52 @@
+import type { Context, Session } from '../../context.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { ConflictError } from '../../http/errors.ts';
+import { publishInvalidation } from '../../realtime/topics.ts';
+import { assertBookingOwner } from '../bookings/access.ts';
+import { findBookingForUpdate } from '../bookings/queries.ts';
+import { getReviewForUpdate } from './access.ts';
+import { addAuthorName } from './authorName.ts';
+import { insertReview, updateRatingTotals } from './queries.ts';
+import type { OwnReview, ReviewRequest } from './schemas.ts';
+
+export function createReview(
+  { pool, clock }: Context,
+  session: Session,
+  bookingId: string,
+  request: ReviewRequest,
+): Promise<OwnReview> {
+  const { userId } = session;
+  return runInTransaction(pool, async (transaction) => {
+    // The lock excludes a concurrent undo of the `completed` stage.
+    const booking = await findBookingForUpdate(transaction, bookingId);
+    assertBookingOwner(booking, session);
+    if (booking.status !== 'completed') {
+      throw new ConflictError(
+        'trip_not_completed',
+        'You can write a review once your trip is completed.',
+      );
+    }
+
+    const inserted = await insertReview(transaction, {
+      ...request,
+      bookingId,
+      userId,
+      packageId: booking.packageId,
+      createdAt: clock.now(),
+    });
+    if (!inserted) {
+      throw new ConflictError(
+        'already_reviewed',
+        "You've already reviewed this trip.",
+      );
+    }
+    const review = await getReviewForUpdate(transaction, session, inserted.id);
+    await updateRatingTotals(transaction, review, 1);
+    await publishInvalidation(transaction, { userId, staff: true }, [
+      'Reviews',
+      'Packages',
+      'Bookings',
+    ]);
+    return addAuthorName(review);
+  });
+}

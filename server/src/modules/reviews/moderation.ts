@@ -1,0 +1,99 @@
+import { pick } from 'es-toolkit';
+import type { Context, Session } from '../../context.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
+import { toPage } from '../../http/pagination.ts';
+import { publishInvalidation } from '../../realtime/topics.ts';
+import { notifyUser } from '../notifications/sendPush.ts';
+import { getReviewForUpdate } from './access.ts';
+import { addAuthorName } from './authorName.ts';
+import {
+  countReportedReviews,
+  listModerationRows,
+  resolveReports,
+  updateReviewReply,
+  updateReviewStatus,
+} from './moderationQueries.ts';
+import { updateRatingTotals, type ReviewRow } from './queries.ts';
+import type {
+  ModerationAction,
+  ModerationKey,
+  ModerationQueue,
+} from './schemas.ts';
+
+export async function getModerationQueue(
+  { pool }: Context,
+  session: Session,
+  cursor?: ModerationKey,
+): Promise<ModerationQueue> {
+  const rows = await listModerationRows(pool, session.userId, cursor);
+  return {
+    ...toPage(rows.map(addAuthorName), (row): ModerationKey =>
+      pick(row, ['openReportCount', 'createdAt', 'id']),
+    ),
+    reportedCount: await countReportedReviews(pool),
+  };
+}
+
+function publishReviewChange(
+  transaction: Transaction,
+  { userId }: ReviewRow,
+): Promise<void> {
+  return publishInvalidation(transaction, { userId, staff: true }, [
+    'Reviews',
+    'Packages',
+  ]);
+}
+
+async function changeReviewStatus(
+  transaction: Transaction,
+  review: ReviewRow,
+  status: ReviewRow['status'],
+): Promise<void> {
+  if (review.status === status) return;
+  await updateReviewStatus(transaction, review.id, status);
+  await updateRatingTotals(transaction, review, status === 'visible' ? 1 : -1);
+}
+
+/** Every action is a decision on the review, so each resolves its open reports. */
+export function moderateReview(
+  { pool }: Context,
+  session: Session,
+  reviewId: string,
+  action: ModerationAction,
+): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const review = await getReviewForUpdate(transaction, session, reviewId);
+    await resolveReports(transaction, reviewId);
+    if (action !== 'dismiss_reports') {
+      const status = action === 'hide' ? 'hidden' : 'visible';
+      await changeReviewStatus(transaction, review, status);
+    }
+    await publishReviewChange(transaction, review);
+  });
+}
+
+/** A null `replyText` removes the reply. An edit does not notify the author again. */
+export function setReviewReply(
+  { pool, clock }: Context,
+  session: Session,
+  reviewId: string,
+  replyText: string | null,
+): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const review = await getReviewForUpdate(transaction, session, reviewId);
+    await updateReviewReply(transaction, reviewId, {
+      replyText,
+      repliedAt: replyText ? clock.now() : null,
+    });
+    await publishReviewChange(transaction, review);
+    if (!replyText || review.replyText) return;
+    await notifyUser(transaction, review.userId, {
+      title: 'We replied to your review',
+      body: review.packageTitle,
+      path: `bookings/${review.bookingId}`,
+    });
+  });
+}
