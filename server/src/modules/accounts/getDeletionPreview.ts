@@ -1,0 +1,24 @@
+import { addDays } from 'date-fns/addDays';
+import { partition } from 'es-toolkit';
+import type { Context } from '../../context.ts';
+import { getAccountState, listOpenBookings } from './queries.ts';
+import { ERASURE_DELAY_DAYS, type DeletionPreview } from './schemas.ts';
+
+export async function getDeletionPreview(
+  { pool, clock }: Context,
+  userId: string,
+): Promise<DeletionPreview> {
+  const now = clock.now();
+  const account = await getAccountState(pool, userId);
+  const [blockingBookings, paidTrips] = partition(
+    await listOpenBookings(pool, userId, now),
+    (booking) => booking.duePaise > 0,
+  );
+  return {
+    ...account,
+    canDelete: blockingBookings.length === 0 && !account.isLastStaff,
+    blockingBookings,
+    paidTrips,
+    erasesAt: addDays(account.requestedAt ?? now, ERASURE_DELAY_DAYS),
+  };
+}

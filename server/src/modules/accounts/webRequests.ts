@@ -1,0 +1,70 @@
+import type { Context } from '../../context.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { publishInvalidation } from '../../realtime/topics.ts';
+import { notifyStaff, notifyUser } from '../notifications/sendPush.ts';
+import { getRemovableUserForUpdate } from '../users/staffRoles.ts';
+import { scheduleErasure } from './deletionRequests.ts';
+import { deleteWebRequest, insertWebRequests } from './queries.ts';
+import { ERASURE_DELAY_DAYS } from './schemas.ts';
+
+/**
+ * The sender is not authenticated, so the account does not change until staff
+ * have confirmed the request with its owner, at the email or phone on record.
+ */
+export function submitWebRequest(
+  { pool, clock }: Context,
+  email: string,
+): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const requestCount = await insertWebRequests(
+      transaction,
+      email,
+      clock.now(),
+    );
+    if (requestCount === 0) return;
+    await publishInvalidation(transaction, { staff: true }, ['Staff']);
+    await notifyStaff(transaction, {
+      title: 'Account deletion requested',
+      body: 'Check with the traveller that the request is theirs.',
+      path: 'staff/deletion-requests',
+    });
+  });
+}
+
+async function closeWebRequest(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const isDeleted = await deleteWebRequest(transaction, userId);
+  if (!isDeleted) throw new NotFoundError('request');
+  await publishInvalidation(transaction, { staff: true }, ['Staff']);
+}
+
+export function confirmWebRequest(
+  { pool, clock }: Context,
+  userId: string,
+): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const user = await getRemovableUserForUpdate(transaction, userId);
+    await closeWebRequest(transaction, userId);
+    await scheduleErasure(transaction, user, clock.now());
+    await notifyUser(transaction, userId, {
+      title: `Your account will be deleted in ${ERASURE_DELAY_DAYS} days`,
+      body: 'To keep it, withdraw the request in your profile or write to us.',
+      path: 'chat',
+    });
+  });
+}
+
+export function dismissWebRequest(
+  { pool }: Context,
+  userId: string,
+): Promise<void> {
+  return runInTransaction(pool, (transaction) =>
+    closeWebRequest(transaction, userId),
+  );
+}
