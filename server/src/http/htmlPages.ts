@@ -19,6 +19,8 @@ export interface HtmlPage {
   html: string;
   /** Replaces the default, which allows this server's resources alone. */
   contentSecurityPolicy?: string;
+  /** Replaces other security headers. */
+  headers?: Record<string, string>;
 }
 
 interface PageValues {
@@ -65,6 +67,7 @@ export function sendPage(response: Response, page: HtmlPage): void {
       page.contentSecurityPolicy ?? DEFAULT_POLICY,
     )
     .set('Cache-Control', 'no-store')
+    .set(page.headers ?? {})
     .send(page.html);
 }
 
