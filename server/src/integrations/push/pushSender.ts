@@ -6,15 +6,13 @@ export interface PushMessage {
   url: string;
 }
 
-export type PushTicket =
-  | { status: 'accepted'; receiptId: string }
-  | { status: 'unregistered' }
-  | { status: 'failed'; reason: string };
+export type PushFailure =
+  { status: 'unregistered' } | { status: 'failed'; reason: string };
 
-export type PushReceipt =
-  | { status: 'delivered' }
-  | { status: 'unregistered' }
-  | { status: 'failed'; reason: string };
+export type PushTicket =
+  { status: 'accepted'; receiptId: string } | PushFailure;
+
+export type PushReceipt = { status: 'delivered' } | PushFailure;
 
 export interface PushSender {
   /** Returns one ticket for each message, in order. */
