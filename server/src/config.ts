@@ -40,6 +40,12 @@ const configSchema = z
 
 export type Config = z.output<typeof configSchema>;
 
+class ConfigError extends StartupError {
+  constructor(readonly issues: string[]) {
+    super(['Invalid configuration:', ...issues].join('\n  '));
+  }
+}
+
 /** Validates environment variables; an empty value counts as unset. */
 export function parseEnvironment<Output>(
   schema: z.ZodType<Output>,
@@ -53,10 +59,28 @@ export function parseEnvironment<Output>(
   });
   if (result.success) return result.data;
 
-  const lines = result.error.issues.map(
-    (issue) => `  ${issue.path.join('.')}: ${issue.message}`,
+  throw new ConfigError(
+    result.error.issues.map(
+      (issue) => `${issue.path.join('.')}: ${issue.message}`,
+    ),
   );
-  throw new StartupError(['Invalid configuration:', ...lines].join('\n'));
+}
+
+/** Runs every parser, so that one error names all the invalid variables. */
+export function assertValidEnvironment(
+  environment: NodeJS.ProcessEnv,
+  parsers: ((environment: NodeJS.ProcessEnv) => unknown)[],
+): void {
+  const issues: string[] = [];
+  for (const parseSettings of parsers) {
+    try {
+      parseSettings(environment);
+    } catch (error) {
+      if (!(error instanceof ConfigError)) throw error;
+      issues.push(...error.issues);
+    }
+  }
+  if (issues.length > 0) throw new ConfigError(issues);
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {

@@ -1,11 +1,18 @@
 /** An error in the set-up, printed to the operator without a stack trace. */
 export class StartupError extends Error {}
 
+function describeStartupFailure(error: unknown): unknown {
+  if (error instanceof StartupError) return error.message;
+  const { syscall, message } = error as NodeJS.ErrnoException;
+  if (syscall !== 'listen') return error;
+  return `Cannot accept connections (${message}): set PORT and HOST to a free address.`;
+}
+
 export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
   try {
     await main();
   } catch (error) {
-    console.error(error instanceof StartupError ? error.message : error);
+    console.error(describeStartupFailure(error));
     process.exit(1);
   }
 }

@@ -1,6 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
-import { parseEnvironment } from '../../config.ts';
+import { assertValidEnvironment, parseEnvironment } from '../../config.ts';
 import { APPLE_ISSUER, type AppleSettings } from './appleTokenClient.ts';
 import { GOOGLE_KEYS_URL, type OidcSettings } from './oidcIdentityVerifier.ts';
 
@@ -8,12 +9,13 @@ const googleSchema = z
   .object({ GOOGLE_CLIENT_IDS: z.string() })
   .transform((variables) => ({
     keysUrl: GOOGLE_KEYS_URL,
-    clientIds: variables.GOOGLE_CLIENT_IDS.split(',').map((id) => id.trim()),
+    clientIds: compact(variables.GOOGLE_CLIENT_IDS.split(/[\s,]+/)),
   }));
 
 const privateKeySchema = z.string().transform((pem, context) => {
   try {
-    return createPrivateKey(pem);
+    // Many hosts keep a variable on one line, with its line breaks escaped.
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
   } catch {
     context.addIssue({
       code: 'custom',
@@ -38,13 +40,30 @@ const appleSchema = z
     privateKey: variables.APPLE_PRIVATE_KEY,
   }));
 
+function parseGoogleSettings(
+  environment: NodeJS.ProcessEnv,
+): OidcSettings['google'] {
+  return parseEnvironment(googleSchema, environment);
+}
+
+/** One Apple variable makes all of them required. */
+function parseAppleSettings(
+  environment: NodeJS.ProcessEnv,
+): AppleSettings | undefined {
+  const variableNames = Object.keys(appleSchema.in.shape);
+  if (!variableNames.some((name) => environment[name])) return undefined;
+  return parseEnvironment(appleSchema, environment);
+}
+
 export function parseOidcSettings(
   environment: NodeJS.ProcessEnv,
 ): OidcSettings {
+  assertValidEnvironment(environment, [
+    parseGoogleSettings,
+    parseAppleSettings,
+  ]);
   return {
-    google: parseEnvironment(googleSchema, environment),
-    apple: environment.APPLE_BUNDLE_ID
-      ? parseEnvironment(appleSchema, environment)
-      : undefined,
+    google: parseGoogleSettings(environment),
+    apple: parseAppleSettings(environment),
   };
 }
