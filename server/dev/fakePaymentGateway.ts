@@ -12,7 +12,10 @@ import type {
   PaymentGateway,
   Verification,
 } from '../src/integrations/payments/paymentGateway.ts';
-import { isLinkMethod } from '../src/modules/payments/paymentRules.ts';
+import {
+  isLinkMethod,
+  MIN_CHARGE_PAISE,
+} from '../src/modules/payments/paymentRules.ts';
 import { formatRupees } from '../src/utils/money.ts';
 
 const TEMPLATE_DIRECTORY = join(import.meta.dirname, 'templates');
@@ -31,7 +34,25 @@ export interface FakePaymentGateway extends PaymentGateway {
   ): Promise<void>;
 }
 
-/** Orders end as `setOrderResult` says; refunds succeed at once. */
+/** Excludes the refund `refundRef` itself, so that a repeated request passes again. */
+async function getRefundablePaise(
+  pool: Pool,
+  providerRef: string,
+  refundRef: string,
+): Promise<number> {
+  const { refundablePaise } = await queryOneRow<{ refundablePaise: number }>(
+    pool,
+    sql`
+      SELECT amount_paise - (
+        SELECT coalesce(sum(amount_paise), 0)::bigint FROM dev.gateway_refunds
+        WHERE provider_ref = ${providerRef} AND refund_ref <> ${refundRef}
+      ) AS refundable_paise
+      FROM dev.gateway_orders WHERE provider_ref = ${providerRef}`,
+  );
+  return refundablePaise;
+}
+
+/** Orders end as `setOrderResult` says; refunds within the real limits succeed at once. */
 export function createFakePaymentGateway(pool: Pool): FakePaymentGateway {
   return {
     async setOrderResult(providerRef, { status, method }) {
@@ -66,6 +87,17 @@ export function createFakePaymentGateway(pool: Pool): FakePaymentGateway {
 
     async createRefund({ idempotencyKey, providerRef, amountPaise }) {
       const refundRef = `refund_${idempotencyKey}`;
+      const refundablePaise = await getRefundablePaise(
+        pool,
+        providerRef,
+        refundRef,
+      );
+      if (amountPaise < MIN_CHARGE_PAISE || amountPaise > refundablePaise) {
+        return {
+          status: 'rejected',
+          reason: `amountPaise ${amountPaise} is outside ${MIN_CHARGE_PAISE}..${refundablePaise}`,
+        };
+      }
       await writeRows(
         pool,
         sql`

@@ -5,18 +5,31 @@ import { hasHoldEnded } from '../bookings/holds.ts';
 import { listEndedHolds } from '../bookings/queries.ts';
 import { closeBooking, refundIncompleteAdvance } from './closeBooking.ts';
 
-export async function expireHolds({ pool, clock }: Context): Promise<void> {
-  const now = clock.now();
-  for (const { id } of await listEndedHolds(pool, now)) {
-    await runInTransaction(pool, async (transaction) => {
-      const booking = await getBookingForUpdate(transaction, id);
-      // A payment or another process can have changed it since the list was read.
-      if (!hasHoldEnded(booking, now)) return;
-      await closeBooking(transaction, booking, {
-        status: 'expired',
-        changedAt: now,
-      });
-      await refundIncompleteAdvance(transaction, booking, now);
+function expireHold(
+  { pool }: Context,
+  bookingId: string,
+  now: Date,
+): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const booking = await getBookingForUpdate(transaction, bookingId);
+    // A payment or another process can have changed it since the list was read.
+    if (!hasHoldEnded(booking, now)) return;
+    await closeBooking(transaction, booking, {
+      status: 'expired',
+      changedAt: now,
     });
+    await refundIncompleteAdvance(transaction, booking, now);
+  });
+}
+
+export async function expireHolds(context: Context): Promise<void> {
+  const now = context.clock.now();
+  for (const { id } of await listEndedHolds(context.pool, now)) {
+    try {
+      await expireHold(context, id, now);
+    } catch (error) {
+      // The oldest hold is first in every sweep, so a rethrow would block all later ones.
+      context.logger.error({ err: error, bookingId: id }, 'Hold expiry failed');
+    }
   }
 }

@@ -2,13 +2,16 @@ import { sumBy } from 'es-toolkit';
 import type { Database } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { BookingRow } from '../bookings/queries.ts';
-import { listRefundablePayments } from '../payments/refunds/allocationQueries.ts';
+import { getSpendableWalletPaise } from '../payments/attempts.ts';
+import {
+  listRefundablePayments,
+  type RefundablePayment,
+} from '../payments/refunds/allocationQueries.ts';
 import { planAllocations } from '../payments/refunds/planAllocations.ts';
 import type { RefundRow } from '../payments/refunds/queries.ts';
 import { listBookingRewards, type NewWalletEntry } from '../rewards/queries.ts';
 import { calculateCashbackPaise } from '../rewards/rewardRules.ts';
 import { debitAvailableBalance } from '../rewards/wallet.ts';
-import { getUser } from '../users/queries.ts';
 
 export interface ReversalPlan {
   /** Each amount is positive: the most that the reversal debits. */
@@ -65,7 +68,7 @@ export async function planRewardReversals(
   const owedPaise = sumAmounts(
     reversals.filter(({ userId }) => userId === booking.userId),
   );
-  const { walletPaise } = await getUser(database, booking.userId);
+  const walletPaise = await getSpendableWalletPaise(database, booking);
   const rewardReversalPaise = Math.min(owedPaise, walletPaise);
   return {
     reversals,
@@ -79,6 +82,25 @@ export async function planRewardReversals(
 
 function sumAmounts(entries: NewWalletEntry[]): number {
   return sumBy(entries, (entry) => entry.amountPaise);
+}
+
+/**
+ * Takes spent rewards off the wallet debits before the charges. Otherwise the
+ * refund would put a reversed reward back in the wallet and withhold real money.
+ */
+export function deductFromWalletDebits(
+  payments: RefundablePayment[],
+  rewardDeductionPaise: number,
+): RefundablePayment[] {
+  let remainingPaise = rewardDeductionPaise;
+  return payments.map((payment) => {
+    const deductedPaise = Math.min(remainingPaise, payment.walletDebitPaise);
+    remainingPaise -= deductedPaise;
+    return {
+      ...payment,
+      walletDebitPaise: payment.walletDebitPaise - deductedPaise,
+    };
+  });
 }
 
 export async function applyRewardReversals(

@@ -25,6 +25,7 @@ import { sendRefundJob } from '../payments/refunds/sendRefund.ts';
 import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import {
   applyRewardReversals,
+  deductFromWalletDebits,
   planRewardReversals,
 } from './rewardReversals.ts';
 import type { RefundApproval } from './schemas.ts';
@@ -83,8 +84,9 @@ export function approveRefund(
 
     await applyRewardReversals(transaction, plan.reversals, now);
     await addPaidAmount(transaction, booking.id, -approvedRefund.amountPaise);
+    const payments = await listRefundablePayments(transaction, booking.id);
     await issueRefund(transaction, booking, approvedRefund, {
-      payments: await listRefundablePayments(transaction, booking.id),
+      payments: deductFromWalletDebits(payments, rewardDeductionPaise),
       approvedBy: session.userId,
       approvedAt: now,
     });

@@ -15,9 +15,10 @@ import {
   findSplitShare,
   markSharePaid,
 } from './links/queries.ts';
-import { isLinkMethod, isRecordedMethod } from './paymentRules.ts';
+import { isRecordedMethod } from './paymentRules.ts';
 import { markPaymentSucceeded, type PaymentRow } from './queries.ts';
 import { createAutomaticRefund } from './refunds/issueRefund.ts';
+import { hasIncompleteAdvanceRefund } from './refunds/queries.ts';
 
 /**
  * Records received money: the booking takes what is unpaid, and the rest is
@@ -29,11 +30,7 @@ export async function applyPayment(
   payment: PaymentRow,
   now: Date,
 ): Promise<void> {
-  const canReinstate =
-    lockedBooking.status === 'expired' &&
-    !payment.splitShareId &&
-    payment.amountPaise >= lockedBooking.advancePaise;
-  const booking = canReinstate
+  const booking = (await canReinstateHold(transaction, lockedBooking, payment))
     ? await reinstateHold(transaction, lockedBooking, now)
     : lockedBooking;
   await listWalletOwnersForUpdate(transaction, booking.userId);
@@ -73,6 +70,20 @@ export async function applyPayment(
     });
   }
   await publishBookingChange(transaction, booking);
+}
+
+/** A hold that ended part-paid stays expired: its payers have been refunded. */
+async function canReinstateHold(
+  transaction: Transaction,
+  booking: BookingRow,
+  payment: PaymentRow,
+): Promise<boolean> {
+  return (
+    booking.status === 'expired' &&
+    !payment.splitShareId &&
+    payment.amountPaise >= booking.advancePaise &&
+    !(await hasIncompleteAdvanceRefund(transaction, booking.id))
+  );
 }
 
 async function getUnpaidPaise(
@@ -135,7 +146,7 @@ async function awardCashback(
   if (
     !booking.userId ||
     payment.settledMethod !== 'upi' ||
-    isLinkMethod(payment.method)
+    payment.splitShareId
   )
     return;
   await applyWalletEntry(transaction, {

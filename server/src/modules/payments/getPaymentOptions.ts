@@ -1,15 +1,13 @@
-import { sumBy } from 'es-toolkit';
 import type { Context, Session } from '../../context.ts';
-import type { Database } from '../../database/query.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
-import { findBooking, type BookingRow } from '../bookings/queries.ts';
-import { getUser } from '../users/queries.ts';
+import { findBooking } from '../bookings/queries.ts';
 import { getAmountDue } from './amountDue.ts';
+import { getSpendableWalletPaise } from './attempts.ts';
 import {
+  buildEqualSplits,
   buildMethodOffers,
   calculateWalletLimitPaise,
 } from './paymentRules.ts';
-import { listOpenAttempts } from './queries.ts';
 import type { PaymentOptions } from './schemas.ts';
 
 export async function getPaymentOptions(
@@ -33,18 +31,6 @@ export async function getPaymentOptions(
     maxWalletDebitPaise,
     offers: buildMethodOffers(duePaise),
     offersWithWallet: buildMethodOffers(duePaise - maxWalletDebitPaise),
+    equalSplits: booking.paidPaise === 0 ? buildEqualSplits(duePaise) : [],
   };
-}
-
-/** Includes the debit of an open attempt, which a new attempt restores first. */
-async function getSpendableWalletPaise(
-  database: Database,
-  booking: BookingRow,
-): Promise<number> {
-  if (!booking.userId) return 0;
-  const user = await getUser(database, booking.userId);
-  const attempts = await listOpenAttempts(database, booking.id);
-  return (
-    user.walletPaise + sumBy(attempts, (attempt) => attempt.walletDebitPaise)
-  );
 }

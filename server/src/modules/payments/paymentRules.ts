@@ -1,11 +1,18 @@
-import { floorPercentToPaisa, formatRupees } from '../../utils/money.ts';
+import { range } from 'es-toolkit';
+import {
+  floorPercentToPaisa,
+  formatRupees,
+  PAISE_PER_RUPEE,
+} from '../../utils/money.ts';
 import {
   calculateCashbackPaise,
   WALLET_LIMIT_PCT,
 } from '../rewards/rewardRules.ts';
+import { MAX_SHARE_COUNT, MIN_SHARE_COUNT } from './links/schemas.ts';
 import {
   EMI_MONTH_OPTIONS,
   recordedMethodSchema,
+  type EqualSplit,
   type MethodOffers,
   type PaymentSummary,
   type RecordedPayment,
@@ -34,6 +41,19 @@ export function buildMethodOffers(amountPaise: number): MethodOffers {
         ? `EMI is for payments of ${formatRupees(MIN_EMI_PAISE)} or more`
         : null,
   };
+}
+
+/** The other shares are whole rupees, and the lead's takes the remainder. */
+export function buildEqualSplits(advancePaise: number): EqualSplit[] {
+  return range(MIN_SHARE_COUNT, MAX_SHARE_COUNT + 1)
+    .map((shareCount): EqualSplit => {
+      const otherSharePaise =
+        Math.floor(advancePaise / (shareCount * PAISE_PER_RUPEE)) *
+        PAISE_PER_RUPEE;
+      const leadSharePaise = advancePaise - otherSharePaise * (shareCount - 1);
+      return { shareCount, leadSharePaise, otherSharePaise };
+    })
+    .filter((split) => split.otherSharePaise >= MIN_CHARGE_PAISE);
 }
 
 /** Leaves at least the gateway's minimum to charge. */

@@ -115,6 +115,16 @@ export const methodOffersSchema = z
 
 export type MethodOffers = z.output<typeof methodOffersSchema>;
 
+const equalSplitSchema = z
+  .object({
+    shareCount: z.int(),
+    leadSharePaise: z.int(),
+    otherSharePaise: z.int(),
+  })
+  .meta({ id: 'EqualSplit' });
+
+export type EqualSplit = z.output<typeof equalSplitSchema>;
+
 export const paymentOptionsSchema = z
   .object({
     purpose: purposeSchema,
@@ -123,6 +133,9 @@ export const paymentOptionsSchema = z
     maxWalletDebitPaise: z.int(),
     offers: methodOffersSchema,
     offersWithWallet: methodOffersSchema,
+    equalSplits: z
+      .array(equalSplitSchema)
+      .meta({ description: 'Empty once any money has been paid.' }),
   })
   .meta({ id: 'PaymentOptions' });
 

@@ -16,7 +16,7 @@ import { generateSecretToken } from '../../utils/randomCodes.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import { debitAvailableBalance } from '../rewards/wallet.ts';
-import { getAmountDue } from './amountDue.ts';
+import { getAmountDue, type AmountDue } from './amountDue.ts';
 import { failOpenAttempts, findRepeatedPayment } from './attempts.ts';
 import { findSplitShare } from './links/queries.ts';
 import {
@@ -37,7 +37,10 @@ export interface AttemptRequest {
   idempotencyKey?: string;
 }
 
-type Charge = Pick<PaymentRow, 'purpose' | 'amountPaise'>;
+interface Charge extends AmountDue {
+  /** `duePaise` minus the wallet debit. */
+  amountPaise: number;
+}
 
 /**
  * Creates the gateway's order, then stores the attempt under the booking's lock.
@@ -106,7 +109,11 @@ async function calculateCharge(
 ): Promise<Charge> {
   const share = await findSplitShare(database, request.splitShareId);
   const { purpose, duePaise } = getAmountDue(booking, now, share);
-  const charge = { purpose, amountPaise: duePaise - request.walletDebitPaise };
+  const charge = {
+    purpose,
+    duePaise,
+    amountPaise: duePaise - request.walletDebitPaise,
+  };
 
   const { expectedAmountPaise = charge.amountPaise } = request;
   if (expectedAmountPaise !== charge.amountPaise)
@@ -144,11 +151,11 @@ function assertMethodAvailable(
 
 function createAmountChangedError({
   purpose,
-  amountPaise,
-}: Charge): ConflictError {
+  duePaise,
+}: AmountDue): ConflictError {
   return new ConflictError(
     'amount_changed',
-    `A payment has just reached this booking. The ${purpose} to pay is now ${formatRupees(amountPaise)}.`,
+    `A payment has just reached this booking. The ${purpose} to pay is now ${formatRupees(duePaise)}.`,
   );
 }
 

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { mobilePhoneSchema, paiseSchema } from '../../../http/inputSchemas.ts';
 
-const SHARE_COUNT_MESSAGE = 'Split the advance between 2 and 5 people.';
+export const MIN_SHARE_COUNT = 2;
+export const MAX_SHARE_COUNT = 5;
+
+const SHARE_COUNT_MESSAGE = `Split the advance between ${MIN_SHARE_COUNT} and ${MAX_SHARE_COUNT} people.`;
 
 export const splitShareSchema = z
   .object({
@@ -26,8 +29,8 @@ export const splitRequestSchema = z
           amountPaise: paiseSchema.min(100, 'A share is at least ₹1.'),
         }),
       )
-      .min(2, SHARE_COUNT_MESSAGE)
-      .max(5, SHARE_COUNT_MESSAGE)
+      .min(MIN_SHARE_COUNT, SHARE_COUNT_MESSAGE)
+      .max(MAX_SHARE_COUNT, SHARE_COUNT_MESSAGE)
       .superRefine((shares, context) => {
         const phones = shares.map((share) => share.payerPhone);
         const repeatIndex = phones.findIndex(

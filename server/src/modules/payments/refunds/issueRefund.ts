@@ -2,7 +2,7 @@ import type { Transaction } from '../../../database/transaction.ts';
 import { enqueueJob } from '../../../jobs/jobQueue.ts';
 import { formatRupees } from '../../../utils/money.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
-import { notifyUser } from '../../notifications/sendPush.ts';
+import { notifyStaff, notifyUser } from '../../notifications/sendPush.ts';
 import { applyWalletEntry } from '../../rewards/wallet.ts';
 import {
   insertAllocation,
@@ -56,6 +56,13 @@ export async function issueRefund(
       title: 'Refund on its way',
       body: `We're returning ${formatRupees(refund.amountPaise)} for ${booking.packageTitle}.`,
       path: `bookings/${booking.id}`,
+    });
+  }
+  if (allocations.some(({ destination }) => destination === 'manual')) {
+    await notifyStaff(transaction, {
+      title: 'Refund to return by hand',
+      body: `The refund on ${booking.code} has money that the gateway can't return.`,
+      path: 'staff/refunds',
     });
   }
   await refreshRefundStatus(transaction, booking, refund.id, now);

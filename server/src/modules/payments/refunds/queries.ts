@@ -41,6 +41,19 @@ export function findRefund(
   );
 }
 
+export async function hasIncompleteAdvanceRefund(
+  database: Database,
+  bookingId: string,
+): Promise<boolean> {
+  const refund = await queryOptionalRow(
+    database,
+    sql`
+      SELECT id FROM refunds
+      WHERE booking_id = ${bookingId} AND reason = 'incomplete_advance'`,
+  );
+  return refund !== undefined;
+}
+
 export function insertRequestedRefund(
   transaction: Transaction,
   refund: Pick<
