@@ -63,7 +63,7 @@ body {
 header {
   background: var(--header);
   border-radius: 0 0 28px 28px;
-  padding: 24px 0 64px;
+  padding: 16px 0 60px;
 }
 
 .brand,
@@ -110,6 +110,11 @@ a {
   color: var(--primary);
 }
 
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
+
 .card {
   display: grid;
   gap: 12px;
@@ -117,10 +122,22 @@ a {
   background: var(--surface);
   border: 1px solid var(--border);
   border-radius: 16px;
+  box-shadow: 0 2px 8px rgb(15 23 42 / 6%);
 }
 
 .secondary {
   color: var(--text-secondary);
+}
+
+.caption {
+  color: var(--text-secondary);
+  font-size: 14px;
+  line-height: 20px;
+}
+
+.footnote {
+  text-align: center;
+  text-wrap: balance;
 }
 
 .amount {
@@ -146,6 +163,10 @@ a {
   cursor: pointer;
 }
 
+.button:active {
+  opacity: 0.8;
+}
+
 .button.tonal {
   background: var(--primary-container);
   color: var(--primary);
@@ -163,6 +184,36 @@ a {
   object-fit: cover;
 }
 
+.card > .cover:first-child {
+  width: calc(100% + 40px);
+  margin: -20px -20px 4px;
+  aspect-ratio: 2.6;
+  border-radius: 15px 15px 0 0;
+}
+
+progress {
+  appearance: none;
+  width: 100%;
+  height: 8px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 4px;
+  background: var(--border);
+}
+
+progress::-webkit-progress-bar {
+  background: none;
+}
+
+progress::-webkit-progress-value {
+  border-radius: 4px;
+  background: var(--primary);
+}
+
+progress::-moz-progress-bar {
+  background: var(--primary);
+}
+
 .banner {
   padding: 8px 12px;
   border-radius: 12px;
@@ -178,6 +229,7 @@ label {
 }
 
 input {
+  width: 100%;
   min-height: 50px;
   padding: 0 16px;
   border: 1px solid var(--text-secondary);
@@ -189,10 +241,29 @@ input {
     sans-serif;
 }
 
+input[aria-invalid] {
+  border-color: var(--error);
+  outline-color: var(--error);
+}
+
+.field-error {
+  margin-top: -8px;
+  color: var(--error);
+  font-size: 14px;
+}
+
 .notice {
   justify-items: center;
   padding-block: 32px;
   text-align: center;
+}
+
+.notice h1 {
+  text-wrap: balance;
+}
+
+.notice .button {
+  margin-top: 8px;
 }
 
 .symbol {
@@ -201,15 +272,18 @@ input {
   width: 88px;
   height: 88px;
   border-radius: 50%;
-  font-size: 40px;
 }
 
 .symbol::before {
-  content: '!';
+  content: '';
+  width: 44px;
+  height: 44px;
+  background: currentColor;
+  mask: url('icons/alert.svg') center / contain;
 }
 
 .symbol.success::before {
-  content: '✓';
+  mask-image: url('icons/checkmark.svg');
 }
 
 .success {

@@ -3,7 +3,8 @@ import {
   type HtmlPage,
   type Notice,
 } from '../../http/htmlPages.ts';
-import type { PaymentRow } from './queries.ts';
+import { formatRupees } from '../../utils/money.ts';
+import type { PaymentOutcomeRow, PaymentRow } from './queries.ts';
 
 const receivedNotice: Notice = {
   tone: 'success',
@@ -27,12 +28,25 @@ const NOTICE_BY_STATUS: Record<PaymentRow['status'], Notice> = {
   },
 };
 
+function getResultNotice(payment: PaymentOutcomeRow): Notice {
+  if (payment.refundedPaise === 0) return NOTICE_BY_STATUS[payment.status];
+  return {
+    tone: 'warning',
+    title: `Your ${formatRupees(payment.refundedPaise)} is coming back`,
+    message:
+      'We received your payment, but the booking no longer needs this amount. It returns to your account in 5 to 7 working days.',
+  };
+}
+
+/** `returnUrl` is absent for a payer who came from a link and has no app. */
 export function renderCheckoutResultPage(
-  payment: PaymentRow,
-  returnUrl: string,
+  payment: PaymentOutcomeRow,
+  returnUrl?: string,
 ): HtmlPage {
   return renderNoticePage({
-    ...NOTICE_BY_STATUS[payment.status],
-    action: { label: 'Back to the app', url: returnUrl },
+    ...getResultNotice(payment),
+    action: returnUrl
+      ? { label: 'Back to the app', url: returnUrl }
+      : undefined,
   });
 }

@@ -17,6 +17,7 @@ import {
   isRecordedMethod,
 } from './paymentRules.ts';
 import { buildCheckoutUrl, buildPaymentLinkUrl } from './paymentUrls.ts';
+import { getPaymentOutcome } from './pollPayment.ts';
 import { findPaymentByCheckoutToken, type PaymentRow } from './queries.ts';
 import { trySettlePayment } from './settlePayment.ts';
 
@@ -97,11 +98,16 @@ export function createCheckoutRouter(context: Context): Router {
   );
 
   router.get('/:token/result', async (request, response) => {
-    const payment = await getCheckoutPayment(context, request.params.token);
+    const { id } = await getCheckoutPayment(context, request.params.token);
+    const payment = await getPaymentOutcome(context, id);
     if (isLinkMethod(payment.method)) {
+      if (payment.refundedPaise > 0)
+        return sendPage(response, renderCheckoutResultPage(payment));
       const { token } = await getLinkToken(pool, payment);
-      const query = payment.status === 'failed' ? '?result=failed' : '';
-      return response.redirect(303, buildPaymentLinkUrl(config, token) + query);
+      return response.redirect(
+        303,
+        `${buildPaymentLinkUrl(config, token)}?result=${payment.status}`,
+      );
     }
     // The app's browser session closes on this link; the page's button is the fallback.
     const returnUrl = buildAppLink('checkout-return');

@@ -25,7 +25,7 @@ export async function pollPayment(
   };
 }
 
-async function getPaymentOutcome(
+export async function getPaymentOutcome(
   { pool }: Context,
   paymentId: string,
 ): Promise<PaymentOutcomeRow> {

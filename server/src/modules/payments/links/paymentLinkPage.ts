@@ -70,7 +70,7 @@ export function getClosedLinkNotice(
 export function renderPaymentLinkPage(
   { config, clock }: Context,
   target: LinkTarget,
-  form: { payerName?: string; errorMessage?: string },
+  form: { payerName?: string; nameError?: string; errorMessage?: string },
 ): HtmlPage {
   const now = clock.now();
   const notice = getClosedLinkNotice(target, now);
@@ -89,15 +89,27 @@ export function renderPaymentLinkPage(
       imageUrl,
     },
     imageUrl,
-    dates: `${formatCalendarDate(booking.startDate)} to ${formatCalendarDate(booking.endDate)}`,
+    dates: `${formatCalendarDate(booking.startDate)} – ${formatCalendarDate(booking.endDate)}`,
+    travellers:
+      booking.travellers === 1
+        ? '1 traveller'
+        : `${booking.travellers} travellers`,
     code: booking.code,
     amountLabel: share ? 'Your share' : LABEL_BY_PURPOSE[purpose],
     amount,
     amountPaise: duePaise,
     paidAmount:
       !share && booking.paidPaise > 0 ? formatRupees(booking.paidPaise) : null,
+    progress: share
+      ? {
+          label: `${formatRupees(booking.paidPaise)} of the ${formatRupees(booking.advancePaise)} advance collected`,
+          value: booking.paidPaise,
+          max: booking.advancePaise,
+        }
+      : null,
     deadline: hasDeadline ? formatIndiaTime(booking.holdExpiresAt) : null,
     payerName: form.payerName ?? '',
+    nameError: form.nameError ?? null,
     errorMessage: form.errorMessage ?? null,
   });
 }

@@ -1,7 +1,11 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
 import type { Context } from '../../../context.ts';
-import { NotFoundError, RequestError } from '../../../http/errors.ts';
+import {
+  InvalidInputError,
+  NotFoundError,
+  RequestError,
+} from '../../../http/errors.ts';
 import { handlePageError, sendPage } from '../../../http/htmlPages.ts';
 import { personNameSchema } from '../../../http/inputSchemas.ts';
 import { parseInput } from '../../../http/parseInput.ts';
@@ -14,7 +18,13 @@ import { renderPaymentLinkPage, type LinkTarget } from './paymentLinkPage.ts';
 import { findPaymentLink, findSplitShare } from './queries.ts';
 
 const ATTEMPTS_PER_MINUTE = 20;
-const FAILURE_MESSAGE = "That payment didn't go through. You can try again.";
+const MESSAGE_BY_PAYMENT_STATUS = new Map<unknown, string>([
+  ['failed', "That payment didn't go through. You can try again."],
+  [
+    'created',
+    "That payment isn't finished. If money has left your account, don't pay again: reload this page in a minute.",
+  ],
+]);
 
 const formSchema = z.object({
   payerName: z.string().default(''),
@@ -38,8 +48,7 @@ export function createPaymentLinkRouter(context: Context): Router {
 
   router.get('/:token', async (request, response) => {
     const target = await getLinkTarget(context, request.params.token);
-    const errorMessage =
-      request.query.result === 'failed' ? FAILURE_MESSAGE : undefined;
+    const errorMessage = MESSAGE_BY_PAYMENT_STATUS.get(request.query.result);
     sendPage(
       response,
       renderPaymentLinkPage(context, target, { errorMessage }),
@@ -69,14 +78,12 @@ export function createPaymentLinkRouter(context: Context): Router {
       );
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;
+      const form =
+        error instanceof InvalidInputError
+          ? { payerName, nameError: error.message }
+          : { payerName, errorMessage: error.message };
       response.status(error.status);
-      sendPage(
-        response,
-        renderPaymentLinkPage(context, target, {
-          payerName,
-          errorMessage: error.message,
-        }),
-      );
+      sendPage(response, renderPaymentLinkPage(context, target, form));
     }
   });
 
