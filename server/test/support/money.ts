@@ -9,6 +9,7 @@ import {
   settleTestPayment,
   setUpDeparture,
   setUpHold,
+  startTestPayment,
 } from './builders.ts';
 import type { TestServer, TestUser } from './testServer.ts';
 
@@ -168,4 +169,25 @@ export async function setUpReferredHold() {
   });
   const booking = await createTestBooking(traveller, departure);
   return { server, departure, referrer, traveller, booking };
+}
+
+/** Starts a server with one hold and an open UPI attempt for its advance. */
+export async function setUpAttempt(departureOverrides = {}) {
+  const fixture = await setUpHold(departureOverrides);
+  return {
+    ...fixture,
+    payment: await startTestPayment(fixture.traveller, fixture.booking),
+  };
+}
+
+export function registerPushToken(client: TestUser) {
+  return readBody(
+    client.put('/me/push-token', {
+      token: `ExponentPushToken[${client.user.id}]`,
+    }),
+  );
+}
+
+export function listPushTitles(server: TestServer) {
+  return server.context.pushSender.sentMessages.map(({ title }) => title);
 }

@@ -1,0 +1,214 @@
+import { addCalendarDays, toIndiaDate } from '../../src/utils/calendarDates.ts';
+import { readBody } from '../support/apiClient.ts';
+import {
+  buildBookingRequest,
+  createTestDeparture,
+  createTestPackage,
+} from '../support/builders.ts';
+import {
+  buildShares,
+  sendWebhook,
+  setGatewayResult,
+  submitLinkForm,
+} from '../support/money.ts';
+import type { TestServer } from '../support/testServer.ts';
+
+/** One departure in each tier of the default refund policy. */
+const DAYS_TO_START = [60, 20, 10, 3];
+
+/** Creates a chain of three referred users, and departures with few seats. */
+export async function createScenario(server: TestServer, runIndex: number) {
+  const travelPackage = await createTestPackage(server, {
+    pricePerPersonPaise: 12_999_50,
+  });
+  const today = toIndiaDate(server.context.clock.now());
+  const departures = [];
+  for (const dayCount of DAYS_TO_START) {
+    departures.push(
+      await createTestDeparture(server, {
+        packageId: travelPackage.id,
+        startDate: addCalendarDays(today, dayCount),
+        seatsTotal: 4,
+      }),
+    );
+  }
+  const travellers = [];
+  for (const name of ['first', 'second', 'third']) {
+    travellers.push(
+      await server.signIn(`${name}${runIndex}@example.com`, {
+        referralCode: travellers.at(-1)?.user.referralCode,
+      }),
+    );
+  }
+  return {
+    server,
+    departures,
+    travellers,
+    staff: await server.signInStaff(),
+    bookings: [],
+  };
+}
+
+type Scenario = Awaited<ReturnType<typeof createScenario>>;
+
+/** Two random integers: `target` selects a record, and `variant` what is done to it. */
+export interface Choice {
+  target: number;
+  variant: number;
+}
+
+function selectItem<Item>(items: Item[], index: number): Item {
+  return items[index % items.length];
+}
+
+/** Selects among the newest bookings, so that operations accumulate on each. */
+function selectBooking({ bookings }: Scenario, { target }: Choice) {
+  return selectItem(bookings.slice(-2), target);
+}
+
+async function fetchSelectedBooking(scenario: Scenario, choice: Choice) {
+  const { id, owner } = selectBooking(scenario, choice);
+  return { ...(await readBody(owner.get(`/bookings/${id}`))), owner };
+}
+
+async function createBooking(scenario: Scenario, { target, variant }: Choice) {
+  const owner = selectItem(scenario.travellers, target);
+  const departure = selectItem(scenario.departures, variant);
+  const response = await owner.post(
+    '/bookings',
+    buildBookingRequest(departure, {
+      travellers: selectItem([1, 2, 3], variant),
+    }),
+  );
+  if (response.ok) scenario.bookings.push({ id: response.body.id, owner });
+  return response;
+}
+
+async function startPayment(scenario: Scenario, choice: Choice) {
+  const { id, owner } = selectBooking(scenario, choice);
+  const options = await owner.get(`/bookings/${id}/payment-options`);
+  if (!options.ok) return options;
+  return owner.post('/payments', {
+    bookingId: id,
+    walletDebitPaise: options.body.maxWalletDebitPaise,
+    ...selectItem(
+      [
+        { method: 'upi' },
+        { method: 'upi', walletDebitPaise: 0 },
+        { method: 'card' },
+        { method: 'emi', emiMonths: 3 },
+      ],
+      choice.variant,
+    ),
+  });
+}
+
+async function reportResult({ server }: Scenario, payment, status: string) {
+  if (!payment) return undefined;
+  await setGatewayResult(server, payment, { status });
+  return sendWebhook(server, payment);
+}
+
+async function payBooking(scenario: Scenario, choice: Choice) {
+  const response = await startPayment(scenario, choice);
+  return response.ok
+    ? reportResult(scenario, response.body, 'succeeded')
+    : response;
+}
+
+/** The attempt can be open, failed or superseded, so this includes late successes. */
+async function succeedAttempt(scenario: Scenario, choice: Choice) {
+  const { payments } = await fetchSelectedBooking(scenario, choice);
+  const attempts = payments.filter((payment) => !payment.settledMethod);
+  return reportResult(
+    scenario,
+    selectItem(attempts, choice.variant),
+    'succeeded',
+  );
+}
+
+async function failAttempt(scenario: Scenario, choice: Choice) {
+  const response = await startPayment(scenario, choice);
+  return response.ok
+    ? reportResult(scenario, response.body, 'failed')
+    : response;
+}
+
+async function splitAdvance(scenario: Scenario, choice: Choice) {
+  const { id, owner, advancePaise } = await fetchSelectedBooking(
+    scenario,
+    choice,
+  );
+  const sharePaise = selectItem([1_00, 1_000_50], choice.variant);
+  const response = await owner.post(`/bookings/${id}/split-shares`, {
+    shares: buildShares([sharePaise, advancePaise - sharePaise]),
+  });
+  return response.ok ? startSharePayment(scenario, choice) : response;
+}
+
+async function startSharePayment(scenario: Scenario, choice: Choice) {
+  const { id, owner } = selectBooking(scenario, choice);
+  const { items } = await readBody(owner.get(`/bookings/${id}/split-shares`));
+  const share = selectItem(items, choice.variant);
+  return share && submitLinkForm(scenario.server, share);
+}
+
+async function recordCash(scenario: Scenario, choice: Choice) {
+  const { id, advancePaise, duePaise } = await fetchSelectedBooking(
+    scenario,
+    choice,
+  );
+  return scenario.staff.post(`/staff/bookings/${id}/payments`, {
+    method: 'cash',
+    amountPaise: selectItem(
+      [500_00, advancePaise - 40, duePaise - 40],
+      choice.variant,
+    ),
+  });
+}
+
+function advanceClock({ server }: Scenario, { variant }: Choice) {
+  return server.guest.post('/dev/clock', {
+    durationSeconds: selectItem([60, 900, 1800], variant),
+  });
+}
+
+function cancelBooking(scenario: Scenario, choice: Choice) {
+  const { id, owner } = selectBooking(scenario, choice);
+  return selectItem([owner, owner, scenario.staff], choice.variant).post(
+    `/bookings/${id}/cancel`,
+  );
+}
+
+async function processRefund({ staff }: Scenario, { target, variant }: Choice) {
+  const { items } = await readBody(staff.get('/staff/refunds'));
+  if (items.length === 0) return undefined;
+  const { id, refund, paidPaise } = selectItem(items, target);
+  if (refund.status !== 'requested') {
+    return staff.post(
+      `/staff/refunds/${id}/${selectItem(['retry', 'manual-return'], variant)}`,
+    );
+  }
+  return staff.post(`/staff/refunds/${id}/approve`, {
+    amountPaise: selectItem(
+      [undefined, undefined, 50, paidPaise - 50, paidPaise],
+      variant,
+    ),
+    reason: 'Agreed by phone',
+  });
+}
+
+/** Each resolves to its last response, or to undefined when it has no record to act on. */
+export const OPERATIONS = {
+  createBooking,
+  startPayment,
+  payBooking,
+  succeedAttempt,
+  failAttempt,
+  splitAdvance,
+  startSharePayment,
+  recordCash,
+  advanceClock,
+  cancelBooking,
+  processRefund,
+};

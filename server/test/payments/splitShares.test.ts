@@ -1,0 +1,271 @@
+import { expect, test } from 'vitest';
+import { readBody } from '../support/apiClient.ts';
+import {
+  fetchBooking,
+  payTestBooking,
+  settleTestPayment,
+  setUpHold,
+  setUpPaidBooking,
+  startTestPayment,
+} from '../support/builders.ts';
+import {
+  buildShares,
+  HOLD_SECONDS,
+  payTestLink,
+  setUpSplit,
+  splitTestAdvance,
+  startLinkPayment,
+} from '../support/money.ts';
+import { findReconciliationErrors } from '../support/reconciliation.ts';
+import { openTestSocket } from '../support/testSocket.ts';
+
+async function fetchShareStatuses(traveller, booking) {
+  const { items } = await readBody(
+    traveller.get(`/bookings/${booking.id}/split-shares`),
+  );
+  return items.map((share) => share.status);
+}
+
+test('an equal split gives the lead the remainder', async () => {
+  const { traveller, booking } = await setUpHold();
+
+  const response = await traveller.get(
+    `/bookings/${booking.id}/payment-options`,
+  );
+
+  expect(response.body.equalSplits).toEqual([
+    { shareCount: 2, leadSharePaise: 2_600_00, otherSharePaise: 2_600_00 },
+    { shareCount: 3, leadSharePaise: 1_734_00, otherSharePaise: 1_733_00 },
+    { shareCount: 4, leadSharePaise: 1_300_00, otherSharePaise: 1_300_00 },
+    { shareCount: 5, leadSharePaise: 1_040_00, otherSharePaise: 1_040_00 },
+  ]);
+});
+
+test('no equal split is offered once a share is paid', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  await payTestLink(server, shares[0]);
+
+  const response = await traveller.get(
+    `/bookings/${booking.id}/payment-options`,
+  );
+
+  expect(response.body.equalSplits).toEqual([]);
+});
+
+test.each([
+  [[5_200_00], { shares: 'Split the advance between 2 and 5 people.' }],
+  [
+    [200_00, 1_000_00, 1_000_00, 1_000_00, 1_000_00, 1_000_00],
+    { shares: 'Split the advance between 2 and 5 people.' },
+  ],
+  [
+    [2_600_00, 2_599_99],
+    { shares: 'The shares add up to ₹5,199.99, but the advance is ₹5,200.' },
+  ],
+  [[5_199_01, 99], { 'shares.1.amountPaise': 'A share is at least ₹1.' }],
+])('shares of %j paise are refused', async (amountsPaise, fieldErrors) => {
+  const { traveller, booking } = await setUpHold();
+
+  const response = await traveller.post(
+    `/bookings/${booking.id}/split-shares`,
+    { shares: buildShares(amountsPaise) },
+  );
+
+  expect(response.body.fieldErrors).toEqual(fieldErrors);
+});
+
+test('one phone number in two formats cannot have two shares', async () => {
+  const { traveller, booking } = await setUpHold();
+
+  const response = await traveller.post(
+    `/bookings/${booking.id}/split-shares`,
+    {
+      shares: [
+        { payerPhone: '98765 43210', amountPaise: 2_600_00 },
+        { payerPhone: '+91-98765-43210', amountPaise: 2_600_00 },
+      ],
+    },
+  );
+
+  expect(response.body.fieldErrors).toEqual({
+    'shares.1.payerPhone': 'This number already has a share.',
+  });
+});
+
+test('the balance cannot be split', async () => {
+  const { traveller, booking } = await setUpPaidBooking();
+
+  const response = await traveller.post(
+    `/bookings/${booking.id}/split-shares`,
+    { shares: buildShares() },
+  );
+
+  expect(response.body.code).toBe('advance_paid');
+});
+
+test('one paid share leaves the booking pending', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+
+  await payTestLink(server, shares[1]);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    status: 'pending_payment',
+    paidPaise: 1_733_00,
+    payments: [{ method: 'split_share', payerName: 'Kabir Bhat' }],
+  });
+  expect(await fetchShareStatuses(traveller, booking)).toEqual([
+    'open',
+    'paid',
+    'open',
+  ]);
+});
+
+test("a paid share refreshes the lead's open screen", async () => {
+  const { server, traveller, shares } = await setUpSplit();
+  const payment = await startLinkPayment(server, shares[1]);
+  const socket = await openTestSocket(server, traveller);
+
+  await settleTestPayment(traveller, payment);
+
+  await expect
+    .poll(() => socket.listEvents('cache:invalidate'))
+    .toMatchObject([{ tags: ['Bookings'] }]);
+});
+
+test('the last share completes the advance', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  await payTestLink(server, shares[0]);
+  await payTestLink(server, shares[1]);
+
+  await payTestLink(server, shares[2]);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    status: 'advance_paid',
+    paidPaise: 5_200_00,
+  });
+});
+
+test('repeating the same shares keeps their links', async () => {
+  const { traveller, booking, shares } = await setUpSplit();
+
+  expect(await splitTestAdvance(traveller, booking)).toEqual(shares);
+});
+
+test('shares are fixed once one is paid', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  await payTestLink(server, shares[0]);
+
+  const response = await traveller.post(
+    `/bookings/${booking.id}/split-shares`,
+    { shares: buildShares([2_600_00, 2_600_00]) },
+  );
+
+  expect(response.body.code).toBe('shares_fixed');
+});
+
+test('a payment for a replaced share is refunded', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  const payment = await startLinkPayment(server, shares[1]);
+  await splitTestAdvance(traveller, booking, [2_600_00, 2_600_00]);
+
+  await settleTestPayment(traveller, payment);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    paidPaise: 0,
+    refunds: [{ reason: 'surplus', amountPaise: 1_733_00 }],
+  });
+});
+
+test('a share that is paid twice is counted once', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  const firstPayment = await startLinkPayment(server, shares[1]);
+  await payTestLink(server, shares[1]);
+
+  await settleTestPayment(traveller, firstPayment);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    paidPaise: 1_733_00,
+    refunds: [{ reason: 'surplus', amountPaise: 1_733_00 }],
+  });
+});
+
+test('the lead pays what is left, which closes the open shares', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  await payTestLink(server, shares[1]);
+
+  const payment = await payTestBooking(traveller, booking);
+
+  expect(payment.amountPaise).toBe(3_467_00);
+  expect(await fetchShareStatuses(traveller, booking)).toEqual([
+    'expired',
+    'paid',
+    'expired',
+  ]);
+});
+
+test('a share that succeeds after the lead has paid is refunded', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  const payment = await startLinkPayment(server, shares[1]);
+  await payTestBooking(traveller, booking);
+
+  await settleTestPayment(traveller, payment);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    paidPaise: 5_200_00,
+    refunds: [{ amountPaise: 1_733_00 }],
+  });
+});
+
+test('a hold that ends part-paid refunds every payer', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  await payTestLink(server, shares[0]);
+  await payTestLink(server, shares[1]);
+
+  await server.advanceClock(HOLD_SECONDS);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    status: 'expired',
+    paidPaise: 0,
+    payments: [{ status: 'refunded' }, { status: 'refunded' }],
+    refunds: [{ reason: 'incomplete_advance', amountPaise: 3_467_00 }],
+  });
+  expect(await findReconciliationErrors(server.context.pool)).toEqual([]);
+});
+
+test('a share that succeeds after expiry is refunded', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  const payment = await startLinkPayment(server, shares[1]);
+  await server.advanceClock(HOLD_SECONDS);
+
+  await settleTestPayment(traveller, payment);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    status: 'expired',
+    refunds: [{ reason: 'late_payment', amountPaise: 1_733_00 }],
+  });
+});
+
+test('a hold that ended part-paid stays expired when a whole advance arrives late', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  const payment = await startTestPayment(traveller, booking);
+  await payTestLink(server, shares[1]);
+  await server.advanceClock(HOLD_SECONDS);
+
+  await settleTestPayment(traveller, payment);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    status: 'expired',
+    paidPaise: 0,
+  });
+});
+
+test('cancelling a part-paid split refunds its payers without approval', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  await payTestLink(server, shares[1]);
+
+  const response = await traveller.post(`/bookings/${booking.id}/cancel`);
+
+  expect(response.body.refunds).toMatchObject([
+    { amountPaise: 1_733_00, status: 'processing' },
+  ]);
+});
