@@ -59,10 +59,11 @@ CREATE TABLE packages (
   rating_count integer NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
   created_at timestamptz(3) NOT NULL
 );
+CREATE INDEX ON packages (created_at, id);
 
 CREATE TABLE departures (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  package_id uuid NOT NULL REFERENCES packages,
+  package_id uuid NOT NULL REFERENCES packages ON DELETE CASCADE,
   start_date date NOT NULL,
   seats_total integer NOT NULL CHECK (seats_total > 0),
   -- Includes unpaid holds.
@@ -75,13 +76,17 @@ CREATE INDEX ON departures (start_date, id);
 
 CREATE TABLE flash_deals (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  package_id uuid NOT NULL REFERENCES packages,
+  package_id uuid NOT NULL REFERENCES packages ON DELETE CASCADE,
   discount_pct integer NOT NULL CHECK (discount_pct BETWEEN 1 AND 90),
   starts_at timestamptz(3) NOT NULL,
   ends_at timestamptz(3) NOT NULL CHECK (ends_at > starts_at),
+  -- The last status that was published to the sockets.
+  published_status text NOT NULL DEFAULT 'scheduled',
   EXCLUDE USING gist (package_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
 );
 CREATE INDEX ON flash_deals (package_id, ends_at);
+CREATE INDEX ON flash_deals (ends_at, id);
+CREATE INDEX ON flash_deals (starts_at) WHERE published_status <> 'ended';
 
 CREATE TABLE advisories (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

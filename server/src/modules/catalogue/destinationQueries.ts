@@ -1,24 +1,26 @@
 import {
+  queryOptionalRow,
   queryRows,
   sql,
   writeOneRow,
   type Database,
 } from '../../database/query.ts';
 import type { Destination } from './schemas.ts';
+import type { DestinationChanges } from './staffSchemas.ts';
 
 export interface DestinationRow extends Omit<Destination, 'picture'> {
   imageId: string | null;
 }
+
+const destinationColumns = sql`
+  id, name, highlights, lat, lon, altitude_metres, best_season, has_weather, image_id`;
 
 export function listDestinationRows(
   database: Database,
 ): Promise<DestinationRow[]> {
   return queryRows(
     database,
-    sql`
-      SELECT id, name, highlights, lat, lon, altitude_metres, best_season,
-        has_weather, image_id
-      FROM destinations ORDER BY position`,
+    sql`SELECT ${destinationColumns} FROM destinations ORDER BY position`,
   );
 }
 
@@ -30,5 +32,20 @@ export function updateDestinationImage(
   return writeOneRow(
     database,
     sql`UPDATE destinations SET image_id = ${imageId} WHERE id = ${destinationId}`,
+  );
+}
+
+export function updateDestinationRow(
+  database: Database,
+  destinationId: string,
+  { highlights, imageId }: DestinationChanges,
+): Promise<DestinationRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      UPDATE destinations SET highlights = coalesce(${highlights}, highlights),
+        image_id = ${imageId === undefined ? sql`image_id` : imageId}
+      WHERE id = ${destinationId}
+      RETURNING ${destinationColumns}`,
   );
 }

@@ -1,10 +1,15 @@
 import type { Context } from '../../context.ts';
+import type { Transaction } from '../../database/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
 import { buildOptionalPicture, buildPicture } from '../media/pictures.ts';
 import { listRefundWindows } from '../operator/refundWindows.ts';
 import { listDeparturesOnSale } from './departureQueries.ts';
-import { findPackage, type PackageRow } from './packageQueries.ts';
+import {
+  findPackage,
+  findPackageForUpdate,
+  type PackageRow,
+} from './packageQueries.ts';
 import { buildPackageSummary } from './packageSummary.ts';
 import { calculatePaymentSchedule, calculatePrice } from './pricing.ts';
 import type { Departure, TravelPackage } from './schemas.ts';
@@ -44,6 +49,15 @@ export async function getActivePackage(
   const travelPackage = await getPackage(context, packageId);
   if (!travelPackage.active) throw new NotFoundError('trip');
   return travelPackage;
+}
+
+export async function getPackageForUpdate(
+  transaction: Transaction,
+  packageId: string,
+): Promise<{ days: number }> {
+  const row = await findPackageForUpdate(transaction, packageId);
+  if (!row) throw new NotFoundError('package');
+  return row;
 }
 
 function buildDepartureOffer(

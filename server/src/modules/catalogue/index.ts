@@ -1,7 +1,14 @@
 import type { ServerModule } from '../../serverModule.ts';
 import { catalogueRoutes } from './routes.ts';
+import { createSharePageRouter } from './sharePageRouter.ts';
+import { staffDepartureRoutes } from './staffDepartureRoutes.ts';
 import { staffCatalogueRoutes } from './staffRoutes.ts';
 
 export const catalogueModule: ServerModule = {
-  routes: [...catalogueRoutes, ...staffCatalogueRoutes],
+  routes: [
+    ...catalogueRoutes,
+    ...staffCatalogueRoutes,
+    ...staffDepartureRoutes,
+  ],
+  createRouter: createSharePageRouter,
 };

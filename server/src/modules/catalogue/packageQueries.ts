@@ -3,9 +3,13 @@ import {
   queryOptionalRow,
   queryRows,
   sql,
+  writeOneRow,
+  writeRows,
   type Database,
   type Sql,
 } from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
 import type { RefundPolicy } from '../operator/schemas.ts';
 import {
   buildActiveDealJoin,
@@ -38,16 +42,34 @@ export const packageSummaryColumns = sql`
   next_departure.start_date AS next_departure_date,
   coalesce(next_departure.seats_left, 0) AS seats_left`;
 
-export function buildPackageSummaryJoins(now: Date): Sql {
+/** The next departure is the first with free seats from `minStartDate` on. */
+export function buildPackageSummaryJoins(
+  now: Date,
+  minStartDate: CalendarDate = toIndiaDate(now),
+): Sql {
   return sql`
     ${buildActiveDealJoin(now)}
     LEFT JOIN LATERAL (
       SELECT start_date, seats_total - seats_booked AS seats_left
       FROM departures
       WHERE departures.package_id = packages.id AND seats_booked < seats_total
-        AND ${buildOnSaleCondition(now)}
+        AND start_date >= ${minStartDate} AND ${buildOnSaleCondition(now)}
       ORDER BY start_date LIMIT 1
     ) AS next_departure ON true`;
+}
+
+export function listPackageSummaries(
+  database: Database,
+  packageIds: string[],
+  now: Date,
+): Promise<PackageSummaryRow[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${packageSummaryColumns}
+      FROM packages ${buildPackageSummaryJoins(now)}
+      WHERE packages.id = ANY (${packageIds})`,
+  );
 }
 
 export interface PackageRow extends PackageSummaryRow {
@@ -97,6 +119,32 @@ export function listCategorySummaries(
   );
 }
 
+/** Lock a package after its departures. */
+export function findPackageForUpdate(
+  transaction: Transaction,
+  packageId: string,
+): Promise<{ days: number } | undefined> {
+  return queryOptionalRow(
+    transaction,
+    sql`SELECT days FROM packages WHERE id = ${packageId} FOR NO KEY UPDATE`,
+  );
+}
+
+const inputColumns = sql`
+  title, summary, category, days, price_per_person_paise, itinerary,
+  inclusions, exclusions, destination_ids, image_ids, highest_altitude_metres,
+  min_age, max_age, checklist, featured, active`;
+
+/** In the order of `inputColumns`. */
+function buildInputValues(input: PackageInput): Sql {
+  return sql`
+    ${input.title}, ${input.summary}, ${input.category}, ${input.days},
+    ${input.pricePerPersonPaise}, ${JSON.stringify(input.itinerary)},
+    ${input.inclusions}, ${input.exclusions}, ${input.destinationIds},
+    ${input.images}, ${input.highestAltitudeMetres}, ${input.minAge},
+    ${input.maxAge}, ${input.checklist}, ${input.featured}, ${input.active}`;
+}
+
 export function insertPackage(
   database: Database,
   input: PackageInput,
@@ -105,17 +153,29 @@ export function insertPackage(
   return queryOneRow(
     database,
     sql`
-      INSERT INTO packages (
-        title, summary, category, days, price_per_person_paise, itinerary,
-        inclusions, exclusions, destination_ids, image_ids, highest_altitude_metres,
-        min_age, max_age, checklist, featured, active, created_at
-      ) VALUES (
-        ${input.title}, ${input.summary}, ${input.category}, ${input.days},
-        ${input.pricePerPersonPaise}, ${JSON.stringify(input.itinerary)},
-        ${input.inclusions}, ${input.exclusions}, ${input.destinationIds},
-        ${input.images}, ${input.highestAltitudeMetres}, ${input.minAge},
-        ${input.maxAge}, ${input.checklist}, ${input.featured}, ${input.active}, ${now}
-      )
+      INSERT INTO packages (${inputColumns}, created_at)
+      VALUES (${buildInputValues(input)}, ${now})
       RETURNING id`,
   );
+}
+
+export function updatePackageRow(
+  database: Database,
+  packageId: string,
+  input: PackageInput,
+): Promise<void> {
+  return writeOneRow(
+    database,
+    sql`
+      UPDATE packages SET (${inputColumns}) = (${buildInputValues(input)})
+      WHERE id = ${packageId}`,
+  );
+}
+
+/** Cascades to the departures, so a booking causes a foreign key violation. */
+export function deletePackageRow(
+  database: Database,
+  packageId: string,
+): Promise<number> {
+  return writeRows(database, sql`DELETE FROM packages WHERE id = ${packageId}`);
 }

@@ -21,5 +21,6 @@ export function buildPackageSummary(
     ...row,
     deal: buildActiveDeal(row),
     cover: buildOptionalPicture(config, row.coverImageId),
+    shareUrl: `${config.publicBaseUrl}/trips/${row.id}`,
   };
 }

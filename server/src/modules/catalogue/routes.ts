@@ -15,7 +15,7 @@ import { packagePageSchema, packageSearchSchema } from './searchSchemas.ts';
 export const catalogueRoutes: Route[] = [
   defineRoute({
     operationId: 'listPackages',
-    summary: 'List the active packages',
+    summary: 'Search, filter and sort the active packages',
     method: 'get',
     path: '/packages',
     access: 'public',

@@ -87,12 +87,15 @@ export const packageSummarySchema = z
     ratingCount: z.int(),
     featured: z.boolean(),
     active: z.boolean(),
+    shareUrl: z
+      .string()
+      .meta({ description: 'A public page about the package.' }),
   })
   .meta({ id: 'PackageSummary' });
 
 export type PackageSummary = z.output<typeof packageSummarySchema>;
 
-const itineraryDaySchema = z
+export const itineraryDaySchema = z
   .object({
     day: z.int(),
     title: z.string(),

@@ -1,8 +1,11 @@
 import type { Context } from '../../context.ts';
-import { toPage } from '../../http/pagination.ts';
+import { getCreationKey, toPage, type Page } from '../../http/pagination.ts';
 import { buildPackageSummary } from './packageSummary.ts';
+import type { PackageSummary } from './schemas.ts';
 import { listMatchingPackages } from './searchQueries.ts';
-import type { PackagePage, PackageSearch } from './searchSchemas.ts';
+import type { BudgetFit, PackagePage, PackageSearch } from './searchSchemas.ts';
+import { listStaffPackageRows } from './staffPackageQueries.ts';
+import type { StaffPackageSearch } from './staffSchemas.ts';
 
 export async function searchPackages(
   { pool, clock, config }: Context,
@@ -11,8 +14,32 @@ export async function searchPackages(
   const rows = await listMatchingPackages(pool, search, clock.now());
   const page = toPage(rows, ({ sortKey, id }) => ({ sortKey, id }));
   return {
-    items: page.items.map((row) => buildPackageSummary(config, row)),
+    items: page.items.map((row) => ({
+      ...buildPackageSummary(config, row),
+      budget: calculateBudgetFit(row.pricePerPersonPaise, search),
+    })),
     nextCursor: page.nextCursor,
     totalCount: rows[0]?.totalCount ?? 0,
   };
+}
+
+export async function searchStaffPackages(
+  { pool, clock, config }: Context,
+  search: StaffPackageSearch,
+): Promise<Page<PackageSummary>> {
+  const rows = await listStaffPackageRows(pool, search, clock.now());
+  const { items, nextCursor } = toPage(rows, getCreationKey);
+  return {
+    items: items.map((row) => buildPackageSummary(config, row)),
+    nextCursor,
+  };
+}
+
+function calculateBudgetFit(
+  pricePerPersonPaise: number,
+  { budgetPaise, travellers = 1 }: PackageSearch,
+): BudgetFit | undefined {
+  if (budgetPaise === undefined) return undefined;
+  const totalPaise = pricePerPersonPaise * travellers;
+  return { totalPaise, remainingPaise: budgetPaise - totalPaise };
 }

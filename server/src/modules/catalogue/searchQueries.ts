@@ -1,31 +1,128 @@
-import { empty, queryRows, sql, type Database } from '../../database/query.ts';
+import {
+  empty,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../database/query.ts';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
+import {
+  buildActiveDealJoin,
+  buildOnSaleCondition,
+} from './departureQueries.ts';
 import {
   buildPackageSummaryJoins,
   packageSummaryColumns,
   type PackageSummaryRow,
 } from './packageQueries.ts';
-import type { PackageSearch } from './searchSchemas.ts';
+import type { PackageSearch, PackageSort } from './searchSchemas.ts';
+
+/** The trigram similarity from which two lexemes are spellings of one word. */
+const VARIANT_SIMILARITY = 0.5;
 
 interface MatchingPackageRow extends PackageSummaryRow {
   sortKey: number;
   totalCount: number;
 }
 
-// Featured packages first, then by the sum of their ratings.
-const recommendedSortKey = sql`-(featured::int * 1e9 + rating_sum)::float`;
+/**
+ * Keeps the `packages` that match every term of `text`, and adds `text_match.rank`.
+ * A term matches the lexemes that start with it and its spelling variants; if there
+ * are none, it matches the most similar lexeme that pg_trgm's `%` accepts.
+ */
+export function buildTextMatchJoin(text: string | undefined): Sql {
+  if (!text) return empty;
+  return sql`
+    JOIN (
+      WITH terms AS (
+        SELECT unnest(extract_lexemes(${text})) AS term
+      ), candidates AS (
+        SELECT term, package_id, weight, score,
+          max(score) OVER (PARTITION BY term) AS best_score
+        FROM terms
+        JOIN package_lexemes ON lexeme LIKE term || '%' OR lexeme % term,
+        greatest(starts_with(lexeme, term)::int, similarity(lexeme, term)) AS score
+      ), term_ranks AS (
+        SELECT package_id, max(weight * score) AS rank FROM candidates
+        WHERE score >= least(best_score, ${VARIANT_SIMILARITY})
+        GROUP BY package_id, term
+      )
+      SELECT package_id, round(sum(rank) * 10)::bigint AS rank FROM term_ranks
+      GROUP BY package_id HAVING count(*) = (SELECT count(*) FROM terms)
+    ) AS text_match ON text_match.package_id = packages.id`;
+}
+
+// Integer division rounds the discount down, as calculatePrice does.
+const currentPrice = sql`
+  (price_per_person_paise - price_per_person_paise * coalesce(discount_pct, 0) / 100)`;
+
+/** An integer whose ascending order is the requested order. */
+function buildSortKey({ search, budgetPaise, sort }: PackageSearch): Sql {
+  const price = budgetPaise ? sql`price_per_person_paise` : currentPrice;
+  const textRank = search ? sql`text_match.rank` : sql`0`;
+  const sortKeys: Record<PackageSort, Sql> = {
+    // By text rank, then featured packages first, then by the sum of the ratings.
+    recommended: sql`-(${textRank} * 1e10 + featured::int * 1e9 + rating_sum)`,
+    price_asc: price,
+    price_desc: sql`-${price}`,
+    days_asc: sql`days`,
+    days_desc: sql`-days`,
+    // By the average to two decimals, then by the number of ratings.
+    rating: sql`-(rating_sum * 100 / greatest(rating_count, 1) * 1e9 + rating_count)`,
+  };
+  const defaultSort = budgetPaise ? 'price_asc' : 'recommended';
+  return sql`(${sortKeys[sort ?? defaultSort]})::bigint`;
+}
+
+/** An absent filter is bound as NULL, which keeps the prepared statements few. */
+function buildFilterCondition(search: PackageSearch): Sql {
+  const {
+    destinationId,
+    budgetPaise,
+    travellers = 1,
+    dealOnly = false,
+  } = search;
+  return sql`
+    category = coalesce(${search.category}, category)
+    AND featured = coalesce(${search.featured}, featured)
+    AND coalesce(days >= ${search.minDays}, true)
+    AND coalesce(days <= ${search.maxDays}, true)
+    AND coalesce(${currentPrice} >= ${search.minPricePaise}, true)
+    AND coalesce(${currentPrice} <= ${search.maxPricePaise}, true)
+    AND coalesce(price_per_person_paise * ${travellers} <= ${budgetPaise}, true)
+    AND destination_ids @> ${destinationId ? [destinationId] : []}
+    AND (discount_pct IS NOT NULL OR NOT ${dealOnly})`;
+}
+
+function buildStartDateCondition(
+  { minStartDate, maxStartDate }: PackageSearch,
+  now: Date,
+): Sql {
+  if (!minStartDate && !maxStartDate) return sql`true`;
+  return sql`
+    EXISTS (
+      SELECT FROM departures
+      WHERE departures.package_id = packages.id AND seats_booked < seats_total
+        AND start_date >= ${minStartDate ?? '-infinity'}
+        AND start_date <= ${maxStartDate ?? 'infinity'}
+        AND ${buildOnSaleCondition(now)}
+    )`;
+}
 
 export function listMatchingPackages(
   database: Database,
-  { category, cursor }: PackageSearch,
+  search: PackageSearch,
   now: Date,
 ): Promise<MatchingPackageRow[]> {
+  const { cursor } = search;
   return queryRows(
     database,
     sql`
       WITH matches AS (
-        SELECT id, ${recommendedSortKey} AS sort_key FROM packages
-        WHERE active ${category ? sql`AND category = ${category}` : empty}
+        SELECT packages.id, ${buildSortKey(search)} AS sort_key
+        FROM packages ${buildTextMatchJoin(search.search)} ${buildActiveDealJoin(now)}
+        WHERE active AND ${buildFilterCondition(search)}
+          AND ${buildStartDateCondition(search, now)}
       ), page AS (
         SELECT id, sort_key FROM matches
         ${cursor ? sql`WHERE (sort_key, id) > (${cursor.sortKey}, ${cursor.id})` : empty}
@@ -33,7 +130,8 @@ export function listMatchingPackages(
       )
       SELECT ${packageSummaryColumns}, page.sort_key,
         (SELECT count(*) FROM matches) AS total_count
-      FROM page JOIN packages USING (id) ${buildPackageSummaryJoins(now)}
+      FROM page JOIN packages USING (id)
+      ${buildPackageSummaryJoins(now, search.minStartDate)}
       ORDER BY page.sort_key, page.id`,
   );
 }

@@ -1,10 +1,39 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
-import { createDeparture } from './createDeparture.ts';
+import { idParamsSchema } from '../../http/inputSchemas.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import { createPackage } from './createPackage.ts';
-import { departureSchema, travelPackageSchema } from './schemas.ts';
-import { departureInputSchema, packageInputSchema } from './staffSchemas.ts';
+import { deletePackage } from './deleteUnbooked.ts';
+import { duplicatePackage } from './duplicatePackage.ts';
+import { getEditablePackage } from './getEditablePackage.ts';
+import { getPackage } from './getPackage.ts';
+import {
+  destinationSchema,
+  packageSummarySchema,
+  travelPackageSchema,
+} from './schemas.ts';
+import { searchStaffPackages } from './searchPackages.ts';
+import {
+  destinationChangesSchema,
+  destinationParamsSchema,
+  editablePackageSchema,
+  packageInputSchema,
+  staffPackageSearchSchema,
+} from './staffSchemas.ts';
+import { updateDestination } from './updateDestination.ts';
+import { updatePackage } from './updatePackage.ts';
 
 export const staffCatalogueRoutes: Route[] = [
+  defineRoute({
+    operationId: 'listStaffPackages',
+    summary: 'List the packages, newest first, including inactive ones',
+    method: 'get',
+    path: '/staff/packages',
+    access: 'staff',
+    tags: ['Packages'],
+    query: staffPackageSearchSchema,
+    response: createPageSchema(packageSummarySchema),
+    handle: (context, { query }) => searchStaffPackages(context, query),
+  }),
   defineRoute({
     operationId: 'createPackage',
     summary: 'Create a package',
@@ -18,15 +47,73 @@ export const staffCatalogueRoutes: Route[] = [
     handle: (context, { body }) => createPackage(context, body),
   }),
   defineRoute({
-    operationId: 'createDeparture',
-    summary: 'Add a departure to a package',
-    method: 'post',
-    path: '/staff/departures',
+    operationId: 'getEditablePackage',
+    summary: 'Get the stored fields of a package, for editing',
+    method: 'get',
+    path: '/staff/packages/:id',
     access: 'staff',
     tags: ['Packages'],
-    body: departureInputSchema,
+    params: idParamsSchema,
+    response: editablePackageSchema,
+    handle: (context, { params }) => getEditablePackage(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'previewPackage',
+    summary: 'Get a package as travellers see it, even if it is inactive',
+    method: 'get',
+    path: '/staff/packages/:id/preview',
+    access: 'staff',
+    tags: ['Packages'],
+    params: idParamsSchema,
+    response: travelPackageSchema,
+    handle: (context, { params }) => getPackage(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'updatePackage',
+    summary: 'Replace the fields of a package',
+    method: 'put',
+    path: '/staff/packages/:id',
+    access: 'staff',
+    tags: ['Packages'],
+    params: idParamsSchema,
+    body: packageInputSchema,
+    response: travelPackageSchema,
+    handle: (context, { params, body }) =>
+      updatePackage(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'duplicatePackage',
+    summary: 'Create an inactive copy of a package',
+    method: 'post',
+    path: '/staff/packages/:id/duplicate',
+    access: 'staff',
+    tags: ['Packages'],
+    params: idParamsSchema,
     status: 201,
-    response: departureSchema,
-    handle: (context, { body }) => createDeparture(context, body),
+    response: travelPackageSchema,
+    handle: (context, { params }) => duplicatePackage(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'deletePackage',
+    summary: 'Delete a package that has no bookings',
+    method: 'delete',
+    path: '/staff/packages/:id',
+    access: 'staff',
+    tags: ['Packages'],
+    params: idParamsSchema,
+    handle: (context, { params }) => deletePackage(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateDestination',
+    summary: 'Change the picture or the highlights of a destination',
+    method: 'patch',
+    path: '/staff/destinations/:id',
+    access: 'staff',
+    tags: ['Destinations'],
+    params: destinationParamsSchema,
+    body: destinationChangesSchema,
+    response: destinationSchema,
+    handle: (context, { params, body }) =>
+      updateDestination(context, params.id, body),
   }),
 ];

@@ -1,11 +1,24 @@
+import { uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   calendarDateSchema,
   createTextSchema,
   paiseSchema,
 } from '../../http/inputSchemas.ts';
-import { categorySchema } from './schemas.ts';
+import {
+  createCursorSchema,
+  creationCursorSchema,
+} from '../../http/pagination.ts';
+import { pictureSchema } from '../media/schemas.ts';
+import {
+  categorySchema,
+  departureSchema,
+  itineraryDaySchema,
+  travelPackageSchema,
+} from './schemas.ts';
+import { booleanParameterSchema, searchTextSchema } from './searchSchemas.ts';
 
+export const MAX_TITLE_LENGTH = 80;
 const MAX_DAYS = 30;
 const MIN_PRICE_PAISE = 100_00;
 const MAX_PRICE_PAISE = 10_00_000_00;
@@ -24,7 +37,7 @@ export type ItineraryDayInput = z.output<typeof itineraryDayInputSchema>;
 
 export const packageInputSchema = z
   .object({
-    title: createTextSchema(80).min(1, 'Enter a title.'),
+    title: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
     summary: createTextSchema(400).default(''),
     category: categorySchema,
     days: z.int('Enter the number of days.').min(1).max(MAX_DAYS),
@@ -34,8 +47,8 @@ export const packageInputSchema = z
     itinerary: z.array(itineraryDayInputSchema).max(MAX_DAYS),
     inclusions: textListSchema,
     exclusions: textListSchema.default([]),
-    destinationIds: z.array(createTextSchema(40)).max(20),
-    images: z.array(z.uuid()).max(12).meta({
+    destinationIds: z.array(createTextSchema(40)).max(20).overwrite(uniq),
+    images: z.array(z.uuid()).max(12).overwrite(uniq).meta({
       description: 'Ids of uploaded pictures; the first is the cover.',
     }),
     highestAltitudeMetres: z.int().min(0).max(9000).nullable().default(null),
@@ -53,6 +66,14 @@ export const packageInputSchema = z
     path: ['itinerary'],
     error: 'The itinerary has more days than the trip.',
   })
+  .refine(
+    ({ itinerary }) =>
+      uniqBy(itinerary, ({ day }) => day).length === itinerary.length,
+    {
+      path: ['itinerary'],
+      error: 'The itinerary has the same day twice.',
+    },
+  )
   .meta({ id: 'PackageInput' });
 
 export type PackageInput = z.output<typeof packageInputSchema>;
@@ -67,3 +88,117 @@ export const departureInputSchema = z
   .meta({ id: 'DepartureInput' });
 
 export type DepartureInput = z.output<typeof departureInputSchema>;
+
+export const weeklyDeparturesInputSchema = z
+  .object({
+    ...departureInputSchema.shape,
+    untilDate: calendarDateSchema.meta({
+      description: 'The latest start date, inclusive.',
+    }),
+  })
+  .meta({ id: 'WeeklyDeparturesInput' });
+
+export type WeeklyDeparturesInput = z.output<
+  typeof weeklyDeparturesInputSchema
+>;
+
+export const weeklyDeparturesSchema = z
+  .object({
+    departures: z.array(departureSchema),
+    skippedDates: z
+      .array(z.iso.date())
+      .meta({ description: 'The dates that already had a departure.' }),
+  })
+  .meta({ id: 'WeeklyDepartures' });
+
+export type WeeklyDepartures = z.output<typeof weeklyDeparturesSchema>;
+
+export const departureChangesSchema = z
+  .object({
+    ...departureInputSchema.shape,
+    fixedGroup: z.boolean(),
+    active: z.boolean(),
+  })
+  .partial()
+  .meta({ id: 'DepartureChanges' });
+
+export type DepartureChanges = z.output<typeof departureChangesSchema>;
+
+export const editableDepartureSchema = z
+  .object({
+    ...departureSchema.shape,
+    hasBookings: z.boolean().meta({
+      description: 'If true, it cannot be deleted and `startDate` is fixed.',
+    }),
+  })
+  .meta({ id: 'EditableDeparture' });
+
+export type EditableDeparture = z.output<typeof editableDepartureSchema>;
+
+export const departureListQuerySchema = z.object({
+  period: z.enum(['upcoming', 'past']).default('upcoming'),
+  cursor: createCursorSchema(
+    z.object({ startDate: calendarDateSchema, id: z.uuid() }),
+  ),
+});
+
+export type DepartureListQuery = z.output<typeof departureListQuerySchema>;
+
+export const staffPackageSearchSchema = z.object({
+  search: searchTextSchema,
+  active: booleanParameterSchema,
+  cursor: creationCursorSchema,
+});
+
+export type StaffPackageSearch = z.output<typeof staffPackageSearchSchema>;
+
+export const editablePackageSchema = travelPackageSchema
+  .pick({
+    id: true,
+    title: true,
+    summary: true,
+    category: true,
+    days: true,
+    pricePerPersonPaise: true,
+    inclusions: true,
+    exclusions: true,
+    destinationIds: true,
+    pictures: true,
+    highestAltitudeMetres: true,
+    minAge: true,
+    maxAge: true,
+    checklist: true,
+    featured: true,
+    active: true,
+  })
+  .extend({
+    images: z.array(z.string()).meta({ description: 'The ids of `pictures`.' }),
+    itinerary: z.array(
+      z.object({ ...itineraryDaySchema.shape, imageId: z.string().nullable() }),
+    ),
+    hasBookings: z
+      .boolean()
+      .meta({ description: 'If true, it cannot be deleted.' }),
+    hasBookedSeats: z
+      .boolean()
+      .meta({ description: 'If true, `days` is fixed.' }),
+  })
+  .meta({ id: 'EditablePackage', description: 'Also a valid PackageInput.' });
+
+export type EditablePackage = z.output<typeof editablePackageSchema>;
+
+export const destinationParamsSchema = z.object({ id: createTextSchema(40) });
+
+export const destinationChangesSchema = z
+  .object({
+    highlights: z
+      .array(createTextSchema(40).min(1))
+      .min(1, 'Add at least one highlight.')
+      .max(8)
+      .overwrite(uniq),
+    imageId: z.uuid().nullable(),
+  })
+  .partial()
+  .meta({ id: 'DestinationChanges' });
+
+export type DestinationChanges = z.output<typeof destinationChangesSchema>;

@@ -8,6 +8,11 @@ export function getImagePath(imageId: string, size: ImageSize): string {
   return `images/${imageId}-${size}.webp`;
 }
 
+/** The Open Graph image is a JPEG, the format that every link preview accepts. */
+export function getLinkPreviewPath(imageId: string): string {
+  return `images/${imageId}-preview.jpg`;
+}
+
 export function buildMediaUrl(config: Config, path: string): string {
   return `${config.publicBaseUrl}/media/${path}`;
 }

@@ -10,3 +10,9 @@ export const pictureSchema = z
   .meta({ id: 'Picture' });
 
 export type Picture = z.output<typeof pictureSchema>;
+
+export const videoSchema = z
+  .object({ id: z.string(), url: z.string() })
+  .meta({ id: 'Video' });
+
+export type Video = z.output<typeof videoSchema>;

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { copyFile, mkdir, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { fileTypeFromFile } from 'file-type';
+import type { Context } from '../../context.ts';
+import { InvalidInputError } from '../../http/errors.ts';
+import { eraseVideoMetadata, VideoParseError } from './eraseVideoMetadata.ts';
+import { buildMediaUrl } from './pictures.ts';
+import type { Video } from './schemas.ts';
+import { insertVideo } from './videoQueries.ts';
+
+const VIDEO_EXTENSIONS = ['mp4', 'm4v', 'mov'];
+
+/** Stores a copy of a video without its metadata. It is not transcoded. */
+export async function storeVideo(
+  { pool, clock, config }: Context,
+  sourcePath: string,
+): Promise<Video> {
+  const fileType = await fileTypeFromFile(sourcePath);
+  if (!fileType || !VIDEO_EXTENSIONS.includes(fileType.ext)) {
+    throw new InvalidInputError({ file: 'Choose an MP4 or MOV video.' });
+  }
+
+  const id = randomUUID();
+  const path = `videos/${id}.${fileType.ext}`;
+  const outputPath = join(config.mediaDirectory, path);
+  await mkdir(dirname(outputPath), { recursive: true });
+  try {
+    await copyFile(sourcePath, outputPath);
+    await eraseVideoMetadata(outputPath);
+    await insertVideo(pool, { id, path }, clock.now());
+  } catch (error) {
+    await rm(outputPath, { force: true });
+    if (!(error instanceof VideoParseError)) throw error;
+    throw new InvalidInputError({
+      file: "We couldn't open that video. Choose another.",
+    });
+  }
+  return { id, url: buildMediaUrl(config, path) };
+}
