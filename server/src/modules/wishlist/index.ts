@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../serverModule.ts';
+import { wishlistRoutes } from './routes.ts';
 
-export const wishlistModule: ServerModule = {};
+export const wishlistModule: ServerModule = { routes: wishlistRoutes };

@@ -1,0 +1,106 @@
+import type { Context } from '../../context.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
+import {
+  ConflictError,
+  InvalidInputError,
+  NotFoundError,
+} from '../../http/errors.ts';
+import { formatIndiaTime } from '../../utils/calendarDates.ts';
+import { getPackageForUpdate } from '../catalogue/getPackage.ts';
+import { publishPackageChange } from '../catalogue/publishPackageChange.ts';
+import {
+  deleteDealRow,
+  findDealForUpdate,
+  insertDeal,
+  listOverlappingDeals,
+  updateDealRow,
+} from './queries.ts';
+import { getDeal } from './readDeals.ts';
+import type { DealInput, FlashDeal } from './schemas.ts';
+
+export async function createDeal(
+  context: Context,
+  input: DealInput,
+): Promise<FlashDeal> {
+  const now = context.clock.now();
+  const dealId = await runInTransaction(context.pool, async (transaction) => {
+    await getPackageForUpdate(transaction, input.packageId);
+    await assertPeriodAvailable(transaction, input, now);
+    const { id } = await insertDeal(transaction, input);
+    await publishPackageChange(transaction);
+    return id;
+  });
+  return getDeal(context, dealId);
+}
+
+export async function updateDeal(
+  context: Context,
+  dealId: string,
+  input: DealInput,
+): Promise<FlashDeal> {
+  const now = context.clock.now();
+  await runInTransaction(context.pool, async (transaction) => {
+    await getPackageForUpdate(transaction, input.packageId);
+    const deal = await findDealForUpdate(transaction, dealId, now);
+    if (!deal) throw new NotFoundError('deal');
+    if (deal.status === 'ended') {
+      throw new ConflictError(
+        'deal_ended',
+        'This deal has ended. Create a new one instead.',
+      );
+    }
+    await assertPeriodAvailable(transaction, input, now, deal.id);
+    await updateDealRow(transaction, dealId, input);
+    await publishPackageChange(transaction);
+  });
+  return getDeal(context, dealId);
+}
+
+/** Ends an active deal now, and deletes one that has not run yet. */
+export function endDeal(
+  { pool, clock }: Context,
+  dealId: string,
+): Promise<void> {
+  const now = clock.now();
+  return runInTransaction(pool, async (transaction) => {
+    const deal = await findDealForUpdate(transaction, dealId, now);
+    if (!deal) throw new NotFoundError('deal');
+    if (deal.status === 'ended') return;
+
+    if (deal.startsAt < now) {
+      await updateDealRow(transaction, dealId, { ...deal, endsAt: now });
+    } else {
+      await deleteDealRow(transaction, dealId);
+    }
+    await publishPackageChange(transaction);
+  });
+}
+
+/** The caller holds the lock on the package. */
+async function assertPeriodAvailable(
+  transaction: Transaction,
+  input: DealInput,
+  now: Date,
+  editedDealId?: string,
+): Promise<void> {
+  if (input.endsAt <= input.startsAt) {
+    throw new InvalidInputError({
+      endsAt: 'The deal must end after it starts.',
+    });
+  }
+  if (input.endsAt <= now) {
+    throw new InvalidInputError({ endsAt: 'That time has passed.' });
+  }
+
+  const overlappingDeals = await listOverlappingDeals(transaction, input, now);
+  const otherDeal = overlappingDeals.find(({ id }) => id !== editedDealId);
+  if (!otherDeal) return;
+
+  const { packageTitle, discountPct, startsAt, endsAt } = otherDeal;
+  const message = `${packageTitle} is already ${discountPct}% off from ${formatIndiaTime(startsAt)} to ${formatIndiaTime(endsAt)}. Choose other times, or end that deal first.`;
+  const fieldPath = input.startsAt < startsAt ? 'endsAt' : 'startsAt';
+  throw new ConflictError('deal_overlap', message, { [fieldPath]: message });
+}

@@ -1,0 +1,73 @@
+import type { Config } from '../../config.ts';
+import type { Context } from '../../context.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
+import { InvalidInputError, NotFoundError } from '../../http/errors.ts';
+import { publishInvalidation } from '../../realtime/topics.ts';
+import { findPackageForUpdate } from '../catalogue/packageQueries.ts';
+import { assertImageExists } from '../media/assertImageExists.ts';
+import { findVideoForUpdate } from '../media/videoQueries.ts';
+import { deleteReelRow, insertReel, updateReelRow } from './queries.ts';
+import { getReel } from './readReels.ts';
+import type { Reel, ReelInput } from './schemas.ts';
+
+export async function createReel(
+  context: Context,
+  input: ReelInput,
+): Promise<Reel> {
+  const reelId = await runInTransaction(context.pool, async (transaction) => {
+    await assertReelReferences(transaction, context.config, input);
+    const { id } = await insertReel(transaction, input, context.clock.now());
+    await publishReelChange(transaction);
+    return id;
+  });
+  return getReel(context, reelId);
+}
+
+export async function updateReel(
+  context: Context,
+  reelId: string,
+  input: ReelInput,
+): Promise<Reel> {
+  await runInTransaction(context.pool, async (transaction) => {
+    await assertReelReferences(transaction, context.config, input);
+    const rowCount = await updateReelRow(transaction, reelId, input);
+    if (rowCount === 0) throw new NotFoundError('reel');
+    await publishReelChange(transaction);
+  });
+  return getReel(context, reelId);
+}
+
+/** deleteUnusedVideos removes the video file later. */
+export function deleteReel({ pool }: Context, reelId: string): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const rowCount = await deleteReelRow(transaction, reelId);
+    if (rowCount === 0) throw new NotFoundError('reel');
+    await publishReelChange(transaction);
+  });
+}
+
+function publishReelChange(transaction: Transaction): Promise<void> {
+  return publishInvalidation(transaction, { everyone: true }, ['Reels']);
+}
+
+/** Locks the package and the video against a concurrent deletion. */
+async function assertReelReferences(
+  transaction: Transaction,
+  config: Config,
+  { packageId, videoId, coverImageId }: ReelInput,
+): Promise<void> {
+  await assertImageExists(config, coverImageId, 'coverImageId');
+  if (packageId && !(await findPackageForUpdate(transaction, packageId))) {
+    throw new InvalidInputError({
+      packageId: 'Choose a package from the list.',
+    });
+  }
+  if (!(await findVideoForUpdate(transaction, videoId))) {
+    throw new InvalidInputError({
+      videoId: "We couldn't find that video. Upload it again.",
+    });
+  }
+}

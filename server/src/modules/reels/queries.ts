@@ -1,0 +1,81 @@
+import {
+  empty,
+  queryOneRow,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  writeRows,
+  type Database,
+} from '../../database/query.ts';
+import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import type { ReelInput } from './schemas.ts';
+
+export interface ReelRow extends ReelInput, CreationKey {
+  videoPath: string;
+}
+
+const selectReels = sql`
+  SELECT reels.id, video_id, videos.path AS video_path, cover_image_id, title, caption,
+    package_id, reels.created_at
+  FROM reels JOIN videos ON videos.id = video_id`;
+
+export function findReel(
+  database: Database,
+  reelId: string,
+): Promise<ReelRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`${selectReels} WHERE reels.id = ${reelId}`,
+  );
+}
+
+export function listReelRows(
+  database: Database,
+  cursor: CreationKey | undefined,
+): Promise<ReelRow[]> {
+  return queryRows(
+    database,
+    sql`
+      ${selectReels}
+      ${cursor ? sql`WHERE (reels.created_at, reels.id) < (${cursor.createdAt}, ${cursor.id})` : empty}
+      ORDER BY reels.created_at DESC, reels.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+}
+
+export function insertReel(
+  database: Database,
+  input: ReelInput,
+  now: Date,
+): Promise<{ id: string }> {
+  return queryOneRow(
+    database,
+    sql`
+      INSERT INTO reels (video_id, cover_image_id, title, caption, package_id, created_at)
+      VALUES (
+        ${input.videoId}, ${input.coverImageId}, ${input.title}, ${input.caption},
+        ${input.packageId}, ${now}
+      )
+      RETURNING id`,
+  );
+}
+
+export function updateReelRow(
+  database: Database,
+  reelId: string,
+  input: ReelInput,
+): Promise<number> {
+  return writeRows(
+    database,
+    sql`
+      UPDATE reels SET video_id = ${input.videoId}, cover_image_id = ${input.coverImageId},
+        title = ${input.title}, caption = ${input.caption}, package_id = ${input.packageId}
+      WHERE id = ${reelId}`,
+  );
+}
+
+export function deleteReelRow(
+  database: Database,
+  reelId: string,
+): Promise<number> {
+  return writeRows(database, sql`DELETE FROM reels WHERE id = ${reelId}`);
+}

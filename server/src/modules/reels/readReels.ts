@@ -1,0 +1,77 @@
+import { compact } from 'es-toolkit';
+import type { Config } from '../../config.ts';
+import type { Context } from '../../context.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import {
+  getCreationKey,
+  toPage,
+  type CreationKey,
+  type Page,
+} from '../../http/pagination.ts';
+import {
+  listPackageSummaries,
+  type PackageSummaryRow,
+} from '../catalogue/packageQueries.ts';
+import { buildPackageSummary } from '../catalogue/packageSummary.ts';
+import { buildMediaUrl, buildOptionalPicture } from '../media/pictures.ts';
+import { findReel, listReelRows, type ReelRow } from './queries.ts';
+import type { Reel } from './schemas.ts';
+
+function listLinkedPackages(
+  { pool, clock }: Context,
+  rows: ReelRow[],
+): Promise<PackageSummaryRow[]> {
+  const packageIds = compact(rows.map((row) => row.packageId));
+  return listPackageSummaries(pool, packageIds, clock.now());
+}
+
+function buildReel(
+  config: Config,
+  row: ReelRow,
+  packageRows: PackageSummaryRow[],
+): Reel {
+  const packageRow = packageRows.find(({ id }) => id === row.packageId);
+  const travelPackage = packageRow
+    ? buildPackageSummary(config, packageRow)
+    : null;
+  const cover = buildOptionalPicture(config, row.coverImageId);
+  return {
+    ...row,
+    videoUrl: buildMediaUrl(config, row.videoPath),
+    cover,
+    thumbUrl: (cover ?? travelPackage?.cover)?.cardUrl ?? null,
+    packageId: travelPackage?.id ?? null,
+    travelPackage,
+  };
+}
+
+export async function getReel(context: Context, reelId: string): Promise<Reel> {
+  const row = await findReel(context.pool, reelId);
+  if (!row) throw new NotFoundError('reel');
+  return buildReel(
+    context.config,
+    row,
+    await listLinkedPackages(context, [row]),
+  );
+}
+
+interface ReelListOptions {
+  cursor?: CreationKey;
+  /** If false, the reel of an inactive package is listed without its package. */
+  includeInactivePackages: boolean;
+}
+
+export async function listReels(
+  context: Context,
+  { cursor, includeInactivePackages }: ReelListOptions,
+): Promise<Page<Reel>> {
+  const rows = await listReelRows(context.pool, cursor);
+  const linkedPackages = await listLinkedPackages(context, rows);
+  const visiblePackages = linkedPackages.filter(
+    ({ active }) => active || includeInactivePackages,
+  );
+  const reels = rows.map((row) =>
+    buildReel(context.config, row, visiblePackages),
+  );
+  return toPage(reels, getCreationKey);
+}

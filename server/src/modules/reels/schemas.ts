@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { createTextSchema } from '../../http/inputSchemas.ts';
+import { creationCursorSchema } from '../../http/pagination.ts';
+import { packageSummarySchema } from '../catalogue/schemas.ts';
+import { pictureSchema } from '../media/schemas.ts';
+
+export const reelInputSchema = z
+  .object({
+    videoId: z.uuid('Choose a video.'),
+    coverImageId: z.uuid().nullable().default(null),
+    title: createTextSchema(60).default(''),
+    caption: createTextSchema(200).min(1, 'Write a caption.'),
+    packageId: z.uuid().nullable().default(null),
+  })
+  .meta({ id: 'ReelInput' });
+
+export type ReelInput = z.output<typeof reelInputSchema>;
+
+export const reelSchema = z
+  .object({
+    id: z.string(),
+    videoId: z.string(),
+    videoUrl: z.string(),
+    cover: pictureSchema.nullable(),
+    thumbUrl: z
+      .string()
+      .nullable()
+      .meta({ description: "The reel's cover, or else the package's." }),
+    title: z.string(),
+    caption: z.string(),
+    packageId: z.string().nullable(),
+    travelPackage: packageSummarySchema.nullable(),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'Reel' });
+
+export type Reel = z.output<typeof reelSchema>;
+
+export const reelListQuerySchema = z.object({ cursor: creationCursorSchema });
