@@ -1,0 +1,154 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { readBody } from '../support/apiClient.ts';
+import {
+  createTestImage,
+  listMediaFiles,
+  postPicture,
+  requestPublicUrl,
+  setUpStaff,
+} from '../support/catalogueBuilders.ts';
+import { startTestServer } from '../support/testServer.ts';
+
+const MAX_PICTURE_BYTES = 20 * 1024 * 1024;
+const jpegContent = await createTestImage(800, 600).jpeg().toBuffer();
+
+async function fetchImageMetadata(server, url: string) {
+  return sharp(await readBody(requestPublicUrl(server, url))).metadata();
+}
+
+test.each(['jpeg', 'png', 'webp'])(
+  'a large %s picture is stored in three sizes',
+  async (format) => {
+    const { server, staff } = await setUpStaff();
+    const content = await createTestImage(2000, 1000)
+      .toFormat(format)
+      .toBuffer();
+
+    const picture = await readBody(postPicture(staff, content));
+
+    expect((await fetchImageMetadata(server, picture.thumbUrl)).width).toBe(
+      360,
+    );
+    expect((await fetchImageMetadata(server, picture.cardUrl)).width).toBe(900);
+    expect((await fetchImageMetadata(server, picture.fullUrl)).width).toBe(
+      1600,
+    );
+  },
+);
+
+test('a rotated JPEG is stored upright', async () => {
+  const { server, staff } = await setUpStaff();
+  const content = await createTestImage(60, 40)
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+
+  const { fullUrl } = await readBody(postPicture(staff, content));
+
+  expect(await fetchImageMetadata(server, fullUrl)).toMatchObject({
+    width: 40,
+    height: 60,
+  });
+});
+
+test.each(['full.webp', 'preview.jpg'])(
+  'the location is stripped from %s',
+  async (suffix) => {
+    const { server, staff } = await setUpStaff();
+    const content = await createTestImage()
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '34/1 5/1 2/1' } })
+      .jpeg()
+      .toBuffer();
+
+    const { id } = await readBody(postPicture(staff, content));
+
+    const { exif } = await fetchImageMetadata(
+      server,
+      `${server.url}/media/images/${id}-${suffix}`,
+    );
+    expect(exif).toBeUndefined();
+  },
+);
+
+test('a picture of exactly 20 MB is accepted', async () => {
+  const { staff } = await setUpStaff();
+
+  const response = await postPicture(
+    staff,
+    Buffer.concat([jpegContent], MAX_PICTURE_BYTES),
+  );
+
+  expect(response.status).toBe(201);
+});
+
+test('a picture over 20 MB is refused and leaves no file', async () => {
+  const { server, staff } = await setUpStaff();
+
+  const response = await postPicture(
+    staff,
+    Buffer.concat([jpegContent], MAX_PICTURE_BYTES + 1),
+  );
+
+  expect(response.status).toBe(413);
+  expect(response.body.message).toBe(
+    'That picture is too large. Choose one of up to 20 MB.',
+  );
+  expect(await listMediaFiles(server)).toEqual([]);
+});
+
+test.each([
+  [
+    'an SVG named photo.jpg',
+    Buffer.from('<svg width="9" height="9"/>'),
+    'Choose a JPEG, PNG or WebP picture.',
+  ],
+  ['an empty file', Buffer.alloc(0), 'Choose a JPEG, PNG or WebP picture.'],
+  [
+    'a truncated JPEG',
+    jpegContent.subarray(0, 1500),
+    "We couldn't open that picture. Choose another.",
+  ],
+])(
+  '%s is refused and leaves no file',
+  async (_description, content, expectedMessage) => {
+    const { server, staff } = await setUpStaff();
+
+    const response = await postPicture(staff, content);
+
+    expect(response.body.fieldErrors).toEqual({ file: expectedMessage });
+    expect(await listMediaFiles(server)).toEqual([]);
+  },
+);
+
+test('two files in one request are refused and leave no file', async () => {
+  const { server, staff } = await setUpStaff();
+
+  const response = await postPicture(staff, jpegContent).attach(
+    'file',
+    jpegContent,
+    'second.jpg',
+  );
+
+  expect(response.status).toBe(400);
+  expect(await listMediaFiles(server)).toEqual([]);
+});
+
+test('a request without a file is refused', async () => {
+  const { staff } = await setUpStaff();
+
+  const response = await staff.post('/staff/pictures', {});
+
+  expect(response.body.fieldErrors).toEqual({
+    file: 'Choose a file to upload.',
+  });
+});
+
+test("a traveller's upload is refused and leaves no file", async () => {
+  const server = await startTestServer();
+
+  const response = await postPicture(await server.signIn(), jpegContent);
+
+  expect(response.status).toBe(403);
+  expect(await listMediaFiles(server)).toEqual([]);
+});

@@ -1,0 +1,133 @@
+import { copyFile, readFile, truncate } from 'node:fs/promises';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { noop } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { readBody } from '../support/apiClient.ts';
+import {
+  createTestImage,
+  listMediaFiles,
+  postVideo,
+  requestPublicUrl,
+  SAMPLE_VIDEO_PATH,
+  setUpStaff,
+  uploadTestVideo,
+} from '../support/catalogueBuilders.ts';
+import { createTemporaryDirectory } from '../support/testServer.ts';
+
+const LOCATION = '+34.0840+074.7970/';
+
+function buildBox(type: string, ...contents: (Buffer | string)[]) {
+  const box = Buffer.concat([
+    Buffer.alloc(4),
+    ...[type, ...contents].map((content) => Buffer.from(content)),
+  ]);
+  box.writeUInt32BE(box.length);
+  return box;
+}
+
+/** Sends the start of a video, and waits until the server has it on disk. */
+async function startPartialUpload(server, staff) {
+  const upload = request(`${server.url}/staff/videos`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${staff.token}`,
+      'Content-Type': 'multipart/form-data; boundary=part',
+    },
+  }).on('error', noop);
+  upload.write(
+    '--part\r\nContent-Disposition: form-data; name="file"; filename="clip.mp4"\r\n\r\n',
+  );
+  upload.write(Buffer.alloc(100_000));
+  await expect.poll(() => listMediaFiles(server)).toHaveLength(1);
+  return upload;
+}
+
+test('an MP4 is stored as one file', async () => {
+  const { server, staff } = await setUpStaff();
+
+  const { id } = await uploadTestVideo(staff);
+
+  expect(await listMediaFiles(server)).toEqual([`${id}.mp4`]);
+});
+
+test.each([
+  ['video/mp4', 'isom', 'udta'],
+  ['video/quicktime', 'qt  ', 'meta'],
+])(
+  'a %s file keeps its frames and loses its location',
+  async (expectedType, brand, metadataBoxType) => {
+    const { server, staff } = await setUpStaff();
+    const metadata = buildBox(metadataBoxType, LOCATION);
+    const content = Buffer.concat([
+      buildBox('ftyp', brand, Buffer.alloc(4)),
+      buildBox('moov', buildBox('trak', metadata), metadata),
+      buildBox('mdat', 'frames'),
+    ]);
+
+    const { url } = await readBody(postVideo(staff, content));
+
+    const { type, body } = await requestPublicUrl(server, url);
+    expect(type).toBe(expectedType);
+    expect(body.includes(LOCATION)).toBe(false);
+    expect(body.indexOf('frames')).toBe(content.indexOf('frames'));
+  },
+);
+
+test.each([
+  [
+    'a picture named clip.mp4',
+    await createTestImage().png().toBuffer(),
+    'Choose an MP4 or MOV video.',
+  ],
+  [
+    'a truncated MP4',
+    (await readFile(SAMPLE_VIDEO_PATH)).subarray(0, 100_000),
+    "We couldn't open that video. Choose another.",
+  ],
+])(
+  '%s is refused and leaves no file',
+  async (_description, content, expectedMessage) => {
+    const { server, staff } = await setUpStaff();
+
+    const response = await postVideo(staff, content);
+
+    expect(response.body.fieldErrors).toEqual({ file: expectedMessage });
+    expect(await listMediaFiles(server)).toEqual([]);
+  },
+);
+
+test('a video over 200 MB is refused and leaves no file', async () => {
+  const { server, staff } = await setUpStaff();
+  const videoPath = join(await createTemporaryDirectory(), 'large.mp4');
+  await copyFile(SAMPLE_VIDEO_PATH, videoPath);
+  await truncate(videoPath, 200 * 1024 * 1024 + 1);
+
+  const response = await postVideo(staff, videoPath);
+
+  expect(response.status).toBe(413);
+  expect(response.body.message).toBe(
+    'That video is too large. Choose one of up to 200 MB.',
+  );
+  expect(await listMediaFiles(server)).toEqual([]);
+});
+
+test('an aborted upload leaves no file', async () => {
+  const { server, staff } = await setUpStaff();
+  const upload = await startPartialUpload(server, staff);
+
+  upload.destroy();
+
+  await expect.poll(() => listMediaFiles(server)).toEqual([]);
+});
+
+test('an upload in progress is not served', async () => {
+  const { server, staff } = await setUpStaff();
+  const upload = await startPartialUpload(server, staff);
+  const [fileName] = await listMediaFiles(server);
+
+  const response = await server.guest.get(`/media/.uploads/${fileName}`);
+  upload.destroy();
+
+  expect(response.status).toBe(404);
+});
