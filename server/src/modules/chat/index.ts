@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../serverModule.ts';
 import {
+  chatPushJob,
   PUSH_DELAY_SECONDS,
   pushUnreadMessages,
 } from './pushUnreadMessages.ts';
@@ -14,6 +15,7 @@ export const chatModule: ServerModule = {
   scheduledTasks: [
     { run: pushUnreadMessages, intervalSeconds: PUSH_DELAY_SECONDS },
   ],
+  jobs: [chatPushJob],
   topics: [chatMessageTopic, chatReadTopic],
   socketEvents: [chatMessageEventSchema, chatReadEventSchema],
   socketHandlers: [chatSendHandler],

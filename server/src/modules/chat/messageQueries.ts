@@ -117,19 +117,12 @@ export async function markMessagesRead(
   return sequenceNumber;
 }
 
-export interface PendingPush extends Pick<
-  ChatMessage,
-  'userId' | 'senderRole' | 'text'
-> {
-  travellerName: string;
-}
-
 /** Of the messages that it claims, returns the newest for each side of a thread. */
 export function claimPendingPushesForUpdate(
   transaction: Transaction,
   sentBefore: Date,
   limit: number,
-): Promise<PendingPush[]> {
+): Promise<{ messageId: string }[]> {
   return queryRows(
     transaction,
     sql`
@@ -139,11 +132,9 @@ export function claimPendingPushesForUpdate(
       ), claimed AS (
         UPDATE chat_messages SET is_push_pending = false
         WHERE id IN (SELECT id FROM pending)
-        RETURNING user_id, sender_role, sequence_number, text
+        RETURNING id, user_id, sender_role, sequence_number
       )
-      SELECT DISTINCT ON (user_id, sender_role)
-        user_id, sender_role, text, users.name AS traveller_name
-      FROM claimed JOIN users ON users.id = claimed.user_id
+      SELECT DISTINCT ON (user_id, sender_role) id AS message_id FROM claimed
       ORDER BY user_id, sender_role, sequence_number DESC`,
   );
 }

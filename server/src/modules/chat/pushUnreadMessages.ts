@@ -1,39 +1,39 @@
 import { subSeconds } from 'date-fns/subSeconds';
 import { truncate } from 'es-toolkit/compat';
 import type { Context } from '../../context.ts';
-import {
-  runInTransaction,
-  type Transaction,
-} from '../../database/transaction.ts';
-import { notifyStaff, notifyUser } from '../notifications/sendPush.ts';
-import {
-  claimPendingPushesForUpdate,
-  type PendingPush,
-} from './messageQueries.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { enqueueJob, type Job } from '../../jobs/jobQueue.ts';
+import { sendPushJob } from '../notifications/sendPush.ts';
+import { getUser } from '../users/queries.ts';
+import { claimPendingPushesForUpdate, findMessage } from './messageQueries.ts';
 
 export const PUSH_DELAY_SECONDS = 5;
 const BATCH_SIZE = 1000;
 // A push message is limited to 4,096 bytes.
 const MAX_PREVIEW_LENGTH = 140;
 
-function notifyRecipient(
-  transaction: Transaction,
-  { userId, senderRole, text, travellerName }: PendingPush,
-): Promise<void> {
-  const body = truncate(text, { length: MAX_PREVIEW_LENGTH, omission: '…' });
-  if (senderRole === 'staff') {
-    return notifyUser(transaction, userId, {
-      title: 'New message from support',
-      body,
-      path: 'chat',
+/** Carries only an id, so that no name or text outlives an erasure in the queue. */
+export const chatPushJob: Job<{ messageId: string }> = {
+  name: 'send_chat_push',
+  async run(context, { messageId }) {
+    const message = await findMessage(context.pool, messageId);
+    if (!message || message.readAt) return;
+
+    const { userId, senderRole, text } = message;
+    const body = truncate(text, { length: MAX_PREVIEW_LENGTH, omission: '…' });
+    if (senderRole === 'staff') {
+      return sendPushJob.run(context, {
+        recipient: { userId },
+        notification: { title: 'New message from support', body, path: 'chat' },
+      });
+    }
+    const { name } = await getUser(context.pool, userId);
+    return sendPushJob.run(context, {
+      recipient: { role: 'staff' },
+      notification: { title: name, body, path: `staff/chats/${userId}` },
     });
-  }
-  return notifyStaff(transaction, {
-    title: travellerName,
-    body,
-    path: `staff/chats/${userId}`,
-  });
-}
+  },
+};
 
 /**
  * No process knows the sockets of the others, so a recipient counts as away when
@@ -47,6 +47,6 @@ export function pushUnreadMessages({ pool, clock }: Context): Promise<void> {
       sentBefore,
       BATCH_SIZE,
     );
-    for (const push of pushes) await notifyRecipient(transaction, push);
+    for (const push of pushes) await enqueueJob(transaction, chatPushJob, push);
   });
 }
