@@ -153,3 +153,13 @@ export function updateRatingTotals(
       WHERE id = ${packageId}`,
   );
 }
+
+export function deleteUserReviews(
+  transaction: Transaction,
+  userId: string,
+): Promise<Pick<ReviewRow, 'packageId' | 'rating' | 'status'>[]> {
+  return queryRows(
+    transaction,
+    sql`DELETE FROM reviews WHERE user_id = ${userId} RETURNING package_id, rating, status`,
+  );
+}

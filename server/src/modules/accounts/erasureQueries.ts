@@ -1,0 +1,167 @@
+import {
+  queryOneRow,
+  queryRows,
+  sql,
+  writeOneRow,
+  writeRows,
+  type Database,
+} from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import { bookingTables } from '../bookings/queries.ts';
+import { buildHasEndedCondition } from './queries.ts';
+
+const ERASED_NAME = 'Deleted user';
+const ERASED_DESCRIPTION = 'Details changed';
+
+export function listUsersDueForErasure(
+  database: Database,
+  requestedBefore: Date,
+): Promise<{ id: string }[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT id FROM users
+      WHERE deleted_requested_at <= ${requestedBefore} AND erased_at IS NULL
+      ORDER BY deleted_requested_at`,
+  );
+}
+
+export async function lockUserBookings(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await queryRows(
+    transaction,
+    sql`SELECT FROM bookings WHERE user_id = ${userId} ORDER BY id FOR NO KEY UPDATE`,
+  );
+}
+
+/** Turns them into bookings without an account, which are erased once they end. */
+export async function detachUserBookings(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`
+      WITH detached AS (
+        UPDATE bookings SET user_id = NULL WHERE user_id = ${userId} RETURNING id
+      )
+      INSERT INTO pending_booking_erasures (booking_id) SELECT id FROM detached`,
+  );
+}
+
+export function deleteIdentities(
+  transaction: Transaction,
+  userId: string,
+): Promise<{ refreshToken: string | null }[]> {
+  return queryRows(
+    transaction,
+    sql`DELETE FROM identities WHERE user_id = ${userId} RETURNING refresh_token`,
+  );
+}
+
+/** Push tokens, voucher acknowledgements and chat messages are deleted by cascade. */
+export async function deleteUserRecords(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const statements = [
+    sql`DELETE FROM sessions WHERE user_id = ${userId}`,
+    sql`DELETE FROM chat_threads WHERE user_id = ${userId}`,
+    sql`DELETE FROM review_helpful_votes WHERE user_id = ${userId}`,
+    sql`DELETE FROM hidden_authors WHERE user_id = ${userId} OR author_id = ${userId}`,
+    sql`DELETE FROM wishlist_items WHERE user_id = ${userId}`,
+    sql`DELETE FROM waitlist_entries WHERE user_id = ${userId}`,
+    sql`DELETE FROM check_ins WHERE user_id = ${userId}`,
+    sql`DELETE FROM web_deletion_requests WHERE user_id = ${userId}`,
+  ];
+  for (const statement of statements) await writeRows(transaction, statement);
+}
+
+/** The row stays, because the wallet ledger and the booking history refer to it. */
+export function anonymiseUser(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      UPDATE users
+      SET name = ${ERASED_NAME}, email = '', phone = NULL, role = 'traveller',
+        streak_count = 0, last_checkin_date = NULL, erased_at = ${now}
+      WHERE id = ${userId}`,
+  );
+}
+
+export function listBookingsDueForErasure(
+  database: Database,
+  now: Date,
+): Promise<{ id: string }[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT bookings.id FROM ${bookingTables}
+      JOIN pending_booking_erasures ON booking_id = bookings.id
+      WHERE ${buildHasEndedCondition(now)}`,
+  );
+}
+
+export async function hasBookingEnded(
+  database: Database,
+  bookingId: string,
+  now: Date,
+): Promise<boolean> {
+  const { hasEnded } = await queryOneRow<{ hasEnded: boolean }>(
+    database,
+    sql`
+      SELECT ${buildHasEndedCondition(now)} AS has_ended
+      FROM ${bookingTables} WHERE bookings.id = ${bookingId}`,
+  );
+  return hasEnded;
+}
+
+/** Erases every name, age, phone number and free text, and keeps the amounts. */
+export async function anonymiseBooking(
+  transaction: Transaction,
+  bookingId: string,
+): Promise<void> {
+  const statements = [
+    sql`
+      UPDATE bookings
+      SET traveller_names = array_fill(${ERASED_NAME}::text, ARRAY[travellers]),
+        traveller_ages = NULL, lead_phone = ''
+      WHERE id = ${bookingId}`,
+    sql`
+      UPDATE payments SET payer_name = ${ERASED_NAME}, reference = NULL
+      WHERE booking_id = ${bookingId}`,
+    sql`UPDATE split_shares SET payer_phone = '' WHERE booking_id = ${bookingId}`,
+    sql`UPDATE refunds SET note = NULL WHERE booking_id = ${bookingId}`,
+    sql`
+      UPDATE booking_stages SET reason = NULL, undo_reason = NULL
+      WHERE booking_id = ${bookingId}`,
+    sql`
+      UPDATE booking_changes SET description = ${ERASED_DESCRIPTION}
+      WHERE booking_id = ${bookingId}`,
+    sql`DELETE FROM voucher_overrides WHERE booking_id = ${bookingId}`,
+    sql`DELETE FROM completed_checklist_items WHERE booking_id = ${bookingId}`,
+    sql`DELETE FROM pending_booking_erasures WHERE booking_id = ${bookingId}`,
+  ];
+  for (const statement of statements) await writeRows(transaction, statement);
+}
+
+/** The queue otherwise keeps a job, with its payload, after its last failed attempt. */
+export async function deleteExhaustedJobs(
+  database: Database,
+  jobName: string,
+): Promise<void> {
+  await queryRows(
+    database,
+    sql`
+      SELECT FROM graphile_worker.complete_jobs(ARRAY(
+        SELECT id FROM graphile_worker.jobs
+        WHERE task_identifier = ${jobName} AND attempts >= max_attempts
+      ))`,
+  );
+}

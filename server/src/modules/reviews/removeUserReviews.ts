@@ -1,0 +1,15 @@
+import { sortBy } from 'es-toolkit';
+import type { Transaction } from '../../database/transaction.ts';
+import { deleteUserReviews, updateRatingTotals } from './queries.ts';
+
+export async function removeUserReviews(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const reviews = await deleteUserReviews(transaction, userId);
+  const visibleReviews = reviews.filter(({ status }) => status === 'visible');
+  // Packages are locked in id order.
+  for (const review of sortBy(visibleReviews, ['packageId'])) {
+    await updateRatingTotals(transaction, review, -1);
+  }
+}
