@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { expireHolds } from '../../src/modules/cancellations/expireHolds.ts';
 import {
+  buildBookingRequest,
   createTestBooking,
   fetchBooking,
   fetchWalletPaise,
@@ -13,7 +14,6 @@ import {
 import {
   buildShares,
   HOLD_SECONDS,
-  payTestLink,
   requestCancellation,
   setUpAttempt,
   setUpBalance,
@@ -89,20 +89,19 @@ test('two simultaneous successes for one advance apply one and refund the other'
   });
 });
 
-test('the last two shares, paid at once, complete the advance', async () => {
+test("a share that succeeds during the settlement of the lead's payment is refunded", async () => {
   const { server, traveller, booking, shares } = await setUpSplit();
-  await payTestLink(server, shares[0]);
-  const secondPayment = await startLinkPayment(server, shares[1]);
-  const thirdPayment = await startLinkPayment(server, shares[2]);
+  const leadPayment = await startTestPayment(traveller, booking);
+  const sharePayment = await startLinkPayment(server, shares[1]);
 
   await raceOnRow(server, { table: 'bookings', id: booking.id }, [
-    () => settleTestPayment(traveller, secondPayment),
-    () => settleTestPayment(traveller, thirdPayment),
+    () => settleTestPayment(traveller, leadPayment),
+    () => settleTestPayment(traveller, sharePayment),
   ]);
 
   expect(await fetchBooking(traveller, booking)).toMatchObject({
-    status: 'advance_paid',
     paidPaise: 5_200_00,
+    refunds: [{ amountPaise: 1_733_00 }],
   });
 });
 
@@ -187,4 +186,20 @@ test('two staff members who record the balance at once record it once', async ()
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+});
+
+test('a cancellation locks the departure before the wallet, like a new booking', async () => {
+  const { server, traveller, departure, booking } = await setUpBalance();
+  await startTestPayment(traveller, booking, { walletDebitPaise: 1_000_00 });
+
+  const responses = await raceOnRow(
+    server,
+    { table: 'departures', id: departure.id },
+    [
+      () => traveller.post('/bookings', buildBookingRequest(departure)),
+      () => traveller.post(`/bookings/${booking.id}/cancel`),
+    ],
+  );
+
+  expect(responses.map(({ status }) => status)).toEqual([201, 200]);
 });
