@@ -58,6 +58,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 header {
@@ -135,6 +136,10 @@ a {
   line-height: 20px;
 }
 
+.nowrap {
+  white-space: nowrap;
+}
+
 .footnote {
   text-align: center;
   text-wrap: balance;
@@ -189,6 +194,7 @@ a {
   margin: -20px -20px 4px;
   aspect-ratio: 2.6;
   border-radius: 15px 15px 0 0;
+  object-position: center 60%;
 }
 
 progress {
@@ -226,6 +232,7 @@ label {
   gap: 4px;
   color: var(--text-secondary);
   font-size: 14px;
+  line-height: 20px;
 }
 
 input {
@@ -239,6 +246,10 @@ input {
   font:
     16px Inter,
     sans-serif;
+}
+
+input:focus-visible {
+  outline-offset: -1px;
 }
 
 input[aria-invalid] {

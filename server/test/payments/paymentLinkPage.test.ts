@@ -148,11 +148,11 @@ test('a failed payment returns to the form with a message', async () => {
   );
 });
 
-test('an unconfirmed payment returns to the form with a warning not to pay twice', async () => {
+test('the result of an unconfirmed payment warns not to pay twice', async () => {
   const { server, shares } = await setUpSplit();
   const payment = await startLinkPayment(server, shares[1]);
 
-  expect(await fetchPageAfterCheckout(server, payment)).toContain(
+  expect(await fetchPage(server, `${payment.checkoutUrl}/result`)).toContain(
     'If money has left your account',
   );
 });

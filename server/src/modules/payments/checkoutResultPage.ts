@@ -38,15 +38,28 @@ function getResultNotice(payment: PaymentOutcomeRow): Notice {
   };
 }
 
-/** `returnUrl` is absent for a payer who came from a link and has no app. */
 export function renderCheckoutResultPage(
   payment: PaymentOutcomeRow,
-  returnUrl?: string,
+  returnUrl: string,
 ): HtmlPage {
   return renderNoticePage({
     ...getResultNotice(payment),
-    action: returnUrl
-      ? { label: 'Back to the app', url: returnUrl }
-      : undefined,
+    action: { label: 'Back to the app', url: returnUrl },
+  });
+}
+
+/** Undefined when the page at `linkUrl` can show the result itself. */
+export function renderLinkResultPage(
+  payment: PaymentOutcomeRow,
+  linkUrl: string,
+): HtmlPage | undefined {
+  if (payment.refundedPaise > 0)
+    return renderNoticePage(getResultNotice(payment));
+  if (payment.status !== 'created') return undefined;
+  return renderNoticePage({
+    ...NOTICE_BY_STATUS.created,
+    message:
+      "If money has left your account, don't pay again. Reload this page in a minute, when your bank has confirmed.",
+    action: { label: "I haven't paid yet", url: linkUrl },
   });
 }

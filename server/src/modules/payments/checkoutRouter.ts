@@ -9,7 +9,10 @@ import { isSecretToken } from '../../utils/randomCodes.ts';
 import { hasHoldEnded } from '../bookings/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
 import { getOperator } from '../operator/queries.ts';
-import { renderCheckoutResultPage } from './checkoutResultPage.ts';
+import {
+  renderCheckoutResultPage,
+  renderLinkResultPage,
+} from './checkoutResultPage.ts';
 import { getLinkToken } from './links/queries.ts';
 import {
   ATTEMPT_LIFETIME_MINUTES,
@@ -101,13 +104,12 @@ export function createCheckoutRouter(context: Context): Router {
     const { id } = await getCheckoutPayment(context, request.params.token);
     const payment = await getPaymentOutcome(context, id);
     if (isLinkMethod(payment.method)) {
-      if (payment.refundedPaise > 0)
-        return sendPage(response, renderCheckoutResultPage(payment));
       const { token } = await getLinkToken(pool, payment);
-      return response.redirect(
-        303,
-        `${buildPaymentLinkUrl(config, token)}?result=${payment.status}`,
-      );
+      const linkUrl = buildPaymentLinkUrl(config, token);
+      const page = renderLinkResultPage(payment, linkUrl);
+      if (page) return sendPage(response, page);
+      const query = payment.status === 'failed' ? '?result=failed' : '';
+      return response.redirect(303, linkUrl + query);
     }
     // The app's browser session closes on this link; the page's button is the fallback.
     const returnUrl = buildAppLink('checkout-return');

@@ -18,13 +18,7 @@ import { renderPaymentLinkPage, type LinkTarget } from './paymentLinkPage.ts';
 import { findPaymentLink, findSplitShare } from './queries.ts';
 
 const ATTEMPTS_PER_MINUTE = 20;
-const MESSAGE_BY_PAYMENT_STATUS = new Map<unknown, string>([
-  ['failed', "That payment didn't go through. You can try again."],
-  [
-    'created',
-    "That payment isn't finished. If money has left your account, don't pay again: reload this page in a minute.",
-  ],
-]);
+const FAILURE_MESSAGE = "That payment didn't go through. You can try again.";
 
 const formSchema = z.object({
   payerName: z.string().default(''),
@@ -48,7 +42,8 @@ export function createPaymentLinkRouter(context: Context): Router {
 
   router.get('/:token', async (request, response) => {
     const target = await getLinkTarget(context, request.params.token);
-    const errorMessage = MESSAGE_BY_PAYMENT_STATUS.get(request.query.result);
+    const errorMessage =
+      request.query.result === 'failed' ? FAILURE_MESSAGE : undefined;
     sendPage(
       response,
       renderPaymentLinkPage(context, target, { errorMessage }),
