@@ -46,7 +46,9 @@ export const travellerCountSchema = z
 
 export const quoteRequestSchema = z.object({
   departureId: z.uuid(),
-  travellers: z.coerce.number().pipe(travellerCountSchema),
+  travellers: z.coerce
+    .number(TRAVELLER_COUNT_MESSAGE)
+    .pipe(travellerCountSchema),
 });
 
 export type QuoteRequest = z.output<typeof quoteRequestSchema>;
@@ -134,12 +136,9 @@ export const bookingSchema = z
     ...amountsSchema.shape,
     paidPaise: z.int(),
     duePaise: z.int(),
-    overdueDays: z
-      .int()
-      .nullable()
-      .meta({
-        description: '0 on the due date; null unless a balance is overdue.',
-      }),
+    overdueDays: z.int().nullable().meta({
+      description: '0 on the due date; null unless a balance is overdue.',
+    }),
     status: bookingStatusSchema,
     nextStage: staffStageSchema.nullable(),
     stageHistory: z.array(

@@ -33,11 +33,9 @@ export const bookingFilterSchema = z
 export type BookingFilter = z.output<typeof bookingFilterSchema>;
 
 export const bookingSearchSchema = z.object({
-  search: createTextSchema(100)
-    .optional()
-    .meta({
-      description: "Part of a traveller's name, the phone or the code.",
-    }),
+  search: createTextSchema(100).optional().meta({
+    description: "Part of a traveller's name, the phone or the code.",
+  }),
 });
 
 export const queueRequestSchema = z.object({
@@ -54,11 +52,9 @@ export const bookingCountsSchema = z
       z.object({
         filter: bookingFilterSchema,
         count: z.int(),
-        isCapped: z
-          .boolean()
-          .meta({
-            description: `More than ${MAX_QUEUE_COUNT} match, and counting stopped.`,
-          }),
+        isCapped: z.boolean().meta({
+          description: `More than ${MAX_QUEUE_COUNT} match, and counting stopped.`,
+        }),
       }),
     ),
   })

@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { readBody } from '../support/apiClient.ts';
+import {
+  createTestBooking,
+  setUpDeparture,
+  setUpHold,
+} from '../support/builders.ts';
+import { insertBookingCopies, setUpStagedBooking } from './staffBuilders.ts';
+
+test("lists a traveller's bookings newest first", async () => {
+  const { server, traveller, departure, booking } = await setUpHold();
+  await server.advanceClock(60);
+  const newerBooking = await createTestBooking(traveller, departure);
+
+  const response = await traveller.get('/bookings');
+
+  expect(response.body.items).toMatchObject([
+    { id: newerBooking.id },
+    { id: booking.id },
+  ]);
+});
+
+test.each([
+  ['/bookings', 'traveller'],
+  ['/staff/bookings', 'staff'],
+])(
+  '%s pages through 25 bookings of one instant without a repeat',
+  async (path, role) => {
+    const fixture = await setUpStagedBooking([]);
+    await insertBookingCopies(fixture.server, fixture.booking, 24);
+    const firstPage = await readBody(fixture[role].get(path));
+
+    const lastPage = await readBody(
+      fixture[role].get(path).query({ cursor: firstPage.nextCursor }),
+    );
+
+    const ids = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
+    expect(lastPage.items).toHaveLength(5);
+    expect(new Set(ids).size).toBe(25);
+  },
+);
+
+test('a full last page has no cursor', async () => {
+  const { server, traveller, booking } = await setUpHold();
+  await insertBookingCopies(server, booking, 19);
+
+  const response = await traveller.get('/bookings');
+
+  expect(response.body.items).toHaveLength(20);
+  expect(response.body.nextCursor).toBeNull();
+});
+
+test('refuses a malformed cursor', async () => {
+  const { traveller } = await setUpDeparture();
+
+  const response = await traveller.get('/bookings?cursor=abc');
+
+  expect(response.body.fieldErrors).toEqual({ cursor: 'Reload the list.' });
+});

@@ -1,0 +1,133 @@
+import { expect, test } from 'vitest';
+import { readBody } from '../support/apiClient.ts';
+import { payTestBooking } from '../support/builders.ts';
+import {
+  cancelAsOperator,
+  createPaidPhoneBooking,
+  createPhoneBooking,
+  insertBookingCopies,
+  setUpStaffDeparture,
+  setUpStagedBooking,
+} from './staffBuilders.ts';
+
+/** The filters under which at least one booking is counted. */
+async function fetchMatchingFilters(staff) {
+  const { items } = await readBody(staff.get('/staff/booking-counts'));
+  return items.filter(({ count }) => count > 0).map(({ filter }) => filter);
+}
+
+test.each([
+  [[], ['all', 'to_confirm', 'balance_due']],
+  [['confirmed'], ['all', 'balance_due', 'confirmed']],
+  [
+    ['confirmed', 'on_trip'],
+    ['all', 'balance_due', 'on_trip'],
+  ],
+  [
+    ['confirmed', 'on_trip', 'completed'],
+    ['all', 'balance_due', 'completed'],
+  ],
+])(
+  'an advance-paid booking moved through %j counts under %j',
+  async (statuses, expectedFilters) => {
+    const { staff } = await setUpStagedBooking(statuses);
+
+    expect(await fetchMatchingFilters(staff)).toEqual(expectedFilters);
+  },
+);
+
+test('a fully paid booking only waits for confirmation', async () => {
+  const { staff, traveller, booking } = await setUpStagedBooking([]);
+
+  await payTestBooking(traveller, booking);
+
+  expect(await fetchMatchingFilters(staff)).toEqual(['all', 'to_confirm']);
+});
+
+test('a cancelled booking has no balance due', async () => {
+  const { staff, booking } = await setUpStagedBooking([]);
+
+  await cancelAsOperator(staff, booking);
+
+  expect(await fetchMatchingFilters(staff)).toEqual(['all', 'cancelled']);
+});
+
+test('an unpaid hold is not overdue, even with its total due today', async () => {
+  const { staff, departure } = await setUpStaffDeparture({
+    startDate: '2027-03-04',
+  });
+
+  await createPhoneBooking(staff, departure);
+
+  expect(await fetchMatchingFilters(staff)).toEqual(['all', 'held']);
+});
+
+test('an ended hold counts as expired', async () => {
+  const { server, staff, departure } = await setUpStaffDeparture();
+  const { holdExpiresAt } = await createPhoneBooking(staff, departure);
+
+  await server.advanceClockTo(holdExpiresAt);
+
+  expect(await fetchMatchingFilters(staff)).toEqual(['all', 'expired']);
+});
+
+test.each([
+  ['2027-03-02T18:29:59Z', []],
+  ['2027-03-02T18:30:00Z', [{ overdueDays: 0 }]],
+  ['2027-03-05T04:30:00Z', [{ overdueDays: 2 }]],
+])(
+  'at %s, a balance due on 3 March gives the overdue list %j',
+  async (instant, expectedItems) => {
+    const { server, staff, departure } = await setUpStaffDeparture({
+      startDate: '2027-03-10',
+    });
+    await createPaidPhoneBooking(staff, departure);
+    await server.advanceClockTo(instant);
+
+    const response = await staff.get('/staff/bookings?filter=overdue');
+
+    expect(response.body.items).toMatchObject(expectedItems);
+  },
+);
+
+test('a filter and a search apply together', async () => {
+  const { staff, departure } = await setUpStaffDeparture();
+  await createPhoneBooking(staff, departure);
+  await createPaidPhoneBooking(staff, departure, {
+    travellerNames: ['Rohan Iyer', 'Dev Iyer'],
+  });
+  const { id } = await createPaidPhoneBooking(staff, departure);
+
+  const response = await staff.get(
+    '/staff/bookings?filter=to_confirm&search=aarav+sharma',
+  );
+
+  expect(response.body.items).toMatchObject([{ id }]);
+});
+
+test('counting stops at 1,000', async () => {
+  const { server, staff, departure } = await setUpStaffDeparture();
+  await insertBookingCopies(
+    server,
+    await createPhoneBooking(staff, departure),
+    1000,
+  );
+
+  const response = await staff.get('/staff/booking-counts');
+
+  expect(response.body.items).toContainEqual({
+    filter: 'all',
+    count: 1000,
+    isCapped: true,
+  });
+});
+
+test('reports an unknown filter at its field', async () => {
+  const { staff } = await setUpStaffDeparture();
+
+  const response = await staff.get('/staff/bookings?filter=late');
+
+  expect(response.body.fieldErrors).toEqual({
+    filter: 'This is not a valid value.',
+  });
+});

@@ -1,0 +1,123 @@
+import { readBody } from '../support/apiClient.ts';
+import {
+  buildBookingRequest,
+  moveTestBooking,
+  setUpDeparture,
+  setUpPaidBooking,
+} from '../support/builders.ts';
+import type { TestServer, TestUser } from '../support/testServer.ts';
+
+/** The hold ends 24 hours after the test's start time. */
+export function buildPhoneBookingRequest(departure, overrides = {}) {
+  return buildBookingRequest(departure, {
+    holdExpiresAt: '2027-03-02T04:30:00Z',
+    ...overrides,
+  });
+}
+
+export function createPhoneBooking(staff: TestUser, departure, overrides = {}) {
+  return readBody(
+    staff.post(
+      '/staff/bookings',
+      buildPhoneBookingRequest(departure, overrides),
+    ),
+  );
+}
+
+export function recordCashPayment(
+  staff: TestUser,
+  booking,
+  amountPaise: number,
+  overrides = {},
+) {
+  return readBody(
+    staff.post(`/staff/bookings/${booking.id}/payments`, {
+      method: 'cash',
+      amountPaise,
+      ...overrides,
+    }),
+  );
+}
+
+/** Enters a phone booking and records ₹5,200, the standard advance, in cash. */
+export async function createPaidPhoneBooking(
+  staff: TestUser,
+  departure,
+  overrides = {},
+) {
+  const booking = await createPhoneBooking(staff, departure, overrides);
+  return recordCashPayment(staff, booking, 5_200_00);
+}
+
+export function cancelAsOperator(staff: TestUser, booking, overrides = {}) {
+  return readBody(
+    staff.post(`/bookings/${booking.id}/cancel`, {
+      cancelledBy: 'operator',
+      ...overrides,
+    }),
+  );
+}
+
+export function requestUndo(
+  staff: TestUser,
+  booking,
+  expectedStatus: string,
+  reason = 'Wrong booking',
+) {
+  return staff.post(`/staff/bookings/${booking.id}/stage/undo`, {
+    expectedStatus,
+    reason,
+  });
+}
+
+/** Starts a server with one departure, a traveller and a staff member. */
+export async function setUpStaffDeparture(departureOverrides = {}) {
+  const fixture = await setUpDeparture(departureOverrides);
+  return { ...fixture, staff: await fixture.server.signInStaff() };
+}
+
+/** Starts a server with a traveller's booking that staff moved through `statuses`. */
+export async function setUpStagedBooking(statuses: string[]) {
+  const fixture = await setUpPaidBooking();
+  await moveTestBooking(fixture.server, fixture.booking, statuses);
+  return { ...fixture, staff: await fixture.server.signInStaff() };
+}
+
+export async function setUpReviewedBooking() {
+  const fixture = await setUpStagedBooking([
+    'confirmed',
+    'on_trip',
+    'completed',
+  ]);
+  await readBody(
+    fixture.traveller.post(`/bookings/${fixture.booking.id}/review`, {
+      rating: 5,
+      text: 'A lovely houseboat.',
+    }),
+  );
+  return fixture;
+}
+
+/** Copies a booking and its payments with the same timestamps, and reserves no seats. */
+export async function insertBookingCopies(
+  server: TestServer,
+  booking,
+  copyCount: number,
+) {
+  const bookingColumns = `user_id, departure_id, travellers, traveller_names, lead_phone,
+    price_per_person_paise, discount_paise, total_paise, advance_paise, paid_paise,
+    balance_due_date, refund_policy, status, hold_expires_at, source, created_by, created_at`;
+  const paymentColumns = `purpose, payer_name, amount_paise, wallet_debit_paise, method,
+    status, succeeded_at, created_at`;
+  await server.context.pool.query(
+    `WITH copies AS (
+      INSERT INTO bookings (code, ${bookingColumns})
+      SELECT code || generate_series(1, $2), ${bookingColumns} FROM bookings WHERE id = $1
+      RETURNING id
+    )
+    INSERT INTO payments (id, provider_ref, checkout_token, booking_id, ${paymentColumns})
+    SELECT gen_random_uuid(), gen_random_uuid(), gen_random_uuid(), copies.id, ${paymentColumns}
+    FROM copies, payments WHERE booking_id = $1`,
+    [booking.id, copyCount],
+  );
+}

@@ -1,0 +1,161 @@
+import { expect, test } from 'vitest';
+import { readBody } from '../support/apiClient.ts';
+import { fetchBooking, payTestBooking } from '../support/builders.ts';
+import { raceOnRow } from '../support/races.ts';
+import {
+  cancelAsOperator,
+  requestUndo,
+  setUpReviewedBooking,
+  setUpStagedBooking,
+} from './staffBuilders.ts';
+
+test.each([
+  ['confirmed', 'advance_paid', ['confirmed']],
+  ['on_trip', 'confirmed', ['confirmed', 'on_trip']],
+  ['completed', 'on_trip', ['confirmed', 'on_trip', 'completed']],
+])('undoing %s returns to %s', async (status, expectedStatus, statuses) => {
+  const { staff, booking } = await setUpStagedBooking(statuses);
+
+  const response = await requestUndo(staff, booking, status);
+
+  expect(response.body.status).toBe(expectedStatus);
+});
+
+test('an undone stage leaves the history, and the earlier stages keep their times', async () => {
+  const { server, staff, booking } = await setUpStagedBooking(['confirmed']);
+  await server.advanceClock(60);
+
+  const response = await requestUndo(staff, booking, 'confirmed');
+
+  expect(response.body.stageHistory).toEqual([
+    { status: 'pending_payment', at: '2027-03-01T04:30:00.000Z' },
+    { status: 'advance_paid', at: '2027-03-01T04:30:00.000Z' },
+  ]);
+});
+
+test('returns to fully paid when the balance was paid after confirmation', async () => {
+  const { staff, traveller, booking } = await setUpStagedBooking(['confirmed']);
+  await payTestBooking(traveller, booking);
+
+  const response = await requestUndo(staff, booking, 'confirmed');
+
+  expect(response.body).toMatchObject({
+    status: 'fully_paid',
+    stageHistory: [
+      { status: 'pending_payment' },
+      { status: 'advance_paid' },
+      { status: 'fully_paid' },
+    ],
+  });
+});
+
+test('a second undo removes the stage before', async () => {
+  const { staff, booking } = await setUpStagedBooking(['confirmed', 'on_trip']);
+  await readBody(requestUndo(staff, booking, 'on_trip'));
+
+  const response = await requestUndo(staff, booking, 'confirmed');
+
+  expect(response.body.stageHistory).toMatchObject([
+    { status: 'pending_payment' },
+    { status: 'advance_paid' },
+  ]);
+});
+
+test('refuses an undo from a stale screen', async () => {
+  const { staff, booking } = await setUpStagedBooking(['confirmed', 'on_trip']);
+
+  const response = await requestUndo(staff, booking, 'confirmed');
+
+  expect(response.body.code).toBe('stale_stage');
+});
+
+test('simultaneous undos of one stage remove only that stage', async () => {
+  const { server, staff, booking } = await setUpStagedBooking([
+    'confirmed',
+    'on_trip',
+  ]);
+  const undoTripStart = () => requestUndo(staff, booking, 'on_trip');
+
+  await raceOnRow(server, { table: 'bookings', id: booking.id }, [
+    undoTripStart,
+    undoTripStart,
+  ]);
+
+  const { stageHistory } = await fetchBooking(staff, booking);
+  expect(stageHistory.map(({ status }) => status)).toEqual([
+    'pending_payment',
+    'advance_paid',
+    'confirmed',
+  ]);
+});
+
+test('a stage that a payment set cannot be undone', async () => {
+  const { staff, booking } = await setUpStagedBooking([]);
+
+  const response = await requestUndo(staff, booking, 'advance_paid');
+
+  expect(response.body.code).toBe('nothing_to_undo');
+});
+
+test('a cancellation cannot be undone', async () => {
+  const { staff, booking } = await setUpStagedBooking(['confirmed']);
+  await cancelAsOperator(staff, booking);
+
+  const response = await requestUndo(staff, booking, 'cancelled');
+
+  expect(response.body.code).toBe('nothing_to_undo');
+});
+
+test('a reviewed trip stays completed', async () => {
+  const { staff, booking } = await setUpReviewedBooking();
+
+  const response = await requestUndo(staff, booking, 'completed');
+
+  expect(response.body.code).toBe('already_reviewed');
+});
+
+test('an undo that overlaps a new review is refused', async () => {
+  const { server, staff, traveller, booking } = await setUpStagedBooking([
+    'confirmed',
+    'on_trip',
+    'completed',
+  ]);
+
+  const [, undoResponse] = await raceOnRow(
+    server,
+    { table: 'bookings', id: booking.id },
+    [
+      () =>
+        traveller.post(`/bookings/${booking.id}/review`, {
+          rating: 5,
+          text: 'A lovely houseboat.',
+        }),
+      () => requestUndo(staff, booking, 'completed'),
+    ],
+  );
+
+  expect(undoResponse.body.code).toBe('already_reviewed');
+});
+
+test('requires a reason', async () => {
+  const { staff, booking } = await setUpStagedBooking(['confirmed']);
+
+  const response = await requestUndo(staff, booking, 'confirmed', '  ');
+
+  expect(response.body.fieldErrors).toEqual({
+    reason: 'Say why you are undoing this.',
+  });
+});
+
+test('sends the traveller no push', async () => {
+  const { server, staff, traveller, booking } = await setUpStagedBooking([
+    'confirmed',
+  ]);
+  await server.runBackgroundWork();
+  await readBody(traveller.put('/me/push-token', { token: 'device-1' }));
+
+  await readBody(requestUndo(staff, booking, 'confirmed'));
+  await server.runBackgroundWork();
+
+  expect(server.context.pushSender.sentMessages).toEqual([]);
+});

@@ -1,0 +1,193 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import {
+  cancelAsOperator,
+  createPaidPhoneBooking,
+  recordCashPayment,
+  requestUndo,
+  setUpReviewedBooking,
+  setUpStaffDeparture,
+  setUpStagedBooking,
+} from '../bookings/staffBuilders.ts';
+import { readBody } from '../support/apiClient.ts';
+import {
+  moveTestBooking,
+  payTestBooking,
+  setUpHold,
+  settleTestPayment,
+  startTestPayment,
+} from '../support/builders.ts';
+
+function fetchActivity(staff, booking) {
+  return readBody(staff.get(`/staff/bookings/${booking.id}/activity`));
+}
+
+test('lists who made each payment and stage change, newest first', async () => {
+  const { server, staff, booking } = await setUpStagedBooking([]);
+  await server.advanceClock(60);
+  await moveTestBooking(server, booking, ['confirmed']);
+
+  const { items } = await fetchActivity(staff, booking);
+
+  expect(items).toMatchObject([
+    {
+      description: 'Confirmed',
+      actorName: 'Staff',
+      at: '2027-03-01T04:31:00.000Z',
+    },
+    { description: 'Advance paid', actorName: null },
+    { description: '₹5,200 received · UPI', actorName: 'Aarav Sharma' },
+    { description: 'Seats held', actorName: 'Aarav Sharma' },
+  ]);
+});
+
+test('names the staff member who recorded cash', async () => {
+  const { server, booking } = await setUpStagedBooking([]);
+  const staff = await server.signInStaff('bilal.dar@example.com');
+  await server.advanceClock(60);
+  await recordCashPayment(staff, booking, 1_000_00, { reference: '0041' });
+
+  const { items } = await fetchActivity(staff, booking);
+
+  expect(items[0]).toMatchObject({
+    description: '₹1,000 received · Cash',
+    actorName: 'Bilal Dar',
+    note: '0041',
+  });
+});
+
+test('shows the part of a payment that came from the wallet', async () => {
+  const { server, staff, traveller, booking } = await setUpStagedBooking([
+    'confirmed',
+  ]);
+  await server.advanceClock(60);
+  await payTestBooking(traveller, booking, {
+    method: 'card',
+    walletDebitPaise: 104_00,
+  });
+
+  const { items } = await fetchActivity(staff, booking);
+
+  expect(items[0].description).toBe(
+    '₹20,694 received · Card, plus ₹104 from the wallet',
+  );
+});
+
+test('omits a failed payment', async () => {
+  const { server, traveller, booking } = await setUpHold();
+  await settleTestPayment(
+    traveller,
+    await startTestPayment(traveller, booking),
+    'failed',
+  );
+
+  const { items } = await fetchActivity(await server.signInStaff(), booking);
+
+  expect(items).toMatchObject([{ description: 'Seats held' }]);
+});
+
+test('keeps an undone stage, with who undid it and why', async () => {
+  const { server, booking } = await setUpStagedBooking(['confirmed']);
+  const staff = await server.signInStaff('bilal.dar@example.com');
+  await readBody(requestUndo(staff, booking, 'confirmed', 'No houseboat yet'));
+
+  const { items } = await fetchActivity(staff, booking);
+
+  expect(items.slice(0, 2)).toMatchObject([
+    {
+      description: 'Undone: Confirmed',
+      actorName: 'Bilal Dar',
+      note: 'No houseboat yet',
+    },
+    { description: 'Confirmed', actorName: 'Staff' },
+  ]);
+});
+
+test('lists a cancellation, its refund and the return of the cash', async () => {
+  const { staff, departure } = await setUpStaffDeparture();
+  const booking = await createPaidPhoneBooking(staff, departure);
+  const { refunds } = await cancelAsOperator(staff, booking, {
+    reason: 'Road closed',
+  });
+  const refundPath = `/staff/refunds/${refunds[0].id}`;
+  await readBody(
+    staff.post(`${refundPath}/approve`, {
+      amountPaise: 5_000_00,
+      reason: 'Permit fee kept',
+    }),
+  );
+  await readBody(staff.post(`${refundPath}/manual-return`));
+
+  const { items } = await fetchActivity(staff, booking);
+
+  expect(items.slice(0, 3)).toMatchObject([
+    { description: '₹5,000 refunded', actorName: 'Staff' },
+    {
+      description: 'Refund of ₹5,000 approved',
+      actorName: 'Staff',
+      note: 'Permit fee kept',
+    },
+    { description: 'Cancelled', actorName: 'Staff', note: 'Road closed' },
+  ]);
+});
+
+test.each([
+  [{ travellerNames: ['Arav', 'Mira'] }, 'Names corrected'],
+  [{ leadPhone: '94190 12345' }, 'Phone number corrected'],
+  [
+    { travellerNames: ['Arav', 'Mira'], leadPhone: '94190 12345' },
+    'Names and phone number corrected',
+  ],
+])('lists the correction %j', async (correction, expectedDescription) => {
+  const { staff, booking } = await setUpStagedBooking([]);
+  await readBody(staff.patch(`/staff/bookings/${booking.id}`, correction));
+
+  const { items } = await fetchActivity(staff, booking);
+
+  expect(items[0]).toMatchObject({
+    description: expectedDescription,
+    actorName: 'Staff',
+  });
+});
+
+test('omits a correction that changed nothing', async () => {
+  const { staff, booking } = await setUpStagedBooking([]);
+  await readBody(
+    staff.patch(`/staff/bookings/${booking.id}`, { leadPhone: '098765 43210' }),
+  );
+
+  const { items } = await fetchActivity(staff, booking);
+
+  expect(items[0].description).toBe('Advance paid');
+});
+
+test('offers the undo of a stage that staff set', async () => {
+  const { staff, booking } = await setUpStagedBooking(['confirmed']);
+
+  const { undo } = await fetchActivity(staff, booking);
+
+  expect(undo).toEqual({
+    expectedStatus: 'confirmed',
+    previousStatus: 'advance_paid',
+  });
+});
+
+test('offers no undo of a stage that a payment set', async () => {
+  const { staff, booking } = await setUpStagedBooking([]);
+
+  expect((await fetchActivity(staff, booking)).undo).toBeNull();
+});
+
+test('offers no undo once the trip is reviewed', async () => {
+  const { staff, booking } = await setUpReviewedBooking();
+
+  expect((await fetchActivity(staff, booking)).undo).toBeNull();
+});
+
+test('does not find an unknown booking', async () => {
+  const { staff } = await setUpStaffDeparture();
+
+  const response = await staff.get(`/staff/bookings/${randomUUID()}/activity`);
+
+  expect(response.body.message).toBe("We couldn't find that booking.");
+});

@@ -1,0 +1,182 @@
+import { describe, expect, test } from 'vitest';
+import {
+  cancelAsOperator,
+  createPaidPhoneBooking,
+  createPhoneBooking,
+  insertBookingCopies,
+  recordCashPayment,
+  setUpStaffDeparture,
+  setUpStagedBooking,
+} from '../bookings/staffBuilders.ts';
+import { readBody } from '../support/apiClient.ts';
+import {
+  payTestBooking,
+  settleTestPayment,
+  startTestPayment,
+} from '../support/builders.ts';
+
+function requestExport(
+  staff,
+  name: string,
+  startDate = '2027-03-01',
+  endDate = '2027-03-31',
+) {
+  return staff.get(`/staff/exports/${name}`).query({ startDate, endDate });
+}
+
+/** The lines after the heading. */
+async function readRecords(request) {
+  const { text } = await request.expect(200);
+  return text.split('\r\n').slice(1, -1);
+}
+
+test('sends a CSV attachment named after its range', async () => {
+  const { staff } = await setUpStaffDeparture();
+
+  const { headers } = await requestExport(staff, 'bookings');
+
+  expect(headers).toMatchObject({
+    'content-type': 'text/csv; charset=utf-8',
+    'content-disposition':
+      'attachment; filename=pamposh-bookings-2027-03-01-to-2027-03-31.csv',
+  });
+});
+
+test('an empty export holds a byte order mark and the heading', async () => {
+  const { staff } = await setUpStaffDeparture();
+
+  const { text } = await requestExport(staff, 'payments');
+
+  expect(text).toBe(
+    '\uFEFF"Time (IST)","Type","Status","Amount (₹)","Wallet (₹)","Method","Booking","Package","Lead traveller","Phone","Paid by","Recorded or approved by","Note","Gateway order"\r\n',
+  );
+});
+
+test('writes a booking with Hindi names, the phone as text and rupees as numbers', async () => {
+  const { staff, departure } = await setUpStaffDeparture();
+  const { code } = await createPaidPhoneBooking(staff, departure, {
+    travellerNames: ['आरव शर्मा', 'D\'Souza, "Joe"'],
+    agreedTotalPaise: 24_000_50,
+  });
+
+  const records = await readRecords(requestExport(staff, 'bookings'));
+
+  expect(records).toEqual([
+    `"${code}","2027-03-01 10:00","Staff","Advance paid","Dal Lake Romance","2027-07-20","2027-07-23","आरव शर्मा","(+91) 9876543210",2,"D'Souza, ""Joe""",1997.5,24000.5,5200,18800.5,"2027-07-13"`,
+  ]);
+});
+
+test('writes a cash payment, and its refund as a negative number', async () => {
+  const { server, staff, departure } = await setUpStaffDeparture();
+  const booking = await createPhoneBooking(staff, departure);
+  await recordCashPayment(staff, booking, 5_200_50, { reference: '0041' });
+  await server.advanceClock(60);
+  const { code, refunds } = await cancelAsOperator(staff, booking);
+  await readBody(staff.post(`/staff/refunds/${refunds[0].id}/approve`));
+
+  const records = await readRecords(requestExport(staff, 'payments'));
+
+  expect(records).toEqual([
+    `"2027-03-01 10:00","Payment","Completed",5200.5,0,"Cash","${code}","Dal Lake Romance","Aarav Sharma","(+91) 9876543210","Aarav Sharma","Staff","Ref. 0041",`,
+    `"2027-03-01 10:01","Refund","In progress",-5200.5,0,,"${code}","Dal Lake Romance","Aarav Sharma","(+91) 9876543210",,"Staff",,`,
+  ]);
+});
+
+test('writes a gateway payment with its order reference', async () => {
+  const { staff, booking, payment } = await setUpStagedBooking([]);
+
+  const records = await readRecords(requestExport(staff, 'payments'));
+
+  expect(records).toEqual([
+    `"2027-03-01 10:00","Payment","Completed",5200,0,"UPI","${booking.code}","Dal Lake Romance","Aarav Sharma","(+91) 9876543210","Aarav Sharma",,,"${payment.providerRef}"`,
+  ]);
+});
+
+test('separates the part of a refund that returns to the wallet', async () => {
+  const { server, staff, traveller, booking } = await setUpStagedBooking([]);
+  await payTestBooking(traveller, booking, { walletDebitPaise: 104_00 });
+  await server.advanceClock(60);
+  const { refunds } = await cancelAsOperator(staff, booking);
+  await readBody(staff.post(`/staff/refunds/${refunds[0].id}/approve`));
+
+  const records = await readRecords(requestExport(staff, 'payments'));
+
+  // ₹25,998 was paid, and the ₹104 of spent cashback is deducted from the refund.
+  expect(records.at(-1)).toContain('"Refund","In progress",-25790,-104,');
+});
+
+test('omits failed payments and refunds that are not approved', async () => {
+  const { staff, traveller, booking } = await setUpStagedBooking([]);
+  await settleTestPayment(
+    traveller,
+    await startTestPayment(traveller, booking),
+    'failed',
+  );
+  await cancelAsOperator(staff, booking);
+
+  expect(await readRecords(requestExport(staff, 'payments'))).toHaveLength(1);
+});
+
+test('refuses a range that ends before it starts', async () => {
+  const { staff } = await setUpStaffDeparture();
+
+  const response = await requestExport(
+    staff,
+    'bookings',
+    '2027-03-02',
+    '2027-03-01',
+  );
+
+  expect(response.body.fieldErrors).toEqual({
+    endDate: "The last day can't be before the first.",
+  });
+});
+
+describe.each(['bookings', 'payments'])('the %s export', (name) => {
+  test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)'])(
+    'keeps the name %s as text',
+    async (leadName) => {
+      const { staff, departure } = await setUpStaffDeparture();
+      await createPaidPhoneBooking(staff, departure, {
+        travellerNames: [leadName, 'Meera'],
+      });
+
+      const [record] = await readRecords(requestExport(staff, name));
+
+      expect(record).toContain(`,"'${leadName}",`);
+    },
+  );
+
+  test('covers whole days in India time', async () => {
+    const { server, staff, departure } = await setUpStaffDeparture();
+    const createBookingAt = async (instant: string) => {
+      await server.advanceClockTo(instant);
+      await createPaidPhoneBooking(staff, departure, {
+        holdExpiresAt: '2027-03-09T00:00:00Z',
+      });
+    };
+    await createBookingAt('2027-03-01T18:29:59Z');
+    await createBookingAt('2027-03-01T18:30:00Z');
+    await createBookingAt('2027-03-02T18:29:59Z');
+    await createBookingAt('2027-03-02T18:30:00Z');
+
+    const records = await readRecords(
+      requestExport(staff, name, '2027-03-02', '2027-03-02'),
+    );
+
+    expect(records).toEqual([
+      expect.stringContaining('"2027-03-02 00:00"'),
+      expect.stringContaining('"2027-03-02 23:59"'),
+    ]);
+  });
+
+  test('writes each row once across batches that share a timestamp', async () => {
+    const { server, staff, booking } = await setUpStagedBooking([]);
+    await insertBookingCopies(server, booking, 1200);
+
+    const records = await readRecords(requestExport(staff, name));
+
+    expect(records).toHaveLength(1201);
+    expect(new Set(records).size).toBe(1201);
+  });
+});
