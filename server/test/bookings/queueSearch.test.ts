@@ -47,6 +47,8 @@ test.each([
   'pm7k4q2x',
   'pm 7k4 q2x',
   '7K4Q',
+  'PM-7',
+  'jo',
 ])('the search %j finds the one matching booking', async (search) => {
   const { searchCodes } = await setUpSearch();
 
@@ -59,7 +61,7 @@ test('finds a name in Devanagari', async () => {
   expect(await searchCodes('शर्मा')).toEqual(['PM-3H8D5N']);
 });
 
-test.each(['rohan', '  '])(
+test.each(['rohan', '  ', 'r', 'PM-', '+91 9'])(
   'the search %j finds both bookings',
   async (search) => {
     const { searchCodes } = await setUpSearch();

@@ -1,4 +1,3 @@
-import { maxBy } from 'es-toolkit';
 import {
   join,
   queryRows,
@@ -9,7 +8,7 @@ import {
 import type { CalendarDate } from '../../utils/calendarDates.ts';
 import { listBookingDetails, type BookingDetailRow } from './detailQueries.ts';
 import { hasOpenBalance } from './queries.ts';
-import { parseSearchTerms } from './searchTerms.ts';
+import { buildSearchPatterns, isSelectiveSearch } from './searchTerms.ts';
 import {
   bookingFilterSchema,
   MAX_QUEUE_COUNT,
@@ -38,14 +37,13 @@ export function buildFilterCondition(
 }
 
 function buildSearchCondition(search: string | undefined): Sql {
-  if (!search) return sql`true`;
-  const patterns = parseSearchTerms(search).map((term) => `%${term}%`);
-  const longestPattern = maxBy(patterns, (pattern) => pattern.length);
-  if (!longestPattern) return sql`false`;
+  if (!isSelectiveSearch(search)) return sql`true`;
+  const [firstPattern, ...otherPatterns] = buildSearchPatterns(search);
+  if (!firstPattern) return sql`false`;
   // The trigram index serves a single pattern, but not ALL.
   return sql`
-    bookings.search_text LIKE lower(${longestPattern})
-    AND bookings.search_text ILIKE ALL (${patterns})`;
+    bookings.search_text LIKE lower(${firstPattern})
+    AND bookings.search_text ILIKE ALL (${otherPatterns})`;
 }
 
 export function listQueueBookings(
@@ -66,7 +64,9 @@ export function countQueueBookings(
   today: CalendarDate,
 ): Promise<BookingCount[]> {
   // A search runs once for all filters. Without one, each filter uses its own index.
-  const materialization = search ? sql`MATERIALIZED` : sql`NOT MATERIALIZED`;
+  const materialization = isSelectiveSearch(search)
+    ? sql`MATERIALIZED`
+    : sql`NOT MATERIALIZED`;
   const countRows = bookingFilterSchema.options.map(
     (filter) => sql`(${filter}, (
       SELECT count(*) FROM (

@@ -34,7 +34,8 @@ export type BookingFilter = z.output<typeof bookingFilterSchema>;
 
 export const bookingSearchSchema = z.object({
   search: createTextSchema(100).optional().meta({
-    description: "Part of a traveller's name, the phone or the code.",
+    description:
+      "Part of a traveller's name, the phone or the code. One letter or two digits are ignored.",
   }),
 });
 
