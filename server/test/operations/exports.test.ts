@@ -10,6 +10,7 @@ import {
 } from '../bookings/staffBuilders.ts';
 import { readBody } from '../support/apiClient.ts';
 import {
+  createTestBooking,
   payTestBooking,
   settleTestPayment,
   startTestPayment,
@@ -93,16 +94,21 @@ test('writes a gateway payment with its order reference', async () => {
 });
 
 test('separates the part of a refund that returns to the wallet', async () => {
-  const { server, staff, traveller, booking } = await setUpStagedBooking([]);
-  await payTestBooking(traveller, booking, { walletDebitPaise: 104_00 });
+  // The first booking's UPI advance earned ₹104, which the second booking spends.
+  const { server, staff, traveller, departure } = await setUpStagedBooking([]);
+  const booking = await createTestBooking(traveller, departure);
+  await payTestBooking(traveller, booking, { method: 'card' });
+  await payTestBooking(traveller, booking, {
+    method: 'card',
+    walletDebitPaise: 104_00,
+  });
   await server.advanceClock(60);
   const { refunds } = await cancelAsOperator(staff, booking);
   await readBody(staff.post(`/staff/refunds/${refunds[0].id}/approve`));
 
   const records = await readRecords(requestExport(staff, 'payments'));
 
-  // ₹25,998 was paid, and the ₹104 of spent cashback is deducted from the refund.
-  expect(records.at(-1)).toContain('"Refund","In progress",-25790,-104,');
+  expect(records.at(-1)).toContain('"Refund","In progress",-25894,-104,');
 });
 
 test('omits failed payments and refunds that are not approved', async () => {
