@@ -103,6 +103,16 @@ function listRefundSubtotals({ refunds }: ParsedBooking): ReceiptAmount[] {
   ].filter((subtotal) => subtotal.amountPaise > 0);
 }
 
+function getBalanceLabel({
+  status,
+  duePaise,
+  balanceDueDate,
+}: ParsedBooking): string {
+  // Until the advance is paid, part of the amount is due before balanceDueDate.
+  if (duePaise === 0 || status === 'pending_payment') return 'Left to pay';
+  return `Balance due by ${formatCalendarDate(balanceDueDate)}`;
+}
+
 export function buildReceipt(
   booking: ParsedBooking,
   operator: Operator,
@@ -128,10 +138,7 @@ export function buildReceipt(
       ...listRefundSubtotals(booking),
     ],
     balance: {
-      label:
-        booking.duePaise > 0
-          ? `Balance due by ${formatCalendarDate(booking.balanceDueDate)}`
-          : 'Balance due',
+      label: getBalanceLabel(booking),
       amountPaise: booking.duePaise,
     },
   };
