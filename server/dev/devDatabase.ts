@@ -6,6 +6,12 @@ import { runWithConnection } from '../src/database/pool.ts';
 import { queryOptionalRow, queryRows, sql } from '../src/database/query.ts';
 import { StartupError } from '../src/startup.ts';
 
+const TABLES_FILLED_BY_MIGRATIONS = [
+  'migrations',
+  'destinations',
+  'operator_settings',
+];
+
 export const devDatabaseUrl =
   process.env.DATABASE_URL ??
   'postgres://postgres:postgres@localhost:5432/pamposh_dev';
@@ -54,6 +60,20 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
+/** Another application can also have a table named migrations, with any columns. */
+async function hasPamposhSchema(client: pg.Client): Promise<boolean> {
+  const migrationsTable = await queryOptionalRow(
+    client,
+    sql`SELECT WHERE to_regclass('migrations') IS NOT NULL`,
+  );
+  if (!migrationsTable) return false;
+  const firstMigration = await queryOptionalRow(
+    client,
+    sql`SELECT FROM migrations WHERE to_jsonb(migrations) ->> 'name' = '0001_users'`,
+  );
+  return firstMigration !== undefined;
+}
+
 async function hasForeignData(client: pg.Client): Promise<boolean> {
   if (
     await queryOptionalRow(
@@ -63,13 +83,15 @@ async function hasForeignData(client: pg.Client): Promise<boolean> {
   )
     return false;
 
-  // The migrations fill the three excluded tables.
+  const ignoredTables = (await hasPamposhSchema(client))
+    ? TABLES_FILLED_BY_MIGRATIONS
+    : [];
   const tables = await queryRows<{ name: string }>(
     client,
     sql`
       SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
       WHERE schemaname NOT IN ('pg_catalog', 'information_schema', 'graphile_worker')
-        AND tablename NOT IN ('migrations', 'destinations', 'operator_settings')`,
+        AND tablename <> ALL (${ignoredTables})`,
   );
   for (const { name } of tables) {
     const { rowCount } = await client.query(`SELECT FROM ${name} LIMIT 1`);

@@ -51,6 +51,6 @@ await runEntryPoint(async () => {
   const server = createServer(context);
   const port = await server.listen();
   await server.startBackgroundWork();
-  closeOnSignal(server);
+  closeOnSignal(server, context.logger);
   context.logger.info({ port }, 'Server started');
 });

@@ -1,3 +1,5 @@
+import type { Logger } from 'pino';
+
 /** An error in the set-up, printed to the operator without a stack trace. */
 export class StartupError extends Error {}
 
@@ -17,12 +19,16 @@ export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
   }
 }
 
-export function closeOnSignal(server: { close(): Promise<void> }): void {
+export function closeOnSignal(
+  server: { close(): Promise<void> },
+  logger?: Logger,
+): void {
   let isClosing = false;
   // A terminal and a parent process can each send a signal for one Ctrl-C.
-  const handleSignal = (): void => {
+  const handleSignal = (signal: NodeJS.Signals): void => {
     if (isClosing) return;
     isClosing = true;
+    logger?.info({ signal }, 'Server stopping');
     void server.close().then(() => process.exit(0));
   };
   process.on('SIGINT', handleSignal);

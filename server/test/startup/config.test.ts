@@ -1,0 +1,95 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { parseConfig } from '../../src/config.ts';
+import { parseOidcSettings } from '../../src/integrations/identity/oidcSettings.ts';
+import { parseOpenMeteoSettings } from '../../src/integrations/weather/openMeteoProvider.ts';
+
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgres://localhost/pamposh',
+  PUBLIC_BASE_URL: 'https://pamposh.test',
+  MEDIA_DIRECTORY: '/srv/media',
+};
+
+function buildAppleVariables(privateKeyText: string) {
+  return {
+    GOOGLE_CLIENT_IDS: 'android-client',
+    APPLE_BUNDLE_ID: 'test.pamposh.app',
+    APPLE_TEAM_ID: 'TEAM1',
+    APPLE_KEY_ID: 'KEY1',
+    APPLE_PRIVATE_KEY: privateKeyText,
+  };
+}
+
+test('an empty variable takes its default', () => {
+  expect(parseConfig({ ...REQUIRED_VARIABLES, PORT: '' }).port).toBe(3000);
+});
+
+test('PUBLIC_BASE_URL loses its trailing slash', () => {
+  const config = parseConfig({
+    ...REQUIRED_VARIABLES,
+    PUBLIC_BASE_URL: 'https://pamposh.test/',
+  });
+
+  expect(config.publicBaseUrl).toBe('https://pamposh.test');
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://localhost/pamposh'],
+  ['PUBLIC_BASE_URL', 'pamposh.test'],
+  ['MEDIA_DIRECTORY', ''],
+  ['PORT', '70000'],
+  ['DATABASE_POOL_SIZE', '3'],
+  ['RATE_LIMIT_PER_USER', '0'],
+  ['TRUSTED_PROXY_COUNT', 'true'],
+  ['LOG_LEVEL', 'verbose'],
+])('%s="%s" is refused by name', (name, value) => {
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
+    `Invalid configuration:\n  ${name}: `,
+  );
+});
+
+test('the error for an invalid DATABASE_URL omits its password', () => {
+  const environment = {
+    ...REQUIRED_VARIABLES,
+    DATABASE_URL: 'mysql://user:secret@localhost/pamposh',
+  };
+
+  expect(() => parseConfig(environment)).toThrow(
+    /^Invalid configuration:\s+DATABASE_URL: Invalid URL$/,
+  );
+});
+
+test('GOOGLE_CLIENT_IDS ignores spaces and a trailing comma', () => {
+  const { google } = parseOidcSettings({ GOOGLE_CLIENT_IDS: 'android, ios,' });
+
+  expect(google.clientIds).toEqual(['android', 'ios']);
+});
+
+test('one Apple variable makes the others required', () => {
+  const environment = { GOOGLE_CLIENT_IDS: 'android', APPLE_TEAM_ID: 'TEAM1' };
+
+  expect(() => parseOidcSettings(environment)).toThrow(
+    'APPLE_BUNDLE_ID: not set',
+  );
+});
+
+test('APPLE_PRIVATE_KEY accepts escaped line breaks', () => {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const pem = privateKey.export({ type: 'pkcs8', format: 'pem' });
+
+  const { apple } = parseOidcSettings(
+    buildAppleVariables(pem.replaceAll('\n', '\\n')),
+  );
+
+  expect(apple.privateKey.equals(privateKey)).toBe(true);
+});
+
+test('APPLE_PRIVATE_KEY refuses a file name', () => {
+  expect(() => parseOidcSettings(buildAppleVariables('AuthKey.p8'))).toThrow(
+    'APPLE_PRIVATE_KEY: expected the text of a .p8 file',
+  );
+});
+
+test('the weather provider has no default host', () => {
+  expect(parseOpenMeteoSettings({ WEATHER_API_KEY: 'key-1' })).toBeUndefined();
+});
