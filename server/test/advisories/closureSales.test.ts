@@ -1,0 +1,185 @@
+import { expect, test } from 'vitest';
+import { readBody } from '../support/apiClient.ts';
+import {
+  buildBookingRequest,
+  createTestBooking,
+  createTestDeparture,
+  createTestPackage,
+  fetchBooking,
+  fetchSeatsBooked,
+  moveTestBooking,
+  settleTestPayment,
+  setUpHold,
+  startTestPayment,
+} from '../support/builders.ts';
+import {
+  payTestLink,
+  requestCancellation,
+  setUpSplit,
+} from '../support/money.ts';
+import {
+  createPaidBooking,
+  createTestAdvisory,
+  fetchItems,
+  liftTestAdvisory,
+  setUpTrip,
+} from '../support/trips.ts';
+
+function fetchPreview(staff) {
+  return readBody(
+    staff
+      .get('/staff/closure-preview')
+      .query({
+        destinationId: 'dal-lake',
+        startDate: '2027-07-15',
+        endDate: '2027-07-25',
+      }),
+  );
+}
+
+test('the preview sums bookings, travellers and money across packages', async () => {
+  const { server, staff, traveller } = await setUpTrip();
+  const { id: packageId } = await createTestPackage(server, {
+    title: 'Sacred Srinagar',
+    pricePerPersonPaise: 10_000_00,
+  });
+  const departure = await createTestDeparture(server, { packageId });
+  await createPaidBooking(traveller, departure, { travellers: 3 });
+
+  expect(await fetchPreview(staff)).toMatchObject({
+    departureCount: 2,
+    bookingCount: 2,
+    travellerCount: 5,
+    paidPaise: 11_200_00,
+    duePaise: 44_798_00,
+    packages: [
+      { packageTitle: 'Dal Lake Romance', paidPaise: 5_200_00 },
+      { packageTitle: 'Sacred Srinagar', paidPaise: 6_000_00 },
+    ],
+  });
+});
+
+test('the preview counts holds and started trips separately', async () => {
+  const { server, staff, traveller, departure, booking } = await setUpTrip();
+  await moveTestBooking(server, booking, ['confirmed', 'on_trip']);
+  await createTestBooking(traveller, departure);
+
+  expect(await fetchPreview(staff)).toMatchObject({
+    departureCount: 1,
+    bookingCount: 0,
+    holdCount: 1,
+    onTripTravellerCount: 2,
+  });
+});
+
+test('the preview omits cancelled bookings', async () => {
+  const { staff, traveller, booking } = await setUpTrip();
+  await requestCancellation(traveller, booking);
+
+  expect(await fetchPreview(staff)).toMatchObject({
+    bookingCount: 0,
+    paidPaise: 0,
+  });
+});
+
+test.for([
+  ['2027-07-11', 0],
+  ['2027-07-12', 1],
+  ['2027-07-25', 1],
+  ['2027-07-26', 0],
+])(
+  'a 4-day trip from %s counts %i times in a preview of 15–25 July',
+  async ([startDate, expectedCount]) => {
+    const { staff } = await setUpTrip({ startDate });
+
+    expect((await fetchPreview(staff)).bookingCount).toBe(expectedCount);
+  },
+);
+
+test('a closure stops sales', async () => {
+  const { staff, traveller, departure } = await setUpTrip();
+  await createTestAdvisory(staff);
+
+  const { body } = await traveller.post(
+    '/bookings',
+    buildBookingRequest(departure),
+  );
+
+  expect(body.code).toBe('sales_closed');
+});
+
+test('lifting a closure reopens sales', async () => {
+  const { staff, traveller, departure } = await setUpTrip();
+  await liftTestAdvisory(staff, await createTestAdvisory(staff));
+
+  const response = await traveller.post(
+    '/bookings',
+    buildBookingRequest(departure),
+  );
+
+  expect(response.status).toBe(201);
+});
+
+test('a closure refuses payment for a hold at once', async () => {
+  const { server, traveller, booking } = await setUpHold();
+  await createTestAdvisory(await server.signInStaff());
+
+  const { body } = await traveller.post('/payments', {
+    bookingId: booking.id,
+    method: 'upi',
+  });
+
+  expect(body.code).toBe('hold_expired');
+});
+
+test('a closure expires a part-paid hold and refunds its payer', async () => {
+  const { server, traveller, departure, booking, shares } = await setUpSplit();
+  await payTestLink(server, shares[0]);
+
+  await createTestAdvisory(await server.signInStaff());
+  await server.runBackgroundWork();
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    status: 'expired',
+    refunds: [{ amountPaise: 1_734_00 }],
+  });
+  expect(await fetchSeatsBooked(server, departure)).toBe(0);
+});
+
+test('an advance that arrives after the closure expired its hold is refunded', async () => {
+  const { server, traveller, booking } = await setUpHold();
+  const payment = await startTestPayment(traveller, booking);
+  await createTestAdvisory(await server.signInStaff());
+  await server.runBackgroundWork();
+
+  await settleTestPayment(traveller, payment);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    status: 'expired',
+    refunds: [{ amountPaise: 5_200_00 }],
+  });
+});
+
+test('an advance that arrives before the expiry task gets the choice', async () => {
+  const { server, traveller, booking } = await setUpHold();
+  const staff = await server.signInStaff();
+  const payment = await startTestPayment(traveller, booking);
+  const { id } = await createTestAdvisory(staff);
+
+  await settleTestPayment(traveller, payment);
+
+  expect(
+    await fetchItems(staff, `/staff/advisories/${id}/bookings`),
+  ).toMatchObject([{ id: booking.id, answer: 'pending' }]);
+});
+
+test('an advisory that is not a closure keeps a hold', async () => {
+  const { server, traveller, booking } = await setUpHold();
+
+  await createTestAdvisory(await server.signInStaff(), { isClosure: false });
+  await server.runBackgroundWork();
+
+  expect((await fetchBooking(traveller, booking)).status).toBe(
+    'pending_payment',
+  );
+});
