@@ -91,13 +91,10 @@ export function claimAffectedBookings(
         JOIN bookings ON bookings.departure_id = departures.id
         WHERE affected.advisory_id = ${advisoryId}
           AND ${isLive} AND (is_closure OR NOT ${isAppHold})
-          AND NOT EXISTS (
-            SELECT FROM advisory_notifications AS sent
-            WHERE sent.advisory_id = ${advisoryId} AND sent.booking_id = bookings.id
-              AND (NOT is_closure OR sent.closed_start_date = departures.start_date)
-          )
         ON CONFLICT (advisory_id, booking_id)
           DO UPDATE SET closed_start_date = excluded.closed_start_date
+          WHERE excluded.closed_start_date IS NOT NULL AND excluded.closed_start_date
+            IS DISTINCT FROM advisory_notifications.closed_start_date
         RETURNING booking_id
       )
       SELECT ${bookingColumns}
@@ -121,16 +118,16 @@ export function claimReopenedBookings(
         FROM bookings JOIN departures ON departures.id = bookings.departure_id
         WHERE advisory_id = ${advisoryId} AND bookings.id = booking_id
           AND closed_start_date = departures.start_date AND ${isAwaitingTrip}
-          AND NOT EXISTS (
-            SELECT FROM departure_advisories
-            WHERE advisory_id = ${advisoryId} AND departure_id = departures.id AND is_closure
+          AND departures.id NOT IN (
+            SELECT departure_id FROM departure_advisories
+            WHERE advisory_id = ${advisoryId} AND is_closure
           )
         RETURNING booking_id
       )
       SELECT ${bookingColumns}
       FROM ${bookingTables} JOIN claimed ON claimed.booking_id = bookings.id
-      WHERE NOT EXISTS (
-        SELECT FROM departure_advisories WHERE departure_id = departures.id AND is_closure
+      WHERE departures.id NOT IN (
+        SELECT departure_id FROM departure_advisories WHERE is_closure
       )`,
   );
 }
