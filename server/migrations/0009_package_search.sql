@@ -1,4 +1,10 @@
--- An inverted index of the packages' text. Triggers keep it current.
+-- Transliterations that share too few trigrams with `name` to match it.
+ALTER TABLE destinations ADD alternative_names text[] NOT NULL DEFAULT '{}';
+UPDATE destinations SET alternative_names = '{Dudhpathri}' WHERE id = 'doodhpathri';
+UPDATE destinations SET alternative_names = '{Pehelgam}' WHERE id = 'pahalgam';
+
+-- An inverted index of the packages' text, which a trigger keeps current. It omits
+-- the destinations' highlights, so that editing them does not rewrite every package.
 CREATE TABLE package_lexemes (
   package_id uuid NOT NULL REFERENCES packages ON DELETE CASCADE,
   lexeme text NOT NULL,
@@ -40,9 +46,7 @@ BEGIN
     SELECT 2, concat_ws(' ', day ->> 'title', day ->> 'text')
     FROM jsonb_array_elements(NEW.itinerary) AS day
     UNION ALL
-    SELECT 4, name FROM destinations WHERE id = ANY (NEW.destination_ids)
-    UNION ALL
-    SELECT 1, array_to_string(highlights, ' ')
+    SELECT 4, array_to_string(name || alternative_names, ' ')
     FROM destinations WHERE id = ANY (NEW.destination_ids)
   )
   SELECT NEW.id, lexeme, max(weight)
@@ -55,15 +59,3 @@ END $$;
 CREATE TRIGGER index_package
 AFTER INSERT OR UPDATE OF title, category, summary, inclusions, days, itinerary, destination_ids
 ON packages FOR EACH ROW EXECUTE FUNCTION index_package();
-
-CREATE FUNCTION index_destination_packages() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  -- The assignment changes nothing, but fires index_package.
-  UPDATE packages SET destination_ids = destination_ids WHERE NEW.id = ANY (destination_ids);
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER index_destination_packages
-AFTER UPDATE ON destinations FOR EACH ROW
-WHEN (OLD.name <> NEW.name OR OLD.highlights <> NEW.highlights)
-EXECUTE FUNCTION index_destination_packages();

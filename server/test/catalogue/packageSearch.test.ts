@@ -42,6 +42,7 @@ test.each([
   ['gulmurg', ['Snow Escape']],
   ['Sonamarg', ['Alpine Camp']],
   ['pehalgam', ['Holy Cave']],
+  ['pehelgaam', ['Holy Cave']],
   ['gondola', ['Snow Escape']],
   ['houseboat', ['Dal Lake Romance']],
   ['sunset', ['Dal Lake Romance']],

@@ -19,11 +19,24 @@ import type { PackageSearch, PackageSort } from './searchSchemas.ts';
 
 /** The trigram similarity from which two lexemes are spellings of one word. */
 const VARIANT_SIMILARITY = 0.5;
+const MAX_SEARCH_TERMS = 6;
 
 interface MatchingPackageRow extends PackageSummaryRow {
   sortKey: number;
   totalCount: number;
 }
+
+const isSimilarLexeme = sql`(lexeme LIKE term || '%' OR lexeme % term)`;
+
+/** Searches each package's text and its destinations' highlights for `term`. */
+const selectSimilarLexemes = sql`
+  SELECT package_id, lexeme, weight FROM package_lexemes WHERE ${isSimilarLexeme}
+  UNION ALL
+  SELECT packages.id, lexeme, 1 AS weight
+  FROM destinations
+  JOIN unnest(extract_lexemes(array_to_string(highlights, ' '))) AS lexeme
+    ON ${isSimilarLexeme}
+  JOIN packages ON destinations.id = ANY (packages.destination_ids)`;
 
 /**
  * Keeps the `packages` that match every term of `text`, and adds `text_match.rank`.
@@ -35,13 +48,13 @@ export function buildTextMatchJoin(text: string | undefined): Sql {
   return sql`
     JOIN (
       WITH terms AS (
-        SELECT unnest(extract_lexemes(${text})) AS term
+        SELECT term FROM unnest(extract_lexemes(${text})) AS term
+        ORDER BY length(term) DESC LIMIT ${MAX_SEARCH_TERMS}
       ), candidates AS (
         SELECT term, package_id, weight, score,
           max(score) OVER (PARTITION BY term) AS best_score
-        FROM terms
-        JOIN package_lexemes ON lexeme LIKE term || '%' OR lexeme % term,
-        greatest(starts_with(lexeme, term)::int, similarity(lexeme, term)) AS score
+        FROM terms, LATERAL (${selectSimilarLexemes}) AS similar_lexemes,
+          greatest(starts_with(lexeme, term)::int, similarity(lexeme, term)) AS score
       ), term_ranks AS (
         SELECT package_id, max(weight * score) AS rank FROM candidates
         WHERE score >= least(best_score, ${VARIANT_SIMILARITY})

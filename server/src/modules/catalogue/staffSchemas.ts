@@ -9,7 +9,6 @@ import {
   createCursorSchema,
   creationCursorSchema,
 } from '../../http/pagination.ts';
-import { pictureSchema } from '../media/schemas.ts';
 import {
   categorySchema,
   departureSchema,
