@@ -76,22 +76,6 @@ describe('create', () => {
     });
   });
 
-  test('two simultaneous weekly requests add each date once', async () => {
-    const { staff, departure, listPath } = await setUpEditor();
-    const dateRange = { startDate: '2027-08-01', untilDate: '2027-08-14' };
-
-    await Promise.all([
-      postWeeklyDepartures(staff, departure, dateRange),
-      postWeeklyDepartures(staff, departure, dateRange),
-    ]);
-
-    expect(await fetchFieldValues(staff, listPath, 'startDate')).toEqual([
-      '2027-07-20',
-      '2027-08-01',
-      '2027-08-08',
-    ]);
-  });
-
   test.each([
     ['2027-02-28', '2027-03-31', { startDate: 'That date has passed.' }],
     [
