@@ -13,6 +13,9 @@ import { startTopicListener } from './realtime/topicListener.ts';
 import { coreTopics } from './realtime/topics.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+// Long enough to upload a 200 MB video over a mobile connection.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 // Longer than a proxy's usual 60 s, so that the proxy closes idle connections.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
@@ -37,7 +40,10 @@ export function createServer(
   const topics = modules.flatMap((module) => module.topics ?? []);
 
   const httpServer = createHttpServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    {
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+    },
     createHttpApp(context, {
       middleware,
       findSession,
@@ -86,9 +92,15 @@ export function createServer(
         SHUTDOWN_TIMEOUT_MS,
       );
       httpServer.close();
+      // close() skips a keep-alive connection that is still serving a request.
+      const interval = setInterval(
+        () => httpServer.closeIdleConnections(),
+        IDLE_CHECK_INTERVAL_MS,
+      );
       socketServer.close();
       await httpClosed;
       clearTimeout(timeout);
+      clearInterval(interval);
       await Promise.all(runningServices.map((service) => service.stop()));
       await context.pool.end();
     },

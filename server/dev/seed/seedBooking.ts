@@ -17,6 +17,8 @@ import { backdateContext } from './backdateContext.ts';
 import { signInDemoStaff, signInDemoUser } from './demoUsers.ts';
 import type { DemoCatalogue } from './seedCatalogue.ts';
 
+const DEMO_AGE = 35;
+
 type DemoAction =
   'upi' | 'card' | 'confirmed' | 'on_trip' | 'completed' | 'cancelled';
 
@@ -71,6 +73,7 @@ export async function seedBooking(
     departureId: departure.id,
     travellers: travellerNames.length,
     travellerNames,
+    travellerAges: travellerNames.map(() => DEMO_AGE),
     leadPhone,
   });
 

@@ -3,8 +3,14 @@ import type { DevContext } from '../devContext.ts';
 import { signInDemoStaff } from './demoUsers.ts';
 import { seedBookings } from './seedBookings.ts';
 import { seedCatalogue } from './seedCatalogue.ts';
+import { seedChats } from './seedChats.ts';
+import { seedDeals } from './seedDeals.ts';
 import { seedOperator } from './seedOperator.ts';
+import { seedPhoneBookings } from './seedPhoneBookings.ts';
+import { seedReels } from './seedReels.ts';
+import { seedReviews } from './seedReviews.ts';
 import { seedStreak } from './seedStreak.ts';
+import { seedTrips } from './seedTrips.ts';
 
 export async function seedEmptyDatabase(
   context: DevContext,
@@ -21,4 +27,10 @@ export async function seedEmptyDatabase(
   const catalogue = await seedCatalogue(context);
   await seedStreak(context);
   await seedBookings(context, catalogue);
+  await seedPhoneBookings(context, catalogue);
+  await seedReviews(context, catalogue);
+  await seedChats(context, catalogue);
+  await seedTrips(context, catalogue);
+  await seedDeals(context, catalogue);
+  await seedReels(context, catalogue);
 }

@@ -11,5 +11,6 @@ export async function seedOperator({ pool }: Context): Promise<void> {
     ...(await getOperator(pool)),
     helplinePhone: DEMO_PHONE,
     whatsappPhone: DEMO_PHONE,
+    gstin: '01ABCDE1234F1ZE',
   });
 }

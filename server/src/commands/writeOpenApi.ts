@@ -11,10 +11,15 @@ const clientEvents = modules
   .flatMap((module) => module.socketHandlers ?? [])
   .map((handler) => handler.schema);
 
-const document = createOpenApiDocument(routes, {
-  ServerEvent: z.union([...coreSocketEvents, ...serverEvents]),
-  ClientEvent: z.union(clientEvents),
-});
+const document = createOpenApiDocument(
+  routes,
+  z.object({
+    server: z
+      .union([...coreSocketEvents, ...serverEvents])
+      .meta({ id: 'ServerEvent' }),
+    client: z.union(clientEvents).meta({ id: 'ClientEvent' }),
+  }),
+);
 
 await writeFile(
   join(import.meta.dirname, '../../openapi.json'),

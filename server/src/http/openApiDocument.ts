@@ -66,11 +66,27 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
   };
 }
 
+function describeSocket(events: z.ZodType): ZodOpenApiOperationObject {
+  return {
+    operationId: 'openSocket',
+    summary: 'Open a WebSocket on which each message is one JSON event',
+    requestParams: { query: z.object({ token: z.string() }) },
+    responses: {
+      101: {
+        description: 'The events that each side can send',
+        content: toJsonContent(events),
+      },
+    },
+  };
+}
+
 export function createOpenApiDocument(
   routes: Route[],
-  schemas: Record<string, z.ZodType>,
+  socketEvents: z.ZodType,
 ): ReturnType<typeof createDocument> {
-  const paths: ZodOpenApiPathsObject = {};
+  const paths: ZodOpenApiPathsObject = {
+    '/ws': { get: describeSocket(socketEvents) },
+  };
   for (const route of routes) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
     paths[path] = { ...paths[path], [route.method]: describeOperation(route) };
@@ -82,7 +98,6 @@ export function createOpenApiDocument(
       info: { title: 'Pamposh API', version: '1.0.0' },
       paths,
       components: {
-        schemas,
         securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
         responses: {
           Error: {

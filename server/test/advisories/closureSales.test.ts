@@ -27,13 +27,11 @@ import {
 
 function fetchPreview(staff) {
   return readBody(
-    staff
-      .get('/staff/closure-preview')
-      .query({
-        destinationId: 'dal-lake',
-        startDate: '2027-07-15',
-        endDate: '2027-07-25',
-      }),
+    staff.get('/staff/closure-preview').query({
+      destinationId: 'dal-lake',
+      startDate: '2027-07-15',
+      endDate: '2027-07-25',
+    }),
   );
 }
 

@@ -15,18 +15,16 @@ test("a traveller's message reaches staff, trimmed", async () => {
 
   await traveller.sendMessage('  Will our SIMs work? ');
 
-  await expect
-    .poll(staff.listReceivedMessages)
-    .toMatchObject([
-      {
-        userId,
-        sequenceNumber: 1,
-        senderRole: 'traveller',
-        text: 'Will our SIMs work?',
-        sentAt: '2027-03-01T04:30:00.000Z',
-        readAt: null,
-      },
-    ]);
+  await expect.poll(staff.listReceivedMessages).toMatchObject([
+    {
+      userId,
+      sequenceNumber: 1,
+      senderRole: 'traveller',
+      text: 'Will our SIMs work?',
+      sentAt: '2027-03-01T04:30:00.000Z',
+      readAt: null,
+    },
+  ]);
 });
 
 test('staff can start a thread with a traveller', async () => {

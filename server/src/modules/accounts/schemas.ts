@@ -34,11 +34,9 @@ export const deletionPreviewSchema = z
         "The server has no token to revoke, so the user must remove the app in Apple's settings.",
     }),
     requestedAt: z.date().nullable(),
-    erasesAt: z
-      .date()
-      .meta({
-        description: 'For the pending request, or else for one made now.',
-      }),
+    erasesAt: z.date().meta({
+      description: 'For the pending request, or else for one made now.',
+    }),
   })
   .meta({ id: 'DeletionPreview' });
 

@@ -28,7 +28,12 @@ export async function cancelBooking(
     const now = context.clock.now();
     const booking = await findBookingForUpdate(transaction, bookingId);
     assertBookingAccess(booking, session);
-    const party = resolveCancellingParty(booking, session, request.cancelledBy);
+    const party = await resolveCancellingParty(
+      transaction,
+      booking,
+      session,
+      request.cancelledBy,
+    );
     const quote = await calculateCancellationQuote(
       transaction,
       booking,

@@ -1,6 +1,7 @@
 import type { Context, Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
 import { ConflictError, ForbiddenError } from '../../http/errors.ts';
+import { isDepartureClosed } from '../advisories/queries.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
@@ -16,13 +17,16 @@ export const REFUND_REASON_BY_PARTY: Record<
   operator: 'operator_cancellation',
 };
 
-export function resolveCancellingParty(
+/** Under a closure, every cancellation counts as the operator's. */
+export async function resolveCancellingParty(
+  database: Database,
   booking: BookingRow,
   session: Session,
   requestedParty?: CancellingParty,
-): CancellingParty {
+): Promise<CancellingParty> {
   if (requestedParty === 'operator' && session.role !== 'staff')
     throw new ForbiddenError();
+  if (await isDepartureClosed(database, booking.departureId)) return 'operator';
   return (
     requestedParty ??
     (booking.userId === session.userId ? 'traveller' : 'operator')
@@ -85,6 +89,11 @@ export async function quoteCancellation(
 ): Promise<CancellationQuote> {
   const booking = await findBooking(pool, bookingId);
   assertBookingAccess(booking, session);
-  const party = resolveCancellingParty(booking, session, requestedParty);
+  const party = await resolveCancellingParty(
+    pool,
+    booking,
+    session,
+    requestedParty,
+  );
   return calculateCancellationQuote(pool, booking, party, clock.now());
 }

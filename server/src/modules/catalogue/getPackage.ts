@@ -73,7 +73,7 @@ function buildDepartureOffer(
     today,
   );
   const [currentWindow] = listRefundWindows(
-    { refundPolicy: row.refundPolicy, startDate, totalPaise },
+    { refundPolicy: row.refundPolicy, startDate, totalPaise, advancePaise },
     today,
   );
   return {

@@ -70,11 +70,9 @@ export const chatReadEventSchema = z
     type: z.literal('chat:read'),
     userId: z.string(),
     readerRole: roleSchema,
-    sequenceNumber: z
-      .int()
-      .meta({
-        description: "The other side's messages up to this one are read.",
-      }),
+    sequenceNumber: z.int().meta({
+      description: "The other side's messages up to this one are read.",
+    }),
     readAt: z.iso.datetime(),
   })
   .meta({ id: 'ChatReadEvent' });

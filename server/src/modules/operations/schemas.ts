@@ -22,12 +22,9 @@ export const scheduledDepartureSchema = z
 export type ScheduledDeparture = z.output<typeof scheduledDepartureSchema>;
 
 export const scheduleRequestSchema = z.object({
-  scope: z
-    .enum(['all', 'booked'])
-    .default('all')
-    .meta({
-      description: '`booked` omits the departures that nobody has booked.',
-    }),
+  scope: z.enum(['all', 'booked']).default('all').meta({
+    description: '`booked` omits the departures that nobody has booked.',
+  }),
   packageId: z.uuid().optional(),
   cursor: createCursorSchema(
     z.object({ startDate: calendarDateSchema, id: z.uuid() }),
@@ -39,12 +36,10 @@ export type ScheduleRequest = z.output<typeof scheduleRequestSchema>;
 export const todaySummarySchema = z
   .object({
     date: z.iso.date(),
-    collectedPaise: z
-      .int()
-      .meta({
-        description:
-          'Received in the last 7 days, before refunds and without wallet debits.',
-      }),
+    collectedPaise: z.int().meta({
+      description:
+        'Received in the last 7 days, before refunds and without wallet debits.',
+    }),
     collectedByDay: z
       .array(z.object({ date: z.iso.date(), amountPaise: z.int() }))
       .meta({ description: 'Seven days, today last.' }),

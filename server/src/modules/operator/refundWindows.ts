@@ -10,23 +10,36 @@ export interface RefundTerms {
   refundPolicy: RefundPolicy;
   startDate: CalendarDate;
   totalPaise: number;
+  advancePaise: number;
   minimumFeePct?: number;
 }
 
 /** Dates the cancellation fees. The first window is the one that applies today. */
 export function listRefundWindows(
-  { refundPolicy, startDate, totalPaise, minimumFeePct = 0 }: RefundTerms,
+  {
+    refundPolicy,
+    startDate,
+    totalPaise,
+    advancePaise,
+    minimumFeePct = 0,
+  }: RefundTerms,
   today: CalendarDate,
 ): RefundWindow[] {
   const windows = refundPolicy.map((tier): RefundWindow => {
     const feePct = Math.max(tier.feePct, minimumFeePct);
+    const feePaise = Math.min(
+      totalPaise,
+      ceilPercentToRupee(totalPaise, feePct),
+    );
     return {
       lastDate:
         tier.minDaysBefore > 0
           ? addCalendarDays(startDate, -tier.minDaysBefore)
           : null,
       feePct,
-      feePaise: Math.min(totalPaise, ceilPercentToRupee(totalPaise, feePct)),
+      feePaise,
+      refundOfAdvancePaise: Math.max(0, advancePaise - feePaise),
+      refundOfTotalPaise: totalPaise - feePaise,
     };
   });
   return windows.filter((window, index) => {

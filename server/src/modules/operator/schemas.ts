@@ -18,6 +18,8 @@ export const refundWindowSchema = z
     }),
     feePct: z.int(),
     feePaise: z.int(),
+    refundOfAdvancePaise: z.int(),
+    refundOfTotalPaise: z.int(),
   })
   .meta({ id: 'RefundWindow' });
 
