@@ -1,0 +1,72 @@
+import { createAction } from '@reduxjs/toolkit';
+import {
+  createApi,
+  fetchBaseQuery,
+  type BaseQueryFn,
+  type FetchArgs,
+} from '@reduxjs/toolkit/query/react';
+import { toRequestFailure, type RequestFailure } from './requestFailure';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+const FRESHNESS_SECONDS = 30;
+
+export const sessionRejected = createAction('server/sessionRejected');
+export const serverUnreachable = createAction('server/unreachable');
+export const serverResponded = createAction<{ clockOffsetMs?: number }>(
+  'server/responded',
+);
+
+export interface ApiSettings {
+  apiBaseUrl: string;
+}
+
+export type BaseQuery = BaseQueryFn<FetchArgs, unknown, RequestFailure>;
+
+export function buildAuthHeaders(token: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+const baseQuery: BaseQuery = async (request, queryApi) => {
+  const { dispatch, getState, extra } = queryApi;
+  const getToken = (): string | null =>
+    (getState() as { session: { token: string | null } }).session.token;
+
+  const token = getToken();
+  const sendRequest = fetchBaseQuery({
+    baseUrl: (extra as ApiSettings).apiBaseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+  });
+  const { data, error, meta } = await sendRequest(
+    { ...request, headers: { ...request.headers, ...buildAuthHeaders(token) } },
+    queryApi,
+    {},
+  );
+
+  const failure = error && toRequestFailure(error);
+  const serverTime = meta?.response?.headers.get('Server-Time');
+  if (failure?.code !== 'unreachable') {
+    dispatch(
+      serverResponded({
+        clockOffsetMs: serverTime
+          ? Date.parse(serverTime) - Date.now()
+          : undefined,
+      }),
+    );
+  } else if (!queryApi.signal.aborted) {
+    dispatch(serverUnreachable());
+  }
+  // A late response to an earlier session must not end the current one.
+  if (error?.status === 401 && token && token === getToken())
+    dispatch(sessionRejected());
+
+  return failure ? { error: failure } : { data };
+};
+
+/** generatedApi.ts adds the endpoints. */
+export const baseApi = createApi({
+  baseQuery,
+  refetchOnMountOrArgChange: FRESHNESS_SECONDS,
+  // By default, one slow request would delay every live update.
+  invalidationBehavior: 'immediately',
+  endpoints: () => ({}),
+});

@@ -1,0 +1,3424 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "Packages",
+  "Destinations",
+  "Me",
+  "Staff",
+  "Operator",
+  "Bookings",
+  "Checklists",
+  "Vouchers",
+  "Rewards",
+  "Weather",
+  "Reels",
+  "Wishlist",
+  "Chat",
+  "Reviews",
+  "Advisories",
+  "Waitlist",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+        query: (queryArg) => ({
+          url: `/ws`,
+          params: {
+            token: queryArg.token,
+          },
+        }),
+        providesTags: [],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      listPackages: build.query<ListPackagesApiResponse, ListPackagesApiArg>({
+        query: (queryArg) => ({
+          url: `/packages`,
+          params: {
+            search: queryArg.search,
+            category: queryArg.category,
+            destinationId: queryArg.destinationId,
+            featured: queryArg.featured,
+            dealOnly: queryArg.dealOnly,
+            minPricePaise: queryArg.minPricePaise,
+            maxPricePaise: queryArg.maxPricePaise,
+            minDays: queryArg.minDays,
+            maxDays: queryArg.maxDays,
+            minStartDate: queryArg.minStartDate,
+            maxStartDate: queryArg.maxStartDate,
+            budgetPaise: queryArg.budgetPaise,
+            travellers: queryArg.travellers,
+            sort: queryArg.sort,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Packages"],
+      }),
+      getPackage: build.query<GetPackageApiResponse, GetPackageApiArg>({
+        query: (queryArg) => ({
+          url: `/packages/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Packages"],
+      }),
+      listCategories: build.query<
+        ListCategoriesApiResponse,
+        ListCategoriesApiArg
+      >({
+        query: () => ({ url: `/categories` }),
+        providesTags: ["Packages"],
+      }),
+      listDestinations: build.query<
+        ListDestinationsApiResponse,
+        ListDestinationsApiArg
+      >({
+        query: () => ({ url: `/destinations` }),
+        providesTags: ["Destinations"],
+      }),
+      listStaffPackages: build.query<
+        ListStaffPackagesApiResponse,
+        ListStaffPackagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages`,
+          params: {
+            search: queryArg.search,
+            active: queryArg.active,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Packages"],
+      }),
+      createPackage: build.mutation<
+        CreatePackageApiResponse,
+        CreatePackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages`,
+          method: "POST",
+          body: queryArg.packageInput,
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      getEditablePackage: build.query<
+        GetEditablePackageApiResponse,
+        GetEditablePackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Packages"],
+      }),
+      updatePackage: build.mutation<
+        UpdatePackageApiResponse,
+        UpdatePackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.packageInput,
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      deletePackage: build.mutation<
+        DeletePackageApiResponse,
+        DeletePackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      previewPackage: build.query<
+        PreviewPackageApiResponse,
+        PreviewPackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}/preview`,
+        }),
+        providesTags: ["Packages"],
+      }),
+      duplicatePackage: build.mutation<
+        DuplicatePackageApiResponse,
+        DuplicatePackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}/duplicate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      updateDestination: build.mutation<
+        UpdateDestinationApiResponse,
+        UpdateDestinationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/destinations/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.destinationChanges,
+        }),
+        invalidatesTags: ["Destinations"],
+      }),
+      listPackageDepartures: build.query<
+        ListPackageDeparturesApiResponse,
+        ListPackageDeparturesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}/departures`,
+          params: {
+            period: queryArg.period,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Packages"],
+      }),
+      createDeparture: build.mutation<
+        CreateDepartureApiResponse,
+        CreateDepartureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures`,
+          method: "POST",
+          body: queryArg.departureInput,
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      createWeeklyDepartures: build.mutation<
+        CreateWeeklyDeparturesApiResponse,
+        CreateWeeklyDeparturesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/weekly`,
+          method: "POST",
+          body: queryArg.weeklyDeparturesInput,
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      getEditableDeparture: build.query<
+        GetEditableDepartureApiResponse,
+        GetEditableDepartureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Packages"],
+      }),
+      updateDeparture: build.mutation<
+        UpdateDepartureApiResponse,
+        UpdateDepartureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.departureChanges,
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      deleteDeparture: build.mutation<
+        DeleteDepartureApiResponse,
+        DeleteDepartureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/google`,
+          method: "POST",
+          body: queryArg.signInRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["Me"],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.userChanges,
+        }),
+        invalidatesTags: ["Me"],
+      }),
+      requestDeletion: build.mutation<
+        RequestDeletionApiResponse,
+        RequestDeletionApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["Me"],
+      }),
+      searchTravellers: build.query<
+        SearchTravellersApiResponse,
+        SearchTravellersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/travellers`,
+          params: {
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Staff"],
+      }),
+      listStaffMembers: build.query<
+        ListStaffMembersApiResponse,
+        ListStaffMembersApiArg
+      >({
+        query: () => ({ url: `/staff/members` }),
+        providesTags: ["Staff"],
+      }),
+      grantStaff: build.mutation<GrantStaffApiResponse, GrantStaffApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/members`,
+          method: "POST",
+          body: queryArg.staffGrant,
+        }),
+        invalidatesTags: ["Staff"],
+      }),
+      revokeStaff: build.mutation<RevokeStaffApiResponse, RevokeStaffApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/members/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Staff", "Me"],
+      }),
+      getOperator: build.query<GetOperatorApiResponse, GetOperatorApiArg>({
+        query: () => ({ url: `/operator` }),
+        providesTags: ["Operator"],
+      }),
+      updateOperator: build.mutation<
+        UpdateOperatorApiResponse,
+        UpdateOperatorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/operator`,
+          method: "PATCH",
+          body: queryArg.operatorChanges,
+        }),
+        invalidatesTags: ["Operator", "Packages"],
+      }),
+      uploadPicture: build.mutation<
+        UploadPictureApiResponse,
+        UploadPictureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/pictures`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      uploadVideo: build.mutation<UploadVideoApiResponse, UploadVideoApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/videos`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/quotes`,
+          params: {
+            departureId: queryArg.departureId,
+            travellers: queryArg.travellers,
+          },
+        }),
+        providesTags: ["Packages"],
+      }),
+      createBooking: build.mutation<
+        CreateBookingApiResponse,
+        CreateBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          method: "POST",
+          body: queryArg.bookingRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Bookings", "Packages"],
+      }),
+      listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Bookings"],
+      }),
+      listStaffBookings: build.query<
+        ListStaffBookingsApiResponse,
+        ListStaffBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings`,
+          params: {
+            search: queryArg.search,
+            filter: queryArg.filter,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      createStaffBooking: build.mutation<
+        CreateStaffBookingApiResponse,
+        CreateStaffBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings`,
+          method: "POST",
+          body: queryArg.staffBookingRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Bookings", "Packages"],
+      }),
+      countStaffBookings: build.query<
+        CountStaffBookingsApiResponse,
+        CountStaffBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/booking-counts`,
+          params: {
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      getStaffQuote: build.query<GetStaffQuoteApiResponse, GetStaffQuoteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/quotes`,
+            params: {
+              departureId: queryArg.departureId,
+              travellers: queryArg.travellers,
+              agreedTotalPaise: queryArg.agreedTotalPaise,
+            },
+          }),
+          providesTags: ["Packages"],
+        },
+      ),
+      correctBooking: build.mutation<
+        CorrectBookingApiResponse,
+        CorrectBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.bookingCorrection,
+        }),
+        invalidatesTags: ["Bookings", "Checklists", "Vouchers"],
+      }),
+      changeBookingStage: build.mutation<
+        ChangeBookingStageApiResponse,
+        ChangeBookingStageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/stage`,
+          method: "POST",
+          body: queryArg.stageChange,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      undoBookingStage: build.mutation<
+        UndoBookingStageApiResponse,
+        UndoBookingStageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/stage/undo`,
+          method: "POST",
+          body: queryArg.stageUndo,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      getPaymentOptions: build.query<
+        GetPaymentOptionsApiResponse,
+        GetPaymentOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/payment-options`,
+        }),
+        providesTags: ["Bookings", "Rewards"],
+      }),
+      createPayment: build.mutation<
+        CreatePaymentApiResponse,
+        CreatePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments`,
+          method: "POST",
+          body: queryArg.paymentRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Bookings", "Rewards"],
+      }),
+      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Bookings"],
+      }),
+      recordPayment: build.mutation<
+        RecordPaymentApiResponse,
+        RecordPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/payments`,
+          method: "POST",
+          body: queryArg.recordedPayment,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      createSplitShares: build.mutation<
+        CreateSplitSharesApiResponse,
+        CreateSplitSharesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/split-shares`,
+          method: "POST",
+          body: queryArg.splitRequest,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      listSplitShares: build.query<
+        ListSplitSharesApiResponse,
+        ListSplitSharesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/split-shares`,
+        }),
+        providesTags: ["Bookings"],
+      }),
+      createPaymentLink: build.mutation<
+        CreatePaymentLinkApiResponse,
+        CreatePaymentLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/payment-link`,
+          method: "POST",
+        }),
+        invalidatesTags: [],
+      }),
+      getCancellationQuote: build.query<
+        GetCancellationQuoteApiResponse,
+        GetCancellationQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/cancellation-quote`,
+          params: {
+            cancelledBy: queryArg.cancelledBy,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      cancelBooking: build.mutation<
+        CancelBookingApiResponse,
+        CancelBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+          body: queryArg.cancellationRequest,
+        }),
+        invalidatesTags: ["Bookings", "Packages", "Rewards"],
+      }),
+      listRefunds: build.query<ListRefundsApiResponse, ListRefundsApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/refunds`,
+          params: {
+            queue: queryArg.queue,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      approveRefund: build.mutation<
+        ApproveRefundApiResponse,
+        ApproveRefundApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/refunds/${encodeURIComponent(String(queryArg.id))}/approve`,
+          method: "POST",
+          body: queryArg.refundApproval,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      retryRefund: build.mutation<RetryRefundApiResponse, RetryRefundApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/refunds/${encodeURIComponent(String(queryArg.id))}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      recordManualReturn: build.mutation<
+        RecordManualReturnApiResponse,
+        RecordManualReturnApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/refunds/${encodeURIComponent(String(queryArg.id))}/manual-return`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      getRewards: build.query<GetRewardsApiResponse, GetRewardsApiArg>({
+        query: () => ({ url: `/me/rewards` }),
+        providesTags: ["Rewards"],
+      }),
+      listWalletEntries: build.query<
+        ListWalletEntriesApiResponse,
+        ListWalletEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/wallet-entries`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Rewards"],
+      }),
+      createCheckIn: build.mutation<
+        CreateCheckInApiResponse,
+        CreateCheckInApiArg
+      >({
+        query: () => ({ url: `/me/check-ins`, method: "POST" }),
+        invalidatesTags: ["Me", "Rewards"],
+      }),
+      listCheckIns: build.query<ListCheckInsApiResponse, ListCheckInsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/check-ins`,
+          params: {
+            dateInMonth: queryArg.dateInMonth,
+          },
+        }),
+        providesTags: ["Rewards"],
+      }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/push-token`,
+          method: "PUT",
+          body: queryArg.pushRegistration,
+        }),
+        invalidatesTags: [],
+      }),
+      listWeather: build.query<ListWeatherApiResponse, ListWeatherApiArg>({
+        query: () => ({ url: `/weather` }),
+        providesTags: ["Weather"],
+      }),
+      getReceipt: build.query<GetReceiptApiResponse, GetReceiptApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/receipt`,
+        }),
+        providesTags: ["Bookings"],
+      }),
+      listDeals: build.query<ListDealsApiResponse, ListDealsApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/deals`,
+          params: {
+            packageId: queryArg.packageId,
+            period: queryArg.period,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Packages"],
+      }),
+      createDeal: build.mutation<CreateDealApiResponse, CreateDealApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/deals`,
+          method: "POST",
+          body: queryArg.dealInput,
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      getDeal: build.query<GetDealApiResponse, GetDealApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/deals/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Packages"],
+      }),
+      updateDeal: build.mutation<UpdateDealApiResponse, UpdateDealApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/deals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.dealInput,
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      endDeal: build.mutation<EndDealApiResponse, EndDealApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/deals/${encodeURIComponent(String(queryArg.id))}/end`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Packages"],
+      }),
+      listReels: build.query<ListReelsApiResponse, ListReelsApiArg>({
+        query: (queryArg) => ({
+          url: `/reels`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Reels", "Packages"],
+      }),
+      listStaffReels: build.query<
+        ListStaffReelsApiResponse,
+        ListStaffReelsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reels`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Reels", "Packages"],
+      }),
+      createReel: build.mutation<CreateReelApiResponse, CreateReelApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/reels`,
+          method: "POST",
+          body: queryArg.reelInput,
+        }),
+        invalidatesTags: ["Reels"],
+      }),
+      getReel: build.query<GetReelApiResponse, GetReelApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/reels/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Reels", "Packages"],
+      }),
+      updateReel: build.mutation<UpdateReelApiResponse, UpdateReelApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/reels/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.reelInput,
+        }),
+        invalidatesTags: ["Reels"],
+      }),
+      deleteReel: build.mutation<DeleteReelApiResponse, DeleteReelApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/reels/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Reels"],
+      }),
+      listWishlist: build.query<ListWishlistApiResponse, ListWishlistApiArg>({
+        query: () => ({ url: `/me/wishlist` }),
+        providesTags: ["Wishlist", "Packages"],
+      }),
+      addToWishlist: build.mutation<
+        AddToWishlistApiResponse,
+        AddToWishlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/wishlist/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Wishlist"],
+      }),
+      removeFromWishlist: build.mutation<
+        RemoveFromWishlistApiResponse,
+        RemoveFromWishlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/wishlist/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Wishlist"],
+      }),
+      getChatSummary: build.query<
+        GetChatSummaryApiResponse,
+        GetChatSummaryApiArg
+      >({
+        query: () => ({ url: `/chat` }),
+        providesTags: ["Chat"],
+      }),
+      listChatMessages: build.query<
+        ListChatMessagesApiResponse,
+        ListChatMessagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chat/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            afterSequenceNumber: queryArg.afterSequenceNumber,
+          },
+        }),
+        providesTags: ["Chat"],
+      }),
+      markChatRead: build.mutation<MarkChatReadApiResponse, MarkChatReadApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/chat/read`,
+            method: "POST",
+            body: queryArg.readReceipt,
+          }),
+          invalidatesTags: ["Chat"],
+        },
+      ),
+      listStaffChats: build.query<
+        ListStaffChatsApiResponse,
+        ListStaffChatsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/chats`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Chat"],
+      }),
+      getStaffChat: build.query<GetStaffChatApiResponse, GetStaffChatApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/chats/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Chat", "Bookings"],
+      }),
+      listStaffChatMessages: build.query<
+        ListStaffChatMessagesApiResponse,
+        ListStaffChatMessagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/chats/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            afterSequenceNumber: queryArg.afterSequenceNumber,
+          },
+        }),
+        providesTags: ["Chat"],
+      }),
+      markStaffChatRead: build.mutation<
+        MarkStaffChatReadApiResponse,
+        MarkStaffChatReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/chats/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: "POST",
+          body: queryArg.readReceipt,
+        }),
+        invalidatesTags: ["Chat"],
+      }),
+      markStaffChatAnswered: build.mutation<
+        MarkStaffChatAnsweredApiResponse,
+        MarkStaffChatAnsweredApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/chats/${encodeURIComponent(String(queryArg.id))}/answered`,
+          method: "POST",
+          body: queryArg.readReceipt,
+        }),
+        invalidatesTags: ["Chat"],
+      }),
+      getReviewSummary: build.query<
+        GetReviewSummaryApiResponse,
+        GetReviewSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/packages/${encodeURIComponent(String(queryArg.id))}/review-summary`,
+        }),
+        providesTags: ["Reviews", "Bookings"],
+      }),
+      listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
+        query: (queryArg) => ({
+          url: `/packages/${encodeURIComponent(String(queryArg.id))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Reviews"],
+      }),
+      getBookingReview: build.query<
+        GetBookingReviewApiResponse,
+        GetBookingReviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/review`,
+        }),
+        providesTags: ["Reviews", "Bookings"],
+      }),
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/bookings/${encodeURIComponent(String(queryArg.id))}/review`,
+            method: "POST",
+            body: queryArg.reviewRequest,
+          }),
+          invalidatesTags: ["Reviews", "Packages"],
+        },
+      ),
+      markReviewHelpful: build.mutation<
+        MarkReviewHelpfulApiResponse,
+        MarkReviewHelpfulApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.id))}/helpful`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Reviews"],
+      }),
+      unmarkReviewHelpful: build.mutation<
+        UnmarkReviewHelpfulApiResponse,
+        UnmarkReviewHelpfulApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.id))}/helpful`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Reviews"],
+      }),
+      reportReview: build.mutation<ReportReviewApiResponse, ReportReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reviews/${encodeURIComponent(String(queryArg.id))}/reports`,
+            method: "POST",
+            body: queryArg.reportRequest,
+          }),
+          invalidatesTags: ["Reviews"],
+        },
+      ),
+      listHiddenAuthors: build.query<
+        ListHiddenAuthorsApiResponse,
+        ListHiddenAuthorsApiArg
+      >({
+        query: () => ({ url: `/me/hidden-authors` }),
+        providesTags: ["Reviews"],
+      }),
+      hideReviewAuthor: build.mutation<
+        HideReviewAuthorApiResponse,
+        HideReviewAuthorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/hidden-authors`,
+          method: "POST",
+          body: queryArg.hideAuthorRequest,
+        }),
+        invalidatesTags: ["Reviews"],
+      }),
+      unhideReviewAuthor: build.mutation<
+        UnhideReviewAuthorApiResponse,
+        UnhideReviewAuthorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/hidden-authors/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Reviews"],
+      }),
+      listStaffReviews: build.query<
+        ListStaffReviewsApiResponse,
+        ListStaffReviewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Reviews"],
+      }),
+      moderateReview: build.mutation<
+        ModerateReviewApiResponse,
+        ModerateReviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reviews/${encodeURIComponent(String(queryArg.id))}/moderation`,
+          method: "POST",
+          body: queryArg.moderationRequest,
+        }),
+        invalidatesTags: ["Reviews", "Packages"],
+      }),
+      replyToReview: build.mutation<
+        ReplyToReviewApiResponse,
+        ReplyToReviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reviews/${encodeURIComponent(String(queryArg.id))}/reply`,
+          method: "PUT",
+          body: queryArg.replyRequest,
+        }),
+        invalidatesTags: ["Reviews"],
+      }),
+      deleteReviewReply: build.mutation<
+        DeleteReviewReplyApiResponse,
+        DeleteReviewReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reviews/${encodeURIComponent(String(queryArg.id))}/reply`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Reviews"],
+      }),
+      getDeletionPreview: build.query<
+        GetDeletionPreviewApiResponse,
+        GetDeletionPreviewApiArg
+      >({
+        query: () => ({ url: `/me/deletion` }),
+        providesTags: ["Me", "Bookings", "Staff"],
+      }),
+      withdrawDeletion: build.mutation<
+        WithdrawDeletionApiResponse,
+        WithdrawDeletionApiArg
+      >({
+        query: () => ({ url: `/me/deletion`, method: "DELETE" }),
+        invalidatesTags: ["Me"],
+      }),
+      listWebDeletionRequests: build.query<
+        ListWebDeletionRequestsApiResponse,
+        ListWebDeletionRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/deletion-requests`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Staff"],
+      }),
+      confirmWebDeletionRequest: build.mutation<
+        ConfirmWebDeletionRequestApiResponse,
+        ConfirmWebDeletionRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/deletion-requests/${encodeURIComponent(String(queryArg.id))}/confirm`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Staff"],
+      }),
+      dismissWebDeletionRequest: build.mutation<
+        DismissWebDeletionRequestApiResponse,
+        DismissWebDeletionRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/deletion-requests/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Staff"],
+      }),
+      getTodaySummary: build.query<
+        GetTodaySummaryApiResponse,
+        GetTodaySummaryApiArg
+      >({
+        query: () => ({ url: `/staff/today` }),
+        providesTags: ["Bookings", "Packages"],
+      }),
+      listSchedule: build.query<ListScheduleApiResponse, ListScheduleApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/schedule`,
+          params: {
+            scope: queryArg.scope,
+            packageId: queryArg.packageId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Bookings", "Packages"],
+      }),
+      getManifest: build.query<GetManifestApiResponse, GetManifestApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/manifest`,
+        }),
+        providesTags: ["Bookings", "Packages"],
+      }),
+      changeDepartureStage: build.mutation<
+        ChangeDepartureStageApiResponse,
+        ChangeDepartureStageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/stage`,
+          method: "POST",
+          body: queryArg.departureStageChange,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      getBookingActivity: build.query<
+        GetBookingActivityApiResponse,
+        GetBookingActivityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/activity`,
+        }),
+        providesTags: ["Bookings", "Reviews"],
+      }),
+      exportBookings: build.query<
+        ExportBookingsApiResponse,
+        ExportBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/exports/bookings`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: [],
+      }),
+      exportPayments: build.query<
+        ExportPaymentsApiResponse,
+        ExportPaymentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/exports/payments`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: [],
+      }),
+      listVouchers: build.query<ListVouchersApiResponse, ListVouchersApiArg>({
+        query: () => ({ url: `/vouchers` }),
+        providesTags: ["Vouchers", "Bookings", "Advisories", "Operator"],
+      }),
+      getVoucher: build.query<GetVoucherApiResponse, GetVoucherApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/voucher`,
+        }),
+        providesTags: ["Vouchers", "Bookings", "Advisories", "Operator"],
+      }),
+      acknowledgeVoucher: build.mutation<
+        AcknowledgeVoucherApiResponse,
+        AcknowledgeVoucherApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/voucher/acknowledgement`,
+          method: "PUT",
+          body: queryArg.voucherAcknowledgement,
+        }),
+        invalidatesTags: ["Vouchers"],
+      }),
+      getDepartureVoucher: build.query<
+        GetDepartureVoucherApiResponse,
+        GetDepartureVoucherApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/voucher`,
+        }),
+        providesTags: ["Vouchers"],
+      }),
+      saveDepartureVoucher: build.mutation<
+        SaveDepartureVoucherApiResponse,
+        SaveDepartureVoucherApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/voucher`,
+          method: "PUT",
+          body: queryArg.voucherInput,
+        }),
+        invalidatesTags: ["Vouchers"],
+      }),
+      getVoucherOverride: build.query<
+        GetVoucherOverrideApiResponse,
+        GetVoucherOverrideApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/voucher-override`,
+        }),
+        providesTags: ["Vouchers", "Bookings"],
+      }),
+      saveVoucherOverride: build.mutation<
+        SaveVoucherOverrideApiResponse,
+        SaveVoucherOverrideApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/voucher-override`,
+          method: "PUT",
+          body: queryArg.voucherInput,
+        }),
+        invalidatesTags: ["Vouchers"],
+      }),
+      listAdvisories: build.query<
+        ListAdvisoriesApiResponse,
+        ListAdvisoriesApiArg
+      >({
+        query: () => ({ url: `/advisories` }),
+        providesTags: ["Advisories"],
+      }),
+      getBookingAdvisories: build.query<
+        GetBookingAdvisoriesApiResponse,
+        GetBookingAdvisoriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/advisories`,
+        }),
+        providesTags: ["Advisories", "Bookings"],
+      }),
+      listStaffAdvisories: build.query<
+        ListStaffAdvisoriesApiResponse,
+        ListStaffAdvisoriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/advisories`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Advisories", "Bookings"],
+      }),
+      createAdvisory: build.mutation<
+        CreateAdvisoryApiResponse,
+        CreateAdvisoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/advisories`,
+          method: "POST",
+          body: queryArg.advisoryInput,
+        }),
+        invalidatesTags: ["Advisories", "Packages"],
+      }),
+      getStaffAdvisory: build.query<
+        GetStaffAdvisoryApiResponse,
+        GetStaffAdvisoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Advisories", "Bookings"],
+      }),
+      editAdvisory: build.mutation<EditAdvisoryApiResponse, EditAdvisoryApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}`,
+            method: "PUT",
+            body: queryArg.advisoryInput,
+          }),
+          invalidatesTags: ["Advisories", "Packages"],
+        },
+      ),
+      getClosurePreview: build.query<
+        GetClosurePreviewApiResponse,
+        GetClosurePreviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/closure-preview`,
+          params: {
+            destinationId: queryArg.destinationId,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      liftAdvisory: build.mutation<LiftAdvisoryApiResponse, LiftAdvisoryApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}/lift`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Advisories", "Packages"],
+        },
+      ),
+      listClosureBookings: build.query<
+        ListClosureBookingsApiResponse,
+        ListClosureBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}/bookings`,
+          params: {
+            answer: queryArg.answer,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Advisories", "Bookings"],
+      }),
+      getRescheduleOptions: build.query<
+        GetRescheduleOptionsApiResponse,
+        GetRescheduleOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/reschedule-options`,
+        }),
+        providesTags: ["Bookings", "Packages"],
+      }),
+      rescheduleBooking: build.mutation<
+        RescheduleBookingApiResponse,
+        RescheduleBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/reschedule`,
+          method: "POST",
+          body: queryArg.rescheduleRequest,
+        }),
+        invalidatesTags: ["Bookings", "Packages"],
+      }),
+      listChecklists: build.query<
+        ListChecklistsApiResponse,
+        ListChecklistsApiArg
+      >({
+        query: () => ({ url: `/checklists` }),
+        providesTags: ["Checklists", "Bookings"],
+      }),
+      getChecklist: build.query<GetChecklistApiResponse, GetChecklistApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/checklist`,
+        }),
+        providesTags: ["Checklists"],
+      }),
+      updateChecklistItem: build.mutation<
+        UpdateChecklistItemApiResponse,
+        UpdateChecklistItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/checklist`,
+          method: "PATCH",
+          body: queryArg.checklistItemUpdate,
+        }),
+        invalidatesTags: ["Checklists"],
+      }),
+      listDepartureReadiness: build.query<
+        ListDepartureReadinessApiResponse,
+        ListDepartureReadinessApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/readiness`,
+        }),
+        providesTags: ["Checklists", "Vouchers", "Bookings", "Advisories"],
+      }),
+      listWaitlistEntries: build.query<
+        ListWaitlistEntriesApiResponse,
+        ListWaitlistEntriesApiArg
+      >({
+        query: () => ({ url: `/waitlist` }),
+        providesTags: ["Waitlist", "Bookings", "Packages"],
+      }),
+      joinWaitlist: build.mutation<JoinWaitlistApiResponse, JoinWaitlistApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/waitlist/${encodeURIComponent(String(queryArg.departureId))}`,
+            method: "PUT",
+            body: queryArg.waitlistRequest,
+          }),
+          invalidatesTags: ["Waitlist"],
+        },
+      ),
+      leaveWaitlist: build.mutation<
+        LeaveWaitlistApiResponse,
+        LeaveWaitlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/waitlist/${encodeURIComponent(String(queryArg.departureId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Waitlist"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg = {
+  token: string;
+};
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: "ok";
+};
+export type GetHealthApiArg = void;
+export type ListPackagesApiResponse = /** status 200 Success */ PackagePage;
+export type ListPackagesApiArg = {
+  search?: string;
+  category?: Category;
+  destinationId?: string;
+  featured?: boolean;
+  dealOnly?: boolean;
+  /** Per person, after an active deal. */
+  minPricePaise?: number;
+  /** Per person, after an active deal. */
+  maxPricePaise?: number;
+  minDays?: number;
+  maxDays?: number;
+  minStartDate?: string;
+  maxStartDate?: string;
+  /** For all `travellers`, at the list price. */
+  budgetPaise?: number;
+  /** Used with `budgetPaise`; 1 if absent. */
+  travellers?: number;
+  /** If absent, `price_asc` with a budget and otherwise `recommended`. */
+  sort?: PackageSort;
+  cursor?: string;
+};
+export type GetPackageApiResponse = /** status 200 Success */ TravelPackage;
+export type GetPackageApiArg = {
+  id: string;
+};
+export type ListCategoriesApiResponse = /** status 200 Success */ {
+  items: CategorySummary[];
+  nextCursor: string | null;
+};
+export type ListCategoriesApiArg = void;
+export type ListDestinationsApiResponse = /** status 200 Success */ {
+  items: Destination[];
+  nextCursor: string | null;
+};
+export type ListDestinationsApiArg = void;
+export type ListStaffPackagesApiResponse = /** status 200 Success */ {
+  items: PackageSummary[];
+  nextCursor: string | null;
+};
+export type ListStaffPackagesApiArg = {
+  search?: string;
+  active?: boolean;
+  cursor?: string;
+};
+export type CreatePackageApiResponse = /** status 201 Success */ TravelPackage;
+export type CreatePackageApiArg = {
+  packageInput: PackageInput;
+};
+export type GetEditablePackageApiResponse =
+  /** status 200 Success */ EditablePackage;
+export type GetEditablePackageApiArg = {
+  id: string;
+};
+export type UpdatePackageApiResponse = /** status 200 Success */ TravelPackage;
+export type UpdatePackageApiArg = {
+  id: string;
+  packageInput: PackageInput;
+};
+export type DeletePackageApiResponse = unknown;
+export type DeletePackageApiArg = {
+  id: string;
+};
+export type PreviewPackageApiResponse = /** status 200 Success */ TravelPackage;
+export type PreviewPackageApiArg = {
+  id: string;
+};
+export type DuplicatePackageApiResponse =
+  /** status 201 Success */ TravelPackage;
+export type DuplicatePackageApiArg = {
+  id: string;
+};
+export type UpdateDestinationApiResponse =
+  /** status 200 Success */ Destination;
+export type UpdateDestinationApiArg = {
+  id: string;
+  destinationChanges: DestinationChanges;
+};
+export type ListPackageDeparturesApiResponse = /** status 200 Success */ {
+  items: EditableDeparture[];
+  nextCursor: string | null;
+};
+export type ListPackageDeparturesApiArg = {
+  id: string;
+  period?: "upcoming" | "past";
+  cursor?: string;
+};
+export type CreateDepartureApiResponse = /** status 201 Success */ Departure;
+export type CreateDepartureApiArg = {
+  departureInput: DepartureInput;
+};
+export type CreateWeeklyDeparturesApiResponse =
+  /** status 201 Success */ WeeklyDepartures;
+export type CreateWeeklyDeparturesApiArg = {
+  weeklyDeparturesInput: WeeklyDeparturesInput;
+};
+export type GetEditableDepartureApiResponse =
+  /** status 200 Success */ EditableDeparture;
+export type GetEditableDepartureApiArg = {
+  id: string;
+};
+export type UpdateDepartureApiResponse =
+  /** status 200 Success */ EditableDeparture;
+export type UpdateDepartureApiArg = {
+  id: string;
+  departureChanges: DepartureChanges;
+};
+export type DeleteDepartureApiResponse = unknown;
+export type DeleteDepartureApiArg = {
+  id: string;
+};
+export type SignInApiResponse = /** status 200 Success */ SignInResult;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetMeApiResponse = /** status 200 Success */ User;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Success */ User;
+export type UpdateMeApiArg = {
+  userChanges: UserChanges;
+};
+export type RequestDeletionApiResponse = /** status 200 Success */ User;
+export type RequestDeletionApiArg = void;
+export type SearchTravellersApiResponse = /** status 200 Success */ {
+  items: Contact[];
+  nextCursor: string | null;
+};
+export type SearchTravellersApiArg = {
+  search?: string;
+  cursor?: string;
+};
+export type ListStaffMembersApiResponse = /** status 200 Success */ {
+  items: Contact[];
+  nextCursor: string | null;
+};
+export type ListStaffMembersApiArg = void;
+export type GrantStaffApiResponse = unknown;
+export type GrantStaffApiArg = {
+  staffGrant: StaffGrant;
+};
+export type RevokeStaffApiResponse = unknown;
+export type RevokeStaffApiArg = {
+  id: string;
+};
+export type GetOperatorApiResponse = /** status 200 Success */ Operator;
+export type GetOperatorApiArg = void;
+export type UpdateOperatorApiResponse = /** status 200 Success */ Operator;
+export type UpdateOperatorApiArg = {
+  operatorChanges: OperatorChanges;
+};
+export type UploadPictureApiResponse = /** status 201 Success */ Picture;
+export type UploadPictureApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type UploadVideoApiResponse = /** status 201 Success */ Video;
+export type UploadVideoApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type GetQuoteApiResponse = /** status 200 Success */ Quote;
+export type GetQuoteApiArg = {
+  departureId: string;
+  travellers: number;
+};
+export type CreateBookingApiResponse = /** status 201 Success */ Booking;
+export type CreateBookingApiArg = {
+  "Idempotency-Key"?: string;
+  bookingRequest: BookingRequest;
+};
+export type ListBookingsApiResponse = /** status 200 Success */ {
+  items: Booking[];
+  nextCursor: string | null;
+};
+export type ListBookingsApiArg = {
+  cursor?: string;
+};
+export type GetBookingApiResponse = /** status 200 Success */ Booking;
+export type GetBookingApiArg = {
+  id: string;
+};
+export type ListStaffBookingsApiResponse = /** status 200 Success */ {
+  items: Booking[];
+  nextCursor: string | null;
+};
+export type ListStaffBookingsApiArg = {
+  /** Part of a traveller's name, the phone or the code. One letter or two digits are ignored. */
+  search?: string;
+  filter?: BookingFilter;
+  cursor?: string;
+};
+export type CreateStaffBookingApiResponse = /** status 201 Success */ Booking;
+export type CreateStaffBookingApiArg = {
+  "Idempotency-Key"?: string;
+  staffBookingRequest: StaffBookingRequest;
+};
+export type CountStaffBookingsApiResponse =
+  /** status 200 Success */ BookingCounts;
+export type CountStaffBookingsApiArg = {
+  /** Part of a traveller's name, the phone or the code. One letter or two digits are ignored. */
+  search?: string;
+};
+export type GetStaffQuoteApiResponse = /** status 200 Success */ Quote;
+export type GetStaffQuoteApiArg = {
+  departureId: string;
+  travellers: number;
+  agreedTotalPaise?: number;
+};
+export type CorrectBookingApiResponse = /** status 200 Success */ Booking;
+export type CorrectBookingApiArg = {
+  id: string;
+  bookingCorrection: BookingCorrection;
+};
+export type ChangeBookingStageApiResponse = /** status 200 Success */ Booking;
+export type ChangeBookingStageApiArg = {
+  id: string;
+  stageChange: StageChange;
+};
+export type UndoBookingStageApiResponse = /** status 200 Success */ Booking;
+export type UndoBookingStageApiArg = {
+  id: string;
+  stageUndo: StageUndo;
+};
+export type GetPaymentOptionsApiResponse =
+  /** status 200 Success */ PaymentOptions;
+export type GetPaymentOptionsApiArg = {
+  id: string;
+};
+export type CreatePaymentApiResponse = /** status 201 Success */ Payment;
+export type CreatePaymentApiArg = {
+  "Idempotency-Key"?: string;
+  paymentRequest: PaymentRequest;
+};
+export type GetPaymentApiResponse = /** status 200 Success */ PaymentOutcome;
+export type GetPaymentApiArg = {
+  id: string;
+};
+export type RecordPaymentApiResponse = /** status 201 Success */ Booking;
+export type RecordPaymentApiArg = {
+  id: string;
+  "Idempotency-Key"?: string;
+  recordedPayment: RecordedPayment;
+};
+export type CreateSplitSharesApiResponse = /** status 201 Success */ {
+  items: SplitShare[];
+  nextCursor: string | null;
+};
+export type CreateSplitSharesApiArg = {
+  id: string;
+  splitRequest: SplitRequest;
+};
+export type ListSplitSharesApiResponse = /** status 200 Success */ {
+  items: SplitShare[];
+  nextCursor: string | null;
+};
+export type ListSplitSharesApiArg = {
+  id: string;
+};
+export type CreatePaymentLinkApiResponse = /** status 200 Success */ {
+  url: string;
+  amountPaise: number;
+};
+export type CreatePaymentLinkApiArg = {
+  id: string;
+};
+export type GetCancellationQuoteApiResponse =
+  /** status 200 Success */ CancellationQuote;
+export type GetCancellationQuoteApiArg = {
+  id: string;
+  cancelledBy?: CancellingParty;
+};
+export type CancelBookingApiResponse = /** status 200 Success */ Booking;
+export type CancelBookingApiArg = {
+  id: string;
+  cancellationRequest: CancellationRequest;
+};
+export type ListRefundsApiResponse = /** status 200 Success */ {
+  items: RefundQueueItem[];
+  nextCursor: string | null;
+};
+export type ListRefundsApiArg = {
+  queue?: RefundQueue;
+  cursor?: string;
+};
+export type ApproveRefundApiResponse = unknown;
+export type ApproveRefundApiArg = {
+  id: string;
+  refundApproval: RefundApproval;
+};
+export type RetryRefundApiResponse = unknown;
+export type RetryRefundApiArg = {
+  id: string;
+};
+export type RecordManualReturnApiResponse = unknown;
+export type RecordManualReturnApiArg = {
+  id: string;
+};
+export type GetRewardsApiResponse = /** status 200 Success */ Rewards;
+export type GetRewardsApiArg = void;
+export type ListWalletEntriesApiResponse = /** status 200 Success */ {
+  items: WalletEntry[];
+  nextCursor: string | null;
+};
+export type ListWalletEntriesApiArg = {
+  cursor?: string;
+};
+export type CreateCheckInApiResponse = /** status 201 Success */ User;
+export type CreateCheckInApiArg = void;
+export type ListCheckInsApiResponse = /** status 200 Success */ {
+  items: {
+    date: string;
+  }[];
+  nextCursor: string | null;
+};
+export type ListCheckInsApiArg = {
+  dateInMonth: string;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushRegistration: PushRegistration;
+};
+export type ListWeatherApiResponse = /** status 200 Success */ WeatherReport;
+export type ListWeatherApiArg = void;
+export type GetReceiptApiResponse = /** status 200 Success */ Blob;
+export type GetReceiptApiArg = {
+  id: string;
+};
+export type ListDealsApiResponse = /** status 200 Success */ {
+  items: FlashDeal[];
+  nextCursor: string | null;
+};
+export type ListDealsApiArg = {
+  packageId?: string;
+  /** `current` has the active and the scheduled deals. */
+  period?: "current" | "past";
+  cursor?: string;
+};
+export type CreateDealApiResponse = /** status 201 Success */ FlashDeal;
+export type CreateDealApiArg = {
+  dealInput: DealInput;
+};
+export type GetDealApiResponse = /** status 200 Success */ FlashDeal;
+export type GetDealApiArg = {
+  id: string;
+};
+export type UpdateDealApiResponse = /** status 200 Success */ FlashDeal;
+export type UpdateDealApiArg = {
+  id: string;
+  dealInput: DealInput;
+};
+export type EndDealApiResponse = unknown;
+export type EndDealApiArg = {
+  id: string;
+};
+export type ListReelsApiResponse = /** status 200 Success */ {
+  items: Reel[];
+  nextCursor: string | null;
+};
+export type ListReelsApiArg = {
+  cursor?: string;
+};
+export type ListStaffReelsApiResponse = /** status 200 Success */ {
+  items: Reel[];
+  nextCursor: string | null;
+};
+export type ListStaffReelsApiArg = {
+  cursor?: string;
+};
+export type CreateReelApiResponse = /** status 201 Success */ Reel;
+export type CreateReelApiArg = {
+  reelInput: ReelInput;
+};
+export type GetReelApiResponse = /** status 200 Success */ Reel;
+export type GetReelApiArg = {
+  id: string;
+};
+export type UpdateReelApiResponse = /** status 200 Success */ Reel;
+export type UpdateReelApiArg = {
+  id: string;
+  reelInput: ReelInput;
+};
+export type DeleteReelApiResponse = unknown;
+export type DeleteReelApiArg = {
+  id: string;
+};
+export type ListWishlistApiResponse = /** status 200 Success */ {
+  items: PackageSummary[];
+  nextCursor: string | null;
+};
+export type ListWishlistApiArg = void;
+export type AddToWishlistApiResponse = unknown;
+export type AddToWishlistApiArg = {
+  id: string;
+};
+export type RemoveFromWishlistApiResponse = unknown;
+export type RemoveFromWishlistApiArg = {
+  id: string;
+};
+export type GetChatSummaryApiResponse = /** status 200 Success */ ChatSummary;
+export type GetChatSummaryApiArg = void;
+export type ListChatMessagesApiResponse = /** status 200 Success */ {
+  items: ChatMessage[];
+  nextCursor: string | null;
+};
+export type ListChatMessagesApiArg = {
+  cursor?: string;
+  /** Ends the list before this message, for a reconnect. */
+  afterSequenceNumber?: number;
+};
+export type MarkChatReadApiResponse = unknown;
+export type MarkChatReadApiArg = {
+  readReceipt: ReadReceipt;
+};
+export type ListStaffChatsApiResponse = /** status 200 Success */ Inbox;
+export type ListStaffChatsApiArg = {
+  cursor?: string;
+};
+export type GetStaffChatApiResponse = /** status 200 Success */ ChatThread;
+export type GetStaffChatApiArg = {
+  id: string;
+};
+export type ListStaffChatMessagesApiResponse = /** status 200 Success */ {
+  items: ChatMessage[];
+  nextCursor: string | null;
+};
+export type ListStaffChatMessagesApiArg = {
+  id: string;
+  cursor?: string;
+  /** Ends the list before this message, for a reconnect. */
+  afterSequenceNumber?: number;
+};
+export type MarkStaffChatReadApiResponse = unknown;
+export type MarkStaffChatReadApiArg = {
+  id: string;
+  readReceipt: ReadReceipt;
+};
+export type MarkStaffChatAnsweredApiResponse = unknown;
+export type MarkStaffChatAnsweredApiArg = {
+  id: string;
+  readReceipt: ReadReceipt;
+};
+export type GetReviewSummaryApiResponse =
+  /** status 200 Success */ ReviewSummary;
+export type GetReviewSummaryApiArg = {
+  id: string;
+};
+export type ListReviewsApiResponse = /** status 200 Success */ {
+  items: Review[];
+  nextCursor: string | null;
+};
+export type ListReviewsApiArg = {
+  id: string;
+  cursor?: string;
+};
+export type GetBookingReviewApiResponse =
+  /** status 200 Success */ BookingReview;
+export type GetBookingReviewApiArg = {
+  id: string;
+};
+export type CreateReviewApiResponse = /** status 201 Success */ OwnReview;
+export type CreateReviewApiArg = {
+  id: string;
+  reviewRequest: ReviewRequest;
+};
+export type MarkReviewHelpfulApiResponse = unknown;
+export type MarkReviewHelpfulApiArg = {
+  id: string;
+};
+export type UnmarkReviewHelpfulApiResponse = unknown;
+export type UnmarkReviewHelpfulApiArg = {
+  id: string;
+};
+export type ReportReviewApiResponse = unknown;
+export type ReportReviewApiArg = {
+  id: string;
+  reportRequest: ReportRequest;
+};
+export type ListHiddenAuthorsApiResponse = /** status 200 Success */ {
+  items: HiddenAuthor[];
+  nextCursor: string | null;
+};
+export type ListHiddenAuthorsApiArg = void;
+export type HideReviewAuthorApiResponse =
+  /** status 201 Success */ HiddenAuthor;
+export type HideReviewAuthorApiArg = {
+  hideAuthorRequest: HideAuthorRequest;
+};
+export type UnhideReviewAuthorApiResponse = unknown;
+export type UnhideReviewAuthorApiArg = {
+  id: string;
+};
+export type ListStaffReviewsApiResponse =
+  /** status 200 Success */ ModerationQueue;
+export type ListStaffReviewsApiArg = {
+  cursor?: string;
+};
+export type ModerateReviewApiResponse = unknown;
+export type ModerateReviewApiArg = {
+  id: string;
+  moderationRequest: ModerationRequest;
+};
+export type ReplyToReviewApiResponse = unknown;
+export type ReplyToReviewApiArg = {
+  id: string;
+  replyRequest: ReplyRequest;
+};
+export type DeleteReviewReplyApiResponse = unknown;
+export type DeleteReviewReplyApiArg = {
+  id: string;
+};
+export type GetDeletionPreviewApiResponse =
+  /** status 200 Success */ DeletionPreview;
+export type GetDeletionPreviewApiArg = void;
+export type WithdrawDeletionApiResponse = /** status 200 Success */ User;
+export type WithdrawDeletionApiArg = void;
+export type ListWebDeletionRequestsApiResponse = /** status 200 Success */ {
+  items: WebDeletionRequest[];
+  nextCursor: string | null;
+};
+export type ListWebDeletionRequestsApiArg = {
+  cursor?: string;
+};
+export type ConfirmWebDeletionRequestApiResponse = unknown;
+export type ConfirmWebDeletionRequestApiArg = {
+  id: string;
+};
+export type DismissWebDeletionRequestApiResponse = unknown;
+export type DismissWebDeletionRequestApiArg = {
+  id: string;
+};
+export type GetTodaySummaryApiResponse = /** status 200 Success */ TodaySummary;
+export type GetTodaySummaryApiArg = void;
+export type ListScheduleApiResponse = /** status 200 Success */ {
+  items: ScheduledDeparture[];
+  nextCursor: string | null;
+};
+export type ListScheduleApiArg = {
+  /** `booked` omits the departures that nobody has booked. */
+  scope?: "all" | "booked";
+  packageId?: string;
+  cursor?: string;
+};
+export type GetManifestApiResponse = /** status 200 Success */ Manifest;
+export type GetManifestApiArg = {
+  id: string;
+};
+export type ChangeDepartureStageApiResponse =
+  /** status 200 Success */ DepartureStageResult;
+export type ChangeDepartureStageApiArg = {
+  id: string;
+  departureStageChange: DepartureStageChange;
+};
+export type GetBookingActivityApiResponse =
+  /** status 200 Success */ BookingActivity;
+export type GetBookingActivityApiArg = {
+  id: string;
+};
+export type ExportBookingsApiResponse = /** status 200 Success */ Blob;
+export type ExportBookingsApiArg = {
+  startDate: string;
+  endDate: string;
+};
+export type ExportPaymentsApiResponse = /** status 200 Success */ Blob;
+export type ExportPaymentsApiArg = {
+  startDate: string;
+  endDate: string;
+};
+export type ListVouchersApiResponse = /** status 200 Success */ {
+  items: Voucher[];
+  nextCursor: string | null;
+};
+export type ListVouchersApiArg = void;
+export type GetVoucherApiResponse = /** status 200 Success */ Voucher;
+export type GetVoucherApiArg = {
+  id: string;
+};
+export type AcknowledgeVoucherApiResponse = unknown;
+export type AcknowledgeVoucherApiArg = {
+  id: string;
+  voucherAcknowledgement: VoucherAcknowledgement;
+};
+export type GetDepartureVoucherApiResponse =
+  /** status 200 Success */ VoucherDetails;
+export type GetDepartureVoucherApiArg = {
+  id: string;
+};
+export type SaveDepartureVoucherApiResponse =
+  /** status 200 Success */ VoucherDetails;
+export type SaveDepartureVoucherApiArg = {
+  id: string;
+  voucherInput: VoucherInput;
+};
+export type GetVoucherOverrideApiResponse =
+  /** status 200 Success */ VoucherOverride;
+export type GetVoucherOverrideApiArg = {
+  id: string;
+};
+export type SaveVoucherOverrideApiResponse =
+  /** status 200 Success */ VoucherOverride;
+export type SaveVoucherOverrideApiArg = {
+  id: string;
+  voucherInput: VoucherInput;
+};
+export type ListAdvisoriesApiResponse = /** status 200 Success */ {
+  items: Advisory[];
+  nextCursor: string | null;
+};
+export type ListAdvisoriesApiArg = void;
+export type GetBookingAdvisoriesApiResponse =
+  /** status 200 Success */ BookingAdvisories;
+export type GetBookingAdvisoriesApiArg = {
+  id: string;
+};
+export type ListStaffAdvisoriesApiResponse = /** status 200 Success */ {
+  items: StaffAdvisory[];
+  nextCursor: string | null;
+};
+export type ListStaffAdvisoriesApiArg = {
+  cursor?: string;
+};
+export type CreateAdvisoryApiResponse = /** status 201 Success */ StaffAdvisory;
+export type CreateAdvisoryApiArg = {
+  advisoryInput: AdvisoryInput;
+};
+export type GetStaffAdvisoryApiResponse =
+  /** status 200 Success */ StaffAdvisory;
+export type GetStaffAdvisoryApiArg = {
+  id: string;
+};
+export type EditAdvisoryApiResponse = /** status 200 Success */ StaffAdvisory;
+export type EditAdvisoryApiArg = {
+  id: string;
+  advisoryInput: AdvisoryInput;
+};
+export type GetClosurePreviewApiResponse =
+  /** status 200 Success */ ClosurePreview;
+export type GetClosurePreviewApiArg = {
+  destinationId: string;
+  startDate: string;
+  endDate: string;
+};
+export type LiftAdvisoryApiResponse = /** status 200 Success */ StaffAdvisory;
+export type LiftAdvisoryApiArg = {
+  id: string;
+};
+export type ListClosureBookingsApiResponse = /** status 200 Success */ {
+  items: ClosureBooking[];
+  nextCursor: string | null;
+};
+export type ListClosureBookingsApiArg = {
+  id: string;
+  answer?: ClosureAnswer;
+  cursor?: string;
+};
+export type GetRescheduleOptionsApiResponse =
+  /** status 200 Success */ RescheduleOptions;
+export type GetRescheduleOptionsApiArg = {
+  id: string;
+};
+export type RescheduleBookingApiResponse = /** status 200 Success */ Booking;
+export type RescheduleBookingApiArg = {
+  id: string;
+  rescheduleRequest: RescheduleRequest;
+};
+export type ListChecklistsApiResponse = /** status 200 Success */ {
+  items: Checklist[];
+  nextCursor: string | null;
+};
+export type ListChecklistsApiArg = void;
+export type GetChecklistApiResponse = /** status 200 Success */ Checklist;
+export type GetChecklistApiArg = {
+  id: string;
+};
+export type UpdateChecklistItemApiResponse =
+  /** status 200 Success */ Checklist;
+export type UpdateChecklistItemApiArg = {
+  id: string;
+  checklistItemUpdate: ChecklistItemUpdate;
+};
+export type ListDepartureReadinessApiResponse = /** status 200 Success */ {
+  items: BookingReadiness[];
+  nextCursor: string | null;
+};
+export type ListDepartureReadinessApiArg = {
+  id: string;
+};
+export type ListWaitlistEntriesApiResponse = /** status 200 Success */ {
+  items: WaitlistEntry[];
+  nextCursor: string | null;
+};
+export type ListWaitlistEntriesApiArg = void;
+export type JoinWaitlistApiResponse = unknown;
+export type JoinWaitlistApiArg = {
+  departureId: string;
+  waitlistRequest: WaitlistRequest;
+};
+export type LeaveWaitlistApiResponse = unknown;
+export type LeaveWaitlistApiArg = {
+  departureId: string;
+};
+export type ResourceTag =
+  | "Advisories"
+  | "Bookings"
+  | "Chat"
+  | "Checklists"
+  | "Destinations"
+  | "Me"
+  | "Operator"
+  | "Packages"
+  | "Reels"
+  | "Reviews"
+  | "Rewards"
+  | "Staff"
+  | "Vouchers"
+  | "Waitlist"
+  | "Weather"
+  | "Wishlist";
+export type InvalidationEvent = {
+  type: "cache:invalidate";
+  tags: ResourceTag[];
+};
+export type HeartbeatEvent = {
+  type: "heartbeat";
+};
+export type SocketErrorEvent = {
+  type: "error";
+  /** The `requestId` of the refused event. */
+  requestId?: string;
+  code: string;
+  message: string;
+};
+export type BookingStatus =
+  | "pending_payment"
+  | "advance_paid"
+  | "fully_paid"
+  | "confirmed"
+  | "on_trip"
+  | "completed"
+  | "cancelled"
+  | "expired";
+export type BookingStageEvent = {
+  type: "booking:stage";
+  bookingId: string;
+  status: BookingStatus;
+};
+export type DealTickEvent = {
+  type: "deal:tick";
+  serverTime: string;
+};
+export type ChatMessage = {
+  id: string;
+  /** The owner of the thread. */
+  userId: string;
+  /** Counts from 1 within the thread, without gaps. */
+  sequenceNumber: number;
+  requestId: string;
+  senderRole: "traveller" | "staff";
+  text: string;
+  booking: {
+    id: string;
+    code: string;
+    packageTitle: string;
+  } | null;
+  sentAt: string;
+  readAt: string | null;
+};
+export type ChatMessageEvent = {
+  type: "chat:message";
+  message: ChatMessage;
+};
+export type ChatReadEvent = {
+  type: "chat:read";
+  userId: string;
+  readerRole: "traveller" | "staff";
+  /** The other side's messages up to this one are read. */
+  sequenceNumber: number;
+  readAt: string;
+};
+export type ServerEvent =
+  | InvalidationEvent
+  | HeartbeatEvent
+  | SocketErrorEvent
+  | BookingStageEvent
+  | DealTickEvent
+  | ChatMessageEvent
+  | ChatReadEvent;
+export type ChatSendEvent = {
+  type: "chat:send";
+  /** Unique to the message, and repeated in a resend. */
+  requestId: string;
+  text: string;
+  /** A booking of the owner of the thread. */
+  bookingId?: string;
+  /** Staff only: the traveller to write to. */
+  userId?: string;
+};
+export type ClientEvent = ChatSendEvent;
+export type ErrorResponse = {
+  code: string;
+  /** Written for the user. */
+  message: string;
+  /** Messages by field path, such as `travellerNames.1`. */
+  fieldErrors?: {
+    [key: string]: string;
+  };
+};
+export type Category = "honeymoon" | "yatra" | "solo" | "group";
+export type ActiveDeal = {
+  discountPct: number;
+  endsAt: string;
+  pricePerPersonPaise: number;
+};
+export type Picture = {
+  id: string;
+  thumbUrl: string;
+  cardUrl: string;
+  fullUrl: string;
+};
+export type BudgetFit = {
+  totalPaise: number;
+  remainingPaise: number;
+};
+export type PackageMatch = {
+  id: string;
+  title: string;
+  category: Category;
+  days: number;
+  /** The list price. */
+  pricePerPersonPaise: number;
+  deal: ActiveDeal | null;
+  cover: Picture | null;
+  destinationIds: string[];
+  destinationNames: string[];
+  /** Of the next departure with free seats. */
+  seatsLeft: number;
+  nextDepartureDate: string | null;
+  ratingAvg: number;
+  ratingCount: number;
+  featured: boolean;
+  active: boolean;
+  /** A public page about the package. */
+  shareUrl: string;
+  budget?: BudgetFit;
+};
+export type PackagePage = {
+  items: PackageMatch[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type PackageSort =
+  | "recommended"
+  | "price_asc"
+  | "price_desc"
+  | "days_asc"
+  | "days_desc"
+  | "rating";
+export type ItineraryDay = {
+  day: number;
+  title: string;
+  text: string;
+  picture: Picture | null;
+};
+export type RefundTier = {
+  minDaysBefore: number;
+  feePct: number;
+};
+export type DepartureOffer = {
+  id: string;
+  packageId: string;
+  startDate: string;
+  endDate: string;
+  seatsTotal: number;
+  seatsBooked: number;
+  seatsLeft: number;
+  fixedGroup: boolean;
+  active: boolean;
+  advancePerPersonPaise: number;
+  freeCancellationUntil: string | null;
+};
+export type TravelPackage = {
+  id: string;
+  title: string;
+  category: Category;
+  days: number;
+  /** The list price. */
+  pricePerPersonPaise: number;
+  deal: ActiveDeal | null;
+  cover: Picture | null;
+  destinationIds: string[];
+  destinationNames: string[];
+  /** Of the next departure with free seats. */
+  seatsLeft: number;
+  nextDepartureDate: string | null;
+  ratingAvg: number;
+  ratingCount: number;
+  featured: boolean;
+  active: boolean;
+  /** A public page about the package. */
+  shareUrl: string;
+  summary: string;
+  itinerary: ItineraryDay[];
+  inclusions: string[];
+  exclusions: string[];
+  /** The full-size URLs of `pictures`. */
+  images: string[];
+  pictures: Picture[];
+  highestAltitudeMetres: number | null;
+  minAge: number | null;
+  maxAge: number | null;
+  checklist: string[];
+  refundPolicy: RefundTier[];
+  departures: DepartureOffer[];
+};
+export type CategorySummary = {
+  category: Category;
+  packageCount: number;
+  fromPricePaise: number;
+};
+export type Destination = {
+  id: string;
+  name: string;
+  highlights: string[];
+  lat: number;
+  lon: number;
+  altitudeMetres: number;
+  bestSeason: string;
+  hasWeather: boolean;
+  picture: Picture | null;
+};
+export type PackageSummary = {
+  id: string;
+  title: string;
+  category: Category;
+  days: number;
+  /** The list price. */
+  pricePerPersonPaise: number;
+  deal: ActiveDeal | null;
+  cover: Picture | null;
+  destinationIds: string[];
+  destinationNames: string[];
+  /** Of the next departure with free seats. */
+  seatsLeft: number;
+  nextDepartureDate: string | null;
+  ratingAvg: number;
+  ratingCount: number;
+  featured: boolean;
+  active: boolean;
+  /** A public page about the package. */
+  shareUrl: string;
+};
+export type PackageInput = {
+  title: string;
+  summary?: string;
+  category: Category;
+  days: number;
+  pricePerPersonPaise: number;
+  itinerary: {
+    day: number;
+    title?: string;
+    text: string;
+    imageId?: string | null;
+  }[];
+  inclusions: string[];
+  exclusions?: string[];
+  destinationIds: string[];
+  /** Ids of uploaded pictures; the first is the cover. */
+  images: string[];
+  highestAltitudeMetres?: number | null;
+  minAge?: number | null;
+  maxAge?: number | null;
+  checklist?: string[];
+  featured?: boolean;
+  active: boolean;
+};
+export type EditablePackage = {
+  id: string;
+  title: string;
+  summary: string;
+  category: Category;
+  days: number;
+  /** The list price. */
+  pricePerPersonPaise: number;
+  inclusions: string[];
+  exclusions: string[];
+  destinationIds: string[];
+  pictures: Picture[];
+  highestAltitudeMetres: number | null;
+  minAge: number | null;
+  maxAge: number | null;
+  checklist: string[];
+  featured: boolean;
+  active: boolean;
+  /** The ids of `pictures`. */
+  images: string[];
+  itinerary: {
+    day: number;
+    title: string;
+    text: string;
+    picture: Picture | null;
+    imageId: string | null;
+  }[];
+  /** If true, it cannot be deleted. */
+  hasBookings: boolean;
+  /** If true, `days` is fixed. */
+  hasBookedSeats: boolean;
+};
+export type DestinationChanges = {
+  highlights?: string[];
+  imageId?: string | null;
+};
+export type EditableDeparture = {
+  id: string;
+  packageId: string;
+  startDate: string;
+  endDate: string;
+  seatsTotal: number;
+  seatsBooked: number;
+  seatsLeft: number;
+  fixedGroup: boolean;
+  active: boolean;
+  /** If true, it cannot be deleted and `startDate` is fixed. */
+  hasBookings: boolean;
+};
+export type Departure = {
+  id: string;
+  packageId: string;
+  startDate: string;
+  endDate: string;
+  seatsTotal: number;
+  seatsBooked: number;
+  seatsLeft: number;
+  fixedGroup: boolean;
+  active: boolean;
+};
+export type DepartureInput = {
+  packageId: string;
+  startDate: string;
+  seatsTotal: number;
+  fixedGroup?: boolean;
+};
+export type WeeklyDepartures = {
+  departures: Departure[];
+  /** The dates that already had a departure. */
+  skippedDates: string[];
+};
+export type WeeklyDeparturesInput = {
+  packageId: string;
+  startDate: string;
+  seatsTotal: number;
+  fixedGroup?: boolean;
+  /** The latest start date, inclusive. */
+  untilDate: string;
+};
+export type DepartureChanges = {
+  packageId?: string;
+  startDate?: string;
+  seatsTotal?: number;
+  fixedGroup?: boolean;
+  active?: boolean;
+};
+export type ThemePreference = "system" | "light" | "dark";
+export type User = {
+  id: string;
+  name: string;
+  phone: string | null;
+  email: string;
+  role: "traveller" | "staff";
+  referralCode: string;
+  referredBy: string | null;
+  theme: ThemePreference;
+  notificationsEnabled: boolean;
+  walletPaise: number;
+  streakCount: number;
+  lastCheckinDate: string | null;
+  deletedRequestedAt: string | null;
+};
+export type SignInResult = {
+  token: string;
+  user: User;
+  referralOutcome: "none" | "applied" | "existing_user";
+};
+export type SignInRequest = {
+  idToken: string;
+  referralCode?: string;
+  nonce?: string;
+  /** Apple gives the name to the app, not in the token. */
+  name?: string;
+  /** Apple's code, for revocation at account deletion. */
+  authorizationCode?: string;
+};
+export type UserChanges = {
+  name?: string;
+  phone?: string | null;
+  theme?: ThemePreference;
+  notificationsEnabled?: boolean;
+};
+export type Contact = {
+  id: string;
+  name: string;
+  email: string;
+  phone: string | null;
+};
+export type StaffGrant = {
+  email: string;
+};
+export type Operator = {
+  name: string;
+  helplinePhone: string | null;
+  whatsappPhone: string | null;
+  gstin: string | null;
+  refundPolicy: RefundTier[];
+};
+export type RefundTierInput = {
+  minDaysBefore: number;
+  feePct: number;
+};
+export type OperatorChanges = {
+  name?: string;
+  helplinePhone?: string | null;
+  whatsappPhone?: string | null;
+  gstin?: string | null;
+  refundPolicy?: RefundTierInput[];
+};
+export type Video = {
+  id: string;
+  url: string;
+};
+export type MethodOffers = {
+  amountPaise: number;
+  upiCashbackPaise: number;
+  upiUnavailableReason: string | null;
+  emiPlans: {
+    months: 3 | 6 | 9;
+    monthlyPaise: number;
+  }[];
+  emiUnavailableReason: string | null;
+};
+export type RefundWindow = {
+  /** Null for the final window, which lasts until the trip starts. */
+  lastDate: string | null;
+  feePct: number;
+  feePaise: number;
+  refundOfAdvancePaise: number;
+  refundOfTotalPaise: number;
+};
+export type Quote = {
+  travellers: number;
+  pricePerPersonPaise: number;
+  discountPaise: number;
+  totalPaise: number;
+  advancePaise: number;
+  balanceDueDate: string;
+  balancePaise: number;
+  seatsLeft: number;
+  offers: MethodOffers;
+  refundWindows: RefundWindow[];
+};
+export type StaffStage = "confirmed" | "on_trip" | "completed";
+export type PaymentPurpose = "advance" | "balance";
+export type PaymentMethod =
+  | "upi"
+  | "card"
+  | "emi"
+  | "split_share"
+  | "link"
+  | "cash"
+  | "bank_transfer"
+  | "direct_upi";
+export type PaymentSummary = {
+  id: string;
+  bookingId: string;
+  purpose: PaymentPurpose;
+  payerName: string;
+  amountPaise: number;
+  walletDebitPaise: number;
+  method: PaymentMethod;
+  /** The method really used. */
+  settledMethod: string | null;
+  emiMonths: number | null;
+  providerRef: string;
+  status: "created" | "succeeded" | "failed" | "refunded";
+  createdAt: string;
+};
+export type RefundStatus = "requested" | "processing" | "succeeded" | "failed";
+export type RefundAllocation = {
+  destination: "gateway" | "wallet" | "manual";
+  amountPaise: number;
+  status: "processing" | "succeeded" | "failed";
+};
+export type Refund = {
+  id: string;
+  bookingId: string;
+  amountPaise: number;
+  policyAmountPaise: number;
+  rewardDeductionPaise: number;
+  reason:
+    | "cancellation"
+    | "operator_cancellation"
+    | "late_payment"
+    | "surplus"
+    | "incomplete_advance";
+  status: RefundStatus;
+  /** Why staff changed the amount. */
+  note: string | null;
+  /** Where the money goes; empty until approval. */
+  allocations: RefundAllocation[];
+  approvedAt: string | null;
+  completedAt: string | null;
+  createdAt: string;
+};
+export type Booking = {
+  id: string;
+  code: string;
+  userId: string | null;
+  departureId: string;
+  packageId: string;
+  packageTitle: string;
+  cover: Picture | null;
+  startDate: string;
+  endDate: string;
+  travellerNames: string[];
+  travellerAges: number[] | null;
+  leadPhone: string;
+  travellers: number;
+  pricePerPersonPaise: number;
+  discountPaise: number;
+  totalPaise: number;
+  advancePaise: number;
+  balanceDueDate: string;
+  paidPaise: number;
+  duePaise: number;
+  /** 0 on the due date; null unless a balance is overdue. */
+  overdueDays: number | null;
+  status: BookingStatus;
+  nextStage: StaffStage | null;
+  stageHistory: {
+    status: BookingStatus;
+    at: string;
+  }[];
+  holdExpiresAt: string;
+  hasSplit: boolean;
+  source: "app" | "staff";
+  createdAt: string;
+  payments: PaymentSummary[];
+  refunds: Refund[];
+  refundWindows: RefundWindow[];
+};
+export type BookingRequest = {
+  departureId: string;
+  travellers: number;
+  /** One for each traveller, the lead first. */
+  travellerNames: string[];
+  /** In the order of the names. Required for a package with age limits, and otherwise not stored. */
+  travellerAges?: number[];
+  leadPhone: string;
+  expectedTotalPaise?: number;
+};
+export type BookingFilter =
+  | "all"
+  | "overdue"
+  | "to_confirm"
+  | "balance_due"
+  | "held"
+  | "confirmed"
+  | "on_trip"
+  | "completed"
+  | "cancelled"
+  | "expired";
+export type StaffBookingRequest = {
+  departureId: string;
+  travellers: number;
+  /** One for each traveller, the lead first. */
+  travellerNames: string[];
+  /** In the order of the names. Required for a package with age limits, and otherwise not stored. */
+  travellerAges?: number[];
+  leadPhone: string;
+  expectedTotalPaise?: number;
+  /** A time after the start date is reduced to the end of that date. */
+  holdExpiresAt: string;
+  /** Replaces the list price and any deal. */
+  agreedTotalPaise?: number;
+};
+export type BookingCounts = {
+  items: {
+    filter: BookingFilter;
+    count: number;
+    /** More than 1000 match, and counting stopped. */
+    isCapped: boolean;
+  }[];
+};
+export type BookingCorrection = {
+  /** One for each traveller, the lead first. */
+  travellerNames?: string[];
+  leadPhone?: string;
+};
+export type StageChange = {
+  status: BookingStatus;
+  /** The stage on the screen; a stale one is refused. */
+  expectedStatus?: BookingStatus;
+};
+export type StageUndo = {
+  expectedStatus: BookingStatus;
+  reason: string;
+};
+export type EqualSplit = {
+  shareCount: number;
+  leadSharePaise: number;
+  otherSharePaise: number;
+};
+export type PaymentOptions = {
+  purpose: PaymentPurpose;
+  duePaise: number;
+  walletPaise: number;
+  maxWalletDebitPaise: number;
+  offers: MethodOffers;
+  offersWithWallet: MethodOffers;
+  /** Empty once any money has been paid. */
+  equalSplits: EqualSplit[];
+};
+export type Payment = {
+  id: string;
+  bookingId: string;
+  purpose: PaymentPurpose;
+  payerName: string;
+  amountPaise: number;
+  walletDebitPaise: number;
+  method: PaymentMethod;
+  /** The method really used. */
+  settledMethod: string | null;
+  emiMonths: number | null;
+  providerRef: string;
+  status: "created" | "succeeded" | "failed" | "refunded";
+  createdAt: string;
+  checkoutUrl: string;
+};
+export type PaymentRequest = {
+  bookingId: string;
+  method: "upi" | "card" | "emi";
+  emiMonths?: 3 | 6 | 9;
+  walletDebitPaise?: number;
+  /** The charge on the screen; a different one is refused. */
+  expectedAmountPaise?: number;
+};
+export type PaymentOutcome = {
+  id: string;
+  bookingId: string;
+  purpose: PaymentPurpose;
+  payerName: string;
+  amountPaise: number;
+  walletDebitPaise: number;
+  method: PaymentMethod;
+  /** The method really used. */
+  settledMethod: string | null;
+  emiMonths: number | null;
+  providerRef: string;
+  status: "created" | "succeeded" | "failed" | "refunded";
+  createdAt: string;
+  checkoutUrl: string;
+  cashbackPaise: number;
+  refundedPaise: number;
+};
+export type RecordedMethod = "cash" | "bank_transfer" | "direct_upi";
+export type RecordedPayment = {
+  method: RecordedMethod;
+  amountPaise: number;
+  reference?: string;
+};
+export type SplitShare = {
+  id: string;
+  bookingId: string;
+  payerPhone: string;
+  amountPaise: number;
+  paymentId: string | null;
+  status: "open" | "paid" | "expired";
+  url: string;
+};
+export type SplitRequest = {
+  shares: {
+    payerPhone: string;
+    amountPaise: number;
+  }[];
+};
+export type CancellationQuote = {
+  paidPaise: number;
+  feePct: number;
+  feePaise: number;
+  /** Taken back from the traveller's wallet. */
+  rewardReversalPaise: number;
+  /** Rewards already spent, taken off the refund. */
+  rewardDeductionPaise: number;
+  refundPaise: number;
+};
+export type CancellingParty = "traveller" | "operator";
+export type CancellationRequest = {
+  cancelledBy?: CancellingParty;
+  reason?: string;
+  /** The refund on the screen; a different one is refused. */
+  expectedRefundPaise?: number;
+};
+export type RefundQueueItem = {
+  id: string;
+  createdAt: string;
+  refund: Refund;
+  bookingCode: string;
+  leadName: string;
+  packageTitle: string;
+  startDate: string;
+  paidPaise: number;
+};
+export type RefundQueue = "needs_action" | "processing" | "succeeded";
+export type RefundApproval = {
+  /** Replaces the policy's amount. */
+  amountPaise?: number;
+  reason?: string;
+};
+export type Rewards = {
+  walletPaise: number;
+  walletLimitPct: number;
+  referralCode: string;
+  referralRewardPaise: number;
+  /** 0 once a day has been missed. */
+  streakCount: number;
+  lastCheckinDate: string | null;
+  streakRewardDay: number;
+  streakRewardPaise: number;
+};
+export type WalletReason =
+  | "referral"
+  | "upi_cashback"
+  | "streak"
+  | "redeem"
+  | "redeem_reversal"
+  | "late_redeem"
+  | "cashback_reversal"
+  | "referral_reversal"
+  | "refund"
+  | "forfeit";
+export type WalletEntry = {
+  id: string;
+  userId: string;
+  amountPaise: number;
+  reason: WalletReason;
+  refId: string;
+  packageTitle: string | null;
+  createdAt: string;
+};
+export type PushRegistration = {
+  token: string;
+};
+export type WeatherSymbol =
+  | "clear_day"
+  | "clear_night"
+  | "partly_cloudy_day"
+  | "partly_cloudy_night"
+  | "cloudy"
+  | "fog"
+  | "rain"
+  | "snow"
+  | "thunderstorm";
+export type TownWeather = {
+  destinationId: string;
+  name: string;
+  tempC: number | null;
+  symbol: WeatherSymbol | null;
+  fetchedAt: string | null;
+};
+export type WeatherCredit = {
+  text: string;
+  url: string;
+  licenceName: string;
+  licenceUrl: string;
+};
+export type WeatherReport = {
+  items: TownWeather[];
+  nextCursor: string | null;
+  credit: WeatherCredit | null;
+};
+export type FlashDeal = {
+  id: string;
+  packageId: string;
+  packageTitle: string;
+  cover: Picture | null;
+  discountPct: number;
+  startsAt: string;
+  endsAt: string;
+  status: "scheduled" | "active" | "ended";
+  /** The list price. */
+  pricePerPersonPaise: number;
+  dealPricePerPersonPaise: number;
+};
+export type DealInput = {
+  packageId: string;
+  discountPct: number;
+  startsAt: string;
+  endsAt: string;
+};
+export type Reel = {
+  id: string;
+  videoId: string;
+  videoUrl: string;
+  cover: Picture | null;
+  /** The reel's cover, or else the package's. */
+  thumbUrl: string | null;
+  title: string;
+  caption: string;
+  packageId: string | null;
+  travelPackage: PackageSummary | null;
+  createdAt: string;
+};
+export type ReelInput = {
+  videoId: string;
+  coverImageId?: string | null;
+  title?: string;
+  caption: string;
+  packageId?: string | null;
+};
+export type ChatSummary = {
+  unreadCount: number;
+  lastSequenceNumber: number;
+};
+export type ReadReceipt = {
+  /** The newest message on the screen. */
+  sequenceNumber: number;
+};
+export type InboxEntry = {
+  userId: string;
+  travellerName: string;
+  isUnanswered: boolean;
+  unreadCount: number;
+  lastText: string;
+  lastSenderRole: "traveller" | "staff";
+  lastSentAt: string;
+};
+export type Inbox = {
+  items: InboxEntry[];
+  nextCursor: string | null;
+  unansweredCount: number;
+};
+export type ChatThread = {
+  unreadCount: number;
+  lastSequenceNumber: number;
+  isUnanswered: boolean;
+  traveller: Contact;
+  /** The traveller's 20 newest bookings. */
+  bookings: Booking[];
+};
+export type ReviewSummary = {
+  ratingAvg: number;
+  ratingCount: number;
+  /** Five entries, from 5 stars down to 1. */
+  distribution: {
+    rating: number;
+    count: number;
+  }[];
+  /** One of the user's completed bookings that has no review. */
+  reviewableBookingId: string | null;
+};
+export type Review = {
+  id: string;
+  packageId: string;
+  /** The first name and an initial. */
+  authorName: string;
+  /** `YYYY-MM` of the start date. */
+  tripMonth: string;
+  rating: number;
+  text: string;
+  status: "visible" | "hidden";
+  replyText: string | null;
+  repliedAt: string | null;
+  helpfulCount: number;
+  isMine: boolean;
+  isMarkedHelpful: boolean;
+  isReportedByMe: boolean;
+  createdAt: string;
+};
+export type OwnReview = {
+  id: string;
+  packageId: string;
+  /** The first name and an initial. */
+  authorName: string;
+  /** `YYYY-MM` of the start date. */
+  tripMonth: string;
+  rating: number;
+  text: string;
+  status: "visible" | "hidden";
+  replyText: string | null;
+  repliedAt: string | null;
+  helpfulCount: number;
+  isMine: boolean;
+  isMarkedHelpful: boolean;
+  isReportedByMe: boolean;
+  createdAt: string;
+  bookingId: string;
+  userId: string;
+};
+export type BookingReview = {
+  canReview: boolean;
+  review: OwnReview | null;
+};
+export type ReviewRequest = {
+  rating: number;
+  text: string;
+};
+export type ReportReason =
+  "offensive" | "spam" | "personal_information" | "irrelevant" | "other";
+export type ReportRequest = {
+  reason: ReportReason;
+};
+export type HiddenAuthor = {
+  id: string;
+  authorName: string;
+  createdAt: string;
+};
+export type HideAuthorRequest = {
+  reviewId: string;
+};
+export type StaffReview = {
+  id: string;
+  packageId: string;
+  /** The first name and an initial. */
+  authorName: string;
+  /** `YYYY-MM` of the start date. */
+  tripMonth: string;
+  rating: number;
+  text: string;
+  status: "visible" | "hidden";
+  replyText: string | null;
+  repliedAt: string | null;
+  helpfulCount: number;
+  isMine: boolean;
+  isMarkedHelpful: boolean;
+  isReportedByMe: boolean;
+  createdAt: string;
+  bookingId: string;
+  userId: string;
+  authorFullName: string;
+  packageTitle: string;
+  bookingCode: string;
+  openReportCount: number;
+  openReportReasons: ReportReason[];
+};
+export type ModerationQueue = {
+  items: StaffReview[];
+  nextCursor: string | null;
+  reportedCount: number;
+};
+export type ModerationRequest = {
+  action: "hide" | "restore" | "dismiss_reports";
+};
+export type ReplyRequest = {
+  text: string;
+};
+export type OpenBooking = {
+  id: string;
+  code: string;
+  packageTitle: string;
+  status: BookingStatus;
+  startDate: string;
+  endDate: string;
+  paidPaise: number;
+  duePaise: number;
+};
+export type DeletionPreview = {
+  canDelete: boolean;
+  /** Bookings with an open balance. */
+  blockingBookings: OpenBooking[];
+  isLastStaff: boolean;
+  /** Paid trips that have not ended. Unless the user cancels them, they stay with the operator. */
+  paidTrips: OpenBooking[];
+  /** The wallet balance. */
+  forfeitPaise: number;
+  /** The server has no token to revoke, so the user must remove the app in Apple's settings. */
+  needsManualAppleRevocation: boolean;
+  requestedAt: string | null;
+  /** For the pending request, or else for one made now. */
+  erasesAt: string;
+};
+export type WebDeletionRequest = {
+  id: string;
+  name: string;
+  email: string;
+  phone: string | null;
+  createdAt: string;
+};
+export type ScheduledDeparture = {
+  id: string;
+  packageId: string;
+  startDate: string;
+  endDate: string;
+  seatsTotal: number;
+  seatsBooked: number;
+  seatsLeft: number;
+  fixedGroup: boolean;
+  active: boolean;
+  packageTitle: string;
+  cover: Picture | null;
+  minAge: number | null;
+  maxAge: number | null;
+};
+export type TodaySummary = {
+  date: string;
+  /** Received in the last 7 days, before refunds and without wallet debits. */
+  collectedPaise: number;
+  /** Seven days, today last. */
+  collectedByDay: {
+    date: string;
+    amountPaise: number;
+  }[];
+  /** All open balances; an unpaid hold has none. */
+  duePaise: number;
+  overdueCount: number;
+  refundActionCount: number;
+  toConfirmCount: number;
+  leavingSoon: ScheduledDeparture[];
+};
+export type ManifestBooking = {
+  id: string;
+  code: string;
+  userId: string | null;
+  status: BookingStatus;
+  travellers: number;
+  travellerNames: string[];
+  travellerAges: number[] | null;
+  leadPhone: string;
+  totalPaise: number;
+  paidPaise: number;
+  duePaise: number;
+  nextStage: StaffStage | null;
+};
+export type Manifest = {
+  departure: ScheduledDeparture;
+  bookings: ManifestBooking[];
+  travellerCount: number;
+  paidPaise: number;
+  duePaise: number;
+};
+export type DepartureStageResult = {
+  changedCount: number;
+  skipped: {
+    bookingId: string;
+    code: string;
+    leadName: string;
+    /** Written for the user. */
+    reason: string;
+  }[];
+};
+export type DepartureStageChange = {
+  status: StaffStage;
+};
+export type ActivityEntry = {
+  id: string;
+  kind:
+    | "stage"
+    | "undo"
+    | "payment"
+    | "refund_approved"
+    | "refund_completed"
+    | "change";
+  /** Written for the user. */
+  description: string;
+  /** The reason or payment reference that was typed. */
+  note: string | null;
+  /** Null for an automatic change. */
+  actorName: string | null;
+  at: string;
+};
+export type BookingActivity = {
+  /** Newest first. */
+  items: ActivityEntry[];
+  /** Null when no stage change can be undone. */
+  undo: {
+    expectedStatus: BookingStatus;
+    previousStatus: BookingStatus;
+  } | null;
+};
+export type Advisory = {
+  id: string;
+  destinationId: string;
+  destinationName: string;
+  text: string;
+  startDate: string;
+  endDate: string;
+  isClosure: boolean;
+  createdAt: string;
+};
+export type Voucher = {
+  bookingId: string;
+  status: BookingStatus;
+  cover: Picture | null;
+  code: string;
+  departureId: string;
+  packageTitle: string;
+  startDate: string;
+  endDate: string;
+  travellerNames: string[];
+  totalPaise: number;
+  paidPaise: number;
+  duePaise: number;
+  balanceDueDate: string;
+  pickup: {
+    /** `HH:mm` in India time. */
+    time: string;
+    location: string;
+  } | null;
+  driver: {
+    name: string;
+    phone: string;
+  } | null;
+  vehicle: string | null;
+  stays: {
+    name: string;
+    address: string;
+    phone: string | null;
+  }[];
+  note: {
+    text: string;
+    updatedAt: string;
+  } | null;
+  itinerary: {
+    day: number;
+    title: string;
+    text: string;
+  }[];
+  operatorName: string;
+  helplinePhone: string | null;
+  advisories: Advisory[];
+  /** Opaque. It changes with the content, but not with `status` or `cover`. */
+  version: string;
+  /** Whether this session has acknowledged `version`. */
+  isAcknowledged: boolean;
+};
+export type VoucherAcknowledgement = {
+  version: string;
+};
+export type VoucherDetails = {
+  pickup: {
+    /** `HH:mm` in India time. */
+    time: string;
+    location: string;
+  } | null;
+  driver: {
+    name: string;
+    phone: string;
+  } | null;
+  vehicle: string | null;
+  stays: {
+    name: string;
+    address: string;
+    phone: string | null;
+  }[];
+  note: {
+    text: string;
+    updatedAt: string;
+  } | null;
+};
+export type VoucherInput = {
+  pickup?: {
+    time: string;
+    location: string;
+  } | null;
+  driver?: {
+    name: string;
+    phone: string;
+  } | null;
+  vehicle?: string;
+  stays?: {
+    name: string;
+    address?: string;
+    phone?: string | null;
+  }[];
+  note?: string;
+};
+export type VoucherOverride = {
+  departureDetails: VoucherDetails;
+  overrideDetails: VoucherDetails;
+};
+export type BookingAdvisories = {
+  advisories: Advisory[];
+  /** The traveller is to reschedule the booking, or cancel it with no fee. */
+  needsClosureChoice: boolean;
+};
+export type StaffAdvisory = {
+  id: string;
+  destinationId: string;
+  destinationName: string;
+  text: string;
+  startDate: string;
+  endDate: string;
+  isClosure: boolean;
+  createdAt: string;
+  liftedAt: string | null;
+  status: "current" | "ended" | "lifted";
+  pendingCount: number;
+  movedCount: number;
+  cancelledCount: number;
+  departedCount: number;
+};
+export type AdvisoryInput = {
+  destinationId: string;
+  startDate: string;
+  endDate: string;
+  text: string;
+  isClosure: boolean;
+};
+export type PackageClosureImpact = {
+  packageId: string;
+  packageTitle: string;
+  /** Active departures that have not started. */
+  departureCount: number;
+  /** Bookings that get the choice to move or cancel. */
+  bookingCount: number;
+  travellerCount: number;
+  /** Refundable if every booking is cancelled. */
+  paidPaise: number;
+  duePaise: number;
+  /** Unpaid seat holds, which the closure ends. */
+  holdCount: number;
+  onTripTravellerCount: number;
+};
+export type ClosurePreview = {
+  /** Active departures that have not started. */
+  departureCount: number;
+  /** Bookings that get the choice to move or cancel. */
+  bookingCount: number;
+  travellerCount: number;
+  /** Refundable if every booking is cancelled. */
+  paidPaise: number;
+  duePaise: number;
+  /** Unpaid seat holds, which the closure ends. */
+  holdCount: number;
+  onTripTravellerCount: number;
+  packages: PackageClosureImpact[];
+};
+export type ClosureAnswer = "pending" | "moved" | "cancelled" | "departed";
+export type ClosureBooking = {
+  id: string;
+  code: string;
+  userId: string | null;
+  leadName: string;
+  leadPhone: string;
+  travellers: number;
+  packageTitle: string;
+  departureId: string;
+  startDate: string;
+  /** The start date before any move. */
+  closedStartDate: string;
+  paidPaise: number;
+  answer: ClosureAnswer;
+};
+export type RescheduleCandidate = {
+  id: string;
+  packageId: string;
+  startDate: string;
+  endDate: string;
+  seatsTotal: number;
+  seatsBooked: number;
+  seatsLeft: number;
+  fixedGroup: boolean;
+  active: boolean;
+  balanceDueDate: string;
+};
+export type RescheduleOptions = {
+  /** The package's other open departures that have seats for the party. */
+  departures: RescheduleCandidate[];
+  /** The lowest cancellation fee after a move today. */
+  minimumFeePct: number;
+};
+export type RescheduleRequest = {
+  departureId: string;
+};
+export type Checklist = {
+  bookingId: string;
+  packageTitle: string;
+  startDate: string;
+  items: {
+    text: string;
+    isCompleted: boolean;
+  }[];
+  completedCount: number;
+};
+export type ChecklistItemUpdate = {
+  text: string;
+  isCompleted: boolean;
+};
+export type BookingReadiness = {
+  bookingId: string;
+  itemCount: number;
+  missingItems: string[];
+  /** The newest voucher that any of the traveller's phones has stored. */
+  voucherState: "latest" | "outdated" | "missing";
+};
+export type WaitlistEntry = {
+  departureId: string;
+  travellers: number;
+  packageId: string;
+  packageTitle: string;
+  cover: Picture | null;
+  startDate: string;
+  endDate: string;
+  seatsLeft: number;
+  isOnSale: boolean;
+  /** On sale now, with seats for the party. */
+  isBookable: boolean;
+  notifiedAt: string | null;
+};
+export type WaitlistRequest = {
+  travellers: number;
+};
+export const {
+  useCreatePackageMutation,
+  useUpdatePackageMutation,
+  useDeletePackageMutation,
+  useDuplicatePackageMutation,
+  useUpdateDestinationMutation,
+  useCreateDepartureMutation,
+  useCreateWeeklyDeparturesMutation,
+  useUpdateDepartureMutation,
+  useDeleteDepartureMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useUpdateMeMutation,
+  useRequestDeletionMutation,
+  useGrantStaffMutation,
+  useRevokeStaffMutation,
+  useUpdateOperatorMutation,
+  useUploadPictureMutation,
+  useUploadVideoMutation,
+  useCreateBookingMutation,
+  useCreateStaffBookingMutation,
+  useCorrectBookingMutation,
+  useChangeBookingStageMutation,
+  useUndoBookingStageMutation,
+  useCreatePaymentMutation,
+  useRecordPaymentMutation,
+  useCreateSplitSharesMutation,
+  useCreatePaymentLinkMutation,
+  useCancelBookingMutation,
+  useApproveRefundMutation,
+  useRetryRefundMutation,
+  useRecordManualReturnMutation,
+  useCreateCheckInMutation,
+  useRegisterPushTokenMutation,
+  useCreateDealMutation,
+  useUpdateDealMutation,
+  useEndDealMutation,
+  useCreateReelMutation,
+  useUpdateReelMutation,
+  useDeleteReelMutation,
+  useAddToWishlistMutation,
+  useRemoveFromWishlistMutation,
+  useMarkChatReadMutation,
+  useMarkStaffChatReadMutation,
+  useMarkStaffChatAnsweredMutation,
+  useCreateReviewMutation,
+  useMarkReviewHelpfulMutation,
+  useUnmarkReviewHelpfulMutation,
+  useReportReviewMutation,
+  useHideReviewAuthorMutation,
+  useUnhideReviewAuthorMutation,
+  useModerateReviewMutation,
+  useReplyToReviewMutation,
+  useDeleteReviewReplyMutation,
+  useWithdrawDeletionMutation,
+  useConfirmWebDeletionRequestMutation,
+  useDismissWebDeletionRequestMutation,
+  useChangeDepartureStageMutation,
+  useAcknowledgeVoucherMutation,
+  useSaveDepartureVoucherMutation,
+  useSaveVoucherOverrideMutation,
+  useCreateAdvisoryMutation,
+  useEditAdvisoryMutation,
+  useLiftAdvisoryMutation,
+  useRescheduleBookingMutation,
+  useUpdateChecklistItemMutation,
+  useJoinWaitlistMutation,
+  useLeaveWaitlistMutation,
+} = injectedRtkApi;

@@ -1,0 +1,31 @@
+import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
+import type { ErrorResponse } from './generatedApi';
+
+/** Every failed request, with a `message` that a screen can show as it is. */
+export type RequestFailure = ErrorResponse;
+
+export const UNREACHABLE_FAILURE: RequestFailure = {
+  code: 'unreachable',
+  message: "We can't reach Pamposh. Check your connection and try again.",
+};
+
+const UNEXPECTED_FAILURE: RequestFailure = {
+  code: 'unexpected',
+  message: 'Something went wrong. Please try again.',
+};
+
+function isRequestFailure(value: unknown): value is RequestFailure {
+  if (typeof value !== 'object' || value === null || value instanceof Error)
+    return false;
+  return 'code' in value && 'message' in value;
+}
+
+/** A body that is not the server's, such as a proxy's error page, counts as unreachable. */
+export function toRequestFailure(error: FetchBaseQueryError): RequestFailure {
+  return isRequestFailure(error.data) ? error.data : UNREACHABLE_FAILURE;
+}
+
+/** Narrows a mutation's `error`, or what its `unwrap()` throws. */
+export function getFailure(error: unknown): RequestFailure {
+  return isRequestFailure(error) ? error : UNEXPECTED_FAILURE;
+}

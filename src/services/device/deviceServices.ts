@@ -1,0 +1,40 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Share } from 'react-native';
+import type { Services } from '../services';
+import { isMapAvailable, NativePinMap } from './map/NativePinMap';
+import { nativeMediaService } from './media/nativeMediaService';
+import { NativeDatePicker } from './NativeDatePicker';
+
+const CHECKOUT_RETURN_URL = 'pamposh://checkout-return';
+
+/** The services that need a phone but no account with a provider. */
+export const deviceServices: Omit<
+  Services,
+  'apiBaseUrl' | 'SignInButtons' | 'push'
+> = {
+  async openCheckout(url) {
+    // An ephemeral session skips iOS's "wants to sign in" prompt.
+    await openAuthSessionAsync(url, CHECKOUT_RETURN_URL, {
+      preferEphemeralSession: true,
+    });
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  async shareFile({ url, headers, fileName, mimeType }) {
+    const file = await File.downloadFileAsync(
+      url,
+      new File(Paths.cache, fileName),
+      { headers, idempotent: true },
+    );
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  DatePicker: NativeDatePicker,
+  PinMap: isMapAvailable ? NativePinMap : undefined,
+  media: nativeMediaService,
+};

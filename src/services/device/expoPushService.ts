@@ -1,0 +1,65 @@
+import * as Notifications from 'expo-notifications';
+import type { PushPermission, PushService } from '../services';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android needs a channel before it grants permission or a token; iOS ignores it. */
+async function createChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync('default', {
+    name: 'Trip updates',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function toPushPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+function getTapUrl(
+  response: Notifications.NotificationResponse | null,
+): string | undefined {
+  const url = response?.notification.request.content.data?.url;
+  return typeof url === 'string' ? url : undefined;
+}
+
+export const expoPushService: PushService = {
+  getPermission: async () =>
+    toPushPermission(await Notifications.getPermissionsAsync()),
+
+  async requestPermission() {
+    await createChannel();
+    return toPushPermission(await Notifications.requestPermissionsAsync());
+  },
+
+  async getToken() {
+    await createChannel();
+    return (await Notifications.getExpoPushTokenAsync()).data;
+  },
+
+  getInitialUrl() {
+    const url = getTapUrl(Notifications.getLastNotificationResponse());
+    Notifications.clearLastNotificationResponse();
+    return url;
+  },
+
+  subscribeToTaps(listener) {
+    const subscription = Notifications.addNotificationResponseReceivedListener(
+      (response) => {
+        const url = getTapUrl(response);
+        if (url) listener(url);
+      },
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,82 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons';
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle,
+  AppleAuthenticationButtonType,
+} from 'expo-apple-authentication';
+import type { ReactNode } from 'react';
+import { Platform, Pressable, Text, View } from 'react-native';
+import { radii, sizes } from '../../../theme/metrics';
+import { createThemedStyles, useTheme } from '../../../theme/theme';
+import { typography } from '../../../theme/typography';
+import type { Credential, SignInButtonsProps } from '../../services';
+import { requestAppleCredential } from './appleCredential';
+import { requestGoogleCredential } from './googleCredential';
+
+export function ProviderSignInButtons({
+  disabled,
+  onCredential,
+  onError,
+}: SignInButtonsProps): ReactNode {
+  const { scheme, colors } = useTheme();
+  const styles = useStyles();
+
+  function startSignIn(
+    requestCredential: () => Promise<Credential | undefined>,
+  ): void {
+    if (disabled) return;
+    requestCredential().then(
+      (credential) => credential && onCredential(credential),
+      onError,
+    );
+  }
+
+  return (
+    <View style={[styles.buttons, disabled && styles.dimmed]}>
+      <Pressable
+        role="button"
+        aria-label="Continue with Google"
+        disabled={disabled}
+        onPress={() => startSignIn(requestGoogleCredential)}
+        style={({ pressed }) => [styles.googleButton, pressed && styles.dimmed]}
+      >
+        <Ionicons name="logo-google" size={20} color={colors.textPrimary} />
+        <Text style={styles.googleLabel}>Continue with Google</Text>
+      </Pressable>
+      {Platform.OS === 'ios' && (
+        <AppleAuthenticationButton
+          buttonType={AppleAuthenticationButtonType.CONTINUE}
+          buttonStyle={
+            scheme === 'dark'
+              ? AppleAuthenticationButtonStyle.WHITE
+              : AppleAuthenticationButtonStyle.BLACK
+          }
+          cornerRadius={radii.button}
+          onPress={() => startSignIn(requestAppleCredential)}
+          style={styles.appleButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  buttons: { gap: 12 },
+  dimmed: { opacity: 0.6 },
+  googleButton: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
+  },
+  googleLabel: {
+    ...typography.subheading,
+    flexShrink: 1,
+    color: colors.textPrimary,
+  },
+  appleButton: { height: sizes.button },
+}));

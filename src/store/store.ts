@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  combineSlices,
+  configureStore,
+  type Middleware,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  REMEMBER_REHYDRATED,
+  rememberEnhancer,
+  rememberReducer,
+} from 'redux-remember';
+import type { ApiSettings } from '../services/api/baseApi';
+import { api } from '../services/api/generatedApi';
+import { connectionSlice } from './connectionSlice';
+import { createSavedResponsesReducer } from './offline/savedResponses';
+import { serverClockSlice } from './serverClockSlice';
+import { isSessionEnd, sessionSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+import { toastSlice } from './toastSlice';
+
+const rootReducer = combineSlices(
+  api,
+  sessionSlice,
+  settingsSlice,
+  connectionSlice,
+  serverClockSlice,
+  toastSlice,
+  {
+    savedCatalogue: createSavedResponsesReducer('savedCatalogue'),
+    savedAccount: createSavedResponsesReducer('savedAccount'),
+    isRehydrated: (state: boolean = false, action: UnknownAction) =>
+      state || action.type === REMEMBER_REHYDRATED,
+  },
+);
+
+export type AppState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<AppState, ApiSettings, UnknownAction>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
+const PERSISTED_KEYS: (keyof AppState)[] = [
+  'session',
+  'settings',
+  'serverClock',
+  'savedCatalogue',
+  'savedAccount',
+];
+
+/** Also aborts the requests in flight, whose responses belong to the old session. */
+const resetCacheOnSessionEnd: Middleware =
+  ({ dispatch }) =>
+  (next) =>
+  (action) => {
+    const result = next(action);
+    if (isSessionEnd(action)) dispatch(api.util.resetApiState());
+    return result;
+  };
+
+export function createAppStore({ apiBaseUrl }: ApiSettings): AppStore {
+  return configureStore({
+    reducer: rememberReducer(rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { apiBaseUrl } },
+        // Both development checks walk the whole offline set on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware, resetCacheOnSessionEnd),
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }).concat(
+        rememberEnhancer(AsyncStorage, PERSISTED_KEYS, { prefix: 'pamposh.' }),
+      ),
+  });
+}
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<AppState>();

@@ -1,0 +1,34 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import type { TextStyle } from 'react-native';
+
+// Each weight is a family of its own, because Android does not derive weights.
+export const fontSources = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Poppins_600SemiBold,
+};
+
+function defineTextStyle(
+  fontFamily: keyof typeof fontSources,
+  fontSize: number,
+  lineHeight: number,
+): TextStyle {
+  return { fontFamily, fontSize, lineHeight };
+}
+
+export const typography = {
+  display: defineTextStyle('Poppins_600SemiBold', 36, 46),
+  hero: defineTextStyle('Poppins_600SemiBold', 28, 36),
+  title: defineTextStyle('Poppins_600SemiBold', 24, 32),
+  heading: defineTextStyle('Poppins_600SemiBold', 18, 24),
+  subheading: defineTextStyle('Poppins_600SemiBold', 16, 22),
+  bodyLarge: defineTextStyle('Inter_400Regular', 16, 24),
+  body: defineTextStyle('Inter_400Regular', 14, 20),
+  bodyStrong: defineTextStyle('Inter_600SemiBold', 14, 20),
+  caption: defineTextStyle('Inter_400Regular', 12, 16),
+  captionStrong: defineTextStyle('Inter_600SemiBold', 12, 16),
+};
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,67 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+
+/** A `YYYY-MM-DD` date in India time. Two of them compare as strings. */
+export type CalendarDate = string;
+
+// Hermes on iOS has rejected the zone name Asia/Kolkata.
+export const INDIA_OFFSET = '+05:30';
+const CALENDAR_DATE_PATTERN = 'yyyy-MM-dd';
+
+/** Formats an instant in India time, by default as `2 Mar, 9:41 am`. */
+export function formatInstant(
+  instant: string | number,
+  pattern = 'd MMM, h:mm aaa',
+): string {
+  return format(toZonedTime(instant, INDIA_OFFSET), pattern);
+}
+
+export function toIndiaDate(instant: string | number): CalendarDate {
+  return formatInstant(instant, CALENDAR_DATE_PATTERN);
+}
+
+/** By default, `Sat 10 Apr`. The result does not depend on the phone's time zone. */
+export function formatDate(date: CalendarDate, pattern = 'EEE d MMM'): string {
+  return format(parseISO(date), pattern);
+}
+
+/** `10–13 Apr`, or `28 Apr – 3 May` across months. */
+export function formatDateRange(
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+  { withYear = false } = {},
+): string {
+  const end = formatDate(endDate, withYear ? 'd MMM yyyy' : 'd MMM');
+  if (startDate === endDate) return end;
+  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  return isSameMonth
+    ? `${formatDate(startDate, 'd')}–${end}`
+    : `${formatDate(startDate, 'd MMM')} – ${end}`;
+}
+
+export function addCalendarDays(
+  date: CalendarDate,
+  days: number,
+): CalendarDate {
+  return format(addDays(parseISO(date), days), CALENDAR_DATE_PATTERN);
+}
+
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+/** `11:24`, `05:42:18`, or `2d 05:42:18`. */
+export function formatCountdown(totalSeconds: number): string {
+  const days = Math.floor(totalSeconds / 86_400);
+  const time = new Date(totalSeconds * 1000).toISOString().slice(11, 19);
+  if (days > 0) return `${days}d ${time}`;
+  return totalSeconds >= 3600 ? time : time.slice(3);
+}
+
+/** Formats `HH:mm` as `10:30 am`. */
+export function formatTimeOfDay(time: string): string {
+  return format(parseISO(`2000-01-01T${time}`), 'h:mm aaa');
+}

@@ -1,0 +1,22 @@
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function getFirstName(fullName: string): string {
+  return fullName.trim().replace(/\s.*/, '');
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(
+  ...parts: (string | null | undefined | false)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function validateName(text: string): true | string {
+  return text.trim() !== '' || 'Enter a name.';
+}
