@@ -1,0 +1,88 @@
+import type { InitialState } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Toast } from './components/feedback/Toast';
+import { useAppliedTheme } from './hooks/useAppliedTheme';
+import { useOfflineSync } from './hooks/useOfflineSync';
+import { usePushRegistration } from './hooks/usePushRegistration';
+import { SendEventContext } from './hooks/useSendEvent';
+import { RootNavigator } from './navigation/RootNavigator';
+import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
+import { ServicesContext, type Services } from './services/services';
+import { createLiveUpdates, type LiveUpdates } from './store/liveUpdates';
+import { createAppStore, useAppSelector } from './store/store';
+import { ThemeContext } from './theme/theme';
+import { fontSources } from './theme/typography';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps {
+  services: Services;
+  initialNavigationState?: InitialState;
+}
+
+export function App({ services, initialNavigationState }: AppProps): ReactNode {
+  const [store] = useState(() => createAppStore(services));
+  const [liveUpdates] = useState(() =>
+    createLiveUpdates(store, services.apiBaseUrl),
+  );
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <Provider store={store}>
+              <StartupGate>
+                <StartedApp liveUpdates={liveUpdates}>
+                  <RootNavigator initialState={initialNavigationState} />
+                </StartedApp>
+              </StartupGate>
+            </Provider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Keeps the splash screen up, so the first frame has the saved session and theme. */
+function StartupGate({ children }: { children: ReactNode }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  const isRehydrated = useAppSelector((state) => state.isRehydrated);
+  return isRehydrated && (areFontsLoaded || fontError) ? children : null;
+}
+
+function StartedApp({
+  liveUpdates,
+  children,
+}: {
+  liveUpdates: LiveUpdates;
+  children: ReactNode;
+}): ReactNode {
+  const theme = useAppliedTheme();
+  useOfflineSync();
+  usePushRegistration();
+  useEffect(() => liveUpdates.start(), [liveUpdates]);
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <ThemeContext value={theme}>
+      <SendEventContext value={liveUpdates.sendEvent}>
+        {/* Every screen starts with a dark header or a picture. */}
+        <StatusBar style="light" />
+        <ErrorBoundary FallbackComponent={RecoveryScreen}>
+          {children}
+        </ErrorBoundary>
+        <Toast />
+      </SendEventContext>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import type { Booking } from '../../services/api/generatedApi';
+import { formatDate } from '../../utils/dates';
+import { formatRupees } from '../../utils/money';
+import { ProgressBar } from '../content/ProgressBar';
+import { Text } from '../content/Text';
+import { Card } from '../layout/Card';
+import { Column, Row } from '../layout/Flex';
+
+function describeNextAmount(booking: Booking): {
+  label: string;
+  amountPaise: number;
+} {
+  if (booking.status === 'pending_payment') {
+    return {
+      label: 'Advance due now',
+      amountPaise: booking.advancePaise - booking.paidPaise,
+    };
+  }
+  if (booking.duePaise === 0)
+    return { label: 'Trip total', amountPaise: booking.totalPaise };
+  return {
+    label: `Due ${formatDate(booking.balanceDueDate)}`,
+    amountPaise: booking.duePaise,
+  };
+}
+
+export function AmountsCard({ booking }: { booking: Booking }): ReactNode {
+  const { label, amountPaise } = describeNextAmount(booking);
+  const paid = formatRupees(booking.paidPaise);
+  const next = formatRupees(amountPaise);
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Column accessible aria-label={`Paid: ${paid}`}>
+          <Text variant="caption" color="textSecondary">
+            Paid
+          </Text>
+          <Text variant="heading" color="primary">
+            {paid}
+          </Text>
+        </Column>
+        <Column accessible aria-label={`${label}: ${next}`} align="flex-end">
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          <Text variant="heading">{next}</Text>
+        </Column>
+      </Row>
+      <ProgressBar
+        label="Share of the total paid"
+        value={booking.paidPaise}
+        max={booking.totalPaise}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,146 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type {
+  MethodOffers,
+  PaymentRequest,
+} from '../../services/api/generatedApi';
+import { formatRupees } from '../../utils/money';
+import type { IconName } from '../content/Icon';
+import { IconCircle } from '../content/IconCircle';
+import { Text } from '../content/Text';
+import { Chip } from '../controls/Chip';
+import { OptionRow } from '../controls/OptionRow';
+import { RowGroup } from '../layout/Card';
+import { Column, Row } from '../layout/Flex';
+import { Section } from '../layout/Section';
+
+export type PaymentChoice =
+  Pick<PaymentRequest, 'method' | 'emiMonths'> | { method: 'split' };
+
+interface MethodOption {
+  choice: PaymentChoice;
+  icon: IconName;
+  title: string;
+  description: string;
+  unavailableReason?: string | null;
+}
+
+function listMethodOptions(offers: MethodOffers): MethodOption[] {
+  return [
+    {
+      choice: { method: 'upi' },
+      icon: 'flash-outline',
+      title: 'UPI',
+      description: `Get ${formatRupees(offers.upiCashbackPaise)} cashback`,
+      unavailableReason: offers.upiUnavailableReason,
+    },
+    {
+      choice: { method: 'card' },
+      icon: 'card-outline',
+      title: 'Card',
+      description: 'Credit or debit',
+    },
+    {
+      choice: { method: 'emi', emiMonths: 3 },
+      icon: 'calendar-outline',
+      title: 'EMI',
+      description: '3, 6 or 9 months on your card',
+      unavailableReason: offers.emiUnavailableReason,
+    },
+    {
+      choice: { method: 'split' },
+      icon: 'people-outline',
+      title: 'Split with friends',
+      description: 'Each person pays by their own link',
+    },
+  ];
+}
+
+/** Falls back to a card when the amount rules out the chosen method. */
+export function resolvePaymentChoice(
+  choice: PaymentChoice,
+  offers: MethodOffers,
+): PaymentChoice {
+  const option = listMethodOptions(offers).find(
+    (candidate) => candidate.choice.method === choice.method,
+  );
+  return option?.unavailableReason ? { method: 'card' } : choice;
+}
+
+interface PaymentMethodPickerProps {
+  offers: MethodOffers;
+  canSplit: boolean;
+  choice: PaymentChoice;
+  onChange: (choice: PaymentChoice) => void;
+}
+
+export function PaymentMethodPicker({
+  offers,
+  canSplit,
+  choice,
+  onChange,
+}: PaymentMethodPickerProps): ReactNode {
+  const options = listMethodOptions(offers).filter(
+    (option) => canSplit || option.choice.method !== 'split',
+  );
+  return (
+    <Section title="Pay with">
+      <RowGroup>
+        {options.map(
+          ({
+            choice: optionChoice,
+            icon,
+            title,
+            description,
+            unavailableReason,
+          }) => (
+            <Column key={title}>
+              <OptionRow
+                leading={
+                  <IconCircle
+                    icon={icon}
+                    tone={unavailableReason ? 'neutral' : 'success'}
+                  />
+                }
+                title={title}
+                subtitle={unavailableReason ?? description}
+                subtitleColor={
+                  optionChoice.method === 'upi' && !unavailableReason
+                    ? 'primary'
+                    : undefined
+                }
+                selected={optionChoice.method === choice.method}
+                disabled={Boolean(unavailableReason)}
+                onPress={() => onChange(optionChoice)}
+              />
+              {optionChoice.method === 'emi' && choice.method === 'emi' && (
+                <Column style={styles.plans}>
+                  <Row wrap gap={0} style={styles.planChips}>
+                    {offers.emiPlans.map(({ months, monthlyPaise }) => (
+                      <Chip
+                        key={months}
+                        label={`${months} × ${formatRupees(monthlyPaise)}`}
+                        selected={months === choice.emiMonths}
+                        onPress={() =>
+                          onChange({ method: 'emi', emiMonths: months })
+                        }
+                      />
+                    ))}
+                  </Row>
+                  <Text variant="caption" color="textSecondary">
+                    {"Monthly amounts, before your bank's interest."}
+                  </Text>
+                </Column>
+              )}
+            </Column>
+          ),
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: 4, paddingHorizontal: 14, paddingBottom: 12 },
+  planChips: { columnGap: 8 },
+});

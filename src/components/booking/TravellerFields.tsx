@@ -1,0 +1,148 @@
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type {
+  BookingRequest,
+  TravelPackage,
+} from '../../services/api/generatedApi';
+import { Notice } from '../feedback/Notice';
+import { mobilePhoneField, nameField } from '../forms/fieldPresets';
+import { FormTextField } from '../forms/FormTextField';
+import { Card } from '../layout/Card';
+import { Column, Row } from '../layout/Flex';
+
+export const MAX_TRAVELLERS = 10;
+
+export interface TravellerValues {
+  travellerNames: string[];
+  travellerAges: string[];
+  leadPhone: string;
+}
+
+type AgeLimits = Pick<TravelPackage, 'minAge' | 'maxAge'>;
+
+/** A value for every possible traveller, so that a smaller party loses no typed text. */
+export function buildTravellerValues(
+  leadName = '',
+  leadPhone = '',
+): TravellerValues {
+  return {
+    travellerNames: [leadName, ...Array<string>(MAX_TRAVELLERS - 1).fill('')],
+    travellerAges: Array<string>(MAX_TRAVELLERS).fill(''),
+    leadPhone,
+  };
+}
+
+/** Undefined for a package without age limits. */
+export function describeAgeLimits({
+  minAge,
+  maxAge,
+}: AgeLimits): string | undefined {
+  if (minAge === null) return maxAge === null ? undefined : `up to ${maxAge}`;
+  return maxAge === null ? `${minAge} and over` : `${minAge} to ${maxAge}`;
+}
+
+export function toTravellerRequest(
+  values: TravellerValues,
+  travellers: number,
+  limits: AgeLimits,
+): Omit<BookingRequest, 'departureId'> {
+  return {
+    travellers,
+    travellerNames: values.travellerNames.slice(0, travellers),
+    travellerAges: describeAgeLimits(limits)
+      ? values.travellerAges.slice(0, travellers).map(Number)
+      : undefined,
+    leadPhone: values.leadPhone,
+  };
+}
+
+function validateAge(text: string, limits: AgeLimits): true | string {
+  if (!/^\d{1,3}$/.test(text.trim())) return 'Enter an age.';
+  const age = Number(text);
+  const isAllowed =
+    age >= (limits.minAge ?? 0) && age <= (limits.maxAge ?? Infinity);
+  return isAllowed || `Only ages ${describeAgeLimits(limits)}.`;
+}
+
+interface TravellerFieldsProps {
+  travellers: number;
+  ageLimits: AgeLimits;
+}
+
+/** Needs a FormProvider whose values include TravellerValues. */
+export function TravellerFields({
+  travellers,
+  ageLimits,
+}: TravellerFieldsProps): ReactNode {
+  const { control } = useFormContext<TravellerValues>();
+  const ageRange = describeAgeLimits(ageLimits);
+  return (
+    <>
+      {ageRange && (
+        <Notice
+          tone="warning"
+          message={`This trip is for ages ${ageRange}. Enter each age on the day it starts.`}
+        />
+      )}
+      <Card>
+        <TravellerRow index={0} ageLimits={ageLimits} />
+        <FormTextField
+          {...mobilePhoneField}
+          control={control}
+          name="leadPhone"
+          label="Mobile number"
+          autoComplete="tel"
+          hint="The driver calls this number on arrival."
+        />
+      </Card>
+      {travellers > 1 && (
+        <Card>
+          {Array.from({ length: travellers - 1 }, (_, index) => (
+            <TravellerRow key={index} index={index + 1} ageLimits={ageLimits} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
+
+function TravellerRow({
+  index,
+  ageLimits,
+}: {
+  index: number;
+  ageLimits: AgeLimits;
+}): ReactNode {
+  const { control } = useFormContext<TravellerValues>();
+  const label = index === 0 ? 'Lead traveller' : `Traveller ${index + 1}`;
+  return (
+    <Row gap={12} align="flex-start">
+      <Column grow>
+        <FormTextField
+          {...nameField}
+          control={control}
+          name={`travellerNames.${index}`}
+          label={label}
+          placeholder="Name as on ID"
+          autoComplete={index === 0 ? 'name' : 'off'}
+        />
+      </Column>
+      {describeAgeLimits(ageLimits) && (
+        <View style={styles.age}>
+          <FormTextField
+            control={control}
+            name={`travellerAges.${index}`}
+            rules={{ validate: (text) => validateAge(text, ageLimits) }}
+            label="Age"
+            aria-label={`${label}'s age`}
+            inputMode="numeric"
+            maxLength={3}
+          />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ age: { width: '26%' } });

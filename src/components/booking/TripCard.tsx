@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import type { Booking } from '../../services/api/generatedApi';
+import { formatDateRange } from '../../utils/dates';
+import { formatRupees } from '../../utils/money';
+import { formatCount, joinDetails } from '../../utils/text';
+import { MediaCard } from '../content/MediaCard';
+import { Text } from '../content/Text';
+import { Row } from '../layout/Flex';
+import { hasOpenBalance } from './bookingStatus';
+import { BookingStatusBadge } from './BookingStatusBadge';
+import { HoldCountdown } from './HoldCountdown';
+
+export function TripCard({
+  booking,
+  onPress,
+}: {
+  booking: Booking;
+  onPress?: () => void;
+}): ReactNode {
+  const dates = formatDateRange(booking.startDate, booking.endDate, {
+    withYear: true,
+  });
+  return (
+    <MediaCard
+      picture={booking.cover}
+      title={booking.packageTitle}
+      subtitle={joinDetails(
+        dates,
+        formatCount(booking.travellers, 'traveller'),
+      )}
+      onPress={onPress}
+    >
+      <Row wrap gap={6} justify="space-between">
+        {booking.status === 'pending_payment' ? (
+          <HoldCountdown booking={booking} />
+        ) : (
+          <BookingStatusBadge booking={booking} />
+        )}
+        {hasOpenBalance(booking) && (
+          <Text variant="captionStrong">{`${formatRupees(booking.duePaise)} due`}</Text>
+        )}
+      </Row>
+    </MediaCard>
+  );
+}

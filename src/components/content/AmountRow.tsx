@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { radii } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { formatRupees } from '../../utils/money';
+import { Row } from '../layout/Flex';
+import { Text } from './Text';
+
+interface AmountRowProps {
+  label: string;
+  amountPaise: number;
+  highlighted?: boolean;
+}
+
+export function AmountRow({
+  label,
+  amountPaise,
+  highlighted,
+}: AmountRowProps): ReactNode {
+  const styles = useStyles();
+  const amount = formatRupees(amountPaise);
+  return (
+    <Row
+      accessible
+      aria-label={`${label}: ${amount}`}
+      gap={12}
+      style={highlighted && styles.highlighted}
+    >
+      <Text
+        grow
+        variant={highlighted ? 'bodyStrong' : 'body'}
+        color={highlighted ? 'textPrimary' : 'textSecondary'}
+      >
+        {label}
+      </Text>
+      <Text
+        variant={highlighted ? 'heading' : 'bodyStrong'}
+        color={highlighted ? 'primary' : 'textPrimary'}
+      >
+        {amount}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  highlighted: {
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    paddingVertical: 10,
+    borderRadius: radii.field,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

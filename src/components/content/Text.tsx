@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { useTheme } from '../../theme/theme';
+import { typography, type TextVariant } from '../../theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the free space of a row. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  align = 'left',
+  grow,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        grow ? styles.grow : styles.shrink,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});

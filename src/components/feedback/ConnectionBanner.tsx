@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../store/store';
+import { spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Row } from '../layout/Flex';
+
+export function ConnectionBanner({
+  isAboveTabBar,
+}: {
+  isAboveTabBar?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const { isOnline, isServerReachable } = useAppSelector(
+    (state) => state.connection,
+  );
+  if (isOnline && isServerReachable) return null;
+
+  return (
+    <Row style={[styles.banner, isAboveTabBar && styles.aboveTabBar]}>
+      <Icon name="cloud-offline-outline" size={20} color="warning" />
+      <Text aria-live="polite" variant="bodyStrong" color="warning">
+        {isOnline
+          ? "Can't reach Pamposh. Showing saved trips."
+          : "You're offline. Showing saved trips."}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.screen,
+    paddingVertical: 10,
+    backgroundColor: colors.warningContainer,
+  },
+  // Clears the raised centre tab.
+  aboveTabBar: { paddingBottom: 26 },
+}));

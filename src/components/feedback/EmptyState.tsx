@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import type { IconName } from '../content/Icon';
+import { IconCircle } from '../content/IconCircle';
+import { Text } from '../content/Text';
+import { Button, type ButtonProps } from '../controls/Button';
+import { Column } from '../layout/Flex';
+import { PictureFan } from './PictureFan';
+
+interface EmptyStateProps {
+  icon: IconName;
+  /** Shows the icon in a circle of this tone, in place of the pictures. */
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  children?: ReactNode;
+}
+
+/** A whole-screen message: nothing to show, a failure or a result. */
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactNode {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
+      <Column align="center" style={styles.figure}>
+        {tone ? (
+          <IconCircle icon={icon} tone={tone} size={104} />
+        ) : (
+          <PictureFan icon={icon} />
+        )}
+      </Column>
+      <Text role="heading" aria-live="polite" variant="title" align="center">
+        {title}
+      </Text>
+      <Text
+        variant="bodyLarge"
+        color="textSecondary"
+        align="center"
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && <Button {...action} />}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    gap: 12,
+    paddingHorizontal: 28,
+    paddingTop: 56,
+    paddingBottom: 24,
+  },
+  figure: { marginBottom: 8 },
+  message: { marginBottom: 8 },
+});

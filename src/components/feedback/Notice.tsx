@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { TONES, type Tone } from '../../theme/colors';
+import { radii } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { Icon, type IconName } from '../content/Icon';
+import { Text } from '../content/Text';
+import { TextButton } from '../controls/TextButton';
+import { Column, Row } from '../layout/Flex';
+
+export interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon = 'information-circle-outline',
+  action,
+  children,
+}: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <Row
+      align="flex-start"
+      gap={10}
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} size={20} color={foreground} />
+      <Column grow gap={4} align="flex-start">
+        {title ? <Text variant="bodyStrong">{title}</Text> : null}
+        <Text role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
+          {message}
+        </Text>
+        {children}
+        {action && (
+          <TextButton
+            {...action}
+            color={tone === 'neutral' ? 'primary' : foreground}
+          />
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+interface FailureNoticeProps {
+  failure: { message: string } | undefined;
+  onRetry?: () => void;
+}
+
+/** Renders nothing without a failure. */
+export function FailureNotice({
+  failure,
+  onRetry,
+}: FailureNoticeProps): ReactNode {
+  if (!failure) return null;
+  return (
+    <Notice
+      tone="error"
+      icon="alert-circle-outline"
+      message={failure.message}
+      action={onRetry && { label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: 14, borderRadius: radii.button },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import gardenPicture from '../../../assets/pictures/garden.webp';
+import glacierPicture from '../../../assets/pictures/glacier.webp';
+import riverPicture from '../../../assets/pictures/river.webp';
+import { radii } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { Icon, type IconName } from '../content/Icon';
+import { Photo } from '../content/Photo';
+
+const SHADOW = '0 4px 12px rgba(15, 23, 42, 0.18)';
+
+export function PictureFan({ icon }: { icon: IconName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.fan}>
+      <Photo source={glacierPicture} style={[styles.picture, styles.left]} />
+      <Photo source={gardenPicture} style={[styles.picture, styles.right]} />
+      <Photo source={riverPicture} style={styles.picture} />
+      <View style={styles.symbol}>
+        <Icon name={icon} color={icon === 'heart' ? 'heart' : 'primary'} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  fan: { width: 260, height: 168, alignItems: 'center' },
+  picture: {
+    position: 'absolute',
+    width: 110,
+    height: 140,
+    borderRadius: radii.card,
+    borderWidth: 4,
+    borderColor: colors.surface,
+    boxShadow: SHADOW,
+  },
+  left: { left: 8, top: 18, transform: [{ rotate: '-10deg' }] },
+  right: { right: 8, top: 18, transform: [{ rotate: '10deg' }] },
+  symbol: {
+    position: 'absolute',
+    bottom: 4,
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOW,
+  },
+}));

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { radii, sizes } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { Icon } from '../content/Icon';
+import { IconButton } from '../controls/IconButton';
+import { Row } from '../layout/Flex';
+import { BareInput, type BareInputProps } from './BareInput';
+
+interface SearchFieldProps extends BareInputProps {
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  trailing?: ReactNode;
+}
+
+export function SearchField({
+  trailing,
+  ...inputProps
+}: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap={0} style={styles.field}>
+      <Icon name="search" size={20} color="primary" />
+      <BareInput
+        role="searchbox"
+        aria-label={inputProps.placeholder}
+        enterKeyHint="search"
+        autoCorrect={false}
+        maxLength={80}
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          variant="plain"
+          iconColor="textSecondary"
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    minHeight: sizes.field,
+    paddingLeft: 16,
+    paddingRight: 4,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

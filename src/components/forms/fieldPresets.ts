@@ -1,0 +1,24 @@
+import { validateRupees } from '../../utils/money';
+import { validateMobilePhone } from '../../utils/phoneNumbers';
+import { validateName } from '../../utils/text';
+
+// The keyboard and the rule of each kind of input: <FormTextField {...nameField} />.
+
+export const nameField = {
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  maxLength: 80,
+  rules: { validate: validateName },
+} as const;
+
+export const mobilePhoneField = {
+  inputMode: 'tel',
+  placeholder: '98765 43210',
+  rules: { validate: validateMobilePhone },
+} as const;
+
+export const rupeeField = {
+  inputMode: 'decimal',
+  prefix: '₹',
+  rules: { validate: validateRupees },
+} as const;

@@ -1,0 +1,23 @@
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import type { RequestFailure } from '../../services/api/requestFailure';
+
+/**
+ * Puts the server's messages at the form's fields of the same path, or of the path
+ * in `formPaths`. Returns the paths of the fields that received a message.
+ */
+export function showFieldErrors<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  failure: RequestFailure,
+  formPaths: Record<string, FieldPath<Values>> = {},
+): FieldPath<Values>[] {
+  const shownPaths: FieldPath<Values>[] = [];
+  for (const [serverPath, message] of Object.entries(
+    failure.fieldErrors ?? {},
+  )) {
+    const path = formPaths[serverPath] ?? (serverPath as FieldPath<Values>);
+    if (form.getValues(path) === undefined) continue;
+    form.setError(path, { message }, { shouldFocus: shownPaths.length === 0 });
+    shownPaths.push(path);
+  }
+  return shownPaths;
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import type { Query } from '../../hooks/useQuery';
+import { QueryView } from '../feedback/QueryView';
+import { Header } from './Header';
+import { Screen } from './Screen';
+
+interface QueryScreenProps<Data> {
+  query: Query<Data>;
+  title: string;
+  onBack: () => void;
+  skeletonHeights: number[];
+  /** Renders the whole screen, once there is data. */
+  children: (data: Data) => ReactNode;
+}
+
+/** For a screen whose header, footer or form needs the data: covers the wait for it. */
+export function QueryScreen<Data>({
+  query,
+  title,
+  onBack,
+  skeletonHeights,
+  children,
+}: QueryScreenProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <Screen header={<Header title={title} onBack={onBack} />}>
+      <QueryView query={query} skeletonHeights={skeletonHeights}>
+        {children}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { ConnectionBanner } from '../feedback/ConnectionBanner';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Fixed below the content, and above the keyboard when that is open. */
+  footer?: ReactNode;
+  /** On a tab, the tab bar already clears the home indicator. */
+  isTab?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  isTab,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      {header}
+      <View style={styles.content}>{children}</View>
+      <ConnectionBanner isAboveTabBar={isTab} />
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View
+        style={[{ height: bottomInset }, Boolean(footer) && styles.footerInset]}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  footerInset: { backgroundColor: colors.surface },
+}));

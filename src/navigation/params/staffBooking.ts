@@ -1,0 +1,4 @@
+export type StaffTabParams = {
+  Bookings: undefined;
+  More: undefined;
+};

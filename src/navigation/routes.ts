@@ -1,0 +1,48 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { BookingParams } from './params/booking';
+import type { DiscoveryParams, TravellerTabParams } from './params/discovery';
+import type { StaffTabParams } from './params/staffBooking';
+
+export type TabParams = TravellerTabParams & StaffTabParams;
+
+export type StackParams = DiscoveryParams &
+  BookingParams & {
+    Main: NavigatorScreenParams<TabParams> | undefined;
+    SignIn: undefined;
+  };
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  ScreenProps<'Main'>
+>;
+
+export type ScreenAccess = 'public' | 'user' | 'staff';
+
+export interface ScreenDefinition<Props> {
+  component: ComponentType<Props>;
+  access: ScreenAccess;
+  /** The `pamposh://` link that opens the screen. */
+  path?: string;
+}
+
+/** One definition for each route of a parameter list. */
+export type ScreenDefinitions<Params> = {
+  [Name in keyof Params & keyof StackParams]: ScreenDefinition<
+    ScreenProps<Name>
+  >;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

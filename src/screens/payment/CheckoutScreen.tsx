@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { isReceived } from '../../components/booking/paymentLabels';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { useBookingQuery } from '../../hooks/useBookingQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { formatRupees } from '../../utils/money';
+import { PaymentFailure } from './PaymentFailure';
+import { PaymentSuccess } from './PaymentSuccess';
+import { PaymentWait } from './PaymentWait';
+import { usePaymentAttempt } from './usePaymentAttempt';
+
+const RETRYABLE_CODES = [
+  'unreachable',
+  'unavailable',
+  'internal_error',
+  'rate_limited',
+];
+
+export function CheckoutScreen({
+  navigation,
+  route,
+}: ScreenProps<'Checkout'>): ReactNode {
+  const { bookingId } = route.params;
+  const { data: booking } = useBookingQuery(bookingId);
+  const { payment, outcome, startFailure, startNewAttempt, reopenPaymentPage } =
+    usePaymentAttempt(route.params);
+
+  const openTracker = (): void => navigation.popTo('Tracker', { bookingId });
+  const failureProps = {
+    booking,
+    onChangeMethod: () => navigation.replace('PaymentOptions', { bookingId }),
+    onOpenTracker: openTracker,
+  };
+
+  function renderState(): ReactNode {
+    if (startFailure) {
+      return (
+        <PaymentFailure
+          {...failureProps}
+          title="Payment didn't start"
+          message={startFailure.message}
+          onRetry={
+            RETRYABLE_CODES.includes(startFailure.code)
+              ? startNewAttempt
+              : undefined
+          }
+        />
+      );
+    }
+    if (outcome?.status === 'failed') {
+      return (
+        <PaymentFailure
+          {...failureProps}
+          title="Payment didn't go through"
+          message={`Your bank didn't confirm the ${formatRupees(outcome.amountPaise)} payment. If money left your account, we count it or return it.`}
+          purpose={outcome.purpose}
+          onRetry={startNewAttempt}
+        />
+      );
+    }
+    if (outcome && isReceived(outcome))
+      return <PaymentSuccess outcome={outcome} onContinue={openTracker} />;
+    return (
+      <PaymentWait
+        key={payment?.id}
+        booking={booking}
+        onReopen={reopenPaymentPage}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<Header title="Payment" onBack={navigation.goBack} />}>
+      {renderState()}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { use, type ReactNode } from 'react';
+import { PendingActionContext } from '../../hooks/useSignInGate';
+import type { ScreenProps } from '../../navigation/routes';
+import { SignInView } from './SignInView';
+
+/** Opened by an action that needs an account, which continues afterwards. */
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const pendingActionRef = use(PendingActionContext);
+
+  function continuePendingAction(): void {
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
+    pendingActionRef.current?.();
+  }
+
+  return (
+    <SignInView
+      skipLabel="Not now"
+      onSkip={navigation.goBack}
+      onSignedIn={continuePendingAction}
+    />
+  );
+}

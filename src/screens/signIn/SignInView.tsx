@@ -1,0 +1,105 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import logoPicture from '../../../assets/pictures/logo.png';
+import signInPicture from '../../../assets/pictures/sign-in.webp';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { Row } from '../../components/layout/Flex';
+import { HeroPhoto } from '../../components/layout/HeroPhoto';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { SignInForm } from './SignInForm';
+
+interface SignInViewProps {
+  skipLabel: string;
+  onSkip: () => void;
+  onSignedIn?: () => void;
+}
+
+export function SignInView({
+  skipLabel,
+  onSkip,
+  onSignedIn,
+}: SignInViewProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={48}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <HeroPhoto source={signInPicture} style={styles.hero}>
+        <Row gap={10}>
+          <Image source={logoPicture} style={styles.logo} />
+          <Text
+            grow
+            variant="title"
+            color="onHeader"
+            maxFontSizeMultiplier={1}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            Pamposh
+          </Text>
+          <Button
+            label={skipLabel}
+            variant="picture"
+            compact
+            onPress={onSkip}
+          />
+        </Row>
+      </HeroPhoto>
+      <View style={[styles.panel, { paddingBottom: insets.bottom + 20 }]}>
+        <Text role="heading" variant="hero">
+          Your Kashmir trip, booked with just 20%
+        </Text>
+        <Text variant="bodyLarge" color="textSecondary">
+          Pay the rest a week before you leave.
+        </Text>
+        <SignInForm onSignedIn={onSignedIn} />
+        <Text variant="caption" color="textSecondary" align="center">
+          By continuing you accept our <PageLink label="Terms" path="/terms" />{' '}
+          and <PageLink label="Privacy Policy" path="/privacy" />.
+        </Text>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+function PageLink({ label, path }: { label: string; path: string }): ReactNode {
+  const styles = useStyles();
+  const { openServerPage } = useExternalLinks();
+  return (
+    <Text
+      role="link"
+      variant="caption"
+      color="textSecondary"
+      onPress={() => openServerPage(path)}
+      style={styles.link}
+    >
+      {label}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, minHeight: 220 },
+  logo: { width: sizes.touchTarget, height: sizes.touchTarget },
+  panel: {
+    gap: 12,
+    marginTop: -radii.panel,
+    paddingTop: 24,
+    paddingHorizontal: spacing.screen,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.surface,
+  },
+  link: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Badge } from '../../components/content/Badge';
+import { IconCircle } from '../../components/content/IconCircle';
+import { Button } from '../../components/controls/Button';
+import { ListRow } from '../../components/controls/ListRow';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
+import type { Booking, SplitShare } from '../../services/api/generatedApi';
+import { formatInstant } from '../../utils/dates';
+import { formatRupees } from '../../utils/money';
+import { formatPhone } from '../../utils/phoneNumbers';
+
+export function ShareRow({
+  booking,
+  share,
+}: {
+  booking: Booking;
+  share: SplitShare;
+}): ReactNode {
+  const { shareMessage, openPaymentPage } = useExternalLinks();
+  const isOwnShare = share.payerPhone === booking.leadPhone;
+  const phone = formatPhone(share.payerPhone);
+  const amount = formatRupees(share.amountPaise);
+
+  function sendLink(): void {
+    const deadline = formatInstant(booking.holdExpiresAt, 'h:mm aaa');
+    shareMessage(
+      `Your share of ${booking.packageTitle} is ${amount}. Please pay by ${deadline} IST so we keep the seats: ${share.url}`,
+    );
+  }
+
+  function renderAction(): ReactNode {
+    if (share.status === 'paid') return <Badge label="Paid" />;
+    if (share.status === 'expired')
+      return <Badge label="Closed" tone="neutral" />;
+    if (isOwnShare)
+      return (
+        <Button
+          label="Pay my share"
+          compact
+          needsNetwork
+          onPress={() => openPaymentPage(share.url)}
+        />
+      );
+    return (
+      <Button
+        label="Send link"
+        accessibilityLabel={`Send link to ${phone}`}
+        icon="share-outline"
+        variant="tonal"
+        compact
+        onPress={sendLink}
+      />
+    );
+  }
+
+  return (
+    <ListRow
+      leading={
+        share.status === 'paid' ? (
+          <IconCircle icon="checkmark" />
+        ) : (
+          <IconCircle icon="person-outline" tone="neutral" />
+        )
+      }
+      title={isOwnShare ? 'You' : phone}
+      subtitle={amount}
+      trailing={renderAction()}
+    />
+  );
+}

@@ -1,0 +1,211 @@
+import type { ReactNode } from 'react';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { HoldCountdown } from '../../components/booking/HoldCountdown';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { Stepper } from '../../components/controls/Stepper';
+import { FailureNotice } from '../../components/feedback/Notice';
+import {
+  mobilePhoneField,
+  rupeeField,
+} from '../../components/forms/fieldPresets';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Card } from '../../components/layout/Card';
+import { Column, Row } from '../../components/layout/Flex';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Section } from '../../components/layout/Section';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useRequestPushPermission } from '../../hooks/usePushRegistration';
+import {
+  useCreateSplitSharesMutation,
+  type Booking,
+  type PaymentOptions,
+  type SplitShare,
+} from '../../services/api/generatedApi';
+import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
+import { formatPhone } from '../../utils/phoneNumbers';
+
+const MIN_SHARES = 2;
+const MAX_SHARES = 5;
+
+/** As typed, under the request's field names, so that the server's errors find them. */
+type ShareValues = Record<'payerPhone' | 'amountPaise', string>;
+
+type EqualSplits = PaymentOptions['equalSplits'];
+
+function buildEqualShares(
+  splits: EqualSplits,
+  shareCount: number,
+  phones: string[],
+): ShareValues[] {
+  const split = splits.find((candidate) => candidate.shareCount === shareCount);
+  if (!split)
+    throw new Error(`buildEqualShares: no split for shareCount ${shareCount}`);
+  return Array.from({ length: shareCount }, (_, index) => ({
+    payerPhone: phones[index] ?? '',
+    amountPaise: formatAmount(
+      index === 0 ? split.leadSharePaise : split.otherSharePaise,
+    ),
+  }));
+}
+
+function buildInitialShares({
+  booking,
+  currentShares,
+  equalSplits,
+}: SplitFormProps): ShareValues[] {
+  if (currentShares.length > 0) {
+    return currentShares.map((share) => ({
+      payerPhone: formatPhone(share.payerPhone),
+      amountPaise: formatAmount(share.amountPaise),
+    }));
+  }
+  const shareCount = Math.min(
+    Math.max(booking.travellers, MIN_SHARES),
+    MAX_SHARES,
+  );
+  return buildEqualShares(equalSplits, shareCount, [
+    formatPhone(booking.leadPhone),
+  ]);
+}
+
+function describeDifference(differencePaise: number): string {
+  if (differencePaise === 0) return 'The shares add up to the advance.';
+  const direction = differencePaise > 0 ? 'over' : 'short of';
+  return `The shares are ${formatRupees(Math.abs(differencePaise))} ${direction} the advance.`;
+}
+
+interface SplitFormProps {
+  booking: Booking;
+  currentShares: SplitShare[];
+  equalSplits: EqualSplits;
+  onBack: () => void;
+  onSaved: () => void;
+}
+
+export function SplitForm(props: SplitFormProps): ReactNode {
+  const { booking, equalSplits, onBack, onSaved } = props;
+  const [createShares] = useCreateSplitSharesMutation();
+  const requestPushPermission = useRequestPushPermission();
+  const form = useForm({
+    defaultValues: { shares: buildInitialShares(props) },
+  });
+  const { control } = form;
+  const { fields, replace } = useFieldArray({ control, name: 'shares' });
+  const { discardSheet } = useLeaveGuard({
+    hasUnsavedChanges: form.formState.isDirty,
+  });
+
+  const shares = useWatch({ control, name: 'shares' }).map((share) => ({
+    ...share,
+    amountPaise: parseRupees(share.amountPaise) ?? 0,
+  }));
+  const differencePaise =
+    shares.reduce((sum, share) => sum + share.amountPaise, 0) -
+    booking.advancePaise;
+
+  const { submit, isSubmitting, failure } = useFormSubmit(form, async () => {
+    await createShares({ id: booking.id, splitRequest: { shares } }).unwrap();
+    onSaved();
+    void requestPushPermission();
+  });
+
+  function resetToEqualShares(shareCount: number): void {
+    replace(
+      buildEqualShares(
+        equalSplits,
+        shareCount,
+        shares.map((share) => share.payerPhone),
+      ),
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title="Split the advance" onBack={onBack} />}
+      footer={
+        <>
+          <FailureNotice failure={failure} />
+          <Text
+            aria-live="polite"
+            variant="caption"
+            align="center"
+            color={differencePaise === 0 ? 'textSecondary' : 'error'}
+          >
+            {describeDifference(differencePaise)}
+          </Text>
+          <Button
+            label="Create payment links"
+            needsNetwork
+            disabled={differencePaise !== 0}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <ScrollBody>
+        <Card>
+          <Row wrap justify="space-between">
+            <Column>
+              <Text color="textSecondary">Advance</Text>
+              <Text variant="title">{formatRupees(booking.advancePaise)}</Text>
+            </Column>
+            <HoldCountdown booking={booking} />
+          </Row>
+          <Stepper
+            label="People paying"
+            value={fields.length}
+            min={MIN_SHARES}
+            max={MAX_SHARES}
+            onChange={resetToEqualShares}
+          />
+        </Card>
+        <Section
+          title="Shares"
+          action={{
+            label: 'Split equally',
+            onPress: () => resetToEqualShares(fields.length),
+          }}
+        >
+          <Card>
+            {fields.map(({ id }, index) => {
+              const owner = index === 0 ? 'Your' : `Friend ${index}'s`;
+              return (
+                <Row key={id} wrap gap={12} align="flex-start">
+                  <Column style={styles.phone}>
+                    <FormTextField
+                      {...mobilePhoneField}
+                      control={control}
+                      name={`shares.${index}.payerPhone`}
+                      label={`${owner} mobile`}
+                    />
+                  </Column>
+                  <Column style={styles.amount}>
+                    <FormTextField
+                      {...rupeeField}
+                      control={control}
+                      name={`shares.${index}.amountPaise`}
+                      label="Share"
+                      aria-label={`${owner} share`}
+                    />
+                  </Column>
+                </Row>
+              );
+            })}
+          </Card>
+        </Section>
+      </ScrollBody>
+      {discardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  phone: { flexGrow: 2, flexBasis: 170 },
+  amount: { flexGrow: 1, flexBasis: 110 },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import {
+  describeDueDate,
+  hasOpenBalance,
+} from '../../components/booking/bookingStatus';
+import { Notice } from '../../components/feedback/Notice';
+import { useSecondsUntil, useToday } from '../../hooks/useServerTime';
+import type { Booking } from '../../services/api/generatedApi';
+import { countDaysBetween, formatCountdown } from '../../utils/dates';
+import { formatRupees } from '../../utils/money';
+
+const REMINDER_DAYS_BEFORE_DUE = 3;
+
+/** The hold's countdown, or the balance reminder that needs no push permission. */
+export function StatusNotice({ booking }: { booking: Booking }): ReactNode {
+  const today = useToday();
+  if (booking.status === 'pending_payment')
+    return <HoldNotice booking={booking} />;
+  if (booking.status === 'expired') return <HoldEndedNotice />;
+
+  const isDueSoon =
+    countDaysBetween(today, booking.balanceDueDate) <= REMINDER_DAYS_BEFORE_DUE;
+  if (!hasOpenBalance(booking) || !isDueSoon) return null;
+  return (
+    <Notice
+      tone={booking.balanceDueDate < today ? 'error' : 'warning'}
+      icon="alarm-outline"
+      title={`Balance ${describeDueDate(booking.balanceDueDate, today).toLowerCase()}`}
+      message={`Please pay the remaining ${formatRupees(booking.duePaise)}, or chat with us if you need more time.`}
+    />
+  );
+}
+
+function HoldNotice({ booking }: { booking: Booking }): ReactNode {
+  const secondsLeft = useSecondsUntil(booking.holdExpiresAt);
+  if (secondsLeft === 0) return <HoldEndedNotice />;
+
+  const hasOpenAttempt = booking.payments.some(
+    ({ status }) => status === 'created',
+  );
+  return (
+    <Notice
+      tone="warning"
+      icon="time-outline"
+      title={`Seats held for ${formatCountdown(secondsLeft)}`}
+      message={
+        hasOpenAttempt
+          ? 'If you have just paid, this page updates as soon as your bank confirms.'
+          : 'Pay the advance before the timer ends to keep them.'
+      }
+    />
+  );
+}
+
+function HoldEndedNotice(): ReactNode {
+  return (
+    <Notice
+      icon="time-outline"
+      title="The seats were released"
+      message="The advance wasn't paid within 15 minutes. You can book again."
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { isClosed } from '../../components/booking/bookingStatus';
+import { Button } from '../../components/controls/Button';
+import { Row } from '../../components/layout/Flex';
+import { useHasPassed } from '../../hooks/useServerTime';
+import type { ScreenProps } from '../../navigation/routes';
+import type { Booking } from '../../services/api/generatedApi';
+
+interface TrackerFooterProps extends Pick<
+  ScreenProps<'Tracker'>,
+  'navigation'
+> {
+  booking: Booking;
+}
+
+export function TrackerFooter(props: TrackerFooterProps): ReactNode {
+  return (
+    <Row gap={12} wrap>
+      <MainAction {...props} />
+    </Row>
+  );
+}
+
+function MainAction({ booking, navigation }: TrackerFooterProps): ReactNode {
+  const { id: bookingId, packageId } = booking;
+  const isHold = booking.status === 'pending_payment';
+  const hasHoldEnded = useHasPassed(isHold ? booking.holdExpiresAt : undefined);
+
+  if (isClosed(booking) || hasHoldEnded) {
+    return (
+      <Button
+        label="Book again"
+        grow
+        onPress={() => navigation.navigate('Package', { packageId })}
+      />
+    );
+  }
+  if (isHold && booking.hasSplit) {
+    return (
+      <Button
+        label="View the split"
+        grow
+        needsNetwork
+        onPress={() => navigation.navigate('Split', { bookingId })}
+      />
+    );
+  }
+  if (booking.duePaise === 0) return null;
+  return (
+    <Button
+      label={isHold ? 'Pay advance' : 'Pay balance'}
+      grow
+      needsNetwork
+      onPress={() => navigation.navigate('PaymentOptions', { bookingId })}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Badge } from '../../components/content/Badge';
+import { Text } from '../../components/content/Text';
+import { IconButton } from '../../components/controls/IconButton';
+import { Column, Row } from '../../components/layout/Flex';
+import { HeroPhoto } from '../../components/layout/HeroPhoto';
+import type { Booking } from '../../services/api/generatedApi';
+import { useAppSelector } from '../../store/store';
+import { radii } from '../../theme/metrics';
+import { formatDateRange } from '../../utils/dates';
+import { formatCount, joinDetails } from '../../utils/text';
+
+export function TrackerHeader({
+  booking,
+  onBack,
+}: {
+  booking: Booking;
+  onBack: () => void;
+}): ReactNode {
+  const { height } = useWindowDimensions();
+  const isLive = useAppSelector((state) => state.connection.isSocketOpen);
+  return (
+    <HeroPhoto
+      gradient
+      source={booking.cover?.cardUrl}
+      style={[styles.hero, { minHeight: height / 4 }]}
+    >
+      <Row justify="space-between">
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          variant="picture"
+          onPress={onBack}
+        />
+        {isLive && <Badge icon="radio-button-on" label="Live" />}
+      </Row>
+      <Column>
+        <Text
+          role="heading"
+          variant="title"
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
+          {booking.packageTitle}
+        </Text>
+        <Text color="onHeader" maxFontSizeMultiplier={1.3}>
+          {joinDetails(
+            formatDateRange(booking.startDate, booking.endDate),
+            formatCount(booking.travellers, 'traveller'),
+            booking.code,
+          )}
+        </Text>
+      </Column>
+    </HeroPhoto>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'space-between',
+    gap: 12,
+    paddingBottom: 18,
+    borderBottomLeftRadius: radii.panel,
+    borderBottomRightRadius: radii.panel,
+  },
+});
