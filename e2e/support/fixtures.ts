@@ -1,0 +1,79 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type Page,
+} from '@playwright/test';
+import serveFiles from 'serve-handler';
+import { startDevServer } from './devServer';
+import { createScenario } from './scenario';
+
+export { expect };
+
+interface Fixtures {
+  /** Set with `test.use`. Without it, the catalogue is empty. */
+  demoData: boolean;
+  server: Awaited<ReturnType<typeof startDevServer>>;
+  scenario: Awaited<ReturnType<typeof createScenario>>;
+  /** Opens the app as another phone would, with its own storage. */
+  openSecondPhone: () => Promise<Page>;
+}
+
+function connectToServer(context: BrowserContext, serverUrl: string) {
+  return context.addInitScript(
+    (url) =>
+      location.protocol === 'http:' && localStorage.setItem('apiBaseUrl', url),
+    serverUrl,
+  );
+}
+
+export const test = base.extend<Fixtures, { appUrl: string }>({
+  demoData: [false, { option: true }],
+
+  appUrl: [
+    async ({ browserName: _browserName }, provide) => {
+      const fileServer = createServer((request, response) =>
+        serveFiles(request, response, {
+          public: 'dev/browser/dist',
+          rewrites: [{ source: '**', destination: '/index.html' }],
+        }),
+      );
+      await once(fileServer.listen(0, '127.0.0.1'), 'listening');
+      await provide(`http://127.0.0.1:${fileServer.address().port}`);
+      fileServer.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ appUrl }, provide) => provide(appUrl),
+
+  async server({ demoData }, provide) {
+    const server = await startDevServer({ demoData });
+    await provide(server);
+    await server.removeServer();
+  },
+
+  scenario: async ({ server }, provide) =>
+    provide(await createScenario(server.url)),
+
+  async page({ page, context, server }, provide) {
+    const uncaughtErrors: string[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(String(error.stack)));
+    await connectToServer(context, server.url);
+    await provide(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  async openSecondPhone({ browser, server }, provide) {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await connectToServer(context, server.url);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

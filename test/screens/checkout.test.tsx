@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildBooking,
+  buildHold,
+  buildMethodOffers,
+  buildPayment,
+} from '../support/builders';
+import { dropRequest } from '../support/fakeApi';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+
+const openPayment = buildPayment({ status: 'created' });
+const failedPayment = buildPayment({ status: 'failed' });
+
+function renderCheckout(routes = {}) {
+  return renderApp({
+    route: {
+      name: 'Checkout',
+      params: { bookingId: 'booking-1', method: 'upi' },
+    },
+    routes: {
+      'GET /bookings/booking-1': buildHold(),
+      'POST /payments': openPayment,
+      'GET /payments/payment-1': openPayment,
+      ...routes,
+    },
+  });
+}
+
+function renderBalanceOptions() {
+  return renderApp({
+    route: { name: 'PaymentOptions', params: { bookingId: 'booking-1' } },
+    routes: {
+      'GET /bookings/booking-1': buildBooking(),
+      'GET /bookings/booking-1/payment-options': {
+        purpose: 'balance',
+        duePaise: 20_798_00,
+        walletPaise: 3_000_00,
+        maxWalletDebitPaise: 2_079_80,
+        offers: buildMethodOffers({ amountPaise: 20_798_00 }),
+        offersWithWallet: buildMethodOffers({ amountPaise: 18_718_20 }),
+      },
+    },
+  });
+}
+
+function listIdempotencyKeys(api) {
+  return api
+    .listRequests('POST /payments')
+    .map((request) => request.headers['idempotency-key']);
+}
+
+test('opens the payment page once', async () => {
+  const { services } = await renderCheckout();
+
+  expect(services.openCheckout.mock.calls).toEqual([
+    ['https://pamposh.test/checkout/token-1'],
+  ]);
+});
+
+test('says "Still checking" when the result is slow', async () => {
+  await renderCheckout();
+
+  await advanceTime(8_000);
+
+  expect(screen.getByText('Still checking')).toBeOnTheScreen();
+});
+
+test('learns of a success by polling', async () => {
+  const { api } = await renderCheckout();
+  api.setRoutes({
+    'GET /payments/payment-1': buildPayment({ cashbackPaise: 104_00 }),
+  });
+
+  await advanceTime(2_100);
+
+  expect(
+    screen.getByText(
+      'Thank you for your ₹5,200. ₹104 cashback is in your wallet.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('goes on to the tracker after a success', async () => {
+  await renderCheckout({
+    'GET /payments/payment-1': buildPayment(),
+    'GET /bookings/booking-1': buildBooking(),
+  });
+
+  await advanceTime(2_500);
+
+  expect(screen.getByRole('button', { name: 'Pay balance' })).toBeOnTheScreen();
+});
+
+test('asks for notification permission after a success and registers the device', async () => {
+  const { api } = await renderCheckout({
+    'GET /payments/payment-1': buildPayment(),
+  });
+
+  expect(api.listRequests('PUT /me/push-token')).toHaveLength(1);
+});
+
+test('says that a late payment is being returned', async () => {
+  await renderCheckout({
+    'GET /payments/payment-1': buildPayment({ refundedPaise: 5_200_00 }),
+  });
+
+  expect(screen.getByText("We're returning ₹5,200")).toBeOnTheScreen();
+});
+
+test('starts a new attempt after a failed one', async () => {
+  const { api } = await renderCheckout({
+    'GET /payments/payment-1': failedPayment,
+  });
+
+  await pressControl('Try again');
+
+  expect(new Set(listIdempotencyKeys(api)).size).toBe(2);
+});
+
+test('repeats the same attempt after a lost request', async () => {
+  const { api } = await renderCheckout({ 'POST /payments': dropRequest });
+  const [firstKey] = listIdempotencyKeys(api);
+
+  await pressControl('Try again');
+
+  expect(listIdempotencyKeys(api)).toEqual([firstKey, firstKey]);
+});
+
+test('offers no retry once another payment has covered the advance', async () => {
+  await renderCheckout({
+    'GET /payments/payment-1': failedPayment,
+    'GET /bookings/booking-1': buildBooking(),
+  });
+
+  expect(
+    screen.getByRole('button', { name: 'View booking' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
+test('pays part of a balance from the wallet by default', async () => {
+  const { api } = await renderBalanceOptions();
+
+  await pressControl('Pay ₹18,718.20');
+
+  expect(api.listRequests('POST /payments')[0].body).toMatchObject({
+    walletDebitPaise: 2_079_80,
+    expectedAmountPaise: 18_718_20,
+  });
+});
+
+test('pays a whole balance when the wallet is switched off', async () => {
+  const { api } = await renderBalanceOptions();
+  await pressControl('Use ₹2,079.80 from your wallet', 'checkbox');
+
+  await pressControl('Pay ₹20,798');
+
+  expect(api.listRequests('POST /payments')[0].body.walletDebitPaise).toBe(0);
+});

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { buildHold, buildPage } from '../support/builders';
+import { refuseRequest } from '../support/fakeApi';
+import { enterText, pressControl, renderApp } from '../support/renderApp';
+
+const SHARES_PATH = '/bookings/booking-1/split-shares';
+
+const partPaidRoutes = {
+  'GET /bookings/booking-1': buildHold({ paidPaise: 2_600_00, hasSplit: true }),
+  [`GET ${SHARES_PATH}`]: buildPage([
+    {
+      id: 'share-1',
+      payerPhone: '+919876543210',
+      amountPaise: 2_600_00,
+      status: 'paid',
+      url: 'https://pamposh.test/pay/1',
+    },
+    {
+      id: 'share-2',
+      payerPhone: '+919876543211',
+      amountPaise: 2_600_00,
+      status: 'open',
+      url: 'https://pamposh.test/pay/2',
+    },
+  ]),
+};
+
+function renderSplit(routes = {}) {
+  return renderApp({
+    route: { name: 'Split', params: { bookingId: 'booking-1' } },
+    routes: {
+      'GET /bookings/booking-1': buildHold(),
+      'GET /bookings/booking-1/payment-options': {
+        equalSplits: [
+          {
+            shareCount: 2,
+            leadSharePaise: 2_600_00,
+            otherSharePaise: 2_600_00,
+          },
+          {
+            shareCount: 3,
+            leadSharePaise: 1_734_00,
+            otherSharePaise: 1_733_00,
+          },
+        ],
+      },
+      [`GET ${SHARES_PATH}`]: buildPage([]),
+      ...routes,
+    },
+  });
+}
+
+test('splits equally, with the remainder for the lead', async () => {
+  await renderSplit();
+
+  await pressControl('More people paying');
+
+  expect(screen.getByLabelText('Your share')).toHaveDisplayValue('1,734');
+  expect(screen.getAllByDisplayValue('1,733')).toHaveLength(2);
+});
+
+test('says by how much the shares miss the advance', async () => {
+  await renderSplit();
+
+  await enterText('Your share', '₹ 2000');
+
+  expect(
+    screen.getByText('The shares are ₹600 short of the advance.'),
+  ).toBeOnTheScreen();
+});
+
+test("shows the server's message at a repeated phone number", async () => {
+  const message = 'This number already has a share.';
+  await renderSplit({
+    [`POST ${SHARES_PATH}`]: refuseRequest(400, {
+      code: 'invalid_input',
+      message: 'Check the shares.',
+      fieldErrors: { 'shares.1.payerPhone': message },
+    }),
+  });
+  await enterText("Friend 1's mobile", '98765 43210');
+
+  await pressControl('Create payment links');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+});
+
+test("sends a friend's link through the share sheet", async () => {
+  const { services } = await renderSplit(partPaidRoutes);
+
+  await pressControl('Send link to +91 98765 43211');
+
+  expect(services.shareText).toHaveBeenCalledWith(
+    'Your share of Dal Lake Romance is ₹2,600. Please pay by 10:10 am IST so we keep the seats: https://pamposh.test/pay/2',
+  );
+});
+
+test('lets the lead pay what is left', async () => {
+  await renderSplit(partPaidRoutes);
+
+  expect(
+    screen.getByRole('button', { name: 'Pay the remaining ₹2,600' }),
+  ).toBeEnabled();
+});

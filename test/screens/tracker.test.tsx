@@ -1,0 +1,162 @@
+import { screen } from '@testing-library/react-native';
+import { buildBooking, buildHold, buildRefund } from '../support/builders';
+import { dropRequest, stallRequest } from '../support/fakeApi';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+  setOnline,
+} from '../support/renderApp';
+
+const BOOKING_ROUTE = 'GET /bookings/booking-1';
+
+const cancellationRoutes = {
+  'GET /bookings/booking-1/cancellation-quote': {
+    paidPaise: 5_200_00,
+    feePct: 0,
+    feePaise: 0,
+    rewardReversalPaise: 0,
+    rewardDeductionPaise: 104_00,
+    refundPaise: 5_096_00,
+  },
+  'POST /bookings/booking-1/cancel': buildBooking({ status: 'cancelled' }),
+};
+
+function renderTracker(booking, routes = {}) {
+  return renderApp({
+    route: { name: 'Tracker', params: { bookingId: 'booking-1' } },
+    routes: { [BOOKING_ROUTE]: booking, ...routes },
+  });
+}
+
+test('shows a skeleton while loading', async () => {
+  await renderTracker(stallRequest);
+
+  expect(
+    screen.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeOnTheScreen();
+});
+
+test('loads the booking on a retry', async () => {
+  const { api } = await renderTracker(dropRequest);
+  api.setRoutes({ [BOOKING_ROUTE]: buildBooking() });
+
+  await pressControl('Try again');
+
+  expect(screen.getByLabelText('Paid: ₹5,200')).toBeOnTheScreen();
+});
+
+test("counts a hold down by the server's clock, not the phone's", async () => {
+  await renderTracker(() =>
+    Response.json(buildHold(), {
+      headers: { 'Server-Time': '2027-03-01T04:38:00Z' },
+    }),
+  );
+
+  await advanceTime(5_000);
+
+  expect(screen.getByText('Seats held for 01:55')).toBeOnTheScreen();
+});
+
+test('offers to book again when the countdown ends', async () => {
+  await renderTracker(buildHold({ holdExpiresAt: '2027-03-01T04:30:02Z' }));
+
+  await advanceTime(2_000);
+
+  expect(screen.getByRole('button', { name: 'Book again' })).toBeOnTheScreen();
+});
+
+test('updates on a booking:stage event', async () => {
+  const { api, socket } = await renderTracker(buildHold());
+  await socket.openConnection();
+  api.setRoutes({ [BOOKING_ROUTE]: buildBooking() });
+
+  await socket.emitEvent({
+    type: 'booking:stage',
+    bookingId: 'booking-1',
+    status: 'advance_paid',
+  });
+
+  expect(
+    await screen.findByLabelText('Advance paid, done. 1 Mar, 9:58 am'),
+  ).toBeOnTheScreen();
+});
+
+test('refetches what it missed when the socket reconnects', async () => {
+  const { api, socket } = await renderTracker(buildHold());
+  await socket.openConnection();
+  await socket.dropConnection();
+  await advanceTime(500);
+  api.setRoutes({ [BOOKING_ROUTE]: buildBooking() });
+
+  await socket.openConnection();
+
+  expect(await screen.findByLabelText('Paid: ₹5,200')).toBeOnTheScreen();
+});
+
+test('keeps "Fully paid" open on a confirmed booking with a balance', async () => {
+  await renderTracker(buildBooking({ status: 'confirmed' }));
+
+  expect(
+    screen.getByLabelText('Fully paid, next. Due in 33 days'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-03-04', 'Balance due in 3 days'],
+  ['2027-03-02', 'Balance due tomorrow'],
+  ['2027-02-27', 'Balance 2 days overdue'],
+])(
+  'reminds of a balance due on %s',
+  async (balanceDueDate, expectedReminder) => {
+    await renderTracker(buildBooking({ balanceDueDate }));
+
+    expect(screen.getByText(expectedReminder)).toBeOnTheScreen();
+  },
+);
+
+test('disables paying while offline', async () => {
+  await renderTracker(buildBooking());
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Pay balance' })).toBeDisabled();
+});
+
+test('says that spent rewards come off the refund', async () => {
+  await renderTracker(buildBooking(), cancellationRoutes);
+
+  await pressControl('Cancel booking');
+
+  expect(
+    screen.getByLabelText('Rewards from this booking, already spent: −₹104'),
+  ).toBeOnTheScreen();
+});
+
+test('cancels at the refund that the sheet shows', async () => {
+  const { api } = await renderTracker(buildBooking(), cancellationRoutes);
+  await pressControl('Cancel booking');
+
+  await pressControl('Yes, cancel booking');
+
+  expect(api.listRequests('POST /bookings/booking-1/cancel')[0].body).toEqual({
+    expectedRefundPaise: 5_096_00,
+  });
+});
+
+test.each([
+  ['requested', 'Awaiting approval'],
+  ['processing', 'On its way'],
+  ['succeeded', 'Refunded'],
+  ['failed', 'Delayed'],
+])('shows a %s refund as "%s"', async (status, expectedLabel) => {
+  await renderTracker(
+    buildBooking({
+      status: 'cancelled',
+      duePaise: 0,
+      refunds: [buildRefund({ status })],
+    }),
+  );
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});

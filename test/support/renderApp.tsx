@@ -1,0 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import {
+  act,
+  fireEvent,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { buildOperator, buildPage, buildUser } from './builders';
+import { installFakeApi } from './fakeApi';
+import { createFakeServices } from './fakeServices';
+import { installFakeSocket } from './fakeSocket';
+
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function setOnline(isConnected: boolean) {
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  return act(async () => listener({ isConnected }));
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+  await advanceTime(0);
+}
+
+export async function enterText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+/**
+ * Renders the whole app against a fake API. `route` is a stack screen and `tab` a tab,
+ * each as `{ name, params }`; `user: null` is a guest who chose to browse.
+ */
+export async function renderApp({
+  route,
+  tab,
+  user = buildUser(),
+  session,
+  routes = {},
+  services: serviceOverrides,
+} = {}) {
+  await AsyncStorage.setItem(
+    'pamposh.session',
+    JSON.stringify({
+      token: user && 'session-token',
+      user,
+      isBrowsing: !user,
+      hasExpired: false,
+      ...session,
+    }),
+  );
+  const api = installFakeApi({
+    'GET /me': user,
+    'GET /operator': buildOperator(),
+    'GET /bookings': buildPage([]),
+    ...routes,
+  });
+  const socket = installFakeSocket();
+  const services = createFakeServices(serviceOverrides);
+
+  const mainRoute = { name: 'Main', state: tab && { routes: [tab] } };
+  await renderAsync(
+    <App
+      services={services}
+      initialNavigationState={{
+        routes: route ? [mainRoute, route] : [mainRoute],
+      }}
+    />,
+  );
+  // The first step restores the saved state, and the second answers the first requests.
+  await advanceTime(0);
+  await advanceTime(0);
+  return { api, socket, services };
+}
