@@ -5,14 +5,23 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { AccountParams } from './params/account';
 import type { BookingParams } from './params/booking';
+import type { CommunityParams } from './params/community';
 import type { DiscoveryParams, TravellerTabParams } from './params/discovery';
-import type { StaffTabParams } from './params/staffBooking';
+import type { StaffBookingParams, StaffTabParams } from './params/staffBooking';
+import type { StaffCatalogueParams } from './params/staffCatalogue';
+import type { TripParams } from './params/trip';
 
 export type TabParams = TravellerTabParams & StaffTabParams;
 
-export type StackParams = DiscoveryParams &
-  BookingParams & {
+export type StackParams = AccountParams &
+  BookingParams &
+  CommunityParams &
+  DiscoveryParams &
+  StaffBookingParams &
+  StaffCatalogueParams &
+  TripParams & {
     Main: NavigatorScreenParams<TabParams> | undefined;
     SignIn: undefined;
   };

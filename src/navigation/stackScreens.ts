@@ -1,9 +1,19 @@
 import type { ScreenDefinition, StackParams } from './routes';
+import { accountScreens } from './screens/account';
 import { bookingScreens } from './screens/booking';
+import { communityScreens } from './screens/community';
 import { discoveryScreens } from './screens/discovery';
+import { staffBookingScreens } from './screens/staffBooking';
+import { staffCatalogueScreens } from './screens/staffCatalogue';
+import { tripScreens } from './screens/trip';
 
 // Each area's file checks its components against their own route's props.
 export const stackScreens = Object.entries({
-  ...discoveryScreens,
+  ...accountScreens,
   ...bookingScreens,
+  ...communityScreens,
+  ...discoveryScreens,
+  ...staffBookingScreens,
+  ...staffCatalogueScreens,
+  ...tripScreens,
 }) as [keyof StackParams, ScreenDefinition<object>][];

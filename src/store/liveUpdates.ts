@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-import { createAction } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import {
   addTagTypes as allTags,
@@ -7,17 +6,14 @@ import {
   type ClientEvent,
   type ServerEvent,
 } from '../services/api/generatedApi';
+import { socketEventReceived } from '../services/realtime/socketActions';
 import {
   openSocketClient,
   type SocketClient,
 } from '../services/realtime/socketClient';
 import { networkChanged, socketClosed, socketOpened } from './connectionSlice';
+import { clockOffsetMeasured } from './serverClockSlice';
 import type { AppStore } from './store';
-
-/** Dispatched for every socket event, for slices that keep live state. */
-export const socketEventReceived = createAction<ServerEvent>(
-  'socket/eventReceived',
-);
 
 export interface LiveUpdates {
   /** False when the socket is not open, and the event was not sent. */
@@ -45,6 +41,11 @@ export function createLiveUpdates(
     store.dispatch(socketEventReceived(event));
     if (event.type === 'booking:stage') {
       store.dispatch(api.util.invalidateTags(['Bookings', 'Packages']));
+    }
+    if (event.type === 'deal:tick') {
+      store.dispatch(
+        clockOffsetMeasured(Date.parse(event.serverTime) - Date.now()),
+      );
     }
     if (event.type === 'cache:invalidate') {
       store.dispatch(

@@ -15,6 +15,7 @@ import {
 } from 'redux-remember';
 import type { ApiSettings } from '../services/api/baseApi';
 import { api } from '../services/api/generatedApi';
+import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
 import { createSavedResponsesReducer } from './offline/savedResponses';
 import { serverClockSlice } from './serverClockSlice';
@@ -29,6 +30,7 @@ const rootReducer = combineSlices(
   connectionSlice,
   serverClockSlice,
   toastSlice,
+  chatSlice,
   {
     savedCatalogue: createSavedResponsesReducer('savedCatalogue'),
     savedAccount: createSavedResponsesReducer('savedAccount'),
@@ -45,6 +47,7 @@ const PERSISTED_KEYS: (keyof AppState)[] = [
   'session',
   'settings',
   'serverClock',
+  'chat',
   'savedCatalogue',
   'savedAccount',
 ];

@@ -1,0 +1,3 @@
+export type StaffCatalogueParams = {
+  PackageEditor: { packageId?: string };
+};

@@ -1,0 +1,6 @@
+import type { StaffCatalogueParams } from '../params/staffCatalogue';
+import type { ScreenDefinitions } from '../routes';
+
+export const staffCatalogueScreens: Partial<
+  ScreenDefinitions<StaffCatalogueParams>
+> = {};

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const chatSlice = createSlice({
+  name: 'chat',
+  initialState: {},
+  reducers: {},
+});
