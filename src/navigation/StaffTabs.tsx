@@ -9,7 +9,10 @@ import { TabBar, type TabAppearance } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 const APPEARANCES: Record<keyof StaffTabParams, TabAppearance> = {
+  Today: { icon: 'today-outline', selectedIcon: 'today' },
   Bookings: { icon: 'briefcase-outline', selectedIcon: 'briefcase' },
+  Catalogue: { icon: 'albums-outline', selectedIcon: 'albums' },
+  Inbox: { icon: 'chatbubbles-outline', selectedIcon: 'chatbubbles' },
   More: { icon: 'menu-outline', selectedIcon: 'menu' },
 };
 

@@ -1,10 +1,17 @@
+import type { BookingFilter } from '../../services/api/generatedApi';
+
 export type StaffTabParams = {
-  Bookings: undefined;
+  Today: undefined;
+  Bookings: { filter?: BookingFilter } | undefined;
+  Catalogue: undefined;
+  Inbox: undefined;
   More: undefined;
 };
 
 export type StaffBookingParams = {
   StaffBooking: { bookingId: string };
+  PhoneBooking: { departureId?: string } | undefined;
+  Schedule: undefined;
   Manifest: { departureId: string };
   Refunds: undefined;
 };
