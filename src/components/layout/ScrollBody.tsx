@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme/metrics';
+
+// Above the keyboard: the screen's footer and the focused field's message.
+const FIELD_CLEARANCE = 130;
 
 interface ScrollBodyProps extends Pick<ScrollViewProps, 'onScroll'> {
   /** Scrolls with the content, outside its padding. */
@@ -23,7 +22,8 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onScroll={onScroll}
@@ -31,7 +31,7 @@ export function ScrollBody({
     >
       {top}
       <View style={styles.content}>{children}</View>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

@@ -4,8 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { createContext, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { radii, spacing } from '../../theme/metrics';
@@ -34,7 +34,17 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  useEffect(() => modalRef.current?.present(), []);
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    // A keyboard left open by the screen would cover the sheet.
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      // Unlike the library's own close on unmount, the keyboard cannot interrupt this.
+      modal?.dismiss();
+      Keyboard.dismiss();
+    };
+  }, []);
   useAndroidBack(onClose);
 
   return (

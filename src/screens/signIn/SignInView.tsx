@@ -10,6 +10,7 @@ import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/layout/Flex';
 import { HeroPhoto } from '../../components/layout/HeroPhoto';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { SignInForm } from './SignInForm';
@@ -27,6 +28,7 @@ export function SignInView({
 }: SignInViewProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   return (
     <KeyboardAwareScrollView
       bottomOffset={48}
@@ -39,11 +41,9 @@ export function SignInView({
           <Image source={logoPicture} style={styles.logo} />
           <Text
             grow
-            variant="title"
+            variant={isNarrow ? 'heading' : 'title'}
             color="onHeader"
             maxFontSizeMultiplier={1}
-            numberOfLines={1}
-            adjustsFontSizeToFit
           >
             Pamposh
           </Text>
@@ -56,7 +56,7 @@ export function SignInView({
         </Row>
       </HeroPhoto>
       <View style={[styles.panel, { paddingBottom: insets.bottom + 20 }]}>
-        <Text role="heading" variant="hero">
+        <Text role="heading" variant={isNarrow ? 'title' : 'hero'}>
           Your Kashmir trip, booked with just 20%
         </Text>
         <Text variant="bodyLarge" color="textSecondary">

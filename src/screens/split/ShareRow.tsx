@@ -4,6 +4,7 @@ import { IconCircle } from '../../components/content/IconCircle';
 import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Booking, SplitShare } from '../../services/api/generatedApi';
 import { formatInstant } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
@@ -17,6 +18,7 @@ export function ShareRow({
   share: SplitShare;
 }): ReactNode {
   const { shareMessage, openPaymentPage } = useExternalLinks();
+  const isNarrow = useIsNarrow();
   const isOwnShare = share.payerPhone === booking.leadPhone;
   const phone = formatPhone(share.payerPhone);
   const amount = formatRupees(share.amountPaise);
@@ -53,15 +55,15 @@ export function ShareRow({
     );
   }
 
+  const statusIcon =
+    share.status === 'paid' ? (
+      <IconCircle icon="checkmark" />
+    ) : (
+      <IconCircle icon="person-outline" tone="neutral" />
+    );
   return (
     <ListRow
-      leading={
-        share.status === 'paid' ? (
-          <IconCircle icon="checkmark" />
-        ) : (
-          <IconCircle icon="person-outline" tone="neutral" />
-        )
-      }
+      leading={!isNarrow && statusIcon}
       title={isOwnShare ? 'You' : phone}
       subtitle={amount}
       trailing={renderAction()}

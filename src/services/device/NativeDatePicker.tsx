@@ -1,38 +1,70 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import type { DatePickerProps } from '../services';
 
 const PATTERN_BY_MODE = { date: 'yyyy-MM-dd', time: 'HH:mm' };
-const IOS_DISPLAY_BY_MODE = { date: 'inline', time: 'spinner' } as const;
 
-/** A dialog on Android, and an inline calendar or wheel on iOS. */
-export function NativeDatePicker({
-  mode,
-  value,
-  minimumDate,
-  onChange,
-  onClose,
-}: DatePickerProps): ReactNode {
+/** The pickers work in the phone's time zone, so the values go in and out as local. */
+function toPickerDates({ mode, value, minimumDate }: DatePickerProps): {
+  value: Date;
+  minimumDate?: Date;
+} {
+  return {
+    value: parseISO(mode === 'date' ? value : `2000-01-01T${value}`),
+    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+  };
+}
+
+/** Opens the dialog once. The library's component reopens it on every render. */
+function AndroidDatePicker(props: DatePickerProps): ReactNode {
+  const { mode, onChange, onClose } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...toPickerDates(props),
+      mode,
+      onDismiss: onClose,
+      onValueChange(_event, date) {
+        onClose();
+        onChange(format(date, PATTERN_BY_MODE[mode]));
+      },
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function IosDatePicker(props: DatePickerProps): ReactNode {
+  const { mode, value, onChange, onClose } = props;
   const { scheme, colors } = useTheme();
-  const isWheel = Platform.OS === 'ios' && mode === 'time';
+  // iOS reports no change for a tap on the highlighted value, so it counts as chosen.
+  const chooseInitialValue = useEffectEvent(() => onChange(value));
+  useEffect(() => {
+    chooseInitialValue();
+  }, []);
 
   return (
     <DateTimePicker
+      {...toPickerDates(props)}
       mode={mode}
-      display={Platform.OS === 'ios' ? IOS_DISPLAY_BY_MODE[mode] : 'default'}
-      value={parseISO(mode === 'date' ? value : `2000-01-01T${value}`)}
-      minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       themeVariant={scheme}
       accentColor={colors.primary}
-      onDismiss={onClose}
       onValueChange={(_event, date) => {
-        if (!isWheel) onClose();
+        if (mode === 'date') onClose();
         onChange(format(date, PATTERN_BY_MODE[mode]));
       }}
     />
   );
 }
+
+export const NativeDatePicker =
+  Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
