@@ -14,9 +14,18 @@ interface TrackerFooterProps extends Pick<
 }
 
 export function TrackerFooter(props: TrackerFooterProps): ReactNode {
+  const { booking, navigation } = props;
+  const hasMainAction = isClosed(booking) || booking.duePaise > 0;
   return (
     <Row gap={12} wrap>
-      <MainAction {...props} />
+      <Button
+        label="Chat"
+        variant="tonal"
+        icon="chatbubble-ellipses-outline"
+        grow={!hasMainAction}
+        onPress={() => navigation.navigate('Chat', { bookingId: booking.id })}
+      />
+      {hasMainAction && <MainAction {...props} />}
     </Row>
   );
 }
@@ -45,7 +54,6 @@ function MainAction({ booking, navigation }: TrackerFooterProps): ReactNode {
       />
     );
   }
-  if (booking.duePaise === 0) return null;
   return (
     <Button
       label={isHold ? 'Pay advance' : 'Pay balance'}

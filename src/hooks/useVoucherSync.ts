@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent } from 'react';
+import {
+  api,
+  type ListVouchersApiResponse,
+  type Voucher,
+} from '../services/api/generatedApi';
+import { getSavedLocation } from '../store/offline/offlineSet';
+import { useAppDispatch, useAppSelector } from '../store/store';
+import { useIsSignedIn } from './useSession';
+
+/** The vouchers in the offline set, which a cold start without a network restores. */
+export function useSavedVouchers(): Voucher[] {
+  const location = getSavedLocation(api.endpoints.listVouchers.name, undefined);
+  const page = useAppSelector(
+    (state) => location && state[location.scope][location.key]?.data,
+  ) as ListVouchersApiResponse | undefined;
+  return page?.items ?? [];
+}
+
+/** Downloads vouchers and checklists unopened, and reports each saved voucher version. */
+export function useVoucherSync(): void {
+  const dispatch = useAppDispatch();
+  const skip = !useIsSignedIn();
+  const isSocketOpen = useAppSelector((state) => state.connection.isSocketOpen);
+  api.endpoints.listVouchers.useQuerySubscription(undefined, { skip });
+  api.endpoints.listChecklists.useQuerySubscription(undefined, { skip });
+
+  const pendingVouchers = useSavedVouchers().filter(
+    (voucher) => !voucher.isAcknowledged,
+  );
+  const acknowledgeVouchers = useEffectEvent(() => {
+    for (const { bookingId, version } of pendingVouchers) {
+      void dispatch(
+        api.endpoints.acknowledgeVoucher.initiate(
+          { id: bookingId, voucherAcknowledgement: { version } },
+          { track: false },
+        ),
+      );
+    }
+  });
+
+  // A failed acknowledgement also refetches the list, so depending on the list would
+  // loop. Depending on the versions retries once per connection.
+  const pendingVersions = pendingVouchers.map(({ version }) => version).join();
+  useEffect(() => {
+    if (isSocketOpen && pendingVersions !== '') acknowledgeVouchers();
+  }, [isSocketOpen, pendingVersions]);
+}
