@@ -2870,6 +2870,8 @@ export type ReadReceipt = {
   sequenceNumber: number;
 };
 export type InboxEntry = {
+  /** The thread's id, which equals `userId`. */
+  id: string;
   userId: string;
   travellerName: string;
   isUnanswered: boolean;

@@ -119,6 +119,9 @@ export type ChatThread = z.input<typeof chatThreadSchema>;
 
 const inboxEntrySchema = z
   .object({
+    id: z
+      .string()
+      .meta({ description: "The thread's id, which equals `userId`." }),
     userId: z.string(),
     travellerName: z.string(),
     isUnanswered: z.boolean(),

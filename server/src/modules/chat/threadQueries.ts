@@ -56,7 +56,8 @@ export function listInboxEntries(
   return queryRows(
     database,
     sql`
-      SELECT chat_threads.user_id, users.name AS traveller_name, is_unanswered, last_sent_at,
+      SELECT chat_threads.user_id AS id, chat_threads.user_id,
+        users.name AS traveller_name, is_unanswered, last_sent_at,
         last_message.text AS last_text, last_message.sender_role AS last_sender_role,
         ${buildUnreadCountColumn('staff')}
       FROM chat_threads

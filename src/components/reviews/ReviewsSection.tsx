@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { skipToken, useQuery } from '../../hooks/useQuery';
+import { api } from '../../services/api/generatedApi';
+import { Notice } from '../feedback/Notice';
+import { QueryView } from '../feedback/QueryView';
+import { Card } from '../layout/Card';
+import { Section } from '../layout/Section';
+import { RatingSummaryCard } from './RatingSummaryCard';
+import { ReviewContent } from './ReviewContent';
+
+const EXCERPT_COUNT = 2;
+
+interface ReviewsSectionProps {
+  packageId: string;
+  /** Absent in a preview, which has no navigation. */
+  onSeeAll?: () => void;
+}
+
+/** A package's rating summary and its newest reviews. */
+export function ReviewsSection({
+  packageId,
+  onSeeAll,
+}: ReviewsSectionProps): ReactNode {
+  const isOnline = useIsOnline();
+  const summary = useQuery(api.endpoints.getReviewSummary, { id: packageId });
+  const hasReviews = Boolean(summary.data?.ratingCount);
+  const reviews = useQuery(
+    api.endpoints.listReviews,
+    hasReviews ? { id: packageId } : skipToken,
+  );
+
+  if (!summary.data && !isOnline) {
+    return (
+      <Section title="Reviews">
+        <Notice
+          icon="cloud-offline-outline"
+          message="Reviews will appear when you're back online."
+        />
+      </Section>
+    );
+  }
+  return (
+    <Section
+      title="Reviews"
+      action={
+        hasReviews && onSeeAll
+          ? { label: 'See all', onPress: onSeeAll }
+          : undefined
+      }
+    >
+      <QueryView inline query={summary} skeletonHeights={[122]}>
+        {(data) =>
+          hasReviews ? (
+            <RatingSummaryCard summary={data} />
+          ) : (
+            <Notice
+              icon="star-outline"
+              title="No reviews yet"
+              message="Only travellers who have completed this trip can write one."
+            />
+          )
+        }
+      </QueryView>
+      {reviews.data?.items.slice(0, EXCERPT_COUNT).map((review) => (
+        <Card key={review.id} onPress={onSeeAll}>
+          <ReviewContent isExcerpt review={review} />
+        </Card>
+      ))}
+    </Section>
+  );
+}
