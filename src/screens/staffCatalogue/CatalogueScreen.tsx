@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/controls/Button';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import type { TabScreenProps } from '../../navigation/routes';
+import type { FlashDeal } from '../../services/api/generatedApi';
+import { DealList } from '../staffDeals/DealList';
+import { DestinationList } from '../staffDestinations/DestinationList';
+import { StaffReelList } from '../staffReels/StaffReelList';
+import { SectionTabs } from './SectionTabs';
+import { StaffPackageList } from './StaffPackageList';
+
+const SECTIONS = ['Packages', 'Deals', 'Reels', 'Destinations'] as const;
+type CatalogueSection = (typeof SECTIONS)[number];
+
+export function CatalogueScreen({
+  navigation,
+}: TabScreenProps<'Catalogue'>): ReactNode {
+  const [section, setSection] = useState<CatalogueSection>('Packages');
+  const addActions = {
+    Packages: {
+      accessibilityLabel: 'New package',
+      onPress: () => navigation.navigate('PackageEditor', {}),
+    },
+    Deals: {
+      accessibilityLabel: 'New deal',
+      onPress: () => navigation.navigate('DealEditor', {}),
+    },
+    Reels: {
+      accessibilityLabel: 'New reel',
+      onPress: () => navigation.navigate('ReelEditor', {}),
+    },
+  };
+
+  /** An ended deal cannot be edited, so it becomes the template of a new one. */
+  function openDeal({ id, status, packageId, discountPct }: FlashDeal): void {
+    navigation.navigate(
+      'DealEditor',
+      status === 'ended' ? { packageId, discountPct } : { dealId: id },
+    );
+  }
+
+  return (
+    <Screen
+      isTab
+      header={
+        <Header
+          title="Catalogue"
+          actions={
+            section !== 'Destinations' && (
+              <Button
+                compact
+                variant="header"
+                icon="add"
+                label="New"
+                {...addActions[section]}
+              />
+            )
+          }
+        >
+          <SectionTabs
+            labels={SECTIONS}
+            selectedLabel={section}
+            onSelect={setSection}
+          />
+        </Header>
+      }
+    >
+      {section === 'Packages' && (
+        <StaffPackageList
+          onAdd={addActions.Packages.onPress}
+          onOpen={(packageId) =>
+            navigation.navigate('PackageOverview', { packageId })
+          }
+        />
+      )}
+      {section === 'Deals' && (
+        <DealList onAdd={addActions.Deals.onPress} onOpen={openDeal} />
+      )}
+      {section === 'Reels' && (
+        <StaffReelList
+          onAdd={addActions.Reels.onPress}
+          onOpen={(reelId) => navigation.navigate('ReelEditor', { reelId })}
+        />
+      )}
+      {section === 'Destinations' && (
+        <DestinationList
+          onOpen={(destinationId) =>
+            navigation.navigate('DestinationEditor', { destinationId })
+          }
+        />
+      )}
+    </Screen>
+  );
+}

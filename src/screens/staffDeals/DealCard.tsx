@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/content/Badge';
+import { CountdownBadge } from '../../components/content/CountdownBadge';
+import { MediaCard } from '../../components/content/MediaCard';
+import { Text } from '../../components/content/Text';
+import { Row } from '../../components/layout/Flex';
+import type { FlashDeal } from '../../services/api/generatedApi';
+import { formatInstant } from '../../utils/dates';
+import { formatRupees } from '../../utils/money';
+
+export function formatDealPeriod({ startsAt, endsAt }: FlashDeal): string {
+  return `${formatInstant(startsAt)} to ${formatInstant(endsAt)}`;
+}
+
+function DealStatusBadge({ deal }: { deal: FlashDeal }): ReactNode {
+  if (deal.status === 'scheduled')
+    return <Badge tone="neutral" icon="calendar-outline" label="Scheduled" />;
+  if (deal.status === 'ended')
+    return <Badge icon="refresh" label="Run again" />;
+  return (
+    <CountdownBadge
+      endsAt={deal.endsAt}
+      formatLabel={(timeLeft) => `${timeLeft} left`}
+    />
+  );
+}
+
+export function DealCard({
+  deal,
+  onPress,
+}: {
+  deal: FlashDeal;
+  onPress: () => void;
+}): ReactNode {
+  const listPrice = formatRupees(deal.pricePerPersonPaise);
+  return (
+    <MediaCard
+      picture={deal.cover}
+      title={deal.packageTitle}
+      subtitle={formatDealPeriod(deal)}
+      onPress={onPress}
+    >
+      <Row wrap gap={6} align="baseline">
+        <Text variant="subheading">
+          {formatRupees(deal.dealPricePerPersonPaise)}
+        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          aria-label={`Usually ${listPrice}`}
+          style={styles.listPrice}
+        >
+          {listPrice}
+        </Text>
+      </Row>
+      <Row wrap gap={4}>
+        <Badge
+          tone={deal.status === 'ended' ? 'neutral' : 'deal'}
+          icon="flash"
+          label={`${deal.discountPct}% off`}
+        />
+        <DealStatusBadge deal={deal} />
+      </Row>
+    </MediaCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  listPrice: { textDecorationLine: 'line-through' },
+});
