@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const applicationId = process.env.APPLICATION_ID || 'com.pamposh.app';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
@@ -17,11 +18,23 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
+    },
   },
   android: {
     package: applicationId,
     // The session token is in AsyncStorage, which a backup would copy off the phone.
     allowBackup: false,
+    // Expo's template and libraries ask for these; the system photo picker needs none.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -76,4 +89,11 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// The text is English, so a phone set to Urdu must not mirror the layout.
+export default withAndroidManifest(config, (manifestConfig) => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+    manifestConfig.modResults,
+  );
+  application.$['android:supportsRtl'] = 'false';
+  return manifestConfig;
+});

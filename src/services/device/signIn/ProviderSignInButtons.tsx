@@ -1,11 +1,12 @@
-import { Ionicons } from '@react-native-vector-icons/ionicons';
 import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,
   AppleAuthenticationButtonType,
 } from 'expo-apple-authentication';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { Platform, Pressable, Text, View } from 'react-native';
+import googleLogo from '../../../../assets/pictures/google.png';
 import { radii, sizes } from '../../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { typography } from '../../../theme/typography';
@@ -18,7 +19,7 @@ export function ProviderSignInButtons({
   onCredential,
   onError,
 }: SignInButtonsProps): ReactNode {
-  const { scheme, colors } = useTheme();
+  const { scheme } = useTheme();
   const styles = useStyles();
 
   function startSignIn(
@@ -40,7 +41,7 @@ export function ProviderSignInButtons({
         onPress={() => startSignIn(requestGoogleCredential)}
         style={({ pressed }) => [styles.googleButton, pressed && styles.dimmed]}
       >
-        <Ionicons name="logo-google" size={20} color={colors.textPrimary} />
+        <Image source={googleLogo} style={styles.googleLogo} />
         <Text style={styles.googleLabel}>Continue with Google</Text>
       </Pressable>
       {Platform.OS === 'ios' && (
@@ -73,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.textSecondary,
   },
+  googleLogo: { width: 20, height: 20 },
   googleLabel: {
     ...typography.subheading,
     flexShrink: 1,
