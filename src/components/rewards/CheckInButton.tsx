@@ -1,0 +1,51 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { useSignInGate } from '../../hooks/useSignInGate';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useToast } from '../../hooks/useToast';
+import {
+  useCreateCheckInMutation,
+  type Rewards,
+} from '../../services/api/generatedApi';
+import { formatRupees } from '../../utils/money';
+import { Button } from '../controls/Button';
+
+interface CheckInButtonProps {
+  label: string;
+  isCheckedIn: boolean;
+  /** Undefined for a guest, who signs in first. */
+  rewards: Rewards | undefined;
+}
+
+function describeCheckIn(streakCount: number, rewards?: Rewards): string {
+  return streakCount === rewards?.streakRewardDay
+    ? `Day ${streakCount}! ${formatRupees(rewards.streakRewardPaise)} is in your wallet.`
+    : `Day ${streakCount} done. See you tomorrow.`;
+}
+
+export function CheckInButton({
+  label,
+  isCheckedIn,
+  rewards,
+}: CheckInButtonProps): ReactNode {
+  const runSignedIn = useSignInGate();
+  const { showSuccess, showFailure } = useToast();
+  const [createCheckIn] = useCreateCheckInMutation();
+  const { submit, isSubmitting } = useSubmit(async () => {
+    const { streakCount } = await createCheckIn().unwrap();
+    void notificationAsync(NotificationFeedbackType.Success);
+    showSuccess(describeCheckIn(streakCount, rewards));
+  }, showFailure);
+
+  // It stays enabled after a check-in: the server decides when the day ends, and says so.
+  return (
+    <Button
+      compact
+      needsNetwork
+      label={isCheckedIn ? 'Checked in' : label}
+      variant={isCheckedIn ? 'tonal' : 'primary'}
+      loading={isSubmitting}
+      onPress={() => runSignedIn(submit)}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useRewardsQuery } from '../../hooks/useRewardsQuery';
+import { useToday } from '../../hooks/useServerTime';
+import { IconCircle } from '../content/IconCircle';
+import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
+import { Skeleton } from '../feedback/Skeleton';
+import { Card } from '../layout/Card';
+import { Column } from '../layout/Flex';
+import { CheckInButton } from './CheckInButton';
+import { getStreakProgress, NO_STREAK } from './streakProgress';
+
+const CARD_HEIGHT = 66;
+const MAX_ROW_FONT_SCALE = 1.3;
+
+export function StreakCard({
+  onOpenRewards,
+}: {
+  onOpenRewards: () => void;
+}): ReactNode {
+  const { data: rewards, isFetching } = useRewardsQuery();
+  const { fontScale } = useWindowDimensions();
+  const today = useToday();
+  if (!rewards && isFetching) return <Skeleton heights={[CARD_HEIGHT]} />;
+
+  const { title, hint, isCheckedIn } = rewards
+    ? getStreakProgress(rewards, today)
+    : NO_STREAK;
+  return (
+    <Card style={[styles.card, fontScale <= MAX_ROW_FONT_SCALE && styles.row]}>
+      <Touchable
+        aria-label={`${title}. ${hint}. Open rewards`}
+        onPress={onOpenRewards}
+        style={[styles.row, styles.summary]}
+      >
+        <IconCircle icon="flame" tone="warning" />
+        <Column grow gap={2}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {hint}
+          </Text>
+        </Column>
+      </Touchable>
+      <CheckInButton
+        label="Check in"
+        isCheckedIn={isCheckedIn}
+        rewards={rewards}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: 10 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexGrow: 1, flexShrink: 1, gap: 10 },
+});
