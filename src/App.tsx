@@ -13,6 +13,8 @@ import { useAppliedTheme } from './hooks/useAppliedTheme';
 import { useOfflineSync } from './hooks/useOfflineSync';
 import { usePushRegistration } from './hooks/usePushRegistration';
 import { SendEventContext } from './hooks/useSendEvent';
+import { useSessionRevocation } from './hooks/useSessionRevocation';
+import { useThemeSync } from './hooks/useThemeSync';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { ServicesContext, type Services } from './services/services';
@@ -70,6 +72,8 @@ function StartedApp({
   const theme = useAppliedTheme();
   useOfflineSync();
   usePushRegistration();
+  useSessionRevocation();
+  useThemeSync();
   useEffect(() => liveUpdates.start(), [liveUpdates]);
   useEffect(() => SplashScreen.hide(), []);
 

@@ -1,4 +1,4 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { sessionRejected } from '../services/api/baseApi';
 import { api, type User } from '../services/api/generatedApi';
 
@@ -18,15 +18,24 @@ const initialState: SessionState = {
   hasExpired: false,
 };
 
+export const signedOut = createAction<{ token: string }>('session/signedOut');
+
+const isUserResponse = isAnyOf(
+  api.endpoints.getMe.matchFulfilled,
+  api.endpoints.updateMe.matchFulfilled,
+  api.endpoints.requestDeletion.matchFulfilled,
+  api.endpoints.withdrawDeletion.matchFulfilled,
+);
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
     browsingStarted: () => ({ ...initialState, isBrowsing: true }),
-    signedOut: () => initialState,
   },
   extraReducers: (builder) =>
     builder
+      .addCase(signedOut, () => initialState)
       .addCase(sessionRejected, () => ({ ...initialState, hasExpired: true }))
       .addMatcher(
         api.endpoints.signIn.matchFulfilled,
@@ -36,11 +45,11 @@ export const sessionSlice = createSlice({
           user: payload.user,
         }),
       )
-      .addMatcher(api.endpoints.getMe.matchFulfilled, (state, { payload }) => {
+      .addMatcher(isUserResponse, (state, { payload }) => {
         if (state.user?.id === payload.id) state.user = payload;
       }),
 });
 
-export const { browsingStarted, signedOut } = sessionSlice.actions;
+export const { browsingStarted } = sessionSlice.actions;
 
 export const isSessionEnd = isAnyOf(signedOut, sessionRejected);

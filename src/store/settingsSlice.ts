@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ThemePreference } from '../services/api/generatedApi';
+import { api, type ThemePreference } from '../services/api/generatedApi';
 import { isSessionEnd } from './sessionSlice';
 
 interface SettingsState {
@@ -22,9 +22,14 @@ export const settingsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isSessionEnd, (state) => {
-      state.view = initialState.view;
-    }),
+    builder
+      .addMatcher(isSessionEnd, (state) => {
+        state.view = initialState.view;
+      })
+      .addMatcher(api.endpoints.signIn.matchFulfilled, (state, { payload }) => {
+        // `system` is a new account's default, and must not undo a guest's choice.
+        if (payload.user.theme !== 'system') state.theme = payload.user.theme;
+      }),
 });
 
 export const { themeChanged, viewChanged } = settingsSlice.actions;

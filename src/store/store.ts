@@ -18,6 +18,7 @@ import { api } from '../services/api/generatedApi';
 import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
 import { createSavedResponsesReducer } from './offline/savedResponses';
+import { revocationsSlice } from './revocationsSlice';
 import { serverClockSlice } from './serverClockSlice';
 import { isSessionEnd, sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -26,6 +27,7 @@ import { toastSlice } from './toastSlice';
 const rootReducer = combineSlices(
   api,
   sessionSlice,
+  revocationsSlice,
   settingsSlice,
   connectionSlice,
   serverClockSlice,
@@ -33,6 +35,8 @@ const rootReducer = combineSlices(
   chatSlice,
   {
     savedCatalogue: createSavedResponsesReducer('savedCatalogue'),
+    savedPackages: createSavedResponsesReducer('savedPackages'),
+    savedReviews: createSavedResponsesReducer('savedReviews'),
     savedAccount: createSavedResponsesReducer('savedAccount'),
     isRehydrated: (state: boolean = false, action: UnknownAction) =>
       state || action.type === REMEMBER_REHYDRATED,
@@ -45,10 +49,13 @@ export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 const PERSISTED_KEYS: (keyof AppState)[] = [
   'session',
+  'revocations',
   'settings',
   'serverClock',
   'chat',
   'savedCatalogue',
+  'savedPackages',
+  'savedReviews',
   'savedAccount',
 ];
 

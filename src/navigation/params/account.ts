@@ -1,3 +1,9 @@
 export type AccountParams = {
   Rewards: undefined;
+  PersonalDetails: undefined;
+  AccountDeletion: undefined;
+  OperatorDetails: undefined;
+  RefundPolicy: undefined;
+  StaffMembers: undefined;
+  DeletionRequests: undefined;
 };

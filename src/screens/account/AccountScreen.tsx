@@ -1,24 +1,15 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/controls/Button';
-import { SignInPrompt } from '../../components/feedback/SignInPrompt';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SignInPrompt } from '../../components/feedback/SignInPrompt';
 import { useCurrentUser } from '../../hooks/useSession';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useSignOutMutation } from '../../services/api/generatedApi';
-import { signedOut } from '../../store/sessionSlice';
-import { useAppDispatch } from '../../store/store';
+import { SettingsGroup } from './SettingsGroup';
+import { SignOutRow } from './SignOutRow';
+import { ThemePicker } from './ThemePicker';
 
 export function AccountScreen(): ReactNode {
   const user = useCurrentUser();
-  const dispatch = useAppDispatch();
-  const [revokeSession] = useSignOutMutation();
-  const signOut = useSubmit(async () => {
-    await revokeSession();
-    dispatch(signedOut());
-  });
-
   return (
     <Screen
       isTab
@@ -26,12 +17,10 @@ export function AccountScreen(): ReactNode {
     >
       {user ? (
         <ScrollBody>
-          <Button
-            label="Sign out"
-            variant="danger"
-            loading={signOut.isSubmitting}
-            onPress={signOut.submit}
-          />
+          <SettingsGroup title="Settings">
+            <ThemePicker />
+            <SignOutRow />
+          </SettingsGroup>
         </ScrollBody>
       ) : (
         <SignInPrompt

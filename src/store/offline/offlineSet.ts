@@ -1,7 +1,19 @@
 import type { api } from '../../services/api/generatedApi';
 
-/** `savedAccount` is cleared when the session ends; `savedCatalogue` is public. */
-export type SavedScope = 'savedCatalogue' | 'savedAccount';
+/**
+ * Each scope is one AsyncStorage entry with its own limit, so browsing cannot evict a
+ * booking. Android cannot read an entry over 2 MB, and stores 6 MB in all.
+ * A private scope is cleared when the session ends.
+ */
+export const SAVED_SCOPES = {
+  savedCatalogue: { maxBytes: 800_000, isPrivate: false },
+  savedPackages: { maxBytes: 1_500_000, isPrivate: false },
+  // Reviews carry the user's own votes and bookings.
+  savedReviews: { maxBytes: 300_000, isPrivate: true },
+  savedAccount: { maxBytes: 1_500_000, isPrivate: true },
+};
+
+export type SavedScope = keyof typeof SAVED_SCOPES;
 
 interface OfflineRule {
   scope: SavedScope;
@@ -13,11 +25,33 @@ const OFFLINE_RULES: Record<string, OfflineRule> = {
   getOperator: { scope: 'savedCatalogue' },
   listCategories: { scope: 'savedCatalogue' },
   listDestinations: { scope: 'savedCatalogue' },
-  listPackages: { scope: 'savedCatalogue', argumentNames: ['category'] },
-  getPackage: { scope: 'savedCatalogue', argumentNames: ['id'] },
-  listBookings: { scope: 'savedAccount' },
+  listWeather: { scope: 'savedCatalogue' },
+  listAdvisories: { scope: 'savedCatalogue' },
+  listReels: { scope: 'savedCatalogue' },
+  listPackages: {
+    scope: 'savedCatalogue',
+    argumentNames: [
+      'category',
+      'destinationId',
+      'featured',
+      'dealOnly',
+      'cursor',
+    ],
+  },
+  getPackage: { scope: 'savedPackages', argumentNames: ['id'] },
+  getReviewSummary: { scope: 'savedReviews', argumentNames: ['id'] },
+  listReviews: { scope: 'savedReviews', argumentNames: ['id'] },
+  listBookings: { scope: 'savedAccount', argumentNames: ['cursor'] },
   getBooking: { scope: 'savedAccount', argumentNames: ['id'] },
+  getBookingAdvisories: { scope: 'savedAccount', argumentNames: ['id'] },
+  getBookingReview: { scope: 'savedAccount', argumentNames: ['id'] },
+  listVouchers: { scope: 'savedAccount' },
+  listChecklists: { scope: 'savedAccount' },
+  listWaitlistEntries: { scope: 'savedAccount' },
+  listWishlist: { scope: 'savedAccount' },
   getRewards: { scope: 'savedAccount' },
+  listWalletEntries: { scope: 'savedAccount' },
+  listCheckIns: { scope: 'savedAccount', argumentNames: ['dateInMonth'] },
 } satisfies Partial<Record<keyof typeof api.endpoints, OfflineRule>>;
 
 export interface SavedLocation {

@@ -1,9 +1,11 @@
 import { createReducer, isFulfilled, type Reducer } from '@reduxjs/toolkit';
 import { isSessionEnd } from '../sessionSlice';
-import { getSavedLocation, type SavedScope } from './offlineSet';
-
-// Each scope is one AsyncStorage entry, and Android cannot read an entry over 2 MB.
-const MAX_SCOPE_BYTES = 1_500_000;
+import {
+  getSavedLocation,
+  SAVED_SCOPES,
+  type SavedLocation,
+  type SavedScope,
+} from './offlineSet';
 
 interface SavedResponse {
   data: unknown;
@@ -20,7 +22,7 @@ interface QueryArgument {
 
 function saveResponse(
   responses: SavedResponses,
-  key: string,
+  { scope, key }: SavedLocation,
   data: unknown,
 ): void {
   delete responses[key];
@@ -35,7 +37,7 @@ function saveResponse(
     0,
   );
   for (const [oldestKey, { byteCount }] of entries) {
-    if (totalBytes <= MAX_SCOPE_BYTES) return;
+    if (totalBytes <= SAVED_SCOPES[scope].maxBytes) return;
     delete responses[oldestKey];
     totalBytes -= byteCount;
   }
@@ -51,13 +53,13 @@ export function createSavedResponsesReducer(
   return createReducer<SavedResponses>({}, (builder) =>
     builder
       .addMatcher(isSessionEnd, (responses) =>
-        scope === 'savedAccount' ? {} : responses,
+        SAVED_SCOPES[scope].isPrivate ? {} : responses,
       )
       .addMatcher(isFulfilled(), (responses, { payload, meta }) => {
         const { endpointName, originalArgs } = meta.arg as QueryArgument;
         const location = getSavedLocation(endpointName, originalArgs);
         if (location?.scope === scope)
-          saveResponse(responses, location.key, payload);
+          saveResponse(responses, location, payload);
       }),
   );
 }
