@@ -1,35 +1,95 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useActiveDeal } from '../../hooks/useActiveDeal';
 import type { PackageSummary } from '../../services/api/generatedApi';
-import { formatRupees } from '../../utils/money';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import { formatCount, joinDetails } from '../../utils/text';
-import { MediaCard } from '../content/MediaCard';
+import { Badge } from '../content/Badge';
+import { Photo } from '../content/Photo';
 import { Text } from '../content/Text';
-import { Row } from '../layout/Flex';
-import { SeatsBadge } from './SeatsBadge';
+import { Card } from '../layout/Card';
+import { Column, Row } from '../layout/Flex';
+import { AverageRating } from './AverageRating';
+import { DealBadge } from './DealBadge';
+import { Price } from './Price';
+import { describeAvailability } from './SeatsBadge';
+import { WishlistButton } from './WishlistButton';
+
+/** At the default text size, for skeletons. */
+export const PACKAGE_CARD_HEIGHT = 288;
+
+interface PackageCardProps {
+  travelPackage: PackageSummary;
+  /** Leaves the picture unloaded, for a card that is off screen. */
+  isPictureDeferred?: boolean;
+  onPress: () => void;
+}
 
 export function PackageCard({
   travelPackage,
+  isPictureDeferred,
   onPress,
-}: {
-  travelPackage: PackageSummary;
-  onPress: () => void;
-}): ReactNode {
+}: PackageCardProps): ReactNode {
+  const { title, cover, days, destinationNames, ratingAvg, ratingCount } =
+    travelPackage;
+  const deal = useActiveDeal(travelPackage.deal);
   return (
-    <MediaCard
-      picture={travelPackage.cover}
-      title={travelPackage.title}
-      subtitle={joinDetails(
-        formatCount(travelPackage.days, 'day'),
-        travelPackage.destinationNames.join(', '),
-      )}
-      onPress={onPress}
-    >
-      <Row wrap justify="space-between">
-        <Text variant="subheading">
-          {formatRupees(travelPackage.pricePerPersonPaise)}
-        </Text>
-        <SeatsBadge seatsLeft={travelPackage.seatsLeft} />
-      </Row>
-    </MediaCard>
+    <View style={styles.frame}>
+      <Card onPress={onPress} style={styles.card}>
+        <Photo
+          source={isPictureDeferred ? undefined : cover?.cardUrl}
+          style={styles.photo}
+        >
+          <DealBadge deal={deal} />
+        </Photo>
+        <Column gap={4} style={styles.details}>
+          <Row align="flex-start">
+            <Text grow variant="subheading" numberOfLines={2}>
+              {title}
+            </Text>
+            {ratingCount > 0 && <AverageRating value={ratingAvg} />}
+          </Row>
+          <Text color="textSecondary" numberOfLines={2} style={styles.route}>
+            {joinDetails(formatCount(days, 'day'), destinationNames.join(', '))}
+          </Text>
+          <Row wrap gap={4} justify="space-between">
+            <Row wrap gap={6} align="baseline" style={styles.price}>
+              <Text variant="caption" color="textSecondary">
+                from
+              </Text>
+              <Price
+                listPricePaise={travelPackage.pricePerPersonPaise}
+                deal={deal}
+              />
+            </Row>
+            <Badge {...describeAvailability(travelPackage)} />
+          </Row>
+        </Column>
+      </Card>
+      <View style={styles.heart}>
+        <WishlistButton travelPackage={travelPackage} variant="picture" />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: 0, padding: 0 },
+  photo: {
+    height: 184,
+    alignItems: 'flex-start',
+    padding: 12,
+    paddingRight: sizes.touchTarget + 16,
+    borderTopLeftRadius: radii.card - 1,
+    borderTopRightRadius: radii.card - 1,
+  },
+  details: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 14,
+  },
+  route: { flexGrow: 1 },
+  price: { flexShrink: 1 },
+  heart: { position: 'absolute', top: 10, right: 10 },
+});

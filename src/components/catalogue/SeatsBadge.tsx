@@ -1,19 +1,30 @@
 import type { ReactNode } from 'react';
+import type { PackageSummary } from '../../services/api/generatedApi';
 import type { Tone } from '../../theme/colors';
 import { formatCount } from '../../utils/text';
 import { Badge } from '../content/Badge';
 
 const FEW_SEATS = 5;
 
-export function describeSeats(seatsLeft: number): {
+interface SeatsDescription {
   label: string;
   tone: Tone;
-} {
+}
+
+export function describeSeats(seatsLeft: number): SeatsDescription {
   if (seatsLeft === 0) return { label: 'Sold out', tone: 'neutral' };
   return {
     label: `${formatCount(seatsLeft, 'seat')} left`,
     tone: seatsLeft <= FEW_SEATS ? 'warning' : 'neutral',
   };
+}
+
+/** A package's `seatsLeft` is 0 both when it is sold out and when it has no departures. */
+export function describeAvailability({
+  seatsLeft,
+}: PackageSummary): SeatsDescription {
+  if (seatsLeft === 0) return { label: 'No open dates', tone: 'neutral' };
+  return describeSeats(seatsLeft);
 }
 
 export function SeatsBadge({ seatsLeft }: { seatsLeft: number }): ReactNode {

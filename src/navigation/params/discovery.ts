@@ -9,4 +9,5 @@ export type TravellerTabParams = {
 
 export type DiscoveryParams = {
   Package: { packageId: string };
+  Wishlist: undefined;
 };

@@ -1,4 +1,5 @@
 import { TravelPackageScreen } from '../../screens/package/TravelPackageScreen';
+import { WishlistScreen } from '../../screens/wishlist/WishlistScreen';
 import type { DiscoveryParams } from '../params/discovery';
 import type { ScreenDefinitions } from '../routes';
 
@@ -8,4 +9,5 @@ export const discoveryScreens: ScreenDefinitions<DiscoveryParams> = {
     access: 'public',
     path: 'packages/:packageId',
   },
+  Wishlist: { component: WishlistScreen, access: 'public' },
 };

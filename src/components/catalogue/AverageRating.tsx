@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Row } from '../layout/Flex';
+
+export function AverageRating({ value }: { value: number }): ReactNode {
+  const rating = value.toFixed(1);
+  return (
+    <Row gap={4}>
+      <Icon name="star" size={15} color="star" />
+      <Text variant="bodyStrong" aria-label={`Rated ${rating} out of 5`}>
+        {rating}
+      </Text>
+    </Row>
+  );
+}

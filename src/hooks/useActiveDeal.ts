@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { api, type ActiveDeal } from '../services/api/generatedApi';
+import { useAppDispatch } from '../store/store';
+import { useHasPassed } from './useServerTime';
+
+// The measured clock offset can be a second ahead of the server.
+const REFETCH_DELAY_MS = 2_000;
+
+/** Returns `deal` until its `endsAt` in server time, and null from then on. */
+export function useActiveDeal(deal: ActiveDeal | null): ActiveDeal | null {
+  const dispatch = useAppDispatch();
+  const hasEnded = useHasPassed(deal?.endsAt);
+
+  // A guest has no socket, so no event invalidates the discounted amounts.
+  useEffect(() => {
+    if (!hasEnded) return;
+    const timeout = setTimeout(
+      () => dispatch(api.util.invalidateTags(['Packages'])),
+      REFETCH_DELAY_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [dispatch, hasEnded]);
+
+  return hasEnded ? null : deal;
+}

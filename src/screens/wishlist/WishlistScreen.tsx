@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import {
+  PACKAGE_CARD_HEIGHT,
+  PackageCard,
+} from '../../components/catalogue/PackageCard';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { SignInPrompt } from '../../components/feedback/SignInPrompt';
+import { Header } from '../../components/layout/Header';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { skipToken, useQuery } from '../../hooks/useQuery';
+import { useIsSignedIn } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import { api } from '../../services/api/generatedApi';
+
+// The server returns the whole wishlist in one response.
+const SINGLE_PAGE = {
+  hasMore: false,
+  nextPageFailure: undefined,
+  loadNextPage: (): void => {},
+};
+
+export function WishlistScreen({
+  navigation,
+}: ScreenProps<'Wishlist'>): ReactNode {
+  const isSignedIn = useIsSignedIn();
+  const wishlist = useQuery(
+    api.endpoints.listWishlist,
+    isSignedIn ? undefined : skipToken,
+  );
+  return (
+    <Screen header={<Header title="Wishlist" onBack={navigation.goBack} />}>
+      {isSignedIn ? (
+        <PagedList
+          query={{ ...wishlist, ...SINGLE_PAGE }}
+          itemHeight={PACKAGE_CARD_HEIGHT}
+          renderItem={(item) => (
+            <PackageCard
+              travelPackage={item}
+              onPress={() =>
+                navigation.navigate('Package', { packageId: item.id })
+              }
+            />
+          )}
+          empty={
+            <EmptyState
+              icon="heart"
+              title="Nothing saved yet"
+              message="Tap the heart on any trip to keep it here, even when you are offline."
+              action={{
+                label: 'Browse packages',
+                onPress: () =>
+                  navigation.popTo('Main', { screen: 'Explore', params: {} }),
+              }}
+            />
+          }
+        />
+      ) : (
+        <SignInPrompt
+          icon="heart"
+          title="Keep your favourites"
+          message="Sign in to save trips and find them on any phone."
+        />
+      )}
+    </Screen>
+  );
+}

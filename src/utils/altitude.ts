@@ -1,0 +1,3 @@
+export function formatAltitude(altitudeMetres: number): string {
+  return `${altitudeMetres.toLocaleString('en-IN')} m`;
+}
