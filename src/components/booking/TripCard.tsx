@@ -13,9 +13,11 @@ import { HoldCountdown } from './HoldCountdown';
 export function TripCard({
   booking,
   onPress,
+  children,
 }: {
   booking: Booking;
   onPress?: () => void;
+  children?: ReactNode;
 }): ReactNode {
   const dates = formatDateRange(booking.startDate, booking.endDate, {
     withYear: true,
@@ -40,6 +42,7 @@ export function TripCard({
           <Text variant="captionStrong">{`${formatRupees(booking.duePaise)} due`}</Text>
         )}
       </Row>
+      {children}
     </MediaCard>
   );
 }

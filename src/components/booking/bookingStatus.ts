@@ -17,6 +17,10 @@ export function isClosed({ status }: Pick<Booking, 'status'>): boolean {
   return status === 'cancelled' || status === 'expired';
 }
 
+export function isPast(booking: Pick<Booking, 'status'>): boolean {
+  return isClosed(booking) || booking.status === 'completed';
+}
+
 /** Secured by its advance, and not over yet. */
 export function isUpcomingOrRunning(booking: Pick<Booking, 'status'>): boolean {
   return (

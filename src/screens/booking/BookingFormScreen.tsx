@@ -63,7 +63,9 @@ function BookingForm({
     params.travellers ?? (category === 'solo' ? 1 : 2),
   );
   const [departureId, setDepartureId] = useState(
-    params.departureId ?? departures.find(({ seatsLeft }) => seatsLeft > 0)?.id,
+    params.departureId ??
+      departures.find(({ seatsLeft }) => seatsLeft > 0)?.id ??
+      departures[0]?.id,
   );
   const form = useForm({
     defaultValues: buildTravellerValues(

@@ -18,6 +18,7 @@ import {
 } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
+import { WaitlistFooter } from './WaitlistFooter';
 
 interface DepartureStepProps {
   header: ReactNode;
@@ -83,14 +84,7 @@ function DepartureFooter({
   );
 
   if (departure && departure.seatsLeft < travellers) {
-    return (
-      <Notice
-        tone="error"
-        icon="people-outline"
-        title={`Only ${departure.seatsLeft} seats left`}
-        message="Choose another date or a smaller party."
-      />
-    );
+    return <WaitlistFooter departure={departure} travellers={travellers} />;
   }
   const placeholder = departure
     ? 'Checking the price…'

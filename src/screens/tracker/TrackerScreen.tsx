@@ -1,30 +1,33 @@
 import { useState, type ReactNode } from 'react';
+import { AdvisoryNotice } from '../../components/advisories/AdvisoryNotice';
 import { AmountsCard } from '../../components/booking/AmountsCard';
 import { isBeforeTrip, isClosed } from '../../components/booking/bookingStatus';
 import { CancelBookingSheet } from '../../components/booking/CancelBookingSheet';
 import { PaymentList } from '../../components/booking/PaymentList';
+import { RescheduleSheet } from '../../components/booking/RescheduleSheet';
 import { TextButton } from '../../components/controls/TextButton';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { BookingReviewPrompt } from '../../components/reviews/BookingReviewPrompt';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Booking } from '../../services/api/generatedApi';
+import { ClosureChoiceCard } from './ClosureChoiceCard';
 import { RefundCard } from './RefundCard';
 import { StageTimeline } from './StageTimeline';
 import { StatusNotice } from './StatusNotice';
 import { TrackerFooter } from './TrackerFooter';
 import { TrackerHeader } from './TrackerHeader';
 import { TrackerTiles } from './TrackerTiles';
+import { useBookingAdvisories } from './useBookingAdvisories';
 
 export function TrackerScreen({
   navigation,
   route,
 }: ScreenProps<'Tracker'>): ReactNode {
   const query = useBookingQuery(route.params.bookingId);
-  const isOnline = useIsOnline();
-  const [isCancelling, setIsCancelling] = useState(false);
-
   return (
     <QueryScreen
       query={query}
@@ -33,38 +36,79 @@ export function TrackerScreen({
       skeletonHeights={[96, 240, 88]}
     >
       {(booking) => (
-        <Screen
-          header={
-            <TrackerHeader booking={booking} onBack={navigation.goBack} />
-          }
-          footer={<TrackerFooter booking={booking} navigation={navigation} />}
-        >
-          <ScrollBody onRefresh={query.refetch}>
-            <StatusNotice booking={booking} />
-            {!isClosed(booking) && <AmountsCard booking={booking} />}
-            {booking.refunds.map((refund) => (
-              <RefundCard key={refund.id} refund={refund} />
-            ))}
-            <StageTimeline booking={booking} />
-            <TrackerTiles booking={booking} />
-            <PaymentList payments={booking.payments} />
-            {isBeforeTrip(booking) && (
-              <TextButton
-                label="Cancel booking"
-                color="error"
-                disabled={!isOnline}
-                onPress={() => setIsCancelling(true)}
-              />
-            )}
-          </ScrollBody>
-          {isCancelling && (
-            <CancelBookingSheet
-              bookingId={booking.id}
-              onClose={() => setIsCancelling(false)}
-            />
-          )}
-        </Screen>
+        <Tracker
+          key={booking.id}
+          booking={booking}
+          navigation={navigation}
+          onRefresh={query.refetch}
+        />
       )}
     </QueryScreen>
+  );
+}
+
+interface TrackerProps extends Pick<ScreenProps<'Tracker'>, 'navigation'> {
+  booking: Booking;
+  onRefresh: () => Promise<unknown>;
+}
+
+function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
+  const bookingId = booking.id;
+  const isOnline = useIsOnline();
+  const { advisories, needsClosureChoice, refetch } =
+    useBookingAdvisories(booking);
+  const [activeSheet, setActiveSheet] = useState<'cancel' | 'reschedule'>();
+  const closeSheet = (): void => setActiveSheet(undefined);
+
+  return (
+    <Screen
+      header={<TrackerHeader booking={booking} onBack={navigation.goBack} />}
+      footer={<TrackerFooter booking={booking} navigation={navigation} />}
+    >
+      <ScrollBody onRefresh={() => Promise.all([onRefresh(), refetch()])}>
+        {advisories.map((advisory) => (
+          <AdvisoryNotice key={advisory.id} advisory={advisory} />
+        ))}
+        {needsClosureChoice ? (
+          <ClosureChoiceCard
+            onReschedule={() => setActiveSheet('reschedule')}
+            onCancel={() => setActiveSheet('cancel')}
+          />
+        ) : (
+          <StatusNotice booking={booking} />
+        )}
+        <BookingReviewPrompt
+          booking={booking}
+          onWrite={() => navigation.navigate('ReviewEditor', { bookingId })}
+        />
+        {!isClosed(booking) && <AmountsCard booking={booking} />}
+        {booking.refunds.map((refund) => (
+          <RefundCard key={refund.id} refund={refund} />
+        ))}
+        <StageTimeline booking={booking} />
+        <TrackerTiles
+          booking={booking}
+          onOpenVoucher={() => navigation.navigate('TripPass', { bookingId })}
+          onOpenChecklist={() =>
+            navigation.navigate('Checklist', { bookingId })
+          }
+        />
+        <PaymentList payments={booking.payments} />
+        {isBeforeTrip(booking) && !needsClosureChoice && (
+          <TextButton
+            label="Cancel booking"
+            color="error"
+            disabled={!isOnline}
+            onPress={() => setActiveSheet('cancel')}
+          />
+        )}
+      </ScrollBody>
+      {activeSheet === 'cancel' && (
+        <CancelBookingSheet bookingId={bookingId} onClose={closeSheet} />
+      )}
+      {activeSheet === 'reschedule' && (
+        <RescheduleSheet bookingId={bookingId} onClose={closeSheet} />
+      )}
+    </Screen>
   );
 }

@@ -1,21 +1,44 @@
 import type { ReactNode } from 'react';
-import { isClosed } from '../../components/booking/bookingStatus';
+import { describeAdvisory } from '../../components/advisories/describeAdvisory';
+import { isPast } from '../../components/booking/bookingStatus';
 import { TripCard } from '../../components/booking/TripCard';
+import { Badge } from '../../components/content/Badge';
+import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SignInPrompt } from '../../components/feedback/SignInPrompt';
+import { Row } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useQuery } from '../../hooks/useQuery';
 import { useIsSignedIn } from '../../hooks/useSession';
+import { useSavedVouchers } from '../../hooks/useVoucherSync';
 import type { TabScreenProps } from '../../navigation/routes';
-import { api, type Booking } from '../../services/api/generatedApi';
+import { api, type Voucher } from '../../services/api/generatedApi';
+import { WaitlistCard } from './WaitlistCard';
 
 export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
   const isSignedIn = useIsSignedIn();
+  const [nextVoucher] = useSavedVouchers();
+  const voucherButton = nextVoucher && (
+    <IconButton
+      icon="ticket-outline"
+      label="Pass for your next trip"
+      variant="header"
+      onPress={() =>
+        props.navigation.navigate('TripPass', {
+          bookingId: nextVoucher.bookingId,
+        })
+      }
+    />
+  );
   return (
-    <Screen isTab header={<Header title="My bookings" />}>
+    <Screen
+      isTab
+      header={<Header title="My bookings" actions={voucherButton} />}
+    >
       {isSignedIn ? (
         <TripList {...props} />
       ) : (
@@ -29,12 +52,26 @@ export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
   );
 }
 
-function isPast(booking: Booking): boolean {
-  return isClosed(booking) || booking.status === 'completed';
+function ClosureBadge({
+  voucher,
+}: {
+  voucher: Voucher | undefined;
+}): ReactNode {
+  const closure = voucher?.advisories.find(({ isClosure }) => isClosure);
+  if (!closure) return null;
+  const { title, tone, icon } = describeAdvisory(closure);
+  return (
+    <Row>
+      <Badge label={title} tone={tone} icon={icon} />
+    </Row>
+  );
 }
 
 function TripList({ navigation }: TabScreenProps<'Trips'>): ReactNode {
   const query = usePagedQuery(api.endpoints.listBookings, {});
+  const waitlist = useQuery(api.endpoints.listWaitlistEntries, undefined);
+  const vouchers = useSavedVouchers();
+  const waitlistEntries = waitlist.data?.items ?? [];
   const bookings = query.data?.items ?? [];
   const upcoming = bookings.filter((booking) => !isPast(booking));
   const past = bookings.filter(isPast);
@@ -48,8 +85,28 @@ function TripList({ navigation }: TabScreenProps<'Trips'>): ReactNode {
       query={{
         ...query,
         data: query.data && { ...query.data, items: [...upcoming, ...past] },
+        refetch: () => Promise.all([query.refetch(), waitlist.refetch()]),
       }}
       itemHeight={106}
+      header={
+        waitlistEntries.length > 0 && (
+          <Section title="Waitlist">
+            {waitlistEntries.map((entry) => (
+              <WaitlistCard
+                key={entry.departureId}
+                entry={entry}
+                onBook={() =>
+                  navigation.navigate('BookingForm', {
+                    packageId: entry.packageId,
+                    departureId: entry.departureId,
+                    travellers: entry.travellers,
+                  })
+                }
+              />
+            ))}
+          </Section>
+        )
+      }
       renderItem={(booking) => {
         const card = (
           <TripCard
@@ -57,7 +114,13 @@ function TripList({ navigation }: TabScreenProps<'Trips'>): ReactNode {
             onPress={() =>
               navigation.navigate('Tracker', { bookingId: booking.id })
             }
-          />
+          >
+            <ClosureBadge
+              voucher={vouchers.find(
+                ({ bookingId }) => bookingId === booking.id,
+              )}
+            />
+          </TripCard>
         );
         const title = sectionTitles.get(booking);
         return title ? <Section title={title}>{card}</Section> : card;

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { skipToken, useQuery } from '../../hooks/useQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { api, type StaffAdvisory } from '../../services/api/generatedApi';
+import { AdvisoryForm } from './AdvisoryForm';
+
+export function AdvisoryEditorScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'AdvisoryEditor'>): ReactNode {
+  const query = useQuery(
+    api.endpoints.getStaffAdvisory,
+    params ? { id: params.advisoryId } : skipToken,
+  );
+
+  function renderForm(advisory?: StaffAdvisory): ReactNode {
+    return (
+      <AdvisoryForm
+        advisory={advisory}
+        onBack={navigation.goBack}
+        onSaved={(advisoryId) => navigation.popTo('Advisory', { advisoryId })}
+      />
+    );
+  }
+
+  if (!params) return renderForm();
+  return (
+    <QueryScreen
+      query={query}
+      title="Edit advisory"
+      onBack={navigation.goBack}
+      skeletonHeights={[130, 340, 120]}
+    >
+      {renderForm}
+    </QueryScreen>
+  );
+}

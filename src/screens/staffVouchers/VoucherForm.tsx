@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { FailureNotice, Notice } from '../../components/feedback/Notice';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Section } from '../../components/layout/Section';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useToast } from '../../hooks/useToast';
+import type {
+  VoucherDetails,
+  VoucherInput,
+} from '../../services/api/generatedApi';
+import { InheritedValue } from './InheritedValue';
+import { StayFields } from './StayFields';
+import { DriverFields, PickupFields } from './TransportFields';
+import { toVoucherInput, toVoucherValues } from './voucherValues';
+
+export const VOUCHER_FORM_HEIGHTS = [200, 290, 52];
+
+interface VoucherFormProps {
+  header: ReactNode;
+  details: VoucherDetails;
+  /** The departure's details, when `details` is a booking's override of them. */
+  inheritedDetails?: VoucherDetails;
+  onSave: (input: VoucherInput) => Promise<unknown>;
+}
+
+export function VoucherForm({
+  header,
+  details,
+  inheritedDetails,
+  onSave,
+}: VoucherFormProps): ReactNode {
+  const { showSuccess } = useToast();
+  const form = useForm({ defaultValues: toVoucherValues(details) });
+  const { isDirty, errors } = form.formState;
+  const { discardSheet, leaveScreen } = useLeaveGuard({
+    hasUnsavedChanges: isDirty,
+  });
+  const { submit, isSubmitting, failure } = useFormSubmit(
+    form,
+    async (values) => {
+      await onSave(toVoucherInput(values));
+      showSuccess('Trip pass saved');
+      leaveScreen();
+    },
+  );
+  const inherited = inheritedDetails && toVoucherValues(inheritedDetails);
+  const hasErrors = Object.keys(errors).length > 0;
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={header}
+        footer={
+          <>
+            <FailureNotice failure={failure} />
+            <Text
+              variant="caption"
+              color={hasErrors ? 'error' : 'textSecondary'}
+              align="center"
+            >
+              {hasErrors
+                ? 'Check the marked fields above.'
+                : 'Travellers are told when their pass changes.'}
+            </Text>
+            <Button
+              label="Save trip pass"
+              needsNetwork
+              loading={isSubmitting}
+              onPress={submit}
+            />
+          </>
+        }
+      >
+        <ScrollBody>
+          {inherited && (
+            <Notice message="Fill in only what differs for this booking. A part left empty follows the departure." />
+          )}
+          <PickupFields inherited={inherited} />
+          <DriverFields inherited={inherited} />
+          <StayFields inheritedStays={inherited?.stays ?? []} />
+          <Section title="Update">
+            <Card>
+              <FormTextField
+                control={form.control}
+                name="note"
+                label="Message to travellers"
+                placeholder="A change of plan, or what to look for"
+                multiline
+                maxLength={500}
+              />
+              <InheritedValue text={inherited?.note} />
+            </Card>
+          </Section>
+        </ScrollBody>
+        {discardSheet}
+      </Screen>
+    </FormProvider>
+  );
+}

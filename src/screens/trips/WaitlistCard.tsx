@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { Badge, type BadgeProps } from '../../components/content/Badge';
+import { MediaCard } from '../../components/content/MediaCard';
+import { Button } from '../../components/controls/Button';
+import { TextButton } from '../../components/controls/TextButton';
+import { Column, Row } from '../../components/layout/Flex';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useJoinWaitlist, useLeaveWaitlist } from '../../hooks/useWaitlist';
+import type { WaitlistEntry } from '../../services/api/generatedApi';
+import { formatDateRange } from '../../utils/dates';
+import { formatCount, joinDetails } from '../../utils/text';
+
+function describeEntry(entry: WaitlistEntry): BadgeProps {
+  if (entry.isBookable) return { label: 'Seats are open', tone: 'success' };
+  if (!entry.isOnSale) return { label: 'Not on sale now', tone: 'neutral' };
+  if (entry.notifiedAt) return { label: 'Seats were taken', tone: 'neutral' };
+  return { label: 'Waiting for seats', tone: 'warning' };
+}
+
+interface WaitlistCardProps {
+  entry: WaitlistEntry;
+  onBook: () => void;
+}
+
+export function WaitlistCard({ entry, onBook }: WaitlistCardProps): ReactNode {
+  const { departureId, travellers, packageTitle, isBookable } = entry;
+  const isOnline = useIsOnline();
+  const joinSubmission = useJoinWaitlist(departureId, travellers);
+  const leaveSubmission = useLeaveWaitlist(departureId);
+  const canRejoin = entry.notifiedAt !== null && entry.isOnSale && !isBookable;
+
+  return (
+    <MediaCard
+      picture={entry.cover}
+      title={packageTitle}
+      subtitle={joinDetails(
+        formatDateRange(entry.startDate, entry.endDate, { withYear: true }),
+        formatCount(travellers, 'seat'),
+      )}
+    >
+      <Column gap={10}>
+        <Row wrap gap={10} justify="space-between">
+          <Badge {...describeEntry(entry)} />
+          <TextButton
+            label="Remove"
+            accessibilityLabel={`Remove ${packageTitle} from the waitlist`}
+            color="error"
+            disabled={!isOnline || leaveSubmission.isSubmitting}
+            onPress={leaveSubmission.submit}
+          />
+        </Row>
+        {isBookable && (
+          <Button compact label="Book now" needsNetwork onPress={onBook} />
+        )}
+        {canRejoin && (
+          <Button
+            compact
+            label="Tell me again"
+            variant="tonal"
+            needsNetwork
+            loading={joinSubmission.isSubmitting}
+            onPress={joinSubmission.submit}
+          />
+        )}
+      </Column>
+    </MediaCard>
+  );
+}
