@@ -80,15 +80,16 @@ export function insertMessage(
 export function listMessages(
   database: Database,
   userId: string,
-  { cursor, afterSequenceNumber = 0 }: HistoryQuery,
+  { cursor, beforeSequenceNumber, afterSequenceNumber = 0 }: HistoryQuery,
 ): Promise<ChatMessage[]> {
-  const isAfterCursor =
-    cursor === undefined ? empty : sql`AND sequence_number < ${cursor}`;
+  const upperBound = cursor ?? beforeSequenceNumber;
+  const isOlder =
+    upperBound === undefined ? empty : sql`AND sequence_number < ${upperBound}`;
   return queryRows(
     database,
     sql`
       SELECT ${messageColumns} FROM chat_messages
-      WHERE user_id = ${userId} AND sequence_number > ${afterSequenceNumber} ${isAfterCursor}
+      WHERE user_id = ${userId} AND sequence_number > ${afterSequenceNumber} ${isOlder}
       ORDER BY sequence_number DESC
       LIMIT ${PAGE_QUERY_LIMIT}`,
   );

@@ -87,15 +87,19 @@ export const readReceiptSchema = z
   })
   .meta({ id: 'ReadReceipt' });
 
+const sequenceNumberQuerySchema = z.coerce
+  .number()
+  .pipe(sequenceNumberSchema)
+  .optional();
+
 export const historyQuerySchema = z.object({
   cursor: createCursorSchema(sequenceNumberSchema),
-  afterSequenceNumber: z.coerce
-    .number()
-    .pipe(sequenceNumberSchema)
-    .optional()
-    .meta({
-      description: 'Ends the list before this message, for a reconnect.',
-    }),
+  beforeSequenceNumber: sequenceNumberQuerySchema.meta({
+    description: 'Lists only older messages, for a client that has no cursor.',
+  }),
+  afterSequenceNumber: sequenceNumberQuerySchema.meta({
+    description: 'Ends the list before this message, for a reconnect.',
+  }),
 });
 
 export type HistoryQuery = z.output<typeof historyQuerySchema>;
