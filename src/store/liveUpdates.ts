@@ -11,6 +11,7 @@ import {
   openSocketClient,
   type SocketClient,
 } from '../services/realtime/socketClient';
+import { resendOutbox } from './chat/outbox';
 import { networkChanged, socketClosed, socketOpened } from './connectionSlice';
 import { clockOffsetMeasured } from './serverClockSlice';
 import type { AppStore } from './store';
@@ -22,6 +23,8 @@ export interface LiveUpdates {
   start: () => () => void;
 }
 
+const CHAT_REFETCH_DELAY_MS = 500;
+
 // By default, NetInfo polls a Google address to test for internet access.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
@@ -32,15 +35,36 @@ export function createLiveUpdates(
 ): LiveUpdates {
   let socket: SocketClient | undefined;
   let socketToken: string | null = null;
+  let chatRefetchTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  function sendEvent(event: ClientEvent): boolean {
+    return socket?.send(event) ?? false;
+  }
 
   function refetchAll(): void {
     store.dispatch(api.util.invalidateTags([...allTags]));
+  }
+
+  async function refetchChatCounts(): Promise<void> {
+    const { getRunningQueryThunk, invalidateTags } = api.util;
+    // An invalidation skips a pending request, whose response can predate the event.
+    await store.dispatch(getRunningQueryThunk('getChatSummary', undefined));
+    await store.dispatch(getRunningQueryThunk('listStaffChats', {}));
+    chatRefetchTimeout = undefined;
+    store.dispatch(invalidateTags(['Chat']));
   }
 
   function handleEvent(event: ServerEvent): void {
     store.dispatch(socketEventReceived(event));
     if (event.type === 'booking:stage') {
       store.dispatch(api.util.invalidateTags(['Bookings', 'Packages']));
+    }
+    if (event.type === 'chat:message' || event.type === 'chat:read') {
+      // Staff receive the events of every thread, so a burst shares one refetch.
+      chatRefetchTimeout ??= setTimeout(
+        () => void refetchChatCounts(),
+        CHAT_REFETCH_DELAY_MS,
+      );
     }
     if (event.type === 'deal:tick') {
       store.dispatch(
@@ -70,6 +94,7 @@ export function createLiveUpdates(
         onClose: () => store.dispatch(socketClosed()),
         onOpen() {
           store.dispatch(socketOpened());
+          resendOutbox(store, sendEvent);
           // Events sent while the socket was closed are not replayed.
           refetchAll();
         },
@@ -89,7 +114,7 @@ export function createLiveUpdates(
   }
 
   return {
-    sendEvent: (event) => socket?.send(event) ?? false,
+    sendEvent,
 
     start() {
       const unsubscribeStore = store.subscribe(syncSocket);
@@ -106,11 +131,15 @@ export function createLiveUpdates(
         },
       );
       syncSocket();
+      // Restarts the timeouts of the messages that the last launch left unsent.
+      resendOutbox(store, sendEvent);
 
       return () => {
         unsubscribeStore();
         unsubscribeNetwork();
         appStateSubscription.remove();
+        clearTimeout(chatRefetchTimeout);
+        chatRefetchTimeout = undefined;
         setSocketToken(null);
       };
     },

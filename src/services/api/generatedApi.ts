@@ -770,6 +770,7 @@ const injectedRtkApi = api
           url: `/chat/messages`,
           params: {
             cursor: queryArg.cursor,
+            beforeSequenceNumber: queryArg.beforeSequenceNumber,
             afterSequenceNumber: queryArg.afterSequenceNumber,
           },
         }),
@@ -811,6 +812,7 @@ const injectedRtkApi = api
           url: `/staff/chats/${encodeURIComponent(String(queryArg.id))}/messages`,
           params: {
             cursor: queryArg.cursor,
+            beforeSequenceNumber: queryArg.beforeSequenceNumber,
             afterSequenceNumber: queryArg.afterSequenceNumber,
           },
         }),
@@ -1751,6 +1753,8 @@ export type ListChatMessagesApiResponse = /** status 200 Success */ {
 };
 export type ListChatMessagesApiArg = {
   cursor?: string;
+  /** Lists only older messages, for a client that has no cursor. */
+  beforeSequenceNumber?: number;
   /** Ends the list before this message, for a reconnect. */
   afterSequenceNumber?: number;
 };
@@ -1773,6 +1777,8 @@ export type ListStaffChatMessagesApiResponse = /** status 200 Success */ {
 export type ListStaffChatMessagesApiArg = {
   id: string;
   cursor?: string;
+  /** Lists only older messages, for a client that has no cursor. */
+  beforeSequenceNumber?: number;
   /** Ends the list before this message, for a reconnect. */
   afterSequenceNumber?: number;
 };

@@ -1,0 +1,131 @@
+import { memo, type ReactNode } from 'react';
+import { isUnsent, type DisplayedMessage } from '../../store/chat/messages';
+import { radii } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { formatInstant } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { Badge } from '../content/Badge';
+import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
+import { Column, Row } from '../layout/Flex';
+import { FailedMessageActions } from './FailedMessageActions';
+
+const BUBBLE_COLORS = {
+  own: { text: 'onPrimary', detail: 'onPrimary' },
+  received: { text: 'textPrimary', detail: 'textSecondary' },
+  failed: { text: 'textPrimary', detail: 'error' },
+} as const;
+
+interface MessageRowProps {
+  message: DisplayedMessage;
+  isOwn: boolean;
+  isRead: boolean;
+  /** Set on the first message of a day. */
+  dayLabel: string | undefined;
+  onOpenBooking: (bookingId: string) => void;
+}
+
+function describeDelivery(message: DisplayedMessage, isRead: boolean): string {
+  if (!isUnsent(message)) return isRead ? 'Read' : 'Sent';
+  return message.status === 'sending' ? 'Sending…' : 'Not sent';
+}
+
+export const MessageRow = memo(function MessageRow({
+  message,
+  isOwn,
+  isRead,
+  dayLabel,
+  onOpenBooking,
+}: MessageRowProps): ReactNode {
+  const styles = useStyles();
+  const { booking, text } = message;
+  const hasFailed = isUnsent(message) && message.status !== 'sending';
+  const ownVariant = hasFailed ? 'failed' : 'own';
+  const bubbleColors = BUBBLE_COLORS[isOwn ? ownVariant : 'received'];
+  const otherName = message.senderRole === 'staff' ? 'Support' : 'Traveller';
+  const detail = joinDetails(
+    formatInstant(message.sentAt, 'h:mm aaa'),
+    isOwn && describeDelivery(message, isRead),
+  );
+
+  return (
+    <Column gap={10} style={styles.row}>
+      {dayLabel !== undefined && (
+        <Row justify="center" style={styles.day}>
+          <Badge tone="neutral" label={dayLabel} />
+        </Row>
+      )}
+      <Column
+        gap={6}
+        style={[
+          styles.bubble,
+          isOwn ? styles.own : styles.received,
+          hasFailed && styles.failed,
+        ]}
+      >
+        {booking && (
+          <Touchable
+            aria-label={`Open booking ${booking.code}, ${booking.packageTitle}`}
+            hitSlop={8}
+            onPress={() => onOpenBooking(booking.id)}
+            style={styles.booking}
+          >
+            <Text variant="caption" color="primary">
+              <Text variant="captionStrong" color="primary">
+                {booking.packageTitle}
+              </Text>
+              {` · ${booking.code}`}
+            </Text>
+          </Touchable>
+        )}
+        <Column
+          accessible
+          aria-label={`${isOwn ? 'You' : otherName}: ${text} (${detail})`}
+          gap={2}
+        >
+          <Text selectable color={bubbleColors.text}>
+            {text}
+          </Text>
+          <Text
+            variant="caption"
+            color={bubbleColors.detail}
+            align={isOwn ? 'right' : 'left'}
+          >
+            {detail}
+          </Text>
+        </Column>
+      </Column>
+      {hasFailed && <FailedMessageActions message={message} />}
+    </Column>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingVertical: 5 },
+  day: { paddingTop: 6 },
+  bubble: {
+    maxWidth: '82%',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 18,
+  },
+  own: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: 4,
+    backgroundColor: colors.primary,
+  },
+  received: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: 4,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  failed: { backgroundColor: colors.errorContainer },
+  booking: {
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderRadius: radii.badge,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { TextButton } from '../../components/controls/TextButton';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSignInGate } from '../../hooks/useSignInGate';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useToast } from '../../hooks/useToast';
+import {
+  useMarkReviewHelpfulMutation,
+  useUnmarkReviewHelpfulMutation,
+  type Review,
+} from '../../services/api/generatedApi';
+import { joinDetails } from '../../utils/text';
+
+/** Shows the vote at once, and reverts it when the request fails. */
+export function HelpfulButton({ review }: { review: Review }): ReactNode {
+  const isOnline = useIsOnline();
+  const runSignedIn = useSignInGate();
+  const { showFailure } = useToast();
+  const [markHelpful] = useMarkReviewHelpfulMutation();
+  const [unmarkHelpful] = useUnmarkReviewHelpfulMutation();
+  const [optimisticVote, setOptimisticVote] = useState<boolean>();
+  if (optimisticVote === review.isMarkedHelpful) setOptimisticVote(undefined);
+
+  const { submit: submitVote } = useSubmit(
+    (isHelpful: boolean) => {
+      setOptimisticVote(isHelpful);
+      const sendVote = isHelpful ? markHelpful : unmarkHelpful;
+      return sendVote({ id: review.id }).unwrap();
+    },
+    (failure) => {
+      setOptimisticVote(undefined);
+      showFailure(failure);
+    },
+  );
+
+  const isMarked = optimisticVote ?? review.isMarkedHelpful;
+  const otherVoteCount = review.helpfulCount - Number(review.isMarkedHelpful);
+  const voteCount = otherVoteCount + Number(isMarked);
+  const label = joinDetails('Helpful', voteCount > 0 && String(voteCount));
+  return (
+    <TextButton
+      label={label}
+      accessibilityLabel={isMarked ? `${label}, marked by you` : label}
+      icon={isMarked ? 'thumbs-up' : 'thumbs-up-outline'}
+      color={isMarked ? 'primary' : 'textSecondary'}
+      disabled={!isOnline}
+      onPress={() => runSignedIn(() => submitVote(!isMarked))}
+    />
+  );
+}

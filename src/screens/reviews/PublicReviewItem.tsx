@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { Badge } from '../../components/content/Badge';
+import { Text } from '../../components/content/Text';
+import { IconButton } from '../../components/controls/IconButton';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Flex';
+import { ReviewContent } from '../../components/reviews/ReviewContent';
+import type { Review } from '../../services/api/generatedApi';
+import { formatCount } from '../../utils/text';
+import { HelpfulButton } from './HelpfulButton';
+
+interface PublicReviewItemProps {
+  review: Review;
+  onOpenOptions: () => void;
+}
+
+export function PublicReviewItem({
+  review,
+  onOpenOptions,
+}: PublicReviewItemProps): ReactNode {
+  if (review.isMine) {
+    return (
+      <Card>
+        <ReviewContent review={review} />
+        {review.helpfulCount > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {`${formatCount(review.helpfulCount, 'person', 'people')} found this helpful`}
+          </Text>
+        )}
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <ReviewContent
+        review={review}
+        trailing={
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={`Options for the review by ${review.authorName}`}
+            variant="plain"
+            iconColor="textSecondary"
+            onPress={onOpenOptions}
+          />
+        }
+      />
+      <Row wrap justify="space-between">
+        {/* The key resets the button's state when the list recycles this row. */}
+        <HelpfulButton key={review.id} review={review} />
+        {review.isReportedByMe && (
+          <Badge tone="neutral" icon="flag" label="Reported" />
+        )}
+      </Row>
+    </Card>
+  );
+}

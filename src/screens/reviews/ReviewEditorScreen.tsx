@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { MediaCard } from '../../components/content/MediaCard';
+import { Button } from '../../components/controls/Button';
+import { FailureNotice, Notice } from '../../components/feedback/Notice';
+import { QueryView } from '../../components/feedback/QueryView';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import {
+  formatCharacterCount,
+  validateReviewText,
+} from '../../components/reviews/reviewText';
+import { useBookingQuery } from '../../hooks/useBookingQuery';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  useCreateReviewMutation,
+  type ReviewRequest,
+} from '../../services/api/generatedApi';
+import { formatDateRange } from '../../utils/dates';
+import { RatingPicker } from './RatingPicker';
+
+export function ReviewEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReviewEditor'>): ReactNode {
+  const { bookingId } = route.params;
+  const bookingQuery = useBookingQuery(bookingId);
+  const [createReview] = useCreateReviewMutation();
+  const { showSuccess } = useToast();
+  const form = useForm<ReviewRequest>({
+    defaultValues: { rating: 0, text: '' },
+  });
+  const text = useWatch({ control: form.control, name: 'text' });
+  const { discardSheet, leaveScreen } = useLeaveGuard({
+    hasUnsavedChanges: form.formState.isDirty,
+  });
+
+  const { submit, isSubmitting, failure } = useFormSubmit(
+    form,
+    async (reviewRequest) => {
+      await createReview({ id: bookingId, reviewRequest }).unwrap();
+      showSuccess('Thank you for your review');
+      leaveScreen();
+    },
+  );
+
+  return (
+    <Screen
+      header={<Header title="Write a review" onBack={navigation.goBack} />}
+      footer={
+        <>
+          <FailureNotice failure={failure} />
+          <Button
+            label="Post review"
+            needsNetwork
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <ScrollBody>
+        <QueryView inline query={bookingQuery} skeletonHeights={[106]}>
+          {({ cover, packageTitle, startDate, endDate }) => (
+            <MediaCard
+              picture={cover}
+              title={packageTitle}
+              subtitle={formatDateRange(startDate, endDate, { withYear: true })}
+            />
+          )}
+        </QueryView>
+        <Controller
+          control={form.control}
+          name="rating"
+          rules={{ validate: (rating) => rating > 0 || 'Choose 1 to 5 stars.' }}
+          render={({ field, fieldState }) => (
+            <RatingPicker
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormTextField
+          control={form.control}
+          name="text"
+          rules={{ validate: validateReviewText }}
+          label="Your review"
+          placeholder="What stood out? What should others know?"
+          hint={formatCharacterCount(text)}
+          multiline
+          numberOfLines={6}
+        />
+        <Notice
+          icon="shield-checkmark-outline"
+          message="Others see your first name, an initial and the month of your trip. A review can't be changed once it is posted."
+        />
+      </ScrollBody>
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/controls/Button';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useToast } from '../../hooks/useToast';
+import {
+  useUnhideReviewAuthorMutation,
+  type HiddenAuthor,
+} from '../../services/api/generatedApi';
+
+interface UnhideAuthorButtonProps {
+  author: HiddenAuthor;
+  label: string;
+  onUnhidden?: () => void;
+}
+
+export function UnhideAuthorButton({
+  author,
+  label,
+  onUnhidden,
+}: UnhideAuthorButtonProps): ReactNode {
+  const [unhideAuthor] = useUnhideReviewAuthorMutation();
+  const { showSuccess, showFailure } = useToast();
+  const { submit, isSubmitting } = useSubmit(async () => {
+    await unhideAuthor({ id: author.id }).unwrap();
+    showSuccess(`Showing reviews by ${author.authorName} again`);
+    onUnhidden?.();
+  }, showFailure);
+
+  return (
+    <Button
+      compact
+      needsNetwork
+      variant="tonal"
+      label={label}
+      accessibilityLabel={`${label}: ${author.authorName}`}
+      loading={isSubmitting}
+      onPress={submit}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
+import { FailureNotice } from '../../components/feedback/Notice';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Column } from '../../components/layout/Flex';
+import { Sheet } from '../../components/layout/Sheet';
+import {
+  formatCharacterCount,
+  validateReplyText,
+} from '../../components/reviews/reviewText';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import {
+  useDeleteReviewReplyMutation,
+  useReplyToReviewMutation,
+  type ReplyRequest,
+  type StaffReview,
+} from '../../services/api/generatedApi';
+
+interface ReplySheetProps {
+  review: StaffReview;
+  onClose: () => void;
+}
+
+export function ReplySheet({ review, onClose }: ReplySheetProps): ReactNode {
+  const [replyToReview] = useReplyToReviewMutation();
+  const [deleteReply] = useDeleteReviewReplyMutation();
+  const { showSuccess } = useToast();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const form = useForm<ReplyRequest>({
+    defaultValues: { text: review.replyText ?? '' },
+  });
+  const text = useWatch({ control: form.control, name: 'text' });
+
+  const { submit, isSubmitting, failure } = useFormSubmit(
+    form,
+    async (replyRequest) => {
+      await replyToReview({ id: review.id, replyRequest }).unwrap();
+      showSuccess('Reply posted');
+      onClose();
+    },
+  );
+
+  async function removeReply(): Promise<void> {
+    await deleteReply({ id: review.id }).unwrap();
+    showSuccess('Reply removed');
+  }
+
+  if (isRemoving) {
+    return (
+      <ConfirmSheet
+        destructive
+        title="Remove your reply?"
+        message="The review stays, without a reply."
+        confirmLabel="Yes, remove reply"
+        onConfirm={removeReply}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={`Reply to ${review.authorName}`} onClose={onClose}>
+      <Text color="textSecondary" numberOfLines={3}>{`“${review.text}”`}</Text>
+      <FormTextField
+        control={form.control}
+        name="text"
+        rules={{ validate: validateReplyText }}
+        label="Public reply"
+        hint={formatCharacterCount(text)}
+        multiline
+      />
+      <FailureNotice failure={failure} />
+      <Column gap={8}>
+        <Button
+          label="Post reply"
+          needsNetwork
+          loading={isSubmitting}
+          onPress={submit}
+        />
+        {review.replyText !== null && (
+          <Button
+            label="Remove reply"
+            variant="danger"
+            needsNetwork
+            onPress={() => setIsRemoving(true)}
+          />
+        )}
+      </Column>
+    </Sheet>
+  );
+}
