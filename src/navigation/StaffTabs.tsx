@@ -1,7 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { AccountScreen } from '../screens/account/AccountScreen';
+import { useUnansweredChatCount } from '../hooks/useChatCounts';
 import { BookingQueueScreen } from '../screens/staffBookings/BookingQueueScreen';
+import { CatalogueScreen } from '../screens/staffCatalogue/CatalogueScreen';
+import { InboxScreen } from '../screens/staffInbox/InboxScreen';
+import { MoreScreen } from '../screens/staffMore/MoreScreen';
+import { TodayScreen } from '../screens/staffToday/TodayScreen';
 import type { StaffTabParams } from './params/staffBooking';
 import type { TabParams } from './routes';
 import { TabBar, type TabAppearance } from './TabBar';
@@ -17,13 +21,21 @@ const APPEARANCES: Record<keyof StaffTabParams, TabAppearance> = {
 };
 
 export function StaffTabs(): ReactNode {
+  const unansweredChatCount = useUnansweredChatCount();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} appearances={APPEARANCES} />}
     >
+      <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Bookings" component={BookingQueueScreen} />
-      <Tab.Screen name="More" component={AccountScreen} />
+      <Tab.Screen name="Catalogue" component={CatalogueScreen} />
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{ tabBarBadge: unansweredChatCount }}
+      />
+      <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,43 +1,123 @@
-import type { ReactNode } from 'react';
-import { BookingStatusBadge } from '../../components/booking/BookingStatusBadge';
-import { MediaCard } from '../../components/content/MediaCard';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { Row } from '../../components/layout/Flex';
+import { useState, type ReactNode } from 'react';
+import { IconButton } from '../../components/controls/IconButton';
+import { SearchField } from '../../components/forms/SearchField';
 import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { api } from '../../services/api/generatedApi';
-import { joinDetails } from '../../utils/text';
-import { NextStageButton } from './NextStageButton';
+import { combineQueries, useQuery } from '../../hooks/useQuery';
+import { useSearchText } from '../../hooks/useSearchText';
+import type { TabScreenProps } from '../../navigation/routes';
+import { api, type Booking } from '../../services/api/generatedApi';
+import { EmptyQueue } from './EmptyQueue';
+import { ExportSheet } from './ExportSheet';
+import { QueueCard } from './QueueCard';
+import { QueueFilters } from './QueueFilters';
+import { RecordPaymentSheet } from './RecordPaymentSheet';
 
-export function BookingQueueScreen(): ReactNode {
-  const bookings = usePagedQuery(api.endpoints.listStaffBookings, {});
+export function BookingQueueScreen({
+  navigation,
+  route: { params },
+}: TabScreenProps<'Bookings'>): ReactNode {
+  const { text, setText, search } = useSearchText();
+  const [filter, setFilter] = useState(params?.filter ?? 'all');
+  const [bookingToPay, setBookingToPay] = useState<Booking>();
+  const [isExporting, setIsExporting] = useState(false);
+
+  // New params clear the search, so that the list matches the count that opened it.
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    setFilter(params?.filter ?? 'all');
+    setText('');
+  }
+
+  const bookings = usePagedQuery(api.endpoints.listStaffBookings, {
+    search,
+    filter,
+  });
+  const counts = useQuery(api.endpoints.countStaffBookings, { search });
+  const { refetch } = combineQueries(bookings, counts);
+
+  const openPhoneBooking = (): void => navigation.navigate('PhoneBooking');
+
+  function showAllBookings(): void {
+    setFilter('all');
+    setText('');
+  }
+
+  const header = (
+    <Header
+      title="Bookings"
+      actions={
+        <>
+          <IconButton
+            icon="download-outline"
+            label="Export"
+            variant="header"
+            onPress={() => setIsExporting(true)}
+          />
+          <IconButton
+            icon="add"
+            label="New booking"
+            variant="header"
+            onPress={openPhoneBooking}
+          />
+        </>
+      }
+    >
+      <SearchField
+        placeholder="Name, phone or code"
+        value={text}
+        onChangeText={setText}
+      />
+    </Header>
+  );
+
   return (
-    <Screen isTab header={<Header title="Bookings" />}>
+    <Screen isTab header={header}>
       <PagedList
-        query={bookings}
-        itemHeight={150}
+        query={{ ...bookings, refetch }}
+        itemHeight={156}
+        header={
+          <QueueFilters
+            counts={counts.data}
+            selectedFilter={filter}
+            onChange={setFilter}
+          />
+        }
         renderItem={(booking) => (
-          <MediaCard
-            picture={booking.cover}
-            title={booking.travellerNames.join(', ')}
-            subtitle={joinDetails(booking.packageTitle, booking.code)}
-          >
-            <Row>
-              <BookingStatusBadge booking={booking} />
-            </Row>
-            <NextStageButton booking={booking} />
-          </MediaCard>
+          <QueueCard
+            booking={booking}
+            filter={filter}
+            onOpen={() =>
+              navigation.navigate('StaffBooking', { bookingId: booking.id })
+            }
+            onChat={(userId) =>
+              navigation.navigate('StaffChat', {
+                userId,
+                bookingId: booking.id,
+              })
+            }
+            onRecordPayment={() => setBookingToPay(booking)}
+          />
         )}
         empty={
-          <EmptyState
-            icon="briefcase"
-            title="No bookings yet"
-            message="They appear here as soon as travellers book."
+          <EmptyQueue
+            filter={filter}
+            search={search}
+            onShowAll={showAllBookings}
+            onAddBooking={openPhoneBooking}
           />
         }
       />
+      {bookingToPay && (
+        <RecordPaymentSheet
+          booking={bookingToPay}
+          onClose={() => setBookingToPay(undefined)}
+        />
+      )}
+      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
     </Screen>
   );
 }

@@ -1,43 +1,54 @@
 import type { ReactNode } from 'react';
+import { STATUS_LABELS } from '../../components/booking/bookingStatus';
 import { Button } from '../../components/controls/Button';
+import {
+  describeParty,
+  STAGE_ACTION_LABELS,
+} from '../../components/operations/bookingLabels';
+import { useToday } from '../../hooks/useServerTime';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import {
   useChangeBookingStageMutation,
   type Booking,
-  type BookingStatus,
+  type StaffStage,
 } from '../../services/api/generatedApi';
+import type { CalendarDate } from '../../utils/dates';
 
-const NEXT_STAGES: Partial<
-  Record<BookingStatus, { status: BookingStatus; label: string }>
-> = {
-  advance_paid: { status: 'confirmed', label: 'Confirm booking' },
-  fully_paid: { status: 'confirmed', label: 'Confirm booking' },
-  confirmed: { status: 'on_trip', label: 'Start trip' },
-  on_trip: { status: 'completed', label: 'Complete trip' },
-};
+/** Staff can move a stage on any date, but before its date the button is quieter. */
+function isNextStageEarly(
+  { nextStage, startDate, endDate }: Booking,
+  today: CalendarDate,
+): boolean {
+  if (nextStage === 'on_trip') return today < startDate;
+  return nextStage === 'completed' && today < endDate;
+}
 
 export function NextStageButton({ booking }: { booking: Booking }): ReactNode {
+  const today = useToday();
   const [changeStage] = useChangeBookingStageMutation();
-  const { showFailure } = useToast();
-  const { submit, isSubmitting } = useSubmit(
-    (status: BookingStatus) =>
-      changeStage({
-        id: booking.id,
-        stageChange: { status, expectedStatus: booking.status },
-      }).unwrap(),
-    showFailure,
-  );
+  const { showSuccess, showFailure } = useToast();
+  const { submit, isSubmitting } = useSubmit(async (status: StaffStage) => {
+    await changeStage({
+      id: booking.id,
+      stageChange: { status, expectedStatus: booking.status },
+    }).unwrap();
+    showSuccess(
+      `${describeParty(booking)}: ${STATUS_LABELS[status].toLowerCase()}`,
+    );
+  }, showFailure);
 
-  const nextStage = NEXT_STAGES[booking.status];
+  const { nextStage } = booking;
   if (!nextStage) return null;
   return (
     <Button
-      label={nextStage.label}
+      label={STAGE_ACTION_LABELS[nextStage]}
+      variant={isNextStageEarly(booking, today) ? 'tonal' : 'primary'}
       compact
+      grow
       needsNetwork
       loading={isSubmitting}
-      onPress={() => submit(nextStage.status)}
+      onPress={() => submit(nextStage)}
     />
   );
 }

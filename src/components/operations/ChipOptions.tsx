@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../controls/Chip';
+import { Row } from '../layout/Flex';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipOptionsProps<Value> {
+  options: ChipOption<Value>[];
+  selectedValue: NoInfer<Value> | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+}
+
+/** A single choice among a few chips, which wrap onto further lines. */
+export function ChipOptions<Value>({
+  options,
+  selectedValue,
+  onChange,
+}: ChipOptionsProps<Value>): ReactNode {
+  return (
+    <Row wrap role="radiogroup" gap={0} style={styles.chips}>
+      {options.map(({ value, label }) => (
+        <Chip
+          key={label}
+          label={label}
+          selected={value === selectedValue}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { columnGap: 8, marginVertical: -4 },
+});

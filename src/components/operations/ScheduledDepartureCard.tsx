@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../hooks/useServerTime';
+import type { ScheduledDeparture } from '../../services/api/generatedApi';
+import { formatDate } from '../../utils/dates';
+import { formatCount, joinDetails } from '../../utils/text';
+import { MediaCard } from '../content/MediaCard';
+import { ProgressBar } from '../content/ProgressBar';
+import { describeStartDate } from './bookingLabels';
+
+interface ScheduledDepartureCardProps {
+  departure: ScheduledDeparture;
+  onPress?: () => void;
+}
+
+export function ScheduledDepartureCard({
+  departure,
+  onPress,
+}: ScheduledDepartureCardProps): ReactNode {
+  const today = useToday();
+  const { startDate, endDate, seatsBooked, seatsTotal } = departure;
+  const dateLabel =
+    startDate < today
+      ? `Away until ${formatDate(endDate, 'd MMM')}`
+      : describeStartDate(startDate, today);
+  return (
+    <MediaCard
+      picture={departure.cover}
+      title={departure.packageTitle}
+      subtitle={joinDetails(
+        dateLabel,
+        `${seatsBooked} of ${formatCount(seatsTotal, 'seat')}`,
+      )}
+      onPress={onPress}
+    >
+      <View style={styles.seats}>
+        <ProgressBar
+          label="Seats booked"
+          value={seatsBooked}
+          max={seatsTotal}
+        />
+      </View>
+    </MediaCard>
+  );
+}
+
+const styles = StyleSheet.create({ seats: { marginTop: 4 } });

@@ -1,0 +1,38 @@
+import type { Booking, StaffStage } from '../../services/api/generatedApi';
+import {
+  addCalendarDays,
+  formatDate,
+  type CalendarDate,
+} from '../../utils/dates';
+
+export const STAGE_ACTION_LABELS: Record<StaffStage, string> = {
+  confirmed: 'Confirm booking',
+  on_trip: 'Start trip',
+  completed: 'Complete trip',
+};
+
+export function getLeadName({
+  travellerNames,
+}: Pick<Booking, 'travellerNames'>): string {
+  return travellerNames[0] ?? '';
+}
+
+/** `Rohan Iyer + 3`, or the name alone for one traveller. */
+export function describeParty(
+  booking: Pick<Booking, 'travellerNames' | 'travellers'>,
+): string {
+  const leadName = getLeadName(booking);
+  return booking.travellers > 1
+    ? `${leadName} + ${booking.travellers - 1}`
+    : leadName;
+}
+
+export function describeStartDate(
+  startDate: CalendarDate,
+  today: CalendarDate,
+  pattern?: string,
+): string {
+  if (startDate === today) return 'Today';
+  if (startDate === addCalendarDays(today, 1)) return 'Tomorrow';
+  return formatDate(startDate, pattern);
+}

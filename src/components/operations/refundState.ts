@@ -1,0 +1,38 @@
+import type {
+  Refund,
+  RefundAllocation,
+  RefundStatus,
+} from '../../services/api/generatedApi';
+import { REFUND_STATUS_BADGES } from '../booking/paymentLabels';
+import type { BadgeProps } from '../content/Badge';
+
+/** `manual` is an approved refund with money that staff have yet to hand back. */
+export type RefundState = RefundStatus | 'manual';
+
+export const REFUND_STATE_BADGES: Record<RefundState, BadgeProps> = {
+  ...REFUND_STATUS_BADGES,
+  requested: { label: 'To approve', tone: 'warning' },
+  manual: { label: 'Return by hand', tone: 'warning' },
+  failed: { label: 'Failed', tone: 'error' },
+};
+
+/** True for the allocations that `recordManualReturn` settles. */
+export function isReturnableByHand({
+  destination,
+  status,
+}: RefundAllocation): boolean {
+  return (
+    status === 'failed' || (status === 'processing' && destination === 'manual')
+  );
+}
+
+export function getRefundState({ status, allocations }: Refund): RefundState {
+  return status === 'processing' && allocations.some(isReturnableByHand)
+    ? 'manual'
+    : status;
+}
+
+export function needsStaffAction(refund: Refund): boolean {
+  const state = getRefundState(refund);
+  return state !== 'processing' && state !== 'succeeded';
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { AmountsCard } from '../../components/booking/AmountsCard';
+import {
+  describeDueDate,
+  isClosed,
+} from '../../components/booking/bookingStatus';
+import {
+  isReceived,
+  REFUND_REASON_LABELS,
+} from '../../components/booking/paymentLabels';
+import { Badge } from '../../components/content/Badge';
+import { ListRow } from '../../components/controls/ListRow';
+import { Notice } from '../../components/feedback/Notice';
+import { RowGroup } from '../../components/layout/Card';
+import {
+  getRefundState,
+  needsStaffAction,
+  REFUND_STATE_BADGES,
+} from '../../components/operations/refundState';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useToday } from '../../hooks/useServerTime';
+import { useShareReceipt } from '../../hooks/useShareFile';
+import type { Booking } from '../../services/api/generatedApi';
+import { formatRupees } from '../../utils/money';
+import { PaymentLinkRow } from './PaymentLinkRow';
+
+interface MoneySectionProps {
+  booking: Booking;
+  onOpenRefunds: () => void;
+}
+
+export function MoneySection({
+  booking,
+  onOpenRefunds,
+}: MoneySectionProps): ReactNode {
+  const today = useToday();
+  const hasReceipt = booking.payments.some(isReceived);
+  return (
+    <>
+      {booking.overdueDays !== null && (
+        <Notice
+          tone="error"
+          icon="alert-circle-outline"
+          title={describeDueDate(booking.balanceDueDate, today)}
+          message={`${formatRupees(booking.duePaise)} is unpaid. Call, or send a payment link.`}
+        />
+      )}
+      {!isClosed(booking) && <AmountsCard booking={booking} />}
+      {(hasReceipt || booking.duePaise > 0) && (
+        <RowGroup>
+          {booking.refunds.map((refund) => (
+            <ListRow
+              key={refund.id}
+              title={`${formatRupees(refund.amountPaise)} refund`}
+              subtitle={REFUND_REASON_LABELS[refund.reason]}
+              trailing={
+                <Badge {...REFUND_STATE_BADGES[getRefundState(refund)]} />
+              }
+              onPress={needsStaffAction(refund) ? onOpenRefunds : undefined}
+            />
+          ))}
+          {booking.duePaise > 0 && <PaymentLinkRow booking={booking} />}
+          {hasReceipt && <ReceiptRow booking={booking} />}
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+function ReceiptRow({ booking }: { booking: Booking }): ReactNode {
+  const isOnline = useIsOnline();
+  const { submit, isSubmitting } = useShareReceipt(booking);
+  return (
+    <ListRow
+      icon="receipt-outline"
+      title="Send the receipt"
+      subtitle={isSubmitting ? 'Preparing…' : 'A PDF of every payment so far'}
+      disabled={!isOnline}
+      onPress={submit}
+    />
+  );
+}

@@ -1,0 +1,150 @@
+import { useState, type ReactNode } from 'react';
+import { RescheduleSheet } from '../../components/booking/RescheduleSheet';
+import { MediaCard } from '../../components/content/MediaCard';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { Row } from '../../components/layout/Flex';
+import { Header } from '../../components/layout/Header';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { describeParty } from '../../components/operations/bookingLabels';
+import { useBookingQuery } from '../../hooks/useBookingQuery';
+import { combineQueries, useQuery } from '../../hooks/useQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { api, type Booking } from '../../services/api/generatedApi';
+import { formatDateRange } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { ActivitySection } from './ActivitySection';
+import { ContactBar } from './ContactBar';
+import { CorrectionSheet } from './CorrectionSheet';
+import { MoneySection } from './MoneySection';
+import { NextStageButton } from './NextStageButton';
+import { PartySection } from './PartySection';
+import { RecordPaymentSheet } from './RecordPaymentSheet';
+import { StaffCancellationSheet } from './StaffCancellationSheet';
+import { StageCard } from './StageCard';
+import { TripChanges } from './TripChanges';
+
+const SOURCE_LABELS: Record<Booking['source'], string> = {
+  app: 'In the app',
+  staff: 'Phone or walk-in',
+};
+
+type SheetName = 'payment' | 'correction' | 'reschedule' | 'cancellation';
+
+export function StaffBookingScreen({
+  navigation,
+  route,
+}: ScreenProps<'StaffBooking'>): ReactNode {
+  const { bookingId } = route.params;
+  const query = useBookingQuery(bookingId);
+  const activity = useQuery(api.endpoints.getBookingActivity, {
+    id: bookingId,
+  });
+  const [openSheet, setOpenSheet] = useState<SheetName>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  return (
+    <QueryScreen
+      query={query}
+      title="Booking"
+      onBack={navigation.goBack}
+      skeletonHeights={[106, 44, 96, 160]}
+    >
+      {(booking) => (
+        <Screen
+          header={
+            <Header
+              title={describeParty(booking)}
+              subtitle={joinDetails(
+                booking.code,
+                SOURCE_LABELS[booking.source],
+              )}
+              onBack={navigation.goBack}
+            />
+          }
+          footer={
+            (booking.duePaise > 0 || booking.nextStage) && (
+              <Row align="stretch">
+                {booking.duePaise > 0 && (
+                  <Button
+                    label="Record payment"
+                    variant={booking.nextStage ? 'tonal' : 'primary'}
+                    compact
+                    grow
+                    needsNetwork
+                    onPress={() => setOpenSheet('payment')}
+                  />
+                )}
+                <NextStageButton booking={booking} />
+              </Row>
+            )
+          }
+        >
+          <ScrollBody onRefresh={combineQueries(query, activity).refetch}>
+            <ContactBar
+              booking={booking}
+              onChat={(userId) =>
+                navigation.navigate('StaffChat', { userId, bookingId })
+              }
+            />
+            <MediaCard
+              picture={booking.cover}
+              title={booking.packageTitle}
+              subtitle={formatDateRange(booking.startDate, booking.endDate, {
+                withYear: true,
+              })}
+              onPress={() =>
+                navigation.navigate(
+                  'Manifest',
+                  { departureId: booking.departureId },
+                  { pop: true },
+                )
+              }
+            >
+              <Text variant="captionStrong" color="primary">
+                Open the manifest
+              </Text>
+            </MediaCard>
+            <StageCard booking={booking} undo={activity.data?.undo} />
+            <MoneySection
+              booking={booking}
+              onOpenRefunds={() =>
+                navigation.navigate('Refunds', undefined, { pop: true })
+              }
+            />
+            <PartySection
+              booking={booking}
+              onCorrect={() => setOpenSheet('correction')}
+            />
+            <TripChanges
+              booking={booking}
+              onEditTripPass={() =>
+                navigation.navigate('BookingVoucherEditor', { bookingId })
+              }
+              onReschedule={() => setOpenSheet('reschedule')}
+              onCancel={() => setOpenSheet('cancellation')}
+            />
+            <ActivitySection query={activity} />
+          </ScrollBody>
+          {openSheet === 'payment' && (
+            <RecordPaymentSheet booking={booking} onClose={closeSheet} />
+          )}
+          {openSheet === 'correction' && (
+            <CorrectionSheet booking={booking} onClose={closeSheet} />
+          )}
+          {openSheet === 'reschedule' && (
+            <RescheduleSheet bookingId={bookingId} onClose={closeSheet} />
+          )}
+          {openSheet === 'cancellation' && (
+            <StaffCancellationSheet
+              bookingId={bookingId}
+              onClose={closeSheet}
+            />
+          )}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import {
+  isClosed,
+  STATUS_LABELS,
+} from '../../components/booking/bookingStatus';
+import { IconCircle } from '../../components/content/IconCircle';
+import { ListRow } from '../../components/controls/ListRow';
+import { TextButton } from '../../components/controls/TextButton';
+import { RowGroup } from '../../components/layout/Card';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Booking, BookingActivity } from '../../services/api/generatedApi';
+import { formatInstant } from '../../utils/dates';
+import { UndoStageSheet } from './UndoStageSheet';
+
+function describeStage(booking: Booking): string | undefined {
+  if (booking.status !== 'pending_payment') {
+    const changedAt = booking.stageHistory.at(-1)?.at;
+    return changedAt && `Since ${formatInstant(changedAt)}`;
+  }
+  // A staff booking does not expire once any money is recorded.
+  return booking.source === 'staff' && booking.paidPaise > 0
+    ? 'Part of the advance is paid, so the hold does not end'
+    : `Until ${formatInstant(booking.holdExpiresAt)}`;
+}
+
+interface StageCardProps {
+  booking: Booking;
+  undo: BookingActivity['undo'] | undefined;
+}
+
+export function StageCard({ booking, undo }: StageCardProps): ReactNode {
+  const isOnline = useIsOnline();
+  // A copy, so that a live update cannot change which stage the open sheet undoes.
+  const [pendingUndo, setPendingUndo] = useState<BookingActivity['undo']>(null);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<StageIcon booking={booking} />}
+          title={STATUS_LABELS[booking.status]}
+          subtitle={describeStage(booking)}
+          trailing={
+            undo && (
+              <TextButton
+                label="Undo"
+                icon="arrow-undo-outline"
+                disabled={!isOnline}
+                onPress={() => setPendingUndo(undo)}
+              />
+            )
+          }
+        />
+      </RowGroup>
+      {pendingUndo && (
+        <UndoStageSheet
+          bookingId={booking.id}
+          undo={pendingUndo}
+          onClose={() => setPendingUndo(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function StageIcon({ booking }: { booking: Booking }): ReactNode {
+  if (isClosed(booking)) return <IconCircle icon="close" tone="error" />;
+  if (booking.status === 'pending_payment')
+    return <IconCircle icon="time-outline" tone="warning" />;
+  return <IconCircle icon="checkmark" />;
+}

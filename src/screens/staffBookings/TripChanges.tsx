@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { isBeforeTrip, isClosed } from '../../components/booking/bookingStatus';
+import { ListRow } from '../../components/controls/ListRow';
+import { RowGroup } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Booking } from '../../services/api/generatedApi';
+
+interface TripChangesProps {
+  booking: Booking;
+  onEditTripPass: () => void;
+  onReschedule: () => void;
+  onCancel: () => void;
+}
+
+export function TripChanges({
+  booking,
+  onEditTripPass,
+  onReschedule,
+  onCancel,
+}: TripChangesProps): ReactNode {
+  const isOnline = useIsOnline();
+  if (isClosed(booking) || booking.status === 'completed') return null;
+  return (
+    <Section title="Change the trip">
+      <RowGroup>
+        <ListRow
+          icon="ticket-outline"
+          title="Trip pass for this booking"
+          subtitle="Their own pickup, driver or stay"
+          onPress={onEditTripPass}
+        />
+        {isBeforeTrip(booking) && (
+          <ListRow
+            icon="calendar-outline"
+            title="Move to another date"
+            subtitle="The price stays the same"
+            disabled={!isOnline}
+            onPress={onReschedule}
+          />
+        )}
+        {isBeforeTrip(booking) && (
+          <ListRow
+            icon="close-circle-outline"
+            title="Cancel booking"
+            titleColor="error"
+            disabled={!isOnline}
+            onPress={onCancel}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

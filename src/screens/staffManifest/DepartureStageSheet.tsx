@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import { STATUS_LABELS } from '../../components/booking/bookingStatus';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { ListRow } from '../../components/controls/ListRow';
+import { OptionRow } from '../../components/controls/OptionRow';
+import { FailureNotice, Notice } from '../../components/feedback/Notice';
+import { RowGroup } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { Sheet } from '../../components/layout/Sheet';
+import { useSubmit } from '../../hooks/useSubmit';
+import {
+  useChangeDepartureStageMutation,
+  type Manifest,
+  type StaffStage,
+} from '../../services/api/generatedApi';
+import { formatCount, joinDetails } from '../../utils/text';
+
+const STAGES: StaffStage[] = ['confirmed', 'on_trip', 'completed'];
+
+function countReadyBookings({ bookings }: Manifest, stage: StaffStage): number {
+  return bookings.filter(({ nextStage }) => nextStage === stage).length;
+}
+
+function describeMove(changedCount: number, stage: StaffStage): string {
+  return `${formatCount(changedCount, 'booking')} moved to “${STATUS_LABELS[stage]}”`;
+}
+
+interface DepartureStageSheetProps {
+  manifest: Manifest;
+  onClose: () => void;
+}
+
+export function DepartureStageSheet({
+  manifest,
+  onClose,
+}: DepartureStageSheetProps): ReactNode {
+  const [changeStage, { data: result }] = useChangeDepartureStageMutation();
+  const [status, setStatus] = useState(
+    STAGES.find((stage) => countReadyBookings(manifest, stage) > 0) ??
+      'confirmed',
+  );
+  const { submit, isSubmitting, failure } = useSubmit(() =>
+    changeStage({
+      id: manifest.departure.id,
+      departureStageChange: { status },
+    }).unwrap(),
+  );
+
+  if (result) {
+    return (
+      <Sheet title="Stage changed" onClose={onClose}>
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+          message={describeMove(result.changedCount, status)}
+        />
+        {result.skipped.length > 0 && (
+          <Section title={`${result.skipped.length} skipped`}>
+            <RowGroup>
+              {result.skipped.map(({ bookingId, leadName, code, reason }) => (
+                <ListRow
+                  key={bookingId}
+                  title={joinDetails(leadName, code)}
+                  subtitle={reason}
+                  subtitleColor="warning"
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+        <Button label="Done" onPress={onClose} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet title="Change stage for all" onClose={onClose}>
+      <Text color="textSecondary">
+        A booking moves one stage at a time. Any that are not ready are skipped,
+        and you see which.
+      </Text>
+      <RowGroup>
+        {STAGES.map((stage) => {
+          const readyCount = countReadyBookings(manifest, stage);
+          return (
+            <OptionRow
+              key={stage}
+              title={STATUS_LABELS[stage]}
+              subtitle={`${readyCount} of ${manifest.bookings.length} ready`}
+              selected={stage === status}
+              disabled={readyCount === 0 || isSubmitting}
+              onPress={() => setStatus(stage)}
+            />
+          );
+        })}
+      </RowGroup>
+      <FailureNotice failure={failure} />
+      <Button
+        label={`Move ${formatCount(countReadyBookings(manifest, status), 'booking')}`}
+        needsNetwork
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { SeatsBadge } from '../../components/catalogue/SeatsBadge';
+import { AmountRow } from '../../components/content/AmountRow';
+import { ProgressBar } from '../../components/content/ProgressBar';
+import { Text } from '../../components/content/Text';
+import { ListRow } from '../../components/controls/ListRow';
+import { Card, RowGroup } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Flex';
+import { Section } from '../../components/layout/Section';
+import { findClosedSaleReason } from '../../components/operations/departureSales';
+import { useToday } from '../../hooks/useServerTime';
+import type {
+  BookingReadiness,
+  Manifest,
+  ManifestBooking,
+} from '../../services/api/generatedApi';
+import { formatCount } from '../../utils/text';
+
+interface ManifestOverviewProps {
+  manifest: Manifest;
+  readinessByBookingId: Map<string, BookingReadiness>;
+  onEditTripPass: () => void;
+  onAddBooking: () => void;
+}
+
+/** Counts only the bookings with an account, since no other phone can store a pass. */
+function describePassDelivery(
+  bookings: ManifestBooking[],
+  readinessByBookingId: Map<string, BookingReadiness>,
+): string {
+  const states = bookings
+    .filter(({ userId }) => userId)
+    .flatMap(({ id }) => readinessByBookingId.get(id)?.voucherState ?? []);
+  if (states.length === 0) return 'Pickup, driver and stay';
+  const latestCount = states.filter((state) => state === 'latest').length;
+  return `The latest is on ${latestCount} of ${formatCount(states.length, 'phone')}`;
+}
+
+export function ManifestOverview({
+  manifest,
+  readinessByBookingId,
+  onEditTripPass,
+  onAddBooking,
+}: ManifestOverviewProps): ReactNode {
+  const { departure, bookings, travellerCount } = manifest;
+  const isOnSale = !findClosedSaleReason(departure, useToday());
+  return (
+    <>
+      <Card>
+        <Row wrap justify="space-between">
+          <Text variant="heading">
+            {formatCount(travellerCount, 'traveller')}
+          </Text>
+          <SeatsBadge seatsLeft={departure.seatsLeft} />
+        </Row>
+        <ProgressBar
+          label="Seats booked"
+          value={departure.seatsBooked}
+          max={departure.seatsTotal}
+        />
+        <AmountRow label="Paid" amountPaise={manifest.paidPaise} />
+        <AmountRow label="Still due" amountPaise={manifest.duePaise} />
+      </Card>
+      <RowGroup>
+        <ListRow
+          icon="ticket-outline"
+          title="Edit the trip pass"
+          subtitle={describePassDelivery(bookings, readinessByBookingId)}
+          onPress={onEditTripPass}
+        />
+        {isOnSale && (
+          <ListRow
+            icon="person-add-outline"
+            title="Add a booking"
+            subtitle="By phone or walk-in"
+            onPress={onAddBooking}
+          />
+        )}
+      </RowGroup>
+      {bookings.length > 0 && (
+        <Section title={formatCount(bookings.length, 'booking')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { SeatsBadge } from '../../components/catalogue/SeatsBadge';
+import { Badge } from '../../components/content/Badge';
+import { ListRow } from '../../components/controls/ListRow';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { RowGroup } from '../../components/layout/Card';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { findClosedSaleReason } from '../../components/operations/departureSales';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useToday } from '../../hooks/useServerTime';
+import {
+  api,
+  type PackageSummary,
+  type ScheduledDeparture,
+} from '../../services/api/generatedApi';
+import { formatDate } from '../../utils/dates';
+
+interface DateStepProps {
+  header: ReactNode;
+  travelPackage: PackageSummary;
+  onSelect: (departureId: string) => void;
+  onChangePackage: () => void;
+}
+
+export function DateStep({
+  header,
+  travelPackage,
+  onSelect,
+  onChangePackage,
+}: DateStepProps): ReactNode {
+  const departures = usePagedQuery(api.endpoints.listSchedule, {
+    packageId: travelPackage.id,
+  });
+  return (
+    <Screen header={header}>
+      <PagedList
+        query={departures}
+        itemHeight={60}
+        header={<Section title={travelPackage.title} />}
+        renderItem={(departure) => (
+          <DateCard
+            departure={departure}
+            onPress={() => onSelect(departure.id)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="calendar"
+            title="No dates on sale"
+            message="Add a departure to this package in the catalogue first."
+            action={{ label: 'Choose another trip', onPress: onChangePackage }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function DateCard({
+  departure,
+  onPress,
+}: {
+  departure: ScheduledDeparture;
+  onPress: () => void;
+}): ReactNode {
+  const closedReason = findClosedSaleReason(departure, useToday());
+  return (
+    <RowGroup>
+      <ListRow
+        title={formatDate(departure.startDate, 'EEE d MMM yyyy')}
+        subtitle={`Until ${formatDate(departure.endDate)}`}
+        trailing={
+          closedReason ? (
+            <Badge tone="neutral" label={closedReason} />
+          ) : (
+            <SeatsBadge seatsLeft={departure.seatsLeft} />
+          )
+        }
+        disabled={closedReason !== undefined}
+        onPress={onPress}
+      />
+    </RowGroup>
+  );
+}

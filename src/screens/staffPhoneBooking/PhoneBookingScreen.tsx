@@ -1,0 +1,114 @@
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { StepHeader } from '../../components/layout/StepHeader';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { skipToken, useQuery } from '../../hooks/useQuery';
+import { useToday } from '../../hooks/useServerTime';
+import type { ScreenProps } from '../../navigation/routes';
+import { api, type PackageSummary } from '../../services/api/generatedApi';
+import { DateStep } from './DateStep';
+import { PackageStep } from './PackageStep';
+import { PartyStep } from './PartyStep';
+import { buildPhoneBookingValues } from './phoneBookingValues';
+import { TermsStep } from './TermsStep';
+
+const STEP_TITLES = [
+  'Which trip?',
+  'Which date?',
+  "Who's travelling?",
+  'Price and hold',
+];
+const [PACKAGE_STEP, DATE_STEP, PARTY_STEP, TERMS_STEP] = [0, 1, 2, 3];
+
+export function PhoneBookingScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'PhoneBooking'>): ReactNode {
+  const today = useToday();
+  const { getKey } = useIdempotencyKey();
+  const firstStepIndex = params?.departureId ? PARTY_STEP : PACKAGE_STEP;
+  const [stepIndex, setStepIndex] = useState(firstStepIndex);
+  const [travelPackage, setTravelPackage] = useState<PackageSummary>();
+  const [departureId, setDepartureId] = useState(params?.departureId);
+  const [travellers, setTravellers] = useState(2);
+  const form = useForm({ defaultValues: buildPhoneBookingValues(today) });
+  const { discardSheet } = useLeaveGuard({
+    hasUnsavedChanges: form.formState.isDirty,
+    onStepBack:
+      stepIndex > firstStepIndex
+        ? () => setStepIndex(stepIndex - 1)
+        : undefined,
+  });
+  const manifest = useQuery(
+    api.endpoints.getManifest,
+    departureId ? { id: departureId } : skipToken,
+  );
+
+  const header = (
+    <StepHeader
+      titles={STEP_TITLES.slice(firstStepIndex)}
+      stepIndex={stepIndex - firstStepIndex}
+      onBack={navigation.goBack}
+    />
+  );
+
+  return (
+    <FormProvider {...form}>
+      {stepIndex === PACKAGE_STEP && (
+        <PackageStep
+          header={header}
+          onAddPackage={() => navigation.navigate('PackageEditor', {})}
+          onSelect={(selectedPackage) => {
+            setTravelPackage(selectedPackage);
+            setStepIndex(DATE_STEP);
+          }}
+        />
+      )}
+      {stepIndex === DATE_STEP && travelPackage && (
+        <DateStep
+          header={header}
+          travelPackage={travelPackage}
+          onChangePackage={() => setStepIndex(PACKAGE_STEP)}
+          onSelect={(selectedId) => {
+            setDepartureId(selectedId);
+            setStepIndex(PARTY_STEP);
+          }}
+        />
+      )}
+      {stepIndex >= PARTY_STEP && (
+        <QueryScreen
+          query={manifest}
+          title="New booking"
+          onBack={navigation.goBack}
+          skeletonHeights={[106, 76, 200]}
+        >
+          {({ departure }) =>
+            stepIndex === PARTY_STEP ? (
+              <PartyStep
+                header={header}
+                departure={departure}
+                travellers={travellers}
+                onTravellersChange={setTravellers}
+                onContinue={form.handleSubmit(() => setStepIndex(TERMS_STEP))}
+              />
+            ) : (
+              <TermsStep
+                header={header}
+                departure={departure}
+                travellers={travellers}
+                getIdempotencyKey={getKey}
+                onTravellerError={() => setStepIndex(PARTY_STEP)}
+                onBooked={(bookingId) =>
+                  navigation.replace('StaffBooking', { bookingId })
+                }
+              />
+            )
+          }
+        </QueryScreen>
+      )}
+      {discardSheet}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  buildTravellerValues,
+  toTravellerRequest,
+  type TravellerValues,
+} from '../../components/booking/TravellerFields';
+import type {
+  ScheduledDeparture,
+  StaffBookingRequest,
+} from '../../services/api/generatedApi';
+import {
+  addCalendarDays,
+  INDIA_OFFSET,
+  type CalendarDate,
+} from '../../utils/dates';
+import { parseRupees } from '../../utils/money';
+
+const DEFAULT_HOLD_TIME = '18:00';
+
+export interface PhoneBookingValues extends TravellerValues {
+  /** Blank for the catalogue's price. */
+  agreedTotal: string;
+  holdDate: CalendarDate;
+  /** `HH:mm` in India time. */
+  holdTime: string;
+}
+
+export function buildPhoneBookingValues(
+  today: CalendarDate,
+): PhoneBookingValues {
+  return {
+    ...buildTravellerValues(),
+    agreedTotal: '',
+    holdDate: addCalendarDays(today, 1),
+    holdTime: DEFAULT_HOLD_TIME,
+  };
+}
+
+export function toStaffBookingRequest(
+  values: PhoneBookingValues,
+  travellers: number,
+  departure: ScheduledDeparture,
+): StaffBookingRequest {
+  return {
+    ...toTravellerRequest(values, travellers, departure),
+    departureId: departure.id,
+    agreedTotalPaise: parseRupees(values.agreedTotal),
+    holdExpiresAt: new Date(
+      `${values.holdDate}T${values.holdTime}:00${INDIA_OFFSET}`,
+    ).toISOString(),
+  };
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import {
+  REFUND_DESTINATION_LABELS,
+  REFUND_REASON_LABELS,
+} from '../../components/booking/paymentLabels';
+import { AmountRow } from '../../components/content/AmountRow';
+import { Badge } from '../../components/content/Badge';
+import { Text } from '../../components/content/Text';
+import { Card } from '../../components/layout/Card';
+import { Column } from '../../components/layout/Flex';
+import { CardSummary } from '../../components/operations/CardSummary';
+import {
+  getRefundState,
+  REFUND_STATE_BADGES,
+} from '../../components/operations/refundState';
+import type {
+  RefundAllocation,
+  RefundQueueItem,
+} from '../../services/api/generatedApi';
+import { formatDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+
+function describeAllocation({ destination, status }: RefundAllocation): string {
+  if (status === 'failed') return 'Refused by the bank';
+  if (destination !== 'manual') return REFUND_DESTINATION_LABELS[destination];
+  return status === 'succeeded' ? 'Returned by hand' : 'To return by hand';
+}
+
+interface RefundQueueCardProps {
+  item: RefundQueueItem;
+  onOpenBooking: () => void;
+  children: ReactNode;
+}
+
+export function RefundQueueCard({
+  item,
+  onOpenBooking,
+  children,
+}: RefundQueueCardProps): ReactNode {
+  const { refund } = item;
+  const isRequested = refund.status === 'requested';
+  return (
+    <Card>
+      <CardSummary
+        title={item.leadName}
+        badge={<Badge {...REFUND_STATE_BADGES[getRefundState(refund)]} />}
+        details={joinDetails(
+          item.packageTitle,
+          formatDate(item.startDate, 'd MMM'),
+          item.bookingCode,
+        )}
+        onPress={onOpenBooking}
+      >
+        <Text>{REFUND_REASON_LABELS[refund.reason]}</Text>
+      </CardSummary>
+      <Column gap={8}>
+        {isRequested && <AmountRow label="Paid" amountPaise={item.paidPaise} />}
+        {(isRequested || refund.policyAmountPaise !== refund.amountPaise) && (
+          <AmountRow
+            label="The policy returns"
+            amountPaise={refund.policyAmountPaise}
+          />
+        )}
+        {refund.rewardDeductionPaise > 0 && (
+          <AmountRow
+            label="Rewards already spent"
+            amountPaise={-refund.rewardDeductionPaise}
+          />
+        )}
+        <AmountRow
+          highlighted
+          label="Refund"
+          amountPaise={refund.amountPaise}
+        />
+        {refund.allocations.map((allocation, index) => (
+          <AmountRow
+            key={index}
+            label={describeAllocation(allocation)}
+            amountPaise={allocation.amountPaise}
+          />
+        ))}
+        {refund.note ? (
+          <Text color="textSecondary">{`Amount changed: ${refund.note}`}</Text>
+        ) : null}
+      </Column>
+      {children}
+    </Card>
+  );
+}

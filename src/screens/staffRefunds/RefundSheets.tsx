@@ -1,0 +1,143 @@
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { AmountRow } from '../../components/content/AmountRow';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
+import { FailureNotice } from '../../components/feedback/Notice';
+import { rupeeField } from '../../components/forms/fieldPresets';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Sheet } from '../../components/layout/Sheet';
+import { reasonField } from '../../components/operations/reasonField';
+import { isReturnableByHand } from '../../components/operations/refundState';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import {
+  useApproveRefundMutation,
+  useRecordManualReturnMutation,
+  type RefundQueueItem,
+} from '../../services/api/generatedApi';
+import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+
+interface RefundSheetProps {
+  item: RefundQueueItem;
+  onClose: () => void;
+}
+
+export function ApproveRefundSheet({
+  item,
+  onClose,
+}: RefundSheetProps): ReactNode {
+  const [approveRefund] = useApproveRefundMutation();
+  const { showSuccess } = useToast();
+  return (
+    <ConfirmSheet
+      title={`Refund ${item.leadName}?`}
+      message="Online payments go back by themselves, and you return any that you recorded. This can't be undone."
+      confirmLabel={`Approve ${formatRupees(item.refund.amountPaise)}`}
+      onConfirm={async () => {
+        await approveRefund({ id: item.id, refundApproval: {} }).unwrap();
+        showSuccess('Refund approved');
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+export function RefundAmountSheet({
+  item,
+  onClose,
+}: RefundSheetProps): ReactNode {
+  const [approveRefund] = useApproveRefundMutation();
+  const { showSuccess } = useToast();
+  const proposedPaise = item.refund.amountPaise;
+  const form = useForm({
+    defaultValues: { amount: formatAmount(proposedPaise), reason: '' },
+  });
+  const amountPaise = parseRupees(
+    useWatch({ control: form.control, name: 'amount' }),
+  );
+
+  const { submit, isSubmitting, failure } = useFormSubmit(
+    form,
+    async ({ reason }) => {
+      await approveRefund({
+        id: item.id,
+        refundApproval: { amountPaise, reason },
+      }).unwrap();
+      showSuccess('Refund approved');
+      onClose();
+    },
+    { amountPaise: 'amount' },
+  );
+
+  return (
+    <Sheet title="Change the refund" onClose={onClose}>
+      <Text color="textSecondary">
+        {joinDetails(item.leadName, item.bookingCode)}
+      </Text>
+      <FormTextField
+        {...rupeeField}
+        control={form.control}
+        name="amount"
+        label="Amount to refund"
+        hint={`The policy returns ${formatRupees(proposedPaise)} of the ${formatRupees(item.paidPaise)} paid.`}
+      />
+      <FormTextField
+        {...reasonField}
+        control={form.control}
+        hint="The traveller sees this."
+        rules={{
+          validate: (text, { amount }) =>
+            text.trim() !== '' ||
+            parseRupees(amount) === proposedPaise ||
+            'Say why the amount differs from the policy.',
+        }}
+      />
+      <FailureNotice failure={failure} />
+      <Button
+        label={
+          amountPaise === undefined
+            ? 'Approve refund'
+            : `Approve ${formatRupees(amountPaise)}`
+        }
+        needsNetwork
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+}
+
+export function ManualReturnSheet({
+  item,
+  onClose,
+}: RefundSheetProps): ReactNode {
+  const [recordManualReturn] = useRecordManualReturnMutation();
+  const { showSuccess } = useToast();
+  return (
+    <ConfirmSheet
+      title="Is the money returned?"
+      message={`Confirm once ${item.leadName} has it, in cash or by your own transfer. This can't be undone.`}
+      confirmLabel="Yes, it is returned"
+      cancelLabel="Not yet"
+      onConfirm={async () => {
+        await recordManualReturn({ id: item.id }).unwrap();
+        showSuccess('Marked as returned');
+      }}
+      onClose={onClose}
+    >
+      {item.refund.allocations
+        .filter(isReturnableByHand)
+        .map(({ amountPaise }, index) => (
+          <AmountRow
+            key={index}
+            highlighted
+            label="By hand"
+            amountPaise={amountPaise}
+          />
+        ))}
+    </ConfirmSheet>
+  );
+}

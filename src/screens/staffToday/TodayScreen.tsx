@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { IconButton } from '../../components/controls/IconButton';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Section } from '../../components/layout/Section';
+import { ScheduledDepartureCard } from '../../components/operations/ScheduledDepartureCard';
+import { combineQueries, useQuery } from '../../hooks/useQuery';
+import { useToday } from '../../hooks/useServerTime';
+import type { TabScreenProps } from '../../navigation/routes';
+import { api, type BookingFilter } from '../../services/api/generatedApi';
+import { createThemedStyles } from '../../theme/theme';
+import { formatDate } from '../../utils/dates';
+import { AttentionList } from './AttentionList';
+import { CollectionsCard } from './CollectionsCard';
+import { SetupCard } from './SetupCard';
+import { useTodaySummary } from './useTodaySummary';
+
+const CARD_OVERLAP = 36;
+
+export function TodayScreen({
+  navigation,
+}: TabScreenProps<'Today'>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const today = useToday();
+  const query = combineQueries(
+    useTodaySummary(),
+    useQuery(api.endpoints.countStaffBookings, {}),
+  );
+
+  const openQueue = (filter: BookingFilter): void =>
+    navigation.navigate('Bookings', { filter });
+  const openPhoneBooking = (): void => navigation.navigate('PhoneBooking');
+
+  // The header scrolls below a fixed status bar background, which takes the top inset.
+  const header = (
+    <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+      <Header
+        title="Today"
+        overline={formatDate(today, 'EEEE d MMMM')}
+        overlap={query.data ? CARD_OVERLAP : 0}
+        actions={
+          <IconButton
+            icon="add"
+            label="New booking"
+            variant="header"
+            onPress={openPhoneBooking}
+          />
+        }
+      />
+    </SafeAreaInsetsContext>
+  );
+
+  return (
+    <Screen
+      isTab
+      header={<View style={[styles.statusBar, { height: insets.top }]} />}
+    >
+      {!query.data && header}
+      <QueryView query={query} skeletonHeights={[180, 210, 106]}>
+        {([summary, counts]) => (
+          <ScrollBody top={header} onRefresh={query.refetch}>
+            <View style={styles.overlappingCard}>
+              {counts.items.some(({ count }) => count > 0) ? (
+                <CollectionsCard
+                  summary={summary}
+                  onOpenBalances={() => openQueue('balance_due')}
+                />
+              ) : (
+                <SetupCard
+                  onAddPackage={() => navigation.navigate('PackageEditor', {})}
+                  onOpenCatalogue={() => navigation.navigate('Catalogue')}
+                  onEditOperator={() => navigation.navigate('OperatorDetails')}
+                  onAddBooking={openPhoneBooking}
+                />
+              )}
+            </View>
+            <AttentionList
+              summary={summary}
+              onOpenQueue={openQueue}
+              onOpenRefunds={() => navigation.navigate('Refunds')}
+              onOpenInbox={() => navigation.navigate('Inbox')}
+            />
+            <Section
+              title="Leaving soon"
+              action={{
+                label: 'See all',
+                onPress: () => navigation.navigate('Schedule'),
+              }}
+            >
+              {summary.leavingSoon.length === 0 && (
+                <Notice
+                  icon="calendar-outline"
+                  message="Nobody leaves in the next two weeks."
+                />
+              )}
+              {summary.leavingSoon.map((departure) => (
+                <ScheduledDepartureCard
+                  key={departure.id}
+                  departure={departure}
+                  onPress={() =>
+                    navigation.navigate('Manifest', {
+                      departureId: departure.id,
+                    })
+                  }
+                />
+              ))}
+            </Section>
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  statusBar: { backgroundColor: colors.header },
+  // Also cancels ScrollBody's top padding.
+  overlappingCard: { marginTop: -CARD_OVERLAP - 16 },
+}));

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { useQuery, type Query } from '../../hooks/useQuery';
+import { useToday } from '../../hooks/useServerTime';
+import { api, type TodaySummary } from '../../services/api/generatedApi';
+
+/** Refetches at midnight, when balances become overdue without any server event. */
+export function useTodaySummary(): Query<TodaySummary> {
+  const today = useToday();
+  const query = useQuery(api.endpoints.getTodaySummary, undefined);
+  const fetchSummary = api.usePrefetch('getTodaySummary', { force: true });
+  const isStale = query.data !== undefined && query.data.date < today;
+  useEffect(() => {
+    if (isStale) fetchSummary();
+  }, [isStale, fetchSummary]);
+  return query;
+}
