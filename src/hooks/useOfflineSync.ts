@@ -1,5 +1,6 @@
 import { api } from '../services/api/generatedApi';
 import { useIsSignedIn } from './useSession';
+import { useVoucherSync } from './useVoucherSync';
 
 /** Keeps the offline set current, also for screens that are never opened. */
 export function useOfflineSync(): void {
@@ -7,4 +8,5 @@ export function useOfflineSync(): void {
   api.endpoints.getOperator.useQuerySubscription();
   api.endpoints.getMe.useQuerySubscription(undefined, { skip });
   api.endpoints.listBookings.useQuerySubscription({}, { skip });
+  useVoucherSync();
 }
