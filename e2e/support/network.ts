@@ -1,49 +1,33 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-interface Server {
-  url: string;
-}
+const offlinePages = new WeakSet<Page>();
 
-function buildAppFilePattern(server: Server) {
-  return new RegExp(`^http://127\\.0\\.0\\.1:(?!${new URL(server.url).port}/)`);
-}
-
-/** Node's `fetch`, because `route.fetch` rejects when the test ends during a request. */
-async function serveAppFile(route: Route) {
-  const response = await fetch(route.request().url());
-  await route.fulfill({
-    status: response.status,
-    contentType: response.headers.get('Content-Type') ?? undefined,
-    body: Buffer.from(await response.arrayBuffer()),
-  });
-}
-
-/** Runs in the page. Chromium's own offline flag does not reliably outlive a reload. */
+/** Runs in the page. `context.setOffline` would also block the app's own files. */
 function reportNetworkState() {
   Object.defineProperty(navigator, 'onLine', {
     configurable: true,
-    get: () => sessionStorage.getItem('isOffline') !== 'true',
+    get: () => sessionStorage.getItem('isOffline') === null,
   });
   navigator.connection.dispatchEvent(new Event('change'));
 }
 
-async function setOffline(page: Page, isOffline: boolean) {
-  await page.context().setOffline(isOffline);
-  await page.evaluate(
-    (value) => sessionStorage.setItem('isOffline', value),
-    String(isOffline),
+/** Cuts the API and its socket. The app still launches, as on a phone. */
+export async function goOffline(page: Page, server: { url: string }) {
+  offlinePages.add(page);
+  await page.route(`${server.url}/**`, (route) =>
+    route.abort('internetdisconnected'),
   );
+  await page.routeWebSocket(/\/ws\?/, (socket) =>
+    offlinePages.has(page) ? socket.close() : socket.connectToServer(),
+  );
+  await page.addInitScript(reportNetworkState);
+  await page.evaluate(() => sessionStorage.setItem('isOffline', 'true'));
   await page.evaluate(reportNetworkState);
 }
 
-/** Cuts the API and its socket. The app's own files still load, as on a phone. */
-export async function goOffline(page: Page, server: Server) {
-  await page.route(buildAppFilePattern(server), serveAppFile);
-  await page.addInitScript(reportNetworkState);
-  await setOffline(page, true);
-}
-
-export async function goOnline(page: Page, server: Server) {
-  await setOffline(page, false);
-  await page.unroute(buildAppFilePattern(server));
+export async function goOnline(page: Page, server: { url: string }) {
+  offlinePages.delete(page);
+  await page.unroute(`${server.url}/**`);
+  await page.evaluate(() => sessionStorage.removeItem('isOffline'));
+  await page.evaluate(reportNetworkState);
 }

@@ -12,6 +12,8 @@ import { installFakeApi } from './fakeApi';
 import { createFakeServices } from './fakeServices';
 import { installFakeSocket } from './fakeSocket';
 
+const PERSIST_DELAY_MS = 200;
+
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -30,6 +32,21 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 export async function enterText(label: string, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+async function mountApp(services, { route, tab }) {
+  const mainRoute = { name: 'Main', state: tab && { routes: [tab] } };
+  const routes = route ? [mainRoute, route] : [mainRoute];
+  // Without an initial state, the app follows its launch link.
+  await renderAsync(
+    <App
+      services={services}
+      initialNavigationState={(route || tab) && { routes }}
+    />,
+  );
+  // The first step restores the saved state, and the second answers the first requests.
+  await advanceTime(0);
+  await advanceTime(0);
 }
 
 /**
@@ -63,17 +80,13 @@ export async function renderApp({
   const socket = installFakeSocket();
   const services = createFakeServices(serviceOverrides);
 
-  const mainRoute = { name: 'Main', state: tab && { routes: [tab] } };
-  await renderAsync(
-    <App
-      services={services}
-      initialNavigationState={{
-        routes: route ? [mainRoute, route] : [mainRoute],
-      }}
-    />,
-  );
-  // The first step restores the saved state, and the second answers the first requests.
-  await advanceTime(0);
-  await advanceTime(0);
+  await mountApp(services, { route, tab });
   return { api, socket, services };
+}
+
+/** Closes the app and starts it again from what it has stored. */
+export async function restartApp({ route, tab } = {}) {
+  await advanceTime(PERSIST_DELAY_MS);
+  await screen.unmountAsync();
+  await mountApp(createFakeServices(), { route, tab });
 }
