@@ -19,7 +19,8 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { ServicesContext, type Services } from './services/services';
 import { createLiveUpdates, type LiveUpdates } from './store/liveUpdates';
-import { createAppStore, useAppSelector } from './store/store';
+import { replaceSavedResponses } from './store/offline/replaceSavedResponses';
+import { createAppStore, useAppSelector, useAppStore } from './store/store';
 import { ThemeContext } from './theme/theme';
 import { fontSources } from './theme/typography';
 
@@ -62,6 +63,15 @@ function StartupGate({ children }: { children: ReactNode }): ReactNode {
   return isRehydrated && (areFontsLoaded || fontError) ? children : null;
 }
 
+/** A component of its own, so that the state which these hooks read renders nothing else. */
+function BackgroundSync(): ReactNode {
+  useOfflineSync();
+  usePushRegistration();
+  useSessionRevocation();
+  useThemeSync();
+  return null;
+}
+
 function StartedApp({
   liveUpdates,
   children,
@@ -69,11 +79,8 @@ function StartedApp({
   liveUpdates: LiveUpdates;
   children: ReactNode;
 }): ReactNode {
+  const store = useAppStore();
   const theme = useAppliedTheme();
-  useOfflineSync();
-  usePushRegistration();
-  useSessionRevocation();
-  useThemeSync();
   useEffect(() => liveUpdates.start(), [liveUpdates]);
   useEffect(() => SplashScreen.hide(), []);
 
@@ -82,10 +89,14 @@ function StartedApp({
       <SendEventContext value={liveUpdates.sendEvent}>
         {/* Every screen starts with a dark header or a picture. */}
         <StatusBar style="light" />
-        <ErrorBoundary FallbackComponent={RecoveryScreen}>
+        <ErrorBoundary
+          FallbackComponent={RecoveryScreen}
+          onReset={() => replaceSavedResponses(store)}
+        >
           {children}
         </ErrorBoundary>
         <Toast />
+        <BackgroundSync />
       </SendEventContext>
     </ThemeContext>
   );

@@ -1,34 +1,17 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import {
   getFailure,
   type RequestFailure,
 } from '../services/api/requestFailure';
-import {
-  useAppDispatch,
-  type AppDispatch,
-  type AppState,
-} from '../store/store';
+import type { FetchableEndpoint, Page } from '../store/offline/downloader';
+import { selectSavedResponse } from '../store/offline/savedSelectors';
+import { useAppStore, type AppStore } from '../store/store';
 import { useQuery, type Query, type QueryEndpoint } from './useQuery';
 
-export interface Page {
-  items: { id: string }[];
-  nextCursor: string | null;
-}
+export type { Page };
 
-interface PagedEndpoint<Args, Data> extends QueryEndpoint<Args, Data> {
-  initiate: NoInfer<
-    (
-      args: Args,
-      options: { subscribe: false },
-    ) => ThunkAction<
-      { unwrap(): Promise<Data> },
-      AppState,
-      unknown,
-      UnknownAction
-    >
-  >;
-}
+interface PagedEndpoint<Args, Data>
+  extends QueryEndpoint<Args, Data>, FetchableEndpoint<Args, Data> {}
 
 export interface PagedQuery<Data> extends Query<Data> {
   hasMore: boolean;
@@ -44,8 +27,25 @@ interface LaterPages {
   failure?: RequestFailure;
 }
 
+/** Falls back to the page that is saved on the phone. */
+async function fetchPage<Args, Data>(
+  store: AppStore,
+  endpoint: PagedEndpoint<Args, Data>,
+  args: NoInfer<Args>,
+): Promise<Data> {
+  try {
+    return await store
+      .dispatch(endpoint.initiate(args, { subscribe: false }))
+      .unwrap();
+  } catch (error) {
+    const saved = selectSavedResponse(store.getState(), endpoint, args);
+    if (!saved) throw error;
+    return saved.data;
+  }
+}
+
 async function fetchLaterPages<Args, Data extends Page>(
-  dispatch: AppDispatch,
+  store: AppStore,
   endpoint: PagedEndpoint<Args, Data>,
   {
     args,
@@ -56,9 +56,7 @@ async function fetchLaterPages<Args, Data extends Page>(
   const pages: Page[] = [];
   let cursor = firstCursor;
   while (cursor && pages.length < pageCount) {
-    const page = await dispatch(
-      endpoint.initiate({ ...args, cursor }, { subscribe: false }),
-    ).unwrap();
+    const page: Page = await fetchPage(store, endpoint, { ...args, cursor });
     pages.push(page);
     cursor = page.nextCursor;
   }
@@ -91,7 +89,7 @@ export function usePagedQuery<
   Args extends { cursor?: string },
   Data extends Page,
 >(endpoint: PagedEndpoint<Args, Data>, args: NoInfer<Args>): PagedQuery<Data> {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const firstPage = useQuery(endpoint, args);
   const argsJson = JSON.stringify(args);
   const [later, setLater] = useState<LaterPages>({
@@ -107,7 +105,7 @@ export function usePagedQuery<
   useEffect(() => {
     if (pageCount === 0) return;
     let isCurrent = true;
-    fetchLaterPages(dispatch, endpoint, {
+    fetchLaterPages(store, endpoint, {
       args: JSON.parse(argsJson) as Args,
       firstCursor,
       pageCount,
@@ -126,14 +124,7 @@ export function usePagedQuery<
     return () => {
       isCurrent = false;
     };
-  }, [
-    dispatch,
-    endpoint,
-    argsJson,
-    firstCursor,
-    pageCount,
-    firstPage.fetchedAt,
-  ]);
+  }, [store, endpoint, argsJson, firstCursor, pageCount, firstPage.fetchedAt]);
 
   const data = firstPage.data && mergePages(firstPage.data, later.pages);
   const hasMore = Boolean(data?.nextCursor);

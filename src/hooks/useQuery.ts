@@ -8,14 +8,15 @@ import {
   getFailure,
   type RequestFailure,
 } from '../services/api/requestFailure';
-import { getSavedLocation } from '../store/offline/offlineSet';
+import {
+  selectSavedResponse,
+  type Endpoint,
+} from '../store/offline/savedSelectors';
 import { useAppSelector } from '../store/store';
 
 export { skipToken };
 
-export interface QueryEndpoint<Args, Data> {
-  name: string;
-  Types: { QueryArg: Args; ResultType: Data };
+export interface QueryEndpoint<Args, Data> extends Endpoint<Args, Data> {
   useQuery: NoInfer<TypedUseQuery<Data, Args, BaseQuery>>;
 }
 
@@ -43,15 +44,14 @@ export function useQuery<Args, Data>(
     args !== skipToken &&
     currentData === undefined &&
     failure?.code !== 'not_found';
-  const location = needsSavedData
-    ? getSavedLocation(endpoint.name, args)
-    : undefined;
-  const savedData = useAppSelector(
-    (state) => location && state[location.scope][location.key]?.data,
+  const savedData = useAppSelector((state) =>
+    needsSavedData
+      ? selectSavedResponse(state, endpoint, args)?.data
+      : undefined,
   );
 
   return {
-    data: currentData ?? (savedData as Data | undefined),
+    data: currentData ?? savedData,
     failure,
     isFetching,
     fetchedAt: fulfilledTimeStamp,

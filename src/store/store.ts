@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   combineSlices,
   configureStore,
@@ -7,17 +6,14 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
-import {
-  REMEMBER_REHYDRATED,
-  rememberEnhancer,
-  rememberReducer,
-} from 'redux-remember';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { REMEMBER_REHYDRATED, rememberReducer } from 'redux-remember';
 import type { ApiSettings } from '../services/api/baseApi';
 import { api } from '../services/api/generatedApi';
 import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
 import { createSavedResponsesReducer } from './offline/savedResponses';
+import { createPersistenceEnhancer } from './persistence';
 import { revocationsSlice } from './revocationsSlice';
 import { serverClockSlice } from './serverClockSlice';
 import { isSessionEnd, sessionSlice } from './sessionSlice';
@@ -47,17 +43,7 @@ export type AppState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<AppState, ApiSettings, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
-const PERSISTED_KEYS: (keyof AppState)[] = [
-  'session',
-  'revocations',
-  'settings',
-  'serverClock',
-  'chat',
-  'savedCatalogue',
-  'savedPackages',
-  'savedReviews',
-  'savedAccount',
-];
+const initialState = rootReducer(undefined, { type: 'store/created' });
 
 /** Also aborts the requests in flight, whose responses belong to the old session. */
 const resetCacheOnSessionEnd: Middleware =
@@ -81,10 +67,11 @@ export function createAppStore({ apiBaseUrl }: ApiSettings): AppStore {
       }).concat(api.middleware, resetCacheOnSessionEnd),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers({ autoBatch: { type: 'tick' } }).concat(
-        rememberEnhancer(AsyncStorage, PERSISTED_KEYS, { prefix: 'pamposh.' }),
+        createPersistenceEnhancer(initialState),
       ),
   });
 }
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();
+export const useAppStore = useStore.withTypes<AppStore>();

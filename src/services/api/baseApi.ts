@@ -10,6 +10,11 @@ import { toRequestFailure, type RequestFailure } from './requestFailure';
 const REQUEST_TIMEOUT_MS = 20_000;
 const FRESHNESS_SECONDS = 30;
 
+const SESSION_ENDED_FAILURE: RequestFailure = {
+  code: 'unauthorized',
+  message: 'Please sign in to continue.',
+};
+
 export const sessionRejected = createAction('server/sessionRejected');
 export const serverUnreachable = createAction('server/unreachable');
 export const serverResponded = createAction<{ clockOffsetMs?: number }>(
@@ -55,9 +60,9 @@ const baseQuery: BaseQuery = async (request, queryApi) => {
   } else if (!queryApi.signal.aborted) {
     dispatch(serverUnreachable());
   }
-  // A late response to an earlier session must not end the current one.
-  if (error?.status === 401 && token && token === getToken())
-    dispatch(sessionRejected());
+  // A late response to an ended session must not reach, or end, the next one.
+  if (token && token !== getToken()) return { error: SESSION_ENDED_FAILURE };
+  if (token && error?.status === 401) dispatch(sessionRejected());
 
   return failure ? { error: failure } : { data };
 };

@@ -1,4 +1,11 @@
-import { createReducer, isFulfilled, type Reducer } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createReducer,
+  isFulfilled,
+  isRejectedWithValue,
+  type Reducer,
+} from '@reduxjs/toolkit';
+import { getFailure } from '../../services/api/requestFailure';
 import { isSessionEnd } from '../sessionSlice';
 import {
   getSavedLocation,
@@ -7,29 +14,43 @@ import {
   type SavedScope,
 } from './offlineSet';
 
-interface SavedResponse {
-  data: unknown;
+export interface SavedResponse<Data = unknown> {
+  data: Data;
   byteCount: number;
+  /** In epoch milliseconds, by the phone's clock. */
+  savedAt: number;
 }
 
 /** In insertion order, which is oldest first. */
 export type SavedResponses = Record<string, SavedResponse>;
 
-interface QueryArgument {
-  endpointName: string;
-  originalArgs: unknown;
+/** What RTK Query adds to the action of a settled request. */
+interface RequestMeta {
+  arg: { endpointName: string; originalArgs: unknown };
+  fulfilledTimeStamp?: number;
+}
+
+export const savedResponsesDiscarded = createAction(
+  'offline/savedResponsesDiscarded',
+);
+
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+function getRequestLocation({ arg }: RequestMeta): SavedLocation | undefined {
+  return getSavedLocation(arg.endpointName, arg.originalArgs);
 }
 
 function saveResponse(
   responses: SavedResponses,
   { scope, key }: SavedLocation,
-  data: unknown,
+  response: SavedResponse,
 ): void {
+  const { maxBytes } = SAVED_SCOPES[scope];
   delete responses[key];
-  responses[key] = {
-    data,
-    byteCount: new TextEncoder().encode(JSON.stringify(data)).length,
-  };
+  if (response.byteCount > maxBytes) return;
+  responses[key] = response;
 
   const entries = Object.entries(responses);
   let totalBytes = entries.reduce(
@@ -37,7 +58,7 @@ function saveResponse(
     0,
   );
   for (const [oldestKey, { byteCount }] of entries) {
-    if (totalBytes <= SAVED_SCOPES[scope].maxBytes) return;
+    if (totalBytes <= maxBytes) return;
     delete responses[oldestKey];
     totalBytes -= byteCount;
   }
@@ -52,14 +73,27 @@ export function createSavedResponsesReducer(
 ): Reducer<SavedResponses> {
   return createReducer<SavedResponses>({}, (builder) =>
     builder
+      .addCase(savedResponsesDiscarded, () => ({}))
       .addMatcher(isSessionEnd, (responses) =>
         SAVED_SCOPES[scope].isPrivate ? {} : responses,
       )
-      .addMatcher(isFulfilled(), (responses, { payload, meta }) => {
-        const { endpointName, originalArgs } = meta.arg as QueryArgument;
-        const location = getSavedLocation(endpointName, originalArgs);
-        if (location?.scope === scope)
-          saveResponse(responses, location, payload);
+      .addMatcher(isFulfilled(), (responses, action) => {
+        const meta = action.meta as RequestMeta;
+        const location = getRequestLocation(meta);
+        if (location?.scope !== scope) return;
+        saveResponse(responses, location, {
+          data: action.payload,
+          byteCount: countBytes(JSON.stringify(action.payload)),
+          savedAt: meta.fulfilledTimeStamp ?? 0,
+        });
+      })
+      .addMatcher(isRejectedWithValue(), (responses, { payload, meta }) => {
+        const location = getRequestLocation(meta as RequestMeta);
+        if (
+          location?.scope === scope &&
+          getFailure(payload).code === 'not_found'
+        )
+          delete responses[location.key];
       }),
   );
 }

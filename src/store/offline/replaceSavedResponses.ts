@@ -1,0 +1,14 @@
+import { addTagTypes as allTags, api } from '../../services/api/generatedApi';
+import type { AppStore } from '../store';
+import { savedResponsesDiscarded } from './savedResponses';
+
+/**
+ * For recovery from a crash, which a malformed saved response would repeat forever.
+ * While the server is out of reach they are the only copy, and so they stay.
+ */
+export function replaceSavedResponses(store: AppStore): void {
+  const { isOnline, isServerReachable } = store.getState().connection;
+  if (!isOnline || !isServerReachable) return;
+  store.dispatch(savedResponsesDiscarded());
+  store.dispatch(api.util.invalidateTags([...allTags]));
+}

@@ -1,0 +1,145 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isPlainObject, type StoreEnhancer } from '@reduxjs/toolkit';
+import { rememberEnhancer, type Driver } from 'redux-remember';
+import { countBytes } from './offline/savedResponses';
+
+// Android writes a larger entry than 2 MB, but cannot read it back.
+const MAX_ENTRY_BYTES = 1_900_000;
+
+type Entry = Record<string, unknown>;
+
+interface EntryFormat {
+  /** Append one when the shape changes. The one at index N upgrades version N + 1. */
+  migrations: ((entry: Entry) => Entry)[];
+  isValid?: (entry: Entry) => boolean;
+}
+
+function isEntry(value: unknown): value is Entry {
+  return isPlainObject(value);
+}
+
+/** Version 2 records when a response was saved; 0 has it downloaded again. */
+function addSavedAt(responses: Entry): Entry {
+  return Object.fromEntries(
+    Object.entries(responses).map(([key, response]) => [
+      key,
+      isEntry(response) && { ...response, savedAt: 0 },
+    ]),
+  );
+}
+
+const savedResponsesFormat: EntryFormat = {
+  migrations: [addSavedAt],
+  isValid: (responses) =>
+    Object.values(responses).every(
+      (response) => isEntry(response) && isEntry(response.data),
+    ),
+};
+
+/** The slices that are persisted, each as one entry with its own version. */
+const FORMATS = {
+  session: {
+    migrations: [],
+    isValid: ({ token, user }) =>
+      typeof token === 'string'
+        ? isEntry(user)
+        : token === null && user === null,
+  },
+  revocations: {
+    migrations: [],
+    isValid: ({ pendingTokens }) => Array.isArray(pendingTokens),
+  },
+  settings: {
+    migrations: [],
+    isValid: ({ theme }) => ['system', 'light', 'dark'].includes(String(theme)),
+  },
+  serverClock: {
+    migrations: [],
+    isValid: ({ offsetMs }) => Number.isFinite(offsetMs),
+  },
+  chat: { migrations: [] },
+  savedCatalogue: savedResponsesFormat,
+  savedPackages: savedResponsesFormat,
+  savedReviews: savedResponsesFormat,
+  savedAccount: savedResponsesFormat,
+} satisfies Record<string, EntryFormat>;
+
+type PersistedKey = keyof typeof FORMATS;
+
+function getCurrentVersion(key: PersistedKey): number {
+  return FORMATS[key].migrations.length + 1;
+}
+
+function parseEntry(
+  json: string,
+  key: PersistedKey,
+  initialValue: object,
+): Entry {
+  const { migrations, isValid }: EntryFormat = FORMATS[key];
+  const stored: unknown = JSON.parse(json);
+  if (!isEntry(stored)) throw new Error('parseEntry: expected a JSON object');
+
+  const { formatVersion = 1, ...fields } = stored;
+  if (
+    typeof formatVersion !== 'number' ||
+    formatVersion > getCurrentVersion(key)
+  )
+    throw new Error(`parseEntry: unknown formatVersion ${formatVersion}`);
+
+  const entry = {
+    ...initialValue,
+    ...migrations
+      .slice(formatVersion - 1)
+      .reduce((value, migrate) => migrate(value), fields),
+  };
+  if (isValid && !isValid(entry))
+    throw new Error('parseEntry: unexpected shape');
+  return entry;
+}
+
+function reportDiscardedEntry(key: string, reason: unknown): void {
+  console.warn(`Discarded a persisted entry (key=${key})`, reason);
+}
+
+const storage: Driver = {
+  getItem: (key) =>
+    AsyncStorage.getItem(key).catch((error: unknown) => {
+      reportDiscardedEntry(key, error);
+      return null;
+    }),
+  setItem(key, json: string) {
+    const byteCount = countBytes(json);
+    if (byteCount <= MAX_ENTRY_BYTES) return AsyncStorage.setItem(key, json);
+    reportDiscardedEntry(
+      key,
+      `byteCount ${byteCount} exceeds ${MAX_ENTRY_BYTES}`,
+    );
+    return AsyncStorage.removeItem(key);
+  },
+};
+
+/**
+ * An unreadable entry resets only its own slice. If the error reached redux-remember,
+ * it would restore nothing, and then overwrite the stored session.
+ */
+export function createPersistenceEnhancer(
+  initialState: Record<PersistedKey, object>,
+): StoreEnhancer {
+  return rememberEnhancer(storage, Object.keys(FORMATS), {
+    prefix: 'pamposh.',
+    serialize: (value: object, key) =>
+      JSON.stringify({
+        ...value,
+        formatVersion: getCurrentVersion(key as PersistedKey),
+      }),
+    unserialize(json: string, key) {
+      const initialValue = initialState[key as PersistedKey];
+      try {
+        return parseEntry(json, key as PersistedKey, initialValue);
+      } catch (error) {
+        reportDiscardedEntry(key, error);
+        return initialValue;
+      }
+    },
+  });
+}
