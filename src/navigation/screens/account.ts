@@ -1,4 +1,27 @@
+import { AccountDeletionScreen } from '../../screens/account/AccountDeletionScreen';
+import { PersonalDetailsScreen } from '../../screens/account/PersonalDetailsScreen';
+import { RewardsScreen } from '../../screens/rewards/RewardsScreen';
+import { DeletionRequestsScreen } from '../../screens/staffMore/DeletionRequestsScreen';
+import { OperatorDetailsScreen } from '../../screens/staffMore/OperatorDetailsScreen';
+import { RefundPolicyScreen } from '../../screens/staffMore/RefundPolicyScreen';
+import { StaffMembersScreen } from '../../screens/staffMore/StaffMembersScreen';
 import type { AccountParams } from '../params/account';
 import type { ScreenDefinitions } from '../routes';
 
-export const accountScreens: Partial<ScreenDefinitions<AccountParams>> = {};
+export const accountScreens: ScreenDefinitions<AccountParams> = {
+  Rewards: { component: RewardsScreen, access: 'user', path: 'rewards' },
+  PersonalDetails: { component: PersonalDetailsScreen, access: 'user' },
+  AccountDeletion: {
+    component: AccountDeletionScreen,
+    access: 'user',
+    path: 'account/deletion',
+  },
+  OperatorDetails: { component: OperatorDetailsScreen, access: 'staff' },
+  RefundPolicy: { component: RefundPolicyScreen, access: 'staff' },
+  StaffMembers: { component: StaffMembersScreen, access: 'staff' },
+  DeletionRequests: {
+    component: DeletionRequestsScreen,
+    access: 'staff',
+    path: 'staff/deletion-requests',
+  },
+};

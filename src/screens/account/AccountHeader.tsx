@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { InitialCircle } from '../../components/content/InitialCircle';
+import { IconCircle } from '../../components/content/IconCircle';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { Column, Row } from '../../components/layout/Flex';
+import { Header } from '../../components/layout/Header';
+import { useSignInGate } from '../../hooks/useSignInGate';
+import type { User } from '../../services/api/generatedApi';
+import { radii } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { formatPhone } from '../../utils/phoneNumbers';
+
+// The header does not scroll, so it must leave room for the content.
+const MAX_FONT_SCALE = 1.3;
+
+export function AccountHeader({
+  user,
+  onEdit,
+}: {
+  user: User | null;
+  onEdit: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  if (!user) return <GuestHeader />;
+  const contacts = user.phone
+    ? [user.email, formatPhone(user.phone)]
+    : [user.email];
+  return (
+    <Header
+      title="Profile"
+      actions={
+        <IconButton
+          icon="create-outline"
+          label="Edit your details"
+          variant="header"
+          onPress={onEdit}
+        />
+      }
+    >
+      <Row gap={14}>
+        <View style={styles.ring}>
+          <InitialCircle name={user.name} />
+        </View>
+        <Column grow>
+          <Text
+            variant="heading"
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {user.name}
+          </Text>
+          {contacts.map((contact) => (
+            <Text
+              key={contact}
+              color="onHeaderSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {contact}
+            </Text>
+          ))}
+        </Column>
+      </Row>
+    </Header>
+  );
+}
+
+function GuestHeader(): ReactNode {
+  const styles = useStyles();
+  const runSignedIn = useSignInGate();
+  return (
+    <Header title="Profile">
+      <Row gap={14}>
+        <View style={styles.ring}>
+          <IconCircle icon="person" size={40} />
+        </View>
+        <Text
+          grow
+          variant="bodyLarge"
+          color="onHeader"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          Sign in to book trips, save favourites and earn rewards.
+        </Text>
+      </Row>
+      <Button compact label="Sign in" variant="tonal" onPress={runSignedIn} />
+    </Header>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  ring: {
+    padding: 8,
+    borderRadius: radii.pill,
+    backgroundColor: colors.headerControl,
+  },
+}));

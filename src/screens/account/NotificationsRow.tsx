@@ -1,0 +1,68 @@
+import { openSettings } from 'expo-linking';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRequestPushPermission } from '../../hooks/usePushRegistration';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useToast } from '../../hooks/useToast';
+import {
+  useUpdateMeMutation,
+  type User,
+} from '../../services/api/generatedApi';
+import { useServices, type PushPermission } from '../../services/services';
+import { SettingsIcon, SettingsRow } from './SettingsGroup';
+
+export function NotificationsRow({ user }: { user: User }): ReactNode {
+  const { push } = useServices();
+  const isOnline = useIsOnline();
+  const { showFailure } = useToast();
+  const requestPermission = useRequestPushPermission();
+  const [updateMe, update] = useUpdateMeMutation();
+  const [permission, setPermission] = useState<PushPermission>();
+
+  // The user can change the permission in the system settings, and then return.
+  useEffect(() => {
+    const readPermission = (): void =>
+      void push.getPermission().then(setPermission);
+    readPermission();
+    const subscription = AppState.addEventListener('change', readPermission);
+    return () => subscription.remove();
+  }, [push]);
+
+  const systemSettings = useSubmit(openSettings, showFailure);
+  const change = useSubmit(async (notificationsEnabled: boolean) => {
+    if (notificationsEnabled) setPermission(await requestPermission());
+    await updateMe({ userChanges: { notificationsEnabled } }).unwrap();
+  }, showFailure);
+
+  if (permission === 'denied') {
+    return (
+      <SettingsRow
+        icon="notifications-off-outline"
+        tone="warning"
+        title="Notifications are blocked"
+        subtitle="Allow them in your phone's settings. Reminders still appear on your booking."
+        onPress={systemSettings.submit}
+      />
+    );
+  }
+
+  const pendingChanges = update.isLoading
+    ? update.originalArgs?.userChanges
+    : undefined;
+  const isEnabled =
+    pendingChanges?.notificationsEnabled ?? user.notificationsEnabled;
+  return (
+    <SwitchRow
+      leading={<SettingsIcon icon="notifications-outline" />}
+      title="Notifications"
+      subtitle={
+        isOnline ? 'Trip updates and replies' : 'Go online to change this'
+      }
+      value={isEnabled && permission === 'granted'}
+      disabled={!isOnline}
+      onChange={change.submit}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Notice } from '../../components/feedback/Notice';
+import {
+  mobilePhoneField,
+  nameField,
+} from '../../components/forms/fieldPresets';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { useCurrentUser } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import { useUpdateMeMutation } from '../../services/api/generatedApi';
+import { formatPhone, validateMobilePhone } from '../../utils/phoneNumbers';
+import { SettingsForm } from './SettingsForm';
+
+export function PersonalDetailsScreen({
+  navigation,
+}: ScreenProps<'PersonalDetails'>): ReactNode {
+  const user = useCurrentUser();
+  const [updateMe] = useUpdateMeMutation();
+  const form = useForm({
+    defaultValues: {
+      name: user?.name ?? '',
+      phone: formatPhone(user?.phone ?? ''),
+    },
+  });
+
+  return (
+    <SettingsForm
+      title="Personal details"
+      form={form}
+      onSave={(userChanges) => updateMe({ userChanges }).unwrap()}
+      onBack={navigation.goBack}
+    >
+      <FormTextField
+        {...nameField}
+        control={form.control}
+        name="name"
+        label="Full name"
+        hint="Reviews show only your first name and an initial."
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormTextField
+        {...mobilePhoneField}
+        control={form.control}
+        name="phone"
+        label="Mobile number (optional)"
+        hint="We fill it in when you book."
+        autoComplete="tel"
+        rules={{
+          validate: (text) => text.trim() === '' || validateMobilePhone(text),
+        }}
+      />
+      <Notice
+        icon="mail-outline"
+        title={user?.email}
+        message="Your email comes from the account that you sign in with."
+      />
+    </SettingsForm>
+  );
+}

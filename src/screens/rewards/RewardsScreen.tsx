@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/content/Text';
+import { Notice } from '../../components/feedback/Notice';
+import { Column } from '../../components/layout/Flex';
+import { Header } from '../../components/layout/Header';
+import { PagedList } from '../../components/layout/PagedList';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { ReferralCard } from '../../components/rewards/ReferralCard';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { combineQueries } from '../../hooks/useQuery';
+import { useRewardsQuery } from '../../hooks/useRewardsQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { api, type Rewards } from '../../services/api/generatedApi';
+import { spacing } from '../../theme/metrics';
+import { formatRupees } from '../../utils/money';
+import { StreakCalendarSheet } from './StreakCalendarSheet';
+import { StreakWeekCard } from './StreakWeekCard';
+import { WalletEntryRow } from './WalletEntryRow';
+
+export function RewardsScreen({
+  navigation,
+}: ScreenProps<'Rewards'>): ReactNode {
+  const query = useRewardsQuery();
+  const ledger = usePagedQuery(api.endpoints.listWalletEntries, {});
+  const { refetch } = combineQueries(query, ledger);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+
+  return (
+    <QueryScreen
+      query={query}
+      title="Rewards"
+      onBack={navigation.goBack}
+      skeletonHeights={[160, 132, 44, 44, 44]}
+    >
+      {(rewards) => (
+        <Screen
+          header={
+            <Header title="Rewards" onBack={navigation.goBack}>
+              <WalletBalance rewards={rewards} />
+            </Header>
+          }
+        >
+          <PagedList
+            query={{ ...ledger, refetch }}
+            itemHeight={44}
+            renderItem={(entry) => <WalletEntryRow entry={entry} />}
+            header={
+              <>
+                <StreakWeekCard
+                  rewards={rewards}
+                  onOpenCalendar={() => setIsCalendarOpen(true)}
+                />
+                <ReferralCard />
+                <Section title="Wallet history" />
+              </>
+            }
+            empty={
+              <View style={styles.emptyLedger}>
+                <Notice
+                  icon="wallet-outline"
+                  title="No rewards yet"
+                  message="Pay by UPI, keep a streak or refer a friend to earn your first."
+                />
+              </View>
+            }
+          />
+          {isCalendarOpen && (
+            <StreakCalendarSheet onClose={() => setIsCalendarOpen(false)} />
+          )}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+function WalletBalance({ rewards }: { rewards: Rewards }): ReactNode {
+  const balance = formatRupees(rewards.walletPaise);
+  return (
+    <Column style={styles.balance}>
+      <Column accessible aria-label={`Wallet balance: ${balance}`}>
+        <Text color="onHeaderSecondary" maxFontSizeMultiplier={1.3}>
+          Wallet balance
+        </Text>
+        <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
+          {balance}
+        </Text>
+      </Column>
+      <Text
+        variant="caption"
+        color="onHeaderSecondary"
+        maxFontSizeMultiplier={1.3}
+      >
+        {`Pays up to ${rewards.walletLimitPct}% of any balance payment`}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  balance: { paddingHorizontal: 4 },
+  emptyLedger: { paddingHorizontal: spacing.screen, paddingTop: 16 },
+});

@@ -1,0 +1,145 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Calendar,
+  type CalendarProps,
+  type DateData,
+} from 'react-native-calendars';
+import { Text } from '../../components/content/Text';
+import { IconButton } from '../../components/controls/IconButton';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Column, Row } from '../../components/layout/Flex';
+import { Sheet } from '../../components/layout/Sheet';
+import { useQuery } from '../../hooks/useQuery';
+import { useToday } from '../../hooks/useServerTime';
+import { api } from '../../services/api/generatedApi';
+import {
+  addCalendarDays,
+  formatDate,
+  type CalendarDate,
+} from '../../utils/dates';
+import { formatCount } from '../../utils/text';
+import { DayCircle } from './DayCircle';
+
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+// Six weeks, so that the sheet and its arrows stay put from month to month.
+const MONTH_HEIGHT = 288;
+const CALENDAR_THEME = {
+  calendarBackground: 'transparent',
+  weekVerticalMargin: 3,
+};
+
+function getMonthStart(date: CalendarDate): CalendarDate {
+  return formatDate(date, 'yyyy-MM-01');
+}
+
+export function StreakCalendarSheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactNode {
+  const today = useToday();
+  const [monthStart, setMonthStart] = useState(getMonthStart(today));
+  const query = useQuery(api.endpoints.listCheckIns, {
+    dateInMonth: monthStart,
+  });
+  const previousMonthStart = getMonthStart(addCalendarDays(monthStart, -1));
+  const nextMonthStart = getMonthStart(addCalendarDays(monthStart, 31));
+
+  return (
+    <Sheet title="Your check-ins" onClose={onClose}>
+      <Row>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => setMonthStart(previousMonthStart)}
+        />
+        <Column grow align="center">
+          <Text aria-live="polite" variant="subheading" align="center">
+            {formatDate(monthStart, 'MMMM yyyy')}
+          </Text>
+          {query.data && (
+            <Text variant="caption" color="textSecondary">
+              {formatCount(query.data.items.length, 'check-in')}
+            </Text>
+          )}
+        </Column>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          disabled={nextMonthStart > today}
+          onPress={() => setMonthStart(nextMonthStart)}
+        />
+      </Row>
+      <View style={styles.month}>
+        <QueryView inline query={query} skeletonHeights={[MONTH_HEIGHT]}>
+          {({ items }) => (
+            <Calendar
+              key={monthStart}
+              current={monthStart}
+              hideExtraDays
+              markedDates={{
+                [today]: { today: true },
+                ...Object.fromEntries(
+                  items.map(({ date }) => [date, { selected: true }]),
+                ),
+              }}
+              customHeader={WeekdayNames}
+              dayComponent={CalendarDay}
+              theme={CALENDAR_THEME}
+              style={styles.calendar}
+            />
+          )}
+        </QueryView>
+      </View>
+      <Text variant="caption" color="textSecondary" align="center">
+        A day ends at midnight, India time. Miss one and the streak starts
+        again.
+      </Text>
+    </Sheet>
+  );
+}
+
+function WeekdayNames(): ReactNode {
+  return (
+    <Row aria-hidden gap={0} style={styles.weekdays}>
+      {WEEKDAY_NAMES.map((name) => (
+        <Text
+          key={name}
+          grow
+          variant="captionStrong"
+          align="center"
+          maxFontSizeMultiplier={1.2}
+        >
+          {name}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+function CalendarDay({
+  date,
+  marking,
+}: Pick<CalendarProps, 'marking'> & { date?: DateData }): ReactNode {
+  if (!date) return null;
+  const spokenDate = formatDate(date.dateString, 'd MMMM');
+  return (
+    <View
+      accessible
+      aria-label={marking?.selected ? `${spokenDate}, checked in` : spokenDate}
+    >
+      <DayCircle
+        state={marking?.selected ? 'done' : 'blank'}
+        isToday={marking?.today}
+        label={String(date.day)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { minHeight: MONTH_HEIGHT },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  weekdays: { marginBottom: 8 },
+});

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { Text } from '../../components/content/Text';
+import { TextButton } from '../../components/controls/TextButton';
+import { Card } from '../../components/layout/Card';
+import { Column, Row } from '../../components/layout/Flex';
+import { CheckInButton } from '../../components/rewards/CheckInButton';
+import { getStreakProgress } from '../../components/rewards/streakProgress';
+import { useToday } from '../../hooks/useServerTime';
+import type { Rewards } from '../../services/api/generatedApi';
+import { formatRupees } from '../../utils/money';
+import { DayCircle } from './DayCircle';
+
+const DAYS_PER_WEEK = 7;
+
+/** The streak's week that holds `dayNumber`: days 1 to 7, 8 to 14, and so on. */
+function listWeekDayNumbers(dayNumber: number): number[] {
+  const firstDayNumber = dayNumber - ((dayNumber - 1) % DAYS_PER_WEEK);
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => firstDayNumber + index,
+  );
+}
+
+export function StreakWeekCard({
+  rewards,
+  onOpenCalendar,
+}: {
+  rewards: Rewards;
+  onOpenCalendar: () => void;
+}): ReactNode {
+  const { count, isCheckedIn, title, hint } = getStreakProgress(
+    rewards,
+    useToday(),
+  );
+  const todayNumber = isCheckedIn ? count : count + 1;
+
+  function renderDay(dayNumber: number): ReactNode {
+    const isToday = dayNumber === todayNumber;
+    if (dayNumber <= count) return <DayCircle state="done" />;
+    if (dayNumber === rewards.streakRewardDay) {
+      return (
+        <DayCircle
+          state="reward"
+          isToday={isToday}
+          label={formatRupees(rewards.streakRewardPaise)}
+        />
+      );
+    }
+    return (
+      <DayCircle
+        state={isToday ? 'open' : 'later'}
+        isToday={isToday}
+        label={String(dayNumber)}
+      />
+    );
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Text grow role="heading" variant="subheading">
+          {title}
+        </Text>
+        <TextButton label="Calendar" onPress={onOpenCalendar} />
+      </Row>
+      <Row accessible aria-label={hint} gap={0} justify="space-between">
+        {listWeekDayNumbers(todayNumber).map((dayNumber) => (
+          <Column key={dayNumber}>{renderDay(dayNumber)}</Column>
+        ))}
+      </Row>
+      <CheckInButton
+        label="Check in for today"
+        isCheckedIn={isCheckedIn}
+        rewards={rewards}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { nameField } from '../../components/forms/fieldPresets';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  useUpdateOperatorMutation,
+  type Operator,
+} from '../../services/api/generatedApi';
+import { formatPhone } from '../../utils/phoneNumbers';
+import { SettingsForm } from '../account/SettingsForm';
+import { useEditableOperator } from './useEditableOperator';
+
+const TITLE = 'Operator details';
+
+export function OperatorDetailsScreen({
+  navigation,
+}: ScreenProps<'OperatorDetails'>): ReactNode {
+  const query = useEditableOperator();
+  return (
+    <QueryScreen
+      query={query}
+      title={TITLE}
+      onBack={navigation.goBack}
+      skeletonHeights={[88, 88, 88, 88]}
+    >
+      {(operator) => (
+        <OperatorForm operator={operator} onBack={navigation.goBack} />
+      )}
+    </QueryScreen>
+  );
+}
+
+function OperatorForm({
+  operator,
+  onBack,
+}: {
+  operator: Operator;
+  onBack: () => void;
+}): ReactNode {
+  const [updateOperator] = useUpdateOperatorMutation();
+  const form = useForm({
+    defaultValues: {
+      name: operator.name,
+      helplinePhone: formatPhone(operator.helplinePhone ?? ''),
+      whatsappPhone: formatPhone(operator.whatsappPhone ?? ''),
+      gstin: operator.gstin ?? '',
+    },
+  });
+
+  return (
+    <SettingsForm
+      title={TITLE}
+      form={form}
+      onSave={(operatorChanges) => updateOperator({ operatorChanges }).unwrap()}
+      onBack={onBack}
+    >
+      <FormTextField
+        {...nameField}
+        control={form.control}
+        name="name"
+        label="Business name"
+        hint="Printed on receipts and in your terms."
+      />
+      <FormTextField
+        control={form.control}
+        name="helplinePhone"
+        label="Helpline"
+        hint="A mobile or a landline with its STD code. It's on every trip pass."
+        inputMode="tel"
+      />
+      <FormTextField
+        control={form.control}
+        name="whatsappPhone"
+        label="WhatsApp number"
+        hint="Leave it empty to hide the WhatsApp button."
+        inputMode="tel"
+      />
+      <FormTextField
+        control={form.control}
+        name="gstin"
+        label="GSTIN"
+        hint="15 characters, printed on receipts. Leave it empty if you have none."
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </SettingsForm>
+  );
+}
