@@ -29,6 +29,9 @@ export function ModerationScreen({
   const query = usePagedQuery(api.endpoints.listStaffReviews, {});
   const moderateReview = useModeration();
   const [sheet, setSheet] = useState<OpenSheet>();
+  const [replyDrafts, setReplyDrafts] = useState<
+    Record<string, string | undefined>
+  >({});
   const closeSheet = (): void => setSheet(undefined);
 
   return (
@@ -77,7 +80,14 @@ export function ModerationScreen({
         />
       )}
       {sheet?.name === 'reply' && (
-        <ReplySheet review={sheet.review} onClose={closeSheet} />
+        <ReplySheet
+          review={sheet.review}
+          draft={replyDrafts[sheet.review.id]}
+          onClose={(draft) => {
+            setReplyDrafts({ ...replyDrafts, [sheet.review.id]: draft });
+            closeSheet();
+          }}
+        />
       )}
     </Screen>
   );

@@ -22,16 +22,23 @@ import {
 
 interface ReplySheetProps {
   review: StaffReview;
-  onClose: () => void;
+  /** The text that the last `onClose` returned. */
+  draft: string | undefined;
+  /** Receives the typed text, unless it was posted or the reply removed. */
+  onClose: (draft?: string) => void;
 }
 
-export function ReplySheet({ review, onClose }: ReplySheetProps): ReactNode {
+export function ReplySheet({
+  review,
+  draft,
+  onClose,
+}: ReplySheetProps): ReactNode {
   const [replyToReview] = useReplyToReviewMutation();
   const [deleteReply] = useDeleteReviewReplyMutation();
   const { showSuccess } = useToast();
   const [isRemoving, setIsRemoving] = useState(false);
   const form = useForm<ReplyRequest>({
-    defaultValues: { text: review.replyText ?? '' },
+    defaultValues: { text: draft ?? review.replyText ?? '' },
   });
   const text = useWatch({ control: form.control, name: 'text' });
 
@@ -62,7 +69,10 @@ export function ReplySheet({ review, onClose }: ReplySheetProps): ReactNode {
     );
   }
   return (
-    <Sheet title={`Reply to ${review.authorName}`} onClose={onClose}>
+    <Sheet
+      title={`Reply to ${review.authorName}`}
+      onClose={() => onClose(form.getValues('text'))}
+    >
       <Text color="textSecondary" numberOfLines={3}>{`“${review.text}”`}</Text>
       <FormTextField
         control={form.control}
