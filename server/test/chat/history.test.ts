@@ -30,6 +30,17 @@ test('a client that reconnects fetches exactly the messages that it missed', asy
   ).toEqual([5, 4, 3]);
 });
 
+test('beforeSequenceNumber lists only older messages', async () => {
+  const { traveller } = await setUpChat();
+  await sendMessages(traveller, 4);
+
+  const sequenceNumbers = await fetchSequenceNumbers(traveller, {
+    beforeSequenceNumber: 3,
+  });
+
+  expect(sequenceNumbers).toEqual([2, 1]);
+});
+
 test('a user without messages has an empty summary', async () => {
   const { traveller } = await setUpChat();
 
@@ -86,6 +97,7 @@ test('the sender sees a read receipt live', async () => {
 
 test.each([
   'cursor=abc',
+  'beforeSequenceNumber=abc',
   'afterSequenceNumber=-1',
   'afterSequenceNumber=9999999999',
 ])('history refuses %s', async (query) => {
