@@ -6,6 +6,7 @@ import { SearchField } from '../../components/forms/SearchField';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSearchText } from '../../hooks/useSearchText';
 import { api, type PackageSummary } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
