@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { BudgetScreen } from '../screens/budget/BudgetScreen';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 const APPEARANCES: Record<keyof TravellerTabParams, TabAppearance> = {
   Home: { icon: 'home-outline', selectedIcon: 'home' },
   Explore: { icon: 'compass-outline', selectedIcon: 'compass' },
+  Budget: { icon: 'calculator', selectedIcon: 'calculator', raised: true },
   Trips: { icon: 'briefcase-outline', selectedIcon: 'briefcase' },
   Profile: { icon: 'person-circle-outline', selectedIcon: 'person-circle' },
 };
@@ -25,6 +27,7 @@ export function TravellerTabs(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Budget" component={BudgetScreen} />
       <Tab.Screen name="Trips" component={TripsScreen} />
       <Tab.Screen name="Profile" component={AccountScreen} />
     </Tab.Navigator>

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useWeather } from '../../hooks/useWeather';
-import type { TownWeather } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Column, Row } from '../layout/Flex';
-import { describeCondition, formatTemperature } from './weatherLabels';
+import {
+  describeCondition,
+  describeReading,
+  formatTemperature,
+  type TownReading,
+} from './weatherLabels';
 import { WeatherSource } from './WeatherSource';
-
-type TownReading = Pick<TownWeather, 'name' | 'tempC' | 'symbol'>;
 
 const EMPTY_READINGS: TownReading[] = ['Srinagar', 'Gulmarg', 'Pahalgam'].map(
   (name) => ({ name, tempC: null, symbol: null }),
@@ -35,7 +37,6 @@ function TownTile({ town }: { town: TownReading }): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const condition = describeCondition(town.symbol);
-  const temperature = formatTemperature(town.tempC);
   const icon = (
     <Icon
       name={condition.icon}
@@ -45,17 +46,13 @@ function TownTile({ town }: { town: TownReading }): ReactNode {
   );
 
   return (
-    <Row
-      accessible
-      aria-label={`${town.name}: ${temperature}, ${condition.label}`}
-      style={styles.tile}
-    >
+    <Row accessible aria-label={describeReading(town)} style={styles.tile}>
       {!isNarrow && icon}
       <Column>
         <Row gap={6}>
           {isNarrow && icon}
           <Text variant="subheading" color="onHeader">
-            {temperature}
+            {formatTemperature(town.tempC)}
           </Text>
         </Row>
         <Text variant="caption" color="onHeader">

@@ -1,4 +1,7 @@
-import type { WeatherSymbol } from '../../services/api/generatedApi';
+import type {
+  TownWeather,
+  WeatherSymbol,
+} from '../../services/api/generatedApi';
 import type { IconName } from '../content/Icon';
 
 interface WeatherCondition {
@@ -33,4 +36,11 @@ export function describeCondition(
 
 export function formatTemperature(tempC: number | null): string {
   return tempC === null ? '—' : `${Math.round(tempC)}°`.replace('-', '−');
+}
+
+export type TownReading = Pick<TownWeather, 'name' | 'tempC' | 'symbol'>;
+
+/** The accessible name of a reading. */
+export function describeReading({ name, tempC, symbol }: TownReading): string {
+  return `${name}: ${formatTemperature(tempC)}, ${describeCondition(symbol).label}`;
 }

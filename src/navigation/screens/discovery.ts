@@ -1,4 +1,6 @@
+import { MapScreen } from '../../screens/map/MapScreen';
 import { TravelPackageScreen } from '../../screens/package/TravelPackageScreen';
+import { ReelsScreen } from '../../screens/reels/ReelsScreen';
 import { WishlistScreen } from '../../screens/wishlist/WishlistScreen';
 import type { DiscoveryParams } from '../params/discovery';
 import type { ScreenDefinitions } from '../routes';
@@ -9,5 +11,7 @@ export const discoveryScreens: ScreenDefinitions<DiscoveryParams> = {
     access: 'public',
     path: 'packages/:packageId',
   },
+  Map: { component: MapScreen, access: 'public' },
+  Reels: { component: ReelsScreen, access: 'public' },
   Wishlist: { component: WishlistScreen, access: 'public' },
 };

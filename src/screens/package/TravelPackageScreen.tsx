@@ -1,62 +1,114 @@
-import type { ReactNode } from 'react';
-import { Text } from '../../components/content/Text';
-import { Button } from '../../components/controls/Button';
-import { ListRow } from '../../components/controls/ListRow';
-import { QueryView } from '../../components/feedback/QueryView';
-import { RowGroup } from '../../components/layout/Card';
-import { Header } from '../../components/layout/Header';
+import { useState, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DestinationAdvisories } from '../../components/advisories/DestinationAdvisories';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
+import { ReviewsSection } from '../../components/reviews/ReviewsSection';
 import { useQuery } from '../../hooks/useQuery';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import type { ScreenProps } from '../../navigation/routes';
-import { api } from '../../services/api/generatedApi';
+import { api, type TravelPackage } from '../../services/api/generatedApi';
+import { GALLERY_HEIGHT } from './Gallery';
+import { PackageContent } from './PackageContent';
+import { PackageTopBar } from './PackageTopBar';
+import { PriceFooter } from './PriceFooter';
+import { useDepartureSelection } from './useDepartureSelection';
 
-export function TravelPackageScreen({
+// The top bar's own height, plus the panel edge that overlaps the gallery.
+const TOP_BAR_CLEARANCE = 100;
+
+export function TravelPackageScreen(props: ScreenProps<'Package'>): ReactNode {
+  const query = useQuery(api.endpoints.getPackage, {
+    id: props.route.params.packageId,
+  });
+  const isWithdrawn = query.failure?.code === 'not_found';
+  return (
+    <QueryScreen
+      query={isWithdrawn ? { ...query, data: undefined } : query}
+      title="Trip"
+      onBack={props.navigation.goBack}
+      skeletonHeights={[210, 90, 84, 120]}
+    >
+      {(travelPackage: TravelPackage) => (
+        <LoadedPackage
+          {...props}
+          travelPackage={travelPackage}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryScreen>
+  );
+}
+
+interface LoadedPackageProps extends ScreenProps<'Package'> {
+  travelPackage: TravelPackage;
+  onRefresh: () => Promise<unknown>;
+}
+
+function LoadedPackage({
   navigation,
   route,
-}: ScreenProps<'Package'>): ReactNode {
-  const { packageId } = route.params;
-  const query = useQuery(api.endpoints.getPackage, { id: packageId });
+  travelPackage,
+  onRefresh,
+}: LoadedPackageProps): ReactNode {
+  const { packageId, minStartDate, travellers } = route.params;
   const runSignedIn = useSignInGate();
+  const galleryEndOffset =
+    GALLERY_HEIGHT - useSafeAreaInsets().top - TOP_BAR_CLEARANCE;
+  const [isOverGallery, setIsOverGallery] = useState(true);
+  const departureSelection = useDepartureSelection(
+    travelPackage.departures,
+    minStartDate,
+  );
+  const departure = departureSelection.selectedDeparture;
+
+  function openReviews(): void {
+    navigation.navigate('Reviews', { packageId });
+  }
+
+  function openBookingForm(): void {
+    navigation.navigate('BookingForm', {
+      packageId,
+      departureId: departure?.id,
+      travellers,
+    });
+  }
+
   return (
     <Screen
       header={
-        <Header
-          title={query.data?.title ?? 'Trip'}
+        <PackageTopBar
+          travelPackage={travelPackage}
+          isOverGallery={isOverGallery}
           onBack={navigation.goBack}
         />
       }
       footer={
-        query.data && (
-          <Button
-            label="Book"
-            needsNetwork
-            onPress={() =>
-              runSignedIn(() =>
-                navigation.navigate('BookingForm', { packageId }),
-              )
-            }
-          />
-        )
+        <PriceFooter
+          travelPackage={travelPackage}
+          departure={departure}
+          onBook={() => runSignedIn(openBookingForm)}
+          onOpenChat={() => runSignedIn(() => navigation.navigate('Chat'))}
+        />
       }
     >
-      <QueryView query={query} skeletonHeights={[80, 240]}>
-        {({ summary, itinerary }) => (
-          <ScrollBody>
-            <Text>{summary}</Text>
-            <RowGroup>
-              {itinerary.map(({ day, title, text }) => (
-                <ListRow
-                  key={day}
-                  title={title || `Day ${day}`}
-                  subtitle={text}
-                />
-              ))}
-            </RowGroup>
-          </ScrollBody>
-        )}
-      </QueryView>
+      <PackageContent
+        travelPackage={travelPackage}
+        departureSelection={departureSelection}
+        advisories={
+          <DestinationAdvisories
+            destinationIds={travelPackage.destinationIds}
+          />
+        }
+        reviews={
+          <ReviewsSection packageId={packageId} onSeeAll={openReviews} />
+        }
+        onOpenReviews={openReviews}
+        onRefresh={onRefresh}
+        onScroll={({ nativeEvent }) =>
+          setIsOverGallery(nativeEvent.contentOffset.y < galleryEndOffset)
+        }
+      />
     </Screen>
   );
 }

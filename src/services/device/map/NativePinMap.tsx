@@ -3,14 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { useTheme } from '../../../theme/theme';
-import type { PinMapProps } from './pinMap';
-
-const KASHMIR_REGION = {
-  latitude: 34.2,
-  longitude: 74.94,
-  latitudeDelta: 1.3,
-  longitudeDelta: 1.5,
-};
+import { calculatePinRegion, PIN_SIZE, type PinMapProps } from './pinMap';
 
 /** On Android, mounting a map without a Google Maps key crashes the app. */
 export const isMapAvailable =
@@ -24,7 +17,13 @@ export function NativePinMap({ pins, onSelect }: PinMapProps): ReactNode {
     <MapView
       key={scheme}
       userInterfaceStyle={scheme}
-      initialRegion={KASHMIR_REGION}
+      initialRegion={calculatePinRegion(pins)}
+      mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+      // A pin's anchor assumes that north is up.
+      rotateEnabled={false}
+      pitchEnabled={false}
+      moveOnMarkerPress={false}
+      toolbarEnabled={false}
       style={StyleSheet.absoluteFill}
     >
       {pins.map((pin) => (
@@ -32,6 +31,9 @@ export function NativePinMap({ pins, onSelect }: PinMapProps): ReactNode {
           key={pin.id}
           accessibilityLabel={pin.label}
           coordinate={{ latitude: pin.lat, longitude: pin.lon }}
+          // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+          anchor={{ x: 0.5, y: pin.anchorY }}
+          centerOffset={{ x: 0, y: (0.5 - pin.anchorY) * PIN_SIZE.height }}
           onPress={() => onSelect(pin.id)}
         >
           {pin.content}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_TRAVELLERS } from '../../components/booking/TravellerFields';
+import { Chip } from '../../components/controls/Chip';
+import { Stepper } from '../../components/controls/Stepper';
+import { TextField } from '../../components/forms/TextField';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Flex';
+import { Header } from '../../components/layout/Header';
+import { spacing } from '../../theme/metrics';
+import { typography } from '../../theme/typography';
+import { formatRupees } from '../../utils/money';
+import { parseBudget, type BudgetInput } from './budgetInput';
+import { MaxDaysPicker } from './MaxDaysPicker';
+
+const CARD_OVERLAP = 38;
+const PRESETS = [
+  { label: '₹20k', amountPaise: 20_000_00 },
+  { label: '₹35k', amountPaise: 35_000_00 },
+  { label: '₹50k', amountPaise: 50_000_00 },
+  { label: '₹1 lakh', amountPaise: 1_00_000_00 },
+];
+
+interface BudgetFormProps {
+  input: BudgetInput;
+  amountError: string | undefined;
+  onChange: (change: Partial<BudgetInput>) => void;
+}
+
+export function BudgetForm({
+  input,
+  amountError,
+  onChange,
+}: BudgetFormProps): ReactNode {
+  const budgetPaise = parseBudget(input.amountText);
+
+  function setAmount(amountPaise: number): void {
+    onChange({ amountText: formatRupees(amountPaise) });
+  }
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <Header
+          title="What's your budget?"
+          subtitle="We'll find the trips that fit."
+          overlap={CARD_OVERLAP}
+        />
+      </View>
+      <Card style={styles.card}>
+        <TextField
+          label="Total for everyone"
+          inputMode="decimal"
+          enterKeyHint="done"
+          selectTextOnFocus
+          maxLength={20}
+          placeholder="₹"
+          value={input.amountText}
+          error={amountError}
+          onChangeText={(amountText) => onChange({ amountText })}
+          onBlur={() => budgetPaise && setAmount(budgetPaise)}
+          style={styles.amount}
+        />
+        <Row wrap gap={0} style={styles.presets}>
+          {PRESETS.map(({ label, amountPaise }) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={amountPaise === budgetPaise}
+              onPress={() => setAmount(amountPaise)}
+            />
+          ))}
+        </Row>
+        <Stepper
+          label="Travellers"
+          value={input.travellers}
+          min={1}
+          max={MAX_TRAVELLERS}
+          onChange={(travellers) => onChange({ travellers })}
+        />
+        <MaxDaysPicker
+          maxDays={input.maxDays}
+          onChange={(maxDays) => onChange({ maxDays })}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the padding of the list that this form is the header of.
+  header: { marginTop: -16, marginHorizontal: -spacing.screen },
+  card: { gap: 8, marginTop: -CARD_OVERLAP },
+  amount: {
+    paddingVertical: 8,
+    fontFamily: typography.hero.fontFamily,
+    fontSize: typography.hero.fontSize,
+  },
+  presets: { columnGap: 8 },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Badge } from '../../components/content/Badge';
+import { MediaCard } from '../../components/content/MediaCard';
+import { Text } from '../../components/content/Text';
+import { Row } from '../../components/layout/Flex';
+import { useActiveDeal } from '../../hooks/useActiveDeal';
+import type { PackageMatch } from '../../services/api/generatedApi';
+import { formatRupees } from '../../utils/money';
+import { formatCount, joinDetails } from '../../utils/text';
+
+export function BudgetMatchCard({
+  match,
+  onPress,
+}: {
+  match: PackageMatch;
+  onPress: () => void;
+}): ReactNode {
+  const { cover, title, days, pricePerPersonPaise, budget } = match;
+  const deal = useActiveDeal(match.deal);
+  return (
+    <MediaCard
+      picture={cover}
+      title={title}
+      subtitle={joinDetails(
+        formatCount(days, 'day'),
+        `${formatRupees(pricePerPersonPaise)} per person`,
+      )}
+      onPress={onPress}
+    >
+      {budget && (
+        <Row wrap gap={4} justify="space-between">
+          <Text variant="subheading">{formatRupees(budget.totalPaise)}</Text>
+          <Badge
+            label={
+              budget.remainingPaise === 0
+                ? 'Right on budget'
+                : `${formatRupees(budget.remainingPaise)} to spare`
+            }
+          />
+        </Row>
+      )}
+      {deal && (
+        <Text
+          variant="captionStrong"
+          color="warning"
+        >{`A flash deal takes ${deal.discountPct}% off this`}</Text>
+      )}
+    </MediaCard>
+  );
+}

@@ -1,0 +1,125 @@
+import { useState, type ReactNode } from 'react';
+import { useDebounce } from 'use-debounce';
+import { EmptyCatalogue } from '../../components/catalogue/EmptyCatalogue';
+import { Text } from '../../components/content/Text';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { StatusBarBackground } from '../../components/layout/StatusBarBackground';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useQuery } from '../../hooks/useQuery';
+import type { TabScreenProps } from '../../navigation/routes';
+import { api } from '../../services/api/generatedApi';
+import { formatRupees } from '../../utils/money';
+import { formatCount } from '../../utils/text';
+import { BudgetForm } from './BudgetForm';
+import {
+  BUDGET_RANGE_MESSAGE,
+  parseBudget,
+  type BudgetInput,
+} from './budgetInput';
+import { BudgetMatchCard } from './BudgetMatchCard';
+
+const AMOUNT_DEBOUNCE_MS = 400;
+const INITIAL_BUDGET_PAISE = 20_000_00;
+const NO_RESULTS = {
+  data: { items: [], nextCursor: null, totalCount: 0 },
+  hasMore: false,
+};
+
+export function BudgetScreen({
+  navigation,
+}: TabScreenProps<'Budget'>): ReactNode {
+  const [input, setInput] = useState<BudgetInput>({
+    amountText: formatRupees(INITIAL_BUDGET_PAISE),
+    travellers: 2,
+  });
+  const { travellers, maxDays } = input;
+  const [budgetPaise] = useDebounce(
+    parseBudget(input.amountText),
+    AMOUNT_DEBOUNCE_MS,
+  );
+  const isValid = budgetPaise !== undefined;
+  // usePagedQuery cannot skip, so for an invalid amount its results are replaced below.
+  const matches = usePagedQuery(api.endpoints.listPackages, {
+    budgetPaise: budgetPaise ?? INITIAL_BUDGET_PAISE,
+    travellers,
+    maxDays,
+  });
+  const results: typeof matches = isValid
+    ? matches
+    : { ...matches, ...NO_RESULTS };
+  const matchCount = results.data?.totalCount ?? 0;
+
+  return (
+    <Screen isTab header={<StatusBarBackground />}>
+      <PagedList
+        query={results}
+        itemHeight={106}
+        header={
+          <>
+            <BudgetForm
+              input={input}
+              amountError={isValid ? undefined : BUDGET_RANGE_MESSAGE}
+              onChange={(change) =>
+                setInput((current) => ({ ...current, ...change }))
+              }
+            />
+            {matchCount > 0 && (
+              <Text role="heading" aria-live="polite" variant="heading">
+                {formatCount(matchCount, 'trip fits', 'trips fit')}
+              </Text>
+            )}
+          </>
+        }
+        renderItem={(match) => (
+          <BudgetMatchCard
+            match={match}
+            onPress={() =>
+              navigation.navigate('Package', {
+                packageId: match.id,
+                travellers,
+              })
+            }
+          />
+        )}
+        empty={
+          isValid && (
+            <NoMatches
+              onOpenMap={() => navigation.navigate('Map')}
+              onOpenAllPackages={() =>
+                navigation.navigate('Explore', { sort: 'price_asc' })
+              }
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function NoMatches({
+  onOpenMap,
+  onOpenAllPackages,
+}: {
+  onOpenMap: () => void;
+  onOpenAllPackages: () => void;
+}): ReactNode {
+  const categories = useQuery(api.endpoints.listCategories, undefined);
+  const fromPrices = categories.data?.items.map(
+    ({ fromPricePaise }) => fromPricePaise,
+  );
+  if (fromPrices?.length === 0) return <EmptyCatalogue onOpenMap={onOpenMap} />;
+
+  const priceHint = fromPrices
+    ? `Trips start at ${formatRupees(Math.min(...fromPrices))} per person. `
+    : '';
+  return (
+    <EmptyState
+      icon="wallet"
+      title="No trips fit yet"
+      message={`${priceHint}Try a higher budget or more days.`}
+      action={{ label: 'See the lowest prices', onPress: onOpenAllPackages }}
+    />
+  );
+}

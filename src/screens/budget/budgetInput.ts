@@ -1,0 +1,20 @@
+import type { ListPackagesApiArg } from '../../services/api/generatedApi';
+import { formatRupees, parseRupees } from '../../utils/money';
+
+const MIN_BUDGET_PAISE = 1_000_00;
+const MAX_BUDGET_PAISE = 10_00_000_00;
+
+export const BUDGET_RANGE_MESSAGE = `Enter a budget between ${formatRupees(MIN_BUDGET_PAISE)} and ${formatRupees(MAX_BUDGET_PAISE)}.`;
+
+export interface BudgetInput extends Pick<ListPackagesApiArg, 'maxDays'> {
+  amountText: string;
+  travellers: number;
+}
+
+/** Returns paise, or undefined unless `amountText` is an amount within the limits. */
+export function parseBudget(amountText: string): number | undefined {
+  const amountPaise = parseRupees(amountText) ?? 0;
+  return amountPaise >= MIN_BUDGET_PAISE && amountPaise <= MAX_BUDGET_PAISE
+    ? amountPaise
+    : undefined;
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  CATEGORIES,
+  CATEGORY_LABELS,
+} from '../../components/catalogue/categories';
+import { Chip, ChipScroller } from '../../components/controls/Chip';
+import type { Category } from '../../services/api/generatedApi';
+import { spacing } from '../../theme/metrics';
+
+interface CategoryChipsProps {
+  selectedCategory: Category | undefined;
+  onSelect: (category: Category | undefined) => void;
+}
+
+export function CategoryChips({
+  selectedCategory,
+  onSelect,
+}: CategoryChipsProps): ReactNode {
+  return (
+    <View style={styles.bar}>
+      <ChipScroller>
+        {[undefined, ...CATEGORIES].map((category) => (
+          <Chip
+            key={category ?? 'all'}
+            label={category ? CATEGORY_LABELS[category] : 'All'}
+            selected={category === selectedCategory}
+            onPress={() => onSelect(category)}
+          />
+        ))}
+      </ChipScroller>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.screen, paddingTop: 12, paddingBottom: 6 },
+});

@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
+import { useDebounce } from 'use-debounce';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { DateField } from '../../components/forms/DateField';
+import { RowGroup } from '../../components/layout/Card';
+import { Column, Row } from '../../components/layout/Flex';
+import { Sheet } from '../../components/layout/Sheet';
+import { useQuery } from '../../hooks/useQuery';
+import { useToday } from '../../hooks/useServerTime';
+import { api, type ListPackagesApiArg } from '../../services/api/generatedApi';
+import { formatCount } from '../../utils/text';
+import {
+  FILTER_VALIDATORS,
+  toFilters,
+  toFormValues,
+  type PackageFilters,
+} from './packageFilters';
+import { DURATION_RANGE, PRICE_RANGE, RangeFields } from './RangeFields';
+
+const COUNT_DEBOUNCE_MS = 300;
+
+interface FilterSheetProps {
+  searchArgs: ListPackagesApiArg;
+  onApply: (filters: PackageFilters) => void;
+  onClose: () => void;
+}
+
+export function FilterSheet({
+  searchArgs,
+  onApply,
+  onClose,
+}: FilterSheetProps): ReactNode {
+  const today = useToday();
+  const form = useForm({ defaultValues: toFormValues(searchArgs) });
+  const { control } = form;
+  const minStartDate = useController({
+    control,
+    name: 'minStartDate',
+    rules: { deps: ['maxStartDate'] },
+  });
+  const maxStartDate = useController({
+    control,
+    name: 'maxStartDate',
+    rules: { validate: FILTER_VALIDATORS.maxStartDate },
+  });
+  const dealOnly = useController({ control, name: 'dealOnly' });
+
+  const [draftFilters] = useDebounce(
+    useWatch({ control, compute: toFilters }),
+    COUNT_DEBOUNCE_MS,
+    { equalityFn: shallowEqual },
+  );
+  const matches = useQuery(api.endpoints.listPackages, {
+    ...searchArgs,
+    ...draftFilters,
+  });
+  const applyFilters = form.handleSubmit((values) =>
+    onApply(toFilters(values)),
+  );
+
+  return (
+    <Sheet title="Filters" onClose={onClose}>
+      <RangeFields form={form} range={PRICE_RANGE} />
+      <RangeFields form={form} range={DURATION_RANGE} />
+      <Column gap={8}>
+        <Text role="heading" variant="subheading">
+          Dates
+        </Text>
+        <DateField
+          label="Earliest start"
+          placeholder="Any date"
+          minimumDate={today}
+          value={minStartDate.field.value}
+          onChange={minStartDate.field.onChange}
+        />
+        <DateField
+          label="Latest start"
+          placeholder="Any date"
+          minimumDate={minStartDate.field.value || today}
+          value={maxStartDate.field.value}
+          onChange={maxStartDate.field.onChange}
+          error={maxStartDate.fieldState.error?.message}
+        />
+      </Column>
+      <RowGroup>
+        <SwitchRow
+          icon="flash-outline"
+          title="Flash deals only"
+          value={dealOnly.field.value}
+          onChange={dealOnly.field.onChange}
+        />
+      </RowGroup>
+      <Row wrap>
+        <Button
+          label="Reset"
+          variant="tonal"
+          onPress={() => form.reset(toFormValues({}))}
+        />
+        <Button
+          grow
+          label={
+            matches.data
+              ? `Show ${formatCount(matches.data.totalCount, 'package')}`
+              : 'Show packages'
+          }
+          onPress={() => void applyFilters()}
+        />
+      </Row>
+    </Sheet>
+  );
+}

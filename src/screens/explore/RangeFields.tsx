@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { Text } from '../../components/content/Text';
+import { Chip } from '../../components/controls/Chip';
+import { FormTextField } from '../../components/forms/FormTextField';
+import type { TextFieldProps } from '../../components/forms/TextField';
+import { Column, Row } from '../../components/layout/Flex';
+import { FILTER_VALIDATORS, type FilterFormValues } from './packageFilters';
+
+interface RangeDefinition {
+  title: string;
+  minField: { name: 'minPrice' | 'minDays'; label: string };
+  maxField: { name: 'maxPrice' | 'maxDays'; label: string };
+  inputProps: Pick<TextFieldProps, 'inputMode' | 'prefix' | 'maxLength'>;
+  presets: { label: string; min: string; max: string }[];
+}
+
+export const PRICE_RANGE: RangeDefinition = {
+  title: 'Price per person',
+  minField: { name: 'minPrice', label: 'Lowest price' },
+  maxField: { name: 'maxPrice', label: 'Highest price' },
+  inputProps: { inputMode: 'decimal', prefix: '₹' },
+  presets: [
+    { label: 'Up to ₹10k', min: '', max: '10,000' },
+    { label: '₹10–20k', min: '10,000', max: '20,000' },
+    { label: '₹20k+', min: '20,000', max: '' },
+  ],
+};
+
+export const DURATION_RANGE: RangeDefinition = {
+  title: 'Length',
+  minField: { name: 'minDays', label: 'Fewest days' },
+  maxField: { name: 'maxDays', label: 'Most days' },
+  inputProps: { inputMode: 'numeric', maxLength: 3 },
+  presets: [
+    { label: '1–3 days', min: '1', max: '3' },
+    { label: '4–6 days', min: '4', max: '6' },
+    { label: '7+ days', min: '7', max: '' },
+  ],
+};
+
+interface RangeFieldsProps {
+  form: UseFormReturn<FilterFormValues>;
+  range: RangeDefinition;
+}
+
+export function RangeFields({
+  form: { control, setValue },
+  range: { title, minField, maxField, inputProps, presets },
+}: RangeFieldsProps): ReactNode {
+  const [minText, maxText] = useWatch({
+    control,
+    name: [minField.name, maxField.name],
+  });
+
+  function setRange(min: string, max: string): void {
+    setValue(minField.name, min, { shouldValidate: true });
+    setValue(maxField.name, max, { shouldValidate: true });
+  }
+
+  return (
+    <Column gap={4}>
+      <Text role="heading" variant="subheading">
+        {title}
+      </Text>
+      <Row wrap gap={6}>
+        {presets.map(({ label, min, max }) => {
+          const selected = min === minText && max === maxText;
+          return (
+            <Chip
+              key={label}
+              label={label}
+              selected={selected}
+              onPress={() => (selected ? setRange('', '') : setRange(min, max))}
+            />
+          );
+        })}
+      </Row>
+      <Row gap={12} align="flex-start">
+        {[minField, maxField].map(({ name, label }) => (
+          <Column key={name} grow>
+            <FormTextField
+              {...inputProps}
+              control={control}
+              name={name}
+              label={label}
+              placeholder="Any"
+              rules={{
+                validate: FILTER_VALIDATORS[name],
+                deps: [maxField.name],
+              }}
+            />
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,150 @@
+import type { ListPackagesApiArg } from '../../services/api/generatedApi';
+import { formatDate, formatDateRange } from '../../utils/dates';
+import {
+  formatAmount,
+  formatRupees,
+  parseRupees,
+  validateRupees,
+} from '../../utils/money';
+import { formatCount } from '../../utils/text';
+
+const MAX_DAYS = 365;
+
+export type PackageFilters = Pick<
+  ListPackagesApiArg,
+  | 'minPricePaise'
+  | 'maxPricePaise'
+  | 'minDays'
+  | 'maxDays'
+  | 'minStartDate'
+  | 'maxStartDate'
+  | 'dealOnly'
+>;
+
+export interface FilterFormValues {
+  minPrice: string;
+  maxPrice: string;
+  minDays: string;
+  maxDays: string;
+  minStartDate: string;
+  maxStartDate: string;
+  dealOnly: boolean;
+}
+
+function formatOptionalAmount(amountPaise: number | undefined): string {
+  return amountPaise === undefined ? '' : formatAmount(amountPaise);
+}
+
+function parseDays(text: string): number | undefined {
+  const days = Number(text);
+  return Number.isInteger(days) && days >= 1 && days <= MAX_DAYS
+    ? days
+    : undefined;
+}
+
+export function toFormValues(filters: PackageFilters): FilterFormValues {
+  return {
+    minPrice: formatOptionalAmount(filters.minPricePaise),
+    maxPrice: formatOptionalAmount(filters.maxPricePaise),
+    minDays: String(filters.minDays ?? ''),
+    maxDays: String(filters.maxDays ?? ''),
+    minStartDate: filters.minStartDate ?? '',
+    maxStartDate: filters.maxStartDate ?? '',
+    dealOnly: filters.dealOnly ?? false,
+  };
+}
+
+/** Sets every key, so that merging the result also removes the cleared filters. */
+export function toFilters(values: FilterFormValues): PackageFilters {
+  return {
+    minPricePaise: parseRupees(values.minPrice),
+    maxPricePaise: parseRupees(values.maxPrice),
+    minDays: parseDays(values.minDays),
+    maxDays: parseDays(values.maxDays),
+    minStartDate: values.minStartDate || undefined,
+    maxStartDate: values.maxStartDate || undefined,
+    dealOnly: values.dealOnly || undefined,
+  };
+}
+
+function isReversed<Bound extends number | string>(
+  min?: Bound,
+  max?: Bound,
+): boolean {
+  return min !== undefined && max !== undefined && min > max;
+}
+
+function validatePrice(text: string): true | string {
+  return text.trim() === '' || validateRupees(text);
+}
+
+function validateDays(text: string): true | string {
+  return (
+    text.trim() === '' ||
+    parseDays(text) !== undefined ||
+    `Enter a number of days from 1 to ${MAX_DAYS}.`
+  );
+}
+
+export const FILTER_VALIDATORS = {
+  minPrice: validatePrice,
+  maxPrice: (text, { minPrice }) =>
+    isReversed(parseRupees(minPrice), parseRupees(text))
+      ? "The highest price can't be below the lowest."
+      : validatePrice(text),
+  minDays: validateDays,
+  maxDays: (text, { minDays }) =>
+    isReversed(parseDays(minDays), parseDays(text))
+      ? "The longest trip can't be shorter than the shortest."
+      : validateDays(text),
+  maxStartDate: (date, { minStartDate }) =>
+    !isReversed(minStartDate, date || undefined) ||
+    "The last date can't be before the first.",
+} satisfies Record<
+  string,
+  (text: string, values: FilterFormValues) => true | string
+>;
+
+function describePriceRange({
+  minPricePaise,
+  maxPricePaise,
+}: PackageFilters): string | undefined {
+  if (maxPricePaise === undefined)
+    return minPricePaise === undefined
+      ? undefined
+      : `From ${formatRupees(minPricePaise)}`;
+  if (minPricePaise === undefined)
+    return `Up to ${formatRupees(maxPricePaise)}`;
+  return `${formatRupees(minPricePaise)}–${formatRupees(maxPricePaise)}`;
+}
+
+function describeDayRange({
+  minDays,
+  maxDays,
+}: PackageFilters): string | undefined {
+  if (!maxDays) return minDays ? `${minDays}+ days` : undefined;
+  if (!minDays) return `Up to ${formatCount(maxDays, 'day')}`;
+  return minDays === maxDays
+    ? formatCount(maxDays, 'day')
+    : `${minDays}–${maxDays} days`;
+}
+
+function describeDateRange({
+  minStartDate,
+  maxStartDate,
+}: PackageFilters): string | undefined {
+  if (!maxStartDate)
+    return minStartDate && `From ${formatDate(minStartDate, 'd MMM')}`;
+  if (!minStartDate) return `By ${formatDate(maxStartDate, 'd MMM')}`;
+  return formatDateRange(minStartDate, maxStartDate);
+}
+
+/** One label for each filter that is set. */
+export function describeFilters(filters: PackageFilters): string[] {
+  return [
+    describePriceRange(filters),
+    describeDayRange(filters),
+    describeDateRange(filters),
+    filters.dealOnly ? 'Flash deals' : undefined,
+  ].filter((label) => label !== undefined);
+}

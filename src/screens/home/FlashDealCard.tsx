@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { DealBadge } from '../../components/catalogue/DealBadge';
+import { Price } from '../../components/catalogue/Price';
+import { describeAvailability } from '../../components/catalogue/SeatsBadge';
+import { Photo } from '../../components/content/Photo';
+import { Text } from '../../components/content/Text';
+import { TextButton } from '../../components/controls/TextButton';
+import { Touchable } from '../../components/controls/Touchable';
+import { Column, Row } from '../../components/layout/Flex';
+import { useActiveDeal } from '../../hooks/useActiveDeal';
+import type { PackageSummary } from '../../services/api/generatedApi';
+import { radii, spacing } from '../../theme/metrics';
+import { formatCount, joinDetails } from '../../utils/text';
+
+export const FLASH_DEAL_CARD_HEIGHT = 184;
+
+interface FlashDealCardProps {
+  travelPackage: PackageSummary;
+  activeDealCount: number;
+  onOpenPackage: (packageId: string) => void;
+  onOpenAllDeals: () => void;
+}
+
+export function FlashDealCard({
+  travelPackage,
+  activeDealCount,
+  onOpenPackage,
+  onOpenAllDeals,
+}: FlashDealCardProps): ReactNode {
+  const { id, title, days, cover, pricePerPersonPaise } = travelPackage;
+  const deal = useActiveDeal(travelPackage.deal);
+  if (!deal) return null;
+  return (
+    <Column gap={12}>
+      <Touchable onPress={() => onOpenPackage(id)}>
+        <Photo gradient source={cover?.cardUrl} style={styles.photo}>
+          <Row>
+            <DealBadge deal={deal} />
+          </Row>
+          <Row align="flex-end">
+            <Column grow>
+              <Text variant="heading" color="onHeader" numberOfLines={3}>
+                {title}
+              </Text>
+              <Text color="onHeader">
+                {joinDetails(
+                  formatCount(days, 'day'),
+                  describeAvailability(travelPackage).label,
+                )}
+              </Text>
+            </Column>
+            <Column align="flex-end" style={styles.price}>
+              <Price
+                listPricePaise={pricePerPersonPaise}
+                deal={deal}
+                color="onHeader"
+              />
+            </Column>
+          </Row>
+        </Photo>
+      </Touchable>
+      {activeDealCount > 1 && (
+        <TextButton
+          icon="flash"
+          label={`See all ${activeDealCount} flash deals`}
+          onPress={onOpenAllDeals}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {
+    minHeight: FLASH_DEAL_CARD_HEIGHT,
+    justifyContent: 'space-between',
+    gap: 56,
+    padding: spacing.card,
+    borderRadius: radii.card,
+  },
+  price: { flexDirection: 'column-reverse' },
+});

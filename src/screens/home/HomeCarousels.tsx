@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { PackageCard } from '../../components/catalogue/PackageCard';
+import type {
+  Destination,
+  PackageSummary,
+  Reel,
+} from '../../services/api/generatedApi';
+import { formatAltitude } from '../../utils/altitude';
+import { Carousel } from './Carousel';
+import { PictureTile } from './PictureTile';
+
+const MAX_CARD_WIDTH = 300;
+// The screen padding, and the edge of the next card.
+const CARD_INSET = 56;
+const TILE_WIDTH = 148;
+
+interface HomeCarouselsProps {
+  featuredPackages: PackageSummary[] | undefined;
+  destinations: Destination[] | undefined;
+  reels: Reel[] | undefined;
+  hasParentScrolled: boolean;
+  onOpenPackage: (packageId: string) => void;
+  onOpenAllPackages: () => void;
+  onOpenMap: (destinationId?: string) => void;
+  onOpenReels: (reelId?: string) => void;
+}
+
+export function HomeCarousels({
+  featuredPackages,
+  destinations,
+  reels,
+  hasParentScrolled,
+  onOpenPackage,
+  onOpenAllPackages,
+  onOpenMap,
+  onOpenReels,
+}: HomeCarouselsProps): ReactNode {
+  const { width } = useWindowDimensions();
+  return (
+    <>
+      <Carousel
+        title="Featured trips"
+        action={{ label: 'See all', onPress: onOpenAllPackages }}
+        items={featuredPackages}
+        itemWidth={Math.min(MAX_CARD_WIDTH, width - CARD_INSET)}
+        hasParentScrolled={hasParentScrolled}
+        renderItem={(travelPackage, isPictureDeferred) => (
+          <PackageCard
+            travelPackage={travelPackage}
+            isPictureDeferred={isPictureDeferred}
+            onPress={() => onOpenPackage(travelPackage.id)}
+          />
+        )}
+      />
+      <Carousel
+        title="Places to see"
+        action={{ label: 'Open map', onPress: onOpenMap }}
+        items={destinations}
+        itemWidth={TILE_WIDTH}
+        hasParentScrolled={hasParentScrolled}
+        renderItem={(
+          { id, name, picture, altitudeMetres },
+          isPictureDeferred,
+        ) => (
+          <PictureTile
+            source={isPictureDeferred ? undefined : picture?.cardUrl}
+            title={name}
+            subtitle={formatAltitude(altitudeMetres)}
+            minHeight={168}
+            onPress={() => onOpenMap(id)}
+          />
+        )}
+      />
+      <Carousel
+        title="Kashmir in motion"
+        action={{ label: 'Watch reels', onPress: onOpenReels }}
+        items={reels}
+        itemWidth={TILE_WIDTH}
+        hasParentScrolled={hasParentScrolled}
+        renderItem={({ id, title, caption, thumbUrl }, isPictureDeferred) => (
+          <PictureTile
+            source={isPictureDeferred || !thumbUrl ? undefined : thumbUrl}
+            icon="play-circle"
+            title={title || caption}
+            minHeight={236}
+            onPress={() => onOpenReels(id)}
+          />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { MediaCard } from '../../components/content/MediaCard';
+import { Text } from '../../components/content/Text';
+import { Column } from '../../components/layout/Flex';
+import type { Destination } from '../../services/api/generatedApi';
+import { formatAltitude } from '../../utils/altitude';
+import { joinDetails } from '../../utils/text';
+
+export function describeDestination({
+  altitudeMetres,
+  bestSeason,
+}: Destination): string {
+  return joinDetails(formatAltitude(altitudeMetres), bestSeason);
+}
+
+interface DestinationListProps {
+  destinations: Destination[];
+  onSelect: (destinationId: string) => void;
+}
+
+export function DestinationList({
+  destinations,
+  onSelect,
+}: DestinationListProps): ReactNode {
+  return (
+    <Column gap={12}>
+      {destinations.map((destination) => (
+        <MediaCard
+          key={destination.id}
+          picture={destination.picture}
+          title={destination.name}
+          subtitle={describeDestination(destination)}
+          onPress={() => onSelect(destination.id)}
+        >
+          <Text variant="captionStrong" color="primary" numberOfLines={2}>
+            {joinDetails(...destination.highlights)}
+          </Text>
+        </MediaCard>
+      ))}
+    </Column>
+  );
+}

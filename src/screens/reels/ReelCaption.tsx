@@ -1,0 +1,112 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SharePackageButton } from '../../components/catalogue/SharePackageButton';
+import { WishlistButton } from '../../components/catalogue/WishlistButton';
+import { Photo } from '../../components/content/Photo';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Column, Row } from '../../components/layout/Flex';
+import { useActiveDeal } from '../../hooks/useActiveDeal';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import type { PackageSummary, Reel } from '../../services/api/generatedApi';
+import { radii, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { formatRupees } from '../../utils/money';
+import { formatCount, joinDetails } from '../../utils/text';
+
+interface ReelCaptionProps {
+  reel: Reel;
+  onOpenPackage: (packageId: string) => void;
+}
+
+export function ReelCaption({
+  reel: { title, caption, travelPackage },
+  onOpenPackage,
+}: ReelCaptionProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={['transparent', colors.scrim]}
+      locations={[0, 0.35]}
+      style={[styles.caption, { paddingBottom: insets.bottom + 32 }]}
+    >
+      <Row gap={12} align="flex-end">
+        <Column grow gap={2}>
+          {title ? (
+            <Text role="heading" variant="heading" color="onHeader">
+              {title}
+            </Text>
+          ) : null}
+          <Text color="onHeader" maxFontSizeMultiplier={1.4}>
+            {caption}
+          </Text>
+        </Column>
+        {travelPackage && (
+          <Column gap={12}>
+            <WishlistButton travelPackage={travelPackage} variant="header" />
+            <SharePackageButton
+              travelPackage={travelPackage}
+              variant="header"
+            />
+          </Column>
+        )}
+      </Row>
+      {travelPackage && (
+        <LinkedPackage
+          travelPackage={travelPackage}
+          onOpen={() => onOpenPackage(travelPackage.id)}
+        />
+      )}
+    </LinearGradient>
+  );
+}
+
+function LinkedPackage({
+  travelPackage,
+  onOpen,
+}: {
+  travelPackage: PackageSummary;
+  onOpen: () => void;
+}): ReactNode {
+  const { title, days, cover } = travelPackage;
+  const isNarrow = useIsNarrow();
+  const { pricePerPersonPaise } =
+    useActiveDeal(travelPackage.deal) ?? travelPackage;
+  return (
+    <Card style={styles.card}>
+      {!isNarrow && <Photo source={cover?.thumbUrl} style={styles.thumbnail} />}
+      <Column grow>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(
+            formatCount(days, 'day'),
+            `from ${formatRupees(pricePerPersonPaise)}`,
+          )}
+        </Text>
+      </Column>
+      <Button
+        compact
+        label="View"
+        accessibilityLabel={`View ${title}`}
+        onPress={onOpen}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    gap: 14,
+    paddingHorizontal: spacing.screen,
+    paddingTop: 72,
+    pointerEvents: 'box-none',
+  },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 10 },
+  thumbnail: { width: 48, height: 48, borderRadius: radii.field },
+});
