@@ -1,0 +1,132 @@
+import type { Page } from '@playwright/test';
+import {
+  findButton,
+  findLabel,
+  findText,
+  launchApp,
+  openTab,
+  pressButton,
+  signIn,
+} from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from './capture';
+
+async function captureWithText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) {
+  await expect(findText(page, text).first()).toBeVisible();
+  await captureScreen(page, `discovery/${name}`);
+}
+
+async function captureSection(page: Page, title: string, name: string) {
+  await findText(page, title).evaluate((heading) =>
+    heading.scrollIntoView({ block: 'center' }),
+  );
+  await captureScreen(page, `discovery/${name}`);
+}
+
+async function browseAsGuest(page: Page) {
+  await launchApp(page);
+  await pressButton(page, 'Browse first');
+}
+
+test.describe('with the demo catalogue', () => {
+  test.use({ demoData: true });
+
+  test('every discovery screen', async ({ page, context }) => {
+    await signIn(page);
+    await captureWithText(page, 'Honeymoon', '01-home');
+    await captureSection(page, 'Places to see', '02-home-carousels');
+    await captureSection(page, 'Kashmir in motion', '03-home-reels');
+
+    await openTab(page, 'Explore');
+    await pressButton(page, 'Save Dal Lake Romance to wishlist');
+    await captureWithText(page, /\d+ packages/, '04-explore');
+    await pressButton(page, /^Sort/);
+    await captureWithText(page, 'Sort by', '05-sort');
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Filters');
+    await page.getByRole('radio', { name: '₹10–20k' }).click();
+    await page.getByRole('radio', { name: '4–6 days' }).click();
+    await captureWithText(page, /^Show \d+ packages/, '06-filters');
+    await pressButton(page, /^Show \d+ packages/);
+    await captureWithText(page, '₹10,000–₹20,000', '07-explore-filtered');
+    await page.getByRole('searchbox').fill('scuba');
+    await captureWithText(page, 'No packages match', '08-explore-no-match');
+    await pressButton(page, 'Clear filters');
+
+    await findText(page, 'Dal Lake Romance').click();
+    await captureWithText(page, 'Departures', '09-package');
+    await pressButton(page, /^All dates/);
+    await captureWithText(page, /^Until \w+ \d/, '10-package-dates');
+    await pressButton(page, 'Close');
+    await captureSection(page, "What's included", '11-package-itinerary');
+    await captureSection(page, 'If you cancel', '12-package-terms');
+    await pressButton(page, 'Back');
+
+    await pressButton(page, 'Map');
+    await captureWithText(page, 'Places to see', '13-map');
+    await pressButton(page, 'Gulmarg pin');
+    await captureWithText(page, 'Gulmarg Snow Escape', '14-map-destination');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Reels');
+    await captureWithText(page, 'View', '15-reels');
+    await pressButton(page, 'Back');
+
+    await openTab(page, 'Budget');
+    await captureWithText(page, /trips fit/, '16-budget');
+    await pressButton(page, /^Days/);
+    await captureWithText(page, '3 days', '17-budget-days');
+    await pressButton(page, 'Close');
+    await findLabel(page, 'Total for everyone').fill('500');
+    await captureWithText(page, /^Enter a budget/, '18-budget-invalid');
+    await findLabel(page, 'Total for everyone').fill('5000');
+    await captureWithText(page, 'No trips fit yet', '19-budget-no-match');
+
+    await openTab(page, 'Home');
+    await pressButton(page, 'Wishlist');
+    await captureWithText(page, 'Dal Lake Romance', '20-wishlist');
+    await pressButton(page, 'Back');
+    await findText(page, 'Gulmarg Snow Escape').first().click();
+    await captureWithText(page, 'Departures', '21-package-deal');
+    await context.setOffline(true);
+    await captureWithText(page, 'Go online to book', '22-package-offline');
+    await pressButton(page, 'Back');
+    await captureWithText(page, /^Weather from/, '23-home-offline');
+  });
+});
+
+test('an empty catalogue', async ({ page }) => {
+  await signIn(page);
+  await captureWithText(page, 'Trips are on their way', '24-home-empty');
+  await pressButton(page, 'Wishlist');
+  await captureWithText(page, 'Nothing saved yet', '25-wishlist-empty');
+  await pressButton(page, 'Browse packages');
+  await captureWithText(page, 'Trips are on their way', '26-explore-empty');
+  await pressButton(page, 'Reels');
+  await captureWithText(page, 'No reels yet', '27-reels-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Map');
+  await pressButton(page, 'Dal Lake pin');
+  await captureWithText(page, /^No trips visit/, '28-map-empty');
+});
+
+test('loading and failed screens, as a guest', async ({ page, server }) => {
+  await page.route(`${server.url}/**`, () => {});
+  await browseAsGuest(page);
+  await captureWithText(page, 'Travel your way', '29-home-loading');
+  await openTab(page, 'Explore');
+  await captureWithText(page, 'Recommended', '30-explore-loading');
+
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await launchApp(page);
+  await captureWithText(page, 'Try again', '31-home-failed');
+  await pressButton(page, 'Wishlist');
+  await expect(findButton(page, 'Sign in')).toBeVisible();
+  await captureScreen(page, 'discovery/32-wishlist-guest');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Explore');
+  await captureWithText(page, "We couldn't load this", '33-explore-failed');
+});

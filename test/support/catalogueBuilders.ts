@@ -1,0 +1,97 @@
+import { buildPage, buildTravelPackage } from './builders';
+
+export function buildPicture(id: string) {
+  return {
+    id,
+    thumbUrl: `https://pamposh.test/${id}-thumb.webp`,
+    cardUrl: `https://pamposh.test/${id}-card.webp`,
+    fullUrl: `https://pamposh.test/${id}-full.webp`,
+  };
+}
+
+export function buildPackagePage(items, overrides = {}) {
+  return buildPage(items, { totalCount: items.length, ...overrides });
+}
+
+/** A package whose deal ends one minute after the test starts. */
+export function buildDealPackage(overrides = {}) {
+  return buildTravelPackage({
+    id: 'package-2',
+    title: 'Gulmarg Snow Escape',
+    pricePerPersonPaise: 20_000_00,
+    deal: {
+      discountPct: 15,
+      endsAt: '2027-03-01T04:31:00Z',
+      pricePerPersonPaise: 17_000_00,
+    },
+    ...overrides,
+  });
+}
+
+export function buildDestination(overrides = {}) {
+  return {
+    id: 'gulmarg',
+    name: 'Gulmarg',
+    highlights: ['Gondola ride', 'Skiing'],
+    lat: 34.05,
+    lon: 74.38,
+    altitudeMetres: 2650,
+    bestSeason: 'Snow from December to March',
+    hasWeather: true,
+    picture: null,
+    ...overrides,
+  };
+}
+
+export function buildWeatherReport(townOverrides = {}, credit = null) {
+  const town = {
+    destinationId: 'gulmarg',
+    name: 'Gulmarg',
+    tempC: -2.4,
+    symbol: 'snow',
+    fetchedAt: '2027-03-01T04:20:00Z',
+    ...townOverrides,
+  };
+  return buildPage([town], { credit });
+}
+
+export function buildReel(reelNumber: number, overrides = {}) {
+  return {
+    id: `reel-${reelNumber}`,
+    videoId: `video-${reelNumber}`,
+    videoUrl: `reel-${reelNumber}.mp4`,
+    cover: null,
+    thumbUrl: null,
+    title: `Reel ${reelNumber}`,
+    caption: 'First light on the lake.',
+    packageId: 'package-1',
+    travelPackage: buildTravelPackage(),
+    createdAt: '2027-02-01T04:30:00Z',
+    ...overrides,
+  };
+}
+
+/** The public routes of a catalogue with one package, which is neither featured nor on a deal. */
+export function buildCatalogueRoutes(overrides = {}) {
+  return {
+    'GET /packages': ({ query }) =>
+      buildPackagePage(
+        query.dealOnly || query.featured ? [] : [buildTravelPackage()],
+      ),
+    'GET /packages/package-1': buildTravelPackage(),
+    'GET /categories': buildPage([
+      { category: 'honeymoon', packageCount: 1, fromPricePaise: 12_999_00 },
+    ]),
+    'GET /destinations': buildPage([buildDestination()]),
+    'GET /weather': buildWeatherReport(),
+    'GET /reels': buildPage([]),
+    'GET /advisories': buildPage([]),
+    'GET /me/wishlist': buildPage([]),
+    ...overrides,
+  };
+}
+
+export const EMPTY_CATALOGUE_ROUTES = {
+  'GET /packages': buildPackagePage([]),
+  'GET /categories': buildPage([]),
+};
