@@ -3,6 +3,7 @@ import {
   buildDeparture,
   buildHold,
   buildMethodOffers,
+  buildPage,
   buildQuote,
   buildTravelPackage,
 } from '../support/builders';
@@ -13,6 +14,7 @@ import {
   renderApp,
   setOnline,
 } from '../support/renderApp';
+import { buildWaitlistEntry } from '../support/tripBuilders';
 
 function renderBookingForm(routes = {}) {
   return renderApp({
@@ -200,4 +202,50 @@ test('disables paying while offline', async () => {
   expect(
     screen.getByRole('button', { name: 'Pay advance ₹5,200' }),
   ).toBeDisabled();
+});
+
+describe('on a sold-out departure', () => {
+  const JOIN_ROUTE = 'PUT /waitlist/departure-1';
+
+  function renderSoldOutForm(waitlistEntries = []) {
+    const departures = [buildDeparture({ seatsLeft: 0 })];
+    return renderBookingForm({
+      'GET /packages/package-1': buildTravelPackage({ departures }),
+      'GET /waitlist': buildPage(waitlistEntries),
+      [JOIN_ROUTE]: null,
+    });
+  }
+
+  test('joins the waitlist with the party size', async () => {
+    const { api } = await renderSoldOutForm();
+
+    await pressControl('Tell me when seats open');
+
+    expect(api.listRequests(JOIN_ROUTE)[0].body).toEqual({ travellers: 2 });
+  });
+
+  test('requests push permission on joining', async () => {
+    const { services } = await renderSoldOutForm();
+
+    await pressControl('Tell me when seats open');
+
+    expect(await services.push.getPermission()).toBe('granted');
+  });
+
+  test('points to the Trips tab when push permission is denied', async () => {
+    const { services } = await renderSoldOutForm();
+    jest.spyOn(services.push, 'getPermission').mockResolvedValue('denied');
+
+    await pressControl('Tell me when seats open');
+
+    expect(screen.getByText(/check Trips for open seats/)).toBeOnTheScreen();
+  });
+
+  test('shows an existing waitlist entry', async () => {
+    await renderSoldOutForm([buildWaitlistEntry()]);
+
+    expect(
+      await screen.findByText("You're on the waitlist for 2 seats."),
+    ).toBeOnTheScreen();
+  });
 });

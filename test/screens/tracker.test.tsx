@@ -1,12 +1,23 @@
 import { screen } from '@testing-library/react-native';
-import { buildBooking, buildHold, buildRefund } from '../support/builders';
-import { dropRequest, stallRequest } from '../support/fakeApi';
+import {
+  buildBooking,
+  buildDeparture,
+  buildHold,
+  buildPage,
+  buildRefund,
+} from '../support/builders';
+import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
 import {
   advanceTime,
   pressControl,
   renderApp,
   setOnline,
 } from '../support/renderApp';
+import {
+  buildAdvisory,
+  buildChecklist,
+  buildVoucher,
+} from '../support/tripBuilders';
 
 const BOOKING_ROUTE = 'GET /bookings/booking-1';
 
@@ -159,4 +170,96 @@ test.each([
   );
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('opens the trip pass from its tile', async () => {
+  await renderTracker(buildBooking(), {
+    'GET /vouchers': buildPage([buildVoucher()]),
+  });
+
+  await pressControl('Trip pass');
+
+  expect(screen.getByText('Driver Bilal')).toBeOnTheScreen();
+});
+
+test("shows the checklist's progress on its tile", async () => {
+  await renderTracker(buildBooking(), {
+    'GET /checklists': buildPage([buildChecklist()]),
+  });
+
+  expect(await screen.findByText('1 of 2 done')).toBeOnTheScreen();
+});
+
+test("falls back to the voucher's advisories", async () => {
+  await renderTracker(buildBooking(), {
+    'GET /bookings/booking-1/advisories': dropRequest,
+    'GET /vouchers': buildPage([
+      buildVoucher({ advisories: [buildAdvisory()] }),
+    ]),
+  });
+
+  expect(await screen.findByText('Snow on Razdan Pass.')).toBeOnTheScreen();
+});
+
+describe('under a closure', () => {
+  const OPTIONS_ROUTE = 'GET /bookings/booking-1/reschedule-options';
+  const RESCHEDULE_ROUTE = 'POST /bookings/booking-1/reschedule';
+  const target = buildDeparture({
+    id: 'departure-2',
+    startDate: '2027-05-01',
+    balanceDueDate: '2027-04-24',
+  });
+
+  async function renderRescheduleSheet(routes = {}) {
+    const app = await renderTracker(buildBooking(), {
+      'GET /bookings/booking-1/advisories': {
+        advisories: [buildAdvisory({ isClosure: true })],
+        needsClosureChoice: true,
+      },
+      [OPTIONS_ROUTE]: { departures: [target], minimumFeePct: 20 },
+      [RESCHEDULE_ROUTE]: buildBooking(),
+      ...routes,
+    });
+    await pressControl('Choose another date');
+    return app;
+  }
+
+  test('reschedules to the chosen departure', async () => {
+    const { api } = await renderRescheduleSheet();
+    await pressControl('Sat 1 May 2027', 'radio');
+
+    await pressControl('Move to Sat 1 May');
+
+    expect(api.listRequests(RESCHEDULE_ROUTE)[0].body).toEqual({
+      departureId: 'departure-2',
+    });
+  });
+
+  test('states the minimum fee that a move keeps', async () => {
+    await renderRescheduleSheet();
+
+    expect(screen.getByText(/at least 20% of the total/)).toBeOnTheScreen();
+  });
+
+  test("shows the server's refusal of a move", async () => {
+    await renderRescheduleSheet({
+      [RESCHEDULE_ROUTE]: refuseRequest(409, {
+        code: 'not_enough_seats',
+        message: 'Only 1 seats left',
+      }),
+    });
+    await pressControl('Sat 1 May 2027', 'radio');
+
+    await pressControl('Move to Sat 1 May');
+
+    expect(screen.getByText('Only 1 seats left')).toBeOnTheScreen();
+  });
+
+  test('says when no other departure has seats', async () => {
+    await renderRescheduleSheet({
+      [OPTIONS_ROUTE]: { departures: [], minimumFeePct: 0 },
+    });
+
+    expect(screen.getByText('No other date has room')).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { buildBooking, buildHold, buildPage } from '../support/builders';
-import { renderApp } from '../support/renderApp';
+import {
+  buildBooking,
+  buildHold,
+  buildPage,
+  buildTravelPackage,
+} from '../support/builders';
+import { pressControl, renderApp } from '../support/renderApp';
+import {
+  buildAdvisory,
+  buildVoucher,
+  buildWaitlistEntry,
+} from '../support/tripBuilders';
 
 const tab = { name: 'Trips' };
 
@@ -40,4 +50,71 @@ test('loads the next page at the end of the list', async () => {
   });
 
   expect(await screen.findByText('Sacred Srinagar')).toBeOnTheScreen();
+});
+
+test('marks a booking that a closure affects', async () => {
+  const advisories = [buildAdvisory({ isClosure: true })];
+
+  await renderApp({
+    tab,
+    routes: {
+      'GET /bookings': buildPage([buildBooking()]),
+      'GET /vouchers': buildPage([buildVoucher({ advisories })]),
+    },
+  });
+
+  expect(screen.getByText('Gurez Valley is closed')).toBeOnTheScreen();
+});
+
+test("opens the next trip's pass from the header", async () => {
+  await renderApp({
+    tab,
+    routes: { 'GET /vouchers': buildPage([buildVoucher()]) },
+  });
+
+  await pressControl('Pass for your next trip');
+
+  expect(screen.getByText('Driver Bilal')).toBeOnTheScreen();
+});
+
+describe('waitlist', () => {
+  const LEAVE_ROUTE = 'DELETE /waitlist/departure-1';
+
+  function renderWaitlistEntry(overrides = {}) {
+    return renderApp({
+      tab,
+      routes: {
+        'GET /waitlist': buildPage([buildWaitlistEntry(overrides)]),
+        'GET /packages/package-1': buildTravelPackage(),
+        [LEAVE_ROUTE]: null,
+      },
+    });
+  }
+
+  test.each([
+    [{}, 'Waiting for seats'],
+    [{ isBookable: true }, 'Seats are open'],
+    [{ isOnSale: false }, 'Not on sale now'],
+    [{ notifiedAt: '2027-03-01T04:00:00Z' }, 'Seats were taken'],
+  ])('labels an entry with %j as "%s"', async (overrides, expectedLabel) => {
+    await renderWaitlistEntry(overrides);
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test("opens the booking form with the entry's party size", async () => {
+    await renderWaitlistEntry({ isBookable: true, travellers: 3 });
+
+    await pressControl('Book now');
+
+    expect(await screen.findByLabelText('Travellers: 3')).toBeOnTheScreen();
+  });
+
+  test('removes an entry', async () => {
+    const { api } = await renderWaitlistEntry();
+
+    await pressControl('Remove Dal Lake Romance from the waitlist');
+
+    expect(api.listRequests(LEAVE_ROUTE)).toHaveLength(1);
+  });
 });

@@ -1,0 +1,176 @@
+import { screen } from '@testing-library/react-native';
+import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
+import { dropRequest } from '../support/fakeApi';
+import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { buildAdvisory } from '../support/tripBuilders';
+
+const CREATE_ROUTE = 'POST /staff/advisories';
+const EDIT_ROUTE = 'PUT /staff/advisories/advisory-1';
+const LIFT_ROUTE = 'POST /staff/advisories/advisory-1/lift';
+const BOOKINGS_ROUTE = 'GET /staff/advisories/advisory-1/bookings';
+const CANCEL_ROUTE = 'POST /bookings/booking-1/cancel';
+const params = { advisoryId: 'advisory-1' };
+
+const closure = buildAdvisory({
+  isClosure: true,
+  liftedAt: null,
+  status: 'current',
+  pendingCount: 1,
+  movedCount: 2,
+  cancelledCount: 0,
+  departedCount: 0,
+});
+
+const closureBooking = {
+  ...buildBooking(),
+  leadName: 'Aarav Sharma',
+  closedStartDate: '2027-04-10',
+  answer: 'pending',
+};
+
+function renderStaffScreen(route, routes = {}) {
+  return renderApp({
+    route,
+    user: buildStaffUser(),
+    routes: {
+      'GET /destinations': buildPage([
+        { id: 'gurez-valley', name: 'Gurez Valley', picture: null },
+      ]),
+      'GET /staff/advisories': buildPage([closure]),
+      'GET /staff/advisories/advisory-1': closure,
+      'GET /staff/closure-preview': {
+        departureCount: 2,
+        bookingCount: 2,
+        travellerCount: 4,
+        paidPaise: 10_400_00,
+        duePaise: 41_596_00,
+        holdCount: 0,
+        onTripTravellerCount: 0,
+        packages: [],
+      },
+      [BOOKINGS_ROUTE]: buildPage([closureBooking]),
+      [CREATE_ROUTE]: closure,
+      [EDIT_ROUTE]: closure,
+      [LIFT_ROUTE]: closure,
+      ...routes,
+    },
+  });
+}
+
+async function renderFilledEditor({ kind, endDate = '2027-03-05', routes }) {
+  const app = await renderStaffScreen({ name: 'AdvisoryEditor' }, routes);
+  await pressControl(kind, 'radio');
+  await pressControl('Gurez Valley', 'radio');
+  await pressControl('Last day: Choose a date');
+  await enterText('Last day picker', endDate);
+  await enterText('Message to travellers', 'Snow on Razdan Pass.');
+  return app;
+}
+
+test('lists a closure with its count of unanswered bookings', async () => {
+  await renderStaffScreen({ name: 'Advisories' });
+
+  expect(screen.getByText('1 not answered')).toBeOnTheScreen();
+});
+
+test('posts a notice without a preview', async () => {
+  const { api } = await renderFilledEditor({ kind: 'Notice' });
+
+  await pressControl('Post notice');
+
+  expect(api.listRequests(CREATE_ROUTE)[0].body).toEqual({
+    destinationId: 'gurez-valley',
+    startDate: '2027-03-01',
+    endDate: '2027-03-05',
+    text: 'Snow on Razdan Pass.',
+    isClosure: false,
+  });
+});
+
+test('refuses an end date before the start date', async () => {
+  await renderFilledEditor({ kind: 'Notice', endDate: '2027-02-28' });
+
+  await pressControl('Post notice');
+
+  expect(
+    screen.getByText("The last day can't be before the first."),
+  ).toBeOnTheScreen();
+});
+
+test('previews a closure before posting it', async () => {
+  const { api } = await renderFilledEditor({ kind: 'Closure' });
+
+  await pressControl('Preview closure');
+
+  expect(
+    screen.getByLabelText('Refunds if all cancel: ₹10,400'),
+  ).toBeOnTheScreen();
+  expect(api.listRequests(CREATE_ROUTE)).toHaveLength(0);
+});
+
+test('disables posting a closure whose preview failed', async () => {
+  await renderFilledEditor({
+    kind: 'Closure',
+    routes: { 'GET /staff/closure-preview': dropRequest },
+  });
+
+  await pressControl('Preview closure');
+
+  expect(screen.getByRole('button', { name: 'Post closure' })).toBeDisabled();
+});
+
+test('saves an edit to the existing advisory', async () => {
+  const { api } = await renderStaffScreen({ name: 'AdvisoryEditor', params });
+  await enterText('Message to travellers', 'More snow.');
+  await pressControl('Preview closure');
+
+  await pressControl('Post closure');
+
+  expect(api.listRequests(EDIT_ROUTE)[0].body).toMatchObject({
+    text: 'More snow.',
+    endDate: '2027-04-12',
+  });
+});
+
+test("filters a closure's bookings by answer", async () => {
+  const { api } = await renderStaffScreen({ name: 'Advisory', params });
+
+  await pressControl('Moved 2', 'radio');
+
+  expect(api.listRequests(BOOKINGS_ROUTE).at(-1).query).toEqual({
+    answer: 'moved',
+  });
+});
+
+test('cancels as the operator for a traveller who has not answered', async () => {
+  const { api } = await renderStaffScreen(
+    { name: 'Advisory', params },
+    {
+      'GET /bookings/booking-1/cancellation-quote': {
+        paidPaise: 5_200_00,
+        feePct: 0,
+        feePaise: 0,
+        refundPaise: 5_200_00,
+      },
+      [CANCEL_ROUTE]: buildBooking({ status: 'cancelled' }),
+    },
+  );
+  await pressControl('Cancel for Aarav Sharma');
+
+  await pressControl('Yes, cancel booking');
+
+  expect(api.listRequests(CANCEL_ROUTE)[0].body).toEqual({
+    cancelledBy: 'operator',
+    reason: 'Gurez Valley is closed',
+    expectedRefundPaise: 5_200_00,
+  });
+});
+
+test('lifts a closure after a confirmation', async () => {
+  const { api } = await renderStaffScreen({ name: 'Advisory', params });
+  await pressControl('Lift closure');
+
+  await pressControl('Yes, lift it');
+
+  expect(api.listRequests(LIFT_ROUTE)).toHaveLength(1);
+});
