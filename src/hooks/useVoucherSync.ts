@@ -1,20 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
-import {
-  api,
-  type ListVouchersApiResponse,
-  type Voucher,
-} from '../services/api/generatedApi';
-import { getSavedLocation } from '../store/offline/offlineSet';
+import { api, type Voucher } from '../services/api/generatedApi';
+import { selectSavedResponse } from '../store/offline/savedSelectors';
 import { useAppDispatch, useAppSelector } from '../store/store';
 import { useIsSignedIn } from './useSession';
 
 /** The vouchers in the offline set, which a cold start without a network restores. */
 export function useSavedVouchers(): Voucher[] {
-  const location = getSavedLocation(api.endpoints.listVouchers.name, undefined);
-  const page = useAppSelector(
-    (state) => location && state[location.scope][location.key]?.data,
-  ) as ListVouchersApiResponse | undefined;
-  return page?.items ?? [];
+  const response = useAppSelector((state) =>
+    selectSavedResponse(state, api.endpoints.listVouchers, undefined),
+  );
+  return response?.data.items ?? [];
 }
 
 /** Downloads vouchers and checklists unopened, and reports each saved voucher version. */

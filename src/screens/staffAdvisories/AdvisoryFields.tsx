@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { IconCircle } from '../../components/content/IconCircle';
-import { Chip } from '../../components/controls/Chip';
 import { OptionRow } from '../../components/controls/OptionRow';
 import { QueryView } from '../../components/feedback/QueryView';
 import { FieldError } from '../../components/forms/FieldFrame';
 import { FormDateField } from '../../components/forms/FormDateField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Card, RowGroup } from '../../components/layout/Card';
-import { Row } from '../../components/layout/Flex';
 import { Section } from '../../components/layout/Section';
+import { ChipOptions } from '../../components/operations/ChipOptions';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useServerTime';
 import { api, type AdvisoryInput } from '../../services/api/generatedApi';
@@ -97,23 +95,14 @@ function DestinationField({ control }: AdvisoryFieldsProps): ReactNode {
     <Section title="Destination">
       <QueryView inline query={destinations} skeletonHeights={[130]}>
         {({ items }) => (
-          <Row wrap gap={0} style={styles.chips}>
-            {items.map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                selected={id === value}
-                onPress={() => onChange(id)}
-              />
-            ))}
-          </Row>
+          <ChipOptions
+            options={items.map(({ id, name }) => ({ value: id, label: name }))}
+            selectedValue={value}
+            onChange={onChange}
+          />
         )}
       </QueryView>
       <FieldError message={fieldState.error?.message} />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: 8, marginVertical: -4 },
-});

@@ -7,18 +7,19 @@ import {
   type BookingAdvisories,
 } from '../../services/api/generatedApi';
 
-/** Without a response, the advisories are those on the booking's saved voucher. */
+/** Until the server responds, the advisories come from the voucher, which syncs unopened. */
 export function useBookingAdvisories(
   booking: Booking,
 ): BookingAdvisories & { refetch: () => Promise<unknown> } {
   const voucher = useVoucherQuery(booking.id).data;
-  const { data, refetch } = useQuery(
+  const { data, fetchedAt, refetch } = useQuery(
     api.endpoints.getBookingAdvisories,
     isPast(booking) ? skipToken : { id: booking.id },
   );
+  const response = fetchedAt === undefined ? undefined : data;
   return {
-    advisories: data?.advisories ?? voucher?.advisories ?? [],
-    needsClosureChoice: data?.needsClosureChoice ?? false,
+    advisories: (response ?? voucher ?? data)?.advisories ?? [],
+    needsClosureChoice: response?.needsClosureChoice ?? false,
     refetch,
   };
 }
