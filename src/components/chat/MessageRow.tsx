@@ -70,11 +70,11 @@ export const MessageRow = memo(function MessageRow({
             onPress={() => onOpenBooking(booking.id)}
             style={styles.booking}
           >
+            <Text variant="captionStrong" color="primary">
+              {booking.packageTitle}
+            </Text>
             <Text variant="caption" color="primary">
-              <Text variant="captionStrong" color="primary">
-                {booking.packageTitle}
-              </Text>
-              {` · ${booking.code}`}
+              {booking.code}
             </Text>
           </Touchable>
         )}
@@ -123,6 +123,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   failed: { backgroundColor: colors.errorContainer },
   booking: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
     paddingHorizontal: 8,
     paddingVertical: 6,
     borderRadius: radii.badge,

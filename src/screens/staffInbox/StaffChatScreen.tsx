@@ -1,5 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
 import { Conversation } from '../../components/chat/Conversation';
+import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Header } from '../../components/layout/Header';
@@ -16,7 +17,12 @@ export function StaffChatScreen({
   route,
 }: ScreenProps<'StaffChat'>): ReactNode {
   const { userId } = route.params;
-  const { data: thread } = useQuery(api.endpoints.getStaffChat, { id: userId });
+  const {
+    data: thread,
+    failure,
+    isFetching,
+    refetch,
+  } = useQuery(api.endpoints.getStaffChat, { id: userId });
   const { callPhone } = useExternalLinks();
   const phone = thread?.traveller.phone ?? thread?.bookings[0]?.leadPhone;
   const openBooking = useCallback(
@@ -51,6 +57,16 @@ export function StaffChatScreen({
             <TravellerBookings
               bookings={thread.bookings}
               onOpenBooking={openBooking}
+            />
+          )}
+          {!thread && failure && failure.code !== 'not_found' && (
+            <Button
+              compact
+              variant="header"
+              icon="refresh"
+              label="Load their bookings"
+              loading={isFetching}
+              onPress={() => void refetch()}
             />
           )}
         </Header>
