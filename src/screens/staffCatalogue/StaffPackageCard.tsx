@@ -29,7 +29,7 @@ export function describePackage({
   );
 }
 
-export function PackageBadges({
+function PackageBadges({
   travelPackage,
 }: {
   travelPackage: PackageSummary;

@@ -1,17 +1,28 @@
-export interface PickedFile {
+export type MediaKind = 'picture' | 'video';
+
+export interface LocalFile {
   uri: string;
+  sizeBytes: number;
 }
 
-export interface UploadTarget {
+export interface UploadRequest {
   url: string;
   headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (progress: { bytesSent: number; totalBytes: number }) => void;
+}
+
+export interface UploadResponse {
+  status: number;
+  body: string;
 }
 
 export interface MediaService {
   /** Resolves to an empty list when the user cancels. */
-  pickFiles(kind: 'images' | 'videos', maxCount: number): Promise<PickedFile[]>;
-  uploadFile(
-    file: PickedFile,
-    target: UploadTarget,
-  ): Promise<{ status: number; body: string }>;
+  pickFiles(kind: MediaKind, maxCount: number): Promise<LocalFile[]>;
+  /** Returns the picture in a format that the server decodes. */
+  convertPicture(picture: LocalFile): Promise<LocalFile>;
+  captureFirstFrame(video: LocalFile): Promise<LocalFile>;
+  /** Sends `file` as the multipart part `file`. Resolves for every HTTP status. */
+  uploadFile(file: LocalFile, request: UploadRequest): Promise<UploadResponse>;
 }

@@ -1,0 +1,150 @@
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Header } from '../../components/layout/Header';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { skipToken, useQuery } from '../../hooks/useQuery';
+import { useToday } from '../../hooks/useServerTime';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  api,
+  useCreateDealMutation,
+  useEndDealMutation,
+  useUpdateDealMutation,
+  type FlashDeal,
+} from '../../services/api/generatedApi';
+import { useAppSelector } from '../../store/store';
+import { formatRupees } from '../../utils/money';
+import { DestructiveButton } from '../staffCatalogue/DestructiveButton';
+import { EditorScreen } from '../staffCatalogue/EditorScreen';
+import { createIntegerField } from '../staffCatalogue/integerField';
+import { PackageField } from '../staffCatalogue/PackageField';
+import { useEditorExit } from '../staffCatalogue/useEditorExit';
+import { DealPeriodFields } from './DealPeriodFields';
+import {
+  buildNewDealValues,
+  buildSavedDealValues,
+  toDealInput,
+} from './dealValues';
+import { OtherDeals } from './OtherDeals';
+
+const discountField = createIntegerField({
+  min: 1,
+  max: 90,
+  message: 'Enter a discount from 1% to 90%.',
+});
+
+const END_PROMPT = {
+  label: 'End deal',
+  question: 'End this deal now?',
+  consequence:
+    'The price goes back at once. Bookings made during the deal keep their discount.',
+};
+const CANCEL_PROMPT = {
+  label: 'Cancel deal',
+  question: 'Cancel this deal?',
+  consequence: "It hasn't started, so travellers will never see it.",
+};
+
+export function DealEditorScreen(props: ScreenProps<'DealEditor'>): ReactNode {
+  const { dealId } = props.route.params;
+  const query = useQuery(
+    api.endpoints.getDeal,
+    dealId ? { id: dealId } : skipToken,
+  );
+  if (!dealId) return <DealForm {...props} />;
+  return (
+    <QueryScreen
+      query={query}
+      title="Edit deal"
+      onBack={props.navigation.goBack}
+      skeletonHeights={[76, 76, 90, 200]}
+    >
+      {(saved) => <DealForm {...props} saved={saved} />}
+    </QueryScreen>
+  );
+}
+
+function DealForm({
+  navigation,
+  route,
+  saved,
+}: ScreenProps<'DealEditor'> & { saved?: FlashDeal }): ReactNode {
+  const today = useToday();
+  const clockOffsetMs = useAppSelector((state) => state.serverClock.offsetMs);
+  const form = useForm({
+    defaultValues: saved
+      ? buildSavedDealValues(saved)
+      : buildNewDealValues(route.params, today),
+  });
+  const {
+    field: { value: packageId, onChange: setPackageId },
+    fieldState: packageState,
+  } = useController({
+    control: form.control,
+    name: 'packageId',
+    rules: { required: 'Choose a package.' },
+  });
+  const { discardSheet, finishEditing } = useEditorExit(form.formState.isDirty);
+  const [createDeal] = useCreateDealMutation();
+  const [updateDeal] = useUpdateDealMutation();
+  const [endDeal] = useEndDealMutation();
+
+  // An error about the period concerns four fields, so it stays beside the button.
+  const submission = useFormSubmit(form, async (values) => {
+    const dealInput = toDealInput(values, Date.now() + clockOffsetMs, saved);
+    const request = saved
+      ? updateDeal({ id: saved.id, dealInput })
+      : createDeal({ dealInput });
+    const { dealPricePerPersonPaise } = await request.unwrap();
+    finishEditing(
+      `Deal saved at ${formatRupees(dealPricePerPersonPaise)} a person`,
+    );
+  });
+
+  const isScheduled = saved?.status === 'scheduled';
+  return (
+    <EditorScreen
+      header={
+        <Header
+          title={saved ? 'Edit deal' : 'New deal'}
+          onBack={navigation.goBack}
+        />
+      }
+      submitLabel="Save deal"
+      submission={submission}
+    >
+      <PackageField
+        packageId={packageId}
+        error={packageState.error?.message}
+        onChange={setPackageId}
+      />
+      {packageId !== null && (
+        <OtherDeals
+          packageId={packageId}
+          editedDealId={saved?.id}
+          onOpen={(dealId) => navigation.push('DealEditor', { dealId })}
+        />
+      )}
+      <FormTextField
+        {...discountField}
+        control={form.control}
+        name="discountPct"
+        label="Discount, in percent"
+        placeholder="1 to 90"
+      />
+      <DealPeriodFields form={form} saved={saved} />
+      {saved && saved.status !== 'ended' && (
+        <DestructiveButton
+          {...(isScheduled ? CANCEL_PROMPT : END_PROMPT)}
+          onConfirm={async () => {
+            await endDeal({ id: saved.id }).unwrap();
+            finishEditing(isScheduled ? 'Deal cancelled' : 'Deal ended');
+          }}
+        />
+      )}
+      {discardSheet}
+    </EditorScreen>
+  );
+}

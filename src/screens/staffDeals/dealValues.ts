@@ -1,0 +1,91 @@
+import type { StaffCatalogueParams } from '../../navigation/params/staffCatalogue';
+import type { DealInput, FlashDeal } from '../../services/api/generatedApi';
+import {
+  addCalendarDays,
+  formatInstant,
+  INDIA_OFFSET,
+  toIndiaDate,
+  type CalendarDate,
+} from '../../utils/dates';
+import { parseInteger } from '../staffCatalogue/integerField';
+
+export const END_OF_DAY_TIME = '23:59';
+const DEFAULT_START_TIME = '09:00';
+const TIME_PATTERN = 'HH:mm';
+
+/** Dates and times are in India time, wherever the phone is. */
+export interface DealValues {
+  packageId: string | null;
+  discountPct: string;
+  startsNow: boolean;
+  startDate: CalendarDate;
+  startTime: string;
+  endDate: CalendarDate;
+  endTime: string;
+}
+
+export function buildNewDealValues(
+  { packageId, discountPct }: StaffCatalogueParams['DealEditor'],
+  today: CalendarDate,
+): DealValues {
+  return {
+    packageId: packageId ?? null,
+    discountPct: String(discountPct ?? ''),
+    startsNow: true,
+    startDate: addCalendarDays(today, 1),
+    startTime: DEFAULT_START_TIME,
+    endDate: addCalendarDays(today, 2),
+    endTime: END_OF_DAY_TIME,
+  };
+}
+
+export function buildSavedDealValues({
+  packageId,
+  discountPct,
+  startsAt,
+  endsAt,
+}: FlashDeal): DealValues {
+  return {
+    packageId,
+    discountPct: String(discountPct),
+    startsNow: false,
+    startDate: toIndiaDate(startsAt),
+    startTime: formatInstant(startsAt, TIME_PATTERN),
+    endDate: toIndiaDate(endsAt),
+    endTime: formatInstant(endsAt, TIME_PATTERN),
+  };
+}
+
+/**
+ * An unchanged field keeps `savedInstant`. The fields have no seconds, and dropping
+ * them would overlap a deal that ended earlier in the same minute.
+ */
+function toInstant(
+  date: CalendarDate,
+  time: string,
+  savedInstant?: string,
+): string {
+  if (
+    savedInstant &&
+    toIndiaDate(savedInstant) === date &&
+    formatInstant(savedInstant, TIME_PATTERN) === time
+  )
+    return savedInstant;
+  return new Date(`${date}T${time}:00${INDIA_OFFSET}`).toISOString();
+}
+
+/** Expects values that have passed their fields' rules. */
+export function toDealInput(
+  values: DealValues,
+  nowMs: number,
+  saved?: FlashDeal,
+): DealInput {
+  return {
+    packageId: values.packageId ?? '',
+    discountPct: parseInteger(values.discountPct),
+    startsAt: values.startsNow
+      ? new Date(nowMs).toISOString()
+      : toInstant(values.startDate, values.startTime, saved?.startsAt),
+    endsAt: toInstant(values.endDate, values.endTime, saved?.endsAt),
+  };
+}

@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/controls/Button';
+import { Chip, ChipScroller } from '../../components/controls/Chip';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Header } from '../../components/layout/Header';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useQuery } from '../../hooks/useQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  api,
+  type ListPackageDeparturesApiArg,
+} from '../../services/api/generatedApi';
+import { PackageDepartureCard } from './PackageDepartureCard';
+
+export function PackageDeparturesScreen({
+  navigation,
+  route,
+}: ScreenProps<'PackageDepartures'>): ReactNode {
+  const { packageId } = route.params;
+  const [period, setPeriod] =
+    useState<ListPackageDeparturesApiArg['period']>('upcoming');
+  const travelPackage = useQuery(api.endpoints.getEditablePackage, {
+    id: packageId,
+  }).data;
+  const query = usePagedQuery(api.endpoints.listPackageDepartures, {
+    id: packageId,
+    period,
+  });
+  return (
+    <Screen
+      header={
+        <Header
+          title="Departures"
+          subtitle={travelPackage?.title}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <Button
+          icon="add"
+          label="Add departures"
+          onPress={() => navigation.navigate('DepartureEditor', { packageId })}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        itemHeight={150}
+        header={
+          <ChipScroller>
+            <Chip
+              label="Upcoming"
+              selected={period === 'upcoming'}
+              onPress={() => setPeriod('upcoming')}
+            />
+            <Chip
+              label="Past"
+              selected={period === 'past'}
+              onPress={() => setPeriod('past')}
+            />
+          </ChipScroller>
+        }
+        renderItem={(departure) => (
+          <PackageDepartureCard
+            departure={departure}
+            isPast={period === 'past'}
+            onEdit={() =>
+              navigation.navigate('DepartureEditor', {
+                packageId,
+                departureId: departure.id,
+              })
+            }
+            onOpenManifest={() =>
+              navigation.navigate('Manifest', { departureId: departure.id })
+            }
+          />
+        )}
+        empty={
+          period === 'upcoming' ? (
+            <EmptyState
+              icon="calendar"
+              title="No upcoming dates"
+              message="Add one date, or repeat it weekly for the whole season."
+            />
+          ) : (
+            <EmptyState
+              icon="time"
+              title="No past departures"
+              message="Trips that have left are kept here, with their manifests."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type {
+  EditableDeparture,
+  EditablePackage,
+  WeeklyDepartures,
+} from '../../services/api/generatedApi';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  formatDate,
+  formatDateRange,
+  type CalendarDate,
+} from '../../utils/dates';
+import { formatCount } from '../../utils/text';
+
+const DAYS_PER_WEEK = 7;
+
+export interface DepartureValues {
+  startDate: CalendarDate;
+  seatsTotal: string;
+  fixedGroup: boolean;
+  active: boolean;
+  repeatsWeekly: boolean;
+  untilDate: CalendarDate;
+}
+
+export function buildDepartureValues(
+  { category }: EditablePackage,
+  saved?: EditableDeparture,
+): DepartureValues {
+  return {
+    startDate: saved?.startDate ?? '',
+    seatsTotal: String(saved?.seatsTotal ?? ''),
+    fixedGroup: saved?.fixedGroup ?? category === 'group',
+    active: saved?.active ?? true,
+    repeatsWeekly: false,
+    untilDate: '',
+  };
+}
+
+/** `4 departures, every Saturday: 10 Apr – 1 May`; undefined until the dates form a range. */
+export function describeRepetition(
+  startDate: CalendarDate,
+  untilDate: CalendarDate,
+): string | undefined {
+  if (!startDate || untilDate < startDate) return undefined;
+  const weekCount = Math.floor(
+    countDaysBetween(startDate, untilDate) / DAYS_PER_WEEK,
+  );
+  const lastDate = addCalendarDays(startDate, weekCount * DAYS_PER_WEEK);
+  return `${formatCount(weekCount + 1, 'departure')}, every ${formatDate(startDate, 'EEEE')}: ${formatDateRange(startDate, lastDate)}`;
+}
+
+export function describeWeeklyResult({
+  departures,
+  skippedDates,
+}: WeeklyDepartures): string {
+  const added = `${formatCount(departures.length, 'departure')} added`;
+  if (skippedDates.length === 0) return added;
+  return `${added}. ${formatCount(skippedDates.length, 'date')} already had one.`;
+}

@@ -1,0 +1,151 @@
+import type { ReactNode } from 'react';
+import { Controller, useController, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Photo } from '../../components/content/Photo';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { Row } from '../../components/layout/Flex';
+import { Header } from '../../components/layout/Header';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { Section } from '../../components/layout/Section';
+import { UploadPrompt } from '../../components/media/UploadPrompt';
+import { UploadStatus } from '../../components/media/UploadStatus';
+import { useMediaUpload } from '../../hooks/useMediaUpload';
+import { useQuery } from '../../hooks/useQuery';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  api,
+  useUpdateDestinationMutation,
+  type Destination,
+} from '../../services/api/generatedApi';
+import { radii } from '../../theme/metrics';
+import { EditorScreen } from '../staffCatalogue/EditorScreen';
+import {
+  removeBlankItems,
+  TextListField,
+} from '../staffCatalogue/TextListField';
+import { useEditorExit } from '../staffCatalogue/useEditorExit';
+
+export function DestinationEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'DestinationEditor'>): ReactNode {
+  const query = useQuery(api.endpoints.listDestinations, undefined);
+  const destination = query.data?.items.find(
+    ({ id }) => id === route.params.destinationId,
+  );
+  return (
+    <QueryScreen
+      query={{ ...query, data: destination }}
+      title="Destination"
+      onBack={navigation.goBack}
+      skeletonHeights={[210, 50, 50]}
+    >
+      {(saved) => <DestinationForm saved={saved} onBack={navigation.goBack} />}
+    </QueryScreen>
+  );
+}
+
+function DestinationForm({
+  saved,
+  onBack,
+}: {
+  saved: Destination;
+  onBack: () => void;
+}): ReactNode {
+  const form = useForm({
+    defaultValues: { picture: saved.picture, highlights: saved.highlights },
+  });
+  const {
+    field: { value: picture, onChange: setPicture },
+  } = useController({ control: form.control, name: 'picture' });
+  const upload = useMediaUpload('picture', setPicture);
+  const { discardSheet, finishEditing } = useEditorExit(
+    form.formState.isDirty || upload.isBusy,
+  );
+  const [updateDestination] = useUpdateDestinationMutation();
+
+  const submission = useSubmit(
+    form.handleSubmit(async (values) => {
+      const destinationChanges = {
+        highlights: removeBlankItems(values.highlights),
+        imageId: values.picture?.id ?? null,
+      };
+      await updateDestination({ id: saved.id, destinationChanges }).unwrap();
+      finishEditing(`${saved.name} saved`);
+    }),
+  );
+
+  return (
+    <EditorScreen
+      header={
+        <Header
+          title={saved.name}
+          subtitle="Shown on Home and the map"
+          onBack={onBack}
+        />
+      }
+      submitLabel="Save changes"
+      submission={submission}
+      isUploading={upload.isBusy}
+    >
+      {picture ? (
+        <Photo source={picture.cardUrl} style={styles.picture}>
+          <Row wrap justify="space-between">
+            <Button
+              compact
+              needsNetwork
+              variant="picture"
+              icon="image-outline"
+              label="Change picture"
+              disabled={upload.isBusy}
+              onPress={upload.chooseFiles}
+            />
+            <IconButton
+              icon="trash-outline"
+              label="Remove picture"
+              variant="picture"
+              onPress={() => setPicture(null)}
+            />
+          </Row>
+        </Photo>
+      ) : (
+        <UploadPrompt label="Add a picture" upload={upload} />
+      )}
+      <UploadStatus upload={upload} />
+      <Section title="Highlights">
+        <Controller
+          control={form.control}
+          name="highlights"
+          rules={{
+            validate: (items) =>
+              removeBlankItems(items).length > 0 ||
+              'Add at least one highlight.',
+          }}
+          render={({ field, fieldState }) => (
+            <TextListField
+              itemLabel="Highlight"
+              placeholder="Such as shikara rides"
+              items={field.value}
+              maxItemCount={8}
+              maxItemLength={40}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Section>
+      {discardSheet}
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    minHeight: 210,
+    justifyContent: 'flex-end',
+    padding: 10,
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { Header } from '../../components/layout/Header';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { skipToken, useQuery } from '../../hooks/useQuery';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { PackageSection } from '../../navigation/params/staffCatalogue';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  api,
+  useUpdatePackageMutation,
+  type EditablePackage,
+} from '../../services/api/generatedApi';
+import { EditorScreen } from '../staffCatalogue/EditorScreen';
+import { useEditorExit } from '../staffCatalogue/useEditorExit';
+import { NewPackageForm } from './NewPackageForm';
+import { PACKAGE_SECTIONS } from './packageSections';
+import { toPackageInput, type PackageValues } from './packageValues';
+import { usePackageForm } from './usePackageForm';
+
+export function PackageEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'PackageEditor'>): ReactNode {
+  const { packageId, section = 'basics' } = route.params;
+  const query = useQuery(
+    api.endpoints.getEditablePackage,
+    packageId ? { id: packageId } : skipToken,
+  );
+  if (!packageId) {
+    return (
+      <NewPackageForm
+        onBack={navigation.goBack}
+        onCreated={({ id }) =>
+          navigation.replace('PackageOverview', { packageId: id })
+        }
+      />
+    );
+  }
+  return (
+    <QueryScreen
+      query={query}
+      title={PACKAGE_SECTIONS[section].title}
+      onBack={navigation.goBack}
+      skeletonHeights={[76, 122, 76, 76]}
+    >
+      {(saved) => (
+        <SectionForm
+          saved={saved}
+          section={section}
+          onBack={navigation.goBack}
+        />
+      )}
+    </QueryScreen>
+  );
+}
+
+interface SectionFormProps {
+  saved: EditablePackage;
+  section: PackageSection;
+  onBack: () => void;
+}
+
+function SectionForm({ saved, section, onBack }: SectionFormProps): ReactNode {
+  const { title, Fields, inputNames } = PACKAGE_SECTIONS[section];
+  const { form, photoUpload, hasUnsavedChanges } = usePackageForm(saved);
+  const { discardSheet, finishEditing } = useEditorExit(hasUnsavedChanges);
+  const [updatePackage] = useUpdatePackageMutation();
+
+  // `saved` is live, so a colleague's change to another section survives this save.
+  async function saveSection(values: PackageValues): Promise<void> {
+    const input = toPackageInput(values);
+    const changes = Object.fromEntries(
+      inputNames.map((name) => [name, input[name]]),
+    );
+    await updatePackage({
+      id: saved.id,
+      packageInput: { ...saved, ...changes },
+    }).unwrap();
+    finishEditing('Changes saved');
+  }
+  const submission = useSubmit(form.handleSubmit(saveSection));
+
+  return (
+    <EditorScreen
+      header={<Header title={title} subtitle={saved.title} onBack={onBack} />}
+      submitLabel="Save changes"
+      submission={submission}
+      isUploading={photoUpload.isBusy}
+    >
+      <Fields control={form.control} saved={saved} photoUpload={photoUpload} />
+      {discardSheet}
+    </EditorScreen>
+  );
+}

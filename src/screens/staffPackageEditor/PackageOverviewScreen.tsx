@@ -1,0 +1,212 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeSeats } from '../../components/catalogue/SeatsBadge';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { ListRow } from '../../components/controls/ListRow';
+import { Notice } from '../../components/feedback/Notice';
+import { RowGroup } from '../../components/layout/Card';
+import { Column, Row } from '../../components/layout/Flex';
+import { HeroPhoto } from '../../components/layout/HeroPhoto';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Section } from '../../components/layout/Section';
+import { combineQueries, useQuery } from '../../hooks/useQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { api, type TravelPackage } from '../../services/api/generatedApi';
+import { radii } from '../../theme/metrics';
+import { formatDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { describePackage } from '../staffCatalogue/StaffPackageCard';
+import { formatDealPeriod } from '../staffDeals/DealCard';
+import { PackageActions } from './PackageActions';
+import { PACKAGE_SECTION_NAMES, PACKAGE_SECTIONS } from './packageSections';
+import { VisibilitySwitches } from './VisibilitySwitches';
+
+export function PackageOverviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'PackageOverview'>): ReactNode {
+  const { packageId } = route.params;
+  const query = combineQueries(
+    useQuery(api.endpoints.getEditablePackage, { id: packageId }),
+    useQuery(api.endpoints.previewPackage, { id: packageId }),
+  );
+  return (
+    <QueryScreen
+      query={query}
+      title="Package"
+      onBack={navigation.goBack}
+      skeletonHeights={[116, 116, 290]}
+    >
+      {([saved, travelPackage]) => (
+        <Screen
+          header={
+            <OverviewHeader
+              travelPackage={travelPackage}
+              onBack={navigation.goBack}
+              onPreview={() =>
+                navigation.navigate('PackagePreview', { packageId })
+              }
+            />
+          }
+        >
+          <ScrollBody onRefresh={query.refetch}>
+            {!travelPackage.nextDepartureDate && (
+              <Notice
+                tone="warning"
+                icon="calendar-outline"
+                message="Travellers can't book this until it has a departure with free seats."
+                action={{
+                  label: 'Add a departure',
+                  onPress: () =>
+                    navigation.navigate('DepartureEditor', { packageId }),
+                }}
+              />
+            )}
+            <RowGroup>
+              <ListRow
+                icon="calendar-outline"
+                title="Departures"
+                subtitle={describeNextDeparture(travelPackage)}
+                onPress={() =>
+                  navigation.navigate('PackageDepartures', { packageId })
+                }
+              />
+              <DealRow
+                packageId={packageId}
+                onOpen={(dealId) =>
+                  navigation.navigate('DealEditor', { dealId, packageId })
+                }
+              />
+            </RowGroup>
+            <VisibilitySwitches saved={saved} refetchPackage={query.refetch} />
+            <Section title="Details">
+              <RowGroup>
+                {PACKAGE_SECTION_NAMES.map((section) => {
+                  const { icon, title, describeContent } =
+                    PACKAGE_SECTIONS[section];
+                  return (
+                    <ListRow
+                      key={section}
+                      icon={icon}
+                      title={title}
+                      subtitle={describeContent(saved)}
+                      onPress={() =>
+                        navigation.navigate('PackageEditor', {
+                          packageId,
+                          section,
+                        })
+                      }
+                    />
+                  );
+                })}
+              </RowGroup>
+            </Section>
+            <PackageActions
+              saved={saved}
+              onDuplicated={({ id }) =>
+                navigation.replace('PackageOverview', { packageId: id })
+              }
+              onDeleted={navigation.goBack}
+            />
+          </ScrollBody>
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+function describeNextDeparture({
+  nextDepartureDate,
+  seatsLeft,
+}: TravelPackage): string {
+  if (!nextDepartureDate) return 'No open dates';
+  return joinDetails(
+    `Next on ${formatDate(nextDepartureDate)}`,
+    describeSeats(seatsLeft).label,
+  );
+}
+
+interface DealRowProps {
+  packageId: string;
+  onOpen: (dealId: string | undefined) => void;
+}
+
+/** Opens the package's live or next deal, or else a new one. */
+function DealRow({ packageId, onOpen }: DealRowProps): ReactNode {
+  const deal = useQuery(api.endpoints.listDeals, { packageId }).data?.items[0];
+  return (
+    <ListRow
+      icon="flash-outline"
+      title="Flash deal"
+      subtitle={
+        deal
+          ? joinDetails(`${deal.discountPct}% off`, formatDealPeriod(deal))
+          : 'Lower the price for a while'
+      }
+      onPress={() => onOpen(deal?.id)}
+    />
+  );
+}
+
+interface OverviewHeaderProps {
+  travelPackage: TravelPackage;
+  onBack: () => void;
+  onPreview: () => void;
+}
+
+function OverviewHeader({
+  travelPackage,
+  onBack,
+  onPreview,
+}: OverviewHeaderProps): ReactNode {
+  return (
+    <HeroPhoto
+      gradient
+      source={travelPackage.cover?.cardUrl}
+      style={styles.hero}
+    >
+      <Row justify="space-between">
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          variant="picture"
+          onPress={onBack}
+        />
+        <Button
+          compact
+          variant="picture"
+          icon="eye-outline"
+          label="Preview"
+          onPress={onPreview}
+        />
+      </Row>
+      <Column>
+        <Text
+          role="heading"
+          variant="title"
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
+          {travelPackage.title}
+        </Text>
+        <Text color="onHeader" maxFontSizeMultiplier={1.3}>
+          {describePackage(travelPackage)}
+        </Text>
+      </Column>
+    </HeroPhoto>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    gap: 56,
+    paddingBottom: 18,
+    borderBottomLeftRadius: radii.panel,
+    borderBottomRightRadius: radii.panel,
+  },
+});

@@ -1,0 +1,139 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/content/Badge';
+import { Photo } from '../../components/content/Photo';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { Column, Row } from '../../components/layout/Flex';
+import { UploadPrompt } from '../../components/media/UploadPrompt';
+import { UploadStatus } from '../../components/media/UploadStatus';
+import type { Picture } from '../../services/api/generatedApi';
+import { radii } from '../../theme/metrics';
+import type { PackageFieldsProps } from './usePackageForm';
+
+const MAX_PHOTO_COUNT = 12;
+
+export function PhotoFields({
+  control,
+  photoUpload,
+}: PackageFieldsProps): ReactNode {
+  const {
+    field: { value: pictures, onChange },
+  } = useController({ control, name: 'pictures' });
+  const freeSlotCount = MAX_PHOTO_COUNT - pictures.length;
+
+  function listOtherPictures(picture: Picture): Picture[] {
+    return pictures.filter(({ id }) => id !== picture.id);
+  }
+
+  function movePicture(picture: Picture, newIndex: number): void {
+    const reordered = listOtherPictures(picture);
+    reordered.splice(newIndex, 0, picture);
+    onChange(reordered);
+  }
+
+  return (
+    <>
+      <Text color="textSecondary">{`Add up to ${MAX_PHOTO_COUNT}. The first is the cover, and travellers swipe through the rest in this order.`}</Text>
+      {pictures.map((picture, index) => (
+        <PhotoTile
+          key={picture.id}
+          picture={picture}
+          index={index}
+          isLast={index === pictures.length - 1}
+          onMove={(newIndex) => movePicture(picture, newIndex)}
+          onRemove={() => onChange(listOtherPictures(picture))}
+        />
+      ))}
+      <UploadStatus upload={photoUpload} />
+      {freeSlotCount > 0 && (
+        <UploadPrompt
+          label="Add photos"
+          upload={photoUpload}
+          maxCount={freeSlotCount}
+        />
+      )}
+    </>
+  );
+}
+
+interface PhotoTileProps {
+  picture: Picture;
+  index: number;
+  isLast: boolean;
+  onMove: (newIndex: number) => void;
+  onRemove: () => void;
+}
+
+function PhotoTile({
+  picture,
+  index,
+  isLast,
+  onMove,
+  onRemove,
+}: PhotoTileProps): ReactNode {
+  const name = `photo ${index + 1}`;
+  const isCover = index === 0;
+  return (
+    <Photo
+      source={picture.cardUrl}
+      style={[styles.tile, isCover && styles.cover]}
+    >
+      <Row justify="space-between" align="flex-start">
+        {isCover ? (
+          <Badge tone="deal" icon="star" label="Cover" />
+        ) : (
+          <Badge tone="neutral" label={`Photo ${index + 1}`} />
+        )}
+        <IconButton
+          icon="trash-outline"
+          label={`Remove ${name}`}
+          variant="picture"
+          onPress={onRemove}
+        />
+      </Row>
+      <Row>
+        <Column grow align="flex-start">
+          {!isCover && (
+            <Button
+              compact
+              variant="picture"
+              label="Make cover"
+              accessibilityLabel={`Make ${name} the cover`}
+              onPress={() => onMove(0)}
+            />
+          )}
+        </Column>
+        {!isCover && (
+          <IconButton
+            icon="arrow-up"
+            label={`Move ${name} up`}
+            variant="picture"
+            onPress={() => onMove(index - 1)}
+          />
+        )}
+        {!isLast && (
+          <IconButton
+            icon="arrow-down"
+            label={`Move ${name} down`}
+            variant="picture"
+            onPress={() => onMove(index + 1)}
+          />
+        )}
+      </Row>
+    </Photo>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minHeight: 140,
+    justifyContent: 'space-between',
+    gap: 8,
+    padding: 10,
+    borderRadius: radii.card,
+  },
+  cover: { minHeight: 210 },
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Photo } from '../../components/content/Photo';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { FormSwitchRow } from '../../components/forms/FormSwitchRow';
+import { RowGroup } from '../../components/layout/Card';
+import type { PackageInput } from '../../services/api/generatedApi';
+import { radii, spacing } from '../../theme/metrics';
+import { describePackage } from '../staffCatalogue/StaffPackageCard';
+import { FEATURED_ROW, ON_SALE_ROW } from './packageSections';
+import { toPackageInput, type PackageValues } from './packageValues';
+
+interface ReviewFieldsProps {
+  form: UseFormReturn<PackageValues>;
+  onPreview: () => void;
+}
+
+function listMissingParts({
+  images,
+  itinerary,
+  inclusions,
+  destinationIds,
+}: PackageInput): string[] {
+  const itemsByPartName = {
+    photos: images,
+    'an itinerary': itinerary,
+    inclusions,
+    destinations: destinationIds,
+  };
+  return Object.entries(itemsByPartName)
+    .filter(([, items]) => items.length === 0)
+    .map(([partName]) => partName);
+}
+
+export function ReviewFields({
+  form,
+  onPreview,
+}: ReviewFieldsProps): ReactNode {
+  const values = form.getValues();
+  const input = toPackageInput(values);
+  const missingParts = listMissingParts(input);
+  return (
+    <>
+      <Photo gradient source={values.pictures[0]?.cardUrl} style={styles.cover}>
+        <Text variant="heading" color="onHeader">
+          {input.title}
+        </Text>
+        <Text color="onHeader">{describePackage(input)}</Text>
+      </Photo>
+      <Button
+        compact
+        variant="tonal"
+        icon="eye-outline"
+        label="Preview as a traveller"
+        onPress={onPreview}
+      />
+      {missingParts.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`Still missing: ${missingParts.join(', ')}. You can go back now, or finish later.`}
+        />
+      )}
+      <RowGroup>
+        <FormSwitchRow {...ON_SALE_ROW} control={form.control} name="active" />
+        <FormSwitchRow
+          {...FEATURED_ROW}
+          control={form.control}
+          name="featured"
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    minHeight: 220,
+    justifyContent: 'flex-end',
+    padding: spacing.card,
+    borderRadius: radii.card,
+  },
+});

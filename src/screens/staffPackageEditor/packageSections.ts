@@ -1,0 +1,109 @@
+import type { ComponentType } from 'react';
+import type { IconName } from '../../components/content/Icon';
+import type { PackageSection } from '../../navigation/params/staffCatalogue';
+import type {
+  EditablePackage,
+  PackageInput,
+} from '../../services/api/generatedApi';
+import { formatRupees } from '../../utils/money';
+import { formatCount, joinDetails } from '../../utils/text';
+import { BasicsFields } from './BasicsFields';
+import { InclusionFields } from './InclusionFields';
+import { ItineraryFields } from './ItineraryFields';
+import { PhotoFields } from './PhotoFields';
+import { RequirementFields } from './RequirementFields';
+import type { PackageFieldsProps } from './usePackageForm';
+
+interface SectionDefinition {
+  title: string;
+  icon: IconName;
+  Fields: ComponentType<PackageFieldsProps>;
+  /** The request fields that saving this section replaces. */
+  inputNames: (keyof PackageInput)[];
+  describeContent: (saved: EditablePackage) => string;
+}
+
+function describeAges({ minAge, maxAge }: EditablePackage): string {
+  if (maxAge !== null) return `Ages ${minAge ?? 0} to ${maxAge}`;
+  return minAge === null ? 'Any age' : `Ages ${minAge} and up`;
+}
+
+export const PACKAGE_SECTION_NAMES: PackageSection[] = [
+  'basics',
+  'photos',
+  'itinerary',
+  'inclusions',
+  'requirements',
+];
+
+export const PACKAGE_SECTIONS: Record<PackageSection, SectionDefinition> = {
+  basics: {
+    title: 'Basics and price',
+    icon: 'pricetag-outline',
+    Fields: BasicsFields,
+    // Fewer days also shorten the itinerary.
+    inputNames: [
+      'title',
+      'summary',
+      'category',
+      'days',
+      'pricePerPersonPaise',
+      'destinationIds',
+      'itinerary',
+    ],
+    describeContent: ({ pricePerPersonPaise, destinationIds }) =>
+      joinDetails(
+        `${formatRupees(pricePerPersonPaise)} a person`,
+        formatCount(destinationIds.length, 'destination'),
+      ),
+  },
+  photos: {
+    title: 'Photos',
+    icon: 'images-outline',
+    Fields: PhotoFields,
+    inputNames: ['images'],
+    describeContent: ({ images }) => formatCount(images.length, 'photo'),
+  },
+  itinerary: {
+    title: 'Itinerary',
+    icon: 'map-outline',
+    Fields: ItineraryFields,
+    inputNames: ['itinerary'],
+    describeContent: ({ itinerary, days }) =>
+      `${itinerary.length} of ${formatCount(days, 'day')} described`,
+  },
+  inclusions: {
+    title: "What's included",
+    icon: 'checkmark-circle-outline',
+    Fields: InclusionFields,
+    inputNames: ['inclusions', 'exclusions'],
+    describeContent: ({ inclusions, exclusions }) =>
+      joinDetails(
+        `${inclusions.length} included`,
+        `${exclusions.length} not included`,
+      ),
+  },
+  requirements: {
+    title: 'Ages and checklist',
+    icon: 'clipboard-outline',
+    Fields: RequirementFields,
+    inputNames: ['minAge', 'maxAge', 'highestAltitudeMetres', 'checklist'],
+    describeContent: (saved) =>
+      joinDetails(
+        describeAges(saved),
+        formatCount(saved.checklist.length, 'checklist item'),
+      ),
+  },
+};
+
+export const ON_SALE_ROW = {
+  icon: 'storefront-outline',
+  title: 'On sale',
+  subtitle: 'Travellers can find and book it',
+} as const;
+
+export const FEATURED_ROW = {
+  icon: 'star-outline',
+  title: 'Featured',
+  subtitle: 'Shown on Home while on sale',
+} as const;

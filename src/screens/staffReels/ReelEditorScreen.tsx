@@ -1,0 +1,131 @@
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Header } from '../../components/layout/Header';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { skipToken, useQuery } from '../../hooks/useQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  api,
+  useCreateReelMutation,
+  useDeleteReelMutation,
+  useUpdateReelMutation,
+  type Reel,
+} from '../../services/api/generatedApi';
+import { DestructiveButton } from '../staffCatalogue/DestructiveButton';
+import { EditorScreen } from '../staffCatalogue/EditorScreen';
+import { PackageField } from '../staffCatalogue/PackageField';
+import { useEditorExit } from '../staffCatalogue/useEditorExit';
+import { ReelMediaFields } from './ReelMediaFields';
+import { useReelForm } from './useReelForm';
+
+export function ReelEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReelEditor'>): ReactNode {
+  const { reelId } = route.params;
+  const query = useQuery(
+    api.endpoints.getReel,
+    reelId ? { id: reelId } : skipToken,
+  );
+  if (!reelId) return <ReelForm onBack={navigation.goBack} />;
+  return (
+    <QueryScreen
+      query={query}
+      title="Edit reel"
+      onBack={navigation.goBack}
+      skeletonHeights={[200, 76, 122]}
+    >
+      {(saved) => <ReelForm saved={saved} onBack={navigation.goBack} />}
+    </QueryScreen>
+  );
+}
+
+function ReelForm({
+  saved,
+  onBack,
+}: {
+  saved?: Reel;
+  onBack: () => void;
+}): ReactNode {
+  const reelForm = useReelForm(saved);
+  const { form, videoUpload, coverUpload } = reelForm;
+  const isUploading = videoUpload.isBusy || coverUpload.isBusy;
+  const { discardSheet, finishEditing } = useEditorExit(
+    form.formState.isDirty || isUploading,
+  );
+  const [createReel] = useCreateReelMutation();
+  const [updateReel] = useUpdateReelMutation();
+  const [deleteReel] = useDeleteReelMutation();
+
+  const submission = useFormSubmit(
+    form,
+    async ({ video, cover, ...details }) => {
+      const reelInput = {
+        ...details,
+        videoId: video?.id ?? '',
+        coverImageId: cover?.id ?? null,
+      };
+      const request = saved
+        ? updateReel({ id: saved.id, reelInput })
+        : createReel({ reelInput });
+      await request.unwrap();
+      finishEditing(saved ? 'Reel saved' : 'Reel published');
+    },
+  );
+
+  return (
+    <EditorScreen
+      header={
+        <Header title={saved ? 'Edit reel' : 'New reel'} onBack={onBack} />
+      }
+      submitLabel={saved ? 'Save changes' : 'Publish reel'}
+      submission={submission}
+      isUploading={isUploading}
+    >
+      <ReelMediaFields {...reelForm} />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="Optional"
+        maxLength={60}
+      />
+      <FormTextField
+        control={form.control}
+        name="caption"
+        label="Caption"
+        placeholder="What travellers are looking at"
+        multiline
+        maxLength={200}
+        rules={{ validate: (text) => text.trim() !== '' || 'Write a caption.' }}
+      />
+      <Controller
+        control={form.control}
+        name="packageId"
+        render={({ field, fieldState }) => (
+          <PackageField
+            isOptional
+            packageId={field.value}
+            hint="Travellers can open it from the reel."
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {saved && (
+        <DestructiveButton
+          label="Remove reel"
+          question="Remove this reel?"
+          consequence="Travellers will no longer see it, and its video is deleted."
+          onConfirm={async () => {
+            await deleteReel({ id: saved.id }).unwrap();
+            finishEditing('Reel removed');
+          }}
+        />
+      )}
+      {discardSheet}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useMediaUpload, type MediaUpload } from '../../hooks/useMediaUpload';
+import type { Picture, Reel, Video } from '../../services/api/generatedApi';
+import { useServices } from '../../services/services';
+
+export interface ReelValues {
+  video: Video | null;
+  cover: Picture | null;
+  title: string;
+  caption: string;
+  packageId: string | null;
+}
+
+export interface ReelFormState {
+  form: UseFormReturn<ReelValues>;
+  videoUpload: MediaUpload;
+  coverUpload: MediaUpload;
+}
+
+/** Each uploaded video gets its first frame as the cover, which staff can then replace. */
+export function useReelForm(saved?: Reel): ReelFormState {
+  const { media } = useServices();
+  const form = useForm<ReelValues>({
+    defaultValues: {
+      video: saved ? { id: saved.videoId, url: saved.videoUrl } : null,
+      cover: saved?.cover ?? null,
+      title: saved?.title ?? '',
+      caption: saved?.caption ?? '',
+      packageId: saved?.packageId ?? null,
+    },
+  });
+  const coverUpload = useMediaUpload('picture', (cover) =>
+    form.setValue('cover', cover, { shouldDirty: true }),
+  );
+  const videoUpload = useMediaUpload('video', (video, file) => {
+    form.setValue('video', video, { shouldDirty: true });
+    form.clearErrors('video');
+    // A cover is optional, so a video that the phone cannot decode is left without one.
+    coverUpload.uploadFrom(() =>
+      media.captureFirstFrame(file).then(
+        (frame) => [frame],
+        () => [],
+      ),
+    );
+  });
+  return { form, videoUpload, coverUpload };
+}

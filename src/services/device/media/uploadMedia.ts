@@ -1,0 +1,65 @@
+import type { Picture, Video } from '../../api/generatedApi';
+import {
+  toRequestFailure,
+  UNREACHABLE_FAILURE,
+  type RequestFailure,
+} from '../../api/requestFailure';
+import type {
+  LocalFile,
+  MediaKind,
+  MediaService,
+  UploadRequest,
+} from './mediaService';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+const UPLOAD_PATHS = { picture: '/staff/pictures', video: '/staff/videos' };
+
+/** The server's limits. Checking them first saves an upload that would be refused. */
+export const MAX_UPLOAD_MEGABYTES = { picture: 20, video: 200 };
+
+const UNREADABLE_PICTURE_FAILURE: RequestFailure = {
+  code: 'invalid_input',
+  message: "We couldn't open that picture. Choose another.",
+};
+
+export interface UploadedMedia {
+  picture: Picture;
+  video: Video;
+}
+
+interface UploadMediaOptions extends Omit<UploadRequest, 'url'> {
+  media: MediaService;
+  apiBaseUrl: string;
+}
+
+/** Rejects with a `RequestFailure`, as a mutation's `unwrap()` does. */
+export async function uploadMedia<Kind extends MediaKind>(
+  kind: Kind,
+  file: LocalFile,
+  { media, apiBaseUrl, ...request }: UploadMediaOptions,
+): Promise<UploadedMedia[Kind]> {
+  const maxMegabytes = MAX_UPLOAD_MEGABYTES[kind];
+  if (file.sizeBytes > maxMegabytes * BYTES_PER_MEGABYTE) {
+    throw {
+      code: 'too_large',
+      message: `That ${kind} is too large. Choose one of up to ${maxMegabytes} MB.`,
+    } satisfies RequestFailure;
+  }
+
+  const uploadableFile =
+    kind === 'picture'
+      ? await media
+          .convertPicture(file)
+          .catch(() => Promise.reject(UNREADABLE_PICTURE_FAILURE))
+      : file;
+
+  const { status, data } = await media
+    .uploadFile(uploadableFile, {
+      ...request,
+      url: apiBaseUrl + UPLOAD_PATHS[kind],
+    })
+    .then(({ status, body }) => ({ status, data: JSON.parse(body) as unknown }))
+    .catch(() => Promise.reject(UNREACHABLE_FAILURE));
+  if (status !== 201) throw toRequestFailure({ status, data });
+  return data as UploadedMedia[Kind];
+}
