@@ -1,0 +1,185 @@
+import { screen } from '@testing-library/react-native';
+import { buildDeparture, buildPage } from '../support/builders';
+import { refuseRequest } from '../support/fakeApi';
+import { enterText, pressControl } from '../support/renderApp';
+import {
+  buildFlashDeal,
+  getRequestBody,
+  pickDate,
+  renderCatalogue,
+  setSwitch,
+} from '../support/staffCatalogue';
+
+function renderRoute(name: string, routes = {}, params = {}) {
+  return renderCatalogue({
+    route: { name, params: { packageId: 'package-1', ...params } },
+    routes,
+  });
+}
+
+async function renderWeeklyForm(routes = {}) {
+  const app = await renderRoute('DepartureEditor', routes);
+  await pickDate('Start date', '2027-04-10');
+  await enterText('Seats', '12');
+  await setSwitch('Repeat weekly', true);
+  await pickDate('Repeat until', '2027-05-07');
+  return app;
+}
+
+function renderSavedDeparture(departureOverrides = {}, routes = {}) {
+  return renderRoute(
+    'DepartureEditor',
+    {
+      'GET /staff/departures/departure-1': buildDeparture(departureOverrides),
+      ...routes,
+    },
+    { departureId: 'departure-1' },
+  );
+}
+
+function renderActiveDeal(routes = {}) {
+  return renderRoute(
+    'DealEditor',
+    { 'GET /staff/deals/deal-1': buildFlashDeal(), ...routes },
+    { dealId: 'deal-1' },
+  );
+}
+
+test('counts the weekly departures before they are added', async () => {
+  await renderWeeklyForm();
+
+  expect(
+    screen.getByText('4 departures, every Saturday: 10 Apr – 1 May'),
+  ).toBeOnTheScreen();
+});
+
+test('reports the weekly dates that were skipped', async () => {
+  await renderWeeklyForm({
+    'POST /staff/departures/weekly': {
+      departures: [buildDeparture()],
+      skippedDates: ['2027-04-17', '2027-04-24', '2027-05-01'],
+    },
+  });
+
+  await pressControl('Open for booking');
+
+  expect(
+    screen.getByText('1 departure added. 3 dates already had one.'),
+  ).toBeOnTheScreen();
+});
+
+test('fixes the date of a departure with bookings', async () => {
+  await renderSavedDeparture({ hasBookings: true });
+
+  expect(screen.getByText(/can't be moved or deleted/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Start date/ })).toBeNull();
+});
+
+test('shows why the seats cannot go below those booked', async () => {
+  const message = '4 seats are already booked or held.';
+  await renderSavedDeparture(
+    {},
+    {
+      'PATCH /staff/departures/departure-1': refuseRequest(409, {
+        code: 'seats_booked',
+        message,
+        fieldErrors: { seatsTotal: message },
+      }),
+    },
+  );
+  await enterText('Seats', '3');
+
+  await pressControl('Save changes');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+});
+
+test('deletes an unbooked departure after confirmation', async () => {
+  await renderSavedDeparture(
+    {},
+    { 'DELETE /staff/departures/departure-1': null },
+  );
+  await pressControl('Delete departure');
+
+  await pressControl('Yes, delete departure');
+
+  expect(screen.getByText('Departure deleted')).toBeOnTheScreen();
+});
+
+test("opens a departure's manifest", async () => {
+  const { api } = await renderRoute('PackageDepartures', {
+    'GET /staff/packages/package-1/departures': buildPage([buildDeparture()]),
+  });
+
+  await pressControl('Manifest for Sat 10 Apr 2027');
+
+  expect(
+    api.listRequests('GET /staff/departures/departure-1/manifest'),
+  ).toHaveLength(1);
+});
+
+test("reads a scheduled deal's times as India time", async () => {
+  const { api } = await renderRoute('DealEditor', {
+    'POST /staff/deals': buildFlashDeal(),
+  });
+  await enterText('Discount, in percent', '15%');
+  await setSwitch('Start now', false);
+  await pickDate('Start date', '2027-03-05');
+  await pickDate('Start time', '06:00');
+  await pressControl('3 days', 'radio');
+
+  await pressControl('Save deal');
+
+  expect(getRequestBody(api, 'POST /staff/deals')).toEqual({
+    packageId: 'package-1',
+    discountPct: 15,
+    startsAt: '2027-03-05T00:30:00.000Z',
+    endsAt: '2027-03-07T18:29:00.000Z',
+  });
+});
+
+test('keeps the exact start of an active deal that is edited', async () => {
+  const { api } = await renderActiveDeal({
+    'PUT /staff/deals/deal-1': buildFlashDeal(),
+  });
+  await enterText('Discount, in percent', '25');
+
+  await pressControl('Save deal');
+
+  expect(getRequestBody(api, 'PUT /staff/deals/deal-1').startsAt).toBe(
+    '2027-02-28T04:30:45.000Z',
+  );
+});
+
+test.each(['', '0', '91', '12.5'])(
+  'refuses the discount "%s"',
+  async (text) => {
+    await renderRoute('DealEditor');
+    await enterText('Discount, in percent', text);
+
+    await pressControl('Save deal');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Enter a discount from 1% to 90%.',
+    );
+  },
+);
+
+test('lists the periods that a new deal cannot overlap', async () => {
+  await renderRoute('DealEditor', {
+    'GET /staff/deals': buildPage([buildFlashDeal()]),
+  });
+
+  expect(
+    await screen.findByText('28 Feb, 10:00 am to 2 Mar, 11:59 pm'),
+  ).toBeOnTheScreen();
+});
+
+test('ends an active deal after confirmation', async () => {
+  await renderActiveDeal({ 'POST /staff/deals/deal-1/end': null });
+  await pressControl('End deal');
+
+  await pressControl('Yes, end deal');
+
+  expect(screen.getByText('Deal ended')).toBeOnTheScreen();
+});

@@ -1,0 +1,251 @@
+import { act, screen } from '@testing-library/react-native';
+import { enterText, pressControl } from '../support/renderApp';
+import {
+  buildLocalFile,
+  buildUploadedPicture,
+  buildUploadResponse,
+  BYTES_PER_MEGABYTE,
+  getRequestBody,
+  renderCatalogue,
+} from '../support/staffCatalogue';
+
+const videoResponse = buildUploadResponse({
+  id: 'video-1',
+  url: 'https://pamposh.test/media/video-1.mp4',
+});
+const pictureResponse = buildUploadResponse(buildUploadedPicture('picture-1'));
+const savedReel = {
+  id: 'reel-1',
+  videoId: 'video-1',
+  videoUrl: 'https://pamposh.test/media/video-1.mp4',
+  cover: null,
+  title: '',
+  caption: 'Sunrise on the Dal',
+  packageId: 'package-1',
+};
+
+async function renderEditor(name: string, params = {}) {
+  const {
+    api,
+    services: { media },
+  } = await renderCatalogue({
+    route: { name, params },
+    routes: {
+      'POST /staff/reels': savedReel,
+      'GET /staff/reels/reel-1': savedReel,
+      'PUT /staff/reels/reel-1': savedReel,
+      'DELETE /staff/reels/reel-1': null,
+      'PATCH /staff/destinations/gulmarg': {},
+    },
+  });
+  media.pickFiles.mockResolvedValue([buildLocalFile()]);
+  return { api, media };
+}
+
+const renderPhotos = () =>
+  renderEditor('PackageEditor', { packageId: 'package-1', section: 'photos' });
+const renderDestination = () =>
+  renderEditor('DestinationEditor', { destinationId: 'gulmarg' });
+
+async function startVideoUpload() {
+  const { media } = await renderEditor('ReelEditor');
+  await pressControl('Choose a video');
+  const [, request] = media.uploadFile.mock.lastCall;
+  return request;
+}
+
+test('uploads the converted picture with the session token', async () => {
+  const { media } = await renderPhotos();
+
+  await pressControl('Add photos');
+
+  expect(media.uploadFile.mock.lastCall).toMatchObject([
+    { uri: 'file:///IMG_1.heic.jpg' },
+    {
+      url: 'https://pamposh.test/staff/pictures',
+      headers: { Authorization: 'Bearer session-token' },
+    },
+  ]);
+});
+
+test('refuses a picture over 20 MB without uploading it', async () => {
+  const { media } = await renderPhotos();
+  media.pickFiles.mockResolvedValue([
+    buildLocalFile({ sizeBytes: 20 * BYTES_PER_MEGABYTE + 1 }),
+  ]);
+
+  await pressControl('Add photos');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'That picture is too large. Choose one of up to 20 MB.',
+  );
+  expect(media.uploadFile).not.toHaveBeenCalled();
+});
+
+test('refuses a video over 200 MB without uploading it', async () => {
+  const { media } = await renderEditor('ReelEditor');
+  media.pickFiles.mockResolvedValue([
+    buildLocalFile({ sizeBytes: 200 * BYTES_PER_MEGABYTE + 1 }),
+  ]);
+
+  await pressControl('Choose a video');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'That video is too large. Choose one of up to 200 MB.',
+  );
+  expect(media.uploadFile).not.toHaveBeenCalled();
+});
+
+test('reports a picture that the phone cannot decode', async () => {
+  const { media } = await renderPhotos();
+  media.convertPicture.mockRejectedValue(new Error('Decoding failed'));
+
+  await pressControl('Add photos');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    "We couldn't open that picture. Choose another.",
+  );
+});
+
+test("shows the server's reason for refusing a file", async () => {
+  const { media } = await renderEditor('ReelEditor');
+  media.uploadFile.mockResolvedValue(
+    buildUploadResponse(
+      { code: 'invalid_input', message: 'Choose an MP4 or MOV video.' },
+      400,
+    ),
+  );
+
+  await pressControl('Choose a video');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Choose an MP4 or MOV video.',
+  );
+});
+
+test('retries only the photo that did not arrive', async () => {
+  const { media } = await renderPhotos();
+  media.pickFiles.mockResolvedValue([
+    buildLocalFile({ uri: 'first' }),
+    buildLocalFile({ uri: 'second' }),
+  ]);
+  media.uploadFile
+    .mockRejectedValueOnce(new Error('Connection reset'))
+    .mockResolvedValueOnce(pictureResponse);
+  await pressControl('Add photos');
+
+  await pressControl('Try again');
+
+  expect(media.uploadFile.mock.calls.map(([{ uri }]) => uri)).toEqual([
+    'first.jpg',
+    'second.jpg',
+    'first.jpg',
+  ]);
+});
+
+test('shows the progress of a video upload', async () => {
+  const { onProgress } = await startVideoUpload();
+
+  await act(async () => onProgress({ bytesSent: 420, totalBytes: 1000 }));
+
+  expect(screen.getByText('Uploading · 42%')).toBeOnTheScreen();
+});
+
+test('disables publishing during an upload', async () => {
+  await startVideoUpload();
+
+  expect(screen.getByRole('button', { name: 'Publish reel' })).toBeDisabled();
+});
+
+test('cancels an upload and offers the picker again', async () => {
+  const { signal } = await startVideoUpload();
+
+  await pressControl('Cancel video upload');
+
+  expect(signal.aborted).toBe(true);
+  expect(
+    screen.getByRole('button', { name: 'Choose a video' }),
+  ).toBeOnTheScreen();
+});
+
+test('aborts the upload when the editor is discarded', async () => {
+  const { signal } = await startVideoUpload();
+  await pressControl('Back');
+
+  await pressControl('Discard');
+
+  expect(signal.aborted).toBe(true);
+});
+
+test("uses a video's first frame as the reel's cover", async () => {
+  const { api, media } = await renderEditor('ReelEditor');
+  media.uploadFile
+    .mockResolvedValueOnce(videoResponse)
+    .mockResolvedValueOnce(pictureResponse);
+  await pressControl('Choose a video');
+  await enterText('Caption', 'Sunrise on the Dal');
+
+  await pressControl('Publish reel');
+
+  expect(getRequestBody(api, 'POST /staff/reels')).toMatchObject({
+    videoId: 'video-1',
+    coverImageId: 'picture-1',
+  });
+});
+
+test('publishes a reel whose first frame cannot be captured', async () => {
+  const { api, media } = await renderEditor('ReelEditor');
+  media.uploadFile.mockResolvedValueOnce(videoResponse);
+  media.captureFirstFrame.mockRejectedValue(new Error('Unsupported codec'));
+  await pressControl('Choose a video');
+  await enterText('Caption', 'Sunrise on the Dal');
+
+  await pressControl('Publish reel');
+
+  expect(getRequestBody(api, 'POST /staff/reels').coverImageId).toBeNull();
+});
+
+test('unlinks a reel from its package', async () => {
+  const { api } = await renderEditor('ReelEditor', { reelId: 'reel-1' });
+  await pressControl('Package: Dal Lake Romance');
+  await pressControl(/No package/, 'radio');
+
+  await pressControl('Save changes');
+
+  expect(getRequestBody(api, 'PUT /staff/reels/reel-1').packageId).toBeNull();
+});
+
+test('removes a reel after confirmation', async () => {
+  await renderEditor('ReelEditor', { reelId: 'reel-1' });
+  await pressControl('Remove reel');
+
+  await pressControl('Yes, remove reel');
+
+  expect(screen.getByText('Reel removed')).toBeOnTheScreen();
+});
+
+test("saves a destination's picture and highlights", async () => {
+  const { api, media } = await renderDestination();
+  media.uploadFile.mockResolvedValue(pictureResponse);
+  await pressControl('Add a picture');
+  await pressControl('Add highlight');
+  await enterText('Highlight 2', 'Skiing');
+
+  await pressControl('Save changes');
+
+  expect(getRequestBody(api, 'PATCH /staff/destinations/gulmarg')).toEqual({
+    highlights: ['Gondola', 'Skiing'],
+    imageId: 'picture-1',
+  });
+});
+
+test('requires a highlight for a destination', async () => {
+  await renderDestination();
+  await pressControl('Remove highlight 1');
+
+  await pressControl('Save changes');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Add at least one highlight.',
+  );
+});
