@@ -10,12 +10,13 @@ import { SearchField } from '../../components/forms/SearchField';
 import { SelectField } from '../../components/forms/SelectField';
 import { RowGroup } from '../../components/layout/Card';
 import { Sheet } from '../../components/layout/Sheet';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { skipToken, useQuery } from '../../hooks/useQuery';
+import { useSearchText } from '../../hooks/useSearchText';
 import { api } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { joinDetails } from '../../utils/text';
 import { describePackage } from './StaffPackageCard';
-import { useStaffPackageSearch } from './useStaffPackageSearch';
 
 interface PackageFieldProps extends Pick<FieldProps, 'hint' | 'error'> {
   packageId: string | null;
@@ -68,7 +69,8 @@ function PackageOptions({
   isOptional,
   onChange,
 }: PackageFieldProps): ReactNode {
-  const { searchText, setSearchText, query } = useStaffPackageSearch();
+  const { text: searchText, setText: setSearchText, search } = useSearchText();
+  const query = usePagedQuery(api.endpoints.listStaffPackages, { search });
   return (
     <>
       <SearchField

@@ -1,15 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipScroller } from '../../components/controls/Chip';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
 import { PagedList } from '../../components/layout/PagedList';
+import { ChipOptions } from '../../components/operations/ChipOptions';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSearchText } from '../../hooks/useSearchText';
+import { api } from '../../services/api/generatedApi';
 import { StaffPackageCard } from './StaffPackageCard';
-import { useStaffPackageSearch } from './useStaffPackageSearch';
 
 const SALE_FILTERS = [
-  { label: 'All', active: undefined },
-  { label: 'On sale', active: true },
-  { label: 'Off sale', active: false },
+  { label: 'All', value: undefined },
+  { label: 'On sale', value: true },
+  { label: 'Off sale', value: false },
 ];
 
 interface StaffPackageListProps {
@@ -22,7 +24,11 @@ export function StaffPackageList({
   onOpen,
 }: StaffPackageListProps): ReactNode {
   const [active, setActive] = useState<boolean>();
-  const { searchText, setSearchText, query } = useStaffPackageSearch(active);
+  const { text: searchText, setText: setSearchText, search } = useSearchText();
+  const query = usePagedQuery(api.endpoints.listStaffPackages, {
+    search,
+    active,
+  });
 
   function clearFilters(): void {
     setSearchText('');
@@ -52,16 +58,11 @@ export function StaffPackageList({
             value={searchText}
             onChangeText={setSearchText}
           />
-          <ChipScroller>
-            {SALE_FILTERS.map((filter) => (
-              <Chip
-                key={filter.label}
-                label={filter.label}
-                selected={filter.active === active}
-                onPress={() => setActive(filter.active)}
-              />
-            ))}
-          </ChipScroller>
+          <ChipOptions
+            options={SALE_FILTERS}
+            selectedValue={active}
+            onChange={setActive}
+          />
         </>
       }
       renderItem={(travelPackage) => (

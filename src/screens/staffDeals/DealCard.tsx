@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Price } from '../../components/catalogue/Price';
 import { Badge } from '../../components/content/Badge';
 import { CountdownBadge } from '../../components/content/CountdownBadge';
 import { MediaCard } from '../../components/content/MediaCard';
-import { Text } from '../../components/content/Text';
 import { Row } from '../../components/layout/Flex';
 import type { FlashDeal } from '../../services/api/generatedApi';
 import { formatInstant } from '../../utils/dates';
-import { formatRupees } from '../../utils/money';
 
 export function formatDealPeriod({ startsAt, endsAt }: FlashDeal): string {
   return `${formatInstant(startsAt)} to ${formatInstant(endsAt)}`;
@@ -33,7 +31,6 @@ export function DealCard({
   deal: FlashDeal;
   onPress: () => void;
 }): ReactNode {
-  const listPrice = formatRupees(deal.pricePerPersonPaise);
   return (
     <MediaCard
       picture={deal.cover}
@@ -42,17 +39,11 @@ export function DealCard({
       onPress={onPress}
     >
       <Row wrap gap={6} align="baseline">
-        <Text variant="subheading">
-          {formatRupees(deal.dealPricePerPersonPaise)}
-        </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          aria-label={`Usually ${listPrice}`}
-          style={styles.listPrice}
-        >
-          {listPrice}
-        </Text>
+        <Price
+          variant="subheading"
+          listPricePaise={deal.pricePerPersonPaise}
+          deal={{ ...deal, pricePerPersonPaise: deal.dealPricePerPersonPaise }}
+        />
       </Row>
       <Row wrap gap={4}>
         <Badge
@@ -65,7 +56,3 @@ export function DealCard({
     </MediaCard>
   );
 }
-
-const styles = StyleSheet.create({
-  listPrice: { textDecorationLine: 'line-through' },
-});

@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipScroller } from '../../components/controls/Chip';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
+import {
+  ChipOptions,
+  type ChipOption,
+} from '../../components/operations/ChipOptions';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import {
   api,
@@ -9,6 +12,11 @@ import {
   type ListDealsApiArg,
 } from '../../services/api/generatedApi';
 import { DealCard } from './DealCard';
+
+const PERIODS: ChipOption<ListDealsApiArg['period']>[] = [
+  { value: 'current', label: 'Live and scheduled' },
+  { value: 'past', label: 'Ended' },
+];
 
 interface DealListProps {
   onAdd: () => void;
@@ -23,18 +31,11 @@ export function DealList({ onAdd, onOpen }: DealListProps): ReactNode {
       query={query}
       itemHeight={120}
       header={
-        <ChipScroller>
-          <Chip
-            label="Live and scheduled"
-            selected={period === 'current'}
-            onPress={() => setPeriod('current')}
-          />
-          <Chip
-            label="Ended"
-            selected={period === 'past'}
-            onPress={() => setPeriod('past')}
-          />
-        </ChipScroller>
+        <ChipOptions
+          options={PERIODS}
+          selectedValue={period}
+          onChange={setPeriod}
+        />
       }
       renderItem={(deal) => (
         <DealCard deal={deal} onPress={() => onOpen(deal)} />

@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
-import { Chip, ChipScroller } from '../../components/controls/Chip';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
+import {
+  ChipOptions,
+  type ChipOption,
+} from '../../components/operations/ChipOptions';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,6 +16,11 @@ import {
   type ListPackageDeparturesApiArg,
 } from '../../services/api/generatedApi';
 import { PackageDepartureCard } from './PackageDepartureCard';
+
+const PERIODS: ChipOption<ListPackageDeparturesApiArg['period']>[] = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+];
 
 export function PackageDeparturesScreen({
   navigation,
@@ -49,18 +57,11 @@ export function PackageDeparturesScreen({
         query={query}
         itemHeight={150}
         header={
-          <ChipScroller>
-            <Chip
-              label="Upcoming"
-              selected={period === 'upcoming'}
-              onPress={() => setPeriod('upcoming')}
-            />
-            <Chip
-              label="Past"
-              selected={period === 'past'}
-              onPress={() => setPeriod('past')}
-            />
-          </ChipScroller>
+          <ChipOptions
+            options={PERIODS}
+            selectedValue={period}
+            onChange={setPeriod}
+          />
         }
         renderItem={(departure) => (
           <PackageDepartureCard

@@ -14,6 +14,7 @@ import { rupeeField } from '../../components/forms/fieldPresets';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
+import { ChipOptions } from '../../components/operations/ChipOptions';
 import { useQuery } from '../../hooks/useQuery';
 import { api } from '../../services/api/generatedApi';
 import { formatRupees, parseRupees, validateRupees } from '../../utils/money';
@@ -23,6 +24,10 @@ import type { PackageFieldsProps } from './usePackageForm';
 
 const MIN_PRICE_PAISE = 100_00;
 const MAX_PRICE_PAISE = 10_00_000_00;
+const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
+  value,
+  label: CATEGORY_LABELS[value],
+}));
 
 function validatePrice(text: string): true | string {
   const pricePaise = parseRupees(text);
@@ -57,18 +62,13 @@ export function BasicsFields({
         multiline
         maxLength={400}
       />
-      <Column gap={2}>
+      <Column gap={6}>
         <Text color="textSecondary">Category</Text>
-        <Row wrap role="radiogroup" aria-label="Category" style={styles.chips}>
-          {CATEGORIES.map((option) => (
-            <Chip
-              key={option}
-              label={CATEGORY_LABELS[option]}
-              selected={option === category.value}
-              onPress={() => category.onChange(option)}
-            />
-          ))}
-        </Row>
+        <ChipOptions
+          options={CATEGORY_OPTIONS}
+          selectedValue={category.value}
+          onChange={category.onChange}
+        />
       </Column>
       <FormTextField
         {...rupeeField}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Price } from '../../components/catalogue/Price';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { Column, Row } from '../../components/layout/Flex';
@@ -12,7 +13,6 @@ import {
   type RefundTier,
   type TravelPackage,
 } from '../../services/api/generatedApi';
-import { formatRupees } from '../../utils/money';
 import { PackageContent } from '../package/PackageContent';
 import {
   listDescribedDays,
@@ -111,13 +111,17 @@ function Preview({
   travelPackage: TravelPackage;
   onBack: () => void;
 }): ReactNode {
-  const { pricePerPersonPaise } = travelPackage.deal ?? travelPackage;
   return (
     <Screen
       footer={
         <Row wrap gap={16}>
           <Column>
-            <Text variant="heading">{formatRupees(pricePerPersonPaise)}</Text>
+            <Row wrap gap={6} align="baseline">
+              <Price
+                listPricePaise={travelPackage.pricePerPersonPaise}
+                deal={travelPackage.deal}
+              />
+            </Row>
             <Text variant="caption" color="textSecondary">
               per person
             </Text>
