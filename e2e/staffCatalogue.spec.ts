@@ -75,8 +75,8 @@ test('from an empty catalogue, staff publish a package with a photo, departure, 
 
   const travellerPage = await openSecondPhone();
   await signIn(travellerPage);
-  await pressButton(travellerPage, /Above the pines/);
-  await pressButton(travellerPage, /Gulmarg in Snow/);
+  await pressButton(travellerPage, /^Watch reels/);
+  await pressButton(travellerPage, 'View Gulmarg in Snow');
   await pressButton(travellerPage, 'Book');
   await fillBookingForm(travellerPage);
   await payAtCheckout(travellerPage, 'Pay advance ₹3,600');

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 import {
   findButton,
   findLabel,
@@ -125,9 +125,11 @@ test.describe('with demo data', () => {
     await pressButton(page, 'Save deal');
     await captureWhenVisible(page.getByRole('alert'), '22-deal-overlap');
     await discardEditor(page);
-    await page.route('**/staff/deals?*', () => {});
+    const stalledRoutes: Route[] = [];
+    await page.route('**/staff/deals?*', (route) => stalledRoutes.push(route));
     await page.getByRole('radio', { name: 'Ended' }).click();
     await captureWhenVisible(findLabel(page, 'Loading'), '23-deals-loading');
+    await Promise.all(stalledRoutes.map((route) => route.continue()));
 
     await openTab(page, 'Reels');
     await captureWhenVisible(findText(page, /^Added /), '24-reels');

@@ -5,10 +5,12 @@ import { CountdownBadge } from '../../components/content/CountdownBadge';
 import { MediaCard } from '../../components/content/MediaCard';
 import { Row } from '../../components/layout/Flex';
 import type { FlashDeal } from '../../services/api/generatedApi';
-import { formatInstant } from '../../utils/dates';
+import { formatInstant, toIndiaDate } from '../../utils/dates';
 
 export function formatDealPeriod({ startsAt, endsAt }: FlashDeal): string {
-  return `${formatInstant(startsAt)} to ${formatInstant(endsAt)}`;
+  const isOneDay = toIndiaDate(startsAt) === toIndiaDate(endsAt);
+  const end = formatInstant(endsAt, isOneDay ? 'h:mm aaa' : undefined);
+  return `${formatInstant(startsAt)} to ${end}`;
 }
 
 function DealStatusBadge({ deal }: { deal: FlashDeal }): ReactNode {

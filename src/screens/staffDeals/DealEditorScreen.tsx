@@ -120,13 +120,6 @@ function DealForm({
         error={packageState.error?.message}
         onChange={setPackageId}
       />
-      {packageId !== null && (
-        <OtherDeals
-          packageId={packageId}
-          editedDealId={saved?.id}
-          onOpen={(dealId) => navigation.push('DealEditor', { dealId })}
-        />
-      )}
       <FormTextField
         {...discountField}
         control={form.control}
@@ -142,6 +135,14 @@ function DealForm({
             await endDeal({ id: saved.id }).unwrap();
             finishEditing(isScheduled ? 'Deal cancelled' : 'Deal ended');
           }}
+        />
+      )}
+      {packageId !== null && (
+        <OtherDeals
+          form={form}
+          packageId={packageId}
+          saved={saved}
+          onOpen={(dealId) => navigation.push('DealEditor', { dealId })}
         />
       )}
       {discardSheet}

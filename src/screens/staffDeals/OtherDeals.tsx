@@ -1,44 +1,85 @@
 import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { Badge } from '../../components/content/Badge';
+import { Text } from '../../components/content/Text';
 import { ListRow } from '../../components/controls/ListRow';
-import { Notice } from '../../components/feedback/Notice';
 import { RowGroup } from '../../components/layout/Card';
-import { Column } from '../../components/layout/Flex';
+import { Section } from '../../components/layout/Section';
 import { useQuery } from '../../hooks/useQuery';
-import { api } from '../../services/api/generatedApi';
+import { useServerTime } from '../../hooks/useServerTime';
+import {
+  api,
+  type DealInput,
+  type FlashDeal,
+} from '../../services/api/generatedApi';
 import { formatDealPeriod } from './DealCard';
+import { toDealInput, type DealValues } from './dealValues';
 
 interface OtherDealsProps {
+  form: UseFormReturn<DealValues>;
   packageId: string;
-  editedDealId: string | undefined;
+  saved: FlashDeal | undefined;
   onOpen: (dealId: string) => void;
 }
 
-/** Shows the periods that are taken before the server has to refuse an overlap. */
+/** Shows the periods that are taken, before the server has to refuse an overlap. */
 export function OtherDeals({
+  form,
   packageId,
-  editedDealId,
+  saved,
   onOpen,
 }: OtherDealsProps): ReactNode {
   const { data } = useQuery(api.endpoints.listDeals, { packageId });
-  const otherDeals = data?.items.filter(({ id }) => id !== editedDealId) ?? [];
+  const values = {
+    ...form.getValues(),
+    ...useWatch({ control: form.control }),
+  };
+  const otherDeals = data?.items.filter(({ id }) => id !== saved?.id) ?? [];
   if (otherDeals.length === 0) return null;
   return (
-    <Column gap={8}>
-      <Notice
-        tone="warning"
-        message="A package has one deal at a time, so this one can't overlap:"
-      />
+    <Section title="Other deals on this package">
+      <Text color="textSecondary">
+        A package has one deal at a time. Open one to move it or end it.
+      </Text>
       <RowGroup>
         {otherDeals.map((deal) => (
-          <ListRow
+          <OtherDealRow
             key={deal.id}
-            icon="flash-outline"
-            title={`${deal.discountPct}% off`}
-            subtitle={formatDealPeriod(deal)}
+            deal={deal}
+            getEditedDeal={(nowMs) => toDealInput(values, nowMs, saved)}
             onPress={() => onOpen(deal.id)}
           />
         ))}
       </RowGroup>
-    </Column>
+    </Section>
+  );
+}
+
+interface OtherDealRowProps {
+  deal: FlashDeal;
+  getEditedDeal: (nowMs: number) => DealInput;
+  onPress: () => void;
+}
+
+function OtherDealRow({
+  deal,
+  getEditedDeal,
+  onPress,
+}: OtherDealRowProps): ReactNode {
+  const isOverlapping = useServerTime((nowMs) => {
+    const { startsAt, endsAt } = getEditedDeal(nowMs);
+    return (
+      Date.parse(startsAt) < Date.parse(deal.endsAt) &&
+      Date.parse(deal.startsAt) < Date.parse(endsAt)
+    );
+  });
+  return (
+    <ListRow
+      icon="flash-outline"
+      title={`${deal.discountPct}% off`}
+      subtitle={formatDealPeriod(deal)}
+      trailing={isOverlapping && <Badge tone="error" label="Overlaps" />}
+      onPress={onPress}
+    />
   );
 }

@@ -7,7 +7,6 @@ import {
   addCalendarDays,
   countDaysBetween,
   formatDate,
-  formatDateRange,
   type CalendarDate,
 } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
@@ -37,7 +36,7 @@ export function buildDepartureValues(
   };
 }
 
-/** `4 departures, every Saturday: 10 Apr – 1 May`; undefined until the dates form a range. */
+/** Undefined until the dates form a range. */
 export function describeRepetition(
   startDate: CalendarDate,
   untilDate: CalendarDate,
@@ -47,7 +46,7 @@ export function describeRepetition(
     countDaysBetween(startDate, untilDate) / DAYS_PER_WEEK,
   );
   const lastDate = addCalendarDays(startDate, weekCount * DAYS_PER_WEEK);
-  return `${formatCount(weekCount + 1, 'departure')}, every ${formatDate(startDate, 'EEEE')}: ${formatDateRange(startDate, lastDate)}`;
+  return `${formatCount(weekCount + 1, 'departure')}, every ${formatDate(startDate, 'EEEE')}. The last is on ${formatDate(lastDate, 'd MMMM')}.`;
 }
 
 export function describeWeeklyResult({

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import {
   CATEGORIES,
   CATEGORY_LABELS,
@@ -146,7 +145,7 @@ function DestinationsField({
       <Text color="textSecondary">Destinations, in the order of the trip</Text>
       <QueryView inline query={query} skeletonHeights={[124]}>
         {({ items }) => (
-          <Row wrap style={styles.chips}>
+          <Row wrap style={{ rowGap: 0 }}>
             {items.map(({ id, name }) => {
               const position = selectedIds.indexOf(id) + 1;
               return (
@@ -165,6 +164,3 @@ function DestinationsField({
     </Column>
   );
 }
-
-// A chip's touch target already separates the rows.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

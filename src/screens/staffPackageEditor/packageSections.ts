@@ -99,11 +99,11 @@ export const PACKAGE_SECTIONS: Record<PackageSection, SectionDefinition> = {
 export const ON_SALE_ROW = {
   icon: 'storefront-outline',
   title: 'On sale',
-  subtitle: 'Travellers can find and book it',
+  subtitle: 'Travellers can book it',
 } as const;
 
 export const FEATURED_ROW = {
   icon: 'star-outline',
   title: 'Featured',
-  subtitle: 'Shown on Home while on sale',
+  subtitle: 'Shown on Home',
 } as const;
