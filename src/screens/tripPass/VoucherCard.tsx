@@ -8,6 +8,7 @@ import { ListRow } from '../../components/controls/ListRow';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSavedVouchers } from '../../hooks/useVoucherSync';
 import type { Voucher } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
@@ -19,8 +20,12 @@ import {
   type VoucherEntry,
 } from './voucherText';
 
+const MAX_NAMES_IN_COLUMN = 3;
+
 export function VoucherCard({ voucher }: { voucher: Voucher }): ReactNode {
   const styles = useStyles();
+  const isSingleColumn =
+    useIsNarrow() || voucher.travellerNames.length > MAX_NAMES_IN_COLUMN;
   const isSaved = useSavedVouchers().some(
     ({ version }) => version === voucher.version,
   );
@@ -42,7 +47,7 @@ export function VoucherCard({ voucher }: { voucher: Voucher }): ReactNode {
             key={label}
             accessible
             aria-label={`${label}: ${value}`}
-            style={styles.field}
+            style={isSingleColumn ? styles.fullField : styles.halfField}
           >
             <Text variant="caption" color="textSecondary">
               {label}
@@ -101,12 +106,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.card - 1,
   },
   fields: { padding: 14 },
-  field: { flexGrow: 1, flexBasis: '40%' },
+  fullField: { width: '100%' },
+  halfField: { flexGrow: 1, flexBasis: '40%' },
   // iOS draws a dashed border only when all four sides have one.
-  dividerClip: { height: 1.5, overflow: 'hidden' },
+  dividerClip: { height: 2, overflow: 'hidden' },
   divider: {
     height: 6,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.border,
   },
