@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TRAVELLERS } from '../../components/booking/TravellerFields';
-import { Chip } from '../../components/controls/Chip';
+import { Chip, ChipScroller } from '../../components/controls/Chip';
 import { Stepper } from '../../components/controls/Stepper';
 import { TextField } from '../../components/forms/TextField';
 import { Card } from '../../components/layout/Card';
-import { Row } from '../../components/layout/Flex';
-import { Header } from '../../components/layout/Header';
+import { ScrollingHeader } from '../../components/layout/ScrollingHeader';
 import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import { formatRupees } from '../../utils/money';
@@ -41,7 +40,7 @@ export function BudgetForm({
   return (
     <View>
       <View style={styles.header}>
-        <Header
+        <ScrollingHeader
           title="What's your budget?"
           subtitle="We'll find the trips that fit."
           overlap={CARD_OVERLAP}
@@ -61,7 +60,7 @@ export function BudgetForm({
           onBlur={() => budgetPaise && setAmount(budgetPaise)}
           style={styles.amount}
         />
-        <Row wrap gap={0} style={styles.presets}>
+        <ChipScroller>
           {PRESETS.map(({ label, amountPaise }) => (
             <Chip
               key={label}
@@ -70,7 +69,7 @@ export function BudgetForm({
               onPress={() => setAmount(amountPaise)}
             />
           ))}
-        </Row>
+        </ChipScroller>
         <Stepper
           label="Travellers"
           value={input.travellers}
@@ -90,11 +89,10 @@ export function BudgetForm({
 const styles = StyleSheet.create({
   // Cancels the padding of the list that this form is the header of.
   header: { marginTop: -16, marginHorizontal: -spacing.screen },
-  card: { gap: 8, marginTop: -CARD_OVERLAP },
+  card: { marginTop: -CARD_OVERLAP, overflow: 'hidden' },
   amount: {
     paddingVertical: 8,
     fontFamily: typography.hero.fontFamily,
     fontSize: typography.hero.fontSize,
   },
-  presets: { columnGap: 8 },
 });

@@ -5,7 +5,7 @@ import { Text } from '../../components/content/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { StatusBarBackground } from '../../components/layout/StatusBarBackground';
+import { StatusBarBackground } from '../../components/layout/ScrollingHeader';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useQuery } from '../../hooks/useQuery';
 import type { TabScreenProps } from '../../navigation/routes';

@@ -6,7 +6,7 @@ import { Text } from '../../components/content/Text';
 import { IconButton } from '../../components/controls/IconButton';
 import { Touchable } from '../../components/controls/Touchable';
 import { Card } from '../../components/layout/Card';
-import { Header } from '../../components/layout/Header';
+import { ScrollingHeader } from '../../components/layout/ScrollingHeader';
 import { WeatherStrip } from '../../components/weather/WeatherStrip';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -38,7 +38,7 @@ export function HomeHeader({
   const greeting = useServerTime(getGreeting);
   return (
     <View>
-      <Header
+      <ScrollingHeader
         overline={user ? `${greeting}, ${getFirstName(user.name)}` : greeting}
         title="Kashmir is calling"
         overlap={SEARCH_CARD_OVERLAP - 4}
@@ -55,7 +55,7 @@ export function HomeHeader({
         }
       >
         <WeatherStrip />
-      </Header>
+      </ScrollingHeader>
       <Card style={styles.searchCard}>
         <Touchable
           aria-label="Search trips"

@@ -6,7 +6,7 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
-import { StatusBarBackground } from '../../components/layout/StatusBarBackground';
+import { StatusBarBackground } from '../../components/layout/ScrollingHeader';
 import { ReferralCard } from '../../components/rewards/ReferralCard';
 import { StreakCard } from '../../components/rewards/StreakCard';
 import { useQuery } from '../../hooks/useQuery';

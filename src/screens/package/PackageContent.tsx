@@ -47,12 +47,12 @@ export function PackageContent({
         onOpenReviews={onOpenReviews}
       />
       <PackageFacts travelPackage={travelPackage} />
-      {advisories}
       <Column gap={28}>
         <DeparturesSection
           departures={departures}
           {...(departureSelection ?? ownSelection)}
         />
+        {advisories}
         {summary ? (
           <Section title="About this trip">
             <Text variant="bodyLarge" color="textSecondary">

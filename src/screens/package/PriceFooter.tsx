@@ -33,7 +33,7 @@ export function PriceFooter({
   return (
     <Row gap={12}>
       <Column grow>
-        <Row wrap gap={0} align="baseline" style={styles.price}>
+        <Row wrap gap={6} align="baseline" style={styles.price}>
           <Price
             variant="title"
             listPricePaise={travelPackage.pricePerPersonPaise}
@@ -67,6 +67,6 @@ export function PriceFooter({
 }
 
 const styles = StyleSheet.create({
-  price: { columnGap: 6 },
+  price: { rowGap: 0 },
   action: { minWidth: '34%' },
 });

@@ -19,6 +19,8 @@ const PLAYBACK_FAILURE = {
 function configurePlayer(player: VideoPlayer): void {
   player.loop = true;
   player.muted = true;
+  // Interrupts other apps' audio only while unmuted.
+  player.audioMixingMode = 'auto';
 }
 
 function setMuted(player: VideoPlayer, isMuted: boolean): void {

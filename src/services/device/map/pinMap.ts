@@ -5,7 +5,7 @@ import type { Region } from 'react-native-maps';
 export const PIN_SIZE = { height: 60, maxWidth: 104 };
 
 // Room around the outermost coordinates, for the pins drawn at them.
-const REGION_MARGIN_DEGREES = 0.26;
+const REGION_MARGIN_DEGREES = 0.24;
 
 export interface Coordinates {
   lat: number;
