@@ -1,10 +1,6 @@
-import {
-  api,
-  type ListWishlistApiResponse,
-  type PackageSummary,
-} from '../services/api/generatedApi';
+import { api, type PackageSummary } from '../services/api/generatedApi';
 import { getFailure } from '../services/api/requestFailure';
-import { getSavedLocation } from '../store/offline/offlineSet';
+import { selectSavedResponse } from '../store/offline/savedSelectors';
 import { useAppDispatch, useAppSelector, type AppState } from '../store/store';
 import { useIsSignedIn } from './useSession';
 import { useSignInGate } from './useSignInGate';
@@ -12,14 +8,11 @@ import { useToast } from './useToast';
 
 const { listWishlist, addToWishlist, removeFromWishlist } = api.endpoints;
 const selectWishlistQuery = listWishlist.select();
-const savedLocation = getSavedLocation(listWishlist.name, undefined);
 
 function selectIsListed(state: AppState, packageId: string): boolean {
-  const savedWishlist =
-    savedLocation && state[savedLocation.scope][savedLocation.key]?.data;
   const wishlist =
     selectWishlistQuery(state).data ??
-    (savedWishlist as ListWishlistApiResponse | undefined);
+    selectSavedResponse(state, listWishlist, undefined)?.data;
   return wishlist?.items.some(({ id }) => id === packageId) ?? false;
 }
 
