@@ -84,12 +84,18 @@ export function BudgetScreen({
           />
         )}
         empty={
-          isValid && (
+          isValid ? (
             <NoMatches
               onOpenMap={() => navigation.navigate('Map')}
               onOpenAllPackages={() =>
                 navigation.navigate('Explore', { sort: 'price_asc' })
               }
+            />
+          ) : (
+            <EmptyState
+              icon="wallet"
+              title="Start with an amount"
+              message="Type your total, and the trips that fit appear here."
             />
           )
         }
