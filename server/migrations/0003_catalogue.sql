@@ -60,6 +60,12 @@ CREATE TABLE packages (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON packages (created_at, id);
+CREATE INDEX ON packages (days);
+CREATE INDEX ON packages USING gin (destination_ids) WITH (fastupdate = off);
+-- Lets the package list filter, sort and count without reading the wide rows.
+CREATE INDEX ON packages (category)
+  INCLUDE (id, days, price_per_person_paise, destination_ids, featured, rating_sum, rating_count)
+  WHERE active;
 
 CREATE TABLE departures (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -102,11 +108,16 @@ CREATE TABLE advisories (
 CREATE INDEX ON advisories (end_date) WHERE lifted_at IS NULL;
 
 -- An advisory affects each departure that visits its destination and overlaps its dates.
+CREATE FUNCTION affects_trip(
+  advisory advisories, destination_ids text[], start_date date, days integer
+) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
+  SELECT advisory.lifted_at IS NULL AND advisory.destination_id = ANY (destination_ids)
+    AND start_date > advisory.start_date - days AND start_date <= advisory.end_date
+$$;
+
 CREATE VIEW departure_advisories AS
 SELECT departures.id AS departure_id, advisories.id AS advisory_id, advisories.is_closure
-FROM advisories
-JOIN packages ON advisories.destination_id = ANY (packages.destination_ids)
-JOIN departures ON departures.package_id = packages.id
-WHERE advisories.lifted_at IS NULL
-  AND departures.start_date <= advisories.end_date
-  AND departures.start_date + packages.days - 1 >= advisories.start_date;
+FROM departures
+JOIN packages ON packages.id = departures.package_id
+JOIN advisories
+  ON affects_trip(advisories, packages.destination_ids, departures.start_date, packages.days);

@@ -80,6 +80,7 @@ CREATE TABLE refunds (
 );
 CREATE INDEX ON refunds (booking_id);
 CREATE INDEX ON refunds (status, created_at, id);
+CREATE INDEX ON refunds (created_at, id) WHERE status <> 'succeeded';
 
 -- The part of a refund that returns one part of one payment.
 CREATE TABLE refund_allocations (
@@ -101,3 +102,5 @@ CREATE INDEX ON refund_allocations (refund_id);
 CREATE INDEX ON refund_allocations (payment_id);
 CREATE INDEX ON refund_allocations (checked_at)
   WHERE destination = 'gateway' AND status = 'processing';
+CREATE INDEX ON refund_allocations (refund_id)
+  WHERE destination = 'manual' AND status = 'processing';

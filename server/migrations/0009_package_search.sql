@@ -11,7 +11,11 @@ CREATE TABLE package_lexemes (
   weight integer NOT NULL
 );
 CREATE INDEX ON package_lexemes (package_id);
-CREATE INDEX ON package_lexemes USING gin (lexeme gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX ON package_lexemes (lexeme) INCLUDE (package_id, weight);
+
+-- Every lexeme ever indexed, so that a search compares trigrams once for each.
+CREATE TABLE search_vocabulary (lexeme text PRIMARY KEY);
+CREATE INDEX ON search_vocabulary USING gin (lexeme gin_trgm_ops) WITH (fastupdate = off);
 
 -- Returns the distinct stems of `content`. Stop words are dropped unless nothing else
 -- remains, because "do" is also a prefix of "Doodhpathri".
@@ -52,6 +56,11 @@ BEGIN
   SELECT NEW.id, lexeme, max(weight)
   FROM fields, unnest(extract_lexemes(content)) AS lexeme
   GROUP BY lexeme;
+
+  -- In order, so that two packages with the same new lexemes cannot deadlock.
+  INSERT INTO search_vocabulary (lexeme)
+  SELECT lexeme FROM package_lexemes WHERE package_id = NEW.id ORDER BY lexeme
+  ON CONFLICT DO NOTHING;
 
   RETURN NULL;
 END $$;

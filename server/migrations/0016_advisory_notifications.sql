@@ -5,5 +5,7 @@ CREATE TABLE advisory_notifications (
   closed_start_date date,
   PRIMARY KEY (advisory_id, booking_id)
 );
+CREATE INDEX ON advisory_notifications (advisory_id, closed_start_date, booking_id)
+  WHERE closed_start_date IS NOT NULL;
 
 CREATE INDEX ON advisories (created_at, id);

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
-import { camelCase, memoize } from 'es-toolkit';
+import { camelCase, memoize, zipObject } from 'es-toolkit';
 import type { ClientBase, Pool, QueryArrayResult } from 'pg';
-import type { Sql } from 'sql-template-tag';
+import { raw, type Sql } from 'sql-template-tag';
 
 // The sql tag turns each interpolated value into a bound parameter.
 export { default as sql, empty, join, type Sql } from 'sql-template-tag';
@@ -12,12 +12,26 @@ export type Database = Pool | ClientBase;
 const getStatementName = memoize((text: string) => hash('sha1', text));
 const getPropertyName = memoize((column: string) => camelCase(column));
 
-function runPreparedStatement(
+export interface QueryOptions {
+  /** Plans each execution for its values, where a cached generic plan would be slow. */
+  forceCustomPlan?: boolean;
+}
+
+/**
+ * A literal LIMIT for a constant `rowCount`. PostgreSQL costs a bound one as a tenth
+ * of all rows, so it rejects the cached plan and plans every execution again.
+ */
+export function buildLimit(rowCount: number): Sql {
+  return raw(`LIMIT ${rowCount.toFixed(0)}`);
+}
+
+function runStatement(
   database: Database,
   { text, values }: Sql,
+  { forceCustomPlan }: QueryOptions = {},
 ): Promise<QueryArrayResult<unknown[]>> {
   return database.query({
-    name: getStatementName(text),
+    name: forceCustomPlan ? undefined : getStatementName(text),
     text,
     values,
     rowMode: 'array',
@@ -28,15 +42,11 @@ function runPreparedStatement(
 export async function queryRows<Row>(
   database: Database,
   statement: Sql,
+  options?: QueryOptions,
 ): Promise<Row[]> {
-  const { fields, rows } = await runPreparedStatement(database, statement);
+  const { fields, rows } = await runStatement(database, statement, options);
   const names = fields.map((field) => getPropertyName(field.name));
-  return rows.map(
-    (values) =>
-      Object.fromEntries(
-        names.map((name, index) => [name, values[index]]),
-      ) as Row,
-  );
+  return rows.map((values) => zipObject(names, values) as Row);
 }
 
 export async function queryOptionalRow<Row>(
@@ -61,7 +71,7 @@ export async function writeRows(
   database: Database,
   statement: Sql,
 ): Promise<number> {
-  const { rowCount } = await runPreparedStatement(database, statement);
+  const { rowCount } = await runStatement(database, statement);
   return rowCount ?? 0;
 }
 

@@ -1,8 +1,10 @@
 import {
+  buildLimit,
   empty,
   queryRows,
   sql,
   type Database,
+  type QueryOptions,
   type Sql,
 } from '../../database/query.ts';
 import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
@@ -46,6 +48,7 @@ export function listBookingDetails(
   database: Database,
   condition: Sql,
   cursor?: CreationKey,
+  options?: QueryOptions,
 ): Promise<BookingDetailRow[]> {
   const isAfterCursor = cursor
     ? sql`AND (bookings.created_at, bookings.id) < (${cursor.createdAt}, ${cursor.id})`
@@ -56,7 +59,8 @@ export function listBookingDetails(
       SELECT ${bookingDetailColumns} FROM ${bookingTables}
       WHERE ${condition} ${isAfterCursor}
       ORDER BY bookings.created_at DESC, bookings.id DESC
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      ${buildLimit(PAGE_QUERY_LIMIT)}`,
+    options,
   );
 }
 

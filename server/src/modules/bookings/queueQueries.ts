@@ -55,6 +55,8 @@ export function listQueueBookings(
     database,
     sql`${buildFilterCondition(filter, today)} AND ${buildSearchCondition(search)}`,
     cursor,
+    // The generic plan joins and sorts every match, also of a common name.
+    { forceCustomPlan: isSelectiveSearch(search) },
   );
 }
 

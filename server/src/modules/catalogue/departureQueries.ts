@@ -24,8 +24,10 @@ export const departureColumns = sql`
   departures.active`;
 
 const isOperating = sql`
-  departures.active AND packages.active AND departures.id NOT IN (
-    SELECT departure_id FROM departure_advisories WHERE is_closure
+  departures.active AND packages.active AND NOT EXISTS (
+    SELECT FROM advisories
+    WHERE is_closure
+      AND affects_trip(advisories, packages.destination_ids, departures.start_date, packages.days)
   )`;
 
 /** Whether travellers can book; needs `departures` joined to `packages`. */

@@ -1,4 +1,5 @@
 import {
+  buildLimit,
   empty,
   queryRows,
   sql,
@@ -27,16 +28,27 @@ interface MatchingPackageRow extends PackageSummaryRow {
 }
 
 const isSimilarLexeme = sql`(lexeme LIKE term || '%' OR lexeme % term)`;
+const lexemeScore = sql`greatest(starts_with(lexeme, term)::int, similarity(lexeme, term))`;
 
-/** Searches each package's text and its destinations' highlights for `term`. */
-const selectSimilarLexemes = sql`
-  SELECT package_id, lexeme, weight FROM package_lexemes WHERE ${isSimilarLexeme}
+/**
+ * Searches each package's text and its destinations' highlights for `terms`.
+ * MATERIALIZED scores each lexeme once, instead of once for each of its packages.
+ */
+const selectTermMatches = sql`
+  WITH text_lexemes AS MATERIALIZED (
+    SELECT term, lexeme, ${lexemeScore} AS score
+    FROM terms JOIN search_vocabulary ON ${isSimilarLexeme}
+  ), highlight_lexemes AS MATERIALIZED (
+    SELECT term, destinations.id AS destination_id, ${lexemeScore} AS score
+    FROM destinations
+    CROSS JOIN unnest(extract_lexemes(array_to_string(highlights, ' '))) AS lexeme
+    JOIN terms ON ${isSimilarLexeme}
+  )
+  SELECT term, package_id, weight, score
+  FROM text_lexemes JOIN package_lexemes USING (lexeme)
   UNION ALL
-  SELECT packages.id, lexeme, 1 AS weight
-  FROM destinations
-  JOIN unnest(extract_lexemes(array_to_string(highlights, ' '))) AS lexeme
-    ON ${isSimilarLexeme}
-  JOIN packages ON destinations.id = ANY (packages.destination_ids)`;
+  SELECT term, packages.id, 1 AS weight, score
+  FROM highlight_lexemes JOIN packages ON destination_ids @> ARRAY[destination_id]`;
 
 /**
  * Keeps the `packages` that match every term of `text`, and adds `text_match.rank`.
@@ -49,12 +61,11 @@ export function buildTextMatchJoin(text: string | undefined): Sql {
     JOIN (
       WITH terms AS (
         SELECT term FROM unnest(extract_lexemes(${text})) AS term
-        ORDER BY length(term) DESC LIMIT ${MAX_SEARCH_TERMS}
+        ORDER BY length(term) DESC ${buildLimit(MAX_SEARCH_TERMS)}
       ), candidates AS (
         SELECT term, package_id, weight, score,
           max(score) OVER (PARTITION BY term) AS best_score
-        FROM terms, LATERAL (${selectSimilarLexemes}) AS similar_lexemes,
-          greatest(starts_with(lexeme, term)::int, similarity(lexeme, term)) AS score
+        FROM (${selectTermMatches}) AS term_matches
       ), term_ranks AS (
         SELECT package_id, max(weight * score) AS rank FROM candidates
         WHERE score >= least(best_score, ${VARIANT_SIMILARITY})
@@ -75,36 +86,36 @@ function buildSortKey({ search, budgetPaise, sort }: PackageSearch): Sql {
   const textRank = search ? sql`text_match.rank` : sql`0`;
   const sortKeys: Record<PackageSort, Sql> = {
     // By text rank, then featured packages first, then by the sum of the ratings.
-    recommended: sql`-(${textRank} * 1e10 + featured::int * 1e9 + rating_sum)`,
+    recommended: sql`-(${textRank} * 1e10::bigint + featured::int * 1e9::bigint + rating_sum)`,
     price_asc: price,
     price_desc: sql`-${price}`,
     days_asc: sql`days`,
     days_desc: sql`-days`,
     // By the average to two decimals, then by the number of ratings.
-    rating: sql`-(rating_sum * 100 / greatest(rating_count, 1) * 1e9 + rating_count)`,
+    rating: sql`-(rating_sum * 100 / greatest(rating_count, 1) * 1e9::bigint + rating_count)`,
   };
   const defaultSort = budgetPaise ? 'price_asc' : 'recommended';
   return sql`(${sortKeys[sort ?? defaultSort]})::bigint`;
 }
 
-/** An absent filter is bound as NULL, which keeps the prepared statements few. */
+/**
+ * An absent filter is bound as NULL, which keeps the prepared statements few. The
+ * conjunction is false if any present filter fails, and otherwise true or NULL.
+ */
 function buildFilterCondition(search: PackageSearch): Sql {
-  const {
-    destinationId,
-    budgetPaise,
-    travellers = 1,
-    dealOnly = false,
-  } = search;
+  const { budgetPaise, travellers = 1 } = search;
   return sql`
-    category = coalesce(${search.category}, category)
-    AND featured = coalesce(${search.featured}, featured)
-    AND coalesce(days >= ${search.minDays}, true)
-    AND coalesce(days <= ${search.maxDays}, true)
-    AND coalesce(${currentPrice} >= ${search.minPricePaise}, true)
-    AND coalesce(${currentPrice} <= ${search.maxPricePaise}, true)
-    AND coalesce(price_per_person_paise * ${travellers} <= ${budgetPaise}, true)
-    AND destination_ids @> ${destinationId ? [destinationId] : []}
-    AND (discount_pct IS NOT NULL OR NOT ${dealOnly})`;
+    coalesce(
+      category = ${search.category}
+      AND featured = ${search.featured}
+      AND (discount_pct IS NOT NULL OR NOT ${search.dealOnly})
+      AND days >= ${search.minDays} AND days <= ${search.maxDays}
+      AND ${currentPrice} >= ${search.minPricePaise}
+      AND ${currentPrice} <= ${search.maxPricePaise}
+      AND price_per_person_paise * ${travellers} <= ${budgetPaise}
+      AND destination_ids @> ${search.destinationId ? [search.destinationId] : null},
+      true
+    )`;
 }
 
 function buildStartDateCondition(
@@ -139,7 +150,7 @@ export function listMatchingPackages(
       ), page AS (
         SELECT id, sort_key FROM matches
         ${cursor ? sql`WHERE (sort_key, id) > (${cursor.sortKey}, ${cursor.id})` : empty}
-        ORDER BY sort_key, id LIMIT ${PAGE_QUERY_LIMIT}
+        ORDER BY sort_key, id ${buildLimit(PAGE_QUERY_LIMIT)}
       )
       SELECT ${packageSummaryColumns}, page.sort_key,
         (SELECT count(*) FROM matches) AS total_count

@@ -1,4 +1,5 @@
 import {
+  buildLimit,
   empty,
   queryOptionalRow,
   queryRows,
@@ -24,9 +25,9 @@ export function listStaffPackageRows(
     sql`
       WITH page AS (
         SELECT id FROM packages ${buildTextMatchJoin(search)}
-        WHERE active = coalesce(${active}, active)
+        WHERE coalesce(active = ${active}, true)
           ${cursor ? sql`AND (created_at, id) < (${cursor.createdAt}, ${cursor.id})` : empty}
-        ORDER BY created_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}
+        ORDER BY created_at DESC, id DESC ${buildLimit(PAGE_QUERY_LIMIT)}
       )
       SELECT ${packageSummaryColumns}, packages.created_at
       FROM page JOIN packages USING (id) ${buildPackageSummaryJoins(now)}
