@@ -15,6 +15,8 @@ export function createPool(config: Config, logger: Logger): pg.Pool {
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: POOL_WAIT_TIMEOUT_MS,
+    // Concurrent statements on one connection run in order and share a round trip.
+    pipeline: true,
   });
   // Without these listeners, a dropped connection terminates the process.
   const logConnectionError = (error: Error): void =>

@@ -13,7 +13,7 @@ const getStatementName = memoize((text: string) => hash('sha1', text));
 const getPropertyName = memoize((column: string) => camelCase(column));
 
 export interface QueryOptions {
-  /** Plans each execution for its values, where a cached generic plan would be slow. */
+  /** Plans each execution for its values, and keeps no prepared statement. */
   forceCustomPlan?: boolean;
 }
 

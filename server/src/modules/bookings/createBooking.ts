@@ -13,7 +13,7 @@ import { getUserForUpdate } from '../users/queries.ts';
 import type { User } from '../users/schemas.ts';
 import { parseEligibleAges } from './eligibility.ts';
 import { assertWithinHoldLimits, createHold } from './holds.ts';
-import { findBookingByIdempotencyKey } from './queries.ts';
+import { countUnpaidHolds, findBookingByIdempotencyKey } from './queries.ts';
 import { calculateBookingAmounts } from './quoteBooking.ts';
 import { getBooking } from './readBookings.ts';
 import type { Booking, BookingRequest } from './schemas.ts';
@@ -34,19 +34,16 @@ export async function createBooking(
   const bookingId = await runInTransaction(
     context.pool,
     async (transaction) => {
-      const departure = await findDepartureForUpdate(
-        transaction,
-        input.departureId,
-        now,
-      );
+      // Pipelined in this order, so that the departure is locked for one round trip
+      // of reads instead of four.
+      const [departure, user, repeatedBookingId, holdCounts] =
+        await Promise.all([
+          findDepartureForUpdate(transaction, input.departureId, now),
+          getUserForUpdate(transaction, session.userId),
+          findRepeatedBookingId(transaction, session.userId, input),
+          countUnpaidHolds(transaction, session.userId, now),
+        ]);
       if (!departure) throw new NotFoundError('departure');
-      const user = await getUserForUpdate(transaction, session.userId);
-
-      const repeatedBookingId = await findRepeatedBookingId(
-        transaction,
-        user.id,
-        input,
-      );
       if (repeatedBookingId) return repeatedBookingId;
 
       const amounts = calculateBookingAmounts(departure, input.travellers, now);
@@ -54,7 +51,7 @@ export async function createBooking(
       assertOnSale(departure);
       const travellerAges = parseEligibleAges(departure, input);
       assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
-      await assertWithinHoldLimits(transaction, user.id, now);
+      assertWithinHoldLimits(holdCounts);
 
       return createHold(transaction, departure, {
         ...amounts,

@@ -1,15 +1,17 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
-import { getStartOfIndiaDay, toIndiaDate } from '../../utils/calendarDates.ts';
 import { generateReadableCode } from '../../utils/randomCodes.ts';
-import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
-import type { Departure } from '../catalogue/schemas.ts';
-import { reserveSeats } from '../catalogue/seats.ts';
 import {
-  countUnpaidHolds,
+  addBookedSeats,
+  findDepartureForUpdate,
+} from '../catalogue/departureQueries.ts';
+import type { Departure } from '../catalogue/schemas.ts';
+import { assertSeatsAvailable, reserveSeats } from '../catalogue/seats.ts';
+import {
   insertBooking,
   markBookingPending,
   type BookingRow,
+  type HoldCounts,
   type NewBooking,
 } from './queries.ts';
 import { publishBookingChange } from './stages.ts';
@@ -24,14 +26,24 @@ export async function createHold(
   departure: Departure,
   booking: NewBooking,
 ): Promise<string> {
-  await reserveSeats(transaction, departure, booking.travellers);
-  let inserted: { id: string } | undefined;
-  while (!inserted) {
-    const code = `PM-${generateReadableCode(BOOKING_CODE_LENGTH)}`;
-    inserted = await insertBooking(transaction, booking, code);
-  }
-  await publishBookingChange(transaction, booking);
-  return inserted.id;
+  assertSeatsAvailable(departure, booking.travellers);
+  // Pipelined, because every other booking of the departure waits for this one.
+  const [, , bookingId] = await Promise.all([
+    addBookedSeats(transaction, departure.id, booking.travellers),
+    publishBookingChange(transaction, booking),
+    // Last, so that a failure above also fails it before it can retry.
+    insertWithUniqueCode(transaction, booking),
+  ]);
+  return bookingId;
+}
+
+async function insertWithUniqueCode(
+  transaction: Transaction,
+  booking: NewBooking,
+): Promise<string> {
+  const code = `PM-${generateReadableCode(BOOKING_CODE_LENGTH)}`;
+  const inserted = await insertBooking(transaction, booking, code);
+  return inserted?.id ?? insertWithUniqueCode(transaction, booking);
 }
 
 /**
@@ -62,14 +74,8 @@ export function hasHoldEnded(booking: BookingRow, now: Date): boolean {
   return booking.holdExpiresAt <= now;
 }
 
-/** Stops one account from blocking a departure. The caller has locked the user. */
-export async function assertWithinHoldLimits(
-  transaction: Transaction,
-  userId: string,
-  now: Date,
-): Promise<void> {
-  const start = getStartOfIndiaDay(toIndiaDate(now));
-  const counts = await countUnpaidHolds(transaction, userId, { start, now });
+/** Stops one account from blocking a departure. Read `counts` under the user's lock. */
+export function assertWithinHoldLimits(counts: HoldCounts): void {
   if (counts.openCount >= MAX_OPEN_HOLDS) {
     throw new ConflictError(
       'too_many_holds',

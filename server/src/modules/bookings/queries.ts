@@ -7,7 +7,11 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import type { CalendarDate } from '../../utils/calendarDates.ts';
+import {
+  getStartOfIndiaDay,
+  toIndiaDate,
+  type CalendarDate,
+} from '../../utils/calendarDates.ts';
 import type { RefundPolicy } from '../operator/schemas.ts';
 import type { BookingAmounts, BookingStatus } from './schemas.ts';
 
@@ -110,18 +114,20 @@ export interface HoldCounts {
   endedUnpaidCount: number;
 }
 
+/** Counts the open holds, and those that ended unpaid today. */
 export function countUnpaidHolds(
   database: Database,
   userId: string,
-  period: { start: Date; now: Date },
+  now: Date,
 ): Promise<HoldCounts> {
+  const startOfDay = getStartOfIndiaDay(toIndiaDate(now));
   return queryOneRow(
     database,
     sql`
       WITH holds AS (
-        SELECT status = 'pending_payment' AND hold_expires_at > ${period.now} AS is_open
+        SELECT status = 'pending_payment' AND hold_expires_at > ${now} AS is_open
         FROM bookings
-        WHERE user_id = ${userId} AND source = 'app' AND hold_expires_at >= ${period.start}
+        WHERE user_id = ${userId} AND source = 'app' AND hold_expires_at >= ${startOfDay}
           AND NOT EXISTS (
             SELECT FROM booking_stages
             WHERE booking_id = bookings.id AND status IN ('advance_paid', 'fully_paid')

@@ -1,6 +1,7 @@
 import {
   buildLimit,
   empty,
+  join,
   queryRows,
   sql,
   type Database,
@@ -98,24 +99,35 @@ function buildSortKey({ search, budgetPaise, sort }: PackageSearch): Sql {
   return sql`(${sortKeys[sort ?? defaultSort]})::bigint`;
 }
 
-/**
- * An absent filter is bound as NULL, which keeps the prepared statements few. The
- * conjunction is false if any present filter fails, and otherwise true or NULL.
- */
-function buildFilterCondition(search: PackageSearch): Sql {
-  const { budgetPaise, travellers = 1 } = search;
-  return sql`
-    coalesce(
-      category = ${search.category}
-      AND featured = ${search.featured}
-      AND (discount_pct IS NOT NULL OR NOT ${search.dealOnly})
-      AND days >= ${search.minDays} AND days <= ${search.maxDays}
-      AND ${currentPrice} >= ${search.minPricePaise}
-      AND ${currentPrice} <= ${search.maxPricePaise}
-      AND price_per_person_paise * ${travellers} <= ${budgetPaise}
-      AND destination_ids @> ${search.destinationId ? [search.destinationId] : null},
-      true
-    )`;
+function listFilterConditions(search: PackageSearch): Sql[] {
+  const { budgetPaise, travellers = 1, destinationId, dealOnly } = search;
+  const filters: [value: unknown, condition: Sql][] = [
+    [search.category, sql`category = ${search.category}`],
+    [search.featured, sql`featured = ${search.featured}`],
+    [search.minDays, sql`days >= ${search.minDays}`],
+    [search.maxDays, sql`days <= ${search.maxDays}`],
+    [search.minPricePaise, sql`${currentPrice} >= ${search.minPricePaise}`],
+    [search.maxPricePaise, sql`${currentPrice} <= ${search.maxPricePaise}`],
+    [
+      budgetPaise,
+      sql`price_per_person_paise * ${travellers} <= ${budgetPaise}`,
+    ],
+    [destinationId || undefined, sql`${destinationId} = ANY (destination_ids)`],
+    [dealOnly || undefined, sql`discount_pct IS NOT NULL`],
+  ];
+  return filters
+    .filter(([value]) => value !== undefined)
+    .map(([, condition]) => condition);
+}
+
+function dependsOnDeals(search: PackageSearch): boolean {
+  return (
+    search.dealOnly === true ||
+    search.minPricePaise !== undefined ||
+    search.maxPricePaise !== undefined ||
+    search.sort === 'price_asc' ||
+    search.sort === 'price_desc'
+  );
 }
 
 function buildStartDateCondition(
@@ -138,15 +150,25 @@ export function listMatchingPackages(
   search: PackageSearch,
   now: Date,
 ): Promise<MatchingPackageRow[]> {
-  const { cursor } = search;
+  const { cursor, sort, minStartDate, maxStartDate } = search;
+  const filters = listFilterConditions(search);
+  const conditions = [
+    sql`active`,
+    ...filters,
+    buildStartDateCondition(search, now),
+  ];
+  // Preparing each combination would keep thousands of plans on every connection.
+  const isRefined =
+    filters.length > 1 ||
+    [search.search, sort, minStartDate, maxStartDate].some(Boolean);
   return queryRows(
     database,
     sql`
       WITH matches AS (
         SELECT packages.id, ${buildSortKey(search)} AS sort_key
-        FROM packages ${buildTextMatchJoin(search.search)} ${buildActiveDealJoin(now)}
-        WHERE active AND ${buildFilterCondition(search)}
-          AND ${buildStartDateCondition(search, now)}
+        FROM packages ${buildTextMatchJoin(search.search)}
+        ${dependsOnDeals(search) ? buildActiveDealJoin(now) : empty}
+        WHERE ${join(conditions, ' AND ')}
       ), page AS (
         SELECT id, sort_key FROM matches
         ${cursor ? sql`WHERE (sort_key, id) > (${cursor.sortKey}, ${cursor.id})` : empty}
@@ -155,7 +177,8 @@ export function listMatchingPackages(
       SELECT ${packageSummaryColumns}, page.sort_key,
         (SELECT count(*) FROM matches) AS total_count
       FROM page JOIN packages USING (id)
-      ${buildPackageSummaryJoins(now, search.minStartDate)}
+      ${buildPackageSummaryJoins(now, minStartDate)}
       ORDER BY page.sort_key, page.id`,
+    { forceCustomPlan: isRefined },
   );
 }

@@ -11,18 +11,22 @@ export function assertOnSale(departure: DepartureTerms): void {
   );
 }
 
+export function assertSeatsAvailable(
+  departure: Departure,
+  seatCount: number,
+): void {
+  if (seatCount <= departure.seatsLeft) return;
+  const message = `Only ${departure.seatsLeft} seats left`;
+  throw new ConflictError('not_enough_seats', message, { travellers: message });
+}
+
 /** The caller holds the lock on `departure`. */
 export async function reserveSeats(
   transaction: Transaction,
   departure: Departure,
   seatCount: number,
 ): Promise<void> {
-  if (seatCount > departure.seatsLeft) {
-    const message = `Only ${departure.seatsLeft} seats left`;
-    throw new ConflictError('not_enough_seats', message, {
-      travellers: message,
-    });
-  }
+  assertSeatsAvailable(departure, seatCount);
   await addBookedSeats(transaction, departure.id, seatCount);
 }
 
