@@ -5,6 +5,8 @@ import { StartupError } from '../startup.ts';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const POOL_WAIT_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 // By default, pg shifts a DATE to the process time zone and returns INT8 as text.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -17,6 +19,11 @@ export function createPool(config: Config, logger: Logger): pg.Pool {
     connectionTimeoutMillis: POOL_WAIT_TIMEOUT_MS,
     // Concurrent statements on one connection run in order and share a round trip.
     pipeline: true,
+    // Detects a database host that stopped without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // Releases the locks of a server process that froze inside a transaction.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // Without these listeners, a dropped connection terminates the process.
   const logConnectionError = (error: Error): void =>
