@@ -18,6 +18,8 @@ const IDLE_CHECK_INTERVAL_MS = 100;
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
 // Longer than a proxy's usual 60 s, so that the proxy closes idle connections.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// Ends a stalled upload or download long before REQUEST_TIMEOUT_MS.
+const INACTIVITY_TIMEOUT_MS = 120_000;
 
 export interface Server {
   /** Accepts HTTP requests and sockets; resolves to the bound port. */
@@ -53,6 +55,7 @@ export function createServer(
       ),
     }),
   );
+  httpServer.setTimeout(INACTIVITY_TIMEOUT_MS);
   const socketServer = createSocketServer(context, {
     httpServer,
     findSession,
@@ -73,11 +76,12 @@ export function createServer(
       return (httpServer.address() as AddressInfo).port;
     },
 
-    async startBackgroundWork() {
+    startBackgroundWork() {
       runningServices.push(
-        await startJobWorker(context, jobs),
+        startJobWorker(context, jobs),
         startScheduler(context, tasks),
       );
+      return Promise.resolve();
     },
 
     async runBackgroundWorkOnce() {

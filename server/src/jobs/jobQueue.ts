@@ -1,7 +1,17 @@
-import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { noop } from 'es-toolkit';
+import {
+  Logger,
+  run,
+  runOnce,
+  type RunnerOptions,
+  type WorkerEvents,
+} from 'graphile-worker';
 import type { Context } from '../context.ts';
 import { queryOneRow, sql, type Database } from '../database/query.ts';
+import { startBackgroundLoop } from './backgroundLoop.ts';
 
+const WORKER_RESTART_DELAY_MS = 1_000;
 const WORKER_CONCURRENCY = 4;
 const MAX_ATTEMPTS = 12;
 
@@ -45,14 +55,59 @@ function buildRunnerOptions(
   };
 }
 
+/** Resolves once the worker has stopped, after an abort or a database error. */
+async function runWorker(
+  options: RunnerOptions,
+  signal: AbortSignal,
+  onPoolCreated: (workerPoolId: string) => void,
+): Promise<void> {
+  if (signal.aborted) return;
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:create', ({ workerPool }) => onPoolCreated(workerPool.id));
+  const interrupted = new Promise((resolve) => {
+    signal.onabort = resolve;
+    events.on('stop', resolve);
+    // graphile-worker caches a failure of its first query, and then fetches no job.
+    events.on('worker:getJob:error', resolve);
+  });
+
+  const runner = await run({
+    ...options,
+    events,
+    concurrency: WORKER_CONCURRENCY,
+    parsedCronItems: [],
+    // Without batching, a failure to record a job's result is an unhandled
+    // rejection, which terminates the process. With it, the runner stops.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
+  await interrupted;
+  // stop() rejects if the runner has stopped by itself.
+  await runner.stop().catch(noop);
+  await runner.promise;
+}
+
+/** Keeps a worker running. A job whose result was not recorded runs again. */
 export function startJobWorker(
   context: Context,
   jobs: Job<unknown>[],
-): Promise<{ stop(): Promise<void> }> {
-  return run({
-    ...buildRunnerOptions(context, jobs),
-    concurrency: WORKER_CONCURRENCY,
-    parsedCronItems: [],
+): { stop(): Promise<void> } {
+  let previousPoolId: string | undefined;
+  return startBackgroundLoop({
+    intervalMs: WORKER_RESTART_DELAY_MS,
+    async runIteration(signal) {
+      if (previousPoolId) {
+        // Its jobs would otherwise stay locked for 4 hours.
+        await queryOneRow(
+          context.pool,
+          sql`SELECT graphile_worker.force_unlock_workers(${[previousPoolId]})`,
+        );
+      }
+      await runWorker(buildRunnerOptions(context, jobs), signal, (poolId) => {
+        previousPoolId = poolId;
+      });
+    },
+    onError: (error) =>
+      context.logger.error({ err: error }, 'Job worker failed'),
   });
 }
 
