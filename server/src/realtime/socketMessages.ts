@@ -92,6 +92,9 @@ export function receiveMessages(
     queue = queue.then(async () => {
       const reply = await handleEnvelope(context, connection, envelope);
       if (reply) sendMessage(socket, JSON.stringify(reply));
+      if (reply?.code === 'rate_limited') {
+        socket.close(CLOSE_CODE_POLICY_VIOLATION);
+      }
       queuedCount -= 1;
     });
   });

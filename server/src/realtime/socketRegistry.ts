@@ -13,6 +13,8 @@ export interface SocketRegistry {
   send(audience: Audience, event: SocketEvent): void;
   /** Makes the clients authenticate again and refetch what they display. */
   disconnect(audience: Audience): void;
+  /** The number of calls to `disconnect` so far. */
+  countDisconnections(): number;
 }
 
 /** The union of the given groups. A socket in several receives an event once. */
@@ -31,6 +33,7 @@ export function createSocketRegistry(): SocketRegistry {
   const allSockets = new Set<WebSocket>();
   const staffSockets = new Set<WebSocket>();
   const socketsByUserId = new Map<string, Set<WebSocket>>();
+  let disconnectionCount = 0;
 
   function selectSockets({
     userId,
@@ -65,7 +68,10 @@ export function createSocketRegistry(): SocketRegistry {
         sendMessage(socket, message);
     },
 
+    countDisconnections: () => disconnectionCount,
+
     disconnect(audience) {
+      disconnectionCount += 1;
       for (const socket of selectSockets(audience)) {
         socket.close(CLOSE_CODE_RECONNECT);
       }

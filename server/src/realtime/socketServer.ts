@@ -20,6 +20,8 @@ import {
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const HEARTBEAT_MESSAGE = JSON.stringify({ type: 'heartbeat' });
 const MAX_MESSAGE_BYTES = 16 * 1024;
+const FRAME_WINDOW_MS = 10_000;
+const MAX_FRAMES_PER_WINDOW = 1_000;
 const MAX_SOCKETS_PER_USER = 10;
 
 interface SocketServerOptions {
@@ -46,6 +48,27 @@ function startHeartbeat(socket: WebSocket): void {
   socket.once('close', () => clearInterval(interval));
 }
 
+/** Covers what the rate limit does not: control frames, and messages after a close frame. */
+function limitUnhandledFrames(socket: WebSocket): void {
+  let windowEndMs = 0;
+  let frameCount = 0;
+
+  function countFrame(): void {
+    if (performance.now() > windowEndMs) {
+      windowEndMs = performance.now() + FRAME_WINDOW_MS;
+      frameCount = 0;
+    }
+    frameCount += 1;
+    if (frameCount > MAX_FRAMES_PER_WINDOW) socket.terminate();
+  }
+
+  socket.on('ping', countFrame);
+  socket.on('pong', countFrame);
+  socket.on('message', () => {
+    if (socket.readyState !== socket.OPEN) countFrame();
+  });
+}
+
 /** Serves `/ws?token=<session token>`. */
 export function createSocketServer(
   context: Context,
@@ -69,6 +92,7 @@ export function createSocketServer(
     );
     sockets.add(socket, session);
     startHeartbeat(socket);
+    limitUnhandledFrames(socket);
     receiveMessages(context, {
       socket,
       handlers,
@@ -88,9 +112,14 @@ export function createSocketServer(
     if (url?.pathname !== '/ws') throw new NotFoundError('page');
 
     const token = url.searchParams.get('token');
+    const disconnectionCount = sockets.countDisconnections();
     const session = token ? await findSession(context, token) : undefined;
     if (!token || !session) throw new UnauthorizedError();
     await userLimiter.consume(session.userId);
+    // A revocation that was delivered during the lookup did not reach this socket.
+    if (sockets.countDisconnections() !== disconnectionCount) {
+      return upgradeConnection(request, stream, head);
+    }
     if (sockets.countUserSockets(session.userId) >= MAX_SOCKETS_PER_USER) {
       throw new RateLimitError(HEARTBEAT_INTERVAL_MS / 1000);
     }

@@ -9,6 +9,9 @@ import {
 
 const RECONNECT_DELAY_MS = 1_000;
 const CONNECTION_TIMEOUT_MS = 5_000;
+// The listener never writes, so only a TCP probe detects a host that has gone.
+// The operating system's default delay is 2 hours.
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Delivers the messages that any process publishes to this process's sockets. */
 export async function startTopicListener(
@@ -42,17 +45,24 @@ export async function startTopicListener(
       connectionString: context.config.databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     });
     client.on('error', logError);
     client.once('end', scheduleReconnect);
+    try {
+      await client.connect();
+      await client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
+    } catch (error) {
+      // A standby refuses LISTEN and keeps the connection open.
+      await client.end();
+      throw error;
+    }
+    // Sockets that were open without a listener have missed events and revocations.
+    sockets.disconnect({ everyone: true });
     client.on('notification', ({ payload = '' }) => {
       // One at a time, so that sockets receive events in commit order.
       deliveryQueue = deliveryQueue.then(() => deliverMessage(payload));
     });
-    await client.connect();
-    await client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
-    // Sockets that were open without a listener have missed events.
-    sockets.disconnect({ everyone: true });
   }
 
   function scheduleReconnect(): void {
