@@ -29,6 +29,7 @@ export function spawnEntryPoint(path: string, environment: NodeJS.ProcessEnv) {
           timeout: STARTUP_TIMEOUT_MS,
         })
         .toContain(text);
+      return output.stdout;
     },
 
     async waitForExit() {

@@ -86,6 +86,7 @@ const QUERY_BY_INVARIANT = {
     FROM (
       SELECT provider_ref, sum(allocations.amount_paise) AS allocated_paise
       FROM refund_allocations AS allocations JOIN payments ON payments.id = payment_id
+      JOIN dev.gateway_orders USING (provider_ref)
       WHERE destination = 'gateway' AND allocations.status = 'succeeded'
       GROUP BY provider_ref
     ) AS allocated FULL JOIN (
@@ -95,15 +96,22 @@ const QUERY_BY_INVARIANT = {
     WHERE allocated_paise IS DISTINCT FROM refunded_paise`,
 };
 
+const RECONCILIATION_QUERY = Object.entries(QUERY_BY_INVARIANT)
+  .map(
+    ([invariant, query]) => `
+      SELECT '${invariant}: ' || to_json(violation) AS message
+      FROM (${query}) AS violation`,
+  )
+  .join(' UNION ALL ');
+
 /**
  * Returns one message for each row in which seats, wallets or money disagree. An
  * order that succeeded at the fake gateway and is not yet settled counts as one.
  */
 export async function findReconciliationErrors(pool: Pool): Promise<string[]> {
-  const errors: string[] = [];
-  for (const [invariant, query] of Object.entries(QUERY_BY_INVARIANT)) {
-    const { rows } = await pool.query(query);
-    errors.push(...rows.map((row) => `${invariant}: ${JSON.stringify(row)}`));
-  }
-  return errors;
+  const { rows } = await pool.query({
+    name: 'reconciliation',
+    text: RECONCILIATION_QUERY,
+  });
+  return rows.map((row) => row.message);
 }

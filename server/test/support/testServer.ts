@@ -97,6 +97,7 @@ export async function startTestServer({
     advanceClock,
     advanceClockTo,
     runBackgroundWork,
+    startBackgroundWork: () => server.startBackgroundWork(),
   };
 }
 

@@ -1,0 +1,143 @@
+import { readBody } from '../support/apiClient.ts';
+import {
+  createTestBooking,
+  createTestPackage,
+  moveTestBooking,
+  startTestPayment,
+} from '../support/builders.ts';
+import {
+  createTestDeal,
+  uploadTestPicture,
+  uploadTestVideo,
+} from '../support/catalogueBuilders.ts';
+import { connectChat } from '../support/chat.ts';
+import {
+  adjustWallet,
+  recordCashPayment,
+  requestCancellation,
+  splitTestAdvance,
+} from '../support/money.ts';
+import { addReview, createCompletedBooking } from '../support/reviews.ts';
+import {
+  createAlternativeDeparture,
+  createPaidBooking,
+  createTestAdvisory,
+  fetchItems,
+  fetchVoucher,
+  saveTestVoucher,
+  setUpTrip,
+} from '../support/trips.ts';
+
+async function createCatalogueRecords({ server, staff, departure }) {
+  const unusedPackage = await createTestPackage(server);
+  const video = await uploadTestVideo(staff);
+  const fullDeparture = await createAlternativeDeparture(server, departure, {
+    startDate: '2027-09-20',
+    seatsTotal: 2,
+  });
+  await createTestBooking(
+    await server.signIn('zoya@example.com'),
+    fullDeparture,
+  );
+  return {
+    unusedPackage,
+    video,
+    fullDeparture,
+    emptyDeparture: await createAlternativeDeparture(server, departure),
+    picture: await uploadTestPicture(staff),
+    reel: await readBody(
+      staff.post('/staff/reels', { videoId: video.id, caption: 'Dawn' }),
+    ),
+    deal: await createTestDeal(staff, unusedPackage, {
+      startsAt: '2027-03-01T10:30:00+05:30',
+    }),
+    advisory: await createTestAdvisory(staff, { destinationId: 'gulmarg' }),
+  };
+}
+
+async function createBookingRecords({
+  server,
+  staff,
+  traveller,
+  departure,
+  booking,
+}) {
+  const hold = await createTestBooking(traveller, departure);
+  const [share] = await splitTestAdvance(traveller, hold);
+  const confirmedBooking = await createPaidBooking(traveller, departure);
+  await moveTestBooking(server, confirmedBooking, ['confirmed']);
+  await readBody(saveTestVoucher(staff, departure));
+  await adjustWallet(server, traveller, 3_000_00);
+  return {
+    hold,
+    share,
+    confirmedBooking,
+    completedBooking: await createCompletedBooking(
+      server,
+      traveller,
+      departure,
+    ),
+    payment: await startTestPayment(traveller, booking),
+    voucher: await fetchVoucher(traveller, booking),
+  };
+}
+
+async function createRefundRecords({ server, staff, traveller, departure }) {
+  async function createApprovedRefund(booking) {
+    const refund = await requestCancellation(traveller, booking);
+    await readBody(staff.post(`/staff/refunds/${refund.id}/approve`));
+    return refund;
+  }
+
+  const cashBooking = await createTestBooking(traveller, departure);
+  await recordCashPayment(server, cashBooking, 5_200_00);
+  const failedRefund = await createApprovedRefund(
+    await createPaidBooking(traveller, departure),
+  );
+  server.context.paymentGateway.createRefund = async () => ({
+    status: 'rejected',
+    reason: 'Injected fault',
+  });
+  await server.runBackgroundWork();
+  return {
+    failedRefund,
+    cancelledBooking: cashBooking,
+    cashRefund: await createApprovedRefund(cashBooking),
+    refund: await requestCancellation(
+      traveller,
+      await createPaidBooking(traveller, departure),
+    ),
+  };
+}
+
+async function createAccountRecords(fixture) {
+  const { server, staff, traveller } = fixture;
+  const newTraveller = await server.signIn('rohan.iyer@example.com');
+  await readBody(
+    server.guest
+      .post('/delete-account')
+      .type('form')
+      .send({ email: newTraveller.user.email }),
+  );
+  const review = await addReview(fixture, 'kabir@example.com');
+  await readBody(traveller.post('/me/hidden-authors', { reviewId: review.id }));
+  await (await connectChat(server, traveller)).sendMessage('Hello');
+  const [deletionRequest] = await fetchItems(staff, '/staff/deletion-requests');
+  const [hiddenAuthor] = await fetchItems(traveller, '/me/hidden-authors');
+  return { newTraveller, review, deletionRequest, hiddenAuthor };
+}
+
+/** Starts a server with a record on which each operation can succeed. */
+export async function setUpInputRecords() {
+  const fixture = await setUpTrip({ seatsTotal: 50 });
+  await fixture.server.context.pool.query(
+    "UPDATE packages SET checklist = '{Permit}'",
+  );
+  return {
+    ...fixture,
+    ...(await createCatalogueRecords(fixture)),
+    ...(await createBookingRecords(fixture)),
+    ...(await createRefundRecords(fixture)),
+    ...(await createAccountRecords(fixture)),
+  };
+}
