@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Price } from '../../components/catalogue/Price';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
@@ -13,6 +15,7 @@ import {
   type RefundTier,
   type TravelPackage,
 } from '../../services/api/generatedApi';
+import { createThemedStyles } from '../../theme/theme';
 import { PackageContent } from '../package/PackageContent';
 import {
   listDescribedDays,
@@ -111,6 +114,8 @@ function Preview({
   travelPackage: TravelPackage;
   onBack: () => void;
 }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Screen
       footer={
@@ -131,6 +136,18 @@ function Preview({
       }
     >
       <PackageContent travelPackage={travelPackage} />
+      <View style={[styles.statusBarScrim, { height: insets.top }]} />
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  // The status bar is light, and light content scrolls under it.
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.scrim,
+  },
+}));
