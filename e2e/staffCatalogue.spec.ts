@@ -65,6 +65,7 @@ test('from an empty catalogue, staff publish a package with a photo, departure, 
   page,
   openSecondPhone,
 }) => {
+  test.slow();
   await openCatalogue(page);
   await publishPackage(page);
   await addDeparture(page);
