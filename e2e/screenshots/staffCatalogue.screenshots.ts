@@ -123,6 +123,7 @@ test.describe('with demo data', () => {
     await packageOption.click();
     await findLabel(page, 'Discount, in percent').fill('10');
     await pressButton(page, 'Save deal');
+    await findText(page, 'Overlaps').first().scrollIntoViewIfNeeded();
     await captureWhenVisible(page.getByRole('alert'), '22-deal-overlap');
     await discardEditor(page);
     const stalledRoutes: Route[] = [];
