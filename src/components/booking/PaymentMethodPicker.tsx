@@ -115,7 +115,7 @@ export function PaymentMethodPicker({
               />
               {optionChoice.method === 'emi' && choice.method === 'emi' && (
                 <Column style={styles.plans}>
-                  <Row wrap gap={0} style={styles.planChips}>
+                  <Row wrap style={styles.planChips}>
                     {offers.emiPlans.map(({ months, monthlyPaise }) => (
                       <Chip
                         key={months}
@@ -142,5 +142,5 @@ export function PaymentMethodPicker({
 
 const styles = StyleSheet.create({
   plans: { gap: 4, paddingHorizontal: 14, paddingBottom: 12 },
-  planChips: { columnGap: 8 },
+  planChips: { rowGap: 0 },
 });
