@@ -1,0 +1,319 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+import { createFakePushService } from '../../dev/fakePushService';
+import { buildBooking, buildUser } from '../support/builders';
+import { dropRequest, refuseRequest } from '../support/fakeApi';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  restartApp,
+  setOnline,
+} from '../support/renderApp';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(async () => {}),
+}));
+
+const tab = { name: 'Profile' };
+
+describe('personal details', () => {
+  const route = { name: 'PersonalDetails' };
+
+  test('saves the name, and the phone as it was typed', async () => {
+    const { api } = await renderApp({
+      tab,
+      route,
+      routes: { 'PATCH /me': buildUser() },
+    });
+    await enterText('Full name', 'आरव शर्मा');
+    await enterText('Mobile number (optional)', '098765 43210');
+
+    await pressControl('Save');
+
+    expect(api.listRequests('PATCH /me')[0].body).toEqual({
+      name: 'आरव शर्मा',
+      phone: '098765 43210',
+    });
+  });
+
+  test('refuses an invalid phone at its field', async () => {
+    await renderApp({ tab, route });
+    await enterText('Mobile number (optional)', '12345');
+
+    await pressControl('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Enter a mobile number, such as 98765 43210.',
+    );
+  });
+
+  test('asks before discarding a change', async () => {
+    await renderApp({ tab, route });
+    await enterText('Full name', 'Aarav S');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('theme', () => {
+  test("keeps a guest's choice after a restart", async () => {
+    await renderApp({ tab, user: null });
+    await pressControl('Dark theme', 'radio');
+
+    await restartApp({ tab });
+
+    expect(screen.getByRole('radio', { name: 'Dark theme' })).toBeChecked();
+  });
+
+  test('saves the choice to the account once connected', async () => {
+    const { api, socket } = await renderApp({
+      tab,
+      routes: { 'PATCH /me': buildUser({ theme: 'dark' }) },
+    });
+    await pressControl('Dark theme', 'radio');
+
+    await socket.openConnection();
+    await advanceTime(0);
+
+    expect(api.listRequests('PATCH /me')).toMatchObject([
+      { body: { theme: 'dark' } },
+    ]);
+  });
+
+  test("applies the account's theme at sign-in", async () => {
+    const user = buildUser({ theme: 'dark' });
+    await renderApp({
+      tab,
+      user: null,
+      routes: {
+        'POST /auth/google': {
+          token: 'new-token',
+          user,
+          referralOutcome: 'none',
+        },
+        'GET /me': user,
+      },
+    });
+    await pressControl('Sign in');
+
+    await pressControl('Demo traveller');
+
+    expect(screen.getByRole('radio', { name: 'Dark theme' })).toBeChecked();
+  });
+});
+
+describe('notifications', () => {
+  test('registers the phone when they are switched on', async () => {
+    const { api } = await renderApp({
+      tab,
+      routes: { 'PATCH /me': buildUser(), 'PUT /me/push-token': null },
+    });
+
+    await act(async () =>
+      fireEvent(screen.getByLabelText('Notifications'), 'valueChange', true),
+    );
+    await advanceTime(0);
+
+    expect(api.listRequests('PUT /me/push-token')).toHaveLength(1);
+  });
+
+  test('leads to the system settings when the permission is denied', async () => {
+    const push = {
+      ...createFakePushService(),
+      getPermission: async () => 'denied',
+    };
+    await renderApp({ tab, services: { push } });
+
+    await pressControl(/Notifications are blocked/);
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('sign-out', () => {
+  const SIGN_OUT_ROUTE = 'DELETE /auth/session';
+  const expectedRequest = {
+    headers: { authorization: 'Bearer session-token' },
+  };
+
+  async function signOut() {
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
+  }
+
+  test('closes the socket', async () => {
+    const { socket } = await renderApp({
+      tab,
+      routes: { [SIGN_OUT_ROUTE]: null },
+    });
+    await socket.openConnection();
+
+    await signOut();
+
+    expect(socket.isOpen()).toBe(false);
+  });
+
+  test('revokes a session that ended offline at the next launch', async () => {
+    const { api } = await renderApp({
+      tab,
+      routes: { [SIGN_OUT_ROUTE]: null },
+    });
+    await setOnline(false);
+    await signOut();
+
+    await restartApp();
+
+    expect(api.listRequests(SIGN_OUT_ROUTE)).toMatchObject([expectedRequest]);
+  });
+
+  test('repeats the revocation until the server has answered', async () => {
+    const { api } = await renderApp({
+      tab,
+      routes: { [SIGN_OUT_ROUTE]: dropRequest },
+    });
+    await signOut();
+    api.setRoutes({ [SIGN_OUT_ROUTE]: null });
+
+    await advanceTime(30_000);
+    await advanceTime(30_000);
+
+    expect(api.listRequests(SIGN_OUT_ROUTE)).toMatchObject([
+      expectedRequest,
+      expectedRequest,
+    ]);
+  });
+
+  test('keeps the next session when the earlier one has already expired', async () => {
+    const { api } = await renderApp({
+      tab,
+      routes: {
+        [SIGN_OUT_ROUTE]: dropRequest,
+        'POST /auth/google': {
+          token: 'new-token',
+          user: buildUser(),
+          referralOutcome: 'none',
+        },
+      },
+    });
+    await signOut();
+    await pressControl('Demo traveller');
+    api.setRoutes({
+      [SIGN_OUT_ROUTE]: refuseRequest(401, {
+        code: 'unauthorized',
+        message: 'Please sign in.',
+      }),
+    });
+
+    await advanceTime(30_000);
+
+    expect(screen.getByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
+  });
+});
+
+describe('deletion', () => {
+  function buildPreview(overrides = {}) {
+    return {
+      canDelete: true,
+      blockingBookings: [],
+      paidTrips: [],
+      isLastStaff: false,
+      forfeitPaise: 0,
+      needsManualAppleRevocation: false,
+      requestedAt: null,
+      erasesAt: '2027-03-15T04:30:00Z',
+      ...overrides,
+    };
+  }
+
+  function renderDeletion(previewOverrides = {}) {
+    return renderApp({
+      tab,
+      route: { name: 'AccountDeletion' },
+      routes: {
+        'GET /me/deletion': buildPreview(previewOverrides),
+        'GET /bookings/booking-1': buildBooking(),
+        'DELETE /me': buildUser({ deletedRequestedAt: '2027-03-01T04:30:00Z' }),
+        'DELETE /me/deletion': buildUser(),
+      },
+    });
+  }
+
+  test('is blocked by an open balance, and says so', async () => {
+    await renderDeletion({
+      canDelete: false,
+      blockingBookings: [buildBooking()],
+    });
+
+    expect(screen.getByText('You have an open balance')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Delete my account' }),
+    ).toBeDisabled();
+  });
+
+  test('links to the booking that blocks it', async () => {
+    await renderDeletion({
+      canDelete: false,
+      blockingBookings: [buildBooking()],
+    });
+
+    await pressControl(/₹20,798 due/);
+
+    expect(
+      screen.getByRole('button', { name: 'Pay balance' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers to cancel a paid trip', async () => {
+    await renderDeletion({ paidTrips: [buildBooking({ duePaise: 0 })] });
+
+    expect(
+      screen.getByRole('button', {
+        name: 'Cancel this trip: Dal Lake Romance',
+      }),
+    ).toBeEnabled();
+  });
+
+  test('names the wallet and the paid trips in the confirmation', async () => {
+    await renderDeletion({
+      forfeitPaise: 654_00,
+      paidTrips: [buildBooking({ duePaise: 0 })],
+    });
+
+    await pressControl('Delete my account');
+
+    expect(
+      screen.getByText(
+        "We'll erase it for good on 15 Mar 2027. You'll lose the ₹654 in your wallet. You're leaving 1 paid trip booked without an account.",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows the erasure date after the request', async () => {
+    const { api } = await renderDeletion();
+    await pressControl('Delete my account');
+    api.setRoutes({
+      'GET /me/deletion': buildPreview({ requestedAt: '2027-03-01T04:30:00Z' }),
+    });
+
+    await pressControl('Yes, delete my account');
+
+    expect(
+      await screen.findByText('Your account will be erased on 15 Mar 2027.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('withdraws a pending request', async () => {
+    const { api } = await renderDeletion({
+      requestedAt: '2027-03-01T04:30:00Z',
+    });
+
+    await pressControl('Keep my account');
+
+    expect(api.listRequests('DELETE /me/deletion')).toHaveLength(1);
+  });
+});
