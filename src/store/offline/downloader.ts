@@ -53,7 +53,9 @@ export async function downloadResponse<Args, Data>(
   minSavedAt: number = Date.now() - LIST_MAX_AGE_MS,
 ): Promise<SavedResponse<Data> | undefined> {
   const saved = selectSavedResponse(store.getState(), endpoint, args);
-  if (saved && saved.savedAt >= minSavedAt) return saved;
+  // A `savedAt` in the future means that the phone's clock was set back.
+  if (saved && saved.savedAt >= minSavedAt && saved.savedAt <= Date.now())
+    return saved;
 
   if (!controller.signal.aborted) await waitUntilIdle(store);
   if (controller.signal.aborted) return saved;

@@ -7,8 +7,12 @@ import { savedResponsesDiscarded } from './savedResponses';
  * While the server is out of reach they are the only copy, and so they stay.
  */
 export function replaceSavedResponses(store: AppStore): void {
-  const { isOnline, isServerReachable } = store.getState().connection;
-  if (!isOnline || !isServerReachable) return;
+  const { session, connection } = store.getState();
+  // A guest has no socket to prove the connection, but also no trip pass to lose.
+  const canRefetch = session.token
+    ? connection.isSocketOpen
+    : connection.isOnline;
+  if (!canRefetch) return;
   store.dispatch(savedResponsesDiscarded());
   store.dispatch(api.util.invalidateTags([...allTags]));
 }
