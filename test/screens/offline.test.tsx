@@ -114,11 +114,12 @@ describe('a later launch', () => {
 
   test('recovers from a saved response that crashes its screen', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation();
-    await launchOnline({
+    const { socket } = await launchOnline({
       'GET /bookings': buildPage([buildBooking({ startDate: null })]),
     });
     globalThis.fetch = stallRequest;
     await restartApp({ tab: { name: 'Trips' } });
+    await socket.openConnection();
 
     await pressControl('Start again');
 
