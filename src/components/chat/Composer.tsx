@@ -11,7 +11,6 @@ import { draftChanged, MAX_OUTBOX_COUNT } from '../../store/chatSlice';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 import { radii, sizes } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { joinDetails } from '../../utils/text';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
@@ -77,7 +76,7 @@ export function Composer({
             <Text variant="bodyStrong">We reply shortly</Text>
           )}
           <Text variant="caption" color="textSecondary">
-            Your draft is saved. Send it when you are back online.
+            Your draft is kept until you are online.
           </Text>
         </Column>
       )}
@@ -87,11 +86,16 @@ export function Composer({
       {bookingId !== undefined && (
         <Row style={styles.attachment}>
           <Icon name="briefcase-outline" size={18} color="primary" />
-          <Text grow variant="captionStrong" color="primary" numberOfLines={2}>
-            {booking
-              ? joinDetails(booking.packageTitle, booking.code)
-              : 'Booking attached'}
-          </Text>
+          <Column grow>
+            <Text variant="captionStrong" color="primary" numberOfLines={1}>
+              {booking?.packageTitle ?? 'Booking attached'}
+            </Text>
+            {booking && (
+              <Text variant="caption" color="primary">
+                {booking.code}
+              </Text>
+            )}
+          </Column>
           <IconButton
             icon="close"
             label="Remove the attached booking"

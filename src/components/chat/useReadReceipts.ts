@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import {
   useMarkChatReadMutation,
   useMarkStaffChatReadMutation,
@@ -8,11 +8,6 @@ import {
 } from '../../services/api/generatedApi';
 import type { Participant } from '../../store/chat/messages';
 import { useAppSelector } from '../../store/store';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** Marks messages as read only while they are visible, because a receipt cancels the push. */
 export function useReadReceipts(
@@ -23,11 +18,8 @@ export function useReadReceipts(
   const [markStaffChatRead] = useMarkStaffChatReadMutation();
   const isSocketOpen = useAppSelector((state) => state.connection.isSocketOpen);
   const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== 'background',
-  );
-  const canMarkRead = isFocused && isInForeground && isSocketOpen;
+  const isForeground = useIsForeground();
+  const canMarkRead = isFocused && isForeground && isSocketOpen;
   const sequenceNumber = messages.findLast(
     ({ senderRole, readAt }) => senderRole !== role && readAt === null,
   )?.sequenceNumber;
