@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isClosed } from '../../components/booking/bookingStatus';
 import { BookingStatusBadge } from '../../components/booking/BookingStatusBadge';
 import { ProgressBar } from '../../components/content/ProgressBar';
@@ -18,6 +18,9 @@ import type { Booking, BookingFilter } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { NextStageButton } from './NextStageButton';
+
+// Above this, the main action needs a line of its own.
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 /** A card has one main action: the payment or the next stage. */
 function isPaymentMainAction(booking: Booking, filter: BookingFilter): boolean {
@@ -45,6 +48,7 @@ export function QueueCard({
   onRecordPayment,
 }: QueueCardProps): ReactNode {
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { paidPaise, totalPaise } = booking;
   return (
     <Card>
@@ -52,9 +56,9 @@ export function QueueCard({
         title={describeParty(booking)}
         badge={<BookingStatusBadge booking={booking} />}
         details={joinDetails(
+          booking.code,
           booking.packageTitle,
           describeStartDate(booking.startDate, today, 'd MMM'),
-          booking.code,
         )}
         onPress={onOpen}
       >
@@ -71,7 +75,7 @@ export function QueueCard({
           </Row>
         )}
       </CardSummary>
-      <Row>
+      <Row wrap={fontScale > MAX_INLINE_FONT_SCALE}>
         <ContactButtons booking={booking} onChat={onChat} />
         {isPaymentMainAction(booking, filter) ? (
           <Button
@@ -85,6 +89,15 @@ export function QueueCard({
         ) : (
           // The list recycles cards, and a pending request belongs to one booking.
           <NextStageButton key={booking.id} booking={booking} />
+        )}
+        {booking.duePaise === 0 && !booking.nextStage && (
+          <Button
+            label="View booking"
+            variant="tonal"
+            compact
+            grow
+            onPress={onOpen}
+          />
         )}
       </Row>
     </Card>

@@ -70,7 +70,11 @@ export function StaffBookingScreen({
                 {booking.duePaise > 0 && (
                   <Button
                     label="Record payment"
-                    variant={booking.nextStage ? 'tonal' : 'primary'}
+                    variant={
+                      booking.nextStage && booking.overdueDays === null
+                        ? 'tonal'
+                        : 'primary'
+                    }
                     compact
                     grow
                     needsNetwork

@@ -15,7 +15,7 @@ import { UndoStageSheet } from './UndoStageSheet';
 function describeStage(booking: Booking): string | undefined {
   if (booking.status !== 'pending_payment') {
     const changedAt = booking.stageHistory.at(-1)?.at;
-    return changedAt && `Since ${formatInstant(changedAt)}`;
+    return changedAt && formatInstant(changedAt);
   }
   // A staff booking does not expire once any money is recorded.
   return booking.source === 'staff' && booking.paidPaise > 0

@@ -48,7 +48,6 @@ export function UndoStageSheet({
       <FormTextField
         {...reasonField}
         control={form.control}
-        placeholder="Tapped the wrong booking"
         rules={{
           validate: (text) =>
             text.trim() !== '' || 'Say why you are undoing this.',

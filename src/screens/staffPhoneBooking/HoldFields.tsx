@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Controller, useFormContext } from 'react-hook-form';
-import { DateField } from '../../components/forms/DateField';
+import { useFormContext } from 'react-hook-form';
+import { FormDateField } from '../../components/forms/FormDateField';
 import { Section } from '../../components/layout/Section';
 import { useToday } from '../../hooks/useServerTime';
 import type { PhoneBookingValues } from './phoneBookingValues';
@@ -10,31 +10,18 @@ export function HoldFields(): ReactNode {
   const today = useToday();
   return (
     <Section title="Hold the seats until">
-      <Controller
+      <FormDateField
         control={control}
         name="holdDate"
-        render={({ field }) => (
-          <DateField
-            label="Day"
-            minimumDate={today}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Day"
+        minimumDate={today}
       />
-      <Controller
+      <FormDateField
         control={control}
         name="holdTime"
-        render={({ field, fieldState }) => (
-          <DateField
-            mode="time"
-            label="Time"
-            hint="If nothing is paid by then, or by the end of the trip's first day, the seats are released. Any payment keeps them."
-            error={fieldState.error?.message}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        mode="time"
+        label="Time"
+        hint="If nothing is paid by then, or by the end of the trip's first day, the seats are released. Any payment keeps them."
       />
     </Section>
   );

@@ -45,9 +45,9 @@ export function RefundQueueCard({
         title={item.leadName}
         badge={<Badge {...REFUND_STATE_BADGES[getRefundState(refund)]} />}
         details={joinDetails(
+          item.bookingCode,
           item.packageTitle,
           formatDate(item.startDate, 'd MMM'),
-          item.bookingCode,
         )}
         onPress={onOpenBooking}
       >

@@ -4,7 +4,7 @@ import { Text } from '../../components/content/Text';
 import { Column, Row } from '../../components/layout/Flex';
 import type { TodaySummary } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/theme';
+import { createThemedStyles, useTheme } from '../../theme/theme';
 import { formatDate, type CalendarDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { formatCompactAmount } from './formatCompactAmount';
@@ -22,6 +22,8 @@ export function CollectionsChart({
   today,
 }: CollectionsChartProps): ReactNode {
   const styles = useStyles();
+  const { scheme } = useTheme();
+  const pastBar = scheme === 'light' ? styles.paleBar : styles.dimBar;
   const maxPaise = Math.max(1, ...days.map((day) => day.amountPaise));
   return (
     <Row align="flex-end" gap={2}>
@@ -47,9 +49,7 @@ export function CollectionsChart({
                 isToday={isToday}
               />
             )}
-            <View
-              style={[styles.bar, !isToday && styles.pastBar, { height }]}
-            />
+            <View style={[styles.bar, !isToday && pastBar, { height }]} />
             <BarLabel text={formatDate(date, 'EEEEE')} isToday={isToday} />
           </Column>
         );
@@ -83,5 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.badge,
     backgroundColor: colors.primary,
   },
-  pastBar: { opacity: 0.28 },
+  paleBar: { backgroundColor: colors.onHeaderSecondary },
+  dimBar: { opacity: 0.3 },
 }));
