@@ -1,0 +1,126 @@
+import { readFile } from 'node:fs/promises';
+import {
+  findButton,
+  findLabel,
+  findText,
+  launchApp,
+  openTab,
+  openTracker,
+  pressButton,
+  signIn,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+import { STAFF_EMAIL } from './support/scenario';
+import {
+  fillWalkInParty,
+  openStaffBooking,
+  recordCashPayment,
+} from './support/staffBookingActions';
+
+test('a walk-in sale paid in cash in two parts takes its seats from the catalogue', async ({
+  page,
+  scenario,
+  openSecondPhone,
+}) => {
+  await scenario.createDeparture({ seatsTotal: 5 });
+  const travellerPage = await openSecondPhone();
+  await signIn(travellerPage);
+  await openTab(travellerPage, 'Explore');
+  await expect(findText(travellerPage, '5 seats left')).toBeVisible();
+  await signIn(page, STAFF_EMAIL);
+
+  await pressButton(page, 'New booking');
+  await findText(page, 'Dal Lake Romance').click();
+  await findText(page, '5 seats left').click();
+  await fillWalkInParty(page);
+  await pressButton(page, 'Continue');
+  await findLabel(page, 'Agreed total (optional)').fill('24,000');
+  await expect(findLabel(page, 'Advance to collect: ₹4,800')).toBeVisible();
+  await pressButton(page, 'Book 2 seats');
+  await recordCashPayment(page, '10,000');
+  await expect(findLabel(page, 'Paid: ₹10,000')).toBeVisible();
+  await recordCashPayment(page, '14,000');
+
+  await expect(findLabel(page, 'Paid: ₹24,000')).toBeVisible();
+  await expect(findText(page, /received · Cash$/)).toHaveText([
+    '₹14,000 received · Cash',
+    '₹10,000 received · Cash',
+  ]);
+  await launchApp(travellerPage);
+  await openTab(travellerPage, 'Explore');
+  await expect(findText(travellerPage, '3 seats left')).toBeVisible();
+});
+
+test("a refund approved at a changed amount reaches the traveller's tracker with its reason", async ({
+  page,
+  scenario,
+  openSecondPhone,
+}) => {
+  const booking = await scenario.createPaidBooking();
+  await scenario.staff.post(`/bookings/${booking.id}/cancel`, {
+    cancelledBy: 'traveller',
+  });
+  const travellerPage = await openSecondPhone();
+  await signIn(travellerPage);
+  await openTracker(travellerPage);
+  await signIn(page, STAFF_EMAIL);
+  await findText(page, 'Refunds to approve').click();
+
+  await pressButton(page, 'Change amount');
+  await findLabel(page, 'Amount to refund').fill('4000');
+  await findLabel(page, 'Reason').fill('The houseboat kept a deposit');
+  await pressButton(page, 'Approve ₹4,000');
+
+  await expect(findText(page, 'No refunds need you')).toBeVisible();
+  await expect(findText(travellerPage, '₹4,000 refund')).toBeVisible();
+  await expect(
+    findText(travellerPage, 'From our team: The houseboat kept a deposit'),
+  ).toBeVisible();
+});
+
+test('undo returns a booking to its previous stage and lists the reason', async ({
+  page,
+  scenario,
+}) => {
+  await scenario.moveBooking(await scenario.createPaidBooking(), ['confirmed']);
+  await signIn(page, STAFF_EMAIL);
+  await openStaffBooking(page, 'Aarav Sharma + 1');
+
+  await pressButton(page, 'Undo');
+  await findLabel(page, 'Reason').fill('The hotel has not answered');
+  await pressButton(page, 'Undo stage change');
+
+  await expect(findButton(page, 'Confirm booking')).toBeVisible();
+  await expect(findText(page, 'Undone: Confirmed')).toBeVisible();
+  await expect(findText(page, 'The hotel has not answered')).toBeVisible();
+});
+
+test('a new booking appears live in the open queue', async ({
+  page,
+  scenario,
+}) => {
+  await signIn(page, STAFF_EMAIL);
+  await openTab(page, 'Bookings');
+  await expect(findText(page, 'No bookings yet')).toBeVisible();
+
+  await scenario.createPaidBooking();
+
+  await expect(findText(page, '₹5,200 of ₹25,998')).toBeVisible();
+  await expect(findText(page, 'To confirm 1')).toBeVisible();
+});
+
+test("the bookings export holds this month's booking", async ({
+  page,
+  scenario,
+}) => {
+  const booking = await scenario.createPaidBooking();
+  await signIn(page, STAFF_EMAIL);
+  await openTab(page, 'Bookings');
+  await pressButton(page, 'Export');
+  const downloadStarted = page.waitForEvent('download');
+
+  await pressButton(page, 'Export CSV');
+
+  const download = await downloadStarted;
+  expect(await readFile(await download.path(), 'utf8')).toContain(booking.code);
+});

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
+import { dropRequest } from '../support/fakeApi';
+import { buildManifest } from '../support/operationsBuilders';
+import { pressControl, renderApp } from '../support/renderApp';
+
+const READINESS_ROUTE = 'GET /staff/departures/departure-1/readiness';
+const STAGE_ROUTE = 'POST /staff/departures/departure-1/stage';
+
+function buildReadinessPage(overrides = {}) {
+  return buildPage([
+    {
+      bookingId: 'booking-1',
+      itemCount: 2,
+      missingItems: [],
+      voucherState: 'latest',
+      ...overrides,
+    },
+  ]);
+}
+
+function renderManifest(routes = {}) {
+  return renderApp({
+    user: buildStaffUser(),
+    route: { name: 'Manifest', params: { departureId: 'departure-1' } },
+    routes: {
+      'GET /staff/departures/departure-1/manifest': buildManifest({
+        bookings: [buildBooking({ travellerAges: [34, 31] })],
+        travellerCount: 2,
+        duePaise: 20_798_00,
+      }),
+      [READINESS_ROUTE]: buildReadinessPage(),
+      [STAGE_ROUTE]: {
+        changedCount: 1,
+        skipped: [
+          {
+            bookingId: 'booking-2',
+            code: 'PM-9T2W6B',
+            leadName: 'Sana Qureshi',
+            reason: 'The advance is not paid',
+          },
+        ],
+      },
+      ...routes,
+    },
+  });
+}
+
+test('shares the travellers, phones and amounts due as text', async () => {
+  const { services } = await renderManifest();
+
+  await pressControl('Share manifest');
+
+  expect(services.shareText.mock.lastCall[0].split('\n')).toEqual([
+    'Dal Lake Romance · 10–13 Apr 2027',
+    '2 travellers · ₹20,798 due',
+    '',
+    '1. Aarav Sharma (34), Meera Sharma (31)',
+    '+91 98765 43210',
+    'PM-7K4Q2X · Advance paid · ₹20,798 due',
+  ]);
+});
+
+test.each([
+  ['latest', 'Has the latest trip pass'],
+  ['outdated', 'Has an older trip pass'],
+  ['missing', 'No trip pass on their phone yet'],
+])('shows the voucher state %s as "%s"', async (voucherState, expectedText) => {
+  await renderManifest({
+    [READINESS_ROUTE]: buildReadinessPage({ voucherState }),
+  });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('names a missing checklist item', async () => {
+  await renderManifest({
+    [READINESS_ROUTE]: buildReadinessPage({
+      missingItems: ['Health certificate'],
+    }),
+  });
+
+  expect(screen.getByText('Missing: Health certificate')).toBeOnTheScreen();
+});
+
+test('keeps the travellers visible when the readiness request fails', async () => {
+  await renderManifest({ [READINESS_ROUTE]: dropRequest });
+
+  expect(screen.getByText("We couldn't check who is ready.")).toBeOnTheScreen();
+  expect(screen.getByText('Aarav Sharma + 1')).toBeOnTheScreen();
+});
+
+test('moves all bookings to the earliest stage that one is ready for', async () => {
+  const { api } = await renderManifest();
+  await pressControl('Change stage for all');
+
+  await pressControl('Move 1 booking');
+
+  expect(api.listRequests(STAGE_ROUTE)[0].body).toEqual({
+    status: 'confirmed',
+  });
+});
+
+test('lists a skipped booking with its reason', async () => {
+  await renderManifest();
+  await pressControl('Change stage for all');
+
+  await pressControl('Move 1 booking');
+
+  expect(await screen.findByText('Sana Qureshi · PM-9T2W6B')).toBeOnTheScreen();
+  expect(screen.getByText('The advance is not paid')).toBeOnTheScreen();
+});

@@ -1,0 +1,257 @@
+import { screen } from '@testing-library/react-native';
+import { formatCompactAmount } from '../../src/screens/staffToday/formatCompactAmount';
+import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
+import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
+import {
+  buildBookingCounts,
+  buildScheduledDeparture,
+  buildTodaySummary,
+} from '../support/operationsBuilders';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  setOnline,
+} from '../support/renderApp';
+
+const TODAY_ROUTE = 'GET /staff/today';
+const QUEUE_ROUTE = 'GET /staff/bookings';
+const COUNTS_ROUTE = 'GET /staff/booking-counts';
+const STAGE_ROUTE = 'POST /staff/bookings/booking-1/stage';
+
+const overdueRoutes = {
+  [QUEUE_ROUTE]: buildPage([
+    buildBooking({ balanceDueDate: '2027-02-27', overdueDays: 2 }),
+  ]),
+};
+
+function renderTab(name: string, routes = {}) {
+  return renderApp({
+    user: buildStaffUser(),
+    tab: { name },
+    routes: {
+      [TODAY_ROUTE]: buildTodaySummary(),
+      [COUNTS_ROUTE]: buildBookingCounts(),
+      [QUEUE_ROUTE]: buildPage([buildBooking()]),
+      [STAGE_ROUTE]: buildBooking({ status: 'confirmed' }),
+      ...routes,
+    },
+  });
+}
+
+describe('Today', () => {
+  test('shows a skeleton while loading', async () => {
+    await renderTab('Today', { [TODAY_ROUTE]: stallRequest });
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  test('loads the summary on a retry', async () => {
+    const { api } = await renderTab('Today', { [TODAY_ROUTE]: dropRequest });
+    api.setRoutes({ [TODAY_ROUTE]: buildTodaySummary() });
+
+    await pressControl('Try again');
+
+    expect(
+      screen.getByLabelText('Collected, last 7 days: ₹31,198'),
+    ).toBeOnTheScreen();
+  });
+
+  test("labels a bar with its day's exact amount", async () => {
+    await renderTab('Today');
+
+    expect(screen.getByLabelText('Sunday: ₹25,998')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [850_00, '850'],
+    [5_200_00, '5.2k'],
+    [99_999_00, '99k'],
+    [1_25_000_00, '1.2L'],
+    [2_00_00_000_00, '2Cr'],
+  ])('abbreviates %i paise as %s', (amountPaise, expectedLabel) => {
+    expect(formatCompactAmount(amountPaise)).toBe(expectedLabel);
+  });
+
+  test.each([
+    [/Overdue balances/, 'overdue'],
+    [/Ready to confirm/, 'to_confirm'],
+    [/Still due/, 'balance_due'],
+  ])(
+    'opens the queue from %s with the filter %s',
+    async (rowName, expectedFilter) => {
+      const { api } = await renderTab('Today');
+
+      await pressControl(rowName);
+
+      expect(api.listRequests(QUEUE_ROUTE)[0].query).toEqual({
+        filter: expectedFilter,
+      });
+    },
+  );
+
+  test('clears an earlier search when it opens the queue', async () => {
+    await renderTab('Bookings');
+    await enterText('Name, phone or code', 'rohan');
+    await pressControl('Today', 'tab');
+
+    await pressControl(/Overdue balances/);
+
+    expect(screen.getByLabelText('Name, phone or code')).toHaveDisplayValue('');
+  });
+
+  test('refetches the summary after midnight in India', async () => {
+    const { api } = await renderTab('Today');
+    api.setRoutes({ [TODAY_ROUTE]: buildTodaySummary({ date: '2027-03-02' }) });
+
+    jest.setSystemTime(new Date('2027-03-01T18:30:00Z'));
+    await advanceTime(1_000);
+
+    expect(await screen.findByLabelText('Monday: ₹5,200')).toBeOnTheScreen();
+  });
+
+  test('shows the setup steps before the first booking', async () => {
+    await renderTab('Today', {
+      [COUNTS_ROUTE]: buildBookingCounts({ count: 0 }),
+    });
+
+    expect(
+      screen.getByRole('button', { name: /Add a package/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows the unanswered chat count on the Inbox tab', async () => {
+    await renderTab('Today', {
+      'GET /staff/chats': buildPage([], { unansweredCount: 3 }),
+    });
+
+    expect(screen.getByRole('tab', { name: 'Inbox, 3 new' })).toBeOnTheScreen();
+  });
+
+  test('lists a running departure in the schedule by its last day', async () => {
+    await renderTab('Today', {
+      'GET /staff/schedule': buildPage([
+        buildScheduledDeparture({
+          startDate: '2027-02-28',
+          endDate: '2027-03-03',
+          seatsBooked: 4,
+        }),
+      ]),
+    });
+
+    await pressControl('See all: Leaving soon');
+
+    expect(
+      await screen.findByText('Away until 3 Mar · 4 of 10 seats'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the booking queue', () => {
+  test('marks a capped count', async () => {
+    await renderTab('Bookings', {
+      [COUNTS_ROUTE]: buildBookingCounts({ count: 1000, isCapped: true }),
+    });
+
+    expect(screen.getByRole('radio', { name: 'All 1000+' })).toBeChecked();
+  });
+
+  test('searches for the trimmed text', async () => {
+    const { api } = await renderTab('Bookings');
+
+    await enterText('Name, phone or code', ' 43210 ');
+    await advanceTime(300);
+    await advanceTime(0);
+
+    expect(api.listRequests(QUEUE_ROUTE)[1].query).toEqual({
+      search: '43210',
+      filter: 'all',
+    });
+  });
+
+  test('sends the displayed stage with a stage change', async () => {
+    const { api } = await renderTab('Bookings');
+
+    await pressControl('Confirm booking');
+
+    expect(api.listRequests(STAGE_ROUTE)[0].body).toEqual({
+      status: 'confirmed',
+      expectedStatus: 'advance_paid',
+    });
+  });
+
+  test('shows why a stage change was refused', async () => {
+    await renderTab('Bookings', {
+      [STAGE_ROUTE]: refuseRequest(409, {
+        code: 'stale_stage',
+        message: 'This booking has changed.',
+      }),
+    });
+
+    await pressControl('Confirm booking');
+
+    expect(screen.getByText('This booking has changed.')).toBeOnTheScreen();
+  });
+
+  test('offers to record a payment on an overdue booking', async () => {
+    await renderTab('Bookings', overdueRoutes);
+
+    expect(
+      screen.getByRole('button', { name: 'Record payment' }),
+    ).toBeEnabled();
+  });
+
+  test('offers to confirm an overdue booking under "To confirm"', async () => {
+    await renderTab('Bookings', overdueRoutes);
+
+    await pressControl('To confirm', 'radio');
+
+    expect(
+      await screen.findByRole('button', { name: 'Confirm booking' }),
+    ).toBeEnabled();
+  });
+
+  test('offers WhatsApp for a customer without an account', async () => {
+    await renderTab('Bookings', {
+      [QUEUE_ROUTE]: buildPage([buildBooking({ userId: null })]),
+    });
+
+    expect(screen.getByLabelText('WhatsApp Aarav Sharma')).toBeOnTheScreen();
+  });
+
+  test('disables stage changes while offline', async () => {
+    await renderTab('Bookings');
+
+    await setOnline(false);
+
+    expect(
+      screen.getByRole('button', { name: 'Confirm booking' }),
+    ).toBeDisabled();
+  });
+});
+
+describe('the export', () => {
+  test("shares last month's payments", async () => {
+    const { services } = await renderTab('Bookings');
+    await pressControl('Export');
+    await pressControl(/Payments/, 'radio');
+    await pressControl('Last month', 'radio');
+
+    await pressControl('Export CSV');
+
+    expect(services.shareFile.mock.lastCall[0].url).toBe(
+      'https://pamposh.test/staff/exports/payments?startDate=2027-02-01&endDate=2027-02-28',
+    );
+  });
+
+  test('refuses a reversed date range', async () => {
+    await renderTab('Bookings');
+    await pressControl('Export');
+    await pressControl(/^Last day/);
+
+    await enterText('Last day picker', '2027-02-01');
+
+    expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
+  });
+});

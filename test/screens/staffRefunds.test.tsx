@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import { buildPage, buildStaffUser } from '../support/builders';
+import { buildRefundQueueItem } from '../support/operationsBuilders';
+import { enterText, pressControl, renderApp } from '../support/renderApp';
+
+const APPROVAL_ROUTE = 'POST /staff/refunds/refund-1/approve';
+const RETRY_ROUTE = 'POST /staff/refunds/refund-1/retry';
+const MANUAL_RETURN_ROUTE = 'POST /staff/refunds/refund-1/manual-return';
+
+function renderRefund(refundOverrides = {}) {
+  return renderApp({
+    user: buildStaffUser(),
+    route: { name: 'Refunds' },
+    routes: {
+      'GET /staff/refunds': buildPage([buildRefundQueueItem(refundOverrides)]),
+      [APPROVAL_ROUTE]: null,
+      [RETRY_ROUTE]: null,
+      [MANUAL_RETURN_ROUTE]: null,
+    },
+  });
+}
+
+function renderApprovedRefund(destination: string, status: string) {
+  return renderRefund({
+    status,
+    allocations: [{ destination, status, amountPaise: 5_200_00 }],
+  });
+}
+
+test("approves the policy's amount after a confirmation", async () => {
+  const { api } = await renderRefund();
+  await pressControl('Approve');
+
+  await pressControl('Approve ₹5,200');
+
+  expect(api.listRequests(APPROVAL_ROUTE)[0].body).toEqual({});
+});
+
+test('requires a reason for a changed amount', async () => {
+  await renderRefund();
+  await pressControl('Change amount');
+  await enterText('Amount to refund', '4,000');
+
+  await pressControl('Approve ₹4,000');
+
+  expect(
+    screen.getByText('Say why the amount differs from the policy.'),
+  ).toBeOnTheScreen();
+});
+
+test('retries a failed refund', async () => {
+  const { api } = await renderApprovedRefund('gateway', 'failed');
+
+  await pressControl('Retry');
+
+  expect(api.listRequests(RETRY_ROUTE)).toHaveLength(1);
+});
+
+test.each([
+  ['manual', 'processing'],
+  ['gateway', 'failed'],
+])(
+  'records the return by hand of a %s allocation that is %s',
+  async (destination, status) => {
+    const { api } = await renderApprovedRefund(destination, status);
+    await pressControl('Returned by hand');
+
+    await pressControl('Yes, it is returned');
+
+    expect(api.listRequests(MANUAL_RETURN_ROUTE)).toHaveLength(1);
+  },
+);
+
+test('offers no return by hand while the gateway is processing', async () => {
+  await renderApprovedRefund('gateway', 'processing');
+
+  expect(
+    screen.getByLabelText('To the account that paid: ₹5,200'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Returned by hand')).not.toBeOnTheScreen();
+});
