@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../controls/Chip';
-import { Row } from '../layout/Flex';
 
 export interface ChipOption<Value> {
   value: Value;
@@ -21,7 +20,7 @@ export function ChipOptions<Value>({
   onChange,
 }: ChipOptionsProps<Value>): ReactNode {
   return (
-    <Row wrap role="radiogroup" gap={0} style={styles.chips}>
+    <View role="radiogroup" style={styles.chips}>
       {options.map(({ value, label }) => (
         <Chip
           key={label}
@@ -30,10 +29,15 @@ export function ChipOptions<Value>({
           onPress={() => onChange(value)}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: 8, marginVertical: -4 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    marginVertical: -4,
+  },
 });
