@@ -49,9 +49,7 @@ test('links to the booking that blocks it', async () => {
 
   await pressControl(/₹20,798 due/);
 
-  expect(
-    screen.getByRole('button', { name: 'Pay balance' }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pay balance' })).toBeOnTheScreen();
 });
 
 test('offers to cancel a paid trip', async () => {
