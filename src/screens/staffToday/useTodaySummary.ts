@@ -10,7 +10,7 @@ export function useTodaySummary(): Query<TodaySummary> {
   const fetchSummary = api.usePrefetch('getTodaySummary', { force: true });
   const isStale = query.data !== undefined && query.data.date < today;
   useEffect(() => {
-    if (isStale) fetchSummary();
+    if (isStale) void fetchSummary();
   }, [isStale, fetchSummary]);
   return query;
 }
