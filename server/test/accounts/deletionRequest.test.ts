@@ -2,10 +2,16 @@ import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
 import {
   buildBookingRequest,
+  fetchBooking,
+  settleTestPayment,
   setUpDeparture,
   setUpPaidBooking,
 } from '../support/builders.ts';
-import { requestCancellation } from '../support/money.ts';
+import {
+  HOLD_SECONDS,
+  requestCancellation,
+  setUpAttempt,
+} from '../support/money.ts';
 import { raceOnRow } from '../support/races.ts';
 import { createFullyPaidBooking } from '../support/reviews.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -110,4 +116,17 @@ test('a booking that wins a race with the request blocks it', async () => {
   );
 
   expect(responses.map(({ status }) => status)).toEqual([201, 409]);
+});
+
+test('a late advance after the request is refunded', async () => {
+  const { server, traveller, booking, payment } = await setUpAttempt();
+  await server.advanceClock(HOLD_SECONDS);
+  await readBody(traveller.delete('/me'));
+
+  await settleTestPayment(traveller, payment);
+
+  expect(await fetchBooking(traveller, booking)).toMatchObject({
+    status: 'expired',
+    refunds: [{ reason: 'late_payment', amountPaise: 5_200_00 }],
+  });
 });

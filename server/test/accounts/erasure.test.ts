@@ -4,10 +4,19 @@ import { eraseAccounts } from '../../src/modules/accounts/eraseAccounts.ts';
 import { readBody } from '../support/apiClient.ts';
 import {
   fetchBooking,
+  payTestBooking,
+  settleTestPayment,
   setUpDeparture,
   setUpPaidBooking,
 } from '../support/builders.ts';
-import { requestCancellation } from '../support/money.ts';
+import {
+  adjustWallet,
+  fetchLedger,
+  HOLD_SECONDS,
+  requestCancellation,
+  setUpAttempt,
+  setUpReferredHold,
+} from '../support/money.ts';
 import { raceOnRow } from '../support/races.ts';
 import {
   addReview,
@@ -185,6 +194,49 @@ test('a refund can still be approved and sent after erasure', async () => {
   expect((await fetchBooking(staff, booking)).refunds).toMatchObject([
     { status: 'succeeded', amountPaise: 5_200_00 },
   ]);
+});
+
+test('spent cashback comes off a refund that is approved after erasure', async () => {
+  const { server, traveller, booking } = await setUpPaidBooking();
+  const staff = await server.signInStaff();
+  await adjustWallet(server, traveller, -104_00);
+  const refund = await requestCancellation(traveller, booking);
+  await eraseTraveller(server, traveller);
+
+  await readBody(staff.post(`/staff/refunds/${refund.id}/approve`));
+
+  expect((await fetchBooking(staff, booking)).refunds).toMatchObject([
+    { amountPaise: 5_096_00, rewardDeductionPaise: 104_00 },
+  ]);
+});
+
+test("a full refund that is approved after erasure reverses the referrer's reward", async () => {
+  const { server, referrer, traveller, booking } = await setUpReferredHold();
+  const staff = await server.signInStaff();
+  await payTestBooking(traveller, booking);
+  const refund = await requestCancellation(traveller, booking);
+  await eraseTraveller(server, traveller);
+
+  await staff.post(`/staff/refunds/${refund.id}/approve`);
+
+  expect(await fetchLedger(referrer)).toEqual([
+    ['referral', 500_00],
+    ['referral_reversal', -500_00],
+  ]);
+});
+
+test('an advance that arrives after erasure is refunded', async () => {
+  const { server, traveller, booking, payment } = await setUpAttempt();
+  const staff = await server.signInStaff();
+  await server.advanceClock(HOLD_SECONDS);
+  await eraseTraveller(server, traveller);
+
+  await settleTestPayment(staff, payment);
+
+  expect(await fetchBooking(staff, booking)).toMatchObject({
+    status: 'expired',
+    refunds: [{ reason: 'late_payment', amountPaise: 5_200_00 }],
+  });
 });
 
 test.each(['/staff/bookings/:id/activity', '/bookings/:id/receipt'])(

@@ -28,7 +28,7 @@ export async function planRewardReversals(
   booking: BookingRow,
   refund: Pick<RefundRow, 'reason' | 'amountPaise'>,
 ): Promise<ReversalPlan> {
-  if (!booking.userId || refund.amountPaise === 0) {
+  if (refund.amountPaise === 0) {
     return { reversals: [], rewardReversalPaise: 0, rewardDeductionPaise: 0 };
   }
   const payments = await listRefundablePayments(database, booking.id);

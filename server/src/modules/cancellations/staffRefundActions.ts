@@ -73,8 +73,12 @@ export function approveRefund(
       ...refund,
       amountPaise: grossPaise,
     });
+    // An erased user has no wallet, so the deduction of the cancellation stands.
+    const spentRewardPaise = booking.userId
+      ? plan.rewardDeductionPaise
+      : refund.rewardDeductionPaise;
     // An amount that staff chose is final.
-    const rewardDeductionPaise = change ? 0 : plan.rewardDeductionPaise;
+    const rewardDeductionPaise = change ? 0 : spentRewardPaise;
     const approvedRefund = {
       ...refund,
       amountPaise: grossPaise - rewardDeductionPaise,

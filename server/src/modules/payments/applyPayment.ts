@@ -8,6 +8,7 @@ import { awardReferral } from '../rewards/awardReferral.ts';
 import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import { calculateCashbackPaise } from '../rewards/rewardRules.ts';
 import { applyWalletEntry, debitAvailableBalance } from '../rewards/wallet.ts';
+import { getUser } from '../users/queries.ts';
 import { calculateUnpaidPaise } from './amountDue.ts';
 import { failOpenAttempts } from './attempts.ts';
 import {
@@ -22,7 +23,8 @@ import { hasIncompleteAdvanceRefund } from './refunds/queries.ts';
 
 /**
  * Records received money: the booking takes what is unpaid, and the rest is
- * refunded. The caller has locked the booking, and `payment` is not yet settled.
+ * refunded. `payment` is not yet settled. The caller has locked the booking, and
+ * the departure of an expired one.
  */
 export async function applyPayment(
   transaction: Transaction,
@@ -30,10 +32,10 @@ export async function applyPayment(
   payment: PaymentRow,
   now: Date,
 ): Promise<void> {
+  await listWalletOwnersForUpdate(transaction, lockedBooking.userId);
   const booking = (await canReinstateHold(transaction, lockedBooking, payment))
     ? await reinstateHold(transaction, lockedBooking, now)
     : lockedBooking;
-  await listWalletOwnersForUpdate(transaction, booking.userId);
 
   const unpaidPaise = await getUnpaidPaise(transaction, booking, payment);
   if (unpaidPaise > 0)
@@ -82,8 +84,19 @@ async function canReinstateHold(
     booking.status === 'expired' &&
     !payment.splitShareId &&
     payment.amountPaise >= booking.advancePaise &&
-    !(await hasIncompleteAdvanceRefund(transaction, booking.id))
+    !(await hasIncompleteAdvanceRefund(transaction, booking.id)) &&
+    !(await hasOwnerRequestedDeletion(transaction, booking))
   );
+}
+
+/** Reads `createdBy`, because erasure clears `userId`. */
+async function hasOwnerRequestedDeletion(
+  transaction: Transaction,
+  { source, createdBy }: BookingRow,
+): Promise<boolean> {
+  if (source === 'staff') return false;
+  const owner = await getUser(transaction, createdBy);
+  return owner.deletedRequestedAt !== null;
 }
 
 async function getUnpaidPaise(
