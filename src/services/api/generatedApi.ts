@@ -9,12 +9,12 @@ export const addTagTypes = [
   "Checklists",
   "Vouchers",
   "Rewards",
+  "Advisories",
   "Weather",
   "Reels",
   "Wishlist",
   "Chat",
   "Reviews",
-  "Advisories",
   "Waitlist",
 ] as const;
 const injectedRtkApi = api
@@ -537,7 +537,7 @@ const injectedRtkApi = api
             cancelledBy: queryArg.cancelledBy,
           },
         }),
-        providesTags: ["Bookings"],
+        providesTags: ["Bookings", "Advisories", "Rewards"],
       }),
       cancelBooking: build.mutation<
         CancelBookingApiResponse,
@@ -1097,13 +1097,25 @@ const injectedRtkApi = api
       }),
       listVouchers: build.query<ListVouchersApiResponse, ListVouchersApiArg>({
         query: () => ({ url: `/vouchers` }),
-        providesTags: ["Vouchers", "Bookings", "Advisories", "Operator"],
+        providesTags: [
+          "Vouchers",
+          "Bookings",
+          "Packages",
+          "Advisories",
+          "Operator",
+        ],
       }),
       getVoucher: build.query<GetVoucherApiResponse, GetVoucherApiArg>({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/voucher`,
         }),
-        providesTags: ["Vouchers", "Bookings", "Advisories", "Operator"],
+        providesTags: [
+          "Vouchers",
+          "Bookings",
+          "Packages",
+          "Advisories",
+          "Operator",
+        ],
       }),
       acknowledgeVoucher: build.mutation<
         AcknowledgeVoucherApiResponse,
@@ -1275,13 +1287,13 @@ const injectedRtkApi = api
         ListChecklistsApiArg
       >({
         query: () => ({ url: `/checklists` }),
-        providesTags: ["Checklists", "Bookings"],
+        providesTags: ["Checklists", "Bookings", "Packages"],
       }),
       getChecklist: build.query<GetChecklistApiResponse, GetChecklistApiArg>({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/checklist`,
         }),
-        providesTags: ["Checklists"],
+        providesTags: ["Checklists", "Bookings", "Packages"],
       }),
       updateChecklistItem: build.mutation<
         UpdateChecklistItemApiResponse,
@@ -1301,7 +1313,13 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/readiness`,
         }),
-        providesTags: ["Checklists", "Vouchers", "Bookings", "Advisories"],
+        providesTags: [
+          "Checklists",
+          "Vouchers",
+          "Bookings",
+          "Packages",
+          "Advisories",
+        ],
       }),
       listWaitlistEntries: build.query<
         ListWaitlistEntriesApiResponse,

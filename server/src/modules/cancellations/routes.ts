@@ -32,7 +32,7 @@ export const cancellationRoutes: Route[] = [
     method: 'get',
     path: '/bookings/:id/cancellation-quote',
     access: 'user',
-    tags: ['Bookings'],
+    tags: ['Bookings', 'Advisories', 'Rewards'],
     params: idParamsSchema,
     query: z.object({ cancelledBy: cancellingPartySchema.optional() }),
     response: cancellationQuoteSchema,

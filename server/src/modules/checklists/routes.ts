@@ -17,7 +17,7 @@ export const checklistRoutes: Route[] = [
     method: 'get',
     path: '/checklists',
     access: 'user',
-    tags: ['Checklists', 'Bookings'],
+    tags: ['Checklists', 'Bookings', 'Packages'],
     response: createPageSchema(checklistSchema),
     handle: async (context, { session }) =>
       toSinglePage(await listChecklists(context, session.userId)),
@@ -28,7 +28,7 @@ export const checklistRoutes: Route[] = [
     method: 'get',
     path: '/bookings/:id/checklist',
     access: 'user',
-    tags: ['Checklists'],
+    tags: ['Checklists', 'Bookings', 'Packages'],
     params: idParamsSchema,
     response: checklistSchema,
     handle: (context, { session, params }) =>
@@ -54,7 +54,7 @@ export const checklistRoutes: Route[] = [
     method: 'get',
     path: '/staff/departures/:id/readiness',
     access: 'staff',
-    tags: ['Checklists', 'Vouchers', 'Bookings', 'Advisories'],
+    tags: ['Checklists', 'Vouchers', 'Bookings', 'Packages', 'Advisories'],
     params: idParamsSchema,
     response: createPageSchema(bookingReadinessSchema),
     handle: async (context, { params }) =>

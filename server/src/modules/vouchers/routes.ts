@@ -13,7 +13,7 @@ export const voucherRoutes: Route[] = [
     method: 'get',
     path: '/vouchers',
     access: 'user',
-    tags: ['Vouchers', 'Bookings', 'Advisories', 'Operator'],
+    tags: ['Vouchers', 'Bookings', 'Packages', 'Advisories', 'Operator'],
     response: createPageSchema(voucherSchema),
     handle: async (context, { session }) =>
       toSinglePage(await listVouchers(context, session)),
@@ -24,7 +24,7 @@ export const voucherRoutes: Route[] = [
     method: 'get',
     path: '/bookings/:id/voucher',
     access: 'user',
-    tags: ['Vouchers', 'Bookings', 'Advisories', 'Operator'],
+    tags: ['Vouchers', 'Bookings', 'Packages', 'Advisories', 'Operator'],
     params: idParamsSchema,
     response: voucherSchema,
     handle: (context, { session, params }) =>
