@@ -1,4 +1,5 @@
 import { promisify } from 'node:util';
+import { memoize } from 'es-toolkit';
 import express, { type RequestHandler } from 'express';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
@@ -14,6 +15,7 @@ export const idempotencyHeaderSchema = z.object({
 
 const emptySchema = z.object({});
 const jsonParser = express.json({ limit: '100kb' });
+const compileSchema = memoize((schema: z.ZodType) => z.compile(schema));
 
 export function createRouteHandler(
   context: Context,
@@ -50,7 +52,8 @@ export function createRouteHandler(
     if (route.response === fileDownloadSchema) {
       await sendFileDownload(response, fileDownloadSchema.parse(result));
     } else if (route.response) {
-      response.status(route.status ?? 200).json(route.response.parse(result));
+      const body = compileSchema(route.response).parse(result);
+      response.status(route.status ?? 200).json(body);
     } else {
       response.status(204).end();
     }

@@ -20,7 +20,7 @@ import type { ItineraryDayInput, PackageInput } from './staffSchemas.ts';
 
 export interface PackageSummaryRow extends Omit<
   PackageSummary,
-  'deal' | 'cover'
+  'deal' | 'cover' | 'shareUrl'
 > {
   coverImageId: string | null;
   discountPct: number | null;

@@ -18,9 +18,10 @@ export function buildPackageSummary(
   row: PackageSummaryRow,
 ): PackageSummary {
   return {
-    ...row,
     deal: buildActiveDeal(row),
     cover: buildOptionalPicture(config, row.coverImageId),
     shareUrl: `${config.publicBaseUrl}/trips/${row.id}`,
+    // Last, because V8 is several times slower to add properties after a spread.
+    ...row,
   };
 }

@@ -15,8 +15,8 @@ export async function searchPackages(
   const page = toPage(rows, ({ sortKey, id }) => ({ sortKey, id }));
   return {
     items: page.items.map((row) => ({
-      ...buildPackageSummary(config, row),
       budget: calculateBudgetFit(row.pricePerPersonPaise, search),
+      ...buildPackageSummary(config, row),
     })),
     nextCursor: page.nextCursor,
     totalCount: rows[0]?.totalCount ?? 0,
