@@ -1,10 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
+import { Image } from 'expo-image';
 import { NativePinMap } from '../../src/services/device/map/NativePinMap';
 import { buildPage } from '../support/builders';
 import {
   buildCatalogueRoutes,
   buildDestination,
+  buildPicture,
   buildReel,
   EMPTY_CATALOGUE_ROUTES,
 } from '../support/catalogueBuilders';
@@ -12,9 +14,18 @@ import { dropRequest, stallRequest } from '../support/fakeApi';
 import { listMountedPlayers } from '../support/fakeVideo';
 import { pressControl, renderApp } from '../support/renderApp';
 
+const mockRedrawMarker = jest.fn();
+
 jest.mock('react-native-maps', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
-  return { __esModule: true, default: View, Marker: View };
+  function Marker({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({
+      redraw: () => mockRedrawMarker(props.accessibilityLabel),
+    }));
+    return <View {...props} />;
+  }
+  return { __esModule: true, default: View, Marker };
 });
 
 function renderScreen(name: string, { routes = {}, params, services } = {}) {
@@ -61,6 +72,35 @@ describe('Map', () => {
     expect(await screen.findByText('Dal Lake Romance')).toBeOnTheScreen();
     expect(screen.getByText('Gondola ride')).toBeOnTheScreen();
     expect(screen.getByLabelText('Gulmarg: −2°, snow')).toBeOnTheScreen();
+  });
+
+  test('redraws a marker when its pin is selected', async () => {
+    await renderScreen('Map', { services });
+    mockRedrawMarker.mockClear();
+
+    await act(async () =>
+      fireEvent.press(screen.getByLabelText('Gulmarg pin')),
+    );
+
+    expect(mockRedrawMarker.mock.calls).toEqual([['Gulmarg pin']]);
+  });
+
+  test('redraws a marker when its picture has loaded', async () => {
+    const destinations = buildPage([
+      buildDestination({ picture: buildPicture('gulmarg') }),
+    ]);
+    await renderScreen('Map', {
+      services,
+      routes: { 'GET /destinations': destinations },
+    });
+    const picture = within(
+      screen.getByLabelText('Gulmarg pin'),
+    ).UNSAFE_getByType(Image);
+    mockRedrawMarker.mockClear();
+
+    fireEvent(picture, 'display');
+
+    expect(mockRedrawMarker.mock.calls).toEqual([['Gulmarg pin']]);
   });
 
   test('draws Dal Lake above its coordinates and Srinagar below', async () => {

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { Image } from 'expo-image';
+import { use, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconCircle } from '../../components/content/IconCircle';
-import { Photo } from '../../components/content/Photo';
 import { Text } from '../../components/content/Text';
 import type { Destination } from '../../services/api/generatedApi';
-import { PIN_SIZE } from '../../services/device/map/pinMap';
+import { PIN_SIZE, RedrawPinContext } from '../../services/device/map/pinMap';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
@@ -19,12 +19,19 @@ export function DestinationPin({
   selected: boolean;
 }): ReactNode {
   const styles = useStyles();
+  const redrawPin = use(RedrawPinContext);
+  useEffect(() => redrawPin(), [redrawPin, selected]);
+
   return (
     // Android sizes the marker's bitmap from this view, so it must not be flattened.
     <View collapsable={false} style={styles.pin}>
       <View style={[styles.ring, selected && styles.selected]}>
         {picture ? (
-          <Photo source={picture.thumbUrl} style={styles.picture} />
+          <Image
+            source={picture.thumbUrl}
+            onDisplay={redrawPin}
+            style={styles.picture}
+          />
         ) : (
           <IconCircle icon="location" size={PICTURE_SIZE - 2 * RING_WIDTH} />
         )}
@@ -58,7 +65,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.pictureControl,
   },
-  picture: { flex: 1, borderRadius: radii.pill },
+  picture: {
+    flex: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
   label: {
     marginTop: -4,
     paddingHorizontal: 6,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import type { Region } from 'react-native-maps';
 
 /** The size of every pin's `content`. */
@@ -19,6 +19,12 @@ export interface MapPin extends Coordinates {
   anchorY: 0 | 0.5 | 1;
   content: ReactNode;
 }
+
+/**
+ * Android shows a pin as a bitmap that it updates only after a layout, so a pin's
+ * `content` calls this function when its colours or its picture change.
+ */
+export const RedrawPinContext = createContext((): void => {});
 
 export interface PinMapProps {
   pins: MapPin[];
