@@ -17,7 +17,10 @@ const STATUS_TONES: Partial<Record<BookingStatus, Tone>> = {
 };
 
 interface BookingStatusBadgeProps {
-  booking: Pick<Booking, 'status' | 'duePaise' | 'balanceDueDate'>;
+  booking: Pick<
+    Booking,
+    'status' | 'duePaise' | 'balanceDueDate' | 'overdueDays'
+  >;
 }
 
 /** The stage, or from the due date on, how late the balance is. */
@@ -25,7 +28,11 @@ export function BookingStatusBadge({
   booking,
 }: BookingStatusBadgeProps): ReactNode {
   const today = useToday();
-  if (hasOpenBalance(booking) && booking.balanceDueDate <= today) {
+  // A saved booking can predate its due date, and then has no `overdueDays` yet.
+  const isOverdue =
+    booking.overdueDays !== null ||
+    (hasOpenBalance(booking) && booking.balanceDueDate <= today);
+  if (isOverdue) {
     return (
       <Badge
         tone="error"
