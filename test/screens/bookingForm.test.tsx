@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  buildBooking,
   buildDeparture,
   buildHold,
   buildMethodOffers,
@@ -9,6 +10,7 @@ import {
 } from '../support/builders';
 import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
 import {
+  advanceTime,
   enterText,
   pressControl,
   renderApp,
@@ -50,6 +52,38 @@ test('says how many seats are left when the party does not fit', async () => {
   });
 
   expect(screen.getByText('Only 1 seats left')).toBeOnTheScreen();
+});
+
+test('shows the selected dates above the list of departures', async () => {
+  await renderBookingForm();
+
+  expect(screen.getByText('10–13 Apr 2027')).toBeOnTheScreen();
+});
+
+test('fills in the phone number of the latest booking', async () => {
+  await renderBookingForm({ 'GET /bookings': buildPage([buildBooking()]) });
+
+  await pressControl('Continue');
+
+  expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue(
+    '+91 98765 43210',
+  );
+});
+
+test('keeps typed details when the latest booking loads afterwards', async () => {
+  const { api, socket } = await renderBookingForm();
+  await fillTravellers('91234 56789');
+  api.setRoutes({ 'GET /bookings': buildPage([buildBooking()]) });
+
+  await socket.openConnection();
+  await advanceTime(0);
+
+  expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue(
+    '91234 56789',
+  );
+  expect(screen.getByLabelText('Traveller 2')).toHaveDisplayValue(
+    'Meera Sharma',
+  );
 });
 
 test('reports an invalid phone number at its field and keeps the text', async () => {

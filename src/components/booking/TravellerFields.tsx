@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, type FieldPath } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type {
-  BookingRequest,
-  TravelPackage,
-} from '../../services/api/generatedApi';
+import type { BookingRequest } from '../../services/api/generatedApi';
 import { Notice } from '../feedback/Notice';
 import { mobilePhoneField, nameField } from '../forms/fieldPresets';
 import { FormTextField } from '../forms/FormTextField';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
+import { describeAgeLimits, validateAge, type AgeLimits } from './ageLimits';
 
 export const MAX_TRAVELLERS = 10;
 
@@ -18,8 +16,6 @@ export interface TravellerValues {
   travellerAges: string[];
   leadPhone: string;
 }
-
-type AgeLimits = Pick<TravelPackage, 'minAge' | 'maxAge'>;
 
 /** A value for every possible traveller, so that a smaller party loses no typed text. */
 export function buildTravellerValues(
@@ -31,15 +27,6 @@ export function buildTravellerValues(
     travellerAges: Array<string>(MAX_TRAVELLERS).fill(''),
     leadPhone,
   };
-}
-
-/** Undefined for a package without age limits. */
-export function describeAgeLimits({
-  minAge,
-  maxAge,
-}: AgeLimits): string | undefined {
-  if (minAge === null) return maxAge === null ? undefined : `up to ${maxAge}`;
-  return maxAge === null ? `${minAge} and over` : `${minAge} to ${maxAge}`;
 }
 
 export function toTravellerRequest(
@@ -55,14 +42,6 @@ export function toTravellerRequest(
       : undefined,
     leadPhone: values.leadPhone,
   };
-}
-
-function validateAge(text: string, limits: AgeLimits): true | string {
-  if (!/^\d{1,3}$/.test(text.trim())) return 'Enter an age.';
-  const age = Number(text);
-  const isAllowed =
-    age >= (limits.minAge ?? 0) && age <= (limits.maxAge ?? Infinity);
-  return isAllowed || `Only ages ${describeAgeLimits(limits)}.`;
 }
 
 interface TravellerFieldsProps {
@@ -86,7 +65,7 @@ export function TravellerFields({
         />
       )}
       <Card>
-        <TravellerRow index={0} ageLimits={ageLimits} />
+        <TravellerRow index={0} travellers={travellers} ageLimits={ageLimits} />
         <FormTextField
           {...mobilePhoneField}
           control={control}
@@ -99,7 +78,12 @@ export function TravellerFields({
       {travellers > 1 && (
         <Card>
           {Array.from({ length: travellers - 1 }, (_, index) => (
-            <TravellerRow key={index} index={index + 1} ageLimits={ageLimits} />
+            <TravellerRow
+              key={index}
+              index={index + 1}
+              travellers={travellers}
+              ageLimits={ageLimits}
+            />
           ))}
         </Card>
       )}
@@ -107,14 +91,23 @@ export function TravellerFields({
   );
 }
 
+/** The field that follows the name at `index`; undefined after the last one. */
+function getNextFieldName(
+  index: number,
+  { travellers, ageLimits }: TravellerFieldsProps,
+): FieldPath<TravellerValues> | undefined {
+  if (describeAgeLimits(ageLimits)) return `travellerAges.${index}`;
+  if (index === 0) return 'leadPhone';
+  return index + 1 < travellers ? `travellerNames.${index + 1}` : undefined;
+}
+
 function TravellerRow({
   index,
+  travellers,
   ageLimits,
-}: {
-  index: number;
-  ageLimits: AgeLimits;
-}): ReactNode {
-  const { control } = useFormContext<TravellerValues>();
+}: TravellerFieldsProps & { index: number }): ReactNode {
+  const { control, setFocus } = useFormContext<TravellerValues>();
+  const nextFieldName = getNextFieldName(index, { travellers, ageLimits });
   const label = index === 0 ? 'Lead traveller' : `Traveller ${index + 1}`;
   return (
     <Row gap={12} align="flex-start">
@@ -126,6 +119,9 @@ function TravellerRow({
           label={label}
           placeholder="Name as on ID"
           autoComplete={index === 0 ? 'name' : 'off'}
+          enterKeyHint={nextFieldName ? 'next' : 'done'}
+          submitBehavior={nextFieldName ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={nextFieldName && (() => setFocus(nextFieldName))}
         />
       </Column>
       {describeAgeLimits(ageLimits) && (

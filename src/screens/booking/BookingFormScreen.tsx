@@ -67,11 +67,14 @@ function BookingForm({
       departures.find(({ seatsLeft }) => seatsLeft > 0)?.id ??
       departures[0]?.id,
   );
+  const latestBooking = useQuery(api.endpoints.listBookings, {}).data?.items[0];
   const form = useForm({
-    defaultValues: buildTravellerValues(
+    // Right after a sign-in, `latestBooking` arrives later than the first render.
+    values: buildTravellerValues(
       user?.name,
-      formatPhone(user?.phone ?? ''),
+      formatPhone(user?.phone ?? latestBooking?.leadPhone ?? ''),
     ),
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { discardSheet } = useLeaveGuard({
     hasUnsavedChanges: form.formState.isDirty,

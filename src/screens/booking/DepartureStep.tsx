@@ -16,6 +16,7 @@ import {
   type Departure,
   type TravelPackage,
 } from '../../services/api/generatedApi';
+import { formatDateRange } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 import { WaitlistFooter } from './WaitlistFooter';
@@ -42,7 +43,16 @@ export function DepartureStep(props: DepartureStepProps): ReactNode {
             formatCount(travelPackage.days, 'day'),
             travelPackage.destinationNames.join(', '),
           )}
-        />
+        >
+          {/* The selected row can be far down a season's list of dates. */}
+          {departure && (
+            <Text variant="captionStrong" color="primary">
+              {formatDateRange(departure.startDate, departure.endDate, {
+                withYear: true,
+              })}
+            </Text>
+          )}
+        </MediaCard>
         <Card>
           <Stepper
             label="Travellers"

@@ -1,19 +1,9 @@
 import type { ReactNode } from 'react';
+import { describeAgeLimits } from '../../components/booking/ageLimits';
 import { Card } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { IconLine } from './IconLine';
-
-function describeAgeLimits({
-  minAge,
-  maxAge,
-}: TravelPackage): string | undefined {
-  if (minAge !== null && maxAge !== null)
-    return `For ages ${minAge} to ${maxAge}`;
-  if (minAge !== null) return `For ages ${minAge} and over`;
-  if (maxAge !== null) return `For ages up to ${maxAge}`;
-  return undefined;
-}
 
 export function RequirementsSection({
   travelPackage,
@@ -30,7 +20,7 @@ export function RequirementsSection({
             icon="person-outline"
             iconColor="warning"
             textColor="textPrimary"
-            text={ageLimits}
+            text={`For ages ${ageLimits}`}
           />
         ) : null}
         {travelPackage.checklist.map((text, index) => (
