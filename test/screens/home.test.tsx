@@ -21,6 +21,7 @@ import {
   renderApp,
   setOnline,
 } from '../support/renderApp';
+import { buildAdvisory, buildVoucher } from '../support/tripBuilders';
 
 function renderHome(routes = {}, options = {}) {
   return renderApp({ routes: buildCatalogueRoutes(routes), ...options });
@@ -194,4 +195,15 @@ test('says that trips are coming when the catalogue is empty', async () => {
   await renderHome(EMPTY_CATALOGUE_ROUTES);
 
   expect(screen.getByText('Trips are on their way')).toBeOnTheScreen();
+});
+
+test('marks the next trip when a closure affects it', async () => {
+  const advisories = [buildAdvisory({ isClosure: true })];
+
+  await renderHome({
+    'GET /bookings': buildPage([buildBooking()]),
+    'GET /vouchers': buildPage([buildVoucher({ advisories })]),
+  });
+
+  expect(screen.getByText('Gurez Valley is closed')).toBeOnTheScreen();
 });

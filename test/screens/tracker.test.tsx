@@ -263,3 +263,30 @@ describe('under a closure', () => {
     expect(screen.getByText('No other date has room')).toBeOnTheScreen();
   });
 });
+
+test('offers no payment while a closure awaits the choice', async () => {
+  await renderTracker(buildBooking(), {
+    'GET /bookings/booking-1/advisories': {
+      advisories: [buildAdvisory({ isClosure: true })],
+      needsClosureChoice: true,
+    },
+  });
+
+  await screen.findByRole('button', { name: 'Cancel with no fee' });
+
+  expect(screen.queryByRole('button', { name: 'Pay balance' })).toBeNull();
+});
+
+test('opens from an empty checklist that a link opened', async () => {
+  await renderApp({
+    route: { name: 'Checklist', params: { bookingId: 'booking-1' } },
+    routes: {
+      [BOOKING_ROUTE]: buildBooking(),
+      'GET /checklists': buildPage([]),
+    },
+  });
+
+  await pressControl('View booking');
+
+  expect(await screen.findByLabelText('Paid: ₹5,200')).toBeOnTheScreen();
+});

@@ -37,6 +37,24 @@ test('shows the time left on an unpaid booking', async () => {
   expect(screen.getByText('Seats held for 10:00')).toBeOnTheScreen();
 });
 
+test('lists upcoming trips by start date', async () => {
+  const bookings = buildPage([
+    buildBooking({
+      id: 'booking-2',
+      packageTitle: 'Trip in June',
+      startDate: '2027-06-01',
+      endDate: '2027-06-04',
+    }),
+    buildBooking({ packageTitle: 'Trip in April' }),
+  ]);
+
+  await renderApp({ tab, routes: { 'GET /bookings': bookings } });
+
+  expect(
+    screen.getAllByText(/^Trip in/).map((title) => title.props.children),
+  ).toEqual(['Trip in April', 'Trip in June']);
+});
+
 test('loads the next page at the end of the list', async () => {
   const pagesByCursor = {
     undefined: buildPage([buildBooking()], { nextCursor: 'page-2' }),

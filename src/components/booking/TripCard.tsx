@@ -3,6 +3,7 @@ import type { Booking } from '../../services/api/generatedApi';
 import { formatDateRange } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
+import { ClosureBadge } from '../advisories/ClosureBadge';
 import { MediaCard } from '../content/MediaCard';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Flex';
@@ -13,11 +14,9 @@ import { HoldCountdown } from './HoldCountdown';
 export function TripCard({
   booking,
   onPress,
-  children,
 }: {
   booking: Booking;
   onPress?: () => void;
-  children?: ReactNode;
 }): ReactNode {
   const dates = formatDateRange(booking.startDate, booking.endDate, {
     withYear: true,
@@ -42,7 +41,7 @@ export function TripCard({
           <Text variant="captionStrong">{`${formatRupees(booking.duePaise)} due`}</Text>
         )}
       </Row>
-      {children}
+      <ClosureBadge bookingId={booking.id} />
     </MediaCard>
   );
 }

@@ -30,6 +30,19 @@ export function isUpcomingOrRunning(booking: Pick<Booking, 'status'>): boolean {
   );
 }
 
+/** Omits past bookings. Holds come first by expiry, and then trips by start date. */
+export function listUpcomingBookings(bookings: Booking[]): Booking[] {
+  const holds = bookings
+    .filter(({ status }) => status === 'pending_payment')
+    .sort((first, second) =>
+      first.holdExpiresAt.localeCompare(second.holdExpiresAt),
+    );
+  const trips = bookings
+    .filter(isUpcomingOrRunning)
+    .sort((first, second) => first.startDate.localeCompare(second.startDate));
+  return [...holds, ...trips];
+}
+
 export function isBeforeTrip(booking: Pick<Booking, 'status'>): boolean {
   return (
     !isClosed(booking) &&

@@ -58,7 +58,10 @@ export function ChecklistScreen({
               icon="checkmark-done"
               title="Nothing to prepare"
               message="This booking has no list of things to arrange."
-              action={{ label: 'View booking', onPress: navigation.goBack }}
+              action={{
+                label: 'View booking',
+                onPress: () => navigation.popTo('Tracker', { bookingId }),
+              }}
             />
           )
         }

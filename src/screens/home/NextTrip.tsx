@@ -1,23 +1,10 @@
 import type { ReactNode } from 'react';
-import { isUpcomingOrRunning } from '../../components/booking/bookingStatus';
+import { listUpcomingBookings } from '../../components/booking/bookingStatus';
 import { TripCard } from '../../components/booking/TripCard';
 import { Section } from '../../components/layout/Section';
 import { skipToken, useQuery } from '../../hooks/useQuery';
 import { useIsSignedIn } from '../../hooks/useSession';
 import { api, type Booking } from '../../services/api/generatedApi';
-
-/** The hold that expires first, or else the trip that starts first. */
-function findNextBooking(bookings: Booking[]): Booking | undefined {
-  const holds = bookings
-    .filter(({ status }) => status === 'pending_payment')
-    .sort((first, second) =>
-      first.holdExpiresAt.localeCompare(second.holdExpiresAt),
-    );
-  const trips = bookings
-    .filter(isUpcomingOrRunning)
-    .sort((first, second) => first.startDate.localeCompare(second.startDate));
-  return holds[0] ?? trips[0];
-}
 
 function getSectionTitle({ status }: Booking): string {
   if (status === 'pending_payment') return 'Finish your booking';
@@ -33,7 +20,7 @@ export function NextTrip({
     api.endpoints.listBookings,
     useIsSignedIn() ? {} : skipToken,
   );
-  const booking = findNextBooking(data?.items ?? []);
+  const [booking] = listUpcomingBookings(data?.items ?? []);
   if (!booking) return null;
   return (
     <Section title={getSectionTitle(booking)}>

@@ -11,11 +11,14 @@ interface TrackerFooterProps extends Pick<
   'navigation'
 > {
   booking: Booking;
+  /** No payment is offered for a trip that cannot run on its dates. */
+  needsClosureChoice: boolean;
 }
 
 export function TrackerFooter(props: TrackerFooterProps): ReactNode {
-  const { booking, navigation } = props;
-  const hasMainAction = isClosed(booking) || booking.duePaise > 0;
+  const { booking, needsClosureChoice, navigation } = props;
+  const hasMainAction =
+    isClosed(booking) || (booking.duePaise > 0 && !needsClosureChoice);
   return (
     <Row gap={12} wrap>
       <Button

@@ -63,7 +63,13 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
   return (
     <Screen
       header={<TrackerHeader booking={booking} onBack={navigation.goBack} />}
-      footer={<TrackerFooter booking={booking} navigation={navigation} />}
+      footer={
+        <TrackerFooter
+          booking={booking}
+          needsClosureChoice={needsClosureChoice}
+          navigation={navigation}
+        />
+      }
     >
       <ScrollBody onRefresh={() => Promise.all([onRefresh(), refetch()])}>
         {advisories.map((advisory) => (

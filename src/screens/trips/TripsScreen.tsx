@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { describeAdvisory } from '../../components/advisories/describeAdvisory';
-import { isPast } from '../../components/booking/bookingStatus';
+import {
+  isPast,
+  listUpcomingBookings,
+} from '../../components/booking/bookingStatus';
 import { TripCard } from '../../components/booking/TripCard';
-import { Badge } from '../../components/content/Badge';
 import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SignInPrompt } from '../../components/feedback/SignInPrompt';
-import { Row } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -16,7 +16,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useIsSignedIn } from '../../hooks/useSession';
 import { useSavedVouchers } from '../../hooks/useVoucherSync';
 import type { TabScreenProps } from '../../navigation/routes';
-import { api, type Voucher } from '../../services/api/generatedApi';
+import { api } from '../../services/api/generatedApi';
 import { WaitlistCard } from './WaitlistCard';
 
 export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
@@ -52,28 +52,12 @@ export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
   );
 }
 
-function ClosureBadge({
-  voucher,
-}: {
-  voucher: Voucher | undefined;
-}): ReactNode {
-  const closure = voucher?.advisories.find(({ isClosure }) => isClosure);
-  if (!closure) return null;
-  const { title, tone, icon } = describeAdvisory(closure);
-  return (
-    <Row>
-      <Badge label={title} tone={tone} icon={icon} />
-    </Row>
-  );
-}
-
 function TripList({ navigation }: TabScreenProps<'Trips'>): ReactNode {
   const query = usePagedQuery(api.endpoints.listBookings, {});
   const waitlist = useQuery(api.endpoints.listWaitlistEntries, undefined);
-  const vouchers = useSavedVouchers();
   const waitlistEntries = waitlist.data?.items ?? [];
   const bookings = query.data?.items ?? [];
-  const upcoming = bookings.filter((booking) => !isPast(booking));
+  const upcoming = listUpcomingBookings(bookings);
   const past = bookings.filter(isPast);
   const sectionTitles = new Map([
     [upcoming[0], 'Upcoming'],
@@ -114,13 +98,7 @@ function TripList({ navigation }: TabScreenProps<'Trips'>): ReactNode {
             onPress={() =>
               navigation.navigate('Tracker', { bookingId: booking.id })
             }
-          >
-            <ClosureBadge
-              voucher={vouchers.find(
-                ({ bookingId }) => bookingId === booking.id,
-              )}
-            />
-          </TripCard>
+          />
         );
         const title = sectionTitles.get(booking);
         return title ? <Section title={title}>{card}</Section> : card;
