@@ -5,6 +5,14 @@ import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const SHARES_PATH = '/bookings/booking-1/split-shares';
 
+const friendShare = {
+  id: 'share-2',
+  payerPhone: '+919876543211',
+  amountPaise: 2_600_00,
+  status: 'open',
+  url: 'https://pamposh.test/pay/2',
+};
+
 const partPaidRoutes = {
   'GET /bookings/booking-1': buildHold({ paidPaise: 2_600_00, hasSplit: true }),
   [`GET ${SHARES_PATH}`]: buildPage([
@@ -15,13 +23,7 @@ const partPaidRoutes = {
       status: 'paid',
       url: 'https://pamposh.test/pay/1',
     },
-    {
-      id: 'share-2',
-      payerPhone: '+919876543211',
-      amountPaise: 2_600_00,
-      status: 'open',
-      url: 'https://pamposh.test/pay/2',
-    },
+    friendShare,
   ]),
 };
 
@@ -101,4 +103,38 @@ test('lets the lead pay what is left', async () => {
   expect(
     screen.getByRole('button', { name: 'Pay the remaining ₹2,600' }),
   ).toBeEnabled();
+});
+
+describe('before any share is paid', () => {
+  const unpaidRoutes = {
+    [`GET ${SHARES_PATH}`]: buildPage([
+      {
+        id: 'share-1',
+        payerPhone: '+919123456789',
+        amountPaise: 2_600_00,
+        status: 'open',
+        url: 'https://pamposh.test/pay/1',
+      },
+      friendShare,
+    ]),
+  };
+
+  test("lets the lead pay their share under another number than the booking's", async () => {
+    const { services } = await renderSplit(unpaidRoutes);
+
+    await pressControl('Pay my share');
+
+    expect(services.openCheckout).toHaveBeenCalledWith(
+      'https://pamposh.test/pay/1',
+    );
+  });
+
+  test('returns to the links when a change is abandoned', async () => {
+    await renderSplit(unpaidRoutes);
+    await pressControl(/^Change/);
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Collected')).toBeOnTheScreen();
+  });
 });

@@ -13,13 +13,14 @@ import { formatPhone } from '../../utils/phoneNumbers';
 export function ShareRow({
   booking,
   share,
+  isOwnShare,
 }: {
   booking: Booking;
   share: SplitShare;
+  isOwnShare: boolean;
 }): ReactNode {
   const { shareMessage, openPaymentPage } = useExternalLinks();
   const isNarrow = useIsNarrow();
-  const isOwnShare = share.payerPhone === booking.leadPhone;
   const phone = formatPhone(share.payerPhone);
   const amount = formatRupees(share.amountPaise);
 

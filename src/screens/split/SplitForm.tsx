@@ -84,11 +84,13 @@ interface SplitFormProps {
   currentShares: SplitShare[];
   equalSplits: EqualSplits;
   onBack: () => void;
+  /** While existing shares are open but unchanged, going back calls this instead of leaving. */
+  onCancelEdit: (() => void) | undefined;
   onSaved: () => void;
 }
 
 export function SplitForm(props: SplitFormProps): ReactNode {
-  const { booking, equalSplits, onBack, onSaved } = props;
+  const { booking, equalSplits, onBack, onCancelEdit, onSaved } = props;
   const [createShares] = useCreateSplitSharesMutation();
   const requestPushPermission = useRequestPushPermission();
   const form = useForm({
@@ -98,6 +100,7 @@ export function SplitForm(props: SplitFormProps): ReactNode {
   const { fields, replace } = useFieldArray({ control, name: 'shares' });
   const { discardSheet } = useLeaveGuard({
     hasUnsavedChanges: form.formState.isDirty,
+    onStepBack: form.formState.isDirty ? undefined : onCancelEdit,
   });
 
   const shares = useWatch({ control, name: 'shares' }).map((share) => ({

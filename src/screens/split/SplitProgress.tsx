@@ -94,8 +94,13 @@ export function SplitProgress({
             action={onEdit && { label: 'Change', onPress: onEdit }}
           >
             <RowGroup>
-              {shares.map((share) => (
-                <ShareRow key={share.id} booking={booking} share={share} />
+              {shares.map((share, index) => (
+                <ShareRow
+                  key={share.id}
+                  booking={booking}
+                  share={share}
+                  isOwnShare={index === 0}
+                />
               ))}
             </RowGroup>
           </Section>

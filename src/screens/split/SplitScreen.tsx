@@ -40,6 +40,7 @@ export function SplitScreen({
               currentShares={shares}
               equalSplits={equalSplits}
               onBack={navigation.goBack}
+              onCancelEdit={isEditing ? () => setIsEditing(false) : undefined}
               onSaved={() => setIsEditing(false)}
             />
           )}
