@@ -74,6 +74,17 @@ test('marks a message as not sent after 10 seconds without an acknowledgement', 
   expect(screen.getByText('10:00 am · Not sent')).toBeOnTheScreen();
 });
 
+test('restarts the timeout of a message that is resent on a reconnect', async () => {
+  const { socket } = await renderChat();
+  await sendText('Hello');
+  await advanceTime(9_000);
+
+  await reconnectSocket(socket);
+  await advanceTime(1_000);
+
+  expect(screen.getByText('10:00 am · Sending…')).toBeOnTheScreen();
+});
+
 test('retries with the same requestId', async () => {
   const { socket } = await renderChat();
   await sendText('Hello');

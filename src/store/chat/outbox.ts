@@ -5,7 +5,19 @@ import type { UnsentMessage } from './messages';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
+const timeoutsByRequestId = new Map<string, ReturnType<typeof setTimeout>>();
+
 type SendEvent = (event: ClientEvent) => boolean;
+
+/** An earlier attempt's timeout must not fail the current attempt. */
+function restartTimeout(dispatch: AppDispatch, requestId: string): void {
+  clearTimeout(timeoutsByRequestId.get(requestId));
+  const timeout = setTimeout(() => {
+    timeoutsByRequestId.delete(requestId);
+    dispatch(sendTimedOut(requestId));
+  }, ACKNOWLEDGEMENT_TIMEOUT_MS);
+  timeoutsByRequestId.set(requestId, timeout);
+}
 
 /** Safe to repeat: the server stores one message for each `requestId`. */
 export function sendChatMessage(
@@ -23,10 +35,7 @@ export function sendChatMessage(
     bookingId,
     userId: senderRole === 'staff' ? userId : undefined,
   });
-  setTimeout(
-    () => dispatch(sendTimedOut(requestId)),
-    ACKNOWLEDGEMENT_TIMEOUT_MS,
-  );
+  restartTimeout(dispatch, requestId);
 }
 
 /** Resends in the original order. A refused message waits for the user's retry. */
