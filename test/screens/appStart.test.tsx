@@ -85,6 +85,15 @@ test('a notification tap opens its booking while the app runs', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a handled tap is cleared, so that a recovery does not replay it', async () => {
+  await launchApp();
+  jest.mocked(Notifications.clearLastNotificationResponse).mockClear();
+
+  await tapNotification();
+
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
 test('the return link of a checkout leaves the screen as it is', async () => {
   await launchApp();
   await tapNotification();

@@ -56,6 +56,8 @@ export const expoPushService: PushService = {
   subscribeToTaps(listener) {
     const subscription = Notifications.addNotificationResponseReceivedListener(
       (response) => {
+        // Otherwise `getInitialUrl` would replay this tap when the navigator remounts.
+        Notifications.clearLastNotificationResponse();
         const url = getTapUrl(response);
         if (url) listener(url);
       },
