@@ -7,18 +7,23 @@ import { useToast } from './useToast';
 export interface ExternalLinks {
   callPhone: (phone: string) => void;
   openWhatsApp: (phone: string, message?: string) => void;
+  openWebPage: (url: string) => void;
   openServerPage: (path: string) => void;
   openPaymentPage: (url: string) => void;
   shareMessage: (message: string) => void;
 }
 
-/** Hands over to another app, and says so when the phone cannot. */
+/** Opens another app, and shows a toast when that fails. */
 export function useExternalLinks(): ExternalLinks {
   const { apiBaseUrl, openCheckout, shareText } = useServices();
   const { showFailure } = useToast();
 
-  function reportFailure(handOver: Promise<unknown>, message: string): void {
-    handOver.catch(() => showFailure({ message }));
+  function reportFailure(request: Promise<unknown>, message: string): void {
+    request.catch(() => showFailure({ message }));
+  }
+
+  function openWebPage(url: string): void {
+    reportFailure(openBrowserAsync(url), "We couldn't open that page.");
   }
 
   return {
@@ -32,11 +37,8 @@ export function useExternalLinks(): ExternalLinks {
         openURL(buildWhatsAppUrl(phone, message)),
         "We couldn't open WhatsApp.",
       ),
-    openServerPage: (path) =>
-      reportFailure(
-        openBrowserAsync(apiBaseUrl + path),
-        "We couldn't open that page.",
-      ),
+    openWebPage,
+    openServerPage: (path) => openWebPage(apiBaseUrl + path),
     openPaymentPage: (url) =>
       reportFailure(openCheckout(url), "We couldn't open the payment page."),
     shareMessage: (message) =>

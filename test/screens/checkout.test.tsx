@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   buildBooking,
   buildHold,
@@ -78,6 +79,14 @@ test('learns of a success by polling', async () => {
       'Thank you for your ₹5,200. ₹104 cashback is in your wallet.',
     ),
   ).toBeOnTheScreen();
+});
+
+test('announces a success to screen readers', async () => {
+  await renderCheckout({ 'GET /payments/payment-1': buildPayment() });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Payment received',
+  );
 });
 
 test('goes on to the tracker after a success', async () => {

@@ -43,6 +43,7 @@ export function ReferralCard(): ReactNode {
           <CopyableCode code={user.referralCode} />
           <Button
             compact
+            grow
             label="Share"
             accessibilityLabel="Share your referral code"
             icon="share-outline"
@@ -96,7 +97,7 @@ function CopyableCode({ code }: { code: string }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
-    flexGrow: 1,
+    flexGrow: 4,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

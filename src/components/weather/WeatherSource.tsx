@@ -1,7 +1,6 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useToast } from '../../hooks/useToast';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
 import type { Weather } from '../../hooks/useWeather';
 import type { ColorName } from '../../theme/colors';
 import { sizes } from '../../theme/metrics';
@@ -51,16 +50,9 @@ function CreditLink({
   url: string;
   color: ColorName;
 }): ReactNode {
-  const { showFailure } = useToast();
-
-  function openLink(): void {
-    openBrowserAsync(url).catch(() =>
-      showFailure({ message: "We couldn't open that page." }),
-    );
-  }
-
+  const { openWebPage } = useExternalLinks();
   return (
-    <Touchable role="link" onPress={openLink} style={styles.link}>
+    <Touchable role="link" onPress={() => openWebPage(url)} style={styles.link}>
       <Text variant="caption" color={color} style={styles.linkLabel}>
         {label}
       </Text>

@@ -87,7 +87,7 @@ function GuestHeader(): ReactNode {
           Sign in to book trips, save favourites and earn rewards.
         </Text>
       </Row>
-      <Button compact label="Sign in" variant="tonal" onPress={runSignedIn} />
+      <Button compact label="Sign in" variant="header" onPress={runSignedIn} />
     </Header>
   );
 }

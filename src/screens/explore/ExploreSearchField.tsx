@@ -3,8 +3,7 @@ import type { TextInput } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { IconButton } from '../../components/controls/IconButton';
 import { SearchField } from '../../components/forms/SearchField';
-
-const SEARCH_DEBOUNCE_MS = 300;
+import { SEARCH_DEBOUNCE_MS } from '../../hooks/useSearchText';
 
 interface ExploreSearchFieldProps {
   ref: Ref<TextInput>;

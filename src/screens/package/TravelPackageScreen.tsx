@@ -31,6 +31,7 @@ export function TravelPackageScreen(props: ScreenProps<'Package'>): ReactNode {
     >
       {(travelPackage: TravelPackage) => (
         <LoadedPackage
+          key={travelPackage.id}
           {...props}
           travelPackage={travelPackage}
           onRefresh={query.refetch}

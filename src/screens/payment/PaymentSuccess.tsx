@@ -1,5 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { useRequestPushPermission } from '../../hooks/usePushRegistration';
 import { api, type PaymentOutcome } from '../../services/api/generatedApi';
@@ -7,6 +8,7 @@ import { useAppDispatch } from '../../store/store';
 import { formatRupees } from '../../utils/money';
 
 const CONTINUE_DELAY_MS = 2_500;
+const SUCCESS_TITLE = 'Payment received';
 
 interface PaymentSuccessProps {
   outcome: PaymentOutcome;
@@ -28,6 +30,8 @@ export function PaymentSuccess({
     if (isReturned) return;
 
     void notificationAsync(NotificationFeedbackType.Success);
+    // VoiceOver has no live regions, and this screen closes by itself.
+    AccessibilityInfo.announceForAccessibility(SUCCESS_TITLE);
     void requestPushPermission();
     const timeout = setTimeout(continueToTracker, CONTINUE_DELAY_MS);
     return () => clearTimeout(timeout);
@@ -53,7 +57,7 @@ export function PaymentSuccess({
     <EmptyState
       icon="checkmark"
       tone="success"
-      title="Payment received"
+      title={SUCCESS_TITLE}
       message={`Thank you for your ${formatRupees(outcome.amountPaise)}.${cashback}`}
       action={action}
     />

@@ -38,7 +38,9 @@ export function ReportSheet({
 
   return (
     <Sheet title="What's wrong with it?" onClose={onClose}>
-      <Text color="textSecondary">The author is not told who reported it.</Text>
+      <Text color="textSecondary">
+        Choose a reason. The author is not told who reported it.
+      </Text>
       <RowGroup>
         {REPORT_REASONS.map((reason) => (
           <OptionRow
