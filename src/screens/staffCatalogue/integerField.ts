@@ -1,5 +1,6 @@
 // Allows grouping and a unit, as in `3,888 m` or `15%`.
-const INTEGER_PATTERN = /^(\d+|\d{1,3}(?:,\d{3})+)\s*(?:%|m|seats?|years?)?$/i;
+const INTEGER_PATTERN =
+  /^(\d+|\d{1,3}(?:,\d{3})+)\s*(?:%|m|days?|seats?|years?)?$/i;
 
 /** Null for a blank field, and NaN for text that is not a whole number. */
 export function parseOptionalInteger(text: string): number | null {

@@ -3,10 +3,10 @@ import type { DealInput, FlashDeal } from '../../services/api/generatedApi';
 import {
   addCalendarDays,
   formatInstant,
-  INDIA_OFFSET,
   toIndiaDate,
   type CalendarDate,
 } from '../../utils/dates';
+import { toIndiaInstant } from '../../utils/toIndiaInstant';
 import { parseInteger } from '../staffCatalogue/integerField';
 
 export const END_OF_DAY_TIME = '23:59';
@@ -71,7 +71,7 @@ function toInstant(
     formatInstant(savedInstant, TIME_PATTERN) === time
   )
     return savedInstant;
-  return new Date(`${date}T${time}:00${INDIA_OFFSET}`).toISOString();
+  return toIndiaInstant(date, time);
 }
 
 /** Expects values that have passed their fields' rules. */

@@ -21,10 +21,10 @@ import {
 import { SettingsForm } from '../account/SettingsForm';
 import {
   describeTierPeriod,
+  feeField,
+  minDaysField,
   toRefundTier,
   toTierFields,
-  validateDays,
-  validateFee,
   type PolicyFields,
 } from './refundTierFields';
 import { useEditableOperator } from './useEditableOperator';
@@ -135,23 +135,21 @@ function TierCard({
         {!isFinal && (
           <Column grow>
             <FormTextField
+              {...minDaysField}
               control={control}
               name={`refundPolicy.${index}.minDaysBefore`}
               label="At least (days)"
               aria-label={`At least (days), ${periodName}`}
-              inputMode="numeric"
-              rules={{ validate: validateDays }}
             />
           </Column>
         )}
         <Column grow>
           <FormTextField
+            {...feeField}
             control={control}
             name={`refundPolicy.${index}.feePct`}
             label="Fee (%)"
             aria-label={`Fee (%), ${periodName}`}
-            inputMode="numeric"
-            rules={{ validate: validateFee }}
           />
         </Column>
       </Row>

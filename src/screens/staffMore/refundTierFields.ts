@@ -1,5 +1,9 @@
 import type { RefundTier } from '../../services/api/generatedApi';
 import { formatCount } from '../../utils/text';
+import {
+  createIntegerField,
+  parseInteger,
+} from '../staffCatalogue/integerField';
 
 export type TierFields = Record<keyof RefundTier, string>;
 
@@ -7,19 +11,17 @@ export interface PolicyFields {
   refundPolicy: TierFields[];
 }
 
-/** Reads `20`, `20%` or `20 days`; NaN for anything else. */
-function parseWholeNumber(text: string): number {
-  return Number(/^(\d+)\s*(?:%|days?)?$/i.exec(text.trim())?.[1]);
-}
+export const minDaysField = createIntegerField({
+  min: 1,
+  max: 365,
+  message: 'Enter 1 to 365 days.',
+});
 
-export function validateDays(text: string): true | string {
-  const dayCount = parseWholeNumber(text);
-  return (dayCount >= 1 && dayCount <= 365) || 'Enter 1 to 365 days.';
-}
-
-export function validateFee(text: string): true | string {
-  return parseWholeNumber(text) <= 100 || 'Enter a whole number, 0 to 100.';
-}
+export const feeField = createIntegerField({
+  min: 0,
+  max: 100,
+  message: 'Enter a whole number, 0 to 100.',
+});
 
 export function toTierFields({
   minDaysBefore,
@@ -33,8 +35,8 @@ export function toRefundTier({
   feePct,
 }: TierFields): RefundTier {
   return {
-    minDaysBefore: parseWholeNumber(minDaysBefore),
-    feePct: parseWholeNumber(feePct),
+    minDaysBefore: parseInteger(minDaysBefore),
+    feePct: parseInteger(feePct),
   };
 }
 

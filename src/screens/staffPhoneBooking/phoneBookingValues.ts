@@ -7,12 +7,9 @@ import type {
   ScheduledDeparture,
   StaffBookingRequest,
 } from '../../services/api/generatedApi';
-import {
-  addCalendarDays,
-  INDIA_OFFSET,
-  type CalendarDate,
-} from '../../utils/dates';
+import { addCalendarDays, type CalendarDate } from '../../utils/dates';
 import { parseRupees } from '../../utils/money';
+import { toIndiaInstant } from '../../utils/toIndiaInstant';
 
 const DEFAULT_HOLD_TIME = '18:00';
 
@@ -44,8 +41,6 @@ export function toStaffBookingRequest(
     ...toTravellerRequest(values, travellers, departure),
     departureId: departure.id,
     agreedTotalPaise: parseRupees(values.agreedTotal),
-    holdExpiresAt: new Date(
-      `${values.holdDate}T${values.holdTime}:00${INDIA_OFFSET}`,
-    ).toISOString(),
+    holdExpiresAt: toIndiaInstant(values.holdDate, values.holdTime),
   };
 }
