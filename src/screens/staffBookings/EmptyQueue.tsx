@@ -55,7 +55,7 @@ export function EmptyQueue({
       icon="briefcase"
       title="No bookings yet"
       message="They appear here as soon as travellers book."
-      action={{ label: 'Enter a booking', onPress: onAddBooking }}
+      action={{ label: 'Add a booking', onPress: onAddBooking }}
     />
   );
 }

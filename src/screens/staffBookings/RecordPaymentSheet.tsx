@@ -3,11 +3,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import { METHOD_LABELS } from '../../components/booking/paymentLabels';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
-import { FailureNotice } from '../../components/feedback/Notice';
+import { FailureNotice, Notice } from '../../components/feedback/Notice';
 import { rupeeField } from '../../components/forms/fieldPresets';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Sheet } from '../../components/layout/Sheet';
-import { describeParty } from '../../components/operations/bookingLabels';
+import {
+  describeParty,
+  getLeadName,
+} from '../../components/operations/bookingLabels';
 import {
   ChipOptions,
   type ChipOption,
@@ -32,6 +35,12 @@ const METHOD_OPTIONS = RECORDED_METHODS.map((value) => ({
   value,
   label: METHOD_LABELS[value],
 }));
+
+const METHOD_PHRASES: Record<RecordedMethod, string> = {
+  cash: 'in cash',
+  bank_transfer: 'by bank transfer',
+  direct_upi: 'by direct UPI',
+};
 
 function listAmountOptions({
   paidPaise,
@@ -121,6 +130,14 @@ export function RecordPaymentSheet({
         autoCorrect={false}
         maxLength={80}
       />
+      {amountPaise > 0 && (
+        <Notice
+          tone="warning"
+          icon="lock-closed-outline"
+          title={`${formatRupees(amountPaise)} ${METHOD_PHRASES[method]} from ${getLeadName(booking)}`}
+          message="Check this first. A recorded payment can't be changed or removed."
+        />
+      )}
       <FailureNotice failure={failure} />
       <Button
         label={

@@ -25,6 +25,7 @@ import { RecordPaymentSheet } from './RecordPaymentSheet';
 import { StaffCancellationSheet } from './StaffCancellationSheet';
 import { StageCard } from './StageCard';
 import { TripChanges } from './TripChanges';
+import { VoucherSection } from './VoucherSection';
 
 const SOURCE_LABELS: Record<Booking['source'], string> = {
   app: 'In the app',
@@ -122,11 +123,14 @@ export function StaffBookingScreen({
               booking={booking}
               onCorrect={() => setOpenSheet('correction')}
             />
-            <TripChanges
+            <VoucherSection
               booking={booking}
-              onEditTripPass={() =>
+              onEdit={() =>
                 navigation.navigate('BookingVoucherEditor', { bookingId })
               }
+            />
+            <TripChanges
+              booking={booking}
               onReschedule={() => setOpenSheet('reschedule')}
               onCancel={() => setOpenSheet('cancellation')}
             />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isBeforeTrip, isClosed } from '../../components/booking/bookingStatus';
+import { isBeforeTrip } from '../../components/booking/bookingStatus';
 import { ListRow } from '../../components/controls/ListRow';
 import { RowGroup } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
@@ -8,46 +8,35 @@ import type { Booking } from '../../services/api/generatedApi';
 
 interface TripChangesProps {
   booking: Booking;
-  onEditTripPass: () => void;
   onReschedule: () => void;
   onCancel: () => void;
 }
 
 export function TripChanges({
   booking,
-  onEditTripPass,
   onReschedule,
   onCancel,
 }: TripChangesProps): ReactNode {
   const isOnline = useIsOnline();
-  if (isClosed(booking) || booking.status === 'completed') return null;
+  if (!isBeforeTrip(booking)) return null;
+
   return (
     <Section title="Change the trip">
       <RowGroup>
         <ListRow
-          icon="ticket-outline"
-          title="Trip pass for this booking"
-          subtitle="Their own pickup, driver or stay"
-          onPress={onEditTripPass}
+          icon="calendar-outline"
+          title="Move to another date"
+          subtitle="The price stays the same"
+          disabled={!isOnline}
+          onPress={onReschedule}
         />
-        {isBeforeTrip(booking) && (
-          <ListRow
-            icon="calendar-outline"
-            title="Move to another date"
-            subtitle="The price stays the same"
-            disabled={!isOnline}
-            onPress={onReschedule}
-          />
-        )}
-        {isBeforeTrip(booking) && (
-          <ListRow
-            icon="close-circle-outline"
-            title="Cancel booking"
-            titleColor="error"
-            disabled={!isOnline}
-            onPress={onCancel}
-          />
-        )}
+        <ListRow
+          icon="close-circle-outline"
+          title="Cancel booking"
+          titleColor="error"
+          disabled={!isOnline}
+          onPress={onCancel}
+        />
       </RowGroup>
     </Section>
   );

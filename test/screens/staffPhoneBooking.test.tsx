@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+import { buildHold, buildQuote, buildStaffUser } from '../support/builders';
+import { refuseRequest } from '../support/fakeApi';
+import {
+  buildManifest,
+  buildScheduledDeparture,
+} from '../support/operationsBuilders';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
+
+const CREATE_ROUTE = 'POST /staff/bookings';
+
+function renderPhoneBooking(routes = {}) {
+  return renderApp({
+    user: buildStaffUser(),
+    route: { name: 'PhoneBooking', params: { departureId: 'departure-1' } },
+    routes: {
+      'GET /staff/departures/departure-1/manifest': buildManifest(),
+      'GET /staff/quotes': buildQuote(),
+      [CREATE_ROUTE]: buildHold(),
+      ...routes,
+    },
+  });
+}
+
+async function submitParty() {
+  await enterText('Lead traveller', 'Imran Wani');
+  await enterText('Mobile number', '98765 43219');
+  await enterText('Traveller 2', 'Asma Wani');
+  await pressControl('Continue');
+  await advanceTime(0);
+}
+
+test('holds the seats until 6 pm tomorrow, India time, at the quoted total', async () => {
+  const { api } = await renderPhoneBooking();
+  await submitParty();
+
+  await pressControl('Book 2 seats');
+
+  expect(api.listRequests(CREATE_ROUTE)[0].body).toEqual({
+    departureId: 'departure-1',
+    travellers: 2,
+    travellerNames: ['Imran Wani', 'Asma Wani'],
+    leadPhone: '98765 43219',
+    holdExpiresAt: '2027-03-02T12:30:00.000Z',
+    expectedTotalPaise: 25_998_00,
+  });
+});
+
+test('refuses an agreed total that is not an amount', async () => {
+  await renderPhoneBooking();
+  await submitParty();
+  await enterText('Agreed total (optional)', '24k');
+
+  await pressControl('Book 2 seats');
+
+  expect(
+    screen.getByText('Enter an amount in rupees, such as 20,000.'),
+  ).toBeOnTheScreen();
+});
+
+test('returns to the last step while the agreed total is invalid', async () => {
+  await renderPhoneBooking();
+  await submitParty();
+  await enterText('Agreed total (optional)', '24k');
+  await pressControl('Back');
+
+  await pressControl('Continue');
+
+  expect(screen.getByText('Price and hold')).toBeOnTheScreen();
+});
+
+test("returns to the travellers for the server's error at a name", async () => {
+  await renderPhoneBooking({
+    [CREATE_ROUTE]: refuseRequest(400, {
+      code: 'invalid_input',
+      message: 'Check the form.',
+      fieldErrors: { 'travellerNames.1': 'Use letters.' },
+    }),
+  });
+  await submitParty();
+
+  await pressControl('Book 2 seats');
+
+  expect(screen.getByText('Use letters.')).toBeOnTheScreen();
+});
+
+test('refuses a party larger than the free seats', async () => {
+  await renderPhoneBooking({
+    'GET /staff/departures/departure-1/manifest': buildManifest({
+      departure: buildScheduledDeparture({ seatsLeft: 1 }),
+    }),
+  });
+
+  expect(screen.getByText('Only 1 seats left')).toBeOnTheScreen();
+});
+
+test('asks before it discards typed names', async () => {
+  await renderPhoneBooking();
+  await enterText('Lead traveller', 'Imran Wani');
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
