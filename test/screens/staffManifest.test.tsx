@@ -110,3 +110,19 @@ test('lists a skipped booking with its reason', async () => {
   expect(await screen.findByText('Sana Qureshi · PM-9T2W6B')).toBeOnTheScreen();
   expect(screen.getByText('The advance is not paid')).toBeOnTheScreen();
 });
+
+test("opens the departure's voucher editor", async () => {
+  await renderManifest();
+
+  await pressControl(/Edit the trip pass/);
+
+  expect(screen.getByText("Departure's trip pass")).toBeOnTheScreen();
+});
+
+test('opens the departure editor', async () => {
+  const { api } = await renderManifest();
+
+  await pressControl(/Edit the departure/);
+
+  expect(api.listRequests('GET /staff/departures/departure-1')).toHaveLength(1);
+});

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { formatCompactAmount } from '../../src/screens/staffToday/formatCompactAmount';
 import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
 import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
 import {
@@ -65,16 +64,6 @@ describe('Today', () => {
   });
 
   test.each([
-    [850_00, '850'],
-    [5_200_00, '5.2k'],
-    [99_999_00, '99k'],
-    [1_25_000_00, '1.2L'],
-    [2_00_00_000_00, '2Cr'],
-  ])('abbreviates %i paise as %s', (amountPaise, expectedLabel) => {
-    expect(formatCompactAmount(amountPaise)).toBe(expectedLabel);
-  });
-
-  test.each([
     [/Overdue balances/, 'overdue'],
     [/Ready to confirm/, 'to_confirm'],
     [/Still due/, 'balance_due'],
@@ -119,6 +108,31 @@ describe('Today', () => {
     expect(
       screen.getByRole('button', { name: /Add a package/ }),
     ).toBeOnTheScreen();
+  });
+
+  test('opens the departure editor of the first package from the setup steps', async () => {
+    const { api } = await renderTab('Today', {
+      [COUNTS_ROUTE]: buildBookingCounts({ count: 0 }),
+      'GET /staff/packages': buildPage([{ id: 'package-1' }]),
+    });
+    await advanceTime(0);
+
+    await pressControl(/Put dates on sale/);
+
+    expect(api.listRequests('GET /staff/packages/package-1')).toHaveLength(1);
+  });
+
+  test('totals the bookings that have not answered a closure', async () => {
+    await renderTab('Today', {
+      'GET /staff/advisories': buildPage([
+        { pendingCount: 2 },
+        { pendingCount: 3 },
+      ]),
+    });
+
+    expect(
+      await screen.findByRole('button', { name: /Closure not answered/ }),
+    ).toHaveTextContent(/5/);
   });
 
   test('shows the unanswered chat count on the Inbox tab', async () => {

@@ -21,6 +21,7 @@ interface ManifestOverviewProps {
   readinessByBookingId: Map<string, BookingReadiness>;
   onEditTripPass: () => void;
   onAddBooking: () => void;
+  onEditDeparture: () => void;
 }
 
 /** Counts only the bookings with an account, since no other phone can store a pass. */
@@ -41,9 +42,11 @@ export function ManifestOverview({
   readinessByBookingId,
   onEditTripPass,
   onAddBooking,
+  onEditDeparture,
 }: ManifestOverviewProps): ReactNode {
   const { departure, bookings, travellerCount } = manifest;
-  const isOnSale = !findClosedSaleReason(departure, useToday());
+  const today = useToday();
+  const isOnSale = !findClosedSaleReason(departure, today);
   return (
     <>
       <Card>
@@ -74,6 +77,14 @@ export function ManifestOverview({
             title="Add a booking"
             subtitle="By phone or walk-in"
             onPress={onAddBooking}
+          />
+        )}
+        {departure.startDate >= today && (
+          <ListRow
+            icon="create-outline"
+            title="Edit the departure"
+            subtitle="Add seats, or take it off sale"
+            onPress={onEditDeparture}
           />
         )}
       </RowGroup>

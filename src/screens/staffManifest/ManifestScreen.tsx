@@ -94,6 +94,12 @@ export function ManifestScreen({
                 onAddBooking={() =>
                   navigation.navigate('PhoneBooking', { departureId })
                 }
+                onEditDeparture={() =>
+                  navigation.navigate('DepartureEditor', {
+                    packageId: manifest.departure.packageId,
+                    departureId,
+                  })
+                }
               />
               <FailureNotice
                 failure={

@@ -13,6 +13,7 @@ import { joinDetails } from '../../utils/text';
 import { SettingsGroup, SettingsRow } from '../account/SettingsGroup';
 import { SignOutRow } from '../account/SignOutRow';
 import { ThemePicker } from '../account/ThemePicker';
+import { usePendingClosureCount } from '../staffAdvisories/usePendingClosureCount';
 
 type MoreScreenProps = Pick<TabScreenProps<'More'>, 'navigation'>;
 
@@ -63,6 +64,7 @@ function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
   const summary = useQuery(api.endpoints.getTodaySummary, undefined).data;
   const reviews = useQuery(api.endpoints.listStaffReviews, {}).data;
   const requests = useQuery(api.endpoints.listWebDeletionRequests, {}).data;
+  const pendingClosureCount = usePendingClosureCount();
   return (
     <SettingsGroup title="Daily work">
       <SettingsRow
@@ -82,7 +84,8 @@ function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
       <SettingsRow
         icon="warning-outline"
         title="Advisories"
-        subtitle="Travel notices and closures"
+        subtitle="Notices and closures"
+        trailing={<PendingBadge count={pendingClosureCount} />}
         onPress={() => navigation.navigate('Advisories')}
       />
       <SettingsRow

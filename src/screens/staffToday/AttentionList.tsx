@@ -9,12 +9,14 @@ import type {
   TodaySummary,
 } from '../../services/api/generatedApi';
 import type { Tone } from '../../theme/colors';
+import { usePendingClosureCount } from '../staffAdvisories/usePendingClosureCount';
 
 interface AttentionListProps {
   summary: TodaySummary;
   onOpenQueue: (filter: BookingFilter) => void;
   onOpenRefunds: () => void;
   onOpenInbox: () => void;
+  onOpenAdvisories: () => void;
 }
 
 export function AttentionList({
@@ -22,11 +24,22 @@ export function AttentionList({
   onOpenQueue,
   onOpenRefunds,
   onOpenInbox,
+  onOpenAdvisories,
 }: AttentionListProps): ReactNode {
   const unansweredChatCount = useUnansweredChatCount();
+  const pendingClosureCount = usePendingClosureCount();
   return (
     <Section title="Needs you">
       <RowGroup>
+        {pendingClosureCount > 0 && (
+          <CountRow
+            icon="ban-outline"
+            title="Closure not answered"
+            tone="error"
+            count={pendingClosureCount}
+            onPress={onOpenAdvisories}
+          />
+        )}
         <CountRow
           icon="alert-circle-outline"
           title="Overdue balances"

@@ -13,7 +13,7 @@ import { spacing } from '../../theme/metrics';
 
 interface SetupCardProps {
   onAddPackage: () => void;
-  onOpenCatalogue: () => void;
+  onAddDeparture: (packageId: string) => void;
   onEditOperator: () => void;
   onAddBooking: () => void;
 }
@@ -21,13 +21,14 @@ interface SetupCardProps {
 /** The steps from an empty database to the first booking. */
 export function SetupCard({
   onAddPackage,
-  onOpenCatalogue,
+  onAddDeparture,
   onEditOperator,
   onAddBooking,
 }: SetupCardProps): ReactNode {
   const packages = useQuery(api.endpoints.listStaffPackages, {});
   const schedule = useQuery(api.endpoints.listSchedule, { scope: 'all' });
   const operator = useQuery(api.endpoints.getOperator, undefined);
+  const firstPackage = packages.data?.items[0];
   return (
     <RowGroup>
       <Column gap={4} align="center" style={styles.introduction}>
@@ -43,7 +44,7 @@ export function SetupCard({
         icon="albums-outline"
         title="Add a package"
         subtitle="Photos, itinerary and price"
-        isDone={Boolean(packages.data?.items.length)}
+        isDone={firstPackage !== undefined}
         onPress={onAddPackage}
       />
       <SetupRow
@@ -51,7 +52,9 @@ export function SetupCard({
         title="Put dates on sale"
         subtitle="Give a package its departures and seats"
         isDone={Boolean(schedule.data?.items.length)}
-        onPress={onOpenCatalogue}
+        onPress={
+          firstPackage ? () => onAddDeparture(firstPackage.id) : onAddPackage
+        }
       />
       <SetupRow
         icon="call-outline"
@@ -62,8 +65,8 @@ export function SetupCard({
       />
       <SetupRow
         icon="person-add-outline"
-        title="Take a booking"
-        subtitle="Enter a phone or walk-in sale"
+        title="Add a booking"
+        subtitle="By phone or walk-in"
         isDone={false}
         onPress={onAddBooking}
       />

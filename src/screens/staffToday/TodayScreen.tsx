@@ -77,7 +77,9 @@ export function TodayScreen({
               ) : (
                 <SetupCard
                   onAddPackage={() => navigation.navigate('PackageEditor', {})}
-                  onOpenCatalogue={() => navigation.navigate('Catalogue')}
+                  onAddDeparture={(packageId) =>
+                    navigation.navigate('DepartureEditor', { packageId })
+                  }
                   onEditOperator={() => navigation.navigate('OperatorDetails')}
                   onAddBooking={openPhoneBooking}
                 />
@@ -88,6 +90,7 @@ export function TodayScreen({
               onOpenQueue={openQueue}
               onOpenRefunds={() => navigation.navigate('Refunds')}
               onOpenInbox={() => navigation.navigate('Inbox')}
+              onOpenAdvisories={() => navigation.navigate('Advisories')}
             />
             <Section
               title="Leaving soon"
