@@ -227,7 +227,7 @@ test('removes a reel after confirmation', async () => {
 test("saves a destination's picture and highlights", async () => {
   const { api, media } = await renderDestination();
   media.uploadFile.mockResolvedValue(pictureResponse);
-  await pressControl('Add a picture');
+  await pressControl('Add a photo');
   await pressControl('Add highlight');
   await enterText('Highlight 2', 'Skiing');
 

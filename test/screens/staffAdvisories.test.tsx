@@ -174,3 +174,24 @@ test('lifts a closure after a confirmation', async () => {
 
   expect(api.listRequests(LIFT_ROUTE)).toHaveLength(1);
 });
+
+test('saves an edited notice without a preview', async () => {
+  const { api } = await renderStaffScreen(
+    { name: 'AdvisoryEditor', params },
+    { 'GET /staff/advisories/advisory-1': { ...closure, isClosure: false } },
+  );
+
+  await pressControl('Save changes');
+
+  expect(api.listRequests(EDIT_ROUTE)).toHaveLength(1);
+});
+
+test('offers no call for a booking whose phone was erased', async () => {
+  await renderStaffScreen(
+    { name: 'Advisory', params },
+    { [BOOKINGS_ROUTE]: buildPage([{ ...closureBooking, leadPhone: '' }]) },
+  );
+  await screen.findByText('Aarav Sharma');
+
+  expect(screen.queryByLabelText('Call Aarav Sharma')).not.toBeOnTheScreen();
+});

@@ -79,3 +79,19 @@ test('offers no return by hand while the gateway is processing', async () => {
   ).toBeOnTheScreen();
   expect(screen.queryByText('Returned by hand')).not.toBeOnTheScreen();
 });
+
+test("separates spent rewards from the policy's amount", async () => {
+  await renderRefund({
+    policyAmountPaise: 5_200_00,
+    rewardDeductionPaise: 104_00,
+    amountPaise: 5_096_00,
+  });
+
+  await pressControl('Change amount');
+
+  expect(
+    screen.getByText(
+      'The policy returns ₹5,200 of the ₹5,200 paid, less ₹104 of rewards already spent.',
+    ),
+  ).toBeOnTheScreen();
+});

@@ -66,6 +66,8 @@ export function AdvisoryForm({
     },
   );
 
+  const noticeLabel = advisory ? 'Save changes' : 'Post notice';
+
   return (
     <Screen
       header={
@@ -81,7 +83,7 @@ export function AdvisoryForm({
             <FieldError message="Check the marked fields above." />
           )}
           <Button
-            label={isClosure ? 'Preview closure' : 'Post notice'}
+            label={isClosure ? 'Preview closure' : noticeLabel}
             needsNetwork
             loading={isSubmitting}
             onPress={submit}

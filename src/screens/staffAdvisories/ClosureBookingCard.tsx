@@ -61,11 +61,13 @@ export function ClosureBookingCard({
             </Column>
           </Touchable>
         </Column>
-        <IconButton
-          icon="call-outline"
-          label={`Call ${leadName}`}
-          onPress={() => callPhone(booking.leadPhone)}
-        />
+        {booking.leadPhone !== '' && (
+          <IconButton
+            icon="call-outline"
+            label={`Call ${leadName}`}
+            onPress={() => callPhone(booking.leadPhone)}
+          />
+        )}
       </Row>
       {answer === 'pending' && (
         <Row wrap>

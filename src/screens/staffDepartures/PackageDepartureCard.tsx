@@ -55,7 +55,7 @@ export function PackageDepartureCard({
       <Row gap={12}>
         <Column grow>
           <ProgressBar
-            label="Seats taken"
+            label="Seats booked"
             value={seatsBooked}
             max={seatsTotal}
           />

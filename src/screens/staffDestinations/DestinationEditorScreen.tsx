@@ -98,20 +98,20 @@ function DestinationForm({
               needsNetwork
               variant="picture"
               icon="image-outline"
-              label="Change picture"
+              label="Change photo"
               disabled={upload.isBusy}
               onPress={upload.chooseFiles}
             />
             <IconButton
               icon="trash-outline"
-              label="Remove picture"
+              label="Remove photo"
               variant="picture"
               onPress={() => setPicture(null)}
             />
           </Row>
         </Photo>
       ) : (
-        <UploadPrompt label="Add a picture" upload={upload} />
+        <UploadPrompt label="Add a photo" upload={upload} />
       )}
       <UploadStatus upload={upload} />
       <Section title="Highlights">

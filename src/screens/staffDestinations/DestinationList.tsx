@@ -22,7 +22,7 @@ export function DestinationList({
           <EmptyState
             icon="location"
             title="No destinations"
-            message="The places on the map appear here, with their pictures and highlights."
+            message="The places on the map appear here, with their photos and highlights."
             action={{
               label: 'Check again',
               onPress: () => void query.refetch(),
@@ -41,7 +41,7 @@ export function DestinationList({
                 >
                   {!picture && (
                     <Row>
-                      <Badge tone="warning" label="Needs a picture" />
+                      <Badge tone="warning" label="Needs a photo" />
                     </Row>
                   )}
                 </MediaCard>

@@ -38,7 +38,7 @@ export function ModerationScreen({
     <Screen
       header={
         <Header
-          title="Reviews"
+          title="Moderation"
           subtitle={
             query.data && describeReportedCount(query.data.reportedCount)
           }

@@ -67,7 +67,7 @@ function OperatorForm({
         control={form.control}
         name="helplinePhone"
         label="Helpline"
-        hint="A mobile or a landline with its STD code. It's on every trip pass."
+        hint="A mobile, or a landline with its area code. It's on every trip pass."
         inputMode="tel"
       />
       <FormTextField

@@ -50,7 +50,10 @@ export function DateStep({
             icon="calendar"
             title="No dates on sale"
             message="Add a departure to this package in the catalogue first."
-            action={{ label: 'Choose another trip', onPress: onChangePackage }}
+            action={{
+              label: 'Choose another package',
+              onPress: onChangePackage,
+            }}
           />
         }
       />

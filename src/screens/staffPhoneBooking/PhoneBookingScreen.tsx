@@ -15,7 +15,7 @@ import { buildPhoneBookingValues } from './phoneBookingValues';
 import { TermsStep } from './TermsStep';
 
 const STEP_TITLES = [
-  'Which trip?',
+  'Which package?',
   'Which date?',
   "Who's travelling?",
   'Price and hold',

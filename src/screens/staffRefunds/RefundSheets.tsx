@@ -45,6 +45,13 @@ export function ApproveRefundSheet({
   );
 }
 
+function describePolicyAmount({ refund, paidPaise }: RefundQueueItem): string {
+  const policyText = `The policy returns ${formatRupees(refund.policyAmountPaise)} of the ${formatRupees(paidPaise)} paid`;
+  return refund.rewardDeductionPaise > 0
+    ? `${policyText}, less ${formatRupees(refund.rewardDeductionPaise)} of rewards already spent.`
+    : `${policyText}.`;
+}
+
 export function RefundAmountSheet({
   item,
   onClose,
@@ -82,7 +89,7 @@ export function RefundAmountSheet({
         control={form.control}
         name="amount"
         label="Amount to refund"
-        hint={`The policy returns ${formatRupees(proposedPaise)} of the ${formatRupees(item.paidPaise)} paid.`}
+        hint={describePolicyAmount(item)}
       />
       <FormTextField
         {...reasonField}
