@@ -2,18 +2,15 @@ import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
 import {
   buildBookingRequest,
+  createFullyPaidBooking,
   fetchBooking,
+  HOLD_SECONDS,
   settleTestPayment,
   setUpDeparture,
   setUpPaidBooking,
 } from '../support/builders.ts';
-import {
-  HOLD_SECONDS,
-  requestCancellation,
-  setUpAttempt,
-} from '../support/money.ts';
+import { requestCancellation, setUpAttempt } from '../support/money.ts';
 import { raceOnRow } from '../support/races.ts';
-import { createFullyPaidBooking } from '../support/reviews.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 test('the preview names a booking with an open balance', async () => {

@@ -3,7 +3,9 @@ import { expect, test, vi } from 'vitest';
 import { eraseAccounts } from '../../src/modules/accounts/eraseAccounts.ts';
 import { readBody } from '../support/apiClient.ts';
 import {
+  createFullyPaidBooking,
   fetchBooking,
+  HOLD_SECONDS,
   payTestBooking,
   settleTestPayment,
   setUpDeparture,
@@ -12,18 +14,12 @@ import {
 import {
   adjustWallet,
   fetchLedger,
-  HOLD_SECONDS,
   requestCancellation,
   setUpAttempt,
   setUpReferredHold,
 } from '../support/money.ts';
 import { raceOnRow } from '../support/races.ts';
-import {
-  addReview,
-  createFullyPaidBooking,
-  fetchRating,
-  setUpReview,
-} from '../support/reviews.ts';
+import { addReview, fetchRating, setUpReview } from '../support/reviews.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
 import { setUpPaidBooking } from '../support/builders.ts';
-import { recordPushMessages } from '../support/devices.ts';
+import { recordPushes } from '../support/push.ts';
 import { startTestServer, type TestServer } from '../support/testServer.ts';
 
 function submitForm(server: TestServer, email = 'Aarav.Sharma@example.com ') {
@@ -80,13 +80,12 @@ test('staff see a request with the contact details on record', async () => {
 
 test('a repeated request notifies staff once', async () => {
   const { server, staff } = await setUpAccounts();
-  const listPushMessages = await recordPushMessages(server, staff);
+  const listPushes = await recordPushes(server, staff);
   await submitForm(server);
 
   await submitForm(server);
-  await server.runBackgroundWork();
 
-  expect(listPushMessages()).toMatchObject([
+  expect(await listPushes()).toMatchObject([
     { url: 'pamposh://staff/deletion-requests' },
   ]);
 });

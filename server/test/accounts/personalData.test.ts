@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { notifyUser } from '../../src/modules/notifications/sendPush.ts';
 import { readBody } from '../support/apiClient.ts';
 import {
+  createCompletedBooking,
   createTestBooking,
   createTestDeparture,
   createTestPackage,
@@ -10,9 +11,9 @@ import {
   payTestBooking,
 } from '../support/builders.ts';
 import { setUpChat } from '../support/chat.ts';
-import { recordPushMessages } from '../support/devices.ts';
 import { splitTestAdvance } from '../support/money.ts';
-import { createCompletedBooking, postReview } from '../support/reviews.ts';
+import { recordPushes } from '../support/push.ts';
+import { postReview } from '../support/reviews.ts';
 import type { TestServer } from '../support/testServer.ts';
 
 const PERSONAL_TEXT = 'Aarav Sharma, 9876543210, aarav.sharma@example.com';
@@ -117,7 +118,7 @@ async function setUpUsedAccount() {
   const fixture = await setUpChat();
   const { server, traveller } = fixture;
   await readBody(traveller.patch('/me', { phone: '98765 43210' }));
-  await recordPushMessages(server, traveller);
+  await recordPushes(server, traveller);
   await traveller.sendMessage(PERSONAL_TEXT);
   await addExhaustedPushJob(fixture);
   await addCancelledBooking(fixture);

@@ -1,14 +1,12 @@
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
-import { buildBookingRequest } from '../support/builders.ts';
+import { fetchItems, readBody } from '../support/apiClient.ts';
+import { buildBookingRequest, UNKNOWN_ID } from '../support/builders.ts';
 import {
   buildAdvisoryInput,
   createTestAdvisory,
   editTestAdvisory,
-  fetchItems,
   liftTestAdvisory,
   setUpTrip,
-  UNKNOWN_ID,
 } from '../support/trips.ts';
 
 test('a guest sees a current advisory', async () => {

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { fetchItems, readBody } from '../support/apiClient.ts';
 import {
+  buildPackageInput,
+  createPaidBooking,
   createTestDeparture,
   fetchSeatsBooked,
   moveTestBooking,
@@ -9,10 +11,8 @@ import { cancelAndRefund, requestCancellation } from '../support/money.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import {
   createAlternativeDeparture,
-  createPaidBooking,
   createTestAdvisory,
   editTestAdvisory,
-  fetchItems,
   liftTestAdvisory,
   requestReschedule,
   setUpReschedule,
@@ -68,8 +68,22 @@ test('a traveller who has left has no choice', async () => {
   ]);
 });
 
-test('a traveller moves at the same price and with no minimum fee', async () => {
+test('a move under a closure sets no minimum fee', async () => {
   const { traveller, booking, target } = await setUpClosure();
+
+  const { body } = await requestReschedule(traveller, booking, target);
+
+  expect(body.refundWindows[0].feePct).toBe(0);
+});
+
+test('a traveller moves at the booked price after a price rise', async () => {
+  const { staff, traveller, booking, target } = await setUpClosure();
+  await readBody(
+    staff.put(
+      `/staff/packages/${booking.packageId}`,
+      buildPackageInput({ pricePerPersonPaise: 20_000_00 }),
+    ),
+  );
 
   const { body } = await requestReschedule(traveller, booking, target);
 
@@ -77,7 +91,6 @@ test('a traveller moves at the same price and with no minimum fee', async () => 
     startDate: '2027-08-20',
     totalPaise: 25_998_00,
   });
-  expect(body.refundWindows[0].feePct).toBe(0);
 });
 
 test('a move is shown to staff as the answer', async () => {

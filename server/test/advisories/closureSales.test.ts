@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { fetchItems, readBody } from '../support/apiClient.ts';
 import {
   buildBookingRequest,
+  createPaidBooking,
   createTestBooking,
   createTestDeparture,
   createTestPackage,
@@ -18,9 +19,7 @@ import {
   setUpSplit,
 } from '../support/money.ts';
 import {
-  createPaidBooking,
   createTestAdvisory,
-  fetchItems,
   liftTestAdvisory,
   setUpTrip,
 } from '../support/trips.ts';

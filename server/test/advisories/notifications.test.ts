@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { applyCurrentAdvisories } from '../../src/modules/advisories/applyAdvisories.ts';
+import { createPaidBooking } from '../support/builders.ts';
+import { recordPushes } from '../support/push.ts';
 import { raceOnRow } from '../support/races.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 import {
   createAlternativeDeparture,
-  createPaidBooking,
   createTestAdvisory,
   editTestAdvisory,
   liftTestAdvisory,
-  recordPushes,
   setUpTrip,
 } from '../support/trips.ts';
 

@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
 import { fetchBooking } from '../support/builders.ts';
 import { openTestSocket } from '../support/testSocket.ts';
-import { setUpStagedBooking } from './staffBuilders.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 test('corrects the names and keeps the phone', async () => {
-  const { staff, traveller, booking } = await setUpStagedBooking([]);
+  const { staff, traveller, booking } = await setUpTrip();
 
   await readBody(
     staff.patch(`/staff/bookings/${booking.id}`, {
@@ -20,7 +20,7 @@ test('corrects the names and keeps the phone', async () => {
 });
 
 test('corrects the phone and keeps the names', async () => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
 
   const response = await staff.patch(`/staff/bookings/${booking.id}`, {
     leadPhone: '094190 12345',
@@ -43,7 +43,7 @@ test.each([
     { leadPhone: 'Enter a mobile number, such as 98765 43210.' },
   ],
 ])('reports %j at its field', async (correction, expectedFieldErrors) => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
 
   const response = await staff.patch(
     `/staff/bookings/${booking.id}`,
@@ -54,7 +54,7 @@ test.each([
 });
 
 test("refreshes the traveller's open screens", async () => {
-  const { server, staff, traveller, booking } = await setUpStagedBooking([]);
+  const { server, staff, traveller, booking } = await setUpTrip();
   const { listEvents } = await openTestSocket(server, traveller);
 
   await readBody(

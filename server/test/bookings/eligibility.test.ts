@@ -6,8 +6,8 @@ import {
   createTestPackage,
   fetchSeatsBooked,
 } from '../support/builders.ts';
+import { buildPhoneBookingRequest } from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { buildPhoneBookingRequest } from './staffBuilders.ts';
 
 async function setUpAgeLimits(ageLimits = { minAge: 13, maxAge: 70 }) {
   const server = await startTestServer();

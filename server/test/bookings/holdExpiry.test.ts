@@ -2,11 +2,10 @@ import { expect, test } from 'vitest';
 import {
   fetchBooking,
   fetchSeatsBooked,
+  HOLD_SECONDS,
   setUpHold,
   setUpPaidBooking,
 } from '../support/builders.ts';
-
-const HOLD_SECONDS = 15 * 60;
 
 test('a hold is still open one second before it ends', async () => {
   const { server, traveller, booking } = await setUpHold();

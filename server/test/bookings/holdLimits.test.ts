@@ -3,6 +3,7 @@ import { readBody } from '../support/apiClient.ts';
 import {
   buildBookingRequest,
   createTestBooking,
+  HOLD_SECONDS,
   payTestBooking,
   setUpHold,
 } from '../support/builders.ts';
@@ -18,11 +19,11 @@ async function setUpThreeHolds() {
 async function setUpFiveEndedHolds() {
   const fixture = await setUpThreeHolds();
   const { server, traveller, departure } = fixture;
-  await server.advanceClock(15 * 60);
+  await server.advanceClock(HOLD_SECONDS);
   await createTestBooking(traveller, departure);
   const { id } = await createTestBooking(traveller, departure);
   await readBody(traveller.post(`/bookings/${id}/cancel`));
-  await server.advanceClock(15 * 60);
+  await server.advanceClock(HOLD_SECONDS);
   return fixture;
 }
 

@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 import { setUpHold, startTestPayment } from '../support/builders.ts';
-import { createPhoneBooking, setUpStaffDeparture } from './staffBuilders.ts';
+import {
+  createPhoneBooking,
+  setUpStaffDeparture,
+} from '../support/staffBuilders.ts';
 
 const shares = [
   { payerPhone: '98765 43210', amountPaise: 2_600_00 },

@@ -5,7 +5,8 @@ import {
   setUpDeparture,
   setUpHold,
 } from '../support/builders.ts';
-import { insertBookingCopies, setUpStagedBooking } from './staffBuilders.ts';
+import { insertBookingCopies } from '../support/staffBuilders.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 test("lists a traveller's bookings newest first", async () => {
   const { server, traveller, departure, booking } = await setUpHold();
@@ -26,7 +27,7 @@ test.each([
 ])(
   '%s pages through 25 bookings of one instant without a repeat',
   async (path, role) => {
-    const fixture = await setUpStagedBooking([]);
+    const fixture = await setUpTrip();
     await insertBookingCopies(fixture.server, fixture.booking, 24);
     const firstPage = await readBody(fixture[role].get(path));
 

@@ -10,7 +10,7 @@ import {
   createPhoneBooking,
   recordCashPayment,
   setUpStaffDeparture,
-} from './staffBuilders.ts';
+} from '../support/staffBuilders.ts';
 
 const HOLD_END = '2027-03-02T04:30:00Z';
 

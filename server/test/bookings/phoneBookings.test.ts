@@ -12,7 +12,7 @@ import {
   buildPhoneBookingRequest,
   createPhoneBooking,
   setUpStaffDeparture,
-} from './staffBuilders.ts';
+} from '../support/staffBuilders.ts';
 
 test('holds seats for a customer without an account until the chosen time', async () => {
   const { server, staff, departure } = await setUpStaffDeparture();

@@ -8,7 +8,8 @@ import {
   insertBookingCopies,
   setUpStaffDeparture,
   setUpStagedBooking,
-} from './staffBuilders.ts';
+} from '../support/staffBuilders.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 /** The filters under which at least one booking is counted. */
 async function fetchMatchingFilters(staff) {
@@ -37,7 +38,7 @@ test.each([
 );
 
 test('a fully paid booking only waits for confirmation', async () => {
-  const { staff, traveller, booking } = await setUpStagedBooking([]);
+  const { staff, traveller, booking } = await setUpTrip();
 
   await payTestBooking(traveller, booking);
 
@@ -45,7 +46,7 @@ test('a fully paid booking only waits for confirmation', async () => {
 });
 
 test('a cancelled booking has no balance due', async () => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
 
   await cancelAsOperator(staff, booking);
 

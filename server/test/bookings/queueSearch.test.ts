@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
-import { createPhoneBooking, setUpStaffDeparture } from './staffBuilders.ts';
+import {
+  createPhoneBooking,
+  setUpStaffDeparture,
+} from '../support/staffBuilders.ts';
 
 async function setUpSearch() {
   const { server, staff, departure } = await setUpStaffDeparture();

@@ -8,8 +8,9 @@ import {
   fetchSeatsBooked,
   setUpDeparture,
 } from '../support/builders.ts';
+import { createTestDeal } from '../support/catalogueBuilders.ts';
+import { setUpStaffDeparture } from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { setUpStaffDeparture } from './staffBuilders.ts';
 
 const DEAL_END = '2027-03-01T04:35:00Z';
 
@@ -21,13 +22,10 @@ function requestQuote(server, departure, travellers: number | string = 2) {
 
 async function setUpDeal() {
   const fixture = await setUpStaffDeparture();
-  await readBody(
-    fixture.staff.post('/staff/deals', {
-      packageId: fixture.departure.packageId,
-      discountPct: 15,
-      startsAt: '2027-03-01T04:30:00Z',
-      endsAt: DEAL_END,
-    }),
+  await createTestDeal(
+    fixture.staff,
+    { id: fixture.departure.packageId },
+    { discountPct: 15, endsAt: DEAL_END },
   );
   return fixture;
 }

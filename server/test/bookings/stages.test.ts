@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
 import {
   fetchBooking,
   moveTestBooking,
@@ -7,8 +6,13 @@ import {
   setUpHold,
   setUpPaidBooking,
 } from '../support/builders.ts';
+import { recordPushes } from '../support/push.ts';
 import { raceOnRow } from '../support/races.ts';
-import { cancelAsOperator, setUpStagedBooking } from './staffBuilders.ts';
+import {
+  cancelAsOperator,
+  setUpStagedBooking,
+} from '../support/staffBuilders.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 function requestStage(staff, booking, body) {
   return staff.post(`/staff/bookings/${booking.id}/stage`, body);
@@ -33,7 +37,7 @@ test('the history holds each stage in order', async () => {
 });
 
 test('a fully paid booking can be confirmed', async () => {
-  const { staff, traveller, booking } = await setUpStagedBooking([]);
+  const { staff, traveller, booking } = await setUpTrip();
   await payTestBooking(traveller, booking);
 
   const response = await requestStage(staff, booking, {
@@ -57,7 +61,7 @@ test('an unpaid hold cannot be confirmed', async () => {
 });
 
 test('a cancelled booking cannot be confirmed', async () => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
   await cancelAsOperator(staff, booking);
 
   const response = await requestStage(staff, booking, { status: 'confirmed' });
@@ -91,7 +95,7 @@ test('refuses a change from a stale screen', async () => {
 });
 
 test('one of two simultaneous confirmations succeeds', async () => {
-  const { server, staff, booking } = await setUpStagedBooking([]);
+  const { server, staff, booking } = await setUpTrip();
   const confirmBooking = () =>
     requestStage(staff, booking, { status: 'confirmed' });
 
@@ -106,13 +110,11 @@ test('one of two simultaneous confirmations succeeds', async () => {
 
 test('a confirmation is pushed to the traveller', async () => {
   const { server, traveller, booking } = await setUpPaidBooking();
-  await server.runBackgroundWork();
-  await readBody(traveller.put('/me/push-token', { token: 'device-1' }));
+  const listPushes = await recordPushes(server, traveller);
 
   await moveTestBooking(server, booking, ['confirmed']);
-  await server.runBackgroundWork();
 
-  expect(server.context.pushSender.sentMessages).toMatchObject([
+  expect(await listPushes()).toMatchObject([
     { title: 'Your trip is confirmed' },
   ]);
 });

@@ -1,13 +1,15 @@
 import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
 import { payTestBooking } from '../support/builders.ts';
+import { recordPushes } from '../support/push.ts';
 import { raceOnRow } from '../support/races.ts';
+import { postReview, setUpReview } from '../support/reviews.ts';
 import {
   cancelAsOperator,
   requestUndo,
-  setUpReviewedBooking,
   setUpStagedBooking,
-} from './staffBuilders.ts';
+} from '../support/staffBuilders.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 test.each([
   ['confirmed', 'advance_paid', ['confirmed']],
@@ -89,7 +91,7 @@ test('the second of two simultaneous undos is refused as stale', async () => {
 });
 
 test('a stage that a payment set cannot be undone', async () => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
 
   const response = await requestUndo(staff, booking, 'advance_paid');
 
@@ -106,7 +108,7 @@ test('a cancellation cannot be undone', async () => {
 });
 
 test('a reviewed trip stays completed', async () => {
-  const { staff, booking } = await setUpReviewedBooking();
+  const { staff, booking } = await setUpReview();
 
   const response = await requestUndo(staff, booking, 'completed');
 
@@ -124,11 +126,7 @@ test('an undo that overlaps a new review is refused', async () => {
     server,
     { table: 'bookings', id: booking.id },
     [
-      () =>
-        traveller.post(`/bookings/${booking.id}/review`, {
-          rating: 5,
-          text: 'A lovely houseboat.',
-        }),
+      () => postReview(traveller, booking),
       () => requestUndo(staff, booking, 'completed'),
     ],
   );
@@ -150,11 +148,9 @@ test('sends the traveller no push', async () => {
   const { server, staff, traveller, booking } = await setUpStagedBooking([
     'confirmed',
   ]);
-  await server.runBackgroundWork();
-  await readBody(traveller.put('/me/push-token', { token: 'device-1' }));
+  const listPushes = await recordPushes(server, traveller);
 
   await readBody(requestUndo(staff, booking, 'confirmed'));
-  await server.runBackgroundWork();
 
-  expect(server.context.pushSender.sentMessages).toEqual([]);
+  expect(await listPushes()).toEqual([]);
 });

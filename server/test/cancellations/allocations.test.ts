@@ -9,11 +9,11 @@ import {
 } from '../support/builders.ts';
 import {
   cancelAndRefund,
-  recordCashPayment,
   setUpAttempt,
   setUpBalance,
 } from '../support/money.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
+import { recordCashPayment } from '../support/staffBuilders.ts';
 
 test('a partial refund comes from the newest payment first', async () => {
   const { server, traveller, booking } = await setUpPaidBooking({
@@ -47,7 +47,7 @@ test('money that came from the wallet returns to the wallet', async () => {
 
 test('recorded cash waits to be returned by hand', async () => {
   const { server, traveller, booking } = await setUpPaidBooking();
-  await recordCashPayment(server, booking, 1_000_00);
+  await recordCashPayment(await server.signInStaff(), booking, 1_000_00);
 
   const { refunds } = await cancelAndRefund(server, traveller, booking);
 
@@ -64,7 +64,7 @@ test('recorded cash waits to be returned by hand', async () => {
 
 test('a manual return completes the refund of recorded cash', async () => {
   const { server, traveller, booking } = await setUpHold();
-  await recordCashPayment(server, booking, 5_200_00);
+  await recordCashPayment(await server.signInStaff(), booking, 5_200_00);
   const { refunds } = await cancelAndRefund(server, traveller, booking);
   const staff = await server.signInStaff();
 

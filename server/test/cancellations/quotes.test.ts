@@ -3,6 +3,7 @@ import {
   createTestBooking,
   fetchBooking,
   fetchSeatsBooked,
+  HOLD_SECONDS,
   moveTestBooking,
   payTestBooking,
   setUpHold,
@@ -10,7 +11,6 @@ import {
 } from '../support/builders.ts';
 import {
   fetchCancellationQuote,
-  HOLD_SECONDS,
   requestCancellation,
 } from '../support/money.ts';
 import { raceOnRow } from '../support/races.ts';

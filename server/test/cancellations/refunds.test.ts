@@ -1,12 +1,8 @@
 import { expect, test, vi } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
 import { fetchBooking, setUpPaidBooking } from '../support/builders.ts';
-import {
-  cancelAndRefund,
-  listPushTitles,
-  registerPushToken,
-  requestCancellation,
-} from '../support/money.ts';
+import { cancelAndRefund, requestCancellation } from '../support/money.ts';
+import { listPushTitles, registerPushToken } from '../support/push.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 
 const REJECTION = { status: 'rejected', reason: 'payment is too old' } as const;

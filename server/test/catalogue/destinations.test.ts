@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
+import { UNKNOWN_ID } from '../support/builders.ts';
 import {
   fetchFieldValues,
   setUpStaff,
-  UNKNOWN_ID,
   uploadTestPicture,
 } from '../support/catalogueBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';

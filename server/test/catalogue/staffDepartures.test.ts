@@ -7,12 +7,12 @@ import {
   fetchBooking,
   payTestBooking,
   setUpDeparture,
+  UNKNOWN_ID,
 } from '../support/builders.ts';
 import {
   fetchFieldValues,
   setUpPackage,
   setUpStaff,
-  UNKNOWN_ID,
 } from '../support/catalogueBuilders.ts';
 
 async function setUpEditor() {

@@ -5,7 +5,9 @@ import {
   createTestDeparture,
   createTestPackage,
   fetchBooking,
+  HOLD_SECONDS,
   setUpHold,
+  UNKNOWN_ID,
 } from '../support/builders.ts';
 import {
   createTestDeal,
@@ -14,7 +16,6 @@ import {
   setUpPackage,
   setUpPackages,
   setUpStaff,
-  UNKNOWN_ID,
   uploadTestPicture,
 } from '../support/catalogueBuilders.ts';
 import { openTestSocket } from '../support/testSocket.ts';
@@ -141,7 +142,7 @@ describe('create and edit', () => {
   test('the days can change once the only hold has expired', async () => {
     const { server, departure } = await setUpHold();
     const staff = await server.signInStaff();
-    await server.advanceClock(15 * 60);
+    await server.advanceClock(HOLD_SECONDS);
 
     const { departures } = await readBody(
       staff.put(

@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
-import { createTestDeparture, createTestPackage } from '../support/builders.ts';
+import { fetchItems } from '../support/apiClient.ts';
+import {
+  createPaidBooking,
+  createTestDeparture,
+  createTestPackage,
+} from '../support/builders.ts';
 import { requestCancellation } from '../support/money.ts';
 import { raceOnRow } from '../support/races.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
   acknowledgeTestVoucher,
-  createPaidBooking,
-  fetchItems,
   fetchVoucher,
   saveTestVoucher,
 } from '../support/trips.ts';

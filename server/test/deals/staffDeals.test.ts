@@ -1,12 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
+import { UNKNOWN_ID } from '../support/builders.ts';
 import {
   buildDealInput,
   createTestDeal,
   fetchFieldValues,
   fetchPackage,
   setUpPackage,
-  UNKNOWN_ID,
 } from '../support/catalogueBuilders.ts';
 
 const NEXT_HOUR = {

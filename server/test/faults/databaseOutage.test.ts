@@ -6,18 +6,17 @@ import { runWithConnection } from '../../src/database/pool.ts';
 import { notifyUser } from '../../src/modules/notifications/sendPush.ts';
 import {
   fetchBooking,
+  HOLD_SECONDS,
   payTestBooking,
   setUpHold,
 } from '../support/builders.ts';
 import {
   fetchLedger,
-  HOLD_SECONDS,
-  listPushTitles,
-  registerPushToken,
   sendWebhook,
   setGatewayResult,
   setUpAttempt,
 } from '../support/money.ts';
+import { listPushTitles, registerPushToken } from '../support/push.ts';
 import {
   createBarrier,
   runWithRowLock,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { fetchBooking } from '../support/builders.ts';
-import { fetchLedger, HOLD_SECONDS } from '../support/money.ts';
+import { fetchBooking, HOLD_SECONDS } from '../support/builders.ts';
+import { fetchLedger } from '../support/money.ts';
 import {
   buildWebhook,
   deliverWebhook,

@@ -1,5 +1,7 @@
-import { readBody } from '../support/apiClient.ts';
+import { fetchItems, readBody } from '../support/apiClient.ts';
 import {
+  createCompletedBooking,
+  createPaidBooking,
   createTestBooking,
   createTestPackage,
   moveTestBooking,
@@ -13,16 +15,14 @@ import {
 import { connectChat } from '../support/chat.ts';
 import {
   adjustWallet,
-  recordCashPayment,
   requestCancellation,
   splitTestAdvance,
 } from '../support/money.ts';
-import { addReview, createCompletedBooking } from '../support/reviews.ts';
+import { addReview } from '../support/reviews.ts';
+import { recordCashPayment } from '../support/staffBuilders.ts';
 import {
   createAlternativeDeparture,
-  createPaidBooking,
   createTestAdvisory,
-  fetchItems,
   fetchVoucher,
   saveTestVoucher,
   setUpTrip,
@@ -90,7 +90,7 @@ async function createRefundRecords({ server, staff, traveller, departure }) {
   }
 
   const cashBooking = await createTestBooking(traveller, departure);
-  await recordCashPayment(server, cashBooking, 5_200_00);
+  await recordCashPayment(staff, cashBooking, 5_200_00);
   const failedRefund = await createApprovedRefund(
     await createPaidBooking(traveller, departure),
   );

@@ -1,7 +1,7 @@
 import { isPlainObject } from 'es-toolkit';
 import fc from 'fast-check';
 import { z } from 'zod';
-import { UNKNOWN_ID } from '../support/trips.ts';
+import { UNKNOWN_ID } from '../support/builders.ts';
 
 const SEED = Number(process.env.MUTATION_SEED ?? 1);
 // MUTATION_RATIO=1 sends every variant, which is about 6,500 requests.

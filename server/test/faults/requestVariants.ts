@@ -1,5 +1,5 @@
 import { omitBy } from 'es-toolkit';
-import { UNKNOWN_ID } from '../support/trips.ts';
+import { UNKNOWN_ID } from '../support/builders.ts';
 import { listMutations } from './mutations.ts';
 
 const RAW_BODIES = {

@@ -108,17 +108,19 @@ test('only the socket that does not answer a ping is closed at the next heartbea
   const { server, traveller } = await setUpChat();
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
-  const silent = await openTestSocket(server, traveller, { autoPong: false });
-  const responsive = await openTestSocket(server, traveller);
+  const unresponsiveClient = await openTestSocket(server, traveller, {
+    autoPong: false,
+  });
+  const responsiveClient = await openTestSocket(server, traveller);
   vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
-  await once(responsive.socket, 'ping');
-  await completeRoundTrip(responsive);
+  await once(responsiveClient.socket, 'ping');
+  await completeRoundTrip(responsiveClient);
 
   vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
 
-  await expect.poll(silent.getCloseCode).toBe(1006);
-  await completeRoundTrip(responsive);
-  expect(responsive.socket.readyState).toBe(WebSocket.OPEN);
+  await expect.poll(unresponsiveClient.getCloseCode).toBe(1006);
+  await completeRoundTrip(responsiveClient);
+  expect(responsiveClient.socket.readyState).toBe(WebSocket.OPEN);
 });
 
 test("a user's eleventh socket is refused", async () => {

@@ -5,7 +5,7 @@ import {
   payTestBooking,
   setUpPaidBooking,
 } from '../support/builders.ts';
-import { registerPushToken } from '../support/pushTokens.ts';
+import { registerPushToken } from '../support/push.ts';
 
 /** Registers both devices after the earlier notifications have been dropped. */
 async function recordPushMessages({ server, traveller }) {

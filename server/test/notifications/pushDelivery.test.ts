@@ -5,7 +5,7 @@ import {
 } from '../../src/modules/notifications/sendPush.ts';
 import { readBody } from '../support/apiClient.ts';
 import { startExpoPushServer } from '../support/expoPushServer.ts';
-import { registerPushToken } from '../support/pushTokens.ts';
+import { registerPushToken } from '../support/push.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const PHONE_TOKEN = 'ExpoPushToken[phone]';

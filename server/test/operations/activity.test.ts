@@ -1,14 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import {
-  cancelAsOperator,
-  createPaidPhoneBooking,
-  recordCashPayment,
-  requestUndo,
-  setUpReviewedBooking,
-  setUpStaffDeparture,
-  setUpStagedBooking,
-} from '../bookings/staffBuilders.ts';
 import { readBody } from '../support/apiClient.ts';
 import {
   moveTestBooking,
@@ -17,13 +8,23 @@ import {
   settleTestPayment,
   startTestPayment,
 } from '../support/builders.ts';
+import { setUpReview } from '../support/reviews.ts';
+import {
+  cancelAsOperator,
+  createPaidPhoneBooking,
+  recordCashPayment,
+  requestUndo,
+  setUpStaffDeparture,
+  setUpStagedBooking,
+} from '../support/staffBuilders.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 function fetchActivity(staff, booking) {
   return readBody(staff.get(`/staff/bookings/${booking.id}/activity`));
 }
 
 test('lists who made each payment and stage change, newest first', async () => {
-  const { server, staff, booking } = await setUpStagedBooking([]);
+  const { server, staff, booking } = await setUpTrip();
   await server.advanceClock(60);
   await moveTestBooking(server, booking, ['confirmed']);
 
@@ -42,7 +43,7 @@ test('lists who made each payment and stage change, newest first', async () => {
 });
 
 test('names the staff member who recorded cash', async () => {
-  const { server, booking } = await setUpStagedBooking([]);
+  const { server, booking } = await setUpTrip();
   const staff = await server.signInStaff('bilal.dar@example.com');
   await server.advanceClock(60);
   await recordCashPayment(staff, booking, 1_000_00, { reference: '0041' });
@@ -139,7 +140,7 @@ test.each([
     'Names and phone number corrected',
   ],
 ])('lists the correction %j', async (correction, expectedDescription) => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
   await readBody(staff.patch(`/staff/bookings/${booking.id}`, correction));
 
   const { items } = await fetchActivity(staff, booking);
@@ -151,7 +152,7 @@ test.each([
 });
 
 test('omits a correction that changed nothing', async () => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
   await readBody(
     staff.patch(`/staff/bookings/${booking.id}`, { leadPhone: '098765 43210' }),
   );
@@ -173,13 +174,13 @@ test('offers the undo of a stage that staff set', async () => {
 });
 
 test('offers no undo of a stage that a payment set', async () => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
 
   expect((await fetchActivity(staff, booking)).undo).toBeNull();
 });
 
 test('offers no undo once the trip is reviewed', async () => {
-  const { staff, booking } = await setUpReviewedBooking();
+  const { staff, booking } = await setUpReview();
 
   expect((await fetchActivity(staff, booking)).undo).toBeNull();
 });

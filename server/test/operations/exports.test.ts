@@ -1,13 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import {
-  cancelAsOperator,
-  createPaidPhoneBooking,
-  createPhoneBooking,
-  insertBookingCopies,
-  recordCashPayment,
-  setUpStaffDeparture,
-  setUpStagedBooking,
-} from '../bookings/staffBuilders.ts';
 import { readBody } from '../support/apiClient.ts';
 import {
   createTestBooking,
@@ -15,6 +6,15 @@ import {
   settleTestPayment,
   startTestPayment,
 } from '../support/builders.ts';
+import {
+  cancelAsOperator,
+  createPaidPhoneBooking,
+  createPhoneBooking,
+  insertBookingCopies,
+  recordCashPayment,
+  setUpStaffDeparture,
+} from '../support/staffBuilders.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 function requestExport(
   staff,
@@ -84,7 +84,7 @@ test('writes a cash payment, and its refund as a negative number', async () => {
 });
 
 test('writes a gateway payment with its order reference', async () => {
-  const { staff, booking, payment } = await setUpStagedBooking([]);
+  const { staff, booking, payment } = await setUpTrip();
 
   const records = await readRecords(requestExport(staff, 'payments'));
 
@@ -95,7 +95,7 @@ test('writes a gateway payment with its order reference', async () => {
 
 test('separates the part of a refund that returns to the wallet', async () => {
   // The first booking's UPI advance earned ₹104, which the second booking spends.
-  const { server, staff, traveller, departure } = await setUpStagedBooking([]);
+  const { server, staff, traveller, departure } = await setUpTrip();
   const booking = await createTestBooking(traveller, departure);
   await payTestBooking(traveller, booking, { method: 'card' });
   await payTestBooking(traveller, booking, {
@@ -112,7 +112,7 @@ test('separates the part of a refund that returns to the wallet', async () => {
 });
 
 test('omits failed payments and refunds that are not approved', async () => {
-  const { staff, traveller, booking } = await setUpStagedBooking([]);
+  const { staff, traveller, booking } = await setUpTrip();
   await settleTestPayment(
     traveller,
     await startTestPayment(traveller, booking),
@@ -177,7 +177,7 @@ describe.each(['bookings', 'payments'])('the %s export', (name) => {
   });
 
   test('writes each row once across batches that share a timestamp', async () => {
-    const { server, staff, booking } = await setUpStagedBooking([]);
+    const { server, staff, booking } = await setUpTrip();
     await insertBookingCopies(server, booking, 1200);
 
     const records = await readRecords(requestExport(staff, name));

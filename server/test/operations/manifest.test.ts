@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import {
-  cancelAsOperator,
-  createPaidPhoneBooking,
-  createPhoneBooking,
-  setUpStaffDeparture,
-  setUpStagedBooking,
-} from '../bookings/staffBuilders.ts';
 import { readBody } from '../support/apiClient.ts';
 import {
   createTestDeparture,
@@ -14,6 +7,14 @@ import {
   fetchBooking,
 } from '../support/builders.ts';
 import { raceOnRow } from '../support/races.ts';
+import {
+  cancelAsOperator,
+  createPaidPhoneBooking,
+  createPhoneBooking,
+  setUpStaffDeparture,
+  setUpStagedBooking,
+} from '../support/staffBuilders.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 const iyerParty = {
   travellerNames: ['Rohan Iyer', 'Dev Iyer'],
@@ -52,7 +53,7 @@ test('lists each party by name, with its phone and amount due', async () => {
 });
 
 test('totals the travellers and the money', async () => {
-  const { staff, departure } = await setUpStagedBooking([]);
+  const { staff, departure } = await setUpTrip();
   await createPaidPhoneBooking(staff, departure, iyerParty);
 
   const manifest = await fetchManifest(staff, departure);
@@ -76,7 +77,7 @@ test('lists the ages for a package with age limits', async () => {
 });
 
 test('omits cancelled and expired bookings, and those of other departures', async () => {
-  const { server, staff, departure, booking } = await setUpStagedBooking([]);
+  const { server, staff, departure, booking } = await setUpTrip();
   await cancelAsOperator(staff, booking);
   await createPaidPhoneBooking(staff, await createTestDeparture(server));
   const { holdExpiresAt } = await createPhoneBooking(staff, departure);
@@ -86,7 +87,7 @@ test('omits cancelled and expired bookings, and those of other departures', asyn
 });
 
 test('one stage change moves every eligible booking', async () => {
-  const { staff, departure } = await setUpStagedBooking([]);
+  const { staff, departure } = await setUpTrip();
   await createPaidPhoneBooking(staff, departure, iyerParty);
 
   await moveDeparture(staff, departure, 'confirmed');
@@ -98,7 +99,7 @@ test('one stage change moves every eligible booking', async () => {
 });
 
 test('a stage change reports an unpaid hold as skipped', async () => {
-  const { staff, departure } = await setUpStagedBooking([]);
+  const { staff, departure } = await setUpTrip();
   const { id, code } = await createPhoneBooking(staff, departure, iyerParty);
 
   const result = await moveDeparture(staff, departure, 'confirmed');
@@ -137,7 +138,7 @@ test.each([
 );
 
 test('simultaneous stage changes move each booking once', async () => {
-  const { server, staff, departure, booking } = await setUpStagedBooking([]);
+  const { server, staff, departure, booking } = await setUpTrip();
   await createPaidPhoneBooking(staff, departure, iyerParty);
   const confirmDeparture = () => moveDeparture(staff, departure, 'confirmed');
 
@@ -151,7 +152,7 @@ test('simultaneous stage changes move each booking once', async () => {
 });
 
 test('a stage change leaves out a booking whose cancellation overlaps it', async () => {
-  const { server, staff, departure, booking } = await setUpStagedBooking([]);
+  const { server, staff, departure, booking } = await setUpTrip();
 
   await raceOnRow(server, { table: 'bookings', id: booking.id }, [
     () => cancelAsOperator(staff, booking),

@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { readBody } from '../support/apiClient.ts';
+import { createTestDeparture } from '../support/builders.ts';
 import {
   createPaidPhoneBooking,
   setUpStaffDeparture,
-  setUpStagedBooking,
-} from '../bookings/staffBuilders.ts';
-import { readBody } from '../support/apiClient.ts';
-import { createTestDeparture } from '../support/builders.ts';
+} from '../support/staffBuilders.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 function fetchSchedule(staff, query = {}) {
   return readBody(staff.get('/staff/schedule').query(query));
@@ -40,7 +40,7 @@ test('omits a departure that started yesterday without travellers', async () => 
 });
 
 test('the booked scope omits an empty departure', async () => {
-  const { server, staff, departure } = await setUpStagedBooking([]);
+  const { server, staff, departure } = await setUpTrip();
   await createTestDeparture(server);
 
   const { items } = await fetchSchedule(staff, { scope: 'booked' });

@@ -1,4 +1,10 @@
 import { expect, test } from 'vitest';
+import { readBody } from '../support/apiClient.ts';
+import {
+  createTestDeparture,
+  settleTestPayment,
+  startTestPayment,
+} from '../support/builders.ts';
 import {
   cancelAsOperator,
   createPaidPhoneBooking,
@@ -6,14 +12,9 @@ import {
   recordCashPayment,
   setUpStaffDeparture,
   setUpStagedBooking,
-} from '../bookings/staffBuilders.ts';
-import { readBody } from '../support/apiClient.ts';
-import {
-  createTestDeparture,
-  settleTestPayment,
-  startTestPayment,
-} from '../support/builders.ts';
+} from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
+import { setUpTrip } from '../support/trips.ts';
 
 function fetchToday(staff) {
   return readBody(staff.get('/staff/today'));
@@ -36,7 +37,7 @@ test('a new operator has nothing collected, due or waiting', async () => {
 });
 
 test('sums seven days of payments, split at midnight in India', async () => {
-  const { server, staff, booking } = await setUpStagedBooking([]);
+  const { server, staff, booking } = await setUpTrip();
   await server.advanceClockTo('2027-03-01T18:29:59Z');
   await recordCashPayment(staff, booking, 1_000_00);
   await server.advanceClockTo('2027-03-01T18:30:00Z');
@@ -61,7 +62,7 @@ test.each([
 ])(
   'at %s, a payment of 1 March adds %i paise to the week',
   async (instant, expectedPaise) => {
-    const { server, staff } = await setUpStagedBooking([]);
+    const { server, staff } = await setUpTrip();
 
     await server.advanceClockTo(instant);
 
@@ -70,7 +71,7 @@ test.each([
 );
 
 test('a failed payment is not collected', async () => {
-  const { staff, traveller, booking } = await setUpStagedBooking([]);
+  const { staff, traveller, booking } = await setUpTrip();
   const payment = await startTestPayment(traveller, booking);
 
   await settleTestPayment(traveller, payment, 'failed');
@@ -79,7 +80,7 @@ test('a failed payment is not collected', async () => {
 });
 
 test('the amount due omits unpaid holds and cancelled bookings', async () => {
-  const { staff, departure } = await setUpStagedBooking([]);
+  const { staff, departure } = await setUpTrip();
   await createPhoneBooking(staff, departure);
   await cancelAsOperator(staff, await createPaidPhoneBooking(staff, departure));
 
@@ -95,7 +96,7 @@ test('counts the paid bookings that are not confirmed', async () => {
 });
 
 test('counts a balance as overdue on its due date', async () => {
-  const { server, staff } = await setUpStagedBooking([]);
+  const { server, staff } = await setUpTrip();
   const departure = await createTestDeparture(server, {
     startDate: '2027-03-08',
   });
@@ -105,7 +106,7 @@ test('counts a balance as overdue on its due date', async () => {
 });
 
 test('counts a refund that waits for approval', async () => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
 
   await cancelAsOperator(staff, booking);
 
@@ -113,7 +114,7 @@ test('counts a refund that waits for approval', async () => {
 });
 
 test('does not count a refund that is with the gateway', async () => {
-  const { staff, booking } = await setUpStagedBooking([]);
+  const { staff, booking } = await setUpTrip();
   const { refunds } = await cancelAsOperator(staff, booking);
 
   await readBody(staff.post(`/staff/refunds/${refunds[0].id}/approve`));

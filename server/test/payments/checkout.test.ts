@@ -1,12 +1,12 @@
 import { expect, test, vi } from 'vitest';
+import { getUrlPath } from '../support/apiClient.ts';
 import {
   fetchBooking,
+  HOLD_SECONDS,
   settleTestPayment,
   startTestPayment,
 } from '../support/builders.ts';
 import {
-  getUrlPath,
-  HOLD_SECONDS,
   requestCancellation,
   sendCallback,
   setGatewayResult,
@@ -18,12 +18,19 @@ function fetchResultPage(server, payment) {
   return server.guest.get(`${getUrlPath(payment.checkoutUrl)}/result`);
 }
 
-test('the checkout page opens without a session and is not cached', async () => {
+test('the checkout page opens without a session', async () => {
   const { server, payment } = await setUpAttempt();
 
   const response = await server.guest.get(getUrlPath(payment.checkoutUrl));
 
   expect(response.text).toContain('₹5,200');
+});
+
+test('the checkout page is not cached', async () => {
+  const { server, payment } = await setUpAttempt();
+
+  const response = await server.guest.get(getUrlPath(payment.checkoutUrl));
+
   expect(response.headers['cache-control']).toBe('no-store');
 });
 

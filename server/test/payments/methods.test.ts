@@ -8,7 +8,8 @@ import {
   setUpHold,
   startTestPayment,
 } from '../support/builders.ts';
-import { recordCashPayment, setUpBalance } from '../support/money.ts';
+import { setUpBalance } from '../support/money.ts';
+import { recordCashPayment } from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 /** One traveller, so the advance is a fifth of the price. */
@@ -78,7 +79,7 @@ test('EMI is refused under ₹3,000', async () => {
 
 test('the EMI minimum applies to the charge after the wallet debit', async () => {
   const { server, traveller, booking } = await setUpBalance();
-  await recordCashPayment(server, booking, 17_798_00);
+  await recordCashPayment(await server.signInStaff(), booking, 17_798_00);
 
   const response = await traveller.post('/payments', {
     bookingId: booking.id,

@@ -1,9 +1,12 @@
 import { countBy, range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
-import { payTestBooking, settleTestPayment } from '../support/builders.ts';
+import { getUrlPath } from '../support/apiClient.ts';
 import {
-  getUrlPath,
   HOLD_SECONDS,
+  payTestBooking,
+  settleTestPayment,
+} from '../support/builders.ts';
+import {
   payTestLink,
   requestCancellation,
   setUpSplit,

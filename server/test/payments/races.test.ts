@@ -5,6 +5,7 @@ import {
   createTestBooking,
   fetchBooking,
   fetchWalletPaise,
+  HOLD_SECONDS,
   payTestBooking,
   settleTestPayment,
   setUpHold,
@@ -13,7 +14,6 @@ import {
 } from '../support/builders.ts';
 import {
   buildShares,
-  HOLD_SECONDS,
   requestCancellation,
   setUpAttempt,
   setUpBalance,

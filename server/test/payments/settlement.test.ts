@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { expect, test, vi } from 'vitest';
 import {
   fetchBooking,
@@ -6,15 +7,13 @@ import {
   startTestPayment,
 } from '../support/builders.ts';
 import {
-  recordCashPayment,
   requestCancellation,
   sendWebhook,
   setGatewayResult,
   setUpAttempt,
 } from '../support/money.ts';
+import { recordCashPayment } from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
-
-const DAY_SECONDS = 24 * 60 * 60;
 
 test('a poll settles a payment and reports its cashback', async () => {
   const { server, traveller, payment } = await setUpAttempt();
@@ -125,7 +124,7 @@ test('a payment after sales have closed does not reinstate the booking', async (
 test('a balance payment that is partly covered refunds only the surplus', async () => {
   const { server, traveller, booking } = await setUpPaidBooking();
   const payment = await startTestPayment(traveller, booking);
-  await recordCashPayment(server, booking, 798_00);
+  await recordCashPayment(await server.signInStaff(), booking, 798_00);
 
   await settleTestPayment(traveller, payment);
 
@@ -138,10 +137,10 @@ test('a balance payment that is partly covered refunds only the surplus', async 
 test('reconciliation finds a failed payment that succeeds at the end of the third day', async () => {
   const { server, traveller, booking, payment } = await setUpAttempt();
   await settleTestPayment(traveller, payment, 'failed');
-  await server.advanceClock(3 * DAY_SECONDS - 1);
+  await server.advanceClock(3 * secondsInDay - 1);
   await setGatewayResult(server, payment);
 
-  await server.advanceClock(DAY_SECONDS);
+  await server.advanceClock(secondsInDay);
 
   expect((await fetchBooking(traveller, booking)).status).toBe('advance_paid');
 });
@@ -152,8 +151,8 @@ test.each([
   { ageSeconds: 3600, delaySeconds: 899, checkCount: 0 },
   { ageSeconds: 3600, delaySeconds: 900, checkCount: 1 },
   {
-    ageSeconds: 3 * DAY_SECONDS,
-    delaySeconds: 30 * DAY_SECONDS,
+    ageSeconds: 3 * secondsInDay,
+    delaySeconds: 30 * secondsInDay,
     checkCount: 0,
   },
 ])(

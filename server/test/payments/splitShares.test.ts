@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
 import {
   fetchBooking,
+  HOLD_SECONDS,
   payTestBooking,
   settleTestPayment,
   setUpHold,
@@ -10,7 +11,6 @@ import {
 } from '../support/builders.ts';
 import {
   buildShares,
-  HOLD_SECONDS,
   payTestLink,
   setUpSplit,
   splitTestAdvance,

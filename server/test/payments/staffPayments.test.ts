@@ -1,21 +1,15 @@
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { getUrlPath, readBody } from '../support/apiClient.ts';
 import {
   fetchBooking,
+  HOLD_SECONDS,
   payTestBooking,
   setUpHold,
   setUpPaidBooking,
 } from '../support/builders.ts';
-import {
-  fetchLedger,
-  getUrlPath,
-  HOLD_SECONDS,
-  listPushTitles,
-  payTestLink,
-  recordCashPayment,
-  registerPushToken,
-  submitLinkForm,
-} from '../support/money.ts';
+import { fetchLedger, payTestLink, submitLinkForm } from '../support/money.ts';
+import { listPushTitles, registerPushToken } from '../support/push.ts';
+import { recordCashPayment } from '../support/staffBuilders.ts';
 
 async function createPaymentLink(server, booking) {
   const staff = await server.signInStaff();
@@ -31,7 +25,9 @@ test.each([
 ])('recording %i paise makes the booking %s', async (paidPaise, status) => {
   const { server, booking } = await setUpHold();
 
-  expect(await recordCashPayment(server, booking, paidPaise)).toMatchObject({
+  expect(
+    await recordCashPayment(await server.signInStaff(), booking, paidPaise),
+  ).toMatchObject({
     paidPaise,
     status,
     refunds: [],
@@ -92,7 +88,7 @@ test('an idempotency key cannot record another amount', async () => {
 
 test('an advance that is 40 paise short is charged ₹1, and the surplus goes to the wallet', async () => {
   const { server, traveller, booking } = await setUpHold();
-  await recordCashPayment(server, booking, 5_199_60);
+  await recordCashPayment(await server.signInStaff(), booking, 5_199_60);
 
   const payment = await payTestBooking(traveller, booking, { method: 'card' });
 
@@ -103,7 +99,7 @@ test('an advance that is 40 paise short is charged ₹1, and the surplus goes to
 test('staff are told to return the cash of a hold that expired', async () => {
   const { server, booking } = await setUpHold();
   await registerPushToken(await server.signInStaff());
-  await recordCashPayment(server, booking, 1_000_00);
+  await recordCashPayment(await server.signInStaff(), booking, 1_000_00);
 
   await server.advanceClock(HOLD_SECONDS);
 

@@ -10,10 +10,10 @@ import {
 import {
   adjustWallet,
   fetchLedger,
-  recordCashPayment,
   requestCancellation,
   setUpBalance,
 } from '../support/money.ts';
+import { recordCashPayment } from '../support/staffBuilders.ts';
 
 const WALLET_TERMS = { method: 'card', walletDebitPaise: 2_000_00 };
 
@@ -112,7 +112,7 @@ test('the wallet cannot pay an advance', async () => {
 
 test('a balance that fell below the wallet debit is reported at its new amount', async () => {
   const { server, traveller, booking } = await setUpBalance();
-  await recordCashPayment(server, booking, 20_000_00);
+  await recordCashPayment(await server.signInStaff(), booking, 20_000_00);
 
   const response = await traveller.post('/payments', {
     bookingId: booking.id,

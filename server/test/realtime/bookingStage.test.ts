@@ -1,15 +1,15 @@
 import { expect, test } from 'vitest';
-import {
-  createPaidPhoneBooking,
-  requestUndo,
-  setUpStagedBooking,
-} from '../bookings/staffBuilders.ts';
 import { readBody } from '../support/apiClient.ts';
 import {
   createTestBooking,
   payTestBooking,
   setUpHold,
 } from '../support/builders.ts';
+import {
+  createPaidPhoneBooking,
+  requestUndo,
+  setUpStagedBooking,
+} from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 

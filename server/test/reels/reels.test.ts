@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
-import { buildPackageInput, createTestPackage } from '../support/builders.ts';
+import {
+  buildPackageInput,
+  createTestPackage,
+  UNKNOWN_ID,
+} from '../support/builders.ts';
 import {
   fetchFieldValues,
   fetchTitles,
   requestPublicUrl,
   setUpStaff,
-  UNKNOWN_ID,
   uploadTestPicture,
   uploadTestVideo,
 } from '../support/catalogueBuilders.ts';

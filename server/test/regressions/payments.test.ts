@@ -4,6 +4,7 @@ import {
   fetchBooking,
   fetchSeatsBooked,
   fetchWalletPaise,
+  HOLD_SECONDS,
   moveTestBooking,
   payTestBooking,
   settleTestPayment,
@@ -13,7 +14,6 @@ import {
 } from '../support/builders.ts';
 import {
   fetchLedger,
-  HOLD_SECONDS,
   requestCancellation,
   sendCallback,
   sendWebhook,

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   buildBookingRequest,
+  createPaidBooking,
   fetchBooking,
   fetchSeatsBooked,
   settleTestPayment,
@@ -11,7 +12,6 @@ import { raceOnRow } from '../support/races.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import {
   createAlternativeDeparture,
-  createPaidBooking,
   requestReschedule,
   setUpReschedule,
   setUpTrip,

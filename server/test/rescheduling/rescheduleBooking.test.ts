@@ -3,23 +3,23 @@ import {
   createTestBooking,
   createTestDeparture,
   fetchSeatsBooked,
+  HOLD_SECONDS,
   moveTestBooking,
+  UNKNOWN_ID,
 } from '../support/builders.ts';
 import {
   fetchCancellationQuote,
-  HOLD_SECONDS,
   requestCancellation,
 } from '../support/money.ts';
+import { recordPushes } from '../support/push.ts';
 import {
   createAlternativeDeparture,
   createTestAdvisory,
   fetchVoucher,
-  recordPushes,
   requestReschedule,
   saveTestOverride,
   saveTestVoucher,
   setUpReschedule,
-  UNKNOWN_ID,
 } from '../support/trips.ts';
 
 test('the options are the open departures of the package that fit the party', async () => {

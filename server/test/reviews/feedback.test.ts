@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
-import { recordPushMessages } from '../support/devices.ts';
+import { recordPushes } from '../support/push.ts';
 import { fetchReviews, setUpReview } from '../support/reviews.ts';
 
 function hideAuthor(reader, review) {
@@ -52,12 +52,11 @@ test('a repeated report counts once', async () => {
 
 test('a report notifies staff', async () => {
   const { server, reader, staff, review } = await setUpReview();
-  const listPushMessages = await recordPushMessages(server, staff);
+  const listPushes = await recordPushes(server, staff);
 
   await reader.post(`/reviews/${review.id}/reports`, { reason: 'spam' });
-  await server.runBackgroundWork();
 
-  expect(listPushMessages()).toMatchObject([
+  expect(await listPushes()).toMatchObject([
     { title: 'A review was reported', url: 'pamposh://staff/reviews' },
   ]);
 });

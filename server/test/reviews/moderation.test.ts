@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
-import { recordPushMessages } from '../support/devices.ts';
+import { recordPushes } from '../support/push.ts';
 import { raceOnRow } from '../support/races.ts';
 import {
   addReview,
@@ -122,13 +122,12 @@ test('a reply is public', async () => {
 
 test('an edited reply notifies the author once', async () => {
   const { server, traveller, staff, review } = await setUpReview();
-  const listPushMessages = await recordPushMessages(server, traveller);
+  const listPushes = await recordPushes(server, traveller);
   await replyToReview(staff, review, 'Thank you!');
 
   await replyToReview(staff, review, 'Thank you, Aarav!');
-  await server.runBackgroundWork();
 
-  expect(listPushMessages()).toMatchObject([
+  expect(await listPushes()).toMatchObject([
     { title: 'We replied to your review' },
   ]);
 });

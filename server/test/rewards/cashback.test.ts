@@ -9,13 +9,13 @@ import {
 import {
   fetchLedger,
   payTestLink,
-  recordCashPayment,
   sendWebhook,
   setGatewayResult,
   setUpAttempt,
   setUpBalance,
   setUpSplit,
 } from '../support/money.ts';
+import { recordCashPayment } from '../support/staffBuilders.ts';
 
 test('a ₹5,200 advance by UPI earns ₹104', async () => {
   const { traveller, booking } = await setUpHold();
@@ -85,7 +85,7 @@ test('a UPI payment that staff record earns nothing', async () => {
 
 test('the refunded surplus of a payment earns nothing', async () => {
   const { server, traveller, booking, payment } = await setUpAttempt();
-  await recordCashPayment(server, booking, 200_00);
+  await recordCashPayment(await server.signInStaff(), booking, 200_00);
 
   await settleTestPayment(traveller, payment);
 

@@ -1,10 +1,9 @@
+import { secondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
 import { fetchLedger } from '../support/money.ts';
 import { raceOnRow } from '../support/races.ts';
 import { startTestServer } from '../support/testServer.ts';
-
-const DAY_SECONDS = 24 * 60 * 60;
 
 /** Checks in on `dayCount` days from 1 March, and leaves the clock on the next day. */
 async function setUpStreak(dayCount: number) {
@@ -12,7 +11,7 @@ async function setUpStreak(dayCount: number) {
   const traveller = await server.signIn();
   for (let index = 0; index < dayCount; index++) {
     await readBody(traveller.post('/me/check-ins'));
-    server.context.clock.advance(DAY_SECONDS);
+    server.context.clock.advance(secondsInDay);
   }
   return { server, traveller };
 }
@@ -53,7 +52,7 @@ test.each([
 
 test('a check-in after a missed day resets the count to 1', async () => {
   const { server, traveller } = await setUpStreak(3);
-  await server.advanceClock(DAY_SECONDS);
+  await server.advanceClock(secondsInDay);
 
   const response = await traveller.post('/me/check-ins');
 
@@ -62,7 +61,7 @@ test('a check-in after a missed day resets the count to 1', async () => {
 
 test('the rewards summary shows no streak after a missed day', async () => {
   const { server, traveller } = await setUpStreak(3);
-  await server.advanceClock(DAY_SECONDS);
+  await server.advanceClock(secondsInDay);
 
   const response = await traveller.get('/me/rewards');
 

@@ -23,3 +23,12 @@ export async function readBody(request: supertest.Test) {
     `${request.method} ${request.url}: received status ${status} (body=${text})`,
   );
 }
+
+export async function fetchItems(client, path: string) {
+  return (await readBody(client.get(path))).items;
+}
+
+export function getUrlPath(url: string) {
+  const { pathname, search } = new URL(url);
+  return pathname + search;
+}

@@ -5,6 +5,9 @@ import {
   type TestUser,
 } from './testServer.ts';
 
+export const HOLD_SECONDS = 15 * 60;
+export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
 // The defaults are the standard example: 2 × ₹12,999 = ₹25,998, of which ₹5,200 is
 // the advance and ₹20,798 the balance, on a departure that starts on 20 July 2027.
 
@@ -109,6 +112,36 @@ export async function moveTestBooking(
       staff.post(`/staff/bookings/${booking.id}/stage`, { status }),
     );
   }
+}
+
+export async function createPaidBooking(
+  traveller: TestUser,
+  departure,
+  overrides = {},
+) {
+  const booking = await createTestBooking(traveller, departure, overrides);
+  await payTestBooking(traveller, booking);
+  return booking;
+}
+
+export async function createFullyPaidBooking(
+  traveller: TestUser,
+  departure,
+  overrides = {},
+) {
+  const booking = await createPaidBooking(traveller, departure, overrides);
+  await payTestBooking(traveller, booking, { method: 'card' });
+  return booking;
+}
+
+export async function createCompletedBooking(
+  server: TestServer,
+  traveller: TestUser,
+  departure,
+) {
+  const booking = await createFullyPaidBooking(traveller, departure);
+  await moveTestBooking(server, booking, ['confirmed', 'on_trip', 'completed']);
+  return booking;
 }
 
 export function fetchBooking(client: TestUser, booking) {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { ARTWORK_DIRECTORY } from '../../dev/seed/seedCatalogue.ts';
-import { readBody } from './apiClient.ts';
+import { fetchItems, getUrlPath, readBody } from './apiClient.ts';
 import { buildPackageInput, createTestPackage } from './builders.ts';
 import {
   startTestServer,
@@ -11,7 +11,6 @@ import {
   type TestUser,
 } from './testServer.ts';
 
-export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 export const SAMPLE_VIDEO_PATH = join(ARTWORK_DIRECTORY, 'night-camp-reel.mp4');
 
 export async function setUpStaff() {
@@ -55,7 +54,7 @@ export async function fetchFieldValues(
   path: string,
   fieldName: string,
 ) {
-  const { items } = await readBody(client.get(path));
+  const items = await fetchItems(client, path);
   return items.map((item) => item[fieldName]);
 }
 
@@ -108,7 +107,7 @@ export function uploadTestVideo(staff: TestUser) {
 
 /** Sends a URL under PUBLIC_BASE_URL to the test server. */
 export function requestPublicUrl(server: TestServer, url: string) {
-  return server.guest.get(new URL(url).pathname);
+  return server.guest.get(getUrlPath(url));
 }
 
 export async function listMediaFiles(server: TestServer) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { runInTransaction } from '../../src/database/transaction.ts';
 import { applyWalletEntry } from '../../src/modules/rewards/wallet.ts';
-import { readBody } from './apiClient.ts';
+import { getUrlPath, readBody } from './apiClient.ts';
 import {
   createTestBooking,
   fetchBooking,
@@ -12,8 +12,6 @@ import {
   startTestPayment,
 } from './builders.ts';
 import type { TestServer, TestUser } from './testServer.ts';
-
-export const HOLD_SECONDS = 15 * 60;
 
 /** Adds a ledger entry; a negative `amountPaise` stands for spending elsewhere. */
 export function adjustWallet(
@@ -37,11 +35,6 @@ export function adjustWallet(
 export async function fetchLedger(client: TestUser) {
   const { items } = await readBody(client.get('/me/wallet-entries'));
   return items.map((entry) => [entry.reason, entry.amountPaise]).reverse();
-}
-
-export function getUrlPath(url: string) {
-  const { pathname, search } = new URL(url);
-  return pathname + search;
 }
 
 /** Sets the result at the gateway without telling the server. */
@@ -104,20 +97,6 @@ export async function payTestLink(server: TestServer, link) {
   await settleTestPayment(server.guest, await startLinkPayment(server, link));
 }
 
-export async function recordCashPayment(
-  server: TestServer,
-  booking,
-  amountPaise: number,
-) {
-  const staff = await server.signInStaff();
-  return readBody(
-    staff.post(`/staff/bookings/${booking.id}/payments`, {
-      method: 'cash',
-      amountPaise,
-    }),
-  );
-}
-
 export function fetchCancellationQuote(client: TestUser, booking) {
   return readBody(client.get(`/bookings/${booking.id}/cancellation-quote`));
 }
@@ -178,16 +157,4 @@ export async function setUpAttempt(departureOverrides = {}) {
     ...fixture,
     payment: await startTestPayment(fixture.traveller, fixture.booking),
   };
-}
-
-export function registerPushToken(client: TestUser) {
-  return readBody(
-    client.put('/me/push-token', {
-      token: `ExponentPushToken[${client.user.id}]`,
-    }),
-  );
-}
-
-export function listPushTitles(server: TestServer) {
-  return server.context.pushSender.sentMessages.map(({ title }) => title);
 }

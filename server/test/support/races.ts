@@ -4,7 +4,7 @@ import { runWithConnection } from '../../src/database/pool.ts';
 import type { TestServer } from './testServer.ts';
 
 interface RowKey {
-  table: 'bookings' | 'departures' | 'users';
+  table: 'bookings' | 'departures' | 'packages' | 'reviews' | 'users';
   id: string;
 }
 

@@ -1,34 +1,8 @@
-import { readBody } from './apiClient.ts';
-import {
-  createTestBooking,
-  moveTestBooking,
-  payTestBooking,
-  setUpDeparture,
-} from './builders.ts';
+import { fetchItems, readBody } from './apiClient.ts';
+import { createCompletedBooking, setUpDeparture } from './builders.ts';
 import type { TestServer, TestUser } from './testServer.ts';
 
 export const REVIEW_TEXT = 'A lovely four days on the lake.';
-
-export async function createFullyPaidBooking(
-  traveller: TestUser,
-  departure,
-  overrides = {},
-) {
-  const booking = await createTestBooking(traveller, departure, overrides);
-  await payTestBooking(traveller, booking);
-  await payTestBooking(traveller, booking, { method: 'card' });
-  return booking;
-}
-
-export async function createCompletedBooking(
-  server: TestServer,
-  traveller: TestUser,
-  departure,
-) {
-  const booking = await createFullyPaidBooking(traveller, departure);
-  await moveTestBooking(server, booking, ['confirmed', 'on_trip', 'completed']);
-  return booking;
-}
 
 export function postReview(traveller: TestUser, booking, overrides = {}) {
   return traveller.post(`/bookings/${booking.id}/review`, {
@@ -49,8 +23,8 @@ export async function addReview(
   return readBody(postReview(author, booking, { rating }));
 }
 
-export async function fetchReviews(client, { packageId }) {
-  return (await readBody(client.get(`/packages/${packageId}/reviews`))).items;
+export function fetchReviews(client, { packageId }) {
+  return fetchItems(client, `/packages/${packageId}/reviews`);
 }
 
 export function fetchReviewSummary(client, { packageId }) {

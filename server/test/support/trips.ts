@@ -1,36 +1,6 @@
 import { readBody } from './apiClient.ts';
-import {
-  createTestBooking,
-  createTestDeparture,
-  payTestBooking,
-  setUpPaidBooking,
-} from './builders.ts';
+import { createTestDeparture, setUpPaidBooking } from './builders.ts';
 import type { TestServer, TestUser } from './testServer.ts';
-
-export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
-
-/** Returns a function that lists the pushes sent to `client` after this call. */
-export async function recordPushes(server: TestServer, client: TestUser) {
-  await server.runBackgroundWork();
-  const token = `ExponentPushToken[${client.user.id}]`;
-  await readBody(client.put('/me/push-token', { token }));
-  return async () => {
-    await server.runBackgroundWork();
-    return server.context.pushSender.sentMessages.filter(
-      (message) => message.token === token,
-    );
-  };
-}
-
-export async function createPaidBooking(
-  traveller: TestUser,
-  departure,
-  overrides = {},
-) {
-  const booking = await createTestBooking(traveller, departure, overrides);
-  await payTestBooking(traveller, booking);
-  return booking;
-}
 
 /** Adds a departure of the same package, by default on 20 August 2027. */
 export function createAlternativeDeparture(
@@ -107,10 +77,6 @@ export function acknowledgeTestVoucher(
   return client.put(`/bookings/${bookingId}/voucher/acknowledgement`, {
     version,
   });
-}
-
-export async function fetchItems(client: TestUser, path: string) {
-  return (await readBody(client.get(path))).items;
 }
 
 /** Starts a server with one paid booking and a signed-in member of staff. */

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { seedOperator } from '../../dev/seed/seedOperator.ts';
+import { fetchItems } from '../support/apiClient.ts';
 import {
   moveTestBooking,
   payTestBooking,
@@ -9,7 +10,6 @@ import { requestCancellation } from '../support/money.ts';
 import {
   acknowledgeTestVoucher,
   createTestAdvisory,
-  fetchItems,
   fetchVoucher,
   saveTestVoucher,
   setUpTrip,

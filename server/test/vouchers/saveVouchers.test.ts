@@ -1,15 +1,14 @@
 import { expect, test } from 'vitest';
 import { voucherInputSchema } from '../../src/modules/vouchers/staffSchemas.ts';
+import { createPaidBooking, UNKNOWN_ID } from '../support/builders.ts';
+import { recordPushes } from '../support/push.ts';
 import { raceOnRow } from '../support/races.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 import {
-  createPaidBooking,
   fetchVoucher,
-  recordPushes,
   saveTestOverride,
   saveTestVoucher,
   setUpTrip,
-  UNKNOWN_ID,
 } from '../support/trips.ts';
 
 function parsePickupTime(time: string) {

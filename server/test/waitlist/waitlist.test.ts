@@ -1,19 +1,20 @@
 import { expect, test } from 'vitest';
 import { notifyWaitlist } from '../../src/modules/waitlist/scheduledTasks.ts';
+import { fetchItems } from '../support/apiClient.ts';
 import {
   createTestBooking,
   createTestDeparture,
+  HOLD_SECONDS,
   setUpHold,
+  UNKNOWN_ID,
 } from '../support/builders.ts';
-import { HOLD_SECONDS, requestCancellation } from '../support/money.ts';
+import { requestCancellation } from '../support/money.ts';
+import { recordPushes } from '../support/push.ts';
 import {
   createAlternativeDeparture,
   createTestAdvisory,
-  fetchItems,
-  recordPushes,
   requestReschedule,
   saveTestVoucher,
-  UNKNOWN_ID,
 } from '../support/trips.ts';
 
 function joinWaitlist(client, departure, travellers = 2) {

@@ -1,11 +1,14 @@
 import { expect, test } from 'vitest';
 import { readBody } from '../support/apiClient.ts';
-import { buildPackageInput, createTestPackage } from '../support/builders.ts';
+import {
+  buildPackageInput,
+  createTestPackage,
+  UNKNOWN_ID,
+} from '../support/builders.ts';
 import {
   fetchTitles,
   setUpNumberedPackages,
   setUpPackage,
-  UNKNOWN_ID,
 } from '../support/catalogueBuilders.ts';
 
 async function setUpSavedPackage() {

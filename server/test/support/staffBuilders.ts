@@ -1,11 +1,11 @@
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from './apiClient.ts';
 import {
   buildBookingRequest,
   moveTestBooking,
   setUpDeparture,
-  setUpPaidBooking,
-} from '../support/builders.ts';
-import type { TestServer, TestUser } from '../support/testServer.ts';
+} from './builders.ts';
+import type { TestServer, TestUser } from './testServer.ts';
+import { setUpTrip } from './trips.ts';
 
 /** The hold ends 24 hours after the test's start time. */
 export function buildPhoneBookingRequest(departure, overrides = {}) {
@@ -78,23 +78,8 @@ export async function setUpStaffDeparture(departureOverrides = {}) {
 
 /** Starts a server with a traveller's booking that staff moved through `statuses`. */
 export async function setUpStagedBooking(statuses: string[]) {
-  const fixture = await setUpPaidBooking();
+  const fixture = await setUpTrip();
   await moveTestBooking(fixture.server, fixture.booking, statuses);
-  return { ...fixture, staff: await fixture.server.signInStaff() };
-}
-
-export async function setUpReviewedBooking() {
-  const fixture = await setUpStagedBooking([
-    'confirmed',
-    'on_trip',
-    'completed',
-  ]);
-  await readBody(
-    fixture.traveller.post(`/bookings/${fixture.booking.id}/review`, {
-      rating: 5,
-      text: 'A lovely houseboat.',
-    }),
-  );
   return fixture;
 }
 
