@@ -4,7 +4,7 @@ import { StartupError } from './startup.ts';
 
 const positiveInteger = z.coerce.number().int().positive();
 
-export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
+const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 
 export const httpUrlSchema = z
   .url({ protocol: /^https?$/ })
@@ -85,4 +85,10 @@ export function assertValidEnvironment(
 
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   return parseEnvironment(configSchema, environment);
+}
+
+/** For a command that needs no other setting. */
+export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  const schema = z.object({ DATABASE_URL: databaseUrlSchema });
+  return parseEnvironment(schema, environment).DATABASE_URL;
 }

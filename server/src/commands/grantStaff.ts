@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { databaseUrlSchema, parseEnvironment } from '../config.ts';
+import { parseDatabaseUrl } from '../config.ts';
 import { assertDatabaseMigrated } from '../database/migrations.ts';
 import { runWithConnection } from '../database/pool.ts';
 import { RequestError } from '../http/errors.ts';
@@ -15,16 +15,11 @@ await runEntryPoint(async () => {
     throw new StartupError('Usage: npm run grant-staff -- <email>');
   }
   const [email] = commandArguments.data;
-  const { DATABASE_URL } = parseEnvironment(
-    z.object({ DATABASE_URL: databaseUrlSchema }),
-    process.env,
-  );
-  await assertDatabaseMigrated(DATABASE_URL);
+  const databaseUrl = parseDatabaseUrl(process.env);
+  await assertDatabaseMigrated(databaseUrl);
 
   try {
-    await runWithConnection(DATABASE_URL, (client) =>
-      grantStaff(client, email),
-    );
+    await runWithConnection(databaseUrl, (client) => grantStaff(client, email));
   } catch (error) {
     if (error instanceof RequestError) throw new StartupError(error.message);
     throw error;

@@ -5,8 +5,9 @@ export type Transaction = PoolClient;
 /**
  * Commits when `operation` resolves and rolls back when it throws.
  *
- * Lock order: bookings, departures, packages, payments, users; several rows of one
- * table by id. Make no network call and no query on the pool inside `operation`.
+ * Lock order: advisories, bookings, departures, payments, users, reviews, packages,
+ * then deals or videos; several rows of one table by id. Make no network call and no
+ * query on the pool inside `operation`.
  */
 export async function runInTransaction<Result>(
   pool: Pool,

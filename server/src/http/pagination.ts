@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from './inputSchemas.ts';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 /** A page query reads one extra row, which shows that another page exists. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 

@@ -22,14 +22,14 @@ export interface SocketHandler<
   ): Promise<SocketEvent | undefined>;
 }
 
-export const invalidationEventSchema = z
+const invalidationEventSchema = z
   .object({
     type: z.literal('cache:invalidate'),
     tags: z.array(resourceTagSchema),
   })
   .meta({ id: 'InvalidationEvent' });
 
-export const heartbeatEventSchema = z
+const heartbeatEventSchema = z
   .object({ type: z.literal('heartbeat') })
   .meta({ id: 'HeartbeatEvent' });
 

@@ -9,7 +9,7 @@ import {
 
 const RECONNECT_DELAY_MS = 1_000;
 const CONNECTION_TIMEOUT_MS = 5_000;
-// The listener never writes, so only a TCP probe detects a host that has gone.
+// The listener never writes, so only a TCP probe detects an unreachable host.
 // The operating system's default delay is 2 hours.
 const KEEP_ALIVE_DELAY_MS = 10_000;
 

@@ -14,6 +14,10 @@ import {
   startTestPayment,
 } from '../support/builders.ts';
 import { extractPdfPages } from '../support/pdfPages.ts';
+import {
+  createPhoneBooking,
+  setUpStaffDeparture,
+} from '../support/staffBuilders.ts';
 import type { TestUser } from '../support/testServer.ts';
 
 function requestReceipt(client: TestUser, booking) {
@@ -84,6 +88,17 @@ test('the receipt shows the total, the advance and the balance in rupees', async
     `1 Mar 2027 Advance · UPI Aarav Sharma · ${payment.providerRef} ₹5,200`,
   );
   expect(page).toContain('Balance due by 13 Jul 2027 ₹20,798');
+});
+
+test('an agreed total below the list price is shown as a discount', async () => {
+  const { staff, departure } = await setUpStaffDeparture();
+  const booking = await createPhoneBooking(staff, departure, {
+    agreedTotalPaise: 24_000_00,
+  });
+
+  const [page] = await fetchReceiptPages(staff, booking);
+
+  expect(page).toContain('2 × ₹12,999 per person ₹25,998 Discount -₹1,998');
 });
 
 test('the receipt of an unpaid hold gives no due date for the whole price', async () => {

@@ -22,7 +22,7 @@ export interface ReversalPlan {
   rewardDeductionPaise: number;
 }
 
-/** Works out which rewards of `booking` a refund takes back, before it is issued. */
+/** Calculates the rewards of `booking` that `refund` reverses. It writes nothing. */
 export async function planRewardReversals(
   database: Database,
   booking: BookingRow,

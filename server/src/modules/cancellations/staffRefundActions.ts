@@ -15,7 +15,7 @@ import { getBookingForUpdate } from '../bookings/access.ts';
 import { addPaidAmount, type BookingRow } from '../bookings/queries.ts';
 import {
   listRefundablePayments,
-  markAllocationsReturnedByHand,
+  markAllocationsManuallyReturned,
   resetFailedAllocations,
 } from '../payments/refunds/allocationQueries.ts';
 import { issueRefund } from '../payments/refunds/issueRefund.ts';
@@ -122,7 +122,8 @@ export function retryRefund(
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     const { booking } = await getRefundForUpdate(transaction, refundId);
-    if ((await resetFailedAllocations(transaction, refundId)) === 0) {
+    const allocationCount = await resetFailedAllocations(transaction, refundId);
+    if (allocationCount === 0) {
       throw new ConflictError(
         'refund_not_failed',
         'Only a failed refund can be tried again.',
@@ -141,13 +142,12 @@ export function recordManualReturn(
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     const { booking } = await getRefundForUpdate(transaction, refundId);
-    if (
-      (await markAllocationsReturnedByHand(
-        transaction,
-        refundId,
-        session.userId,
-      )) === 0
-    ) {
+    const allocationCount = await markAllocationsManuallyReturned(
+      transaction,
+      refundId,
+      session.userId,
+    );
+    if (allocationCount === 0) {
       throw new ConflictError(
         'nothing_to_return',
         'Nothing on this refund is left to return by hand.',

@@ -6,7 +6,7 @@ import { publishPackageChange } from '../catalogue/publishPackageChange.ts';
 import { hasActiveDeal, markStatusesPublished } from './queries.ts';
 
 export const dealTickTopic: Topic<{ serverTime: string }> = {
-  name: 'dealTick',
+  name: 'deal_tick',
   deliver: (sockets, { serverTime }) =>
     sockets.send({ everyone: true }, { type: 'deal:tick', serverTime }),
 };

@@ -2,7 +2,7 @@ import express, { Router } from 'express';
 import { crossOriginResourcePolicy } from 'helmet';
 import type { Context } from '../../context.ts';
 
-/** A media file never changes under its name, so clients cache it for good. */
+/** A media file's content never changes, so it is served as immutable. */
 export function createMediaRouter({ config }: Context): Router {
   return Router().use(
     '/media',

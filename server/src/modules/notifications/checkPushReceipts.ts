@@ -11,7 +11,7 @@ const RECEIPT_DELAY_MINUTES = 15;
 const RECEIPT_RETENTION_HOURS = 24;
 const BATCH_SIZE = 1000;
 
-/** Removes the tokens of devices that the push service reports as gone. */
+/** Deletes the tokens whose receipt has the status `unregistered`. */
 export async function checkPushReceipts({
   pool,
   pushSender,

@@ -27,10 +27,6 @@ export async function reconcilePayments(context: Context): Promise<void> {
 
 export async function abandonStalePayments(context: Context): Promise<void> {
   const cutoff = subMinutes(context.clock.now(), ATTEMPT_LIFETIME_MINUTES);
-  for (const payment of await listOpenAttemptsCreatedBefore(
-    context.pool,
-    cutoff,
-  )) {
-    await failPayment(context, payment);
-  }
+  const payments = await listOpenAttemptsCreatedBefore(context.pool, cutoff);
+  for (const payment of payments) await failPayment(context, payment);
 }

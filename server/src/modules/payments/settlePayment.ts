@@ -7,7 +7,7 @@ import { applyPayment } from './applyPayment.ts';
 import { failAttempt } from './attempts.ts';
 import { getPaymentForUpdate, type PaymentRow } from './queries.ts';
 
-export function isSettled(payment: PaymentRow): boolean {
+function isSettled(payment: PaymentRow): boolean {
   return payment.status === 'succeeded' || payment.status === 'refunded';
 }
 

@@ -77,18 +77,12 @@ function listTripDetails(booking: ParsedBooking): Receipt['tripDetails'] {
 }
 
 function listCharges(booking: ParsedBooking): ReceiptAmount[] {
-  const listPricePaise = booking.pricePerPersonPaise * booking.travellers;
-  // A total that staff agreed can be above or below the list price.
-  const adjustmentPaise = booking.totalPaise - listPricePaise;
   return [
     {
       label: `${booking.travellers} × ${formatRupees(booking.pricePerPersonPaise)} per person`,
-      amountPaise: listPricePaise,
+      amountPaise: booking.pricePerPersonPaise * booking.travellers,
     },
-    {
-      label: adjustmentPaise < 0 ? 'Discount' : 'Agreed extras',
-      amountPaise: adjustmentPaise,
-    },
+    { label: 'Discount', amountPaise: -booking.discountPaise },
   ].filter((charge) => charge.amountPaise !== 0);
 }
 

@@ -13,10 +13,8 @@ import {
 export function notifyWaitlist({ pool, clock }: Context): Promise<void> {
   const now = clock.now();
   return runInTransaction(pool, async (transaction) => {
-    for (const entry of await listNotifiableEntriesForUpdate(
-      transaction,
-      now,
-    )) {
+    const entries = await listNotifiableEntriesForUpdate(transaction, now);
+    for (const entry of entries) {
       await markEntryNotified(transaction, entry, now);
       await notifyUser(transaction, entry.userId, {
         title: 'Seats have opened',

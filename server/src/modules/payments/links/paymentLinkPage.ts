@@ -24,7 +24,7 @@ export interface LinkTarget {
 const LABEL_BY_PURPOSE = { advance: 'Advance', balance: 'Balance' };
 
 /** Says why a link cannot be paid; undefined when it can. */
-export function getClosedLinkNotice(
+function getClosedLinkNotice(
   { booking, share }: LinkTarget,
   now: Date,
 ): Notice | undefined {

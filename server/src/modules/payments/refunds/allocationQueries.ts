@@ -152,7 +152,7 @@ export function resetFailedAllocations(
   );
 }
 
-export function markAllocationsReturnedByHand(
+export function markAllocationsManuallyReturned(
   transaction: Transaction,
   refundId: string,
   staffUserId: string,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const refundStatusSchema = z
+const refundStatusSchema = z
   .enum(['requested', 'processing', 'succeeded', 'failed'])
   .meta({ id: 'RefundStatus' });
 

@@ -60,10 +60,8 @@ export async function syncAllocation(
 export const sendRefundJob: Job<{ refundId: string }> = {
   name: 'send_refund',
   async run(context, { refundId }) {
-    for (const allocation of await listPendingAllocations(
-      context.pool,
-      refundId,
-    )) {
+    const allocations = await listPendingAllocations(context.pool, refundId);
+    for (const allocation of allocations) {
       await syncAllocation(context, allocation);
     }
   },
@@ -75,10 +73,11 @@ export async function reconcileRefunds(context: Context): Promise<void> {
     context.clock.now(),
     STATUS_CHECK_INTERVAL_MINUTES,
   );
-  for (const allocation of await listAllocationsToReconcile(
+  const allocations = await listAllocationsToReconcile(
     context.pool,
     checkedBefore,
-  )) {
+  );
+  for (const allocation of allocations) {
     try {
       await syncAllocation(context, allocation);
     } catch (error) {
