@@ -176,3 +176,13 @@ test("an erased user's checklist progress is deleted", async () => {
 
   expect(await listMatchingTables(server, 'Photo ID')).toEqual(['packages']);
 });
+
+test("an erased user's booking keeps its log of staff changes", async () => {
+  const { server } = await setUpUsedAccount();
+
+  await server.advanceClock(14 * secondsInDay);
+
+  expect(await listMatchingTables(server, 'Names corrected')).toEqual([
+    'booking_changes',
+  ]);
+});

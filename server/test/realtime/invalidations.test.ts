@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { modules } from '../../src/modules/index.ts';
 import { readBody } from '../support/apiClient.ts';
 import { buildPackageInput } from '../support/builders.ts';
-import { setUpPackage } from '../support/catalogueBuilders.ts';
+import { setUpPackage, setUpStaff } from '../support/catalogueBuilders.ts';
 import type { TestServer, TestUser } from '../support/testServer.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 import { createTestAdvisory } from '../support/trips.ts';
@@ -47,4 +47,19 @@ test("a closure invalidates a traveller's cancellation quote", async () => {
   await createTestAdvisory(staff);
 
   await expect.poll(listOperationIds).toContain('getCancellationQuote');
+});
+
+test("a deletion request in the app invalidates staff's list of web requests", async () => {
+  const { server, staff } = await setUpStaff();
+  const traveller = await server.signIn();
+  // The public form would publish an invalidation of its own.
+  await server.context.pool.query(
+    'INSERT INTO web_deletion_requests (user_id, created_at) VALUES ($1, now())',
+    [traveller.user.id],
+  );
+  const listOperationIds = await recordInvalidations(server, staff);
+
+  await readBody(traveller.delete('/me'));
+
+  await expect.poll(listOperationIds).toContain('listWebDeletionRequests');
 });

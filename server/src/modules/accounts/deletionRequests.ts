@@ -44,7 +44,9 @@ export function requestDeletion(
 ): Promise<User> {
   return runInTransaction(pool, async (transaction) => {
     const user = await getRemovableUserForUpdate(transaction, userId);
-    await deleteWebRequest(transaction, userId);
+    if (await deleteWebRequest(transaction, userId)) {
+      await publishInvalidation(transaction, { staff: true }, ['Staff']);
+    }
     return scheduleErasure(transaction, user, clock.now());
   });
 }

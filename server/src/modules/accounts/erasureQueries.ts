@@ -11,7 +11,6 @@ import { bookingTables } from '../bookings/queries.ts';
 import { buildHasEndedCondition } from './queries.ts';
 
 const ERASED_NAME = 'Deleted user';
-const ERASED_DESCRIPTION = 'Details changed';
 
 export function listUsersDueForErasure(
   database: Database,
@@ -140,9 +139,6 @@ export async function anonymiseBooking(
     sql`UPDATE refunds SET note = NULL WHERE booking_id = ${bookingId}`,
     sql`
       UPDATE booking_stages SET reason = NULL, undo_reason = NULL
-      WHERE booking_id = ${bookingId}`,
-    sql`
-      UPDATE booking_changes SET description = ${ERASED_DESCRIPTION}
       WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM voucher_overrides WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM completed_checklist_items WHERE booking_id = ${bookingId}`,
