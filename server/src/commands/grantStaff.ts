@@ -3,7 +3,7 @@ import { parseDatabaseUrl } from '../config.ts';
 import { assertDatabaseMigrated } from '../database/migrations.ts';
 import { runWithConnection } from '../database/pool.ts';
 import { RequestError } from '../http/errors.ts';
-import { emailSchema } from '../modules/users/schemas.ts';
+import { emailSchema } from '../http/inputSchemas.ts';
 import { grantStaff } from '../modules/users/staffRoles.ts';
 import { runEntryPoint, StartupError } from '../startup.ts';
 

@@ -68,3 +68,23 @@ export const businessPhoneSchema = createPhoneSchema(
   'Enter a phone number with its area code.',
   () => true,
 );
+
+const EMAIL_MESSAGE = 'Enter an email address, such as name@gmail.com.';
+
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_MESSAGE)
+  .regex(z.regexes.email, EMAIL_MESSAGE);
+
+/** Null, or a field that was left empty, clears the stored value. */
+export function createClearableSchema(
+  schema: z.ZodType<string, string>,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => text?.trim() || null)
+    .pipe(schema.nullable());
+}

@@ -10,10 +10,10 @@ import {
   sendPage,
   type Notice,
 } from '../../http/htmlPages.ts';
+import { emailSchema } from '../../http/inputSchemas.ts';
 import { parseInput } from '../../http/parseInput.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
 import { getOperator } from '../operator/queries.ts';
-import { emailSchema } from '../users/schemas.ts';
 import { describeRefundTiers } from './describeRefundTiers.ts';
 import { ERASURE_DELAY_DAYS } from './schemas.ts';
 import { submitWebRequest } from './webRequests.ts';

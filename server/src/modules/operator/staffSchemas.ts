@@ -2,9 +2,9 @@ import { orderBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   businessPhoneSchema,
+  createClearableSchema,
   createTextSchema,
 } from '../../http/inputSchemas.ts';
-import { createClearableSchema } from '../users/schemas.ts';
 import { isValidGstin } from './gstin.ts';
 import { refundTierSchema, type RefundPolicy } from './schemas.ts';
 

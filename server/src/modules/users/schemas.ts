@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import {
+  createClearableSchema,
   createTextSchema,
   mobilePhoneSchema,
   personNameSchema,
 } from '../../http/inputSchemas.ts';
 
-export const themeSchema = z
+const themeSchema = z
   .enum(['system', 'light', 'dark'])
   .meta({ id: 'ThemePreference' });
 
@@ -61,26 +62,6 @@ export const contactSchema = userSchema
   .meta({ id: 'Contact' });
 
 export type Contact = z.output<typeof contactSchema>;
-
-const EMAIL_MESSAGE = 'Enter an email address, such as name@gmail.com.';
-
-export const emailSchema = z
-  .string(EMAIL_MESSAGE)
-  .trim()
-  .toLowerCase()
-  .max(254, EMAIL_MESSAGE)
-  .regex(z.regexes.email, EMAIL_MESSAGE);
-
-/** Null, or a field that was left empty, clears the stored value. */
-export function createClearableSchema(
-  schema: z.ZodType<string, string>,
-): z.ZodType<string | null, string | null> {
-  return z
-    .string()
-    .nullable()
-    .transform((text) => text?.trim() || null)
-    .pipe(schema.nullable());
-}
 
 export const userChangesSchema = z
   .object({

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { runInTransaction } from '../../database/transaction.ts';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
-import { createTextSchema, idParamsSchema } from '../../http/inputSchemas.ts';
+import {
+  createTextSchema,
+  emailSchema,
+  idParamsSchema,
+} from '../../http/inputSchemas.ts';
 import {
   createPageSchema,
   creationCursorSchema,
@@ -9,7 +13,7 @@ import {
   toPage,
   toSinglePage,
 } from '../../http/pagination.ts';
-import { contactSchema, emailSchema } from './schemas.ts';
+import { contactSchema } from './schemas.ts';
 import { listStaffContacts, searchContacts } from './staffQueries.ts';
 import { grantStaff, revokeStaff } from './staffRoles.ts';
 
