@@ -19,7 +19,8 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath },
+    // Without a GPU, emulating one is slower than drawing in software.
+    launchOptions: { executablePath: chromiumPath, args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },

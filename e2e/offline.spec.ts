@@ -14,7 +14,7 @@ import {
   signIn,
   submitSignIn,
 } from './support/actions';
-import { createApiClient } from './support/apiClient';
+import { createApiClient } from './support/serverClient';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 

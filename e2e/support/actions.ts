@@ -82,7 +82,7 @@ export async function payAtCheckout(
   const resultReceived = checkoutPage.waitForResponse('**/result');
   await pressButton(checkoutPage, result);
   await resultReceived;
-  await checkoutPage.close();
+  await page.bringToFront();
 }
 
 /** Presses a button that opens the share sheet, and returns the shared text. */

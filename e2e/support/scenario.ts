@@ -1,5 +1,5 @@
 import { addCalendarDays, toIndiaDate } from '../../src/utils/dates';
-import { createApiClient, type ApiClient } from './apiClient';
+import { createApiClient, type ApiClient } from './serverClient';
 
 export const TRAVELLER_EMAIL = 'aarav.sharma@example.com';
 export const STAFF_EMAIL = 'staff@example.com';

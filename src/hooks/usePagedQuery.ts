@@ -1,3 +1,4 @@
+import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import {
   getFailure,
@@ -88,10 +89,13 @@ function mergePages<Data extends Page>(
 export function usePagedQuery<
   Args extends { cursor?: string },
   Data extends Page,
->(endpoint: PagedEndpoint<Args, Data>, args: NoInfer<Args>): PagedQuery<Data> {
+>(
+  endpoint: PagedEndpoint<Args, Data>,
+  args: NoInfer<Args> | SkipToken,
+): PagedQuery<Data> {
   const store = useAppStore();
   const firstPage = useQuery(endpoint, args);
-  const argsJson = JSON.stringify(args);
+  const argsJson = args === skipToken ? '' : JSON.stringify(args);
   const [later, setLater] = useState<LaterPages>({
     argsJson,
     requestedCount: 0,

@@ -1,9 +1,21 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
+
+const ScrollerContext = createContext<RefObject<ScrollView | null> | undefined>(
+  undefined,
+);
 
 interface ChipProps {
   label: string;
@@ -20,8 +32,23 @@ export function Chip({
   role = 'radio',
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const scrollerRef = use(ScrollerContext);
+  const { width: windowWidth } = useWindowDimensions();
+  const [centerX, setCenterX] = useState(0);
+  useEffect(() => {
+    if (!selected) return;
+    scrollerRef?.current?.scrollTo({
+      x: Math.max(0, centerX - windowWidth / 2),
+    });
+  }, [selected, centerX, windowWidth, scrollerRef]);
+
   return (
     <Touchable
+      onLayout={
+        scrollerRef &&
+        (({ nativeEvent: { layout } }) =>
+          setCenterX(layout.x + layout.width / 2))
+      }
       role={role}
       aria-checked={selected}
       aria-label={label}
@@ -40,18 +67,20 @@ export function Chip({
   );
 }
 
-/** Chips that scroll sideways to the screen's edges, inside padded content. */
+/** Chips that scroll to the screen's edges, and keep the selected one in view. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const scrollerRef = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={scrollerRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      {children}
+      <ScrollerContext value={scrollerRef}>{children}</ScrollerContext>
     </ScrollView>
   );
 }

@@ -15,15 +15,17 @@ export function ConnectionBanner({
   const { isOnline, isServerReachable } = useAppSelector(
     (state) => state.connection,
   );
+  const isStaff = useAppSelector(
+    (state) => state.session.user?.role === 'staff',
+  );
   if (isOnline && isServerReachable) return null;
 
   return (
     <Row style={[styles.banner, isAboveTabBar && styles.aboveTabBar]}>
       <Icon name="cloud-offline-outline" size={20} color="warning" />
       <Text aria-live="polite" variant="bodyStrong" color="warning">
-        {isOnline
-          ? "Can't reach Pamposh. Showing saved trips."
-          : "You're offline. Showing saved trips."}
+        {isOnline ? "Can't reach Pamposh." : "You're offline."}
+        {isStaff ? ' This may be out of date.' : ' Showing saved trips.'}
       </Text>
     </Row>
   );

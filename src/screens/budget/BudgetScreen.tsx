@@ -7,6 +7,7 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { StatusBarBackground } from '../../components/layout/ScrollingHeader';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { skipToken } from '../../hooks/useQuery';
 import { useQuery } from '../../hooks/useQuery';
 import type { TabScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api/generatedApi';
@@ -22,10 +23,7 @@ import { BudgetMatchCard } from './BudgetMatchCard';
 
 const AMOUNT_DEBOUNCE_MS = 400;
 const INITIAL_BUDGET_PAISE = 20_000_00;
-const NO_RESULTS = {
-  data: { items: [], nextCursor: null, totalCount: 0 },
-  hasMore: false,
-};
+const EMPTY_PAGE = { items: [], nextCursor: null, totalCount: 0 };
 
 export function BudgetScreen({
   navigation,
@@ -40,15 +38,13 @@ export function BudgetScreen({
     AMOUNT_DEBOUNCE_MS,
   );
   const isValid = budgetPaise !== undefined;
-  // usePagedQuery cannot skip, so for an invalid amount its results are replaced below.
-  const matches = usePagedQuery(api.endpoints.listPackages, {
-    budgetPaise: budgetPaise ?? INITIAL_BUDGET_PAISE,
-    travellers,
-    maxDays,
-  });
+  const matches = usePagedQuery(
+    api.endpoints.listPackages,
+    isValid ? { budgetPaise, travellers, maxDays } : skipToken,
+  );
   const results: typeof matches = isValid
     ? matches
-    : { ...matches, ...NO_RESULTS };
+    : { ...matches, data: EMPTY_PAGE };
   const matchCount = results.data?.totalCount ?? 0;
 
   return (
