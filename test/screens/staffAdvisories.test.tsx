@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
 import { dropRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { buildEditablePackage } from '../support/staffCatalogue';
 import { buildAdvisory } from '../support/tripBuilders';
 
 const CREATE_ROUTE = 'POST /staff/advisories';
@@ -194,4 +195,35 @@ test('offers no call for a booking whose phone was erased', async () => {
   await screen.findByText('Aarav Sharma');
 
   expect(screen.queryByLabelText('Call Aarav Sharma')).not.toBeOnTheScreen();
+});
+
+describe('a closure where staff sell', () => {
+  const travelPackage = buildEditablePackage({
+    destinationIds: ['gurez-valley'],
+  });
+  const routes = {
+    'GET /advisories': buildPage([closure]),
+    'GET /bookings/booking-1': buildBooking(),
+    'GET /bookings/booking-1/advisories': { advisories: [closure] },
+    'GET /staff/packages': buildPage([travelPackage]),
+    'GET /staff/packages/package-1': travelPackage,
+    'GET /staff/packages/package-1/preview': travelPackage,
+  };
+
+  test.each([
+    ['StaffBooking', { bookingId: 'booking-1' }],
+    ['PackageOverview', { packageId: 'package-1' }],
+  ])('shows on %s', async (name, routeParams) => {
+    await renderStaffScreen({ name, params: routeParams }, routes);
+
+    expect(await screen.findByText('Gurez Valley is closed')).toBeOnTheScreen();
+  });
+
+  test("shows above a phone booking's dates", async () => {
+    await renderStaffScreen({ name: 'PhoneBooking' }, routes);
+
+    await pressControl(/Dal Lake Romance/);
+
+    expect(await screen.findByText('Gurez Valley is closed')).toBeOnTheScreen();
+  });
 });

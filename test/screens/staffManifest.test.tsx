@@ -126,3 +126,12 @@ test('opens the departure editor', async () => {
 
   expect(api.listRequests('GET /staff/departures/departure-1')).toHaveLength(1);
 });
+
+test('lists one traveller on each line', async () => {
+  await renderManifest();
+
+  expect(screen.getByText(/Meera Sharma/)).toHaveProp(
+    'children',
+    'Aarav Sharma (34)\nMeera Sharma (31)',
+  );
+});

@@ -135,7 +135,7 @@ export function RecordPaymentSheet({
           tone="warning"
           icon="lock-closed-outline"
           title={`${formatRupees(amountPaise)} ${METHOD_PHRASES[method]} from ${getLeadName(booking)}`}
-          message="Check this first. A recorded payment can't be changed or removed."
+          message="Once recorded, it can't be removed."
         />
       )}
       <FailureNotice failure={failure} />

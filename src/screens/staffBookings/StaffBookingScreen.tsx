@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { AdvisoryNotice } from '../../components/advisories/AdvisoryNotice';
 import { RescheduleSheet } from '../../components/booking/RescheduleSheet';
 import { MediaCard } from '../../components/content/MediaCard';
 import { Text } from '../../components/content/Text';
@@ -43,6 +44,9 @@ export function StaffBookingScreen({
   const activity = useQuery(api.endpoints.getBookingActivity, {
     id: bookingId,
   });
+  const advisories = useQuery(api.endpoints.getBookingAdvisories, {
+    id: bookingId,
+  }).data?.advisories;
   const [openSheet, setOpenSheet] = useState<SheetName>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -112,6 +116,9 @@ export function StaffBookingScreen({
                 Open the manifest
               </Text>
             </MediaCard>
+            {advisories?.map((advisory) => (
+              <AdvisoryNotice key={advisory.id} advisory={advisory} />
+            ))}
             <StageCard booking={booking} undo={activity.data?.undo} />
             <MoneySection
               booking={booking}

@@ -13,7 +13,7 @@ import type {
 } from '../../services/api/generatedApi';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { joinDetails } from '../../utils/text';
-import { describeAmountDue, formatTravellerList } from './manifestText';
+import { describeAmountDue, listTravellerLabels } from './manifestText';
 import { ReadinessLines } from './ReadinessLines';
 
 interface ManifestCardProps {
@@ -44,7 +44,8 @@ export function ManifestCard({
         onPress={onOpen}
       >
         {(booking.travellers > 1 || booking.travellerAges) && (
-          <Text>{formatTravellerList(booking)}</Text>
+          // On a shared line, bidirectional reordering splits a right-to-left name.
+          <Text>{listTravellerLabels(booking).join('\n')}</Text>
         )}
       </CardSummary>
       {readiness && (

@@ -45,7 +45,7 @@ function listAccountLines({
 /** Without an account, nobody stores the pass or ticks the checklist. */
 function listWalkInLines({ missingItems }: BookingReadiness): ReadinessLine[] {
   return [
-    { ...UNKNOWN, text: 'No app, so tell them the pickup yourself' },
+    { ...UNKNOWN, text: 'No app, so send the pass from their booking' },
     ...missingItems.map((item) => ({ ...UNKNOWN, text: `Ask about: ${item}` })),
   ];
 }

@@ -16,16 +16,14 @@ export function formatDepartureDates({
   return formatDateRange(startDate, endDate, { withYear: true });
 }
 
-/** `Aarav Sharma, Meera Sharma`, with each age in brackets when ages are stored. */
-export function formatTravellerList({
+/** Each name, with the age in brackets when ages are stored. */
+export function listTravellerLabels({
   travellerNames,
   travellerAges,
-}: ManifestBooking): string {
-  return travellerNames
-    .map((name, index) =>
-      travellerAges ? `${name} (${travellerAges[index]})` : name,
-    )
-    .join(', ');
+}: ManifestBooking): string[] {
+  return travellerNames.map((name, index) =>
+    travellerAges ? `${name} (${travellerAges[index]})` : name,
+  );
 }
 
 export function describeAmountDue(duePaise: number): string {
@@ -47,7 +45,7 @@ export function buildManifestText({
     ),
   ];
   const paragraphs = bookings.map((booking, index) => [
-    `${index + 1}. ${formatTravellerList(booking)}`,
+    `${index + 1}. ${listTravellerLabels(booking).join(', ')}`,
     formatPhone(booking.leadPhone),
     joinDetails(
       booking.code,

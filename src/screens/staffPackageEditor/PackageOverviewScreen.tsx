@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { DestinationAdvisories } from '../../components/advisories/DestinationAdvisories';
 import { describeSeats } from '../../components/catalogue/SeatsBadge';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
@@ -54,6 +55,7 @@ export function PackageOverviewScreen({
           }
         >
           <ScrollBody onRefresh={query.refetch}>
+            <DestinationAdvisories destinationIds={saved.destinationIds} />
             {!travelPackage.nextDepartureDate && (
               <Notice
                 tone="warning"

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DestinationAdvisories } from '../../components/advisories/DestinationAdvisories';
 import { SeatsBadge } from '../../components/catalogue/SeatsBadge';
 import { Badge } from '../../components/content/Badge';
 import { ListRow } from '../../components/controls/ListRow';
@@ -38,7 +39,13 @@ export function DateStep({
       <PagedList
         query={departures}
         itemHeight={60}
-        header={<Section title={travelPackage.title} />}
+        header={
+          <Section title={travelPackage.title}>
+            <DestinationAdvisories
+              destinationIds={travelPackage.destinationIds}
+            />
+          </Section>
+        }
         renderItem={(departure) => (
           <DateCard
             departure={departure}
