@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -19,15 +19,15 @@ export function CatalogueScreen({
   const [section, setSection] = useState<CatalogueSection>('Packages');
   const addActions = {
     Packages: {
-      accessibilityLabel: 'New package',
+      label: 'New package',
       onPress: () => navigation.navigate('PackageEditor', {}),
     },
     Deals: {
-      accessibilityLabel: 'New deal',
+      label: 'New deal',
       onPress: () => navigation.navigate('DealEditor', {}),
     },
     Reels: {
-      accessibilityLabel: 'New reel',
+      label: 'New reel',
       onPress: () => navigation.navigate('ReelEditor', {}),
     },
   };
@@ -48,11 +48,9 @@ export function CatalogueScreen({
           title="Catalogue"
           actions={
             section !== 'Destinations' && (
-              <Button
-                compact
+              <IconButton
                 variant="header"
                 icon="add"
-                label="New"
                 {...addActions[section]}
               />
             )

@@ -3,6 +3,7 @@ import { Badge } from '../../components/content/Badge';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useQuery } from '../../hooks/useQuery';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -54,9 +55,14 @@ function PendingBadge({
   count?: number;
   hasMore?: boolean;
 }): ReactNode {
+  const isNarrow = useIsNarrow();
   if (count === 0) return null;
+  const countLabel = hasMore ? `${count}+` : String(count);
   return (
-    <Badge tone="warning" label={`${count}${hasMore ? '+' : ''} waiting`} />
+    <Badge
+      tone="warning"
+      label={isNarrow ? countLabel : `${countLabel} waiting`}
+    />
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { DestinationAdvisories } from '../../components/advisories/DestinationAdvisories';
 import { describeSeats } from '../../components/catalogue/SeatsBadge';
 import { Text } from '../../components/content/Text';
@@ -18,6 +17,7 @@ import { combineQueries, useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { api, type TravelPackage } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { describePackage } from '../staffCatalogue/StaffPackageCard';
@@ -165,6 +165,7 @@ function OverviewHeader({
   onBack,
   onPreview,
 }: OverviewHeaderProps): ReactNode {
+  const styles = useStyles();
   return (
     <HeroPhoto
       gradient
@@ -204,11 +205,13 @@ function OverviewHeader({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   hero: {
     gap: 56,
     paddingBottom: 18,
     borderBottomLeftRadius: radii.panel,
     borderBottomRightRadius: radii.panel,
+    // Keeps the white title legible when the package has no cover.
+    backgroundColor: colors.header,
   },
-});
+}));

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { DestinationAdvisories } from '../../components/advisories/DestinationAdvisories';
 import { SeatsBadge } from '../../components/catalogue/SeatsBadge';
 import { Badge } from '../../components/content/Badge';
-import { ListRow } from '../../components/controls/ListRow';
+import { Text } from '../../components/content/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { RowGroup } from '../../components/layout/Card';
+import { Card } from '../../components/layout/Card';
+import { Column, Row } from '../../components/layout/Flex';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
@@ -77,20 +78,26 @@ function DateCard({
 }): ReactNode {
   const closedReason = findClosedSaleReason(departure, useToday());
   return (
-    <RowGroup>
-      <ListRow
-        title={formatDate(departure.startDate, 'EEE d MMM yyyy')}
-        subtitle={`Until ${formatDate(departure.endDate)}`}
-        trailing={
-          closedReason ? (
-            <Badge tone="neutral" label={closedReason} />
-          ) : (
-            <SeatsBadge seatsLeft={departure.seatsLeft} />
-          )
-        }
-        disabled={closedReason !== undefined}
-        onPress={onPress}
-      />
-    </RowGroup>
+    <Card onPress={closedReason ? undefined : onPress}>
+      <Row wrap justify="space-between">
+        <Column gap={2}>
+          <Text
+            variant="bodyStrong"
+            color={closedReason ? 'textSecondary' : 'textPrimary'}
+          >
+            {formatDate(departure.startDate, 'EEE d MMM yyyy')}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+          >{`Until ${formatDate(departure.endDate)}`}</Text>
+        </Column>
+        {closedReason ? (
+          <Badge tone="neutral" label={closedReason} />
+        ) : (
+          <SeatsBadge seatsLeft={departure.seatsLeft} />
+        )}
+      </Row>
+    </Card>
   );
 }

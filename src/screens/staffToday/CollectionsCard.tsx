@@ -52,5 +52,10 @@ export function CollectionsCard({
 }
 
 const styles = StyleSheet.create({
-  due: { minHeight: sizes.touchTarget, alignItems: 'flex-end', gap: 2 },
+  due: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    gap: 2,
+  },
 });
