@@ -45,13 +45,9 @@ export function createLiveUpdates(
     store.dispatch(api.util.invalidateTags([...allTags]));
   }
 
-  async function refetchChatCounts(): Promise<void> {
-    const { getRunningQueryThunk, invalidateTags } = api.util;
-    // An invalidation skips a pending request, whose response can predate the event.
-    await store.dispatch(getRunningQueryThunk('getChatSummary', undefined));
-    await store.dispatch(getRunningQueryThunk('listStaffChats', {}));
+  function refetchChatCounts(): void {
     chatRefetchTimeout = undefined;
-    store.dispatch(invalidateTags(['Chat']));
+    store.dispatch(api.util.invalidateTags(['Chat']));
   }
 
   function handleEvent(event: ServerEvent): void {
@@ -62,7 +58,7 @@ export function createLiveUpdates(
     if (event.type === 'chat:message' || event.type === 'chat:read') {
       // Staff receive the events of every thread, so a burst shares one refetch.
       chatRefetchTimeout ??= setTimeout(
-        () => void refetchChatCounts(),
+        refetchChatCounts,
         CHAT_REFETCH_DELAY_MS,
       );
     }
