@@ -15,6 +15,9 @@ import {
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
 
+// As in PaymentSuccess.tsx.
+const CONTINUE_DELAY_MS = 2_500;
+
 test.use({ demoData: true });
 
 test('sign-in, booking and payment', async ({ page }) => {
@@ -76,4 +79,33 @@ test('tracker, balance and cancellation', async ({ page }) => {
   await pressButton(page, 'Yes, cancel booking');
   await expect(findText(page, 'Awaiting approval')).toBeVisible();
   await captureScreen(page, 'booking/16-tracker-cancelled');
+});
+
+test('payment success', async ({ page }) => {
+  // Drops the timeout that would close the screen during the capture.
+  await page.addInitScript((continueDelayMs) => {
+    const startTimeout = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs === continueDelayMs
+        ? 0
+        : startTimeout(callback, delayMs, ...args);
+  }, CONTINUE_DELAY_MS);
+  await signIn(page);
+  await openTracker(page);
+  await pressButton(page, 'Pay balance');
+  await payAtCheckout(page, /^Pay ₹/);
+  await expect(findText(page, 'Payment received')).toBeVisible();
+  await captureScreen(page, 'booking/17-payment-success');
+});
+
+test('recovery from a render error', async ({ page, server }) => {
+  await signIn(page);
+  await page.route(`${server.url}/bookings/*`, async (route) => {
+    const response = await route.fetch();
+    const booking = await response.json();
+    await route.fulfill({ response, json: { ...booking, payments: null } });
+  });
+  await openTracker(page);
+  await expect(findButton(page, 'Start again')).toBeVisible();
+  await captureScreen(page, 'booking/18-recovery');
 });

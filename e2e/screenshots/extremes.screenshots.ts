@@ -28,7 +28,9 @@ const TRAVELLER_NAMES = [
 ];
 
 async function captureWithText(page, text: string | RegExp, name: string) {
-  await findText(page, text).first().scrollIntoViewIfNeeded();
+  await findText(page, text)
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await expect(findLabel(page, 'Loading')).toHaveCount(0);
   await captureScreen(page, `extremes/${name}`);
 }
