@@ -83,7 +83,7 @@ export const MessageRow = memo(function MessageRow({
           aria-label={`${isOwn ? 'You' : otherName}: ${text} (${detail})`}
           gap={2}
         >
-          <Text selectable color={bubbleColors.text}>
+          <Text selectable color={bubbleColors.text} style={styles.text}>
             {text}
           </Text>
           <Text
@@ -122,6 +122,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   failed: { backgroundColor: colors.errorContainer },
+  // Urdu and Kashmiri lines start at the right.
+  text: { textAlign: 'auto' },
   booking: {
     flexDirection: 'row',
     flexWrap: 'wrap',

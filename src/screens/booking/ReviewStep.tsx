@@ -76,7 +76,7 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
               )}
             >
               <Row>
-                <Text grow>
+                <Text grow numberOfLines={2}>
                   {request.travellerNames.map(getFirstName).join(', ')}
                 </Text>
                 <TextButton label="Edit" onPress={onEdit} />

@@ -17,15 +17,14 @@ import { formatPhone } from '../../utils/phoneNumbers';
 import {
   listVoucherEntries,
   listVoucherFields,
+  MAX_INLINE_NAME_COUNT,
   type VoucherEntry,
 } from './voucherText';
-
-const MAX_NAMES_IN_COLUMN = 3;
 
 export function VoucherCard({ voucher }: { voucher: Voucher }): ReactNode {
   const styles = useStyles();
   const isSingleColumn =
-    useIsNarrow() || voucher.travellerNames.length > MAX_NAMES_IN_COLUMN;
+    useIsNarrow() || voucher.travellerNames.length > MAX_INLINE_NAME_COUNT;
   const isSaved = useSavedVouchers().some(
     ({ version }) => version === voucher.version,
   );

@@ -10,6 +10,8 @@ import { formatRupees } from '../../utils/money';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { joinDetails } from '../../utils/text';
 
+export const MAX_INLINE_NAME_COUNT = 3;
+
 export interface VoucherEntry {
   icon: IconName;
   title: string;
@@ -58,7 +60,10 @@ export function listVoucherEntries(voucher: Voucher): VoucherEntry[] {
 export function listVoucherFields(
   voucher: Voucher,
 ): { label: string; value: string }[] {
-  const { startDate, endDate, duePaise, balanceDueDate } = voucher;
+  const { startDate, endDate, duePaise, balanceDueDate, travellerNames } =
+    voucher;
+  const nameSeparator =
+    travellerNames.length > MAX_INLINE_NAME_COUNT ? '\n' : ', ';
   const payment =
     duePaise === 0
       ? 'Fully paid'
@@ -69,7 +74,7 @@ export function listVoucherFields(
       label: 'Dates',
       value: formatDateRange(startDate, endDate, { withYear: true }),
     },
-    { label: 'Travellers', value: voucher.travellerNames.join(', ') },
+    { label: 'Travellers', value: travellerNames.join(nameSeparator) },
     { label: 'Payment', value: payment },
   ];
 }
