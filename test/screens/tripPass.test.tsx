@@ -42,6 +42,16 @@ describe('trip pass', () => {
     expect(screen.getByText('No pass for this booking')).toBeOnTheScreen();
   });
 
+  test('lists a large party one name a line', async () => {
+    const travellerNames = ['Aarav', 'मीरा', 'غلام نبی', 'Om'];
+
+    await renderTripPass(buildPage([buildVoucher({ travellerNames })]));
+
+    expect(screen.getByText(/^Aarav/).props.children).toBe(
+      'Aarav\nमीरा\nغلام نبی\nOm',
+    );
+  });
+
   test('says that the pickup is not set yet', async () => {
     await renderTripPass(buildPage([buildVoucher(EMPTY_VOUCHER_DETAILS)]));
 

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import type { Departure } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { OptionRow } from '../controls/OptionRow';
-import { SeatsBadge } from './SeatsBadge';
+import { describeSeats, SeatsBadge } from './SeatsBadge';
 
 interface DepartureOptionProps {
   departure: Departure;
@@ -15,6 +17,8 @@ export function DepartureOption({
   departure,
   ...optionProps
 }: DepartureOptionProps): ReactNode {
+  const isExtraNarrow = useIsExtraNarrow();
+  const seats = describeSeats(departure.seatsLeft);
   const subtitle = departure.fixedGroup
     ? `Fixed-date group tour · ${departure.seatsBooked} joined`
     : `Until ${formatDate(departure.endDate)}`;
@@ -22,8 +26,10 @@ export function DepartureOption({
     <OptionRow
       {...optionProps}
       title={formatDate(departure.startDate, 'EEE d MMM yyyy')}
-      subtitle={subtitle}
-      trailing={<SeatsBadge seatsLeft={departure.seatsLeft} />}
+      subtitle={joinDetails(subtitle, isExtraNarrow && seats.label)}
+      trailing={
+        !isExtraNarrow && <SeatsBadge seatsLeft={departure.seatsLeft} />
+      }
     />
   );
 }

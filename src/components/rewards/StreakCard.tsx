@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import { useRewardsQuery } from '../../hooks/useRewardsQuery';
 import { useToday } from '../../hooks/useServerTime';
 import { IconCircle } from '../content/IconCircle';
@@ -12,7 +13,6 @@ import { CheckInButton } from './CheckInButton';
 import { getStreakProgress, NO_STREAK } from './streakProgress';
 
 const CARD_HEIGHT = 66;
-const MAX_ROW_FONT_SCALE = 1.3;
 
 export function StreakCard({
   onOpenRewards,
@@ -20,7 +20,7 @@ export function StreakCard({
   onOpenRewards: () => void;
 }): ReactNode {
   const { data: rewards, isFetching } = useRewardsQuery();
-  const { fontScale } = useWindowDimensions();
+  const isExtraNarrow = useIsExtraNarrow();
   const today = useToday();
   if (!rewards && isFetching) return <Skeleton heights={[CARD_HEIGHT]} />;
 
@@ -28,7 +28,7 @@ export function StreakCard({
     ? getStreakProgress(rewards, today)
     : NO_STREAK;
   return (
-    <Card style={[styles.card, fontScale <= MAX_ROW_FONT_SCALE && styles.row]}>
+    <Card style={[styles.card, !isExtraNarrow && styles.row]}>
       <Touchable
         aria-label={`${title}. ${hint}. Open rewards`}
         onPress={onOpenRewards}

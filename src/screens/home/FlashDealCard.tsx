@@ -9,6 +9,7 @@ import { TextButton } from '../../components/controls/TextButton';
 import { Touchable } from '../../components/controls/Touchable';
 import { Column, Row } from '../../components/layout/Flex';
 import { useActiveDeal } from '../../hooks/useActiveDeal';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { formatCount, joinDetails } from '../../utils/text';
@@ -30,6 +31,7 @@ export function FlashDealCard({
 }: FlashDealCardProps): ReactNode {
   const { id, title, days, cover, pricePerPersonPaise } = travelPackage;
   const deal = useActiveDeal(travelPackage.deal);
+  const isExtraNarrow = useIsExtraNarrow();
   if (!deal) return null;
   return (
     <Column gap={12}>
@@ -38,9 +40,17 @@ export function FlashDealCard({
           <Row>
             <DealBadge deal={deal} />
           </Row>
-          <Row align="flex-end">
-            <Column grow>
-              <Text variant="heading" color="onHeader" numberOfLines={3}>
+          <Row wrap={isExtraNarrow} align="flex-end">
+            <Column
+              grow={!isExtraNarrow}
+              style={isExtraNarrow && styles.fullWidth}
+            >
+              <Text
+                variant="heading"
+                color="onHeader"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.3}
+              >
                 {title}
               </Text>
               <Text color="onHeader">
@@ -50,7 +60,10 @@ export function FlashDealCard({
                 )}
               </Text>
             </Column>
-            <Column align="flex-end" style={styles.price}>
+            <Column
+              align={isExtraNarrow ? 'flex-start' : 'flex-end'}
+              style={styles.price}
+            >
               <Price
                 listPricePaise={pricePerPersonPaise}
                 deal={deal}
@@ -79,5 +92,6 @@ const styles = StyleSheet.create({
     padding: spacing.card,
     borderRadius: radii.card,
   },
+  fullWidth: { width: '100%' },
   price: { flexDirection: 'column-reverse' },
 });

@@ -36,7 +36,11 @@ export function PictureTile({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="onHeader">
+            <Text
+              variant="caption"
+              color="onHeader"
+              maxFontSizeMultiplier={1.3}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -5,6 +5,7 @@ import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { Column, Row } from '../../components/layout/Flex';
 import { useActiveDeal } from '../../hooks/useActiveDeal';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type {
   DepartureOffer,
@@ -26,6 +27,7 @@ export function PriceFooter({
   onOpenChat,
 }: PriceFooterProps): ReactNode {
   const isOnline = useIsOnline();
+  const isExtraNarrow = useIsExtraNarrow();
   const deal = useActiveDeal(travelPackage.deal);
   // Until the refetch after a deal's end, the advance is still the discounted one.
   const isAdvanceCurrent = deal === travelPackage.deal;
@@ -35,7 +37,7 @@ export function PriceFooter({
       <Column grow>
         <Row wrap gap={6} align="baseline" style={styles.price}>
           <Price
-            variant="title"
+            variant={isExtraNarrow ? 'subheading' : 'title'}
             listPricePaise={travelPackage.pricePerPersonPaise}
             deal={deal}
           />

@@ -10,7 +10,7 @@ import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/layout/Flex';
 import { HeroPhoto } from '../../components/layout/HeroPhoto';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useIsExtraNarrow, useIsNarrow } from '../../hooks/useIsNarrow';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { SignInForm } from './SignInForm';
@@ -29,6 +29,7 @@ export function SignInView({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
+  const isExtraNarrow = useIsExtraNarrow();
   return (
     <KeyboardAwareScrollView
       bottomOffset={48}
@@ -37,16 +38,18 @@ export function SignInView({
       contentContainerStyle={styles.content}
     >
       <HeroPhoto source={signInPicture} style={styles.hero}>
-        <Row gap={10}>
+        <Row gap={10} justify="space-between">
           <Image source={logoPicture} style={styles.logo} />
-          <Text
-            grow
-            variant={isNarrow ? 'heading' : 'title'}
-            color="onHeader"
-            maxFontSizeMultiplier={1}
-          >
-            Pamposh
-          </Text>
+          {!isExtraNarrow && (
+            <Text
+              grow
+              variant={isNarrow ? 'heading' : 'title'}
+              color="onHeader"
+              maxFontSizeMultiplier={1}
+            >
+              Pamposh
+            </Text>
+          )}
           <Button
             label={skipLabel}
             variant="picture"

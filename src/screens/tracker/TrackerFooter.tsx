@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { isClosed } from '../../components/booking/bookingStatus';
 import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
 import { Row } from '../../components/layout/Flex';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import { useHasPassed } from '../../hooks/useServerTime';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Booking } from '../../services/api/generatedApi';
@@ -19,15 +21,21 @@ export function TrackerFooter(props: TrackerFooterProps): ReactNode {
   const { booking, needsClosureChoice, navigation } = props;
   const hasMainAction =
     isClosed(booking) || (booking.duePaise > 0 && !needsClosureChoice);
+  const isExtraNarrow = useIsExtraNarrow();
+  const chatProps = {
+    label: 'Chat',
+    variant: 'tonal',
+    icon: 'chatbubble-ellipses-outline',
+    onPress: () => navigation.navigate('Chat', { bookingId: booking.id }),
+  } as const;
+
   return (
-    <Row gap={12} wrap>
-      <Button
-        label="Chat"
-        variant="tonal"
-        icon="chatbubble-ellipses-outline"
-        grow={!hasMainAction}
-        onPress={() => navigation.navigate('Chat', { bookingId: booking.id })}
-      />
+    <Row gap={12}>
+      {hasMainAction && isExtraNarrow ? (
+        <IconButton {...chatProps} />
+      ) : (
+        <Button {...chatProps} grow={!hasMainAction} />
+      )}
       {hasMainAction && <MainAction {...props} />}
     </Row>
   );
