@@ -7,5 +7,6 @@ CREATE TABLE advisory_notifications (
 );
 CREATE INDEX ON advisory_notifications (advisory_id, closed_start_date, booking_id)
   WHERE closed_start_date IS NOT NULL;
+CREATE INDEX ON advisory_notifications (booking_id) WHERE closed_start_date IS NOT NULL;
 
 CREATE INDEX ON advisories (created_at, id);

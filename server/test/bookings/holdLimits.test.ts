@@ -7,6 +7,10 @@ import {
   payTestBooking,
   setUpHold,
 } from '../support/builders.ts';
+import {
+  createAlternativeDeparture,
+  createTestAdvisory,
+} from '../support/trips.ts';
 
 async function setUpThreeHolds() {
   const fixture = await setUpHold();
@@ -84,6 +88,23 @@ test('the daily limit resets at midnight in India', async () => {
   const response = await traveller.post(
     '/bookings',
     buildBookingRequest(departure),
+  );
+
+  expect(response.status).toBe(201);
+});
+
+test('holds that a closure ended do not count towards the daily limit', async () => {
+  const { server, traveller, departure } = await setUpThreeHolds();
+  await server.advanceClock(HOLD_SECONDS);
+  await createTestBooking(traveller, departure);
+  await createTestBooking(traveller, departure);
+  await createTestAdvisory(await server.signInStaff());
+  await server.runBackgroundWork();
+  const openDeparture = await createAlternativeDeparture(server, departure);
+
+  const response = await traveller.post(
+    '/bookings',
+    buildBookingRequest(openDeparture),
   );
 
   expect(response.status).toBe(201);

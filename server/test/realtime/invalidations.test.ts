@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 import { modules } from '../../src/modules/index.ts';
 import { readBody } from '../support/apiClient.ts';
-import { buildPackageInput } from '../support/builders.ts';
+import {
+  buildPackageInput,
+  createTestBooking,
+  setUpDeparture,
+} from '../support/builders.ts';
 import { setUpPackage, setUpStaff } from '../support/catalogueBuilders.ts';
 import type { TestServer, TestUser } from '../support/testServer.ts';
 import { openTestSocket } from '../support/testSocket.ts';
@@ -62,4 +66,16 @@ test("a deletion request in the app invalidates staff's list of web requests", a
   await readBody(traveller.delete('/me'));
 
   await expect.poll(listOperationIds).toContain('listWebDeletionRequests');
+});
+
+test("a new hold invalidates the seat counts in staff's departure list", async () => {
+  const { server, traveller, departure } = await setUpDeparture();
+  const listOperationIds = await recordInvalidations(
+    server,
+    await server.signInStaff(),
+  );
+
+  await createTestBooking(traveller, departure);
+
+  await expect.poll(listOperationIds).toContain('listPackageDepartures');
 });

@@ -114,7 +114,7 @@ export interface HoldCounts {
   endedUnpaidCount: number;
 }
 
-/** Counts the open holds, and those that ended unpaid today. */
+/** Counts the open holds, and those that ended unpaid today without a closure. */
 export function countUnpaidHolds(
   database: Database,
   userId: string,
@@ -131,6 +131,10 @@ export function countUnpaidHolds(
           AND NOT EXISTS (
             SELECT FROM booking_stages
             WHERE booking_id = bookings.id AND status IN ('advance_paid', 'fully_paid')
+          )
+          AND NOT EXISTS (
+            SELECT FROM advisory_notifications
+            WHERE booking_id = bookings.id AND closed_start_date IS NOT NULL
           )
       )
       SELECT count(*) FILTER (WHERE is_open) AS open_count,

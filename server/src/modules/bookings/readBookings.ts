@@ -17,7 +17,7 @@ import {
 import type { Booking } from './schemas.ts';
 import { getNextStage } from './stageRules.ts';
 
-export function buildBooking(
+function buildBooking(
   { config, clock }: Context,
   row: BookingDetailRow,
 ): Booking {
