@@ -16,6 +16,16 @@ export const calendarDateSchema = z.iso
   .date('Enter a valid date.')
   .refine(hasSupportedYear, 'Check the year.');
 
+/** Both dates are included, in India time. */
+export const dateRangeSchema = z
+  .object({ startDate: calendarDateSchema, endDate: calendarDateSchema })
+  .refine(({ startDate, endDate }) => startDate <= endDate, {
+    path: ['endDate'],
+    error: "The last day can't be before the first.",
+  });
+
+export type DateRange = z.output<typeof dateRangeSchema>;
+
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Enter a valid date and time.' })
   .refine(hasSupportedYear, 'Check the year.')

@@ -2,10 +2,10 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Packages",
   "Destinations",
+  "Bookings",
   "Me",
   "Staff",
   "Operator",
-  "Bookings",
   "Checklists",
   "Vouchers",
   "Rewards",
@@ -175,7 +175,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Packages"],
+        providesTags: ["Packages", "Bookings"],
       }),
       createDeparture: build.mutation<
         CreateDepartureApiResponse,
@@ -206,7 +206,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Packages"],
+        providesTags: ["Packages", "Bookings"],
       }),
       updateDeparture: build.mutation<
         UpdateDepartureApiResponse,
@@ -1233,9 +1233,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/closure-preview`,
           params: {
-            destinationId: queryArg.destinationId,
             startDate: queryArg.startDate,
             endDate: queryArg.endDate,
+            destinationId: queryArg.destinationId,
           },
         }),
         providesTags: ["Bookings"],
@@ -2006,9 +2006,9 @@ export type EditAdvisoryApiArg = {
 export type GetClosurePreviewApiResponse =
   /** status 200 Success */ ClosurePreview;
 export type GetClosurePreviewApiArg = {
-  destinationId: string;
   startDate: string;
   endDate: string;
+  destinationId: string;
 };
 export type LiftAdvisoryApiResponse = /** status 200 Success */ StaffAdvisory;
 export type LiftAdvisoryApiArg = {
@@ -3269,9 +3269,9 @@ export type StaffAdvisory = {
   departedCount: number;
 };
 export type AdvisoryInput = {
-  destinationId: string;
   startDate: string;
   endDate: string;
+  destinationId: string;
   text: string;
   isClosure: boolean;
 };

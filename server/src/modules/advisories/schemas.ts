@@ -2,18 +2,12 @@ import { z } from 'zod';
 import {
   calendarDateSchema,
   createTextSchema,
+  dateRangeSchema,
 } from '../../http/inputSchemas.ts';
 
-export const advisoryScopeSchema = z
-  .object({
-    destinationId: createTextSchema(40),
-    startDate: calendarDateSchema,
-    endDate: calendarDateSchema,
-  })
-  .refine(({ startDate, endDate }) => startDate <= endDate, {
-    path: ['endDate'],
-    error: "The last day can't be before the first.",
-  });
+export const advisoryScopeSchema = dateRangeSchema.safeExtend({
+  destinationId: createTextSchema(40),
+});
 
 export type AdvisoryScope = z.output<typeof advisoryScopeSchema>;
 

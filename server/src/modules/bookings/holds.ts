@@ -48,7 +48,7 @@ async function insertWithUniqueCode(
 
 /**
  * Takes the seats of an expired booking again, for an advance that arrived late.
- * Returns the booking unchanged when the seats are gone or sales have closed.
+ * Returns the booking unchanged when too few seats are free or sales have closed.
  */
 export async function reinstateHold(
   transaction: Transaction,
@@ -65,6 +65,11 @@ export async function reinstateHold(
 
   await reserveSeats(transaction, departure, booking.travellers);
   return { ...booking, ...(await markBookingPending(transaction, booking.id)) };
+}
+
+/** Such a hold is refunded in full when it expires, so cancelling it is free too. */
+export function isExpiringHold(booking: BookingRow): boolean {
+  return booking.status === 'pending_payment' && booking.source === 'app';
 }
 
 /** True from `holdExpiresAt` on, also before the scheduled task expires the booking. */

@@ -3,6 +3,7 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
+import { isExpiringHold } from '../bookings/holds.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
@@ -12,7 +13,6 @@ import { insertRequestedRefund } from '../payments/refunds/queries.ts';
 import { closeBooking, refundIncompleteAdvance } from './closeBooking.ts';
 import {
   calculateCancellationQuote,
-  isExpiringHold,
   REFUND_REASON_BY_PARTY,
   resolveCancellingParty,
 } from './quoteCancellation.ts';

@@ -3,6 +3,7 @@ import type { Database } from '../../database/query.ts';
 import { ConflictError, ForbiddenError } from '../../http/errors.ts';
 import { isDepartureClosed } from '../advisories/queries.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
+import { isExpiringHold } from '../bookings/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
 import type { RefundRow } from '../payments/refunds/queries.ts';
@@ -31,11 +32,6 @@ export async function resolveCancellingParty(
     requestedParty ??
     (booking.userId === session.userId ? 'traveller' : 'operator')
   );
-}
-
-/** Such a hold is refunded in full when it expires, so cancelling it is free too. */
-export function isExpiringHold(booking: BookingRow): boolean {
-  return booking.status === 'pending_payment' && booking.source === 'app';
 }
 
 function assertCancellable({ status }: BookingRow): void {

@@ -2,9 +2,9 @@ import { Readable } from 'node:stream';
 import { stringify, type Options } from 'csv-stringify/sync';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { FileDownload } from '../../../http/fileDownload.ts';
+import type { DateRange } from '../../../http/inputSchemas.ts';
 import { formatIndiaTime } from '../../../utils/calendarDates.ts';
 import { PAISE_PER_RUPEE } from '../../../utils/money.ts';
-import type { DateRange } from './schemas.ts';
 
 /** The function that reads each cell, by the heading of its column. */
 export type CsvColumns<Row> = Record<

@@ -1,5 +1,6 @@
 import type { Context } from '../../../context.ts';
 import type { FileDownload } from '../../../http/fileDownload.ts';
+import type { DateRange } from '../../../http/inputSchemas.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { STAGE_LABELS } from '../labels.ts';
 import {
@@ -10,7 +11,6 @@ import {
   type CsvColumns,
 } from './csvFile.ts';
 import { listBookingBatch } from './queries.ts';
-import type { DateRange } from './schemas.ts';
 
 const columns: CsvColumns<BookingRow> = {
   Booking: (row) => row.code,

@@ -1,5 +1,6 @@
 import type { Context } from '../../../context.ts';
 import type { FileDownload } from '../../../http/fileDownload.ts';
+import type { DateRange } from '../../../http/inputSchemas.ts';
 import { METHOD_LABELS } from '../labels.ts';
 import {
   createCsvDownload,
@@ -9,7 +10,6 @@ import {
   type CsvColumns,
 } from './csvFile.ts';
 import { listLedgerBatch, type LedgerRow } from './queries.ts';
-import type { DateRange } from './schemas.ts';
 
 const STATUS_LABELS: Record<LedgerRow['status'], string> = {
   processing: 'In progress',

@@ -5,6 +5,7 @@ import {
   type Database,
   type Sql,
 } from '../../../database/query.ts';
+import type { DateRange } from '../../../http/inputSchemas.ts';
 import type { CreationKey } from '../../../http/pagination.ts';
 import {
   addCalendarDays,
@@ -20,7 +21,6 @@ import {
   type PaymentSummary,
 } from '../../payments/schemas.ts';
 import { effectiveMethod } from '../activityQueries.ts';
-import type { DateRange } from './schemas.ts';
 
 const BATCH_SIZE = 500;
 

@@ -1,8 +1,8 @@
 import { defineRoute, type Route } from '../../../http/defineRoute.ts';
 import { fileDownloadSchema } from '../../../http/fileDownload.ts';
+import { dateRangeSchema } from '../../../http/inputSchemas.ts';
 import { exportBookings } from './exportBookings.ts';
 import { exportPayments } from './exportPayments.ts';
-import { dateRangeSchema } from './schemas.ts';
 
 export const exportRoutes: Route[] = [
   defineRoute({
