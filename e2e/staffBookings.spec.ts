@@ -7,6 +7,7 @@ import {
   openTab,
   openTracker,
   pressButton,
+  readSharedText,
   signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -123,4 +124,17 @@ test("the bookings export holds this month's booking", async ({
 
   const download = await downloadStarted;
   expect(await readFile(await download.path(), 'utf8')).toContain(booking.code);
+});
+
+test("staff share a traveller's voucher as text", async ({
+  page,
+  scenario,
+}) => {
+  await scenario.createPaidBooking();
+  await signIn(page, STAFF_EMAIL);
+  await openStaffBooking(page, 'Aarav Sharma + 1');
+
+  const sharedText = await readSharedText(page, /Send the trip pass/);
+
+  expect(sharedText).toContain('Travellers: Aarav Sharma, Meera Sharma');
 });
