@@ -207,7 +207,7 @@ function OverviewHeader({
 
 const useStyles = createThemedStyles((colors) => ({
   hero: {
-    gap: 56,
+    gap: 80,
     paddingBottom: 18,
     borderBottomLeftRadius: radii.panel,
     borderBottomRightRadius: radii.panel,
