@@ -24,6 +24,7 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
+          role="switch"
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}
