@@ -33,7 +33,7 @@ function refuseEvent(socket, { requestId }) {
   });
 }
 
-test('sends the trimmed text and shows it as sending', async () => {
+test('sends the trimmed text', async () => {
   const { socket } = await renderChat();
 
   await sendText('  Hello \n');
@@ -41,6 +41,13 @@ test('sends the trimmed text and shows it as sending', async () => {
   expect(socket.sentEvents).toEqual([
     { type: 'chat:send', requestId: expect.any(String), text: 'Hello' },
   ]);
+});
+
+test('shows an unacknowledged message as sending', async () => {
+  await renderChat();
+
+  await sendText('Hello');
+
   expect(screen.getByText('10:00 am · Sending…')).toBeOnTheScreen();
 });
 
@@ -175,15 +182,24 @@ test('keeps the draft across a relaunch', async () => {
   expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
-test('offline, says "We reply shortly", disables sending and keeps the draft', async () => {
-  await renderChat();
-  await enterText('Write a message', 'Hello');
+describe('after going offline with a draft', () => {
+  beforeEach(async () => {
+    await renderChat();
+    await enterText('Write a message', 'Hello');
+    await setOnline(false);
+  });
 
-  await setOnline(false);
+  test('says "We reply shortly"', () => {
+    expect(screen.getByText('We reply shortly')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('We reply shortly')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
+  test('disables sending', () => {
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('keeps the draft', () => {
+    expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
+  });
 });
 
 test('attaches the booking to the first message only', async () => {

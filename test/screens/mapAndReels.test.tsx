@@ -233,7 +233,7 @@ describe('Reels', () => {
     });
   });
 
-  test('unmutes every player and takes the audio focus', async () => {
+  test('unmutes every player', async () => {
     await renderScreen('Reels');
 
     await pressControl('Unmute');
@@ -242,6 +242,13 @@ describe('Reels', () => {
       { muted: false },
       { muted: false },
     ]);
+  });
+
+  test('takes the audio focus when unmuted', async () => {
+    await renderScreen('Reels');
+
+    await pressControl('Unmute');
+
     expect(setAudioModeAsync).toHaveBeenLastCalledWith({
       playsInSilentMode: true,
       interruptionMode: 'doNotMix',
