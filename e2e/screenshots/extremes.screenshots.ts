@@ -81,6 +81,7 @@ test('browsing and booking', async ({ page }) => {
     await findLabel(page, `Traveller ${index + 2}`).fill(name);
   await captureWithText(page, 'Traveller 2', '07-travellers');
   await pressButton(page, 'Continue');
+  await expect(findButton(page, 'Edit')).toBeInViewport({ ratio: 1 });
   await captureWithText(page, /^Balance, due/, '08-review');
   await page.getByRole('radio', { name: 'EMI' }).click();
   await captureWithText(page, /never owe more/, '09-refund-terms');

@@ -11,7 +11,7 @@ import { Button } from '../../components/controls/Button';
 import { TextButton } from '../../components/controls/TextButton';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
-import { Row } from '../../components/layout/Flex';
+import { Column, Row } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useQuery } from '../../hooks/useQuery';
@@ -76,9 +76,11 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
               )}
             >
               <Row>
-                <Text grow numberOfLines={2}>
-                  {request.travellerNames.map(getFirstName).join(', ')}
-                </Text>
+                <Column grow>
+                  <Text numberOfLines={2}>
+                    {request.travellerNames.map(getFirstName).join(', ')}
+                  </Text>
+                </Column>
                 <TextButton label="Edit" onPress={onEdit} />
               </Row>
             </MediaCard>
