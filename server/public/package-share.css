@@ -74,6 +74,7 @@
   flex-wrap: wrap;
   align-items: center;
   padding: 12px 16px;
+  border-color: var(--primary);
   box-shadow: 0 6px 24px rgb(0 0 0 / 20%);
   font-size: 13px;
   line-height: 18px;

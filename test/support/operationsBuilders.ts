@@ -6,6 +6,7 @@ export function buildScheduledDeparture(overrides = {}) {
     cover: null,
     minAge: null,
     maxAge: null,
+    isOperating: true,
     ...overrides,
   });
 }

@@ -6,7 +6,7 @@ import {
   createPaidPhoneBooking,
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
-import { setUpTrip } from '../support/trips.ts';
+import { createTestAdvisory, setUpTrip } from '../support/trips.ts';
 
 function fetchSchedule(staff, query = {}) {
   return readBody(staff.get('/staff/schedule').query(query));
@@ -77,4 +77,14 @@ test('the second page continues by start date', async () => {
     items: [{ startDate: '2027-05-30' }, { startDate: '2027-07-20' }],
     nextCursor: null,
   });
+});
+
+test('a departure under a closure is not operating', async () => {
+  const { staff } = await setUpTrip();
+
+  await createTestAdvisory(staff, { isClosure: true });
+
+  expect((await fetchSchedule(staff)).items).toMatchObject([
+    { isOperating: false },
+  ]);
 });

@@ -28,9 +28,9 @@ export function Photo({
 }: PhotoProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, gradient && styles.darkFrame, style]}>
       <View aria-hidden style={styles.background}>
-        <Icon name="image-outline" size={28} color="border" />
+        {!gradient && <Icon name="image-outline" size={28} color="border" />}
         {source !== undefined && (
           <Image
             source={source}
@@ -54,6 +54,7 @@ export function Photo({
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.surfaceMuted },
+  darkFrame: { backgroundColor: colors.header },
   background: {
     position: 'absolute',
     inset: 0,

@@ -7,6 +7,9 @@ import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Column, Row } from './Flex';
 
+// A header does not scroll, so larger text would leave the content no room.
+export const HEADER_MAX_FONT_SCALE = 1.3;
+
 interface HeaderProps {
   title: string;
   /** A line above the title. */
@@ -55,6 +58,7 @@ export function Header({
           ) : null}
           <Text
             role="heading"
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
             variant={onBack ? 'heading' : 'title'}
             color="onHeader"
             numberOfLines={2}

@@ -8,10 +8,12 @@ import { createContext, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
+import { Notice } from '../feedback/Notice';
 import { Row } from './Flex';
 
 /** True inside a sheet, where a text input has to move the sheet above the keyboard. */
@@ -33,6 +35,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const modalRef = useRef<BottomSheetModal>(null);
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -79,6 +82,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
               onPress={onClose}
             />
           </Row>
+          {!isOnline && (
+            <Notice
+              tone="warning"
+              icon="cloud-offline-outline"
+              message="No connection. Changes can't be sent for now."
+            />
+          )}
           <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
       </BottomSheetScrollView>

@@ -4,7 +4,7 @@ import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Text } from '../content/Text';
 import { Row } from './Flex';
-import { Header } from './Header';
+import { Header, HEADER_MAX_FONT_SCALE } from './Header';
 
 interface StepHeaderProps {
   titles: readonly string[];
@@ -25,6 +25,7 @@ export function StepHeader({
       actions={
         <Text
           variant="caption"
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           color="onHeader"
         >{`Step ${stepIndex + 1} of ${titles.length}`}</Text>
       }

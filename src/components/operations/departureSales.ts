@@ -7,6 +7,6 @@ export function findClosedSaleReason(
   today: CalendarDate,
 ): string | undefined {
   if (departure.startDate < today) return 'Already left';
-  if (!departure.active) return 'Off sale';
+  if (!departure.isOperating) return 'Off sale';
   return departure.seatsLeft === 0 ? 'Sold out' : undefined;
 }

@@ -3069,6 +3069,8 @@ export type ScheduledDeparture = {
   cover: Picture | null;
   minAge: number | null;
   maxAge: number | null;
+  /** False when off sale or under a closure. */
+  isOperating: boolean;
 };
 export type TodaySummary = {
   date: string;

@@ -23,7 +23,8 @@ export const departureColumns = sql`
   departures.fixed_group OR packages.category = 'group' AS fixed_group,
   departures.active`;
 
-const isOperating = sql`
+/** Active, and under no closure; needs `departures` joined to `packages`. */
+export const isOperating = sql`
   departures.active AND packages.active AND NOT EXISTS (
     SELECT FROM advisories
     WHERE is_closure

@@ -13,7 +13,10 @@ import {
   bookingTables,
   type BookingRow,
 } from '../bookings/queries.ts';
-import { departureColumns } from '../catalogue/departureQueries.ts';
+import {
+  departureColumns,
+  isOperating,
+} from '../catalogue/departureQueries.ts';
 import type { ScheduledDeparture, ScheduleRequest } from './schemas.ts';
 
 const LEAVING_SOON_DAYS = 14;
@@ -28,7 +31,8 @@ export interface ScheduledDepartureRow extends Omit<
 
 const selectDepartures = sql`
   SELECT ${departureColumns}, packages.title AS package_title,
-    packages.image_ids[1] AS cover_image_id, packages.min_age, packages.max_age
+    packages.image_ids[1] AS cover_image_id, packages.min_age, packages.max_age,
+    ${isOperating} AS is_operating
   FROM departures JOIN packages ON packages.id = departures.package_id`;
 
 const holdsSeats = sql`bookings.status NOT IN ('cancelled', 'expired')`;

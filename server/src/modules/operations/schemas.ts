@@ -16,6 +16,9 @@ export const scheduledDepartureSchema = z
     cover: pictureSchema.nullable(),
     minAge: z.int().nullable(),
     maxAge: z.int().nullable(),
+    isOperating: z
+      .boolean()
+      .meta({ description: 'False when off sale or under a closure.' }),
   })
   .meta({ id: 'ScheduledDeparture' });
 
