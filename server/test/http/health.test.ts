@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
 import { dropDatabase } from '../../dev/devDatabase.ts';
 import { runWithConnection } from '../../src/database/pool.ts';
+import { createTestDatabase } from '../support/testDatabases.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 test('the health check gives status 503 without the database', async () => {
-  const { guest, context } = await startTestServer();
+  const { guest, context } = await startTestServer({
+    environment: { DATABASE_URL: await createTestDatabase() },
+  });
 
   await dropDatabase(context.config.databaseUrl);
 

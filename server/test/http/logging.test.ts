@@ -3,7 +3,8 @@ import { dropDatabase } from '../../dev/devDatabase.ts';
 import { createPool } from '../../src/database/pool.ts';
 import { generateSecretToken } from '../../src/utils/randomCodes.ts';
 import { createTestLogger } from '../support/testLogger.ts';
-import { createTestDatabase, startTestServer } from '../support/testServer.ts';
+import { createTestDatabase } from '../support/testDatabases.ts';
+import { startTestServer } from '../support/testServer.ts';
 
 async function setUpLoggedServer() {
   const { logger, logLines } = createTestLogger();

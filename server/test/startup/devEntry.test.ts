@@ -8,9 +8,9 @@ import {
 import { runWithConnection } from '../../src/database/pool.ts';
 import { createApiClient, readBody } from '../support/apiClient.ts';
 import { spawnEntryPoint } from '../support/entryProcess.ts';
+import { createTestDatabase } from '../support/testDatabases.ts';
 import {
   createTemporaryDirectory,
-  createTestDatabase,
   startTestServer,
 } from '../support/testServer.ts';
 

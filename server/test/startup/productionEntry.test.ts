@@ -9,10 +9,8 @@ import { runWithConnection } from '../../src/database/pool.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { spawnEntryPoint } from '../support/entryProcess.ts';
 import { startLocalServer } from '../support/localServer.ts';
-import {
-  createTemporaryDirectory,
-  createTestDatabase,
-} from '../support/testServer.ts';
+import { createTestDatabase } from '../support/testDatabases.ts';
+import { createTemporaryDirectory } from '../support/testServer.ts';
 
 /** The database is empty, so the server has no reason to call a provider. */
 async function buildEnvironment() {

@@ -1,31 +1,17 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { inject, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { createDevContext } from '../../dev/devContext.ts';
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../../dev/devDatabase.ts';
 import { createDevRouter } from '../../dev/devRouter.ts';
 import { parseConfig } from '../../src/config.ts';
 import { createServer } from '../../src/createServer.ts';
 import { updateUserRole } from '../../src/modules/users/queries.ts';
 import { createApiClient, readBody } from './apiClient.ts';
+import { acquireTestDatabase } from './testDatabases.ts';
 
 /** 1 March 2027, 10:00 in India. The clock moves only when a test moves it. */
 const TEST_START_TIME = '2027-03-01T04:30:00Z';
-
-export async function createTestDatabase() {
-  const templateUrl = inject('templateUrl');
-  const name = `pamposh_test_${randomBytes(8).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(templateUrl, name);
-  await createDatabaseIfMissing(databaseUrl, templateUrl);
-  onTestFinished(() => dropDatabase(databaseUrl));
-  return databaseUrl;
-}
 
 export async function createTemporaryDirectory() {
   const directory = await mkdtemp(join(tmpdir(), 'pamposh-'));
@@ -34,7 +20,7 @@ export async function createTemporaryDirectory() {
 }
 
 /**
- * Starts a server on a new database, for the current test. `environment` overrides
+ * Starts a server on an empty database, for the current test. `environment` overrides
  * configuration variables, and the other options replace parts of the context.
  */
 export async function startTestServer({
@@ -42,7 +28,7 @@ export async function startTestServer({
   ...contextOverrides
 } = {}) {
   const config = parseConfig({
-    DATABASE_URL: environment.DATABASE_URL ?? (await createTestDatabase()),
+    DATABASE_URL: environment.DATABASE_URL ?? (await acquireTestDatabase()),
     MEDIA_DIRECTORY: await createTemporaryDirectory(),
     PUBLIC_BASE_URL: 'https://pamposh.test',
     HOST: '127.0.0.1',

@@ -1,0 +1,36 @@
+import { randomBytes } from 'node:crypto';
+import { inject, onTestFinished } from 'vitest';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+} from '../../dev/devDatabase.ts';
+import { runWithConnection } from '../../src/database/pool.ts';
+
+const idleDatabaseUrls: string[] = [];
+
+async function copyTemplateDatabase() {
+  const templateUrl = inject('templateUrl');
+  const url = new URL(templateUrl);
+  url.pathname += `_${randomBytes(4).toString('hex')}`;
+  await createDatabaseIfMissing(url.href, templateUrl);
+  return url.href;
+}
+
+/** A new database, which the current test may also drop. */
+export async function createTestDatabase() {
+  const databaseUrl = await copyTemplateDatabase();
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
+}
+
+/** A database in its initial state, which only the current test uses. */
+export async function acquireTestDatabase() {
+  const databaseUrl = idleDatabaseUrls.pop() ?? (await copyTemplateDatabase());
+  onTestFinished(async () => {
+    const { rows } = await runWithConnection(databaseUrl, (client) =>
+      client.query('SELECT test.reset_database() AS is_reset'),
+    );
+    if (rows[0].is_reset) idleDatabaseUrls.push(databaseUrl);
+  });
+  return databaseUrl;
+}
