@@ -1,5 +1,6 @@
 import type { Context } from '../../context.ts';
 import { getCreationKey, toPage, type Page } from '../../http/pagination.ts';
+import { createReadCoalescer } from '../../utils/readCoalescer.ts';
 import { buildPackageSummary } from './packageSummary.ts';
 import type { PackageSummary } from './schemas.ts';
 import { listMatchingPackages } from './searchQueries.ts';
@@ -7,7 +8,17 @@ import type { BudgetFit, PackagePage, PackageSearch } from './searchSchemas.ts';
 import { listStaffPackageRows } from './staffPackageQueries.ts';
 import type { StaffPackageSearch } from './staffSchemas.ts';
 
-export async function searchPackages(
+const coalesceSearch = createReadCoalescer<PackagePage>();
+
+export function searchPackages(
+  context: Context,
+  search: PackageSearch,
+): Promise<PackagePage> {
+  const key = context.config.databaseUrl + JSON.stringify(search);
+  return coalesceSearch(key, () => readPackagePage(context, search));
+}
+
+async function readPackagePage(
   { pool, clock, config }: Context,
   search: PackageSearch,
 ): Promise<PackagePage> {
