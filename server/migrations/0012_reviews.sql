@@ -16,6 +16,7 @@ CREATE INDEX ON reviews (package_id, created_at, id) INCLUDE (rating)
   WHERE status = 'visible';
 CREATE INDEX ON reviews (open_report_count, created_at, id);
 CREATE INDEX ON reviews (user_id);
+CREATE INDEX ON reviews (package_id);
 
 CREATE TABLE review_helpful_votes (
   review_id uuid REFERENCES reviews ON DELETE CASCADE,

@@ -24,7 +24,7 @@ function formatFilterLabel(
   counts: BookingCounts | undefined,
 ): string {
   const match = counts?.items.find(({ filter }) => filter === value);
-  if (!match) return label;
+  if (!match || (match.isCapped && match.count === 0)) return label;
   return `${label} ${match.count}${match.isCapped ? '+' : ''}`;
 }
 

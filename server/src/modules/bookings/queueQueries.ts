@@ -65,10 +65,20 @@ export function countQueueBookings(
   search: string | undefined,
   today: CalendarDate,
 ): Promise<BookingCount[]> {
-  // A search runs once for all filters. Without one, each filter uses its own index.
-  const materialization = isSelectiveSearch(search)
-    ? sql`MATERIALIZED`
-    : sql`NOT MATERIALIZED`;
+  const selectMatches = sql`
+    SELECT status, source, paid_paise, due_paise, balance_due_date
+    FROM bookings WHERE ${buildSearchCondition(search)}`;
+  // A search runs once for all filters and stops at the cap, which makes every count
+  // a lower bound. Without a search, each filter uses its own index.
+  const [matches, isTruncated] = isSelectiveSearch(search)
+    ? [
+        sql`MATERIALIZED (${selectMatches} LIMIT ${MAX_QUEUE_COUNT + 1})`,
+        sql`max(match_count) OVER () > ${MAX_QUEUE_COUNT}`,
+      ]
+    : [
+        sql`NOT MATERIALIZED (${selectMatches})`,
+        sql`match_count > ${MAX_QUEUE_COUNT}`,
+      ];
   const countRows = bookingFilterSchema.options.map(
     (filter) => sql`(${filter}, (
       SELECT count(*) FROM (
@@ -80,12 +90,10 @@ export function countQueueBookings(
   return queryRows(
     database,
     sql`
-      WITH matches AS ${materialization} (
-        SELECT status, source, paid_paise, due_paise, balance_due_date
-        FROM bookings WHERE ${buildSearchCondition(search)}
-      )
+      WITH matches AS ${matches}
       SELECT filter, least(match_count, ${MAX_QUEUE_COUNT}) AS count,
-        match_count > ${MAX_QUEUE_COUNT} AS is_capped
+        ${isTruncated} AS is_capped
       FROM (VALUES ${join(countRows)}) AS counts (filter, match_count)`,
+    { forceCustomPlan: isSelectiveSearch(search) },
   );
 }
