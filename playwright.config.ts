@@ -7,6 +7,7 @@ const chromiumPath =
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 240_000,

@@ -152,12 +152,10 @@ test.describe('with the demo catalogue', () => {
       (sum, size) => sum + size.responseHeadersSize + size.responseBodySize,
       0,
     );
-    test
-      .info()
-      .annotations.push({
-        type: 'totalBytes',
-        description: String(totalBytes),
-      });
+    test.info().annotations.push({
+      type: 'totalBytes',
+      description: String(totalBytes),
+    });
     expect(totalBytes).toBeLessThan(MAX_HOME_LOAD_BYTES);
   });
 });

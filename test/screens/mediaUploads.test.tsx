@@ -77,7 +77,7 @@ test('refuses a picture over 20 MB without uploading it', async () => {
   await pressControl('Add photos');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
-    'That picture is too large. Choose one of up to 20 MB.',
+    'That photo is too large. Choose one of up to 20 MB.',
   );
   expect(media.uploadFile).not.toHaveBeenCalled();
 });
@@ -103,7 +103,7 @@ test('reports a picture that the phone cannot decode', async () => {
   await pressControl('Add photos');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
-    "We couldn't open that picture. Choose another.",
+    "We couldn't open that photo. Choose another.",
   );
 });
 

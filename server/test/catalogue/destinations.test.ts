@@ -59,7 +59,7 @@ test.each([
   [{ highlights: [] }, { highlights: 'Add at least one highlight.' }],
   [
     { imageId: UNKNOWN_ID },
-    { imageId: "We couldn't find that picture. Upload it again." },
+    { imageId: "We couldn't find that photo. Upload it again." },
   ],
 ])('%j is refused at its field', async (changes, expectedErrors) => {
   const { staff } = await setUpStaff();

@@ -92,7 +92,7 @@ test('a picture over 20 MB is refused and leaves no file', async () => {
 
   expect(response.status).toBe(413);
   expect(response.body.message).toBe(
-    'That picture is too large. Choose one of up to 20 MB.',
+    'That photo is too large. Choose one of up to 20 MB.',
   );
   expect(await listMediaFiles(server)).toEqual([]);
 });
@@ -101,13 +101,13 @@ test.each([
   [
     'an SVG named photo.jpg',
     Buffer.from('<svg width="9" height="9"/>'),
-    'Choose a JPEG, PNG or WebP picture.',
+    'Choose a JPEG, PNG or WebP photo.',
   ],
-  ['an empty file', Buffer.alloc(0), 'Choose a JPEG, PNG or WebP picture.'],
+  ['an empty file', Buffer.alloc(0), 'Choose a JPEG, PNG or WebP photo.'],
   [
     'a truncated JPEG',
     jpegContent.subarray(0, 1500),
-    "We couldn't open that picture. Choose another.",
+    "We couldn't open that photo. Choose another.",
   ],
 ])(
   '%s is refused and leaves no file',

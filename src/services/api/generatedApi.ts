@@ -1,21 +1,21 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "Packages",
-  "Destinations",
-  "Bookings",
-  "Me",
-  "Staff",
-  "Operator",
-  "Checklists",
-  "Vouchers",
-  "Rewards",
-  "Advisories",
-  "Weather",
-  "Reels",
-  "Wishlist",
-  "Chat",
-  "Reviews",
-  "Waitlist",
+  'Packages',
+  'Destinations',
+  'Bookings',
+  'Me',
+  'Staff',
+  'Operator',
+  'Checklists',
+  'Vouchers',
+  'Rewards',
+  'Advisories',
+  'Weather',
+  'Reels',
+  'Wishlist',
+  'Chat',
+  'Reviews',
+  'Waitlist',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -57,27 +57,27 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Packages"],
+        providesTags: ['Packages'],
       }),
       getPackage: build.query<GetPackageApiResponse, GetPackageApiArg>({
         query: (queryArg) => ({
           url: `/packages/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Packages"],
+        providesTags: ['Packages'],
       }),
       listCategories: build.query<
         ListCategoriesApiResponse,
         ListCategoriesApiArg
       >({
         query: () => ({ url: `/categories` }),
-        providesTags: ["Packages"],
+        providesTags: ['Packages'],
       }),
       listDestinations: build.query<
         ListDestinationsApiResponse,
         ListDestinationsApiArg
       >({
         query: () => ({ url: `/destinations` }),
-        providesTags: ["Destinations"],
+        providesTags: ['Destinations'],
       }),
       listStaffPackages: build.query<
         ListStaffPackagesApiResponse,
@@ -91,7 +91,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Packages"],
+        providesTags: ['Packages'],
       }),
       createPackage: build.mutation<
         CreatePackageApiResponse,
@@ -99,10 +99,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/packages`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.packageInput,
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       getEditablePackage: build.query<
         GetEditablePackageApiResponse,
@@ -111,7 +111,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Packages"],
+        providesTags: ['Packages'],
       }),
       updatePackage: build.mutation<
         UpdatePackageApiResponse,
@@ -119,10 +119,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.packageInput,
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       deletePackage: build.mutation<
         DeletePackageApiResponse,
@@ -130,9 +130,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       previewPackage: build.query<
         PreviewPackageApiResponse,
@@ -141,7 +141,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}/preview`,
         }),
-        providesTags: ["Packages"],
+        providesTags: ['Packages'],
       }),
       duplicatePackage: build.mutation<
         DuplicatePackageApiResponse,
@@ -149,9 +149,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}/duplicate`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       updateDestination: build.mutation<
         UpdateDestinationApiResponse,
@@ -159,10 +159,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/destinations/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.destinationChanges,
         }),
-        invalidatesTags: ["Destinations"],
+        invalidatesTags: ['Destinations'],
       }),
       listPackageDepartures: build.query<
         ListPackageDeparturesApiResponse,
@@ -175,7 +175,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Packages", "Bookings"],
+        providesTags: ['Packages', 'Bookings'],
       }),
       createDeparture: build.mutation<
         CreateDepartureApiResponse,
@@ -183,10 +183,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/departures`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.departureInput,
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       createWeeklyDepartures: build.mutation<
         CreateWeeklyDeparturesApiResponse,
@@ -194,10 +194,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/departures/weekly`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.weeklyDeparturesInput,
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       getEditableDeparture: build.query<
         GetEditableDepartureApiResponse,
@@ -206,7 +206,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Packages", "Bookings"],
+        providesTags: ['Packages', 'Bookings'],
       }),
       updateDeparture: build.mutation<
         UpdateDepartureApiResponse,
@@ -214,10 +214,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.departureChanges,
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       deleteDeparture: build.mutation<
         DeleteDepartureApiResponse,
@@ -225,40 +225,40 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/google`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.signInRequest,
         }),
         invalidatesTags: [],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
         invalidatesTags: [],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ["Me"],
+        providesTags: ['Me'],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
         query: (queryArg) => ({
           url: `/me`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.userChanges,
         }),
-        invalidatesTags: ["Me"],
+        invalidatesTags: ['Me'],
       }),
       requestDeletion: build.mutation<
         RequestDeletionApiResponse,
         RequestDeletionApiArg
       >({
-        query: () => ({ url: `/me`, method: "DELETE" }),
-        invalidatesTags: ["Me"],
+        query: () => ({ url: `/me`, method: 'DELETE' }),
+        invalidatesTags: ['Me'],
       }),
       searchTravellers: build.query<
         SearchTravellersApiResponse,
@@ -271,33 +271,33 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Staff"],
+        providesTags: ['Staff'],
       }),
       listStaffMembers: build.query<
         ListStaffMembersApiResponse,
         ListStaffMembersApiArg
       >({
         query: () => ({ url: `/staff/members` }),
-        providesTags: ["Staff"],
+        providesTags: ['Staff'],
       }),
       grantStaff: build.mutation<GrantStaffApiResponse, GrantStaffApiArg>({
         query: (queryArg) => ({
           url: `/staff/members`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.staffGrant,
         }),
-        invalidatesTags: ["Staff"],
+        invalidatesTags: ['Staff'],
       }),
       revokeStaff: build.mutation<RevokeStaffApiResponse, RevokeStaffApiArg>({
         query: (queryArg) => ({
           url: `/staff/members/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Staff", "Me"],
+        invalidatesTags: ['Staff', 'Me'],
       }),
       getOperator: build.query<GetOperatorApiResponse, GetOperatorApiArg>({
         query: () => ({ url: `/operator` }),
-        providesTags: ["Operator"],
+        providesTags: ['Operator'],
       }),
       updateOperator: build.mutation<
         UpdateOperatorApiResponse,
@@ -305,10 +305,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/operator`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.operatorChanges,
         }),
-        invalidatesTags: ["Operator", "Packages"],
+        invalidatesTags: ['Operator', 'Packages'],
       }),
       uploadPicture: build.mutation<
         UploadPictureApiResponse,
@@ -316,7 +316,7 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/pictures`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
         invalidatesTags: [],
@@ -324,7 +324,7 @@ const injectedRtkApi = api
       uploadVideo: build.mutation<UploadVideoApiResponse, UploadVideoApiArg>({
         query: (queryArg) => ({
           url: `/staff/videos`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
         invalidatesTags: [],
@@ -337,7 +337,7 @@ const injectedRtkApi = api
             travellers: queryArg.travellers,
           },
         }),
-        providesTags: ["Packages"],
+        providesTags: ['Packages'],
       }),
       createBooking: build.mutation<
         CreateBookingApiResponse,
@@ -345,13 +345,13 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/bookings`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.bookingRequest,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["Bookings", "Packages"],
+        invalidatesTags: ['Bookings', 'Packages'],
       }),
       listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
         query: (queryArg) => ({
@@ -360,13 +360,13 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Bookings"],
+        providesTags: ['Bookings'],
       }),
       getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Bookings"],
+        providesTags: ['Bookings'],
       }),
       listStaffBookings: build.query<
         ListStaffBookingsApiResponse,
@@ -380,7 +380,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Bookings"],
+        providesTags: ['Bookings'],
       }),
       createStaffBooking: build.mutation<
         CreateStaffBookingApiResponse,
@@ -388,13 +388,13 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/bookings`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.staffBookingRequest,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["Bookings", "Packages"],
+        invalidatesTags: ['Bookings', 'Packages'],
       }),
       countStaffBookings: build.query<
         CountStaffBookingsApiResponse,
@@ -406,7 +406,7 @@ const injectedRtkApi = api
             search: queryArg.search,
           },
         }),
-        providesTags: ["Bookings"],
+        providesTags: ['Bookings'],
       }),
       getStaffQuote: build.query<GetStaffQuoteApiResponse, GetStaffQuoteApiArg>(
         {
@@ -418,7 +418,7 @@ const injectedRtkApi = api
               agreedTotalPaise: queryArg.agreedTotalPaise,
             },
           }),
-          providesTags: ["Packages"],
+          providesTags: ['Packages'],
         },
       ),
       correctBooking: build.mutation<
@@ -427,10 +427,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.bookingCorrection,
         }),
-        invalidatesTags: ["Bookings", "Checklists", "Vouchers"],
+        invalidatesTags: ['Bookings', 'Checklists', 'Vouchers'],
       }),
       changeBookingStage: build.mutation<
         ChangeBookingStageApiResponse,
@@ -438,10 +438,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/stage`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.stageChange,
         }),
-        invalidatesTags: ["Bookings"],
+        invalidatesTags: ['Bookings'],
       }),
       undoBookingStage: build.mutation<
         UndoBookingStageApiResponse,
@@ -449,10 +449,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/stage/undo`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.stageUndo,
         }),
-        invalidatesTags: ["Bookings"],
+        invalidatesTags: ['Bookings'],
       }),
       getPaymentOptions: build.query<
         GetPaymentOptionsApiResponse,
@@ -461,7 +461,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/payment-options`,
         }),
-        providesTags: ["Bookings", "Rewards"],
+        providesTags: ['Bookings', 'Rewards'],
       }),
       createPayment: build.mutation<
         CreatePaymentApiResponse,
@@ -469,19 +469,19 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/payments`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.paymentRequest,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["Bookings", "Rewards"],
+        invalidatesTags: ['Bookings', 'Rewards'],
       }),
       getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
         query: (queryArg) => ({
           url: `/payments/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Bookings"],
+        providesTags: ['Bookings'],
       }),
       recordPayment: build.mutation<
         RecordPaymentApiResponse,
@@ -489,13 +489,13 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/payments`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.recordedPayment,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["Bookings"],
+        invalidatesTags: ['Bookings'],
       }),
       createSplitShares: build.mutation<
         CreateSplitSharesApiResponse,
@@ -503,10 +503,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/split-shares`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.splitRequest,
         }),
-        invalidatesTags: ["Bookings"],
+        invalidatesTags: ['Bookings'],
       }),
       listSplitShares: build.query<
         ListSplitSharesApiResponse,
@@ -515,7 +515,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/split-shares`,
         }),
-        providesTags: ["Bookings"],
+        providesTags: ['Bookings'],
       }),
       createPaymentLink: build.mutation<
         CreatePaymentLinkApiResponse,
@@ -523,7 +523,7 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/payment-link`,
-          method: "POST",
+          method: 'POST',
         }),
         invalidatesTags: [],
       }),
@@ -537,7 +537,7 @@ const injectedRtkApi = api
             cancelledBy: queryArg.cancelledBy,
           },
         }),
-        providesTags: ["Bookings", "Advisories", "Rewards"],
+        providesTags: ['Bookings', 'Advisories', 'Rewards'],
       }),
       cancelBooking: build.mutation<
         CancelBookingApiResponse,
@@ -545,10 +545,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/cancel`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.cancellationRequest,
         }),
-        invalidatesTags: ["Bookings", "Packages", "Rewards"],
+        invalidatesTags: ['Bookings', 'Packages', 'Rewards'],
       }),
       listRefunds: build.query<ListRefundsApiResponse, ListRefundsApiArg>({
         query: (queryArg) => ({
@@ -558,7 +558,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Bookings"],
+        providesTags: ['Bookings'],
       }),
       approveRefund: build.mutation<
         ApproveRefundApiResponse,
@@ -566,17 +566,17 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/refunds/${encodeURIComponent(String(queryArg.id))}/approve`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.refundApproval,
         }),
-        invalidatesTags: ["Bookings"],
+        invalidatesTags: ['Bookings'],
       }),
       retryRefund: build.mutation<RetryRefundApiResponse, RetryRefundApiArg>({
         query: (queryArg) => ({
           url: `/staff/refunds/${encodeURIComponent(String(queryArg.id))}/retry`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Bookings"],
+        invalidatesTags: ['Bookings'],
       }),
       recordManualReturn: build.mutation<
         RecordManualReturnApiResponse,
@@ -584,13 +584,13 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/refunds/${encodeURIComponent(String(queryArg.id))}/manual-return`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Bookings"],
+        invalidatesTags: ['Bookings'],
       }),
       getRewards: build.query<GetRewardsApiResponse, GetRewardsApiArg>({
         query: () => ({ url: `/me/rewards` }),
-        providesTags: ["Rewards"],
+        providesTags: ['Rewards'],
       }),
       listWalletEntries: build.query<
         ListWalletEntriesApiResponse,
@@ -602,14 +602,14 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Rewards"],
+        providesTags: ['Rewards'],
       }),
       createCheckIn: build.mutation<
         CreateCheckInApiResponse,
         CreateCheckInApiArg
       >({
-        query: () => ({ url: `/me/check-ins`, method: "POST" }),
-        invalidatesTags: ["Me", "Rewards"],
+        query: () => ({ url: `/me/check-ins`, method: 'POST' }),
+        invalidatesTags: ['Me', 'Rewards'],
       }),
       listCheckIns: build.query<ListCheckInsApiResponse, ListCheckInsApiArg>({
         query: (queryArg) => ({
@@ -618,7 +618,7 @@ const injectedRtkApi = api
             dateInMonth: queryArg.dateInMonth,
           },
         }),
-        providesTags: ["Rewards"],
+        providesTags: ['Rewards'],
       }),
       registerPushToken: build.mutation<
         RegisterPushTokenApiResponse,
@@ -626,20 +626,20 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/push-token`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.pushRegistration,
         }),
         invalidatesTags: [],
       }),
       listWeather: build.query<ListWeatherApiResponse, ListWeatherApiArg>({
         query: () => ({ url: `/weather` }),
-        providesTags: ["Weather"],
+        providesTags: ['Weather'],
       }),
       getReceipt: build.query<GetReceiptApiResponse, GetReceiptApiArg>({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/receipt`,
         }),
-        providesTags: ["Bookings"],
+        providesTags: ['Bookings'],
       }),
       listDeals: build.query<ListDealsApiResponse, ListDealsApiArg>({
         query: (queryArg) => ({
@@ -650,36 +650,36 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Packages"],
+        providesTags: ['Packages'],
       }),
       createDeal: build.mutation<CreateDealApiResponse, CreateDealApiArg>({
         query: (queryArg) => ({
           url: `/staff/deals`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.dealInput,
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       getDeal: build.query<GetDealApiResponse, GetDealApiArg>({
         query: (queryArg) => ({
           url: `/staff/deals/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Packages"],
+        providesTags: ['Packages'],
       }),
       updateDeal: build.mutation<UpdateDealApiResponse, UpdateDealApiArg>({
         query: (queryArg) => ({
           url: `/staff/deals/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.dealInput,
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       endDeal: build.mutation<EndDealApiResponse, EndDealApiArg>({
         query: (queryArg) => ({
           url: `/staff/deals/${encodeURIComponent(String(queryArg.id))}/end`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Packages"],
+        invalidatesTags: ['Packages'],
       }),
       listReels: build.query<ListReelsApiResponse, ListReelsApiArg>({
         query: (queryArg) => ({
@@ -688,7 +688,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Reels", "Packages"],
+        providesTags: ['Reels', 'Packages'],
       }),
       listStaffReels: build.query<
         ListStaffReelsApiResponse,
@@ -700,40 +700,40 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Reels", "Packages"],
+        providesTags: ['Reels', 'Packages'],
       }),
       createReel: build.mutation<CreateReelApiResponse, CreateReelApiArg>({
         query: (queryArg) => ({
           url: `/staff/reels`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.reelInput,
         }),
-        invalidatesTags: ["Reels"],
+        invalidatesTags: ['Reels'],
       }),
       getReel: build.query<GetReelApiResponse, GetReelApiArg>({
         query: (queryArg) => ({
           url: `/staff/reels/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Reels", "Packages"],
+        providesTags: ['Reels', 'Packages'],
       }),
       updateReel: build.mutation<UpdateReelApiResponse, UpdateReelApiArg>({
         query: (queryArg) => ({
           url: `/staff/reels/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.reelInput,
         }),
-        invalidatesTags: ["Reels"],
+        invalidatesTags: ['Reels'],
       }),
       deleteReel: build.mutation<DeleteReelApiResponse, DeleteReelApiArg>({
         query: (queryArg) => ({
           url: `/staff/reels/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Reels"],
+        invalidatesTags: ['Reels'],
       }),
       listWishlist: build.query<ListWishlistApiResponse, ListWishlistApiArg>({
         query: () => ({ url: `/me/wishlist` }),
-        providesTags: ["Wishlist", "Packages"],
+        providesTags: ['Wishlist', 'Packages'],
       }),
       addToWishlist: build.mutation<
         AddToWishlistApiResponse,
@@ -741,9 +741,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/wishlist/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
         }),
-        invalidatesTags: ["Wishlist"],
+        invalidatesTags: ['Wishlist'],
       }),
       removeFromWishlist: build.mutation<
         RemoveFromWishlistApiResponse,
@@ -751,16 +751,16 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/wishlist/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Wishlist"],
+        invalidatesTags: ['Wishlist'],
       }),
       getChatSummary: build.query<
         GetChatSummaryApiResponse,
         GetChatSummaryApiArg
       >({
         query: () => ({ url: `/chat` }),
-        providesTags: ["Chat"],
+        providesTags: ['Chat'],
       }),
       listChatMessages: build.query<
         ListChatMessagesApiResponse,
@@ -774,16 +774,16 @@ const injectedRtkApi = api
             afterSequenceNumber: queryArg.afterSequenceNumber,
           },
         }),
-        providesTags: ["Chat"],
+        providesTags: ['Chat'],
       }),
       markChatRead: build.mutation<MarkChatReadApiResponse, MarkChatReadApiArg>(
         {
           query: (queryArg) => ({
             url: `/chat/read`,
-            method: "POST",
+            method: 'POST',
             body: queryArg.readReceipt,
           }),
-          invalidatesTags: ["Chat"],
+          invalidatesTags: ['Chat'],
         },
       ),
       listStaffChats: build.query<
@@ -796,13 +796,13 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Chat"],
+        providesTags: ['Chat'],
       }),
       getStaffChat: build.query<GetStaffChatApiResponse, GetStaffChatApiArg>({
         query: (queryArg) => ({
           url: `/staff/chats/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Chat", "Bookings"],
+        providesTags: ['Chat', 'Bookings'],
       }),
       listStaffChatMessages: build.query<
         ListStaffChatMessagesApiResponse,
@@ -816,7 +816,7 @@ const injectedRtkApi = api
             afterSequenceNumber: queryArg.afterSequenceNumber,
           },
         }),
-        providesTags: ["Chat"],
+        providesTags: ['Chat'],
       }),
       markStaffChatRead: build.mutation<
         MarkStaffChatReadApiResponse,
@@ -824,10 +824,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/chats/${encodeURIComponent(String(queryArg.id))}/read`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.readReceipt,
         }),
-        invalidatesTags: ["Chat"],
+        invalidatesTags: ['Chat'],
       }),
       markStaffChatAnswered: build.mutation<
         MarkStaffChatAnsweredApiResponse,
@@ -835,10 +835,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/chats/${encodeURIComponent(String(queryArg.id))}/answered`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.readReceipt,
         }),
-        invalidatesTags: ["Chat"],
+        invalidatesTags: ['Chat'],
       }),
       getReviewSummary: build.query<
         GetReviewSummaryApiResponse,
@@ -847,7 +847,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/packages/${encodeURIComponent(String(queryArg.id))}/review-summary`,
         }),
-        providesTags: ["Reviews", "Bookings"],
+        providesTags: ['Reviews', 'Bookings'],
       }),
       listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
         query: (queryArg) => ({
@@ -856,7 +856,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Reviews"],
+        providesTags: ['Reviews'],
       }),
       getBookingReview: build.query<
         GetBookingReviewApiResponse,
@@ -865,16 +865,16 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/review`,
         }),
-        providesTags: ["Reviews", "Bookings"],
+        providesTags: ['Reviews', 'Bookings'],
       }),
       createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>(
         {
           query: (queryArg) => ({
             url: `/bookings/${encodeURIComponent(String(queryArg.id))}/review`,
-            method: "POST",
+            method: 'POST',
             body: queryArg.reviewRequest,
           }),
-          invalidatesTags: ["Reviews", "Packages"],
+          invalidatesTags: ['Reviews', 'Packages'],
         },
       ),
       markReviewHelpful: build.mutation<
@@ -883,9 +883,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/reviews/${encodeURIComponent(String(queryArg.id))}/helpful`,
-          method: "PUT",
+          method: 'PUT',
         }),
-        invalidatesTags: ["Reviews"],
+        invalidatesTags: ['Reviews'],
       }),
       unmarkReviewHelpful: build.mutation<
         UnmarkReviewHelpfulApiResponse,
@@ -893,18 +893,18 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/reviews/${encodeURIComponent(String(queryArg.id))}/helpful`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Reviews"],
+        invalidatesTags: ['Reviews'],
       }),
       reportReview: build.mutation<ReportReviewApiResponse, ReportReviewApiArg>(
         {
           query: (queryArg) => ({
             url: `/reviews/${encodeURIComponent(String(queryArg.id))}/reports`,
-            method: "POST",
+            method: 'POST',
             body: queryArg.reportRequest,
           }),
-          invalidatesTags: ["Reviews"],
+          invalidatesTags: ['Reviews'],
         },
       ),
       listHiddenAuthors: build.query<
@@ -912,7 +912,7 @@ const injectedRtkApi = api
         ListHiddenAuthorsApiArg
       >({
         query: () => ({ url: `/me/hidden-authors` }),
-        providesTags: ["Reviews"],
+        providesTags: ['Reviews'],
       }),
       hideReviewAuthor: build.mutation<
         HideReviewAuthorApiResponse,
@@ -920,10 +920,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/hidden-authors`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.hideAuthorRequest,
         }),
-        invalidatesTags: ["Reviews"],
+        invalidatesTags: ['Reviews'],
       }),
       unhideReviewAuthor: build.mutation<
         UnhideReviewAuthorApiResponse,
@@ -931,9 +931,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/hidden-authors/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Reviews"],
+        invalidatesTags: ['Reviews'],
       }),
       listStaffReviews: build.query<
         ListStaffReviewsApiResponse,
@@ -945,7 +945,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Reviews"],
+        providesTags: ['Reviews'],
       }),
       moderateReview: build.mutation<
         ModerateReviewApiResponse,
@@ -953,10 +953,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/reviews/${encodeURIComponent(String(queryArg.id))}/moderation`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.moderationRequest,
         }),
-        invalidatesTags: ["Reviews", "Packages"],
+        invalidatesTags: ['Reviews', 'Packages'],
       }),
       replyToReview: build.mutation<
         ReplyToReviewApiResponse,
@@ -964,10 +964,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/reviews/${encodeURIComponent(String(queryArg.id))}/reply`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.replyRequest,
         }),
-        invalidatesTags: ["Reviews"],
+        invalidatesTags: ['Reviews'],
       }),
       deleteReviewReply: build.mutation<
         DeleteReviewReplyApiResponse,
@@ -975,23 +975,23 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/reviews/${encodeURIComponent(String(queryArg.id))}/reply`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Reviews"],
+        invalidatesTags: ['Reviews'],
       }),
       getDeletionPreview: build.query<
         GetDeletionPreviewApiResponse,
         GetDeletionPreviewApiArg
       >({
         query: () => ({ url: `/me/deletion` }),
-        providesTags: ["Me", "Bookings", "Staff"],
+        providesTags: ['Me', 'Bookings', 'Staff'],
       }),
       withdrawDeletion: build.mutation<
         WithdrawDeletionApiResponse,
         WithdrawDeletionApiArg
       >({
-        query: () => ({ url: `/me/deletion`, method: "DELETE" }),
-        invalidatesTags: ["Me"],
+        query: () => ({ url: `/me/deletion`, method: 'DELETE' }),
+        invalidatesTags: ['Me'],
       }),
       listWebDeletionRequests: build.query<
         ListWebDeletionRequestsApiResponse,
@@ -1003,7 +1003,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Staff"],
+        providesTags: ['Staff'],
       }),
       confirmWebDeletionRequest: build.mutation<
         ConfirmWebDeletionRequestApiResponse,
@@ -1011,9 +1011,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/deletion-requests/${encodeURIComponent(String(queryArg.id))}/confirm`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Staff"],
+        invalidatesTags: ['Staff'],
       }),
       dismissWebDeletionRequest: build.mutation<
         DismissWebDeletionRequestApiResponse,
@@ -1021,16 +1021,16 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/deletion-requests/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Staff"],
+        invalidatesTags: ['Staff'],
       }),
       getTodaySummary: build.query<
         GetTodaySummaryApiResponse,
         GetTodaySummaryApiArg
       >({
         query: () => ({ url: `/staff/today` }),
-        providesTags: ["Bookings", "Packages"],
+        providesTags: ['Bookings', 'Packages'],
       }),
       listSchedule: build.query<ListScheduleApiResponse, ListScheduleApiArg>({
         query: (queryArg) => ({
@@ -1041,13 +1041,13 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Bookings", "Packages"],
+        providesTags: ['Bookings', 'Packages'],
       }),
       getManifest: build.query<GetManifestApiResponse, GetManifestApiArg>({
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/manifest`,
         }),
-        providesTags: ["Bookings", "Packages"],
+        providesTags: ['Bookings', 'Packages'],
       }),
       changeDepartureStage: build.mutation<
         ChangeDepartureStageApiResponse,
@@ -1055,10 +1055,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/stage`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.departureStageChange,
         }),
-        invalidatesTags: ["Bookings"],
+        invalidatesTags: ['Bookings'],
       }),
       getBookingActivity: build.query<
         GetBookingActivityApiResponse,
@@ -1067,7 +1067,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/activity`,
         }),
-        providesTags: ["Bookings", "Reviews"],
+        providesTags: ['Bookings', 'Reviews'],
       }),
       exportBookings: build.query<
         ExportBookingsApiResponse,
@@ -1098,11 +1098,11 @@ const injectedRtkApi = api
       listVouchers: build.query<ListVouchersApiResponse, ListVouchersApiArg>({
         query: () => ({ url: `/vouchers` }),
         providesTags: [
-          "Vouchers",
-          "Bookings",
-          "Packages",
-          "Advisories",
-          "Operator",
+          'Vouchers',
+          'Bookings',
+          'Packages',
+          'Advisories',
+          'Operator',
         ],
       }),
       getVoucher: build.query<GetVoucherApiResponse, GetVoucherApiArg>({
@@ -1110,11 +1110,11 @@ const injectedRtkApi = api
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/voucher`,
         }),
         providesTags: [
-          "Vouchers",
-          "Bookings",
-          "Packages",
-          "Advisories",
-          "Operator",
+          'Vouchers',
+          'Bookings',
+          'Packages',
+          'Advisories',
+          'Operator',
         ],
       }),
       acknowledgeVoucher: build.mutation<
@@ -1123,10 +1123,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/voucher/acknowledgement`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.voucherAcknowledgement,
         }),
-        invalidatesTags: ["Vouchers"],
+        invalidatesTags: ['Vouchers'],
       }),
       getDepartureVoucher: build.query<
         GetDepartureVoucherApiResponse,
@@ -1135,7 +1135,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/voucher`,
         }),
-        providesTags: ["Vouchers"],
+        providesTags: ['Vouchers'],
       }),
       saveDepartureVoucher: build.mutation<
         SaveDepartureVoucherApiResponse,
@@ -1143,10 +1143,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/voucher`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.voucherInput,
         }),
-        invalidatesTags: ["Vouchers"],
+        invalidatesTags: ['Vouchers'],
       }),
       getVoucherOverride: build.query<
         GetVoucherOverrideApiResponse,
@@ -1155,7 +1155,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/voucher-override`,
         }),
-        providesTags: ["Vouchers", "Bookings"],
+        providesTags: ['Vouchers', 'Bookings'],
       }),
       saveVoucherOverride: build.mutation<
         SaveVoucherOverrideApiResponse,
@@ -1163,17 +1163,17 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/voucher-override`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.voucherInput,
         }),
-        invalidatesTags: ["Vouchers"],
+        invalidatesTags: ['Vouchers'],
       }),
       listAdvisories: build.query<
         ListAdvisoriesApiResponse,
         ListAdvisoriesApiArg
       >({
         query: () => ({ url: `/advisories` }),
-        providesTags: ["Advisories"],
+        providesTags: ['Advisories'],
       }),
       getBookingAdvisories: build.query<
         GetBookingAdvisoriesApiResponse,
@@ -1182,7 +1182,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/advisories`,
         }),
-        providesTags: ["Advisories", "Bookings"],
+        providesTags: ['Advisories', 'Bookings'],
       }),
       listStaffAdvisories: build.query<
         ListStaffAdvisoriesApiResponse,
@@ -1194,7 +1194,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Advisories", "Bookings"],
+        providesTags: ['Advisories', 'Bookings'],
       }),
       createAdvisory: build.mutation<
         CreateAdvisoryApiResponse,
@@ -1202,10 +1202,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/staff/advisories`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.advisoryInput,
         }),
-        invalidatesTags: ["Advisories", "Packages"],
+        invalidatesTags: ['Advisories', 'Packages'],
       }),
       getStaffAdvisory: build.query<
         GetStaffAdvisoryApiResponse,
@@ -1214,16 +1214,16 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Advisories", "Bookings"],
+        providesTags: ['Advisories', 'Bookings'],
       }),
       editAdvisory: build.mutation<EditAdvisoryApiResponse, EditAdvisoryApiArg>(
         {
           query: (queryArg) => ({
             url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}`,
-            method: "PUT",
+            method: 'PUT',
             body: queryArg.advisoryInput,
           }),
-          invalidatesTags: ["Advisories", "Packages"],
+          invalidatesTags: ['Advisories', 'Packages'],
         },
       ),
       getClosurePreview: build.query<
@@ -1238,15 +1238,15 @@ const injectedRtkApi = api
             destinationId: queryArg.destinationId,
           },
         }),
-        providesTags: ["Bookings"],
+        providesTags: ['Bookings'],
       }),
       liftAdvisory: build.mutation<LiftAdvisoryApiResponse, LiftAdvisoryApiArg>(
         {
           query: (queryArg) => ({
             url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}/lift`,
-            method: "POST",
+            method: 'POST',
           }),
-          invalidatesTags: ["Advisories", "Packages"],
+          invalidatesTags: ['Advisories', 'Packages'],
         },
       ),
       listClosureBookings: build.query<
@@ -1260,7 +1260,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["Advisories", "Bookings"],
+        providesTags: ['Advisories', 'Bookings'],
       }),
       getRescheduleOptions: build.query<
         GetRescheduleOptionsApiResponse,
@@ -1269,7 +1269,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/reschedule-options`,
         }),
-        providesTags: ["Bookings", "Packages"],
+        providesTags: ['Bookings', 'Packages'],
       }),
       rescheduleBooking: build.mutation<
         RescheduleBookingApiResponse,
@@ -1277,23 +1277,23 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/reschedule`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.rescheduleRequest,
         }),
-        invalidatesTags: ["Bookings", "Packages"],
+        invalidatesTags: ['Bookings', 'Packages'],
       }),
       listChecklists: build.query<
         ListChecklistsApiResponse,
         ListChecklistsApiArg
       >({
         query: () => ({ url: `/checklists` }),
-        providesTags: ["Checklists", "Bookings", "Packages"],
+        providesTags: ['Checklists', 'Bookings', 'Packages'],
       }),
       getChecklist: build.query<GetChecklistApiResponse, GetChecklistApiArg>({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/checklist`,
         }),
-        providesTags: ["Checklists", "Bookings", "Packages"],
+        providesTags: ['Checklists', 'Bookings', 'Packages'],
       }),
       updateChecklistItem: build.mutation<
         UpdateChecklistItemApiResponse,
@@ -1301,10 +1301,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/checklist`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.checklistItemUpdate,
         }),
-        invalidatesTags: ["Checklists"],
+        invalidatesTags: ['Checklists'],
       }),
       listDepartureReadiness: build.query<
         ListDepartureReadinessApiResponse,
@@ -1314,11 +1314,11 @@ const injectedRtkApi = api
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/readiness`,
         }),
         providesTags: [
-          "Checklists",
-          "Vouchers",
-          "Bookings",
-          "Packages",
-          "Advisories",
+          'Checklists',
+          'Vouchers',
+          'Bookings',
+          'Packages',
+          'Advisories',
         ],
       }),
       listWaitlistEntries: build.query<
@@ -1326,16 +1326,16 @@ const injectedRtkApi = api
         ListWaitlistEntriesApiArg
       >({
         query: () => ({ url: `/waitlist` }),
-        providesTags: ["Waitlist", "Bookings", "Packages"],
+        providesTags: ['Waitlist', 'Bookings', 'Packages'],
       }),
       joinWaitlist: build.mutation<JoinWaitlistApiResponse, JoinWaitlistApiArg>(
         {
           query: (queryArg) => ({
             url: `/waitlist/${encodeURIComponent(String(queryArg.departureId))}`,
-            method: "PUT",
+            method: 'PUT',
             body: queryArg.waitlistRequest,
           }),
-          invalidatesTags: ["Waitlist"],
+          invalidatesTags: ['Waitlist'],
         },
       ),
       leaveWaitlist: build.mutation<
@@ -1344,9 +1344,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/waitlist/${encodeURIComponent(String(queryArg.departureId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Waitlist"],
+        invalidatesTags: ['Waitlist'],
       }),
     }),
     overrideExisting: false,
@@ -1357,7 +1357,7 @@ export type OpenSocketApiArg = {
   token: string;
 };
 export type GetHealthApiResponse = /** status 200 Success */ {
-  status: "ok";
+  status: 'ok';
 };
 export type GetHealthApiArg = void;
 export type ListPackagesApiResponse = /** status 200 Success */ PackagePage;
@@ -1445,7 +1445,7 @@ export type ListPackageDeparturesApiResponse = /** status 200 Success */ {
 };
 export type ListPackageDeparturesApiArg = {
   id: string;
-  period?: "upcoming" | "past";
+  period?: 'upcoming' | 'past';
   cursor?: string;
 };
 export type CreateDepartureApiResponse = /** status 201 Success */ Departure;
@@ -1532,7 +1532,7 @@ export type GetQuoteApiArg = {
 };
 export type CreateBookingApiResponse = /** status 201 Success */ Booking;
 export type CreateBookingApiArg = {
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
   bookingRequest: BookingRequest;
 };
 export type ListBookingsApiResponse = /** status 200 Success */ {
@@ -1558,7 +1558,7 @@ export type ListStaffBookingsApiArg = {
 };
 export type CreateStaffBookingApiResponse = /** status 201 Success */ Booking;
 export type CreateStaffBookingApiArg = {
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
   staffBookingRequest: StaffBookingRequest;
 };
 export type CountStaffBookingsApiResponse =
@@ -1595,7 +1595,7 @@ export type GetPaymentOptionsApiArg = {
 };
 export type CreatePaymentApiResponse = /** status 201 Success */ Payment;
 export type CreatePaymentApiArg = {
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
   paymentRequest: PaymentRequest;
 };
 export type GetPaymentApiResponse = /** status 200 Success */ PaymentOutcome;
@@ -1605,7 +1605,7 @@ export type GetPaymentApiArg = {
 export type RecordPaymentApiResponse = /** status 201 Success */ Booking;
 export type RecordPaymentApiArg = {
   id: string;
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
   recordedPayment: RecordedPayment;
 };
 export type CreateSplitSharesApiResponse = /** status 201 Success */ {
@@ -1699,7 +1699,7 @@ export type ListDealsApiResponse = /** status 200 Success */ {
 export type ListDealsApiArg = {
   packageId?: string;
   /** `current` has the active and the scheduled deals. */
-  period?: "current" | "past";
+  period?: 'current' | 'past';
   cursor?: string;
 };
 export type CreateDealApiResponse = /** status 201 Success */ FlashDeal;
@@ -1907,7 +1907,7 @@ export type ListScheduleApiResponse = /** status 200 Success */ {
 };
 export type ListScheduleApiArg = {
   /** `booked` omits the departures that nobody has booked. */
-  scope?: "all" | "booked";
+  scope?: 'all' | 'booked';
   packageId?: string;
   cursor?: string;
 };
@@ -2070,52 +2070,52 @@ export type LeaveWaitlistApiArg = {
   departureId: string;
 };
 export type ResourceTag =
-  | "Advisories"
-  | "Bookings"
-  | "Chat"
-  | "Checklists"
-  | "Destinations"
-  | "Me"
-  | "Operator"
-  | "Packages"
-  | "Reels"
-  | "Reviews"
-  | "Rewards"
-  | "Staff"
-  | "Vouchers"
-  | "Waitlist"
-  | "Weather"
-  | "Wishlist";
+  | 'Advisories'
+  | 'Bookings'
+  | 'Chat'
+  | 'Checklists'
+  | 'Destinations'
+  | 'Me'
+  | 'Operator'
+  | 'Packages'
+  | 'Reels'
+  | 'Reviews'
+  | 'Rewards'
+  | 'Staff'
+  | 'Vouchers'
+  | 'Waitlist'
+  | 'Weather'
+  | 'Wishlist';
 export type InvalidationEvent = {
-  type: "cache:invalidate";
+  type: 'cache:invalidate';
   tags: ResourceTag[];
 };
 export type HeartbeatEvent = {
-  type: "heartbeat";
+  type: 'heartbeat';
 };
 export type SocketErrorEvent = {
-  type: "error";
+  type: 'error';
   /** The `requestId` of the refused event. */
   requestId?: string;
   code: string;
   message: string;
 };
 export type BookingStatus =
-  | "pending_payment"
-  | "advance_paid"
-  | "fully_paid"
-  | "confirmed"
-  | "on_trip"
-  | "completed"
-  | "cancelled"
-  | "expired";
+  | 'pending_payment'
+  | 'advance_paid'
+  | 'fully_paid'
+  | 'confirmed'
+  | 'on_trip'
+  | 'completed'
+  | 'cancelled'
+  | 'expired';
 export type BookingStageEvent = {
-  type: "booking:stage";
+  type: 'booking:stage';
   bookingId: string;
   status: BookingStatus;
 };
 export type DealTickEvent = {
-  type: "deal:tick";
+  type: 'deal:tick';
   serverTime: string;
 };
 export type ChatMessage = {
@@ -2125,7 +2125,7 @@ export type ChatMessage = {
   /** Counts from 1 within the thread, without gaps. */
   sequenceNumber: number;
   requestId: string;
-  senderRole: "traveller" | "staff";
+  senderRole: 'traveller' | 'staff';
   text: string;
   booking: {
     id: string;
@@ -2136,13 +2136,13 @@ export type ChatMessage = {
   readAt: string | null;
 };
 export type ChatMessageEvent = {
-  type: "chat:message";
+  type: 'chat:message';
   message: ChatMessage;
 };
 export type ChatReadEvent = {
-  type: "chat:read";
+  type: 'chat:read';
   userId: string;
-  readerRole: "traveller" | "staff";
+  readerRole: 'traveller' | 'staff';
   /** The other side's messages up to this one are read. */
   sequenceNumber: number;
   readAt: string;
@@ -2156,7 +2156,7 @@ export type ServerEvent =
   | ChatMessageEvent
   | ChatReadEvent;
 export type ChatSendEvent = {
-  type: "chat:send";
+  type: 'chat:send';
   /** Unique to the message, and repeated in a resend. */
   requestId: string;
   text: string;
@@ -2175,7 +2175,7 @@ export type ErrorResponse = {
     [key: string]: string;
   };
 };
-export type Category = "honeymoon" | "yatra" | "solo" | "group";
+export type Category = 'honeymoon' | 'yatra' | 'solo' | 'group';
 export type ActiveDeal = {
   discountPct: number;
   endsAt: string;
@@ -2219,12 +2219,12 @@ export type PackagePage = {
   totalCount: number;
 };
 export type PackageSort =
-  | "recommended"
-  | "price_asc"
-  | "price_desc"
-  | "days_asc"
-  | "days_desc"
-  | "rating";
+  | 'recommended'
+  | 'price_asc'
+  | 'price_desc'
+  | 'days_asc'
+  | 'days_desc'
+  | 'rating';
 export type ItineraryDay = {
   day: number;
   title: string;
@@ -2429,13 +2429,13 @@ export type DepartureChanges = {
   fixedGroup?: boolean;
   active?: boolean;
 };
-export type ThemePreference = "system" | "light" | "dark";
+export type ThemePreference = 'system' | 'light' | 'dark';
 export type User = {
   id: string;
   name: string;
   phone: string | null;
   email: string;
-  role: "traveller" | "staff";
+  role: 'traveller' | 'staff';
   referralCode: string;
   referredBy: string | null;
   theme: ThemePreference;
@@ -2448,7 +2448,7 @@ export type User = {
 export type SignInResult = {
   token: string;
   user: User;
-  referralOutcome: "none" | "applied" | "existing_user";
+  referralOutcome: 'none' | 'applied' | 'existing_user';
 };
 export type SignInRequest = {
   idToken: string;
@@ -2526,17 +2526,17 @@ export type Quote = {
   offers: MethodOffers;
   refundWindows: RefundWindow[];
 };
-export type StaffStage = "confirmed" | "on_trip" | "completed";
-export type PaymentPurpose = "advance" | "balance";
+export type StaffStage = 'confirmed' | 'on_trip' | 'completed';
+export type PaymentPurpose = 'advance' | 'balance';
 export type PaymentMethod =
-  | "upi"
-  | "card"
-  | "emi"
-  | "split_share"
-  | "link"
-  | "cash"
-  | "bank_transfer"
-  | "direct_upi";
+  | 'upi'
+  | 'card'
+  | 'emi'
+  | 'split_share'
+  | 'link'
+  | 'cash'
+  | 'bank_transfer'
+  | 'direct_upi';
 export type PaymentSummary = {
   id: string;
   bookingId: string;
@@ -2549,14 +2549,14 @@ export type PaymentSummary = {
   settledMethod: string | null;
   emiMonths: number | null;
   providerRef: string;
-  status: "created" | "succeeded" | "failed" | "refunded";
+  status: 'created' | 'succeeded' | 'failed' | 'refunded';
   createdAt: string;
 };
-export type RefundStatus = "requested" | "processing" | "succeeded" | "failed";
+export type RefundStatus = 'requested' | 'processing' | 'succeeded' | 'failed';
 export type RefundAllocation = {
-  destination: "gateway" | "wallet" | "manual";
+  destination: 'gateway' | 'wallet' | 'manual';
   amountPaise: number;
-  status: "processing" | "succeeded" | "failed";
+  status: 'processing' | 'succeeded' | 'failed';
 };
 export type Refund = {
   id: string;
@@ -2565,11 +2565,11 @@ export type Refund = {
   policyAmountPaise: number;
   rewardDeductionPaise: number;
   reason:
-    | "cancellation"
-    | "operator_cancellation"
-    | "late_payment"
-    | "surplus"
-    | "incomplete_advance";
+    | 'cancellation'
+    | 'operator_cancellation'
+    | 'late_payment'
+    | 'surplus'
+    | 'incomplete_advance';
   status: RefundStatus;
   /** Why staff changed the amount. */
   note: string | null;
@@ -2610,7 +2610,7 @@ export type Booking = {
   }[];
   holdExpiresAt: string;
   hasSplit: boolean;
-  source: "app" | "staff";
+  source: 'app' | 'staff';
   createdAt: string;
   payments: PaymentSummary[];
   refunds: Refund[];
@@ -2627,16 +2627,16 @@ export type BookingRequest = {
   expectedTotalPaise?: number;
 };
 export type BookingFilter =
-  | "all"
-  | "overdue"
-  | "to_confirm"
-  | "balance_due"
-  | "held"
-  | "confirmed"
-  | "on_trip"
-  | "completed"
-  | "cancelled"
-  | "expired";
+  | 'all'
+  | 'overdue'
+  | 'to_confirm'
+  | 'balance_due'
+  | 'held'
+  | 'confirmed'
+  | 'on_trip'
+  | 'completed'
+  | 'cancelled'
+  | 'expired';
 export type StaffBookingRequest = {
   departureId: string;
   travellers: number;
@@ -2700,13 +2700,13 @@ export type Payment = {
   settledMethod: string | null;
   emiMonths: number | null;
   providerRef: string;
-  status: "created" | "succeeded" | "failed" | "refunded";
+  status: 'created' | 'succeeded' | 'failed' | 'refunded';
   createdAt: string;
   checkoutUrl: string;
 };
 export type PaymentRequest = {
   bookingId: string;
-  method: "upi" | "card" | "emi";
+  method: 'upi' | 'card' | 'emi';
   emiMonths?: 3 | 6 | 9;
   walletDebitPaise?: number;
   /** The charge on the screen; a different one is refused. */
@@ -2724,13 +2724,13 @@ export type PaymentOutcome = {
   settledMethod: string | null;
   emiMonths: number | null;
   providerRef: string;
-  status: "created" | "succeeded" | "failed" | "refunded";
+  status: 'created' | 'succeeded' | 'failed' | 'refunded';
   createdAt: string;
   checkoutUrl: string;
   cashbackPaise: number;
   refundedPaise: number;
 };
-export type RecordedMethod = "cash" | "bank_transfer" | "direct_upi";
+export type RecordedMethod = 'cash' | 'bank_transfer' | 'direct_upi';
 export type RecordedPayment = {
   method: RecordedMethod;
   amountPaise: number;
@@ -2742,7 +2742,7 @@ export type SplitShare = {
   payerPhone: string;
   amountPaise: number;
   paymentId: string | null;
-  status: "open" | "paid" | "expired";
+  status: 'open' | 'paid' | 'expired';
   url: string;
 };
 export type SplitRequest = {
@@ -2761,7 +2761,7 @@ export type CancellationQuote = {
   rewardDeductionPaise: number;
   refundPaise: number;
 };
-export type CancellingParty = "traveller" | "operator";
+export type CancellingParty = 'traveller' | 'operator';
 export type CancellationRequest = {
   cancelledBy?: CancellingParty;
   reason?: string;
@@ -2778,7 +2778,7 @@ export type RefundQueueItem = {
   startDate: string;
   paidPaise: number;
 };
-export type RefundQueue = "needs_action" | "processing" | "succeeded";
+export type RefundQueue = 'needs_action' | 'processing' | 'succeeded';
 export type RefundApproval = {
   /** Replaces the policy's amount. */
   amountPaise?: number;
@@ -2796,16 +2796,16 @@ export type Rewards = {
   streakRewardPaise: number;
 };
 export type WalletReason =
-  | "referral"
-  | "upi_cashback"
-  | "streak"
-  | "redeem"
-  | "redeem_reversal"
-  | "late_redeem"
-  | "cashback_reversal"
-  | "referral_reversal"
-  | "refund"
-  | "forfeit";
+  | 'referral'
+  | 'upi_cashback'
+  | 'streak'
+  | 'redeem'
+  | 'redeem_reversal'
+  | 'late_redeem'
+  | 'cashback_reversal'
+  | 'referral_reversal'
+  | 'refund'
+  | 'forfeit';
 export type WalletEntry = {
   id: string;
   userId: string;
@@ -2819,15 +2819,15 @@ export type PushRegistration = {
   token: string;
 };
 export type WeatherSymbol =
-  | "clear_day"
-  | "clear_night"
-  | "partly_cloudy_day"
-  | "partly_cloudy_night"
-  | "cloudy"
-  | "fog"
-  | "rain"
-  | "snow"
-  | "thunderstorm";
+  | 'clear_day'
+  | 'clear_night'
+  | 'partly_cloudy_day'
+  | 'partly_cloudy_night'
+  | 'cloudy'
+  | 'fog'
+  | 'rain'
+  | 'snow'
+  | 'thunderstorm';
 export type TownWeather = {
   destinationId: string;
   name: string;
@@ -2854,7 +2854,7 @@ export type FlashDeal = {
   discountPct: number;
   startsAt: string;
   endsAt: string;
-  status: "scheduled" | "active" | "ended";
+  status: 'scheduled' | 'active' | 'ended';
   /** The list price. */
   pricePerPersonPaise: number;
   dealPricePerPersonPaise: number;
@@ -2901,7 +2901,7 @@ export type InboxEntry = {
   isUnanswered: boolean;
   unreadCount: number;
   lastText: string;
-  lastSenderRole: "traveller" | "staff";
+  lastSenderRole: 'traveller' | 'staff';
   lastSentAt: string;
 };
 export type Inbox = {
@@ -2937,7 +2937,7 @@ export type Review = {
   tripMonth: string;
   rating: number;
   text: string;
-  status: "visible" | "hidden";
+  status: 'visible' | 'hidden';
   replyText: string | null;
   repliedAt: string | null;
   helpfulCount: number;
@@ -2955,7 +2955,7 @@ export type OwnReview = {
   tripMonth: string;
   rating: number;
   text: string;
-  status: "visible" | "hidden";
+  status: 'visible' | 'hidden';
   replyText: string | null;
   repliedAt: string | null;
   helpfulCount: number;
@@ -2975,7 +2975,7 @@ export type ReviewRequest = {
   text: string;
 };
 export type ReportReason =
-  "offensive" | "spam" | "personal_information" | "irrelevant" | "other";
+  'offensive' | 'spam' | 'personal_information' | 'irrelevant' | 'other';
 export type ReportRequest = {
   reason: ReportReason;
 };
@@ -2996,7 +2996,7 @@ export type StaffReview = {
   tripMonth: string;
   rating: number;
   text: string;
-  status: "visible" | "hidden";
+  status: 'visible' | 'hidden';
   replyText: string | null;
   repliedAt: string | null;
   helpfulCount: number;
@@ -3018,7 +3018,7 @@ export type ModerationQueue = {
   reportedCount: number;
 };
 export type ModerationRequest = {
-  action: "hide" | "restore" | "dismiss_reports";
+  action: 'hide' | 'restore' | 'dismiss_reports';
 };
 export type ReplyRequest = {
   text: string;
@@ -3125,12 +3125,12 @@ export type DepartureStageChange = {
 export type ActivityEntry = {
   id: string;
   kind:
-    | "stage"
-    | "undo"
-    | "payment"
-    | "refund_approved"
-    | "refund_completed"
-    | "change";
+    | 'stage'
+    | 'undo'
+    | 'payment'
+    | 'refund_approved'
+    | 'refund_completed'
+    | 'change';
   /** Written for the user. */
   description: string;
   /** The reason or payment reference that was typed. */
@@ -3264,7 +3264,7 @@ export type StaffAdvisory = {
   isClosure: boolean;
   createdAt: string;
   liftedAt: string | null;
-  status: "current" | "ended" | "lifted";
+  status: 'current' | 'ended' | 'lifted';
   pendingCount: number;
   movedCount: number;
   cancelledCount: number;
@@ -3306,7 +3306,7 @@ export type ClosurePreview = {
   onTripTravellerCount: number;
   packages: PackageClosureImpact[];
 };
-export type ClosureAnswer = "pending" | "moved" | "cancelled" | "departed";
+export type ClosureAnswer = 'pending' | 'moved' | 'cancelled' | 'departed';
 export type ClosureBooking = {
   id: string;
   code: string;
@@ -3362,7 +3362,7 @@ export type BookingReadiness = {
   itemCount: number;
   missingItems: string[];
   /** The newest voucher that any of the traveller's phones has stored. */
-  voucherState: "latest" | "outdated" | "missing";
+  voucherState: 'latest' | 'outdated' | 'missing';
 };
 export type WaitlistEntry = {
   departureId: string;

@@ -16,7 +16,7 @@ export async function assertImageExists(
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
     throw new InvalidInputError({
-      [fieldPath]: "We couldn't find that picture. Upload it again.",
+      [fieldPath]: "We couldn't find that photo. Upload it again.",
     });
   }
 }

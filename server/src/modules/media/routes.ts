@@ -8,7 +8,7 @@ import {
   type UploadLimit,
 } from './uploadParser.ts';
 
-const PICTURE_LIMIT: UploadLimit = { mediaName: 'picture', maxMegabytes: 20 };
+const PICTURE_LIMIT: UploadLimit = { mediaName: 'photo', maxMegabytes: 20 };
 const VIDEO_LIMIT: UploadLimit = { mediaName: 'video', maxMegabytes: 200 };
 
 export const mediaRoutes: Route[] = [

@@ -14,7 +14,7 @@ export async function storeUploadedPicture(
   const fileType = await fileTypeFromFile(sourcePath);
   if (!fileType || !PICTURE_EXTENSIONS.includes(fileType.ext)) {
     throw new InvalidInputError({
-      file: 'Choose a JPEG, PNG or WebP picture.',
+      file: 'Choose a JPEG, PNG or WebP photo.',
     });
   }
   try {
@@ -22,7 +22,7 @@ export async function storeUploadedPicture(
   } catch (error) {
     if (!(error instanceof ImageDecodeError)) throw error;
     throw new InvalidInputError({
-      file: "We couldn't open that picture. Choose another.",
+      file: "We couldn't open that photo. Choose another.",
     });
   }
 }

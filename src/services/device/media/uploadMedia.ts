@@ -19,7 +19,7 @@ export const MAX_UPLOAD_MEGABYTES = { picture: 20, video: 200 };
 
 const UNREADABLE_PICTURE_FAILURE: RequestFailure = {
   code: 'invalid_input',
-  message: "We couldn't open that picture. Choose another.",
+  message: "We couldn't open that photo. Choose another.",
 };
 
 export interface UploadedMedia {
@@ -42,7 +42,7 @@ export async function uploadMedia<Kind extends MediaKind>(
   if (file.sizeBytes > maxMegabytes * BYTES_PER_MEGABYTE) {
     throw {
       code: 'too_large',
-      message: `That ${kind} is too large. Choose one of up to ${maxMegabytes} MB.`,
+      message: `That ${kind === 'picture' ? 'photo' : 'video'} is too large. Choose one of up to ${maxMegabytes} MB.`,
     } satisfies RequestFailure;
   }
 
