@@ -34,7 +34,11 @@ export function Gallery({ pictures }: { pictures: Picture[] }): ReactNode {
         }
       >
         {pictures.length === 0 && (
-          <Photo source={undefined} style={[styles.picture, { width }]} />
+          <Photo
+            gradient
+            source={undefined}
+            style={[styles.picture, { width }]}
+          />
         )}
         {pictures.map(({ id, cardUrl, fullUrl }, index) => (
           // The card rendition is usually cached, and shows while the full one loads.
