@@ -24,7 +24,9 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
+          accessible
           role="switch"
+          aria-checked={value}
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}
