@@ -51,6 +51,9 @@ CREATE INDEX ON bookings (created_at, id);
 CREATE INDEX ON bookings (departure_id);
 CREATE INDEX ON bookings (hold_expires_at) WHERE status = 'pending_payment';
 CREATE INDEX ON bookings (status, created_at, id);
+-- Most bookings are completed, but no recent one is. Without this index, the planner
+-- looks for them from the newest booking backwards.
+CREATE INDEX ON bookings (created_at, id) WHERE status = 'completed';
 CREATE INDEX ON bookings (balance_due_date) INCLUDE (due_paise)
   WHERE due_paise > 0 AND paid_paise > 0 AND (status <> 'pending_payment' OR source = 'staff');
 CREATE INDEX ON bookings USING gin (search_text gin_trgm_ops);

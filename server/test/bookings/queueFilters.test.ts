@@ -106,25 +106,25 @@ test('a filter and a search apply together', async () => {
   expect(response.body.items).toMatchObject([{ id }]);
 });
 
-test.each([{}, { search: 'aarav' }])(
-  'counting stops at 1,000, with the query %j',
-  async (query) => {
-    const { server, staff, departure } = await setUpStaffDeparture();
-    await insertBookingCopies(
-      server,
-      await createPhoneBooking(staff, departure),
-      1000,
-    );
+test.each([
+  [1000, {}],
+  [100, { search: 'aarav' }],
+])('counting stops at %i for the query %j', async (expectedCount, query) => {
+  const { server, staff, departure } = await setUpStaffDeparture();
+  await insertBookingCopies(
+    server,
+    await createPhoneBooking(staff, departure),
+    1000,
+  );
 
-    const response = await staff.get('/staff/booking-counts').query(query);
+  const response = await staff.get('/staff/booking-counts').query(query);
 
-    expect(response.body.items).toContainEqual({
-      filter: 'all',
-      count: 1000,
-      isCapped: true,
-    });
-  },
-);
+  expect(response.body.items).toContainEqual({
+    filter: 'all',
+    count: expectedCount,
+    isCapped: true,
+  });
+});
 
 test('reports an unknown filter at its field', async () => {
   const { staff } = await setUpStaffDeparture();

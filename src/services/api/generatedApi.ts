@@ -2655,7 +2655,7 @@ export type BookingCounts = {
   items: {
     filter: BookingFilter;
     count: number;
-    /** More than 1000 match, and counting stopped. */
+    /** The count is a lower bound: counting stops at 1000, or at 100 matches of a search. */
     isCapped: boolean;
   }[];
 };

@@ -1,4 +1,5 @@
 import {
+  buildLimit,
   empty,
   queryOptionalRow,
   queryRows,
@@ -77,13 +78,19 @@ export function listClosureBookings(
   const isAfterCursor = cursor
     ? sql`AND (closed_start_date, booking_id) > (${cursor.closedStartDate}, ${cursor.id})`
     : empty;
+  // Sorting before the joins lets them stop at the end of the page.
   return queryRows(
     database,
     sql`
+      WITH advisory_notifications AS (
+        SELECT booking_id, closed_start_date FROM advisory_notifications
+        WHERE advisory_id = ${advisoryId} AND closed_start_date IS NOT NULL ${isAfterCursor}
+        ORDER BY closed_start_date, booking_id
+      )
       SELECT ${bookingColumns}, closed_start_date, ${closureAnswer} AS answer
       FROM ${notifiedBookingTables}
-      WHERE advisory_id = ${advisoryId} AND ${hasAnswer} ${isAfterCursor}
+      WHERE ${hasAnswer}
       ORDER BY closed_start_date, booking_id
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      ${buildLimit(PAGE_QUERY_LIMIT)}`,
   );
 }

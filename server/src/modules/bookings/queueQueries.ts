@@ -12,6 +12,7 @@ import { buildSearchPatterns, isSelectiveSearch } from './searchTerms.ts';
 import {
   bookingFilterSchema,
   MAX_QUEUE_COUNT,
+  MAX_SEARCH_COUNT,
   type BookingCount,
   type BookingFilter,
   type QueueRequest,
@@ -65,6 +66,9 @@ export function countQueueBookings(
   search: string | undefined,
   today: CalendarDate,
 ): Promise<BookingCount[]> {
+  const maxCount = isSelectiveSearch(search)
+    ? MAX_SEARCH_COUNT
+    : MAX_QUEUE_COUNT;
   const selectMatches = sql`
     SELECT status, source, paid_paise, due_paise, balance_due_date
     FROM bookings WHERE ${buildSearchCondition(search)}`;
@@ -72,18 +76,18 @@ export function countQueueBookings(
   // a lower bound. Without a search, each filter uses its own index.
   const [matches, isTruncated] = isSelectiveSearch(search)
     ? [
-        sql`MATERIALIZED (${selectMatches} LIMIT ${MAX_QUEUE_COUNT + 1})`,
-        sql`max(match_count) OVER () > ${MAX_QUEUE_COUNT}`,
+        sql`MATERIALIZED (${selectMatches} LIMIT ${maxCount + 1})`,
+        sql`max(match_count) OVER () > ${maxCount}`,
       ]
     : [
         sql`NOT MATERIALIZED (${selectMatches})`,
-        sql`match_count > ${MAX_QUEUE_COUNT}`,
+        sql`match_count > ${maxCount}`,
       ];
   const countRows = bookingFilterSchema.options.map(
     (filter) => sql`(${filter}, (
       SELECT count(*) FROM (
         SELECT FROM matches AS bookings WHERE ${buildFilterCondition(filter, today)}
-        LIMIT ${MAX_QUEUE_COUNT + 1}
+        LIMIT ${maxCount + 1}
       ) AS counted
     ))`,
   );
@@ -91,7 +95,7 @@ export function countQueueBookings(
     database,
     sql`
       WITH matches AS ${matches}
-      SELECT filter, least(match_count, ${MAX_QUEUE_COUNT}) AS count,
+      SELECT filter, least(match_count, ${maxCount}) AS count,
         ${isTruncated} AS is_capped
       FROM (VALUES ${join(countRows)}) AS counts (filter, match_count)`,
     { forceCustomPlan: isSelectiveSearch(search) },

@@ -14,6 +14,7 @@ import {
 } from './schemas.ts';
 
 export const MAX_QUEUE_COUNT = 1000;
+export const MAX_SEARCH_COUNT = 100;
 
 export const bookingFilterSchema = z
   .enum([
@@ -54,7 +55,7 @@ export const bookingCountsSchema = z
         filter: bookingFilterSchema,
         count: z.int(),
         isCapped: z.boolean().meta({
-          description: `More than ${MAX_QUEUE_COUNT} match, and counting stopped.`,
+          description: `The count is a lower bound: counting stops at ${MAX_QUEUE_COUNT}, or at ${MAX_SEARCH_COUNT} matches of a search.`,
         }),
       }),
     ),
