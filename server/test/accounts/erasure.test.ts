@@ -1,7 +1,7 @@
 import { secondsInDay } from 'date-fns/constants';
 import { expect, test, vi } from 'vitest';
 import { eraseAccounts } from '../../src/modules/accounts/eraseAccounts.ts';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import {
   createFullyPaidBooking,
   fetchBooking,

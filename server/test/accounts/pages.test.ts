@@ -1,7 +1,7 @@
 import { secondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import { setUpPaidBooking } from '../support/builders.ts';
 import { recordPushes } from '../support/push.ts';
 import { startTestServer, type TestServer } from '../support/testServer.ts';

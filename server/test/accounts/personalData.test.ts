@@ -1,7 +1,7 @@
 import { secondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 import { notifyUser } from '../../src/modules/notifications/sendPush.ts';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import {
   createCompletedBooking,
   createTestBooking,

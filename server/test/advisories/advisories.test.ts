@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { fetchItems, readBody } from '../support/apiClient.ts';
+import { fetchItems, readBody } from '../support/serverClient.ts';
 import { buildBookingRequest, UNKNOWN_ID } from '../support/builders.ts';
 import {
   buildAdvisoryInput,

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import { fetchBooking, setUpPaidBooking } from '../support/builders.ts';
 import { cancelAndRefund, requestCancellation } from '../support/money.ts';
 import { listPushTitles, registerPushToken } from '../support/push.ts';

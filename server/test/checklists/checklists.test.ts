@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { fetchItems } from '../support/apiClient.ts';
+import { fetchItems } from '../support/serverClient.ts';
 import {
   createPaidBooking,
   createTestDeparture,

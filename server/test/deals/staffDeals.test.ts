@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import { UNKNOWN_ID } from '../support/builders.ts';
 import {
   buildDealInput,

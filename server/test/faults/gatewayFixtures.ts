@@ -1,4 +1,4 @@
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import { requestCancellation } from '../support/money.ts';
 import {
   buildWebhook,

@@ -1,4 +1,4 @@
-import { fetchItems, readBody } from '../support/apiClient.ts';
+import { fetchItems, readBody } from '../support/serverClient.ts';
 import {
   createCompletedBooking,
   createPaidBooking,

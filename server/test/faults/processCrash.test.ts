@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createApiClient } from '../support/apiClient.ts';
+import { createApiClient } from '../support/serverClient.ts';
 import { fetchBooking } from '../support/builders.ts';
 import { fetchLedger } from '../support/money.ts';
 import { runWithRowLock, waitForBlockedQueries } from '../support/races.ts';

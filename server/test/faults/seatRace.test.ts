@@ -2,7 +2,7 @@ import { countBy, limitAsync } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { runInTransaction } from '../../src/database/transaction.ts';
 import { createSession } from '../../src/modules/users/sessions.ts';
-import { createApiClient } from '../support/apiClient.ts';
+import { createApiClient } from '../support/serverClient.ts';
 import {
   buildBookingRequest,
   fetchSeatsBooked,

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { createApiClient } from '../support/apiClient.ts';
+import { createApiClient } from '../support/serverClient.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 /** The sign-in uses the address's whole quota. */

@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { noop } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import {
   createTestImage,
   listMediaFiles,

@@ -3,7 +3,7 @@ import {
   notifyStaff,
   notifyUser,
 } from '../../src/modules/notifications/sendPush.ts';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import { startExpoPushServer } from '../support/expoPushServer.ts';
 import { registerPushToken } from '../support/push.ts';
 import { startTestServer } from '../support/testServer.ts';

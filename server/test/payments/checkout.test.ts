@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { getUrlPath } from '../support/apiClient.ts';
+import { getUrlPath } from '../support/serverClient.ts';
 import {
   fetchBooking,
   HOLD_SECONDS,

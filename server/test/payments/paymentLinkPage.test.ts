@@ -1,6 +1,6 @@
 import { countBy, range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
-import { getUrlPath } from '../support/apiClient.ts';
+import { getUrlPath } from '../support/serverClient.ts';
 import {
   HOLD_SECONDS,
   payTestBooking,

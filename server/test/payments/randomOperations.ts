@@ -1,5 +1,5 @@
 import { addCalendarDays, toIndiaDate } from '../../src/utils/calendarDates.ts';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import {
   buildBookingRequest,
   createTestDeparture,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getUrlPath, readBody } from '../support/apiClient.ts';
+import { getUrlPath, readBody } from '../support/serverClient.ts';
 import {
   fetchBooking,
   HOLD_SECONDS,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { modules } from '../../src/modules/index.ts';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import {
   buildPackageInput,
   createTestBooking,

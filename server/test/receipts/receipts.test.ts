@@ -3,7 +3,7 @@ import {
   getOperator,
   updateOperator,
 } from '../../src/modules/operator/queries.ts';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import {
   createTestBooking,
   payTestBooking,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { addAuthorName } from '../../src/modules/reviews/authorName.ts';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import { setUpDeparture } from '../support/builders.ts';
 import {
   addReview,

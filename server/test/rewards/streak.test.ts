@@ -1,6 +1,6 @@
 import { secondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import { fetchLedger } from '../support/money.ts';
 import { raceOnRow } from '../support/races.ts';
 import { startTestServer } from '../support/testServer.ts';

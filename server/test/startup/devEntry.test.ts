@@ -6,7 +6,7 @@ import {
   prepareDevDatabase,
 } from '../../dev/devDatabase.ts';
 import { runWithConnection } from '../../src/database/pool.ts';
-import { createApiClient, readBody } from '../support/apiClient.ts';
+import { createApiClient, readBody } from '../support/serverClient.ts';
 import { spawnEntryPoint } from '../support/entryProcess.ts';
 import { createTestDatabase } from '../support/testDatabases.ts';
 import {

@@ -6,7 +6,7 @@ import { noop } from 'es-toolkit';
 import getPort from 'get-port';
 import { expect, test } from 'vitest';
 import { runWithConnection } from '../../src/database/pool.ts';
-import { createApiClient } from '../support/apiClient.ts';
+import { createApiClient } from '../support/serverClient.ts';
 import { spawnEntryPoint } from '../support/entryProcess.ts';
 import { startLocalServer } from '../support/localServer.ts';
 import { createTestDatabase } from '../support/testDatabases.ts';

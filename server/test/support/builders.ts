@@ -1,4 +1,4 @@
-import { readBody } from './apiClient.ts';
+import { readBody } from './serverClient.ts';
 import {
   startTestServer,
   type TestServer,

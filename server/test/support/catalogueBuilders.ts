@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { ARTWORK_DIRECTORY } from '../../dev/seed/seedCatalogue.ts';
-import { fetchItems, getUrlPath, readBody } from './apiClient.ts';
+import { fetchItems, getUrlPath, readBody } from './serverClient.ts';
 import { buildPackageInput, createTestPackage } from './builders.ts';
 import {
   startTestServer,

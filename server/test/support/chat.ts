@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { readBody } from './apiClient.ts';
+import { readBody } from './serverClient.ts';
 import {
   startTestServer,
   type TestServer,

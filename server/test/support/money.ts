@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { runInTransaction } from '../../src/database/transaction.ts';
 import { applyWalletEntry } from '../../src/modules/rewards/wallet.ts';
-import { getUrlPath, readBody } from './apiClient.ts';
+import { getUrlPath, readBody } from './serverClient.ts';
 import {
   createTestBooking,
   fetchBooking,

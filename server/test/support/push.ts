@@ -1,4 +1,4 @@
-import { readBody } from './apiClient.ts';
+import { readBody } from './serverClient.ts';
 import type { TestServer, TestUser } from './testServer.ts';
 
 function buildPushToken({ user }: TestUser) {

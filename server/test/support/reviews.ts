@@ -1,4 +1,4 @@
-import { fetchItems, readBody } from './apiClient.ts';
+import { fetchItems, readBody } from './serverClient.ts';
 import { createCompletedBooking, setUpDeparture } from './builders.ts';
 import type { TestServer, TestUser } from './testServer.ts';
 

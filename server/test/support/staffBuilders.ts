@@ -1,4 +1,4 @@
-import { readBody } from './apiClient.ts';
+import { readBody } from './serverClient.ts';
 import {
   buildBookingRequest,
   moveTestBooking,

@@ -7,7 +7,7 @@ import { createDevRouter } from '../../dev/devRouter.ts';
 import { parseConfig } from '../../src/config.ts';
 import { createServer } from '../../src/createServer.ts';
 import { updateUserRole } from '../../src/modules/users/queries.ts';
-import { createApiClient, readBody } from './apiClient.ts';
+import { createApiClient, readBody } from './serverClient.ts';
 import { acquireTestDatabase } from './testDatabases.ts';
 
 /** 1 March 2027, 10:00 in India. The clock moves only when a test moves it. */

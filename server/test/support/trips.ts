@@ -1,4 +1,4 @@
-import { readBody } from './apiClient.ts';
+import { readBody } from './serverClient.ts';
 import { createTestDeparture, setUpPaidBooking } from './builders.ts';
 import type { TestServer, TestUser } from './testServer.ts';
 

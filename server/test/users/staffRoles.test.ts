@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import { raceOnRow } from '../support/races.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { openTestSocket } from '../support/testSocket.ts';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { seedOperator } from '../../dev/seed/seedOperator.ts';
-import { fetchItems } from '../support/apiClient.ts';
+import { fetchItems } from '../support/serverClient.ts';
 import {
   moveTestBooking,
   payTestBooking,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { notifyWaitlist } from '../../src/modules/waitlist/scheduledTasks.ts';
-import { fetchItems } from '../support/apiClient.ts';
+import { fetchItems } from '../support/serverClient.ts';
 import {
   createTestBooking,
   createTestDeparture,

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { fixtureWeatherProvider } from '../../dev/fixtureWeatherProvider.ts';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import { startTestServer, type TestServer } from '../support/testServer.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 

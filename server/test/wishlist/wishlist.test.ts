@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readBody } from '../support/apiClient.ts';
+import { readBody } from '../support/serverClient.ts';
 import {
   buildPackageInput,
   createTestPackage,
