@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
+import { setFontScale } from '../support/fontScale';
 
-const VIEWPORTS = [
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-];
+const SMALL_VIEWPORT = { width: 320, height: 640 };
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const TALL_VIEWPORT = { width: 390, height: 2400 };
+const LARGE_FONT_SCALE = 2;
 
 async function waitUntilPainted(page: Page) {
   await page.evaluate(async () => {
@@ -21,7 +22,7 @@ async function waitUntilPainted(page: Page) {
 
 /** Saves the current screen at both widths, light and dark, as screenshots/<name>-…png. */
 export async function captureScreen(page: Page, name: string) {
-  for (const viewport of VIEWPORTS) {
+  for (const viewport of [SMALL_VIEWPORT, REGULAR_VIEWPORT]) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
@@ -32,4 +33,29 @@ export async function captureScreen(page: Page, name: string) {
       });
     }
   }
+}
+
+/**
+ * Saves the current screen at 200% text, 390 wide and light: once at a phone's height,
+ * and once tall enough to show what scrolls.
+ */
+export async function captureLargeText(page: Page, name: string) {
+  for (const [suffix, viewport] of [
+    ['large-text-tall', TALL_VIEWPORT],
+    ['large-text', REGULAR_VIEWPORT],
+  ] as const) {
+    await page.setViewportSize(viewport);
+    // The second pass scales the list rows that mount after the first.
+    for (let pass = 0; pass < 2; pass += 1) {
+      await waitUntilPainted(page);
+      await setFontScale(page, LARGE_FONT_SCALE);
+    }
+    await waitUntilPainted(page);
+    await page.screenshot({
+      path: `screenshots/${name}-${suffix}.png`,
+      animations: 'disabled',
+    });
+  }
+  await setFontScale(page, 1);
+  await waitUntilPainted(page);
 }

@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+
+// react-native-web reports a fontScale of 1 and drops maxFontSizeMultiplier, so these
+// functions run in the page and reach both through React's fibers.
+
+/** Gives every `useWindowDimensions` the scale, until the next resize. */
+function setWindowFontScale(fontScale: number) {
+  const root = document.getElementById('root');
+  const rootKey = Object.keys(root).find((key) =>
+    key.startsWith('__reactContainer'),
+  );
+  const fibers = [root[rootKey].stateNode.current];
+  let hookCount = 0;
+  for (const fiber of fibers) {
+    fibers.push(...[fiber.child, fiber.sibling].filter(Boolean));
+    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+      if (!hook.queue?.dispatch || !hook.memoizedState?.fontScale) continue;
+      // `Dimensions` shares this object with the components that mount later.
+      hook.memoizedState.fontScale = fontScale;
+      hook.queue.dispatch({ ...hook.memoizedState });
+      hookCount += 1;
+    }
+  }
+  if (hookCount === 0)
+    throw new Error('setWindowFontScale: found no useWindowDimensions hook');
+}
+
+/** Scales the text that is mounted now, up to each element's own limit. */
+function scaleTextElements(fontScale: number) {
+  function getMaxScale(element: Element) {
+    const fiberKey = Object.keys(element).find((key) =>
+      key.startsWith('__reactFiber'),
+    );
+    let fiber = element[fiberKey]?.return;
+    while (fiber && !(fiber.stateNode instanceof Element)) {
+      const props = fiber.memoizedProps ?? {};
+      if (props.allowFontScaling === false) return 1;
+      if (props.maxFontSizeMultiplier) return props.maxFontSizeMultiplier;
+      fiber = fiber.return;
+    }
+    return Infinity;
+  }
+
+  document.getElementById('font-scale')?.remove();
+  if (fontScale === 1) return;
+
+  const textElements = [...document.querySelectorAll('#root *')].filter(
+    (element) =>
+      element.matches('input, textarea') ||
+      [...element.childNodes].some((node) => node instanceof Text),
+  );
+  const rules = textElements.map((element) => {
+    const scale = Math.min(fontScale, getMaxScale(element));
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.textId ??= String(Math.random());
+    // The browser ignores `calc(normal * 2)`, which leaves the line height normal.
+    return `[data-text-id="${element.dataset.textId}"] {
+      font-size: calc(${fontSize} * ${scale}) !important;
+      line-height: calc(${lineHeight} * ${scale}) !important;
+    }`;
+  });
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    `<style id="font-scale">${rules.join('')}</style>`,
+  );
+}
+
+/** Imitates a phone's text size setting on the current screen; 1 restores it. */
+export async function setFontScale(page: Page, fontScale: number) {
+  await page.evaluate(setWindowFontScale, fontScale);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.evaluate(scaleTextElements, fontScale);
+}
