@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { api, type Voucher } from '../services/api/generatedApi';
 import { selectSavedResponse } from '../store/offline/savedSelectors';
-import { useAppDispatch, useAppSelector } from '../store/store';
+import { writeEntry } from '../store/persistence';
+import { useAppSelector, useAppStore } from '../store/store';
 import { useIsSignedIn } from './useSession';
 
 /** The vouchers in the offline set, which a cold start without a network restores. */
@@ -14,7 +15,7 @@ export function useSavedVouchers(): Voucher[] {
 
 /** Downloads vouchers and checklists unopened, and reports each saved voucher version. */
 export function useVoucherSync(): void {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const skip = !useIsSignedIn();
   const isSocketOpen = useAppSelector((state) => state.connection.isSocketOpen);
   api.endpoints.listVouchers.useQuerySubscription(undefined, { skip });
@@ -23,9 +24,15 @@ export function useVoucherSync(): void {
   const pendingVouchers = useSavedVouchers().filter(
     (voucher) => !voucher.isAcknowledged,
   );
-  const acknowledgeVouchers = useEffectEvent(() => {
+  const acknowledgeVouchers = useEffectEvent(async () => {
+    try {
+      await writeEntry('savedAccount', store.getState().savedAccount);
+    } catch {
+      // Staff read an acknowledgement as "opens without a network", so send none.
+      return;
+    }
     for (const { bookingId, version } of pendingVouchers) {
-      void dispatch(
+      void store.dispatch(
         api.endpoints.acknowledgeVoucher.initiate(
           { id: bookingId, voucherAcknowledgement: { version } },
           { track: false },
@@ -38,6 +45,6 @@ export function useVoucherSync(): void {
   // loop. Depending on the versions retries once per connection.
   const pendingVersions = pendingVouchers.map(({ version }) => version).join();
   useEffect(() => {
-    if (isSocketOpen && pendingVersions !== '') acknowledgeVouchers();
+    if (isSocketOpen && pendingVersions !== '') void acknowledgeVouchers();
   }, [isSocketOpen, pendingVersions]);
 }

@@ -3,6 +3,7 @@ import { isPlainObject, type StoreEnhancer } from '@reduxjs/toolkit';
 import { rememberEnhancer, type Driver } from 'redux-remember';
 import { countBytes } from './offline/savedResponses';
 
+const KEY_PREFIX = 'pamposh.';
 // Android writes a larger entry than 2 MB, but cannot read it back.
 const MAX_ENTRY_BYTES = 1_900_000;
 
@@ -101,6 +102,16 @@ function reportDiscardedEntry(key: string, reason: unknown): void {
   console.warn(`Discarded a persisted entry (key=${key})`, reason);
 }
 
+function serializeEntry(value: object, key: string): string {
+  const formatVersion = getCurrentVersion(key as PersistedKey);
+  return JSON.stringify({ ...value, formatVersion });
+}
+
+/** For a caller that must know the result: the enhancer only logs a failed write. */
+export function writeEntry(key: PersistedKey, value: object): Promise<void> {
+  return AsyncStorage.setItem(KEY_PREFIX + key, serializeEntry(value, key));
+}
+
 const storage: Driver = {
   getItem: (key) =>
     AsyncStorage.getItem(key).catch((error: unknown) => {
@@ -126,12 +137,8 @@ export function createPersistenceEnhancer(
   initialState: Record<PersistedKey, object>,
 ): StoreEnhancer {
   return rememberEnhancer(storage, Object.keys(FORMATS), {
-    prefix: 'pamposh.',
-    serialize: (value: object, key) =>
-      JSON.stringify({
-        ...value,
-        formatVersion: getCurrentVersion(key as PersistedKey),
-      }),
+    prefix: KEY_PREFIX,
+    serialize: serializeEntry,
     unserialize(json: string, key) {
       const initialValue = initialState[key as PersistedKey];
       try {

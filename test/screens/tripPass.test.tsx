@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildPage } from '../support/builders';
@@ -131,6 +132,24 @@ describe('voucher sync', () => {
 
   test('skips a voucher that is already acknowledged', async () => {
     const { api } = await renderConnectedApp(buildVoucher());
+
+    expect(api.listRequests(ACKNOWLEDGE_ROUTE)).toHaveLength(0);
+  });
+
+  test('does not acknowledge a voucher that the phone cannot store', async () => {
+    const { api, socket } = await renderApp({
+      routes: {
+        'GET /vouchers': buildPage([buildVoucher({ isAcknowledged: false })]),
+        [ACKNOWLEDGE_ROUTE]: null,
+      },
+    });
+    await advanceTime(1_000);
+    jest
+      .mocked(AsyncStorage.setItem)
+      .mockRejectedValueOnce(new Error('Database or disk is full'));
+
+    await socket.openConnection();
+    await advanceTime(1_000);
 
     expect(api.listRequests(ACKNOWLEDGE_ROUTE)).toHaveLength(0);
   });
