@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { enterText, pressControl } from '../support/renderApp';
+import { enterText, pressControl, setOnline } from '../support/renderApp';
 import {
   buildLocalFile,
   buildUploadedPicture,
@@ -149,6 +149,14 @@ test('shows the progress of a video upload', async () => {
   await act(async () => onProgress({ bytesSent: 420, totalBytes: 1000 }));
 
   expect(screen.getByText('Uploading · 42%')).toBeOnTheScreen();
+});
+
+test('says that a suspended upload is waiting for a connection', async () => {
+  await startVideoUpload();
+
+  await setOnline(false);
+
+  expect(screen.getByText('Waiting for a connection…')).toBeOnTheScreen();
 });
 
 test('disables publishing during an upload', async () => {

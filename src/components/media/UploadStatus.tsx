@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MediaUpload } from '../../hooks/useMediaUpload';
 import { Icon } from '../content/Icon';
 import { ProgressBar } from '../content/ProgressBar';
@@ -8,8 +9,13 @@ import { FailureNotice } from '../feedback/Notice';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Flex';
 
-function describeProgress({ progress }: MediaUpload): string {
+function describeProgress(
+  { progress }: MediaUpload,
+  isOnline: boolean,
+): string {
   if (!progress) return 'Getting it ready…';
+  // Without a connection, Android fails the upload and iOS suspends it.
+  if (!isOnline) return 'Waiting for a connection…';
   const { fileNumber, fileCount, percent } = progress;
   return fileCount > 1
     ? `Uploading ${fileNumber} of ${fileCount} · ${percent}%`
@@ -18,6 +24,7 @@ function describeProgress({ progress }: MediaUpload): string {
 
 /** The progress or the failure of an upload. Renders nothing otherwise. */
 export function UploadStatus({ upload }: { upload: MediaUpload }): ReactNode {
+  const isOnline = useIsOnline();
   if (!upload.isBusy)
     return (
       <FailureNotice failure={upload.failure} onRetry={upload.retryUpload} />
@@ -27,7 +34,7 @@ export function UploadStatus({ upload }: { upload: MediaUpload }): ReactNode {
       <Row>
         <Icon name="cloud-upload-outline" color="primary" />
         <Text grow variant="bodyStrong">
-          {describeProgress(upload)}
+          {describeProgress(upload, isOnline)}
         </Text>
         <TextButton
           label="Cancel"

@@ -83,7 +83,8 @@ export const nativeMediaService: MediaService = {
     }
   },
 
-  // Streams from disk; `fetch` would hold the whole video in memory.
+  // Streams from disk; `fetch` would hold the whole video in memory. iOS uses a
+  // background session, which survives a screen lock and retries a lost connection.
   uploadFile: ({ uri }, { url, ...options }) =>
     new File(uri).upload(url, {
       ...options,
