@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import type { Context } from './context.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
+import { createMessageClasses } from './http/messageClasses.ts';
 import { runQueuedJobs, startJobWorker } from './jobs/jobQueue.ts';
 import { startScheduler } from './jobs/scheduler.ts';
 import { modules } from './modules/index.ts';
@@ -41,19 +42,19 @@ export function createServer(
   const jobs = modules.flatMap((module) => module.jobs ?? []);
   const topics = modules.flatMap((module) => module.topics ?? []);
 
+  const app = createHttpApp(context, {
+    middleware,
+    findSession,
+    routes: modules.flatMap((module) => module.routes ?? []),
+    routers: modules.flatMap((module) => module.createRouter?.(context) ?? []),
+  });
   const httpServer = createHttpServer(
     {
+      ...createMessageClasses(app),
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
       requestTimeout: REQUEST_TIMEOUT_MS,
     },
-    createHttpApp(context, {
-      middleware,
-      findSession,
-      routes: modules.flatMap((module) => module.routes ?? []),
-      routers: modules.flatMap(
-        (module) => module.createRouter?.(context) ?? [],
-      ),
-    }),
+    app,
   );
   httpServer.setTimeout(INACTIVITY_TIMEOUT_MS);
   const socketServer = createSocketServer(context, {
