@@ -19,14 +19,26 @@ import type {
   StaffAdvisory,
 } from './schemas.ts';
 
-const notifiedBookingTables = sql`
-  ${bookingTables} JOIN advisory_notifications ON booking_id = bookings.id`;
+/** Groups before the join, which then reads each departure once. */
+const selectAnswerCounts = sql`
+  SELECT ${closureAnswer} AS answer, booking_count
+  FROM (
+    SELECT departure_id, closed_start_date, status, source, count(*) AS booking_count
+    FROM advisory_notifications JOIN bookings ON bookings.id = booking_id
+    WHERE advisory_id = advisories.id AND closed_start_date IS NOT NULL
+    GROUP BY departure_id, closed_start_date, status, source
+  ) AS bookings
+  JOIN departures ON departures.id = bookings.departure_id`;
+
+function buildAnswerCount(answer: ClosureAnswer): Sql {
+  return sql`coalesce(sum(booking_count) FILTER (WHERE answer = ${answer}), 0)::bigint`;
+}
 
 function buildStaffAdvisoryQuery(condition: Sql, today: CalendarDate): Sql {
   return sql`
     WITH advisories AS (
       SELECT * FROM advisories WHERE ${condition}
-      ORDER BY created_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}
+      ORDER BY created_at DESC, id DESC ${buildLimit(PAGE_QUERY_LIMIT)}
     )
     SELECT ${advisoryColumns}, answers.*,
       CASE
@@ -35,12 +47,11 @@ function buildStaffAdvisoryQuery(condition: Sql, today: CalendarDate): Sql {
         ELSE 'current'
       END AS status
     FROM ${advisoryTables}, LATERAL (
-      SELECT count(*) FILTER (WHERE ${closureAnswer} = 'pending') AS pending_count,
-        count(*) FILTER (WHERE ${closureAnswer} = 'moved') AS moved_count,
-        count(*) FILTER (WHERE ${closureAnswer} = 'cancelled') AS cancelled_count,
-        count(*) FILTER (WHERE ${closureAnswer} = 'departed') AS departed_count
-      FROM ${notifiedBookingTables}
-      WHERE advisory_id = advisories.id AND closed_start_date IS NOT NULL
+      SELECT ${buildAnswerCount('pending')} AS pending_count,
+        ${buildAnswerCount('moved')} AS moved_count,
+        ${buildAnswerCount('cancelled')} AS cancelled_count,
+        ${buildAnswerCount('departed')} AS departed_count
+      FROM (${selectAnswerCounts}) AS answer_counts
     ) AS answers
     ORDER BY advisories.created_at DESC, advisories.id DESC`;
 }
@@ -88,7 +99,7 @@ export function listClosureBookings(
         ORDER BY closed_start_date, booking_id
       )
       SELECT ${bookingColumns}, closed_start_date, ${closureAnswer} AS answer
-      FROM ${notifiedBookingTables}
+      FROM ${bookingTables} JOIN advisory_notifications ON booking_id = bookings.id
       WHERE ${hasAnswer}
       ORDER BY closed_start_date, booking_id
       ${buildLimit(PAGE_QUERY_LIMIT)}`,

@@ -1,4 +1,5 @@
 import {
+  buildLimit,
   join,
   queryRows,
   sql,
@@ -87,7 +88,7 @@ export function countQueueBookings(
     (filter) => sql`(${filter}, (
       SELECT count(*) FROM (
         SELECT FROM matches AS bookings WHERE ${buildFilterCondition(filter, today)}
-        LIMIT ${maxCount + 1}
+        ${buildLimit(maxCount + 1)}
       ) AS counted
     ))`,
   );

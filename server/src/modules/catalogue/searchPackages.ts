@@ -25,10 +25,9 @@ async function readPackagePage(
   const rows = await listMatchingPackages(pool, search, clock.now());
   const page = toPage(rows, ({ sortKey, id }) => ({ sortKey, id }));
   return {
-    items: page.items.map((row) => ({
-      budget: calculateBudgetFit(row.pricePerPersonPaise, search),
-      ...buildPackageSummary(config, row),
-    })),
+    items: page.items.map((row) =>
+      addBudgetFit(buildPackageSummary(config, row), search),
+    ),
     nextCursor: page.nextCursor,
     totalCount: rows[0]?.totalCount ?? 0,
   };
@@ -46,11 +45,14 @@ export async function searchStaffPackages(
   };
 }
 
-function calculateBudgetFit(
-  pricePerPersonPaise: number,
+function addBudgetFit(
+  summary: PackageSummary,
   { budgetPaise, travellers = 1 }: PackageSearch,
-): BudgetFit | undefined {
-  if (budgetPaise === undefined) return undefined;
-  const totalPaise = pricePerPersonPaise * travellers;
-  return { totalPaise, remainingPaise: budgetPaise - totalPaise };
+): PackageSummary & { budget?: BudgetFit } {
+  if (budgetPaise === undefined) return summary;
+  const totalPaise = summary.pricePerPersonPaise * travellers;
+  return {
+    budget: { totalPaise, remainingPaise: budgetPaise - totalPaise },
+    ...summary,
+  };
 }
