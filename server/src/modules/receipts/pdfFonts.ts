@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
-import { kebabCase } from 'es-toolkit';
+import { kebabCase, memoize } from 'es-toolkit';
+import { openSync } from 'fontkit';
 
 const require = createRequire(import.meta.url);
 
@@ -8,6 +9,14 @@ function resolveFontPath(family: string, weight = '400Regular'): string {
     `@expo-google-fonts/${kebabCase(family)}/${weight}/${family}_${weight}.ttf`,
   );
 }
+
+/**
+ * Given a path, PDFKit parses the font's tables again for each document. It also
+ * accepts a parsed font, which its type declarations omit.
+ */
+export const loadFont = memoize(
+  (fontPath: string) => openSync(fontPath) as never,
+);
 
 export const FONT_PATHS = {
   regular: resolveFontPath('Inter'),

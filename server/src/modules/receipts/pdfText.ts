@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { splitIntoFontRuns, type FontRun } from './pdfFonts.ts';
+import { loadFont, splitIntoFontRuns, type FontRun } from './pdfFonts.ts';
 
 const LINE_HEIGHT_RATIO = 1.6;
 const BASELINE_RATIO = 1.15;
@@ -36,7 +36,7 @@ function measureRunWidth(
   fontSize: number,
 ): number {
   return document
-    .font(run.fontPath, fontSize)
+    .font(loadFont(run.fontPath), fontSize)
     .widthOfString(run.text, getRunOptions(run));
 }
 
@@ -101,7 +101,7 @@ export function drawCell(
     }
     for (const run of splitIntoFontRuns(line, style.fontPath)) {
       document
-        .font(run.fontPath, style.size)
+        .font(loadFont(run.fontPath), style.size)
         .fillColor(style.color)
         .text(run.text, x, y + style.size * BASELINE_RATIO, getRunOptions(run));
       x += measureRunWidth(document, run, style.size);

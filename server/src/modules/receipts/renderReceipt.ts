@@ -5,7 +5,7 @@ import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 import { formatRupees } from '../../utils/money.ts';
 import type { Receipt, ReceiptAmount } from './buildReceipt.ts';
-import { FONT_PATHS } from './pdfFonts.ts';
+import { FONT_PATHS, loadFont } from './pdfFonts.ts';
 import {
   drawCell,
   measureCellHeight,
@@ -242,7 +242,7 @@ export async function renderReceipt(receipt: Receipt): Promise<Readable> {
   const document = new PDFDocument({
     size: 'A4',
     margin: MARGIN,
-    font: FONT_PATHS.regular,
+    font: loadFont(FONT_PATHS.regular),
     bufferPages: true,
     lang: 'en-IN',
     info: {
