@@ -1,20 +1,32 @@
 import type { Context, Session } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
-import { ConflictError } from '../../http/errors.ts';
+import { ConflictError, InvalidInputError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { assertBookingOwner } from '../bookings/access.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import { getReviewForUpdate } from './access.ts';
 import { addAuthorName } from './authorName.ts';
+import { listObsceneWords } from './obsceneWords.ts';
 import { insertReview, updateRatingTotals } from './queries.ts';
 import type { OwnReview, ReviewRequest } from './schemas.ts';
 
-export function createReview(
+const listFormat = new Intl.ListFormat('en-IN');
+
+function assertNoObsceneWords(text: string): void {
+  const words = listObsceneWords(text).map((word) => `“${word}”`);
+  if (words.length === 0) return;
+  throw new InvalidInputError({
+    text: `We can't publish ${listFormat.format(words)}. Please reword your review.`,
+  });
+}
+
+export async function createReview(
   { pool, clock }: Context,
   session: Session,
   bookingId: string,
   request: ReviewRequest,
 ): Promise<OwnReview> {
+  assertNoObsceneWords(request.text);
   const { userId } = session;
   return runInTransaction(pool, async (transaction) => {
     // The lock excludes a concurrent undo of the `completed` stage.
