@@ -14,6 +14,7 @@ import { setUpChat } from '../support/chat.ts';
 import { splitTestAdvance } from '../support/money.ts';
 import { recordPushes } from '../support/push.ts';
 import { postReview } from '../support/reviews.ts';
+import { requestVoid } from '../support/staffBuilders.ts';
 import type { TestServer } from '../support/testServer.ts';
 
 const PERSONAL_TEXT = 'Aarav Sharma, 9876543210, aarav.sharma@example.com';
@@ -42,13 +43,14 @@ async function addStaffEntries({ server, staff }, booking) {
   await readBody(
     staff.patch(path, { travellerNames: ['Aarav K Sharma', 'Meera Sharma'] }),
   );
-  await readBody(
+  const { payments } = await readBody(
     staff.post(`${path}/payments`, {
       method: 'cash',
       amountPaise: 1_000_00,
       reference: PERSONAL_TEXT,
     }),
   );
+  await readBody(requestVoid(staff, payments.at(-1), PERSONAL_TEXT));
   await moveTestBooking(server, booking, ['confirmed']);
   await readBody(
     staff.put(`${path}/voucher-override`, { note: PERSONAL_TEXT }),

@@ -19,7 +19,10 @@ import {
   splitTestAdvance,
 } from '../support/money.ts';
 import { addReview } from '../support/reviews.ts';
-import { recordCashPayment } from '../support/staffBuilders.ts';
+import {
+  createPaidPhoneBooking,
+  recordCashPayment,
+} from '../support/staffBuilders.ts';
 import {
   createAlternativeDeparture,
   createTestAdvisory,
@@ -110,6 +113,19 @@ async function createRefundRecords({ server, staff, traveller, departure }) {
   };
 }
 
+async function createCorrectionRecords({ staff, traveller, departure }) {
+  const { payments } = await createPaidPhoneBooking(staff, departure);
+  const retainingBooking = await createPaidBooking(traveller, departure);
+  const refund = await requestCancellation(traveller, retainingBooking);
+  await readBody(
+    staff.post(`/staff/refunds/${refund.id}/approve`, {
+      amountPaise: 0,
+      reason: 'The hotel kept it',
+    }),
+  );
+  return { cashPayment: payments[0], retainingBooking };
+}
+
 async function createAccountRecords(fixture) {
   const { server, staff, traveller } = fixture;
   const newTraveller = await server.signIn('rohan.iyer@example.com');
@@ -138,6 +154,7 @@ export async function setUpInputRecords() {
     ...(await createCatalogueRecords(fixture)),
     ...(await createBookingRecords(fixture)),
     ...(await createRefundRecords(fixture)),
+    ...(await createCorrectionRecords(fixture)),
     ...(await createAccountRecords(fixture)),
   };
 }

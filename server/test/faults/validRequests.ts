@@ -58,6 +58,7 @@ function buildIdsByResource(records) {
 function buildOverridesByOperation(records) {
   return {
     changeBookingStage: { status: 'confirmed', expectedStatus: 'advance_paid' },
+    createGoodwillRefund: { id: records.retainingBooking.id },
     createReview: { id: records.completedBooking.id },
     createSplitShares: { id: records.hold.id },
     deleteDeparture: { id: records.emptyDeparture.id },
@@ -73,6 +74,7 @@ function buildOverridesByOperation(records) {
       id: records.confirmedBooking.id,
       expectedStatus: 'confirmed',
     },
+    voidPayment: { id: records.cashPayment.id },
     correctBooking: { travellerNames: ['Aarav Sharma', 'Meera Bhat'] },
     updateChecklistItem: { text: 'Permit' },
     updatePackage: { days: 4 },

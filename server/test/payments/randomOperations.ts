@@ -11,6 +11,7 @@ import {
   setGatewayResult,
   submitLinkForm,
 } from '../support/money.ts';
+import { requestVoid } from '../support/staffBuilders.ts';
 import type { TestServer } from '../support/testServer.ts';
 
 /** One departure in each tier of the default refund policy. */
@@ -161,9 +162,26 @@ async function recordCash(scenario: Scenario, choice: Choice) {
   return scenario.staff.post(`/staff/bookings/${id}/payments`, {
     method: 'cash',
     amountPaise: selectItem(
-      [500_00, advancePaise - 40, duePaise - 40],
+      [500_00, advancePaise - 40, advancePaise, duePaise - 40],
       choice.variant,
     ),
+  });
+}
+
+async function voidCash(scenario: Scenario, choice: Choice) {
+  const { payments } = await fetchSelectedBooking(scenario, choice);
+  const payment = selectItem(
+    payments.filter(({ method }) => method === 'cash'),
+    choice.variant,
+  );
+  return payment && requestVoid(scenario.staff, payment);
+}
+
+async function refundRetainedMoney(scenario: Scenario, choice: Choice) {
+  const { id, paidPaise } = await fetchSelectedBooking(scenario, choice);
+  return scenario.staff.post(`/staff/bookings/${id}/refunds`, {
+    amountPaise: selectItem([50, 1_000_00, paidPaise], choice.variant),
+    reason: 'Goodwill',
   });
 }
 
@@ -208,6 +226,8 @@ export const OPERATIONS = {
   splitAdvance,
   startSharePayment,
   recordCash,
+  voidCash,
+  refundRetainedMoney,
   advanceClock,
   cancelBooking,
   processRefund,

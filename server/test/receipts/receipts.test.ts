@@ -16,6 +16,7 @@ import {
 import { extractPdfPages } from '../support/pdfPages.ts';
 import {
   createPhoneBooking,
+  recordAndVoidCash,
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
 import type { TestUser } from '../support/testServer.ts';
@@ -123,6 +124,28 @@ test("the receipt shows the operator's name, GSTIN and helpline", async () => {
   expect(page).toContain(
     'Chinar Tours GSTIN 01ABCDE1234F1Z5 Helpline +91 98765 43200',
   );
+});
+
+test('a payment is dated by its success, not by the start of its attempt', async () => {
+  const { server, traveller, booking } = await setUpPaidBooking();
+  await server.advanceClockTo('2027-03-01T23:55:00+05:30');
+  const payment = await startTestPayment(traveller, booking);
+  await server.advanceClockTo('2027-03-02T00:05:00+05:30');
+  await settleTestPayment(traveller, payment);
+
+  const [page] = await fetchReceiptPages(traveller, booking);
+
+  expect(page).toContain('2 Mar 2027 Balance · UPI');
+});
+
+test('a voided payment is not on the receipt', async () => {
+  const { server, traveller, booking } = await setUpPaidBooking();
+  await recordAndVoidCash(await server.signInStaff(), booking, 1_000_00);
+
+  const [page] = await fetchReceiptPages(traveller, booking);
+
+  expect(page).toContain('Total received ₹5,200');
+  expect(page).not.toContain('Cash');
 });
 
 test('a failed attempt is not on the receipt', async () => {

@@ -31,6 +31,8 @@ const QUERY_BY_INVARIANT = {
       WHEN 'advance_paid' THEN paid_paise < advance_paise OR due_paise = 0
       WHEN 'fully_paid' THEN due_paise > 0
       WHEN 'expired' THEN paid_paise > 0
+      WHEN 'cancelled' THEN false
+      ELSE paid_paise < advance_paise AND due_paise > 0
     END`,
 
   'the ledger holds the wallet debit of each payment that has not failed': `
@@ -50,9 +52,14 @@ const QUERY_BY_INVARIANT = {
     WHERE split_shares.status = 'open' AND bookings.status <> 'pending_payment'`,
 
   'a reversal never exceeds its reward': `
-    SELECT user_id, ref_id FROM wallet_entries
+    SELECT user_id, split_part(ref_id, ':', 1) AS reward_id FROM wallet_entries
     WHERE reason IN ('upi_cashback', 'cashback_reversal', 'referral', 'referral_reversal')
-    GROUP BY user_id, ref_id HAVING sum(amount_paise) < 0`,
+    GROUP BY user_id, reward_id HAVING sum(amount_paise) < 0`,
+
+  'a requested refund never exceeds paid_paise': `
+    SELECT refunds.id, policy_amount_paise, paid_paise
+    FROM refunds JOIN bookings ON bookings.id = booking_id
+    WHERE refunds.status = 'requested' AND policy_amount_paise > paid_paise`,
 
   'the allocations of an approved refund sum to its amount': `
     SELECT refunds.id, refunds.amount_paise, sum(allocations.amount_paise) AS allocated_paise
@@ -72,7 +79,7 @@ const QUERY_BY_INVARIANT = {
     SELECT payments.id, source, sum(allocations.amount_paise) AS allocated_paise
     FROM payments JOIN refund_allocations AS allocations ON payment_id = payments.id
     GROUP BY payments.id, source
-    HAVING payments.status IN ('created', 'failed') OR sum(allocations.amount_paise)
+    HAVING payments.status IN ('created', 'failed', 'voided') OR sum(allocations.amount_paise)
       > CASE source WHEN 'charge' THEN payments.amount_paise ELSE wallet_debit_paise END`,
 
   'the gateway captured exactly the settled payments': `

@@ -49,6 +49,24 @@ export async function createPaidPhoneBooking(
   return recordCashPayment(staff, booking, 5_200_00);
 }
 
+export function requestVoid(
+  staff: TestUser,
+  payment,
+  reason = 'Wrong booking',
+) {
+  return staff.post(`/staff/payments/${payment.id}/void`, { reason });
+}
+
+/** Records cash and voids it; returns the booking afterwards. */
+export async function recordAndVoidCash(
+  staff: TestUser,
+  booking,
+  amountPaise: number,
+) {
+  const { payments } = await recordCashPayment(staff, booking, amountPaise);
+  return readBody(requestVoid(staff, payments.at(-1)));
+}
+
 export function cancelAsOperator(staff: TestUser, booking, overrides = {}) {
   return readBody(
     staff.post(`/bookings/${booking.id}/cancel`, {

@@ -497,6 +497,14 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Bookings'],
       }),
+      voidPayment: build.mutation<VoidPaymentApiResponse, VoidPaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/payments/${encodeURIComponent(String(queryArg.id))}/void`,
+          method: 'POST',
+          body: queryArg.paymentVoid,
+        }),
+        invalidatesTags: ['Bookings'],
+      }),
       createSplitShares: build.mutation<
         CreateSplitSharesApiResponse,
         CreateSplitSharesApiArg
@@ -549,6 +557,20 @@ const injectedRtkApi = api
           body: queryArg.cancellationRequest,
         }),
         invalidatesTags: ['Bookings', 'Packages', 'Rewards'],
+      }),
+      createGoodwillRefund: build.mutation<
+        CreateGoodwillRefundApiResponse,
+        CreateGoodwillRefundApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/refunds`,
+          method: 'POST',
+          body: queryArg.goodwillRefund,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Bookings'],
       }),
       listRefunds: build.query<ListRefundsApiResponse, ListRefundsApiArg>({
         query: (queryArg) => ({
@@ -1608,6 +1630,11 @@ export type RecordPaymentApiArg = {
   'Idempotency-Key'?: string;
   recordedPayment: RecordedPayment;
 };
+export type VoidPaymentApiResponse = /** status 200 Success */ Booking;
+export type VoidPaymentApiArg = {
+  id: string;
+  paymentVoid: PaymentVoid;
+};
 export type CreateSplitSharesApiResponse = /** status 201 Success */ {
   items: SplitShare[];
   nextCursor: string | null;
@@ -1640,6 +1667,12 @@ export type CancelBookingApiResponse = /** status 200 Success */ Booking;
 export type CancelBookingApiArg = {
   id: string;
   cancellationRequest: CancellationRequest;
+};
+export type CreateGoodwillRefundApiResponse = /** status 201 Success */ Booking;
+export type CreateGoodwillRefundApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+  goodwillRefund: GoodwillRefund;
 };
 export type ListRefundsApiResponse = /** status 200 Success */ {
   items: RefundQueueItem[];
@@ -2549,8 +2582,9 @@ export type PaymentSummary = {
   settledMethod: string | null;
   emiMonths: number | null;
   providerRef: string;
-  status: 'created' | 'succeeded' | 'failed' | 'refunded';
+  status: 'created' | 'succeeded' | 'failed' | 'refunded' | 'voided';
   createdAt: string;
+  succeededAt: string | null;
 };
 export type RefundStatus = 'requested' | 'processing' | 'succeeded' | 'failed';
 export type RefundAllocation = {
@@ -2571,7 +2605,7 @@ export type Refund = {
     | 'surplus'
     | 'incomplete_advance';
   status: RefundStatus;
-  /** Why staff changed the amount. */
+  /** Why staff changed the amount, or granted the refund. */
   note: string | null;
   /** Where the money goes; empty until approval. */
   allocations: RefundAllocation[];
@@ -2608,10 +2642,14 @@ export type Booking = {
     status: BookingStatus;
     at: string;
   }[];
+  /** For an indefinite hold, the end of the trip. */
   holdExpiresAt: string;
+  /** A voided payment left the advance unpaid, so the hold does not expire. */
+  isHoldIndefinite: boolean;
   hasSplit: boolean;
   source: 'app' | 'staff';
   createdAt: string;
+  /** Leaves out voided payments. */
   payments: PaymentSummary[];
   refunds: Refund[];
   refundWindows: RefundWindow[];
@@ -2700,8 +2738,9 @@ export type Payment = {
   settledMethod: string | null;
   emiMonths: number | null;
   providerRef: string;
-  status: 'created' | 'succeeded' | 'failed' | 'refunded';
+  status: 'created' | 'succeeded' | 'failed' | 'refunded' | 'voided';
   createdAt: string;
+  succeededAt: string | null;
   checkoutUrl: string;
 };
 export type PaymentRequest = {
@@ -2724,8 +2763,9 @@ export type PaymentOutcome = {
   settledMethod: string | null;
   emiMonths: number | null;
   providerRef: string;
-  status: 'created' | 'succeeded' | 'failed' | 'refunded';
+  status: 'created' | 'succeeded' | 'failed' | 'refunded' | 'voided';
   createdAt: string;
+  succeededAt: string | null;
   checkoutUrl: string;
   cashbackPaise: number;
   refundedPaise: number;
@@ -2735,6 +2775,9 @@ export type RecordedPayment = {
   method: RecordedMethod;
   amountPaise: number;
   reference?: string;
+};
+export type PaymentVoid = {
+  reason: string;
 };
 export type SplitShare = {
   id: string;
@@ -2767,6 +2810,10 @@ export type CancellationRequest = {
   reason?: string;
   /** The refund on the screen; a different one is refused. */
   expectedRefundPaise?: number;
+};
+export type GoodwillRefund = {
+  amountPaise: number;
+  reason: string;
 };
 export type RefundQueueItem = {
   id: string;
@@ -3139,9 +3186,20 @@ export type ActivityEntry = {
   actorName: string | null;
   at: string;
 };
+export type VoidablePayment = {
+  id: string;
+  method: RecordedMethod;
+  amountPaise: number;
+  reference: string | null;
+  createdAt: string;
+  /** Null while a void would leave a started trip without its advance. */
+  statusAfterVoid: BookingStatus | null;
+};
 export type BookingActivity = {
   /** Newest first. */
   items: ActivityEntry[];
+  /** The recorded payments on which no refund draws. */
+  voidablePayments: VoidablePayment[];
   /** Null when no stage change can be undone. */
   undo: {
     expectedStatus: BookingStatus;
@@ -3407,9 +3465,11 @@ export const {
   useUndoBookingStageMutation,
   useCreatePaymentMutation,
   useRecordPaymentMutation,
+  useVoidPaymentMutation,
   useCreateSplitSharesMutation,
   useCreatePaymentLinkMutation,
   useCancelBookingMutation,
+  useCreateGoodwillRefundMutation,
   useApproveRefundMutation,
   useRetryRefundMutation,
   useRecordManualReturnMutation,

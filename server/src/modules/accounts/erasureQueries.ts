@@ -133,7 +133,7 @@ export async function anonymiseBooking(
         traveller_ages = NULL, lead_phone = ''
       WHERE id = ${bookingId}`,
     sql`
-      UPDATE payments SET payer_name = ${ERASED_NAME}, reference = NULL
+      UPDATE payments SET payer_name = ${ERASED_NAME}, reference = NULL, void_reason = NULL
       WHERE booking_id = ${bookingId}`,
     sql`UPDATE split_shares SET payer_phone = '' WHERE booking_id = ${bookingId}`,
     sql`UPDATE refunds SET note = NULL WHERE booking_id = ${bookingId}`,

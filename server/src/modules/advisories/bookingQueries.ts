@@ -13,7 +13,10 @@ import {
 } from '../bookings/queries.ts';
 import type { AdvisoryScope, PackageImpact } from './schemas.ts';
 
-const isAppHold = sql`(bookings.status = 'pending_payment' AND bookings.source = 'app')`;
+const isAppHold = sql`(
+  bookings.status = 'pending_payment' AND bookings.source = 'app'
+  AND bookings.hold_expires_at IS NOT NULL
+)`;
 const isLive = sql`bookings.status NOT IN ('completed', 'cancelled', 'expired')`;
 const isAwaitingTrip = sql`(${isLive} AND bookings.status <> 'on_trip' AND NOT ${isAppHold})`;
 

@@ -2,14 +2,16 @@ import type { Context, Session } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
+import { isExpiringHold } from '../bookings/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
 import { listDepartureAdvisories } from './queries.ts';
 import type { BookingAdvisories, StaffAdvisory } from './schemas.ts';
 import { findStaffAdvisory } from './staffQueries.ts';
 
 /** Excludes a traveller's own hold, which a closure ends. */
-export function isAwaitingTrip({ status, source }: BookingRow): boolean {
-  if (status === 'pending_payment') return source === 'staff';
+export function isAwaitingTrip(booking: BookingRow): boolean {
+  const { status } = booking;
+  if (status === 'pending_payment') return !isExpiringHold(booking);
   return (
     status === 'advance_paid' ||
     status === 'fully_paid' ||

@@ -23,10 +23,11 @@ import type {
 const selectAnswerCounts = sql`
   SELECT ${closureAnswer} AS answer, booking_count
   FROM (
-    SELECT departure_id, closed_start_date, status, source, count(*) AS booking_count
+    SELECT departure_id, closed_start_date, status, source, count(*) AS booking_count,
+      max(hold_expires_at) AS hold_expires_at
     FROM advisory_notifications JOIN bookings ON bookings.id = booking_id
     WHERE advisory_id = advisories.id AND closed_start_date IS NOT NULL
-    GROUP BY departure_id, closed_start_date, status, source
+    GROUP BY departure_id, closed_start_date, status, source, hold_expires_at IS NULL
   ) AS bookings
   JOIN departures ON departures.id = bookings.departure_id`;
 

@@ -34,9 +34,11 @@ const bookingDetailColumns = sql`
       'id', id, 'bookingId', booking_id, 'purpose', purpose, 'payerName', payer_name,
       'amountPaise', amount_paise, 'walletDebitPaise', wallet_debit_paise,
       'method', method, 'settledMethod', settled_method, 'emiMonths', emi_months,
-      'providerRef', provider_ref, 'status', status, 'createdAt', created_at
+      'providerRef', provider_ref, 'status', status, 'createdAt', created_at,
+      'succeededAt', succeeded_at
     )
-    FROM payments WHERE booking_id = bookings.id ORDER BY sequence_number
+    FROM payments WHERE booking_id = bookings.id AND status <> 'voided'
+    ORDER BY sequence_number
   )) AS payments,
   to_json(ARRAY(
     SELECT ${refundJson} FROM refunds WHERE booking_id = bookings.id ORDER BY created_at

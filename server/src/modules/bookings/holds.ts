@@ -69,14 +69,18 @@ export async function reinstateHold(
 
 /** Such a hold is refunded in full when it expires, so cancelling it is free too. */
 export function isExpiringHold(booking: BookingRow): boolean {
-  return booking.status === 'pending_payment' && booking.source === 'app';
+  return (
+    booking.status === 'pending_payment' &&
+    booking.source === 'app' &&
+    booking.holdExpiresAt !== null
+  );
 }
 
 /** True from `holdExpiresAt` on, also before the scheduled task expires the booking. */
 export function hasHoldEnded(booking: BookingRow, now: Date): boolean {
   if (booking.status !== 'pending_payment') return false;
   if (booking.source === 'staff' && booking.paidPaise > 0) return false;
-  return booking.holdExpiresAt <= now;
+  return booking.holdExpiresAt !== null && booking.holdExpiresAt <= now;
 }
 
 /** Stops one account from blocking a departure. Read `counts` under the user's lock. */

@@ -30,9 +30,11 @@ export interface NewBooking extends BookingAmounts {
   createdAt: Date;
 }
 
-export interface BookingRow extends NewBooking {
+export interface BookingRow extends Omit<NewBooking, 'holdExpiresAt'> {
   id: string;
   code: string;
+  /** Null once a voided payment has left the advance unpaid. */
+  holdExpiresAt: Date | null;
   leadName: string;
   paidPaise: number;
   duePaise: number;
@@ -67,8 +69,12 @@ export const bookingTables = sql`
 
 /** Money is owed on a booking that can no longer expire. Matches a partial index. */
 export const hasOpenBalance = sql`(
-  bookings.due_paise > 0 AND bookings.paid_paise > 0
-  AND (bookings.status <> 'pending_payment' OR bookings.source = 'staff')
+  bookings.due_paise > 0 AND (
+    bookings.hold_expires_at IS NULL OR (
+      bookings.paid_paise > 0
+      AND (bookings.status <> 'pending_payment' OR bookings.source = 'staff')
+    )
+  )
 )`;
 
 export function findBooking(
@@ -217,7 +223,7 @@ export function markBookingPending(
   );
 }
 
-/** `amountPaise` is negative for a refund. */
+/** `amountPaise` is negative for a refund or a void. */
 export function addPaidAmount(
   transaction: Transaction,
   bookingId: string,

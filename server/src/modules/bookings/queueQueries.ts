@@ -71,7 +71,7 @@ export function countQueueBookings(
     ? MAX_SEARCH_COUNT
     : MAX_QUEUE_COUNT;
   const selectMatches = sql`
-    SELECT status, source, paid_paise, due_paise, balance_due_date
+    SELECT status, source, paid_paise, due_paise, balance_due_date, hold_expires_at
     FROM bookings WHERE ${buildSearchCondition(search)}`;
   // A search runs once for all filters and stops at the cap, which makes every count
   // a lower bound. Without a search, each filter uses its own index.

@@ -5,7 +5,12 @@ import {
   type CreationKey,
   type Page,
 } from '../../http/pagination.ts';
-import { countDaysBetween, toIndiaDate } from '../../utils/calendarDates.ts';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getStartOfIndiaDay,
+  toIndiaDate,
+} from '../../utils/calendarDates.ts';
 import { buildOptionalPicture } from '../media/pictures.ts';
 import { listRefundWindows } from '../operator/refundWindows.ts';
 import { assertBookingAccess } from './access.ts';
@@ -29,6 +34,10 @@ function buildBooking(
     refundWindows: listRefundWindows(row, today),
     overdueDays: isOverdue ? countDaysBetween(row.balanceDueDate, today) : null,
     nextStage: getNextStage(row),
+    holdExpiresAt:
+      row.holdExpiresAt ?? getStartOfIndiaDay(addCalendarDays(row.endDate, 1)),
+    isHoldIndefinite:
+      row.status === 'pending_payment' && row.holdExpiresAt === null,
   };
 }
 

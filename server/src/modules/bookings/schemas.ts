@@ -144,11 +144,19 @@ export const bookingSchema = z
     stageHistory: z.array(
       z.object({ status: bookingStatusSchema, at: z.coerce.date() }),
     ),
-    holdExpiresAt: z.date(),
+    holdExpiresAt: z.date().meta({
+      description: 'For an indefinite hold, the end of the trip.',
+    }),
+    isHoldIndefinite: z.boolean().meta({
+      description:
+        'A voided payment left the advance unpaid, so the hold does not expire.',
+    }),
     hasSplit: z.boolean(),
     source: z.enum(['app', 'staff']),
     createdAt: z.date(),
-    payments: z.array(paymentSummarySchema),
+    payments: z
+      .array(paymentSummarySchema)
+      .meta({ description: 'Leaves out voided payments.' }),
     refunds: z.array(refundSchema),
     refundWindows: z.array(refundWindowSchema),
   })

@@ -24,6 +24,21 @@ export function getPreviousStage({
   return duePaise === 0 ? 'fully_paid' : 'advance_paid';
 }
 
+/**
+ * The stage after a payment of `amountPaise` is voided. Null when that would leave a
+ * trip that has started without its advance.
+ */
+export function getStageAfterVoid(
+  { status, paidPaise, advancePaise }: BookingRow,
+  amountPaise: number,
+): BookingStatus | null {
+  if (status === 'cancelled' || status === 'expired') return status;
+  if (paidPaise - amountPaise >= advancePaise)
+    return status === 'fully_paid' ? 'advance_paid' : status;
+  if (status === 'on_trip' || status === 'completed') return null;
+  return 'pending_payment';
+}
+
 export function assertExpectedStage(
   booking: BookingRow,
   expectedStatus: BookingStatus | undefined,

@@ -7,6 +7,7 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { StageEntry } from './queries.ts';
+import type { BookingStatus } from './schemas.ts';
 
 export async function hasReview(
   database: Database,
@@ -35,11 +36,47 @@ export async function revertBookingStage(
         WHERE booking_id = ${bookingId} AND undone_at IS NULL
       )`,
   );
+  await restoreStage(transaction, bookingId, status, changedAt);
+}
+
+/** Marks the history entries beyond `status` as undone, and returns the booking to it. */
+export async function revertPaidStages(
+  transaction: Transaction,
+  bookingId: string,
+  { status, changedBy, changedAt }: StageEntry,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`
+      UPDATE booking_stages SET undone_by = ${changedBy}, undone_at = ${changedAt}
+      WHERE booking_id = ${bookingId} AND undone_at IS NULL AND status <> ${status}
+        AND status IN ('advance_paid', 'fully_paid', 'confirmed')`,
+  );
+  await restoreStage(transaction, bookingId, status, changedAt);
+}
+
+export function clearHoldDeadline(
+  transaction: Transaction,
+  bookingId: string,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`UPDATE bookings SET hold_expires_at = NULL WHERE id = ${bookingId}`,
+  );
+}
+
+async function restoreStage(
+  transaction: Transaction,
+  bookingId: string,
+  status: BookingStatus,
+  changedAt: Date,
+): Promise<void> {
   await writeOneRow(
     transaction,
     sql`UPDATE bookings SET status = ${status} WHERE id = ${bookingId}`,
   );
-  // A balance that was paid after confirmation left no 'fully_paid' entry.
+  // A balance that was paid after confirmation left no 'fully_paid' entry, and one
+  // payment of the whole total no 'advance_paid' entry.
   await writeRows(
     transaction,
     sql`

@@ -42,14 +42,16 @@ export async function planRewardReversals(
         paymentId === payment.id && source === 'charge',
     );
     if (!cashback || !refundedCharge) return [];
-    const retainedCashbackPaise = calculateCashbackPaise(
-      payment.chargePaise - refundedCharge.amountPaise,
-    );
+    const lostCashbackPaise =
+      calculateCashbackPaise(payment.chargePaise) -
+      calculateCashbackPaise(payment.chargePaise - refundedCharge.amountPaise);
     return [
       {
         ...cashback,
         reason: 'cashback_reversal',
-        amountPaise: cashback.amountPaise - retainedCashbackPaise,
+        // Distinct for each refund of the payment, which leaves less of its charge.
+        refId: `${payment.id}:${payment.chargePaise}`,
+        amountPaise: Math.min(lostCashbackPaise, cashback.amountPaise),
       },
     ];
   });

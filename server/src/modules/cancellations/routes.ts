@@ -9,12 +9,14 @@ import {
 } from '../../http/pagination.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
 import { cancelBooking } from './cancelBooking.ts';
+import { createGoodwillRefund } from './createGoodwillRefund.ts';
 import { listRefundQueue } from './queries.ts';
 import { quoteCancellation } from './quoteCancellation.ts';
 import {
   cancellationQuoteSchema,
   cancellationRequestSchema,
   cancellingPartySchema,
+  goodwillRefundSchema,
   refundApprovalSchema,
   refundQueueItemSchema,
   refundQueueSchema,
@@ -51,6 +53,25 @@ export const cancellationRoutes: Route[] = [
     response: bookingSchema,
     handle: (context, { session, params, body }) =>
       cancelBooking(context, session, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'createGoodwillRefund',
+    summary: 'Refund money that a cancelled booking retains',
+    method: 'post',
+    path: '/staff/bookings/:id/refunds',
+    access: 'staff',
+    tags: ['Bookings'],
+    acceptsIdempotencyKey: true,
+    params: idParamsSchema,
+    body: goodwillRefundSchema,
+    status: 201,
+    response: bookingSchema,
+    handle: (context, { session, params, body, idempotencyKey }) =>
+      createGoodwillRefund(context, session, {
+        ...body,
+        bookingId: params.id,
+        idempotencyKey,
+      }),
   }),
   defineRoute({
     operationId: 'listRefunds',

@@ -50,6 +50,15 @@ export const refundApprovalSchema = z
 
 export type RefundApproval = z.output<typeof refundApprovalSchema>;
 
+export const goodwillRefundSchema = z
+  .object({
+    amountPaise: paiseSchema.min(1, 'Enter an amount to refund.'),
+    reason: createTextSchema(300).min(1, 'Say why you are refunding this.'),
+  })
+  .meta({ id: 'GoodwillRefund' });
+
+export type GoodwillRefund = z.output<typeof goodwillRefundSchema>;
+
 export const refundQueueSchema = z
   .enum(['needs_action', 'processing', 'succeeded'])
   .meta({ id: 'RefundQueue' });

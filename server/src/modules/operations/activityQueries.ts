@@ -7,7 +7,7 @@ export type ActivityRow = Omit<ActivityEntry, 'kind' | 'description'> &
   (
     | { kind: 'stage' | 'undo'; detail: BookingStatus }
     | {
-        kind: 'payment';
+        kind: 'payment' | 'void';
         detail: PaymentSummary['method'];
         amountPaise: number;
         walletPaise: number;
@@ -33,8 +33,14 @@ export function listActivityRows(
         kind, source_id, at, rank, sequence_number, actor_id, payer_name,
         detail, amount_paise, wallet_paise, note
       ) AS (
-        SELECT 'payment', id::text, succeeded_at, 1, sequence_number, created_by, payer_name,
+        SELECT 'payment', id::text,
+          CASE status WHEN 'voided' THEN created_at ELSE succeeded_at END,
+          1, sequence_number, created_by, payer_name,
           ${effectiveMethod}, amount_paise, wallet_debit_paise, reference
+        FROM payments WHERE booking_id = ${bookingId}
+        UNION ALL
+        SELECT 'void', id::text, voided_at, 3, sequence_number, voided_by, NULL,
+          method, amount_paise, wallet_debit_paise, void_reason
         FROM payments WHERE booking_id = ${bookingId}
         UNION ALL
         SELECT 'stage', id::text, changed_at,
@@ -42,19 +48,19 @@ export function listActivityRows(
           status, NULL, NULL, reason
         FROM booking_stages WHERE booking_id = ${bookingId}
         UNION ALL
-        SELECT 'undo', id::text, undone_at, 3, -id, undone_by, NULL,
+        SELECT 'undo', id::text, undone_at, 4, -id, undone_by, NULL,
           status, NULL, NULL, undo_reason
         FROM booking_stages WHERE booking_id = ${bookingId}
         UNION ALL
-        SELECT 'change', id::text, changed_at, 4, id, changed_by, NULL,
+        SELECT 'change', id::text, changed_at, 5, id, changed_by, NULL,
           description, NULL, NULL, NULL
         FROM booking_changes WHERE booking_id = ${bookingId}
         UNION ALL
-        SELECT 'refund_approved', id::text, approved_at, 5, 0, approved_by, NULL,
+        SELECT 'refund_approved', id::text, approved_at, 6, 0, approved_by, NULL,
           NULL, amount_paise, NULL, note
         FROM refunds WHERE booking_id = ${bookingId}
         UNION ALL
-        SELECT 'refund_completed', id::text, completed_at, 6, 0, (
+        SELECT 'refund_completed', id::text, completed_at, 7, 0, (
             SELECT returned_by FROM refund_allocations
             WHERE refund_id = refunds.id AND returned_by IS NOT NULL LIMIT 1
           ), NULL, NULL, amount_paise, NULL, NULL

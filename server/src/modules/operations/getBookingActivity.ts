@@ -2,8 +2,9 @@ import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { findBooking } from '../bookings/queries.ts';
-import { getPreviousStage } from '../bookings/stageRules.ts';
+import { getPreviousStage, getStageAfterVoid } from '../bookings/stageRules.ts';
 import { hasReview } from '../bookings/undoQueries.ts';
+import { listVoidablePayments } from '../payments/voidQueries.ts';
 import { listActivityRows, type ActivityRow } from './activityQueries.ts';
 import { METHOD_LABELS, STAGE_LABELS } from './labels.ts';
 import type { BookingActivity } from './schemas.ts';
@@ -19,6 +20,8 @@ function describeActivity(row: ActivityRow): string {
       if (row.walletPaise === 0) return received;
       return `${received}, plus ${formatRupees(row.walletPaise)} from the wallet`;
     }
+    case 'void':
+      return `${formatRupees(row.amountPaise)} voided · ${METHOD_LABELS[row.detail]}`;
     case 'refund_approved':
       return `Refund of ${formatRupees(row.amountPaise)} approved`;
     case 'refund_completed':
@@ -36,10 +39,20 @@ export async function getBookingActivity(
   if (!booking) throw new NotFoundError('booking');
 
   const rows = await listActivityRows(pool, bookingId);
+  const voidablePayments = await listVoidablePayments(pool, bookingId);
   const previousStatus = getPreviousStage(booking);
   const canUndo = previousStatus && !(await hasReview(pool, bookingId));
   return {
-    items: rows.map((row) => ({ ...row, description: describeActivity(row) })),
+    items: rows.map((row) => ({
+      ...row,
+      // Released apps have no icon for another kind.
+      kind: row.kind === 'void' ? 'undo' : row.kind,
+      description: describeActivity(row),
+    })),
+    voidablePayments: voidablePayments.map((payment) => ({
+      ...payment,
+      statusAfterVoid: getStageAfterVoid(booking, payment.amountPaise),
+    })),
     undo: canUndo ? { expectedStatus: booking.status, previousStatus } : null,
   };
 }

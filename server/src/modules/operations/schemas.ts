@@ -8,6 +8,7 @@ import {
 } from '../bookings/schemas.ts';
 import { departureSchema } from '../catalogue/schemas.ts';
 import { pictureSchema } from '../media/schemas.ts';
+import { recordedMethodSchema } from '../payments/schemas.ts';
 
 export const scheduledDepartureSchema = z
   .object({
@@ -133,9 +134,26 @@ const activityEntrySchema = z
 
 export type ActivityEntry = z.output<typeof activityEntrySchema>;
 
+const voidablePaymentSchema = z
+  .object({
+    id: z.string(),
+    method: recordedMethodSchema,
+    amountPaise: z.int(),
+    reference: z.string().nullable(),
+    createdAt: z.date(),
+    statusAfterVoid: bookingStatusSchema.nullable().meta({
+      description:
+        'Null while a void would leave a started trip without its advance.',
+    }),
+  })
+  .meta({ id: 'VoidablePayment' });
+
 export const bookingActivitySchema = z
   .object({
     items: z.array(activityEntrySchema).meta({ description: 'Newest first.' }),
+    voidablePayments: z
+      .array(voidablePaymentSchema)
+      .meta({ description: 'The recorded payments on which no refund draws.' }),
     undo: z
       .object({
         expectedStatus: bookingStatusSchema,

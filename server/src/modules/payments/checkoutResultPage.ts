@@ -20,6 +20,11 @@ const NOTICE_BY_STATUS: Record<PaymentRow['status'], Notice> = {
     title: "Payment didn't go through",
     message: 'Go back to the app to try again or pay another way.',
   },
+  voided: {
+    tone: 'warning',
+    title: 'Payment removed',
+    message: 'Our team recorded this payment by mistake.',
+  },
   created: {
     tone: 'warning',
     title: 'Payment not finished',

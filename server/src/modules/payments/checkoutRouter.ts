@@ -41,9 +41,10 @@ function countSecondsToPay(
 ): number {
   if (payment.status !== 'created' || booking.status === 'expired') return 0;
   const attemptEnd = addMinutes(payment.createdAt, ATTEMPT_LIFETIME_MINUTES);
-  const deadline = hasHoldEnded(booking, attemptEnd)
-    ? booking.holdExpiresAt
-    : attemptEnd;
+  const deadline =
+    booking.holdExpiresAt && hasHoldEnded(booking, attemptEnd)
+      ? booking.holdExpiresAt
+      : attemptEnd;
   return differenceInSeconds(deadline, now);
 }
 

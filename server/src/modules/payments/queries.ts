@@ -18,7 +18,7 @@ export interface PaymentRow extends PaymentSummary {
 
 export interface NewPayment extends Omit<
   PaymentRow,
-  'status' | 'settledMethod'
+  'status' | 'settledMethod' | 'succeededAt'
 > {
   reference?: string;
 }
@@ -26,7 +26,7 @@ export interface NewPayment extends Omit<
 const paymentColumns = sql`
   id, booking_id, purpose, split_share_id, payer_name, amount_paise,
   wallet_debit_paise, method, settled_method, emi_months, provider_ref,
-  checkout_token, status, idempotency_key, created_by, created_at`;
+  checkout_token, status, idempotency_key, created_by, created_at, succeeded_at`;
 
 export function insertPayment(
   transaction: Transaction,
@@ -48,6 +48,16 @@ export function insertPayment(
         ${payment.createdAt}, ${payment.createdAt}
       )
       RETURNING ${paymentColumns}`,
+  );
+}
+
+export function findPayment(
+  database: Database,
+  paymentId: string,
+): Promise<PaymentRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT ${paymentColumns} FROM payments WHERE id = ${paymentId}`,
   );
 }
 

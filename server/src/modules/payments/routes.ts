@@ -10,8 +10,10 @@ import {
   paymentOutcomeSchema,
   paymentRequestSchema,
   paymentSchema,
+  paymentVoidSchema,
   recordedPaymentSchema,
 } from './schemas.ts';
+import { voidPayment } from './voidPayment.ts';
 
 export const paymentRoutes: Route[] = [
   defineRoute({
@@ -70,5 +72,18 @@ export const paymentRoutes: Route[] = [
         bookingId: params.id,
         idempotencyKey,
       }),
+  }),
+  defineRoute({
+    operationId: 'voidPayment',
+    summary: 'Void a payment that staff recorded by mistake',
+    method: 'post',
+    path: '/staff/payments/:id/void',
+    access: 'staff',
+    tags: ['Bookings'],
+    params: idParamsSchema,
+    body: paymentVoidSchema,
+    response: bookingSchema,
+    handle: (context, { session, params, body }) =>
+      voidPayment(context, session, params.id, body),
   }),
 ];

@@ -38,8 +38,9 @@ export const paymentSummarySchema = z
       .meta({ description: 'The method really used.' }),
     emiMonths: z.int().nullable(),
     providerRef: z.string(),
-    status: z.enum(['created', 'succeeded', 'failed', 'refunded']),
+    status: z.enum(['created', 'succeeded', 'failed', 'refunded', 'voided']),
     createdAt: z.coerce.date(),
+    succeededAt: z.coerce.date().nullable(),
   })
   .meta({ id: 'PaymentSummary' });
 
@@ -100,6 +101,14 @@ export const recordedPaymentSchema = z
   .meta({ id: 'RecordedPayment' });
 
 export type RecordedPayment = z.output<typeof recordedPaymentSchema>;
+
+export const paymentVoidSchema = z
+  .object({
+    reason: createTextSchema(300).min(1, 'Say why you are voiding this.'),
+  })
+  .meta({ id: 'PaymentVoid' });
+
+export type PaymentVoid = z.output<typeof paymentVoidSchema>;
 
 export const methodOffersSchema = z
   .object({

@@ -8,7 +8,7 @@ import { failAttempt } from './attempts.ts';
 import { getPaymentForUpdate, type PaymentRow } from './queries.ts';
 
 function isSettled(payment: PaymentRow): boolean {
-  return payment.status === 'succeeded' || payment.status === 'refunded';
+  return payment.status !== 'created' && payment.status !== 'failed';
 }
 
 /**

@@ -50,9 +50,9 @@ function describeMethod(payment: PaymentSummary): string {
 
 /** Returns no entry for an unpaid attempt, and a second one for a wallet debit. */
 export function buildPaymentEntries(payment: PaymentSummary): ReceiptEntry[] {
-  if (payment.status === 'created' || payment.status === 'failed') return [];
+  if (!payment.succeededAt) return [];
 
-  const date = formatEntryDate(payment.createdAt);
+  const date = formatEntryDate(payment.succeededAt);
   const purpose = upperFirst(payment.purpose);
   return [
     {

@@ -1,11 +1,17 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
-import { listWalletOwnersForUpdate } from './queries.ts';
+import {
+  listReferralWithdrawals,
+  listWalletOwnersForUpdate,
+} from './queries.ts';
 import { REFERRAL_REWARD_PAISE } from './rewardRules.ts';
 import { applyWalletEntry } from './wallet.ts';
 
-/** The reference is the referred user's id, so only their first advance pays out. */
+/**
+ * The reference is the referred user's id, so only their first advance pays out. A
+ * later one restores, once, what `withdrawReferral` took.
+ */
 export async function awardReferral(
   transaction: Transaction,
   booking: { id: string; userId: string | null },
@@ -17,19 +23,24 @@ export async function awardReferral(
   if (!hasReferrer) return;
 
   for (const owner of owners.filter(({ isErased }) => !isErased)) {
-    const isApplied = await applyWalletEntry(transaction, {
-      userId: owner.id,
-      amountPaise: REFERRAL_REWARD_PAISE,
-      reason: 'referral',
-      refId: booking.userId,
-      bookingId: booking.id,
-      createdAt: now,
-    });
-    if (!isApplied) continue;
-    await notifyUser(transaction, owner.id, {
-      title: 'Referral reward',
-      body: `${formatRupees(REFERRAL_REWARD_PAISE)} is in your wallet.`,
-      path: 'rewards',
-    });
+    const rewards = [
+      { refId: booking.userId, amountPaise: REFERRAL_REWARD_PAISE },
+      ...(await listReferralWithdrawals(transaction, owner.id, booking.userId)),
+    ];
+    for (const reward of rewards) {
+      const isApplied = await applyWalletEntry(transaction, {
+        ...reward,
+        userId: owner.id,
+        reason: 'referral',
+        bookingId: booking.id,
+        createdAt: now,
+      });
+      if (!isApplied) continue;
+      await notifyUser(transaction, owner.id, {
+        title: 'Referral reward',
+        body: `${formatRupees(reward.amountPaise)} is in your wallet.`,
+        path: 'rewards',
+      });
+    }
   }
 }

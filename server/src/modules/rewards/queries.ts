@@ -61,6 +61,10 @@ export function listWalletOwnersForUpdate(
   );
 }
 
+/**
+ * What is left of each reward of a booking after its reversals. An entry that adjusts
+ * a reward can have the reference `<the reward's refId>:<suffix>`.
+ */
 export function listBookingRewards(
   database: Database,
   bookingId: string,
@@ -68,9 +72,30 @@ export function listBookingRewards(
   return queryRows(
     database,
     sql`
-      SELECT user_id, amount_paise, reason, ref_id, booking_id, created_at
+      SELECT user_id, booking_id, split_part(ref_id, ':', 1) AS ref_id,
+        min(reason) FILTER (WHERE amount_paise > 0) AS reason,
+        sum(amount_paise)::bigint AS amount_paise, min(created_at) AS created_at
       FROM wallet_entries
-      WHERE booking_id = ${bookingId} AND reason IN ('upi_cashback', 'referral')
+      WHERE booking_id = ${bookingId} AND reason IN (
+        'upi_cashback', 'cashback_reversal', 'referral', 'referral_reversal'
+      )
+      GROUP BY user_id, booking_id, split_part(ref_id, ':', 1)
+      ORDER BY min(id)`,
+  );
+}
+
+/** What voided payments took back from `userId` for referring `referredUserId`. */
+export function listReferralWithdrawals(
+  database: Database,
+  userId: string,
+  referredUserId: string,
+): Promise<Pick<WalletEntry, 'refId' | 'amountPaise'>[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT ref_id, -amount_paise AS amount_paise FROM wallet_entries
+      WHERE user_id = ${userId} AND reason = 'referral_reversal'
+        AND starts_with(ref_id, ${`${referredUserId}:`})
       ORDER BY id`,
   );
 }

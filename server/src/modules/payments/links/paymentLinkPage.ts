@@ -81,7 +81,8 @@ export function renderPaymentLinkPage(
   const imageUrl =
     buildOptionalPicture(config, booking.coverImageId)?.cardUrl ?? null;
   const amount = formatRupees(duePaise);
-  const hasDeadline = hasHoldEnded(booking, booking.holdExpiresAt);
+  const { holdExpiresAt } = booking;
+  const hasDeadline = holdExpiresAt && hasHoldEnded(booking, holdExpiresAt);
   return renderPage('payment-link', {
     title: booking.packageTitle,
     preview: {
@@ -107,7 +108,7 @@ export function renderPaymentLinkPage(
           max: booking.advancePaise,
         }
       : null,
-    deadline: hasDeadline ? formatIndiaTime(booking.holdExpiresAt) : null,
+    deadline: hasDeadline ? formatIndiaTime(holdExpiresAt) : null,
     payerName: form.payerName ?? '',
     nameError: form.nameError ?? null,
     errorMessage: form.errorMessage ?? null,

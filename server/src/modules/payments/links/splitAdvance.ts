@@ -23,7 +23,7 @@ import {
 } from './queries.ts';
 import type { SplitRequest, SplitShare } from './schemas.ts';
 
-/** Replaces the booking's shares. Repeating the current shares keeps their links. */
+/** Replaces the booking's shares. Repeating the open shares keeps their links. */
 export async function splitAdvance(
   context: Context,
   session: Session,
@@ -38,9 +38,9 @@ export async function splitAdvance(
     assertSplittable(booking, shares);
 
     const currentShares = await listCurrentShares(transaction, bookingId);
-    const currentTerms = currentShares.map((share) =>
-      pick(share, ['payerPhone', 'amountPaise']),
-    );
+    const currentTerms = currentShares
+      .filter((share) => share.status === 'open')
+      .map((share) => pick(share, ['payerPhone', 'amountPaise']));
     if (isEqual(currentTerms, shares)) return;
 
     await failOpenAttempts(transaction, booking, now);

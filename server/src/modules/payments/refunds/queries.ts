@@ -1,18 +1,22 @@
 import {
   queryOneRow,
   queryOptionalRow,
+  queryRows,
   sql,
   writeOneRow,
+  writeRows,
   type Database,
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 import type { Refund } from './schemas.ts';
 
-export type RefundRow = Omit<Refund, 'allocations'>;
+export interface RefundRow extends Omit<Refund, 'allocations'> {
+  idempotencyKey: string | null;
+}
 
 const refundColumns = sql`
   id, booking_id, amount_paise, policy_amount_paise, reward_deduction_paise,
-  reason, status, note, approved_at, completed_at, created_at`;
+  reason, status, note, approved_at, completed_at, idempotency_key, created_at`;
 
 /** A row of `refunds` as a Refund in JSON. */
 export const refundJson = sql`
@@ -41,6 +45,16 @@ export function findRefund(
   );
 }
 
+export function listBookingRefunds(
+  database: Database,
+  bookingId: string,
+): Promise<RefundRow[]> {
+  return queryRows(
+    database,
+    sql`SELECT ${refundColumns} FROM refunds WHERE booking_id = ${bookingId}`,
+  );
+}
+
 export async function hasIncompleteAdvanceRefund(
   database: Database,
   bookingId: string,
@@ -63,20 +77,45 @@ export function insertRequestedRefund(
     | 'rewardDeductionPaise'
     | 'reason'
     | 'createdAt'
-  >,
+  > & { idempotencyKey?: string },
 ): Promise<RefundRow> {
   return queryOneRow(
     transaction,
     sql`
       INSERT INTO refunds (
         booking_id, amount_paise, policy_amount_paise, reward_deduction_paise,
-        reason, status, created_at
+        reason, status, idempotency_key, created_at
       ) VALUES (
         ${refund.bookingId}, ${refund.policyAmountPaise - refund.rewardDeductionPaise},
         ${refund.policyAmountPaise}, ${refund.rewardDeductionPaise},
-        ${refund.reason}, 'requested', ${refund.createdAt}
+        ${refund.reason}, 'requested', ${refund.idempotencyKey}, ${refund.createdAt}
       )
       RETURNING ${refundColumns}`,
+  );
+}
+
+/** Takes `amountPaise` off a refund that awaits approval, and deletes one left empty. */
+export async function reduceRequestedRefund(
+  transaction: Transaction,
+  bookingId: string,
+  amountPaise: number,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`
+      DELETE FROM refunds
+      WHERE booking_id = ${bookingId} AND status = 'requested'
+        AND policy_amount_paise <= ${amountPaise}`,
+  );
+  await writeRows(
+    transaction,
+    sql`
+      UPDATE refunds
+      SET policy_amount_paise = policy_amount_paise - ${amountPaise},
+        amount_paise = greatest(amount_paise - ${amountPaise}, 0),
+        reward_deduction_paise =
+          least(reward_deduction_paise, policy_amount_paise - ${amountPaise})
+      WHERE booking_id = ${bookingId} AND status = 'requested'`,
   );
 }
 

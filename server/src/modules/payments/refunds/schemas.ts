@@ -29,10 +29,9 @@ export const refundSchema = z
       'incomplete_advance',
     ]),
     status: refundStatusSchema,
-    note: z
-      .string()
-      .nullable()
-      .meta({ description: 'Why staff changed the amount.' }),
+    note: z.string().nullable().meta({
+      description: 'Why staff changed the amount, or granted the refund.',
+    }),
     allocations: z
       .array(allocationSummarySchema)
       .meta({ description: 'Where the money goes; empty until approval.' }),

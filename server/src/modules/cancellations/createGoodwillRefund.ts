@@ -1,0 +1,109 @@
+import type { Context, Session } from '../../context.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { ConflictError } from '../../http/errors.ts';
+import { formatRupees } from '../../utils/money.ts';
+import { getBookingForUpdate } from '../bookings/access.ts';
+import { addPaidAmount, type BookingRow } from '../bookings/queries.ts';
+import { getBooking } from '../bookings/readBookings.ts';
+import type { Booking } from '../bookings/schemas.ts';
+import { listRefundablePayments } from '../payments/refunds/allocationQueries.ts';
+import { issueRefund } from '../payments/refunds/issueRefund.ts';
+import {
+  insertRequestedRefund,
+  listBookingRefunds,
+  type RefundRow,
+} from '../payments/refunds/queries.ts';
+import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
+import {
+  applyRewardReversals,
+  planRewardReversals,
+} from './rewardReversals.ts';
+import type { GoodwillRefund } from './schemas.ts';
+
+interface GoodwillRefundInput extends GoodwillRefund {
+  bookingId: string;
+  idempotencyKey?: string;
+}
+
+/** Returns money that a cancelled booking retains. It needs no separate approval. */
+export async function createGoodwillRefund(
+  context: Context,
+  session: Session,
+  { bookingId, amountPaise, reason, idempotencyKey }: GoodwillRefundInput,
+): Promise<Booking> {
+  await runInTransaction(context.pool, async (transaction) => {
+    const now = context.clock.now();
+    const booking = await getBookingForUpdate(transaction, bookingId);
+    const refunds = await listBookingRefunds(transaction, bookingId);
+    const earlierRefund = refunds.find(
+      (refund) => refund.idempotencyKey === idempotencyKey,
+    );
+    if (earlierRefund?.amountPaise === amountPaise) return;
+    if (earlierRefund) {
+      throw new ConflictError(
+        'idempotency_key_reused',
+        `This request already refunded ${formatRupees(earlierRefund.amountPaise)}.`,
+      );
+    }
+    assertRefundable(booking, refunds, amountPaise);
+    await listWalletOwnersForUpdate(transaction, booking.userId);
+
+    const requestedRefund = await insertRequestedRefund(transaction, {
+      bookingId,
+      policyAmountPaise: 0,
+      // An amount that staff chose is final.
+      rewardDeductionPaise: 0,
+      reason: getCancellationReason(refunds),
+      idempotencyKey,
+      createdAt: now,
+    });
+    const refund = { ...requestedRefund, amountPaise, note: reason };
+    const { reversals } = await planRewardReversals(
+      transaction,
+      booking,
+      refund,
+    );
+    await applyRewardReversals(transaction, reversals, now);
+    await addPaidAmount(transaction, bookingId, -amountPaise);
+    await issueRefund(transaction, booking, refund, {
+      payments: await listRefundablePayments(transaction, bookingId),
+      approvedBy: session.userId,
+      approvedAt: now,
+    });
+  });
+  return getBooking(context, session, bookingId);
+}
+
+/** The operator charges no fee, so its cancellation of a paid booking has a refund. */
+function getCancellationReason(refunds: RefundRow[]): RefundRow['reason'] {
+  return refunds.some(({ reason }) => reason === 'operator_cancellation')
+    ? 'operator_cancellation'
+    : 'cancellation';
+}
+
+function assertRefundable(
+  booking: BookingRow,
+  refunds: RefundRow[],
+  amountPaise: number,
+): void {
+  if (booking.status !== 'cancelled') {
+    throw new ConflictError(
+      'not_cancelled',
+      'Only a cancelled booking can be refunded.',
+    );
+  }
+  if (refunds.some(({ status }) => status === 'requested')) {
+    throw new ConflictError(
+      'refund_awaits_approval',
+      'This booking has a refund to approve. Change its amount instead.',
+    );
+  }
+  if (amountPaise <= booking.paidPaise) return;
+  const message =
+    booking.paidPaise === 0
+      ? 'Nothing is left to refund.'
+      : `Only ${formatRupees(booking.paidPaise)} is left to refund.`;
+  throw new ConflictError('more_than_retained', message, {
+    amountPaise: message,
+  });
+}
