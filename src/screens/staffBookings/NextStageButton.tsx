@@ -5,6 +5,7 @@ import {
   describeParty,
   STAGE_ACTION_LABELS,
 } from '../../components/operations/bookingLabels';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useToday } from '../../hooks/useServerTime';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
@@ -14,6 +15,12 @@ import {
   type StaffStage,
 } from '../../services/api/generatedApi';
 import type { CalendarDate } from '../../utils/dates';
+
+const SHORT_ACTION_LABELS: Record<StaffStage, string> = {
+  confirmed: 'Confirm',
+  on_trip: 'Start trip',
+  completed: 'Complete',
+};
 
 /** Staff can move a stage on any date, but before its date the button is quieter. */
 function isNextStageEarly(
@@ -26,6 +33,7 @@ function isNextStageEarly(
 
 export function NextStageButton({ booking }: { booking: Booking }): ReactNode {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const [changeStage] = useChangeBookingStageMutation();
   const { showSuccess, showFailure } = useToast();
   const { submit, isSubmitting } = useSubmit(async (status: StaffStage) => {
@@ -42,7 +50,8 @@ export function NextStageButton({ booking }: { booking: Booking }): ReactNode {
   if (!nextStage) return null;
   return (
     <Button
-      label={STAGE_ACTION_LABELS[nextStage]}
+      label={(isNarrow ? SHORT_ACTION_LABELS : STAGE_ACTION_LABELS)[nextStage]}
+      accessibilityLabel={STAGE_ACTION_LABELS[nextStage]}
       variant={isNextStageEarly(booking, today) ? 'tonal' : 'primary'}
       compact
       grow

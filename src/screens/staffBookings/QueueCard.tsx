@@ -13,6 +13,7 @@ import {
 } from '../../components/operations/bookingLabels';
 import { CardSummary } from '../../components/operations/CardSummary';
 import { ContactButtons } from '../../components/operations/ContactButtons';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useToday } from '../../hooks/useServerTime';
 import type { Booking, BookingFilter } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
@@ -48,6 +49,7 @@ export function QueueCard({
   onRecordPayment,
 }: QueueCardProps): ReactNode {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const { fontScale } = useWindowDimensions();
   const { paidPaise, totalPaise } = booking;
   return (
@@ -79,7 +81,8 @@ export function QueueCard({
         <ContactButtons booking={booking} onChat={onChat} />
         {isPaymentMainAction(booking, filter) ? (
           <Button
-            label="Record payment"
+            label={isNarrow ? 'Record' : 'Record payment'}
+            accessibilityLabel="Record payment"
             variant="tonal"
             compact
             grow
