@@ -36,6 +36,16 @@ test("approves the policy's amount after a confirmation", async () => {
   expect(api.listRequests(APPROVAL_ROUTE)[0].body).toEqual({});
 });
 
+test('labels the reason of a goodwill refund', async () => {
+  await renderRefund({
+    status: 'processing',
+    policyAmountPaise: 0,
+    note: 'Illness',
+  });
+
+  expect(screen.getByText('Goodwill: Illness')).toBeOnTheScreen();
+});
+
 test('requires a reason for a changed amount', async () => {
   await renderRefund();
   await pressControl('Change amount');

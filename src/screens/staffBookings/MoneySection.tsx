@@ -27,13 +27,25 @@ import { PaymentLinkRow } from './PaymentLinkRow';
 interface MoneySectionProps {
   booking: Booking;
   onOpenRefunds: () => void;
+  onGoodwillRefund: () => void;
+}
+
+/** While a refund awaits approval, staff change its amount instead. */
+function canRefundAsGoodwill({ status, paidPaise, refunds }: Booking): boolean {
+  return (
+    status === 'cancelled' &&
+    paidPaise > 0 &&
+    refunds.every((refund) => refund.status !== 'requested')
+  );
 }
 
 export function MoneySection({
   booking,
   onOpenRefunds,
+  onGoodwillRefund,
 }: MoneySectionProps): ReactNode {
   const today = useToday();
+  const isOnline = useIsOnline();
   const hasReceipt = booking.payments.some(isReceived);
   return (
     <>
@@ -59,6 +71,15 @@ export function MoneySection({
               onPress={needsStaffAction(refund) ? onOpenRefunds : undefined}
             />
           ))}
+          {canRefundAsGoodwill(booking) && (
+            <ListRow
+              icon="return-down-back-outline"
+              title="Give a goodwill refund"
+              subtitle={`${formatRupees(booking.paidPaise)} was kept`}
+              disabled={!isOnline}
+              onPress={onGoodwillRefund}
+            />
+          )}
           {booking.duePaise > 0 && <PaymentLinkRow booking={booking} />}
           {hasReceipt && <ReceiptRow booking={booking} />}
         </RowGroup>

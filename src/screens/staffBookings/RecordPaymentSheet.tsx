@@ -68,7 +68,7 @@ export function RecordPaymentSheet({
   const { getKey } = useIdempotencyKey();
   const { showSuccess } = useToast();
   const [method, setMethod] = useState<RecordedMethod>('cash');
-  // The amount starts empty, because a recorded payment cannot be removed.
+  // The amount starts empty, so that staff enter what they really received.
   const form = useForm({ defaultValues: { amount: '', reference: '' } });
   const amountPaise =
     parseRupees(useWatch({ control: form.control, name: 'amount' })) ?? 0;
@@ -133,9 +133,9 @@ export function RecordPaymentSheet({
       {amountPaise > 0 && (
         <Notice
           tone="warning"
-          icon="lock-closed-outline"
+          icon="cash-outline"
           title={`${formatRupees(amountPaise)} ${METHOD_PHRASES[method]} from ${getLeadName(booking)}`}
-          message="Once recorded, it can't be removed."
+          message="It counts as paid at once. A mistake has to be voided."
         />
       )}
       <FailureNotice failure={failure} />

@@ -11,6 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { describeParty } from '../../components/operations/bookingLabels';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { combineQueries, useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { api, type Booking } from '../../services/api/generatedApi';
@@ -19,9 +20,11 @@ import { joinDetails } from '../../utils/text';
 import { ActivitySection } from './ActivitySection';
 import { ContactBar } from './ContactBar';
 import { CorrectionSheet } from './CorrectionSheet';
+import { GoodwillRefundSheet } from './GoodwillRefundSheet';
 import { MoneySection } from './MoneySection';
 import { NextStageButton } from './NextStageButton';
 import { PartySection } from './PartySection';
+import { RecordedPaymentsSection } from './RecordedPaymentsSection';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
 import { StaffCancellationSheet } from './StaffCancellationSheet';
 import { StageCard } from './StageCard';
@@ -33,7 +36,8 @@ const SOURCE_LABELS: Record<Booking['source'], string> = {
   staff: 'Phone or walk-in',
 };
 
-type SheetName = 'payment' | 'correction' | 'reschedule' | 'cancellation';
+type SheetName =
+  'payment' | 'correction' | 'reschedule' | 'cancellation' | 'goodwillRefund';
 
 export function StaffBookingScreen({
   navigation,
@@ -47,6 +51,7 @@ export function StaffBookingScreen({
   const advisories = useQuery(api.endpoints.getBookingAdvisories, {
     id: bookingId,
   }).data?.advisories;
+  const isNarrow = useIsNarrow();
   const [openSheet, setOpenSheet] = useState<SheetName>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -74,7 +79,12 @@ export function StaffBookingScreen({
               <Row align="stretch">
                 {booking.duePaise > 0 && (
                   <Button
-                    label="Record payment"
+                    label={
+                      isNarrow && booking.nextStage
+                        ? 'Record'
+                        : 'Record payment'
+                    }
+                    accessibilityLabel="Record payment"
                     variant={
                       booking.nextStage && booking.overdueDays === null
                         ? 'tonal'
@@ -125,6 +135,11 @@ export function StaffBookingScreen({
               onOpenRefunds={() =>
                 navigation.navigate('Refunds', undefined, { pop: true })
               }
+              onGoodwillRefund={() => setOpenSheet('goodwillRefund')}
+            />
+            <RecordedPaymentsSection
+              booking={booking}
+              payments={activity.data?.voidablePayments ?? []}
             />
             <PartySection
               booking={booking}
@@ -145,6 +160,9 @@ export function StaffBookingScreen({
           </ScrollBody>
           {openSheet === 'payment' && (
             <RecordPaymentSheet booking={booking} onClose={closeSheet} />
+          )}
+          {openSheet === 'goodwillRefund' && (
+            <GoodwillRefundSheet booking={booking} onClose={closeSheet} />
           )}
           {openSheet === 'correction' && (
             <CorrectionSheet booking={booking} onClose={closeSheet} />

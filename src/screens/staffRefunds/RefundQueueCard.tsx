@@ -39,6 +39,7 @@ export function RefundQueueCard({
 }: RefundQueueCardProps): ReactNode {
   const { refund } = item;
   const isRequested = refund.status === 'requested';
+  const isGoodwill = refund.policyAmountPaise === 0;
   return (
     <Card>
       <CardSummary
@@ -55,12 +56,13 @@ export function RefundQueueCard({
       </CardSummary>
       <Column gap={8}>
         {isRequested && <AmountRow label="Paid" amountPaise={item.paidPaise} />}
-        {(isRequested || refund.policyAmountPaise !== refund.amountPaise) && (
-          <AmountRow
-            label="The policy returns"
-            amountPaise={refund.policyAmountPaise}
-          />
-        )}
+        {!isGoodwill &&
+          (isRequested || refund.policyAmountPaise !== refund.amountPaise) && (
+            <AmountRow
+              label="The policy returns"
+              amountPaise={refund.policyAmountPaise}
+            />
+          )}
         {refund.rewardDeductionPaise > 0 && (
           <AmountRow
             label="Rewards already spent"
@@ -80,7 +82,7 @@ export function RefundQueueCard({
           />
         ))}
         {refund.note ? (
-          <Text color="textSecondary">{`Amount changed: ${refund.note}`}</Text>
+          <Text color="textSecondary">{`${isGoodwill ? 'Goodwill' : 'Amount changed'}: ${refund.note}`}</Text>
         ) : null}
       </Column>
       {children}

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { FailureNotice } from '../../components/feedback/Notice';
+import { rupeeField } from '../../components/forms/fieldPresets';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Sheet } from '../../components/layout/Sheet';
+import { describeParty } from '../../components/operations/bookingLabels';
+import { ChipOptions } from '../../components/operations/ChipOptions';
+import { reasonField } from '../../components/operations/reasonField';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useToast } from '../../hooks/useToast';
+import {
+  useCreateGoodwillRefundMutation,
+  type Booking,
+} from '../../services/api/generatedApi';
+import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+
+interface GoodwillRefundSheetProps {
+  booking: Booking;
+  onClose: () => void;
+}
+
+export function GoodwillRefundSheet({
+  booking,
+  onClose,
+}: GoodwillRefundSheetProps): ReactNode {
+  const [createRefund] = useCreateGoodwillRefundMutation();
+  const { getKey } = useIdempotencyKey();
+  const { showSuccess } = useToast();
+  const form = useForm({ defaultValues: { amount: '', reason: '' } });
+  const amountPaise =
+    parseRupees(useWatch({ control: form.control, name: 'amount' })) ?? 0;
+  const retainedAmount = formatRupees(booking.paidPaise);
+
+  const { submit, isSubmitting, failure } = useFormSubmit(
+    form,
+    async ({ reason }) => {
+      await createRefund({
+        id: booking.id,
+        // Editing the reason before a retry must not refund the money twice.
+        'Idempotency-Key': getKey(amountPaise),
+        goodwillRefund: { amountPaise, reason },
+      }).unwrap();
+      showSuccess('Refund approved');
+      onClose();
+    },
+    { amountPaise: 'amount' },
+  );
+
+  return (
+    <Sheet title="Goodwill refund" onClose={onClose}>
+      <Text color="textSecondary">
+        {joinDetails(
+          describeParty(booking),
+          booking.code,
+          `${retainedAmount} kept`,
+        )}
+      </Text>
+      <FormTextField
+        {...rupeeField}
+        control={form.control}
+        name="amount"
+        label="Amount to refund"
+      />
+      <ChipOptions
+        options={[{ value: booking.paidPaise, label: `All ${retainedAmount}` }]}
+        selectedValue={amountPaise}
+        onChange={(optionPaise) =>
+          form.setValue('amount', formatAmount(optionPaise), {
+            shouldValidate: true,
+          })
+        }
+      />
+      <FormTextField
+        {...reasonField}
+        control={form.control}
+        hint="The traveller sees this."
+        rules={{
+          validate: (text) =>
+            text.trim() !== '' || 'Say why you are refunding this.',
+        }}
+      />
+      <Text variant="caption" color="textSecondary">
+        {
+          "Online payments go back by themselves, and you return any that you recorded. This can't be undone."
+        }
+      </Text>
+      <FailureNotice failure={failure} />
+      <Button
+        label={
+          amountPaise > 0 ? `Refund ${formatRupees(amountPaise)}` : 'Refund'
+        }
+        needsNetwork
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { STATUS_LABELS } from '../../components/booking/bookingStatus';
+import { METHOD_LABELS } from '../../components/booking/paymentLabels';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { FailureNotice, Notice } from '../../components/feedback/Notice';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Sheet } from '../../components/layout/Sheet';
+import { describeParty } from '../../components/operations/bookingLabels';
+import { reasonField } from '../../components/operations/reasonField';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import {
+  useVoidPaymentMutation,
+  type Booking,
+  type BookingStatus,
+  type VoidablePayment,
+} from '../../services/api/generatedApi';
+import { formatInstant } from '../../utils/dates';
+import { formatRupees } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+
+interface VoidPaymentSheetProps {
+  booking: Booking;
+  payment: VoidablePayment;
+  onClose: () => void;
+}
+
+function describeEffect(
+  booking: Booking,
+  statusAfterVoid: BookingStatus,
+): string {
+  if (statusAfterVoid === 'cancelled') {
+    return booking.refunds.some(({ status }) => status === 'requested')
+      ? 'The refund to approve goes down too.'
+      : 'The booking stays cancelled.';
+  }
+  const label = `“${STATUS_LABELS[statusAfterVoid]}”`;
+  const stageText =
+    statusAfterVoid === booking.status
+      ? `The booking stays at ${label}`
+      : `The booking goes back to ${label}`;
+  return statusAfterVoid === 'pending_payment'
+    ? `${stageText}, and keeps its seats until you cancel it.`
+    : `${stageText}.`;
+}
+
+export function VoidPaymentSheet({
+  booking,
+  payment,
+  onClose,
+}: VoidPaymentSheetProps): ReactNode {
+  const [voidPayment] = useVoidPaymentMutation();
+  const { showSuccess } = useToast();
+  const amount = formatRupees(payment.amountPaise);
+  const form = useForm({ defaultValues: { reason: '' } });
+  const { submit, isSubmitting, failure } = useFormSubmit(
+    form,
+    async (paymentVoid) => {
+      await voidPayment({ id: payment.id, paymentVoid }).unwrap();
+      showSuccess(`${amount} voided`);
+      onClose();
+    },
+  );
+
+  return (
+    <Sheet title="Void this payment?" onClose={onClose}>
+      <Text color="textSecondary">
+        {joinDetails(
+          describeParty(booking),
+          METHOD_LABELS[payment.method],
+          formatInstant(payment.createdAt),
+        )}
+      </Text>
+      {payment.statusAfterVoid ? (
+        <>
+          <Notice
+            tone="warning"
+            icon="arrow-undo-outline"
+            title={`${amount} will no longer count as paid`}
+            message={describeEffect(booking, payment.statusAfterVoid)}
+          />
+          <FormTextField
+            {...reasonField}
+            control={form.control}
+            hint="Only staff see this. No money is sent back."
+            rules={{
+              validate: (text) =>
+                text.trim() !== '' || 'Say why you are voiding this.',
+            }}
+          />
+          <FailureNotice failure={failure} />
+          <Button
+            label={`Void ${amount}`}
+            variant="danger"
+            needsNetwork
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      ) : (
+        <>
+          <Notice
+            tone="warning"
+            icon="lock-closed-outline"
+            title="A trip that has started needs its advance"
+            message={`Without this ${amount} it would be unpaid. Record the right payment first, or undo the stage back to “${STATUS_LABELS.confirmed}”.`}
+          />
+          <Button
+            label="Back to the booking"
+            variant="tonal"
+            onPress={onClose}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
