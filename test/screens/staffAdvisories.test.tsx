@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
 import { dropRequest } from '../support/fakeApi';
+import {
+  buildBookingCounts,
+  buildTodaySummary,
+} from '../support/operationsBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 import { buildEditablePackage } from '../support/staffCatalogue';
 import { buildAdvisory } from '../support/tripBuilders';
@@ -195,6 +199,53 @@ test('offers no call for a booking whose phone was erased', async () => {
   await screen.findByText('Aarav Sharma');
 
   expect(screen.queryByLabelText('Call Aarav Sharma')).not.toBeOnTheScreen();
+});
+
+test('marks a booking without an account as not notified', async () => {
+  await renderStaffScreen(
+    { name: 'Advisory', params },
+    { [BOOKINGS_ROUTE]: buildPage([{ ...closureBooking, userId: null }]) },
+  );
+
+  expect(await screen.findByText('No app, so not notified')).toBeOnTheScreen();
+});
+
+test('does not mark a booking with an account as not notified', async () => {
+  await renderStaffScreen({ name: 'Advisory', params });
+  await screen.findByText('Aarav Sharma');
+
+  expect(screen.queryByText('No app, so not notified')).not.toBeOnTheScreen();
+});
+
+describe('"Closure not answered" on Today', () => {
+  function renderToday(advisories) {
+    return renderStaffScreen(undefined, {
+      'GET /staff/today': buildTodaySummary(),
+      'GET /staff/booking-counts': buildBookingCounts(),
+      'GET /staff/advisories': buildPage(advisories),
+    });
+  }
+
+  test('opens the only closure with unanswered bookings', async () => {
+    await renderToday([
+      { ...closure, id: 'advisory-2', pendingCount: 0 },
+      closure,
+    ]);
+
+    await pressControl(/Closure not answered/);
+
+    expect(await screen.findByLabelText('Call Aarav Sharma')).toBeOnTheScreen();
+  });
+
+  test('opens the list when several closures have them', async () => {
+    await renderToday([{ ...closure, id: 'advisory-2' }, closure]);
+
+    await pressControl(/Closure not answered/);
+
+    expect(
+      screen.getByRole('button', { name: 'New advisory' }),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('a closure where staff sell', () => {

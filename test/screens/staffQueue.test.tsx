@@ -135,6 +135,14 @@ describe('Today', () => {
     ).toHaveTextContent(/5/);
   });
 
+  test('shows no count of unanswered chats when they fail to load', async () => {
+    await renderTab('Today', { 'GET /staff/chats': dropRequest });
+
+    expect(
+      screen.getByRole('button', { name: /Unanswered chats/ }),
+    ).not.toHaveTextContent(/0/);
+  });
+
   test('shows the unanswered chat count on the Inbox tab', async () => {
     await renderTab('Today', {
       'GET /staff/chats': buildPage([], { unansweredCount: 3 }),

@@ -40,6 +40,7 @@ export function AdvisoryScreen({
             advisory.status !== 'lifted' && (
               <Row gap={12} wrap>
                 <Button
+                  grow
                   label="Edit"
                   variant="tonal"
                   icon="create-outline"
@@ -50,6 +51,7 @@ export function AdvisoryScreen({
                 />
                 <Button
                   grow
+                  variant="tonal"
                   label={advisory.isClosure ? 'Lift closure' : 'Lift notice'}
                   needsNetwork
                   onPress={() => setIsLifting(true)}

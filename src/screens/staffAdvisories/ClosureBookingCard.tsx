@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Badge } from '../../components/content/Badge';
 import { Icon } from '../../components/content/Icon';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
@@ -69,6 +70,11 @@ export function ClosureBookingCard({
           />
         )}
       </Row>
+      {answer === 'pending' && booking.userId === null && (
+        <Row>
+          <Badge tone="warning" label="No app, so not notified" />
+        </Row>
+      )}
       {answer === 'pending' && (
         <Row wrap>
           <Button

@@ -14,7 +14,7 @@ import { joinDetails } from '../../utils/text';
 import { SettingsGroup, SettingsRow } from '../account/SettingsGroup';
 import { SignOutRow } from '../account/SignOutRow';
 import { ThemePicker } from '../account/ThemePicker';
-import { usePendingClosureCount } from '../staffAdvisories/usePendingClosureCount';
+import { usePendingClosures } from '../staffAdvisories/usePendingClosures';
 
 type MoreScreenProps = Pick<TabScreenProps<'More'>, 'navigation'>;
 
@@ -70,7 +70,7 @@ function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
   const summary = useQuery(api.endpoints.getTodaySummary, undefined).data;
   const reviews = useQuery(api.endpoints.listStaffReviews, {}).data;
   const requests = useQuery(api.endpoints.listWebDeletionRequests, {}).data;
-  const pendingClosureCount = usePendingClosureCount();
+  const pendingClosureCount = usePendingClosures().bookingCount;
   return (
     <SettingsGroup title="Daily work">
       <SettingsRow

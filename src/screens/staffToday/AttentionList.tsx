@@ -3,20 +3,21 @@ import { Badge } from '../../components/content/Badge';
 import { ListRow, type ListRowProps } from '../../components/controls/ListRow';
 import { RowGroup } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
-import { useUnansweredChatCount } from '../../hooks/useChatCounts';
-import type {
-  BookingFilter,
-  TodaySummary,
+import { useQuery } from '../../hooks/useQuery';
+import {
+  api,
+  type BookingFilter,
+  type TodaySummary,
 } from '../../services/api/generatedApi';
 import type { Tone } from '../../theme/colors';
-import { usePendingClosureCount } from '../staffAdvisories/usePendingClosureCount';
+import { usePendingClosures } from '../staffAdvisories/usePendingClosures';
 
 interface AttentionListProps {
   summary: TodaySummary;
   onOpenQueue: (filter: BookingFilter) => void;
   onOpenRefunds: () => void;
   onOpenInbox: () => void;
-  onOpenAdvisories: () => void;
+  onOpenClosures: (advisoryIds: string[]) => void;
 }
 
 export function AttentionList({
@@ -24,20 +25,20 @@ export function AttentionList({
   onOpenQueue,
   onOpenRefunds,
   onOpenInbox,
-  onOpenAdvisories,
+  onOpenClosures,
 }: AttentionListProps): ReactNode {
-  const unansweredChatCount = useUnansweredChatCount();
-  const pendingClosureCount = usePendingClosureCount();
+  const chats = useQuery(api.endpoints.listStaffChats, {}).data;
+  const pendingClosures = usePendingClosures();
   return (
     <Section title="Needs you">
       <RowGroup>
-        {pendingClosureCount > 0 && (
+        {pendingClosures.bookingCount > 0 && (
           <CountRow
             icon="ban-outline"
             title="Closure not answered"
             tone="error"
-            count={pendingClosureCount}
-            onPress={onOpenAdvisories}
+            count={pendingClosures.bookingCount}
+            onPress={() => onOpenClosures(pendingClosures.advisoryIds)}
           />
         )}
         <CountRow
@@ -65,7 +66,7 @@ export function AttentionList({
           icon="chatbubbles-outline"
           title="Unanswered chats"
           tone="success"
-          count={unansweredChatCount}
+          count={chats?.unansweredCount}
           onPress={onOpenInbox}
         />
       </RowGroup>
@@ -73,16 +74,19 @@ export function AttentionList({
   );
 }
 
+/** Without a `count` there is no badge, since 0 would say that nothing is waiting. */
 function CountRow({
   count,
   tone,
   ...rowProps
-}: ListRowProps & { count: number; tone: Tone }): ReactNode {
+}: ListRowProps & { count: number | undefined; tone: Tone }): ReactNode {
   return (
     <ListRow
       {...rowProps}
       trailing={
-        <Badge label={String(count)} tone={count > 0 ? tone : 'neutral'} />
+        count !== undefined && (
+          <Badge label={String(count)} tone={count > 0 ? tone : 'neutral'} />
+        )
       }
     />
   );

@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import {
-  SafeAreaInsetsContext,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
-import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import {
+  ScrollingHeader,
+  StatusBarBackground,
+} from '../../components/layout/ScrollingHeader';
 import { Section } from '../../components/layout/Section';
 import { ScheduledDepartureCard } from '../../components/operations/ScheduledDepartureCard';
 import { combineQueries, useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useServerTime';
 import type { TabScreenProps } from '../../navigation/routes';
 import { api, type BookingFilter } from '../../services/api/generatedApi';
-import { createThemedStyles } from '../../theme/theme';
 import { formatDate } from '../../utils/dates';
 import { AttentionList } from './AttentionList';
 import { CollectionsCard } from './CollectionsCard';
@@ -28,8 +26,6 @@ const CARD_OVERLAP = 36;
 export function TodayScreen({
   navigation,
 }: TabScreenProps<'Today'>): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const today = useToday();
   const query = combineQueries(
     useTodaySummary(),
@@ -40,30 +36,30 @@ export function TodayScreen({
     navigation.navigate('Bookings', { filter });
   const openPhoneBooking = (): void => navigation.navigate('PhoneBooking');
 
-  // The header scrolls below a fixed status bar background, which takes the top inset.
+  function openClosures([advisoryId, ...otherIds]: string[]): void {
+    if (advisoryId && otherIds.length === 0)
+      navigation.navigate('Advisory', { advisoryId });
+    else navigation.navigate('Advisories');
+  }
+
   const header = (
-    <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
-      <Header
-        title="Today"
-        overline={formatDate(today, 'EEEE d MMMM')}
-        overlap={query.data ? CARD_OVERLAP : 0}
-        actions={
-          <IconButton
-            icon="add"
-            label="New booking"
-            variant="header"
-            onPress={openPhoneBooking}
-          />
-        }
-      />
-    </SafeAreaInsetsContext>
+    <ScrollingHeader
+      title="Today"
+      overline={formatDate(today, 'EEEE d MMMM')}
+      overlap={query.data ? CARD_OVERLAP : 0}
+      actions={
+        <IconButton
+          icon="add"
+          label="New booking"
+          variant="header"
+          onPress={openPhoneBooking}
+        />
+      }
+    />
   );
 
   return (
-    <Screen
-      isTab
-      header={<View style={[styles.statusBar, { height: insets.top }]} />}
-    >
+    <Screen isTab header={<StatusBarBackground />}>
       {!query.data && header}
       <QueryView query={query} skeletonHeights={[180, 210, 106]}>
         {([summary, counts]) => (
@@ -90,7 +86,7 @@ export function TodayScreen({
               onOpenQueue={openQueue}
               onOpenRefunds={() => navigation.navigate('Refunds')}
               onOpenInbox={() => navigation.navigate('Inbox')}
-              onOpenAdvisories={() => navigation.navigate('Advisories')}
+              onOpenClosures={openClosures}
             />
             <Section
               title="Leaving soon"
@@ -124,8 +120,7 @@ export function TodayScreen({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  statusBar: { backgroundColor: colors.header },
+const styles = StyleSheet.create({
   // Also cancels ScrollBody's top padding.
   overlappingCard: { marginTop: -CARD_OVERLAP - 16 },
-}));
+});
