@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildHold, buildQuote, buildStaffUser } from '../support/builders';
-import { refuseRequest } from '../support/fakeApi';
+import {
+  buildHold,
+  buildPage,
+  buildQuote,
+  buildStaffUser,
+} from '../support/builders';
+import { refuseRequest, stallRequest } from '../support/fakeApi';
 import {
   buildManifest,
   buildScheduledDeparture,
@@ -11,6 +16,10 @@ import {
   pressControl,
   renderApp,
 } from '../support/renderApp';
+import {
+  buildEditablePackage,
+  renderCatalogue,
+} from '../support/staffCatalogue';
 
 const CREATE_ROUTE = 'POST /staff/bookings';
 
@@ -99,6 +108,14 @@ test('refuses a party larger than the free seats', async () => {
   expect(screen.getByText('Only 1 seats left')).toBeOnTheScreen();
 });
 
+test('keeps the step header while the departure loads', async () => {
+  await renderPhoneBooking({
+    'GET /staff/departures/departure-1/manifest': stallRequest,
+  });
+
+  expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
+});
+
 test('asks before it discards typed names', async () => {
   await renderPhoneBooking();
   await enterText('Lead traveller', 'Imran Wani');
@@ -106,4 +123,48 @@ test('asks before it discards typed names', async () => {
   await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('choosing the package', () => {
+  function renderPackageStep(listPackages) {
+    return renderCatalogue({
+      route: { name: 'PhoneBooking' },
+      routes: {
+        'GET /staff/packages': listPackages,
+        'GET /staff/schedule': buildPage([]),
+      },
+    });
+  }
+  const pageWithoutDates = buildPage([
+    buildEditablePackage({ nextDepartureDate: null }),
+  ]);
+
+  test('marks a package without open dates', async () => {
+    await renderPackageStep(pageWithoutDates);
+
+    expect(screen.getByText('No open dates')).toBeOnTheScreen();
+  });
+
+  test('opens the departure editor for a package without dates', async () => {
+    await renderPackageStep(pageWithoutDates);
+    await pressControl(/Dal Lake Romance/);
+
+    await pressControl('Add a departure');
+
+    expect(
+      screen.getByRole('button', { name: 'Open for booking' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('clears a search that matches nothing', async () => {
+    await renderPackageStep(({ query }) =>
+      query.search ? buildPage([]) : pageWithoutDates,
+    );
+    await enterText('Search packages', 'Goa');
+    await advanceTime(1000);
+
+    await pressControl('Show all packages');
+
+    expect(screen.getByLabelText('Search packages')).toHaveDisplayValue('');
+  });
 });

@@ -23,14 +23,14 @@ interface DateStepProps {
   header: ReactNode;
   travelPackage: PackageSummary;
   onSelect: (departureId: string) => void;
-  onChangePackage: () => void;
+  onAddDeparture: () => void;
 }
 
 export function DateStep({
   header,
   travelPackage,
   onSelect,
-  onChangePackage,
+  onAddDeparture,
 }: DateStepProps): ReactNode {
   const departures = usePagedQuery(api.endpoints.listSchedule, {
     packageId: travelPackage.id,
@@ -57,10 +57,10 @@ export function DateStep({
           <EmptyState
             icon="calendar"
             title="No dates on sale"
-            message="Add a departure to this package in the catalogue first."
+            message="Give this package a date, then book its seats here."
             action={{
-              label: 'Choose another package',
-              onPress: onChangePackage,
+              label: 'Add a departure',
+              onPress: onAddDeparture,
             }}
           />
         }

@@ -35,6 +35,7 @@ export function PackageStep({
       tone="neutral"
       title="No packages match"
       message="Only packages that are on sale can be booked."
+      action={{ label: 'Show all packages', onPress: () => setText('') }}
     />
   ) : (
     <EmptyState
@@ -67,11 +68,15 @@ export function PackageStep({
             )}
             onPress={() => onSelect(travelPackage)}
           >
-            {travelPackage.nextDepartureDate && (
+            {travelPackage.nextDepartureDate ? (
               <Text
                 variant="captionStrong"
                 color="primary"
               >{`Next on ${formatDate(travelPackage.nextDepartureDate)}`}</Text>
+            ) : (
+              <Text variant="captionStrong" color="warning">
+                No open dates
+              </Text>
             )}
           </MediaCard>
         )}

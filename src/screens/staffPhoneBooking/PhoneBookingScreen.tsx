@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { QueryScreen } from '../../components/layout/QueryScreen';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
 import { StepHeader } from '../../components/layout/StepHeader';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -45,6 +46,7 @@ export function PhoneBookingScreen({
     api.endpoints.getManifest,
     departureId ? { id: departureId } : skipToken,
   );
+  const departure = manifest.data?.departure;
 
   const header = (
     <StepHeader
@@ -70,43 +72,44 @@ export function PhoneBookingScreen({
         <DateStep
           header={header}
           travelPackage={travelPackage}
-          onChangePackage={() => setStepIndex(PACKAGE_STEP)}
+          onAddDeparture={() =>
+            navigation.navigate('DepartureEditor', {
+              packageId: travelPackage.id,
+            })
+          }
           onSelect={(selectedId) => {
             setDepartureId(selectedId);
             setStepIndex(PARTY_STEP);
           }}
         />
       )}
-      {stepIndex >= PARTY_STEP && (
-        <QueryScreen
-          query={manifest}
-          title="New booking"
-          onBack={navigation.goBack}
-          skeletonHeights={[106, 76, 200]}
-        >
-          {({ departure }) =>
-            stepIndex === PARTY_STEP ? (
-              <PartyStep
-                header={header}
-                departure={departure}
-                travellers={travellers}
-                onTravellersChange={setTravellers}
-                onContinue={form.handleSubmit(() => setStepIndex(TERMS_STEP))}
-              />
-            ) : (
-              <TermsStep
-                header={header}
-                departure={departure}
-                travellers={travellers}
-                getIdempotencyKey={getKey}
-                onTravellerError={() => setStepIndex(PARTY_STEP)}
-                onBooked={(bookingId) =>
-                  navigation.replace('StaffBooking', { bookingId })
-                }
-              />
-            )
+      {stepIndex >= PARTY_STEP && !departure && (
+        <Screen header={header}>
+          <QueryView query={manifest} skeletonHeights={[106, 76, 200]}>
+            {() => null}
+          </QueryView>
+        </Screen>
+      )}
+      {stepIndex === PARTY_STEP && departure && (
+        <PartyStep
+          header={header}
+          departure={departure}
+          travellers={travellers}
+          onTravellersChange={setTravellers}
+          onContinue={form.handleSubmit(() => setStepIndex(TERMS_STEP))}
+        />
+      )}
+      {stepIndex === TERMS_STEP && departure && (
+        <TermsStep
+          header={header}
+          departure={departure}
+          travellers={travellers}
+          getIdempotencyKey={getKey}
+          onTravellerError={() => setStepIndex(PARTY_STEP)}
+          onBooked={(bookingId) =>
+            navigation.replace('StaffBooking', { bookingId })
           }
-        </QueryScreen>
+        />
       )}
       {discardSheet}
     </FormProvider>
