@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
 import { dropRequest } from '../support/fakeApi';
-import { buildManifest } from '../support/operationsBuilders';
+import {
+  buildManifest,
+  buildScheduledDeparture,
+} from '../support/operationsBuilders';
 import { pressControl, renderApp } from '../support/renderApp';
 
 const READINESS_ROUTE = 'GET /staff/departures/departure-1/readiness';
@@ -94,7 +97,7 @@ test('moves all bookings to the earliest stage that one is ready for', async () 
   const { api } = await renderManifest();
   await pressControl('Change stage for all');
 
-  await pressControl('Move 1 booking');
+  await pressControl('Confirm 1 booking');
 
   expect(api.listRequests(STAGE_ROUTE)[0].body).toEqual({
     status: 'confirmed',
@@ -105,7 +108,7 @@ test('lists a skipped booking with its reason', async () => {
   await renderManifest();
   await pressControl('Change stage for all');
 
-  await pressControl('Move 1 booking');
+  await pressControl('Confirm 1 booking');
 
   expect(await screen.findByText('Sana Qureshi · PM-9T2W6B')).toBeOnTheScreen();
   expect(screen.getByText('The advance is not paid')).toBeOnTheScreen();
@@ -134,4 +137,30 @@ test('lists one traveller on each line', async () => {
     'children',
     'Aarav Sharma (34)\nMeera Sharma (31)',
   );
+});
+
+test.each([
+  ['on_trip', 'Start 1 trip'],
+  ['completed', 'Complete 1 trip'],
+])('labels the change to %s as "%s"', async (nextStage, expectedLabel) => {
+  await renderManifest({
+    'GET /staff/departures/departure-1/manifest': buildManifest({
+      bookings: [buildBooking({ nextStage })],
+    }),
+  });
+
+  await pressControl('Change stage for all');
+
+  expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+});
+
+test('marks a departure that is off sale, in place of its free seats', async () => {
+  await renderManifest({
+    'GET /staff/departures/departure-1/manifest': buildManifest({
+      departure: buildScheduledDeparture({ isOperating: false }),
+    }),
+  });
+
+  expect(screen.getByText('Off sale')).toBeOnTheScreen();
+  expect(screen.queryByText(/seats left/)).not.toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildStaffUser } from '../support/builders';
 import { dropRequest, refuseRequest } from '../support/fakeApi';
+import { buildManifest } from '../support/operationsBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 import {
   EMPTY_VOUCHER_DETAILS,
@@ -19,6 +20,7 @@ function renderDepartureEditor(details, saveResponse = details) {
     user: buildStaffUser(),
     routes: {
       'GET /staff/departures/departure-1/voucher': details,
+      'GET /staff/departures/departure-1/manifest': buildManifest(),
       [SAVE_ROUTE]: saveResponse,
     },
   });
@@ -38,6 +40,12 @@ function renderOverrideEditor() {
     },
   });
 }
+
+test('names the departure whose pass is edited', async () => {
+  await renderDepartureEditor(EMPTY_VOUCHER_DETAILS);
+
+  expect(screen.getByText('Sat 10 Apr · Dal Lake Romance')).toBeOnTheScreen();
+});
 
 test('saves a pickup and a stay without a phone', async () => {
   const { api } = await renderDepartureEditor(EMPTY_VOUCHER_DETAILS);

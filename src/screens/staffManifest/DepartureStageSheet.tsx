@@ -18,6 +18,12 @@ import { formatCount, joinDetails } from '../../utils/text';
 
 const STAGES: StaffStage[] = ['confirmed', 'on_trip', 'completed'];
 
+const ACTION_LABELS: Record<StaffStage, (bookingCount: number) => string> = {
+  confirmed: (count) => `Confirm ${formatCount(count, 'booking')}`,
+  on_trip: (count) => `Start ${formatCount(count, 'trip')}`,
+  completed: (count) => `Complete ${formatCount(count, 'trip')}`,
+};
+
 function countReadyBookings({ bookings }: Manifest, stage: StaffStage): number {
   return bookings.filter(({ nextStage }) => nextStage === stage).length;
 }
@@ -97,7 +103,7 @@ export function DepartureStageSheet({
       </RowGroup>
       <FailureNotice failure={failure} />
       <Button
-        label={`Move ${formatCount(countReadyBookings(manifest, status), 'booking')}`}
+        label={ACTION_LABELS[status](countReadyBookings(manifest, status))}
         needsNetwork
         loading={isSubmitting}
         onPress={submit}

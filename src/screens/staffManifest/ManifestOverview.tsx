@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { SeatsBadge } from '../../components/catalogue/SeatsBadge';
 import { AmountRow } from '../../components/content/AmountRow';
+import { Badge } from '../../components/content/Badge';
 import { ProgressBar } from '../../components/content/ProgressBar';
 import { Text } from '../../components/content/Text';
 import { ListRow } from '../../components/controls/ListRow';
@@ -34,7 +35,7 @@ function describePassDelivery(
     .flatMap(({ id }) => readinessByBookingId.get(id)?.voucherState ?? []);
   if (states.length === 0) return 'Pickup, driver and stay';
   const latestCount = states.filter((state) => state === 'latest').length;
-  return `The latest is on ${latestCount} of ${formatCount(states.length, 'phone')}`;
+  return `Latest pass saved on ${latestCount} of ${formatCount(states.length, 'phone')}`;
 }
 
 export function ManifestOverview({
@@ -46,7 +47,7 @@ export function ManifestOverview({
 }: ManifestOverviewProps): ReactNode {
   const { departure, bookings, travellerCount } = manifest;
   const today = useToday();
-  const isOnSale = !findClosedSaleReason(departure, today);
+  const closedReason = findClosedSaleReason(departure, today);
   return (
     <>
       <Card>
@@ -54,7 +55,11 @@ export function ManifestOverview({
           <Text variant="heading">
             {formatCount(travellerCount, 'traveller')}
           </Text>
-          <SeatsBadge seatsLeft={departure.seatsLeft} />
+          {closedReason ? (
+            <Badge tone="neutral" label={closedReason} />
+          ) : (
+            <SeatsBadge seatsLeft={departure.seatsLeft} />
+          )}
         </Row>
         <ProgressBar
           label="Seats booked"
@@ -71,7 +76,7 @@ export function ManifestOverview({
           subtitle={describePassDelivery(bookings, readinessByBookingId)}
           onPress={onEditTripPass}
         />
-        {isOnSale && (
+        {!closedReason && (
           <ListRow
             icon="person-add-outline"
             title="Add a booking"

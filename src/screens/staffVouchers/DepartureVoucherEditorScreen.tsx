@@ -7,6 +7,8 @@ import {
   api,
   useSaveDepartureVoucherMutation,
 } from '../../services/api/generatedApi';
+import { formatDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { VOUCHER_FORM_HEIGHTS, VoucherForm } from './VoucherForm';
 
 const TITLE = "Departure's trip pass";
@@ -17,6 +19,7 @@ export function DepartureVoucherEditorScreen({
 }: ScreenProps<'DepartureVoucherEditor'>): ReactNode {
   const id = route.params.departureId;
   const query = useQuery(api.endpoints.getDepartureVoucher, { id });
+  const departure = useQuery(api.endpoints.getManifest, { id }).data?.departure;
   const [saveVoucher] = useSaveDepartureVoucherMutation();
   return (
     <QueryScreen
@@ -30,7 +33,13 @@ export function DepartureVoucherEditorScreen({
           header={
             <Header
               title={TITLE}
-              subtitle="For every booking on this date"
+              subtitle={
+                departure &&
+                joinDetails(
+                  formatDate(departure.startDate),
+                  departure.packageTitle,
+                )
+              }
               onBack={navigation.goBack}
             />
           }

@@ -60,15 +60,11 @@ export function VoucherForm({
         footer={
           <>
             <FailureNotice failure={failure} />
-            <Text
-              variant="caption"
-              color={hasErrors ? 'error' : 'textSecondary'}
-              align="center"
-            >
-              {hasErrors
-                ? 'Check the marked fields above.'
-                : 'Travellers are told when their pass changes.'}
-            </Text>
+            {hasErrors && (
+              <Text variant="caption" color="error" align="center">
+                Check the marked fields above.
+              </Text>
+            )}
             <Button
               label="Save trip pass"
               needsNetwork
@@ -79,9 +75,13 @@ export function VoucherForm({
         }
       >
         <ScrollBody>
-          {inherited && (
-            <Notice message="Fill in only what differs for this booking. A part left empty follows the departure." />
-          )}
+          <Notice
+            message={
+              inherited
+                ? 'Fill in only what differs for this booking. A part left empty follows the departure. The traveller is told when it changes.'
+                : 'For every booking on this date. Travellers are told when it changes.'
+            }
+          />
           <PickupFields inherited={inherited} />
           <DriverFields inherited={inherited} />
           <StayFields inheritedStays={inherited?.stays ?? []} />
