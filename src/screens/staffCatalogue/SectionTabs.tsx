@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../components/content/Text';
 import { Touchable } from '../../components/controls/Touchable';
+import { HEADER_MAX_FONT_SCALE } from '../../components/layout/Header';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
@@ -41,6 +42,7 @@ export function SectionTabs<Label extends string>({
               <Text
                 variant="bodyStrong"
                 align="center"
+                maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
                 color={isSelected ? 'header' : 'onHeader'}
               >
                 {label}

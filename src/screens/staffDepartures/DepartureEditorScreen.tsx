@@ -35,7 +35,7 @@ export function DepartureEditorScreen({
     departureId ? { id: departureId } : skipToken,
   );
   const screenProps = {
-    title: 'Departure',
+    title: departureId ? 'Edit departure' : 'New departure',
     onBack: navigation.goBack,
     skeletonHeights: [76, 76, 116],
   };

@@ -5,6 +5,7 @@ import { InitialCircle } from '../../components/content/InitialCircle';
 import { Text } from '../../components/content/Text';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import { useToday } from '../../hooks/useServerTime';
 import type { InboxEntry } from '../../services/api/generatedApi';
 import { formatInstant, toIndiaDate } from '../../utils/dates';
@@ -16,22 +17,33 @@ interface InboxRowProps {
 
 export function InboxRow({ entry, onPress }: InboxRowProps): ReactNode {
   const today = useToday();
+  const isExtraNarrow = useIsExtraNarrow();
   const lastDate = toIndiaDate(entry.lastSentAt);
   const hasUnread = entry.unreadCount > 0;
+  const time = (
+    <Text variant="caption" color="textSecondary">
+      {lastDate === today
+        ? formatInstant(entry.lastSentAt, 'h:mm aaa')
+        : formatDayLabel(lastDate, today)}
+    </Text>
+  );
+  const unreadBadge = hasUnread && (
+    <Badge tone="deal" label={`${entry.unreadCount} new`} />
+  );
   return (
     <Card onPress={onPress}>
       <Row gap={12} align="flex-start">
-        <InitialCircle name={entry.travellerName} />
+        {!isExtraNarrow && <InitialCircle name={entry.travellerName} />}
         <Column grow gap={2}>
           <Row>
-            <Text grow variant="subheading" numberOfLines={1}>
+            <Text
+              grow
+              variant="subheading"
+              numberOfLines={isExtraNarrow ? 2 : 1}
+            >
               {entry.travellerName}
             </Text>
-            <Text variant="caption" color="textSecondary">
-              {lastDate === today
-                ? formatInstant(entry.lastSentAt, 'h:mm aaa')
-                : formatDayLabel(lastDate, today)}
-            </Text>
+            {!isExtraNarrow && time}
           </Row>
           <Row align="flex-start">
             <Text
@@ -43,10 +55,14 @@ export function InboxRow({ entry, onPress }: InboxRowProps): ReactNode {
                 ? `You: ${entry.lastText}`
                 : entry.lastText}
             </Text>
-            {hasUnread && (
-              <Badge tone="deal" label={`${entry.unreadCount} new`} />
-            )}
+            {!isExtraNarrow && unreadBadge}
           </Row>
+          {isExtraNarrow && (
+            <Row wrap justify="space-between">
+              {time}
+              {unreadBadge}
+            </Row>
+          )}
         </Column>
       </Row>
     </Card>

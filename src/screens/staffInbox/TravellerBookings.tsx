@@ -8,6 +8,7 @@ import { Photo } from '../../components/content/Photo';
 import { Text } from '../../components/content/Text';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
+import { HEADER_MAX_FONT_SCALE } from '../../components/layout/Header';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Booking } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
@@ -46,10 +47,19 @@ export function TravellerBookings({
             <Photo source={booking.cover?.thumbUrl} style={styles.thumbnail} />
           )}
           <Column gap={2} style={styles.details}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            <Text
+              variant="bodyStrong"
+              numberOfLines={1}
+              style={styles.title}
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            >
               {booking.packageTitle}
             </Text>
-            <Text variant="caption" color="textSecondary">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            >
               {joinDetails(
                 formatDateRange(booking.startDate, booking.endDate),
                 booking.code,
@@ -58,7 +68,10 @@ export function TravellerBookings({
             <Row>
               <BookingStatusBadge booking={booking} />
               {hasOpenBalance(booking) && (
-                <Text variant="captionStrong">{`${formatRupees(booking.duePaise)} due`}</Text>
+                <Text
+                  variant="captionStrong"
+                  maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+                >{`${formatRupees(booking.duePaise)} due`}</Text>
               )}
             </Row>
           </Column>

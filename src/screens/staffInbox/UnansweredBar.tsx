@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/content/Badge';
 import { TextButton } from '../../components/controls/TextButton';
 import { Row } from '../../components/layout/Flex';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
@@ -12,6 +13,7 @@ import {
 } from '../../services/api/generatedApi';
 
 export function UnansweredBar({ thread }: { thread: ChatThread }): ReactNode {
+  const isExtraNarrow = useIsExtraNarrow();
   const isOnline = useIsOnline();
   const { showSuccess, showFailure } = useToast();
   const [markAnswered] = useMarkStaffChatAnsweredMutation();
@@ -25,7 +27,7 @@ export function UnansweredBar({ thread }: { thread: ChatThread }): ReactNode {
 
   return (
     <Row wrap justify="space-between" style={styles.bar}>
-      <Badge tone="warning" label="Needs a reply" />
+      {!isExtraNarrow && <Badge tone="warning" label="Needs a reply" />}
       <TextButton
         label="Mark as answered"
         icon="checkmark-done"

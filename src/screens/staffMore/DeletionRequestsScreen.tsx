@@ -40,7 +40,7 @@ export function DeletionRequestsScreen({
             <Notice
               tone="warning"
               icon="shield-outline"
-              message="Anyone can type an email on the web page. Ask the traveller before you confirm."
+              message="The web page can't check who sent a request. Ask the traveller before you confirm."
             />
           )
         }

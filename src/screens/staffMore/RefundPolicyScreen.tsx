@@ -11,7 +11,7 @@ import { TextButton } from '../../components/controls/TextButton';
 import { Notice } from '../../components/feedback/Notice';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Card } from '../../components/layout/Card';
-import { Column, Row } from '../../components/layout/Flex';
+import { Row } from '../../components/layout/Flex';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -19,6 +19,7 @@ import {
   type RefundTier,
 } from '../../services/api/generatedApi';
 import { SettingsForm } from '../account/SettingsForm';
+import { FieldRow } from '../staffCatalogue/FieldRow';
 import {
   describeTierPeriod,
   feeField,
@@ -131,28 +132,25 @@ function TierCard({
           />
         )}
       </Row>
-      <Row gap={12} align="flex-start">
+      <FieldRow>
         {!isFinal && (
-          <Column grow>
-            <FormTextField
-              {...minDaysField}
-              control={control}
-              name={`refundPolicy.${index}.minDaysBefore`}
-              label="At least (days)"
-              aria-label={`At least (days), ${periodName}`}
-            />
-          </Column>
-        )}
-        <Column grow>
           <FormTextField
-            {...feeField}
+            {...minDaysField}
             control={control}
-            name={`refundPolicy.${index}.feePct`}
-            label="Fee (%)"
-            aria-label={`Fee (%), ${periodName}`}
+            name={`refundPolicy.${index}.minDaysBefore`}
+            label="At least (days)"
+            aria-label={`At least (days), ${periodName}`}
           />
-        </Column>
-      </Row>
+        )}
+
+        <FormTextField
+          {...feeField}
+          control={control}
+          name={`refundPolicy.${index}.feePct`}
+          label="Fee (%)"
+          aria-label={`Fee (%), ${periodName}`}
+        />
+      </FieldRow>
     </Card>
   );
 }

@@ -13,6 +13,7 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { combineQueries, useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { api, type TravelPackage } from '../../services/api/generatedApi';
@@ -60,7 +61,7 @@ export function PackageOverviewScreen({
               <Notice
                 tone="warning"
                 icon="calendar-outline"
-                message="Travellers can't book this until it has a departure with free seats."
+                message="Travellers can't book this until it has an open date."
                 action={{
                   label: 'Add a departure',
                   onPress: () =>
@@ -166,11 +167,12 @@ function OverviewHeader({
   onPreview,
 }: OverviewHeaderProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <HeroPhoto
       gradient
       source={travelPackage.cover?.cardUrl}
-      style={styles.hero}
+      style={[styles.hero, isNarrow && styles.shortHero]}
     >
       <Row justify="space-between">
         <IconButton
@@ -214,4 +216,6 @@ const useStyles = createThemedStyles((colors) => ({
     // Keeps the white title legible when the package has no cover.
     backgroundColor: colors.header,
   },
+  // The hero does not scroll, so its height is taken from the content.
+  shortHero: { gap: 24 },
 }));

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text } from '../../components/content/Text';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { Column, Row } from '../../components/layout/Flex';
 import { Section } from '../../components/layout/Section';
+import { FieldRow } from '../staffCatalogue/FieldRow';
 import {
   createIntegerField,
   parseInteger,
@@ -39,32 +39,29 @@ export function RequirementFields({ control }: PackageFieldsProps): ReactNode {
         <Text color="textSecondary">
           {"With an age limit, the booking form asks for each traveller's age."}
         </Text>
-        <Row gap={12} align="flex-start">
-          <Column grow>
-            <FormTextField
-              {...ageLimitField}
-              control={control}
-              name="minAge"
-              label="Youngest age"
-              placeholder="Any"
-            />
-          </Column>
-          <Column grow>
-            <FormTextField
-              {...ageLimitField}
-              control={control}
-              name="maxAge"
-              label="Oldest age"
-              placeholder="Any"
-              rules={{
-                validate: {
-                  range: ageLimitField.rules.validate,
-                  order: validateAgeOrder,
-                },
-              }}
-            />
-          </Column>
-        </Row>
+        <FieldRow>
+          <FormTextField
+            {...ageLimitField}
+            control={control}
+            name="minAge"
+            label="Youngest age"
+            placeholder="Any"
+          />
+
+          <FormTextField
+            {...ageLimitField}
+            control={control}
+            name="maxAge"
+            label="Oldest age"
+            placeholder="Any"
+            rules={{
+              validate: {
+                range: ageLimitField.rules.validate,
+                order: validateAgeOrder,
+              },
+            }}
+          />
+        </FieldRow>
         <FormTextField
           {...altitudeField}
           control={control}

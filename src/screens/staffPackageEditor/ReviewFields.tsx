@@ -13,6 +13,9 @@ import { describePackage } from '../staffCatalogue/StaffPackageCard';
 import { FEATURED_ROW, ON_SALE_ROW } from './packageSections';
 import { toPackageInput, type PackageValues } from './packageValues';
 
+// Larger text would rise above the photo's gradient.
+const COVER_MAX_FONT_SCALE = 1.3;
+
 interface ReviewFieldsProps {
   form: UseFormReturn<PackageValues>;
   onPreview: () => void;
@@ -45,10 +48,16 @@ export function ReviewFields({
   return (
     <>
       <Photo gradient source={values.pictures[0]?.cardUrl} style={styles.cover}>
-        <Text variant="heading" color="onHeader">
+        <Text
+          variant="heading"
+          color="onHeader"
+          maxFontSizeMultiplier={COVER_MAX_FONT_SCALE}
+        >
           {input.title}
         </Text>
-        <Text color="onHeader">{describePackage(input)}</Text>
+        <Text color="onHeader" maxFontSizeMultiplier={COVER_MAX_FONT_SCALE}>
+          {describePackage(input)}
+        </Text>
       </Photo>
       <Button
         compact

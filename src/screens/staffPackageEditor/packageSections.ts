@@ -99,7 +99,7 @@ export const PACKAGE_SECTIONS: Record<PackageSection, SectionDefinition> = {
 export const ON_SALE_ROW = {
   icon: 'storefront-outline',
   title: 'On sale',
-  subtitle: 'Travellers can book it',
+  subtitle: 'Travellers can book its dates',
 } as const;
 
 export const FEATURED_ROW = {

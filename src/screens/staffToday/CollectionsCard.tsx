@@ -5,6 +5,7 @@ import { Text } from '../../components/content/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import type { TodaySummary } from '../../services/api/generatedApi';
 import { sizes } from '../../theme/metrics';
 import { formatRupees } from '../../utils/money';
@@ -19,6 +20,7 @@ export function CollectionsCard({
   summary,
   onOpenBalances,
 }: CollectionsCardProps): ReactNode {
+  const isExtraNarrow = useIsExtraNarrow();
   const collected = formatRupees(summary.collectedPaise);
   const due = formatRupees(summary.duePaise);
   return (
@@ -35,7 +37,7 @@ export function CollectionsCard({
         <Touchable
           aria-label={`Still due: ${due}`}
           onPress={onOpenBalances}
-          style={styles.due}
+          style={[styles.due, isExtraNarrow && styles.dueBelow]}
         >
           <Row gap={2}>
             <Text variant="caption" color="textSecondary">
@@ -58,4 +60,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: 2,
   },
+  dueBelow: { width: '100%', alignItems: 'flex-start' },
 });
