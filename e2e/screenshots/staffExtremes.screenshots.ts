@@ -7,10 +7,16 @@ import {
   signIn,
 } from '../support/actions';
 import { GUREZ_CLOSURE } from '../support/closures';
+import {
+  openModeration,
+  openStaffInbox,
+  openSupportChat,
+  sendChatText,
+} from '../support/communityActions';
 import { test } from '../support/fixtures';
 import { getDateInDays, STAFF_EMAIL } from '../support/scenario';
 import { openStaffBooking } from '../support/staffBookingActions';
-import { captureScreen } from './capture';
+import { captureLargeText, captureScreen } from './capture';
 
 const LONG_TITLE =
   'Grand Kashmir Circuit: Gurez, Sonmarg, Lolab and Great Lakes';
@@ -26,6 +32,7 @@ const TRAVELLER_NAMES = [
   "Maria D'Souza-Fernandes",
   'Om Rao',
 ];
+const URDU_TEXT = 'ہاؤس بوٹ بہت آرام دہ تھی اور عملہ بہت مہربان تھا۔';
 const PARTY_LABEL = `${TRAVELLER_NAMES[0]} + 9`;
 
 async function captureExtreme(
@@ -35,6 +42,7 @@ async function captureExtreme(
 ) {
   await findText(page, expectedText).first().scrollIntoViewIfNeeded();
   await captureScreen(page, `staff-extremes/${name}`);
+  await captureLargeText(page, `staff-extremes/${name}`);
 }
 
 /** Ten travellers at the highest price, and two single travellers with Hindi and Urdu names. */
@@ -81,13 +89,14 @@ test('today, the manifest, the queue, a booking and its refund', async ({
   await pressButton(page, 'Back');
 
   await openTab(page, 'Bookings');
-  await captureExtreme(page, '04-queue', 'Confirm booking');
+  await captureExtreme(page, '04-queue', /^Confirm( booking)?$/);
   await openStaffBooking(page, PARTY_LABEL);
   await captureExtreme(page, '05-booking', 'Open the manifest');
   await captureExtreme(page, '06-travellers', 'Harpreet Kaur Ahluwalia');
   await captureExtreme(page, '07-trip-pass', 'Edit for this booking');
   await pressButton(page, 'Record payment');
   await findLabel(page, 'Amount received').fill('80,00,000');
+  await findLabel(page, 'Amount received').blur();
   await captureExtreme(page, '08-record-payment', 'Record ₹80,00,000');
   await pressButton(page, 'Record ₹80,00,000');
   await findText(page, 'Trip total').waitFor();
@@ -115,17 +124,52 @@ test('a closure, the catalogue and a phone booking', async ({
   await scenario.staff.post('/staff/advisories', GUREZ_CLOSURE);
   await captureExtreme(page, '12-today-closure', 'Closure not answered');
   await findText(page, 'Closure not answered').click();
-  await findText(page, 'Gurez Valley').click();
   await captureExtreme(page, '13-closure', 'Move');
-  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
   await openTab(page, 'More');
-  await captureExtreme(page, '14-more', '3 waiting');
+  await captureExtreme(page, '14-more', /^3( waiting)?$/);
   await openTab(page, 'Catalogue');
   await captureExtreme(page, '15-catalogue', LONG_TITLE);
   await findText(page, LONG_TITLE).click();
   await captureExtreme(page, '16-package', 'Departures');
   await findText(page, 'Departures').click();
   await captureExtreme(page, '17-departures', 'Manifest');
+  await findText(page, 'Manifest').click();
+  await captureExtreme(page, '18-manifest-closed', 'Off sale');
+});
+
+test('the inbox, a chat and a review', async ({
+  page,
+  scenario,
+  openSecondPhone,
+}) => {
+  const booking = await createExtremeBookings(scenario);
+  const traveller = await scenario.signIn();
+  await traveller.patch('/me', { name: TRAVELLER_NAMES[0] });
+  const travellerPage = await openSecondPhone();
+  await signIn(travellerPage);
+  await openSupportChat(travellerPage);
+  await sendChatText(travellerPage, URDU_TEXT);
+
+  await openStaffInbox(page);
+  await captureExtreme(page, '19-inbox', URDU_TEXT);
+  await findText(page, URDU_TEXT).click();
+  await captureExtreme(page, '20-chat', 'Mark as answered');
+  await pressButton(page, 'Back');
+
+  await scenario.moveBooking(booking, ['confirmed', 'on_trip', 'completed']);
+  await traveller.post(`/bookings/${booking.id}/review`, {
+    rating: 5,
+    text: URDU_TEXT,
+  });
+  await openModeration(page);
+  await captureExtreme(page, '21-moderation', 'Reply');
+  await pressButton(page, 'Reply');
+  await findLabel(page, 'Public reply').fill('आपका बहुत-बहुत धन्यवाद। फिर आइएगा।');
+  await captureExtreme(page, '22-reply', 'Post reply');
+  await pressButton(page, 'Post reply');
+  await pressButton(page, 'Edit reply');
+  await pressButton(page, 'Remove reply');
+  await captureExtreme(page, '23-remove-reply', 'Yes, remove reply');
 });
