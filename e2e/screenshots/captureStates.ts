@@ -1,5 +1,4 @@
 import { expect, type Page, type Route } from '@playwright/test';
-import { UNREACHABLE_FAILURE } from '../../src/services/api/requestFailure';
 import { findButton, findLabel, findText, launchApp } from '../support/actions';
 import { goOffline, goOnline } from '../support/network';
 import { captureScreen } from './capture';
@@ -8,8 +7,8 @@ const SERVER_FAILURE = {
   code: 'internal_error',
   message: 'Something went wrong on our side. Please try again.',
 };
-// A screen's banner, or a sheet's notice.
-const OFFLINE_TEXT = /^You're offline|^No connection/;
+const OFFLINE_MESSAGE = "This will load when you're back online.";
+const OFFLINE_BANNER = /^You're offline[.,]/;
 
 interface ScreenStates {
   /** The prefix of the file names, such as `trips/pass`. */
@@ -52,7 +51,9 @@ export async function captureStates(
         ),
       );
     await expectState();
-    await expectedElements[0].last().scrollIntoViewIfNeeded();
+    // A skeleton is often taller than the screen, and would scroll the header away.
+    if (state !== 'loading')
+      await expectedElements[0].last().scrollIntoViewIfNeeded();
     await captureScreen(page, `${name}-${state}`);
     await expectState();
   }
@@ -72,11 +73,7 @@ export async function captureStates(
 
   await goOffline(page, server);
   await Promise.all(heldRoutes.map((route) => route.abort()));
-  await captureState(
-    'offline',
-    findText(page, UNREACHABLE_FAILURE.message),
-    findText(page, OFFLINE_TEXT),
-  );
+  await captureState('offline', findText(page, OFFLINE_MESSAGE));
 
   handleRequest = (route) =>
     route.fulfill({ status: 500, json: SERVER_FAILURE });
@@ -92,7 +89,7 @@ export async function captureStates(
   await captureState(
     'offline-saved',
     findText(page, loadedText),
-    findText(page, OFFLINE_TEXT),
+    findText(page, OFFLINE_BANNER),
   );
   await goOnline(page, server);
 }

@@ -10,11 +10,13 @@ export const fontSources = {
   Poppins_600SemiBold,
 };
 
+export const MAX_FONT_SCALE = 2;
+
 function defineTextStyle(
   fontFamily: keyof typeof fontSources,
   fontSize: number,
   lineHeight: number,
-): TextStyle {
+): TextStyle & { lineHeight: number } {
   return { fontFamily, fontSize, lineHeight };
 }
 

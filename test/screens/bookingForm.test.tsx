@@ -283,3 +283,17 @@ describe('on a sold-out departure', () => {
     ).toBeOnTheScreen();
   });
 });
+
+test('says beside the pay button until when a cancellation is free', async () => {
+  await renderReviewStep();
+
+  expect(screen.getByText(/Full refund until 11 Mar\.$/)).toBeOnTheScreen();
+});
+
+test('warns beside the pay button when the advance cannot be refunded', async () => {
+  const refundWindows = buildQuote().refundWindows.slice(1);
+
+  await renderReviewStep({ 'GET /quotes': buildQuote({ refundWindows }) });
+
+  expect(screen.getByText(/No refund if you cancel\.$/)).toBeOnTheScreen();
+});

@@ -76,7 +76,7 @@ test('learns of a success by polling', async () => {
 
   expect(
     screen.getByText(
-      'Thank you for your ₹5,200. ₹104 cashback is in your wallet.',
+      'Thank you. You paid ₹5,200. Your ₹104 cashback is in your wallet.',
     ),
   ).toBeOnTheScreen();
 });

@@ -222,3 +222,9 @@ describe('Budget', () => {
     ).toBeOnTheScreen();
   });
 });
+
+test('offers no sort order when nothing matches', async () => {
+  await renderTab('Explore', EMPTY_CATALOGUE_ROUTES);
+
+  expect(screen.queryByRole('button', { name: /^Sort/ })).toBeNull();
+});

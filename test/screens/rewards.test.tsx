@@ -207,3 +207,18 @@ describe('referral', () => {
     );
   });
 });
+
+test('one retry loads both the balance and the history', async () => {
+  const { api } = await renderRewards({
+    'GET /me/rewards': dropRequest,
+    'GET /me/wallet-entries': dropRequest,
+  });
+  api.setRoutes({
+    'GET /me/rewards': buildRewards(),
+    'GET /me/wallet-entries': buildPage([buildEntry()]),
+  });
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('UPI cashback')).toBeOnTheScreen();
+});

@@ -32,6 +32,7 @@ export function RefundTermsCard({
               paid === 'advance' ? refundOfAdvancePaise : refundOfTotalPaise;
             return (
               <ListRow
+                canStack
                 key={lastDate}
                 title={
                   lastDate

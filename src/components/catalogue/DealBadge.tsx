@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import type { ActiveDeal } from '../../services/api/generatedApi';
 import { CountdownBadge } from '../content/CountdownBadge';
 
 export function DealBadge({ deal }: { deal: ActiveDeal | null }): ReactNode {
+  const timePrefix = useIsExtraNarrow() ? '' : 'ends in ';
   if (!deal) return null;
   return (
     <CountdownBadge
@@ -10,7 +12,7 @@ export function DealBadge({ deal }: { deal: ActiveDeal | null }): ReactNode {
       icon="flash"
       endsAt={deal.endsAt}
       formatLabel={(timeLeft) =>
-        `${deal.discountPct}% off · ends in ${timeLeft}`
+        `${deal.discountPct}% off · ${timePrefix}${timeLeft}`
       }
     />
   );

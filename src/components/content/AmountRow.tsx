@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { formatRupees } from '../../utils/money';
@@ -17,16 +18,19 @@ export function AmountRow({
   highlighted,
 }: AmountRowProps): ReactNode {
   const styles = useStyles();
+  const isExtraNarrow = useIsExtraNarrow();
   const amount = formatRupees(amountPaise);
   return (
     <Row
       accessible
       aria-label={`${label}: ${amount}`}
+      wrap={isExtraNarrow}
       gap={12}
-      style={highlighted && styles.highlighted}
+      justify="space-between"
+      style={[styles.row, highlighted && styles.highlighted]}
     >
       <Text
-        grow
+        grow={!isExtraNarrow}
         variant={highlighted ? 'bodyStrong' : 'body'}
         color={highlighted ? 'textPrimary' : 'textSecondary'}
       >
@@ -43,6 +47,7 @@ export function AmountRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  row: { rowGap: 0 },
   highlighted: {
     marginHorizontal: -8,
     paddingHorizontal: 8,

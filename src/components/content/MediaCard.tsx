@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import type { Picture } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { Card } from '../layout/Card';
@@ -15,6 +16,11 @@ interface MediaCardProps {
   children?: ReactNode;
 }
 
+/** Keeps "2 travellers" and "19 Jan" on one line, with a no-break space. */
+function preventBreaksAfterNumbers(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** A thumbnail beside a title, for a package, a booking or a departure. */
 export function MediaCard({
   picture,
@@ -23,15 +29,16 @@ export function MediaCard({
   onPress,
   children,
 }: MediaCardProps): ReactNode {
+  const isExtraNarrow = useIsExtraNarrow();
   return (
     <Card onPress={onPress} style={styles.card}>
       <Photo source={picture?.thumbUrl} style={styles.thumbnail} />
       <Column grow gap={4}>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={isExtraNarrow ? 4 : 2}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {subtitle}
+          {preventBreaksAfterNumbers(subtitle)}
         </Text>
         {children}
       </Column>

@@ -6,7 +6,11 @@ import {
 } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
-import { typography, type TextVariant } from '../../theme/typography';
+import {
+  MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../../theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,7 +31,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],
@@ -40,6 +44,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
 });

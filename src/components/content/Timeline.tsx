@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/theme';
 import { Column, Row } from '../layout/Flex';
-import { Icon, type IconName } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
+import type { IconName } from './Icon';
 import { Text } from './Text';
 
 export interface TimelineStep {
@@ -41,7 +42,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
             align="stretch"
           >
             <Column align="center">
-              <Icon name={icon} size={24} color={color} />
+              <FirstLineIcon name={icon} size={24} color={color} />
               {index < steps.length - 1 && (
                 <View
                   style={[
@@ -57,7 +58,10 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
               gap={4}
               justify="space-between"
               align="baseline"
-              style={styles.texts}
+              style={[
+                styles.texts,
+                index < steps.length - 1 && styles.spacedTexts,
+              ]}
             >
               <Text
                 variant="bodyStrong"
@@ -88,4 +92,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   doneConnector: { backgroundColor: colors.primary },
   texts: { paddingTop: 3 },
+  spacedTexts: { paddingBottom: 8 },
 }));

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import type { ColorName } from '../../theme/colors';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
-import { Column } from '../layout/Flex';
+import { Column, Row } from '../layout/Flex';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<
@@ -18,6 +19,8 @@ export interface ListRowProps extends Pick<
   /** In place of `icon`. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** For a `trailing` with text: large text moves it below the title. */
+  canStack?: boolean;
   onPress?: () => void;
 }
 
@@ -30,10 +33,12 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  canStack,
   onPress,
   role = 'button',
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const isStacked = useIsExtraNarrow() && canStack;
   const content = (
     <>
       {icon ? <Icon name={icon} color={titleColor} /> : leading}
@@ -49,8 +54,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && <Row style={styles.stackedTrailing}>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
 
@@ -77,4 +83,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  stackedTrailing: { marginTop: 4 },
 });

@@ -23,6 +23,7 @@ export function ConfirmSheet({
   destructive,
   onConfirm,
   onClose,
+  worksOffline,
   children,
 }: ConfirmSheetProps): ReactNode {
   const { submit, isSubmitting, failure } = useSubmit(async () => {
@@ -30,7 +31,7 @@ export function ConfirmSheet({
     onClose();
   });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} worksOffline={worksOffline}>
       <Text variant="bodyLarge" color="textSecondary">
         {message}
       </Text>

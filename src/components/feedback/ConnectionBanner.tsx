@@ -1,10 +1,15 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { useAppSelector } from '../../store/store';
 import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Flex';
+
+/** Hides the enclosing screen's connection banner, or the enclosing sheet's notice. */
+export const SetBannerHiddenContext = createContext<
+  (isHidden: boolean) => void
+>(() => {});
 
 export function ConnectionBanner({
   isAboveTabBar,
@@ -18,10 +23,14 @@ export function ConnectionBanner({
   const isStaff = useAppSelector(
     (state) => state.session.user?.role === 'staff',
   );
+  const isStaffView = useAppSelector(
+    (state) => state.settings.view === 'staff',
+  );
+  const isAboveRaisedTab = isAboveTabBar && !(isStaff && isStaffView);
   if (isOnline && isServerReachable) return null;
 
   return (
-    <Row style={[styles.banner, isAboveTabBar && styles.aboveTabBar]}>
+    <Row style={[styles.banner, isAboveRaisedTab && styles.aboveRaisedTab]}>
       <Icon name="cloud-offline-outline" size={20} color="warning" />
       <Text aria-live="polite" variant="bodyStrong" color="warning">
         {isOnline ? "Can't reach Pamposh." : "You're offline."}
@@ -38,6 +47,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 10,
     backgroundColor: colors.warningContainer,
   },
-  // Clears the raised centre tab.
-  aboveTabBar: { paddingBottom: 26 },
+  // Clears the centre tab, which only the traveller's tab bar raises.
+  aboveRaisedTab: { paddingBottom: 26 },
 }));

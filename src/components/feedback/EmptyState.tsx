@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import type { IconName } from '../content/Icon';
 import { IconCircle } from '../content/IconCircle';
@@ -7,6 +7,9 @@ import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Column } from '../layout/Flex';
 import { PictureFan } from './PictureFan';
+
+// In a shorter window, a full-size figure pushes the message and its action out of view.
+const MIN_REGULAR_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,17 +30,22 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[
+        styles.container,
+        isShort && styles.shortContainer,
+      ]}
     >
       <Column align="center" style={styles.figure}>
         {tone ? (
-          <IconCircle icon={icon} tone={tone} size={104} />
+          <IconCircle icon={icon} tone={tone} size={isShort ? 72 : 104} />
         ) : (
-          <PictureFan icon={icon} />
+          <PictureFan icon={icon} compact={isShort} />
         )}
       </Column>
       <Text role="heading" aria-live="polite" variant="title" align="center">
@@ -64,6 +72,7 @@ const styles = StyleSheet.create({
     paddingTop: 56,
     paddingBottom: 24,
   },
+  shortContainer: { paddingTop: 24 },
   figure: { marginBottom: 8 },
   message: { marginBottom: 8 },
 });

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { TONES, type Tone } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-import { Icon, type IconName } from '../content/Icon';
+import { FirstLineIcon } from '../content/FirstLineIcon';
+import type { IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { TextButton } from '../controls/TextButton';
 import { Column, Row } from '../layout/Flex';
@@ -33,10 +34,18 @@ export function Notice({
       gap={10}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} size={20} color={foreground} />
+      <FirstLineIcon name={icon} size={20} color={foreground} />
       <Column grow gap={4} align="flex-start">
-        {title ? <Text variant="bodyStrong">{title}</Text> : null}
-        <Text role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
+        {title ? (
+          <Text variant="bodyStrong" style={styles.text}>
+            {title}
+          </Text>
+        ) : null}
+        <Text
+          role={tone === 'error' ? 'alert' : undefined}
+          aria-live="polite"
+          style={styles.text}
+        >
           {message}
         </Text>
         {children}
@@ -74,4 +83,5 @@ export function FailureNotice({
 
 const styles = StyleSheet.create({
   notice: { padding: 14, borderRadius: radii.button },
+  text: { alignSelf: 'stretch' },
 });

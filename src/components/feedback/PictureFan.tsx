@@ -10,10 +10,16 @@ import { Photo } from '../content/Photo';
 
 const SHADOW = '0 4px 12px rgba(15, 23, 42, 0.18)';
 
-export function PictureFan({ icon }: { icon: IconName }): ReactNode {
+export function PictureFan({
+  icon,
+  compact,
+}: {
+  icon: IconName;
+  compact?: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.fan}>
+    <View aria-hidden style={[styles.fan, compact && styles.compact]}>
       <Photo source={glacierPicture} style={[styles.picture, styles.left]} />
       <Photo source={gardenPicture} style={[styles.picture, styles.right]} />
       <Photo source={riverPicture} style={styles.picture} />
@@ -26,6 +32,8 @@ export function PictureFan({ icon }: { icon: IconName }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   fan: { width: 260, height: 168, alignItems: 'center' },
+  // A transform leaves the layout as it is, so the margin removes the freed height.
+  compact: { transform: [{ scale: 0.7 }], marginVertical: -25 },
   picture: {
     position: 'absolute',
     width: 110,

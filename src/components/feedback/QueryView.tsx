@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Query } from '../../hooks/useQuery';
 import { spacing } from '../../theme/metrics';
-import { EmptyState } from './EmptyState';
-import { FailureNotice } from './Notice';
+import { LoadFailure } from './LoadFailure';
 import { Skeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
@@ -33,24 +32,11 @@ export function QueryView<Data>({
     );
   }
 
-  const retryQuery = (): void => void query.refetch();
-  if (inline) return <FailureNotice failure={failure} onRetry={retryQuery} />;
-  if (failure.code === 'not_found') {
-    return (
-      <EmptyState
-        icon="search"
-        title="No longer here"
-        message={failure.message}
-      />
-    );
-  }
   return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="warning"
-      title="We couldn't load this"
-      message={failure.message}
-      action={{ label: 'Try again', onPress: retryQuery }}
+    <LoadFailure
+      failure={failure}
+      inline={inline}
+      onRetry={() => void query.refetch()}
     />
   );
 }

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentType, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../../theme/theme';
-import { typography } from '../../theme/typography';
+import { MAX_FONT_SCALE, typography } from '../../theme/typography';
 import { IsInSheetContext } from '../layout/Sheet';
 
 export interface BareInputProps extends TextInputProps {
@@ -21,7 +21,7 @@ export function BareInput({ style, ...inputProps }: BareInputProps): ReactNode {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, style]}
     />

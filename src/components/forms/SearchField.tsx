@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../theme/theme';
 import { Icon } from '../content/Icon';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Flex';
+import { HEADER_MAX_FONT_SCALE } from '../layout/Header';
 import { BareInput, type BareInputProps } from './BareInput';
 
 interface SearchFieldProps extends BareInputProps {
@@ -27,6 +28,7 @@ export function SearchField({
         enterKeyHint="search"
         autoCorrect={false}
         maxLength={80}
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
         {...inputProps}
       />
       {inputProps.value !== '' && (

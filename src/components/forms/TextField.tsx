@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { BareInput, type BareInputProps } from './BareInput';
@@ -26,10 +27,12 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  // Large text would cut off a label that is only a placeholder.
+  const isLabelHidden = !useIsExtraNarrow() && hideLabel;
   return (
     <FieldFrame
       label={label}
-      hideLabel={hideLabel}
+      hideLabel={isLabelHidden}
       hint={hint}
       error={error}
       isActive={isFocused}
@@ -51,7 +54,7 @@ export function TextField({
       ) : null}
       <BareInput
         aria-label={label}
-        placeholder={hideLabel ? label : undefined}
+        placeholder={isLabelHidden ? label : undefined}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

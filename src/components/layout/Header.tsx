@@ -52,7 +52,11 @@ export function Header({
         )}
         <Column grow>
           {overline ? (
-            <Text color="onHeaderSecondary" numberOfLines={1}>
+            <Text
+              color="onHeaderSecondary"
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              numberOfLines={1}
+            >
               {overline}
             </Text>
           ) : null}
@@ -66,7 +70,11 @@ export function Header({
             {title}
           </Text>
           {subtitle ? (
-            <Text color="onHeaderSecondary" numberOfLines={2}>
+            <Text
+              color="onHeaderSecondary"
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              numberOfLines={2}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { ConnectionBanner } from '../feedback/ConnectionBanner';
+import {
+  ConnectionBanner,
+  SetBannerHiddenContext,
+} from '../feedback/ConnectionBanner';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -24,6 +27,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
+  const [isBannerHidden, setBannerHidden] = useState(false);
 
   return (
     <KeyboardAvoidingView
@@ -32,8 +36,12 @@ export function Screen({
       style={styles.screen}
     >
       {header}
-      <View style={styles.content}>{children}</View>
-      <ConnectionBanner isAboveTabBar={isTab} />
+      <View style={styles.content}>
+        <SetBannerHiddenContext value={setBannerHidden}>
+          {children}
+        </SetBannerHiddenContext>
+      </View>
+      {!isBannerHidden && <ConnectionBanner isAboveTabBar={isTab} />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <View
         style={[{ height: bottomInset }, Boolean(footer) && styles.footerInset]}

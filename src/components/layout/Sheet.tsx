@@ -4,7 +4,13 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useLayoutEffect, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -13,6 +19,7 @@ import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
+import { SetBannerHiddenContext } from '../feedback/ConnectionBanner';
 import { Notice } from '../feedback/Notice';
 import { Row } from './Flex';
 
@@ -22,6 +29,8 @@ export const IsInSheetContext = createContext(false);
 export interface SheetProps {
   title: string;
   onClose: () => void;
+  /** For a sheet that sends nothing: it shows no offline notice. */
+  worksOffline?: boolean;
   children?: ReactNode;
 }
 
@@ -32,10 +41,16 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 /** Open while it is mounted: `{isOpen && <Sheet … />}`. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  worksOffline,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const [isBannerHidden, setBannerHidden] = useState(false);
   const modalRef = useRef<BottomSheetModal>(null);
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -82,14 +97,18 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
               onPress={onClose}
             />
           </Row>
-          {!isOnline && (
+          {!isOnline && !worksOffline && !isBannerHidden && (
             <Notice
               tone="warning"
               icon="cloud-offline-outline"
-              message="No connection. Changes can't be sent for now."
+              message="You're offline, so nothing can be sent."
             />
           )}
-          <IsInSheetContext value>{children}</IsInSheetContext>
+          <IsInSheetContext value>
+            <SetBannerHiddenContext value={setBannerHidden}>
+              {children}
+            </SetBannerHiddenContext>
+          </IsInSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -96,6 +96,7 @@ function ShortcutGroup({ navigation }: AccountScreenProps): ReactNode {
         icon="gift-outline"
         title="Rewards"
         subtitle="Wallet, streak, referrals"
+        canStack
         trailing={
           rewards && <Badge label={formatRupees(rewards.walletPaise)} />
         }

@@ -23,6 +23,7 @@ export function SignOutRow(): ReactNode {
       {isConfirming && token !== null && (
         <ConfirmSheet
           destructive
+          worksOffline
           title="Sign out?"
           message="Your bookings, trip passes and chat leave this phone until you sign in again."
           confirmLabel="Yes, sign out"

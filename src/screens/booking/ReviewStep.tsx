@@ -104,6 +104,15 @@ function getPayVerb(quote: Quote, choice: PaymentChoice): string {
   return quote.balancePaise === 0 ? 'Pay in full' : 'Pay advance';
 }
 
+/** The terms are further down the page, so the best and the worst case show by the button. */
+function describeRefund({ refundWindows: [currentWindow] }: Quote): string {
+  if (currentWindow?.feePct === 0 && currentWindow.lastDate)
+    return ` Full refund until ${formatDate(currentWindow.lastDate, 'd\u00a0MMM')}.`;
+  return currentWindow?.refundOfAdvancePaise === 0
+    ? ' No refund if you cancel.'
+    : '';
+}
+
 function PayFooter({
   quote,
   choice,
@@ -121,15 +130,11 @@ function PayFooter({
     onBooked(booking, choice);
   }, onFailure);
 
-  const freeUntil = quote.refundWindows.find(
-    ({ feePct }) => feePct === 0,
-  )?.lastDate;
   return (
     <>
       <FailureNotice failure={failure} />
       <Text variant="caption" color="textSecondary" align="center">
-        Seats are held for 15 minutes.
-        {freeUntil && ` Full refund until ${formatDate(freeUntil, 'd MMM')}.`}
+        Seats are held for 15 minutes.{describeRefund(quote)}
       </Text>
       <Button
         label={`${getPayVerb(quote, choice)} ${formatRupees(quote.advancePaise)}`}

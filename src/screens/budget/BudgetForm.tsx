@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TRAVELLERS } from '../../components/booking/TravellerFields';
-import { Chip, ChipScroller } from '../../components/controls/Chip';
+import { Chip } from '../../components/controls/Chip';
 import { Stepper } from '../../components/controls/Stepper';
 import { TextField } from '../../components/forms/TextField';
 import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Flex';
 import { ScrollingHeader } from '../../components/layout/ScrollingHeader';
 import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
@@ -17,7 +18,7 @@ const PRESETS = [
   { label: '₹20k', amountPaise: 20_000_00 },
   { label: '₹35k', amountPaise: 35_000_00 },
   { label: '₹50k', amountPaise: 50_000_00 },
-  { label: '₹1 lakh', amountPaise: 1_00_000_00 },
+  { label: '₹1L', amountPaise: 1_00_000_00 },
 ];
 
 interface BudgetFormProps {
@@ -60,7 +61,7 @@ export function BudgetForm({
           onBlur={() => budgetPaise && setAmount(budgetPaise)}
           style={styles.amount}
         />
-        <ChipScroller>
+        <Row wrap gap={0} justify="space-between" style={styles.presets}>
           {PRESETS.map(({ label, amountPaise }) => (
             <Chip
               key={label}
@@ -69,7 +70,7 @@ export function BudgetForm({
               onPress={() => setAmount(amountPaise)}
             />
           ))}
-        </ChipScroller>
+        </Row>
         <Stepper
           label="Travellers"
           value={input.travellers}
@@ -89,7 +90,8 @@ export function BudgetForm({
 const styles = StyleSheet.create({
   // Cancels the padding of the list that this form is the header of.
   header: { marginTop: -16, marginHorizontal: -spacing.screen },
-  card: { marginTop: -CARD_OVERLAP, overflow: 'hidden' },
+  card: { marginTop: -CARD_OVERLAP },
+  presets: { columnGap: 2, marginVertical: -4 },
   amount: {
     paddingVertical: 8,
     fontFamily: typography.hero.fontFamily,

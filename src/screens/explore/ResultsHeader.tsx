@@ -36,17 +36,19 @@ export function ResultsHeader({
           />
         </Row>
       )}
-      <Row wrap justify="space-between">
-        <Text color="textSecondary" aria-live="polite">
-          {totalCount !== undefined && formatCount(totalCount, 'package')}
-        </Text>
-        <TextButton
-          icon="swap-vertical"
-          label={SORT_LABELS[sort]}
-          accessibilityLabel={`Sort: ${SORT_LABELS[sort]}`}
-          onPress={onOpenSort}
-        />
-      </Row>
+      {totalCount !== 0 && (
+        <Row wrap justify="space-between">
+          <Text color="textSecondary" aria-live="polite">
+            {totalCount !== undefined && formatCount(totalCount, 'package')}
+          </Text>
+          <TextButton
+            icon="swap-vertical"
+            label={SORT_LABELS[sort]}
+            accessibilityLabel={`Sort: ${SORT_LABELS[sort]}`}
+            onPress={onOpenSort}
+          />
+        </Row>
+      )}
     </>
   );
 }

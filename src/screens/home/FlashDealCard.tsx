@@ -53,7 +53,7 @@ export function FlashDealCard({
               >
                 {title}
               </Text>
-              <Text color="onHeader">
+              <Text color="onHeader" maxFontSizeMultiplier={1.3}>
                 {joinDetails(
                   formatCount(days, 'day'),
                   describeAvailability(travelPackage).label,

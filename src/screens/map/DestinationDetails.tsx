@@ -40,7 +40,13 @@ export function DestinationDetails({
     <Column gap={12}>
       <Column>
         <Row>
-          <Text grow role="heading" aria-live="polite" variant="title">
+          <Text
+            grow
+            role="heading"
+            aria-live="polite"
+            variant="title"
+            maxFontSizeMultiplier={1.3}
+          >
             {name}
           </Text>
           {town && (

@@ -26,7 +26,7 @@ export function AllDatesSheet({
 }: AllDatesSheetProps): ReactNode {
   const departureMonths = departures.map(formatMonth);
   return (
-    <Sheet title="All dates" onClose={onClose}>
+    <Sheet worksOffline title="All dates" onClose={onClose}>
       {[...new Set(departureMonths)].map((month) => (
         <Column key={month} gap={8}>
           <Text role="heading" variant="bodyStrong" color="textSecondary">

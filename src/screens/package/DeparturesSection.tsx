@@ -5,6 +5,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';
 import { Column, Row } from '../../components/layout/Flex';
 import { Section } from '../../components/layout/Section';
+import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import type { DepartureOffer } from '../../services/api/generatedApi';
 import { TONES } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
@@ -13,8 +14,6 @@ import { formatDate } from '../../utils/dates';
 import { AllDatesSheet } from './AllDatesSheet';
 import { IconLine } from './IconLine';
 import type { DepartureSelection } from './useDepartureSelection';
-
-const TILE_COUNT = 3;
 
 interface DeparturesSectionProps extends DepartureSelection {
   departures: DepartureOffer[];
@@ -26,6 +25,7 @@ export function DeparturesSection({
   selectDeparture,
 }: DeparturesSectionProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const tileCount = useIsExtraNarrow() ? 2 : 3;
   if (!selectedDeparture) {
     return (
       <Section title="Departures">
@@ -41,8 +41,8 @@ export function DeparturesSection({
   const firstTileIndex = Math.max(
     0,
     Math.min(
-      selectedIndex - (selectedIndex % TILE_COUNT),
-      departures.length - TILE_COUNT,
+      selectedIndex - (selectedIndex % tileCount),
+      departures.length - tileCount,
     ),
   );
   return (
@@ -52,7 +52,7 @@ export function DeparturesSection({
     >
       <Row role="radiogroup" align="stretch">
         {departures
-          .slice(firstTileIndex, firstTileIndex + TILE_COUNT)
+          .slice(firstTileIndex, firstTileIndex + tileCount)
           .map((departure) => (
             <DepartureTile
               key={departure.id}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Icon, type IconName } from '../../components/content/Icon';
+import { FirstLineIcon } from '../../components/content/FirstLineIcon';
+import type { IconName } from '../../components/content/Icon';
 import { Text } from '../../components/content/Text';
 import { Row } from '../../components/layout/Flex';
 import type { ColorName } from '../../theme/colors';
@@ -19,7 +20,7 @@ export function IconLine({
 }: IconLineProps): ReactNode {
   return (
     <Row gap={6} align="flex-start">
-      <Icon name={icon} size={19} color={iconColor} />
+      <FirstLineIcon name={icon} size={19} color={iconColor} />
       <Text grow color={textColor}>
         {text}
       </Text>

@@ -9,6 +9,7 @@ import {
   formatTemperature,
 } from '../../components/weather/weatherLabels';
 import { WeatherSource } from '../../components/weather/WeatherSource';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useWeather } from '../../hooks/useWeather';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { formatAltitude } from '../../utils/altitude';
@@ -21,6 +22,7 @@ export function PackageFacts({
 }: {
   travelPackage: TravelPackage;
 }): ReactNode {
+  const isNarrow = useIsNarrow();
   const weather = useWeather();
   const town = weather.towns?.find(
     ({ destinationId, tempC }) =>
@@ -38,7 +40,7 @@ export function PackageFacts({
           <FactTile
             icon="triangle-outline"
             value={formatAltitude(highestAltitudeMetres)}
-            label="Highest stop"
+            label={isNarrow ? 'Highest' : 'Highest stop'}
           />
         )}
         {town && (

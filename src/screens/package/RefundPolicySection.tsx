@@ -20,6 +20,7 @@ export function RefundPolicySection({
       <RowGroup>
         {refundPolicy.map(({ minDaysBefore, feePct }) => (
           <ListRow
+            canStack
             key={minDaysBefore}
             title={describeDeadline(minDaysBefore)}
             trailing={

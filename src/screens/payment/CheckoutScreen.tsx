@@ -53,7 +53,7 @@ export function CheckoutScreen({
         <PaymentFailure
           {...failureProps}
           title="Payment didn't go through"
-          message={`Your bank didn't confirm the ${formatRupees(outcome.amountPaise)} payment. If money left your account, we count it or return it.`}
+          message={`Your bank didn't confirm the ${formatRupees(outcome.amountPaise)} payment. If money left your account, it will go towards this booking or come back to you.`}
           purpose={outcome.purpose}
           onRetry={startNewAttempt}
         />

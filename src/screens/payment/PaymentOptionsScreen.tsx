@@ -127,7 +127,7 @@ function PaymentOptionsForm({
               role="checkbox"
               leading={<IconCircle icon="wallet-outline" />}
               title={`Use ${formatRupees(options.maxWalletDebitPaise)} from your wallet`}
-              subtitle={`It holds ${formatRupees(options.walletPaise)} and pays up to 10% of a balance`}
+              subtitle={`You have ${formatRupees(options.walletPaise)}. It can cover up to 10% of the balance.`}
               selected={usesWallet}
               onPress={() => setUsesWallet(!usesWallet)}
             />

@@ -51,14 +51,14 @@ export function PaymentSuccess({
   }
   const cashback =
     outcome.cashbackPaise > 0
-      ? ` ${formatRupees(outcome.cashbackPaise)} cashback is in your wallet.`
+      ? ` Your ${formatRupees(outcome.cashbackPaise)} cashback is in your wallet.`
       : '';
   return (
     <EmptyState
       icon="checkmark"
       tone="success"
       title={SUCCESS_TITLE}
-      message={`Thank you for your ${formatRupees(outcome.amountPaise)}.${cashback}`}
+      message={`Thank you. You paid ${formatRupees(outcome.amountPaise)}.${cashback}`}
       action={action}
     />
   );

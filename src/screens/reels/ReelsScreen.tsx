@@ -9,7 +9,7 @@ import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layout/Flex';
-import { Header } from '../../components/layout/Header';
+import { Header, HEADER_MAX_FONT_SCALE } from '../../components/layout/Header';
 import { StatusBarShade } from '../../components/layout/HeroPhoto';
 import { Screen } from '../../components/layout/Screen';
 import { QueryView } from '../../components/feedback/QueryView';
@@ -84,7 +84,13 @@ export function ReelsScreen({
             variant="header"
             onPress={navigation.goBack}
           />
-          <Text grow role="heading" variant="heading" color="onHeader">
+          <Text
+            grow
+            role="heading"
+            variant="heading"
+            color="onHeader"
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
             Reels
           </Text>
           <IconButton

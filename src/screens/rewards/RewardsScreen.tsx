@@ -30,7 +30,7 @@ export function RewardsScreen({
 
   return (
     <QueryScreen
-      query={query}
+      query={{ ...query, refetch }}
       title="Rewards"
       onBack={navigation.goBack}
       skeletonHeights={[160, 132, 44, 44, 44]}

@@ -47,7 +47,7 @@ export function StreakCalendarSheet({
   const nextMonthStart = getMonthStart(addCalendarDays(monthStart, 31));
 
   return (
-    <Sheet title="Your check-ins" onClose={onClose}>
+    <Sheet worksOffline title="Your check-ins" onClose={onClose}>
       <Row>
         <IconButton
           icon="chevron-back"

@@ -64,6 +64,7 @@ export function ShareRow({
     );
   return (
     <ListRow
+      canStack
       leading={!isNarrow && statusIcon}
       title={isOwnShare ? 'You' : phone}
       subtitle={amount}

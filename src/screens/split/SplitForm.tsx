@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { HoldCountdown } from '../../components/booking/HoldCountdown';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
@@ -31,6 +31,8 @@ import { formatPhone } from '../../utils/phoneNumbers';
 
 const MIN_SHARES = 2;
 const MAX_SHARES = 5;
+const MIN_PHONE_WIDTH = 170;
+const MIN_AMOUNT_WIDTH = 110;
 
 /** As typed, under the request's field names, so that the server's errors find them. */
 type ShareValues = Record<'payerPhone' | 'amountPaise', string>;
@@ -91,6 +93,7 @@ interface SplitFormProps {
 
 export function SplitForm(props: SplitFormProps): ReactNode {
   const { booking, equalSplits, onBack, onCancelEdit, onSaved } = props;
+  const { fontScale } = useWindowDimensions();
   const [createShares] = useCreateSplitSharesMutation();
   const requestPushPermission = useRequestPushPermission();
   const form = useForm({
@@ -180,7 +183,13 @@ export function SplitForm(props: SplitFormProps): ReactNode {
               const owner = index === 0 ? 'Your' : `Friend ${index}'s`;
               return (
                 <Row key={id} wrap gap={12} align="flex-start">
-                  <Column style={styles.phone}>
+                  <Column
+                    style={{
+                      flexGrow: 2,
+                      flexShrink: 1,
+                      flexBasis: MIN_PHONE_WIDTH * fontScale,
+                    }}
+                  >
                     <FormTextField
                       {...mobilePhoneField}
                       control={control}
@@ -188,7 +197,12 @@ export function SplitForm(props: SplitFormProps): ReactNode {
                       label={`${owner} mobile`}
                     />
                   </Column>
-                  <Column style={styles.amount}>
+                  <Column
+                    style={{
+                      flexGrow: 1,
+                      flexBasis: MIN_AMOUNT_WIDTH * fontScale,
+                    }}
+                  >
                     <FormTextField
                       {...rupeeField}
                       control={control}
@@ -207,8 +221,3 @@ export function SplitForm(props: SplitFormProps): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  phone: { flexGrow: 2, flexBasis: 170 },
-  amount: { flexGrow: 1, flexBasis: 110 },
-});

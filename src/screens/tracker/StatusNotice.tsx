@@ -45,7 +45,7 @@ function HoldNotice({ booking }: { booking: Booking }): ReactNode {
       title={`Seats held for ${formatCountdown(secondsLeft)}`}
       message={
         hasOpenAttempt
-          ? 'If you have just paid, this page updates as soon as your bank confirms.'
+          ? 'If you have just paid, this page updates as soon as your bank confirms. If not, pay the advance to keep them.'
           : 'Pay the advance before the timer ends to keep them.'
       }
     />

@@ -71,7 +71,11 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
         />
       }
     >
-      <ScrollBody onRefresh={() => Promise.all([onRefresh(), refetch()])}>
+      <ScrollBody
+        // Cancelling is at the bottom of the page, and its refund appears at the top.
+        key={String(isClosed(booking))}
+        onRefresh={() => Promise.all([onRefresh(), refetch()])}
+      >
         {advisories.map((advisory) => (
           <AdvisoryNotice key={advisory.id} advisory={advisory} />
         ))}

@@ -3,8 +3,10 @@ import { StyleSheet } from 'react-native';
 import { isUpcomingOrRunning } from '../../components/booking/bookingStatus';
 import { isReceived } from '../../components/booking/paymentLabels';
 import { Icon, type IconName } from '../../components/content/Icon';
+import { IconCircle } from '../../components/content/IconCircle';
 import { Text } from '../../components/content/Text';
-import { Card } from '../../components/layout/Card';
+import { ListRow } from '../../components/controls/ListRow';
+import { Card, RowGroup } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Flex';
 import { useShareReceipt } from '../../hooks/useShareFile';
 import { useChecklistQuery } from '../../hooks/useTripQueries';
@@ -23,36 +25,49 @@ export function TrackerTiles({
 }: TrackerTilesProps): ReactNode {
   const receipt = useShareReceipt(booking);
   const checklist = useChecklistQuery(booking.id).data;
-  const hasVoucher = isUpcomingOrRunning(booking);
-  const hasChecklist = checklist && checklist.items.length > 0;
-  const hasReceipt = booking.payments.some(isReceived);
-  if (!hasVoucher && !hasChecklist && !hasReceipt) return null;
+
+  const tiles: TileProps[] = [];
+  if (isUpcomingOrRunning(booking)) {
+    tiles.push({
+      icon: 'ticket-outline',
+      title: 'Trip pass',
+      subtitle: 'Works offline',
+      onPress: onOpenVoucher,
+    });
+  }
+  if (checklist && checklist.items.length > 0) {
+    tiles.push({
+      icon: 'checkbox-outline',
+      title: 'Get ready',
+      subtitle: `${checklist.completedCount} of ${checklist.items.length} done`,
+      onPress: onOpenChecklist,
+    });
+  }
+  if (booking.payments.some(isReceived)) {
+    tiles.push({
+      icon: 'receipt-outline',
+      title: 'Receipt',
+      subtitle: receipt.isSubmitting ? 'Preparing…' : 'PDF',
+      onPress: receipt.submit,
+    });
+  }
+
+  const [firstTile] = tiles;
+  if (!firstTile) return null;
+  // One tile at the full width would be mostly empty.
+  if (tiles.length === 1) {
+    const { icon, ...rowProps } = firstTile;
+    return (
+      <RowGroup>
+        <ListRow {...rowProps} leading={<IconCircle icon={icon} />} />
+      </RowGroup>
+    );
+  }
   return (
     <Row wrap align="stretch">
-      {hasVoucher && (
-        <Tile
-          icon="ticket-outline"
-          title="Trip pass"
-          subtitle="Works offline"
-          onPress={onOpenVoucher}
-        />
-      )}
-      {hasChecklist && (
-        <Tile
-          icon="checkbox-outline"
-          title="Get ready"
-          subtitle={`${checklist.completedCount} of ${checklist.items.length} done`}
-          onPress={onOpenChecklist}
-        />
-      )}
-      {hasReceipt && (
-        <Tile
-          icon="receipt-outline"
-          title="Receipt"
-          subtitle={receipt.isSubmitting ? 'Preparing…' : 'PDF'}
-          onPress={receipt.submit}
-        />
-      )}
+      {tiles.map((tile) => (
+        <Tile key={tile.title} {...tile} />
+      ))}
     </Row>
   );
 }
