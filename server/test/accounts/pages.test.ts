@@ -129,6 +129,14 @@ test('an invalid email returns the form with what was typed', async () => {
   expect(response.text).toContain('Enter an email address');
 });
 
+test('the email field refers to its error message', async () => {
+  const server = await startTestServer();
+
+  const response = await submitForm(server, 'aarav@gmail');
+
+  expect(response.text).toContain('aria-describedby="email-error"');
+});
+
 test('the eleventh submission in a minute is refused', async () => {
   const server = await startTestServer();
   await Promise.all(range(10).map(() => submitForm(server)));
