@@ -13,6 +13,12 @@ async function waitUntilPainted(page: Page) {
       await new Promise(requestAnimationFrame);
     await document.fonts.ready;
   });
+  // Unlike a phone, the browser scrolls a clipping view to reveal a moving sheet's controls.
+  await page.evaluate(() =>
+    document.querySelectorAll('div:has([role="dialog"])').forEach((view) => {
+      if (getComputedStyle(view).overflowY === 'hidden') view.scrollTop = 0;
+    }),
+  );
   await page.waitForFunction(() =>
     [...document.images].every(
       (image) => image.complete || image.loading === 'lazy',
@@ -41,8 +47,8 @@ export async function captureScreen(page: Page, name: string) {
  */
 export async function captureLargeText(page: Page, name: string) {
   for (const [suffix, viewport] of [
-    ['large-text-tall', TALL_VIEWPORT],
     ['large-text', REGULAR_VIEWPORT],
+    ['large-text-tall', TALL_VIEWPORT],
   ] as const) {
     await page.setViewportSize(viewport);
     // The second pass scales the list rows that mount after the first.
@@ -57,5 +63,6 @@ export async function captureLargeText(page: Page, name: string) {
     });
   }
   await setFontScale(page, 1);
+  await page.setViewportSize(REGULAR_VIEWPORT);
   await waitUntilPainted(page);
 }

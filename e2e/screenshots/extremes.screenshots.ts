@@ -10,7 +10,7 @@ import {
 import { sendChatText } from '../support/communityActions';
 import { expect, test } from '../support/fixtures';
 import { getDateInDays } from '../support/scenario';
-import { captureScreen } from './capture';
+import { captureLargeText, captureScreen } from './capture';
 
 const LONG_TITLE =
   'Grand Kashmir Honeymoon with Gurez, Sonamarg and Doodhpathri';
@@ -33,6 +33,7 @@ async function captureWithText(page, text: string | RegExp, name: string) {
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await expect(findLabel(page, 'Loading')).toHaveCount(0);
   await captureScreen(page, `extremes/${name}`);
+  await captureLargeText(page, `extremes/${name}`);
 }
 
 test.beforeEach(async ({ page, scenario }) => {

@@ -4,6 +4,7 @@ import { test } from '../support/fixtures';
 import { captureScreen } from './capture';
 
 const HOLD_DURATION_SECONDS = 15 * 60;
+const RAZORPAY_URL = /^https:\/\/[^/]*razorpay\.com\//;
 
 async function capturePage(page: Page, name: string, expectedText: string) {
   await page.getByText(expectedText).first().scrollIntoViewIfNeeded();
@@ -111,6 +112,47 @@ test('the checkout results', async ({ page, scenario }) => {
   });
   await openResult(balancePayment, 'succeeded');
   await capturePage(page, '15-result-refunded', 'is coming back');
+});
+
+// The dev server has a fake gateway, so the test renders Razorpay's page itself.
+test('the Razorpay checkout page', async ({ page, server }) => {
+  const { renderCheckoutPage } =
+    await import('../../server/src/integrations/payments/razorpay/checkoutPage.ts');
+  const checkoutUrl = `${server.url}/checkout/razorpay`;
+  const { html, contentSecurityPolicy } = renderCheckoutPage(
+    { keyId: 'rzp_test_key' },
+    {
+      providerRef: 'order_1',
+      amountPaise: 10_00_000_00,
+      method: 'card',
+      operatorName: 'Pamposh',
+      description:
+        'Grand Kashmir Honeymoon with Gurez, Sonamarg and Doodhpathri',
+      payer: { name: 'Aarav Sharma' },
+      timeoutSeconds: HOLD_DURATION_SECONDS,
+      callbackUrl: `${checkoutUrl}/callback`,
+      cancelUrl: `${checkoutUrl}/result`,
+    },
+  );
+  await page.route(checkoutUrl, (route) =>
+    route.fulfill({
+      body: html,
+      contentType: 'text/html',
+      headers: { 'Content-Security-Policy': contentSecurityPolicy },
+    }),
+  );
+
+  await page.route(RAZORPAY_URL, (route) => route.abort());
+  await page.goto(checkoutUrl);
+  await capturePage(page, '24-razorpay-failed', "We couldn't open");
+  await page.route(RAZORPAY_URL, (route) =>
+    route.fulfill({
+      body: 'window.Razorpay = class { open() {} };',
+      contentType: 'text/javascript',
+    }),
+  );
+  await pressButton(page, 'Try again');
+  await capturePage(page, '25-razorpay', 'Pay ₹10,00,000');
 });
 
 test.describe('with demo data', () => {
