@@ -138,3 +138,34 @@ describe('before any share is paid', () => {
     expect(screen.getByText('Collected')).toBeOnTheScreen();
   });
 });
+
+describe('a hold that does not expire', () => {
+  const hold = buildHold({ isHoldIndefinite: true });
+
+  test('has no countdown in the form', async () => {
+    await renderSplit({ 'GET /bookings/booking-1': hold });
+
+    expect(screen.getByText('People paying')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Seats held for/)).toBeNull();
+  });
+
+  test('has no countdown beside the collected amount', async () => {
+    await renderSplit({ ...partPaidRoutes, 'GET /bookings/booking-1': hold });
+
+    expect(screen.getByText('Collected')).toBeOnTheScreen();
+    expect(screen.queryByText(/ left$/)).toBeNull();
+  });
+
+  test("has no deadline in a friend's message", async () => {
+    const { services } = await renderSplit({
+      ...partPaidRoutes,
+      'GET /bookings/booking-1': hold,
+    });
+
+    await pressControl(/^Send link/);
+
+    expect(services.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('Please pay so we keep the seats'),
+    );
+  });
+});

@@ -4,6 +4,7 @@ import {
   buildDeparture,
   buildHold,
   buildPage,
+  buildPayment,
   buildRefund,
 } from '../support/builders';
 import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
@@ -289,4 +290,19 @@ test('opens from an empty checklist that a link opened', async () => {
   await pressControl('View booking');
 
   expect(await screen.findByLabelText('Paid: ₹5,200')).toBeOnTheScreen();
+});
+
+test('shows no countdown for a hold that does not expire', async () => {
+  await renderTracker(buildHold({ isHoldIndefinite: true }));
+
+  expect(screen.getByText('Your seats are held')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Seats held for/)).toBeNull();
+});
+
+test('dates a payment by when it succeeded', async () => {
+  const payments = [buildPayment({ succeededAt: '2027-03-01T04:29:00Z' })];
+
+  await renderTracker(buildBooking({ payments, stageHistory: [] }));
+
+  expect(screen.getByText('1 Mar, 9:59 am')).toBeOnTheScreen();
 });

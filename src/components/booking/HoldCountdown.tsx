@@ -7,7 +7,8 @@ export function HoldCountdown({
 }: {
   booking: Booking | undefined;
 }): ReactNode {
-  if (booking?.status !== 'pending_payment') return null;
+  if (booking?.status !== 'pending_payment' || booking.isHoldIndefinite)
+    return null;
   return (
     <CountdownBadge
       endsAt={booking.holdExpiresAt}

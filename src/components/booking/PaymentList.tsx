@@ -29,7 +29,7 @@ export function PaymentList({
               METHOD_LABELS[payment.method],
             )}
             subtitle={joinDetails(
-              formatInstant(payment.createdAt),
+              formatInstant(payment.succeededAt ?? payment.createdAt),
               payment.method === 'split_share' && payment.payerName,
               payment.emiMonths !== null && `${payment.emiMonths} months`,
               payment.walletDebitPaise > 0 &&

@@ -25,9 +25,11 @@ export function ShareRow({
   const amount = formatRupees(share.amountPaise);
 
   function sendLink(): void {
-    const deadline = formatInstant(booking.holdExpiresAt, 'h:mm aaa');
+    const deadline = booking.isHoldIndefinite
+      ? ''
+      : ` by ${formatInstant(booking.holdExpiresAt, 'h:mm aaa')} IST`;
     shareMessage(
-      `Your share of ${booking.packageTitle} is ${amount}. Please pay by ${deadline} IST so we keep the seats: ${share.url}`,
+      `Your share of ${booking.packageTitle} is ${amount}. Please pay${deadline} so we keep the seats: ${share.url}`,
     );
   }
 

@@ -31,6 +31,8 @@ function describeProgress(booking: Booking): string {
     return 'The seats are no longer held. The booking shows each refund.';
   if (booking.status !== 'pending_payment')
     return 'The advance is complete, and the seats are yours.';
+  if (booking.isHoldIndefinite)
+    return 'Your seats are held while the advance is collected.';
   return 'Your seats are held until the timer ends. If it runs out, everyone who paid gets their money back.';
 }
 
@@ -70,7 +72,7 @@ export function SplitProgress({
                 <Text color="textSecondary">{` of ${formatRupees(booking.advancePaise)}`}</Text>
               </Text>
             </Column>
-            {isOpen ? (
+            {isOpen && !booking.isHoldIndefinite ? (
               <CountdownBadge
                 endsAt={booking.holdExpiresAt}
                 formatLabel={(timeLeft) => `${timeLeft} left`}

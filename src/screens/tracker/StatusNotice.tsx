@@ -15,7 +15,11 @@ const REMINDER_DAYS_BEFORE_DUE = 3;
 export function StatusNotice({ booking }: { booking: Booking }): ReactNode {
   const today = useToday();
   if (booking.status === 'pending_payment')
-    return <HoldNotice booking={booking} />;
+    return booking.isHoldIndefinite ? (
+      <IndefiniteHoldNotice />
+    ) : (
+      <HoldNotice booking={booking} />
+    );
   if (booking.status === 'expired') return <HoldEndedNotice />;
 
   const isDueSoon =
@@ -48,6 +52,17 @@ function HoldNotice({ booking }: { booking: Booking }): ReactNode {
           ? 'If you have just paid, this page updates as soon as your bank confirms. If not, pay the advance to keep them.'
           : 'Pay the advance before the timer ends to keep them.'
       }
+    />
+  );
+}
+
+function IndefiniteHoldNotice(): ReactNode {
+  return (
+    <Notice
+      tone="warning"
+      icon="time-outline"
+      title="Your seats are held"
+      message="Pay the advance to secure the trip, or chat with us if you have already paid."
     />
   );
 }

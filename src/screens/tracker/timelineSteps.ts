@@ -36,9 +36,11 @@ function findReachedTime(
   // Staff can confirm a booking before its balance is paid, so the money decides.
   if (stage === 'fully_paid') {
     if (booking.duePaise > 0) return undefined;
+    const lastPayment = booking.payments.findLast(isReceived);
     return (
       findStageTime(booking, stage) ??
-      booking.payments.findLast(isReceived)?.createdAt
+      lastPayment?.succeededAt ??
+      lastPayment?.createdAt
     );
   }
   if (STAGE_ORDER.indexOf(stage) > STAGE_ORDER.indexOf(booking.status))
