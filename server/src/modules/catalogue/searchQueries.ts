@@ -135,10 +135,11 @@ function buildStartDateCondition(
   now: Date,
 ): Sql {
   if (!minStartDate && !maxStartDate) return sql`true`;
+  // Uncorrelated, so that the closures are read once and not for each departure.
   return sql`
-    EXISTS (
-      SELECT FROM departures
-      WHERE departures.package_id = packages.id AND seats_booked < seats_total
+    packages.id IN (
+      SELECT package_id FROM departures JOIN packages ON packages.id = package_id
+      WHERE seats_booked < seats_total
         AND start_date >= ${minStartDate ?? '-infinity'}
         AND start_date <= ${maxStartDate ?? 'infinity'}
         AND ${buildOnSaleCondition(now)}
