@@ -73,6 +73,7 @@ function ClosureImpact({ preview }: { preview: ClosurePreview }): ReactNode {
           {packages.map((impact) => (
             <ListRow
               key={impact.packageId}
+              canStack
               title={impact.packageTitle}
               subtitle={joinDetails(
                 formatCount(impact.departureCount, 'departure'),

@@ -74,6 +74,7 @@ export function StaffPackageList({
       empty={
         <EmptyState
           icon="search"
+          tone="neutral"
           title="No packages match"
           message="Try another word, or look through all of them."
           action={{ label: 'Show all packages', onPress: clearFilters }}

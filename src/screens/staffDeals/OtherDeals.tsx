@@ -75,6 +75,7 @@ function OtherDealRow({
   });
   return (
     <ListRow
+      canStack={isOverlapping}
       icon="flash-outline"
       title={`${deal.discountPct}% off`}
       subtitle={formatDealPeriod(deal)}

@@ -88,7 +88,7 @@ export function ManifestOverview({
           <ListRow
             icon="create-outline"
             title="Edit the departure"
-            subtitle="Add seats, or take it off sale"
+            subtitle="Seats, and whether it is on sale"
             onPress={onEditDeparture}
           />
         )}
