@@ -4,7 +4,10 @@ import { STAFF_EMAIL } from '../support/scenario';
 import { captureLargeText } from './capture';
 import { captureStates } from './captureStates';
 
-/** Signs in as staff, and captures each screen in every state and at 200% text. */
+/**
+ * Signs in as staff, and captures each screen in every state and at 200% text.
+ * Pass at most six `screens`: each relaunches the app, and more can exceed RATE_LIMIT_PER_USER.
+ */
 export async function captureStaffStates(
   page: Page,
   server: { url: string },

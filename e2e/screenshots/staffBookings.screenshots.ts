@@ -41,7 +41,7 @@ test.describe('with demo data', () => {
   test('today, the manifest, the queue and a booking', async ({ page }) => {
     await captureWithText(page, '01-today', 'Needs you');
     await pressButton(page, 'See all: Leaving soon');
-    await captureWithText(page, '02-schedule', /of \d+ seats$/);
+    await captureWithText(page, '02-schedule', /of \d+\sseats$/);
     await findText(page, /^Lidder Valley/)
       .first()
       .click();
@@ -52,7 +52,7 @@ test.describe('with demo data', () => {
     await pressButton(page, 'Back');
 
     await openTab(page, 'Bookings');
-    await captureWithText(page, '05-queue', /^Confirm( booking)?$/);
+    await captureWithText(page, '05-queue', 'Confirm booking');
     await pressButton(page, 'Export');
     await captureSheet(page, '06-export', 'Export CSV');
     await findLabel(page, 'Name, phone or code').fill('nobody');

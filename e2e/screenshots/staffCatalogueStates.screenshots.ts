@@ -12,7 +12,7 @@ async function openSection(page: Page, section: string) {
 
 async function openPackage(page: Page) {
   await openTab(page, 'Catalogue');
-  await pressButton(page, /^Chinar Company Retreat.* days · /);
+  await pressButton(page, /^Chinar Company Retreat.*\sdays · /);
 }
 
 async function openDepartures(page: Page) {

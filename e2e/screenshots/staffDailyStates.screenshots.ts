@@ -20,7 +20,7 @@ async function openOverdueBooking(page: Page) {
 
 async function openDateStep(page: Page) {
   await pressButton(page, 'New booking');
-  await pressButton(page, /^Chinar Company Retreat.* a person/);
+  await pressButton(page, /^Chinar Company Retreat.*\sa person/);
 }
 
 async function openPartyStep(page: Page) {
@@ -30,7 +30,7 @@ async function openPartyStep(page: Page) {
     .click();
 }
 
-test('the states of the daily screens', ({ page, server }) =>
+test('the states of Today, a departure and the inbox', ({ page, server }) =>
   captureStaffStates(page, server, [
     {
       name: 'today',
@@ -60,6 +60,25 @@ test('the states of the daily screens', ({ page, server }) =>
       loadedText: 'Pickup',
     },
     {
+      name: 'inbox',
+      requestPath: /^\/staff\/chats(\?|$)/,
+      openScreen: () => openTab(page, 'Inbox'),
+      loadedText: 'Needs a reply',
+    },
+    {
+      name: 'chat',
+      requestPath: /^\/staff\/chats\//,
+      async openScreen() {
+        await openTab(page, 'Inbox');
+        await findText(page, 'Harpreet Kaur').click();
+      },
+      loadedText: 'Mark as answered',
+    },
+  ]));
+
+test('the states of bookings and refunds', ({ page, server }) =>
+  captureStaffStates(page, server, [
+    {
       name: 'queue',
       requestPath: /^\/staff\/booking/,
       openScreen: () => openTab(page, 'Bookings'),
@@ -85,21 +104,6 @@ test('the states of the daily screens', ({ page, server }) =>
       requestPath: /^\/staff\/refunds/,
       openScreen: () => pressButton(page, /^Refunds to approve/),
       loadedText: 'Change amount',
-    },
-    {
-      name: 'inbox',
-      requestPath: /^\/staff\/chats(\?|$)/,
-      openScreen: () => openTab(page, 'Inbox'),
-      loadedText: 'Needs a reply',
-    },
-    {
-      name: 'chat',
-      requestPath: /^\/staff\/chats\//,
-      async openScreen() {
-        await openTab(page, 'Inbox');
-        await findText(page, 'Harpreet Kaur').click();
-      },
-      loadedText: 'Mark as answered',
     },
   ]));
 

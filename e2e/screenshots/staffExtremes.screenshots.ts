@@ -89,14 +89,13 @@ test('today, the manifest, the queue, a booking and its refund', async ({
   await pressButton(page, 'Back');
 
   await openTab(page, 'Bookings');
-  await captureExtreme(page, '04-queue', /^Confirm( booking)?$/);
+  await captureExtreme(page, '04-queue', 'Confirm booking');
   await openStaffBooking(page, PARTY_LABEL);
   await captureExtreme(page, '05-booking', 'Open the manifest');
   await captureExtreme(page, '06-travellers', 'Harpreet Kaur Ahluwalia');
   await captureExtreme(page, '07-trip-pass', 'Edit for this booking');
   await pressButton(page, 'Record payment');
   await findLabel(page, 'Amount received').fill('80,00,000');
-  await findLabel(page, 'Amount received').blur();
   await captureExtreme(page, '08-record-payment', 'Record ₹80,00,000');
   await pressButton(page, 'Record ₹80,00,000');
   await findText(page, 'Trip total').waitFor();
@@ -128,7 +127,7 @@ test('a closure, the catalogue and a phone booking', async ({
   await pressButton(page, 'Back');
 
   await openTab(page, 'More');
-  await captureExtreme(page, '14-more', /^3( waiting)?$/);
+  await captureExtreme(page, '14-more', '3 waiting');
   await openTab(page, 'Catalogue');
   await captureExtreme(page, '15-catalogue', LONG_TITLE);
   await findText(page, LONG_TITLE).click();
