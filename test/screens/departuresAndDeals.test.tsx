@@ -118,6 +118,16 @@ test("opens a departure's manifest", async () => {
   ).toHaveLength(1);
 });
 
+test('lists a departure under a closure as off sale', async () => {
+  await renderRoute('PackageDepartures', {
+    'GET /staff/packages/package-1/departures': buildPage([
+      buildDeparture({ active: true, isOperating: false }),
+    ]),
+  });
+
+  expect(screen.getByText('Off sale')).toBeOnTheScreen();
+});
+
 test("reads a scheduled deal's times as India time", async () => {
   const { api } = await renderRoute('DealEditor', {
     'POST /staff/deals': buildFlashDeal(),

@@ -14,6 +14,7 @@ import {
   setUpPackage,
   setUpStaff,
 } from '../support/catalogueBuilders.ts';
+import { createTestAdvisory } from '../support/trips.ts';
 
 async function setUpEditor() {
   const fixture = await setUpDeparture();
@@ -139,6 +140,22 @@ describe('list', () => {
     expect(dates).toEqual(['2027-03-08', '2027-03-01']);
   });
 });
+
+test.each([
+  { isClosure: true, expected: [false] },
+  { isClosure: false, expected: [true] },
+])(
+  'an advisory with isClosure=$isClosure lists isOperating as $expected',
+  async ({ isClosure, expected }) => {
+    const { staff, listPath } = await setUpEditor();
+
+    await createTestAdvisory(staff, { isClosure });
+
+    expect(await fetchFieldValues(staff, listPath, 'isOperating')).toEqual(
+      expected,
+    );
+  },
+);
 
 describe('without bookings', () => {
   test('a patch changes only the given fields', async () => {

@@ -30,10 +30,10 @@ export function PackageDepartureCard({
     seatsTotal,
     seatsLeft,
     fixedGroup,
-    active,
+    isOperating,
   } = departure;
   const dateLabel = formatDate(startDate, 'EEE d MMM yyyy');
-  const saleBadge = active ? (
+  const saleBadge = isOperating ? (
     <SeatsBadge seatsLeft={seatsLeft} />
   ) : (
     <Badge tone="error" label="Off sale" />

@@ -2422,6 +2422,8 @@ export type EditableDeparture = {
   seatsLeft: number;
   fixedGroup: boolean;
   active: boolean;
+  /** It and its package are active, and no closure stops it. */
+  isOperating: boolean;
   /** If true, it cannot be deleted and `startDate` is fixed. */
   hasBookings: boolean;
 };

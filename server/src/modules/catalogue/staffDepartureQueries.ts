@@ -10,7 +10,7 @@ import {
 import type { Transaction } from '../../database/transaction.ts';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
-import { departureColumns } from './departureQueries.ts';
+import { departureColumns, isOperating } from './departureQueries.ts';
 import type {
   DepartureChanges,
   DepartureListQuery,
@@ -18,7 +18,7 @@ import type {
 } from './staffSchemas.ts';
 
 const selectEditableDepartures = sql`
-  SELECT ${departureColumns},
+  SELECT ${departureColumns}, ${isOperating} AS is_operating,
     EXISTS (SELECT FROM bookings WHERE departure_id = departures.id) AS has_bookings
   FROM departures JOIN packages ON packages.id = departures.package_id`;
 

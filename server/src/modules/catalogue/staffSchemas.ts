@@ -126,6 +126,9 @@ export type DepartureChanges = z.output<typeof departureChangesSchema>;
 export const editableDepartureSchema = z
   .object({
     ...departureSchema.shape,
+    isOperating: z.boolean().meta({
+      description: 'It and its package are active, and no closure stops it.',
+    }),
     hasBookings: z.boolean().meta({
       description: 'If true, it cannot be deleted and `startDate` is fixed.',
     }),
