@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { setFontScale } from '../support/fontScale';
 
-const SMALL_VIEWPORT = { width: 320, height: 640 };
+export const SMALL_VIEWPORT = { width: 320, height: 640 };
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const TALL_VIEWPORT = { width: 390, height: 2400 };
 const LARGE_FONT_SCALE = 2;

@@ -1,7 +1,7 @@
 import { expect, type Page, type Route } from '@playwright/test';
 import { findButton, findLabel, findText, launchApp } from '../support/actions';
 import { goOffline, goOnline } from '../support/network';
-import { captureScreen } from './capture';
+import { captureScreen, SMALL_VIEWPORT } from './capture';
 
 const SERVER_FAILURE = {
   code: 'internal_error',
@@ -51,6 +51,7 @@ export async function captureStates(
         ),
       );
     await expectState();
+    await page.setViewportSize(SMALL_VIEWPORT);
     // A skeleton is often taller than the screen, and would scroll the header away.
     if (state !== 'loading')
       await expectedElements[0].last().scrollIntoViewIfNeeded();

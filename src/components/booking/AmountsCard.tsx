@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Booking } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
@@ -40,7 +41,12 @@ export function AmountsCard({ booking }: { booking: Booking }): ReactNode {
             {paid}
           </Text>
         </Column>
-        <Column accessible aria-label={`${label}: ${next}`} align="flex-end">
+        <Column
+          accessible
+          aria-label={`${label}: ${next}`}
+          align="flex-end"
+          style={styles.nextAmount}
+        >
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
@@ -55,3 +61,8 @@ export function AmountsCard({ booking }: { booking: Booking }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps to the right edge when large amounts wrap onto a second line.
+  nextAmount: { marginLeft: 'auto' },
+});

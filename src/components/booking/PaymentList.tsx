@@ -24,6 +24,7 @@ export function PaymentList({
         {receivedPayments.map((payment) => (
           <ListRow
             key={payment.id}
+            canStack
             title={joinDetails(
               PURPOSE_LABELS[payment.purpose],
               METHOD_LABELS[payment.method],

@@ -25,7 +25,7 @@ export function AmountRow({
       accessible
       aria-label={`${label}: ${amount}`}
       wrap={isExtraNarrow}
-      gap={12}
+      gap={0}
       justify="space-between"
       style={[styles.row, highlighted && styles.highlighted]}
     >
@@ -47,7 +47,7 @@ export function AmountRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { rowGap: 0 },
+  row: { columnGap: 12 },
   highlighted: {
     marginHorizontal: -8,
     paddingHorizontal: 8,
