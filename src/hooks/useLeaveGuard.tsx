@@ -44,6 +44,7 @@ export function useLeaveGuard({
   const discardSheet = isAsking && (
     <ConfirmSheet
       destructive
+      worksOffline
       title="Discard your changes?"
       message="What you entered here won't be saved."
       confirmLabel="Discard"

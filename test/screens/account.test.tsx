@@ -58,6 +58,16 @@ describe('personal details', () => {
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
+
+  test('does not warn of being offline when it asks to discard', async () => {
+    await renderApp({ tab, route });
+    await enterText('Full name', 'Aarav S');
+    await setOnline(false);
+
+    await pressControl('Back');
+
+    expect(screen.queryByText(/nothing can be sent/)).toBeNull();
+  });
 });
 
 describe('theme', () => {
