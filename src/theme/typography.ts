@@ -11,6 +11,8 @@ export const fontSources = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** For text whose container cannot scroll or grow much: a header, a picture, a tab. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;
 
 function defineTextStyle(
   fontFamily: keyof typeof fontSources,

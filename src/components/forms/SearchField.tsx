@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { radii, sizes } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { Icon } from '../content/Icon';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Flex';
-import { HEADER_MAX_FONT_SCALE } from '../layout/Header';
 import { BareInput, type BareInputProps } from './BareInput';
 
 interface SearchFieldProps extends BareInputProps {
@@ -28,7 +28,7 @@ export function SearchField({
         enterKeyHint="search"
         autoCorrect={false}
         maxLength={80}
-        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         {...inputProps}
       />
       {inputProps.value !== '' && (

@@ -3,12 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Column, Row } from './Flex';
-
-// A header does not scroll, so larger text would leave the content no room.
-export const HEADER_MAX_FONT_SCALE = 1.3;
 
 interface HeaderProps {
   title: string;
@@ -54,7 +52,7 @@ export function Header({
           {overline ? (
             <Text
               color="onHeaderSecondary"
-              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               numberOfLines={1}
             >
               {overline}
@@ -62,7 +60,7 @@ export function Header({
           ) : null}
           <Text
             role="heading"
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             variant={onBack ? 'heading' : 'title'}
             color="onHeader"
             numberOfLines={2}
@@ -72,7 +70,7 @@ export function Header({
           {subtitle ? (
             <Text
               color="onHeaderSecondary"
-              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               numberOfLines={2}
             >
               {subtitle}

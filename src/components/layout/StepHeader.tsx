@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { Text } from '../content/Text';
 import { Row } from './Flex';
-import { Header, HEADER_MAX_FONT_SCALE } from './Header';
+import { Header } from './Header';
 
 interface StepHeaderProps {
   titles: readonly string[];
@@ -25,7 +26,7 @@ export function StepHeader({
       actions={
         <Text
           variant="caption"
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           color="onHeader"
         >{`Step ${stepIndex + 1} of ${titles.length}`}</Text>
       }

@@ -11,10 +11,8 @@ import { useSignInGate } from '../../hooks/useSignInGate';
 import type { User } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatPhone } from '../../utils/phoneNumbers';
-
-// The header does not scroll, so it must leave room for the content.
-const MAX_FONT_SCALE = 1.3;
 
 export function AccountHeader({
   user,
@@ -49,7 +47,7 @@ export function AccountHeader({
             variant="heading"
             color="onHeader"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {user.name}
           </Text>
@@ -58,7 +56,7 @@ export function AccountHeader({
               key={contact}
               color="onHeaderSecondary"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {contact}
             </Text>
@@ -82,7 +80,7 @@ function GuestHeader(): ReactNode {
           grow
           variant="bodyLarge"
           color="onHeader"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           Sign in to book trips, save favourites and earn rewards.
         </Text>

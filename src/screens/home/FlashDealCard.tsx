@@ -12,6 +12,7 @@ import { useActiveDeal } from '../../hooks/useActiveDeal';
 import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatCount, joinDetails } from '../../utils/text';
 
 export const FLASH_DEAL_CARD_HEIGHT = 184;
@@ -49,11 +50,14 @@ export function FlashDealCard({
                 variant="heading"
                 color="onHeader"
                 numberOfLines={3}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
                 {title}
               </Text>
-              <Text color="onHeader" maxFontSizeMultiplier={1.3}>
+              <Text
+                color="onHeader"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {joinDetails(
                   formatCount(days, 'day'),
                   describeAvailability(travelPackage).label,

@@ -6,12 +6,12 @@ import { Text } from '../../components/content/Text';
 import { IconButton } from '../../components/controls/IconButton';
 import { Touchable } from '../../components/controls/Touchable';
 import { Card } from '../../components/layout/Card';
-import { HEADER_MAX_FONT_SCALE } from '../../components/layout/Header';
 import { ScrollingHeader } from '../../components/layout/ScrollingHeader';
 import { WeatherStrip } from '../../components/weather/WeatherStrip';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useCurrentUser } from '../../hooks/useSession';
 import { radii, spacing } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { getFirstName } from '../../utils/text';
 
 const SEARCH_CARD_OVERLAP = 26;
@@ -69,7 +69,7 @@ export function HomeHeader({
             variant="bodyLarge"
             color="textSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             Gulmarg, houseboat, yatra…
           </Text>

@@ -5,6 +5,7 @@ import { Photo, type PhotoProps } from '../../components/content/Photo';
 import { Text } from '../../components/content/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { radii } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 
 interface PictureTileProps extends Pick<PhotoProps, 'source'> {
   title: string;
@@ -31,7 +32,7 @@ export function PictureTile({
             variant="subheading"
             color="onHeader"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {title}
           </Text>
@@ -39,7 +40,7 @@ export function PictureTile({
             <Text
               variant="caption"
               color="onHeader"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {subtitle}
             </Text>

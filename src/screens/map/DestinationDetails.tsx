@@ -15,6 +15,7 @@ import { useWeather } from '../../hooks/useWeather';
 import type { Destination } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { describeDestination } from './DestinationList';
 import { DestinationPackages } from './DestinationPackages';
 
@@ -45,7 +46,7 @@ export function DestinationDetails({
             role="heading"
             aria-live="polite"
             variant="title"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {name}
           </Text>
@@ -60,7 +61,7 @@ export function DestinationDetails({
               <Text
                 variant="subheading"
                 color="textSecondary"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
                 {formatTemperature(town.tempC)}
               </Text>

@@ -8,6 +8,7 @@ import { Section } from '../../components/layout/Section';
 import type { ItineraryDay } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 
 const COLLAPSED_DAY_COUNT = 3;
 
@@ -65,7 +66,7 @@ function DayRow({
             aria-label={`Day ${day}`}
             variant="captionStrong"
             color="primary"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {day}
           </Text>

@@ -9,7 +9,7 @@ import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layout/Flex';
-import { Header, HEADER_MAX_FONT_SCALE } from '../../components/layout/Header';
+import { Header } from '../../components/layout/Header';
 import { StatusBarShade } from '../../components/layout/HeroPhoto';
 import { Screen } from '../../components/layout/Screen';
 import { QueryView } from '../../components/feedback/QueryView';
@@ -19,6 +19,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { ReelFeed } from './ReelFeed';
 
 export function ReelsScreen({
@@ -89,7 +90,7 @@ export function ReelsScreen({
             role="heading"
             variant="heading"
             color="onHeader"
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             Reels
           </Text>

@@ -15,6 +15,7 @@ import { useRewardsQuery } from '../../hooks/useRewardsQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { api, type Rewards } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatRupees } from '../../utils/money';
 import { StreakCalendarSheet } from './StreakCalendarSheet';
 import { StreakWeekCard } from './StreakWeekCard';
@@ -81,7 +82,10 @@ function WalletBalance({ rewards }: { rewards: Rewards }): ReactNode {
   return (
     <Column style={styles.balance}>
       <Column accessible aria-label={`Wallet balance: ${balance}`}>
-        <Text color="onHeaderSecondary" maxFontSizeMultiplier={1.3}>
+        <Text
+          color="onHeaderSecondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           Wallet balance
         </Text>
         <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
@@ -91,7 +95,7 @@ function WalletBalance({ rewards }: { rewards: Rewards }): ReactNode {
       <Text
         variant="caption"
         color="onHeaderSecondary"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {`Pays up to ${rewards.walletLimitPct}% of any balance payment`}
       </Text>

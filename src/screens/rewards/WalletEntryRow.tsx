@@ -7,6 +7,7 @@ import type {
   WalletEntry,
   WalletReason,
 } from '../../services/api/generatedApi';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatInstant } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
@@ -53,7 +54,7 @@ export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
       <Text
         variant="subheading"
         color={isCredit ? 'primary' : 'textPrimary'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {amount}
       </Text>

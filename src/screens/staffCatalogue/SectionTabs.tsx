@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../components/content/Text';
 import { Touchable } from '../../components/controls/Touchable';
-import { HEADER_MAX_FONT_SCALE } from '../../components/layout/Header';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 
 interface SectionTabsProps<Label extends string> {
   labels: readonly Label[];
@@ -42,7 +42,7 @@ export function SectionTabs<Label extends string>({
               <Text
                 variant="bodyStrong"
                 align="center"
-                maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 color={isSelected ? 'header' : 'onHeader'}
               >
                 {label}

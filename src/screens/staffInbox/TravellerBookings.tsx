@@ -8,10 +8,10 @@ import { Photo } from '../../components/content/Photo';
 import { Text } from '../../components/content/Text';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
-import { HEADER_MAX_FONT_SCALE } from '../../components/layout/Header';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Booking } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatDateRange } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
@@ -51,14 +51,14 @@ export function TravellerBookings({
               variant="bodyStrong"
               numberOfLines={1}
               style={styles.title}
-              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {booking.packageTitle}
             </Text>
             <Text
               variant="caption"
               color="textSecondary"
-              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {joinDetails(
                 formatDateRange(booking.startDate, booking.endDate),
@@ -70,7 +70,7 @@ export function TravellerBookings({
               {hasOpenBalance(booking) && (
                 <Text
                   variant="captionStrong"
-                  maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 >{`${formatRupees(booking.duePaise)} due`}</Text>
               )}
             </Row>

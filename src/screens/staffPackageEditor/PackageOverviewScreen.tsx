@@ -19,6 +19,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { api, type TravelPackage } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { describePackage } from '../staffCatalogue/StaffPackageCard';
@@ -195,11 +196,11 @@ function OverviewHeader({
           variant="title"
           color="onHeader"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {travelPackage.title}
         </Text>
-        <Text color="onHeader" maxFontSizeMultiplier={1.3}>
+        <Text color="onHeader" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {describePackage(travelPackage)}
         </Text>
       </Column>

@@ -9,12 +9,10 @@ import { FormSwitchRow } from '../../components/forms/FormSwitchRow';
 import { RowGroup } from '../../components/layout/Card';
 import type { PackageInput } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { describePackage } from '../staffCatalogue/StaffPackageCard';
 import { FEATURED_ROW, ON_SALE_ROW } from './packageSections';
 import { toPackageInput, type PackageValues } from './packageValues';
-
-// Larger text would rise above the photo's gradient.
-const COVER_MAX_FONT_SCALE = 1.3;
 
 interface ReviewFieldsProps {
   form: UseFormReturn<PackageValues>;
@@ -51,11 +49,11 @@ export function ReviewFields({
         <Text
           variant="heading"
           color="onHeader"
-          maxFontSizeMultiplier={COVER_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {input.title}
         </Text>
-        <Text color="onHeader" maxFontSizeMultiplier={COVER_MAX_FONT_SCALE}>
+        <Text color="onHeader" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {describePackage(input)}
         </Text>
       </Photo>

@@ -8,6 +8,7 @@ import { HeroPhoto } from '../../components/layout/HeroPhoto';
 import type { Booking } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/store';
 import { radii } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatDateRange } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
 
@@ -41,11 +42,11 @@ export function TrackerHeader({
           variant="title"
           color="onHeader"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {booking.packageTitle}
         </Text>
-        <Text color="onHeader" maxFontSizeMultiplier={1.3}>
+        <Text color="onHeader" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {joinDetails(
             formatDateRange(booking.startDate, booking.endDate),
             formatCount(booking.travellers, 'traveller'),
