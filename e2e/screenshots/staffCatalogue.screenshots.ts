@@ -17,8 +17,8 @@ import { captureLargeText, captureScreen } from './capture';
 
 async function captureWhenVisible(locator: Locator, name: string) {
   await expect(locator.first()).toBeVisible();
-  await captureScreen(locator.page(), `staffCatalogue/${name}`);
-  await captureLargeText(locator.page(), `staffCatalogue/${name}`);
+  await captureScreen(locator.page(), `staff-catalogue/${name}`);
+  await captureLargeText(locator.page(), `staff-catalogue/${name}`);
 }
 
 test('an empty catalogue and its first package', async ({ page }) => {

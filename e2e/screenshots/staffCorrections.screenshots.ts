@@ -37,8 +37,8 @@ test('voiding an advance', async ({ page, scenario, openSecondPhone }) => {
   await createRecordedBooking(scenario);
   await signIn(page, STAFF_EMAIL);
   await openStaffBooking(page, 'Aarav Sharma + 1');
-  await captureWithText(page, '01-recorded', 'Void');
-  await findText(page, 'Void').click();
+  await captureWithText(page, '01-recorded', 'Void it');
+  await findText(page, 'Void it').click();
   await findLabel(page, 'Reason').fill('It was for another booking');
   await captureWithText(page, '02-void', 'Void ₹5,200');
   await pressButton(page, 'Void ₹5,200');
@@ -58,7 +58,7 @@ test('the advance of a trip that has started', async ({ page, scenario }) => {
   ]);
   await signIn(page, STAFF_EMAIL);
   await openStaffBooking(page, 'Aarav Sharma + 1');
-  await findText(page, 'Void').click();
+  await findText(page, 'Void it').click();
   await captureWithText(page, '06-void-refused', 'Back to the booking');
 });
 

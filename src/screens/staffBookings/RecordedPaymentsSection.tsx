@@ -46,7 +46,7 @@ export function RecordedPaymentsSection({
                     variant="bodyStrong"
                     color={isOnline ? 'error' : 'textSecondary'}
                   >
-                    Void
+                    Void it
                   </Text>
                 }
                 disabled={!isOnline}

@@ -36,7 +36,7 @@ export function PackageDepartureCard({
   const saleBadge = isOperating ? (
     <SeatsBadge seatsLeft={seatsLeft} />
   ) : (
-    <Badge tone="error" label="Off sale" />
+    <Badge tone="neutral" label="Off sale" />
   );
   return (
     <Card>
