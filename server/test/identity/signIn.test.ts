@@ -1,33 +1,5 @@
 import { expect, test } from 'vitest';
-import {
-  APPLE_NONCE,
-  signAppleToken,
-  signGoogleToken,
-  startIdentityServer,
-} from '../support/identityServer.ts';
-import { startTestServer } from '../support/testServer.ts';
-
-async function setUpSignIn() {
-  const { verifier, provider } = await startIdentityServer();
-  const { guest, context } = await startTestServer({
-    identityVerifier: verifier,
-  });
-  return {
-    provider,
-    pool: context.pool,
-    signInWithGoogle: async (claims = {}, request = {}) =>
-      guest.post('/auth/google', {
-        idToken: await signGoogleToken(claims),
-        ...request,
-      }),
-    signInWithApple: async (claims = {}, request = {}) =>
-      guest.post('/auth/google', {
-        idToken: await signAppleToken(claims),
-        nonce: APPLE_NONCE,
-        ...request,
-      }),
-  };
-}
+import { setUpSignIn } from './signInFixture.ts';
 
 async function setUpReferrer() {
   const { signInWithGoogle } = await setUpSignIn();

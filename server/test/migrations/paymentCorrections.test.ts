@@ -1,7 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { noop } from 'es-toolkit';
-import { runner } from 'node-pg-migrate';
 import { expect, test } from 'vitest';
 import { migrateDatabase } from '../../src/database/migrations.ts';
 import { runWithConnection } from '../../src/database/pool.ts';
@@ -9,30 +5,10 @@ import { fetchItems, readBody } from '../support/serverClient.ts';
 import { fetchLedger } from '../support/money.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import { requestVoid } from '../support/staffBuilders.ts';
-import { createTestDatabase } from '../support/testDatabases.ts';
-import { startTestServer } from '../support/testServer.ts';
+import { createDatabaseAt0018, startMigratedServer } from './databaseAt0018.ts';
 
 const CANCELLED_BOOKING_ID = 'd2411ee2-7445-4118-823d-cdfed0c8b87c';
 const CASH_PAYMENT_ID = '46aa1d60-69d1-4c09-a519-f7e76acd800b';
-
-async function createDatabaseAt0018() {
-  const databaseUrl = await createTestDatabase();
-  await runWithConnection(databaseUrl, async (client) => {
-    await client.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
-    await runner({
-      dbClient: client,
-      dir: join(import.meta.dirname, '../../migrations'),
-      direction: 'up',
-      count: 18,
-      migrationsTable: 'migrations',
-      log: noop,
-    });
-    await client.query(
-      await readFile(join(import.meta.dirname, 'dataAt0018.sql'), 'utf8'),
-    );
-  });
-  return databaseUrl;
-}
 
 async function listChangedTableRows(databaseUrl: string) {
   const { rows } = await runWithConnection(databaseUrl, (client) =>
@@ -46,11 +22,7 @@ async function listChangedTableRows(databaseUrl: string) {
 }
 
 async function setUpMigratedServer() {
-  const databaseUrl = await createDatabaseAt0018();
-  await migrateDatabase(databaseUrl);
-  const server = await startTestServer({
-    environment: { DATABASE_URL: databaseUrl },
-  });
+  const server = await startMigratedServer();
   return { server, staff: await server.signInStaff() };
 }
 

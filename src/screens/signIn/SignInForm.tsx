@@ -12,7 +12,7 @@ const REFERRAL_MESSAGES = {
   applied:
     'Referral code applied. Your reward arrives when you pay your first advance.',
   existing_user:
-    "Welcome back. Referral codes are for new accounts, so this one wasn't applied.",
+    "Welcome back. Referral codes are for first-time users, so this one wasn't applied.",
 };
 
 export function SignInForm({

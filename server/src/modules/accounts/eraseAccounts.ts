@@ -14,6 +14,7 @@ import { publishBookingChange } from '../bookings/stages.ts';
 import { sendPushJob } from '../notifications/sendPush.ts';
 import { removeUserReviews } from '../reviews/removeUserReviews.ts';
 import { applyWalletEntry } from '../rewards/wallet.ts';
+import { insertErasedIdentityDigests } from '../users/identityQueries.ts';
 import { findActiveUserForUpdate } from '../users/queries.ts';
 import type { User } from '../users/schemas.ts';
 import {
@@ -50,6 +51,7 @@ async function eraseUser(
     bookingId: null,
     createdAt: now,
   });
+  await insertErasedIdentityDigests(transaction, userId);
   for (const { refreshToken } of await deleteIdentities(transaction, userId)) {
     if (!refreshToken) continue;
     await enqueueJob(transaction, revokeAppleTokenJob, { refreshToken });

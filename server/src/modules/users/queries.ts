@@ -9,7 +9,6 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import type { VerifiedIdentity } from '../../integrations/identity/identityVerifier.ts';
 import type { User } from './schemas.ts';
 
 export const userColumns = sql`
@@ -97,50 +96,6 @@ export function updateUserRole(
   return writeOneRow(
     database,
     sql`UPDATE users SET role = ${role} WHERE id = ${userId}`,
-  );
-}
-
-/** Takes an advisory lock, because a first sign-in has no row to lock. */
-export async function findUserByIdentityForUpdate(
-  transaction: Transaction,
-  { provider, subject }: VerifiedIdentity,
-): Promise<User | undefined> {
-  await queryOneRow(
-    transaction,
-    sql`SELECT pg_advisory_xact_lock(hashtext(${provider}), hashtext(${subject}))`,
-  );
-  return queryOptionalRow(
-    transaction,
-    sql`
-      SELECT ${userColumns}
-      FROM identities JOIN users ON users.id = identities.user_id
-      WHERE provider = ${provider} AND subject = ${subject}`,
-  );
-}
-
-export function insertIdentity(
-  transaction: Transaction,
-  { provider, subject, emailVerified }: VerifiedIdentity,
-  userId: string,
-): Promise<void> {
-  return writeOneRow(
-    transaction,
-    sql`
-      INSERT INTO identities (provider, subject, user_id, email_verified)
-      VALUES (${provider}, ${subject}, ${userId}, ${emailVerified})`,
-  );
-}
-
-export function updateIdentityRefreshToken(
-  database: Database,
-  { provider, subject }: VerifiedIdentity,
-  refreshToken: string,
-): Promise<void> {
-  return writeOneRow(
-    database,
-    sql`
-      UPDATE identities SET refresh_token = ${refreshToken}
-      WHERE provider = ${provider} AND subject = ${subject}`,
   );
 }
 

@@ -12,11 +12,12 @@ import type { VerifiedIdentity } from '../../integrations/identity/identityVerif
 import { generateReadableCode } from '../../utils/randomCodes.ts';
 import {
   findUserByIdentityForUpdate,
-  findUserByReferralCode,
-  insertIdentity,
-  insertUser,
+  findUserByVerifiedEmailForUpdate,
   updateIdentityRefreshToken,
-} from './queries.ts';
+  upsertIdentity,
+  wasIdentityErased,
+} from './identityQueries.ts';
+import { findUserByReferralCode, insertUser } from './queries.ts';
 import type { SignInRequest, SignInResult, User } from './schemas.ts';
 import { createSession } from './sessions.ts';
 
@@ -31,16 +32,16 @@ export async function signInUser(
   const now = context.clock.now();
 
   const result = await runInTransaction(context.pool, async (transaction) => {
-    const existingUser = await findUserByIdentityForUpdate(
-      transaction,
-      identity,
-    );
+    const existingUser =
+      (await findUserByIdentityForUpdate(transaction, identity)) ??
+      (await findUserByVerifiedEmailForUpdate(transaction, identity));
     const user =
       existingUser ?? (await createUser(transaction, identity, request, now));
+    await upsertIdentity(transaction, identity, user.id);
     return {
       token: await createSession(transaction, user.id, now),
       user,
-      referralOutcome: getReferralOutcome(request, existingUser),
+      referralOutcome: getReferralOutcome(request, user, existingUser),
     };
   });
 
@@ -77,22 +78,27 @@ async function createUser(
   const profile = {
     name: identity.name || request.name || DEFAULT_NAME,
     email: identity.email ?? '',
-    referredBy: await resolveReferrerId(transaction, request.referralCode),
+    referredBy: await resolveReferrerId(
+      transaction,
+      identity,
+      request.referralCode,
+    ),
   };
   let user: User | undefined;
   while (!user) {
     const referralCode = generateReadableCode(REFERRAL_CODE_LENGTH);
     user = await insertUser(transaction, { ...profile, referralCode }, now);
   }
-  await insertIdentity(transaction, identity, user.id);
   return user;
 }
 
 async function resolveReferrerId(
   transaction: Transaction,
+  identity: VerifiedIdentity,
   referralCode: string | undefined,
 ): Promise<string | null> {
   if (!referralCode) return null;
+  if (await wasIdentityErased(transaction, identity)) return null;
   const referrer = await findUserByReferralCode(transaction, referralCode);
   if (referrer) return referrer.id;
   throw new InvalidInputError({
@@ -103,10 +109,11 @@ async function resolveReferrerId(
 
 function getReferralOutcome(
   request: SignInRequest,
+  user: User,
   existingUser: User | undefined,
 ): SignInResult['referralOutcome'] {
   if (!request.referralCode) return 'none';
-  return existingUser ? 'existing_user' : 'applied';
+  return !existingUser && user.referredBy ? 'applied' : 'existing_user';
 }
 
 /** A failure does not refuse the sign-in: the next sign-in brings a new code. */

@@ -71,7 +71,7 @@ export function listStaffAndUserForUpdate(
   );
 }
 
-/** One address has two accounts when its owner has used both Google and Apple. */
+/** `email` can match two accounts, because identities are joined only at their first sign-in. */
 export function grantStaffRoleByVerifiedEmail(
   database: Database,
   email: string,
@@ -80,8 +80,8 @@ export function grantStaffRoleByVerifiedEmail(
     database,
     sql`
       UPDATE users SET role = 'staff'
-      WHERE email = ${email} AND deleted_requested_at IS NULL
-        AND EXISTS (SELECT FROM identities WHERE user_id = users.id AND email_verified)
+      WHERE deleted_requested_at IS NULL
+        AND id IN (SELECT user_id FROM identities WHERE email = ${email} AND email_verified)
       RETURNING ${contactColumns}`,
   );
 }
