@@ -58,6 +58,25 @@ test.each([
   },
 );
 
+test('createOrder rejects when the lookup by receipt times out too', async () => {
+  const { gateway, injectFault } = await startRazorpayServer({
+    requestTimeoutMs: 20,
+  });
+  injectFault('*', 'timeout', Infinity);
+
+  await expect(gateway.createOrder(ORDER_REQUEST)).rejects.toThrow(
+    'aborted due to timeout',
+  );
+});
+
+test("createOrder rejects with Razorpay's reason for an invalid order", async () => {
+  const { gateway } = await startRazorpayServer();
+
+  await expect(
+    gateway.createOrder({ ...ORDER_REQUEST, amountPaise: 99 }),
+  ).rejects.toThrow(/status 400.*amount/);
+});
+
 test('a request succeeds after three responses with status 429', async () => {
   const { gateway, orders, injectFault } = await startRazorpayServer();
   injectFault('POST /orders', 429, 3);
@@ -127,6 +146,16 @@ test('verify rejects for an unknown order', async () => {
   await expect(gateway.verify('order_00000000000000')).rejects.toThrow(
     'status 400',
   );
+});
+
+test.each([
+  ['timeout', 'aborted due to timeout'],
+  [500, 'received status 500'],
+])('verify rejects after a %s', async (fault, expectedMessage) => {
+  const { gateway, providerRef, injectFault } = await setUpOrder();
+  injectFault('GET /orders/:id/payments', fault);
+
+  await expect(gateway.verify(providerRef)).rejects.toThrow(expectedMessage);
 });
 
 test('verify rejects a response that breaks the contract', async () => {

@@ -44,7 +44,7 @@ function listMethodOptions(offers: MethodOffers): MethodOption[] {
       choice: { method: 'emi', emiMonths: 3 },
       icon: 'calendar-outline',
       title: 'EMI',
-      description: '3, 6 or 9 months on your card',
+      description: '3, 6 or 9 months on a credit card',
       unavailableReason: offers.emiUnavailableReason,
     },
     {

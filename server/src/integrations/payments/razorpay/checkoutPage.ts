@@ -6,9 +6,13 @@ import type { RazorpaySettings } from './razorpaySettings.ts';
 
 const RAZORPAY_ORIGINS = 'https://*.razorpay.com';
 
-// form-action is unrestricted, because Checkout posts forms to the payer's bank.
+// Frames and forms are unrestricted, so there is no default-src. Checkout posts to
+// the payer's bank, and a frame-src would block its frame from opening a UPI app,
+// whose URL scheme differs by app (`upi:`, `intent:`, `tez:`, `phonepe:`).
 const CONTENT_SECURITY_POLICY = [
-  `default-src 'self' ${RAZORPAY_ORIGINS}`,
+  `script-src 'self' ${RAZORPAY_ORIGINS}`,
+  `connect-src 'self' ${RAZORPAY_ORIGINS}`,
+  `font-src 'self' ${RAZORPAY_ORIGINS}`,
   `style-src 'self' 'unsafe-inline' ${RAZORPAY_ORIGINS}`,
   `img-src 'self' data: ${RAZORPAY_ORIGINS}`,
   "object-src 'none'",
@@ -23,22 +27,35 @@ const HEADERS = {
   'Referrer-Policy': 'strict-origin',
 };
 
-const METHOD_TITLES: Partial<Record<GatewayMethod, string>> = {
-  upi: 'Pay by UPI',
-  card: 'Pay by card',
-  emi: 'Pay by card EMI',
+// Debit-card EMI permits only a full refund, which a cancellation fee rules out.
+const DEBIT_CARD_EMI = { method: 'emi', types: ['debit'] };
+
+const BLOCKS = {
+  upi: { name: 'Pay by UPI', instruments: [{ method: 'upi' }] },
+  card: { name: 'Pay by card', instruments: [{ method: 'card' }] },
+  emi: {
+    name: 'Pay by credit card EMI',
+    instruments: [{ method: 'emi', types: ['credit'] }],
+  },
 };
 
-/** Returns undefined, which offers every method, when the payer is to choose. */
-function buildMethodRestriction(method: GatewayMethod): object | undefined {
-  const name = METHOD_TITLES[method];
-  if (!name) return undefined;
+/** Checkout's `config.display`, which lists only the methods in its `sequence`. */
+function buildDisplayConfig(method: GatewayMethod): object {
+  const restrictions = {
+    hide: [DEBIT_CARD_EMI],
+    preferences: { show_default_blocks: false },
+  };
+  if (method === 'split_share' || method === 'link') {
+    return {
+      ...restrictions,
+      blocks: { credit_emi: BLOCKS.emi },
+      sequence: ['upi', 'card', 'netbanking', 'wallet', 'block.credit_emi'],
+    };
+  }
   return {
-    display: {
-      blocks: { selected: { name, instruments: [{ method }] } },
-      sequence: ['block.selected'],
-      preferences: { show_default_blocks: false },
-    },
+    ...restrictions,
+    blocks: { selected: BLOCKS[method] },
+    sequence: ['block.selected'],
   };
 }
 
@@ -57,7 +74,7 @@ export function renderCheckoutPage(
     redirect: true,
     timeout: request.timeoutSeconds,
     theme: { color: '#047857' },
-    config: buildMethodRestriction(request.method),
+    config: { display: buildDisplayConfig(request.method) },
   };
   const { html } = renderPage('razorpay-checkout', {
     title: 'Secure payment',
