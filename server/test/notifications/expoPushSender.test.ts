@@ -13,7 +13,7 @@ function buildMessage(token = TOKEN) {
   };
 }
 
-test('a message reaches Expo with its link as data', async () => {
+test('a message reaches Expo with its link, high priority and the Android channel', async () => {
   const { pushSender, messages } = await startExpoPushServer();
 
   await pushSender.sendMessages([buildMessage()]);
@@ -25,6 +25,8 @@ test('a message reaches Expo with its link as data', async () => {
       body: '₹5,200',
       data: { url: 'pamposh://bookings/1' },
       sound: 'default',
+      priority: 'high',
+      channelId: 'default',
     },
   ]);
 });
@@ -72,11 +74,57 @@ test('a request is repeated after status 429', async () => {
 });
 
 test('a wrong access token rejects', async () => {
-  const { pushSender } = await startExpoPushServer('wrong');
+  const { pushSender } = await startExpoPushServer({ accessToken: 'wrong' });
 
   await expect(pushSender.sendMessages([buildMessage()])).rejects.toThrow(
     'UNAUTHORIZED',
   );
+});
+
+test('sendMessages rejects after status 500', async () => {
+  const { pushSender, failureStatuses } = await startExpoPushServer();
+  failureStatuses.push(500);
+
+  await expect(pushSender.sendMessages([buildMessage()])).rejects.toMatchObject(
+    { statusCode: 500 },
+  );
+});
+
+test.each([
+  ['headers', 'UND_ERR_HEADERS_TIMEOUT'],
+  ['body', 'UND_ERR_BODY_TIMEOUT'],
+])(
+  'sendMessages times out while it waits for the response %s',
+  async (part, expectedCode) => {
+    const { pushSender, stalledParts } = await startExpoPushServer({
+      requestTimeoutMs: 20,
+    });
+    stalledParts.push(part);
+
+    await expect(
+      pushSender.sendMessages([buildMessage()]),
+    ).rejects.toMatchObject({ cause: { code: expectedCode } });
+  },
+);
+
+test('getReceipts rejects after status 500', async () => {
+  const { pushSender, failureStatuses } = await startExpoPushServer();
+  failureStatuses.push(500);
+
+  await expect(pushSender.getReceipts(['receipt-1'])).rejects.toMatchObject({
+    statusCode: 500,
+  });
+});
+
+test('getReceipts times out without a response', async () => {
+  const { pushSender, stalledParts } = await startExpoPushServer({
+    requestTimeoutMs: 20,
+  });
+  stalledParts.push('headers');
+
+  await expect(pushSender.getReceipts(['receipt-1'])).rejects.toMatchObject({
+    cause: { code: 'UND_ERR_HEADERS_TIMEOUT' },
+  });
 });
 
 test('receipts report each outcome and omit those that are not ready', async () => {

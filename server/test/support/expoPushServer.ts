@@ -23,13 +23,15 @@ function sendRequestError(
 }
 
 /** Starts a local Expo push API for the current test, with the real adapter. */
-export async function startExpoPushServer(accessToken = ACCESS_TOKEN) {
+export async function startExpoPushServer(settingsOverrides = {}) {
   const messages = [];
   /** Expo's error codes by push token. */
   const ticketErrors = new Map<string, string>();
   const receiptErrors = new Map<string, string>();
   /** The next requests fail with these statuses. */
   const failureStatuses: number[] = [];
+  /** The next requests hang before they send these parts of the response. */
+  const stalledParts: ('headers' | 'body')[] = [];
   const tokensByReceiptId = new Map<string, string>();
 
   function acceptMessage(message) {
@@ -54,6 +56,9 @@ export async function startExpoPushServer(accessToken = ACCESS_TOKEN) {
     }
     const status = failureStatuses.shift();
     if (status) return sendRequestError(response, status, 'INJECTED_FAULT');
+    const stalledPart = stalledParts.shift();
+    if (stalledPart === 'headers') return;
+    if (stalledPart === 'body') return response.type('json').write('{');
     next();
   });
   app.post('/--/api/v2/push/send', ({ body }, response) => {
@@ -68,8 +73,19 @@ export async function startExpoPushServer(accessToken = ACCESS_TOKEN) {
     });
   });
 
-  // A Pool connects only to its own origin, whichever URL the SDK requests.
-  const httpAgent = new Pool(await startLocalServer(app));
-  const pushSender = createExpoPushSender({ accessToken, httpAgent });
-  return { pushSender, messages, ticketErrors, receiptErrors, failureStatuses };
+  const url = await startLocalServer(app);
+  const pushSender = createExpoPushSender({
+    accessToken: ACCESS_TOKEN,
+    // A Pool connects only to its own origin, whichever URL the SDK requests.
+    createDispatcher: (options) => new Pool(url, options),
+    ...settingsOverrides,
+  });
+  return {
+    pushSender,
+    messages,
+    ticketErrors,
+    receiptErrors,
+    failureStatuses,
+    stalledParts,
+  };
 }

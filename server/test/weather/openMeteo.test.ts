@@ -117,6 +117,35 @@ test("an error response rejects with the provider's reason", async () => {
   );
 });
 
+test('a server error rejects with its status', async () => {
+  const { provider } = await setUpProvider((response) =>
+    response.sendStatus(502),
+  );
+
+  await expect(provider.fetchCurrentWeather([SRINAGAR])).rejects.toThrow(
+    'status 502',
+  );
+});
+
+test('a dropped connection rejects', async () => {
+  const { provider } = await setUpProvider((response) => response.destroy());
+
+  await expect(provider.fetchCurrentWeather([SRINAGAR])).rejects.toThrow(
+    'fetch failed',
+  );
+});
+
+test('a body that never ends times out', async () => {
+  const { provider } = await setUpProvider(
+    (response) => response.type('json').write('['),
+    { requestTimeoutMs: 200 },
+  );
+
+  await expect(provider.fetchCurrentWeather([SRINAGAR])).rejects.toThrow(
+    'timeout',
+  );
+});
+
 test('a truncated body rejects', async () => {
   const { provider } = await setUpProvider((response) =>
     response.send('[{"current":'),

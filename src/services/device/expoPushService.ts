@@ -1,18 +1,22 @@
 import * as Notifications from 'expo-notifications';
 import type { PushPermission, PushService } from '../services';
 
+// The server's expoPushSender.ts addresses every message to this channel.
+const ANDROID_CHANNEL_ID = 'default';
+
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner when `shouldPlaySound` is false.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
 
 /** Android needs a channel before it grants permission or a token; iOS ignores it. */
 async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync('default', {
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Trip updates',
     importance: Notifications.AndroidImportance.HIGH,
   });

@@ -15,11 +15,14 @@ import type {
 } from './pushSender.ts';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+// The "Trip updates" channel, which the app's expoPushService.ts creates.
+const ANDROID_CHANNEL_ID = 'default';
 
 interface ExpoPushSettings {
   /** Required when the Expo project has enhanced push security. */
   accessToken?: string;
-  httpAgent?: Dispatcher;
+  requestTimeoutMs?: number;
+  createDispatcher?: (options: Agent.Options) => Dispatcher;
 }
 
 function toExpoMessage({
@@ -28,7 +31,16 @@ function toExpoMessage({
   body,
   url,
 }: PushMessage): ExpoPushMessage {
-  return { to: token, title, body, data: { url }, sound: 'default' };
+  return {
+    to: token,
+    title,
+    body,
+    data: { url },
+    sound: 'default',
+    // Android's default priority is `normal`, which Doze defers.
+    priority: 'high',
+    channelId: ANDROID_CHANNEL_ID,
+  };
 }
 
 /** The reason is logged, so it omits Expo's message, which quotes the token. */
@@ -45,12 +57,14 @@ function toPushTicket(ticket: ExpoPushTicket): PushTicket {
 
 export function createExpoPushSender({
   accessToken,
-  // The SDK sets no timeout, and undici's default is 5 minutes.
-  httpAgent = new Agent({
-    headersTimeout: REQUEST_TIMEOUT_MS,
-    bodyTimeout: REQUEST_TIMEOUT_MS,
-  }),
+  requestTimeoutMs = REQUEST_TIMEOUT_MS,
+  createDispatcher = (options) => new Agent(options),
 }: ExpoPushSettings): PushSender {
+  // The SDK sets no timeout, and undici's default is 5 minutes.
+  const httpAgent = createDispatcher({
+    headersTimeout: requestTimeoutMs,
+    bodyTimeout: requestTimeoutMs,
+  });
   const expo = new Expo({ accessToken, httpAgent });
 
   return {
