@@ -42,6 +42,18 @@ describe('a screen with nothing saved', () => {
   });
 });
 
+describe('a response that lost its body', () => {
+  test.each([
+    ['an empty 200', () => new Response('', { status: 200 })],
+    ['an empty 201', () => new Response('', { status: 201 })],
+    ['truncated JSON', () => new Response('{"id":"booking-1",')],
+  ])('%s is a failed request', async (_description, handler) => {
+    await renderTracker({ [BOOKING_ROUTE]: handler });
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+});
+
 describe('an offline sheet', () => {
   async function openCancelSheet(quoteHandler) {
     await renderTracker({

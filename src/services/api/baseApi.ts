@@ -5,6 +5,7 @@ import {
   type BaseQueryFn,
   type FetchArgs,
 } from '@reduxjs/toolkit/query/react';
+import { fetchBufferedResponse } from './fetchBufferedResponse';
 import { toRequestFailure, type RequestFailure } from './requestFailure';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -40,6 +41,7 @@ const baseQuery: BaseQuery = async (request, queryApi) => {
   const sendRequest = fetchBaseQuery({
     baseUrl: (extra as ApiSettings).apiBaseUrl,
     timeout: REQUEST_TIMEOUT_MS,
+    fetchFn: fetchBufferedResponse,
   });
   const { data, error, meta } = await sendRequest(
     { ...request, headers: { ...request.headers, ...buildAuthHeaders(token) } },
