@@ -44,6 +44,11 @@ module.exports = defineConfig(
         {
           zones: [
             {
+              target: ['./src', './dev', './index.ts'],
+              from: './server',
+              except: ['./src/shared'],
+            },
+            {
               target: ['./src', './index.ts'],
               from: ['./dev', './test', './e2e'],
             },

@@ -37,6 +37,17 @@ function checkSources(directory, entryPath) {
   );
 }
 
+function checkServerSources(directory) {
+  const serverSources = listSources(directory).filter((source) =>
+    source.startsWith('/server/'),
+  );
+  assert.deepEqual(
+    serverSources.filter((source) => !source.startsWith('/server/src/shared/')),
+    [],
+  );
+  console.log(`${directory}: ${serverSources.length} shared server files`);
+}
+
 function checkAndroidSize() {
   const { bundle, assets } =
     readJson('dist/metadata.json').fileMetadata.android;
@@ -55,4 +66,5 @@ function checkAndroidSize() {
 checkSources('dist/_expo/static/js/android', '/index.ts');
 checkSources('dist/_expo/static/js/ios', '/index.ts');
 checkSources('server/dist', 'server/src/main.ts');
+checkServerSources('dist/_expo/static/js');
 checkAndroidSize();

@@ -44,4 +44,23 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // The app bundles these files. A package would resolve in server/node_modules, and
+    // enter the bundle beside the app's own copy.
+    files: ['src/shared/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: String.raw`^(?!\./\w+\.ts$)`,
+              message: 'A file in src/shared imports only its siblings.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-globals': ['error', 'process', 'Buffer'],
+    },
+  },
 );

@@ -1,4 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import {
+  MOBILE_PHONE_MESSAGE,
+  parseMobilePhone,
+} from '../../server/src/shared/phoneNumbers';
 
 /** Formats an E.164 number for reading: `+91 98765 43210`. */
 export function formatPhone(phone: string): string {
@@ -7,8 +11,8 @@ export function formatPhone(phone: string): string {
 
 export function validateMobilePhone(text: string): true | string {
   return (
-    parsePhoneNumberFromString(text, 'IN')?.isValid() ||
-    'Enter a mobile number, such as 98765 43210.'
+    parseMobilePhone(text, parsePhoneNumberFromString) !== undefined ||
+    MOBILE_PHONE_MESSAGE
   );
 }
 

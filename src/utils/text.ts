@@ -1,3 +1,10 @@
+import {
+  NAME_MESSAGE,
+  normalizePersonName,
+} from '../../server/src/shared/personNames';
+
+export { isBlank, trimText } from '../../server/src/shared/typedText';
+
 export function formatCount(
   count: number,
   singular: string,
@@ -18,5 +25,5 @@ export function joinDetails(
 }
 
 export function validateName(text: string): true | string {
-  return text.trim() !== '' || 'Enter a name.';
+  return normalizePersonName(text) !== '' || NAME_MESSAGE;
 }

@@ -1,5 +1,17 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
+import {
+  MAX_NAME_LENGTH,
+  NAME_MESSAGE,
+  normalizePersonName,
+} from '../shared/personNames.ts';
+import {
+  MOBILE_PHONE_MESSAGE,
+  parseMobilePhone,
+  parsePhone,
+} from '../shared/phoneNumbers.ts';
+import { parseTimeOfDay } from '../shared/timeOfDay.ts';
+import { normalizeTypedText, trimText } from '../shared/typedText.ts';
 
 const MAX_AMOUNT_PAISE = 1_00_00_000_00;
 const MIN_YEAR = 2000;
@@ -41,7 +53,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return (
     z
       .string()
-      .trim()
+      .overwrite(trimText)
       .max(maxLength)
       // PostgreSQL stores neither NUL nor an unpaired surrogate.
       .refine(
@@ -51,39 +63,51 @@ export function createTextSchema(maxLength: number): z.ZodString {
   );
 }
 
-export const personNameSchema = createTextSchema(80).min(1, 'Enter a name.');
+/** For a code or a search, which is often pasted and is compared with stored text. */
+export function createNormalizedTextSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).overwrite(normalizeTypedText);
+}
 
-function createPhoneSchema(
+export const personNameSchema = createTextSchema(MAX_NAME_LENGTH)
+  .overwrite(normalizePersonName)
+  .min(1, NAME_MESSAGE);
+
+/** Reports `message` when `parseText` returns undefined. */
+function createParsedTextSchema(
+  parseText: (text: string) => string | undefined,
   message: string,
-  isAllowedType: (type?: string) => boolean,
 ): z.ZodType<string, string> {
   return z.string(message).transform((text, context): string => {
-    const phoneNumber = parsePhoneNumberFromString(text, 'IN');
-    if (phoneNumber?.isValid() && isAllowedType(phoneNumber.getType())) {
-      return phoneNumber.number;
-    }
+    const value = parseText(text);
+    if (value !== undefined) return value;
     context.addIssue({ code: 'custom', message });
     return z.NEVER;
   });
 }
 
-/** Normalises to E.164. A number without a prefix is Indian. */
-export const mobilePhoneSchema = createPhoneSchema(
-  'Enter a mobile number, such as 98765 43210.',
-  (type) => type === 'MOBILE' || type === 'FIXED_LINE_OR_MOBILE',
+/** Normalises to E.164. */
+export const mobilePhoneSchema = createParsedTextSchema(
+  (text) => parseMobilePhone(text, parsePhoneNumberFromString)?.number,
+  MOBILE_PHONE_MESSAGE,
 );
 
 /** Also accepts the landline or toll-free number of a business. */
-export const businessPhoneSchema = createPhoneSchema(
+export const businessPhoneSchema = createParsedTextSchema(
+  (text) => parsePhone(text, parsePhoneNumberFromString)?.number,
   'Enter a phone number with its area code.',
-  () => true,
+);
+
+/** Normalises to `HH:mm`. */
+export const timeOfDaySchema = createParsedTextSchema(
+  parseTimeOfDay,
+  'Enter a time, such as 10:30 am.',
 );
 
 const EMAIL_MESSAGE = 'Enter an email address, such as name@gmail.com.';
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
-  .trim()
+  .overwrite(normalizeTypedText)
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
   .regex(z.regexes.email, EMAIL_MESSAGE);
@@ -95,6 +119,6 @@ export function createClearableSchema(
   return z
     .string()
     .nullable()
-    .transform((text) => text?.trim() || null)
+    .transform((text) => trimText(text ?? '') || null)
     .pipe(schema.nullable());
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormContext, type FieldPath } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { parseInteger } from '../../../server/src/shared/amounts';
 import type { BookingRequest } from '../../services/api/generatedApi';
 import { Notice } from '../feedback/Notice';
 import { mobilePhoneField, nameField } from '../forms/fieldPresets';
@@ -38,7 +39,7 @@ export function toTravellerRequest(
     travellers,
     travellerNames: values.travellerNames.slice(0, travellers),
     travellerAges: describeAgeLimits(limits)
-      ? values.travellerAges.slice(0, travellers).map(Number)
+      ? values.travellerAges.slice(0, travellers).map(parseInteger)
       : undefined,
     leadPhone: values.leadPhone,
   };

@@ -1,3 +1,4 @@
+import { parseInteger } from '../../../server/src/shared/amounts';
 import type { TravelPackage } from '../../services/api/generatedApi';
 
 export type AgeLimits = Pick<TravelPackage, 'minAge' | 'maxAge'>;
@@ -12,8 +13,8 @@ export function describeAgeLimits({
 }
 
 export function validateAge(text: string, limits: AgeLimits): true | string {
-  if (!/^\d{1,3}$/.test(text.trim())) return 'Enter an age.';
-  const age = Number(text);
+  const age = parseInteger(text);
+  if (Number.isNaN(age)) return 'Enter an age.';
   const isAllowed =
     age >= (limits.minAge ?? 0) && age <= (limits.maxAge ?? Infinity);
   return isAllowed || `Only ages ${describeAgeLimits(limits)}.`;

@@ -11,6 +11,7 @@ import { draftChanged, MAX_OUTBOX_COUNT } from '../../store/chatSlice';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 import { radii, sizes } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { isBlank } from '../../utils/text';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
@@ -113,7 +114,7 @@ export function Composer({
             icon="send"
             label="Send"
             variant="primary"
-            disabled={!isOnline || isOutboxFull || draft.trim() === ''}
+            disabled={!isOnline || isOutboxFull || isBlank(draft)}
             onPress={sendDraft}
           />
         </Column>

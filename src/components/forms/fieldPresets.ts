@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '../../../server/src/shared/personNames';
 import { validateRupees } from '../../utils/money';
 import { validateMobilePhone } from '../../utils/phoneNumbers';
 import { validateName } from '../../utils/text';
@@ -7,7 +8,7 @@ import { validateName } from '../../utils/text';
 export const nameField = {
   autoCapitalize: 'words',
   autoCorrect: false,
-  maxLength: 80,
+  maxLength: MAX_NAME_LENGTH,
   rules: { validate: validateName },
 } as const;
 

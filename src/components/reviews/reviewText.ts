@@ -1,9 +1,11 @@
+import { trimText } from '../../utils/text';
+
 const MIN_REVIEW_LENGTH = 10;
 const MAX_TEXT_LENGTH = 1000;
 
 /** Counts code points after trimming, as the server does. */
 function countCharacters(text: string): number {
-  return [...text.trim()].length;
+  return [...trimText(text)].length;
 }
 
 function validateMaxLength(text: string): true | string {

@@ -10,6 +10,7 @@ import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUpdateMeMutation } from '../../services/api/generatedApi';
 import { formatPhone, validateMobilePhone } from '../../utils/phoneNumbers';
+import { isBlank } from '../../utils/text';
 import { SettingsForm } from './SettingsForm';
 
 export function PersonalDetailsScreen({
@@ -49,7 +50,7 @@ export function PersonalDetailsScreen({
         hint="We fill it in when you book."
         autoComplete="tel"
         rules={{
-          validate: (text) => text.trim() === '' || validateMobilePhone(text),
+          validate: (text) => isBlank(text) || validateMobilePhone(text),
         }}
       />
       <Notice

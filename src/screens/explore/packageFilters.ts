@@ -1,3 +1,4 @@
+import { parseInteger } from '../../../server/src/shared/amounts';
 import type { ListPackagesApiArg } from '../../services/api/generatedApi';
 import { formatDate, formatDateRange } from '../../utils/dates';
 import {
@@ -6,7 +7,7 @@ import {
   parseRupees,
   validateRupees,
 } from '../../utils/money';
-import { formatCount } from '../../utils/text';
+import { formatCount, isBlank } from '../../utils/text';
 
 const MAX_DAYS = 365;
 
@@ -36,7 +37,7 @@ function formatOptionalAmount(amountPaise: number | undefined): string {
 }
 
 function parseDays(text: string): number | undefined {
-  const days = Number(text);
+  const days = parseInteger(text);
   return Number.isInteger(days) && days >= 1 && days <= MAX_DAYS
     ? days
     : undefined;
@@ -75,12 +76,12 @@ function isReversed<Bound extends number | string>(
 }
 
 function validatePrice(text: string): true | string {
-  return text.trim() === '' || validateRupees(text);
+  return isBlank(text) || validateRupees(text);
 }
 
 function validateDays(text: string): true | string {
   return (
-    text.trim() === '' ||
+    isBlank(text) ||
     parseDays(text) !== undefined ||
     `Enter a number of days from 1 to ${MAX_DAYS}.`
   );

@@ -12,6 +12,7 @@ import { ChipOptions } from '../../components/operations/ChipOptions';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useServerTime';
 import { api, type AdvisoryInput } from '../../services/api/generatedApi';
+import { isBlank } from '../../utils/text';
 
 interface AdvisoryFieldsProps {
   control: Control<AdvisoryInput>;
@@ -45,7 +46,7 @@ export function AdvisoryFields({ control }: AdvisoryFieldsProps): ReactNode {
           name="text"
           rules={{
             validate: (text) =>
-              text.trim() !== '' || 'Say what travellers need to know.',
+              !isBlank(text) || 'Say what travellers need to know.',
           }}
           label="Message to travellers"
           placeholder="Snow has closed Razdan Pass."

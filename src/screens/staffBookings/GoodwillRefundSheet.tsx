@@ -17,7 +17,7 @@ import {
   type Booking,
 } from '../../services/api/generatedApi';
 import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
+import { isBlank, joinDetails } from '../../utils/text';
 
 interface GoodwillRefundSheetProps {
   booking: Booking;
@@ -81,7 +81,7 @@ export function GoodwillRefundSheet({
         hint="The traveller sees this."
         rules={{
           validate: (text) =>
-            text.trim() !== '' || 'Say why you are refunding this.',
+            !isBlank(text) || 'Say why you are refunding this.',
         }}
       />
       <Text variant="caption" color="textSecondary">

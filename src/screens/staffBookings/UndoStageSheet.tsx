@@ -13,6 +13,7 @@ import {
   useUndoBookingStageMutation,
   type BookingActivity,
 } from '../../services/api/generatedApi';
+import { isBlank } from '../../utils/text';
 
 interface UndoStageSheetProps {
   bookingId: string;
@@ -49,8 +50,7 @@ export function UndoStageSheet({
         {...reasonField}
         control={form.control}
         rules={{
-          validate: (text) =>
-            text.trim() !== '' || 'Say why you are undoing this.',
+          validate: (text) => !isBlank(text) || 'Say why you are undoing this.',
         }}
       />
       <FailureNotice failure={failure} />

@@ -19,7 +19,7 @@ import {
 } from '../../services/api/generatedApi';
 import { formatInstant } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
+import { isBlank, joinDetails } from '../../utils/text';
 
 interface VoidPaymentSheetProps {
   booking: Booking;
@@ -87,7 +87,7 @@ export function VoidPaymentSheet({
             hint="Only staff see this. No money is sent back."
             rules={{
               validate: (text) =>
-                text.trim() !== '' || 'Say why you are voiding this.',
+                !isBlank(text) || 'Say why you are voiding this.',
             }}
           />
           <FailureNotice failure={failure} />

@@ -4,6 +4,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { FieldError } from '../../components/forms/FieldFrame';
 import { TextField } from '../../components/forms/TextField';
 import { Column, Row } from '../../components/layout/Flex';
+import { trimText } from '../../utils/text';
 
 interface TextListFieldProps {
   /** Names one entry, such as "Highlight". */
@@ -17,7 +18,7 @@ interface TextListFieldProps {
 }
 
 export function removeBlankItems(items: string[]): string[] {
-  return items.map((item) => item.trim()).filter(Boolean);
+  return items.map((item) => trimText(item)).filter(Boolean);
 }
 
 /** One text field for each entry. Pass the result through `removeBlankItems`. */

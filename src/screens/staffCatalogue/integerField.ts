@@ -1,15 +1,11 @@
-// Allows grouping and a unit, as in `3,888 m` or `15%`.
-const INTEGER_PATTERN =
-  /^(\d+|\d{1,3}(?:,\d{3})+)\s*(?:%|m|days?|seats?|years?)?$/i;
+import { parseInteger } from '../../../server/src/shared/amounts';
+import { isBlank } from '../../utils/text';
+
+export { parseInteger };
 
 /** Null for a blank field, and NaN for text that is not a whole number. */
 export function parseOptionalInteger(text: string): number | null {
-  return text.trim() === '' ? null : parseInteger(text);
-}
-
-/** NaN for text that is not a whole number. */
-export function parseInteger(text: string): number {
-  return Number(INTEGER_PATTERN.exec(text.trim())?.[1]?.replaceAll(',', ''));
+  return isBlank(text) ? null : parseInteger(text);
 }
 
 interface IntegerRule {

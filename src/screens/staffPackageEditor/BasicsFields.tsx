@@ -17,7 +17,7 @@ import { ChipOptions } from '../../components/operations/ChipOptions';
 import { useQuery } from '../../hooks/useQuery';
 import { api } from '../../services/api/generatedApi';
 import { formatRupees, parseRupees, validateRupees } from '../../utils/money';
-import { formatCount } from '../../utils/text';
+import { formatCount, isBlank } from '../../utils/text';
 import { MAX_TRIP_DAYS } from './packageValues';
 import type { PackageFieldsProps } from './usePackageForm';
 
@@ -51,7 +51,7 @@ export function BasicsFields({
         placeholder="Such as Dal Lake Romance"
         autoCapitalize="words"
         maxLength={80}
-        rules={{ validate: (text) => text.trim() !== '' || 'Enter a title.' }}
+        rules={{ validate: (text) => !isBlank(text) || 'Enter a title.' }}
       />
       <FormTextField
         control={control}
@@ -104,7 +104,7 @@ function DaysField({
   }
   const dropsDays = itinerary
     .slice(days.value)
-    .some(({ text }) => text.trim() !== '');
+    .some(({ text }) => !isBlank(text));
   return (
     <Card>
       <Stepper

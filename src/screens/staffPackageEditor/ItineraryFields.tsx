@@ -5,6 +5,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Flex';
+import { isBlank } from '../../utils/text';
 import { DayPictureField } from './DayPictureField';
 import type { DayValues } from './packageValues';
 import type { PackageFieldsProps } from './usePackageForm';
@@ -12,7 +13,7 @@ import type { PackageFieldsProps } from './usePackageForm';
 /** A day may stay blank, but a heading or a picture would be lost without a description. */
 function validateDay(day: DayValues | undefined): true | string {
   const isStarted = Boolean(day?.title.trim() || day?.picture);
-  return !isStarted || day?.text.trim() !== '' || 'Describe this day.';
+  return !isStarted || !isBlank(day?.text ?? '') || 'Describe this day.';
 }
 
 export function ItineraryFields({ control }: PackageFieldsProps): ReactNode {

@@ -6,6 +6,7 @@ import type {
   Picture,
 } from '../../services/api/generatedApi';
 import { formatAmount, parseRupees } from '../../utils/money';
+import { isBlank } from '../../utils/text';
 import { parseOptionalInteger } from '../staffCatalogue/integerField';
 import { removeBlankItems } from '../staffCatalogue/TextListField';
 
@@ -70,7 +71,7 @@ export function listDescribedDays({
   return itinerary
     .slice(0, days)
     .map((entry, index) => ({ ...entry, day: index + 1 }))
-    .filter(({ text }) => text.trim() !== '');
+    .filter(({ text }) => !isBlank(text));
 }
 
 /** Expects values that have passed their fields' rules. */

@@ -20,7 +20,7 @@ import {
 } from '../../services/api/generatedApi';
 import type { RequestFailure } from '../../services/api/requestFailure';
 import { parseRupees, validateRupees } from '../../utils/money';
-import { formatCount } from '../../utils/text';
+import { formatCount, isBlank } from '../../utils/text';
 import { HoldFields } from './HoldFields';
 import {
   toStaffBookingRequest,
@@ -111,7 +111,7 @@ export function TermsStep({
           label="Agreed total (optional)"
           hint="For the whole party. It replaces the price and any deal."
           rules={{
-            validate: (text) => text.trim() === '' || validateRupees(text),
+            validate: (text) => isBlank(text) || validateRupees(text),
           }}
         />
         <QueryView inline query={quote} skeletonHeights={[190]}>

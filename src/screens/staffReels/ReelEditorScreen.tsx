@@ -13,6 +13,7 @@ import {
   useUpdateReelMutation,
   type Reel,
 } from '../../services/api/generatedApi';
+import { isBlank } from '../../utils/text';
 import { DestructiveButton } from '../staffCatalogue/DestructiveButton';
 import { EditorScreen } from '../staffCatalogue/EditorScreen';
 import { PackageField } from '../staffCatalogue/PackageField';
@@ -99,7 +100,7 @@ function ReelForm({
         placeholder="What travellers are looking at"
         multiline
         maxLength={200}
-        rules={{ validate: (text) => text.trim() !== '' || 'Write a caption.' }}
+        rules={{ validate: (text) => !isBlank(text) || 'Write a caption.' }}
       />
       <Controller
         control={form.control}

@@ -18,7 +18,7 @@ import {
   type RefundQueueItem,
 } from '../../services/api/generatedApi';
 import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
+import { isBlank, joinDetails } from '../../utils/text';
 
 interface RefundSheetProps {
   item: RefundQueueItem;
@@ -97,7 +97,7 @@ export function RefundAmountSheet({
         hint="The traveller sees this."
         rules={{
           validate: (text, { amount }) =>
-            text.trim() !== '' ||
+            !isBlank(text) ||
             parseRupees(amount) === proposedPaise ||
             'Say why the amount differs from the policy.',
         }}

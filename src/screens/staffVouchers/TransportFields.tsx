@@ -10,7 +10,7 @@ import { Card } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
 import { formatTimeOfDay } from '../../utils/dates';
 import { validateMobilePhone } from '../../utils/phoneNumbers';
-import { joinDetails, validateName } from '../../utils/text';
+import { isBlank, joinDetails, validateName } from '../../utils/text';
 import { InheritedValue } from './InheritedValue';
 import { isSectionEmpty, type VoucherValues } from './voucherValues';
 
@@ -58,7 +58,7 @@ export function PickupFields({ inherited }: TransportFieldsProps): ReactNode {
           rules={{
             validate: (location, { pickup }) =>
               isSectionEmpty(pickup) ||
-              location.trim() !== '' ||
+              !isBlank(location) ||
               'Say where the pickup is.',
           }}
           label="Pickup point"

@@ -3,6 +3,7 @@ import type {
   VoucherInput,
 } from '../../services/api/generatedApi';
 import { formatPhone } from '../../utils/phoneNumbers';
+import { isBlank, trimText } from '../../utils/text';
 
 /** As typed, under the request's field names, so that the server's errors find them. */
 export interface VoucherValues {
@@ -14,7 +15,7 @@ export interface VoucherValues {
 }
 
 export function isSectionEmpty(section: Record<string, string>): boolean {
-  return Object.values(section).every((text) => text.trim() === '');
+  return Object.values(section).every(isBlank);
 }
 
 export function toVoucherValues({
@@ -45,6 +46,9 @@ export function toVoucherInput(values: VoucherValues): VoucherInput {
     ...values,
     pickup: isSectionEmpty(pickup) ? null : pickup,
     driver: isSectionEmpty(driver) ? null : driver,
-    stays: stays.map((stay) => ({ ...stay, phone: stay.phone.trim() || null })),
+    stays: stays.map((stay) => ({
+      ...stay,
+      phone: trimText(stay.phone) || null,
+    })),
   };
 }

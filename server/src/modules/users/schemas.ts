@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   createClearableSchema,
+  createNormalizedTextSchema,
   createTextSchema,
   mobilePhoneSchema,
   personNameSchema,
@@ -33,7 +34,7 @@ export type User = z.output<typeof userSchema>;
 export const signInRequestSchema = z
   .object({
     idToken: createTextSchema(8192).min(1),
-    referralCode: createTextSchema(40).toUpperCase().optional(),
+    referralCode: createNormalizedTextSchema(40).toUpperCase().optional(),
     nonce: createTextSchema(200).optional(),
     name: createTextSchema(80).optional().meta({
       description: 'Apple gives the name to the app, not in the token.',

@@ -1,0 +1,41 @@
+import { normalizeTypedText } from './typedText.ts';
+
+export const MOBILE_PHONE_MESSAGE =
+  'Enter a mobile number, such as 98765 43210.';
+
+const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
+
+interface PhoneNumber {
+  /** In E.164 format. */
+  number: string;
+  isValid: () => boolean;
+  getType: () => string | undefined;
+}
+
+/**
+ * `parsePhoneNumberFromString` of libphonenumber-js. Callers pass their own, because
+ * the app bundles only the metadata of mobile numbers.
+ */
+type PhoneParser = (
+  text: string,
+  defaultCountry: 'IN',
+) => PhoneNumber | undefined;
+
+/** Returns a valid number of any type. A number without a prefix is Indian. */
+export function parsePhone(
+  text: string,
+  parser: PhoneParser,
+): PhoneNumber | undefined {
+  const phoneNumber = parser(normalizeTypedText(text), 'IN');
+  return phoneNumber?.isValid() ? phoneNumber : undefined;
+}
+
+export function parseMobilePhone(
+  text: string,
+  parser: PhoneParser,
+): PhoneNumber | undefined {
+  const phoneNumber = parsePhone(text, parser);
+  return MOBILE_TYPES.includes(phoneNumber?.getType() ?? '')
+    ? phoneNumber
+    : undefined;
+}
