@@ -18,6 +18,16 @@ export interface Context {
   pushSender: PushSender;
   /** Absent until the operator configures a provider. */
   weatherProvider?: WeatherProvider;
+  /** Set while a creating route handles a request with an `Idempotency-Key`. */
+  idempotentRequest?: IdempotentRequest;
+}
+
+export interface IdempotentRequest {
+  userId: string;
+  path: string;
+  key: string;
+  /** Of the parsed body. */
+  requestHash: string;
 }
 
 export interface Session {

@@ -1,9 +1,10 @@
+import type { RequestHandler } from 'express';
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { RequestHandler } from 'express';
 import type { Context } from './context.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
+import { deleteExpiredIdempotencyKeys } from './http/idempotency.ts';
 import { createMessageClasses } from './http/messageClasses.ts';
 import { runQueuedJobs, startJobWorker } from './jobs/jobQueue.ts';
 import { startScheduler } from './jobs/scheduler.ts';
@@ -38,7 +39,10 @@ export function createServer(
   context: Context,
   middleware: RequestHandler[] = [],
 ): Server {
-  const tasks = modules.flatMap((module) => module.scheduledTasks ?? []);
+  const tasks = [
+    ...modules.flatMap((module) => module.scheduledTasks ?? []),
+    { run: deleteExpiredIdempotencyKeys, intervalSeconds: 3600 },
+  ];
   const jobs = modules.flatMap((module) => module.jobs ?? []);
   const topics = modules.flatMap((module) => module.topics ?? []);
 

@@ -15,7 +15,7 @@ import {
   setSwitch,
 } from '../support/staffCatalogue';
 
-const UPDATE_ROUTE = 'PUT /staff/packages/package-1';
+const UPDATE_ROUTE = 'PATCH /staff/packages/package-1';
 const twoDayItinerary = [
   { day: 1, title: '', text: 'Arrive.', picture: null },
   { day: 2, title: '', text: 'Gondola.', picture: null },

@@ -58,7 +58,7 @@ export function renderCatalogue({ routes, ...options }) {
       'GET /staff/packages': buildPage([buildTravelPackage()]),
       'GET /staff/packages/package-1': buildEditablePackage(),
       'GET /staff/packages/package-1/preview': buildTravelPackage(),
-      'PUT /staff/packages/package-1': buildTravelPackage(),
+      'PATCH /staff/packages/package-1': buildTravelPackage(),
       'GET /staff/deals': buildPage([]),
       'GET /staff/reels': buildPage([]),
       ...routes,

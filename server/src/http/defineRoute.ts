@@ -19,7 +19,6 @@ interface RouteRequest<RouteAccess extends Access, Params, Query, Body> {
   params: Params;
   query: Query;
   body: Body;
-  idempotencyKey: string | undefined;
   /** Set by `createUploadParser`. */
   file: Express.Multer.File | undefined;
 }
@@ -42,8 +41,8 @@ export interface Route<
   body?: Body;
   /** Properties outside this schema are dropped. Without it the status is 204. */
   response?: Response;
+  /** A route with 201 accepts an `Idempotency-Key`, and writes through `createOnce`. */
   status?: 200 | 201;
-  acceptsIdempotencyKey?: boolean;
   /** Parses a multipart body whose one part is named `file`, instead of JSON. */
   createUploadParser?: (context: Context) => RequestHandler;
   handle(

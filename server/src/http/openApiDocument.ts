@@ -56,7 +56,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     requestParams: {
       ...(route.params && { path: route.params }),
       ...(route.query && { query: route.query }),
-      ...(route.acceptsIdempotencyKey && { header: idempotencyHeaderSchema }),
+      ...(route.status === 201 && { header: idempotencyHeaderSchema }),
     },
     requestBody: describeRequestBody(route),
     responses: {

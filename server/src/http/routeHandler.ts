@@ -1,8 +1,9 @@
-import { promisify } from 'node:util';
 import { memoize } from 'es-toolkit';
-import express, { type RequestHandler } from 'express';
+import express, { type Request, type RequestHandler } from 'express';
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
 import { z } from 'zod';
-import type { Context } from '../context.ts';
+import type { Context, IdempotentRequest, Session } from '../context.ts';
 import type { Authorizer } from './authorizer.ts';
 import type { Route } from './defineRoute.ts';
 import { NotFoundError } from './errors.ts';
@@ -16,6 +17,23 @@ export const idempotencyHeaderSchema = z.object({
 const emptySchema = z.object({});
 const jsonParser = express.json({ limit: '100kb' });
 const compileSchema = memoize((schema: z.ZodType) => z.compile(schema));
+
+function parseIdempotentRequest(
+  request: Request,
+  session: Session | undefined,
+  body: unknown,
+): IdempotentRequest | undefined {
+  const { 'Idempotency-Key': key } = parseInput(idempotencyHeaderSchema, {
+    'Idempotency-Key': request.get('Idempotency-Key'),
+  });
+  if (!key || !session) return undefined;
+  return {
+    userId: session.userId,
+    path: request.path,
+    key,
+    requestHash: hash('sha256', JSON.stringify(body ?? null)),
+  };
+}
 
 export function createRouteHandler(
   context: Context,
@@ -32,19 +50,14 @@ export function createRouteHandler(
     const params = (route.params ?? emptySchema).safeParse(request.params);
     if (!params.success) throw new NotFoundError('page');
     const query = parseInput(route.query ?? emptySchema, request.query);
-    const headers = parseInput(idempotencyHeaderSchema, {
-      'Idempotency-Key': request.get('Idempotency-Key'),
-    });
     await parseBody(request, response);
+    const body = route.body && parseInput(route.body, request.body ?? {});
+    const idempotentRequest = parseIdempotentRequest(request, session, body);
 
-    const result = await route.handle(context, {
-      session,
-      params: params.data,
-      query,
-      body: route.body && parseInput(route.body, request.body ?? {}),
-      idempotencyKey: headers['Idempotency-Key'],
-      file: request.file,
-    });
+    const result = await route.handle(
+      { ...context, idempotentRequest },
+      { session, params: params.data, query, body, file: request.file },
+    );
 
     // The app corrects its countdowns by the difference from its own clock.
     response.set('Server-Time', context.clock.now().toISOString());
@@ -52,8 +65,9 @@ export function createRouteHandler(
     if (route.response === fileDownloadSchema) {
       await sendFileDownload(response, fileDownloadSchema.parse(result));
     } else if (route.response) {
-      const body = compileSchema(route.response).parse(result);
-      response.status(route.status ?? 200).json(body);
+      response
+        .status(route.status ?? 200)
+        .json(compileSchema(route.response).parse(result));
     } else {
       response.status(204).end();
     }

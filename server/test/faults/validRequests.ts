@@ -26,6 +26,7 @@ function buildFieldValues(records) {
     endsAt: '2027-03-09T04:30:00Z',
     'Idempotency-Key': 'key',
     cursor: undefined,
+    expected: undefined,
     amountPaise: 1_000_00,
     agreedTotalPaise: 12_999_00,
     expectedTotalPaise: 12_999_00,
@@ -77,6 +78,7 @@ function buildOverridesByOperation(records) {
     voidPayment: { id: records.cashPayment.id },
     correctBooking: { travellerNames: ['Aarav Sharma', 'Meera Bhat'] },
     updateChecklistItem: { text: 'Permit' },
+    editPackage: { days: 4 },
     updatePackage: { days: 4 },
     updateDeparture: { id: records.emptyDeparture.id },
   };

@@ -13,9 +13,9 @@ const CASH_PAYMENT_ID = '46aa1d60-69d1-4c09-a519-f7e76acd800b';
 async function listChangedTableRows(databaseUrl: string) {
   const { rows } = await runWithConnection(databaseUrl, (client) =>
     client.query(`
-      SELECT id, to_jsonb(bookings) AS fields FROM bookings
-      UNION ALL SELECT id, to_jsonb(payments) FROM payments
-      UNION ALL SELECT id, to_jsonb(refunds) FROM refunds
+      SELECT id, to_jsonb(bookings) - 'idempotency_key' AS fields FROM bookings
+      UNION ALL SELECT id, to_jsonb(payments) - 'idempotency_key' FROM payments
+      UNION ALL SELECT id, to_jsonb(refunds) - 'idempotency_key' FROM refunds
       ORDER BY id`),
   );
   return rows;

@@ -32,7 +32,7 @@ export function CheckInButton({
   const { showSuccess, showFailure } = useToast();
   const [createCheckIn] = useCreateCheckInMutation();
   const { submit, isSubmitting } = useSubmit(async () => {
-    const { streakCount } = await createCheckIn().unwrap();
+    const { streakCount } = await createCheckIn({}).unwrap();
     void notificationAsync(NotificationFeedbackType.Success);
     showSuccess(describeCheckIn(streakCount, rewards));
   }, showFailure);

@@ -1,20 +1,25 @@
 import type { ReactNode } from 'react';
 import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
+import { useEdit } from '../../hooks/useEdit';
 import { skipToken, useQuery } from '../../hooks/useQuery';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { PackageSection } from '../../navigation/params/staffCatalogue';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   api,
-  useUpdatePackageMutation,
+  useEditPackageMutation,
   type EditablePackage,
 } from '../../services/api/generatedApi';
 import { EditorScreen } from '../staffCatalogue/EditorScreen';
 import { useEditorExit } from '../staffCatalogue/useEditorExit';
 import { NewPackageForm } from './NewPackageForm';
 import { PACKAGE_SECTIONS } from './packageSections';
-import { toPackageInput, type PackageValues } from './packageValues';
+import {
+  buildPackageValues,
+  toPackageInput,
+  type PackageValues,
+} from './packageValues';
 import { usePackageForm } from './usePackageForm';
 
 export function PackageEditorScreen({
@@ -61,21 +66,18 @@ interface SectionFormProps {
 }
 
 function SectionForm({ saved, section, onBack }: SectionFormProps): ReactNode {
-  const { title, Fields, inputNames } = PACKAGE_SECTIONS[section];
+  const { title, Fields } = PACKAGE_SECTIONS[section];
   const { form, photoUpload, hasUnsavedChanges } = usePackageForm(saved);
   const { discardSheet, finishEditing } = useEditorExit(hasUnsavedChanges);
-  const [updatePackage] = useUpdatePackageMutation();
+  const [editPackage] = useEditPackageMutation();
+  const saveEdit = useEdit(
+    saved,
+    toPackageInput(buildPackageValues(saved)),
+    (packageChanges) => editPackage({ id: saved.id, packageChanges }).unwrap(),
+  );
 
-  // `saved` is live, so a colleague's change to another section survives this save.
   async function saveSection(values: PackageValues): Promise<void> {
-    const input = toPackageInput(values);
-    const changes = Object.fromEntries(
-      inputNames.map((name) => [name, input[name]]),
-    );
-    await updatePackage({
-      id: saved.id,
-      packageInput: { ...saved, ...changes },
-    }).unwrap();
+    await saveEdit(toPackageInput(values));
     finishEditing('Changes saved');
   }
   const submission = useSubmit(form.handleSubmit(saveSection));

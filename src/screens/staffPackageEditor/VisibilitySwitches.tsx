@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import {
-  useUpdatePackageMutation,
+  useEditPackageMutation,
   type EditablePackage,
 } from '../../services/api/generatedApi';
 import { FEATURED_ROW, ON_SALE_ROW } from './packageSections';
@@ -24,14 +24,11 @@ export function VisibilitySwitches({
 }: VisibilitySwitchesProps): ReactNode {
   const isOnline = useIsOnline();
   const { showFailure } = useToast();
-  const [updatePackage] = useUpdatePackageMutation();
+  const [editPackage] = useEditPackageMutation();
   const [pendingChange, setPendingChange] = useState<Visibility>();
   const { submit, isSubmitting } = useSubmit(async (change: Visibility) => {
     setPendingChange(change);
-    await updatePackage({
-      id: saved.id,
-      packageInput: { ...saved, ...change },
-    }).unwrap();
+    await editPackage({ id: saved.id, packageChanges: change }).unwrap();
     await refetchPackage();
   }, showFailure);
 

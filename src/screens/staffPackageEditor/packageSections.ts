@@ -1,10 +1,7 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../../components/content/Icon';
 import type { PackageSection } from '../../navigation/params/staffCatalogue';
-import type {
-  EditablePackage,
-  PackageInput,
-} from '../../services/api/generatedApi';
+import type { EditablePackage } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 import { BasicsFields } from './BasicsFields';
@@ -18,8 +15,6 @@ interface SectionDefinition {
   title: string;
   icon: IconName;
   Fields: ComponentType<PackageFieldsProps>;
-  /** The request fields that saving this section replaces. */
-  inputNames: (keyof PackageInput)[];
   describeContent: (saved: EditablePackage) => string;
 }
 
@@ -41,16 +36,6 @@ export const PACKAGE_SECTIONS: Record<PackageSection, SectionDefinition> = {
     title: 'Basics and price',
     icon: 'pricetag-outline',
     Fields: BasicsFields,
-    // Fewer days also shorten the itinerary.
-    inputNames: [
-      'title',
-      'summary',
-      'category',
-      'days',
-      'pricePerPersonPaise',
-      'destinationIds',
-      'itinerary',
-    ],
     describeContent: ({ pricePerPersonPaise, destinationIds }) =>
       joinDetails(
         `${formatRupees(pricePerPersonPaise)} a person`,
@@ -61,14 +46,12 @@ export const PACKAGE_SECTIONS: Record<PackageSection, SectionDefinition> = {
     title: 'Photos',
     icon: 'images-outline',
     Fields: PhotoFields,
-    inputNames: ['images'],
     describeContent: ({ images }) => formatCount(images.length, 'photo'),
   },
   itinerary: {
     title: 'Itinerary',
     icon: 'map-outline',
     Fields: ItineraryFields,
-    inputNames: ['itinerary'],
     describeContent: ({ itinerary, days }) =>
       `${itinerary.length} of ${formatCount(days, 'day')} described`,
   },
@@ -76,7 +59,6 @@ export const PACKAGE_SECTIONS: Record<PackageSection, SectionDefinition> = {
     title: "What's included",
     icon: 'checkmark-circle-outline',
     Fields: InclusionFields,
-    inputNames: ['inclusions', 'exclusions'],
     describeContent: ({ inclusions, exclusions }) =>
       joinDetails(
         `${inclusions.length} included`,
@@ -87,7 +69,6 @@ export const PACKAGE_SECTIONS: Record<PackageSection, SectionDefinition> = {
     title: 'Ages and checklist',
     icon: 'clipboard-outline',
     Fields: RequirementFields,
-    inputNames: ['minAge', 'maxAge', 'highestAltitudeMetres', 'checklist'],
     describeContent: (saved) =>
       joinDetails(
         describeAges(saved),

@@ -101,6 +101,9 @@ const injectedRtkApi = api
           url: `/staff/packages`,
           method: 'POST',
           body: queryArg.packageInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Packages'],
       }),
@@ -121,6 +124,14 @@ const injectedRtkApi = api
           url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PUT',
           body: queryArg.packageInput,
+        }),
+        invalidatesTags: ['Packages'],
+      }),
+      editPackage: build.mutation<EditPackageApiResponse, EditPackageApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.packageChanges,
         }),
         invalidatesTags: ['Packages'],
       }),
@@ -150,6 +161,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}/duplicate`,
           method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Packages'],
       }),
@@ -185,6 +199,9 @@ const injectedRtkApi = api
           url: `/staff/departures`,
           method: 'POST',
           body: queryArg.departureInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Packages'],
       }),
@@ -196,6 +213,9 @@ const injectedRtkApi = api
           url: `/staff/departures/weekly`,
           method: 'POST',
           body: queryArg.weeklyDeparturesInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Packages'],
       }),
@@ -318,6 +338,9 @@ const injectedRtkApi = api
           url: `/staff/pictures`,
           method: 'POST',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: [],
       }),
@@ -326,6 +349,9 @@ const injectedRtkApi = api
           url: `/staff/videos`,
           method: 'POST',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: [],
       }),
@@ -513,6 +539,9 @@ const injectedRtkApi = api
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/split-shares`,
           method: 'POST',
           body: queryArg.splitRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Bookings'],
       }),
@@ -630,7 +659,13 @@ const injectedRtkApi = api
         CreateCheckInApiResponse,
         CreateCheckInApiArg
       >({
-        query: () => ({ url: `/me/check-ins`, method: 'POST' }),
+        query: (queryArg) => ({
+          url: `/me/check-ins`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['Me', 'Rewards'],
       }),
       listCheckIns: build.query<ListCheckInsApiResponse, ListCheckInsApiArg>({
@@ -679,6 +714,9 @@ const injectedRtkApi = api
           url: `/staff/deals`,
           method: 'POST',
           body: queryArg.dealInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Packages'],
       }),
@@ -729,6 +767,9 @@ const injectedRtkApi = api
           url: `/staff/reels`,
           method: 'POST',
           body: queryArg.reelInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Reels'],
       }),
@@ -895,6 +936,9 @@ const injectedRtkApi = api
             url: `/bookings/${encodeURIComponent(String(queryArg.id))}/review`,
             method: 'POST',
             body: queryArg.reviewRequest,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
           }),
           invalidatesTags: ['Reviews', 'Packages'],
         },
@@ -944,6 +988,9 @@ const injectedRtkApi = api
           url: `/me/hidden-authors`,
           method: 'POST',
           body: queryArg.hideAuthorRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Reviews'],
       }),
@@ -1226,6 +1273,9 @@ const injectedRtkApi = api
           url: `/staff/advisories`,
           method: 'POST',
           body: queryArg.advisoryInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Advisories', 'Packages'],
       }),
@@ -1430,6 +1480,7 @@ export type ListStaffPackagesApiArg = {
 };
 export type CreatePackageApiResponse = /** status 201 Success */ TravelPackage;
 export type CreatePackageApiArg = {
+  'Idempotency-Key'?: string;
   packageInput: PackageInput;
 };
 export type GetEditablePackageApiResponse =
@@ -1441,6 +1492,11 @@ export type UpdatePackageApiResponse = /** status 200 Success */ TravelPackage;
 export type UpdatePackageApiArg = {
   id: string;
   packageInput: PackageInput;
+};
+export type EditPackageApiResponse = /** status 200 Success */ TravelPackage;
+export type EditPackageApiArg = {
+  id: string;
+  packageChanges: PackageChanges;
 };
 export type DeletePackageApiResponse = unknown;
 export type DeletePackageApiArg = {
@@ -1454,6 +1510,7 @@ export type DuplicatePackageApiResponse =
   /** status 201 Success */ TravelPackage;
 export type DuplicatePackageApiArg = {
   id: string;
+  'Idempotency-Key'?: string;
 };
 export type UpdateDestinationApiResponse =
   /** status 200 Success */ Destination;
@@ -1472,11 +1529,13 @@ export type ListPackageDeparturesApiArg = {
 };
 export type CreateDepartureApiResponse = /** status 201 Success */ Departure;
 export type CreateDepartureApiArg = {
+  'Idempotency-Key'?: string;
   departureInput: DepartureInput;
 };
 export type CreateWeeklyDeparturesApiResponse =
   /** status 201 Success */ WeeklyDepartures;
 export type CreateWeeklyDeparturesApiArg = {
+  'Idempotency-Key'?: string;
   weeklyDeparturesInput: WeeklyDeparturesInput;
 };
 export type GetEditableDepartureApiResponse =
@@ -1537,12 +1596,14 @@ export type UpdateOperatorApiArg = {
 };
 export type UploadPictureApiResponse = /** status 201 Success */ Picture;
 export type UploadPictureApiArg = {
+  'Idempotency-Key'?: string;
   body: {
     file: Blob;
   };
 };
 export type UploadVideoApiResponse = /** status 201 Success */ Video;
 export type UploadVideoApiArg = {
+  'Idempotency-Key'?: string;
   body: {
     file: Blob;
   };
@@ -1641,6 +1702,7 @@ export type CreateSplitSharesApiResponse = /** status 201 Success */ {
 };
 export type CreateSplitSharesApiArg = {
   id: string;
+  'Idempotency-Key'?: string;
   splitRequest: SplitRequest;
 };
 export type ListSplitSharesApiResponse = /** status 200 Success */ {
@@ -1705,7 +1767,9 @@ export type ListWalletEntriesApiArg = {
   cursor?: string;
 };
 export type CreateCheckInApiResponse = /** status 201 Success */ User;
-export type CreateCheckInApiArg = void;
+export type CreateCheckInApiArg = {
+  'Idempotency-Key'?: string;
+};
 export type ListCheckInsApiResponse = /** status 200 Success */ {
   items: {
     date: string;
@@ -1737,6 +1801,7 @@ export type ListDealsApiArg = {
 };
 export type CreateDealApiResponse = /** status 201 Success */ FlashDeal;
 export type CreateDealApiArg = {
+  'Idempotency-Key'?: string;
   dealInput: DealInput;
 };
 export type GetDealApiResponse = /** status 200 Success */ FlashDeal;
@@ -1768,6 +1833,7 @@ export type ListStaffReelsApiArg = {
 };
 export type CreateReelApiResponse = /** status 201 Success */ Reel;
 export type CreateReelApiArg = {
+  'Idempotency-Key'?: string;
   reelInput: ReelInput;
 };
 export type GetReelApiResponse = /** status 200 Success */ Reel;
@@ -1864,6 +1930,7 @@ export type GetBookingReviewApiArg = {
 export type CreateReviewApiResponse = /** status 201 Success */ OwnReview;
 export type CreateReviewApiArg = {
   id: string;
+  'Idempotency-Key'?: string;
   reviewRequest: ReviewRequest;
 };
 export type MarkReviewHelpfulApiResponse = unknown;
@@ -1887,6 +1954,7 @@ export type ListHiddenAuthorsApiArg = void;
 export type HideReviewAuthorApiResponse =
   /** status 201 Success */ HiddenAuthor;
 export type HideReviewAuthorApiArg = {
+  'Idempotency-Key'?: string;
   hideAuthorRequest: HideAuthorRequest;
 };
 export type UnhideReviewAuthorApiResponse = unknown;
@@ -2024,6 +2092,7 @@ export type ListStaffAdvisoriesApiArg = {
 };
 export type CreateAdvisoryApiResponse = /** status 201 Success */ StaffAdvisory;
 export type CreateAdvisoryApiArg = {
+  'Idempotency-Key'?: string;
   advisoryInput: AdvisoryInput;
 };
 export type GetStaffAdvisoryApiResponse =
@@ -2407,6 +2476,34 @@ export type EditablePackage = {
   hasBookings: boolean;
   /** If true, `days` is fixed. */
   hasBookedSeats: boolean;
+};
+export type PackageChanges = {
+  title?: string;
+  summary?: string;
+  category?: Category;
+  days?: number;
+  pricePerPersonPaise?: number;
+  itinerary?: {
+    day: number;
+    title?: string;
+    text: string;
+    imageId?: string | null;
+  }[];
+  inclusions?: string[];
+  exclusions?: string[];
+  destinationIds?: string[];
+  /** Ids of uploaded pictures; the first is the cover. */
+  images?: string[];
+  highestAltitudeMetres?: number | null;
+  minAge?: number | null;
+  maxAge?: number | null;
+  checklist?: string[];
+  featured?: boolean;
+  active?: boolean;
+  /** Each changed field's value in the response that the editor opened. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type DestinationChanges = {
   highlights?: string[];
@@ -3444,6 +3541,7 @@ export type WaitlistRequest = {
 export const {
   useCreatePackageMutation,
   useUpdatePackageMutation,
+  useEditPackageMutation,
   useDeletePackageMutation,
   useDuplicatePackageMutation,
   useUpdateDestinationMutation,

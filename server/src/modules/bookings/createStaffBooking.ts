@@ -1,7 +1,7 @@
 import { min } from 'date-fns/min';
 import type { Context, Session } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
 import { InvalidInputError, NotFoundError } from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import {
   addCalendarDays,
   getStartOfIndiaDay,
@@ -13,18 +13,13 @@ import {
   type DepartureTerms,
 } from '../catalogue/departureQueries.ts';
 import { assertOnSale } from '../catalogue/seats.ts';
-import { getUserForUpdate } from '../users/queries.ts';
-import { assertExpectedTotal, findRepeatedBookingId } from './createBooking.ts';
+import { assertExpectedTotal } from './createBooking.ts';
 import { parseEligibleAges } from './eligibility.ts';
 import { createHold } from './holds.ts';
 import { buildQuote, calculateBookingAmounts } from './quoteBooking.ts';
 import { getBooking } from './readBookings.ts';
 import type { Booking, Quote } from './schemas.ts';
 import type { StaffBookingRequest, StaffQuoteRequest } from './staffSchemas.ts';
-
-interface CreateStaffBookingInput extends StaffBookingRequest {
-  idempotencyKey?: string;
-}
 
 /** Unlike a traveller, staff can still book on the start date. */
 function assertOnSaleToStaff(departure: DepartureTerms, now: Date): void {
@@ -67,54 +62,42 @@ export async function quoteStaffBooking(
 export async function createStaffBooking(
   context: Context,
   session: Session,
-  input: CreateStaffBookingInput,
+  input: StaffBookingRequest,
 ): Promise<Booking> {
   const { departureId, travellers, agreedTotalPaise } = input;
   const now = context.clock.now();
 
-  const bookingId = await runInTransaction(
-    context.pool,
-    async (transaction) => {
-      const departure = await findDepartureForUpdate(
-        transaction,
-        departureId,
-        now,
-      );
-      if (!departure) throw new NotFoundError('departure');
-      const staff = await getUserForUpdate(transaction, session.userId);
+  const bookingId = await createOnce(context, async (transaction) => {
+    const departure = await findDepartureForUpdate(
+      transaction,
+      departureId,
+      now,
+    );
+    if (!departure) throw new NotFoundError('departure');
 
-      const repeatedBookingId = await findRepeatedBookingId(
-        transaction,
-        staff.id,
-        input,
-      );
-      if (repeatedBookingId) return repeatedBookingId;
+    const amounts = calculateBookingAmounts(
+      departure,
+      travellers,
+      now,
+      agreedTotalPaise,
+    );
+    assertOnSaleToStaff(departure, now);
+    assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
 
-      const amounts = calculateBookingAmounts(
-        departure,
-        travellers,
-        now,
-        agreedTotalPaise,
-      );
-      assertOnSaleToStaff(departure, now);
-      assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
-
-      return createHold(transaction, departure, {
-        ...amounts,
-        userId: null,
-        departureId,
-        travellerNames: input.travellerNames,
-        travellerAges: parseEligibleAges(departure, input),
-        leadPhone: input.leadPhone,
-        refundPolicy: departure.refundPolicy,
-        holdExpiresAt: resolveHoldEnd(input.holdExpiresAt, departure, now),
-        source: 'staff',
-        createdBy: staff.id,
-        idempotencyKey: input.idempotencyKey ?? null,
-        createdAt: now,
-      });
-    },
-  );
+    return createHold(transaction, departure, {
+      ...amounts,
+      userId: null,
+      departureId,
+      travellerNames: input.travellerNames,
+      travellerAges: parseEligibleAges(departure, input),
+      leadPhone: input.leadPhone,
+      refundPolicy: departure.refundPolicy,
+      holdExpiresAt: resolveHoldEnd(input.holdExpiresAt, departure, now),
+      source: 'staff',
+      createdBy: session.userId,
+      createdAt: now,
+    });
+  });
 
   return getBooking(context, session, bookingId);
 }

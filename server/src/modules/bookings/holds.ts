@@ -1,12 +1,9 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { generateReadableCode } from '../../utils/randomCodes.ts';
-import {
-  addBookedSeats,
-  findDepartureForUpdate,
-} from '../catalogue/departureQueries.ts';
+import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
 import type { Departure } from '../catalogue/schemas.ts';
-import { assertSeatsAvailable, reserveSeats } from '../catalogue/seats.ts';
+import { reserveSeats } from '../catalogue/seats.ts';
 import {
   insertBooking,
   markBookingPending,
@@ -26,15 +23,9 @@ export async function createHold(
   departure: Departure,
   booking: NewBooking,
 ): Promise<string> {
-  assertSeatsAvailable(departure, booking.travellers);
-  // Pipelined, because every other booking of the departure waits for this one.
-  const [, , bookingId] = await Promise.all([
-    addBookedSeats(transaction, departure.id, booking.travellers),
-    publishBookingChange(transaction, booking),
-    // Last, so that a failure above also fails it before it can retry.
-    insertWithUniqueCode(transaction, booking),
-  ]);
-  return bookingId;
+  await reserveSeats(transaction, departure, booking.travellers);
+  await publishBookingChange(transaction, booking);
+  return insertWithUniqueCode(transaction, booking);
 }
 
 async function insertWithUniqueCode(

@@ -26,7 +26,6 @@ export interface NewBooking extends BookingAmounts {
   holdExpiresAt: Date;
   source: 'app' | 'staff';
   createdBy: string;
-  idempotencyKey: string | null;
   createdAt: Date;
 }
 
@@ -56,7 +55,7 @@ export const bookingColumns = sql`
   bookings.advance_paise, bookings.paid_paise, bookings.due_paise,
   bookings.balance_due_date, bookings.refund_policy, bookings.minimum_fee_pct,
   bookings.status, bookings.hold_expires_at, bookings.source, bookings.created_by,
-  bookings.idempotency_key, bookings.created_at,
+  bookings.created_at,
   bookings.traveller_names[1] AS lead_name,
   packages.id AS package_id, packages.title AS package_title,
   packages.image_ids[1] AS cover_image_id, departures.start_date,
@@ -100,19 +99,6 @@ export async function findBookingForUpdate(
     sql`SELECT FROM bookings WHERE id = ${bookingId} FOR NO KEY UPDATE`,
   );
   return findBooking(transaction, bookingId);
-}
-
-export function findBookingByIdempotencyKey(
-  database: Database,
-  createdBy: string,
-  idempotencyKey: string,
-): Promise<BookingRow | undefined> {
-  return queryOptionalRow(
-    database,
-    sql`
-      SELECT ${bookingColumns} FROM ${bookingTables}
-      WHERE created_by = ${createdBy} AND idempotency_key = ${idempotencyKey}`,
-  );
 }
 
 export interface HoldCounts {
@@ -164,7 +150,7 @@ export function insertBooking(
           traveller_names, traveller_ages, lead_phone,
           price_per_person_paise, discount_paise, total_paise, advance_paise,
           balance_due_date, refund_policy, status, hold_expires_at,
-          source, created_by, idempotency_key, created_at
+          source, created_by, created_at
         ) VALUES (
           ${code}, ${booking.userId}, ${booking.departureId}, ${booking.travellers},
           ${booking.travellerNames}, ${booking.travellerAges}, ${booking.leadPhone},
@@ -172,7 +158,7 @@ export function insertBooking(
           ${booking.totalPaise}, ${booking.advancePaise}, ${booking.balanceDueDate},
           ${JSON.stringify(booking.refundPolicy)}, 'pending_payment',
           ${booking.holdExpiresAt}, ${booking.source}, ${booking.createdBy},
-          ${booking.idempotencyKey}, ${booking.createdAt}
+          ${booking.createdAt}
         )
         ON CONFLICT (code) DO NOTHING
         RETURNING id, status, created_by, created_at

@@ -34,12 +34,11 @@ export const bookingRoutes: Route[] = [
     path: '/bookings',
     access: 'user',
     tags: ['Bookings', 'Packages'],
-    acceptsIdempotencyKey: true,
     body: bookingRequestSchema,
     status: 201,
     response: bookingSchema,
-    handle: (context, { session, body, idempotencyKey }) =>
-      createBooking(context, session, { ...body, idempotencyKey }),
+    handle: (context, { session, body }) =>
+      createBooking(context, session, body),
   }),
   defineRoute({
     operationId: 'listBookings',

@@ -67,12 +67,11 @@ export const staffBookingRoutes: Route[] = [
     path: '/staff/bookings',
     access: 'staff',
     tags: ['Bookings', 'Packages'],
-    acceptsIdempotencyKey: true,
     body: staffBookingRequestSchema,
     status: 201,
     response: bookingSchema,
-    handle: (context, { session, body, idempotencyKey }) =>
-      createStaffBooking(context, session, { ...body, idempotencyKey }),
+    handle: (context, { session, body }) =>
+      createStaffBooking(context, session, body),
   }),
   defineRoute({
     operationId: 'correctBooking',

@@ -1,6 +1,6 @@
 import type { Context, Session } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
 import { addPaidAmount, type BookingRow } from '../bookings/queries.ts';
@@ -22,29 +22,18 @@ import type { GoodwillRefund } from './schemas.ts';
 
 interface GoodwillRefundInput extends GoodwillRefund {
   bookingId: string;
-  idempotencyKey?: string;
 }
 
 /** Returns money that a cancelled booking retains. It needs no separate approval. */
 export async function createGoodwillRefund(
   context: Context,
   session: Session,
-  { bookingId, amountPaise, reason, idempotencyKey }: GoodwillRefundInput,
+  { bookingId, amountPaise, reason }: GoodwillRefundInput,
 ): Promise<Booking> {
-  await runInTransaction(context.pool, async (transaction) => {
+  await createOnce(context, async (transaction) => {
     const now = context.clock.now();
     const booking = await getBookingForUpdate(transaction, bookingId);
     const refunds = await listBookingRefunds(transaction, bookingId);
-    const earlierRefund = refunds.find(
-      (refund) => refund.idempotencyKey === idempotencyKey,
-    );
-    if (earlierRefund?.amountPaise === amountPaise) return;
-    if (earlierRefund) {
-      throw new ConflictError(
-        'idempotency_key_reused',
-        `This request already refunded ${formatRupees(earlierRefund.amountPaise)}.`,
-      );
-    }
     assertRefundable(booking, refunds, amountPaise);
     await listWalletOwnersForUpdate(transaction, booking.userId);
 
@@ -54,7 +43,6 @@ export async function createGoodwillRefund(
       // An amount that staff chose is final.
       rewardDeductionPaise: 0,
       reason: getCancellationReason(refunds),
-      idempotencyKey,
       createdAt: now,
     });
     const refund = { ...requestedRefund, amountPaise, note: reason };

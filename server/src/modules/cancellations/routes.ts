@@ -61,16 +61,14 @@ export const cancellationRoutes: Route[] = [
     path: '/staff/bookings/:id/refunds',
     access: 'staff',
     tags: ['Bookings'],
-    acceptsIdempotencyKey: true,
     params: idParamsSchema,
     body: goodwillRefundSchema,
     status: 201,
     response: bookingSchema,
-    handle: (context, { session, params, body, idempotencyKey }) =>
+    handle: (context, { session, params, body }) =>
       createGoodwillRefund(context, session, {
         ...body,
         bookingId: params.id,
-        idempotencyKey,
       }),
   }),
   defineRoute({

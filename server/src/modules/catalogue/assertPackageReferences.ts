@@ -1,4 +1,5 @@
-import type { Context } from '../../context.ts';
+import type { Config } from '../../config.ts';
+import type { Database } from '../../database/query.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import { assertImageExists } from '../media/assertImageExists.ts';
 import { listDestinationRows } from './destinationQueries.ts';
@@ -6,10 +7,11 @@ import type { PackageInput } from './staffSchemas.ts';
 
 /** Checks the ids in arrays and JSON, which no foreign key covers. */
 export async function assertPackageReferences(
-  { pool, config }: Context,
+  database: Database,
+  config: Config,
   input: PackageInput,
 ): Promise<void> {
-  const knownIds = (await listDestinationRows(pool)).map(({ id }) => id);
+  const knownIds = (await listDestinationRows(database)).map(({ id }) => id);
   if (!input.destinationIds.every((id) => knownIds.includes(id))) {
     throw new InvalidInputError({
       destinationIds: 'Choose destinations from the list.',

@@ -1,5 +1,5 @@
 import type { Context } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import { assertPackageReferences } from './assertPackageReferences.ts';
 import { getPackage } from './getPackage.ts';
 import { insertPackage } from './packageQueries.ts';
@@ -11,18 +11,11 @@ export async function createPackage(
   context: Context,
   input: PackageInput,
 ): Promise<TravelPackage> {
-  await assertPackageReferences(context, input);
-  const packageId = await runInTransaction(
-    context.pool,
-    async (transaction) => {
-      const { id } = await insertPackage(
-        transaction,
-        input,
-        context.clock.now(),
-      );
-      await publishPackageChange(transaction);
-      return id;
-    },
-  );
+  await assertPackageReferences(context.pool, context.config, input);
+  const packageId = await createOnce(context, async (transaction) => {
+    const { id } = await insertPackage(transaction, input, context.clock.now());
+    await publishPackageChange(transaction);
+    return id;
+  });
   return getPackage(context, packageId);
 }

@@ -1,14 +1,16 @@
-import type { Context } from '../../context.ts';
+import type { Config } from '../../config.ts';
+import type { Database } from '../../database/query.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { buildOptionalPicture, buildPicture } from '../media/pictures.ts';
 import { findEditablePackage } from './staffPackageQueries.ts';
 import type { EditablePackage } from './staffSchemas.ts';
 
 export async function getEditablePackage(
-  { pool, config }: Context,
+  database: Database,
+  config: Config,
   packageId: string,
 ): Promise<EditablePackage> {
-  const row = await findEditablePackage(pool, packageId);
+  const row = await findEditablePackage(database, packageId);
   if (!row) throw new NotFoundError('package');
   return {
     ...row,

@@ -16,6 +16,7 @@ import {
   destinationChangesSchema,
   destinationParamsSchema,
   editablePackageSchema,
+  packageChangesSchema,
   packageInputSchema,
   staffPackageSearchSchema,
 } from './staffSchemas.ts';
@@ -55,7 +56,8 @@ export const staffCatalogueRoutes: Route[] = [
     tags: ['Packages'],
     params: idParamsSchema,
     response: editablePackageSchema,
-    handle: (context, { params }) => getEditablePackage(context, params.id),
+    handle: ({ pool, config }, { params }) =>
+      getEditablePackage(pool, config, params.id),
   }),
   defineRoute({
     operationId: 'previewPackage',
@@ -77,6 +79,19 @@ export const staffCatalogueRoutes: Route[] = [
     tags: ['Packages'],
     params: idParamsSchema,
     body: packageInputSchema,
+    response: travelPackageSchema,
+    handle: (context, { params, body }) =>
+      updatePackage(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'editPackage',
+    summary: 'Change some fields of a package',
+    method: 'patch',
+    path: '/staff/packages/:id',
+    access: 'staff',
+    tags: ['Packages'],
+    params: idParamsSchema,
+    body: packageChangesSchema,
     response: travelPackageSchema,
     handle: (context, { params, body }) =>
       updatePackage(context, params.id, body),

@@ -1,5 +1,6 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+import { expectedValuesSchema } from '../../http/editConflicts.ts';
 import {
   calendarDateSchema,
   createTextSchema,
@@ -34,28 +35,40 @@ const itineraryDayInputSchema = z.object({
 
 export type ItineraryDayInput = z.output<typeof itineraryDayInputSchema>;
 
-export const packageInputSchema = z
-  .object({
-    title: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
-    summary: createTextSchema(400).default(''),
-    category: categorySchema,
-    days: z.int('Enter the number of days.').min(1).max(MAX_DAYS),
-    pricePerPersonPaise: paiseSchema
-      .min(MIN_PRICE_PAISE, 'Enter at least ₹100.')
-      .max(MAX_PRICE_PAISE, 'Enter at most ₹10,00,000.'),
-    itinerary: z.array(itineraryDayInputSchema).max(MAX_DAYS),
-    inclusions: textListSchema,
-    exclusions: textListSchema.default([]),
-    destinationIds: z.array(createTextSchema(40)).max(20).overwrite(uniq),
-    images: z.array(z.uuid()).max(12).overwrite(uniq).meta({
-      description: 'Ids of uploaded pictures; the first is the cover.',
-    }),
-    highestAltitudeMetres: z.int().min(0).max(9000).nullable().default(null),
-    minAge: ageSchema.nullable().default(null),
-    maxAge: ageSchema.nullable().default(null),
-    checklist: textListSchema.default([]),
-    featured: z.boolean().default(false),
-    active: z.boolean(),
+const packageFieldsSchema = z.object({
+  title: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
+  summary: createTextSchema(400),
+  category: categorySchema,
+  days: z.int('Enter the number of days.').min(1).max(MAX_DAYS),
+  pricePerPersonPaise: paiseSchema
+    .min(MIN_PRICE_PAISE, 'Enter at least ₹100.')
+    .max(MAX_PRICE_PAISE, 'Enter at most ₹10,00,000.'),
+  itinerary: z.array(itineraryDayInputSchema).max(MAX_DAYS),
+  inclusions: textListSchema,
+  exclusions: textListSchema,
+  destinationIds: z.array(createTextSchema(40)).max(20).overwrite(uniq),
+  images: z.array(z.uuid()).max(12).overwrite(uniq).meta({
+    description: 'Ids of uploaded pictures; the first is the cover.',
+  }),
+  highestAltitudeMetres: z.int().min(0).max(9000).nullable(),
+  minAge: ageSchema.nullable(),
+  maxAge: ageSchema.nullable(),
+  checklist: textListSchema,
+  featured: z.boolean(),
+  active: z.boolean(),
+});
+
+const packageFields = packageFieldsSchema.shape;
+
+export const packageInputSchema = packageFieldsSchema
+  .extend({
+    summary: packageFields.summary.default(''),
+    exclusions: packageFields.exclusions.default([]),
+    highestAltitudeMetres: packageFields.highestAltitudeMetres.default(null),
+    minAge: packageFields.minAge.default(null),
+    maxAge: packageFields.maxAge.default(null),
+    checklist: packageFields.checklist.default([]),
+    featured: packageFields.featured.default(false),
   })
   .refine(({ minAge, maxAge }) => (minAge ?? 0) <= (maxAge ?? Infinity), {
     path: ['maxAge'],
@@ -76,6 +89,13 @@ export const packageInputSchema = z
   .meta({ id: 'PackageInput' });
 
 export type PackageInput = z.output<typeof packageInputSchema>;
+
+export const packageChangesSchema = packageFieldsSchema
+  .partial()
+  .extend({ expected: expectedValuesSchema })
+  .meta({ id: 'PackageChanges' });
+
+export type PackageChanges = z.output<typeof packageChangesSchema>;
 
 export const departureInputSchema = z
   .object({

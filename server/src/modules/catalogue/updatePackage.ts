@@ -1,13 +1,16 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
+import { assertNoEditConflict } from '../../http/editConflicts.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { parseInput } from '../../http/parseInput.ts';
 import { assertPackageReferences } from './assertPackageReferences.ts';
+import { getEditablePackage } from './getEditablePackage.ts';
 import { getPackage, getPackageForUpdate } from './getPackage.ts';
 import { updatePackageRow } from './packageQueries.ts';
 import { publishPackageChange } from './publishPackageChange.ts';
 import type { TravelPackage } from './schemas.ts';
 import { listPackageSeatsForUpdate } from './staffDepartureQueries.ts';
-import type { PackageInput } from './staffSchemas.ts';
+import { packageInputSchema, type PackageChanges } from './staffSchemas.ts';
 
 const DAYS_FIXED_MESSAGE =
   "Travellers have booked this trip, so its length can't change. Duplicate it to sell a longer or shorter one.";
@@ -15,24 +18,29 @@ const DAYS_FIXED_MESSAGE =
 export async function updatePackage(
   context: Context,
   packageId: string,
-  input: PackageInput,
+  { expected, ...changes }: PackageChanges,
 ): Promise<TravelPackage> {
-  await assertPackageReferences(context, input);
-  await runInTransaction(context.pool, async (transaction) => {
+  const { pool, config } = context;
+  await runInTransaction(pool, async (transaction) => {
     const departures = await listPackageSeatsForUpdate(transaction, packageId);
-    const current = await getPackageForUpdate(transaction, packageId);
+    await getPackageForUpdate(transaction, packageId);
+    const before = await getEditablePackage(transaction, config, packageId);
+    const input = parseInput(packageInputSchema, { ...before, ...changes });
+    await assertPackageReferences(transaction, config, input);
 
     // The end date of every booking, past ones included, derives from `days`.
     const hasBookedSeats = departures.some(
       ({ seatsBooked }) => seatsBooked > 0,
     );
-    if (input.days !== current.days && hasBookedSeats) {
+    if (input.days !== before.days && hasBookedSeats) {
       throw new ConflictError('has_bookings', DAYS_FIXED_MESSAGE, {
         days: DAYS_FIXED_MESSAGE,
       });
     }
 
     await updatePackageRow(transaction, packageId, input);
+    const after = await getEditablePackage(transaction, config, packageId);
+    assertNoEditConflict(before, after, expected);
     await publishPackageChange(transaction);
   });
   return getPackage(context, packageId);

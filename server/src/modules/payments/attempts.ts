@@ -1,12 +1,10 @@
 import { sumBy } from 'es-toolkit';
 import type { Database } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { ConflictError } from '../../http/errors.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import { applyWalletEntry } from '../rewards/wallet.ts';
 import { getUser } from '../users/queries.ts';
 import {
-  findPaymentByIdempotencyKey,
   listOpenAttempts,
   markPaymentFailed,
   type PaymentRow,
@@ -53,41 +51,5 @@ export async function getSpendableWalletPaise(
   const attempts = await listOpenAttempts(database, booking.id);
   return (
     user.walletPaise + sumBy(attempts, (attempt) => attempt.walletDebitPaise)
-  );
-}
-
-interface RepeatableRequest extends Pick<PaymentRow, 'bookingId' | 'method'> {
-  emiMonths?: number;
-  walletDebitPaise?: number;
-  idempotencyKey?: string;
-}
-
-function isSameRequest(
-  payment: PaymentRow,
-  request: RepeatableRequest,
-): boolean {
-  if (payment.method !== request.method) return false;
-  // Settlement overwrites emiMonths and walletDebitPaise with the values really used.
-  if (payment.settledMethod) return true;
-  return (
-    payment.emiMonths === (request.emiMonths ?? null) &&
-    payment.walletDebitPaise === (request.walletDebitPaise ?? 0)
-  );
-}
-
-export async function findRepeatedPayment(
-  database: Database,
-  request: RepeatableRequest,
-): Promise<PaymentRow | undefined> {
-  if (!request.idempotencyKey) return undefined;
-  const payment = await findPaymentByIdempotencyKey(
-    database,
-    request.bookingId,
-    request.idempotencyKey,
-  );
-  if (!payment || isSameRequest(payment, request)) return payment;
-  throw new ConflictError(
-    'idempotency_key_reused',
-    'This request already started a payment with other details.',
   );
 }

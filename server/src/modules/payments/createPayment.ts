@@ -8,7 +8,7 @@ import { startAttempt } from './startAttempt.ts';
 export async function createPayment(
   context: Context,
   session: Session,
-  input: PaymentRequest & { idempotencyKey?: string },
+  input: PaymentRequest,
 ): Promise<Payment> {
   const booking = await findBooking(context.pool, input.bookingId);
   assertBookingOwner(booking, session);

@@ -12,7 +12,6 @@ import type { PaymentOutcome, PaymentSummary } from './schemas.ts';
 export interface PaymentRow extends PaymentSummary {
   splitShareId: string | null;
   checkoutToken: string;
-  idempotencyKey: string | null;
   createdBy: string | null;
 }
 
@@ -26,7 +25,7 @@ export interface NewPayment extends Omit<
 const paymentColumns = sql`
   id, booking_id, purpose, split_share_id, payer_name, amount_paise,
   wallet_debit_paise, method, settled_method, emi_months, provider_ref,
-  checkout_token, status, idempotency_key, created_by, created_at, succeeded_at`;
+  checkout_token, status, created_by, created_at, succeeded_at`;
 
 export function insertPayment(
   transaction: Transaction,
@@ -38,13 +37,13 @@ export function insertPayment(
       INSERT INTO payments (
         id, booking_id, purpose, split_share_id, payer_name, amount_paise,
         wallet_debit_paise, method, emi_months, provider_ref, checkout_token, status,
-        reference, idempotency_key, created_by, created_at, next_check_at
+        reference, created_by, created_at, next_check_at
       ) VALUES (
         ${payment.id}, ${payment.bookingId}, ${payment.purpose}, ${payment.splitShareId},
         ${payment.payerName}, ${payment.amountPaise}, ${payment.walletDebitPaise},
         ${payment.method}, ${payment.emiMonths}, ${payment.providerRef},
         ${payment.checkoutToken}, 'created', ${payment.reference},
-        ${payment.idempotencyKey}, ${payment.createdBy},
+        ${payment.createdBy},
         ${payment.createdAt}, ${payment.createdAt}
       )
       RETURNING ${paymentColumns}`,
@@ -56,6 +55,16 @@ export function findPayment(
   paymentId: string,
 ): Promise<PaymentRow | undefined> {
   return queryOptionalRow(
+    database,
+    sql`SELECT ${paymentColumns} FROM payments WHERE id = ${paymentId}`,
+  );
+}
+
+export function getPayment(
+  database: Database,
+  paymentId: string,
+): Promise<PaymentRow> {
+  return queryOneRow(
     database,
     sql`SELECT ${paymentColumns} FROM payments WHERE id = ${paymentId}`,
   );
@@ -112,19 +121,6 @@ export function findPaymentByCheckoutToken(
   return queryOptionalRow(
     database,
     sql`SELECT ${paymentColumns} FROM payments WHERE checkout_token = ${token}`,
-  );
-}
-
-export function findPaymentByIdempotencyKey(
-  database: Database,
-  bookingId: string,
-  idempotencyKey: string,
-): Promise<PaymentRow | undefined> {
-  return queryOptionalRow(
-    database,
-    sql`
-      SELECT ${paymentColumns} FROM payments
-      WHERE booking_id = ${bookingId} AND idempotency_key = ${idempotencyKey}`,
   );
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context, Session } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { generateSecretToken } from '../../utils/randomCodes.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
@@ -9,13 +9,11 @@ import { getBooking } from '../bookings/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
 import { assertPayable, getCurrentPurpose } from './amountDue.ts';
 import { applyPayment } from './applyPayment.ts';
-import { findRepeatedPayment } from './attempts.ts';
 import { insertPayment } from './queries.ts';
 import type { RecordedPayment } from './schemas.ts';
 
 interface RecordPaymentInput extends RecordedPayment {
   bookingId: string;
-  idempotencyKey?: string;
 }
 
 /** Records cash, a bank transfer or a direct UPI payment that staff received. */
@@ -24,18 +22,9 @@ export async function recordPayment(
   session: Session,
   input: RecordPaymentInput,
 ): Promise<Booking> {
-  await runInTransaction(context.pool, async (transaction) => {
+  await createOnce(context, async (transaction) => {
     const now = context.clock.now();
     const booking = await getBookingForUpdate(transaction, input.bookingId);
-    const earlierPayment = await findRepeatedPayment(transaction, input);
-    if (earlierPayment?.amountPaise === input.amountPaise) return;
-    if (earlierPayment) {
-      throw new ConflictError(
-        'idempotency_key_reused',
-        `This request already recorded ${formatRupees(earlierPayment.amountPaise)}.`,
-      );
-    }
-
     assertPayable(booking, now);
     if (input.amountPaise > booking.duePaise) {
       const message = `Only ${formatRupees(booking.duePaise)} is due.`;
@@ -55,7 +44,6 @@ export async function recordPayment(
       emiMonths: null,
       providerRef: `recorded_${id}`,
       checkoutToken: generateSecretToken(),
-      idempotencyKey: input.idempotencyKey ?? null,
       createdBy: session.userId,
       createdAt: now,
     });

@@ -35,12 +35,11 @@ export const paymentRoutes: Route[] = [
     path: '/payments',
     access: 'user',
     tags: ['Bookings', 'Rewards'],
-    acceptsIdempotencyKey: true,
     body: paymentRequestSchema,
     status: 201,
     response: paymentSchema,
-    handle: (context, { session, body, idempotencyKey }) =>
-      createPayment(context, session, { ...body, idempotencyKey }),
+    handle: (context, { session, body }) =>
+      createPayment(context, session, body),
   }),
   defineRoute({
     operationId: 'getPayment',
@@ -61,16 +60,14 @@ export const paymentRoutes: Route[] = [
     path: '/staff/bookings/:id/payments',
     access: 'staff',
     tags: ['Bookings'],
-    acceptsIdempotencyKey: true,
     params: idParamsSchema,
     body: recordedPaymentSchema,
     status: 201,
     response: bookingSchema,
-    handle: (context, { session, params, body, idempotencyKey }) =>
+    handle: (context, { session, params, body }) =>
       recordPayment(context, session, {
         ...body,
         bookingId: params.id,
-        idempotencyKey,
       }),
   }),
   defineRoute({

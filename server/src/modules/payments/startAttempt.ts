@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { isEqual } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
-import {
-  runInTransaction,
-  type Transaction,
-} from '../../database/transaction.ts';
+import { type Transaction } from '../../database/transaction.ts';
 import { ConflictError, UnavailableError } from '../../http/errors.ts';
+import { createOnce, findEarlierResult } from '../../http/idempotency.ts';
 import type {
   GatewayMethod,
   OrderRequest,
@@ -17,13 +15,13 @@ import { getBookingForUpdate } from '../bookings/access.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import { debitAvailableBalance } from '../rewards/wallet.ts';
 import { getAmountDue, type AmountDue } from './amountDue.ts';
-import { failOpenAttempts, findRepeatedPayment } from './attempts.ts';
+import { failOpenAttempts } from './attempts.ts';
 import { findSplitShare } from './links/queries.ts';
 import {
   buildMethodOffers,
   calculateWalletLimitPaise,
 } from './paymentRules.ts';
-import { insertPayment, type PaymentRow } from './queries.ts';
+import { getPayment, insertPayment, type PaymentRow } from './queries.ts';
 
 export interface AttemptRequest {
   bookingId: string;
@@ -34,7 +32,6 @@ export interface AttemptRequest {
   splitShareId: string | null;
   payerName: string;
   createdBy: string | null;
-  idempotencyKey?: string;
 }
 
 interface Charge extends AmountDue {
@@ -52,8 +49,8 @@ export async function startAttempt(
   request: AttemptRequest,
 ): Promise<PaymentRow> {
   const { pool, clock } = context;
-  const earlierPayment = await findRepeatedPayment(pool, request);
-  if (earlierPayment) return earlierPayment;
+  const earlierPaymentId = await findEarlierResult<string>(pool, context);
+  if (earlierPaymentId) return getPayment(pool, earlierPaymentId);
 
   const paymentId = randomUUID();
   const charge = await calculateCharge(pool, booking, request, clock.now());
@@ -65,11 +62,9 @@ export async function startAttempt(
     emiMonths: request.emiMonths,
   });
 
-  return runInTransaction(pool, async (transaction) => {
+  const storedPaymentId = await createOnce(context, async (transaction) => {
     const now = clock.now();
     const lockedBooking = await getBookingForUpdate(transaction, booking.id);
-    const concurrentPayment = await findRepeatedPayment(transaction, request);
-    if (concurrentPayment) return concurrentPayment;
 
     const currentCharge = await calculateCharge(
       transaction,
@@ -93,12 +88,12 @@ export async function startAttempt(
       providerRef,
       emiMonths: request.emiMonths ?? null,
       checkoutToken: generateSecretToken(),
-      idempotencyKey: request.idempotencyKey ?? null,
       createdAt: now,
     });
     await debitWallet(transaction, lockedBooking, payment);
-    return payment;
+    return payment.id;
   });
+  return getPayment(pool, storedPaymentId);
 }
 
 async function calculateCharge(

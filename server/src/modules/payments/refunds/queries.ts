@@ -10,13 +10,11 @@ import {
 import type { Transaction } from '../../../database/transaction.ts';
 import type { Refund } from './schemas.ts';
 
-export interface RefundRow extends Omit<Refund, 'allocations'> {
-  idempotencyKey: string | null;
-}
+export type RefundRow = Omit<Refund, 'allocations'>;
 
 const refundColumns = sql`
   id, booking_id, amount_paise, policy_amount_paise, reward_deduction_paise,
-  reason, status, note, approved_at, completed_at, idempotency_key, created_at`;
+  reason, status, note, approved_at, completed_at, created_at`;
 
 /** A row of `refunds` as a Refund in JSON. */
 export const refundJson = sql`
@@ -77,18 +75,18 @@ export function insertRequestedRefund(
     | 'rewardDeductionPaise'
     | 'reason'
     | 'createdAt'
-  > & { idempotencyKey?: string },
+  >,
 ): Promise<RefundRow> {
   return queryOneRow(
     transaction,
     sql`
       INSERT INTO refunds (
         booking_id, amount_paise, policy_amount_paise, reward_deduction_paise,
-        reason, status, idempotency_key, created_at
+        reason, status, created_at
       ) VALUES (
         ${refund.bookingId}, ${refund.policyAmountPaise - refund.rewardDeductionPaise},
         ${refund.policyAmountPaise}, ${refund.rewardDeductionPaise},
-        ${refund.reason}, 'requested', ${refund.idempotencyKey}, ${refund.createdAt}
+        ${refund.reason}, 'requested', ${refund.createdAt}
       )
       RETURNING ${refundColumns}`,
   );
