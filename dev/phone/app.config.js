@@ -1,6 +1,6 @@
 module.exports = {
   ...require('../devAppConfig'),
   platforms: ['ios', 'android'],
-  // Expo Go has a Google Maps key of its own.
-  extra: { hasAndroidMapsKey: true },
+  // Google Maps loads no tiles with Expo Go's own key, so Android shows the list.
+  extra: { hasAndroidMapsKey: false },
 };

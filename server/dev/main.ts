@@ -12,14 +12,20 @@ import { seedEmptyDatabase } from './seed/seedDatabase.ts';
 
 await runEntryPoint(async () => {
   const port = process.env.PORT ?? '3000';
-  const config = parseConfig({
+  const metroPort = process.env.RCT_METRO_PORT ?? '8081';
+  const environment = {
     DATABASE_URL: devDatabaseUrl,
     // A phone cannot open the computer's localhost.
     PUBLIC_BASE_URL: `http://${getLanAddress()}:${port}`,
     MEDIA_DIRECTORY: join(import.meta.dirname, '../storage'),
     LOG_LEVEL: 'warn',
     ...process.env,
-  });
+  };
+  const config = {
+    ...parseConfig(environment),
+    // Expo Go does not register the app's own scheme.
+    appLinkPrefix: `exp://${getLanAddress()}:${metroPort}/--/`,
+  };
   await prepareDevDatabase(config.databaseUrl);
 
   const context = {

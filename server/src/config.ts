@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { StartupError } from './startup.ts';
 
@@ -9,6 +10,22 @@ const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 export const httpUrlSchema = z
   .url({ protocol: /^https?$/ })
   .transform((url) => url.replace(/\/+$/, ''));
+
+export const commaSeparatedListSchema = z
+  .string()
+  .transform((text) => compact(text.split(/[\s,]+/)));
+
+const packageNameSchema = z
+  .string()
+  .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'expected a name such as com.pamposh.app');
+
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(
+    /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+    'expected a SHA-256 fingerprint: 32 hexadecimal bytes separated by colons',
+  );
 
 const configSchema = z
   .object({
@@ -24,7 +41,23 @@ const configSchema = z
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'])
       .default('info'),
+    ANDROID_PACKAGE_NAME: packageNameSchema.optional(),
+    ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema
+      .pipe(z.array(fingerprintSchema).min(1))
+      .optional(),
+    APPLE_TEAM_ID: z.string().optional(),
+    APPLE_BUNDLE_ID: z.string().optional(),
+    APP_STORE_ID: z.string().regex(/^\d+$/, 'expected digits only').optional(),
   })
+  .refine(
+    (variables) =>
+      variables.ANDROID_PACKAGE_NAME ??
+      !variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+    {
+      path: ['ANDROID_PACKAGE_NAME'],
+      message: 'not set, but ANDROID_CERTIFICATE_FINGERPRINTS is',
+    },
+  )
   .transform((variables) => ({
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
@@ -36,6 +69,12 @@ const configSchema = z
     userRequestsPerMinute: variables.RATE_LIMIT_PER_USER,
     addressRequestsPerMinute: variables.RATE_LIMIT_PER_ADDRESS,
     logLevel: variables.LOG_LEVEL,
+    appLinkPrefix: 'pamposh://',
+    androidPackageName: variables.ANDROID_PACKAGE_NAME,
+    androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+    appleTeamId: variables.APPLE_TEAM_ID,
+    appleBundleId: variables.APPLE_BUNDLE_ID,
+    appStoreId: variables.APP_STORE_ID,
   }));
 
 export type Config = z.output<typeof configSchema>;

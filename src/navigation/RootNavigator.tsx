@@ -50,8 +50,8 @@ export function RootNavigator({
   initialState?: InitialState;
 }): ReactNode {
   const theme = useTheme();
-  const { push } = useServices();
-  const [linking] = useState(() => createLinking(push));
+  const services = useServices();
+  const [linking] = useState(() => createLinking(services));
   const pendingActionRef = useRef<() => void>(undefined);
 
   return (

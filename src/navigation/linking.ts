@@ -1,17 +1,23 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
-import type { PushService } from '../services/services';
+import type { Services } from '../services/services';
 import type { StackParams } from './routes';
 import { stackScreens } from './stackScreens';
 
 const pathsByScreen = Object.fromEntries(
-  stackScreens.flatMap(([name, { path }]) => (path ? [[name, path]] : [])),
+  stackScreens.flatMap(([name, { path, webPath }]) =>
+    path ? [[name, { path, alias: webPath ? [webPath] : [] }]] : [],
+  ),
 );
 
 /** Opens a screen from a link or a notification tap, at launch or later. */
-export function createLinking(push: PushService): LinkingOptions<StackParams> {
+export function createLinking({
+  apiBaseUrl,
+  extraLinkPrefixes = [],
+  push,
+}: Services): LinkingOptions<StackParams> {
   return {
-    prefixes: ['pamposh://'],
+    prefixes: ['pamposh://', apiBaseUrl, ...extraLinkPrefixes],
     config: { initialRouteName: 'Main', screens: pathsByScreen },
     getInitialURL: async () =>
       push.getInitialUrl() ?? (await Linking.getInitialURL()),

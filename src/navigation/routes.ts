@@ -41,6 +41,8 @@ export interface ScreenDefinition<Props> {
   access: ScreenAccess;
   /** The `pamposh://` link that opens the screen. */
   path?: string;
+  /** The server page that opens the screen too. app.config.ts must claim it. */
+  webPath?: string;
 }
 
 /** One definition for each route of a parameter list. */

@@ -43,6 +43,8 @@ export interface RemoteFile {
 /** What needs a real device or account. An entry point passes it to `App`. */
 export interface Services {
   apiBaseUrl: string;
+  /** Links with `pamposh://` and `apiBaseUrl` open the app without an entry here. */
+  extraLinkPrefixes?: string[];
   SignInButtons: ComponentType<SignInButtonsProps>;
   push: PushService;
   /** Resolves when the payer is back, whatever the result. */

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../serverModule.ts';
 import { accountsModule } from './accounts/index.ts';
 import { advisoriesModule } from './advisories/index.ts';
+import { appLinksModule } from './appLinks/index.ts';
 import { bookingsModule } from './bookings/index.ts';
 import { cancellationsModule } from './cancellations/index.ts';
 import { catalogueModule } from './catalogue/index.ts';
@@ -28,6 +29,7 @@ export const modules: ServerModule[] = [
   healthModule,
   catalogueModule,
   usersModule,
+  appLinksModule,
   operatorModule,
   mediaModule,
   bookingsModule,

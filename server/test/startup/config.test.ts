@@ -42,9 +42,34 @@ test.each([
   ['RATE_LIMIT_PER_USER', '0'],
   ['TRUSTED_PROXY_COUNT', 'true'],
   ['LOG_LEVEL', 'verbose'],
+  ['ANDROID_PACKAGE_NAME', 'com.pamposh;end'],
+  ['APP_STORE_ID', 'id123'],
 ])('%s="%s" is refused by name', (name, value) => {
   expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
     `Invalid configuration:\n  ${name}: `,
+  );
+});
+
+test('a SHA-1 fingerprint is rejected', () => {
+  const environment = {
+    ...REQUIRED_VARIABLES,
+    ANDROID_PACKAGE_NAME: 'test.pamposh.app',
+    ANDROID_CERTIFICATE_FINGERPRINTS: `${'AB:'.repeat(19)}AB`,
+  };
+
+  expect(() => parseConfig(environment)).toThrow(
+    'ANDROID_CERTIFICATE_FINGERPRINTS.0: expected a SHA-256 fingerprint',
+  );
+});
+
+test('a fingerprint makes ANDROID_PACKAGE_NAME required', () => {
+  const environment = {
+    ...REQUIRED_VARIABLES,
+    ANDROID_CERTIFICATE_FINGERPRINTS: `${'AB:'.repeat(31)}AB`,
+  };
+
+  expect(() => parseConfig(environment)).toThrow(
+    'ANDROID_PACKAGE_NAME: not set',
   );
 });
 

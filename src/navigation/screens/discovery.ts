@@ -10,6 +10,7 @@ export const discoveryScreens: ScreenDefinitions<DiscoveryParams> = {
     component: TravelPackageScreen,
     access: 'public',
     path: 'packages/:packageId',
+    webPath: 'trips/:packageId',
   },
   Map: { component: MapScreen, access: 'public' },
   Reels: { component: ReelsScreen, access: 'public' },

@@ -9,17 +9,20 @@ import { NativeDatePicker } from './NativeDatePicker';
 
 const CHECKOUT_RETURN_URL = 'pamposh://checkout-return';
 
+export async function openCheckoutSession(
+  url: string,
+  returnUrl: string,
+): Promise<void> {
+  // An ephemeral session skips iOS's "wants to sign in" prompt.
+  await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
+}
+
 /** The services that need a phone but no account with a provider. */
 export const deviceServices: Omit<
   Services,
   'apiBaseUrl' | 'SignInButtons' | 'push'
 > = {
-  async openCheckout(url) {
-    // An ephemeral session skips iOS's "wants to sign in" prompt.
-    await openAuthSessionAsync(url, CHECKOUT_RETURN_URL, {
-      preferEphemeralSession: true,
-    });
-  },
+  openCheckout: (url) => openCheckoutSession(url, CHECKOUT_RETURN_URL),
 
   async shareText(message) {
     await Share.share({ message });

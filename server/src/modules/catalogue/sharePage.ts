@@ -39,6 +39,6 @@ export function renderSharePage(
     },
     nextDepartureDate:
       nextDepartureDate && formatCalendarDate(nextDepartureDate),
-    appLink: buildAppLink(`packages/${travelPackage.id}`),
+    appLink: buildAppLink(config, `packages/${travelPackage.id}`),
   });
 }

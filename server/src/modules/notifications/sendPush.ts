@@ -21,12 +21,15 @@ export const sendPushJob: Job<{
   notification: Notification;
 }> = {
   name: 'send_push',
-  async run({ pool, pushSender, clock, logger }, { recipient, notification }) {
+  async run(
+    { config, pool, pushSender, clock, logger },
+    { recipient, notification },
+  ) {
     const devices = await listPushTokens(pool, recipient);
     if (devices.length === 0) return;
 
     const { title, body, path } = notification;
-    const url = buildAppLink(path);
+    const url = buildAppLink(config, path);
     const tickets = await pushSender.sendMessages(
       devices.map(({ token }) => ({ token, title, body, url })),
     );

@@ -113,7 +113,7 @@ export function createCheckoutRouter(context: Context): Router {
       return response.redirect(303, linkUrl + query);
     }
     // The app's browser session closes on this link; the page's button is the fallback.
-    const returnUrl = buildAppLink('checkout-return');
+    const returnUrl = buildAppLink(config, 'checkout-return');
     response.set('Refresh', `0; url=${returnUrl}`);
     sendPage(response, renderCheckoutResultPage(payment, returnUrl));
   });
