@@ -144,6 +144,10 @@ test.describe('with demo data', () => {
     await findText(page, /^Added /)
       .first()
       .click();
+    await captureWhenVisible(
+      findText(page, /^Travellers download/),
+      '24-reel-size',
+    );
     await pressButton(page, 'Remove reel');
     await captureWhenVisible(findButton(page, 'Not now'), '24-remove-reel');
     await pressButton(page, 'Not now');

@@ -1,6 +1,8 @@
+import { useNetInfo } from '@react-native-community/netinfo';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 import { NativePinMap } from '../../src/services/device/map/NativePinMap';
 import { buildPage } from '../support/builders';
 import {
@@ -157,6 +159,13 @@ describe('Map', () => {
 });
 
 describe('Reels', () => {
+  beforeEach(() => {
+    jest.mocked(useNetInfo).mockReturnValue({
+      type: 'wifi',
+      details: { isConnectionExpensive: false },
+    });
+  });
+
   function getPlayingByUri() {
     return Object.fromEntries(
       listMountedPlayers().map(({ uri, playing }) => [uri, playing]),
@@ -187,6 +196,33 @@ describe('Reels', () => {
       'reel-1.mp4': true,
       'reel-2.mp4': false,
     });
+  });
+
+  test.each([
+    [
+      'mobile data',
+      { type: 'cellular', details: { isConnectionExpensive: true } },
+    ],
+    [
+      'a metered hotspot',
+      { type: 'wifi', details: { isConnectionExpensive: true } },
+    ],
+    ['an unknown connection', { type: 'unknown', details: null }],
+  ])('loads only the visible reel on %s', async (_description, connection) => {
+    jest.mocked(useNetInfo).mockReturnValue(connection);
+    await renderScreen('Reels');
+
+    await scrollToReel(1);
+
+    expect(getPlayingByUri()).toEqual({ 'reel-2.mp4': true });
+  });
+
+  test('caches videos only on Android', async () => {
+    await renderScreen('Reels');
+
+    expect(listMountedPlayers()[0].useCaching).toBe(
+      Platform.select({ android: true, ios: false }),
+    );
   });
 
   test('plays the next reel after a swipe', async () => {
@@ -262,10 +298,9 @@ describe('Reels', () => {
 
     await pressControl('Try again');
 
-    expect(player.replaceAsync).toHaveBeenCalledWith({
-      uri: 'reel-1.mp4',
-      useCaching: true,
-    });
+    expect(player.replaceAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ uri: 'reel-1.mp4' }),
+    );
   });
 
   test('says when there are no reels', async () => {

@@ -18,6 +18,7 @@ const savedReel = {
   id: 'reel-1',
   videoId: 'video-1',
   videoUrl: 'https://pamposh.test/media/video-1.mp4',
+  videoSizeBytes: 4_500_000,
   cover: null,
   title: '',
   caption: 'Sunrise on the Dal',
@@ -157,6 +158,30 @@ test('says that a suspended upload is waiting for a connection', async () => {
   await setOnline(false);
 
   expect(screen.getByText('Waiting for a connection…')).toBeOnTheScreen();
+});
+
+test("states the download size of a published reel's video", async () => {
+  await renderEditor('ReelEditor', { reelId: 'reel-1' });
+
+  expect(
+    screen.getByText('Travellers download 5 MB to watch this reel.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/slow on mobile data/)).toBeNull();
+});
+
+test('warns that an uploaded video of 86 MB is slow on mobile data', async () => {
+  const { media } = await renderEditor('ReelEditor');
+  media.pickFiles.mockResolvedValue([
+    buildLocalFile({ sizeBytes: 90_000_000 }),
+  ]);
+  media.uploadFile.mockResolvedValueOnce(videoResponse);
+
+  await pressControl('Choose a video');
+
+  expect(
+    screen.getByText('Travellers download 86 MB to watch this reel.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/slow on mobile data/)).toBeOnTheScreen();
 });
 
 test('disables publishing during an upload', async () => {

@@ -9,6 +9,7 @@ function createFakePlayer(source) {
   const subscriptions = new Set();
   const player = {
     uri: source?.uri ?? source,
+    useCaching: source?.useCaching,
     status: 'readyToPlay',
     playing: false,
     muted: false,

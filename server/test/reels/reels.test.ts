@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { readBody } from '../support/serverClient.ts';
 import {
@@ -172,4 +174,29 @@ test('after a day, only the videos of reels remain', async () => {
 
   expect((await requestPublicUrl(server, unusedVideo.url)).status).toBe(404);
   expect((await requestPublicUrl(server, reel.videoUrl)).status).toBe(200);
+});
+
+test('staff get the size that a traveller downloads', async () => {
+  const { server, staff, reel } = await setUpReel();
+  const download = await requestPublicUrl(server, reel.videoUrl);
+
+  const { videoSizeBytes } = await readBody(
+    staff.get(`/staff/reels/${reel.id}`),
+  );
+
+  expect(videoSizeBytes).toBe(Number(download.headers['content-length']));
+});
+
+test('a reel whose file is missing still opens for editing', async () => {
+  const { server, staff, reel } = await setUpReel();
+  await rm(
+    join(server.context.config.mediaDirectory, 'videos', `${reel.videoId}.mp4`),
+  );
+
+  const response = await staff.get(`/staff/reels/${reel.id}`);
+
+  expect(response).toMatchObject({
+    status: 200,
+    body: { videoSizeBytes: null },
+  });
 });

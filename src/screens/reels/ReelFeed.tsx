@@ -1,3 +1,4 @@
+import { useNetInfo } from '@react-native-community/netinfo';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Photo } from '../../components/content/Photo';
@@ -31,6 +32,9 @@ export function ReelFeed({
   );
   const [scrollIndex, setScrollIndex] = useState(initialIndex);
   const activeIndex = Math.min(scrollIndex, reels.length - 1);
+  // A mounted player downloads its video. An unknown connection counts as metered.
+  const isUnmetered = useNetInfo().details?.isConnectionExpensive === false;
+  const preloadDistance = isUnmetered ? 1 : 0;
 
   return (
     <FlatList
@@ -43,7 +47,7 @@ export function ReelFeed({
             source={reel.thumbUrl ?? undefined}
             style={[styles.page, { height: pageHeight }]}
           >
-            {Math.abs(index - activeIndex) <= 1 && (
+            {Math.abs(index - activeIndex) <= preloadDistance && (
               <ReelVideo
                 reel={reel}
                 isActive={isVisible && index === activeIndex}

@@ -1,7 +1,7 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/content/Icon';
 import { Photo } from '../../components/content/Photo';
 import { Touchable } from '../../components/controls/Touchable';
@@ -50,7 +50,8 @@ export function ReelVideo({
 }: ReelVideoProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const source = { uri: reel.videoUrl, useCaching: true };
+  // On iOS, expo-video's cache holds each requested range in memory until it ends.
+  const source = { uri: reel.videoUrl, useCaching: Platform.OS === 'android' };
   const player = useVideoPlayer(source, configurePlayer);
   const { status } = useEvent(player, 'statusChange', {
     status: player.status,

@@ -11,7 +11,7 @@ import {
   useCreateReelMutation,
   useDeleteReelMutation,
   useUpdateReelMutation,
-  type Reel,
+  type EditableReel,
 } from '../../services/api/generatedApi';
 import { isBlank } from '../../utils/text';
 import { DestructiveButton } from '../staffCatalogue/DestructiveButton';
@@ -47,7 +47,7 @@ function ReelForm({
   saved,
   onBack,
 }: {
-  saved?: Reel;
+  saved?: EditableReel;
   onBack: () => void;
 }): ReactNode {
   const reelForm = useReelForm(saved);

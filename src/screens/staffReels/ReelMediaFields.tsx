@@ -8,6 +8,7 @@ import { UploadPrompt } from '../../components/media/UploadPrompt';
 import { UploadStatus } from '../../components/media/UploadStatus';
 import { VideoPreview } from '../../components/media/VideoPreview';
 import type { ReelFormState } from './useReelForm';
+import { VideoSizeNotice } from './VideoSizeNotice';
 
 export function ReelMediaFields({
   form: { control },
@@ -56,6 +57,9 @@ export function ReelMediaFields({
       ) : (
         <UploadPrompt label="Choose a video" upload={videoUpload} />
       )}
+      {video?.sizeBytes ? (
+        <VideoSizeNotice sizeBytes={video.sizeBytes} />
+      ) : null}
       <UploadStatus upload={videoUpload} />
       <UploadStatus upload={coverUpload} />
       {!isUploading && <FieldError message={fieldState.error?.message} />}

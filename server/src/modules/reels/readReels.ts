@@ -1,3 +1,5 @@
+import { stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { compact } from 'es-toolkit';
 import type { Config } from '../../config.ts';
 import type { Context } from '../../context.ts';
@@ -15,7 +17,7 @@ import {
 import { buildPackageSummary } from '../catalogue/packageSummary.ts';
 import { buildMediaUrl, buildOptionalPicture } from '../media/pictures.ts';
 import { findReel, listReelRows, type ReelRow } from './queries.ts';
-import type { Reel } from './schemas.ts';
+import type { EditableReel, Reel } from './schemas.ts';
 
 function listLinkedPackages(
   { pool, clock }: Context,
@@ -45,14 +47,28 @@ function buildReel(
   };
 }
 
-export async function getReel(context: Context, reelId: string): Promise<Reel> {
-  const row = await findReel(context.pool, reelId);
-  if (!row) throw new NotFoundError('reel');
-  return buildReel(
-    context.config,
-    row,
-    await listLinkedPackages(context, [row]),
+/** Returns null for a missing file, so that staff can still replace or remove its reel. */
+function readVideoSizeBytes(
+  config: Config,
+  videoPath: string,
+): Promise<number | null> {
+  return stat(join(config.mediaDirectory, videoPath)).then(
+    ({ size }) => size,
+    () => null,
   );
+}
+
+export async function getReel(
+  context: Context,
+  reelId: string,
+): Promise<EditableReel> {
+  const { pool, config } = context;
+  const row = await findReel(pool, reelId);
+  if (!row) throw new NotFoundError('reel');
+  return {
+    ...buildReel(config, row, await listLinkedPackages(context, [row])),
+    videoSizeBytes: await readVideoSizeBytes(config, row.videoPath),
+  };
 }
 
 interface ReelListOptions {

@@ -3,7 +3,12 @@ import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { createReel, deleteReel, updateReel } from './editReels.ts';
 import { getReel, listReels } from './readReels.ts';
-import { reelInputSchema, reelListQuerySchema, reelSchema } from './schemas.ts';
+import {
+  editableReelSchema,
+  reelInputSchema,
+  reelListQuerySchema,
+  reelSchema,
+} from './schemas.ts';
 
 export const reelRoutes: Route[] = [
   defineRoute({
@@ -50,7 +55,7 @@ export const reelRoutes: Route[] = [
     access: 'staff',
     tags: ['Reels', 'Packages'],
     params: idParamsSchema,
-    response: reelSchema,
+    response: editableReelSchema,
     handle: (context, { params }) => getReel(context, params.id),
   }),
   defineRoute({

@@ -36,4 +36,16 @@ export const reelSchema = z
 
 export type Reel = z.output<typeof reelSchema>;
 
+export const editableReelSchema = z
+  .object({
+    ...reelSchema.shape,
+    videoSizeBytes: z
+      .int()
+      .nullable()
+      .meta({ description: 'Null when the file cannot be read.' }),
+  })
+  .meta({ id: 'EditableReel' });
+
+export type EditableReel = z.output<typeof editableReelSchema>;
+
 export const reelListQuerySchema = z.object({ cursor: creationCursorSchema });

@@ -11,7 +11,7 @@ import type {
   UploadRequest,
 } from './mediaService';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 const UPLOAD_PATHS = { picture: '/staff/pictures', video: '/staff/videos' };
 
 /** The server's limits. Checking them first saves an upload that would be refused. */
