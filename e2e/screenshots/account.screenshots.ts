@@ -29,6 +29,8 @@ test.describe('with demo data', () => {
     await signIn(page);
     await openTab(page, 'Profile');
     await captureWithText(page, /^₹/, '01-profile');
+    await findText(page, /Tourism registration/).scrollIntoViewIfNeeded();
+    await captureWithText(page, 'Our office', '01-profile-operator');
     await pressButton(page, 'Edit your details');
     await captureWithText(page, 'Personal details', '02-details');
     await pressButton(page, 'Back');

@@ -7,6 +7,7 @@ import { useToast } from './useToast';
 export interface ExternalLinks {
   callPhone: (phone: string) => void;
   openWhatsApp: (phone: string, message?: string) => void;
+  composeEmail: (email: string) => void;
   openWebPage: (url: string) => void;
   openServerPage: (path: string) => void;
   openPaymentPage: (url: string) => void;
@@ -36,6 +37,11 @@ export function useExternalLinks(): ExternalLinks {
       reportFailure(
         openURL(buildWhatsAppUrl(phone, message)),
         "We couldn't open WhatsApp.",
+      ),
+    composeEmail: (email) =>
+      reportFailure(
+        openURL(`mailto:${email}`),
+        `We couldn't open your email app. The address is ${email}.`,
       ),
     openWebPage,
     openServerPage: (path) => openWebPage(apiBaseUrl + path),

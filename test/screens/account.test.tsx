@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { createFakePushService } from '../../dev/fakePushService';
-import { buildUser } from '../support/builders';
+import { buildOperator, buildUser } from '../support/builders';
 import { dropRequest, refuseRequest } from '../support/fakeApi';
 import {
   advanceTime,
@@ -18,6 +18,39 @@ jest.mock('expo-linking', () => ({
 }));
 
 const tab = { name: 'Profile' };
+
+describe("the operator's details", () => {
+  function renderProfile(operatorOverrides = {}) {
+    return renderApp({
+      tab,
+      routes: { 'GET /operator': buildOperator(operatorOverrides) },
+    });
+  }
+
+  test('include the office address', async () => {
+    await renderProfile({ address: 'Boulevard Road, Srinagar' });
+
+    expect(screen.getByText('Boulevard Road, Srinagar')).toBeOnTheScreen();
+  });
+
+  test('include the tourism registration number', async () => {
+    await renderProfile({ tourismRegistrationNumber: 'JKEA00001234' });
+
+    expect(
+      screen.getByText(/Tourism registration JKEA00001234/),
+    ).toBeOnTheScreen();
+  });
+
+  test('omit the fields that a response of an earlier version lacks', async () => {
+    await renderProfile({
+      address: undefined,
+      tourismRegistrationNumber: undefined,
+    });
+
+    expect(screen.getByText('Call our helpline')).toBeOnTheScreen();
+    expect(screen.queryByText(/Our office|Tourism registration/)).toBeNull();
+  });
+});
 
 describe('personal details', () => {
   const route = { name: 'PersonalDetails' };

@@ -49,6 +49,8 @@ describe('operator details', () => {
   test('saves every field', async () => {
     const { api } = await renderMore('OperatorDetails');
     await enterText('Helpline', '0194 2501234');
+    await enterText('Office address', 'Boulevard Road');
+    await enterText('Tourism registration number', 'JKEA00001234');
 
     await pressControl('Save');
 
@@ -56,7 +58,11 @@ describe('operator details', () => {
       name: 'Pamposh',
       helplinePhone: '0194 2501234',
       whatsappPhone: '+91 98765 43200',
+      email: '',
+      address: 'Boulevard Road',
       gstin: '',
+      tourismRegistrationNumber: 'JKEA00001234',
+      aboutText: '',
     });
   });
 

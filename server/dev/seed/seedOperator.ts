@@ -11,6 +11,14 @@ export async function seedOperator({ pool }: Context): Promise<void> {
     ...(await getOperator(pool)),
     helplinePhone: DEMO_PHONE,
     whatsappPhone: DEMO_PHONE,
+    email: 'hello@example.com',
+    address:
+      'First floor, Chinar House\nBoulevard Road, Dalgate\nSrinagar 190001',
     gstin: '01ABCDE1234F1ZE',
+    tourismRegistrationNumber: 'JKEA00001234',
+    aboutText: [
+      'We began with one houseboat on Dal Lake and a notebook of guests. The office still looks out on the water, and the people who plan your trip grew up in the valley.',
+      'We stay in every hotel before we book it, and we know each driver by name. When snow closes a pass, you hear it from us first.',
+    ].join('\n\n'),
   });
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { startMigratedServer } from '../migrations/databaseAt0018.ts';
 import { readBody } from '../support/serverClient.ts';
 import {
   createTestBooking,
@@ -33,6 +34,45 @@ test('the details are saved in their clean form', async () => {
   });
 });
 
+test('the office details are public', async () => {
+  const server = await startTestServer();
+
+  await updateOperator(server, {
+    address: ' Boulevard Road\nSrinagar 190001 ',
+    email: 'Hello@Example.com',
+    tourismRegistrationNumber: 'JKEA00001234',
+    aboutText: 'A family firm.',
+  });
+
+  expect(await readBody(server.guest.get('/operator'))).toMatchObject({
+    address: 'Boulevard Road\nSrinagar 190001',
+    email: 'hello@example.com',
+    tourismRegistrationNumber: 'JKEA00001234',
+    aboutText: 'A family firm.',
+  });
+});
+
+test('a request without the address keeps it', async () => {
+  const server = await startTestServer();
+  await updateOperator(server, { address: 'Boulevard Road' });
+
+  const response = await updateOperator(server, { name: 'Chinar Travels' });
+
+  expect(response.body.address).toBe('Boulevard Road');
+});
+
+test('details stored before the address existed are kept', async () => {
+  const server = await startMigratedServer(
+    "UPDATE operator_settings SET gstin = '27AAPFU0939F1ZV'",
+  );
+
+  expect(await readBody(server.guest.get('/operator'))).toMatchObject({
+    gstin: '27AAPFU0939F1ZV',
+    address: null,
+    tourismRegistrationNumber: null,
+  });
+});
+
 test('an empty field clears its value and no other', async () => {
   const server = await startTestServer();
   await updateOperator(server, {
@@ -52,6 +92,9 @@ test.each([
   ['name', ' '],
   ['helplinePhone', '12345'],
   ['whatsappPhone', 'call us'],
+  ['email', 'hello@'],
+  ['address', 'x'.repeat(301)],
+  ['tourismRegistrationNumber', 'x'.repeat(61)],
   ['gstin', '27AAPFU0939F1Z'],
   ['gstin', '27AAPFU0993F1ZV'],
 ])('the %s %j is refused at its field', async (field, value) => {

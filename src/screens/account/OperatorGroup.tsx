@@ -9,9 +9,10 @@ import { joinDetails } from '../../utils/text';
 import { SettingsGroup, SettingsRow } from './SettingsGroup';
 
 export function OperatorGroup(): ReactNode {
-  const { helplinePhone, whatsappPhone } =
+  const { helplinePhone, whatsappPhone, email, address } =
     useQuery(api.endpoints.getOperator, undefined).data ?? {};
-  const { callPhone, openWhatsApp, openServerPage } = useExternalLinks();
+  const { callPhone, openWhatsApp, composeEmail, openServerPage } =
+    useExternalLinks();
   return (
     <SettingsGroup title="Help and policies">
       {helplinePhone ? (
@@ -28,6 +29,22 @@ export function OperatorGroup(): ReactNode {
           title="WhatsApp"
           subtitle={formatPhone(whatsappPhone)}
           onPress={() => openWhatsApp(whatsappPhone)}
+        />
+      ) : null}
+      {email ? (
+        <SettingsRow
+          icon="mail-outline"
+          title="Email us"
+          subtitle={email}
+          onPress={() => composeEmail(email)}
+        />
+      ) : null}
+      {address ? (
+        <SettingsRow
+          icon="location-outline"
+          title="Our office"
+          subtitle={address}
+          onPress={() => openServerPage('/contact')}
         />
       ) : null}
       <SettingsRow
@@ -50,6 +67,8 @@ export function OperatorFootnote(): ReactNode {
     <Text variant="caption" color="textSecondary" align="center">
       {joinDetails(
         operator?.name,
+        operator?.tourismRegistrationNumber &&
+          `Tourism registration ${operator.tourismRegistrationNumber}`,
         operator?.gstin && `GSTIN ${operator.gstin}`,
         nativeApplicationVersion && `Version ${nativeApplicationVersion}`,
       )}

@@ -3,6 +3,7 @@ import { Badge } from '../../components/content/Badge';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useQuery } from '../../hooks/useQuery';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -112,6 +113,7 @@ function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
 
 function BusinessGroup({ navigation }: MoreScreenProps): ReactNode {
   const operator = useQuery(api.endpoints.getOperator, undefined).data;
+  const { openServerPage } = useExternalLinks();
   const needsHelpline = operator?.helplinePhone === null;
   return (
     <SettingsGroup title="Your business">
@@ -121,7 +123,7 @@ function BusinessGroup({ navigation }: MoreScreenProps): ReactNode {
         subtitle={
           needsHelpline
             ? 'Add a helpline for travellers'
-            : 'Name, helpline, WhatsApp, GSTIN'
+            : 'Contacts, address, registration'
         }
         subtitleColor={needsHelpline ? 'warning' : undefined}
         onPress={() => navigation.navigate('OperatorDetails')}
@@ -131,6 +133,12 @@ function BusinessGroup({ navigation }: MoreScreenProps): ReactNode {
         title="Refund policy"
         subtitle="Cancellation fees"
         onPress={() => navigation.navigate('RefundPolicy')}
+      />
+      <SettingsRow
+        icon="globe-outline"
+        title="Your website"
+        subtitle="Your details and packages, online"
+        onPress={() => openServerPage('/')}
       />
       <SettingsRow
         icon="people-outline"

@@ -45,7 +45,11 @@ function OperatorForm({
       name: operator.name,
       helplinePhone: formatPhone(operator.helplinePhone ?? ''),
       whatsappPhone: formatPhone(operator.whatsappPhone ?? ''),
+      email: operator.email ?? '',
+      address: operator.address ?? '',
       gstin: operator.gstin ?? '',
+      tourismRegistrationNumber: operator.tourismRegistrationNumber ?? '',
+      aboutText: operator.aboutText ?? '',
     },
   });
 
@@ -61,7 +65,7 @@ function OperatorForm({
         control={form.control}
         name="name"
         label="Business name"
-        hint="Printed on receipts and in your terms."
+        hint="Shown on your website and printed on receipts."
       />
       <FormTextField
         control={form.control}
@@ -79,11 +83,46 @@ function OperatorForm({
       />
       <FormTextField
         control={form.control}
+        name="email"
+        label="Email"
+        hint="Shown on your website and in the app."
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={form.control}
+        name="address"
+        label="Office address"
+        hint="With the PIN code. Shown on your website and in the app."
+        autoCapitalize="words"
+        multiline
+        maxLength={300}
+      />
+      <FormTextField
+        control={form.control}
+        name="tourismRegistrationNumber"
+        label="Tourism registration number"
+        hint="From your Department of Tourism certificate."
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={60}
+      />
+      <FormTextField
+        control={form.control}
         name="gstin"
         label="GSTIN"
         hint="15 characters, printed on receipts. Leave it empty if you have none."
         autoCapitalize="characters"
         autoCorrect={false}
+      />
+      <FormTextField
+        control={form.control}
+        name="aboutText"
+        label="About your business"
+        hint="A few lines for your website's About page."
+        multiline
+        maxLength={2000}
       />
     </SettingsForm>
   );

@@ -8,7 +8,8 @@ import type { Transaction } from '../../database/transaction.ts';
 import type { Operator } from './schemas.ts';
 
 const selectOperator = sql`
-  SELECT name, helpline_phone, whatsapp_phone, gstin, refund_policy
+  SELECT name, helpline_phone, whatsapp_phone, email, address, gstin,
+    tourism_registration_number, about_text, refund_policy
   FROM operator_settings`;
 
 export function getOperator(database: Database): Promise<Operator> {
@@ -32,7 +33,11 @@ export function updateOperator(
       SET name = ${operator.name},
         helpline_phone = ${operator.helplinePhone},
         whatsapp_phone = ${operator.whatsappPhone},
+        email = ${operator.email},
+        address = ${operator.address},
         gstin = ${operator.gstin},
+        tourism_registration_number = ${operator.tourismRegistrationNumber},
+        about_text = ${operator.aboutText},
         refund_policy = ${JSON.stringify(operator.refundPolicy)}`,
   );
 }

@@ -30,7 +30,19 @@ export const operatorSchema = z
     name: z.string(),
     helplinePhone: z.string().nullable(),
     whatsappPhone: z.string().nullable(),
+    email: z.string().nullable(),
+    address: z
+      .string()
+      .nullable()
+      .meta({
+        description: "The office's postal address. It can contain line breaks.",
+      }),
     gstin: z.string().nullable(),
+    tourismRegistrationNumber: z.string().nullable(),
+    aboutText: z
+      .string()
+      .nullable()
+      .meta({ description: "The text of the website's About page." }),
     refundPolicy: z.array(refundTierSchema),
   })
   .meta({ id: 'Operator' });

@@ -4,6 +4,7 @@ import {
   businessPhoneSchema,
   createClearableSchema,
   createTextSchema,
+  emailSchema,
 } from '../../http/inputSchemas.ts';
 import { isValidGstin } from './gstin.ts';
 import { refundTierSchema, type RefundPolicy } from './schemas.ts';
@@ -62,7 +63,12 @@ export const operatorChangesSchema = z
     helplinePhone: createClearableSchema(businessPhoneSchema),
     // WhatsApp Business also accepts a landline.
     whatsappPhone: createClearableSchema(businessPhoneSchema),
+    email: createClearableSchema(emailSchema),
+    address: createClearableSchema(createTextSchema(300)),
     gstin: createClearableSchema(gstinSchema),
+    // The issuing departments share no format.
+    tourismRegistrationNumber: createClearableSchema(createTextSchema(60)),
+    aboutText: createClearableSchema(createTextSchema(2000)),
     refundPolicy: refundPolicySchema,
   })
   .partial()
