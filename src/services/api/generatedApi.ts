@@ -1836,7 +1836,7 @@ export type CreateReelApiArg = {
   'Idempotency-Key'?: string;
   reelInput: ReelInput;
 };
-export type GetReelApiResponse = /** status 200 Success */ Reel;
+export type GetReelApiResponse = /** status 200 Success */ EditableReel;
 export type GetReelApiArg = {
   id: string;
 };
@@ -2610,7 +2610,13 @@ export type Operator = {
   name: string;
   helplinePhone: string | null;
   whatsappPhone: string | null;
+  email: string | null;
+  /** The office's postal address. It can contain line breaks. */
+  address: string | null;
   gstin: string | null;
+  tourismRegistrationNumber: string | null;
+  /** The text of the website's About page. */
+  aboutText: string | null;
   refundPolicy: RefundTier[];
 };
 export type RefundTierInput = {
@@ -2621,7 +2627,11 @@ export type OperatorChanges = {
   name?: string;
   helplinePhone?: string | null;
   whatsappPhone?: string | null;
+  email?: string | null;
+  address?: string | null;
   gstin?: string | null;
+  tourismRegistrationNumber?: string | null;
+  aboutText?: string | null;
   refundPolicy?: RefundTierInput[];
 };
 export type Video = {
@@ -3030,6 +3040,21 @@ export type ReelInput = {
   title?: string;
   caption: string;
   packageId?: string | null;
+};
+export type EditableReel = {
+  id: string;
+  videoId: string;
+  videoUrl: string;
+  cover: Picture | null;
+  /** The reel's cover, or else the package's. */
+  thumbUrl: string | null;
+  title: string;
+  caption: string;
+  packageId: string | null;
+  travelPackage: PackageSummary | null;
+  createdAt: string;
+  /** Null when the file cannot be read. */
+  videoSizeBytes: number | null;
 };
 export type ChatSummary = {
   unreadCount: number;

@@ -31,12 +31,9 @@ export const operatorSchema = z
     helplinePhone: z.string().nullable(),
     whatsappPhone: z.string().nullable(),
     email: z.string().nullable(),
-    address: z
-      .string()
-      .nullable()
-      .meta({
-        description: "The office's postal address. It can contain line breaks.",
-      }),
+    address: z.string().nullable().meta({
+      description: "The office's postal address. It can contain line breaks.",
+    }),
     gstin: z.string().nullable(),
     tourismRegistrationNumber: z.string().nullable(),
     aboutText: z
