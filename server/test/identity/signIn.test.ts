@@ -73,6 +73,14 @@ test('an Apple user takes the name that the app sends', async () => {
   expect(body.user.name).toBe('मीरा कौल');
 });
 
+test("a provider's name of only invisible characters is replaced", async () => {
+  const { signInWithGoogle } = await setUpSignIn();
+
+  const { body } = await signInWithGoogle({ name: '\u3164' });
+
+  expect(body.user.name).toBe('Traveller');
+});
+
 test('an Apple account without a name or email can sign in', async () => {
   const { signInWithApple } = await setUpSignIn();
 

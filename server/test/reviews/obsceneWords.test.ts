@@ -55,11 +55,52 @@ test.each([
   'faggot',
   'chutiya',
   'Maadarchod',
+  'dumbass',
+  'clusterfuck',
+  'douchebag',
+  'a55hole',
+  'shit123',
+  'b!tch',
+  'f**k',
+  'ch*tiya',
+  'f.u.c.k',
+  'chootiye',
+  'bahanchod',
+  'benchod',
+  'madar chod',
+  'bhosdi ke',
+  'bsdk',
+  'gaandu',
+  'lawde',
+  'harami',
+  'haramkhor',
+  'randi',
+  'behen ke lode',
+  'चूतिया',
+  'मादरचोद',
+  'भोसड़ीके',
+  'गांडू',
+  'हरामी',
+  'حرامی',
+  'بہن چود',
 ])('finds %s', (word) => {
   expect(listObsceneWords(`What a *${word}*, honestly!`)).toEqual([word]);
 });
 
 test.each([
+  ['sh\u200Bit', 'shit'],
+  ['𝐬𝐡𝐢𝐭', 'shit'],
+])('finds the disguised %s', (text, expectedWord) => {
+  expect(listObsceneWords(text)).toEqual([expectedWord]);
+});
+
+test.each([
+  [
+    'Hindi',
+    'Bich mein chuttiya thi. Abbo aur behen ko chod diya, bus chut gayi, kamra ganda tha, kutiya achhi thi. Chhutiyan, chuttiyon, choti, chaddar, gandak, randhawa, bhosale, laddu, kamini, haram',
+  ],
+  ['Hindi in Devanagari', 'छुट्टियाँ बीच में छोड़ दीं, गंदा कमरा, लंडन, गांधी, कुटिया'],
+  ['symbols', 'A 5*** hotel!Great food. **So** good. P.S. A B C'],
   [
     'names',
     'Dikshit, Harshit, Kshitij, Ashit, Shital, Anusha, Analjit, Pornima, Abeed, Hardik, Kunti, Wankhede, Fakir',

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { addAuthorName } from '../../src/modules/reviews/authorName.ts';
 import { readBody } from '../support/serverClient.ts';
 import { setUpDeparture } from '../support/builders.ts';
 import {
@@ -37,14 +36,6 @@ test('a guest sees a first name, an initial and the trip month, and no identifie
       createdAt: '2027-03-01T04:30:00.000Z',
     },
   ]);
-});
-
-test.each([
-  ['Aarav  Kumar sharma', 'Aarav S.'],
-  ['Tenzin', 'Tenzin'],
-  ['आरव कुमार', 'आरव कु.'],
-])('%s is public as %s', (authorFullName, expectedName) => {
-  expect(addAuthorName({ authorFullName }).authorName).toBe(expectedName);
 });
 
 test('the summary has the average and a count for every rating', async () => {

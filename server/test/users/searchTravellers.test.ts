@@ -7,6 +7,7 @@ test.each([
   ['sharma@example', ['Aarav Sharma']],
   ['098765 43210', ['Aarav Sharma']],
   ['+91-98765', ['Aarav Sharma']],
+  ['\u202A९८७६५ ४३२१०\u202C', ['Aarav Sharma']],
   ['%', []],
 ])('a search for %s finds %j', async (search, expectedNames) => {
   const server = await startTestServer();

@@ -7,6 +7,7 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
+import { buildNameCondition } from '../users/nameSearch.ts';
 import { listBookingDetails, type BookingDetailRow } from './detailQueries.ts';
 import { hasOpenBalance } from './queries.ts';
 import { buildSearchPatterns, isSelectiveSearch } from './searchTerms.ts';
@@ -44,8 +45,8 @@ function buildSearchCondition(search: string | undefined): Sql {
   if (!firstPattern) return sql`false`;
   // The trigram index serves a single pattern, but not ALL.
   return sql`
-    bookings.search_text LIKE lower(${firstPattern})
-    AND bookings.search_text ILIKE ALL (${otherPatterns})`;
+    bookings.search_text LIKE fold_name(${firstPattern})
+    AND ${buildNameCondition(sql`bookings.search_text`, otherPatterns)}`;
 }
 
 export function listQueueBookings(

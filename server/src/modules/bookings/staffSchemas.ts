@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createNormalizedTextSchema,
   createTextSchema,
   instantSchema,
   mobilePhoneSchema,
@@ -34,7 +35,7 @@ export const bookingFilterSchema = z
 export type BookingFilter = z.output<typeof bookingFilterSchema>;
 
 export const bookingSearchSchema = z.object({
-  search: createTextSchema(100).optional().meta({
+  search: createNormalizedTextSchema(100).optional().meta({
     description:
       "Part of a traveller's name, the phone or the code. One letter or two digits are ignored.",
   }),

@@ -1,53 +1,44 @@
+import { uniq } from 'es-toolkit';
 import {
-  DataSet,
   englishDataset,
   englishRecommendedTransformers,
-  pattern,
   RegExpMatcher,
 } from 'obscenity';
+import { normalizeTypedText } from '../../shared/typedText.ts';
+import { HINDI_OBSCENITY_PATTERN } from './hindiObscenities.ts';
 
-// The matcher collapses most repeated letters, so these also match longer spellings.
-const ROMANISED_HINDI_PATTERNS = [
-  pattern`behenchod`,
-  pattern`bhenchod`,
-  pattern`bhosdike`,
-  pattern`chutiya`,
-  pattern`chutiye`,
-  pattern`madarchod`,
-];
+/**
+ * In the library's list, but ordinary here: "driver cum guide", a car's "dicky", the
+ * Hindi "bich" (middle), the Urdu "abbo" (father), a name.
+ */
+const ALLOWED_WORD_PATTERN =
+  /^(abeed|ab+o+|annals|bi+c+h+|cum|cumin|dicker|dicky|dyke|faag|prick|rapped|scat|sex|sexy|tit)$/i;
 
-/** In the library's list, but ordinary here: "driver cum guide", a car's "dicky", a name. */
-const ALLOWED_WORDS = new Set([
-  'abeed',
-  'abo',
-  'cum',
-  'cumin',
-  'dicky',
-  'dyke',
-  'prick',
-  'scat',
-  'sex',
-  'tit',
-]);
+/** Abuse that the library's list lacks. */
+const ADDITIONAL_WORD_PATTERN =
+  /^(biatch|chinkie?s?|cocksuckers?|(dumb|fat|smart)ass(es)?|douche(bag)?s?|fcuk(ed|ers?|ing?)?|fuq|mofos?|pakis?|scumbags?|shite|stfu)$|fuck/i;
+
+/** The words that are commonly written with symbols for some of their letters. */
+const MASKABLE_WORDS = (
+  'asshole assholes bastard bastards bitch bitches bullshit cunt dick fuck fucked ' +
+  'fucker fucking motherfucker shit shitty slut whore ' +
+  'behenchod bhenchod bhosdike chutiya chutiye gandu madarchod randi'
+).split(' ');
 
 /** An asterisk can mask a letter inside a word; around one, it is emphasis. */
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}@$]+(\*+[\p{L}\p{M}\p{N}@$]+)*/gu;
-/** The library reads digits as letters, so it would refuse "room 455". */
-const NUMBER_PATTERN = /\d\d/;
-const OBSCENE_PREFIX_PATTERN = /^(bull|horse|jack|mother)?$/i;
+const MASKED_WORD_PATTERN = /\b[a-z]+(([*!#]+[a-z]+)+|\*{3,})/gi;
+/** Single letters with one separator, as in "f.u.c.k". */
+const SPELLED_WORD_PATTERN = /\b[a-z]([ ._-])[a-z](\1[a-z])+\b/gi;
+/** The library reads digits as letters, so it would reject "room 455" and "seat A55". */
+const TRAILING_NUMBER_PATTERN = /\d{2,}[a-z]?$/i;
+const OBSCENE_PREFIX_PATTERN =
+  /^(bat|bull|dip|dumb|horse|jack|mother|sonofa)?$/i;
 const OBSCENE_SUFFIX_PATTERN =
-  /^(s|es|d|t?(ed|ers?|ing?|y)|gots?|faces?|heads?|holes?|you)?$/i;
-
-const dataset = new DataSet<{ originalWord: string }>()
-  .addAll(englishDataset)
-  .addPhrase((phrase) => {
-    for (const hindiPattern of ROMANISED_HINDI_PATTERNS)
-      phrase.addPattern(hindiPattern);
-    return phrase;
-  });
+  /^(s|es|d|t?(ed|ers?|ing?|y|iest)|(got|face|head|hole|bag|hat|show|wipe)s?|you)?$/i;
 
 const matcher = new RegExpMatcher({
-  ...dataset.build(),
+  ...englishDataset.build(),
   ...englishRecommendedTransformers,
 });
 
@@ -55,9 +46,9 @@ const matcher = new RegExpMatcher({
  * The library also matches inside a word, as in Dikshit, Anusha and Pissu Top. A match
  * counts only when the rest of `word` is an English prefix or suffix.
  */
-function isObsceneWord(word: string): boolean {
-  if (ALLOWED_WORDS.has(word.toLowerCase()) || NUMBER_PATTERN.test(word))
-    return false;
+function isObsceneEnglishWord(word: string): boolean {
+  if (ALLOWED_WORD_PATTERN.test(word)) return false;
+  if (ADDITIONAL_WORD_PATTERN.test(word)) return true;
   return matcher
     .getAllMatches(word)
     .some(
@@ -67,8 +58,32 @@ function isObsceneWord(word: string): boolean {
     );
 }
 
-/** The distinct obscene words of `text`, as they were typed. */
-export function listObsceneWords(text: string): string[] {
-  const words = text.match(WORD_PATTERN) ?? [];
-  return [...new Set(words)].filter(isObsceneWord);
+function isMaskedObscenity(maskedWord: string): boolean {
+  const pattern = new RegExp(`^${maskedWord.replace(/[*!#]/g, '.')}$`, 'i');
+  return MASKABLE_WORDS.some((word) => pattern.test(word));
+}
+
+function isSpelledObscenity(spelledWord: string): boolean {
+  const word = spelledWord.replace(/[ ._-]/g, '').toLowerCase();
+  return MASKABLE_WORDS.some((obscenity) => word.includes(obscenity));
+}
+
+/** The distinct obscene words and phrases of `typedText`, in its order. */
+export function listObsceneWords(typedText: string): string[] {
+  // NFKC turns decorative alphabets, such as 𝐛𝐨𝐥𝐝, into plain letters.
+  const text = normalizeTypedText(typedText).normalize('NFKC');
+  const listMatches = (pattern: RegExp): string[] =>
+    uniq(text.match(pattern) ?? []);
+
+  const words = uniq([
+    ...listMatches(WORD_PATTERN).filter((word) =>
+      isObsceneEnglishWord(word.replace(TRAILING_NUMBER_PATTERN, '')),
+    ),
+    ...listMatches(MASKED_WORD_PATTERN).filter(isMaskedObscenity),
+    ...listMatches(SPELLED_WORD_PATTERN).filter(isSpelledObscenity),
+    ...listMatches(HINDI_OBSCENITY_PATTERN),
+  ]);
+  return words.toSorted(
+    (left, right) => text.indexOf(left) - text.indexOf(right),
+  );
 }

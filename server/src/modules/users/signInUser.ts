@@ -9,6 +9,7 @@ import {
   UnavailableError,
 } from '../../http/errors.ts';
 import type { VerifiedIdentity } from '../../integrations/identity/identityVerifier.ts';
+import { normalizePersonName } from '../../shared/personNames.ts';
 import { generateReadableCode } from '../../utils/randomCodes.ts';
 import {
   findUserByIdentityForUpdate,
@@ -76,7 +77,10 @@ async function createUser(
   now: Date,
 ): Promise<User> {
   const profile = {
-    name: identity.name || request.name || DEFAULT_NAME,
+    name:
+      normalizePersonName(identity.name ?? '') ||
+      normalizePersonName(request.name ?? '') ||
+      DEFAULT_NAME,
     email: identity.email ?? '',
     referredBy: await resolveReferrerId(
       transaction,

@@ -8,6 +8,7 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { buildNameCondition } from './nameSearch.ts';
 import { userColumns } from './queries.ts';
 import type { Contact, User } from './schemas.ts';
 
@@ -23,11 +24,18 @@ export function findContact(
   );
 }
 
+function buildSubstringPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
 function buildSearchCondition(search: string): Sql {
-  const phoneDigits = /^0*(\d+)$/.exec(search.replace(/[\s()+-]/g, ''))?.[1];
+  const phoneDigits = /^0*(\d+)$/.exec(search.replace(/[\s().+-]/g, ''))?.[1];
   if (phoneDigits) return sql`phone LIKE ${`%${phoneDigits}%`}`;
-  const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
-  return sql`(name ILIKE ${pattern} OR email ILIKE ${pattern})`;
+  const namePatterns = search.split(' ').map(buildSubstringPattern);
+  return sql`(
+    ${buildNameCondition(sql`search_name`, namePatterns)}
+    OR email ILIKE ${buildSubstringPattern(search)}
+  )`;
 }
 
 /** Reads one page of accounts, newest first. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { runInTransaction } from '../../database/transaction.ts';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import {
-  createTextSchema,
+  createNormalizedTextSchema,
   emailSchema,
   idParamsSchema,
 } from '../../http/inputSchemas.ts';
@@ -26,7 +26,7 @@ export const staffUserRoutes: Route[] = [
     access: 'staff',
     tags: ['Staff'],
     query: z.object({
-      search: createTextSchema(100).optional(),
+      search: createNormalizedTextSchema(100).optional(),
       cursor: creationCursorSchema,
     }),
     response: createPageSchema(contactSchema),
