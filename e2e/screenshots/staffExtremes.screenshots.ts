@@ -95,6 +95,7 @@ test('today, the manifest, the queue, a booking and its refund', async ({
   await captureExtreme(page, '06-travellers', 'Harpreet Kaur Ahluwalia');
   await captureExtreme(page, '07-trip-pass', 'Edit for this booking');
   await pressButton(page, 'Record payment');
+  await page.getByRole('radio', { name: 'Cash' }).click();
   await findLabel(page, 'Amount received').fill('80,00,000');
   await captureExtreme(page, '08-record-payment', 'Record ₹80,00,000');
   await pressButton(page, 'Record ₹80,00,000');

@@ -17,6 +17,7 @@ export async function fillWalkInParty(page: Page) {
 
 export async function recordCashPayment(page: Page, amountText: string) {
   await pressButton(page, 'Record payment');
+  await page.getByRole('radio', { name: 'Cash' }).click();
   await findLabel(page, 'Amount received').fill(amountText);
   await pressButton(page, `Record ₹${amountText}`);
 }

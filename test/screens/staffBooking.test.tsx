@@ -87,6 +87,7 @@ test('records the whole balance with its method and reference', async () => {
 test('retries a payment with the same idempotency key', async () => {
   const { api } = await renderBooking({ [PAYMENT_ROUTE]: dropRequest });
   await pressControl('Record payment');
+  await pressControl('Cash', 'radio');
   await enterText('Amount received', '5000');
   await pressControl('Record ₹5,000');
 

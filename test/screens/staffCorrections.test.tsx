@@ -167,6 +167,21 @@ describe('a goodwill refund', () => {
     });
   });
 
+  test('is shown as approved when only the response was lost', async () => {
+    const { api } = await fillRefundForm({ [REFUND_ROUTE]: dropRequest });
+    api.setRoutes({
+      'GET /bookings/booking-1': buildCancelledBooking({
+        refunds: [buildRefund({ status: 'processing' })],
+      }),
+    });
+
+    await pressControl('Refund ₹5,200');
+
+    expect(
+      await screen.findByText('The ₹5,200 refund is approved'),
+    ).toBeOnTheScreen();
+  });
+
   test('is retried with the same idempotency key, also with another reason', async () => {
     const { api } = await fillRefundForm({ [REFUND_ROUTE]: dropRequest });
     await pressControl('Refund ₹5,200');

@@ -80,6 +80,22 @@ describe('Today', () => {
     },
   );
 
+  test('counts approved refunds apart from those to approve', async () => {
+    await renderTab('Today', {
+      [TODAY_ROUTE]: buildTodaySummary({
+        refundActionCount: 3,
+        refundApprovalCount: 1,
+      }),
+    });
+
+    expect(
+      screen.getByRole('button', { name: /Refunds to approve/ }),
+    ).toHaveTextContent(/approve1/);
+    expect(
+      screen.getByRole('button', { name: /Refunds to return/ }),
+    ).toHaveTextContent(/return2/);
+  });
+
   test('clears an earlier search when it opens the queue', async () => {
     await renderTab('Bookings');
     await enterText('Name, phone or code', 'rohan');

@@ -173,6 +173,34 @@ test.each([
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
 });
 
+test('does not call an approved refund of ₹0 refunded', async () => {
+  await renderTracker(
+    buildBooking({
+      status: 'cancelled',
+      duePaise: 0,
+      refunds: [buildRefund({ status: 'succeeded', amountPaise: 0 })],
+    }),
+  );
+
+  expect(screen.getByText('Nothing to return')).toBeOnTheScreen();
+  expect(screen.queryByText('Money returned')).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['card', 'Advance · Card'],
+  ['netbanking', 'Advance · Net banking'],
+  ['paylater', 'Advance · Online'],
+])(
+  'shows a UPI order settled by %s as "%s"',
+  async (settledMethod, expectedTitle) => {
+    await renderTracker(
+      buildBooking({ payments: [buildPayment({ settledMethod })] }),
+    );
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  },
+);
+
 test('opens the trip pass from its tile', async () => {
   await renderTracker(buildBooking(), {
     'GET /vouchers': buildPage([buildVoucher()]),

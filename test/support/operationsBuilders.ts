@@ -22,6 +22,7 @@ export function buildTodaySummary(overrides = {}) {
     duePaise: 20_798_00,
     overdueCount: 0,
     refundActionCount: 0,
+    refundApprovalCount: 0,
     toConfirmCount: 1,
     leavingSoon: [],
     ...overrides,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { sendWebhook, setGatewayResult } from '../support/money.ts';
 import { readBody } from '../support/serverClient.ts';
 import {
   moveTestBooking,
@@ -72,6 +73,17 @@ test('shows the part of a payment that came from the wallet', async () => {
   expect(items[0].description).toBe(
     '₹20,694 received · Card, plus ₹104 from the wallet',
   );
+});
+
+test('names the method that the payer changed to at checkout', async () => {
+  const { server, traveller, booking } = await setUpHold();
+  const payment = await startTestPayment(traveller, booking);
+  await setGatewayResult(server, payment, { method: 'netbanking' });
+  await sendWebhook(server, payment);
+
+  const { items } = await fetchActivity(await server.signInStaff(), booking);
+
+  expect(items[1].description).toBe('₹5,200 received · Net banking');
 });
 
 test('omits a failed payment', async () => {

@@ -110,7 +110,23 @@ test('counts a refund that waits for approval', async () => {
 
   await cancelAsOperator(staff, booking);
 
-  expect((await fetchToday(staff)).refundActionCount).toBe(1);
+  expect(await fetchToday(staff)).toMatchObject({
+    refundActionCount: 1,
+    refundApprovalCount: 1,
+  });
+});
+
+test('does not count a refund to return by hand as one to approve', async () => {
+  const { staff, departure } = await setUpStaffDeparture();
+  const booking = await createPaidPhoneBooking(staff, departure);
+  const { refunds } = await cancelAsOperator(staff, booking);
+
+  await readBody(staff.post(`/staff/refunds/${refunds[0].id}/approve`));
+
+  expect(await fetchToday(staff)).toMatchObject({
+    refundActionCount: 1,
+    refundApprovalCount: 0,
+  });
 });
 
 test('does not count a refund that is with the gateway', async () => {

@@ -199,6 +199,24 @@ test('a completed refund is shown as refunded', async () => {
   );
 });
 
+test('a refund that staff approved at ₹0 is not listed', async () => {
+  const { server, traveller, booking } = await setUpPaidBooking();
+  const { refunds } = await readBody(
+    traveller.post(`/bookings/${booking.id}/cancel`),
+  );
+  const staff = await server.signInStaff();
+  await readBody(
+    staff.post(`/staff/refunds/${refunds[0].id}/approve`, {
+      amountPaise: 0,
+      reason: 'Rooms were paid for',
+    }),
+  );
+
+  const [page] = await fetchReceiptPages(traveller, booking);
+
+  expect(page).not.toContain('Refunded');
+});
+
 test('a long receipt continues on numbered pages and loses no entry', async () => {
   const { traveller, booking } = await setUpHold();
   await overpayAdvance(traveller, booking, 11);

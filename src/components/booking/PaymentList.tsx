@@ -7,7 +7,11 @@ import { Text } from '../content/Text';
 import { ListRow } from '../controls/ListRow';
 import { RowGroup } from '../layout/Card';
 import { Section } from '../layout/Section';
-import { isReceived, METHOD_LABELS } from './paymentLabels';
+import {
+  getEffectiveMethod,
+  getMethodLabel,
+  isReceived,
+} from './paymentLabels';
 
 const PURPOSE_LABELS = { advance: 'Advance', balance: 'Balance' };
 
@@ -27,7 +31,7 @@ export function PaymentList({
             canStack
             title={joinDetails(
               PURPOSE_LABELS[payment.purpose],
-              METHOD_LABELS[payment.method],
+              getMethodLabel(getEffectiveMethod(payment)),
             )}
             subtitle={joinDetails(
               formatInstant(payment.succeededAt ?? payment.createdAt),

@@ -1,21 +1,15 @@
 import type {
-  PaymentMethod,
   PaymentSummary,
   Refund,
   RefundAllocation,
 } from '../../services/api/generatedApi';
+import { formatRupees } from '../../utils/money';
 import type { BadgeProps } from '../content/Badge';
 
-export const METHOD_LABELS: Record<PaymentMethod, string> = {
-  upi: 'UPI',
-  card: 'Card',
-  emi: 'EMI',
-  split_share: 'Split share',
-  link: 'Payment link',
-  cash: 'Cash',
-  bank_transfer: 'Bank transfer',
-  direct_upi: 'Direct UPI',
-};
+export {
+  getEffectiveMethod,
+  getMethodLabel,
+} from '../../../server/src/shared/paymentMethods';
 
 export const REFUND_REASON_LABELS: Record<Refund['reason'], string> = {
   cancellation: 'The booking was cancelled',
@@ -34,12 +28,29 @@ export const REFUND_DESTINATION_LABELS: Record<
   manual: 'By hand, from our team',
 };
 
-export const REFUND_STATUS_BADGES: Record<Refund['status'], BadgeProps> = {
+const REFUND_STATUS_BADGES: Record<Refund['status'], BadgeProps> = {
   requested: { label: 'Awaiting approval', tone: 'warning' },
   processing: { label: 'On its way', tone: 'warning' },
   succeeded: { label: 'Refunded', tone: 'success' },
   failed: { label: 'Delayed', tone: 'error' },
 };
+
+/** Staff approved ₹0, or spent rewards took the whole amount, so no money moved. */
+export function isEmptyRefund({ status, amountPaise }: Refund): boolean {
+  return status === 'succeeded' && amountPaise === 0;
+}
+
+export function getRefundBadge(refund: Refund): BadgeProps {
+  return isEmptyRefund(refund)
+    ? { label: 'Nothing to return', tone: 'neutral' }
+    : REFUND_STATUS_BADGES[refund.status];
+}
+
+export function getRefundTitle(refund: Refund): string {
+  return isEmptyRefund(refund)
+    ? 'No refund'
+    : `${formatRupees(refund.amountPaise)} refund`;
+}
 
 export function isReceived({
   status,

@@ -3,14 +3,13 @@ import type {
   RefundAllocation,
   RefundStatus,
 } from '../../services/api/generatedApi';
-import { REFUND_STATUS_BADGES } from '../booking/paymentLabels';
+import { getRefundBadge } from '../booking/paymentLabels';
 import type { BadgeProps } from '../content/Badge';
 
 /** `manual` is an approved refund with money that staff have yet to hand back. */
-export type RefundState = RefundStatus | 'manual';
+type RefundState = RefundStatus | 'manual';
 
-export const REFUND_STATE_BADGES: Record<RefundState, BadgeProps> = {
-  ...REFUND_STATUS_BADGES,
+const ACTION_BADGES: Partial<Record<RefundState, BadgeProps>> = {
   requested: { label: 'To approve', tone: 'warning' },
   manual: { label: 'Return by hand', tone: 'warning' },
   failed: { label: 'Failed', tone: 'error' },
@@ -26,10 +25,14 @@ export function isReturnableByHand({
   );
 }
 
-export function getRefundState({ status, allocations }: Refund): RefundState {
+function getRefundState({ status, allocations }: Refund): RefundState {
   return status === 'processing' && allocations.some(isReturnableByHand)
     ? 'manual'
     : status;
+}
+
+export function getStaffRefundBadge(refund: Refund): BadgeProps {
+  return ACTION_BADGES[getRefundState(refund)] ?? getRefundBadge(refund);
 }
 
 export function needsStaffAction(refund: Refund): boolean {

@@ -18,6 +18,10 @@ import {
 } from '../../services/api/generatedApi';
 import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
 import { isBlank, joinDetails } from '../../utils/text';
+import { useLostResponse } from '../../hooks/useLostResponse';
+import { LostResponseResult } from './LostResponseResult';
+
+const TITLE = 'Goodwill refund';
 
 interface GoodwillRefundSheetProps {
   booking: Booking;
@@ -30,6 +34,7 @@ export function GoodwillRefundSheet({
 }: GoodwillRefundSheetProps): ReactNode {
   const [createRefund] = useCreateGoodwillRefundMutation();
   const { getKey } = useIdempotencyKey();
+  const { createdItem, trackRequest } = useLostResponse(booking.refunds);
   const { showSuccess } = useToast();
   const form = useForm({ defaultValues: { amount: '', reason: '' } });
   const amountPaise =
@@ -39,20 +44,34 @@ export function GoodwillRefundSheet({
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
     async ({ reason }) => {
-      await createRefund({
+      const request = createRefund({
         id: booking.id,
-        // Editing the reason before a retry must not refund the money twice.
-        'Idempotency-Key': getKey(amountPaise),
+        // One key for the sheet: an edit before a retry must not refund the money twice.
+        'Idempotency-Key': getKey(booking.id),
         goodwillRefund: { amountPaise, reason },
       }).unwrap();
+      await trackRequest(
+        request,
+        (refund) => refund.amountPaise === amountPaise,
+      );
       showSuccess('Refund approved');
       onClose();
     },
     { amountPaise: 'amount' },
   );
 
+  if (createdItem) {
+    return (
+      <Sheet worksOffline title={TITLE} onClose={onClose}>
+        <LostResponseResult
+          title={`The ${formatRupees(createdItem.amountPaise)} refund is approved`}
+          onDone={onClose}
+        />
+      </Sheet>
+    );
+  }
   return (
-    <Sheet title="Goodwill refund" onClose={onClose}>
+    <Sheet title={TITLE} onClose={onClose}>
       <Text color="textSecondary">
         {joinDetails(
           describeParty(booking),

@@ -5,6 +5,7 @@ import {
   isClosed,
 } from '../../components/booking/bookingStatus';
 import {
+  getRefundTitle,
   isReceived,
   REFUND_REASON_LABELS,
 } from '../../components/booking/paymentLabels';
@@ -13,9 +14,8 @@ import { ListRow } from '../../components/controls/ListRow';
 import { Notice } from '../../components/feedback/Notice';
 import { RowGroup } from '../../components/layout/Card';
 import {
-  getRefundState,
+  getStaffRefundBadge,
   needsStaffAction,
-  REFUND_STATE_BADGES,
 } from '../../components/operations/refundState';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useServerTime';
@@ -63,11 +63,9 @@ export function MoneySection({
           {booking.refunds.map((refund) => (
             <ListRow
               key={refund.id}
-              title={`${formatRupees(refund.amountPaise)} refund`}
+              title={getRefundTitle(refund)}
               subtitle={REFUND_REASON_LABELS[refund.reason]}
-              trailing={
-                <Badge {...REFUND_STATE_BADGES[getRefundState(refund)]} />
-              }
+              trailing={<Badge {...getStaffRefundBadge(refund)} />}
               onPress={needsStaffAction(refund) ? onOpenRefunds : undefined}
             />
           ))}

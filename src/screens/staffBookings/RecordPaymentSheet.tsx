@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { METHOD_LABELS } from '../../components/booking/paymentLabels';
+import type { ReactNode } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { getMethodLabel } from '../../components/booking/paymentLabels';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { FailureNotice, Notice } from '../../components/feedback/Notice';
@@ -25,6 +25,13 @@ import {
 } from '../../services/api/generatedApi';
 import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
+import { FieldError } from '../../components/forms/FieldFrame';
+import { Column } from '../../components/layout/Flex';
+import { useBookingQuery } from '../../hooks/useBookingQuery';
+import { useLostResponse } from '../../hooks/useLostResponse';
+import { LostResponseResult } from './LostResponseResult';
+
+const TITLE = 'Record a payment';
 
 const RECORDED_METHODS: RecordedMethod[] = [
   'cash',
@@ -33,7 +40,7 @@ const RECORDED_METHODS: RecordedMethod[] = [
 ];
 const METHOD_OPTIONS = RECORDED_METHODS.map((value) => ({
   value,
-  label: METHOD_LABELS[value],
+  label: getMethodLabel(value),
 }));
 
 const METHOD_PHRASES: Record<RecordedMethod, string> = {
@@ -41,6 +48,18 @@ const METHOD_PHRASES: Record<RecordedMethod, string> = {
   bank_transfer: 'by bank transfer',
   direct_upi: 'by direct UPI',
 };
+
+const REFERENCE_PLACEHOLDERS: Record<RecordedMethod, string> = {
+  cash: 'Receipt book number',
+  bank_transfer: 'UTR number',
+  direct_upi: 'UTR number',
+};
+
+interface PaymentValues {
+  method: RecordedMethod;
+  amount: string;
+  reference: string;
+}
 
 function listAmountOptions({
   paidPaise,
@@ -61,39 +80,65 @@ interface RecordPaymentSheetProps {
 }
 
 export function RecordPaymentSheet({
-  booking,
+  booking: initialBooking,
   onClose,
 }: RecordPaymentSheetProps): ReactNode {
+  // The queue passes a copy of the booking, which live updates do not reach.
+  const booking = useBookingQuery(initialBooking.id).data ?? initialBooking;
   const [recordPayment] = useRecordPaymentMutation();
   const { getKey } = useIdempotencyKey();
+  const { createdItem, trackRequest } = useLostResponse(booking.payments);
   const { showSuccess } = useToast();
-  const [method, setMethod] = useState<RecordedMethod>('cash');
-  // The amount starts empty, so that staff enter what they really received.
-  const form = useForm({ defaultValues: { amount: '', reference: '' } });
+  // The method and the amount start empty, so that staff enter what they really received.
+  const form = useForm<PaymentValues>({
+    defaultValues: { amount: '', reference: '' },
+  });
+  const { field: methodField, fieldState: methodState } = useController({
+    control: form.control,
+    name: 'method',
+    rules: { required: 'Choose how it was paid.' },
+  });
+  const method: RecordedMethod | undefined = methodField.value;
   const amountPaise =
     parseRupees(useWatch({ control: form.control, name: 'amount' })) ?? 0;
 
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
-    async ({ reference }) => {
-      await recordPayment({
+    async (values) => {
+      const request = recordPayment({
         id: booking.id,
-        // Editing the method or the reference before a retry must not record the money twice.
-        'Idempotency-Key': getKey(amountPaise),
+        // One key for the sheet: an edit before a retry must not record the money twice.
+        'Idempotency-Key': getKey(booking.id),
         recordedPayment: {
-          method,
+          method: values.method,
           amountPaise,
-          reference: reference.trim() || undefined,
+          reference: values.reference.trim() || undefined,
         },
       }).unwrap();
+      await trackRequest(
+        request,
+        (payment) =>
+          payment.method === values.method &&
+          payment.amountPaise === amountPaise,
+      );
       showSuccess(`${formatRupees(amountPaise)} recorded`);
       onClose();
     },
     { amountPaise: 'amount' },
   );
 
+  if (createdItem) {
+    return (
+      <Sheet worksOffline title={TITLE} onClose={onClose}>
+        <LostResponseResult
+          title={`${formatRupees(createdItem.amountPaise)} is recorded`}
+          onDone={onClose}
+        />
+      </Sheet>
+    );
+  }
   return (
-    <Sheet title="Record a payment" onClose={onClose}>
+    <Sheet title={TITLE} onClose={onClose}>
       <Text color="textSecondary">
         {joinDetails(
           describeParty(booking),
@@ -101,11 +146,15 @@ export function RecordPaymentSheet({
           `${formatRupees(booking.duePaise)} due`,
         )}
       </Text>
-      <ChipOptions
-        options={METHOD_OPTIONS}
-        selectedValue={method}
-        onChange={setMethod}
-      />
+      <Column gap={8}>
+        <Text color="textSecondary">Paid by</Text>
+        <ChipOptions
+          options={METHOD_OPTIONS}
+          selectedValue={method}
+          onChange={methodField.onChange}
+        />
+        <FieldError message={methodState.error?.message} />
+      </Column>
       <FormTextField
         {...rupeeField}
         control={form.control}
@@ -125,12 +174,12 @@ export function RecordPaymentSheet({
         control={form.control}
         name="reference"
         label="Reference (optional)"
-        placeholder={method === 'cash' ? 'Receipt book number' : 'UTR number'}
+        placeholder={method && REFERENCE_PLACEHOLDERS[method]}
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={80}
       />
-      {amountPaise > 0 && (
+      {method && amountPaise > 0 && (
         <Notice
           tone="warning"
           icon="cash-outline"

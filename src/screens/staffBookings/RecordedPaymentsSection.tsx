@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { METHOD_LABELS } from '../../components/booking/paymentLabels';
+import { getMethodLabel } from '../../components/booking/paymentLabels';
 import { Text } from '../../components/content/Text';
 import { ListRow } from '../../components/controls/ListRow';
 import { RowGroup } from '../../components/layout/Card';
@@ -38,7 +38,7 @@ export function RecordedPaymentsSection({
                 key={payment.id}
                 title={joinDetails(
                   formatRupees(payment.amountPaise),
-                  METHOD_LABELS[payment.method],
+                  getMethodLabel(payment.method),
                 )}
                 subtitle={describePayment(payment)}
                 trailing={

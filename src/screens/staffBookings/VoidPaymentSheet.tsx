@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { STATUS_LABELS } from '../../components/booking/bookingStatus';
-import { METHOD_LABELS } from '../../components/booking/paymentLabels';
+import { getMethodLabel } from '../../components/booking/paymentLabels';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { FailureNotice, Notice } from '../../components/feedback/Notice';
@@ -69,7 +69,7 @@ export function VoidPaymentSheet({
       <Text color="textSecondary">
         {joinDetails(
           describeParty(booking),
-          METHOD_LABELS[payment.method],
+          getMethodLabel(payment.method),
           formatInstant(payment.createdAt),
         )}
       </Text>

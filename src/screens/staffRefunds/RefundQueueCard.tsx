@@ -9,10 +9,7 @@ import { Text } from '../../components/content/Text';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Flex';
 import { CardSummary } from '../../components/operations/CardSummary';
-import {
-  getRefundState,
-  REFUND_STATE_BADGES,
-} from '../../components/operations/refundState';
+import { getStaffRefundBadge } from '../../components/operations/refundState';
 import type {
   RefundAllocation,
   RefundQueueItem,
@@ -44,7 +41,7 @@ export function RefundQueueCard({
     <Card>
       <CardSummary
         title={item.leadName}
-        badge={<Badge {...REFUND_STATE_BADGES[getRefundState(refund)]} />}
+        badge={<Badge {...getStaffRefundBadge(refund)} />}
         details={joinDetails(
           item.bookingCode,
           item.packageTitle,

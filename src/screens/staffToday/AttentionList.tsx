@@ -29,6 +29,8 @@ export function AttentionList({
 }: AttentionListProps): ReactNode {
   const chats = useQuery(api.endpoints.listStaffChats, {}).data;
   const pendingClosures = usePendingClosures();
+  const refundReturnCount =
+    summary.refundActionCount - summary.refundApprovalCount;
   return (
     <Section title="Needs you">
       <RowGroup>
@@ -52,9 +54,18 @@ export function AttentionList({
           icon="return-down-back-outline"
           title="Refunds to approve"
           tone="warning"
-          count={summary.refundActionCount}
+          count={summary.refundApprovalCount}
           onPress={onOpenRefunds}
         />
+        {refundReturnCount > 0 && (
+          <CountRow
+            icon="cash-outline"
+            title="Refunds to return"
+            tone="warning"
+            count={refundReturnCount}
+            onPress={onOpenRefunds}
+          />
+        )}
         <CountRow
           icon="checkmark-done-outline"
           title="Ready to confirm"

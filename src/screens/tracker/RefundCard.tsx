@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import {
+  getRefundBadge,
+  getRefundTitle,
+  isEmptyRefund,
   REFUND_DESTINATION_LABELS,
   REFUND_REASON_LABELS,
-  REFUND_STATUS_BADGES,
 } from '../../components/booking/paymentLabels';
 import { AmountRow } from '../../components/content/AmountRow';
 import { Badge } from '../../components/content/Badge';
@@ -12,7 +14,6 @@ import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
 import type { Refund } from '../../services/api/generatedApi';
 import { formatInstant } from '../../utils/dates';
-import { formatRupees } from '../../utils/money';
 
 const STATUS_HINTS: Partial<Record<Refund['status'], string>> = {
   requested: 'Our team checks each refund before it is sent.',
@@ -44,12 +45,12 @@ export function RefundCard({ refund }: { refund: Refund }): ReactNode {
     <Card>
       <Column>
         <Row wrap justify="space-between">
-          <Text variant="heading">{`${formatRupees(refund.amountPaise)} refund`}</Text>
-          <Badge {...REFUND_STATUS_BADGES[refund.status]} />
+          <Text variant="heading">{getRefundTitle(refund)}</Text>
+          <Badge {...getRefundBadge(refund)} />
         </Row>
         <Text color="textSecondary">{REFUND_REASON_LABELS[refund.reason]}</Text>
       </Column>
-      <Timeline steps={listRefundSteps(refund)} />
+      {!isEmptyRefund(refund) && <Timeline steps={listRefundSteps(refund)} />}
       {refund.allocations.map(({ destination, status, amountPaise }) => (
         <AmountRow
           key={destination + status}

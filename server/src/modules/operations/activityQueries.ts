@@ -1,6 +1,6 @@
 import { queryRows, sql, type Database } from '../../database/query.ts';
+import { CHECKOUT_METHODS } from '../../shared/paymentMethods.ts';
 import type { BookingStatus } from '../bookings/schemas.ts';
-import type { PaymentSummary } from '../payments/schemas.ts';
 import type { ActivityEntry } from './schemas.ts';
 
 export type ActivityRow = Omit<ActivityEntry, 'kind' | 'description'> &
@@ -8,7 +8,7 @@ export type ActivityRow = Omit<ActivityEntry, 'kind' | 'description'> &
     | { kind: 'stage' | 'undo'; detail: BookingStatus }
     | {
         kind: 'payment' | 'void';
-        detail: PaymentSummary['method'];
+        detail: string;
         amountPaise: number;
         walletPaise: number;
       }
@@ -18,8 +18,8 @@ export type ActivityRow = Omit<ActivityEntry, 'kind' | 'description'> &
 
 /** The method of a row of `payments`, after any switch that the payer made at checkout. */
 export const effectiveMethod = sql`
-  CASE WHEN method IN ('upi', 'card', 'emi') AND settled_method IN ('upi', 'card', 'emi')
-    THEN settled_method ELSE method END`;
+  CASE WHEN method = ANY (${CHECKOUT_METHODS})
+    THEN coalesce(settled_method, method) ELSE method END`;
 
 /** Newest first. Within one instant, `rank` orders a cause before its effect. */
 export function listActivityRows(

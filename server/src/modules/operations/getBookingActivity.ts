@@ -1,12 +1,13 @@
 import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
+import { getMethodLabel } from '../../shared/paymentMethods.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { findBooking } from '../bookings/queries.ts';
 import { getPreviousStage, getStageAfterVoid } from '../bookings/stageRules.ts';
 import { hasReview } from '../bookings/undoQueries.ts';
 import { listVoidablePayments } from '../payments/voidQueries.ts';
 import { listActivityRows, type ActivityRow } from './activityQueries.ts';
-import { METHOD_LABELS, STAGE_LABELS } from './labels.ts';
+import { STAGE_LABELS } from './labels.ts';
 import type { BookingActivity } from './schemas.ts';
 
 function describeActivity(row: ActivityRow): string {
@@ -16,12 +17,12 @@ function describeActivity(row: ActivityRow): string {
     case 'undo':
       return `Undone: ${STAGE_LABELS[row.detail]}`;
     case 'payment': {
-      const received = `${formatRupees(row.amountPaise)} received · ${METHOD_LABELS[row.detail]}`;
+      const received = `${formatRupees(row.amountPaise)} received · ${getMethodLabel(row.detail)}`;
       if (row.walletPaise === 0) return received;
       return `${received}, plus ${formatRupees(row.walletPaise)} from the wallet`;
     }
     case 'void':
-      return `${formatRupees(row.amountPaise)} voided · ${METHOD_LABELS[row.detail]}`;
+      return `${formatRupees(row.amountPaise)} voided · ${getMethodLabel(row.detail)}`;
     case 'refund_approved':
       return `Refund of ${formatRupees(row.amountPaise)} approved`;
     case 'refund_completed':

@@ -51,7 +51,12 @@ export const todaySummarySchema = z
       .int()
       .meta({ description: 'All open balances; an unpaid hold has none.' }),
     overdueCount: z.int(),
-    refundActionCount: z.int(),
+    refundActionCount: z.int().meta({
+      description: 'Refunds to approve, to retry or to return by hand.',
+    }),
+    refundApprovalCount: z.int().meta({
+      description: 'The part of `refundActionCount` that awaits approval.',
+    }),
     toConfirmCount: z.int(),
     leavingSoon: z.array(scheduledDepartureSchema),
   })

@@ -15,7 +15,11 @@ import type { TodaySummary } from './schemas.ts';
 
 type OpenTotals = Pick<
   TodaySummary,
-  'duePaise' | 'overdueCount' | 'refundActionCount' | 'toConfirmCount'
+  | 'duePaise'
+  | 'overdueCount'
+  | 'refundActionCount'
+  | 'refundApprovalCount'
+  | 'toConfirmCount'
 >;
 
 export function sumPaymentsByDay(
@@ -49,6 +53,7 @@ export function getOpenTotals(
           AS overdue_count,
         (SELECT count(*) FROM bookings WHERE ${buildFilterCondition('to_confirm', today)})
           AS to_confirm_count,
-        (SELECT count(*) FROM refunds WHERE ${refundNeedsAction}) AS refund_action_count`,
+        (SELECT count(*) FROM refunds WHERE ${refundNeedsAction}) AS refund_action_count,
+        (SELECT count(*) FROM refunds WHERE status = 'requested') AS refund_approval_count`,
   );
 }

@@ -126,7 +126,9 @@ export function buildReceipt(
       amountPaise: booking.totalPaise,
     },
     payments,
-    refunds: booking.refunds.map(buildRefundEntry),
+    refunds: booking.refunds
+      .filter(({ amountPaise }) => amountPaise > 0)
+      .map(buildRefundEntry),
     subtotals: [
       { label: 'Total received', amountPaise: sumAmountsPaise(payments) },
       ...listRefundSubtotals(booking),

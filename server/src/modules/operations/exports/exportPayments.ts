@@ -1,7 +1,7 @@
 import type { Context } from '../../../context.ts';
 import type { FileDownload } from '../../../http/fileDownload.ts';
 import type { DateRange } from '../../../http/inputSchemas.ts';
-import { METHOD_LABELS } from '../labels.ts';
+import { getMethodLabel } from '../../../shared/paymentMethods.ts';
 import {
   createCsvDownload,
   formatPhoneCell,
@@ -28,7 +28,7 @@ const columns: CsvColumns<LedgerRow> = {
   Status: (row) => STATUS_LABELS[row.status],
   'Amount (₹)': (row) => toRupees(row.amountPaise),
   'Wallet (₹)': (row) => toRupees(row.walletPaise),
-  Method: (row) => row.method && METHOD_LABELS[row.method],
+  Method: (row) => row.method && getMethodLabel(row.method),
   Booking: (row) => row.code,
   Package: (row) => row.packageTitle,
   'Lead traveller': (row) => row.leadName,

@@ -16,10 +16,7 @@ import {
   bookingTables,
   type BookingRow,
 } from '../../bookings/queries.ts';
-import {
-  recordedMethodSchema,
-  type PaymentSummary,
-} from '../../payments/schemas.ts';
+import { recordedMethodSchema } from '../../payments/schemas.ts';
 import { effectiveMethod } from '../activityQueries.ts';
 
 const BATCH_SIZE = 500;
@@ -30,7 +27,7 @@ export interface LedgerRow extends CreationKey {
   status: 'processing' | 'succeeded' | 'failed';
   amountPaise: number;
   walletPaise: number;
-  method: PaymentSummary['method'] | null;
+  method: string | null;
   payerName: string | null;
   providerRef: string | null;
   note: string | null;

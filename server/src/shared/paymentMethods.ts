@@ -1,0 +1,30 @@
+/** Holds the API's payment methods, and those that the gateway reports as `settledMethod`. */
+const METHOD_LABELS: Record<string, string> = {
+  upi: 'UPI',
+  card: 'Card',
+  emi: 'EMI',
+  netbanking: 'Net banking',
+  split_share: 'Split share',
+  link: 'Payment link',
+  cash: 'Cash',
+  bank_transfer: 'Bank transfer',
+  direct_upi: 'Direct UPI',
+};
+
+/** The methods that a payer chooses in the app, and can replace at checkout. */
+export const CHECKOUT_METHODS = ['upi', 'card', 'emi'];
+
+export function getMethodLabel(method: string): string {
+  return METHOD_LABELS[method] ?? 'Online';
+}
+
+/** The method after any change at checkout. `effectiveMethod` is the same rule in SQL. */
+export function getEffectiveMethod({
+  method,
+  settledMethod,
+}: {
+  method: string;
+  settledMethod: string | null;
+}): string {
+  return CHECKOUT_METHODS.includes(method) ? (settledMethod ?? method) : method;
+}
