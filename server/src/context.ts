@@ -26,7 +26,7 @@ export interface IdempotentRequest {
   userId: string;
   path: string;
   key: string;
-  /** Of the parsed body. */
+  /** Of the parsed body, or of an uploaded file's size. */
   requestHash: string;
 }
 

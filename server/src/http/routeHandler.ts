@@ -31,7 +31,10 @@ function parseIdempotentRequest(
     userId: session.userId,
     path: request.path,
     key,
-    requestHash: hash('sha256', JSON.stringify(body ?? null)),
+    requestHash: hash(
+      'sha256',
+      JSON.stringify(body ?? request.file?.size ?? null),
+    ),
   };
 }
 

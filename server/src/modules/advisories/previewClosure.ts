@@ -13,7 +13,7 @@ export async function previewClosure(
   context: Context,
   scope: AdvisoryScope,
 ): Promise<ClosurePreview> {
-  await assertValidScope(context, scope);
+  await assertValidScope(context.pool, scope, context.clock.now());
   const packages = await listPackageImpacts(
     context.pool,
     scope,

@@ -4,6 +4,7 @@ import {
   type Transaction,
 } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { assertValidScope } from './advisoryScope.ts';
 import { applyAdvisory, getAdvisoryForUpdate } from './applyAdvisories.ts';
@@ -20,20 +21,17 @@ export async function createAdvisory(
   session: Session,
   input: AdvisoryInput,
 ): Promise<StaffAdvisory> {
-  await assertValidScope(context, input);
   const now = context.clock.now();
-  const advisoryId = await runInTransaction(
-    context.pool,
-    async (transaction) => {
-      const { id } = await insertAdvisory(transaction, {
-        ...input,
-        createdBy: session.userId,
-        createdAt: now,
-      });
-      await publishAdvisoryChange(transaction, id, now);
-      return id;
-    },
-  );
+  const advisoryId = await createOnce(context, async (transaction) => {
+    await assertValidScope(transaction, input, now);
+    const { id } = await insertAdvisory(transaction, {
+      ...input,
+      createdBy: session.userId,
+      createdAt: now,
+    });
+    await publishAdvisoryChange(transaction, id, now);
+    return id;
+  });
   return getStaffAdvisory(context, advisoryId);
 }
 
@@ -42,7 +40,7 @@ export async function editAdvisory(
   advisoryId: string,
   input: AdvisoryInput,
 ): Promise<StaffAdvisory> {
-  await assertValidScope(context, input);
+  await assertValidScope(context.pool, input, context.clock.now());
   await runInTransaction(context.pool, async (transaction) => {
     const { liftedAt } = await getAdvisoryForUpdate(transaction, advisoryId);
     if (liftedAt) {

@@ -1,11 +1,12 @@
 import { daysInWeek } from 'date-fns/constants';
 import { difference, range } from 'es-toolkit';
 import type { Context } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
-import { InvalidInputError } from '../../http/errors.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import { ConflictError, InvalidInputError } from '../../http/errors.ts';
 import {
   addCalendarDays,
   countDaysBetween,
+  formatCalendarDate,
   toIndiaDate,
   type CalendarDate,
 } from '../../utils/calendarDates.ts';
@@ -13,14 +14,18 @@ import { insertDeparture } from './departureQueries.ts';
 import { getPackageForUpdate } from './getPackage.ts';
 import { publishPackageChange } from './publishPackageChange.ts';
 import type { Departure } from './schemas.ts';
-import { listExistingStartDates } from './staffDepartureQueries.ts';
+import {
+  listDeparturesById,
+  listExistingStartDates,
+} from './staffDepartureQueries.ts';
 import type {
   DepartureInput,
   WeeklyDepartures,
   WeeklyDeparturesInput,
 } from './staffSchemas.ts';
-
-const MAX_REPETITION_DAYS = 366;
+import { createOnce } from '../../http/idempotency.ts';
+import { findRepetitionError } from '../../shared/weeklyRepetition.ts';
+import { getEditableDeparture } from './readDepartures.ts';
 
 export function assertStartDateNotPast(
   startDate: CalendarDate,
@@ -30,43 +35,69 @@ export function assertStartDateNotPast(
   throw new InvalidInputError({ startDate: 'That date has passed.' });
 }
 
-export async function createDeparture(
-  { pool, clock }: Context,
-  input: DepartureInput,
-): Promise<Departure> {
-  assertStartDateNotPast(input.startDate, clock.now());
-  return runInTransaction(pool, async (transaction) => {
-    await getPackageForUpdate(transaction, input.packageId);
-    const departure = await insertDeparture(transaction, input);
-    await publishPackageChange(transaction);
-    return departure;
+/**
+ * Locks the package. The rule is not a unique index, because stored duplicates can
+ * each have bookings.
+ */
+export async function reserveStartDate(
+  transaction: Transaction,
+  packageId: string,
+  startDate: CalendarDate,
+): Promise<void> {
+  await getPackageForUpdate(transaction, packageId);
+  const existingDates = await listExistingStartDates(transaction, packageId, [
+    startDate,
+  ]);
+  if (existingDates.length === 0) return;
+  const message = `This package already has a departure on ${formatCalendarDate(startDate)}. Edit that one, or choose another date.`;
+  throw new ConflictError('duplicate_departure', message, {
+    startDate: message,
   });
 }
 
-/** Skips the dates that have a departure, so a repeated request adds nothing. */
+export async function createDeparture(
+  context: Context,
+  input: DepartureInput,
+): Promise<Departure> {
+  const departureId = await createOnce(context, async (transaction) => {
+    assertStartDateNotPast(input.startDate, context.clock.now());
+    await reserveStartDate(transaction, input.packageId, input.startDate);
+    const { id } = await insertDeparture(transaction, input);
+    await publishPackageChange(transaction);
+    return id;
+  });
+  return getEditableDeparture(context.pool, departureId);
+}
+
+/** Skips the dates that have a departure. */
 export async function createWeeklyDepartures(
-  { pool, clock }: Context,
+  context: Context,
   input: WeeklyDeparturesInput,
 ): Promise<WeeklyDepartures> {
-  assertStartDateNotPast(input.startDate, clock.now());
-  const startDates = listWeeklyDates(input);
-
-  return runInTransaction(pool, async (transaction) => {
+  const result = await createOnce(context, async (transaction) => {
+    assertStartDateNotPast(input.startDate, context.clock.now());
+    const startDates = listWeeklyDates(input);
     await getPackageForUpdate(transaction, input.packageId);
     const skippedDates = await listExistingStartDates(
       transaction,
       input.packageId,
       startDates,
     );
-    const departures: Departure[] = [];
+    const departureIds: string[] = [];
     for (const startDate of difference(startDates, skippedDates)) {
-      departures.push(
-        await insertDeparture(transaction, { ...input, startDate }),
-      );
+      const { id } = await insertDeparture(transaction, {
+        ...input,
+        startDate,
+      });
+      departureIds.push(id);
     }
     await publishPackageChange(transaction);
-    return { departures, skippedDates };
+    return { departureIds, skippedDates };
   });
+  return {
+    departures: await listDeparturesById(context.pool, result.departureIds),
+    skippedDates: result.skippedDates,
+  };
 }
 
 function listWeeklyDates({
@@ -74,16 +105,8 @@ function listWeeklyDates({
   untilDate,
 }: WeeklyDeparturesInput): CalendarDate[] {
   const lastDayOffset = countDaysBetween(startDate, untilDate);
-  if (lastDayOffset < 0) {
-    throw new InvalidInputError({
-      untilDate: "The last date can't be before the first.",
-    });
-  }
-  if (lastDayOffset > MAX_REPETITION_DAYS) {
-    throw new InvalidInputError({
-      untilDate: 'Add up to a year of departures at a time.',
-    });
-  }
+  const errorMessage = findRepetitionError(lastDayOffset);
+  if (errorMessage) throw new InvalidInputError({ untilDate: errorMessage });
   return range(0, lastDayOffset + 1, daysInWeek).map((dayOffset) =>
     addCalendarDays(startDate, dayOffset),
   );

@@ -104,17 +104,13 @@ export function listDeparturesOnSale(
 export function insertDeparture(
   database: Database,
   input: DepartureInput,
-): Promise<Departure> {
+): Promise<{ id: string }> {
   return queryOneRow(
     database,
     sql`
-      WITH inserted AS (
-        INSERT INTO departures (package_id, start_date, seats_total, fixed_group)
-        VALUES (${input.packageId}, ${input.startDate}, ${input.seatsTotal}, ${input.fixedGroup})
-        RETURNING *
-      )
-      SELECT ${departureColumns}
-      FROM inserted AS departures JOIN packages ON packages.id = departures.package_id`,
+      INSERT INTO departures (package_id, start_date, seats_total, fixed_group)
+      VALUES (${input.packageId}, ${input.startDate}, ${input.seatsTotal}, ${input.fixedGroup})
+      RETURNING id`,
   );
 }
 

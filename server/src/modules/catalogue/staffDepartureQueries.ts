@@ -32,6 +32,18 @@ export function findEditableDeparture(
   );
 }
 
+export function listDeparturesById(
+  database: Database,
+  departureIds: string[],
+): Promise<EditableDeparture[]> {
+  return queryRows(
+    database,
+    sql`
+      ${selectEditableDepartures} WHERE departures.id = ANY (${departureIds})
+      ORDER BY start_date`,
+  );
+}
+
 /** In either period, the departure nearest to `today` comes first. */
 export function listEditableDepartures(
   database: Database,

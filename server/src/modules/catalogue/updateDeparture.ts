@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError, InvalidInputError } from '../../http/errors.ts';
-import { assertStartDateNotPast } from './createDeparture.ts';
+import { assertStartDateNotPast, reserveStartDate } from './createDeparture.ts';
 import { findDepartureForUpdate } from './departureQueries.ts';
 import { publishPackageChange } from './publishPackageChange.ts';
 import { getEditableDeparture } from './readDepartures.ts';
@@ -20,6 +20,12 @@ export function updateDeparture(
     // A second statement sees a booking that committed during the lock wait.
     const departure = await getEditableDeparture(transaction, departureId);
     assertChangesAllowed(departure, changes, now);
+    if (changes.startDate && changes.startDate !== departure.startDate)
+      await reserveStartDate(
+        transaction,
+        departure.packageId,
+        changes.startDate,
+      );
 
     await updateDepartureRow(transaction, departureId, changes);
     await publishPackageChange(transaction);

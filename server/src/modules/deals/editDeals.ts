@@ -8,6 +8,7 @@ import {
   InvalidInputError,
   NotFoundError,
 } from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import { formatIndiaTime } from '../../utils/calendarDates.ts';
 import { getPackageForUpdate } from '../catalogue/getPackage.ts';
 import { publishPackageChange } from '../catalogue/publishPackageChange.ts';
@@ -26,7 +27,7 @@ export async function createDeal(
   input: DealInput,
 ): Promise<FlashDeal> {
   const now = context.clock.now();
-  const dealId = await runInTransaction(context.pool, async (transaction) => {
+  const dealId = await createOnce(context, async (transaction) => {
     await getPackageForUpdate(transaction, input.packageId);
     await assertPeriodAvailable(transaction, input, now);
     const { id } = await insertDeal(transaction, input);

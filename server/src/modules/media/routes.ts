@@ -22,8 +22,8 @@ export const mediaRoutes: Route[] = [
     createUploadParser: ({ config }) => createFileParser(config, PICTURE_LIMIT),
     status: 201,
     response: pictureSchema,
-    handle: ({ config }, { file }) =>
-      consumeUpload(file, (path) => storeUploadedPicture(config, path)),
+    handle: (context, { file }) =>
+      consumeUpload(file, (path) => storeUploadedPicture(context, path)),
   }),
   defineRoute({
     operationId: 'uploadVideo',

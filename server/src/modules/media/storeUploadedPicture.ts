@@ -1,14 +1,15 @@
 import { fileTypeFromFile } from 'file-type';
-import type { Config } from '../../config.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import { buildPicture } from './pictures.ts';
 import type { Picture } from './schemas.ts';
 import { ImageDecodeError, storeImage } from './storeImage.ts';
+import type { Context } from '../../context.ts';
+import { createOnce } from '../../http/idempotency.ts';
 
 const PICTURE_EXTENSIONS = ['jpg', 'png', 'webp'];
 
 export async function storeUploadedPicture(
-  config: Config,
+  context: Context,
   sourcePath: string,
 ): Promise<Picture> {
   const fileType = await fileTypeFromFile(sourcePath);
@@ -18,7 +19,10 @@ export async function storeUploadedPicture(
     });
   }
   try {
-    return buildPicture(config, await storeImage(config, sourcePath));
+    const imageId = await createOnce(context, () =>
+      storeImage(context.config, sourcePath),
+    );
+    return buildPicture(context.config, imageId);
   } catch (error) {
     if (!(error instanceof ImageDecodeError)) throw error;
     throw new InvalidInputError({

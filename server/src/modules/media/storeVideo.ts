@@ -7,15 +7,28 @@ import { InvalidInputError } from '../../http/errors.ts';
 import { eraseVideoMetadata, VideoParseError } from './eraseVideoMetadata.ts';
 import { buildMediaUrl } from './pictures.ts';
 import type { Video } from './schemas.ts';
-import { insertVideo } from './videoQueries.ts';
+import { insertVideo, type VideoRow } from './videoQueries.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import { createOnce } from '../../http/idempotency.ts';
 
 const VIDEO_EXTENSIONS = ['mp4', 'm4v', 'mov'];
 
 /** Stores a copy of a video without its metadata. It is not transcoded. */
 export async function storeVideo(
-  { pool, clock, config }: Context,
+  context: Context,
   sourcePath: string,
 ): Promise<Video> {
+  const { id, path } = await createOnce(context, (transaction) =>
+    writeVideo(transaction, context, sourcePath),
+  );
+  return { id, url: buildMediaUrl(context.config, path) };
+}
+
+async function writeVideo(
+  transaction: Transaction,
+  { clock, config }: Context,
+  sourcePath: string,
+): Promise<VideoRow> {
   const fileType = await fileTypeFromFile(sourcePath);
   if (!fileType || !VIDEO_EXTENSIONS.includes(fileType.ext)) {
     throw new InvalidInputError({ file: 'Choose an MP4 or MOV video.' });
@@ -28,7 +41,7 @@ export async function storeVideo(
   try {
     await copyFile(sourcePath, outputPath);
     await eraseVideoMetadata(outputPath);
-    await insertVideo(pool, { id, path }, clock.now());
+    await insertVideo(transaction, { id, path }, clock.now());
   } catch (error) {
     await rm(outputPath, { force: true });
     if (!(error instanceof VideoParseError)) throw error;
@@ -36,5 +49,5 @@ export async function storeVideo(
       file: "We couldn't open that video. Choose another.",
     });
   }
-  return { id, url: buildMediaUrl(config, path) };
+  return { id, path };
 }

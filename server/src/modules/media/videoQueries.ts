@@ -7,7 +7,7 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 
-interface VideoRow {
+export interface VideoRow {
   id: string;
   path: string;
 }

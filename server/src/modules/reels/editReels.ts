@@ -5,6 +5,7 @@ import {
   type Transaction,
 } from '../../database/transaction.ts';
 import { InvalidInputError, NotFoundError } from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { findPackageForUpdate } from '../catalogue/packageQueries.ts';
 import { assertImageExists } from '../media/assertImageExists.ts';
@@ -17,7 +18,7 @@ export async function createReel(
   context: Context,
   input: ReelInput,
 ): Promise<Reel> {
-  const reelId = await runInTransaction(context.pool, async (transaction) => {
+  const reelId = await createOnce(context, async (transaction) => {
     await assertReelReferences(transaction, context.config, input);
     const { id } = await insertReel(transaction, input, context.clock.now());
     await publishReelChange(transaction);

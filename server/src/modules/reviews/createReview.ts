@@ -1,13 +1,21 @@
 import type { Context, Session } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
-import { ConflictError, InvalidInputError } from '../../http/errors.ts';
+import {
+  ConflictError,
+  InvalidInputError,
+  NotFoundError,
+} from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { assertBookingOwner } from '../bookings/access.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import { getReviewForUpdate } from './access.ts';
 import { addAuthorName } from './authorName.ts';
 import { listObsceneWords } from './obsceneWords.ts';
-import { insertReview, updateRatingTotals } from './queries.ts';
+import {
+  findBookingReview,
+  insertReview,
+  updateRatingTotals,
+} from './queries.ts';
 import type { OwnReview, ReviewRequest } from './schemas.ts';
 
 const listFormat = new Intl.ListFormat('en-IN');
@@ -21,14 +29,14 @@ function assertNoObsceneWords(text: string): void {
 }
 
 export async function createReview(
-  { pool, clock }: Context,
+  context: Context,
   session: Session,
   bookingId: string,
   request: ReviewRequest,
 ): Promise<OwnReview> {
   assertNoObsceneWords(request.text);
   const { userId } = session;
-  return runInTransaction(pool, async (transaction) => {
+  await createOnce(context, async (transaction) => {
     // The lock excludes a concurrent undo of the `completed` stage.
     const booking = await findBookingForUpdate(transaction, bookingId);
     assertBookingOwner(booking, session);
@@ -44,7 +52,7 @@ export async function createReview(
       bookingId,
       userId,
       packageId: booking.packageId,
-      createdAt: clock.now(),
+      createdAt: context.clock.now(),
     });
     if (!inserted) {
       throw new ConflictError(
@@ -59,6 +67,8 @@ export async function createReview(
       'Packages',
       'Bookings',
     ]);
-    return addAuthorName(review);
   });
+  const review = await findBookingReview(context.pool, bookingId, userId);
+  if (!review) throw new NotFoundError('review');
+  return addAuthorName(review);
 }

@@ -1,5 +1,7 @@
 import type { Context, Session } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import { toSinglePage, type Page } from '../../http/pagination.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { notifyStaff } from '../notifications/sendPush.ts';
@@ -54,24 +56,28 @@ export function reportReview(
   });
 }
 
-export function hideReviewAuthor(
-  { pool, clock }: Context,
+export async function hideReviewAuthor(
+  context: Context,
   session: Session,
   reviewId: string,
 ): Promise<HiddenAuthor> {
-  return runInTransaction(pool, async (transaction) => {
+  const entryId = await createOnce(context, async (transaction) => {
     const review = await getFeedbackTargetForUpdate(
       transaction,
       session,
       reviewId,
     );
-    const entry = await upsertHiddenAuthor(transaction, {
+    const { id } = await upsertHiddenAuthor(transaction, {
       userId: session.userId,
       authorId: review.userId,
-      createdAt: clock.now(),
+      createdAt: context.clock.now(),
     });
-    return addAuthorName({ ...entry, authorFullName: review.authorFullName });
+    return id;
   });
+  const { items } = await listHiddenAuthors(context, session);
+  const entry = items.find(({ id }) => id === entryId);
+  if (!entry) throw new NotFoundError('hidden author');
+  return entry;
 }
 
 export async function listHiddenAuthors(

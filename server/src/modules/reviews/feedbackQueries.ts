@@ -57,14 +57,14 @@ export async function insertReport(
 export function upsertHiddenAuthor(
   transaction: Transaction,
   entry: { userId: string; authorId: string; createdAt: Date },
-): Promise<CreationKey> {
+): Promise<{ id: string }> {
   return queryOneRow(
     transaction,
     sql`
       INSERT INTO hidden_authors (user_id, author_id, created_at)
       VALUES (${entry.userId}, ${entry.authorId}, ${entry.createdAt})
       ON CONFLICT (user_id, author_id) DO UPDATE SET created_at = excluded.created_at
-      RETURNING id, created_at`,
+      RETURNING id`,
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
 import {
   countDaysBetween,
   toIndiaDate,
@@ -19,14 +19,14 @@ export function getCurrentStreakCount(user: User, today: CalendarDate): number {
     : 0;
 }
 
-export function checkInUser(
-  { pool, clock }: Context,
+export async function checkInUser(
+  context: Context,
   userId: string,
 ): Promise<User> {
-  const now = clock.now();
+  const now = context.clock.now();
   const today = toIndiaDate(now);
 
-  return runInTransaction(pool, async (transaction) => {
+  await createOnce(context, async (transaction) => {
     const user = await getUserForUpdate(transaction, userId);
     if (user.lastCheckinDate && user.lastCheckinDate >= today) {
       throw new ConflictError(
@@ -47,6 +47,6 @@ export function checkInUser(
         createdAt: now,
       });
     }
-    return getUser(transaction, userId);
   });
+  return getUser(context.pool, userId);
 }

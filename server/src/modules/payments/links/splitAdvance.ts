@@ -1,6 +1,5 @@
 import { isEqual, pick, sumBy } from 'es-toolkit';
 import type { Context, Session } from '../../../context.ts';
-import { runInTransaction } from '../../../database/transaction.ts';
 import { ConflictError, InvalidInputError } from '../../../http/errors.ts';
 import { formatRupees } from '../../../utils/money.ts';
 import { generateSecretToken } from '../../../utils/randomCodes.ts';
@@ -22,6 +21,7 @@ import {
   markSharesReplaced,
 } from './queries.ts';
 import type { SplitRequest, SplitShare } from './schemas.ts';
+import { createOnce } from '../../../http/idempotency.ts';
 
 /** Replaces the booking's shares. Repeating the open shares keeps their links. */
 export async function splitAdvance(
@@ -30,7 +30,7 @@ export async function splitAdvance(
   bookingId: string,
   { shares }: SplitRequest,
 ): Promise<SplitShare[]> {
-  await runInTransaction(context.pool, async (transaction) => {
+  await createOnce(context, async (transaction) => {
     const now = context.clock.now();
     const booking = await findBookingForUpdate(transaction, bookingId);
     assertBookingOwner(booking, session);
