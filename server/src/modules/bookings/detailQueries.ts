@@ -16,6 +16,7 @@ import {
   type BookingRow,
 } from './queries.ts';
 import type { Booking } from './schemas.ts';
+import { PAST_STATUSES, type UserBookingKey } from './userBookingKey.ts';
 
 export type BookingDetailRow = BookingRow &
   Pick<Booking, 'stageHistory' | 'payments' | 'refunds' | 'hasSplit'> & {
@@ -77,14 +78,26 @@ export async function findBookingDetail(
   return row;
 }
 
+/** Upcoming bookings by start date, then past bookings, newest first. */
 export function listUserBookingDetails(
   database: Database,
   userId: string,
-  cursor?: CreationKey,
+  cursor?: UserBookingKey,
 ): Promise<BookingDetailRow[]> {
-  return listBookingDetails(
+  const sortDate = sql`
+    CASE WHEN bookings.status = ANY (${PAST_STATUSES}) THEN 'infinity'
+      ELSE departures.start_date END`;
+  const cursorDate = cursor?.upcomingDate ?? 'infinity';
+  const isAfterCursor = cursor
+    ? sql`AND (${sortDate} > ${cursorDate} OR ${sortDate} = ${cursorDate}
+        AND (bookings.created_at, bookings.id) < (${cursor.createdAt}, ${cursor.id}))`
+    : empty;
+  return queryRows(
     database,
-    sql`bookings.user_id = ${userId}`,
-    cursor,
+    sql`
+      SELECT ${bookingDetailColumns} FROM ${bookingTables}
+      WHERE bookings.user_id = ${userId} ${isAfterCursor}
+      ORDER BY ${sortDate}, bookings.created_at DESC, bookings.id DESC
+      ${buildLimit(PAGE_QUERY_LIMIT)}`,
   );
 }

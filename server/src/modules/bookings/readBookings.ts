@@ -21,6 +21,7 @@ import {
 } from './detailQueries.ts';
 import type { Booking } from './schemas.ts';
 import { getNextStage } from './stageRules.ts';
+import { getUserBookingKey, type UserBookingKey } from './userBookingKey.ts';
 
 function buildBooking(
   { config, clock }: Context,
@@ -44,8 +45,9 @@ function buildBooking(
 export function buildBookingPage(
   context: Context,
   rows: BookingDetailRow[],
+  getCursorKey: (row: BookingDetailRow) => CreationKey = getCreationKey,
 ): Page<Booking> {
-  const { items, nextCursor } = toPage(rows, getCreationKey);
+  const { items, nextCursor } = toPage(rows, getCursorKey);
   return { items: items.map((row) => buildBooking(context, row)), nextCursor };
 }
 
@@ -62,8 +64,8 @@ export async function getBooking(
 export async function listUserBookings(
   context: Context,
   userId: string,
-  cursor?: CreationKey,
+  cursor?: UserBookingKey,
 ): Promise<Page<Booking>> {
   const rows = await listUserBookingDetails(context.pool, userId, cursor);
-  return buildBookingPage(context, rows);
+  return buildBookingPage(context, rows, getUserBookingKey);
 }

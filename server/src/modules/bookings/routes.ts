@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
-import {
-  createPageSchema,
-  creationCursorSchema,
-} from '../../http/pagination.ts';
+import { createPageSchema, createCursorSchema } from '../../http/pagination.ts';
 import { createBooking } from './createBooking.ts';
 import { quoteBooking } from './quoteBooking.ts';
 import { getBooking, listUserBookings } from './readBookings.ts';
@@ -14,6 +11,7 @@ import {
   quoteRequestSchema,
   quoteSchema,
 } from './schemas.ts';
+import { userBookingKeySchema } from './userBookingKey.ts';
 
 export const bookingRoutes: Route[] = [
   defineRoute({
@@ -42,12 +40,12 @@ export const bookingRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'listBookings',
-    summary: "List the user's bookings, newest first",
+    summary: "List the user's bookings: upcoming by date, then past",
     method: 'get',
     path: '/bookings',
     access: 'user',
     tags: ['Bookings'],
-    query: z.object({ cursor: creationCursorSchema }),
+    query: z.object({ cursor: createCursorSchema(userBookingKeySchema) }),
     response: createPageSchema(bookingSchema),
     handle: (context, { session, query }) =>
       listUserBookings(context, session.userId, query.cursor),
