@@ -11,35 +11,54 @@ export type CalendarDate = string;
 export const INDIA_OFFSET = '+05:30';
 const CALENDAR_DATE_PATTERN = 'yyyy-MM-dd';
 
-/** Formats an instant in India time, by default as `2 Mar, 9:41 am`. */
+const DAY_AND_MONTH_TOKENS = /d\sMMMM?/;
+
+/** Adds the year to a pattern with a day and month, unless it is the current year. */
+function formatWithOtherYear(date: Date, pattern: string): string {
+  const currentYear = toZonedTime(Date.now(), INDIA_OFFSET).getFullYear();
+  const needsYear =
+    date.getFullYear() !== currentYear && !pattern.includes('yyyy');
+  return format(
+    date,
+    needsYear ? pattern.replace(DAY_AND_MONTH_TOKENS, '$& yyyy') : pattern,
+  );
+}
+
+/** In India time; by default `2 Mar, 9:41 am`, or `2 Mar 2026, 9:41 am` in another year. */
 export function formatInstant(
   instant: string | number,
   pattern = 'd MMM, h:mm aaa',
 ): string {
-  return format(toZonedTime(instant, INDIA_OFFSET), pattern);
+  return formatWithOtherYear(toZonedTime(instant, INDIA_OFFSET), pattern);
 }
 
 export function toIndiaDate(instant: string | number): CalendarDate {
   return formatInstant(instant, CALENDAR_DATE_PATTERN);
 }
 
-/** By default, `Sat 10 Apr`. The result does not depend on the phone's time zone. */
+/**
+ * By default `Sat 10 Apr`, or `Sat 8 Apr 2028` in another year. The result does not
+ * depend on the phone's time zone.
+ */
 export function formatDate(date: CalendarDate, pattern = 'EEE d MMM'): string {
-  return format(parseISO(date), pattern);
+  return formatWithOtherYear(parseISO(date), pattern);
 }
 
-/** `10–13 Apr`, or `28 Apr – 3 May` across months. */
+/** `10–13 Apr`, `28 Apr – 3 May`, or `30 Dec 2027 – 2 Jan 2028` across years. */
 export function formatDateRange(
   startDate: CalendarDate,
   endDate: CalendarDate,
   { withYear = false } = {},
 ): string {
+  if (startDate.slice(0, 4) !== endDate.slice(0, 4))
+    return `${formatDate(startDate, 'd MMM yyyy')} – ${formatDate(endDate, 'd MMM yyyy')}`;
+
   const end = formatDate(endDate, withYear ? 'd MMM yyyy' : 'd MMM');
   if (startDate === endDate) return end;
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   return isSameMonth
     ? `${formatDate(startDate, 'd')}–${end}`
-    : `${formatDate(startDate, 'd MMM')} – ${end}`;
+    : `${format(parseISO(startDate), 'd MMM')} – ${end}`;
 }
 
 export function addCalendarDays(
