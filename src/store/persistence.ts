@@ -10,8 +10,8 @@ const MAX_ENTRY_BYTES = 1_900_000;
 type Entry = Record<string, unknown>;
 
 interface EntryFormat {
-  /** Append one when the shape changes. The one at index N upgrades version N + 1. */
-  migrations: ((entry: Entry) => Entry)[];
+  /** An entry with another version is discarded, so a new one needs a migration. */
+  version: number;
   isValid?: (entry: Entry) => boolean;
 }
 
@@ -19,18 +19,8 @@ function isEntry(value: unknown): value is Entry {
   return isPlainObject(value);
 }
 
-/** Version 2 records when a response was saved; 0 has it downloaded again. */
-function addSavedAt(responses: Entry): Entry {
-  return Object.fromEntries(
-    Object.entries(responses).map(([key, response]) => [
-      key,
-      isEntry(response) && { ...response, savedAt: 0 },
-    ]),
-  );
-}
-
 const savedResponsesFormat: EntryFormat = {
-  migrations: [addSavedAt],
+  version: 2,
   isValid: (responses) =>
     Object.values(responses).every(
       (response) => isEntry(response) && isEntry(response.data),
@@ -40,25 +30,25 @@ const savedResponsesFormat: EntryFormat = {
 /** The slices that are persisted, each as one entry with its own version. */
 const FORMATS = {
   session: {
-    migrations: [],
+    version: 1,
     isValid: ({ token, user }) =>
       typeof token === 'string'
         ? isEntry(user)
         : token === null && user === null,
   },
   revocations: {
-    migrations: [],
+    version: 1,
     isValid: ({ pendingTokens }) => Array.isArray(pendingTokens),
   },
   settings: {
-    migrations: [],
+    version: 1,
     isValid: ({ theme }) => ['system', 'light', 'dark'].includes(String(theme)),
   },
   serverClock: {
-    migrations: [],
+    version: 1,
     isValid: ({ offsetMs }) => Number.isFinite(offsetMs),
   },
-  chat: { migrations: [] },
+  chat: { version: 1 },
   savedCatalogue: savedResponsesFormat,
   savedPackages: savedResponsesFormat,
   savedReviews: savedResponsesFormat,
@@ -67,32 +57,22 @@ const FORMATS = {
 
 type PersistedKey = keyof typeof FORMATS;
 
-function getCurrentVersion(key: PersistedKey): number {
-  return FORMATS[key].migrations.length + 1;
-}
-
 function parseEntry(
   json: string,
   key: PersistedKey,
   initialValue: object,
 ): Entry {
-  const { migrations, isValid }: EntryFormat = FORMATS[key];
+  const { version, isValid }: EntryFormat = FORMATS[key];
   const stored: unknown = JSON.parse(json);
   if (!isEntry(stored)) throw new Error('parseEntry: expected a JSON object');
 
   const { formatVersion = 1, ...fields } = stored;
-  if (
-    typeof formatVersion !== 'number' ||
-    formatVersion > getCurrentVersion(key)
-  )
-    throw new Error(`parseEntry: unknown formatVersion ${formatVersion}`);
+  if (formatVersion !== version)
+    throw new Error(
+      `parseEntry: expected formatVersion ${version}, received ${String(formatVersion)}`,
+    );
 
-  const entry = {
-    ...initialValue,
-    ...migrations
-      .slice(formatVersion - 1)
-      .reduce((value, migrate) => migrate(value), fields),
-  };
+  const entry = { ...initialValue, ...fields };
   if (isValid && !isValid(entry))
     throw new Error('parseEntry: unexpected shape');
   return entry;
@@ -103,7 +83,7 @@ function reportDiscardedEntry(key: string, reason: unknown): void {
 }
 
 function serializeEntry(value: object, key: string): string {
-  const formatVersion = getCurrentVersion(key as PersistedKey);
+  const formatVersion = FORMATS[key as PersistedKey].version;
   return JSON.stringify({ ...value, formatVersion });
 }
 
