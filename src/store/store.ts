@@ -19,6 +19,7 @@ import { serverClockSlice } from './serverClockSlice';
 import { isSessionEnd, sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
+import { wishlistSlice } from './wishlistSlice';
 
 const rootReducer = combineSlices(
   api,
@@ -29,6 +30,7 @@ const rootReducer = combineSlices(
   serverClockSlice,
   toastSlice,
   chatSlice,
+  wishlistSlice,
   {
     savedCatalogue: createSavedResponsesReducer('savedCatalogue'),
     savedPackages: createSavedResponsesReducer('savedPackages'),

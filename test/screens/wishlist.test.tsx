@@ -7,7 +7,12 @@ import {
   buildDealPackage,
   buildPackagePage,
 } from '../support/catalogueBuilders';
-import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
+import {
+  delayResponse,
+  dropRequest,
+  refuseRequest,
+  stallRequest,
+} from '../support/fakeApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 // Spies on the real components. Neither is memoised, so each renders whenever an ancestor does.
@@ -84,6 +89,33 @@ describe('the heart', () => {
     await pressControl(SAVE_LABEL);
 
     await pressControl(REMOVE_LABEL);
+
+    expect(screen.getByLabelText(SAVE_LABEL)).toBeOnTheScreen();
+  });
+
+  test('sends the removal only after the save is answered', async () => {
+    const { api } = await renderTab('Explore', {
+      'PUT /me/wishlist/package-1': delayResponse(null, 1_500),
+    });
+    await pressControl(SAVE_LABEL);
+    await pressControl(REMOVE_LABEL);
+    expect(api.listRequests('DELETE /me/wishlist/package-1')).toEqual([]);
+
+    await advanceTime(1_500);
+
+    expect(api.listRequests('DELETE /me/wishlist/package-1')).toHaveLength(1);
+  });
+
+  test('stays empty when a list from before the removal arrives', async () => {
+    const { api } = await renderTab('Explore', {
+      'PUT /me/wishlist/package-1': null,
+      'DELETE /me/wishlist/package-1': null,
+    });
+    api.setRoutes({ 'GET /me/wishlist': delayResponse(SAVED_PAGE, 1_500) });
+    await pressControl(SAVE_LABEL);
+    await pressControl(REMOVE_LABEL);
+
+    await advanceTime(1_600);
 
     expect(screen.getByLabelText(SAVE_LABEL)).toBeOnTheScreen();
   });

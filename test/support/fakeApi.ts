@@ -18,6 +18,12 @@ export function stallRequest() {
   return new Promise(() => {});
 }
 
+/** A handler that answers with `body` after `delayMs`. */
+export function delayResponse(body: unknown, delayMs: number) {
+  return () =>
+    new Promise((resolve) => setTimeout(() => resolve(body), delayMs));
+}
+
 /**
  * Replaces `fetch`. Each key of `routes` is a method and a path, such as
  * `GET /bookings`; its value is the body, or a function of the request that returns it.
