@@ -5,8 +5,15 @@ import type { StackParams } from './routes';
 import { stackScreens } from './stackScreens';
 
 const pathsByScreen = Object.fromEntries(
-  stackScreens.flatMap(([name, { path, webPath }]) =>
-    path ? [[name, { path, alias: webPath ? [webPath] : [] }]] : [],
+  stackScreens.flatMap(([name, { path, webPath, parse }]) =>
+    path
+      ? [
+          [
+            name,
+            { path, parse, alias: webPath ? [{ path: webPath, parse }] : [] },
+          ],
+        ]
+      : [],
   ),
 );
 

@@ -43,6 +43,8 @@ export interface ScreenDefinition<Props> {
   path?: string;
   /** The server page that opens the screen too. app.config.ts must claim it. */
   webPath?: string;
+  /** Converts the link's parameters that are not strings. */
+  parse?: Record<string, (text: string) => unknown>;
 }
 
 /** One definition for each route of a parameter list. */

@@ -52,10 +52,28 @@ test('selects a departure within the searched dates', async () => {
   ).toBeChecked();
 });
 
+test('selects the first departure with seats for the party', async () => {
+  const departures = [buildDeparture({ seatsLeft: 3 }), ...DEPARTURES.slice(1)];
+
+  await renderPackage(buildTravelPackage({ departures }), {
+    params: { travellerCount: 4 },
+  });
+
+  expect(screen.getByRole('radio', { name: /^Sat 17 Apr/ })).toBeChecked();
+});
+
+test('says when the chosen date is no longer on sale', async () => {
+  await renderPackage(buildTravelPackage(), {
+    params: { departureId: 'departure-9' },
+  });
+
+  expect(screen.getByText(/no longer on sale/)).toBeOnTheScreen();
+});
+
 test("books the date chosen from all dates, for the budget's travellers", async () => {
   const { api } = await renderPackage(
     buildTravelPackage({ departures: DEPARTURES }),
-    { params: { travellers: 3 } },
+    { params: { travellerCount: 3 } },
   );
   await pressControl(/^All dates/);
   await pressControl(/Sat 1 May 2027/, 'radio');

@@ -5,7 +5,7 @@ import {
   buildPage,
   buildTravelPackage,
 } from '../support/builders';
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderApp, setOnline } from '../support/renderApp';
 import {
   buildAdvisory,
   buildVoucher,
@@ -19,6 +19,16 @@ test('invites a traveller without bookings to browse', async () => {
 
   expect(
     screen.getByRole('button', { name: 'Browse packages' }),
+  ).toBeOnTheScreen();
+});
+
+test('offline, does not claim to show saved trips when there are none', async () => {
+  await renderApp({ tab });
+
+  await setOnline(false);
+
+  expect(
+    screen.getByText("You're offline. This may be out of date."),
   ).toBeOnTheScreen();
 });
 

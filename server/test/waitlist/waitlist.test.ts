@@ -5,6 +5,7 @@ import {
   createTestBooking,
   createTestDeparture,
   HOLD_SECONDS,
+  payTestBooking,
   setUpHold,
   UNKNOWN_ID,
 } from '../support/builders.ts';
@@ -59,7 +60,7 @@ test('a cancellation notifies a party that now fits', async () => {
   expect(await listPushes()).toMatchObject([
     {
       title: 'Seats have opened',
-      url: `pamposh://packages/${departure.packageId}`,
+      url: `pamposh://packages/${departure.packageId}?departureId=${departure.id}&travellerCount=2`,
     },
   ]);
 });
@@ -168,6 +169,37 @@ test('booking the departure ends the entry', async () => {
   await server.advanceClock(HOLD_SECONDS);
 
   await createTestBooking(subscriber, departure);
+
+  expect(await fetchItems(subscriber, '/waitlist')).toEqual([]);
+});
+
+test('a cancelled hold keeps the entry', async () => {
+  const { server, subscriber, departure } = await setUpWaitlist();
+  await server.advanceClock(HOLD_SECONDS);
+  const hold = await createTestBooking(subscriber, departure);
+
+  await requestCancellation(subscriber, hold);
+
+  expect(await fetchItems(subscriber, '/waitlist')).toHaveLength(1);
+});
+
+test('an expired hold keeps the entry', async () => {
+  const { server, subscriber, departure } = await setUpWaitlist();
+  await server.advanceClock(HOLD_SECONDS);
+  await createTestBooking(subscriber, departure);
+
+  await server.advanceClock(HOLD_SECONDS);
+
+  expect(await fetchItems(subscriber, '/waitlist')).toHaveLength(1);
+});
+
+test('cancelling a paid booking does not restore the entry', async () => {
+  const { server, subscriber, departure } = await setUpWaitlist();
+  await server.advanceClock(HOLD_SECONDS);
+  const booking = await createTestBooking(subscriber, departure);
+  await payTestBooking(subscriber, booking);
+
+  await requestCancellation(subscriber, booking);
 
   expect(await fetchItems(subscriber, '/waitlist')).toEqual([]);
 });

@@ -4,19 +4,18 @@ import { useActiveDeal } from '../../hooks/useActiveDeal';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { formatCount, joinDetails } from '../../utils/text';
-import { Badge } from '../content/Badge';
 import { Photo } from '../content/Photo';
 import { Text } from '../content/Text';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
 import { AverageRating } from './AverageRating';
 import { DealBadge } from './DealBadge';
+import { NextDeparture } from './NextDeparture';
 import { Price } from './Price';
-import { describeAvailability } from './SeatsBadge';
 import { WishlistButton } from './WishlistButton';
 
 /** At the default text size, for skeletons. */
-export const PACKAGE_CARD_HEIGHT = 288;
+export const PACKAGE_CARD_HEIGHT = 328;
 
 interface PackageCardProps {
   travelPackage: PackageSummary;
@@ -52,18 +51,19 @@ export function PackageCard({
           <Text color="textSecondary" numberOfLines={2} style={styles.route}>
             {joinDetails(formatCount(days, 'day'), destinationNames.join(', '))}
           </Text>
-          <Row wrap gap={4} justify="space-between">
-            <Row wrap gap={6} align="baseline" style={styles.price}>
-              <Text variant="caption" color="textSecondary">
-                from
-              </Text>
-              <Price
-                listPricePaise={travelPackage.pricePerPersonPaise}
-                deal={deal}
-              />
-            </Row>
-            <Badge {...describeAvailability(travelPackage)} />
+          <Row wrap gap={6} align="baseline" style={styles.price}>
+            <Text variant="caption" color="textSecondary">
+              from
+            </Text>
+            <Price
+              listPricePaise={travelPackage.pricePerPersonPaise}
+              deal={deal}
+            />
+            <Text variant="caption" color="textSecondary">
+              per person
+            </Text>
           </Row>
+          <NextDeparture travelPackage={travelPackage} />
         </Column>
       </Card>
       <View style={styles.heart}>
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   route: { flexGrow: 1 },
-  price: { flexShrink: 1 },
+  price: { rowGap: 0 },
   heart: { position: 'absolute', top: 10, right: 10 },
 });

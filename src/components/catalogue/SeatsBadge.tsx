@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import type { PackageSummary } from '../../services/api/generatedApi';
 import type { Tone } from '../../theme/colors';
 import { formatCount } from '../../utils/text';
 import { Badge } from '../content/Badge';
@@ -17,14 +16,6 @@ export function describeSeats(seatsLeft: number): SeatsDescription {
     label: `${formatCount(seatsLeft, 'seat')} left`,
     tone: seatsLeft <= FEW_SEATS ? 'warning' : 'neutral',
   };
-}
-
-/** A package's `seatsLeft` is 0 both when it is sold out and when it has no departures. */
-export function describeAvailability({
-  seatsLeft,
-}: PackageSummary): SeatsDescription {
-  if (seatsLeft === 0) return { label: 'No open dates', tone: 'neutral' };
-  return describeSeats(seatsLeft);
 }
 
 export function SeatsBadge({ seatsLeft }: { seatsLeft: number }): ReactNode {

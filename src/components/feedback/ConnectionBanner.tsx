@@ -12,8 +12,10 @@ export const SetBannerHiddenContext = createContext<
 >(() => {});
 
 export function ConnectionBanner({
+  hasTrips,
   isAboveTabBar,
 }: {
+  hasTrips?: boolean;
   isAboveTabBar?: boolean;
 }): ReactNode {
   const styles = useStyles();
@@ -34,7 +36,7 @@ export function ConnectionBanner({
       <Icon name="cloud-offline-outline" size={20} color="warning" />
       <Text aria-live="polite" variant="bodyStrong" color="warning">
         {isOnline ? "Can't reach Pamposh." : "You're offline."}
-        {isStaff ? ' This may be out of date.' : ' Showing saved trips.'}
+        {hasTrips ? ' Showing saved trips.' : ' This may be out of date.'}
       </Text>
     </Row>
   );

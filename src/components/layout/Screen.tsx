@@ -15,6 +15,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** On a tab, the tab bar already clears the home indicator. */
   isTab?: boolean;
+  /** The content has a package or booking, which the offline banner then mentions. */
+  hasTrips?: boolean;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function Screen({
   header,
   footer,
   isTab,
+  hasTrips,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -41,7 +44,9 @@ export function Screen({
           {children}
         </SetBannerHiddenContext>
       </View>
-      {!isBannerHidden && <ConnectionBanner isAboveTabBar={isTab} />}
+      {!isBannerHidden && (
+        <ConnectionBanner hasTrips={hasTrips} isAboveTabBar={isTab} />
+      )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <View
         style={[{ height: bottomInset }, Boolean(footer) && styles.footerInset]}

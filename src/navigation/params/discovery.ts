@@ -14,7 +14,8 @@ export type DiscoveryParams = {
   Package: {
     packageId: string;
     minStartDate?: CalendarDate;
-    travellers?: number;
+    departureId?: string;
+    travellerCount?: number;
   };
   Map: { destinationId?: string } | undefined;
   Reels: { reelId?: string } | undefined;

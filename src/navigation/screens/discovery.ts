@@ -1,3 +1,4 @@
+import { MAX_TRAVELLERS } from '../../components/booking/TravellerFields';
 import { MapScreen } from '../../screens/map/MapScreen';
 import { TravelPackageScreen } from '../../screens/package/TravelPackageScreen';
 import { ReelsScreen } from '../../screens/reels/ReelsScreen';
@@ -5,12 +6,20 @@ import { WishlistScreen } from '../../screens/wishlist/WishlistScreen';
 import type { DiscoveryParams } from '../params/discovery';
 import type { ScreenDefinitions } from '../routes';
 
+function parseTravellerCount(text: string): number | undefined {
+  const count = Number(text);
+  const isValid =
+    Number.isInteger(count) && count >= 1 && count <= MAX_TRAVELLERS;
+  return isValid ? count : undefined;
+}
+
 export const discoveryScreens: ScreenDefinitions<DiscoveryParams> = {
   Package: {
     component: TravelPackageScreen,
     access: 'public',
     path: 'packages/:packageId',
     webPath: 'trips/:packageId',
+    parse: { travellerCount: parseTravellerCount },
   },
   Map: { component: MapScreen, access: 'public' },
   Reels: { component: ReelsScreen, access: 'public' },

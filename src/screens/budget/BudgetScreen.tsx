@@ -73,7 +73,7 @@ export function BudgetScreen({
             onPress={() =>
               navigation.navigate('Package', {
                 packageId: match.id,
-                travellers,
+                travellerCount: travellers,
               })
             }
           />

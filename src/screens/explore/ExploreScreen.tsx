@@ -96,7 +96,11 @@ export function ExploreScreen({
   );
 
   return (
-    <Screen isTab header={header}>
+    <Screen
+      isTab
+      hasTrips={Boolean(packages.data?.items.length)}
+      header={header}
+    >
       <CategoryChips
         selectedCategory={category}
         onSelect={(newCategory) =>

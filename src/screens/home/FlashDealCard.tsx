@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DealBadge } from '../../components/catalogue/DealBadge';
 import { Price } from '../../components/catalogue/Price';
-import { describeAvailability } from '../../components/catalogue/SeatsBadge';
+import { describeSeats } from '../../components/catalogue/SeatsBadge';
 import { Photo } from '../../components/content/Photo';
 import { Text } from '../../components/content/Text';
 import { TextButton } from '../../components/controls/TextButton';
@@ -13,6 +13,7 @@ import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { formatDate } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
 
 export const FLASH_DEAL_CARD_HEIGHT = 184;
@@ -22,6 +23,14 @@ interface FlashDealCardProps {
   activeDealCount: number;
   onOpenPackage: (packageId: string) => void;
   onOpenAllDeals: () => void;
+}
+
+function describeNextDeparture({
+  nextDepartureDate,
+  seatsLeft,
+}: PackageSummary): string {
+  if (!nextDepartureDate) return 'No open dates';
+  return `${describeSeats(seatsLeft).label} on ${formatDate(nextDepartureDate, 'd\u00a0MMM')}`;
 }
 
 export function FlashDealCard({
@@ -60,7 +69,7 @@ export function FlashDealCard({
               >
                 {joinDetails(
                   formatCount(days, 'day'),
-                  describeAvailability(travelPackage).label,
+                  describeNextDeparture(travelPackage),
                 )}
               </Text>
             </Column>
@@ -68,6 +77,13 @@ export function FlashDealCard({
               align={isExtraNarrow ? 'flex-start' : 'flex-end'}
               style={styles.price}
             >
+              <Text
+                variant="caption"
+                color="onHeader"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
+                per person
+              </Text>
               <Price
                 listPricePaise={pricePerPersonPaise}
                 deal={deal}

@@ -53,7 +53,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
     navigation.navigate('Map', { destinationId });
 
   return (
-    <Screen isTab header={<StatusBarBackground />}>
+    <Screen
+      isTab
+      hasTrips={Boolean(categories.data?.items.length)}
+      header={<StatusBarBackground />}
+    >
       <ScrollView
         ref={scrollViewRef}
         refreshControl={refreshControl}

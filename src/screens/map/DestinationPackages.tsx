@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { CATEGORY_LABELS } from '../../components/catalogue/categories';
 import { Price } from '../../components/catalogue/Price';
 import { MediaCard } from '../../components/content/MediaCard';
+import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { FailureNotice, Notice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
@@ -83,6 +84,9 @@ function PackageRow({
           listPricePaise={pricePerPersonPaise}
           deal={deal}
         />
+        <Text variant="caption" color="textSecondary">
+          per person
+        </Text>
       </Row>
     </MediaCard>
   );

@@ -11,6 +11,7 @@ import { TONES } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { formatDate } from '../../utils/dates';
+import { formatCount } from '../../utils/text';
 import { AllDatesSheet } from './AllDatesSheet';
 import { IconLine } from './IconLine';
 import type { DepartureSelection } from './useDepartureSelection';
@@ -22,6 +23,8 @@ interface DeparturesSectionProps extends DepartureSelection {
 export function DeparturesSection({
   departures,
   selectedDeparture,
+  travellerCount,
+  isChoiceWithdrawn,
   selectDeparture,
 }: DeparturesSectionProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -50,6 +53,13 @@ export function DeparturesSection({
       title="Departures"
       action={{ label: 'All dates', onPress: () => setIsSheetOpen(true) }}
     >
+      {isChoiceWithdrawn && (
+        <Notice
+          tone="warning"
+          icon="calendar-outline"
+          message="The date you chose is no longer on sale. Please choose another."
+        />
+      )}
       <Row role="radiogroup" align="stretch">
         {departures
           .slice(firstTileIndex, firstTileIndex + tileCount)
@@ -62,7 +72,10 @@ export function DeparturesSection({
             />
           ))}
       </Row>
-      <DepartureNotes departure={selectedDeparture} />
+      <DepartureNotes
+        departure={selectedDeparture}
+        travellerCount={travellerCount}
+      />
       {isSheetOpen && (
         <AllDatesSheet
           departures={departures}
@@ -113,10 +126,35 @@ function DepartureTile({
   );
 }
 
+function PartyLine({
+  travellerCount,
+  seatsLeft,
+}: {
+  travellerCount: number;
+  seatsLeft: number;
+}): ReactNode {
+  const party = formatCount(travellerCount, 'traveller');
+  return seatsLeft >= travellerCount ? (
+    <IconLine
+      icon="checkmark-circle-outline"
+      iconColor="primary"
+      text={`This date has room for ${party}`}
+    />
+  ) : (
+    <IconLine
+      icon="notifications-outline"
+      iconColor="warning"
+      text={`This date has no room for ${party}. Tap Book to join its waitlist.`}
+    />
+  );
+}
+
 function DepartureNotes({
   departure: { seatsLeft, seatsBooked, fixedGroup, freeCancellationUntil },
+  travellerCount,
 }: {
   departure: DepartureOffer;
+  travellerCount: number | undefined;
 }): ReactNode {
   return (
     <Column gap={8}>
@@ -126,6 +164,9 @@ function DepartureNotes({
           iconColor="warning"
           text="This date is full. Tap Book to join its waitlist."
         />
+      )}
+      {travellerCount !== undefined && seatsLeft > 0 && (
+        <PartyLine travellerCount={travellerCount} seatsLeft={seatsLeft} />
       )}
       {fixedGroup && (
         <IconLine

@@ -18,9 +18,8 @@ import { useDepartureSelection } from './useDepartureSelection';
 const TOP_BAR_CLEARANCE = 100;
 
 export function TravelPackageScreen(props: ScreenProps<'Package'>): ReactNode {
-  const query = useQuery(api.endpoints.getPackage, {
-    id: props.route.params.packageId,
-  });
+  const { packageId, departureId } = props.route.params;
+  const query = useQuery(api.endpoints.getPackage, { id: packageId });
   const isWithdrawn = query.failure?.code === 'not_found';
   return (
     <QueryScreen
@@ -31,7 +30,7 @@ export function TravelPackageScreen(props: ScreenProps<'Package'>): ReactNode {
     >
       {(travelPackage: TravelPackage) => (
         <LoadedPackage
-          key={travelPackage.id}
+          key={`${packageId}/${departureId}`}
           {...props}
           travelPackage={travelPackage}
           onRefresh={query.refetch}
@@ -52,14 +51,14 @@ function LoadedPackage({
   travelPackage,
   onRefresh,
 }: LoadedPackageProps): ReactNode {
-  const { packageId, minStartDate, travellers } = route.params;
+  const { packageId, travellerCount } = route.params;
   const runSignedIn = useSignInGate();
   const galleryEndOffset =
     GALLERY_HEIGHT - useSafeAreaInsets().top - TOP_BAR_CLEARANCE;
   const [isOverGallery, setIsOverGallery] = useState(true);
   const departureSelection = useDepartureSelection(
     travelPackage.departures,
-    minStartDate,
+    route.params,
   );
   const departure = departureSelection.selectedDeparture;
 
@@ -71,12 +70,13 @@ function LoadedPackage({
     navigation.navigate('BookingForm', {
       packageId,
       departureId: departure?.id,
-      travellers,
+      travellers: travellerCount,
     });
   }
 
   return (
     <Screen
+      hasTrips
       header={
         <PackageTopBar
           travelPackage={travelPackage}

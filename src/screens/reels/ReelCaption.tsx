@@ -86,7 +86,7 @@ function LinkedPackage({
         <Text variant="caption" color="textSecondary">
           {joinDetails(
             formatCount(days, 'day'),
-            `from ${formatRupees(pricePerPersonPaise)}`,
+            `${formatRupees(pricePerPersonPaise)} per person`,
           )}
         </Text>
       </Column>

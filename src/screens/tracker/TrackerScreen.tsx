@@ -62,6 +62,7 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
 
   return (
     <Screen
+      hasTrips
       header={<TrackerHeader booking={booking} onBack={navigation.goBack} />}
       footer={
         <TrackerFooter

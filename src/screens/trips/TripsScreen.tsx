@@ -11,16 +11,23 @@ import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useQuery } from '../../hooks/useQuery';
+import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
+import { skipToken, useQuery } from '../../hooks/useQuery';
 import { useIsSignedIn } from '../../hooks/useSession';
 import { useSavedVouchers } from '../../hooks/useVoucherSync';
 import type { TabScreenProps } from '../../navigation/routes';
-import { api } from '../../services/api/generatedApi';
+import {
+  api,
+  type ListBookingsApiResponse,
+} from '../../services/api/generatedApi';
 import { WaitlistCard } from './WaitlistCard';
 
 export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
   const isSignedIn = useIsSignedIn();
+  const bookings = usePagedQuery(
+    api.endpoints.listBookings,
+    isSignedIn ? {} : skipToken,
+  );
   const [nextVoucher] = useSavedVouchers();
   const voucherButton = nextVoucher && (
     <IconButton
@@ -37,10 +44,11 @@ export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
   return (
     <Screen
       isTab
+      hasTrips={Boolean(bookings.data?.items.length)}
       header={<Header title="My bookings" actions={voucherButton} />}
     >
       {isSignedIn ? (
-        <TripList {...props} />
+        <TripList {...props} query={bookings} />
       ) : (
         <SignInPrompt
           icon="briefcase"
@@ -52,8 +60,11 @@ export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
   );
 }
 
-function TripList({ navigation }: TabScreenProps<'Trips'>): ReactNode {
-  const query = usePagedQuery(api.endpoints.listBookings, {});
+interface TripListProps extends TabScreenProps<'Trips'> {
+  query: PagedQuery<ListBookingsApiResponse>;
+}
+
+function TripList({ navigation, query }: TripListProps): ReactNode {
   const waitlist = useQuery(api.endpoints.listWaitlistEntries, undefined);
   const waitlistEntries = waitlist.data?.items ?? [];
   const bookings = query.data?.items ?? [];

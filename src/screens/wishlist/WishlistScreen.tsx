@@ -29,7 +29,10 @@ export function WishlistScreen({
     isSignedIn ? undefined : skipToken,
   );
   return (
-    <Screen header={<Header title="Wishlist" onBack={navigation.goBack} />}>
+    <Screen
+      hasTrips={Boolean(wishlist.data?.items.length)}
+      header={<Header title="Wishlist" onBack={navigation.goBack} />}
+    >
       {isSignedIn ? (
         <PagedList
           query={{ ...wishlist, ...SINGLE_PAGE }}
@@ -46,7 +49,7 @@ export function WishlistScreen({
             <EmptyState
               icon="heart"
               title="Nothing saved yet"
-              message="Tap the heart on any trip to keep it here, even when you are offline."
+              message="Tap the heart on any trip to keep it here."
               action={{
                 label: 'Browse packages',
                 onPress: () =>

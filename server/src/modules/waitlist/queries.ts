@@ -28,11 +28,15 @@ const entryTables = sql`
   JOIN departures ON departures.id = entries.departure_id
   JOIN packages ON packages.id = departures.package_id`;
 
-/** An entry is inactive while its user has a booking made since joining. */
+/**
+ * An entry is inactive while its user has a booking made since joining. A hold that
+ * expired, or was cancelled before its advance was paid, does not count.
+ */
 const hasBookedSinceJoining = sql`EXISTS (
   SELECT FROM bookings
   WHERE bookings.user_id = entries.user_id AND bookings.departure_id = entries.departure_id
     AND bookings.created_at > entries.created_at AND bookings.status <> 'expired'
+    AND NOT (bookings.status = 'cancelled' AND bookings.paid_paise < bookings.advance_paise)
 )`;
 
 function buildBookableCondition(now: Date): Sql {

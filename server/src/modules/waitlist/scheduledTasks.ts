@@ -16,10 +16,12 @@ export function notifyWaitlist({ pool, clock }: Context): Promise<void> {
     const entries = await listNotifiableEntriesForUpdate(transaction, now);
     for (const entry of entries) {
       await markEntryNotified(transaction, entry, now);
+      const party =
+        entry.travellers === 1 ? 'you' : `your party of ${entry.travellers}`;
       await notifyUser(transaction, entry.userId, {
         title: 'Seats have opened',
-        body: `${entry.packageTitle} on ${formatCalendarDate(entry.startDate)} has room for you. Book before the seats go.`,
-        path: `packages/${entry.packageId}`,
+        body: `${entry.packageTitle} on ${formatCalendarDate(entry.startDate)} has room for ${party}. Book before the seats go.`,
+        path: `packages/${entry.packageId}?departureId=${entry.departureId}&travellerCount=${entry.travellers}`,
       });
       await publishInvalidation(transaction, { userId: entry.userId }, [
         'Waitlist',

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import type { PackageSummary } from '../../services/api/generatedApi';
+import { createThemedStyles } from '../../theme/theme';
+import { formatDate } from '../../utils/dates';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Row } from '../layout/Flex';
+import { SeatsBadge } from './SeatsBadge';
+
+/** A package's `seatsLeft` is that of one departure, so it shows beside that date. */
+export function NextDeparture({
+  travelPackage: { nextDepartureDate, seatsLeft },
+}: {
+  travelPackage: PackageSummary;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row wrap gap={6} justify="space-between" style={styles.row}>
+      <Row gap={6} style={styles.date}>
+        <Icon name="calendar-outline" size={16} color="textSecondary" />
+        <Text color="textSecondary" style={styles.date}>
+          {nextDepartureDate
+            ? `Leaves ${formatDate(nextDepartureDate)}`
+            : 'No open dates'}
+        </Text>
+      </Row>
+      {nextDepartureDate && <SeatsBadge seatsLeft={seatsLeft} />}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: 35,
+    marginTop: 6,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  date: { flexShrink: 1 },
+}));
