@@ -57,6 +57,14 @@ test("a co-payer's share", async ({ page, scenario }) => {
   await capturePage(page, '06-share-replaced', 'no longer needed');
 });
 
+test("Google's redirect on Android", async ({ page, server }) => {
+  const redirectUrl = `${server.url}/auth/google/callback?state=state-1`;
+  await page.goto(`${redirectUrl}&code=code-1`);
+  await capturePage(page, 'sign-in-authorized', 'One last step');
+  await page.goto(`${redirectUrl}&error=access_denied`);
+  await capturePage(page, 'sign-in-denied', "Sign-in didn't finish");
+});
+
 test('a payment link from staff', async ({ page, scenario, server }) => {
   const { traveller, booking } = await createHold(scenario);
   await scenario.payBooking(traveller, booking);

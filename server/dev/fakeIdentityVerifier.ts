@@ -26,6 +26,9 @@ export function createFakeIdentityVerifier(): FakeIdentityVerifier {
       });
     },
 
+    exchangeGoogleCode: ({ authorizationCode }) =>
+      Promise.resolve(`fake:${authorizationCode}`),
+
     exchangeAppleCode: (code) => Promise.resolve(`refresh-${code}`),
 
     revokeAppleToken(refreshToken) {

@@ -19,6 +19,7 @@ await runEntryPoint(async () => {
     PUBLIC_BASE_URL: `http://${getLanAddress()}:${port}`,
     MEDIA_DIRECTORY: join(import.meta.dirname, '../storage'),
     LOG_LEVEL: 'warn',
+    ANDROID_PACKAGE_NAME: 'com.pamposh.app',
     ...process.env,
   };
   const config = {

@@ -26,15 +26,19 @@ function createProductionContext(environment: NodeJS.ProcessEnv): Context {
 
   const config = parseConfig(environment);
   const logger = createLogger(config.logLevel);
+  const oidcSettings = parseOidcSettings(environment);
+  if (!oidcSettings.google.webClient) {
+    logger.warn(
+      'GOOGLE_WEB_CLIENT_ID is not set: the Android app cannot sign in',
+    );
+  }
   const weatherSettings = parseOpenMeteoSettings(environment);
   return {
     config,
     logger,
     pool: createPool(config, logger),
     clock: systemClock,
-    identityVerifier: createOidcIdentityVerifier(
-      parseOidcSettings(environment),
-    ),
+    identityVerifier: createOidcIdentityVerifier(oidcSettings),
     paymentGateway: createRazorpayGateway(parseRazorpaySettings(environment)),
     pushSender: createExpoPushSender({
       accessToken: environment.EXPO_ACCESS_TOKEN,

@@ -17,6 +17,7 @@ function buildFieldValues(records) {
     destinationIds: ['dal-lake'],
     email: records.newTraveller.user.email,
     idToken: 'fake-apple:meera@example.com',
+    codeVerifier: 'a'.repeat(43),
     referralCode: records.traveller.user.referralCode,
     version: records.voucher.version,
     gstin: '27AAPFU0939F1ZV',

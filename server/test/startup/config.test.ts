@@ -90,6 +90,29 @@ test('GOOGLE_CLIENT_IDS ignores spaces and a trailing comma', () => {
   expect(google.clientIds).toEqual(['android', 'ios']);
 });
 
+test.each([
+  [undefined, ['web']],
+  ['ios', ['ios', 'web']],
+])(
+  'a Web client with GOOGLE_CLIENT_IDS=%s accepts the audiences %j',
+  (clientIds, expectedClientIds) => {
+    const { google } = parseOidcSettings({
+      GOOGLE_CLIENT_IDS: clientIds,
+      GOOGLE_WEB_CLIENT_ID: 'web',
+      GOOGLE_WEB_CLIENT_SECRET: 'secret',
+      ANDROID_PACKAGE_NAME: 'test.pamposh.app',
+    });
+
+    expect(google.clientIds).toEqual(expectedClientIds);
+  },
+);
+
+test('GOOGLE_WEB_CLIENT_ID makes its secret and the package name required', () => {
+  expect(() => parseOidcSettings({ GOOGLE_WEB_CLIENT_ID: 'web' })).toThrow(
+    'GOOGLE_WEB_CLIENT_SECRET: not set\n  ANDROID_PACKAGE_NAME: not set',
+  );
+});
+
 test('one Apple variable makes the others required', () => {
   const environment = { GOOGLE_CLIENT_IDS: 'android', APPLE_TEAM_ID: 'TEAM1' };
 

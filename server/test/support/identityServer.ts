@@ -1,5 +1,5 @@
-import { generateKeyPairSync, hash } from 'node:crypto';
-import express from 'express';
+import { generateKeyPairSync, hash, randomUUID } from 'node:crypto';
+import express, { Router } from 'express';
 import { jwtVerify, SignJWT } from 'jose';
 import { createOidcIdentityVerifier } from '../../src/integrations/identity/oidcIdentityVerifier.ts';
 import { startLocalServer } from './localServer.ts';
@@ -28,7 +28,7 @@ function signToken(
 export function signGoogleToken(overrides = {}, signingKey = googleKeyPair) {
   const claims = {
     iss: 'https://accounts.google.com',
-    aud: 'android-client',
+    aud: 'web-client',
     sub: 'google-user-1',
     email: 'Aarav@gmail.com',
     email_verified: true,
@@ -70,18 +70,69 @@ async function isAppleClientValid({ client_id, client_secret }) {
   );
 }
 
+const WEB_CLIENT = { clientId: 'web-client', clientSecret: 'web-secret' };
+
+function isGoogleGrantValid(authorization, form) {
+  // Google rejects a verifier for a code that has no challenge.
+  const challenge =
+    form.code_verifier && hash('sha256', form.code_verifier, 'base64url');
+  return (
+    form.grant_type === 'authorization_code' &&
+    authorization?.client_id === form.client_id &&
+    authorization.redirect_uri === form.redirect_uri &&
+    (authorization.code_challenge ?? '') === (challenge ?? '')
+  );
+}
+
+/** Google's code flow, for a user who accepts the prompt. A code works once. */
+function createGoogleCodeRouter() {
+  const authorizationsByCode = new Map();
+  const router = Router();
+
+  router.get('/o/oauth2/v2/auth', ({ query }, response) => {
+    const code = `4/${randomUUID()}`;
+    authorizationsByCode.set(code, query);
+    const result = new URLSearchParams({ state: query.state, code });
+    response.redirect(`${query.redirect_uri}?${result}`);
+  });
+  router.post('/token', async ({ body }, response) => {
+    if (
+      body.client_id !== WEB_CLIENT.clientId ||
+      body.client_secret !== WEB_CLIENT.clientSecret
+    ) {
+      return response.status(401).json({ error: 'invalid_client' });
+    }
+    if (!isGoogleGrantValid(authorizationsByCode.get(body.code), body)) {
+      return response.status(400).json({ error: 'invalid_grant' });
+    }
+    authorizationsByCode.delete(body.code);
+    response.json({
+      access_token: 'access-1',
+      id_token: await signGoogleToken(),
+    });
+  });
+  return router;
+}
+
 /** Serves Google's and Apple's endpoints for the current test, with the real adapter. */
 export async function startIdentityServer() {
-  const provider = { isAvailable: true, requestCount: 0, revokedTokens: [] };
+  const provider = {
+    isAvailable: true,
+    isHanging: false,
+    requestCount: 0,
+    revokedTokens: [],
+  };
   const unusedCodes = new Set(['code-1']);
 
   const app = express().use(
     express.urlencoded(),
     (_request, response, next) => {
       provider.requestCount += 1;
+      if (provider.isHanging) return;
       if (provider.isAvailable) return next();
       response.sendStatus(503);
     },
+    createGoogleCodeRouter(),
   );
   app.get('/oauth2/v3/certs', (_request, response) =>
     response.json(buildKeySet(googleKeyPair)),
@@ -115,7 +166,8 @@ export async function startIdentityServer() {
   const settings = {
     google: {
       keysUrl: `${url}/oauth2/v3/certs`,
-      clientIds: ['android-client', 'ios-client'],
+      clientIds: ['web-client', 'ios-client'],
+      webClient: { ...WEB_CLIENT, tokenUrl: `${url}/token` },
     },
     apple: {
       baseUrl: url,
@@ -125,5 +177,10 @@ export async function startIdentityServer() {
       privateKey: clientKeyPair.privateKey,
     },
   };
-  return { provider, settings, verifier: createOidcIdentityVerifier(settings) };
+  return {
+    url,
+    provider,
+    settings,
+    verifier: createOidcIdentityVerifier(settings),
+  };
 }

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import type { IdentityVerifier } from './identityVerifier.ts';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
-const REQUEST_TIMEOUT_MS = 5_000;
 
 const tokenResponseSchema = z.object({ refresh_token: z.string() });
 
@@ -29,6 +28,7 @@ function signClientSecret(settings: AppleSettings): Promise<string> {
 
 export function createAppleTokenClient(
   settings: AppleSettings | undefined,
+  requestTimeoutMs: number,
 ): Pick<IdentityVerifier, 'exchangeAppleCode' | 'revokeAppleToken'> {
   async function postForm(
     path: string,
@@ -43,7 +43,7 @@ export function createAppleTokenClient(
         client_secret: await signClientSecret(settings),
         ...fields,
       }),
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      signal: AbortSignal.timeout(requestTimeoutMs),
     });
     const body = await response.text();
     if (response.ok) return body;

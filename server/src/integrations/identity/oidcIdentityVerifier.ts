@@ -12,10 +12,15 @@ import {
   createAppleTokenClient,
   type AppleSettings,
 } from './appleTokenClient.ts';
+import {
+  createGoogleTokenClient,
+  type GoogleWebClient,
+} from './googleTokenClient.ts';
 import type { IdentityVerifier, VerifiedIdentity } from './identityVerifier.ts';
 
 export const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 const GOOGLE_ISSUERS = ['accounts.google.com', 'https://accounts.google.com'];
+const REQUEST_TIMEOUT_MS = 5_000;
 const VERIFY_OPTIONS = {
   algorithms: ['RS256'],
   requiredClaims: ['exp', 'sub'],
@@ -45,9 +50,15 @@ const claimsSchema = z.object({
 });
 
 export interface OidcSettings {
-  google: { keysUrl: string; clientIds: string[] };
+  google: {
+    keysUrl: string;
+    clientIds: string[];
+    /** Android's client. Absent when the operator ships no Android app. */
+    webClient?: GoogleWebClient;
+  };
   /** Absent when the operator ships no iOS app. */
   apple?: AppleSettings;
+  requestTimeoutMs?: number;
 }
 
 async function verifyGoogleToken(
@@ -103,13 +114,17 @@ async function verifyAppleToken(
 export function createOidcIdentityVerifier({
   google,
   apple,
+  requestTimeoutMs = REQUEST_TIMEOUT_MS,
 }: OidcSettings): IdentityVerifier {
-  const googleKeys = createRemoteJWKSet(new URL(google.keysUrl));
+  const keySetOptions = { timeoutDuration: requestTimeoutMs };
+  const googleKeys = createRemoteJWKSet(new URL(google.keysUrl), keySetOptions);
   const appleKeys =
-    apple && createRemoteJWKSet(new URL('/auth/keys', apple.baseUrl));
+    apple &&
+    createRemoteJWKSet(new URL('/auth/keys', apple.baseUrl), keySetOptions);
 
   return {
-    ...createAppleTokenClient(apple),
+    ...createGoogleTokenClient(google.webClient, requestTimeoutMs),
+    ...createAppleTokenClient(apple, requestTimeoutMs),
 
     async verifyIdToken(idToken, nonce) {
       try {

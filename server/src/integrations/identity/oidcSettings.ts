@@ -1,15 +1,30 @@
 import { createPrivateKey } from 'node:crypto';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
-import { assertValidEnvironment, parseEnvironment } from '../../config.ts';
+import {
+  assertValidEnvironment,
+  commaSeparatedListSchema,
+  parseEnvironment,
+} from '../../config.ts';
 import { APPLE_ISSUER, type AppleSettings } from './appleTokenClient.ts';
+import { GOOGLE_TOKEN_URL, type GoogleWebClient } from './googleTokenClient.ts';
 import { GOOGLE_KEYS_URL, type OidcSettings } from './oidcIdentityVerifier.ts';
 
-const googleSchema = z
-  .object({ GOOGLE_CLIENT_IDS: z.string() })
-  .transform((variables) => ({
-    keysUrl: GOOGLE_KEYS_URL,
-    clientIds: compact(variables.GOOGLE_CLIENT_IDS.split(/[\s,]+/)),
+const clientIdsSchema = z.object({
+  GOOGLE_CLIENT_IDS: commaSeparatedListSchema,
+});
+
+const webClientSchema = z
+  .object({
+    GOOGLE_WEB_CLIENT_ID: z.string(),
+    GOOGLE_WEB_CLIENT_SECRET: z.string(),
+    // The redirect page's button needs it.
+    ANDROID_PACKAGE_NAME: z.string(),
+  })
+  .transform((variables): GoogleWebClient => ({
+    tokenUrl: GOOGLE_TOKEN_URL,
+    clientId: variables.GOOGLE_WEB_CLIENT_ID,
+    clientSecret: variables.GOOGLE_WEB_CLIENT_SECRET,
   }));
 
 const privateKeySchema = z.string().transform((pem, context) => {
@@ -40,10 +55,23 @@ const appleSchema = z
     privateKey: variables.APPLE_PRIVATE_KEY,
   }));
 
-function parseGoogleSettings(
+/** GOOGLE_WEB_CLIENT_ID counts as an entry of GOOGLE_CLIENT_IDS. */
+function parseGoogleClientIds(environment: NodeJS.ProcessEnv): string[] {
+  const { GOOGLE_CLIENT_IDS, GOOGLE_WEB_CLIENT_ID } = environment;
+  return parseEnvironment(clientIdsSchema, {
+    GOOGLE_CLIENT_IDS: compact([
+      GOOGLE_CLIENT_IDS,
+      GOOGLE_WEB_CLIENT_ID,
+    ]).join(),
+  }).GOOGLE_CLIENT_IDS;
+}
+
+function parseGoogleWebClient(
   environment: NodeJS.ProcessEnv,
-): OidcSettings['google'] {
-  return parseEnvironment(googleSchema, environment);
+): GoogleWebClient | undefined {
+  const { GOOGLE_WEB_CLIENT_ID, GOOGLE_WEB_CLIENT_SECRET } = environment;
+  if (!GOOGLE_WEB_CLIENT_ID && !GOOGLE_WEB_CLIENT_SECRET) return undefined;
+  return parseEnvironment(webClientSchema, environment);
 }
 
 /** One Apple variable makes all of them required. */
@@ -59,11 +87,16 @@ export function parseOidcSettings(
   environment: NodeJS.ProcessEnv,
 ): OidcSettings {
   assertValidEnvironment(environment, [
-    parseGoogleSettings,
+    parseGoogleClientIds,
+    parseGoogleWebClient,
     parseAppleSettings,
   ]);
   return {
-    google: parseGoogleSettings(environment),
+    google: {
+      keysUrl: GOOGLE_KEYS_URL,
+      clientIds: parseGoogleClientIds(environment),
+      webClient: parseGoogleWebClient(environment),
+    },
     apple: parseAppleSettings(environment),
   };
 }

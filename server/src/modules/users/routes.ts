@@ -1,6 +1,9 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { exchangeGoogleCode } from './googleRedirect.ts';
 import { getUser } from './queries.ts';
 import {
+  googleCodeRequestSchema,
+  googleTokenSchema,
   signInRequestSchema,
   signInResultSchema,
   userChangesSchema,
@@ -21,6 +24,18 @@ export const userRoutes: Route[] = [
     body: signInRequestSchema,
     response: signInResultSchema,
     handle: (context, { body }) => signInUser(context, body),
+  }),
+  defineRoute({
+    operationId: 'exchangeGoogleCode',
+    summary:
+      "Exchange the Android app's authorization code for a Google ID token",
+    method: 'post',
+    path: '/auth/google/token',
+    access: 'public',
+    tags: [],
+    body: googleCodeRequestSchema,
+    response: googleTokenSchema,
+    handle: (context, { body }) => exchangeGoogleCode(context, body),
   }),
   defineRoute({
     operationId: 'signOut',

@@ -57,6 +57,21 @@ export const signInResultSchema = z
 
 export type SignInResult = z.output<typeof signInResultSchema>;
 
+export const googleCodeRequestSchema = z
+  .object({
+    authorizationCode: createTextSchema(2048).min(1),
+    codeVerifier: createTextSchema(128).min(43).meta({
+      description: 'The PKCE verifier of the request that gave the code.',
+    }),
+  })
+  .meta({ id: 'GoogleCodeRequest' });
+
+export type GoogleCodeRequest = z.output<typeof googleCodeRequestSchema>;
+
+export const googleTokenSchema = z
+  .object({ idToken: z.string() })
+  .meta({ id: 'GoogleToken' });
+
 /** What staff see of an account. */
 export const contactSchema = userSchema
   .pick({ id: true, name: true, email: true, phone: true })

@@ -3,11 +3,7 @@ import {
   runInTransaction,
   type Transaction,
 } from '../../database/transaction.ts';
-import {
-  InvalidInputError,
-  UnauthorizedError,
-  UnavailableError,
-} from '../../http/errors.ts';
+import { InvalidInputError } from '../../http/errors.ts';
 import type { VerifiedIdentity } from '../../integrations/identity/identityVerifier.ts';
 import { normalizePersonName } from '../../shared/personNames.ts';
 import { generateReadableCode } from '../../utils/randomCodes.ts';
@@ -19,6 +15,7 @@ import {
   wasIdentityErased,
 } from './identityQueries.ts';
 import { findUserByReferralCode, insertUser } from './queries.ts';
+import { requireProviderResult } from './requireProviderResult.ts';
 import type { SignInRequest, SignInResult, User } from './schemas.ts';
 import { createSession } from './sessions.ts';
 
@@ -29,7 +26,9 @@ export async function signInUser(
   context: Context,
   request: SignInRequest,
 ): Promise<SignInResult> {
-  const identity = await verifyIdentity(context, request);
+  const identity = await requireProviderResult(
+    context.identityVerifier.verifyIdToken(request.idToken, request.nonce),
+  );
   const now = context.clock.now();
 
   const result = await runInTransaction(context.pool, async (transaction) => {
@@ -50,24 +49,6 @@ export async function signInUser(
     await storeAppleRefreshToken(context, identity, request.authorizationCode);
   }
   return result;
-}
-
-async function verifyIdentity(
-  { identityVerifier }: Context,
-  { idToken, nonce }: SignInRequest,
-): Promise<VerifiedIdentity> {
-  const identity = await identityVerifier
-    .verifyIdToken(idToken, nonce)
-    .catch((error: unknown) => {
-      throw new UnavailableError(
-        "We couldn't check your sign-in just now. Please try again.",
-        error,
-      );
-    });
-  if (identity) return identity;
-  throw new UnauthorizedError(
-    "We couldn't verify that account. Please sign in again.",
-  );
 }
 
 async function createUser(

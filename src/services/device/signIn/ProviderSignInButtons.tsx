@@ -4,44 +4,66 @@ import {
   AppleAuthenticationButtonType,
 } from 'expo-apple-authentication';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { Platform, Pressable, Text, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import {
+  ActivityIndicator,
+  Platform,
+  Pressable,
+  Text,
+  View,
+} from 'react-native';
 import googleLogo from '../../../../assets/pictures/google.png';
 import { radii, sizes } from '../../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { typography } from '../../../theme/typography';
 import type { Credential, SignInButtonsProps } from '../../services';
 import { requestAppleCredential } from './appleCredential';
-import { requestGoogleCredential } from './googleCredential';
+import { useGoogleCredentialRequest } from './googleCredential';
 
 export function ProviderSignInButtons({
   disabled,
   onCredential,
   onError,
 }: SignInButtonsProps): ReactNode {
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const requestGoogleCredential = useGoogleCredentialRequest();
+  const [isGooglePending, setIsGooglePending] = useState(false);
+  const isBusy = disabled || isGooglePending;
 
-  function startSignIn(
+  async function startSignIn(
     requestCredential: () => Promise<Credential | undefined>,
-  ): void {
-    if (disabled) return;
-    requestCredential().then(
-      (credential) => credential && onCredential(credential),
-      onError,
-    );
+  ): Promise<void> {
+    if (isBusy) return;
+    try {
+      const credential = await requestCredential();
+      if (credential) onCredential(credential);
+    } catch {
+      onError();
+    }
+  }
+
+  async function startGoogleSignIn(): Promise<void> {
+    setIsGooglePending(true);
+    await startSignIn(requestGoogleCredential);
+    setIsGooglePending(false);
   }
 
   return (
-    <View style={[styles.buttons, disabled && styles.dimmed]}>
+    <View style={[styles.buttons, isBusy && styles.dimmed]}>
       <Pressable
         role="button"
         aria-label="Continue with Google"
-        disabled={disabled}
-        onPress={() => startSignIn(requestGoogleCredential)}
+        aria-busy={isGooglePending}
+        disabled={isBusy}
+        onPress={() => void startGoogleSignIn()}
         style={({ pressed }) => [styles.googleButton, pressed && styles.dimmed]}
       >
-        <Image source={googleLogo} style={styles.googleLogo} />
+        {isGooglePending ? (
+          <ActivityIndicator color={colors.primary} style={styles.googleLogo} />
+        ) : (
+          <Image source={googleLogo} style={styles.googleLogo} />
+        )}
         <Text style={styles.googleLabel}>Continue with Google</Text>
       </Pressable>
       {Platform.OS === 'ios' && (
@@ -53,7 +75,7 @@ export function ProviderSignInButtons({
               : AppleAuthenticationButtonStyle.BLACK
           }
           cornerRadius={radii.button}
-          onPress={() => startSignIn(requestAppleCredential)}
+          onPress={() => void startSignIn(requestAppleCredential)}
           style={styles.appleButton}
         />
       )}

@@ -1,0 +1,78 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import type { Config } from '../../config.ts';
+import type { Context } from '../../context.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import {
+  handlePageError,
+  renderNoticePage,
+  sendPage,
+  type Notice,
+} from '../../http/htmlPages.ts';
+import { buildAndroidIntentLink } from '../../utils/appLinks.ts';
+import { requireProviderResult } from './requireProviderResult.ts';
+import type { GoogleCodeRequest } from './schemas.ts';
+
+const REDIRECT_PATH = '/auth/google/callback';
+
+const redirectQuerySchema = z.union([
+  z.object({ code: z.string(), state: z.string() }),
+  z.object({ error: z.string(), state: z.string() }),
+]);
+
+const AUTHORIZED_NOTICE: Notice = {
+  tone: 'success',
+  title: 'One last step',
+  message: 'Go back to the app to finish signing in.',
+};
+
+const UNAUTHORIZED_NOTICE: Notice = {
+  tone: 'warning',
+  title: "Sign-in didn't finish",
+  message: 'You can try again in the app.',
+};
+
+function buildRedirectUrl({ publicBaseUrl }: Config): URL {
+  return new URL(publicBaseUrl + REDIRECT_PATH);
+}
+
+/**
+ * Google's redirect is a verified App Link, so Android normally opens the app without
+ * a request. This page serves a browser that loads the link instead.
+ */
+export function createGoogleRedirectRouter({ config }: Context): Router {
+  const router = Router().get('/', (request, response) => {
+    const { data: query } = redirectQuerySchema.safeParse(request.query);
+    if (!query || !config.androidPackageName) throw new NotFoundError('page');
+
+    const redirectUrl = buildRedirectUrl(config);
+    redirectUrl.search = new URLSearchParams(query).toString();
+    const page = renderNoticePage({
+      ...('code' in query ? AUTHORIZED_NOTICE : UNAUTHORIZED_NOTICE),
+      action: {
+        label: 'Back to the app',
+        // Any app can register pamposh://, so the code never goes to that scheme.
+        url: buildAndroidIntentLink(redirectUrl, config.androidPackageName),
+      },
+    });
+    sendPage(response, page);
+  });
+  return Router().use(REDIRECT_PATH, router, handlePageError);
+}
+
+/**
+ * Adds the Web client's secret, which the app must not hold. Google accepts a code
+ * once, and only with the `codeVerifier` of the app that requested it.
+ */
+export async function exchangeGoogleCode(
+  { config, identityVerifier }: Context,
+  request: GoogleCodeRequest,
+): Promise<{ idToken: string }> {
+  const idToken = await requireProviderResult(
+    identityVerifier.exchangeGoogleCode({
+      ...request,
+      redirectUri: buildRedirectUrl(config).href,
+    }),
+  );
+  return { idToken };
+}

@@ -1,0 +1,17 @@
+import { UnauthorizedError, UnavailableError } from '../../http/errors.ts';
+
+/** Maps the result of an `IdentityVerifier` call: undefined to 401, a rejection to 503. */
+export async function requireProviderResult<Result>(
+  providerCall: Promise<Result | undefined>,
+): Promise<Result> {
+  const result = await providerCall.catch((error: unknown) => {
+    throw new UnavailableError(
+      "We couldn't check your sign-in just now. Please try again.",
+      error,
+    );
+  });
+  if (result) return result;
+  throw new UnauthorizedError(
+    "We couldn't verify that account. Please sign in again.",
+  );
+}
