@@ -257,6 +257,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      exchangeGoogleCode: build.mutation<
+        ExchangeGoogleCodeApiResponse,
+        ExchangeGoogleCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/google/token`,
+          method: 'POST',
+          body: queryArg.googleCodeRequest,
+        }),
+        invalidatesTags: [],
+      }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/session`, method: 'DELETE' }),
         invalidatesTags: [],
@@ -1557,6 +1568,11 @@ export type SignInApiResponse = /** status 200 Success */ SignInResult;
 export type SignInApiArg = {
   signInRequest: SignInRequest;
 };
+export type ExchangeGoogleCodeApiResponse =
+  /** status 200 Success */ GoogleToken;
+export type ExchangeGoogleCodeApiArg = {
+  googleCodeRequest: GoogleCodeRequest;
+};
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type GetMeApiResponse = /** status 200 Success */ User;
@@ -2591,6 +2607,14 @@ export type SignInRequest = {
   /** Apple's code, for revocation at account deletion. */
   authorizationCode?: string;
 };
+export type GoogleToken = {
+  idToken: string;
+};
+export type GoogleCodeRequest = {
+  authorizationCode: string;
+  /** The PKCE verifier of the request that gave the code. */
+  codeVerifier: string;
+};
 export type UserChanges = {
   name?: string;
   phone?: string | null;
@@ -3255,7 +3279,10 @@ export type TodaySummary = {
   /** All open balances; an unpaid hold has none. */
   duePaise: number;
   overdueCount: number;
+  /** Refunds to approve, to retry or to return by hand. */
   refundActionCount: number;
+  /** The part of `refundActionCount` that awaits approval. */
+  refundApprovalCount: number;
   toConfirmCount: number;
   leavingSoon: ScheduledDeparture[];
 };
@@ -3575,6 +3602,7 @@ export const {
   useUpdateDepartureMutation,
   useDeleteDepartureMutation,
   useSignInMutation,
+  useExchangeGoogleCodeMutation,
   useSignOutMutation,
   useUpdateMeMutation,
   useRequestDeletionMutation,
