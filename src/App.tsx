@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { TapShield } from './components/controls/TapShield';
 import { Toast } from './components/feedback/Toast';
 import { useAppliedTheme } from './hooks/useAppliedTheme';
 import { useOfflineSync } from './hooks/useOfflineSync';
@@ -93,7 +94,7 @@ function StartedApp({
           FallbackComponent={RecoveryScreen}
           onReset={() => replaceSavedResponses(store)}
         >
-          {children}
+          <TapShield>{children}</TapShield>
         </ErrorBoundary>
         <Toast />
         <BackgroundSync />

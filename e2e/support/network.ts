@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 
 const offlinePages = new WeakSet<Page>();
@@ -30,4 +31,25 @@ export async function goOnline(page: Page, server: { url: string }) {
   await page.unroute(`${server.url}/**`);
   await page.evaluate(() => sessionStorage.removeItem('isOffline'));
   await page.evaluate(reportNetworkState);
+}
+
+/** The server handles each request to `url` at once, and the app hears `delayMs` later. */
+export function delayResponses(page: Page, url: string, delayMs: number) {
+  return page.route(url, async (route) => {
+    const response = await route.fetch();
+    await setTimeout(delayMs);
+    await route.fulfill({ response });
+  });
+}
+
+/** The server handles the next POST to `url`, and the app never hears its answer. */
+export function dropNextResponse(page: Page, url: string) {
+  let hasDropped = false;
+  return page.route(url, async (route) => {
+    if (hasDropped || route.request().method() !== 'POST')
+      return route.fallback();
+    hasDropped = true;
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
 }

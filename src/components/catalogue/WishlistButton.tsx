@@ -22,6 +22,7 @@ export function WishlistButton({
         isSaved ? `Remove ${title} from wishlist` : `Save ${title} to wishlist`
       }
       variant={variant}
+      isRepeatable
       onPress={toggleSaved}
     />
   );

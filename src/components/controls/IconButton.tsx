@@ -5,7 +5,7 @@ import { radii, sizes } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { CountBubble } from '../content/CountBubble';
 import { Icon, type IconName } from '../content/Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type IconButtonVariant =
   'tonal' | 'muted' | 'plain' | 'primary' | 'header' | 'picture';
@@ -19,7 +19,7 @@ const VARIANTS: Record<IconButtonVariant, ColorPair> = {
   picture: { foreground: 'onPictureControl', background: 'pictureControl' },
 };
 
-export interface IconButtonProps {
+export interface IconButtonProps extends Pick<TouchableProps, 'isRepeatable'> {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
@@ -38,6 +38,7 @@ export function IconButton({
   iconColor,
   badgeCount = 0,
   disabled,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = VARIANTS[variant];
@@ -45,6 +46,7 @@ export function IconButton({
     <Touchable
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

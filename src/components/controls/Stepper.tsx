@@ -27,6 +27,7 @@ export function Stepper({
       </Text>
       <IconButton
         icon="remove"
+        isRepeatable
         label={`Fewer ${noun}`}
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
@@ -42,6 +43,7 @@ export function Stepper({
       </Text>
       <IconButton
         icon="add"
+        isRepeatable
         label={`More ${noun}`}
         disabled={value >= max}
         onPress={() => onChange(value + 1)}

@@ -44,6 +44,7 @@ export function Header({
           <IconButton
             icon="chevron-back"
             label="Back"
+            isRepeatable
             variant="header"
             onPress={onBack}
           />

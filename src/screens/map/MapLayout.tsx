@@ -44,6 +44,7 @@ export function MapLayout({
           <IconButton
             icon="chevron-back"
             label="Back"
+            isRepeatable
             variant="picture"
             onPress={onBack}
           />

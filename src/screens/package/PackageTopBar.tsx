@@ -42,6 +42,7 @@ export function PackageTopBar({
       <IconButton
         icon="chevron-back"
         label="Back"
+        isRepeatable
         variant="picture"
         onPress={onBack}
       />

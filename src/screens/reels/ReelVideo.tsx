@@ -90,6 +90,7 @@ export function ReelVideo({
       ) : (
         <Touchable
           aria-label={isPaused ? 'Play' : 'Pause'}
+          isRepeatable
           onPress={() => setIsPaused(!isPaused)}
           style={styles.overlay}
         >

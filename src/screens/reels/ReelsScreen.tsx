@@ -82,6 +82,7 @@ export function ReelsScreen({
           <IconButton
             icon="chevron-back"
             label="Back"
+            isRepeatable
             variant="header"
             onPress={navigation.goBack}
           />

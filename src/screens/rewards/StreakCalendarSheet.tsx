@@ -52,6 +52,7 @@ export function StreakCalendarSheet({
         <IconButton
           icon="chevron-back"
           label="Previous month"
+          isRepeatable
           onPress={() => setMonthStart(previousMonthStart)}
         />
         <Column grow align="center">
@@ -67,6 +68,7 @@ export function StreakCalendarSheet({
         <IconButton
           icon="chevron-forward"
           label="Next month"
+          isRepeatable
           disabled={nextMonthStart > today}
           onPress={() => setMonthStart(nextMonthStart)}
         />

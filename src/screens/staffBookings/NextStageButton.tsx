@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { STATUS_LABELS } from '../../components/booking/bookingStatus';
 import { Button } from '../../components/controls/Button';
 import {
@@ -10,11 +10,18 @@ import { useToday } from '../../hooks/useServerTime';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import {
+  BookingStatus,
+  StageChange,
   useChangeBookingStageMutation,
   type Booking,
   type StaffStage,
 } from '../../services/api/generatedApi';
-import type { CalendarDate } from '../../utils/dates';
+import {
+  DatedStage,
+  isStageEarly,
+  EarlyStageSheet,
+} from '../../components/operations/EarlyStageSheet';
+import { joinDetails } from '../../utils/text';
 
 const SHORT_ACTION_LABELS: Record<StaffStage, string> = {
   confirmed: 'Confirm',
@@ -22,42 +29,55 @@ const SHORT_ACTION_LABELS: Record<StaffStage, string> = {
   completed: 'Complete',
 };
 
-/** Staff can move a stage on any date, but before its date the button is quieter. */
-function isNextStageEarly(
-  { nextStage, startDate, endDate }: Booking,
-  today: CalendarDate,
-): boolean {
-  if (nextStage === 'on_trip') return today < startDate;
-  return nextStage === 'completed' && today < endDate;
-}
-
 export function NextStageButton({ booking }: { booking: Booking }): ReactNode {
   const today = useToday();
   const isNarrow = useIsNarrow();
   const [changeStage] = useChangeBookingStageMutation();
   const { showSuccess, showFailure } = useToast();
-  const { submit, isSubmitting } = useSubmit(async (status: StaffStage) => {
-    await changeStage({
-      id: booking.id,
-      stageChange: { status, expectedStatus: booking.status },
-    }).unwrap();
-    showSuccess(
-      `${describeParty(booking)}: ${STATUS_LABELS[status].toLowerCase()}`,
-    );
-  }, showFailure);
+  // A copy, so that a live update cannot change which stage the open sheet confirms.
+  const [earlyChange, setEarlyChange] = useState<{
+    status: DatedStage;
+    expectedStatus: BookingStatus;
+  }>();
 
-  const { nextStage } = booking;
+  async function sendStageChange(stageChange: StageChange): Promise<void> {
+    await changeStage({ id: booking.id, stageChange }).unwrap();
+    showSuccess(
+      `${describeParty(booking)}: ${STATUS_LABELS[stageChange.status].toLowerCase()}`,
+    );
+  }
+  const { submit, isSubmitting } = useSubmit(sendStageChange, showFailure);
+
+  const { nextStage, status: expectedStatus } = booking;
   if (!nextStage) return null;
+  const isEarly = isStageEarly(nextStage, booking, today);
   return (
-    <Button
-      label={(isNarrow ? SHORT_ACTION_LABELS : STAGE_ACTION_LABELS)[nextStage]}
-      accessibilityLabel={STAGE_ACTION_LABELS[nextStage]}
-      variant={isNextStageEarly(booking, today) ? 'tonal' : 'primary'}
-      compact
-      grow
-      needsNetwork
-      loading={isSubmitting}
-      onPress={() => submit(nextStage)}
-    />
+    <>
+      <Button
+        label={
+          (isNarrow ? SHORT_ACTION_LABELS : STAGE_ACTION_LABELS)[nextStage]
+        }
+        accessibilityLabel={STAGE_ACTION_LABELS[nextStage]}
+        variant={isEarly ? 'tonal' : 'primary'}
+        compact
+        grow
+        needsNetwork
+        loading={isSubmitting}
+        onPress={() =>
+          isEarly
+            ? setEarlyChange({ status: nextStage, expectedStatus })
+            : submit({ status: nextStage, expectedStatus })
+        }
+      />
+      {earlyChange && (
+        <EarlyStageSheet
+          stage={earlyChange.status}
+          dates={booking}
+          subject={joinDetails(describeParty(booking), booking.packageTitle)}
+          onConfirm={() => sendStageChange(earlyChange)}
+          onClose={() => setEarlyChange(undefined)}
+        />
+      )}
+    </>
   );
 }

@@ -15,6 +15,12 @@ import {
   type StaffStage,
 } from '../../services/api/generatedApi';
 import { formatCount, joinDetails } from '../../utils/text';
+import {
+  DatedStage,
+  EarlyStageSheet,
+  isStageEarly,
+} from '../../components/operations/EarlyStageSheet';
+import { useToday } from '../../hooks/useServerTime';
 
 const STAGES: StaffStage[] = ['confirmed', 'on_trip', 'completed'];
 
@@ -46,12 +52,17 @@ export function DepartureStageSheet({
     STAGES.find((stage) => countReadyBookings(manifest, stage) > 0) ??
       'confirmed',
   );
-  const { submit, isSubmitting, failure } = useSubmit(() =>
-    changeStage({
-      id: manifest.departure.id,
+  const [earlyStage, setEarlyStage] = useState<DatedStage>();
+  const today = useToday();
+  const { departure } = manifest;
+
+  function sendStageChange(): Promise<unknown> {
+    return changeStage({
+      id: departure.id,
       departureStageChange: { status },
-    }).unwrap(),
-  );
+    }).unwrap();
+  }
+  const { submit, isSubmitting, failure } = useSubmit(sendStageChange);
 
   if (result) {
     return (
@@ -77,6 +88,21 @@ export function DepartureStageSheet({
         )}
         <Button label="Done" onPress={onClose} />
       </Sheet>
+    );
+  }
+
+  if (earlyStage) {
+    return (
+      <EarlyStageSheet
+        stage={earlyStage}
+        dates={departure}
+        subject={joinDetails(
+          formatCount(countReadyBookings(manifest, earlyStage), 'booking'),
+          departure.packageTitle,
+        )}
+        onConfirm={sendStageChange}
+        onClose={() => setEarlyStage(undefined)}
+      />
     );
   }
 
@@ -106,7 +132,11 @@ export function DepartureStageSheet({
         label={ACTION_LABELS[status](countReadyBookings(manifest, status))}
         needsNetwork
         loading={isSubmitting}
-        onPress={submit}
+        onPress={() =>
+          isStageEarly(status, departure, today)
+            ? setEarlyStage(status)
+            : submit()
+        }
       />
     </Sheet>
   );

@@ -179,6 +179,7 @@ function OverviewHeader({
         <IconButton
           icon="chevron-back"
           label="Back"
+          isRepeatable
           variant="picture"
           onPress={onBack}
         />

@@ -31,6 +31,7 @@ export function TrackerHeader({
         <IconButton
           icon="chevron-back"
           label="Back"
+          isRepeatable
           variant="picture"
           onPress={onBack}
         />
