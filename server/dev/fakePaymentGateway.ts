@@ -3,6 +3,8 @@ import type { Pool } from 'pg';
 import { z } from 'zod';
 import {
   queryOneRow,
+  queryOptionalRow,
+  queryRows,
   sql,
   writeOneRow,
   writeRows,
@@ -77,12 +79,24 @@ export function createFakePaymentGateway(pool: Pool): FakePaymentGateway {
       return { providerRef };
     },
 
-    verify: (providerRef) =>
-      queryOneRow<Verification>(
+    async verify(providerRef) {
+      const order = await queryOptionalRow<Verification>(
         pool,
         sql`
-          SELECT status, amount_paise, method, emi_months
+          SELECT status, 'capture_' || provider_ref AS capture_ref, amount_paise, method,
+            emi_months
           FROM dev.gateway_orders WHERE provider_ref = ${providerRef}`,
+      );
+      return order ?? { status: 'pending' };
+    },
+
+    listRefunds: ({ providerRef }) =>
+      queryRows(
+        pool,
+        sql`
+          SELECT refund_ref, 'succeeded' AS status, amount_paise,
+            replace(refund_ref, 'refund_', '') AS idempotency_key
+          FROM dev.gateway_refunds WHERE provider_ref = ${providerRef}`,
       ),
 
     async createRefund({ idempotencyKey, providerRef, amountPaise }) {

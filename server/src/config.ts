@@ -31,6 +31,7 @@ const configSchema = z
   .object({
     DATABASE_URL: databaseUrlSchema,
     DATABASE_POOL_SIZE: positiveInteger.min(4).default(10),
+    DATABASE_LOCK_TIMEOUT_MS: positiveInteger.default(2_000),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     HOST: z.string().optional(),
     PUBLIC_BASE_URL: httpUrlSchema,
@@ -61,6 +62,7 @@ const configSchema = z
   .transform((variables) => ({
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
+    databaseLockTimeoutMs: variables.DATABASE_LOCK_TIMEOUT_MS,
     port: variables.PORT,
     host: variables.HOST,
     publicBaseUrl: variables.PUBLIC_BASE_URL,

@@ -14,7 +14,6 @@ import { createSocketServer } from './realtime/socketServer.ts';
 import { startTopicListener } from './realtime/topicListener.ts';
 import { coreTopics } from './realtime/topics.ts';
 
-const SHUTDOWN_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 // Long enough to upload a 200 MB video over a mobile connection.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
@@ -96,10 +95,6 @@ export function createServer(
 
     async close() {
       const httpClosed = once(httpServer, 'close');
-      const timeout = setTimeout(
-        () => httpServer.closeAllConnections(),
-        SHUTDOWN_TIMEOUT_MS,
-      );
       httpServer.close();
       // close() skips a keep-alive connection that is still serving a request.
       const interval = setInterval(
@@ -107,10 +102,11 @@ export function createServer(
         IDLE_CHECK_INTERVAL_MS,
       );
       socketServer.close();
-      await httpClosed;
-      clearTimeout(timeout);
+      await Promise.all([
+        httpClosed,
+        ...runningServices.map((service) => service.stop()),
+      ]);
       clearInterval(interval);
-      await Promise.all(runningServices.map((service) => service.stop()));
       await context.pool.end();
     },
   };

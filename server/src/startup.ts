@@ -1,5 +1,7 @@
 import type { Logger } from 'pino';
 
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
 /** An error in the set-up, printed to the operator without a stack trace. */
 export class StartupError extends Error {}
 
@@ -19,9 +21,11 @@ export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
   }
 }
 
+/** Exits after `timeoutMs` at the latest. PostgreSQL rolls back what is unfinished. */
 export function closeOnSignal(
   server: { close(): Promise<void> },
   logger?: Logger,
+  timeoutMs = SHUTDOWN_TIMEOUT_MS,
 ): void {
   let isClosing = false;
   // A terminal and a parent process can each send a signal for one Ctrl-C.
@@ -30,6 +34,10 @@ export function closeOnSignal(
     isClosing = true;
     logger?.info({ signal }, 'Server stopping');
     void server.close().then(() => process.exit(0));
+    setTimeout(() => {
+      logger?.warn({ timeoutMs }, 'Server stopped with work in progress');
+      process.exit(0);
+    }, timeoutMs);
   };
   process.on('SIGINT', handleSignal);
   process.on('SIGTERM', handleSignal);

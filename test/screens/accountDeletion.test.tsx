@@ -7,6 +7,7 @@ function buildPreview(overrides = {}) {
     canDelete: true,
     blockingBookings: [],
     paidTrips: [],
+    pendingRefunds: [],
     isLastStaff: false,
     forfeitPaise: 0,
     needsManualAppleRevocation: false,
@@ -99,4 +100,18 @@ test('withdraws a pending request', async () => {
   await pressControl('Keep my account');
 
   expect(api.listRequests('DELETE /me/deletion')).toHaveLength(1);
+});
+
+test('names a refund that is still owed', async () => {
+  await renderDeletion({
+    pendingRefunds: [
+      {
+        bookingId: 'booking-1',
+        packageTitle: 'Dal Lake Romance',
+        amountPaise: 25_998_00,
+      },
+    ],
+  });
+
+  expect(screen.getByText('₹25,998 to come back to you')).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ jest.mock('expo-haptics', () => ({
 function buildRewards(overrides = {}) {
   return {
     walletPaise: 654_00,
+    lockedRewards: [],
     walletLimitPct: 10,
     referralCode: 'K7M4QX2R',
     referralRewardPaise: 500_00,
@@ -221,4 +222,16 @@ test('one retry loads both the balance and the history', async () => {
   await pressControl('Try again');
 
   expect(screen.getByText('UPI cashback')).toBeOnTheScreen();
+});
+
+test('says from when a referral reward can be spent', async () => {
+  await renderRewards({
+    'GET /me/rewards': buildRewards({
+      lockedRewards: [{ amountPaise: 500_00, spendableOn: '2027-06-21' }],
+    }),
+  });
+
+  expect(
+    screen.getByText('₹500 is yours to spend from 21 June 2027'),
+  ).toBeOnTheScreen();
 });

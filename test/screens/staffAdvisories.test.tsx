@@ -220,7 +220,7 @@ test('does not mark a booking with an account as not notified', async () => {
 describe('"Closure not answered" on Today', () => {
   function renderToday(advisories) {
     return renderStaffScreen(undefined, {
-      'GET /staff/today': buildTodaySummary(),
+      'GET /staff/today': buildTodaySummary({ unansweredClosureCount: 1 }),
       'GET /staff/booking-counts': buildBookingCounts(),
       'GET /staff/advisories': buildPage(advisories),
     });

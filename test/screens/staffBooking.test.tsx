@@ -81,6 +81,7 @@ test('records the whole balance with its method and reference', async () => {
     method: 'bank_transfer',
     amountPaise: 20_798_00,
     reference: 'UTR123',
+    expectedPaidPaise: 5_200_00,
   });
 });
 

@@ -164,6 +164,7 @@ describe('a goodwill refund', () => {
     expect(api.listRequests(REFUND_ROUTE)[0].body).toEqual({
       amountPaise: 5_200_00,
       reason: 'Illness',
+      expectedPaidPaise: 5_200_00,
     });
   });
 

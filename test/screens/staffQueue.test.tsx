@@ -138,17 +138,34 @@ describe('Today', () => {
     expect(api.listRequests('GET /staff/packages/package-1')).toHaveLength(1);
   });
 
-  test('totals the bookings that have not answered a closure', async () => {
-    await renderTab('Today', {
-      'GET /staff/advisories': buildPage([
-        { pendingCount: 2 },
-        { pendingCount: 3 },
-      ]),
-    });
+  test.each([
+    ['Closure not answered', { unansweredClosureCount: 5 }],
+    ['Trips to start', { toStartCount: 5 }],
+    ['Trips to complete', { toCompleteCount: 5 }],
+  ])('counts "%s"', async (title, counts) => {
+    await renderTab('Today', { 'GET /staff/today': buildTodaySummary(counts) });
 
     expect(
-      await screen.findByRole('button', { name: /Closure not answered/ }),
+      screen.getByRole('button', { name: new RegExp(title) }),
     ).toHaveTextContent(/5/);
+  });
+
+  test("opens a failing service's reason", async () => {
+    await renderTab('Today', {
+      'GET /staff/today': buildTodaySummary({
+        failingServices: [
+          {
+            service: 'payments',
+            since: '2027-03-01T04:30:00Z',
+            reason: 'status 401',
+          },
+        ],
+      }),
+    });
+
+    await pressControl(/Payments are failing/);
+
+    expect(screen.getByText('Last error: status 401')).toBeOnTheScreen();
   });
 
   test('shows no count of unanswered chats when they fail to load', async () => {

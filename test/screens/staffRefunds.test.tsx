@@ -6,6 +6,7 @@ import { enterText, pressControl, renderApp } from '../support/renderApp';
 const APPROVAL_ROUTE = 'POST /staff/refunds/refund-1/approve';
 const RETRY_ROUTE = 'POST /staff/refunds/refund-1/retry';
 const MANUAL_RETURN_ROUTE = 'POST /staff/refunds/refund-1/manual-return';
+const PREVIEW_ROUTE = 'GET /staff/refunds/refund-1/manual-return';
 
 function renderRefund(refundOverrides = {}) {
   return renderApp({
@@ -16,6 +17,7 @@ function renderRefund(refundOverrides = {}) {
       [APPROVAL_ROUTE]: null,
       [RETRY_ROUTE]: null,
       [MANUAL_RETURN_ROUTE]: null,
+      [PREVIEW_ROUTE]: { amountPaise: 5_200_00, gatewayRefundedPaise: 0 },
     },
   });
 }
@@ -33,7 +35,9 @@ test("approves the policy's amount after a confirmation", async () => {
 
   await pressControl('Approve ₹5,200');
 
-  expect(api.listRequests(APPROVAL_ROUTE)[0].body).toEqual({});
+  expect(api.listRequests(APPROVAL_ROUTE)[0].body).toEqual({
+    expectedAmountPaise: 5_200_00,
+  });
 });
 
 test('labels the reason of a goodwill refund', async () => {
@@ -105,3 +109,23 @@ test("separates spent rewards from the policy's amount", async () => {
     ),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  [5_200_00, '₹5,200 is already refunded'],
+  [null, "The payment service isn't answering"],
+])(
+  'blocks a return by hand when gatewayRefundedPaise is %s',
+  async (gatewayRefundedPaise, expectedWarning) => {
+    const { api } = await renderApprovedRefund('gateway', 'failed');
+    api.setRoutes({
+      [PREVIEW_ROUTE]: { amountPaise: 5_200_00, gatewayRefundedPaise },
+    });
+
+    await pressControl('Returned by hand');
+
+    expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Yes, it is returned' }),
+    ).toBeDisabled();
+  },
+);

@@ -24,6 +24,11 @@ export function buildTodaySummary(overrides = {}) {
     refundActionCount: 0,
     refundApprovalCount: 0,
     toConfirmCount: 1,
+    toStartCount: 0,
+    toCompleteCount: 0,
+    unansweredClosureCount: 0,
+    failingServices: [],
+    unmatchedCaptures: [],
     leavingSoon: [],
     ...overrides,
   };
@@ -57,5 +62,6 @@ export function buildRefundQueueItem(refundOverrides = {}) {
     packageTitle: 'Dal Lake Romance',
     startDate: '2027-04-10',
     paidPaise: 5_200_00,
+    failureReason: null,
   };
 }

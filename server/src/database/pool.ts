@@ -7,7 +7,10 @@ import { StartupError } from '../startup.ts';
 const CONNECTION_TIMEOUT_MS = 5_000;
 const POOL_WAIT_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
-const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const STATEMENT_TIMEOUT_MS = 20_000;
+const LOCK_NOT_AVAILABLE = '55P03';
+const QUERY_CANCELED = '57014';
 
 // By default, pg shifts a DATE to the process time zone and returns INT8 as text.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -36,8 +39,9 @@ export function createPool(config: Config, logger: Logger): pg.Pool {
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: POOL_WAIT_TIMEOUT_MS,
-    // Concurrent statements on one connection run in order and share a round trip.
-    pipeline: true,
+    // Without these, requests that wait behind one transaction occupy the whole pool.
+    lock_timeout: config.databaseLockTimeoutMs,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
     // Detects a database host that stopped without closing its connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
@@ -50,6 +54,13 @@ export function createPool(config: Config, logger: Logger): pg.Pool {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
+}
+
+export function isDatabaseTimeout(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    (error.code === LOCK_NOT_AVAILABLE || error.code === QUERY_CANCELED)
+  );
 }
 
 /** Runs a start-up or command-line step on a connection of its own. */

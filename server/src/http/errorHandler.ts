@@ -1,8 +1,19 @@
 import type { ErrorRequestHandler, Response } from 'express';
-import { NotFoundError, RateLimitError, RequestError } from './errors.ts';
+import {
+  NotFoundError,
+  RateLimitError,
+  RequestError,
+  UnavailableError,
+} from './errors.ts';
+import { isDatabaseTimeout } from '../database/pool.ts';
 
 export function toRequestError(error: unknown): RequestError {
   if (error instanceof RequestError) return error;
+  if (isDatabaseTimeout(error))
+    return new UnavailableError(
+      "We're busy just now. Please try again.",
+      error,
+    );
 
   // Express and its body parsers mark a client's mistake with `expose`.
   const { status, expose } = error as { status?: number; expose?: boolean };

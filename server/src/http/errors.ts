@@ -57,12 +57,11 @@ export class ConflictError extends RequestError {
 }
 
 export class RateLimitError extends RequestError {
-  constructor(readonly retryAfterSeconds: number) {
-    super(
-      429,
-      'rate_limited',
-      'Too many attempts. Wait a minute and try again.',
-    );
+  constructor(
+    readonly retryAfterSeconds: number,
+    message = 'Too many attempts. Wait a minute and try again.',
+  ) {
+    super(429, 'rate_limited', message);
   }
 }
 

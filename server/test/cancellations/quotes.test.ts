@@ -54,8 +54,8 @@ test.each([
     refundPaise: 0,
   },
   {
-    daysBefore: -1,
-    instant: '2027-07-21T04:30:00Z',
+    daysBefore: 0,
+    instant: '2027-07-20T18:29:59Z',
     feePaise: 25_998_00,
     refundPaise: 0,
   },

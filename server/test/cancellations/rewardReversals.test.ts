@@ -48,7 +48,7 @@ test('capped cashback stays while the retained amount still earns the cap', asyn
     reason: 'Agreed',
   });
 
-  expect(await fetchLedger(traveller)).toEqual([['upi_cashback', 500_00]]);
+  expect(await fetchWalletPaise(traveller)).toBe(500_00);
 });
 
 test('the quote takes spent cashback off the refund', async () => {
@@ -75,17 +75,39 @@ test("the quote does not count an unfinished attempt's wallet debit as spent", a
   });
 });
 
-test('cashback that is spent between cancellation and approval comes off the refund', async () => {
-  const { server, traveller, booking } = await setUpPaidBooking();
-  const refund = await requestCancellation(traveller, booking);
-  const staff = await server.signInStaff();
-  await adjustWallet(server, traveller, -104_00);
+test('a cancellation reserves the cashback that its refund reverses', async () => {
+  const { traveller, booking } = await setUpPaidBooking();
 
-  await staff.post(`/staff/refunds/${refund.id}/approve`);
+  await requestCancellation(traveller, booking);
+
+  expect(await fetchWalletPaise(traveller)).toBe(0);
+});
+
+test('a refund is approved at the amount that the traveller confirmed', async () => {
+  const { server, traveller, booking } = await setUpPaidBooking();
+  await adjustWallet(server, traveller, -100_00);
+  const refund = await requestCancellation(traveller, booking);
+  await adjustWallet(server, traveller, 50_00);
+
+  await (
+    await server.signInStaff()
+  ).post(`/staff/refunds/${refund.id}/approve`);
 
   expect((await fetchBooking(traveller, booking)).refunds).toMatchObject([
-    { amountPaise: 5_096_00, rewardDeductionPaise: 104_00 },
+    { amountPaise: 5_100_00, rewardDeductionPaise: 100_00 },
   ]);
+  expect(await fetchWalletPaise(traveller)).toBe(50_00);
+});
+
+test('a refund that staff lower restores the cashback on the rest', async () => {
+  const { server, traveller, booking } = await setUpPaidBooking();
+
+  await cancelAndRefund(server, traveller, booking, {
+    amountPaise: 4_000_00,
+    reason: 'Agreed',
+  });
+
+  expect(await fetchWalletPaise(traveller)).toBe(24_00);
 });
 
 test('cashback that was spent on the same booking comes off the wallet part of the refund', async () => {

@@ -113,7 +113,12 @@ async function createRefundRecords({ server, staff, traveller, departure }) {
   };
 }
 
-async function createCorrectionRecords({ staff, traveller, departure }) {
+async function createCorrectionRecords({
+  server,
+  staff,
+  traveller,
+  departure,
+}) {
   const { payments } = await createPaidPhoneBooking(staff, departure);
   const retainingBooking = await createPaidBooking(traveller, departure);
   const refund = await requestCancellation(traveller, retainingBooking);
@@ -123,7 +128,14 @@ async function createCorrectionRecords({ staff, traveller, departure }) {
       reason: 'The hotel kept it',
     }),
   );
-  return { cashPayment: payments[0], retainingBooking };
+  const { rows } = await server.context.pool.query(`
+    INSERT INTO unmatched_captures (capture_ref, provider_ref, amount_paise, created_at)
+    VALUES ('capture', 'order', 100, now()) RETURNING id`);
+  return {
+    cashPayment: payments[0],
+    retainingBooking,
+    unmatchedCapture: rows[0],
+  };
 }
 
 async function createAccountRecords(fixture) {

@@ -28,6 +28,7 @@ function buildFieldValues(records) {
     'Idempotency-Key': 'key',
     cursor: undefined,
     expected: undefined,
+    expectedPaidPaise: 5_200_00,
     amountPaise: 1_000_00,
     agreedTotalPaise: 12_999_00,
     expectedTotalPaise: 12_999_00,
@@ -53,6 +54,7 @@ function buildIdsByResource(records) {
     reels: records.reel.id,
     refunds: records.refund.id,
     reviews: records.review.id,
+    'unmatched-captures': records.unmatchedCapture.id,
     wishlist: records.departure.packageId,
   };
 }
@@ -60,7 +62,10 @@ function buildIdsByResource(records) {
 function buildOverridesByOperation(records) {
   return {
     changeBookingStage: { status: 'confirmed', expectedStatus: 'advance_paid' },
-    createGoodwillRefund: { id: records.retainingBooking.id },
+    createGoodwillRefund: {
+      expectedPaidPaise: 5_200_00,
+      id: records.retainingBooking.id,
+    },
     createReview: { id: records.completedBooking.id },
     createSplitShares: { id: records.hold.id },
     deleteDeparture: { id: records.emptyDeparture.id },
@@ -68,7 +73,11 @@ function buildOverridesByOperation(records) {
     getRescheduleOptions: { client: records.staff },
     joinWaitlist: { departureId: records.fullDeparture.id },
     createPayment: { method: 'emi' },
-    recordManualReturn: { id: records.cashRefund.id },
+    approveRefund: { expectedAmountPaise: 5_200_00 },
+    recordManualReturn: {
+      id: records.cashRefund.id,
+      expectedAmountPaise: 5_200_00,
+    },
     requestDeletion: { client: records.newTraveller },
     rescheduleBooking: { client: records.staff },
     retryRefund: { id: records.failedRefund.id },

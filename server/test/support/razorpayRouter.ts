@@ -10,6 +10,7 @@ const orderRequestSchema = z.strictObject({
 });
 const refundRequestSchema = z.strictObject({
   amount: z.int().min(100).optional(),
+  receipt: z.string().optional(),
 });
 const idempotencyKeySchema = z
   .string()
@@ -91,7 +92,7 @@ export function createRazorpayRouter({ orders, payments, refunds }) {
       idempotencyKeySchema,
       request.get('X-Refund-Idempotency'),
     );
-    const { amount = payment.amount } = parseRequest(
+    const { amount = payment.amount, receipt = null } = parseRequest(
       refundRequestSchema,
       request.body,
     );
@@ -119,11 +120,19 @@ export function createRazorpayRouter({ orders, payments, refunds }) {
     const refund = createEntity('refund', 'rfnd', {
       payment_id: payment.id,
       amount,
+      receipt,
       status: 'pending',
     });
     refunds.push(refund);
     refundsByIdempotencyKey.set(key, refund);
     response.json(refund);
+  });
+
+  router.get('/payments/:id/refunds', ({ params }, response) => {
+    const { id } = getEntity(payments, params.id);
+    response.json(
+      toCollection(refunds.filter((refund) => refund.payment_id === id)),
+    );
   });
 
   router.get('/refunds/:id', ({ params }, response) => {

@@ -31,6 +31,8 @@ export async function startTestServer({
     DATABASE_URL: environment.DATABASE_URL ?? (await acquireTestDatabase()),
     MEDIA_DIRECTORY: await createTemporaryDirectory(),
     PUBLIC_BASE_URL: 'https://pamposh.test',
+    // A race test holds a lock until every request waits for it.
+    DATABASE_LOCK_TIMEOUT_MS: '20000',
     HOST: '127.0.0.1',
     PORT: '0',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',

@@ -34,6 +34,7 @@ export function RescheduleSheet({
   const { showSuccess } = useToast();
   const [targetId, setTargetId] = useState<string>();
   const target = options.data?.departures.find(({ id }) => id === targetId);
+  const undoTarget = options.data?.departures.find(({ isUndo }) => isUndo);
 
   const { submit, isSubmitting, failure } = useSubmit(
     async ({ id: departureId, startDate }: RescheduleCandidate) => {
@@ -59,6 +60,14 @@ export function RescheduleSheet({
             />
           ) : (
             <>
+              {!target && undoTarget && (
+                <Button
+                  label={`Undo the move: back to ${formatDate(undoTarget.startDate)}`}
+                  variant="tonal"
+                  icon="arrow-undo-outline"
+                  onPress={() => setTargetId(undoTarget.id)}
+                />
+              )}
               <Text color="textSecondary">
                 {describeTerms(minimumFeePct, target)}
               </Text>
@@ -100,6 +109,8 @@ function describeTerms(
   minimumFeePct: number,
   target: RescheduleCandidate | undefined,
 ): string {
+  if (target?.isUndo)
+    return 'This undoes the last move. The booking gets back its earlier due date and cancellation fees.';
   return [
     'The price stays the same, and everything paid carries over.',
     target &&

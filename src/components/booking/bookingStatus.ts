@@ -51,6 +51,14 @@ export function isBeforeTrip(booking: Pick<Booking, 'status'>): boolean {
   );
 }
 
+/** After the start date, only staff can cancel. */
+export function canTravellerCancel(
+  booking: Pick<Booking, 'status' | 'startDate'>,
+  today: CalendarDate,
+): boolean {
+  return isBeforeTrip(booking) && booking.startDate >= today;
+}
+
 export function hasOpenBalance(
   booking: Pick<Booking, 'status' | 'duePaise'>,
 ): boolean {

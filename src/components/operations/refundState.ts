@@ -15,8 +15,7 @@ const ACTION_BADGES: Partial<Record<RefundState, BadgeProps>> = {
   failed: { label: 'Failed', tone: 'error' },
 };
 
-/** True for the allocations that `recordManualReturn` settles. */
-export function isReturnableByHand({
+function isReturnableByHand({
   destination,
   status,
 }: RefundAllocation): boolean {

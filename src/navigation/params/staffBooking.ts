@@ -13,5 +13,6 @@ export type StaffBookingParams = {
   PhoneBooking: { departureId?: string } | undefined;
   Schedule: undefined;
   Manifest: { departureId: string };
+  Alerts: undefined;
   Refunds: undefined;
 };

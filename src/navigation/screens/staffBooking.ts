@@ -2,6 +2,7 @@ import { StaffBookingScreen } from '../../screens/staffBookings/StaffBookingScre
 import { ManifestScreen } from '../../screens/staffManifest/ManifestScreen';
 import { PhoneBookingScreen } from '../../screens/staffPhoneBooking/PhoneBookingScreen';
 import { RefundQueueScreen } from '../../screens/staffRefunds/RefundQueueScreen';
+import { AlertsScreen } from '../../screens/staffToday/AlertsScreen';
 import { ScheduleScreen } from '../../screens/staffToday/ScheduleScreen';
 import type { StaffBookingParams } from '../params/staffBooking';
 import type { ScreenDefinitions } from '../routes';
@@ -15,6 +16,7 @@ export const staffBookingScreens: ScreenDefinitions<StaffBookingParams> = {
   PhoneBooking: { component: PhoneBookingScreen, access: 'staff' },
   Schedule: { component: ScheduleScreen, access: 'staff' },
   Manifest: { component: ManifestScreen, access: 'staff' },
+  Alerts: { component: AlertsScreen, access: 'staff', path: 'staff/alerts' },
   Refunds: {
     component: RefundQueueScreen,
     access: 'staff',

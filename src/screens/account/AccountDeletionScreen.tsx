@@ -18,7 +18,11 @@ import {
 } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { formatCount } from '../../utils/text';
-import { BlockingBookings, PaidTrips } from './DeletionBookings';
+import {
+  BlockingBookings,
+  PaidTrips,
+  PendingRefunds,
+} from './DeletionBookings';
 import { DeletionEffects, formatErasureDate } from './DeletionEffects';
 
 export function AccountDeletionScreen({
@@ -65,6 +69,11 @@ export function AccountDeletionScreen({
             )}
             <BlockingBookings
               bookings={preview.blockingBookings}
+              isRequested={preview.requestedAt !== null}
+              onOpen={openBooking}
+            />
+            <PendingRefunds
+              refunds={preview.pendingRefunds}
               onOpen={openBooking}
             />
             <PaidTrips bookings={preview.paidTrips} onOpen={openBooking} />

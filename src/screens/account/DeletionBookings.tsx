@@ -4,11 +4,16 @@ import { CancelBookingSheet } from '../../components/booking/CancelBookingSheet'
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { RowGroup } from '../../components/layout/Card';
-import type { OpenBooking } from '../../services/api/generatedApi';
+import type {
+  OpenBooking,
+  PendingRefund,
+} from '../../services/api/generatedApi';
 import { formatDateRange } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { SettingsRow } from './SettingsGroup';
+import { canTravellerCancel } from '../../components/booking/bookingStatus';
+import { useToday } from '../../hooks/useServerTime';
 
 interface BookingsProps {
   bookings: OpenBooking[];
@@ -38,8 +43,9 @@ function OpenBookingRow({
 
 export function BlockingBookings({
   bookings,
+  isRequested,
   onOpen,
-}: BookingsProps): ReactNode {
+}: BookingsProps & { isRequested: boolean }): ReactNode {
   if (bookings.length === 0) return null;
   return (
     <>
@@ -47,7 +53,11 @@ export function BlockingBookings({
         tone="warning"
         icon="alert-circle-outline"
         title="You have an open balance"
-        message="Pay it or cancel the booking, and then you can delete your account."
+        message={
+          isRequested
+            ? 'This booking keeps its names and phone number until you pay it or cancel it.'
+            : 'Pay it or cancel the booking, and then you can delete your account.'
+        }
       />
       <RowGroup>
         {bookings.map((booking) => (
@@ -58,7 +68,36 @@ export function BlockingBookings({
   );
 }
 
+export function PendingRefunds({
+  refunds,
+  onOpen,
+}: Pick<BookingsProps, 'onOpen'> & { refunds: PendingRefund[] }): ReactNode {
+  if (refunds.length === 0) return null;
+  return (
+    <>
+      <Notice
+        icon="return-down-back-outline"
+        title="We still owe you a refund"
+        message="You get it even if your account is gone. We keep that booking's names, phone number and bank reference until the money is back with you."
+      />
+      <RowGroup>
+        {refunds.map(({ bookingId, packageTitle, amountPaise }) => (
+          <SettingsRow
+            key={bookingId}
+            icon="briefcase-outline"
+            tone="success"
+            title={packageTitle}
+            subtitle={`${formatRupees(amountPaise)} to come back to you`}
+            onPress={() => onOpen(bookingId)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
 export function PaidTrips({ bookings, onOpen }: BookingsProps): ReactNode {
+  const today = useToday();
   const [cancellingId, setCancellingId] = useState<string>();
   if (bookings.length === 0) return null;
   return (
@@ -70,7 +109,7 @@ export function PaidTrips({ bookings, onOpen }: BookingsProps): ReactNode {
       {bookings.map((booking) => (
         <RowGroup key={booking.id}>
           <OpenBookingRow booking={booking} onOpen={onOpen} />
-          {booking.status !== 'on_trip' && (
+          {canTravellerCancel(booking, today) && (
             <View style={styles.action}>
               <Button
                 compact

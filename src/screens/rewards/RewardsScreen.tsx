@@ -20,6 +20,7 @@ import { formatRupees } from '../../utils/money';
 import { StreakCalendarSheet } from './StreakCalendarSheet';
 import { StreakWeekCard } from './StreakWeekCard';
 import { WalletEntryRow } from './WalletEntryRow';
+import { formatDate } from '../../utils/dates';
 
 export function RewardsScreen({
   navigation,
@@ -50,6 +51,17 @@ export function RewardsScreen({
             renderItem={(entry) => <WalletEntryRow entry={entry} />}
             header={
               <>
+                {/* A response that an earlier release cached has no lockedRewards. */}
+                {rewards.lockedRewards?.map(
+                  ({ amountPaise, spendableOn }, index) => (
+                    <Notice
+                      key={index}
+                      icon="time-outline"
+                      title={`${formatRupees(amountPaise)} is yours to spend from ${formatDate(spendableOn, 'd MMMM yyyy')}`}
+                      message="That is when your friend's booking can no longer be cancelled for free."
+                    />
+                  ),
+                )}
                 <StreakWeekCard
                   rewards={rewards}
                   onOpenCalendar={() => setIsCalendarOpen(true)}

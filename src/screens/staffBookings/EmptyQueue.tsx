@@ -5,6 +5,8 @@ import type { BookingFilter } from '../../services/api/generatedApi';
 const EMPTY_MESSAGES: Record<Exclude<BookingFilter, 'all'>, string> = {
   overdue: 'No balance is overdue.',
   to_confirm: 'No paid booking is waiting to be confirmed.',
+  to_start: 'Every trip that has reached its start date is started.',
+  to_complete: 'Every trip that has ended is completed.',
   balance_due: 'No booking has a balance to pay.',
   held: 'No seats are on hold.',
   confirmed: 'No confirmed booking is waiting to leave.',

@@ -20,6 +20,7 @@ import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
 import { isBlank, joinDetails } from '../../utils/text';
 import { useLostResponse } from '../../hooks/useLostResponse';
 import { LostResponseResult } from './LostResponseResult';
+import { useExpectedAmount } from '../../hooks/useExpectedAmount';
 
 const TITLE = 'Goodwill refund';
 
@@ -35,6 +36,7 @@ export function GoodwillRefundSheet({
   const [createRefund] = useCreateGoodwillRefundMutation();
   const { getKey } = useIdempotencyKey();
   const { createdItem, trackRequest } = useLostResponse(booking.refunds);
+  const sendWithPaidAmount = useExpectedAmount(booking.paidPaise);
   const { showSuccess } = useToast();
   const form = useForm({ defaultValues: { amount: '', reason: '' } });
   const amountPaise =
@@ -44,12 +46,14 @@ export function GoodwillRefundSheet({
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
     async ({ reason }) => {
-      const request = createRefund({
-        id: booking.id,
-        // One key for the sheet: an edit before a retry must not refund the money twice.
-        'Idempotency-Key': getKey(booking.id),
-        goodwillRefund: { amountPaise, reason },
-      }).unwrap();
+      const request = sendWithPaidAmount((expectedPaidPaise) =>
+        createRefund({
+          id: booking.id,
+          // One key for the sheet: an edit before a retry must not refund the money twice.
+          'Idempotency-Key': getKey(booking.id),
+          goodwillRefund: { amountPaise, reason, expectedPaidPaise },
+        }).unwrap(),
+      );
       await trackRequest(
         request,
         (refund) => refund.amountPaise === amountPaise,

@@ -10,6 +10,8 @@ const FILTER_OPTIONS: ChipOption<BookingFilter>[] = [
   { value: 'all', label: 'All' },
   { value: 'overdue', label: 'Overdue' },
   { value: 'to_confirm', label: 'To confirm' },
+  { value: 'to_start', label: 'To start' },
+  { value: 'to_complete', label: 'To complete' },
   { value: 'balance_due', label: 'Balance due' },
   { value: 'held', label: 'Held' },
   { value: 'confirmed', label: 'Confirmed' },

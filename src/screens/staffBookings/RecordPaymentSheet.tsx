@@ -30,6 +30,7 @@ import { Column } from '../../components/layout/Flex';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
 import { useLostResponse } from '../../hooks/useLostResponse';
 import { LostResponseResult } from './LostResponseResult';
+import { useExpectedAmount } from '../../hooks/useExpectedAmount';
 
 const TITLE = 'Record a payment';
 
@@ -88,6 +89,7 @@ export function RecordPaymentSheet({
   const [recordPayment] = useRecordPaymentMutation();
   const { getKey } = useIdempotencyKey();
   const { createdItem, trackRequest } = useLostResponse(booking.payments);
+  const sendWithPaidAmount = useExpectedAmount(booking.paidPaise);
   const { showSuccess } = useToast();
   // The method and the amount start empty, so that staff enter what they really received.
   const form = useForm<PaymentValues>({
@@ -105,16 +107,19 @@ export function RecordPaymentSheet({
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
     async (values) => {
-      const request = recordPayment({
-        id: booking.id,
-        // One key for the sheet: an edit before a retry must not record the money twice.
-        'Idempotency-Key': getKey(booking.id),
-        recordedPayment: {
-          method: values.method,
-          amountPaise,
-          reference: values.reference.trim() || undefined,
-        },
-      }).unwrap();
+      const request = sendWithPaidAmount((expectedPaidPaise) =>
+        recordPayment({
+          id: booking.id,
+          // One key for the sheet: an edit before a retry must not record the money twice.
+          'Idempotency-Key': getKey(booking.id),
+          recordedPayment: {
+            method: values.method,
+            amountPaise,
+            reference: values.reference.trim() || undefined,
+            expectedPaidPaise,
+          },
+        }).unwrap(),
+      );
       await trackRequest(
         request,
         (payment) =>

@@ -15,7 +15,7 @@ import { joinDetails } from '../../utils/text';
 import { SettingsGroup, SettingsRow } from '../account/SettingsGroup';
 import { SignOutRow } from '../account/SignOutRow';
 import { ThemePicker } from '../account/ThemePicker';
-import { usePendingClosures } from '../staffAdvisories/usePendingClosures';
+import { useTodaySummary } from '../staffToday/useTodaySummary';
 
 type MoreScreenProps = Pick<TabScreenProps<'More'>, 'navigation'>;
 
@@ -71,7 +71,8 @@ function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
   const summary = useQuery(api.endpoints.getTodaySummary, undefined).data;
   const reviews = useQuery(api.endpoints.listStaffReviews, {}).data;
   const requests = useQuery(api.endpoints.listWebDeletionRequests, {}).data;
-  const pendingClosureCount = usePendingClosures().bookingCount;
+  const pendingClosureCount =
+    useTodaySummary().data?.unansweredClosureCount ?? 0;
   return (
     <SettingsGroup title="Daily work">
       <SettingsRow

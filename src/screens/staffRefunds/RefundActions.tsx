@@ -5,8 +5,8 @@ import { needsStaffAction } from '../../components/operations/refundState';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import {
+  RefundQueueItem,
   useRetryRefundMutation,
-  type Refund,
 } from '../../services/api/generatedApi';
 
 export type RefundSheetName = 'approval' | 'amount' | 'manualReturn';
@@ -14,12 +14,12 @@ export type RefundSheetName = 'approval' | 'amount' | 'manualReturn';
 const cardButton = { compact: true, grow: true, needsNetwork: true };
 
 interface RefundActionsProps {
-  refund: Refund;
+  item: RefundQueueItem;
   onOpenSheet: (name: RefundSheetName) => void;
 }
 
 export function RefundActions({
-  refund,
+  item: { refund, failureReason },
   onOpenSheet,
 }: RefundActionsProps): ReactNode {
   const [retryRefund] = useRetryRefundMutation();
@@ -29,7 +29,8 @@ export function RefundActions({
     showSuccess('Sending the refund again');
   }, showFailure);
 
-  if (!needsStaffAction(refund)) return null;
+  const hasFailed = refund.status === 'failed' || failureReason !== null;
+  if (!hasFailed && !needsStaffAction(refund)) return null;
   if (refund.status === 'requested') {
     return (
       <Row wrap>
@@ -48,7 +49,6 @@ export function RefundActions({
     );
   }
 
-  const hasFailed = refund.status === 'failed';
   return (
     <Row wrap>
       <Button

@@ -4,7 +4,7 @@ import {
   REFUND_REASON_LABELS,
 } from '../../components/booking/paymentLabels';
 import { AmountRow } from '../../components/content/AmountRow';
-import { Badge } from '../../components/content/Badge';
+import { Badge, BadgeProps } from '../../components/content/Badge';
 import { Text } from '../../components/content/Text';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Flex';
@@ -16,9 +16,12 @@ import type {
 } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { Notice } from '../../components/feedback/Notice';
+
+const STALLED_BADGE: BadgeProps = { label: 'Stuck', tone: 'error' };
 
 function describeAllocation({ destination, status }: RefundAllocation): string {
-  if (status === 'failed') return 'Refused by the bank';
+  if (status === 'failed') return 'Not sent';
   if (destination !== 'manual') return REFUND_DESTINATION_LABELS[destination];
   return status === 'succeeded' ? 'Returned by hand' : 'To return by hand';
 }
@@ -36,12 +39,18 @@ export function RefundQueueCard({
 }: RefundQueueCardProps): ReactNode {
   const { refund } = item;
   const isRequested = refund.status === 'requested';
+  const isStalled =
+    refund.status === 'processing' && item.failureReason !== null;
   const isGoodwill = refund.policyAmountPaise === 0;
   return (
     <Card>
       <CardSummary
         title={item.leadName}
-        badge={<Badge {...getStaffRefundBadge(refund)} />}
+        badge={
+          <Badge
+            {...(isStalled ? STALLED_BADGE : getStaffRefundBadge(refund))}
+          />
+        }
         details={joinDetails(
           item.bookingCode,
           item.packageTitle,
@@ -82,6 +91,13 @@ export function RefundQueueCard({
           <Text color="textSecondary">{`${isGoodwill ? 'Goodwill' : 'Amount changed'}: ${refund.note}`}</Text>
         ) : null}
       </Column>
+      {item.failureReason !== null && (
+        <Notice
+          tone="warning"
+          icon="alert-circle-outline"
+          message={item.failureReason}
+        />
+      )}
       {children}
     </Card>
   );

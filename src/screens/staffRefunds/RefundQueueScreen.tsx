@@ -16,11 +16,8 @@ import {
 } from '../../services/api/generatedApi';
 import { RefundActions, type RefundSheetName } from './RefundActions';
 import { RefundQueueCard } from './RefundQueueCard';
-import {
-  ApproveRefundSheet,
-  ManualReturnSheet,
-  RefundAmountSheet,
-} from './RefundSheets';
+import { ApproveRefundSheet, RefundAmountSheet } from './RefundSheets';
+import { ManualReturnSheet } from './ManualReturnSheet';
 
 const QUEUE_OPTIONS: ChipOption<RefundQueue>[] = [
   { value: 'needs_action', label: 'To do' },
@@ -54,6 +51,8 @@ export function RefundQueueScreen({
     item: RefundQueueItem;
   }>();
   const refunds = usePagedQuery(api.endpoints.listRefunds, { queue });
+  const findLiveItem = (item: RefundQueueItem): RefundQueueItem =>
+    refunds.data?.items.find(({ id }) => id === item.id) ?? item;
   const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
@@ -79,7 +78,7 @@ export function RefundQueueScreen({
           >
             <RefundActions
               key={item.id}
-              refund={item.refund}
+              item={item}
               onOpenSheet={(name) => setOpenSheet({ name, item })}
             />
           </RefundQueueCard>
@@ -93,10 +92,16 @@ export function RefundQueueScreen({
         }
       />
       {openSheet?.name === 'approval' && (
-        <ApproveRefundSheet item={openSheet.item} onClose={closeSheet} />
+        <ApproveRefundSheet
+          item={findLiveItem(openSheet.item)}
+          onClose={closeSheet}
+        />
       )}
       {openSheet?.name === 'amount' && (
-        <RefundAmountSheet item={openSheet.item} onClose={closeSheet} />
+        <RefundAmountSheet
+          item={findLiveItem(openSheet.item)}
+          onClose={closeSheet}
+        />
       )}
       {openSheet?.name === 'manualReturn' && (
         <ManualReturnSheet item={openSheet.item} onClose={closeSheet} />

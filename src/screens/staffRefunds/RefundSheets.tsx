@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { AmountRow } from '../../components/content/AmountRow';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
@@ -9,18 +8,16 @@ import { rupeeField } from '../../components/forms/fieldPresets';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Sheet } from '../../components/layout/Sheet';
 import { reasonField } from '../../components/operations/reasonField';
-import { isReturnableByHand } from '../../components/operations/refundState';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import {
   useApproveRefundMutation,
-  useRecordManualReturnMutation,
   type RefundQueueItem,
 } from '../../services/api/generatedApi';
 import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
 import { isBlank, joinDetails } from '../../utils/text';
 
-interface RefundSheetProps {
+export interface RefundSheetProps {
   item: RefundQueueItem;
   onClose: () => void;
 }
@@ -37,7 +34,10 @@ export function ApproveRefundSheet({
       message="Online payments go back by themselves, and you return any that you recorded. This can't be undone."
       confirmLabel={`Approve ${formatRupees(item.refund.amountPaise)}`}
       onConfirm={async () => {
-        await approveRefund({ id: item.id, refundApproval: {} }).unwrap();
+        await approveRefund({
+          id: item.id,
+          refundApproval: { expectedAmountPaise: item.refund.amountPaise },
+        }).unwrap();
         showSuccess('Refund approved');
       }}
       onClose={onClose}
@@ -71,7 +71,11 @@ export function RefundAmountSheet({
     async ({ reason }) => {
       await approveRefund({
         id: item.id,
-        refundApproval: { amountPaise, reason },
+        refundApproval: {
+          amountPaise,
+          reason,
+          expectedAmountPaise: proposedPaise,
+        },
       }).unwrap();
       showSuccess('Refund approved');
       onClose();
@@ -114,37 +118,5 @@ export function RefundAmountSheet({
         onPress={submit}
       />
     </Sheet>
-  );
-}
-
-export function ManualReturnSheet({
-  item,
-  onClose,
-}: RefundSheetProps): ReactNode {
-  const [recordManualReturn] = useRecordManualReturnMutation();
-  const { showSuccess } = useToast();
-  return (
-    <ConfirmSheet
-      title="Is the money returned?"
-      message={`Confirm once ${item.leadName} has it, in cash or by your own transfer. This can't be undone.`}
-      confirmLabel="Yes, it is returned"
-      cancelLabel="Not yet"
-      onConfirm={async () => {
-        await recordManualReturn({ id: item.id }).unwrap();
-        showSuccess('Marked as returned');
-      }}
-      onClose={onClose}
-    >
-      {item.refund.allocations
-        .filter(isReturnableByHand)
-        .map(({ amountPaise }, index) => (
-          <AmountRow
-            key={index}
-            highlighted
-            label="By hand"
-            amountPaise={amountPaise}
-          />
-        ))}
-    </ConfirmSheet>
   );
 }

@@ -10,12 +10,14 @@ import {
   type TodaySummary,
 } from '../../services/api/generatedApi';
 import type { Tone } from '../../theme/colors';
-import { usePendingClosures } from '../staffAdvisories/usePendingClosures';
+import { FAILING_SERVICE_TEXTS } from './failingServices';
+import { usePendingClosureIds } from './usePendingClosureIds';
 
 interface AttentionListProps {
   summary: TodaySummary;
   onOpenQueue: (filter: BookingFilter) => void;
   onOpenRefunds: () => void;
+  onOpenAlerts: () => void;
   onOpenInbox: () => void;
   onOpenClosures: (advisoryIds: string[]) => void;
 }
@@ -24,23 +26,42 @@ export function AttentionList({
   summary,
   onOpenQueue,
   onOpenRefunds,
+  onOpenAlerts,
   onOpenInbox,
   onOpenClosures,
 }: AttentionListProps): ReactNode {
   const chats = useQuery(api.endpoints.listStaffChats, {}).data;
-  const pendingClosures = usePendingClosures();
+  const closureIds = usePendingClosureIds();
   const refundReturnCount =
     summary.refundActionCount - summary.refundApprovalCount;
   return (
     <Section title="Needs you">
       <RowGroup>
-        {pendingClosures.bookingCount > 0 && (
+        {summary.failingServices.map(({ service }) => (
+          <ListRow
+            key={service}
+            icon="warning-outline"
+            title={FAILING_SERVICE_TEXTS[service].title}
+            titleColor="error"
+            onPress={onOpenAlerts}
+          />
+        ))}
+        {summary.unmatchedCaptures.length > 0 && (
+          <CountRow
+            icon="help-circle-outline"
+            title="Payments without a booking"
+            tone="error"
+            count={summary.unmatchedCaptures.length}
+            onPress={onOpenAlerts}
+          />
+        )}
+        {summary.unansweredClosureCount > 0 && (
           <CountRow
             icon="ban-outline"
             title="Closure not answered"
             tone="error"
-            count={pendingClosures.bookingCount}
-            onPress={() => onOpenClosures(pendingClosures.advisoryIds)}
+            count={summary.unansweredClosureCount}
+            onPress={() => onOpenClosures(closureIds)}
           />
         )}
         <CountRow
@@ -73,6 +94,24 @@ export function AttentionList({
           count={summary.toConfirmCount}
           onPress={() => onOpenQueue('to_confirm')}
         />
+        {summary.toStartCount > 0 && (
+          <CountRow
+            icon="play-circle-outline"
+            title="Trips to start"
+            tone="warning"
+            count={summary.toStartCount}
+            onPress={() => onOpenQueue('to_start')}
+          />
+        )}
+        {summary.toCompleteCount > 0 && (
+          <CountRow
+            icon="flag-outline"
+            title="Trips to complete"
+            tone="warning"
+            count={summary.toCompleteCount}
+            onPress={() => onOpenQueue('to_complete')}
+          />
+        )}
         <CountRow
           icon="chatbubbles-outline"
           title="Unanswered chats"

@@ -85,6 +85,7 @@ export function TodayScreen({
               summary={summary}
               onOpenQueue={openQueue}
               onOpenRefunds={() => navigation.navigate('Refunds')}
+              onOpenAlerts={() => navigation.navigate('Alerts')}
               onOpenInbox={() => navigation.navigate('Inbox')}
               onOpenClosures={openClosures}
             />

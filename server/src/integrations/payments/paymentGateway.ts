@@ -17,12 +17,19 @@ export type Verification =
   { status: 'pending' } | { status: 'failed' } | SuccessfulVerification;
 
 /** The money was captured, whether or not it has been refunded since. */
-export interface SuccessfulVerification {
-  status: 'succeeded';
+export interface Capture {
+  captureRef: string;
   amountPaise: number;
   /** The method really used: `upi`, `card`, `emi` or another of the gateway's. */
   method: string;
   emiMonths?: number;
+}
+
+/** Describes the order's earliest capture. */
+export interface SuccessfulVerification extends Capture {
+  status: 'succeeded';
+  /** A late authorization can capture an order that is already paid. */
+  laterCaptures?: Capture[];
 }
 
 export interface CheckoutRequest {
@@ -39,16 +46,29 @@ export interface CheckoutRequest {
   cancelUrl: string;
 }
 
-export interface RefundRequest {
+/** Without `captureRef`, it names the earliest capture of the order `providerRef`. */
+export interface CaptureKey {
+  providerRef: string;
+  captureRef?: string | null;
+}
+
+export interface RefundRequest extends CaptureKey {
   /** A repeated request with the same key returns the same refund. */
   idempotencyKey: string;
-  providerRef: string;
   amountPaise: number;
 }
 
 export type GatewayRefundStatus = 'processing' | 'succeeded' | 'failed';
 
-/** `rejected` is a definite refusal, after which no money moves. */
+export interface GatewayRefund {
+  refundRef: string;
+  status: GatewayRefundStatus;
+  amountPaise: number;
+  /** Null for a refund that was made elsewhere, such as in the gateway's dashboard. */
+  idempotencyKey: string | null;
+}
+
+/** After `rejected`, no money moves. Its `reason` is shown to staff. */
 export type RefundResult =
   | { status: GatewayRefundStatus; refundRef: string }
   | { status: 'rejected'; reason: string };
@@ -65,6 +85,7 @@ export interface PaymentGateway {
   createOrder(request: OrderRequest): Promise<{ providerRef: string }>;
   verify(providerRef: string): Promise<Verification>;
   createRefund(request: RefundRequest): Promise<RefundResult>;
+  listRefunds(capture: CaptureKey): Promise<GatewayRefund[]>;
   getRefundStatus(refundRef: string): Promise<GatewayRefundStatus>;
   renderCheckoutPage(request: CheckoutRequest): HtmlPage;
   /** False when the form claims a success with a wrong signature. */

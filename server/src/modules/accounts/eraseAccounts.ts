@@ -24,7 +24,7 @@ import {
   deleteIdentities,
   deleteUserRecords,
   detachUserBookings,
-  hasBookingEnded,
+  isBookingErasable,
   listBookingsDueForErasure,
   listUsersDueForErasure,
   lockUserBookings,
@@ -90,7 +90,7 @@ async function eraseEndedBookings({ pool, clock }: Context): Promise<void> {
     await runInTransaction(pool, async (transaction) => {
       const booking = await getBookingForUpdate(transaction, id);
       // Staff can move the booking to a later date before the lock is granted.
-      if (!(await hasBookingEnded(transaction, id, now))) return;
+      if (!(await isBookingErasable(transaction, id, now))) return;
       await anonymiseBooking(transaction, id);
       await publishBookingChange(transaction, booking);
     });

@@ -5,6 +5,7 @@ import {
   writeOneRow,
   writeRows,
   type Database,
+  type Sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { bookingTables } from '../bookings/queries.ts';
@@ -94,6 +95,15 @@ export function anonymiseUser(
   );
 }
 
+/** Staff need the names and phone until no money is owed in either direction. */
+function buildIsErasableCondition(now: Date): Sql {
+  return sql`(
+    ${buildHasEndedCondition(now)} AND bookings.due_paise = 0 AND NOT EXISTS (
+      SELECT FROM refunds WHERE booking_id = bookings.id AND status <> 'succeeded'
+    )
+  )`;
+}
+
 export function listBookingsDueForErasure(
   database: Database,
   now: Date,
@@ -103,22 +113,22 @@ export function listBookingsDueForErasure(
     sql`
       SELECT bookings.id FROM ${bookingTables}
       JOIN pending_booking_erasures ON booking_id = bookings.id
-      WHERE ${buildHasEndedCondition(now)}`,
+      WHERE ${buildIsErasableCondition(now)}`,
   );
 }
 
-export async function hasBookingEnded(
+export async function isBookingErasable(
   database: Database,
   bookingId: string,
   now: Date,
 ): Promise<boolean> {
-  const { hasEnded } = await queryOneRow<{ hasEnded: boolean }>(
+  const { isErasable } = await queryOneRow<{ isErasable: boolean }>(
     database,
     sql`
-      SELECT ${buildHasEndedCondition(now)} AS has_ended
+      SELECT ${buildIsErasableCondition(now)} AS is_erasable
       FROM ${bookingTables} WHERE bookings.id = ${bookingId}`,
   );
-  return hasEnded;
+  return isErasable;
 }
 
 /** Erases every name, age, phone number and free text, and keeps the amounts. */

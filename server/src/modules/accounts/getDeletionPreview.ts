@@ -1,7 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { partition } from 'es-toolkit';
 import type { Context } from '../../context.ts';
-import { getAccountState, listOpenBookings } from './queries.ts';
+import {
+  getAccountState,
+  listOpenBookings,
+  listPendingRefunds,
+} from './queries.ts';
 import { ERASURE_DELAY_DAYS, type DeletionPreview } from './schemas.ts';
 
 export async function getDeletionPreview(
@@ -19,6 +23,7 @@ export async function getDeletionPreview(
     canDelete: blockingBookings.length === 0 && !account.isLastStaff,
     blockingBookings,
     paidTrips,
+    pendingRefunds: await listPendingRefunds(pool, userId),
     erasesAt: addDays(account.requestedAt ?? now, ERASURE_DELAY_DAYS),
   };
 }

@@ -44,6 +44,21 @@ export function listOpenBookings(
   );
 }
 
+export function listPendingRefunds(
+  database: Database,
+  userId: string,
+): Promise<DeletionPreview['pendingRefunds']> {
+  return queryRows(
+    database,
+    sql`
+      SELECT bookings.id AS booking_id, packages.title AS package_title,
+        sum(refunds.amount_paise)::bigint AS amount_paise
+      FROM ${bookingTables} JOIN refunds ON refunds.booking_id = bookings.id
+      WHERE bookings.user_id = ${userId} AND refunds.status <> 'succeeded'
+      GROUP BY bookings.id, packages.title ORDER BY bookings.created_at`,
+  );
+}
+
 export function getAccountState(
   database: Database,
   userId: string,

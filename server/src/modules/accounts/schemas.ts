@@ -28,6 +28,20 @@ export const deletionPreviewSchema = z
       description:
         'Paid trips that have not ended. Unless the user cancels them, they stay with the operator.',
     }),
+    pendingRefunds: z
+      .array(
+        z
+          .object({
+            bookingId: z.string(),
+            packageTitle: z.string(),
+            amountPaise: z.int(),
+          })
+          .meta({ id: 'PendingRefund' }),
+      )
+      .meta({
+        description:
+          'Each booking keeps its names and phone until its refund is returned.',
+      }),
     forfeitPaise: z.int().meta({ description: 'The wallet balance.' }),
     needsManualAppleRevocation: z.boolean().meta({
       description:

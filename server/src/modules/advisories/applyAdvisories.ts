@@ -18,7 +18,7 @@ import {
   listCurrentAdvisories,
   type AdvisoryRow,
 } from './queries.ts';
-import { isAwaitingTrip } from './readAdvisories.ts';
+import { canChooseUnderClosure } from './readAdvisories.ts';
 
 export async function getAdvisoryForUpdate(
   transaction: Transaction,
@@ -46,7 +46,7 @@ export async function applyAdvisory(
     await notifyUser(
       transaction,
       booking.userId,
-      buildAdvisoryNotification(advisory, booking),
+      buildAdvisoryNotification(advisory, booking, now),
     );
   }
   if (affectedBookings.length > 0)
@@ -77,13 +77,14 @@ export async function applyCurrentAdvisories({
 function buildAdvisoryNotification(
   { destinationName, text, isClosure }: AdvisoryRow,
   booking: BookingRow,
+  now: Date,
 ): Notification {
   return {
     title: isClosure
       ? `${destinationName} is closed`
       : `Travel update for ${destinationName}`,
     body:
-      isClosure && isAwaitingTrip(booking)
+      isClosure && canChooseUnderClosure(booking, now)
         ? `Choose another date for ${booking.packageTitle}, or cancel with no fee. ${text}`
         : text,
     path: `bookings/${booking.id}`,

@@ -4,13 +4,15 @@ import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { isExpiringHold } from '../bookings/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
+import { hasStartDatePassed } from '../bookings/stageRules.ts';
 import { listDepartureAdvisories } from './queries.ts';
 import type { BookingAdvisories, StaffAdvisory } from './schemas.ts';
 import { findStaffAdvisory } from './staffQueries.ts';
 
 /** Excludes a traveller's own hold, which a closure ends. */
-export function isAwaitingTrip(booking: BookingRow): boolean {
+export function canChooseUnderClosure(booking: BookingRow, now: Date): boolean {
   const { status } = booking;
+  if (hasStartDatePassed(booking, now)) return false;
   if (status === 'pending_payment') return !isExpiringHold(booking);
   return (
     status === 'advance_paid' ||
@@ -20,7 +22,7 @@ export function isAwaitingTrip(booking: BookingRow): boolean {
 }
 
 export async function getBookingAdvisories(
-  { pool }: Context,
+  { pool, clock }: Context,
   session: Session,
   bookingId: string,
 ): Promise<BookingAdvisories> {
@@ -30,7 +32,7 @@ export async function getBookingAdvisories(
   return {
     advisories,
     needsClosureChoice:
-      isAwaitingTrip(booking) &&
+      canChooseUnderClosure(booking, clock.now()) &&
       advisories.some((advisory) => advisory.isClosure),
   };
 }

@@ -37,7 +37,10 @@ export async function createBooking(
     assertOnSale(departure);
     const travellerAges = parseEligibleAges(departure, input);
     assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
-    assertWithinHoldLimits(await countUnpaidHolds(transaction, user.id, now));
+    assertWithinHoldLimits(
+      await countUnpaidHolds(transaction, user.id, departure.id, now),
+      input.travellers,
+    );
 
     return createHold(transaction, departure, {
       ...amounts,

@@ -1,12 +1,7 @@
-import { min } from 'date-fns/min';
 import type { Context, Session } from '../../context.ts';
 import { InvalidInputError, NotFoundError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
-import {
-  addCalendarDays,
-  getStartOfIndiaDay,
-  toIndiaDate,
-} from '../../utils/calendarDates.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
 import {
   findDeparture,
   findDepartureForUpdate,
@@ -15,7 +10,7 @@ import {
 import { assertOnSale } from '../catalogue/seats.ts';
 import { assertExpectedTotal } from './createBooking.ts';
 import { parseEligibleAges } from './eligibility.ts';
-import { createHold } from './holds.ts';
+import { createHold, limitHoldEnd } from './holds.ts';
 import { buildQuote, calculateBookingAmounts } from './quoteBooking.ts';
 import { getBooking } from './readBookings.ts';
 import type { Booking, Quote } from './schemas.ts';
@@ -37,7 +32,7 @@ function resolveHoldEnd(
       holdExpiresAt: 'Choose a time that is still to come.',
     });
   }
-  return min([requestedEnd, getStartOfIndiaDay(addCalendarDays(startDate, 1))]);
+  return limitHoldEnd(requestedEnd, startDate);
 }
 
 export async function quoteStaffBooking(

@@ -13,6 +13,7 @@ import {
   bookingColumns,
   bookingTables,
   hasOpenBalance,
+  isAwaitingClosureChoice,
   type BookingRow,
 } from './queries.ts';
 import type { Booking } from './schemas.ts';
@@ -21,11 +22,13 @@ import { PAST_STATUSES, type UserBookingKey } from './userBookingKey.ts';
 export type BookingDetailRow = BookingRow &
   Pick<Booking, 'stageHistory' | 'payments' | 'refunds' | 'hasSplit'> & {
     hasOpenBalance: boolean;
+    isAwaitingClosureChoice: boolean;
   };
 
 // One statement reads one snapshot, so the payments always agree with paid_paise.
 const bookingDetailColumns = sql`
   ${bookingColumns}, ${hasOpenBalance} AS has_open_balance,
+  ${isAwaitingClosureChoice} AS is_awaiting_closure_choice,
   to_json(ARRAY(
     SELECT json_build_object('status', status, 'at', changed_at)
     FROM booking_stages WHERE booking_id = bookings.id AND undone_at IS NULL ORDER BY id

@@ -1,3 +1,4 @@
+import { min } from 'date-fns/min';
 import type { Transaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { generateReadableCode } from '../../utils/randomCodes.ts';
@@ -12,8 +13,14 @@ import {
   type NewBooking,
 } from './queries.ts';
 import { publishBookingChange } from './stages.ts';
+import {
+  type CalendarDate,
+  getStartOfIndiaDay,
+  addCalendarDays,
+} from '../../utils/calendarDates.ts';
 
 const MAX_OPEN_HOLDS = 3;
+const MAX_HELD_SEATS = 10;
 const MAX_ENDED_HOLDS_PER_DAY = 5;
 const BOOKING_CODE_LENGTH = 6;
 
@@ -58,6 +65,17 @@ export async function reinstateHold(
   return { ...booking, ...(await markBookingPending(transaction, booking.id)) };
 }
 
+/** No hold outlasts the start date of its trip. */
+export function limitHoldEnd(
+  holdExpiresAt: Date,
+  startDate: CalendarDate,
+): Date {
+  return min([
+    holdExpiresAt,
+    getStartOfIndiaDay(addCalendarDays(startDate, 1)),
+  ]);
+}
+
 /** Such a hold is refunded in full when it expires, so cancelling it is free too. */
 export function isExpiringHold(booking: BookingRow): boolean {
   return (
@@ -75,11 +93,20 @@ export function hasHoldEnded(booking: BookingRow, now: Date): boolean {
 }
 
 /** Stops one account from blocking a departure. Read `counts` under the user's lock. */
-export function assertWithinHoldLimits(counts: HoldCounts): void {
+export function assertWithinHoldLimits(
+  counts: HoldCounts,
+  seatCount: number,
+): void {
   if (counts.openCount >= MAX_OPEN_HOLDS) {
     throw new ConflictError(
       'too_many_holds',
       `You already have ${MAX_OPEN_HOLDS} unpaid bookings. Pay for one or cancel one first.`,
+    );
+  }
+  if (counts.heldSeatCount + seatCount > MAX_HELD_SEATS) {
+    throw new ConflictError(
+      'too_many_holds',
+      `You can hold ${MAX_HELD_SEATS} unpaid seats on one date. Pay for the ones that you hold, or cancel them, first.`,
     );
   }
   if (counts.endedUnpaidCount >= MAX_ENDED_HOLDS_PER_DAY) {

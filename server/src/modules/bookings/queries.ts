@@ -76,6 +76,14 @@ export const hasOpenBalance = sql`(
   )
 )`;
 
+/** A closure stops a trip that has not left, so its balance is not chased. */
+export const isAwaitingClosureChoice = sql`(
+  bookings.status IN ('pending_payment', 'advance_paid', 'fully_paid', 'confirmed')
+  AND bookings.departure_id IN (
+    SELECT departure_id FROM departure_advisories WHERE is_closure
+  )
+)`;
+
 export function findBooking(
   database: Database,
   bookingId: string,
@@ -103,6 +111,8 @@ export async function findBookingForUpdate(
 
 export interface HoldCounts {
   openCount: number;
+  /** The seats of the open holds on one departure. */
+  heldSeatCount: number;
   endedUnpaidCount: number;
 }
 
@@ -110,6 +120,7 @@ export interface HoldCounts {
 export function countUnpaidHolds(
   database: Database,
   userId: string,
+  departureId: string,
   now: Date,
 ): Promise<HoldCounts> {
   const startOfDay = getStartOfIndiaDay(toIndiaDate(now));
@@ -117,7 +128,8 @@ export function countUnpaidHolds(
     database,
     sql`
       WITH holds AS (
-        SELECT status = 'pending_payment' AND hold_expires_at > ${now} AS is_open
+        SELECT departure_id, travellers,
+          status = 'pending_payment' AND hold_expires_at > ${now} AS is_open
         FROM bookings
         WHERE user_id = ${userId} AND source = 'app' AND hold_expires_at >= ${startOfDay}
           AND NOT EXISTS (
@@ -130,6 +142,8 @@ export function countUnpaidHolds(
           )
       )
       SELECT count(*) FILTER (WHERE is_open) AS open_count,
+        coalesce(sum(travellers) FILTER (WHERE is_open AND departure_id = ${departureId}), 0)
+          AS held_seat_count,
         count(*) FILTER (WHERE NOT is_open) AS ended_unpaid_count
       FROM holds`,
   );

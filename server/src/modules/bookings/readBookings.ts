@@ -28,7 +28,10 @@ function buildBooking(
   row: BookingDetailRow,
 ): Booking {
   const today = toIndiaDate(clock.now());
-  const isOverdue = row.hasOpenBalance && row.balanceDueDate <= today;
+  const isOverdue =
+    row.hasOpenBalance &&
+    !row.isAwaitingClosureChoice &&
+    row.balanceDueDate <= today;
   return {
     ...row,
     cover: buildOptionalPicture(config, row.coverImageId),
@@ -48,7 +51,13 @@ export function buildBookingPage(
   getCursorKey: (row: BookingDetailRow) => CreationKey = getCreationKey,
 ): Page<Booking> {
   const { items, nextCursor } = toPage(rows, getCursorKey);
-  return { items: items.map((row) => buildBooking(context, row)), nextCursor };
+  const bookings = items.map((row) =>
+    buildBooking(context, {
+      ...row,
+      payments: row.payments.filter(({ status }) => status !== 'failed'),
+    }),
+  );
+  return { items: bookings, nextCursor };
 }
 
 export async function getBooking(

@@ -5,6 +5,7 @@ import {
   bookingColumns,
   bookingTables,
   hasOpenBalance,
+  isAwaitingClosureChoice,
   type BookingRow,
 } from './queries.ts';
 
@@ -25,7 +26,7 @@ export function claimDueReminders(
         SELECT id, balance_due_date, days_before
         FROM unnest(ARRAY[3, 1, 0]) AS days_before
         JOIN bookings ON balance_due_date = ${today}::date + days_before
-        WHERE ${hasOpenBalance}
+        WHERE ${hasOpenBalance} AND NOT ${isAwaitingClosureChoice}
         ORDER BY id
         ON CONFLICT DO NOTHING
         RETURNING booking_id, days_before

@@ -154,9 +154,9 @@ export const bookingSchema = z
     hasSplit: z.boolean(),
     source: z.enum(['app', 'staff']),
     createdAt: z.date(),
-    payments: z
-      .array(paymentSummarySchema)
-      .meta({ description: 'Leaves out voided payments.' }),
+    payments: z.array(paymentSummarySchema).meta({
+      description: 'Omits voided payments, and in a list also failed ones.',
+    }),
     refunds: z.array(refundSchema),
     refundWindows: z.array(refundWindowSchema),
   })

@@ -22,6 +22,8 @@ export const bookingFilterSchema = z
     'all',
     'overdue',
     'to_confirm',
+    'to_start',
+    'to_complete',
     'balance_due',
     'held',
     'confirmed',

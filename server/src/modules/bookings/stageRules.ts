@@ -1,4 +1,6 @@
+import type { Session } from '../../context.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
 import type { BookingRow } from './queries.ts';
 import type { BookingStatus, StaffStage } from './schemas.ts';
 
@@ -47,5 +49,25 @@ export function assertExpectedStage(
   throw new ConflictError(
     'stale_stage',
     'This booking has changed since you opened it. Check its stage and try again.',
+  );
+}
+
+/** After the start date, the trip can have run even if staff never marked it. */
+export function hasStartDatePassed(
+  { startDate }: BookingRow,
+  now: Date,
+): boolean {
+  return startDate < toIndiaDate(now);
+}
+
+export function assertTravellerCanDecide(
+  booking: BookingRow,
+  session: Session,
+  now: Date,
+): void {
+  if (session.role === 'staff' || !hasStartDatePassed(booking, now)) return;
+  throw new ConflictError(
+    'trip_started',
+    "This trip's start date has passed. Chat with us to change or cancel it.",
   );
 }

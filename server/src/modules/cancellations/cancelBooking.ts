@@ -1,15 +1,17 @@
 import type { Context, Session } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
-import { ConflictError } from '../../http/errors.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { isExpiringHold } from '../bookings/holds.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
+import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
 import { notifyStaff } from '../notifications/sendPush.ts';
 import { failOpenAttempts } from '../payments/attempts.ts';
 import { insertRequestedRefund } from '../payments/refunds/queries.ts';
+import { reverseRewards } from '../payments/refunds/rewardReversals.ts';
+import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import { closeBooking, refundIncompleteAdvance } from './closeBooking.ts';
 import {
   calculateCancellationQuote,
@@ -17,6 +19,7 @@ import {
   resolveCancellingParty,
 } from './quoteCancellation.ts';
 import type { CancellationRequest } from './schemas.ts';
+import { assertExpectedRefund } from './staffRefundActions.ts';
 
 export async function cancelBooking(
   context: Context,
@@ -28,19 +31,24 @@ export async function cancelBooking(
     const now = context.clock.now();
     const booking = await findBookingForUpdate(transaction, bookingId);
     assertBookingAccess(booking, session);
-    const party = await resolveCancellingParty(
-      transaction,
-      booking,
-      session,
-      request.cancelledBy,
-    );
+    const party = await resolveCancellingParty(transaction, booking, session, {
+      cancelledBy: request.cancelledBy,
+      now,
+    });
+    // The quote reads the wallets, and the departure precedes them in the lock order.
+    await findDepartureForUpdate(transaction, booking.departureId, now);
+    await listWalletOwnersForUpdate(transaction, booking.userId);
     const quote = await calculateCancellationQuote(
       transaction,
       booking,
       party,
       now,
     );
-    assertExpectedRefund(request.expectedRefundPaise, quote.refundPaise);
+    assertExpectedRefund(
+      request.expectedRefundPaise,
+      quote.refundPaise,
+      'Check it before you cancel.',
+    );
 
     await closeBooking(transaction, booking, {
       status: 'cancelled',
@@ -54,13 +62,14 @@ export async function cancelBooking(
 
     const policyAmountPaise = quote.refundPaise + quote.rewardDeductionPaise;
     if (policyAmountPaise === 0) return;
-    await insertRequestedRefund(transaction, {
+    const refund = await insertRequestedRefund(transaction, {
       bookingId,
       policyAmountPaise,
       rewardDeductionPaise: quote.rewardDeductionPaise,
       reason: REFUND_REASON_BY_PARTY[party],
       createdAt: now,
     });
+    await reverseRewards(transaction, booking, refund, now);
     await notifyStaff(transaction, {
       title: 'Refund to approve',
       body: `${booking.code} was cancelled, with ${formatRupees(quote.refundPaise)} to return.`,
@@ -68,16 +77,4 @@ export async function cancelBooking(
     });
   });
   return getBooking(context, session, bookingId);
-}
-
-function assertExpectedRefund(
-  expectedRefundPaise: number | undefined,
-  refundPaise: number,
-): void {
-  if (expectedRefundPaise === undefined || expectedRefundPaise === refundPaise)
-    return;
-  throw new ConflictError(
-    'refund_changed',
-    `The refund is now ${formatRupees(refundPaise)}. Check it before you cancel.`,
-  );
 }

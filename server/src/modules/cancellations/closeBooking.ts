@@ -8,10 +8,7 @@ import { recordStage } from '../bookings/stages.ts';
 import { releaseSeats } from '../catalogue/seats.ts';
 import { expireOpenShares } from '../payments/links/queries.ts';
 import { createAutomaticRefund } from '../payments/refunds/issueRefund.ts';
-import {
-  applyRewardReversals,
-  planRewardReversals,
-} from './rewardReversals.ts';
+import { reverseRewards } from '../payments/refunds/rewardReversals.ts';
 
 /** Ends a locked, live booking and releases its seats. */
 export async function closeBooking(
@@ -34,15 +31,16 @@ export async function refundIncompleteAdvance(
   if (amountPaise === 0) return;
 
   const reason = 'incomplete_advance';
-  const { reversals } = await planRewardReversals(transaction, booking, {
-    reason,
-    amountPaise,
-  });
+  await reverseRewards(
+    transaction,
+    booking,
+    { reason, amountPaise, rewardDeductionPaise: 0 },
+    now,
+  );
   await addPaidAmount(transaction, booking.id, -amountPaise);
   await createAutomaticRefund(transaction, booking, {
     reason,
     amountPaise,
     now,
   });
-  await applyRewardReversals(transaction, reversals, now);
 }

@@ -6,6 +6,7 @@ import { getBookingForUpdate } from '../bookings/access.ts';
 import { addPaidAmount, type BookingRow } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
+import { assertExpectedPaidAmount } from '../payments/amountDue.ts';
 import { listRefundablePayments } from '../payments/refunds/allocationQueries.ts';
 import { issueRefund } from '../payments/refunds/issueRefund.ts';
 import {
@@ -13,11 +14,7 @@ import {
   listBookingRefunds,
   type RefundRow,
 } from '../payments/refunds/queries.ts';
-import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
-import {
-  applyRewardReversals,
-  planRewardReversals,
-} from './rewardReversals.ts';
+import { reverseRewards } from '../payments/refunds/rewardReversals.ts';
 import type { GoodwillRefund } from './schemas.ts';
 
 interface GoodwillRefundInput extends GoodwillRefund {
@@ -28,14 +25,14 @@ interface GoodwillRefundInput extends GoodwillRefund {
 export async function createGoodwillRefund(
   context: Context,
   session: Session,
-  { bookingId, amountPaise, reason }: GoodwillRefundInput,
+  { bookingId, amountPaise, reason, expectedPaidPaise }: GoodwillRefundInput,
 ): Promise<Booking> {
   await createOnce(context, async (transaction) => {
     const now = context.clock.now();
     const booking = await getBookingForUpdate(transaction, bookingId);
     const refunds = await listBookingRefunds(transaction, bookingId);
+    assertExpectedPaidAmount(booking, expectedPaidPaise);
     assertRefundable(booking, refunds, amountPaise);
-    await listWalletOwnersForUpdate(transaction, booking.userId);
 
     const requestedRefund = await insertRequestedRefund(transaction, {
       bookingId,
@@ -46,12 +43,7 @@ export async function createGoodwillRefund(
       createdAt: now,
     });
     const refund = { ...requestedRefund, amountPaise, note: reason };
-    const { reversals } = await planRewardReversals(
-      transaction,
-      booking,
-      refund,
-    );
-    await applyRewardReversals(transaction, reversals, now);
+    await reverseRewards(transaction, booking, refund, now);
     await addPaidAmount(transaction, bookingId, -amountPaise);
     await issueRefund(transaction, booking, refund, {
       payments: await listRefundablePayments(transaction, bookingId),

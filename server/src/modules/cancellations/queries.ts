@@ -7,14 +7,18 @@ import {
 } from '../../database/query.ts';
 import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
 import { bookingTables } from '../bookings/queries.ts';
+import {
+  isManuallyReturnable,
+  isUnsent,
+} from '../payments/refunds/allocationQueries.ts';
 import { refundJson } from '../payments/refunds/queries.ts';
 import type { RefundQueue, RefundQueueItem } from './schemas.ts';
 
 /** A refund to approve, to retry or to return by hand. */
 export const refundNeedsAction = sql`(
   refunds.status IN ('requested', 'failed') OR (refunds.status = 'processing' AND EXISTS (
-    SELECT FROM refund_allocations
-    WHERE refund_id = refunds.id AND destination = 'manual' AND status = 'processing'
+    SELECT FROM refund_allocations AS allocations
+    WHERE refund_id = refunds.id AND ${isManuallyReturnable}
   ))
 )`;
 
@@ -37,7 +41,11 @@ export function listRefundQueue(
     sql`
       SELECT refunds.id, refunds.created_at, ${refundJson} AS refund,
         bookings.code AS booking_code, bookings.traveller_names[1] AS lead_name,
-        bookings.paid_paise, packages.title AS package_title, departures.start_date
+        bookings.paid_paise, packages.title AS package_title, departures.start_date,
+        (
+          SELECT min(failure_reason) FROM refund_allocations AS allocations
+          WHERE refund_id = refunds.id AND ${isUnsent}
+        ) AS failure_reason
       FROM ${bookingTables} JOIN refunds ON refunds.booking_id = bookings.id
       WHERE ${conditionByQueue[queue]} ${isAfterCursor}
       ORDER BY refunds.created_at DESC, refunds.id DESC

@@ -5,9 +5,13 @@ import { isDepartureClosed } from '../advisories/queries.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { isExpiringHold } from '../bookings/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
+import {
+  assertTravellerCanDecide,
+  hasStartDatePassed,
+} from '../bookings/stageRules.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
 import type { RefundRow } from '../payments/refunds/queries.ts';
-import { planRewardReversals } from './rewardReversals.ts';
+import { planRewardReversals } from '../payments/refunds/rewardReversals.ts';
 import type { CancellationQuote, CancellingParty } from './schemas.ts';
 
 export const REFUND_REASON_BY_PARTY: Record<
@@ -18,18 +22,22 @@ export const REFUND_REASON_BY_PARTY: Record<
   operator: 'operator_cancellation',
 };
 
-/** Under a closure, every cancellation counts as the operator's. */
+/** Until the start date has passed, a closure makes every cancellation the operator's. */
 export async function resolveCancellingParty(
   database: Database,
   booking: BookingRow,
   session: Session,
-  requestedParty?: CancellingParty,
+  { cancelledBy, now }: { cancelledBy?: CancellingParty; now: Date },
 ): Promise<CancellingParty> {
-  if (requestedParty === 'operator' && session.role !== 'staff')
+  if (cancelledBy === 'operator' && session.role !== 'staff')
     throw new ForbiddenError();
-  if (await isDepartureClosed(database, booking.departureId)) return 'operator';
+  assertCancellable(booking);
+  assertTravellerCanDecide(booking, session, now);
+
+  const isClosed = await isDepartureClosed(database, booking.departureId);
+  if (isClosed && !hasStartDatePassed(booking, now)) return 'operator';
   return (
-    requestedParty ??
+    cancelledBy ??
     (booking.userId === session.userId ? 'traveller' : 'operator')
   );
 }
@@ -55,7 +63,6 @@ export async function calculateCancellationQuote(
   party: CancellingParty,
   now: Date,
 ): Promise<CancellationQuote> {
-  assertCancellable(booking);
   const isFree = party === 'operator' || isExpiringHold(booking);
   const { feePct, feePaise } = isFree
     ? { feePct: 0, feePaise: 0 }
@@ -63,10 +70,15 @@ export async function calculateCancellationQuote(
 
   const amountPaise = Math.max(0, booking.paidPaise - feePaise);
   const { rewardReversalPaise, rewardDeductionPaise } =
-    await planRewardReversals(database, booking, {
-      reason: REFUND_REASON_BY_PARTY[party],
-      amountPaise,
-    });
+    await planRewardReversals(
+      database,
+      booking,
+      {
+        reason: REFUND_REASON_BY_PARTY[party],
+        amountPaise,
+      },
+      now,
+    );
   return {
     paidPaise: booking.paidPaise,
     feePct,
@@ -81,15 +93,14 @@ export async function quoteCancellation(
   { pool, clock }: Context,
   session: Session,
   bookingId: string,
-  requestedParty?: CancellingParty,
+  cancelledBy?: CancellingParty,
 ): Promise<CancellationQuote> {
+  const now = clock.now();
   const booking = await findBooking(pool, bookingId);
   assertBookingAccess(booking, session);
-  const party = await resolveCancellingParty(
-    pool,
-    booking,
-    session,
-    requestedParty,
-  );
-  return calculateCancellationQuote(pool, booking, party, clock.now());
+  const party = await resolveCancellingParty(pool, booking, session, {
+    cancelledBy,
+    now,
+  });
+  return calculateCancellationQuote(pool, booking, party, now);
 }

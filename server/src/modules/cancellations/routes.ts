@@ -17,15 +17,14 @@ import {
   cancellationRequestSchema,
   cancellingPartySchema,
   goodwillRefundSchema,
+  manualReturnPreviewSchema,
+  manualReturnSchema,
   refundApprovalSchema,
   refundQueueItemSchema,
   refundQueueSchema,
 } from './schemas.ts';
-import {
-  approveRefund,
-  recordManualReturn,
-  retryRefund,
-} from './staffRefundActions.ts';
+import { approveRefund, retryRefund } from './staffRefundActions.ts';
+import { previewManualReturn, recordManualReturn } from './manualReturns.ts';
 
 export const cancellationRoutes: Route[] = [
   defineRoute({
@@ -113,6 +112,17 @@ export const cancellationRoutes: Route[] = [
     handle: (context, { params }) => retryRefund(context, params.id),
   }),
   defineRoute({
+    operationId: 'previewManualReturn',
+    summary: 'Get what is left to return by hand, after asking the gateway',
+    method: 'get',
+    path: '/staff/refunds/:id/manual-return',
+    access: 'staff',
+    tags: ['Bookings'],
+    params: idParamsSchema,
+    response: manualReturnPreviewSchema,
+    handle: (context, { params }) => previewManualReturn(context, params.id),
+  }),
+  defineRoute({
     operationId: 'recordManualReturn',
     summary: 'Record that the rest of a refund was returned by hand',
     method: 'post',
@@ -120,7 +130,8 @@ export const cancellationRoutes: Route[] = [
     access: 'staff',
     tags: ['Bookings'],
     params: idParamsSchema,
-    handle: (context, { session, params }) =>
-      recordManualReturn(context, session, params.id),
+    body: manualReturnSchema,
+    handle: (context, { session, params, body }) =>
+      recordManualReturn(context, session, params.id, body),
   }),
 ];

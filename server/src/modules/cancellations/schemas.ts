@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, paiseSchema } from '../../http/inputSchemas.ts';
 import { refundSchema } from '../payments/refunds/schemas.ts';
+import { expectedPaidSchema } from '../payments/schemas.ts';
 
 export const cancellingPartySchema = z.enum(['traveller', 'operator']).meta({
   id: 'CancellingParty',
@@ -39,12 +40,41 @@ export const cancellationRequestSchema = z
 
 export type CancellationRequest = z.output<typeof cancellationRequestSchema>;
 
+const expectedAmountSchema = paiseSchema.optional().meta({
+  description: 'The amount on the screen; a different one is rejected.',
+});
+
+export const manualReturnSchema = z
+  .object({
+    expectedAmountPaise: expectedAmountSchema,
+    hasCheckedDashboard: z.boolean().optional().meta({
+      description:
+        "Staff have compared the gateway's dashboard, so the gateway is not asked.",
+    }),
+  })
+  .meta({ id: 'ManualReturn' });
+
+export type ManualReturn = z.output<typeof manualReturnSchema>;
+
+export const manualReturnPreviewSchema = z
+  .object({
+    amountPaise: z.int(),
+    gatewayRefundedPaise: z.int().nullable().meta({
+      description:
+        'What the gateway has refunded without a record here. Null when it did not answer.',
+    }),
+  })
+  .meta({ id: 'ManualReturnPreview' });
+
+export type ManualReturnPreview = z.output<typeof manualReturnPreviewSchema>;
+
 export const refundApprovalSchema = z
   .object({
     amountPaise: paiseSchema
       .optional()
       .meta({ description: "Replaces the policy's amount." }),
     reason: createTextSchema(300).optional(),
+    expectedAmountPaise: expectedAmountSchema,
   })
   .meta({ id: 'RefundApproval' });
 
@@ -54,6 +84,7 @@ export const goodwillRefundSchema = z
   .object({
     amountPaise: paiseSchema.min(1, 'Enter an amount to refund.'),
     reason: createTextSchema(300).min(1, 'Say why you are refunding this.'),
+    expectedPaidPaise: expectedPaidSchema,
   })
   .meta({ id: 'GoodwillRefund' });
 
@@ -75,6 +106,10 @@ export const refundQueueItemSchema = z
     packageTitle: z.string(),
     startDate: z.iso.date(),
     paidPaise: z.int(),
+    failureReason: z.string().nullable().meta({
+      description:
+        'Why the gateway rejected the refund, or why it could not be sent.',
+    }),
   })
   .meta({ id: 'RefundQueueItem' });
 

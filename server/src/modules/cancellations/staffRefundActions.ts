@@ -15,22 +15,20 @@ import { getBookingForUpdate } from '../bookings/access.ts';
 import { addPaidAmount, type BookingRow } from '../bookings/queries.ts';
 import {
   listRefundablePayments,
-  markAllocationsManuallyReturned,
-  resetFailedAllocations,
+  listUnsentAllocations,
+  resetUnsentAllocations,
 } from '../payments/refunds/allocationQueries.ts';
 import { issueRefund } from '../payments/refunds/issueRefund.ts';
 import { findRefund, type RefundRow } from '../payments/refunds/queries.ts';
 import { refreshRefundStatus } from '../payments/refunds/refreshRefundStatus.ts';
-import { sendRefundJob } from '../payments/refunds/sendRefund.ts';
-import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import {
-  applyRewardReversals,
+  reverseRewards,
   deductFromWalletDebits,
-  planRewardReversals,
-} from './rewardReversals.ts';
+} from '../payments/refunds/rewardReversals.ts';
+import { sendRefundJob } from '../payments/refunds/sendRefund.ts';
 import type { RefundApproval } from './schemas.ts';
 
-async function getRefund(
+export async function getRefund(
   database: Database,
   refundId: string,
 ): Promise<RefundRow> {
@@ -40,7 +38,7 @@ async function getRefund(
 }
 
 /** The booking's lock guards its refunds, so the refund is read again under it. */
-async function getRefundForUpdate(
+export async function getRefundForUpdate(
   transaction: Transaction,
   refundId: string,
 ): Promise<{ booking: BookingRow; refund: RefundRow }> {
@@ -64,44 +62,50 @@ export function approveRefund(
         'This refund is already approved.',
       );
     }
+    assertExpectedRefund(approval.expectedAmountPaise, refund.amountPaise);
     const change = parseAmountChange(booking, refund, approval);
-    await listWalletOwnersForUpdate(transaction, booking.userId);
+    // An amount that staff chose has no reward deduction.
+    const approvedRefund = change
+      ? {
+          ...refund,
+          amountPaise: change.amountPaise,
+          rewardDeductionPaise: 0,
+          note: change.reason,
+        }
+      : refund;
 
-    // The wallet can have changed since the cancellation, so the plan is made again.
-    const grossPaise = change?.amountPaise ?? refund.policyAmountPaise;
-    const plan = await planRewardReversals(transaction, booking, {
-      ...refund,
-      amountPaise: grossPaise,
-    });
-    // An erased user has no wallet, so the deduction of the cancellation stands.
-    const spentRewardPaise = booking.userId
-      ? plan.rewardDeductionPaise
-      : refund.rewardDeductionPaise;
-    // An amount that staff chose is final.
-    const rewardDeductionPaise = change ? 0 : spentRewardPaise;
-    const approvedRefund = {
-      ...refund,
-      amountPaise: grossPaise - rewardDeductionPaise,
-      rewardDeductionPaise,
-      note: change?.reason ?? null,
-    };
-
-    await applyRewardReversals(transaction, plan.reversals, now);
+    await reverseRewards(transaction, booking, approvedRefund, now);
     await addPaidAmount(transaction, booking.id, -approvedRefund.amountPaise);
     const payments = await listRefundablePayments(transaction, booking.id);
     await issueRefund(transaction, booking, approvedRefund, {
-      payments: deductFromWalletDebits(payments, rewardDeductionPaise),
+      payments: deductFromWalletDebits(
+        payments,
+        approvedRefund.rewardDeductionPaise,
+      ),
       approvedBy: session.userId,
       approvedAt: now,
     });
   });
 }
 
+export function assertExpectedRefund(
+  expectedAmountPaise: number | undefined,
+  amountPaise: number,
+  advice = 'Check it before you go on.',
+): void {
+  if (expectedAmountPaise === undefined || expectedAmountPaise === amountPaise)
+    return;
+  throw new ConflictError(
+    'refund_changed',
+    `The refund is now ${formatRupees(amountPaise)}. ${advice}`,
+  );
+}
+
 function parseAmountChange(
   booking: BookingRow,
   refund: RefundRow,
   { amountPaise, reason }: RefundApproval,
-): Required<RefundApproval> | undefined {
+): { amountPaise: number; reason: string } | undefined {
   if (amountPaise === undefined || amountPaise === refund.amountPaise)
     return undefined;
   if (amountPaise > booking.paidPaise) {
@@ -122,37 +126,15 @@ export function retryRefund(
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     const { booking } = await getRefundForUpdate(transaction, refundId);
-    const allocationCount = await resetFailedAllocations(transaction, refundId);
-    if (allocationCount === 0) {
+    const allocations = await listUnsentAllocations(transaction, refundId);
+    if (allocations.length === 0) {
       throw new ConflictError(
         'refund_not_failed',
         'Only a failed refund can be tried again.',
       );
     }
+    await resetUnsentAllocations(transaction, refundId);
     await enqueueJob(transaction, sendRefundJob, { refundId });
-    await refreshRefundStatus(transaction, booking, refundId, clock.now());
-  });
-}
-
-/** For money that staff recorded, and for a refund that the gateway cannot make. */
-export function recordManualReturn(
-  { pool, clock }: Context,
-  session: Session,
-  refundId: string,
-): Promise<void> {
-  return runInTransaction(pool, async (transaction) => {
-    const { booking } = await getRefundForUpdate(transaction, refundId);
-    const allocationCount = await markAllocationsManuallyReturned(
-      transaction,
-      refundId,
-      session.userId,
-    );
-    if (allocationCount === 0) {
-      throw new ConflictError(
-        'nothing_to_return',
-        'Nothing on this refund is left to return by hand.',
-      );
-    }
     await refreshRefundStatus(transaction, booking, refundId, clock.now());
   });
 }

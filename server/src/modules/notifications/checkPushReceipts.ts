@@ -1,23 +1,15 @@
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Context } from '../../context.ts';
-import {
-  deletePendingReceipts,
-  deletePushToken,
-  listPendingReceipts,
-} from './queries.ts';
+import { deletePendingReceipts, listPendingReceipts } from './queries.ts';
+import { recordPushResult } from './recordPushResult.ts';
 
 const RECEIPT_DELAY_MINUTES = 15;
 const RECEIPT_RETENTION_HOURS = 24;
 const BATCH_SIZE = 1000;
 
-/** Deletes the tokens whose receipt has the status `unregistered`. */
-export async function checkPushReceipts({
-  pool,
-  pushSender,
-  clock,
-  logger,
-}: Context): Promise<void> {
+export async function checkPushReceipts(context: Context): Promise<void> {
+  const { pool, pushSender, clock } = context;
   const now = clock.now();
   const pending = await listPendingReceipts(
     pool,
@@ -29,10 +21,7 @@ export async function checkPushReceipts({
   const receipts = await pushSender.getReceipts(pending.map(({ id }) => id));
   for (const { id, token } of pending) {
     const receipt = receipts[id];
-    if (receipt?.status === 'unregistered') await deletePushToken(pool, token);
-    if (receipt?.status === 'failed') {
-      logger.warn({ reason: receipt.reason }, 'Push delivery failed');
-    }
+    if (receipt) await recordPushResult(context, token, receipt);
   }
   await deletePendingReceipts(
     pool,

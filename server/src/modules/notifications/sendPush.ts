@@ -3,11 +3,12 @@ import type { Database } from '../../database/query.ts';
 import { enqueueJob, type Job } from '../../jobs/jobQueue.ts';
 import { buildAppLink } from '../../utils/appLinks.ts';
 import {
-  deletePushToken,
   insertPendingReceipt,
   listPushTokens,
   type Recipient,
 } from './queries.ts';
+import { monitorProviderCall } from '../../integrations/providerFailures.ts';
+import { recordPushResult } from './recordPushResult.ts';
 
 export interface Notification {
   title: string;
@@ -21,17 +22,20 @@ export const sendPushJob: Job<{
   notification: Notification;
 }> = {
   name: 'send_push',
-  async run(
-    { config, pool, pushSender, clock, logger },
-    { recipient, notification },
-  ) {
+  async run(context, { recipient, notification }) {
+    const { config, pool, pushSender, clock } = context;
     const devices = await listPushTokens(pool, recipient);
     if (devices.length === 0) return;
 
     const { title, body, path } = notification;
     const url = buildAppLink(config, path);
-    const tickets = await pushSender.sendMessages(
-      devices.map(({ token }) => ({ token, title, body, url })),
+    const tickets = await monitorProviderCall(
+      context,
+      { service: 'pushes', callKey: 'sendMessages' },
+      () =>
+        pushSender.sendMessages(
+          devices.map(({ token }) => ({ token, title, body, url })),
+        ),
     );
 
     for (const [{ token }, ticket] of zip(devices, tickets)) {
@@ -41,10 +45,8 @@ export const sendPushJob: Job<{
           token,
           sentAt: clock.now(),
         });
-      } else if (ticket.status === 'unregistered') {
-        await deletePushToken(pool, token);
       } else {
-        logger.warn({ reason: ticket.reason }, 'Push message refused');
+        await recordPushResult(context, token, ticket);
       }
     }
   },

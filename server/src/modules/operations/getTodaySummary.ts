@@ -5,6 +5,8 @@ import { listDeparturesLeavingSoon } from './departureQueries.ts';
 import { buildScheduledDeparture } from './listSchedule.ts';
 import type { TodaySummary } from './schemas.ts';
 import { getOpenTotals, sumPaymentsByDay } from './todayQueries.ts';
+import { listUnmatchedCaptures } from '../payments/unmatchedCaptures.ts';
+import { listFailingServices } from './alerts.ts';
 
 const CHART_DAYS = 7;
 
@@ -24,6 +26,8 @@ export async function getTodaySummary({
   ]);
   return {
     ...openTotals,
+    failingServices: await listFailingServices(pool),
+    unmatchedCaptures: await listUnmatchedCaptures(pool),
     date: today,
     collectedByDay,
     collectedPaise: sumBy(collectedByDay, (day) => day.amountPaise),

@@ -1,7 +1,9 @@
 import type { ServerModule } from '../../serverModule.ts';
+import { alertFailingServices } from './alerts.ts';
 import { exportRoutes } from './exports/routes.ts';
 import { operationRoutes } from './routes.ts';
 
 export const operationsModule: ServerModule = {
   routes: [...operationRoutes, ...exportRoutes],
+  scheduledTasks: [{ run: alertFailingServices, intervalSeconds: 60 }],
 };

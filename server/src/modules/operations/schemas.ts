@@ -9,6 +9,8 @@ import {
 import { departureSchema } from '../catalogue/schemas.ts';
 import { pictureSchema } from '../media/schemas.ts';
 import { recordedMethodSchema } from '../payments/schemas.ts';
+import { unmatchedCaptureSchema } from '../payments/unmatchedCaptures.ts';
+import { failingServiceSchema } from './alerts.ts';
 
 export const scheduledDepartureSchema = z
   .object({
@@ -58,6 +60,13 @@ export const todaySummarySchema = z
       description: 'The part of `refundActionCount` that awaits approval.',
     }),
     toConfirmCount: z.int(),
+    toStartCount: z.int(),
+    toCompleteCount: z.int(),
+    unansweredClosureCount: z
+      .int()
+      .meta({ description: 'Bookings, each counted once.' }),
+    failingServices: z.array(failingServiceSchema),
+    unmatchedCaptures: z.array(unmatchedCaptureSchema),
     leavingSoon: z.array(scheduledDepartureSchema),
   })
   .meta({ id: 'TodaySummary' });

@@ -8,6 +8,7 @@ import {
   getStartOfIndiaDay,
   type CalendarDate,
 } from '../../utils/calendarDates.ts';
+import { closureAnswer } from '../advisories/bookingQueries.ts';
 import { hasOpenBalance } from '../bookings/queries.ts';
 import { buildFilterCondition } from '../bookings/queueQueries.ts';
 import { refundNeedsAction } from '../cancellations/queries.ts';
@@ -20,6 +21,9 @@ type OpenTotals = Pick<
   | 'refundActionCount'
   | 'refundApprovalCount'
   | 'toConfirmCount'
+  | 'toStartCount'
+  | 'toCompleteCount'
+  | 'unansweredClosureCount'
 >;
 
 export function sumPaymentsByDay(
@@ -53,6 +57,16 @@ export function getOpenTotals(
           AS overdue_count,
         (SELECT count(*) FROM bookings WHERE ${buildFilterCondition('to_confirm', today)})
           AS to_confirm_count,
+        (SELECT count(*) FROM bookings WHERE ${buildFilterCondition('to_start', today)})
+          AS to_start_count,
+        (SELECT count(*) FROM bookings WHERE ${buildFilterCondition('to_complete', today)})
+          AS to_complete_count,
+        (
+          SELECT count(DISTINCT booking_id) FROM advisory_notifications
+          JOIN bookings ON bookings.id = booking_id
+          JOIN departures ON departures.id = bookings.departure_id
+          WHERE closed_start_date IS NOT NULL AND ${closureAnswer} = 'pending'
+        ) AS unanswered_closure_count,
         (SELECT count(*) FROM refunds WHERE ${refundNeedsAction}) AS refund_action_count,
         (SELECT count(*) FROM refunds WHERE status = 'requested') AS refund_approval_count`,
   );

@@ -1,4 +1,5 @@
 import { ConflictError } from '../../http/errors.ts';
+import { formatRupees } from '../../utils/money.ts';
 import { hasHoldEnded } from '../bookings/holds.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import type { SplitShareRow } from './links/queries.ts';
@@ -64,4 +65,16 @@ export function getAmountDue(
     );
   }
   return { purpose, duePaise: Math.max(unpaidPaise, MIN_CHARGE_PAISE) };
+}
+
+export function assertExpectedPaidAmount(
+  { paidPaise }: BookingRow,
+  expectedPaidPaise: number | undefined,
+): void {
+  if (expectedPaidPaise === undefined || expectedPaidPaise === paidPaise)
+    return;
+  throw new ConflictError(
+    'amount_changed',
+    `The amount paid on this booking has just changed to ${formatRupees(paidPaise)}. Check its payments before you go on.`,
+  );
 }

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import { clamp } from 'es-toolkit';
 import type { Transaction } from '../../database/transaction.ts';
 import { reinstateHold } from '../bookings/holds.ts';
@@ -20,6 +21,10 @@ import { isRecordedMethod } from './paymentRules.ts';
 import { markPaymentSucceeded, type PaymentRow } from './queries.ts';
 import { createAutomaticRefund } from './refunds/issueRefund.ts';
 import { hasIncompleteAdvanceRefund } from './refunds/queries.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
+import { calculatePaymentSchedule } from '../catalogue/pricing.ts';
+
+const REINSTATEMENT_HOURS = 24;
 
 /**
  * Records received money: the booking takes what is unpaid, and the rest is
@@ -33,7 +38,12 @@ export async function applyPayment(
   now: Date,
 ): Promise<void> {
   await listWalletOwnersForUpdate(transaction, lockedBooking.userId);
-  const booking = (await canReinstateHold(transaction, lockedBooking, payment))
+  const booking = (await canReinstateHold(
+    transaction,
+    lockedBooking,
+    payment,
+    now,
+  ))
     ? await reinstateHold(transaction, lockedBooking, now)
     : lockedBooking;
 
@@ -59,7 +69,8 @@ export async function applyPayment(
     if (payment.splitShareId)
       await markSharePaid(transaction, payment.splitShareId, payment.id);
     await awardCashback(transaction, booking, payment, { surplusPaise, now });
-    await creditBooking(transaction, booking, appliedPaise, now);
+    const amounts = await addPaidAmount(transaction, booking.id, appliedPaise);
+    await recordPaidStatus(transaction, { ...booking, ...amounts }, now);
   }
   if (surplusPaise > 0) {
     const isLate =
@@ -79,11 +90,19 @@ async function canReinstateHold(
   transaction: Transaction,
   booking: BookingRow,
   payment: PaymentRow,
+  now: Date,
 ): Promise<boolean> {
+  const { status, holdExpiresAt, totalPaise, startDate } = booking;
+  if (status !== 'expired' || !holdExpiresAt) return false;
+  const { advancePaise } = calculatePaymentSchedule(
+    totalPaise,
+    startDate,
+    toIndiaDate(now),
+  );
   return (
-    booking.status === 'expired' &&
+    now <= addHours(holdExpiresAt, REINSTATEMENT_HOURS) &&
     !payment.splitShareId &&
-    payment.amountPaise >= booking.advancePaise &&
+    payment.amountPaise >= advancePaise &&
     !(await hasIncompleteAdvanceRefund(transaction, booking.id)) &&
     !(await hasOwnerRequestedDeletion(transaction, booking))
   );
@@ -174,14 +193,13 @@ async function awardCashback(
   });
 }
 
-async function creditBooking(
+/** Moves `booking.status` on when `paidPaise` has reached the advance or the total. */
+export async function recordPaidStatus(
   transaction: Transaction,
   booking: BookingRow,
-  amountPaise: number,
   now: Date,
 ): Promise<void> {
-  const amounts = await addPaidAmount(transaction, booking.id, amountPaise);
-  const status = getStatusAfterPayment({ ...booking, ...amounts });
+  const status = getStatusAfterPayment(booking);
   if (status === booking.status) return;
 
   await recordStage(transaction, booking, { status, changedAt: now });

@@ -9,6 +9,7 @@ import {
   markPaymentFailed,
   type PaymentRow,
 } from './queries.ts';
+import { calculateUnlockedPaise } from '../rewards/lockedRewards.ts';
 
 /** Closes an open attempt and restores its wallet debit. The caller has locked the booking. */
 export async function failAttempt(
@@ -45,11 +46,16 @@ export async function failOpenAttempts(
 export async function getSpendableWalletPaise(
   database: Database,
   booking: BookingRow,
+  now: Date,
 ): Promise<number> {
   if (!booking.userId) return 0;
   const user = await getUser(database, booking.userId);
   const attempts = await listOpenAttempts(database, booking.id);
-  return (
-    user.walletPaise + sumBy(attempts, (attempt) => attempt.walletDebitPaise)
+  const walletPaise =
+    user.walletPaise + sumBy(attempts, (attempt) => attempt.walletDebitPaise);
+  return calculateUnlockedPaise(
+    database,
+    { ...user, walletPaise },
+    { bookingId: booking.id, now },
   );
 }

@@ -19,7 +19,7 @@ export async function getPaymentOptions(
   assertBookingAccess(booking, session);
 
   const { purpose, duePaise } = getAmountDue(booking, clock.now());
-  const walletPaise = await getSpendableWalletPaise(pool, booking);
+  const walletPaise = await getSpendableWalletPaise(pool, booking, clock.now());
   const maxWalletDebitPaise =
     purpose === 'balance'
       ? Math.min(walletPaise, calculateWalletLimitPaise(duePaise))

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import { range } from 'es-toolkit';
 import {
   floorPercentToPaisa,
@@ -21,6 +22,7 @@ import {
 export const MIN_CHARGE_PAISE = 100;
 export const ATTEMPT_LIFETIME_MINUTES = 30;
 
+const LATE_AUTHORIZATION_HOURS = 72;
 const MAX_UPI_PAISE = 1_00_000_00;
 const MIN_EMI_PAISE = 3_000_00;
 
@@ -72,4 +74,13 @@ export function isRecordedMethod(
 
 export function isLinkMethod(method: PaymentSummary['method']): boolean {
   return method === 'split_share' || method === 'link';
+}
+
+/** A bank can authorize a payment this long after it was started. */
+export function getLastCheckTime({ createdAt }: { createdAt: Date }): Date {
+  return addHours(createdAt, LATE_AUTHORIZATION_HOURS);
+}
+
+export function isSettled({ status }: Pick<PaymentSummary, 'status'>): boolean {
+  return status !== 'created' && status !== 'failed';
 }

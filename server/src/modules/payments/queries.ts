@@ -4,27 +4,30 @@ import {
   queryRows,
   sql,
   writeOneRow,
+  writeRows,
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import { getLastCheckTime } from './paymentRules.ts';
 import type { PaymentOutcome, PaymentSummary } from './schemas.ts';
 
 export interface PaymentRow extends PaymentSummary {
   splitShareId: string | null;
+  captureRef: string | null;
   checkoutToken: string;
   createdBy: string | null;
 }
 
 export interface NewPayment extends Omit<
   PaymentRow,
-  'status' | 'settledMethod' | 'succeededAt'
+  'status' | 'settledMethod' | 'succeededAt' | 'captureRef'
 > {
   reference?: string;
 }
 
 const paymentColumns = sql`
   id, booking_id, purpose, split_share_id, payer_name, amount_paise,
-  wallet_debit_paise, method, settled_method, emi_months, provider_ref,
+  wallet_debit_paise, method, settled_method, emi_months, provider_ref, capture_ref,
   checkout_token, status, created_by, created_at, succeeded_at`;
 
 export function insertPayment(
@@ -167,7 +170,8 @@ export function markPaymentSucceeded(
     transaction,
     sql`
       UPDATE payments
-      SET status = 'succeeded', succeeded_at = ${now}, next_check_at = NULL,
+      SET status = 'succeeded', succeeded_at = ${now}, capture_ref = ${payment.captureRef},
+        next_check_at = ${payment.captureRef && getLastCheckTime(payment)},
         amount_paise = ${payment.amountPaise},
         wallet_debit_paise = ${payment.walletDebitPaise},
         settled_method = ${payment.settledMethod}, emi_months = ${payment.emiMonths}
@@ -175,28 +179,43 @@ export function markPaymentSucceeded(
   );
 }
 
-/**
- * Returns payments that are due for a check and schedules their next one. The
- * interval is a quarter of the payment's age; the last check is after 3 days.
- */
+export async function updateNextCheckTime(
+  database: Database,
+  paymentId: string,
+  nextCheckAt: Date | null,
+): Promise<void> {
+  await writeRows(
+    database,
+    sql`UPDATE payments SET next_check_at = ${nextCheckAt} WHERE id = ${paymentId}`,
+  );
+}
+
+/** Returns payments that are due for a check, and defers them to `retryAt`. */
 export function claimPaymentsToReconcile(
   database: Database,
-  now: Date,
-  limit: number,
+  { now, retryAt, limit }: { now: Date; retryAt: Date; limit: number },
 ): Promise<PaymentRow[]> {
   return queryRows(
     database,
     sql`
       WITH due AS MATERIALIZED (
-        SELECT id AS due_id, ${now} - created_at AS age FROM payments
-        WHERE next_check_at <= ${now}
+        SELECT id AS due_id FROM payments WHERE next_check_at <= ${now}
         ORDER BY next_check_at LIMIT ${limit}
         FOR NO KEY UPDATE SKIP LOCKED
       )
-      UPDATE payments
-      SET next_check_at = CASE WHEN age < interval '3 days'
-        THEN ${now}::timestamptz + greatest(age / 4, interval '30 seconds') END
+      UPDATE payments SET next_check_at = ${retryAt}
       FROM due WHERE id = due_id
       RETURNING ${paymentColumns}`,
   );
+}
+
+export async function isCaptureRecorded(
+  database: Database,
+  captureRef: string,
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    database,
+    sql`SELECT FROM payments WHERE capture_ref = ${captureRef}`,
+  );
+  return row !== undefined;
 }

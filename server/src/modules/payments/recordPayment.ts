@@ -7,7 +7,11 @@ import { generateSecretToken } from '../../utils/randomCodes.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
 import { getBooking } from '../bookings/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
-import { assertPayable, getCurrentPurpose } from './amountDue.ts';
+import {
+  assertExpectedPaidAmount,
+  assertPayable,
+  getCurrentPurpose,
+} from './amountDue.ts';
 import { applyPayment } from './applyPayment.ts';
 import { insertPayment } from './queries.ts';
 import type { RecordedPayment } from './schemas.ts';
@@ -25,6 +29,7 @@ export async function recordPayment(
   await createOnce(context, async (transaction) => {
     const now = context.clock.now();
     const booking = await getBookingForUpdate(transaction, input.bookingId);
+    assertExpectedPaidAmount(booking, input.expectedPaidPaise);
     assertPayable(booking, now);
     if (input.amountPaise > booking.duePaise) {
       const message = `Only ${formatRupees(booking.duePaise)} is due.`;

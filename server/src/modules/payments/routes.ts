@@ -13,6 +13,7 @@ import {
   paymentVoidSchema,
   recordedPaymentSchema,
 } from './schemas.ts';
+import { resolveUnmatchedCapture } from './unmatchedCaptures.ts';
 import { voidPayment } from './voidPayment.ts';
 
 export const paymentRoutes: Route[] = [
@@ -82,5 +83,16 @@ export const paymentRoutes: Route[] = [
     response: bookingSchema,
     handle: (context, { session, params, body }) =>
       voidPayment(context, session, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'resolveUnmatchedCapture',
+    summary: 'Record that a capture without a booking has been dealt with',
+    method: 'post',
+    path: '/staff/unmatched-captures/:id/resolve',
+    access: 'staff',
+    tags: ['Bookings'],
+    params: idParamsSchema,
+    handle: (context, { session, params }) =>
+      resolveUnmatchedCapture(context, session, params.id),
   }),
 ];

@@ -92,11 +92,17 @@ export const paymentRequestSchema = z
 
 export type PaymentRequest = z.output<typeof paymentRequestSchema>;
 
+export const expectedPaidSchema = paiseSchema.optional().meta({
+  description:
+    "The booking's `paidPaise` on the screen; a different one is rejected.",
+});
+
 export const recordedPaymentSchema = z
   .object({
     method: recordedMethodSchema,
     amountPaise: paiseSchema.min(100, 'Enter at least ₹1.'),
     reference: createTextSchema(80).optional(),
+    expectedPaidPaise: expectedPaidSchema,
   })
   .meta({ id: 'RecordedPayment' });
 

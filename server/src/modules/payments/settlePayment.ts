@@ -1,15 +1,15 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
+import type { Capture } from '../../integrations/payments/paymentGateway.ts';
+import { monitorProviderCall } from '../../integrations/providerFailures.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
 import { publishBookingChange } from '../bookings/stages.ts';
 import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
 import { applyPayment } from './applyPayment.ts';
 import { failAttempt } from './attempts.ts';
+import { refundDuplicateCaptures, addCapture } from './captures.ts';
+import { isSettled } from './paymentRules.ts';
 import { getPaymentForUpdate, type PaymentRow } from './queries.ts';
-
-function isSettled(payment: PaymentRow): boolean {
-  return payment.status !== 'created' && payment.status !== 'failed';
-}
 
 /**
  * The one settlement behind the callback, the webhook, the poll and
@@ -19,11 +19,34 @@ export async function settlePayment(
   context: Context,
   payment: PaymentRow,
 ): Promise<void> {
-  if (isSettled(payment)) return;
-  const verification = await context.paymentGateway.verify(payment.providerRef);
-  if (verification.status === 'pending') return;
-  if (verification.status === 'failed') return failPayment(context, payment);
+  await monitorProviderCall(
+    context,
+    { service: 'payments', callKey: payment.id },
+    async () => {
+      const verification = await context.paymentGateway.verify(
+        payment.providerRef,
+      );
+      if (verification.status === 'pending') return;
+      if (verification.status === 'failed')
+        return failPayment(context, payment);
 
+      const { laterCaptures = [], ...capture } = verification;
+      await applyCapture(context, payment, capture);
+      if (laterCaptures.length > 0)
+        await refundDuplicateCaptures(context, payment.id, [
+          capture,
+          ...laterCaptures,
+        ]);
+    },
+  );
+}
+
+async function applyCapture(
+  context: Context,
+  payment: PaymentRow,
+  capture: Capture,
+): Promise<void> {
+  if (isSettled(payment)) return;
   await runInTransaction(context.pool, async (transaction) => {
     const now = context.clock.now();
     const booking = await getBookingForUpdate(transaction, payment.bookingId);
@@ -34,13 +57,12 @@ export async function settlePayment(
     const lockedPayment = await getPaymentForUpdate(transaction, payment.id);
     if (isSettled(lockedPayment)) return;
 
-    const capturedPayment = {
-      ...lockedPayment,
-      amountPaise: verification.amountPaise,
-      settledMethod: verification.method,
-      emiMonths: verification.emiMonths ?? null,
-    };
-    await applyPayment(transaction, booking, capturedPayment, now);
+    await applyPayment(
+      transaction,
+      booking,
+      addCapture(lockedPayment, capture),
+      now,
+    );
   });
 }
 
@@ -49,6 +71,7 @@ export async function trySettlePayment(
   context: Context,
   payment: PaymentRow,
 ): Promise<void> {
+  if (isSettled(payment)) return;
   try {
     await settlePayment(context, payment);
   } catch (error) {

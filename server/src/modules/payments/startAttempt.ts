@@ -22,6 +22,8 @@ import {
   calculateWalletLimitPaise,
 } from './paymentRules.ts';
 import { getPayment, insertPayment, type PaymentRow } from './queries.ts';
+import { monitorProviderCall } from '../../integrations/providerFailures.ts';
+import { consumeAttempt, restoreAttempt } from './attemptLimit.ts';
 
 export interface AttemptRequest {
   bookingId: string;
@@ -155,12 +157,20 @@ function createAmountChangedError({
 }
 
 async function createOrder(
-  { paymentGateway }: Context,
+  context: Context,
   order: OrderRequest,
 ): Promise<string> {
+  const { pool, clock, paymentGateway } = context;
+  await consumeAttempt(pool, order.bookingId, clock.now());
   try {
-    return (await paymentGateway.createOrder(order)).providerRef;
+    const { providerRef } = await monitorProviderCall(
+      context,
+      { service: 'payments', callKey: 'createOrder' },
+      () => paymentGateway.createOrder(order),
+    );
+    return providerRef;
   } catch (error) {
+    await restoreAttempt(pool, order.bookingId);
     throw new UnavailableError(
       "The payment service isn't answering. No money was taken. Please try again.",
       error,

@@ -27,7 +27,7 @@ import {
   getPaymentForUpdate,
   type PaymentRow,
 } from './queries.ts';
-import { reduceRequestedRefund } from './refunds/queries.ts';
+import { reduceRequestedRefund } from './refunds/reduceRequestedRefund.ts';
 import type { PaymentVoid } from './schemas.ts';
 import { listVoidablePayments, markPaymentVoided } from './voidQueries.ts';
 
@@ -74,7 +74,12 @@ export async function voidPayment(
       changedAt: now,
     });
     if (status === 'cancelled')
-      await reduceRequestedRefund(transaction, bookingId, payment.amountPaise);
+      await reduceRequestedRefund(
+        transaction,
+        { ...booking, paidPaise },
+        payment.amountPaise,
+        now,
+      );
     if (paidPaise < booking.advancePaise)
       await withdrawReferral(transaction, booking, paymentId, now);
 

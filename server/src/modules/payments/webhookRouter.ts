@@ -5,6 +5,7 @@ import { findPaymentByProviderRef } from './queries.ts';
 import { findAllocationByRefundRef } from './refunds/allocationQueries.ts';
 import { syncAllocation } from './refunds/sendRefund.ts';
 import { settlePayment } from './settlePayment.ts';
+import { reportUnmatchedCaptures } from './unmatchedCaptures.ts';
 
 /** A failure answers 5xx, which makes the gateway deliver the webhook again. */
 export function createWebhookRouter(context: Context): Router {
@@ -27,6 +28,7 @@ export function createWebhookRouter(context: Context): Router {
       if (event.kind === 'payment') {
         const payment = await findPaymentByProviderRef(pool, event.providerRef);
         if (payment) await settlePayment(context, payment);
+        else await reportUnmatchedCaptures(context, event.providerRef);
       }
       if (event.kind === 'refund') {
         const allocation = await findAllocationByRefundRef(

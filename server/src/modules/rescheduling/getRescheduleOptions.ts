@@ -2,10 +2,7 @@ import type { Context, Session } from '../../context.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { findBooking } from '../bookings/queries.ts';
 import { listDeparturesOnSale } from '../catalogue/departureQueries.ts';
-import {
-  calculateBalanceDueDate,
-  getRescheduleTerms,
-} from './rescheduleTerms.ts';
+import { getRescheduleTerms, planMove } from './rescheduleTerms.ts';
 import type { RescheduleOptions } from './schemas.ts';
 
 export async function getRescheduleOptions(
@@ -16,19 +13,14 @@ export async function getRescheduleOptions(
   const now = clock.now();
   const booking = await findBooking(pool, bookingId);
   assertBookingAccess(booking, session);
-  const { minimumFeePct, onSaleAt } = await getRescheduleTerms(
-    pool,
-    session,
-    booking,
-    now,
-  );
+  const terms = await getRescheduleTerms(pool, session, booking, now);
   const departures = await listDeparturesOnSale(
     pool,
     booking.packageId,
-    onSaleAt,
+    terms.onSaleAt,
   );
   return {
-    minimumFeePct,
+    minimumFeePct: terms.minimumFeePct,
     departures: departures
       .filter(
         ({ id, seatsLeft }) =>
@@ -36,7 +28,7 @@ export async function getRescheduleOptions(
       )
       .map((departure) => ({
         ...departure,
-        balanceDueDate: calculateBalanceDueDate(booking, departure, now),
+        ...planMove(booking, departure, terms, now),
       })),
   };
 }

@@ -1,4 +1,11 @@
-import { queryRows, sql, writeOneRow } from '../../database/query.ts';
+import {
+  queryOptionalRow,
+  queryRows,
+  sql,
+  writeOneRow,
+  writeRows,
+  type Database,
+} from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 
@@ -12,13 +19,16 @@ export async function lockDepartures(
   );
 }
 
+/** The values of a booking that depend on its departure. */
+export type Schedule = Pick<
+  BookingRow,
+  'departureId' | 'balanceDueDate' | 'minimumFeePct' | 'holdExpiresAt'
+>;
+
 export function updateBookingSchedule(
   transaction: Transaction,
   bookingId: string,
-  schedule: Pick<
-    BookingRow,
-    'departureId' | 'balanceDueDate' | 'minimumFeePct'
-  >,
+  schedule: Schedule & Pick<BookingRow, 'advancePaise'>,
 ): Promise<void> {
   return writeOneRow(
     transaction,
@@ -26,7 +36,47 @@ export function updateBookingSchedule(
       UPDATE bookings
       SET departure_id = ${schedule.departureId},
         balance_due_date = ${schedule.balanceDueDate},
-        minimum_fee_pct = ${schedule.minimumFeePct}
+        minimum_fee_pct = ${schedule.minimumFeePct},
+        hold_expires_at = ${schedule.holdExpiresAt},
+        advance_paise = ${schedule.advancePaise}
       WHERE id = ${bookingId}`,
+  );
+}
+
+export function findPreviousSchedule(
+  database: Database,
+  bookingId: string,
+): Promise<Schedule | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT departure_id, balance_due_date, minimum_fee_pct, hold_expires_at
+      FROM undoable_moves WHERE booking_id = ${bookingId}`,
+  );
+}
+
+export async function deletePreviousSchedule(
+  transaction: Transaction,
+  bookingId: string,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`DELETE FROM undoable_moves WHERE booking_id = ${bookingId}`,
+  );
+}
+
+export function insertPreviousSchedule(
+  transaction: Transaction,
+  booking: BookingRow,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      INSERT INTO undoable_moves
+        (booking_id, departure_id, balance_due_date, minimum_fee_pct, hold_expires_at)
+      VALUES (
+        ${booking.id}, ${booking.departureId}, ${booking.balanceDueDate},
+        ${booking.minimumFeePct}, ${booking.holdExpiresAt}
+      )`,
   );
 }

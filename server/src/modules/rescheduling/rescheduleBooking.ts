@@ -5,7 +5,10 @@ import {
 } from '../../database/transaction.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { formatCalendarDate } from '../../utils/calendarDates.ts';
-import { assertBookingAccess } from '../bookings/access.ts';
+import {
+  assertBookingAccess,
+  getBookingForUpdate,
+} from '../bookings/access.ts';
 import { recordBookingChange } from '../bookings/changeQueries.ts';
 import { findBookingForUpdate, type BookingRow } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/readBookings.ts';
@@ -19,14 +22,19 @@ import {
   reserveSeats,
 } from '../catalogue/seats.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
-import { deleteVoucherOverride } from '../vouchers/queries.ts';
-import { lockDepartures, updateBookingSchedule } from './queries.ts';
+import { recordPaidStatus } from '../payments/applyPayment.ts';
+import { failOpenAttempts } from '../payments/attempts.ts';
+import { expireOpenShares } from '../payments/links/queries.ts';
+import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import {
-  calculateBalanceDueDate,
-  getRescheduleTerms,
-} from './rescheduleTerms.ts';
+  deletePreviousSchedule,
+  insertPreviousSchedule,
+  lockDepartures,
+  updateBookingSchedule,
+} from './queries.ts';
+import { getRescheduleTerms, planMove } from './rescheduleTerms.ts';
 
-/** Keeps the booking's amounts and stage. A repeated request changes nothing. */
+/** Keeps the booking's total and payments. A repeated request changes nothing. */
 export async function rescheduleBooking(
   context: Context,
   session: Session,
@@ -39,24 +47,24 @@ export async function rescheduleBooking(
     if (booking.departureId === departureId) return;
 
     const now = context.clock.now();
-    const { minimumFeePct, onSaleAt } = await getRescheduleTerms(
+    const terms = await getRescheduleTerms(transaction, session, booking, now);
+    const target = await moveSeats(
       transaction,
-      session,
       booking,
-      now,
-    );
-    const target = await moveSeats(transaction, booking, departureId, onSaleAt);
-    await updateBookingSchedule(transaction, bookingId, {
       departureId,
-      balanceDueDate: calculateBalanceDueDate(booking, target, now),
-      minimumFeePct,
-    });
-    await deleteVoucherOverride(transaction, bookingId);
+      terms.onSaleAt,
+    );
+    const move = planMove(booking, target, terms, now);
+    await updateBookingSchedule(transaction, bookingId, move);
+    await deletePreviousSchedule(transaction, bookingId);
+    if (!move.isUndo) await insertPreviousSchedule(transaction, booking);
+    if (move.advancePaise !== booking.advancePaise)
+      await applyNewAdvance(transaction, bookingId, now);
 
     const targetDate = formatCalendarDate(target.startDate);
     await recordBookingChange(transaction, {
       bookingId,
-      description: `Moved from ${formatCalendarDate(booking.startDate)} to ${targetDate}`,
+      description: `${move.isUndo ? 'Moved back' : 'Moved'} from ${formatCalendarDate(booking.startDate)} to ${targetDate}`,
       changedBy: session.userId,
       changedAt: now,
     });
@@ -68,6 +76,19 @@ export async function rescheduleBooking(
     });
   });
   return getBooking(context, session, bookingId);
+}
+
+/** Open shares and attempts are for the old advance, and the money paid can cover the new one. */
+async function applyNewAdvance(
+  transaction: Transaction,
+  bookingId: string,
+  now: Date,
+): Promise<void> {
+  const booking = await getBookingForUpdate(transaction, bookingId);
+  await listWalletOwnersForUpdate(transaction, booking.userId);
+  await expireOpenShares(transaction, bookingId);
+  await failOpenAttempts(transaction, booking, now);
+  await recordPaidStatus(transaction, booking, now);
 }
 
 async function moveSeats(

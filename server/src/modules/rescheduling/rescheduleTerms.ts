@@ -2,13 +2,19 @@ import { subHours } from 'date-fns/subHours';
 import type { Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
 import { ConflictError } from '../../http/errors.ts';
-import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { isDepartureClosed } from '../advisories/queries.ts';
-import { hasHoldEnded, isExpiringHold } from '../bookings/holds.ts';
+import {
+  hasHoldEnded,
+  isExpiringHold,
+  limitHoldEnd,
+} from '../bookings/holds.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import { calculatePaymentSchedule } from '../catalogue/pricing.ts';
 import type { Departure } from '../catalogue/schemas.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
+import { assertTravellerCanDecide } from '../bookings/stageRules.ts';
+import { findPreviousSchedule, type Schedule } from './queries.ts';
 
 /** Staff can still move a booking to a departure during its start date. */
 const STAFF_SALES_EXTENSION_HOURS = 24;
@@ -17,6 +23,8 @@ export interface RescheduleTerms {
   minimumFeePct: number;
   /** The instant at which a target departure has to be on sale. */
   onSaleAt: Date;
+  /** Set for staff, whose move back to this departure is an undo. */
+  previousSchedule: Schedule | undefined;
 }
 
 /** Throws when `session` cannot move `booking`. */
@@ -27,6 +35,7 @@ export async function getRescheduleTerms(
   now: Date,
 ): Promise<RescheduleTerms> {
   assertMovable(booking, now);
+  assertTravellerCanDecide(booking, session, now);
   const isStaff = session.role === 'staff';
   const isClosed = await isDepartureClosed(database, booking.departureId);
   if (!isStaff && !isClosed) {
@@ -37,23 +46,53 @@ export async function getRescheduleTerms(
   }
   return {
     minimumFeePct:
-      isClosed || isExpiringHold(booking)
+      isClosed || isExpiringHold(booking) || booking.paidPaise === 0
         ? booking.minimumFeePct
         : getCurrentRefundWindow(booking, now).feePct,
     onSaleAt: isStaff ? subHours(now, STAFF_SALES_EXTENSION_HOURS) : now,
+    previousSchedule: isStaff
+      ? await findPreviousSchedule(database, booking.id)
+      : undefined,
   };
 }
 
-export function calculateBalanceDueDate(
+export interface PlannedMove extends Schedule {
+  advancePaise: number;
+  isUndo: boolean;
+}
+
+/** An advance that is already paid stays as it is. */
+export function planMove(
   booking: BookingRow,
   target: Departure,
+  { minimumFeePct, previousSchedule }: RescheduleTerms,
   now: Date,
-): CalendarDate {
-  return calculatePaymentSchedule(
+): PlannedMove {
+  const paymentSchedule = calculatePaymentSchedule(
     booking.totalPaise,
     target.startDate,
     toIndiaDate(now),
-  ).balanceDueDate;
+  );
+  const { advancePaise } =
+    booking.status === 'pending_payment' ? paymentSchedule : booking;
+  if (previousSchedule?.departureId === target.id) {
+    return {
+      ...previousSchedule,
+      holdExpiresAt: booking.holdExpiresAt && previousSchedule.holdExpiresAt,
+      advancePaise,
+      isUndo: true,
+    };
+  }
+  return {
+    departureId: target.id,
+    balanceDueDate: paymentSchedule.balanceDueDate,
+    minimumFeePct,
+    holdExpiresAt:
+      booking.holdExpiresAt &&
+      limitHoldEnd(booking.holdExpiresAt, target.startDate),
+    advancePaise,
+    isUndo: false,
+  };
 }
 
 function assertMovable(booking: BookingRow, now: Date): void {

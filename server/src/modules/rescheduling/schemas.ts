@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { departureSchema } from '../catalogue/schemas.ts';
 
 const rescheduleCandidateSchema = z
-  .object({ ...departureSchema.shape, balanceDueDate: z.iso.date() })
+  .object({
+    ...departureSchema.shape,
+    balanceDueDate: z.iso.date(),
+    isUndo: z.boolean().meta({
+      description:
+        "The booking's last move left this departure. Moving back restores its due date and cancellation fees.",
+    }),
+  })
   .meta({ id: 'RescheduleCandidate' });
 
 export const rescheduleOptionsSchema = z

@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { getUser } from '../users/queries.ts';
+import { listLockedRewards } from './lockedRewards.ts';
 import {
   REFERRAL_REWARD_PAISE,
   STREAK_REWARD_DAY,
@@ -17,6 +18,7 @@ export async function getRewards(
   const user = await getUser(pool, userId);
   return {
     walletPaise: user.walletPaise,
+    lockedRewards: await listLockedRewards(pool, userId, clock.now()),
     walletLimitPct: WALLET_LIMIT_PCT,
     referralCode: user.referralCode,
     referralRewardPaise: REFERRAL_REWARD_PAISE,

@@ -9,6 +9,7 @@ import {
 import type { Transaction } from '../../database/transaction.ts';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
+import type { RefundTerms } from '../operator/refundWindows.ts';
 import type { WalletEntry } from './schemas.ts';
 
 export interface NewWalletEntry extends Omit<
@@ -16,6 +17,8 @@ export interface NewWalletEntry extends Omit<
   'id' | 'packageTitle'
 > {
   bookingId: string | null;
+  /** Set when a refund reverses or restores a reward. */
+  refundId?: string;
 }
 
 /** Changes the ledger and the balance together. False when the entry exists. */
@@ -28,10 +31,10 @@ export async function insertWalletEntry(
     sql`
       WITH entry AS (
         INSERT INTO wallet_entries
-          (user_id, amount_paise, reason, ref_id, booking_id, created_at)
+          (user_id, amount_paise, reason, ref_id, booking_id, refund_id, created_at)
         VALUES (
           ${entry.userId}, ${entry.amountPaise}, ${entry.reason},
-          ${entry.refId}, ${entry.bookingId}, ${entry.createdAt}
+          ${entry.refId}, ${entry.bookingId}, ${entry.refundId}, ${entry.createdAt}
         )
         ON CONFLICT (user_id, reason, ref_id) DO NOTHING
         RETURNING user_id, amount_paise
@@ -61,26 +64,64 @@ export function listWalletOwnersForUpdate(
   );
 }
 
-/**
- * What is left of each reward of a booking after its reversals. An entry that adjusts
- * a reward can have the reference `<the reward's refId>:<suffix>`.
- */
+export interface BookingReward {
+  userId: string;
+  refId: string;
+  reason: 'upi_cashback' | 'referral';
+  /** What the reversals of other refunds and of voids have left. */
+  amountPaise: number;
+  /** What the refund `refundId` has taken back so far. */
+  reversedPaise: number;
+}
+
+/** An entry that adjusts a reward has the reference `<the reward's refId>:<suffix>`. */
 export function listBookingRewards(
   database: Database,
   bookingId: string,
-): Promise<NewWalletEntry[]> {
+  refundId?: string,
+): Promise<BookingReward[]> {
   return queryRows(
     database,
     sql`
-      SELECT user_id, booking_id, split_part(ref_id, ':', 1) AS ref_id,
+      SELECT user_id, split_part(ref_id, ':', 1) AS ref_id,
         min(reason) FILTER (WHERE amount_paise > 0) AS reason,
-        sum(amount_paise)::bigint AS amount_paise, min(created_at) AS created_at
+        sum(amount_paise) FILTER (WHERE (refund_id = ${refundId}) IS NOT TRUE)::bigint
+          AS amount_paise,
+        coalesce(-sum(amount_paise) FILTER (WHERE refund_id = ${refundId}), 0)::bigint
+          AS reversed_paise
       FROM wallet_entries
       WHERE booking_id = ${bookingId} AND reason IN (
         'upi_cashback', 'cashback_reversal', 'referral', 'referral_reversal'
       )
-      GROUP BY user_id, booking_id, split_part(ref_id, ':', 1)
+      GROUP BY user_id, split_part(ref_id, ':', 1)
       ORDER BY min(id)`,
+  );
+}
+
+export interface ReferrerReward extends RefundTerms {
+  bookingId: string;
+  amountPaise: number;
+}
+
+/** The rewards of `userId` for friends' bookings that the friend can still cancel. */
+export function listReferrerRewards(
+  database: Database,
+  userId: string,
+  today: CalendarDate,
+): Promise<ReferrerReward[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT booking_id, sum(amount_paise)::bigint AS amount_paise, refund_policy,
+        start_date, total_paise, advance_paise, minimum_fee_pct
+      FROM wallet_entries AS entries
+      JOIN bookings ON bookings.id = booking_id
+      JOIN departures ON departures.id = departure_id
+      WHERE entries.user_id = ${userId} AND reason IN ('referral', 'referral_reversal')
+        AND bookings.user_id IS DISTINCT FROM entries.user_id AND start_date >= ${today}
+        AND status IN ('pending_payment', 'advance_paid', 'fully_paid', 'confirmed')
+      GROUP BY booking_id, bookings.id, start_date HAVING sum(amount_paise) > 0
+      ORDER BY start_date`,
   );
 }
 
@@ -94,7 +135,7 @@ export function listReferralWithdrawals(
     database,
     sql`
       SELECT ref_id, -amount_paise AS amount_paise FROM wallet_entries
-      WHERE user_id = ${userId} AND reason = 'referral_reversal'
+      WHERE user_id = ${userId} AND reason = 'referral_reversal' AND refund_id IS NULL
         AND starts_with(ref_id, ${`${referredUserId}:`})
       ORDER BY id`,
   );

@@ -27,9 +27,19 @@ export const walletEntrySchema = z
 
 export type WalletEntry = z.output<typeof walletEntrySchema>;
 
+const lockedRewardSchema = z
+  .object({ amountPaise: z.int(), spendableOn: z.iso.date() })
+  .meta({ id: 'LockedReward' });
+
+export type LockedReward = z.output<typeof lockedRewardSchema>;
+
 export const rewardsSchema = z
   .object({
     walletPaise: z.int(),
+    lockedRewards: z.array(lockedRewardSchema).meta({
+      description:
+        "Parts of `walletPaise` that wait until a referred friend's booking can no longer be cancelled free.",
+    }),
     walletLimitPct: z.int(),
     referralCode: z.string(),
     referralRewardPaise: z.int(),

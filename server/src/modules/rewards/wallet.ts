@@ -1,6 +1,7 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { getUserForUpdate } from '../users/queries.ts';
+import { calculateUnlockedPaise } from './lockedRewards.ts';
 import { insertWalletEntry, type NewWalletEntry } from './queries.ts';
 
 /** Applies an entry once for its user, reason and reference. True when applied. */
@@ -17,13 +18,17 @@ export async function applyWalletEntry(
   return true;
 }
 
-/** Debits `amountPaise`, or the whole balance if that is less, and returns the debit. */
+/** Debits `amountPaise`, or the unlocked balance if that is less, and returns the debit. */
 export async function debitAvailableBalance(
   transaction: Transaction,
   entry: NewWalletEntry,
 ): Promise<number> {
-  const { walletPaise } = await getUserForUpdate(transaction, entry.userId);
-  const debitPaise = Math.min(entry.amountPaise, walletPaise);
+  const user = await getUserForUpdate(transaction, entry.userId);
+  const unlockedPaise = await calculateUnlockedPaise(transaction, user, {
+    bookingId: entry.bookingId,
+    now: entry.createdAt,
+  });
+  const debitPaise = Math.min(entry.amountPaise, unlockedPaise);
   await applyWalletEntry(transaction, { ...entry, amountPaise: -debitPaise });
   return debitPaise;
 }

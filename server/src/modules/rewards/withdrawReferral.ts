@@ -19,6 +19,7 @@ export async function withdrawReferral(
       ...reward,
       reason: 'referral_reversal',
       refId: `${reward.refId}:${voidedPaymentId}`,
+      bookingId: booking.id,
       createdAt: now,
     });
   }

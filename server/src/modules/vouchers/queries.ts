@@ -140,16 +140,6 @@ export function upsertVoucherOverride(
   );
 }
 
-export async function deleteVoucherOverride(
-  transaction: Transaction,
-  bookingId: string,
-): Promise<void> {
-  await writeRows(
-    transaction,
-    sql`DELETE FROM voucher_overrides WHERE booking_id = ${bookingId}`,
-  );
-}
-
 /** Stores nothing when the session has ended in the meantime. */
 export async function upsertAcknowledgement(
   database: Database,

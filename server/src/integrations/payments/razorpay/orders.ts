@@ -1,5 +1,11 @@
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { OrderRequest, Verification } from '../paymentGateway.ts';
+import type {
+  Capture,
+  CaptureKey,
+  OrderRequest,
+  Verification,
+} from '../paymentGateway.ts';
 import { callRazorpay, hasResponseStatus } from './razorpayApi.ts';
 import type { RazorpaySettings } from './razorpaySettings.ts';
 
@@ -17,6 +23,7 @@ const paymentSchema = z.object({
   status: z.string(),
   method: z.string(),
   captured: z.boolean(),
+  created_at: z.int(),
 });
 
 type RazorpayPayment = z.output<typeof paymentSchema>;
@@ -63,7 +70,8 @@ async function findOrderIdByReceipt(
   return items.find((order) => order.receipt === receipt)?.id;
 }
 
-export async function listOrderPayments(
+/** Oldest first. */
+async function listOrderPayments(
   settings: RazorpaySettings,
   orderId: string,
 ): Promise<RazorpayPayment[]> {
@@ -71,11 +79,11 @@ export async function listOrderPayments(
     path: `/orders/${orderId}/payments`,
     responseSchema: paymentListSchema,
   });
-  return items;
+  return sortBy(items, ['created_at']);
 }
 
 /** `status` cannot tell: an authorization that lapsed uncaptured is also `refunded`. */
-export function isCaptured(payment: RazorpayPayment): boolean {
+function isCaptured(payment: RazorpayPayment): boolean {
   return payment.captured && payment.currency === CURRENCY;
 }
 
@@ -95,20 +103,34 @@ async function fetchEmiMonths(
   return emi?.duration;
 }
 
+/** Always makes a request, so invalid credentials fail here. */
+export async function findCapturedPayment(
+  settings: RazorpaySettings,
+  { providerRef, captureRef }: CaptureKey,
+): Promise<RazorpayPayment | undefined> {
+  if (!captureRef)
+    return (await listOrderPayments(settings, providerRef)).find(isCaptured);
+  return callRazorpay(settings, {
+    path: `/payments/${captureRef}`,
+    responseSchema: paymentSchema,
+  });
+}
+
 export async function verifyOrder(
   settings: RazorpaySettings,
   orderId: string,
 ): Promise<Verification> {
   const payments = await listOrderPayments(settings, orderId);
-  const capturedPayment = payments.find(isCaptured);
-  if (capturedPayment) {
-    return {
-      status: 'succeeded',
-      amountPaise: capturedPayment.amount,
-      method: capturedPayment.method,
-      emiMonths: await fetchEmiMonths(settings, capturedPayment),
-    };
-  }
+  const [capture, ...laterCaptures] = await Promise.all(
+    payments.filter(isCaptured).map(async (payment): Promise<Capture> => ({
+      captureRef: payment.id,
+      amountPaise: payment.amount,
+      method: payment.method,
+      emiMonths: await fetchEmiMonths(settings, payment),
+    })),
+  );
+  if (capture) return { status: 'succeeded', ...capture, laterCaptures };
+
   const hasFailed = payments.length > 0 && payments.every(hasEnded);
   return { status: hasFailed ? 'failed' : 'pending' };
 }

@@ -16,7 +16,7 @@ class RazorpayResponseError extends Error {
   constructor(
     path: string,
     readonly responseStatus: number,
-    responseBody: string,
+    readonly responseBody: string,
   ) {
     super(
       `Razorpay ${path}: received status ${responseStatus} (body=${responseBody})`,
@@ -27,7 +27,7 @@ class RazorpayResponseError extends Error {
 export function hasResponseStatus(
   error: unknown,
   status: number,
-): error is Error {
+): error is RazorpayResponseError {
   return (
     error instanceof RazorpayResponseError && error.responseStatus === status
   );

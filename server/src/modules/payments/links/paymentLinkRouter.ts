@@ -9,7 +9,6 @@ import {
 import { handlePageError, sendPage } from '../../../http/htmlPages.ts';
 import { personNameSchema } from '../../../http/inputSchemas.ts';
 import { parseInput } from '../../../http/parseInput.ts';
-import { createRateLimiter } from '../../../http/rateLimiter.ts';
 import { isSecretToken } from '../../../utils/randomCodes.ts';
 import { findBooking } from '../../bookings/queries.ts';
 import { buildCheckoutUrl } from '../paymentUrls.ts';
@@ -17,7 +16,6 @@ import { startAttempt } from '../startAttempt.ts';
 import { renderPaymentLinkPage, type LinkTarget } from './paymentLinkPage.ts';
 import { findPaymentLink, findSplitShare } from './queries.ts';
 
-const ATTEMPTS_PER_MINUTE = 20;
 const FAILURE_MESSAGE = "That payment didn't go through. You can try again.";
 
 const formSchema = z.object({
@@ -37,7 +35,6 @@ async function getLinkTarget(
 
 /** The page on which someone without the app or an account pays. */
 export function createPaymentLinkRouter(context: Context): Router {
-  const attemptLimiter = createRateLimiter(ATTEMPTS_PER_MINUTE);
   const router = Router();
 
   router.get('/:token', async (request, response) => {
@@ -57,7 +54,6 @@ export function createPaymentLinkRouter(context: Context): Router {
       request.body ?? {},
     );
     try {
-      await attemptLimiter.consume(request.params.token);
       const payment = await startAttempt(context, target.booking, {
         bookingId: target.booking.id,
         method: target.share ? 'split_share' : 'link',

@@ -4,7 +4,6 @@ import {
   queryRows,
   sql,
   writeOneRow,
-  writeRows,
   type Database,
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
@@ -92,31 +91,6 @@ export function insertRequestedRefund(
   );
 }
 
-/** Takes `amountPaise` off a refund that awaits approval, and deletes one left empty. */
-export async function reduceRequestedRefund(
-  transaction: Transaction,
-  bookingId: string,
-  amountPaise: number,
-): Promise<void> {
-  await writeRows(
-    transaction,
-    sql`
-      DELETE FROM refunds
-      WHERE booking_id = ${bookingId} AND status = 'requested'
-        AND policy_amount_paise <= ${amountPaise}`,
-  );
-  await writeRows(
-    transaction,
-    sql`
-      UPDATE refunds
-      SET policy_amount_paise = policy_amount_paise - ${amountPaise},
-        amount_paise = greatest(amount_paise - ${amountPaise}, 0),
-        reward_deduction_paise =
-          least(reward_deduction_paise, policy_amount_paise - ${amountPaise})
-      WHERE booking_id = ${bookingId} AND status = 'requested'`,
-  );
-}
-
 export interface Approval {
   /** Null for an automatic refund. */
   approvedBy: string | null;
@@ -162,5 +136,29 @@ export function updateRefundStatus(
       FROM derived
       WHERE id = ${refundId} AND status NOT IN ('requested', new_status)
       RETURNING ${refundColumns}`,
+  );
+}
+
+export function updateRequestedRefund(
+  transaction: Transaction,
+  refund: RefundRow,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      UPDATE refunds
+      SET amount_paise = ${refund.amountPaise}, policy_amount_paise = ${refund.policyAmountPaise},
+        reward_deduction_paise = ${refund.rewardDeductionPaise}
+      WHERE id = ${refund.id} AND status = 'requested'`,
+  );
+}
+
+export function deleteRequestedRefund(
+  transaction: Transaction,
+  refundId: string,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`DELETE FROM refunds WHERE id = ${refundId} AND status = 'requested'`,
   );
 }

@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+import { sumBy } from 'es-toolkit';
+import type { Database } from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import type { BookingRow } from '../../bookings/queries.ts';
+import {
+  listBookingRewards,
+  listWalletOwnersForUpdate,
+  type BookingReward,
+} from '../../rewards/queries.ts';
+import { calculateCashbackPaise } from '../../rewards/rewardRules.ts';
+import {
+  debitAvailableBalance,
+  applyWalletEntry,
+} from '../../rewards/wallet.ts';
+import { getSpendableWalletPaise } from '../attempts.ts';
+import {
+  listRefundablePayments,
+  type RefundablePayment,
+} from './allocationQueries.ts';
+import { planAllocations } from './planAllocations.ts';
+import type { RefundRow } from './queries.ts';
+
+const REVERSAL_REASONS = {
+  upi_cashback: 'cashback_reversal',
+  referral: 'referral_reversal',
+} as const;
+
+/** `amountPaise` is what the booking gives up, before any reward deduction. */
+interface GrossRefund extends Pick<RefundRow, 'reason' | 'amountPaise'> {
+  id?: string;
+}
+
+interface RewardLoss extends BookingReward {
+  lostPaise: number;
+}
+
+/** Lists every reward of `booking` with the part that `refund` takes away. */
+async function listRewardLosses(
+  database: Database,
+  booking: BookingRow,
+  refund: GrossRefund,
+): Promise<RewardLoss[]> {
+  const payments = await listRefundablePayments(database, booking.id);
+  const allocations = planAllocations(payments, refund.amountPaise, true);
+  const isReferralLost =
+    refund.reason === 'cancellation' &&
+    refund.amountPaise > 0 &&
+    refund.amountPaise === booking.paidPaise;
+
+  function calculateLostPaise({
+    reason,
+    refId,
+    amountPaise,
+  }: BookingReward): number {
+    if (reason === 'referral') return isReferralLost ? amountPaise : 0;
+    const payment = payments.find(({ id }) => id === refId);
+    const allocation = allocations.find(
+      ({ paymentId, source }) => paymentId === refId && source === 'charge',
+    );
+    if (!payment || !allocation) return 0;
+    const lostCashbackPaise =
+      calculateCashbackPaise(payment.chargePaise) -
+      calculateCashbackPaise(payment.chargePaise - allocation.amountPaise);
+    return Math.min(lostCashbackPaise, amountPaise);
+  }
+
+  const rewards = await listBookingRewards(database, booking.id, refund.id);
+  return rewards.map((reward) => ({
+    ...reward,
+    lostPaise: calculateLostPaise(reward),
+  }));
+}
+
+export interface ReversalPlan {
+  /** The part of the traveller's lost rewards that their wallet covers. */
+  rewardReversalPaise: number;
+  /** The rest, which they have spent and which comes off the refund. */
+  rewardDeductionPaise: number;
+}
+
+export async function planRewardReversals(
+  database: Database,
+  booking: BookingRow,
+  refund: GrossRefund,
+  now: Date,
+): Promise<ReversalPlan> {
+  const losses = await listRewardLosses(database, booking, refund);
+  const lostPaise = sumBy(
+    losses.filter(({ userId }) => userId === booking.userId),
+    (loss) => loss.lostPaise,
+  );
+  const walletPaise = await getSpendableWalletPaise(database, booking, now);
+  const rewardReversalPaise = Math.min(lostPaise, walletPaise);
+  return {
+    rewardReversalPaise,
+    rewardDeductionPaise: Math.min(
+      lostPaise - rewardReversalPaise,
+      refund.amountPaise,
+    ),
+  };
+}
+
+/**
+ * Debits the rewards that `refund` takes away, except its `rewardDeductionPaise`. Call
+ * it again when the amount changes: it debits or restores only the difference. The
+ * refund has no allocations yet.
+ */
+export async function reverseRewards(
+  transaction: Transaction,
+  booking: BookingRow,
+  refund: Pick<RefundRow, 'reason' | 'amountPaise' | 'rewardDeductionPaise'> & {
+    id?: string;
+  },
+  now: Date,
+): Promise<void> {
+  const losses = await listRewardLosses(transaction, booking, {
+    ...refund,
+    amountPaise: refund.amountPaise + refund.rewardDeductionPaise,
+  });
+  const owners = await listWalletOwnersForUpdate(
+    transaction,
+    booking.createdBy,
+  );
+  let remainingDeductionPaise = refund.rewardDeductionPaise;
+
+  for (const loss of losses) {
+    if (owners.some(({ id, isErased }) => id === loss.userId && isErased))
+      continue;
+    const deductedPaise =
+      loss.userId === booking.userId
+        ? Math.min(remainingDeductionPaise, loss.lostPaise)
+        : 0;
+    remainingDeductionPaise -= deductedPaise;
+
+    const debitPaise = loss.lostPaise - deductedPaise - loss.reversedPaise;
+    const entry = {
+      userId: loss.userId,
+      amountPaise: Math.abs(debitPaise),
+      refId: `${loss.refId}:${randomUUID()}`,
+      bookingId: booking.id,
+      refundId: refund.id,
+      createdAt: now,
+    };
+    if (debitPaise > 0)
+      await debitAvailableBalance(transaction, {
+        ...entry,
+        reason: REVERSAL_REASONS[loss.reason],
+      });
+    else await applyWalletEntry(transaction, { ...entry, reason: loss.reason });
+  }
+}
+
+/**
+ * Takes spent rewards off the wallet debits before the charges. Otherwise the
+ * refund would put a reversed reward back in the wallet and withhold real money.
+ */
+export function deductFromWalletDebits(
+  payments: RefundablePayment[],
+  rewardDeductionPaise: number,
+): RefundablePayment[] {
+  let remainingPaise = rewardDeductionPaise;
+  return payments.map((payment) => {
+    const deductedPaise = Math.min(remainingPaise, payment.walletDebitPaise);
+    remainingPaise -= deductedPaise;
+    return {
+      ...payment,
+      walletDebitPaise: payment.walletDebitPaise - deductedPaise,
+    };
+  });
+}
