@@ -542,6 +542,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Bookings'],
       }),
+      resolveUnmatchedCapture: build.mutation<
+        ResolveUnmatchedCaptureApiResponse,
+        ResolveUnmatchedCaptureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/unmatched-captures/${encodeURIComponent(String(queryArg.id))}/resolve`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Bookings'],
+      }),
       createSplitShares: build.mutation<
         CreateSplitSharesApiResponse,
         CreateSplitSharesApiArg
@@ -640,6 +650,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Bookings'],
       }),
+      previewManualReturn: build.query<
+        PreviewManualReturnApiResponse,
+        PreviewManualReturnApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/refunds/${encodeURIComponent(String(queryArg.id))}/manual-return`,
+        }),
+        providesTags: ['Bookings'],
+      }),
       recordManualReturn: build.mutation<
         RecordManualReturnApiResponse,
         RecordManualReturnApiArg
@@ -647,6 +666,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/refunds/${encodeURIComponent(String(queryArg.id))}/manual-return`,
           method: 'POST',
+          body: queryArg.manualReturn,
         }),
         invalidatesTags: ['Bookings'],
       }),
@@ -1712,6 +1732,10 @@ export type VoidPaymentApiArg = {
   id: string;
   paymentVoid: PaymentVoid;
 };
+export type ResolveUnmatchedCaptureApiResponse = unknown;
+export type ResolveUnmatchedCaptureApiArg = {
+  id: string;
+};
 export type CreateSplitSharesApiResponse = /** status 201 Success */ {
   items: SplitShare[];
   nextCursor: string | null;
@@ -1769,9 +1793,15 @@ export type RetryRefundApiResponse = unknown;
 export type RetryRefundApiArg = {
   id: string;
 };
+export type PreviewManualReturnApiResponse =
+  /** status 200 Success */ ManualReturnPreview;
+export type PreviewManualReturnApiArg = {
+  id: string;
+};
 export type RecordManualReturnApiResponse = unknown;
 export type RecordManualReturnApiArg = {
   id: string;
+  manualReturn: ManualReturn;
 };
 export type GetRewardsApiResponse = /** status 200 Success */ Rewards;
 export type GetRewardsApiArg = void;
@@ -2782,7 +2812,7 @@ export type Booking = {
   hasSplit: boolean;
   source: 'app' | 'staff';
   createdAt: string;
-  /** Leaves out voided payments. */
+  /** Omits voided payments, and in a list also failed ones. */
   payments: PaymentSummary[];
   refunds: Refund[];
   refundWindows: RefundWindow[];
@@ -2801,6 +2831,8 @@ export type BookingFilter =
   | 'all'
   | 'overdue'
   | 'to_confirm'
+  | 'to_start'
+  | 'to_complete'
   | 'balance_due'
   | 'held'
   | 'confirmed'
@@ -2908,6 +2940,8 @@ export type RecordedPayment = {
   method: RecordedMethod;
   amountPaise: number;
   reference?: string;
+  /** The booking's `paidPaise` on the screen; a different one is rejected. */
+  expectedPaidPaise?: number;
 };
 export type PaymentVoid = {
   reason: string;
@@ -2947,6 +2981,8 @@ export type CancellationRequest = {
 export type GoodwillRefund = {
   amountPaise: number;
   reason: string;
+  /** The booking's `paidPaise` on the screen; a different one is rejected. */
+  expectedPaidPaise?: number;
 };
 export type RefundQueueItem = {
   id: string;
@@ -2957,15 +2993,36 @@ export type RefundQueueItem = {
   packageTitle: string;
   startDate: string;
   paidPaise: number;
+  /** Why the gateway rejected the refund, or why it could not be sent. */
+  failureReason: string | null;
 };
 export type RefundQueue = 'needs_action' | 'processing' | 'succeeded';
 export type RefundApproval = {
   /** Replaces the policy's amount. */
   amountPaise?: number;
   reason?: string;
+  /** The amount on the screen; a different one is rejected. */
+  expectedAmountPaise?: number;
+};
+export type ManualReturnPreview = {
+  amountPaise: number;
+  /** What the gateway has refunded without a record here. Null when it did not answer. */
+  gatewayRefundedPaise: number | null;
+};
+export type ManualReturn = {
+  /** The amount on the screen; a different one is rejected. */
+  expectedAmountPaise?: number;
+  /** Staff have compared the gateway's dashboard, so the gateway is not asked. */
+  hasCheckedDashboard?: boolean;
+};
+export type LockedReward = {
+  amountPaise: number;
+  spendableOn: string;
 };
 export type Rewards = {
   walletPaise: number;
+  /** Parts of `walletPaise` that wait until a referred friend's booking can no longer be cancelled free. */
+  lockedRewards: LockedReward[];
   walletLimitPct: number;
   referralCode: string;
   referralRewardPaise: number;
@@ -3228,6 +3285,11 @@ export type OpenBooking = {
   paidPaise: number;
   duePaise: number;
 };
+export type PendingRefund = {
+  bookingId: string;
+  packageTitle: string;
+  amountPaise: number;
+};
 export type DeletionPreview = {
   canDelete: boolean;
   /** Bookings with an open balance. */
@@ -3235,6 +3297,8 @@ export type DeletionPreview = {
   isLastStaff: boolean;
   /** Paid trips that have not ended. Unless the user cancels them, they stay with the operator. */
   paidTrips: OpenBooking[];
+  /** Each booking keeps its names and phone until its refund is returned. */
+  pendingRefunds: PendingRefund[];
   /** The wallet balance. */
   forfeitPaise: number;
   /** The server has no token to revoke, so the user must remove the app in Apple's settings. */
@@ -3248,6 +3312,19 @@ export type WebDeletionRequest = {
   name: string;
   email: string;
   phone: string | null;
+  createdAt: string;
+};
+export type FailingService = {
+  service: 'payments' | 'refunds' | 'pushes';
+  since: string;
+  /** The provider's latest error. */
+  reason: string;
+};
+export type UnmatchedCapture = {
+  id: string;
+  /** The gateway's id of the payment. */
+  captureRef: string;
+  amountPaise: number;
   createdAt: string;
 };
 export type ScheduledDeparture = {
@@ -3284,6 +3361,12 @@ export type TodaySummary = {
   /** The part of `refundActionCount` that awaits approval. */
   refundApprovalCount: number;
   toConfirmCount: number;
+  toStartCount: number;
+  toCompleteCount: number;
+  /** Bookings, each counted once. */
+  unansweredClosureCount: number;
+  failingServices: FailingService[];
+  unmatchedCaptures: UnmatchedCapture[];
   leavingSoon: ScheduledDeparture[];
 };
 export type ManifestBooking = {
@@ -3542,6 +3625,8 @@ export type RescheduleCandidate = {
   fixedGroup: boolean;
   active: boolean;
   balanceDueDate: string;
+  /** The booking's last move left this departure. Moving back restores its due date and cancellation fees. */
+  isUndo: boolean;
 };
 export type RescheduleOptions = {
   /** The package's other open departures that have seats for the party. */
@@ -3619,6 +3704,7 @@ export const {
   useCreatePaymentMutation,
   useRecordPaymentMutation,
   useVoidPaymentMutation,
+  useResolveUnmatchedCaptureMutation,
   useCreateSplitSharesMutation,
   useCreatePaymentLinkMutation,
   useCancelBookingMutation,
