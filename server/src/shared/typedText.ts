@@ -2,13 +2,21 @@
  * Matches one character that draws nothing: direction marks, joiners, variation
  * selectors, the Hangul fillers and the blank Braille cell.
  */
-export const INVISIBLE_PATTERN = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+const INVISIBLE_PATTERN = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
 
+const JOINERS = ['\u200C', '\u200D'];
 const DIGIT_PATTERN = /\p{Nd}/u;
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
 
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_PATTERN, '');
+}
+
+/** Keeps ZWNJ and ZWJ, which select the shape of a letter in Indic and Arabic scripts. */
+export function removeInvisibleExceptJoiners(text: string): string {
+  return text.replace(INVISIBLE_PATTERN, (character) =>
+    JOINERS.includes(character) ? character : '',
+  );
 }
 
 /** True when `text` has only white space and invisible characters. */

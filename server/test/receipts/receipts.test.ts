@@ -242,6 +242,8 @@ test.each([
   ['Odia', 'କମଳା'],
   ['Tamil', 'கமலா'],
   ['Telugu', 'కమల'],
+  ['Thai', 'สมชาย'],
+  ['Hebrew', 'דוד כהן'],
 ])('a name in %s is printed', async (_script, name) => {
   const { traveller, departure } = await setUpDeparture();
   const booking = await createTestBooking(traveller, departure, {
@@ -252,6 +254,18 @@ test.each([
   const [page] = await fetchReceiptPages(traveller, booking);
 
   expect(page).toContain(name);
+});
+
+test('a name in Chinese is transliterated, and its emoji is dropped', async () => {
+  const { traveller, departure } = await setUpDeparture();
+  const booking = await createTestBooking(traveller, departure, {
+    travellers: 1,
+    travellerNames: ['王小明 🌸'],
+  });
+
+  const [page] = await fetchReceiptPages(traveller, booking);
+
+  expect(page).toContain('Travellers WangXiaoMing Phone');
 });
 
 test('a name that is wider than its column wraps', async () => {

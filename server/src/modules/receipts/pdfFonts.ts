@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { kebabCase, memoize } from 'es-toolkit';
-import { openSync } from 'fontkit';
+import { openSync, type Font } from 'fontkit';
+import { removeInvisibleCharacters } from '../../shared/typedText.ts';
 
 const require = createRequire(import.meta.url);
 
@@ -10,13 +11,14 @@ function resolveFontPath(family: string, weight = '400Regular'): string {
   );
 }
 
+const openFont = memoize((fontPath: string) => openSync(fontPath) as Font);
+
 /**
  * Given a path, PDFKit parses the font's tables again for each document. It also
  * accepts a parsed font, which its type declarations omit.
  */
-export const loadFont = memoize(
-  (fontPath: string) => openSync(fontPath) as never,
-);
+export const loadFont = (fontPath: string): never =>
+  openFont(fontPath) as never;
 
 export const FONT_PATHS = {
   regular: resolveFontPath('Inter'),
@@ -24,52 +26,45 @@ export const FONT_PATHS = {
   heading: resolveFontPath('Poppins', '600SemiBold'),
 };
 
-// Each is both a Unicode script and the suffix of its Noto Sans family.
+// Each is both a Unicode script and the suffix of its Noto Sans family. Chinese and
+// Korean are transliterated instead, because their font packages take 150 MB.
 const FALLBACK_SCRIPTS = [
   'Arabic',
   'Bengali',
   'Devanagari',
   'Gujarati',
   'Gurmukhi',
+  'Hebrew',
   'Kannada',
   'Malayalam',
   'Oriya',
   'Tamil',
   'Telugu',
+  'Thai',
 ];
 
-// A run includes the spaces between its words, because the words of an Urdu name
-// are ordered right to left only when they are shaped together.
-const FALLBACK_FONTS = FALLBACK_SCRIPTS.map((script) => ({
+const SCRIPT_FONTS = FALLBACK_SCRIPTS.map((script) => ({
   fontPath: resolveFontPath(`NotoSans${script}`),
-  runPattern: new RegExp(
-    String.raw`\p{sc=${script}}(?: *\p{sc=${script}}|\p{sc=Inherited})*`,
-    'u',
-  ),
+  // `scx` includes the punctuation that several scripts share, such as the danda.
+  pattern: new RegExp(String.raw`^\p{scx=${script}}`, 'u'),
 }));
 
-const ANY_RUN_PATTERN = new RegExp(
-  `(${FALLBACK_FONTS.map((font) => font.runPattern.source).join('|')})`,
-  'u',
-);
-
-export interface FontRun {
-  text: string;
-  fontPath: string;
+function hasGlyphs(fontPath: string, grapheme: string): boolean {
+  return [...removeInvisibleCharacters(grapheme)].every((character) =>
+    openFont(fontPath).hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+  );
 }
 
-/** PDFKit has no font fallback, so each script is drawn as a run of its own. */
-export function splitIntoFontRuns(
-  text: string,
+/** Returns the first font that can draw all of `grapheme`. PDFKit has no font fallback. */
+export function findFontPath(
+  grapheme: string,
   defaultFontPath: string,
-): FontRun[] {
-  return text
-    .split(ANY_RUN_PATTERN)
-    .filter((runText) => runText !== '')
-    .map((runText) => ({
-      text: runText,
-      fontPath:
-        FALLBACK_FONTS.find((font) => font.runPattern.test(runText))
-          ?.fontPath ?? defaultFontPath,
-    }));
+): string | undefined {
+  const scriptFontPaths = SCRIPT_FONTS.filter(({ pattern }) =>
+    pattern.test(grapheme),
+  ).map(({ fontPath }) => fontPath);
+  // The heading font lacks Greek, Cyrillic and most symbols, which `semiBold` has.
+  return [...scriptFontPaths, defaultFontPath, FONT_PATHS.semiBold].find(
+    (fontPath) => hasGlyphs(fontPath, grapheme),
+  );
 }

@@ -1,10 +1,14 @@
-import { sumBy } from 'es-toolkit';
-import { loadFont, splitIntoFontRuns, type FontRun } from './pdfFonts.ts';
+import { chunk, sumBy } from 'es-toolkit';
+import { loadFont } from './pdfFonts.ts';
+import {
+  listPrintableWords,
+  splitIntoFontRuns,
+  splitIntoGraphemes,
+  type FontRun,
+} from './pdfRuns.ts';
 
 const LINE_HEIGHT_RATIO = 1.6;
 const BASELINE_RATIO = 1.15;
-
-const graphemeSegmenter = new Intl.Segmenter();
 
 export interface TextStyle {
   fontPath: string;
@@ -21,12 +25,17 @@ export interface TextCell {
   align?: 'right';
 }
 
+interface MeasuredWord {
+  text: string;
+  width: number;
+}
+
 function getRunOptions(run: FontRun): PDFKit.Mixins.TextOptions {
   return {
     lineBreak: false,
     baseline: 'alphabetic',
     // `features` makes PDFKit shape the words together, but disables its cache.
-    features: /\p{sc=Arabic}/u.test(run.text) ? [] : undefined,
+    features: run.isRightToLeft && run.text.includes(' ') ? [] : undefined,
   };
 }
 
@@ -50,33 +59,39 @@ function measureLineWidth(
   );
 }
 
-/** Breaks between words, and inside a word only when it is wider than the cell. */
-function wrapText(
+/** Returns `word` whole, or in equal parts when it is wider than the cell. */
+function splitWordToFit(
   document: PDFKit.PDFDocument,
-  { text, style, width }: TextCell,
-): string[] {
-  const fitsWidth = (line: string): boolean =>
-    measureLineWidth(document, line.trim(), style) <= width;
+  word: string,
+  cell: TextCell,
+): MeasuredWord[] {
+  const width = measureLineWidth(document, word, cell.style);
+  if (width <= cell.width) return [{ text: word, width }];
 
-  const segments = text
-    .replace(/\s+/g, ' ')
-    .split(/(?= )/)
-    .flatMap((word) =>
-      fitsWidth(word)
-        ? word
-        : Array.from(graphemeSegmenter.segment(word), ({ segment }) => segment),
-    );
+  const graphemes = splitIntoGraphemes(word);
+  if (graphemes.length === 1) return [{ text: word, width }];
+  const partCount = Math.ceil(width / cell.width);
+  return chunk(graphemes, Math.ceil(graphemes.length / partCount)).flatMap(
+    (part) => splitWordToFit(document, part.join(''), cell),
+  );
+}
 
-  const lines: string[] = [];
-  let currentLine = '';
-  for (const segment of segments) {
-    if (!fitsWidth(currentLine + segment)) {
-      lines.push(currentLine);
-      currentLine = '';
+/** Adds the widths of words, because shaping each longer line again is quadratic. */
+function wrapText(document: PDFKit.PDFDocument, cell: TextCell): string[] {
+  const spaceWidth = measureLineWidth(document, ' ', cell.style);
+  const lines: MeasuredWord[] = [];
+  for (const word of listPrintableWords(cell.text, cell.style.fontPath)) {
+    const parts = splitWordToFit(document, word, cell);
+    const line = lines.at(-1);
+    const addedWidth = spaceWidth + sumBy(parts, ({ width }) => width);
+    if (line && line.width + addedWidth <= cell.width) {
+      line.text += ` ${word}`;
+      line.width += addedWidth;
+    } else {
+      lines.push(...parts);
     }
-    currentLine += segment;
   }
-  return [...lines, currentLine].map((line) => line.trim());
+  return lines.length > 0 ? lines.map(({ text }) => text) : [''];
 }
 
 export function measureCellHeight(
