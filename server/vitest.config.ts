@@ -6,6 +6,8 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // Every test has its own database and server, so files can share a process.
     isolate: false,
+    // The server's image subprocess runs from its TypeScript source.
+    env: { NODE_OPTIONS: '--import tsx' },
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },

@@ -154,6 +154,10 @@ test.describe('with demo data', () => {
     await pressButton(page, 'Back');
     await pressButton(page, 'New reel');
     await captureWhenVisible(findButton(page, 'Choose a video'), '25-reel-new');
+    await pickArtwork(page, 'Choose a video', [
+      '../../../test/media/videos/hevc-10bit.mov',
+    ]);
+    await captureWhenVisible(findText(page, /^Many phones/), '25-reel-hdr');
     await page.route('**/staff/videos', () => {});
     await pickArtwork(page, 'Choose a video', ['night-camp-reel.mp4']);
     await captureWhenVisible(findText(page, /^Uploading/), '26-reel-uploading');

@@ -83,6 +83,20 @@ test('refuses a picture over 20 MB without uploading it', async () => {
   expect(media.uploadFile).not.toHaveBeenCalled();
 });
 
+test('uploads a picture over 20 MB that the conversion shrinks', async () => {
+  const { media } = await renderPhotos();
+  media.pickFiles.mockResolvedValue([
+    buildLocalFile({ sizeBytes: 45 * BYTES_PER_MEGABYTE }),
+  ]);
+  media.convertPicture.mockResolvedValue(
+    buildLocalFile({ sizeBytes: BYTES_PER_MEGABYTE }),
+  );
+
+  await pressControl('Add photos');
+
+  expect(media.uploadFile).toHaveBeenCalledTimes(1);
+});
+
 test('refuses a video over 200 MB without uploading it', async () => {
   const { media } = await renderEditor('ReelEditor');
   media.pickFiles.mockResolvedValue([

@@ -100,11 +100,13 @@ test('converts a HEIC picture to JPEG', async () => {
 });
 
 test.each([
-  [8064, 6048, [[{ width: 2400 }]]],
-  [3024, 4032, [[{ height: 2400 }]]],
+  [8064, 6048, [[{ height: 1800 }]]],
+  [3024, 4032, [[{ width: 1800 }]]],
+  [16_382, 3628, [[{ height: 1800 }]]],
+  [6000, 1200, []],
   [2400, 1800, []],
 ])(
-  'limits the longer edge of a %i × %i picture to 2400 px',
+  'limits the shorter edge of a %i × %i picture to 1800 px',
   async (width, height, expectedResizeCalls) => {
     const { context } = mockDecodedImage({ width, height });
 

@@ -1,5 +1,8 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { buildPicture } from '../../src/modules/media/pictures.ts';
 import { readBody } from '../support/serverClient.ts';
 import {
   createTestImage,
@@ -11,6 +14,7 @@ import {
 import { startTestServer } from '../support/testServer.ts';
 
 const MAX_PICTURE_BYTES = 20 * 1024 * 1024;
+const STORED_IMAGE_ID = '0b0e7b1c-58a4-4d4e-9c55-6f1f6a2f7c11';
 const jpegContent = await createTestImage(800, 600).jpeg().toBuffer();
 
 async function fetchImageMetadata(server, url: string) {
@@ -21,7 +25,7 @@ test.each(['jpeg', 'png', 'webp'])(
   'a large %s picture is stored in three sizes',
   async (format) => {
     const { server, staff } = await setUpStaff();
-    const content = await createTestImage(2000, 1000)
+    const content = await createTestImage(2000, 1500)
       .toFormat(format)
       .toBuffer();
 
@@ -36,6 +40,62 @@ test.each(['jpeg', 'png', 'webp'])(
     );
   },
 );
+
+test('the card of a panorama keeps its full height', async () => {
+  const { server, staff } = await setUpStaff();
+  const content = await createTestImage(2400, 534).jpeg().toBuffer();
+
+  const { cardUrl } = await readBody(postPicture(staff, content));
+
+  expect(await fetchImageMetadata(server, cardUrl)).toMatchObject({
+    width: 1602,
+    height: 534,
+  });
+});
+
+test('a 16,000 × 16,000 progressive JPEG is rejected by its header', async () => {
+  const { server, staff } = await setUpStaff();
+  const content = await createTestImage()
+    .jpeg({ progressive: true })
+    .toBuffer();
+  const frameHeaderOffset = content.indexOf(Buffer.from([0xff, 0xc2]));
+  content.writeUInt16BE(16_000, frameHeaderOffset + 5);
+  content.writeUInt16BE(16_000, frameHeaderOffset + 7);
+
+  const response = await postPicture(staff, content);
+
+  expect(response.body.fieldErrors).toEqual({
+    file: 'That photo has too many pixels. Choose a smaller copy, or one straight from your camera.',
+  });
+  expect(await listMediaFiles(server)).toEqual([]);
+});
+
+test('a corrupt image does not fail the uploads that wait behind it', async () => {
+  const { staff } = await setUpStaff();
+
+  const responses = await Promise.all([
+    postPicture(staff, jpegContent),
+    postPicture(staff, jpegContent.subarray(0, 1500)),
+    postPicture(staff, jpegContent),
+  ]);
+
+  expect(responses.map(({ status }) => status)).toEqual([201, 400, 201]);
+});
+
+test('a rendition that an earlier release stored is served unchanged', async () => {
+  const server = await startTestServer();
+  const imageDirectory = join(server.context.config.mediaDirectory, 'images');
+  const content = await createTestImage(900, 200).webp().toBuffer();
+  await mkdir(imageDirectory, { recursive: true });
+  await writeFile(
+    join(imageDirectory, `${STORED_IMAGE_ID}-card.webp`),
+    content,
+  );
+
+  const { cardUrl } = buildPicture(server.context.config, STORED_IMAGE_ID);
+
+  expect(await readBody(requestPublicUrl(server, cardUrl))).toEqual(content);
+});
 
 test('a rotated JPEG is stored upright', async () => {
   const { server, staff } = await setUpStaff();

@@ -16,14 +16,14 @@ import {
 import { createTemporaryDirectory } from '../support/testServer.ts';
 
 const LOCATION = '+34.0840+074.7970/';
+const HDR_MESSAGE =
+  "Many phones can't play this HDR (10-bit) video. Turn off HDR video in your camera's settings and record again, or send the video to yourself on WhatsApp and upload that copy.";
+const FORMAT_MESSAGE =
+  "Many phones can't play this video's format. Export it as an H.264 MP4, or send it to yourself on WhatsApp and upload that copy.";
 
-function buildBox(type: string, ...contents: (Buffer | string)[]) {
-  const box = Buffer.concat([
-    Buffer.alloc(4),
-    ...[type, ...contents].map((content) => Buffer.from(content)),
-  ]);
-  box.writeUInt32BE(box.length);
-  return box;
+/** Each file is two frames or a short tone, encoded by FFmpeg as its name says. */
+function readSampleVideo(fileName: string) {
+  return readFile(join(import.meta.dirname, 'videos', fileName));
 }
 
 /** Sends the start of a video, and waits until the server has it on disk. */
@@ -52,27 +52,56 @@ test('an MP4 is stored as one file', async () => {
 });
 
 test.each([
-  ['video/mp4', 'isom', 'udta'],
-  ['video/quicktime', 'qt  ', 'meta'],
+  ['h264-location.mp4', 'video/mp4'],
+  ['h264-location.mov', 'video/quicktime'],
 ])(
-  'a %s file keeps its frames and loses its location',
-  async (expectedType, brand, metadataBoxType) => {
+  '%s keeps its frames and loses its location',
+  async (fileName, expectedType) => {
     const { server, staff } = await setUpStaff();
-    const metadata = buildBox(metadataBoxType, LOCATION);
-    const content = Buffer.concat([
-      buildBox('ftyp', brand, Buffer.alloc(4)),
-      buildBox('moov', buildBox('trak', metadata), metadata),
-      buildBox('mdat', 'frames'),
-    ]);
+    const content = await readSampleVideo(fileName);
+    const frames = content.subarray(
+      content.indexOf('mdat'),
+      content.indexOf('moov'),
+    );
 
     const { url } = await readBody(postVideo(staff, content));
 
     const { type, body } = await requestPublicUrl(server, url);
     expect(type).toBe(expectedType);
+    expect(content.includes(LOCATION)).toBe(true);
     expect(body.includes(LOCATION)).toBe(false);
-    expect(body.indexOf('frames')).toBe(content.indexOf('frames'));
+    expect(body.indexOf(frames)).toBe(content.indexOf(frames));
   },
 );
+
+test.each(['h264-3gp4.mp4', 'hevc-8bit.mp4'])(
+  '%s is served as an MP4',
+  async (fileName) => {
+    const { server, staff } = await setUpStaff();
+
+    const { url } = await readBody(
+      postVideo(staff, await readSampleVideo(fileName)),
+    );
+
+    expect((await requestPublicUrl(server, url)).type).toBe('video/mp4');
+  },
+);
+
+test.each([
+  ['audio-only.mp4', 'That file has no picture. Choose a video.'],
+  ['hevc-10bit.mov', HDR_MESSAGE],
+  ['h264-10bit.mp4', HDR_MESSAGE],
+  ['h264-444.mp4', FORMAT_MESSAGE],
+  ['hevc-hev1.mp4', FORMAT_MESSAGE],
+  ['vp9.mp4', FORMAT_MESSAGE],
+])('%s is rejected and leaves no file', async (fileName, expectedMessage) => {
+  const { server, staff } = await setUpStaff();
+
+  const response = await postVideo(staff, await readSampleVideo(fileName));
+
+  expect(response.body.fieldErrors).toEqual({ file: expectedMessage });
+  expect(await listMediaFiles(server)).toEqual([]);
+});
 
 test.each([
   [

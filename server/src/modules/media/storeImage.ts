@@ -1,46 +1,77 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { Config } from '../../config.ts';
+import {
+  calculateCoverSize,
+  MAX_PIXEL_COUNT,
+  type Dimensions,
+} from './imageSizes.ts';
 import {
   getImagePath,
   getLinkPreviewPath,
   type ImageSize,
 } from './pictures.ts';
 
-const RENDITIONS: { size: ImageSize; maxEdgePx: number; quality: number }[] = [
-  { size: 'thumb', maxEdgePx: 360, quality: 70 },
-  { size: 'card', maxEdgePx: 900, quality: 70 },
-  { size: 'full', maxEdgePx: 1600, quality: 78 },
+// Each `crop` is the largest area, in pixels, that screens fill with the rendition.
+const FULL_CROP: Dimensions = { width: 1600, height: 1000 };
+const RENDITIONS: { size: ImageSize; crop: Dimensions; quality: number }[] = [
+  { size: 'thumb', crop: { width: 360, height: 270 }, quality: 70 },
+  { size: 'card', crop: { width: 900, height: 600 }, quality: 70 },
+  { size: 'full', crop: FULL_CROP, quality: 78 },
 ];
-const LINK_PREVIEW = { widthPx: 1200, heightPx: 630, quality: 70 };
+const LINK_PREVIEW = { width: 1200, height: 630, quality: 70 };
+
+/** EX_DATAERR of sysexits.h. `storeImageProcess.ts` exits with it on an `ImageDecodeError`. */
+export const DECODE_ERROR_EXIT_CODE = 65;
 
 export class ImageDecodeError extends Error {}
+
+interface DecodedImage {
+  image: Sharp;
+  dimensions: Dimensions;
+}
 
 interface EncodedImage {
   path: string;
   content: Buffer;
 }
 
+/** Decodes the image once, upright and at the size of the largest rendition. */
+async function decodeImage(sourcePath: string): Promise<DecodedImage> {
+  const source = sharp(sourcePath, {
+    // The default, 'warning', rejects the slightly malformed JPEGs of some phones.
+    failOn: 'error',
+    limitInputPixels: MAX_PIXEL_COUNT,
+  });
+  const { autoOrient } = await source.metadata();
+  const dimensions = calculateCoverSize(autoOrient, FULL_CROP);
+  const { data, info } = await source
+    .autoOrient()
+    .resize(dimensions)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const raw = { ...dimensions, channels: info.channels };
+  return { image: sharp(data, { raw }), dimensions };
+}
+
 function encodeRenditions(
-  sourcePath: string,
+  { image, dimensions }: DecodedImage,
   imageId: string,
 ): Promise<EncodedImage[]> {
-  // The default, 'warning', refuses the slightly malformed JPEGs of some phones.
-  const source = sharp(sourcePath, { failOn: 'error' }).autoOrient();
-  const renditions = RENDITIONS.map(({ size, maxEdgePx, quality }) => ({
+  const renditions = RENDITIONS.map(({ size, crop, quality }) => ({
     path: getImagePath(imageId, size),
-    pipeline: source
+    pipeline: image
       .clone()
-      .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
+      .resize(calculateCoverSize(dimensions, crop))
       .webp({ quality }),
   }));
   const linkPreview = {
     path: getLinkPreviewPath(imageId),
-    pipeline: source
+    pipeline: image
       .clone()
-      .resize(LINK_PREVIEW.widthPx, LINK_PREVIEW.heightPx)
+      .resize(LINK_PREVIEW.width, LINK_PREVIEW.height)
       .flatten({ background: 'white' })
       .jpeg({ quality: LINK_PREVIEW.quality }),
   };
@@ -54,7 +85,7 @@ function encodeRenditions(
 
 /** Writes all of the files, or none. */
 async function writeImages(
-  { mediaDirectory }: Config,
+  mediaDirectory: string,
   images: EncodedImage[],
 ): Promise<void> {
   try {
@@ -71,20 +102,30 @@ async function writeImages(
   }
 }
 
-/** Writes every size of an image, without its metadata, and returns its id. */
+/** Writes every size of an image, without its metadata. */
+export async function writeRenditions(
+  mediaDirectory: string,
+  sourcePath: string,
+  imageId: string,
+): Promise<void> {
+  const decodedImage = await decodeImage(sourcePath).catch((cause: unknown) => {
+    throw new ImageDecodeError(
+      `writeRenditions: cannot decode the image (sourcePath=${sourcePath})`,
+      { cause },
+    );
+  });
+  await writeImages(
+    mediaDirectory,
+    await encodeRenditions(decodedImage, imageId),
+  );
+}
+
+/** Stores a trusted image in this process, and returns its id. */
 export async function storeImage(
   config: Config,
   sourcePath: string,
 ): Promise<string> {
   const imageId = randomUUID();
-  const images = await encodeRenditions(sourcePath, imageId).catch(
-    (cause: unknown) => {
-      throw new ImageDecodeError(
-        `storeImage: cannot decode the image (sourcePath=${sourcePath})`,
-        { cause },
-      );
-    },
-  );
-  await writeImages(config, images);
+  await writeRenditions(config.mediaDirectory, sourcePath, imageId);
   return imageId;
 }

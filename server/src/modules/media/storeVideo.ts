@@ -3,15 +3,17 @@ import { copyFile, mkdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileTypeFromFile } from 'file-type';
 import type { Context } from '../../context.ts';
+import type { Transaction } from '../../database/transaction.ts';
 import { InvalidInputError } from '../../http/errors.ts';
+import { createOnce } from '../../http/idempotency.ts';
+import { assertPlayableVideo } from './assertPlayableVideo.ts';
 import { eraseVideoMetadata, VideoParseError } from './eraseVideoMetadata.ts';
 import { buildMediaUrl } from './pictures.ts';
 import type { Video } from './schemas.ts';
 import { insertVideo, type VideoRow } from './videoQueries.ts';
-import type { Transaction } from '../../database/transaction.ts';
-import { createOnce } from '../../http/idempotency.ts';
 
-const VIDEO_EXTENSIONS = ['mp4', 'm4v', 'mov'];
+// One container under several brands: Android cameras write `3gp4` into .mp4 files.
+const CONTAINER_EXTENSIONS = ['mp4', 'mov', 'm4v', 'm4a', '3gp', '3g2', 'f4v'];
 
 /** Stores a copy of a video without its metadata. It is not transcoded. */
 export async function storeVideo(
@@ -30,17 +32,18 @@ async function writeVideo(
   sourcePath: string,
 ): Promise<VideoRow> {
   const fileType = await fileTypeFromFile(sourcePath);
-  if (!fileType || !VIDEO_EXTENSIONS.includes(fileType.ext)) {
+  if (!fileType || !CONTAINER_EXTENSIONS.includes(fileType.ext)) {
     throw new InvalidInputError({ file: 'Choose an MP4 or MOV video.' });
   }
 
   const id = randomUUID();
-  const path = `videos/${id}.${fileType.ext}`;
+  const path = `videos/${id}.${fileType.ext === 'mov' ? 'mov' : 'mp4'}`;
   const outputPath = join(config.mediaDirectory, path);
   await mkdir(dirname(outputPath), { recursive: true });
   try {
     await copyFile(sourcePath, outputPath);
     await eraseVideoMetadata(outputPath);
+    await assertPlayableVideo(outputPath);
     await insertVideo(transaction, { id, path }, clock.now());
   } catch (error) {
     await rm(outputPath, { force: true });

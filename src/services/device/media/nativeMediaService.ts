@@ -9,7 +9,8 @@ import {
 import type { LocalFile, MediaService } from './mediaService';
 
 // Above the server's largest rendition, so that its resize hides the JPEG artefacts.
-const MAX_EDGE_PX = 2400;
+// A limit on the longer edge would leave a panorama too low to fill a card.
+const MAX_SHORTER_EDGE_PX = 1800;
 const JPEG_QUALITY = 0.9;
 
 /** Reads the size from disk, because the picker's `fileSize` is optional. */
@@ -23,10 +24,13 @@ async function encodeJpeg(source: string | VideoThumbnail): Promise<LocalFile> {
     // The rendered size has the EXIF orientation applied.
     let image = await context.renderAsync();
     const { width, height } = image;
-    if (Math.max(width, height) > MAX_EDGE_PX) {
+    const scale = MAX_SHORTER_EDGE_PX / Math.min(width, height);
+    if (scale < 1) {
       image.release();
       context.resize(
-        width > height ? { width: MAX_EDGE_PX } : { height: MAX_EDGE_PX },
+        width > height
+          ? { height: MAX_SHORTER_EDGE_PX }
+          : { width: MAX_SHORTER_EDGE_PX },
       );
       image = await context.renderAsync();
     }

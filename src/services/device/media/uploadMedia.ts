@@ -38,20 +38,21 @@ export async function uploadMedia<Kind extends MediaKind>(
   file: LocalFile,
   { media, apiBaseUrl, ...request }: UploadMediaOptions,
 ): Promise<UploadedMedia[Kind]> {
-  const maxMegabytes = MAX_UPLOAD_MEGABYTES[kind];
-  if (file.sizeBytes > maxMegabytes * BYTES_PER_MEGABYTE) {
-    throw {
-      code: 'too_large',
-      message: `That ${kind === 'picture' ? 'photo' : 'video'} is too large. Choose one of up to ${maxMegabytes} MB.`,
-    } satisfies RequestFailure;
-  }
-
   const uploadableFile =
     kind === 'picture'
       ? await media
           .convertPicture(file)
           .catch(() => Promise.reject(UNREADABLE_PICTURE_FAILURE))
       : file;
+
+  // After the conversion, which shrinks a camera's largest images below the limit.
+  const maxMegabytes = MAX_UPLOAD_MEGABYTES[kind];
+  if (uploadableFile.sizeBytes > maxMegabytes * BYTES_PER_MEGABYTE) {
+    throw {
+      code: 'too_large',
+      message: `That ${kind === 'picture' ? 'photo' : 'video'} is too large. Choose one of up to ${maxMegabytes} MB.`,
+    } satisfies RequestFailure;
+  }
 
   const { status, data } = await media
     .uploadFile(uploadableFile, {
