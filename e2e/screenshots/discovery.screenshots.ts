@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { waitUntilStored } from '../support/accountActions';
 import {
   findButton,
   findLabel,
@@ -9,7 +10,8 @@ import {
   signIn,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from './capture';
+import { goOffline } from '../support/network';
+import { captureLargeText, captureScreen } from './capture';
 
 async function captureWithText(
   page: Page,
@@ -34,6 +36,28 @@ async function browseAsGuest(page: Page) {
 
 test.describe('with the demo catalogue', () => {
   test.use({ demoData: true });
+
+  test('a search phrase', async ({ page, server }) => {
+    await signIn(page);
+    await openTab(page, 'Explore');
+    const searchField = page.getByRole('searchbox');
+    await searchField.fill('honeymoon under 20k in march 4-5 days');
+    await captureWithText(page, '3 packages', 'search-phrase');
+    await captureLargeText(page, 'discovery/search-phrase');
+    await searchField.fill('gulmarg yatra');
+    await captureWithText(page, /^Without “Yatra”/, 'search-no-match');
+
+    await waitUntilStored(page, 'savedCatalogue', 'alternativeNames');
+    await goOffline(page, server);
+    await searchField.fill('gul marg under 15k');
+    await captureWithText(page, '4 packages', 'search-offline');
+    await searchField.fill('kahwa honeymoon');
+    await captureWithText(
+      page,
+      /^Without a connection/,
+      'search-offline-no-match',
+    );
+  });
 
   test('every discovery screen', async ({ page, context }) => {
     await signIn(page);

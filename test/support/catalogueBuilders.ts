@@ -32,6 +32,7 @@ export function buildDestination(overrides = {}) {
   return {
     id: 'gulmarg',
     name: 'Gulmarg',
+    alternativeNames: ['गुलमर्ग'],
     highlights: ['Gondola ride', 'Skiing'],
     lat: 34.05,
     lon: 74.38,

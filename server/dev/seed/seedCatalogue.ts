@@ -19,8 +19,15 @@ import { yatraPackages } from './packages/yatra.ts';
 
 export const ARTWORK_DIRECTORY = join(import.meta.dirname, 'artwork');
 
+export const DEMO_PACKAGES = [
+  ...honeymoonPackages,
+  ...yatraPackages,
+  ...soloPackages,
+  ...groupPackages,
+];
+
 const SATURDAY = 6;
-const DEPARTURES_PER_PACKAGE = 10;
+const WEEKLY_DEPARTURE_COUNT = 10;
 
 const ARTWORK_BY_DESTINATION = {
   srinagar: 'srinagar-tulip-garden',
@@ -39,6 +46,7 @@ export interface DemoCatalogue {
   storeArtwork: (name: string) => Promise<string>;
 }
 
+/** The next Saturdays of the season, then the last one of each later month. */
 function listStartDates(
   { seasonMonths }: DemoPackage,
   today: CalendarDate,
@@ -50,10 +58,14 @@ function listStartDates(
       (date) =>
         seasonMonths?.includes(new Date(date).getUTCMonth() + 1) ?? true,
     )
-    .slice(0, DEPARTURES_PER_PACKAGE);
+    .filter(
+      (date, index) =>
+        index < WEEKLY_DEPARTURE_COUNT ||
+        addCalendarDays(date, 7).slice(0, 7) !== date.slice(0, 7),
+    );
 }
 
-async function seedPackage(
+export async function seedPackage(
   context: Context,
   demoPackage: DemoPackage,
   storeArtwork: DemoCatalogue['storeArtwork'],
@@ -111,12 +123,7 @@ export async function seedCatalogue(context: Context): Promise<DemoCatalogue> {
   );
 
   const idsByTitle = new Map<string, string>();
-  for (const demoPackage of [
-    ...honeymoonPackages,
-    ...yatraPackages,
-    ...soloPackages,
-    ...groupPackages,
-  ]) {
+  for (const demoPackage of DEMO_PACKAGES) {
     idsByTitle.set(
       demoPackage.title,
       await seedPackage(context, demoPackage, storeArtwork),

@@ -8,7 +8,8 @@ import { runWithConnection } from '../../src/database/pool.ts';
 
 const idleDatabaseUrls: string[] = [];
 
-async function copyTemplateDatabase() {
+/** A new database, which is dropped when the whole run ends. */
+export async function copyTemplateDatabase() {
   const templateUrl = inject('templateUrl');
   const url = new URL(templateUrl);
   url.pathname += `_${randomBytes(4).toString('hex')}`;

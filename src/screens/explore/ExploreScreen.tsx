@@ -1,37 +1,53 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
+import {
+  listParameterParts,
+  mergeFilters,
+  removeParts,
+  type FilterKind,
+} from '../../../server/src/shared/searchParts';
 import { EmptyCatalogue } from '../../components/catalogue/EmptyCatalogue';
 import {
   PACKAGE_CARD_HEIGHT,
   PackageCard,
 } from '../../components/catalogue/PackageCard';
 import { IconButton } from '../../components/controls/IconButton';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { TabScreenProps } from '../../navigation/routes';
-import { api, type ListPackagesApiArg } from '../../services/api/generatedApi';
+import type {
+  ListPackagesApiArg,
+  SearchPart,
+} from '../../services/api/generatedApi';
 import { CategoryChips } from './CategoryChips';
 import { ExploreSearchField } from './ExploreSearchField';
 import { FilterSheet } from './FilterSheet';
-import { describeFilters } from './packageFilters';
+import { NoMatches } from './NoMatches';
 import { ResultsHeader } from './ResultsHeader';
+import { buildRemoval, selectParts } from './searchEdits';
 import { SortSheet } from './SortSheet';
+import { usePackageSearch } from './usePackageSearch';
 
 type SheetName = 'filters' | 'sort';
+
+const SHEET_KINDS: FilterKind[] = ['price', 'length', 'dates', 'deal'];
 
 export function ExploreScreen({
   navigation,
   route,
 }: TabScreenProps<'Explore'>): ReactNode {
   const { shouldFocusSearch, search = '', ...filters } = route.params ?? {};
-  const { category, sort } = filters;
-  const searchArgs = { ...filters, search: search.trim() || undefined };
-  const packages = usePagedQuery(api.endpoints.listPackages, searchArgs);
-  const filterLabels = describeFilters(filters);
-  const isFiltered = Boolean(searchArgs.search ?? category ?? filterLabels[0]);
+  const phrase = search.trim();
+  const searchArgs = { ...filters, search: phrase || undefined };
+  const { query, phraseParts, isOffline } = usePackageSearch(searchArgs);
+  const parameterParts = listParameterParts(filters);
+  const sheetParts = selectParts(
+    [...parameterParts, ...phraseParts],
+    SHEET_KINDS,
+  );
+  const phraseFilters = mergeFilters(phraseParts);
+  const sort = filters.sort ?? phraseFilters.sort ?? 'recommended';
   const [sheetName, setSheetName] = useState<SheetName>();
 
   const searchInputRef = useRef<TextInput>(null);
@@ -46,8 +62,16 @@ export function ExploreScreen({
     setSheetName(name);
   }
 
-  function closeSheet(changedArgs?: ListPackagesApiArg): void {
-    if (changedArgs) navigation.setParams(changedArgs);
+  function removeSearchParts(parts: SearchPart[]): void {
+    navigation.setParams(buildRemoval(phrase, parts));
+  }
+
+  /** A control replaces what the phrase says about its `kinds` of filter. */
+  function applyControl(kinds: FilterKind[], args: ListPackagesApiArg): void {
+    navigation.setParams({
+      ...buildRemoval(phrase, selectParts(phraseParts, kinds)),
+      ...args,
+    });
     setSheetName(undefined);
   }
 
@@ -74,52 +98,47 @@ export function ExploreScreen({
       <ExploreSearchField
         ref={searchInputRef}
         appliedText={search}
-        hasFilters={filterLabels.length > 0}
+        hasFilters={sheetParts.length > 0}
         onSearch={(text) => navigation.setParams({ search: text })}
         onOpenFilters={() => openSheet('filters')}
       />
     </Header>
   );
 
-  const emptyState = isFiltered ? (
-    <EmptyState
-      icon="search"
-      title="No packages match"
-      message="Try other dates, a wider price range or fewer words."
-      action={{
-        label: 'Clear filters',
-        onPress: () => navigation.replaceParams({}),
-      }}
-    />
-  ) : (
-    <EmptyCatalogue onOpenMap={() => navigation.navigate('Map')} />
-  );
+  const emptyState =
+    phrase !== '' || parameterParts.length > 0 ? (
+      <NoMatches
+        phrase={phrase}
+        suggestions={query.data?.suggestions ?? []}
+        isOffline={isOffline}
+        onRemove={removeSearchParts}
+        onClear={() => navigation.replaceParams({})}
+      />
+    ) : (
+      <EmptyCatalogue onOpenMap={() => navigation.navigate('Map')} />
+    );
 
   return (
-    <Screen
-      isTab
-      hasTrips={Boolean(packages.data?.items.length)}
-      header={header}
-    >
+    <Screen isTab hasTrips={Boolean(query.data?.items.length)} header={header}>
       <CategoryChips
-        selectedCategory={category}
-        onSelect={(newCategory) =>
-          navigation.setParams({ category: newCategory })
-        }
+        selectedCategory={filters.category ?? phraseFilters.category}
+        onSelect={(category) => applyControl(['category'], { category })}
       />
       <PagedList
         // A new search starts at the top of its results.
         key={JSON.stringify(searchArgs)}
-        query={packages}
+        query={query}
         itemHeight={PACKAGE_CARD_HEIGHT}
         header={
           <ResultsHeader
-            filterLabels={filterLabels}
-            totalCount={packages.data?.totalCount}
-            sort={sort ?? 'recommended'}
-            onRemoveFilters={() =>
-              navigation.replaceParams({ search, category, sort })
-            }
+            phrase={phrase}
+            filterParts={[
+              ...selectParts(phraseParts, ['category']),
+              ...sheetParts,
+            ]}
+            totalCount={query.data?.totalCount}
+            sort={sort}
+            onRemovePart={(part) => removeSearchParts([part])}
             onOpenSort={() => openSheet('sort')}
           />
         }
@@ -129,7 +148,8 @@ export function ExploreScreen({
             onPress={() =>
               navigation.navigate('Package', {
                 packageId: item.id,
-                minStartDate: searchArgs.minStartDate,
+                minStartDate:
+                  filters.minStartDate ?? phraseFilters.minStartDate,
               })
             }
           />
@@ -138,21 +158,25 @@ export function ExploreScreen({
       />
       {sheetName === 'filters' && (
         <FilterSheet
-          searchArgs={searchArgs}
-          onApply={closeSheet}
-          onClose={() => closeSheet()}
+          searchArgs={{
+            ...searchArgs,
+            search: removeParts(phrase, sheetParts) || undefined,
+          }}
+          filters={mergeFilters(sheetParts)}
+          onApply={(newFilters) => applyControl(SHEET_KINDS, newFilters)}
+          onClose={() => setSheetName(undefined)}
         />
       )}
       {sheetName === 'sort' && (
         <SortSheet
-          selectedSort={sort ?? 'recommended'}
+          selectedSort={sort}
           // Without a `sort` argument, the list is the one saved for offline use.
           onSelect={(newSort) =>
-            closeSheet({
+            applyControl(['sort'], {
               sort: newSort === 'recommended' ? undefined : newSort,
             })
           }
-          onClose={() => closeSheet()}
+          onClose={() => setSheetName(undefined)}
         />
       )}
     </Screen>

@@ -24,18 +24,21 @@ import { DURATION_RANGE, PRICE_RANGE, RangeFields } from './RangeFields';
 const COUNT_DEBOUNCE_MS = 300;
 
 interface FilterSheetProps {
+  /** The rest of the search, for the count of matches. */
   searchArgs: ListPackagesApiArg;
+  filters: PackageFilters;
   onApply: (filters: PackageFilters) => void;
   onClose: () => void;
 }
 
 export function FilterSheet({
   searchArgs,
+  filters,
   onApply,
   onClose,
 }: FilterSheetProps): ReactNode {
   const today = useToday();
-  const form = useForm({ defaultValues: toFormValues(searchArgs) });
+  const form = useForm({ defaultValues: toFormValues(filters) });
   const { control } = form;
   const minStartDate = useController({
     control,

@@ -1,39 +1,42 @@
 import type { ReactNode } from 'react';
-import { Badge } from '../../components/content/Badge';
+import { StyleSheet } from 'react-native';
 import { Text } from '../../components/content/Text';
 import { TextButton } from '../../components/controls/TextButton';
 import { Row } from '../../components/layout/Flex';
-import type { PackageSort } from '../../services/api/generatedApi';
+import type { PackageSort, SearchPart } from '../../services/api/generatedApi';
 import { formatCount } from '../../utils/text';
+import { describePart } from './describePart';
+import { FilterChip } from './FilterChip';
 import { SORT_LABELS } from './SortSheet';
 
 interface ResultsHeaderProps {
-  filterLabels: string[];
+  phrase: string;
+  filterParts: SearchPart[];
   totalCount: number | undefined;
   sort: PackageSort;
-  onRemoveFilters: () => void;
+  onRemovePart: (part: SearchPart) => void;
   onOpenSort: () => void;
 }
 
 export function ResultsHeader({
-  filterLabels,
+  phrase,
+  filterParts,
   totalCount,
   sort,
-  onRemoveFilters,
+  onRemovePart,
   onOpenSort,
 }: ResultsHeaderProps): ReactNode {
   return (
     <>
-      {filterLabels.length > 0 && (
-        <Row wrap>
-          {filterLabels.map((label) => (
-            <Badge key={label} label={label} />
+      {filterParts.length > 0 && (
+        <Row wrap gap={0} style={styles.chips}>
+          {filterParts.map((part, index) => (
+            <FilterChip
+              key={index}
+              label={describePart(part, phrase)}
+              onRemove={() => onRemovePart(part)}
+            />
           ))}
-          <TextButton
-            label="Remove"
-            accessibilityLabel="Remove filters"
-            onPress={onRemoveFilters}
-          />
         </Row>
       )}
       {totalCount !== 0 && (
@@ -52,3 +55,8 @@ export function ResultsHeader({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A chip's touch target is taller than the chip.
+  chips: { columnGap: 8, marginTop: -12, marginBottom: -6 },
+});

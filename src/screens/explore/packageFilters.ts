@@ -1,13 +1,7 @@
 import { parseInteger } from '../../../server/src/shared/amounts';
 import type { ListPackagesApiArg } from '../../services/api/generatedApi';
-import { formatDate, formatDateRange } from '../../utils/dates';
-import {
-  formatAmount,
-  formatRupees,
-  parseRupees,
-  validateRupees,
-} from '../../utils/money';
-import { formatCount, isBlank } from '../../utils/text';
+import { formatAmount, parseRupees, validateRupees } from '../../utils/money';
+import { isBlank } from '../../utils/text';
 
 const MAX_DAYS = 365;
 
@@ -105,47 +99,3 @@ export const FILTER_VALIDATORS = {
   string,
   (text: string, values: FilterFormValues) => true | string
 >;
-
-function describePriceRange({
-  minPricePaise,
-  maxPricePaise,
-}: PackageFilters): string | undefined {
-  if (maxPricePaise === undefined)
-    return minPricePaise === undefined
-      ? undefined
-      : `From ${formatRupees(minPricePaise)}`;
-  if (minPricePaise === undefined)
-    return `Up to ${formatRupees(maxPricePaise)}`;
-  return `${formatRupees(minPricePaise)}–${formatRupees(maxPricePaise)}`;
-}
-
-function describeDayRange({
-  minDays,
-  maxDays,
-}: PackageFilters): string | undefined {
-  if (!maxDays) return minDays ? `${minDays}+ days` : undefined;
-  if (!minDays) return `Up to ${formatCount(maxDays, 'day')}`;
-  return minDays === maxDays
-    ? formatCount(maxDays, 'day')
-    : `${minDays}–${maxDays} days`;
-}
-
-function describeDateRange({
-  minStartDate,
-  maxStartDate,
-}: PackageFilters): string | undefined {
-  if (!maxStartDate)
-    return minStartDate && `From ${formatDate(minStartDate, 'd MMM')}`;
-  if (!minStartDate) return `By ${formatDate(maxStartDate, 'd MMM')}`;
-  return formatDateRange(minStartDate, maxStartDate);
-}
-
-/** One label for each filter that is set. */
-export function describeFilters(filters: PackageFilters): string[] {
-  return [
-    describePriceRange(filters),
-    describeDayRange(filters),
-    describeDateRange(filters),
-    filters.dealOnly ? 'Flash deals' : undefined,
-  ].filter((label) => label !== undefined);
-}

@@ -13,7 +13,8 @@ export interface DestinationRow extends Omit<Destination, 'picture'> {
 }
 
 const destinationColumns = sql`
-  id, name, highlights, lat, lon, altitude_metres, best_season, has_weather, image_id`;
+  id, name, alternative_names, highlights, lat, lon, altitude_metres, best_season,
+  has_weather, image_id`;
 
 export function listDestinationRows(
   database: Database,

@@ -24,6 +24,9 @@ export const destinationSchema = z
   .object({
     id: z.string(),
     name: z.string(),
+    alternativeNames: z.array(z.string()).meta({
+      description: 'Other spellings and scripts that search accepts.',
+    }),
     highlights: z.array(z.string()),
     lat: z.number(),
     lon: z.number(),

@@ -8,6 +8,8 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
+import type { NearMiss, SearchFilters } from '../../shared/searchParts.ts';
+import type { SearchTerm } from '../../shared/searchTerms.ts';
 import {
   buildActiveDealJoin,
   buildOnSaleCondition,
@@ -18,63 +20,24 @@ import {
   type PackageSummaryRow,
 } from './packageQueries.ts';
 import type { PackageSearch, PackageSort } from './searchSchemas.ts';
+import { buildTermCondition, buildTextMatchJoin } from './searchTextQueries.ts';
 
-/** The trigram similarity from which two lexemes are spellings of one word. */
-const VARIANT_SIMILARITY = 0.5;
-const MAX_SEARCH_TERMS = 6;
+/** A request with its phrase read. Every filter and term of it must hold. */
+export interface ResolvedSearch {
+  parameters: PackageSearch;
+  phraseFilters: SearchFilters;
+  terms: SearchTerm[];
+}
+
+interface NearMissSearch {
+  fixedFilters: PackageSearch;
+  filters: SearchFilters[];
+  terms: SearchTerm[];
+}
 
 interface MatchingPackageRow extends PackageSummaryRow {
   sortKey: number;
   totalCount: number;
-}
-
-const isSimilarLexeme = sql`(lexeme LIKE term || '%' OR lexeme % term)`;
-const lexemeScore = sql`greatest(starts_with(lexeme, term)::int, similarity(lexeme, term))`;
-
-/**
- * Searches each package's text and its destinations' highlights for `terms`.
- * MATERIALIZED scores each lexeme once, instead of once for each of its packages.
- */
-const selectTermMatches = sql`
-  WITH text_lexemes AS MATERIALIZED (
-    SELECT term, lexeme, ${lexemeScore} AS score
-    FROM terms JOIN search_vocabulary ON ${isSimilarLexeme}
-  ), highlight_lexemes AS MATERIALIZED (
-    SELECT term, destinations.id AS destination_id, ${lexemeScore} AS score
-    FROM destinations
-    CROSS JOIN unnest(extract_lexemes(array_to_string(highlights, ' '))) AS lexeme
-    JOIN terms ON ${isSimilarLexeme}
-  )
-  SELECT term, package_id, weight, score
-  FROM text_lexemes JOIN package_lexemes USING (lexeme)
-  UNION ALL
-  SELECT term, packages.id, 1 AS weight, score
-  FROM highlight_lexemes JOIN packages ON destination_ids @> ARRAY[destination_id]`;
-
-/**
- * Keeps the `packages` that match every term of `text`, and adds `text_match.rank`.
- * A term matches the lexemes that start with it and its spelling variants; if there
- * are none, it matches the most similar lexeme that pg_trgm's `%` accepts.
- */
-export function buildTextMatchJoin(text: string | undefined): Sql {
-  if (!text) return empty;
-  return sql`
-    JOIN (
-      WITH terms AS (
-        SELECT term FROM unnest(extract_lexemes(${text})) AS term
-        ORDER BY length(term) DESC ${buildLimit(MAX_SEARCH_TERMS)}
-      ), candidates AS (
-        SELECT term, package_id, weight, score,
-          max(score) OVER (PARTITION BY term) AS best_score
-        FROM (${selectTermMatches}) AS term_matches
-      ), term_ranks AS (
-        SELECT package_id, max(weight * score) AS rank FROM candidates
-        WHERE score >= least(best_score, ${VARIANT_SIMILARITY})
-        GROUP BY package_id, term
-      )
-      SELECT package_id, round(sum(rank) * 10)::bigint AS rank FROM term_ranks
-      GROUP BY package_id HAVING count(*) = (SELECT count(*) FROM terms)
-    ) AS text_match ON text_match.package_id = packages.id`;
 }
 
 // Integer division rounds the discount down, as calculatePrice does.
@@ -82,9 +45,12 @@ const currentPrice = sql`
   (price_per_person_paise - price_per_person_paise * coalesce(discount_pct, 0) / 100)`;
 
 /** An integer whose ascending order is the requested order. */
-function buildSortKey({ search, budgetPaise, sort }: PackageSearch): Sql {
+function buildSortKey(
+  { budgetPaise, sort }: PackageSearch,
+  hasTerms: boolean,
+): Sql {
   const price = budgetPaise ? sql`price_per_person_paise` : currentPrice;
-  const textRank = search ? sql`text_match.rank` : sql`0`;
+  const textRank = hasTerms ? sql`text_match.rank` : sql`0`;
   const sortKeys: Record<PackageSort, Sql> = {
     // By text rank, then featured packages first, then by the sum of the ratings.
     recommended: sql`-(${textRank} * 1e10::bigint + featured::int * 1e9::bigint + rating_sum)`,
@@ -146,30 +112,33 @@ function buildStartDateCondition(
     )`;
 }
 
+function buildFilterCondition(filters: PackageSearch, now: Date): Sql {
+  return join(
+    [...listFilterConditions(filters), buildStartDateCondition(filters, now)],
+    ' AND ',
+  );
+}
+
 export function listMatchingPackages(
   database: Database,
-  search: PackageSearch,
+  { parameters, phraseFilters, terms }: ResolvedSearch,
   now: Date,
 ): Promise<MatchingPackageRow[]> {
+  const search = { ...phraseFilters, ...parameters };
   const { cursor, sort, minStartDate, maxStartDate } = search;
-  const filters = listFilterConditions(search);
-  const conditions = [
-    sql`active`,
-    ...filters,
-    buildStartDateCondition(search, now),
-  ];
   // Preparing each combination would keep thousands of plans on every connection.
   const isRefined =
-    filters.length > 1 ||
-    [search.search, sort, minStartDate, maxStartDate].some(Boolean);
+    listFilterConditions(search).length > 1 ||
+    [sort, minStartDate, maxStartDate].some(Boolean);
   return queryRows(
     database,
     sql`
       WITH matches AS (
-        SELECT packages.id, ${buildSortKey(search)} AS sort_key
-        FROM packages ${buildTextMatchJoin(search.search)}
+        SELECT packages.id, ${buildSortKey(search, terms.length > 0)} AS sort_key
+        FROM packages ${buildTextMatchJoin(terms)}
         ${dependsOnDeals(search) ? buildActiveDealJoin(now) : empty}
-        WHERE ${join(conditions, ' AND ')}
+        WHERE active AND ${buildFilterCondition(parameters, now)}
+          AND ${buildFilterCondition(phraseFilters, now)}
       ), page AS (
         SELECT id, sort_key FROM matches
         ${cursor ? sql`WHERE (sort_key, id) > (${cursor.sortKey}, ${cursor.id})` : empty}
@@ -181,5 +150,26 @@ export function listMatchingPackages(
       ${buildPackageSummaryJoins(now, minStartDate)}
       ORDER BY page.sort_key, page.id`,
     { forceCustomPlan: isRefined },
+  );
+}
+
+/** Groups the packages that pass `fixedFilters` by which `filters` and `terms` they meet. */
+export function listNearMisses(
+  database: Database,
+  { fixedFilters, filters, terms }: NearMissSearch,
+  now: Date,
+): Promise<NearMiss[]> {
+  const conditions = [
+    ...filters.map((filter) => buildFilterCondition(filter, now)),
+    ...terms.map(buildTermCondition),
+  ];
+  return queryRows(
+    database,
+    sql`
+      SELECT ARRAY[${join(conditions)}] AS is_part_met, count(*) AS package_count
+      FROM packages ${filters.some(dependsOnDeals) ? buildActiveDealJoin(now) : empty}
+      WHERE active AND ${buildFilterCondition(fixedFilters, now)}
+      GROUP BY 1 ORDER BY 1`,
+    { forceCustomPlan: true },
   );
 }

@@ -63,7 +63,11 @@ function isOrderedRange<Bound extends number | string>(
 
 export const packageSearchSchema = z
   .object({
-    search: searchTextSchema,
+    search: searchTextSchema.meta({
+      description:
+        'A phrase such as "honeymoon under 20k in march". Its filters apply together with the other parameters, and `sort` overrides its order.',
+    }),
+    q: searchTextSchema.meta({ description: 'An alias of `search`.' }),
     category: categorySchema.optional(),
     destinationId: createTextSchema(40).optional(),
     featured: booleanParameterSchema,
@@ -117,8 +121,58 @@ const packageMatchSchema = z
   .object({ ...packageSummarySchema.shape, budget: budgetFitSchema.optional() })
   .meta({ id: 'PackageMatch' });
 
+const searchPartSchema = z
+  .object({
+    kind: z.enum([
+      'category',
+      'price',
+      'length',
+      'dates',
+      'deal',
+      'sort',
+      'word',
+    ]),
+    spans: z.array(z.object({ start: z.int(), end: z.int() })).meta({
+      description:
+        'UTF-16 offsets into the trimmed phrase. Empty for a filter that is a parameter of its own.',
+    }),
+    filters: z
+      .object({
+        category: categorySchema,
+        minPricePaise: z.int(),
+        maxPricePaise: z.int(),
+        travellers: z.int().meta({
+          description: 'The party whose total was divided to give the prices.',
+        }),
+        minDays: z.int(),
+        maxDays: z.int(),
+        minStartDate: z.iso.date(),
+        maxStartDate: z.iso.date(),
+        dealOnly: z.boolean(),
+        sort: packageSortSchema,
+      })
+      .partial(),
+  })
+  .meta({ id: 'SearchPart' });
+
+const searchSuggestionSchema = z
+  .object({ parts: z.array(searchPartSchema), packageCount: z.int() })
+  .meta({
+    id: 'SearchSuggestion',
+    description: 'Without `parts`, the search finds `packageCount` packages.',
+  });
+
 export const packagePageSchema = createPageSchema(packageMatchSchema)
-  .extend({ totalCount: z.int() })
+  .extend({
+    totalCount: z.int(),
+    phraseParts: z.array(searchPartSchema).optional().meta({
+      description: 'What was read out of the phrase, when there is one.',
+    }),
+    suggestions: z.array(searchSuggestionSchema).optional().meta({
+      description:
+        'The fewest parts to drop, when a phrase or several filters match nothing.',
+    }),
+  })
   .meta({ id: 'PackagePage' });
 
 export type PackagePage = z.output<typeof packagePageSchema>;

@@ -7,24 +7,26 @@ import {
   type Database,
 } from '../../database/query.ts';
 import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import type { SearchTerm } from '../../shared/searchTerms.ts';
 import {
   buildPackageSummaryJoins,
   packageSummaryColumns,
   type PackageSummaryRow,
 } from './packageQueries.ts';
-import { buildTextMatchJoin } from './searchQueries.ts';
+import { buildTextMatchJoin } from './searchTextQueries.ts';
 import type { PackageInput, StaffPackageSearch } from './staffSchemas.ts';
 
 export function listStaffPackageRows(
   database: Database,
-  { search, active, cursor }: StaffPackageSearch,
+  { active, cursor }: StaffPackageSearch,
+  terms: SearchTerm[],
   now: Date,
 ): Promise<(PackageSummaryRow & CreationKey)[]> {
   return queryRows(
     database,
     sql`
       WITH page AS (
-        SELECT id FROM packages ${buildTextMatchJoin(search)}
+        SELECT id FROM packages ${buildTextMatchJoin(terms)}
         WHERE coalesce(active = ${active}, true)
           ${cursor ? sql`AND (created_at, id) < (${cursor.createdAt}, ${cursor.id})` : empty}
         ORDER BY created_at DESC, id DESC ${buildLimit(PAGE_QUERY_LIMIT)}

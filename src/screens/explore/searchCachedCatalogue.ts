@@ -1,0 +1,174 @@
+import {
+  listParameterParts,
+  mergeFilters,
+  suggestPartsToDrop,
+  toWordPart,
+  type NearMiss,
+  type SearchFilters,
+} from '../../../server/src/shared/searchParts';
+import { parseSearchPhrase } from '../../../server/src/shared/searchPhrase';
+import {
+  resolveSearchTerms,
+  type SearchTerm,
+  type VocabularyEntry,
+} from '../../../server/src/shared/searchTerms';
+import type {
+  Destination,
+  ListPackagesApiArg,
+  PackagePage,
+  PackageSort,
+  PackageSummary,
+} from '../../services/api/generatedApi';
+import { toIndiaDate, type CalendarDate } from '../../utils/dates';
+
+const TITLE_WEIGHT = 2;
+
+export interface CachedCatalogue {
+  /** In the recommended order. */
+  packages: PackageSummary[];
+  destinations: Destination[];
+  /** Undefined for a package whose details are not cached. */
+  listStartDates: (packageId: string) => CalendarDate[] | undefined;
+}
+
+interface Candidate {
+  summary: PackageSummary;
+  pricePaise: number;
+  hasDeal: boolean;
+  startDates: CalendarDate[];
+  /** For each term; 0 when the package does not satisfy it. */
+  termRanks: number[];
+}
+
+const SORT_KEYS: Record<PackageSort, (candidate: Candidate) => number> = {
+  recommended: ({ termRanks }) =>
+    -termRanks.reduce((sum, rank) => sum + rank, 0),
+  price_asc: ({ pricePaise }) => pricePaise,
+  price_desc: ({ pricePaise }) => -pricePaise,
+  days_asc: ({ summary }) => summary.days,
+  days_desc: ({ summary }) => -summary.days,
+  rating: ({ summary }) => -summary.ratingAvg,
+};
+
+function listEntries(
+  texts: string[],
+  lexeme: string,
+  source: VocabularyEntry['source'],
+): VocabularyEntry[] {
+  const words = texts.join(' ').match(/[\p{L}\p{M}\p{Nd}]+/gu) ?? [];
+  return words.map((word) => ({ word, lexeme, source }));
+}
+
+/** A title is indexed under its package's id, and a destination under its own. */
+function buildVocabulary({
+  packages,
+  destinations,
+}: CachedCatalogue): VocabularyEntry[] {
+  return [
+    ...packages.flatMap(({ id, title, category }) =>
+      listEntries([title, category], id, 'text'),
+    ),
+    // A response that an earlier version cached has no `alternativeNames`.
+    ...destinations.flatMap(
+      ({ id, name, highlights, alternativeNames = [] }) => [
+        ...listEntries(
+          [name, name.replaceAll(' ', ''), ...alternativeNames],
+          id,
+          'destination',
+        ),
+        ...listEntries(highlights, id, 'highlight'),
+      ],
+    ),
+  ];
+}
+
+function rankTerm(
+  { id, destinationIds }: PackageSummary,
+  { lexemes }: SearchTerm,
+): number {
+  const ranks = lexemes.map(({ lexeme, score }) => {
+    if (lexeme === id) return score * TITLE_WEIGHT;
+    return destinationIds.includes(lexeme) ? score : 0;
+  });
+  return Math.max(0, ...ranks);
+}
+
+function isInRange<Value extends number | string>(
+  value: Value,
+  min: Value | undefined,
+  max: Value | undefined,
+): boolean {
+  return value >= (min ?? value) && value <= (max ?? value);
+}
+
+function meetsFilters(
+  { summary, pricePaise, hasDeal, startDates }: Candidate,
+  filters: SearchFilters,
+): boolean {
+  const { category, dealOnly, minStartDate, maxStartDate } = filters;
+  return (
+    (!category || category === summary.category) &&
+    (!dealOnly || hasDeal) &&
+    isInRange(pricePaise, filters.minPricePaise, filters.maxPricePaise) &&
+    isInRange(summary.days, filters.minDays, filters.maxDays) &&
+    (!(minStartDate ?? maxStartDate) ||
+      startDates.some((date) => isInRange(date, minStartDate, maxStartDate)))
+  );
+}
+
+function groupNearMisses(results: boolean[][]): NearMiss[] {
+  const groups = new Map<string, NearMiss>();
+  for (const isPartMet of results) {
+    const key = isPartMet.join();
+    const packageCount = (groups.get(key)?.packageCount ?? 0) + 1;
+    groups.set(key, { isPartMet, packageCount });
+  }
+  return [...groups.values()];
+}
+
+/** Answers as `GET /packages` does, but matches words only in titles and destinations. */
+export function searchCachedCatalogue(
+  catalogue: CachedCatalogue,
+  args: ListPackagesApiArg,
+  nowMs: number,
+): PackagePage {
+  const today = toIndiaDate(nowMs);
+  const phrase = parseSearchPhrase(args.search ?? '', today);
+  const terms = resolveSearchTerms(phrase.words, buildVocabulary(catalogue));
+  const filterParts = [...listParameterParts(args), ...phrase.parts];
+
+  const candidates = catalogue.packages.map((summary): Candidate => {
+    const { id, deal, nextDepartureDate } = summary;
+    const hasDeal = deal !== null && Date.parse(deal.endsAt) > nowMs;
+    const startDates =
+      catalogue.listStartDates(id) ??
+      (nextDepartureDate ? [nextDepartureDate] : []);
+    return {
+      summary,
+      hasDeal,
+      pricePaise: (hasDeal ? deal : summary).pricePerPersonPaise,
+      startDates: startDates.filter((date) => date > today),
+      termRanks: terms.map((term) => rankTerm(summary, term)),
+    };
+  });
+  const checkParts = (candidate: Candidate): boolean[] => [
+    ...filterParts.map(({ filters }) => meetsFilters(candidate, filters)),
+    ...candidate.termRanks.map((rank) => rank > 0),
+  ];
+
+  const getSortKey =
+    SORT_KEYS[args.sort ?? mergeFilters(phrase.parts).sort ?? 'recommended'];
+  const items = candidates
+    .filter((candidate) => checkParts(candidate).every(Boolean))
+    .sort((left, right) => getSortKey(left) - getSortKey(right))
+    .map(({ summary }) => summary);
+  return {
+    items,
+    nextCursor: null,
+    totalCount: items.length,
+    suggestions: suggestPartsToDrop(
+      [...filterParts, ...terms.map(toWordPart)],
+      groupNearMisses(candidates.map(checkParts)),
+    ),
+  };
+}

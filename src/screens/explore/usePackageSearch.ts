@@ -1,0 +1,90 @@
+import { parseSearchPhrase } from '../../../server/src/shared/searchPhrase';
+import { CATEGORIES } from '../../components/catalogue/categories';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
+import { useToday } from '../../hooks/useServerTime';
+import {
+  api,
+  type Category,
+  type ListPackagesApiArg,
+  type PackagePage,
+  type PackageSummary,
+  type SearchPart,
+} from '../../services/api/generatedApi';
+import { selectSavedResponse } from '../../store/offline/savedSelectors';
+import { useAppStore, type AppState } from '../../store/store';
+import {
+  searchCachedCatalogue,
+  type CachedCatalogue,
+} from './searchCachedCatalogue';
+
+const { listPackages, listDestinations, getPackage } = api.endpoints;
+
+export interface PackageSearch {
+  query: PagedQuery<PackagePage>;
+  phraseParts: SearchPart[];
+  /** The result is from the cached catalogue, and not from the server. */
+  isOffline: boolean;
+}
+
+function listCachedPackages(
+  state: AppState,
+  category: Category | undefined,
+): PackageSummary[] {
+  const packages: PackageSummary[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = selectSavedResponse(state, listPackages, { category, cursor });
+    packages.push(...(page?.data.items ?? []));
+    cursor = page?.data.nextCursor ?? undefined;
+  } while (cursor);
+  return packages;
+}
+
+function searchCache(
+  state: AppState,
+  args: ListPackagesApiArg,
+): PackagePage | undefined {
+  // In a large catalogue, the categories' lists reach further than the list of all.
+  const packages = [undefined, ...CATEGORIES]
+    .flatMap((category) => listCachedPackages(state, category))
+    .filter(
+      (summary, index, all) =>
+        all.findIndex(({ id }) => id === summary.id) === index,
+    );
+  if (packages.length === 0) return undefined;
+
+  const catalogue: CachedCatalogue = {
+    packages,
+    destinations:
+      selectSavedResponse(state, listDestinations, undefined)?.data.items ?? [],
+    listStartDates: (id) =>
+      selectSavedResponse(state, getPackage, { id })
+        ?.data.departures.filter(({ seatsLeft }) => seatsLeft > 0)
+        .map(({ startDate }) => startDate),
+  };
+  const nowMs = Date.now() + state.serverClock.offsetMs;
+  return searchCachedCatalogue(catalogue, args, nowMs);
+}
+
+/** Searches on the server, or in the cached catalogue while the server is unreachable. */
+export function usePackageSearch(args: ListPackagesApiArg): PackageSearch {
+  const query = usePagedQuery(listPackages, args);
+  const store = useAppStore();
+  const today = useToday();
+  const isUnreachable = !useIsOnline() || query.failure?.code === 'unreachable';
+
+  // The cache cannot change while the server is unreachable, so it needs no subscription.
+  const cachedPage =
+    !query.data && isUnreachable
+      ? searchCache(store.getState(), args)
+      : undefined;
+  return {
+    query: cachedPage ? { ...query, data: cachedPage } : query,
+    // Parsing here too keeps the chips on screen until the response arrives.
+    phraseParts:
+      query.data?.phraseParts ??
+      parseSearchPhrase(args.search ?? '', today).parts,
+    isOffline: cachedPage !== undefined,
+  };
+}
