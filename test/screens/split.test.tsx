@@ -105,6 +105,29 @@ test('lets the lead pay what is left', async () => {
   ).toBeEnabled();
 });
 
+test.each([
+  ['processing', 'Being refunded'],
+  ['succeeded', 'Refunded'],
+  ['failed', 'Refund delayed'],
+])(
+  'shows a paid share with a %s refund as "%s"',
+  async (status, expectedLabel) => {
+    await renderSplit({
+      'GET /bookings/booking-1': buildHold({ status: 'expired' }),
+      [`GET ${SHARES_PATH}`]: buildPage([
+        {
+          ...friendShare,
+          status: 'paid',
+          refund: { amountPaise: 2_600_00, status },
+        },
+      ]),
+    });
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+    expect(screen.queryByText('Paid')).toBeNull();
+  },
+);
+
 describe('before any share is paid', () => {
   const unpaidRoutes = {
     [`GET ${SHARES_PATH}`]: buildPage([

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readBody } from '../support/serverClient.ts';
 import {
   fetchBooking,
@@ -267,5 +267,80 @@ test('cancelling a part-paid split refunds its payers without approval', async (
 
   expect(response.body.refunds).toMatchObject([
     { amountPaise: 1_733_00, status: 'processing' },
+  ]);
+});
+
+describe("correcting one friend's number", () => {
+  async function correctLastPhone(traveller, booking) {
+    const [leadShare, friendShare] = buildShares();
+    const correctedShare = { payerPhone: '98765 43299', amountPaise: 1_733_00 };
+    const { items } = await readBody(
+      traveller.post(`/bookings/${booking.id}/split-shares`, {
+        shares: [leadShare, friendShare, correctedShare],
+      }),
+    );
+    return items;
+  }
+
+  test('replaces only that link', async () => {
+    const { traveller, booking, shares } = await setUpSplit();
+
+    const newShares = await correctLastPhone(traveller, booking);
+
+    expect(newShares.slice(0, 2)).toEqual(shares.slice(0, 2));
+    expect(newShares[2].url).not.toBe(shares[2].url);
+  });
+
+  test('keeps the attempt of a friend who is paying', async () => {
+    const { server, traveller, booking, shares } = await setUpSplit();
+    await startLinkPayment(server, shares[1]);
+
+    await correctLastPhone(traveller, booking);
+
+    expect((await fetchBooking(traveller, booking)).payments).toMatchObject([
+      { status: 'created' },
+    ]);
+  });
+
+  test('counts the payment of a friend who was paying', async () => {
+    const { server, traveller, booking, shares } = await setUpSplit();
+    const payment = await startLinkPayment(server, shares[1]);
+    await correctLastPhone(traveller, booking);
+
+    await settleTestPayment(traveller, payment);
+
+    expect(await fetchBooking(traveller, booking)).toMatchObject({
+      paidPaise: 1_733_00,
+      refunds: [],
+    });
+  });
+});
+
+test('a kept share follows the new order', async () => {
+  const { traveller, booking, shares } = await setUpSplit();
+  const [leadShare, , lastShare] = buildShares();
+
+  const { items } = await readBody(
+    traveller.post(`/bookings/${booking.id}/split-shares`, {
+      shares: [{ ...leadShare, amountPaise: 3_467_00 }, lastShare],
+    }),
+  );
+
+  expect(items).toMatchObject([{ amountPaise: 3_467_00 }, shares[2]]);
+});
+
+test('a paid share of an expired split shows its refund', async () => {
+  const { server, traveller, booking, shares } = await setUpSplit();
+  await payTestLink(server, shares[1]);
+  await server.advanceClock(HOLD_SECONDS);
+
+  const { items } = await readBody(
+    traveller.get(`/bookings/${booking.id}/split-shares`),
+  );
+
+  expect(items.map(({ refund }) => refund)).toEqual([
+    null,
+    { amountPaise: 1_733_00, status: 'succeeded' },
+    null,
   ]);
 });

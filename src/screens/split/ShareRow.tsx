@@ -10,6 +10,19 @@ import { formatInstant } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { formatPhone } from '../../utils/phoneNumbers';
 
+const REFUND_BADGES = {
+  processing: { label: 'Being refunded', tone: 'warning' },
+  succeeded: { label: 'Refunded', tone: 'neutral' },
+  failed: { label: 'Refund delayed', tone: 'error' },
+} as const;
+
+function ShareIcon({ share }: { share: SplitShare }): ReactNode {
+  if (share.refund)
+    return <IconCircle icon="return-down-back" tone="neutral" />;
+  if (share.status === 'paid') return <IconCircle icon="checkmark" />;
+  return <IconCircle icon="person-outline" tone="neutral" />;
+}
+
 export function ShareRow({
   booking,
   share,
@@ -21,6 +34,7 @@ export function ShareRow({
 }): ReactNode {
   const { shareMessage, openPaymentPage } = useExternalLinks();
   const isNarrow = useIsNarrow();
+  const { refund } = share;
   const phone = formatPhone(share.payerPhone);
   const amount = formatRupees(share.amountPaise);
 
@@ -34,6 +48,7 @@ export function ShareRow({
   }
 
   function renderAction(): ReactNode {
+    if (refund) return <Badge {...REFUND_BADGES[refund.status]} />;
     if (share.status === 'paid') return <Badge label="Paid" />;
     if (share.status === 'expired')
       return <Badge label="Closed" tone="neutral" />;
@@ -58,18 +73,16 @@ export function ShareRow({
     );
   }
 
-  const statusIcon =
-    share.status === 'paid' ? (
-      <IconCircle icon="checkmark" />
-    ) : (
-      <IconCircle icon="person-outline" tone="neutral" />
-    );
   return (
     <ListRow
       canStack
-      leading={!isNarrow && statusIcon}
+      leading={!isNarrow && <ShareIcon share={share} />}
       title={isOwnShare ? 'You' : phone}
-      subtitle={amount}
+      subtitle={
+        refund && refund.amountPaise < share.amountPaise
+          ? `${formatRupees(refund.amountPaise)} of ${amount}`
+          : amount
+      }
       trailing={renderAction()}
     />
   );

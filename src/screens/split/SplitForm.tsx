@@ -5,7 +5,7 @@ import { HoldCountdown } from '../../components/booking/HoldCountdown';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { Stepper } from '../../components/controls/Stepper';
-import { FailureNotice } from '../../components/feedback/Notice';
+import { FailureNotice, Notice } from '../../components/feedback/Notice';
 import {
   mobilePhoneField,
   rupeeField,
@@ -145,7 +145,11 @@ export function SplitForm(props: SplitFormProps): ReactNode {
             {describeDifference(differencePaise)}
           </Text>
           <Button
-            label="Create payment links"
+            label={
+              props.currentShares.length > 0
+                ? 'Save the shares'
+                : 'Create payment links'
+            }
             needsNetwork
             disabled={differencePaise !== 0}
             loading={isSubmitting}
@@ -216,6 +220,9 @@ export function SplitForm(props: SplitFormProps): ReactNode {
             })}
           </Card>
         </Section>
+        {props.currentShares.length > 0 && (
+          <Notice message="A share that you change gets a new link, so send it again. The other links keep working." />
+        )}
       </ScrollBody>
       {discardSheet}
     </Screen>

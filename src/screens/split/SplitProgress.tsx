@@ -27,6 +27,8 @@ interface SplitProgressProps {
 }
 
 function describeProgress(booking: Booking): string {
+  if (booking.status === 'expired')
+    return 'The seats were released. Everyone who paid gets their money back.';
   if (isClosed(booking))
     return 'The seats are no longer held. The booking shows each refund.';
   if (booking.status !== 'pending_payment')

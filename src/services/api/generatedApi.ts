@@ -2953,6 +2953,11 @@ export type SplitShare = {
   amountPaise: number;
   paymentId: string | null;
   status: 'open' | 'paid' | 'expired';
+  /** What goes back to a paid share's payer. */
+  refund: {
+    amountPaise: number;
+    status: 'processing' | 'succeeded' | 'failed';
+  } | null;
   url: string;
 };
 export type SplitRequest = {

@@ -21,7 +21,18 @@ export interface PaymentLink {
 }
 
 const selectShares = sql`
-  SELECT id, split_shares.booking_id, payer_phone, amount_paise, payment_id, status, token
+  SELECT id, split_shares.booking_id, payer_phone, amount_paise, payment_id, status, token,
+    (
+      SELECT json_build_object(
+        'amountPaise', sum(allocations.amount_paise),
+        'status', CASE
+          WHEN bool_or(allocations.status = 'failed') THEN 'failed'
+          WHEN bool_or(allocations.status = 'processing') THEN 'processing'
+          ELSE 'succeeded' END
+      )
+      FROM refund_allocations AS allocations
+      WHERE allocations.payment_id = split_shares.payment_id HAVING count(*) > 0
+    ) AS refund
   FROM split_shares JOIN payment_links ON split_share_id = id`;
 
 export async function findSplitShare(
@@ -65,15 +76,27 @@ export function insertSplitShare(
   );
 }
 
-export async function markSharesReplaced(
+export async function markOtherSharesReplaced(
   transaction: Transaction,
   bookingId: string,
+  keptShareIds: string[],
 ): Promise<void> {
   await writeRows(
     transaction,
     sql`
       UPDATE split_shares SET status = 'expired', replaced = true
-      WHERE booking_id = ${bookingId}`,
+      WHERE booking_id = ${bookingId} AND id <> ALL (${keptShareIds})`,
+  );
+}
+
+export function updateSharePosition(
+  transaction: Transaction,
+  shareId: string,
+  position: number,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`UPDATE split_shares SET position = ${position} WHERE id = ${shareId}`,
   );
 }
 

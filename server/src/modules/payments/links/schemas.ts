@@ -14,6 +14,13 @@ export const splitShareSchema = z
     amountPaise: z.int(),
     paymentId: z.string().nullable(),
     status: z.enum(['open', 'paid', 'expired']),
+    refund: z
+      .object({
+        amountPaise: z.int(),
+        status: z.enum(['processing', 'succeeded', 'failed']),
+      })
+      .nullable()
+      .meta({ description: "What goes back to a paid share's payer." }),
     url: z.string(),
   })
   .meta({ id: 'SplitShare' });

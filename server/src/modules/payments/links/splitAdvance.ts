@@ -1,4 +1,4 @@
-import { isEqual, pick, sumBy } from 'es-toolkit';
+import { compact, isEqual, sumBy } from 'es-toolkit';
 import type { Context, Session } from '../../../context.ts';
 import { ConflictError, InvalidInputError } from '../../../http/errors.ts';
 import { formatRupees } from '../../../utils/money.ts';
@@ -18,12 +18,17 @@ import { buildPaymentLinkUrl } from '../paymentUrls.ts';
 import {
   insertSplitShare,
   listCurrentShares,
-  markSharesReplaced,
+  markOtherSharesReplaced,
+  updateSharePosition,
 } from './queries.ts';
 import type { SplitRequest, SplitShare } from './schemas.ts';
 import { createOnce } from '../../../http/idempotency.ts';
+import { publishBookingChange } from '../../bookings/stages.ts';
 
-/** Replaces the booking's shares. Repeating the open shares keeps their links. */
+/**
+ * Replaces the booking's shares. An open share whose `payerPhone` and `amountPaise`
+ * are repeated keeps its link and its payer's open attempt.
+ */
 export async function splitAdvance(
   context: Context,
   session: Session,
@@ -38,20 +43,37 @@ export async function splitAdvance(
     assertSplittable(booking, shares);
 
     const currentShares = await listCurrentShares(transaction, bookingId);
-    const currentTerms = currentShares
-      .filter((share) => share.status === 'open')
-      .map((share) => pick(share, ['payerPhone', 'amountPaise']));
-    if (isEqual(currentTerms, shares)) return;
+    const matchedShares = shares.map((terms) =>
+      currentShares.find(
+        (share) =>
+          share.status === 'open' &&
+          share.payerPhone === terms.payerPhone &&
+          share.amountPaise === terms.amountPaise,
+      ),
+    );
+    if (isEqual(matchedShares, currentShares)) return;
 
-    await failOpenAttempts(transaction, booking, now);
-    await markSharesReplaced(transaction, bookingId);
-    for (const [index, share] of shares.entries()) {
+    const keptIds = compact(matchedShares).map(({ id }) => id);
+    await failOpenAttempts(
+      transaction,
+      booking,
+      now,
+      ({ splitShareId }) => !splitShareId || !keptIds.includes(splitShareId),
+    );
+    await markOtherSharesReplaced(transaction, bookingId, keptIds);
+    for (const [index, terms] of shares.entries()) {
+      const keptShare = matchedShares[index];
+      if (keptShare) {
+        await updateSharePosition(transaction, keptShare.id, index);
+        continue;
+      }
       await insertSplitShare(
         transaction,
-        { ...share, bookingId, token: generateSecretToken() },
+        { ...terms, bookingId, token: generateSecretToken() },
         index,
       );
     }
+    await publishBookingChange(transaction, booking);
   });
   return listSplitShares(context, session, bookingId);
 }
