@@ -2,6 +2,9 @@ import { api, type Booking } from '../services/api/generatedApi';
 import { selectSavedBooking } from '../store/offline/savedSelectors';
 import { useAppSelector } from '../store/store';
 import { useQuery, type Query } from './useQuery';
+import { useHasPassed } from './useServerTime';
+
+const ENDED_HOLD_POLL_INTERVAL_MS = 3_000;
 
 /** Until the server answers, a booking that was never opened comes from the saved list. */
 export function useBookingQuery(bookingId: string): Query<Booking> {
@@ -11,5 +14,17 @@ export function useBookingQuery(bookingId: string): Query<Booking> {
   const savedBooking = useAppSelector((state) =>
     needsSavedData ? selectSavedBooking(state, bookingId) : undefined,
   );
-  return { ...query, data: savedBooking ?? query.data };
+  const booking = savedBooking ?? query.data;
+
+  // Without the socket, no event reports that the server has expired the hold.
+  const hasHoldEnded = useHasPassed(
+    booking?.status === 'pending_payment' && booking.source === 'app'
+      ? booking.holdExpiresAt
+      : undefined,
+  );
+  api.endpoints.getBooking.useQuerySubscription(
+    { id: bookingId },
+    { skip: !hasHoldEnded, pollingInterval: ENDED_HOLD_POLL_INTERVAL_MS },
+  );
+  return { ...query, data: booking };
 }

@@ -9,6 +9,12 @@ export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
 
+/** Shows a number as the server will read it. */
+export function formatTypedPhone(text: string): string {
+  const phone = parseMobilePhone(text, parsePhoneNumberFromString);
+  return phone?.formatInternational() ?? text;
+}
+
 export function validateMobilePhone(text: string): true | string {
   return (
     parseMobilePhone(text, parsePhoneNumberFromString) !== undefined ||

@@ -1,8 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  fillTravellers,
+  renderBookingForm,
+  renderReviewStep,
+} from '../support/bookingForm';
+import {
   buildBooking,
   buildDeparture,
-  buildHold,
   buildMethodOffers,
   buildPage,
   buildQuote,
@@ -13,36 +17,9 @@ import {
   advanceTime,
   enterText,
   pressControl,
-  renderApp,
   setOnline,
 } from '../support/renderApp';
 import { buildWaitlistEntry } from '../support/tripBuilders';
-
-function renderBookingForm(routes = {}) {
-  return renderApp({
-    route: { name: 'BookingForm', params: { packageId: 'package-1' } },
-    routes: {
-      'GET /packages/package-1': buildTravelPackage(),
-      'GET /quotes': buildQuote(),
-      'POST /bookings': buildHold(),
-      'POST /payments': stallRequest,
-      ...routes,
-    },
-  });
-}
-
-async function fillTravellers(phone = '98765 43210') {
-  await pressControl('Continue');
-  await enterText('Mobile number', phone);
-  await enterText('Traveller 2', 'Meera Sharma');
-}
-
-async function renderReviewStep(routes = {}) {
-  const app = await renderBookingForm(routes);
-  await fillTravellers();
-  await pressControl('Continue');
-  return app;
-}
 
 test('says how many seats are left when the party does not fit', async () => {
   const departures = [buildDeparture({ seatsLeft: 1 })];

@@ -5,6 +5,7 @@ import {
   buildHold,
   buildMethodOffers,
   buildPayment,
+  buildTravelPackage,
 } from '../support/builders';
 import { dropRequest } from '../support/fakeApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
@@ -165,4 +166,66 @@ test('pays a whole balance when the wallet is switched off', async () => {
   await pressControl('Pay ₹20,798');
 
   expect(api.listRequests('POST /payments')[0].body.walletDebitPaise).toBe(0);
+});
+
+describe('after the hold has ended', () => {
+  const expiredBooking = buildHold({ status: 'expired', duePaise: 0 });
+
+  test('says that the seats were released, also without the socket', async () => {
+    const { api } = await renderCheckout({
+      'GET /bookings/booking-1': buildHold({
+        holdExpiresAt: '2027-03-01T04:30:05Z',
+      }),
+    });
+    api.setRoutes({ 'GET /bookings/booking-1': expiredBooking });
+
+    await advanceTime(5_000);
+    await advanceTime(3_000);
+
+    expect(
+      await screen.findByText('The seats were released'),
+    ).toBeOnTheScreen();
+  });
+
+  test('books the same date and party again', async () => {
+    const { api } = await renderCheckout({
+      'GET /bookings/booking-1': { ...expiredBooking, travellers: 3 },
+      'GET /packages/package-1': buildTravelPackage(),
+    });
+
+    await pressControl('Book again');
+
+    expect(await screen.findByLabelText('Travellers: 3')).toBeOnTheScreen();
+    expect(api.listRequests('GET /quotes')[0].query.departureId).toBe(
+      'departure-1',
+    );
+  });
+
+  test('still shows a payment that arrives late', async () => {
+    const { api } = await renderCheckout({
+      'GET /bookings/booking-1': expiredBooking,
+    });
+    api.setRoutes({ 'GET /payments/payment-1': buildPayment() });
+
+    await advanceTime(2_100);
+
+    expect(screen.getByText('Payment received')).toBeOnTheScreen();
+  });
+
+  test('the choice of method offers to book again', async () => {
+    await renderApp({
+      route: { name: 'PaymentOptions', params: { bookingId: 'booking-1' } },
+      routes: { 'GET /bookings/booking-1': expiredBooking },
+    });
+
+    expect(screen.getByRole('button', { name: 'Book again' })).toBeEnabled();
+  });
+});
+
+test('says that the booking was cancelled during the payment', async () => {
+  await renderCheckout({
+    'GET /bookings/booking-1': buildHold({ status: 'cancelled', duePaise: 0 }),
+  });
+
+  expect(screen.getByText('This booking was cancelled')).toBeOnTheScreen();
 });

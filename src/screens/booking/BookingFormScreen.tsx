@@ -16,9 +16,10 @@ import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useQuery } from '../../hooks/useQuery';
 import { useCurrentUser } from '../../hooks/useSession';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps, StackParams } from '../../navigation/routes';
 import {
   api,
+  Departure,
   type Booking,
   type TravelPackage,
 } from '../../services/api/generatedApi';
@@ -26,6 +27,7 @@ import type { RequestFailure } from '../../services/api/requestFailure';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { DepartureStep } from './DepartureStep';
 import { ReviewStep } from './ReviewStep';
+import { PendingDeletionView } from './PendingDeletionView';
 
 const STEP_TITLES = ['Date and party', "Who's travelling?", 'Review and pay'];
 const [DEPARTURE_STEP, TRAVELLERS_STEP, REVIEW_STEP] = [0, 1, 2];
@@ -44,10 +46,26 @@ export function BookingFormScreen(
       skeletonHeights={[106, 76, 260]}
     >
       {(travelPackage) => (
-        <BookingForm {...props} travelPackage={travelPackage} />
+        <BookingForm
+          {...props}
+          // A package that staff withdraw keeps its last response, but has no dates.
+          travelPackage={
+            query.failure?.code === 'not_found'
+              ? { ...travelPackage, departures: [] }
+              : travelPackage
+          }
+        />
       )}
     </QueryScreen>
   );
+}
+
+function findInitialDeparture(
+  departures: Departure[],
+  departureId: string | undefined,
+): Departure | undefined {
+  if (departureId) return departures.find(({ id }) => id === departureId);
+  return departures.find(({ seatsLeft }) => seatsLeft > 0) ?? departures[0];
 }
 
 function BookingForm({
@@ -62,12 +80,27 @@ function BookingForm({
   const [travellers, setTravellers] = useState(
     params.travellers ?? (category === 'solo' ? 1 : 2),
   );
-  const [departureId, setDepartureId] = useState(
-    params.departureId ??
-      departures.find(({ seatsLeft }) => seatsLeft > 0)?.id ??
-      departures[0]?.id,
+  // Holds the whole departure, so that the form can name one that has gone off sale.
+  const [chosenDeparture, setChosenDeparture] = useState(
+    findInitialDeparture(departures, params.departureId),
   );
-  const latestBooking = useQuery(api.endpoints.listBookings, {}).data?.items[0];
+  const departure = departures.find(({ id }) => id === chosenDeparture?.id);
+  // A saved package can lack `params.departureId` until it is fetched again.
+  const linkedDeparture = departures.find(
+    ({ id }) => id === params.departureId,
+  );
+  if (!chosenDeparture && linkedDeparture) setChosenDeparture(linkedDeparture);
+  if (!departure && stepIndex !== DEPARTURE_STEP) setStepIndex(DEPARTURE_STEP);
+
+  const bookings = useQuery(api.endpoints.listBookings, {}).data?.items ?? [];
+  const [latestBooking] = bookings;
+  const ownHolds = bookings.filter(
+    ({ status, packageId }) =>
+      status === 'pending_payment' && packageId === travelPackage.id,
+  );
+  const departureHold = ownHolds.find(
+    ({ departureId }) => departureId === departure?.id,
+  );
   const form = useForm({
     // Right after a sign-in, `latestBooking` arrives later than the first render.
     values: buildTravellerValues(
@@ -85,24 +118,34 @@ function BookingForm({
   });
 
   /** Puts the tracker below the payment, so going back shows the open hold. */
+  function resetToPayment<Name extends 'Split' | 'Checkout' | 'PaymentOptions'>(
+    name: Name,
+    paymentParams: StackParams[Name],
+  ): void {
+    navigation.reset({
+      routes: [
+        { name: 'Main', params: { screen: 'Trips' } },
+        { name: 'Tracker', params: { bookingId: paymentParams.bookingId } },
+        { name, params: paymentParams },
+      ],
+    });
+  }
+
   function openPayment(
     { id: bookingId, advancePaise }: Booking,
     choice: PaymentChoice,
   ): void {
-    const paymentRoute =
-      choice.method === 'split'
-        ? { name: 'Split' as const, params: { bookingId } }
-        : {
-            name: 'Checkout' as const,
-            params: { ...choice, bookingId, expectedAmountPaise: advancePaise },
-          };
-    navigation.reset({
-      routes: [
-        { name: 'Main', params: { screen: 'Trips' } },
-        { name: 'Tracker', params: { bookingId } },
-        paymentRoute,
-      ],
+    if (choice.method === 'split')
+      return resetToPayment('Split', { bookingId });
+    resetToPayment('Checkout', {
+      ...choice,
+      bookingId,
+      expectedAmountPaise: advancePaise,
     });
+  }
+
+  function openHold({ id: bookingId, hasSplit }: Booking): void {
+    resetToPayment(hasSplit ? 'Split' : 'PaymentOptions', { bookingId });
   }
 
   function showTravellerErrors(failure: RequestFailure): void {
@@ -110,31 +153,35 @@ function BookingForm({
       setStepIndex(TRAVELLERS_STEP);
   }
 
-  const departure = departures.find(({ id }) => id === departureId);
-  // A departure can close while the form is open.
-  const visibleStep = departure ? stepIndex : DEPARTURE_STEP;
+  if (user?.deletedRequestedAt && !form.formState.isDirty)
+    return <PendingDeletionView onBack={navigation.goBack} />;
+
   const header = (
     <StepHeader
       titles={STEP_TITLES}
-      stepIndex={visibleStep}
+      stepIndex={stepIndex}
       onBack={navigation.goBack}
     />
   );
 
   return (
     <FormProvider {...form}>
-      {visibleStep === DEPARTURE_STEP && (
+      {stepIndex === DEPARTURE_STEP && (
         <DepartureStep
           header={header}
           travelPackage={travelPackage}
           departure={departure}
           travellers={travellers}
-          onDepartureChange={setDepartureId}
+          closedDeparture={departure ? undefined : chosenDeparture}
+          ownHold={departureHold ?? ownHolds[0]}
+          onOpenHold={openHold}
+          onOpenChat={() => navigation.navigate('Chat')}
+          onDepartureChange={setChosenDeparture}
           onTravellersChange={setTravellers}
           onContinue={() => setStepIndex(TRAVELLERS_STEP)}
         />
       )}
-      {visibleStep === TRAVELLERS_STEP && (
+      {stepIndex === TRAVELLERS_STEP && (
         <Screen
           header={header}
           footer={
@@ -152,7 +199,7 @@ function BookingForm({
           </ScrollBody>
         </Screen>
       )}
-      {visibleStep === REVIEW_STEP && departure && (
+      {stepIndex === REVIEW_STEP && departure && (
         <ReviewStep
           header={header}
           travelPackage={travelPackage}
@@ -162,7 +209,10 @@ function BookingForm({
             ...toTravellerRequest(form.getValues(), travellers, travelPackage),
           }}
           getIdempotencyKey={getKey}
-          onEdit={() => setStepIndex(DEPARTURE_STEP)}
+          ownHold={departureHold}
+          onChangeDate={() => setStepIndex(DEPARTURE_STEP)}
+          onEditTravellers={() => setStepIndex(TRAVELLERS_STEP)}
+          onOpenHold={openHold}
           onBooked={openPayment}
           onFailure={showTravellerErrors}
         />

@@ -10,9 +10,11 @@ import { Card, RowGroup } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
-import { skipToken, useQuery } from '../../hooks/useQuery';
+import { useQuery } from '../../hooks/useQuery';
 import {
   api,
+  Booking,
+  GetQuoteApiArg,
   type Departure,
   type TravelPackage,
 } from '../../services/api/generatedApi';
@@ -20,13 +22,21 @@ import { formatDateRange } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 import { WaitlistFooter } from './WaitlistFooter';
+import { ClosedDateNotice } from './ClosedDateNotice';
+import { OwnHoldFooter, OwnHoldNotice } from './OwnHoldFooter';
 
 interface DepartureStepProps {
   header: ReactNode;
   travelPackage: TravelPackage;
   departure: Departure | undefined;
+  /** The chosen departure, once it has gone off sale. */
+  closedDeparture: Departure | undefined;
+  /** The traveller's unpaid booking of this package, preferably on `departure`. */
+  ownHold: Booking | undefined;
   travellers: number;
-  onDepartureChange: (departureId: string) => void;
+  onDepartureChange: (departure: Departure) => void;
+  onOpenHold: (hold: Booking) => void;
+  onOpenChat: () => void;
   onTravellersChange: (travellers: number) => void;
   onContinue: () => void;
 }
@@ -72,7 +82,7 @@ export function DepartureStep(props: DepartureStepProps): ReactNode {
                   key={option.id}
                   departure={option}
                   selected={option.id === departure?.id}
-                  onPress={() => props.onDepartureChange(option.id)}
+                  onPress={() => props.onDepartureChange(option)}
                 />
               ))}
             </RowGroup>
@@ -83,30 +93,59 @@ export function DepartureStep(props: DepartureStepProps): ReactNode {
   );
 }
 
-function DepartureFooter({
-  departure,
-  travellers,
-  onContinue,
-}: DepartureStepProps): ReactNode {
-  const { data: quote } = useQuery(
-    api.endpoints.getQuote,
-    departure ? { departureId: departure.id, travellers } : skipToken,
-  );
+function DepartureFooter(props: DepartureStepProps): ReactNode {
+  const { departure, travellers, ownHold, onOpenHold } = props;
+  if (!departure) return <NoDepartureFooter {...props} />;
 
-  if (departure && departure.seatsLeft < travellers) {
+  const isSoldOut = departure.seatsLeft < travellers;
+  if (isSoldOut && ownHold?.departureId === departure.id)
+    return <OwnHoldFooter hold={ownHold} onOpenHold={onOpenHold} />;
+  if (isSoldOut)
     return <WaitlistFooter departure={departure} travellers={travellers} />;
-  }
-  const placeholder = departure
-    ? 'Checking the price…'
-    : 'Choose a date to continue.';
   return (
     <>
-      <Text variant="caption" color="textSecondary" align="center">
-        {quote
-          ? `${formatRupees(quote.totalPaise)} in all. Reserve with ${formatRupees(quote.advancePaise)}.`
-          : placeholder}
-      </Text>
-      <Button label="Continue" disabled={!departure} onPress={onContinue} />
+      {ownHold && <OwnHoldNotice hold={ownHold} onOpenHold={onOpenHold} />}
+      <QuoteCaption departureId={departure.id} travellers={travellers} />
+      <Button label="Continue" onPress={props.onContinue} />
     </>
+  );
+}
+
+function NoDepartureFooter({
+  travelPackage: { departures, destinationIds },
+  closedDeparture,
+  onContinue,
+  onOpenChat,
+}: DepartureStepProps): ReactNode {
+  return (
+    <>
+      {closedDeparture && (
+        <ClosedDateNotice
+          departure={closedDeparture}
+          destinationIds={destinationIds}
+        />
+      )}
+      {departures.length === 0 ? (
+        <Button label="Ask us about other dates" onPress={onOpenChat} />
+      ) : (
+        <>
+          <Text variant="caption" color="textSecondary" align="center">
+            Choose a date to continue.
+          </Text>
+          <Button label="Continue" disabled onPress={onContinue} />
+        </>
+      )}
+    </>
+  );
+}
+
+function QuoteCaption(args: GetQuoteApiArg): ReactNode {
+  const { data: quote } = useQuery(api.endpoints.getQuote, args);
+  return (
+    <Text variant="caption" color="textSecondary" align="center">
+      {quote
+        ? `${formatRupees(quote.totalPaise)} in all. Reserve with ${formatRupees(quote.advancePaise)}.`
+        : 'Checking the price…'}
+    </Text>
   );
 }

@@ -6,44 +6,27 @@ import {
 } from '../../components/booking/PaymentMethodPicker';
 import { RefundTermsCard } from '../../components/booking/RefundTermsCard';
 import { MediaCard } from '../../components/content/MediaCard';
-import { Text } from '../../components/content/Text';
-import { Button } from '../../components/controls/Button';
 import { TextButton } from '../../components/controls/TextButton';
-import { FailureNotice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
-import { Column, Row } from '../../components/layout/Flex';
+import { Row } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useQuery } from '../../hooks/useQuery';
-import { useSubmit } from '../../hooks/useSubmit';
-import {
-  api,
-  useCreateBookingMutation,
-  type Booking,
-  type BookingRequest,
-  type Departure,
-  type Quote,
-  type TravelPackage,
-} from '../../services/api/generatedApi';
-import type { RequestFailure } from '../../services/api/requestFailure';
+import { api, type TravelPackage } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
-import { formatRupees } from '../../utils/money';
-import { formatCount, getFirstName, joinDetails } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 import { PriceCard } from './PriceCard';
+import { PartyCard } from './PartyCard';
+import { ReviewActions, ReviewFooter } from './ReviewFooter';
 
-interface ReviewStepProps {
+interface ReviewStepProps extends ReviewActions {
   header: ReactNode;
   travelPackage: TravelPackage;
-  departure: Departure;
-  request: BookingRequest;
-  getIdempotencyKey: (request: BookingRequest) => string;
-  onEdit: () => void;
-  onBooked: (booking: Booking, choice: PaymentChoice) => void;
-  onFailure: (failure: RequestFailure) => void;
+  onEditTravellers: () => void;
 }
 
 export function ReviewStep(props: ReviewStepProps): ReactNode {
-  const { header, travelPackage, departure, request, onEdit } = props;
+  const { header, travelPackage, departure, request } = props;
   const quote = useQuery(api.endpoints.getQuote, {
     departureId: departure.id,
     travellers: request.travellers,
@@ -56,7 +39,7 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
       header={header}
       footer={
         quote.data && (
-          <PayFooter
+          <ReviewFooter
             {...props}
             quote={quote.data}
             choice={resolvePaymentChoice(choice, quote.data.offers)}
@@ -76,14 +59,14 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
               )}
             >
               <Row>
-                <Column grow>
-                  <Text numberOfLines={2}>
-                    {request.travellerNames.map(getFirstName).join(', ')}
-                  </Text>
-                </Column>
-                <TextButton label="Edit" onPress={onEdit} />
+                <TextButton
+                  label="Change"
+                  accessibilityLabel="Change the date or party"
+                  onPress={props.onChangeDate}
+                />
               </Row>
             </MediaCard>
+            <PartyCard request={request} onEdit={props.onEditTravellers} />
             <PriceCard quote={data} />
             <PaymentMethodPicker
               canSplit
@@ -96,53 +79,5 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function getPayVerb(quote: Quote, choice: PaymentChoice): string {
-  if (choice.method === 'split') return 'Split';
-  return quote.balancePaise === 0 ? 'Pay in full' : 'Pay advance';
-}
-
-/** The terms are further down the page, so the best and the worst case show by the button. */
-function describeRefund({ refundWindows: [currentWindow] }: Quote): string {
-  if (currentWindow?.feePct === 0 && currentWindow.lastDate)
-    return ` Full refund until ${formatDate(currentWindow.lastDate, 'd\u00a0MMM')}.`;
-  return currentWindow?.refundOfAdvancePaise === 0
-    ? ' No refund if you cancel.'
-    : '';
-}
-
-function PayFooter({
-  quote,
-  choice,
-  request,
-  getIdempotencyKey,
-  onBooked,
-  onFailure,
-}: ReviewStepProps & { quote: Quote; choice: PaymentChoice }): ReactNode {
-  const [createBooking] = useCreateBookingMutation();
-  const { submit, isSubmitting, failure } = useSubmit(async () => {
-    const booking = await createBooking({
-      'Idempotency-Key': getIdempotencyKey(request),
-      bookingRequest: { ...request, expectedTotalPaise: quote.totalPaise },
-    }).unwrap();
-    onBooked(booking, choice);
-  }, onFailure);
-
-  return (
-    <>
-      <FailureNotice failure={failure} />
-      <Text variant="caption" color="textSecondary" align="center">
-        Seats are held for 15 minutes.{describeRefund(quote)}
-      </Text>
-      <Button
-        label={`${getPayVerb(quote, choice)} ${formatRupees(quote.advancePaise)}`}
-        icon="lock-closed"
-        needsNetwork
-        loading={isSubmitting}
-        onPress={submit}
-      />
-    </>
   );
 }

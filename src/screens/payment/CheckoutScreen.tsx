@@ -9,6 +9,8 @@ import { PaymentFailure } from './PaymentFailure';
 import { PaymentSuccess } from './PaymentSuccess';
 import { PaymentWait } from './PaymentWait';
 import { usePaymentAttempt } from './usePaymentAttempt';
+import { isClosed } from '../../components/booking/bookingStatus';
+import { BookingEnded } from './BookingEnded';
 
 const RETRYABLE_CODES = [
   'unreachable',
@@ -34,6 +36,11 @@ export function CheckoutScreen({
   };
 
   function renderState(): ReactNode {
+    if (outcome && isReceived(outcome))
+      return <PaymentSuccess outcome={outcome} onContinue={openTracker} />;
+    // The poll continues, so a late payment still replaces this with its result.
+    if (booking && isClosed(booking))
+      return <BookingEnded booking={booking} navigation={navigation} />;
     if (startFailure) {
       return (
         <PaymentFailure
@@ -59,8 +66,6 @@ export function CheckoutScreen({
         />
       );
     }
-    if (outcome && isReceived(outcome))
-      return <PaymentSuccess outcome={outcome} onContinue={openTracker} />;
     return (
       <PaymentWait
         key={payment?.id}

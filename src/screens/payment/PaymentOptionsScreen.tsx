@@ -19,9 +19,15 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
-import { api, type PaymentOptions } from '../../services/api/generatedApi';
+import {
+  api,
+  Booking,
+  type PaymentOptions,
+} from '../../services/api/generatedApi';
 import type { RequestFailure } from '../../services/api/requestFailure';
 import { formatRupees } from '../../utils/money';
+import { isClosed } from '../../components/booking/bookingStatus';
+import { BookingEnded } from './BookingEnded';
 
 export function PaymentOptionsScreen(
   props: ScreenProps<'PaymentOptions'>,
@@ -29,6 +35,17 @@ export function PaymentOptionsScreen(
   const query = useQuery(api.endpoints.getPaymentOptions, {
     id: props.route.params.bookingId,
   });
+  const { data: booking } = useBookingQuery(props.route.params.bookingId);
+  if (booking && isClosed(booking)) {
+    return (
+      <Screen
+        header={<Header title="Payment" onBack={props.navigation.goBack} />}
+      >
+        <BookingEnded booking={booking} navigation={props.navigation} />
+      </Screen>
+    );
+  }
+
   const refusal =
     query.failure?.code === 'unreachable' ? undefined : query.failure;
   return (
@@ -39,13 +56,19 @@ export function PaymentOptionsScreen(
       skeletonHeights={[106, 110, 200]}
     >
       {(options) => (
-        <PaymentOptionsForm {...props} options={options} refusal={refusal} />
+        <PaymentOptionsForm
+          {...props}
+          booking={booking}
+          options={options}
+          refusal={refusal}
+        />
       )}
     </QueryScreen>
   );
 }
 
 interface PaymentOptionsFormProps extends ScreenProps<'PaymentOptions'> {
+  booking: Booking | undefined;
   options: PaymentOptions;
   /** Set when the booking stops being payable while the screen is open. */
   refusal: RequestFailure | undefined;
@@ -54,11 +77,11 @@ interface PaymentOptionsFormProps extends ScreenProps<'PaymentOptions'> {
 function PaymentOptionsForm({
   navigation,
   route,
+  booking,
   options,
   refusal,
 }: PaymentOptionsFormProps): ReactNode {
   const { bookingId } = route.params;
-  const { data: booking } = useBookingQuery(bookingId);
   const [preferredChoice, setPreferredChoice] = useState<PaymentChoice>({
     method: 'upi',
   });
