@@ -12,7 +12,7 @@ export function formatPhone(phone: string): string {
 /** Shows a number as the server will read it. */
 export function formatTypedPhone(text: string): string {
   const phone = parseMobilePhone(text, parsePhoneNumberFromString);
-  return phone?.formatInternational() ?? text;
+  return phone ? formatPhone(phone.number) : text;
 }
 
 export function validateMobilePhone(text: string): true | string {
