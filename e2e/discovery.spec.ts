@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import {
+  browseAsGuest,
   findButton,
   findLabel,
   findText,
@@ -12,11 +12,6 @@ import {
 import { expect, test } from './support/fixtures';
 
 const MAX_HOME_LOAD_BYTES = 300_000;
-
-async function browseAsGuest(page: Page) {
-  await launchApp(page);
-  await pressButton(page, 'Browse first');
-}
 
 test('acceptance 9, flash deal expiry: the countdown reaches zero and the price reverts', async ({
   page,

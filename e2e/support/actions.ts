@@ -31,6 +31,11 @@ export function launchApp(page: Page) {
   return page.goto('/');
 }
 
+export async function browseAsGuest(page: Page) {
+  await launchApp(page);
+  await pressButton(page, 'Browse first');
+}
+
 export async function submitSignIn(page: Page, email = TRAVELLER_EMAIL) {
   await findLabel(page, 'Any email, as a new user').fill(email);
   await pressButton(page, 'Sign in with this email');

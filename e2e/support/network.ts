@@ -18,7 +18,7 @@ export async function goOffline(page: Page, server: { url: string }) {
   await page.route(`${server.url}/**`, (route) =>
     route.abort('internetdisconnected'),
   );
-  await page.routeWebSocket(/\/ws\?/, (socket) =>
+  await page.routeWebSocket(/\/ws(\?|$)/, (socket) =>
     offlinePages.has(page) ? socket.close() : socket.connectToServer(),
   );
   await page.addInitScript(reportNetworkState);

@@ -11,7 +11,7 @@ export function useActiveDeal(deal: ActiveDeal | null): ActiveDeal | null {
   const dispatch = useAppDispatch();
   const hasEnded = useHasPassed(deal?.endsAt);
 
-  // A guest has no socket, so no event invalidates the discounted amounts.
+  // The server's invalidation follows up to 5 seconds later, and needs an open socket.
   useEffect(() => {
     if (!hasEnded) return;
     const timeout = setTimeout(

@@ -6,6 +6,7 @@ export const connectionSlice = createSlice({
   initialState: {
     isOnline: true,
     isServerReachable: true,
+    /** The socket of a session; false for a guest. */
     isSocketOpen: false,
   },
   reducers: {

@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import { throttle } from 'es-toolkit';
 import { AppState } from 'react-native';
 import {
   addTagTypes as allTags,
   api,
   type ClientEvent,
+  type ResourceTag,
   type ServerEvent,
 } from '../services/api/generatedApi';
 import { socketEventReceived } from '../services/realtime/socketActions';
@@ -11,6 +13,7 @@ import {
   openSocketClient,
   type SocketClient,
 } from '../services/realtime/socketClient';
+import { applySeatChange } from './applySeatChange';
 import { resendOutbox } from './chat/outbox';
 import { networkChanged, socketClosed, socketOpened } from './connectionSlice';
 import { clockOffsetMeasured } from './serverClockSlice';
@@ -24,17 +27,19 @@ export interface LiveUpdates {
 }
 
 const CHAT_REFETCH_DELAY_MS = 500;
+const INVALIDATION_INTERVAL_MS = 2_000;
 
 // By default, NetInfo polls a Google address to test for internet access.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Keeps the store current with the session's socket, the network and the app state. */
+/** Keeps the store current with the socket, the network and the app state. */
 export function createLiveUpdates(
   store: AppStore,
   apiBaseUrl: string,
 ): LiveUpdates {
   let socket: SocketClient | undefined;
-  let socketToken: string | null = null;
+  let socketUrl: string | undefined;
+  const staleTags = new Set<ResourceTag>();
   let chatRefetchTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function sendEvent(event: ClientEvent): boolean {
@@ -45,6 +50,18 @@ export function createLiveUpdates(
     store.dispatch(api.util.invalidateTags([...allTags]));
   }
 
+  // Staff receive the events of every booking, so a rush shares its refetches.
+  const refetchStaleTags = throttle(() => {
+    const tags = allTags.filter((tag) => staleTags.has(tag));
+    staleTags.clear();
+    store.dispatch(api.util.invalidateTags(tags));
+  }, INVALIDATION_INTERVAL_MS);
+
+  function invalidateTags(tags: ResourceTag[]): void {
+    for (const tag of tags) staleTags.add(tag);
+    refetchStaleTags();
+  }
+
   function refetchChatCounts(): void {
     chatRefetchTimeout = undefined;
     store.dispatch(api.util.invalidateTags(['Chat']));
@@ -52,8 +69,10 @@ export function createLiveUpdates(
 
   function handleEvent(event: ServerEvent): void {
     store.dispatch(socketEventReceived(event));
-    if (event.type === 'booking:stage') {
-      store.dispatch(api.util.invalidateTags(['Bookings', 'Packages']));
+    if (event.type === 'booking:stage') invalidateTags(['Bookings']);
+    if (event.type === 'cache:invalidate') invalidateTags(event.tags);
+    if (event.type === 'seats:changed') {
+      for (const seats of event.packages) applySeatChange(store, seats);
     }
     if (event.type === 'chat:message' || event.type === 'chat:read') {
       // Staff receive the events of every thread, so a burst shares one refetch.
@@ -67,40 +86,37 @@ export function createLiveUpdates(
         clockOffsetMeasured(Date.parse(event.serverTime) - Date.now()),
       );
     }
-    if (event.type === 'cache:invalidate') {
-      store.dispatch(
-        api.util.invalidateTags(
-          allTags.filter((tag) => event.tags.includes(tag)),
-        ),
-      );
-    }
   }
 
-  function setSocketToken(token: string | null): void {
-    if (token === socketToken) return;
-    socketToken = token;
+  function handleSocketOpen(): void {
+    if (store.getState().session.token) {
+      store.dispatch(socketOpened());
+      resendOutbox(store, sendEvent);
+    }
+    // Events sent while the socket was closed are not replayed.
+    refetchAll();
+  }
+
+  function setSocketUrl(url: string | undefined): void {
+    if (url === socketUrl) return;
+    socketUrl = url;
     socket?.close();
     socket = undefined;
-    if (!token) return;
+    if (!url) return;
 
-    socket = openSocketClient(
-      `${apiBaseUrl.replace(/^http/, 'ws')}/ws?token=${token}`,
-      {
-        onEvent: handleEvent,
-        onClose: () => store.dispatch(socketClosed()),
-        onOpen() {
-          store.dispatch(socketOpened());
-          resendOutbox(store, sendEvent);
-          // Events sent while the socket was closed are not replayed.
-          refetchAll();
-        },
-      },
-    );
+    socket = openSocketClient(url, {
+      onEvent: handleEvent,
+      onOpen: handleSocketOpen,
+      onClose: () => store.dispatch(socketClosed()),
+    });
   }
 
+  /** Without a token, the socket receives only public events. */
   function syncSocket(): void {
     const { session, connection } = store.getState();
-    setSocketToken(connection.isOnline ? session.token : null);
+    const query = session.token ? `?token=${session.token}` : '';
+    const url = `${apiBaseUrl.replace(/^http/, 'ws')}/ws${query}`;
+    setSocketUrl(connection.isOnline ? url : undefined);
   }
 
   function handleNetworkChange(isOnline: boolean): void {
@@ -136,7 +152,8 @@ export function createLiveUpdates(
         appStateSubscription.remove();
         clearTimeout(chatRefetchTimeout);
         chatRefetchTimeout = undefined;
-        setSocketToken(null);
+        refetchStaleTags.cancel();
+        setSocketUrl(undefined);
       };
     },
   };

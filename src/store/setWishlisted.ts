@@ -1,5 +1,6 @@
 import { api, type PackageSummary } from '../services/api/generatedApi';
 import { getFailure } from '../services/api/requestFailure';
+import { patchCache } from './patchCache';
 import type { AppStore } from './store';
 import { toastShown } from './toastSlice';
 import { choiceMade, choiceSettled } from './wishlistSlice';
@@ -7,21 +8,16 @@ import { choiceMade, choiceSettled } from './wishlistSlice';
 const { addToWishlist, removeFromWishlist } = api.endpoints;
 
 /** Covers the interval between a response and the list's refetch. */
-async function patchWishlist(
+function patchWishlist(
   store: AppStore,
   travelPackage: PackageSummary,
   isSaved: boolean,
-): Promise<void> {
+): void {
   const patch = api.util.updateQueryData('listWishlist', undefined, (list) => {
     const otherItems = list.items.filter(({ id }) => id !== travelPackage.id);
     list.items = isSaved ? [travelPackage, ...otherItems] : otherItems;
   });
-  store.dispatch(patch);
-  // A running request can predate the change, and its response would undo the patch.
-  await store.dispatch(
-    api.util.getRunningQueryThunk('listWishlist', undefined),
-  );
-  store.dispatch(patch);
+  patchCache(store, () => store.dispatch(patch));
 }
 
 /** Sends `shouldSave`, and then any other choice that was made during the request. */
@@ -46,7 +42,7 @@ async function sendChoice(
       toastShown({ text: getFailure(error).message, tone: 'error' }),
     );
   } else {
-    void patchWishlist(store, travelPackage, shouldSave);
+    patchWishlist(store, travelPackage, shouldSave);
   }
   store.dispatch(choiceSettled(id));
 }

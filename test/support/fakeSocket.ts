@@ -1,36 +1,52 @@
 import { act } from '@testing-library/react-native';
 
+const [CONNECTING, OPEN, CLOSED] = [0, 1, 3];
+
 /** Replaces `WebSocket`. The socket stays connecting until a test opens it. */
 export function installFakeSocket() {
   const sentEvents = [];
   const sockets = [];
 
   globalThis.WebSocket = class {
-    static OPEN = 1;
-    readyState = 0;
-    constructor() {
+    static OPEN = OPEN;
+    OPEN = OPEN;
+    readyState = CONNECTING;
+    listeners = {};
+    constructor(url: string) {
+      this.url = url;
       sockets.push(this);
+    }
+    addEventListener(type: string, listener) {
+      this.listeners[type] = listener;
+    }
+    removeEventListener(type: string) {
+      delete this.listeners[type];
     }
     send(message: string) {
       sentEvents.push(JSON.parse(message));
     }
     close() {
-      this.readyState = 3;
+      this.readyState = CLOSED;
     }
   };
 
   return {
     sentEvents,
-    isOpen: () => sockets.at(-1)?.readyState === WebSocket.OPEN,
+    listUrls: () => sockets.map(({ url }) => url),
+    isOpen: () => sockets.some(({ readyState }) => readyState === OPEN),
     openConnection: () =>
       act(async () => {
-        sockets.at(-1).readyState = WebSocket.OPEN;
-        sockets.at(-1).onopen();
+        sockets.at(-1).readyState = OPEN;
+        sockets.at(-1).listeners.open();
       }),
-    dropConnection: () => act(async () => sockets.at(-1).onclose()),
+    dropConnection: () =>
+      act(async () => {
+        sockets.at(-1).readyState = CLOSED;
+        sockets.at(-1).listeners.close();
+      }),
     emitEvent: (event: object) =>
       act(async () =>
-        sockets.at(-1).onmessage({ data: JSON.stringify(event) }),
+        sockets.at(-1).listeners.message({ data: JSON.stringify(event) }),
       ),
   };
 }

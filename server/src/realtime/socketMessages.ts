@@ -13,7 +13,7 @@ import { sendMessage } from './socketRegistry.ts';
 
 const MAX_QUEUED_MESSAGES = 50;
 const CLOSE_CODE_INVALID_PAYLOAD = 1007;
-const CLOSE_CODE_POLICY_VIOLATION = 1008;
+export const CLOSE_CODE_POLICY_VIOLATION = 1008;
 
 const envelopeSchema = z.looseObject({
   type: z.string(),

@@ -9,7 +9,11 @@ const CLOSE_CODE_RECONNECT = 1012;
 /** The sockets of this process. */
 export interface SocketRegistry {
   add(socket: WebSocket, session: Session): void;
+  /** A guest's socket belongs to no audience but `everyone`. */
+  addGuest(socket: WebSocket, address: string): void;
   countUserSockets(userId: string): number;
+  /** Of one address, or else of all. */
+  countGuestSockets(address?: string): number;
   send(audience: Audience, event: SocketEvent): void;
   /** Makes the clients authenticate again and refetch what they display. */
   disconnect(audience: Audience): void;
@@ -21,6 +25,7 @@ export interface SocketRegistry {
 export interface Audience {
   userId?: string | null;
   staff?: boolean;
+  /** Includes guests, so the event must hold only public data. */
   everyone?: boolean;
 }
 
@@ -29,10 +34,32 @@ export function sendMessage(socket: WebSocket, message: string): void {
   socket.send(message);
 }
 
+type SocketIndex = Map<string, Set<WebSocket>>;
+
+function addUntilClosed(sockets: Set<WebSocket>, socket: WebSocket): void {
+  sockets.add(socket);
+  socket.once('close', () => sockets.delete(socket));
+}
+
+function indexUntilClosed(
+  index: SocketIndex,
+  key: string,
+  socket: WebSocket,
+): void {
+  const sockets = index.get(key) ?? new Set();
+  index.set(key, sockets.add(socket));
+  socket.once('close', () => {
+    sockets.delete(socket);
+    if (sockets.size === 0) index.delete(key);
+  });
+}
+
 export function createSocketRegistry(): SocketRegistry {
   const allSockets = new Set<WebSocket>();
   const staffSockets = new Set<WebSocket>();
-  const socketsByUserId = new Map<string, Set<WebSocket>>();
+  const guestSockets = new Set<WebSocket>();
+  const socketsByUserId: SocketIndex = new Map();
+  const guestSocketsByAddress: SocketIndex = new Map();
   let disconnectionCount = 0;
 
   function selectSockets({
@@ -47,20 +74,23 @@ export function createSocketRegistry(): SocketRegistry {
 
   return {
     add(socket, { userId, role }) {
-      const userSockets = socketsByUserId.get(userId) ?? new Set();
-      socketsByUserId.set(userId, userSockets.add(socket));
-      allSockets.add(socket);
-      if (role === 'staff') staffSockets.add(socket);
+      addUntilClosed(allSockets, socket);
+      indexUntilClosed(socketsByUserId, userId, socket);
+      if (role === 'staff') addUntilClosed(staffSockets, socket);
+    },
 
-      socket.once('close', () => {
-        allSockets.delete(socket);
-        staffSockets.delete(socket);
-        userSockets.delete(socket);
-        if (userSockets.size === 0) socketsByUserId.delete(userId);
-      });
+    addGuest(socket, address) {
+      addUntilClosed(allSockets, socket);
+      addUntilClosed(guestSockets, socket);
+      indexUntilClosed(guestSocketsByAddress, address, socket);
     },
 
     countUserSockets: (userId) => socketsByUserId.get(userId)?.size ?? 0,
+
+    countGuestSockets: (address) =>
+      address === undefined
+        ? guestSockets.size
+        : (guestSocketsByAddress.get(address)?.size ?? 0),
 
     send(audience, event) {
       const message = JSON.stringify(event);

@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit';
 import pg from 'pg';
 import type { Context } from '../context.ts';
 import type { SocketRegistry } from './socketRegistry.ts';
@@ -19,24 +20,56 @@ export async function startTopicListener(
   sockets: SocketRegistry,
   topics: Topic<unknown>[],
 ): Promise<{ stop(): Promise<void> }> {
-  const topicsByName = new Map(topics.map((topic) => [topic.name, topic]));
+  const stopController = new AbortController();
+  const receiversByName = new Map(
+    topics.map((topic) => [topic.name, createReceiver(topic)]),
+  );
   let client: pg.Client;
   let reconnectTimeout: NodeJS.Timeout | undefined;
-  let isStopped = false;
   let deliveryQueue = Promise.resolve();
 
   function logError(error: unknown): void {
     context.logger.warn({ err: error }, 'Topic listener error');
   }
 
-  async function deliverMessage(json: string): Promise<void> {
+  function handleLostMessage(error: unknown): void {
+    logError(error);
+    // The clients refetch when they reconnect.
+    sockets.disconnect({ everyone: true });
+  }
+
+  /** One at a time, so that sockets receive events in commit order. */
+  function enqueueDelivery(topic: Topic<unknown>, payload: unknown): void {
+    deliveryQueue = deliveryQueue
+      .then(() => topic.deliver(sockets, payload, context))
+      .catch(handleLostMessage);
+  }
+
+  function createReceiver(topic: Topic<unknown>): (payload: unknown) => void {
+    if (!topic.batchIntervalMs)
+      return (payload) => enqueueDelivery(topic, payload);
+
+    const pendingItems = new Set<unknown>();
+    const flushItems = throttle(
+      () => {
+        enqueueDelivery(topic, [...pendingItems]);
+        pendingItems.clear();
+      },
+      topic.batchIntervalMs,
+      { signal: stopController.signal },
+    );
+    return (items) => {
+      for (const item of items as unknown[]) pendingItems.add(item);
+      flushItems();
+    };
+  }
+
+  function receiveMessage(json: string): void {
     try {
       const { name, payload } = JSON.parse(json) as TopicMessage;
-      await topicsByName.get(name)?.deliver(sockets, payload, context);
+      receiversByName.get(name)?.(payload);
     } catch (error) {
-      logError(error);
-      // The message is lost, so the clients must refetch.
-      sockets.disconnect({ everyone: true });
+      handleLostMessage(error);
     }
   }
 
@@ -59,14 +92,11 @@ export async function startTopicListener(
     }
     // Sockets that were open without a listener have missed events and revocations.
     sockets.disconnect({ everyone: true });
-    client.on('notification', ({ payload = '' }) => {
-      // One at a time, so that sockets receive events in commit order.
-      deliveryQueue = deliveryQueue.then(() => deliverMessage(payload));
-    });
+    client.on('notification', ({ payload = '' }) => receiveMessage(payload));
   }
 
   function scheduleReconnect(): void {
-    if (isStopped) return;
+    if (stopController.signal.aborted) return;
     reconnectTimeout = setTimeout(
       () => void connectClient().catch(logError),
       RECONNECT_DELAY_MS,
@@ -76,7 +106,7 @@ export async function startTopicListener(
   await connectClient();
   return {
     async stop() {
-      isStopped = true;
+      stopController.abort();
       clearTimeout(reconnectTimeout);
       await client.end();
       await deliveryQueue;

@@ -11,6 +11,11 @@ export const NOTIFICATION_CHANNEL = 'pamposh_topics';
  */
 export interface Topic<Payload> {
   name: string;
+  /**
+   * For a payload that is an array. Delivers at most once in this interval, with the
+   * distinct items of the messages in between.
+   */
+  batchIntervalMs?: number;
   deliver(
     sockets: SocketRegistry,
     payload: Payload,

@@ -2,16 +2,14 @@ import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
 import { WebSocket, type ClientOptions } from 'ws';
 
-/** Opens a socket for the current test and records the events that it receives. */
+/** Opens a socket for the current test and records its events. A guest has no token. */
 export async function openTestSocket(
   server: { url: string },
-  client: { token: string },
+  client: { token?: string },
   options?: ClientOptions,
 ) {
-  const socket = new WebSocket(
-    `${server.url}/ws?token=${client.token}`,
-    options,
-  );
+  const query = client.token === undefined ? '' : `?token=${client.token}`;
+  const socket = new WebSocket(`${server.url}/ws${query}`, options);
   const events = [];
   socket.on('message', (message) => events.push(JSON.parse(String(message))));
   let closeCode: number | undefined;

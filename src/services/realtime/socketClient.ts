@@ -1,7 +1,15 @@
+import { randomInt } from 'es-toolkit';
+import {
+  ExponentialBackoff,
+  WebsocketBuilder,
+  type Websocket,
+} from 'websocket-ts';
 import type { ClientEvent, ServerEvent } from '../api/generatedApi';
 
-const INITIAL_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 15_000;
+// The retry delay doubles from 0.25–0.5 s to 8–16 s.
+const MIN_RETRY_BASE_MS = 125;
+const MAX_RETRY_BASE_MS = 250;
+const MAX_RETRY_EXPONENT = 6;
 // The server sends a heartbeat every 25 seconds.
 const IDLE_TIMEOUT_MS = 60_000;
 
@@ -19,71 +27,66 @@ export interface SocketClient {
   close(): void;
 }
 
-/** Doubles with each failure. The jitter spreads out clients after a server restart. */
-export function calculateRetryDelayMs(failureCount: number): number {
-  const delayMs = Math.min(
-    INITIAL_RETRY_DELAY_MS * 2 ** failureCount,
-    MAX_RETRY_DELAY_MS,
-  );
-  return delayMs * (0.5 + Math.random() / 2);
-}
-
-/** Keeps a socket open until `close` is called. */
+/**
+ * Keeps a socket open until `close` is called. websocket-ts needs only `WebSocket` and
+ * `CustomEvent`; a library that constructs a `MessageEvent` fails on React Native.
+ */
 export function openSocketClient(
   url: string,
   listeners: SocketListeners,
 ): SocketClient {
-  let socket: WebSocket;
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-  let failureCount = 0;
+  let socket: Websocket;
+  let idleTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  function replaceTimeout(callback: () => void, delayMs: number): void {
-    clearTimeout(timeout);
-    timeout = setTimeout(callback, delayMs);
+  function restartIdleTimeout(): void {
+    clearTimeout(idleTimeout);
+    idleTimeout = setTimeout(replaceSocket, IDLE_TIMEOUT_MS);
   }
 
+  // A replaced socket still reports its events, and `closedByUser` identifies it.
   function openSocket(): void {
-    socket = new WebSocket(url);
-    replaceTimeout(handleConnectionLoss, IDLE_TIMEOUT_MS);
-    socket.onopen = () => {
-      failureCount = 0;
-      listeners.onOpen();
-    };
-    socket.onmessage = ({ data }) => {
-      replaceTimeout(handleConnectionLoss, IDLE_TIMEOUT_MS);
-      listeners.onEvent(JSON.parse(data as string) as ServerEvent);
-    };
-    // A close event follows every error.
-    socket.onerror = () => {};
-    socket.onclose = handleConnectionLoss;
+    // The random base spreads out the clients after a server restart.
+    const retryBaseMs = randomInt(MIN_RETRY_BASE_MS, MAX_RETRY_BASE_MS);
+    restartIdleTimeout();
+    socket = new WebsocketBuilder(url)
+      .withBackoff(new ExponentialBackoff(retryBaseMs, MAX_RETRY_EXPONENT))
+      .onRetry(restartIdleTimeout)
+      .onOpen((source) => {
+        // Android ignores `close` on a socket that is still connecting.
+        if (source.closedByUser) source.close();
+        else listeners.onOpen();
+      })
+      .onMessage((source, { data }) => {
+        if (source.closedByUser) return;
+        restartIdleTimeout();
+        listeners.onEvent(JSON.parse(data as string) as ServerEvent);
+      })
+      .onClose((source) => {
+        if (!source.closedByUser) listeners.onClose();
+      })
+      .build();
   }
 
   function closeSocket(): void {
-    clearTimeout(timeout);
-    socket.onopen = null;
-    socket.onmessage = null;
-    socket.onclose = null;
+    clearTimeout(idleTimeout);
     socket.close();
     listeners.onClose();
   }
 
-  function handleConnectionLoss(): void {
+  function replaceSocket(): void {
     closeSocket();
-    replaceTimeout(openSocket, calculateRetryDelayMs(failureCount));
-    failureCount += 1;
+    openSocket();
   }
 
   openSocket();
   return {
     send(event) {
-      if (socket.readyState !== WebSocket.OPEN) return false;
+      if (socket.closedByUser || socket.readyState !== WebSocket.OPEN)
+        return false;
       socket.send(JSON.stringify(event));
       return true;
     },
-    reconnect() {
-      closeSocket();
-      openSocket();
-    },
+    reconnect: replaceSocket,
     close: closeSocket,
   };
 }

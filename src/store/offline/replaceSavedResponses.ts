@@ -8,7 +8,7 @@ import { savedResponsesDiscarded } from './savedResponses';
  */
 export function replaceSavedResponses(store: AppStore): void {
   const { session, connection } = store.getState();
-  // A guest has no socket to prove the connection, but also no trip pass to lose.
+  // `isSocketOpen` is false for a guest, who has no voucher to lose.
   const canRefetch = session.token
     ? connection.isSocketOpen
     : connection.isOnline;

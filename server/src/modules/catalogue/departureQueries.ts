@@ -101,6 +101,20 @@ export function listDeparturesOnSale(
   );
 }
 
+export function filterDeparturesOnSale(
+  database: Database,
+  departureIds: string[],
+  now: Date,
+): Promise<Departure[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${departureColumns}
+      FROM departures JOIN packages ON packages.id = departures.package_id
+      WHERE departures.id = ANY (${departureIds}) AND ${buildOnSaleCondition(now)}`,
+  );
+}
+
 export function insertDeparture(
   database: Database,
   input: DepartureInput,

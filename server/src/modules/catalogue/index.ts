@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../serverModule.ts';
 import { catalogueRoutes } from './routes.ts';
 import { createSharePageRouter } from './sharePageRouter.ts';
+import { seatChangeTopic, seatsChangedEventSchema } from './seatEvents.ts';
 import { staffDepartureRoutes } from './staffDepartureRoutes.ts';
 import { staffCatalogueRoutes } from './staffRoutes.ts';
 
@@ -10,5 +11,7 @@ export const catalogueModule: ServerModule = {
     ...staffCatalogueRoutes,
     ...staffDepartureRoutes,
   ],
+  topics: [seatChangeTopic],
+  socketEvents: [seatsChangedEventSchema],
   createRouter: createSharePageRouter,
 };

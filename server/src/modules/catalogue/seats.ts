@@ -2,6 +2,7 @@ import type { Transaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { addBookedSeats, type DepartureTerms } from './departureQueries.ts';
 import type { Departure } from './schemas.ts';
+import { publishSeatChange } from './seatEvents.ts';
 
 export function assertOnSale(departure: DepartureTerms): void {
   if (departure.isOnSale) return;
@@ -28,12 +29,14 @@ export async function reserveSeats(
 ): Promise<void> {
   assertSeatsAvailable(departure, seatCount);
   await addBookedSeats(transaction, departure.id, seatCount);
+  await publishSeatChange(transaction, departure.id);
 }
 
-export function releaseSeats(
+export async function releaseSeats(
   transaction: Transaction,
   departureId: string,
   seatCount: number,
 ): Promise<void> {
-  return addBookedSeats(transaction, departureId, -seatCount);
+  await addBookedSeats(transaction, departureId, -seatCount);
+  await publishSeatChange(transaction, departureId);
 }

@@ -62,9 +62,11 @@ export async function createReview(
     }
     const review = await getReviewForUpdate(transaction, session, inserted.id);
     await updateRatingTotals(transaction, review, 1);
-    await publishInvalidation(transaction, { userId, staff: true }, [
+    await publishInvalidation(transaction, { everyone: true }, [
       'Reviews',
       'Packages',
+    ]);
+    await publishInvalidation(transaction, { userId, staff: true }, [
       'Bookings',
     ]);
   });

@@ -37,11 +37,8 @@ export async function getModerationQueue(
   };
 }
 
-function publishReviewChange(
-  transaction: Transaction,
-  { userId }: ReviewRow,
-): Promise<void> {
-  return publishInvalidation(transaction, { userId, staff: true }, [
+function publishReviewChange(transaction: Transaction): Promise<void> {
+  return publishInvalidation(transaction, { everyone: true }, [
     'Reviews',
     'Packages',
   ]);
@@ -71,7 +68,7 @@ export function moderateReview(
       const status = action === 'hide' ? 'hidden' : 'visible';
       await changeReviewStatus(transaction, review, status);
     }
-    await publishReviewChange(transaction, review);
+    await publishReviewChange(transaction);
   });
 }
 
@@ -88,7 +85,7 @@ export function setReviewReply(
       replyText,
       repliedAt: replyText ? clock.now() : null,
     });
-    await publishReviewChange(transaction, review);
+    await publishReviewChange(transaction);
     if (!replyText || review.replyText) return;
     await notifyUser(transaction, review.userId, {
       title: 'We replied to your review',

@@ -1,0 +1,71 @@
+import {
+  api,
+  type PackageSeats,
+  type PackageSummary,
+  type TravelPackage,
+  type WaitlistEntry,
+} from '../services/api/generatedApi';
+import { patchCache } from './patchCache';
+import type { AppStore } from './store';
+
+const { selectCachedArgsForQuery, updateQueryData } = api.util;
+
+function patchSummary(summary: PackageSummary, seats: PackageSeats): void {
+  if (summary.id !== seats.id) return;
+  const shownDate = summary.nextDepartureDate ?? '';
+  const departure = seats.departures.find(
+    ({ startDate }) => startDate === shownDate,
+  );
+  if (departure) summary.seatsLeft = departure.seatsLeft;
+
+  // An earlier date than `shownDate` is outside the dates that were searched for.
+  const isEarlierDate =
+    seats.nextDepartureDate !== null && seats.nextDepartureDate < shownDate;
+  if (summary.seatsLeft > 0 || isEarlierDate) return;
+  summary.nextDepartureDate = seats.nextDepartureDate;
+  summary.seatsLeft = seats.seatsLeft;
+}
+
+function patchDepartures(
+  { departures }: TravelPackage,
+  seats: PackageSeats,
+): void {
+  for (const departure of departures)
+    Object.assign(
+      departure,
+      seats.departures.find(({ id }) => id === departure.id),
+    );
+}
+
+function patchWaitlistEntry(entry: WaitlistEntry, seats: PackageSeats): void {
+  const departure = seats.departures.find(({ id }) => id === entry.departureId);
+  if (!departure) return;
+  entry.seatsLeft = departure.seatsLeft;
+  entry.isBookable = entry.isOnSale && entry.travellers <= entry.seatsLeft;
+}
+
+function patchQueries(store: AppStore, seats: PackageSeats): void {
+  function patchSummaries({ items }: { items: PackageSummary[] }): void {
+    for (const summary of items) patchSummary(summary, seats);
+  }
+
+  for (const args of selectCachedArgsForQuery(store.getState(), 'listPackages'))
+    store.dispatch(updateQueryData('listPackages', args, patchSummaries));
+  store.dispatch(updateQueryData('listWishlist', undefined, patchSummaries));
+  store.dispatch(
+    updateQueryData('getPackage', { id: seats.id }, (travelPackage) => {
+      patchSummary(travelPackage, seats);
+      patchDepartures(travelPackage, seats);
+    }),
+  );
+  store.dispatch(
+    updateQueryData('listWaitlistEntries', undefined, ({ items }) => {
+      for (const entry of items) patchWaitlistEntry(entry, seats);
+    }),
+  );
+}
+
+/** Writes the counts of a `seats:changed` event into the cache, without a request. */
+export function applySeatChange(store: AppStore, seats: PackageSeats): void {
+  patchCache(store, () => patchQueries(store, seats));
+}
