@@ -41,6 +41,7 @@ const injectedRtkApi = api
           url: `/packages`,
           params: {
             search: queryArg.search,
+            q: queryArg.q,
             category: queryArg.category,
             destinationId: queryArg.destinationId,
             featured: queryArg.featured,
@@ -1465,7 +1466,10 @@ export type GetHealthApiResponse = /** status 200 Success */ {
 export type GetHealthApiArg = void;
 export type ListPackagesApiResponse = /** status 200 Success */ PackagePage;
 export type ListPackagesApiArg = {
+  /** A phrase such as "honeymoon under 20k in march". Its filters apply together with the other parameters, and `sort` overrides its order. */
   search?: string;
+  /** An alias of `search`. */
+  q?: string;
   category?: Category;
   destinationId?: string;
   featured?: boolean;
@@ -2248,6 +2252,23 @@ export type SocketErrorEvent = {
   code: string;
   message: string;
 };
+export type PackageSeats = {
+  id: string;
+  nextDepartureDate: string | null;
+  /** Of the next departure with free seats. */
+  seatsLeft: number;
+  /** Only the departures that changed. */
+  departures: {
+    id: string;
+    startDate: string;
+    seatsBooked: number;
+    seatsLeft: number;
+  }[];
+};
+export type SeatsChangedEvent = {
+  type: 'seats:changed';
+  packages: PackageSeats[];
+};
 export type BookingStatus =
   | 'pending_payment'
   | 'advance_paid'
@@ -2299,6 +2320,7 @@ export type ServerEvent =
   | InvalidationEvent
   | HeartbeatEvent
   | SocketErrorEvent
+  | SeatsChangedEvent
   | BookingStageEvent
   | DealTickEvent
   | ChatMessageEvent
@@ -2361,11 +2383,6 @@ export type PackageMatch = {
   shareUrl: string;
   budget?: BudgetFit;
 };
-export type PackagePage = {
-  items: PackageMatch[];
-  nextCursor: string | null;
-  totalCount: number;
-};
 export type PackageSort =
   | 'recommended'
   | 'price_asc'
@@ -2373,6 +2390,40 @@ export type PackageSort =
   | 'days_asc'
   | 'days_desc'
   | 'rating';
+export type SearchPart = {
+  kind: 'category' | 'price' | 'length' | 'dates' | 'deal' | 'sort' | 'word';
+  /** UTF-16 offsets into the trimmed phrase. Empty for a filter that is a parameter of its own. */
+  spans: {
+    start: number;
+    end: number;
+  }[];
+  filters: {
+    category?: Category;
+    minPricePaise?: number;
+    maxPricePaise?: number;
+    /** The party whose total was divided to give the prices. */
+    travellers?: number;
+    minDays?: number;
+    maxDays?: number;
+    minStartDate?: string;
+    maxStartDate?: string;
+    dealOnly?: boolean;
+    sort?: PackageSort;
+  };
+};
+export type SearchSuggestion = {
+  parts: SearchPart[];
+  packageCount: number;
+};
+export type PackagePage = {
+  items: PackageMatch[];
+  nextCursor: string | null;
+  totalCount: number;
+  /** What was read out of the phrase, when there is one. */
+  phraseParts?: SearchPart[];
+  /** The fewest parts to drop, when a phrase or several filters match nothing. */
+  suggestions?: SearchSuggestion[];
+};
 export type ItineraryDay = {
   day: number;
   title: string;
@@ -2438,6 +2489,8 @@ export type CategorySummary = {
 export type Destination = {
   id: string;
   name: string;
+  /** Other spellings and scripts that search accepts. */
+  alternativeNames: string[];
   highlights: string[];
   lat: number;
   lon: number;
