@@ -72,9 +72,7 @@ test('a deleted account is signed out when its 14 days have passed', async ({
   await scenario.advanceClock(15 * 24 * 3600);
   await launchApp(page);
 
-  await expect(
-    findText(page, 'Your session has ended. Please sign in again.'),
-  ).toBeVisible();
+  await expect(findText(page, 'Your account has been deleted')).toBeVisible();
 });
 
 test('a traveller withdraws a web deletion request that staff confirmed', async ({

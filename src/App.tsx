@@ -11,6 +11,7 @@ import { Provider } from 'react-redux';
 import { TapShield } from './components/controls/TapShield';
 import { Toast } from './components/feedback/Toast';
 import { useAppliedTheme } from './hooks/useAppliedTheme';
+import { useErasureSync } from './hooks/useErasureSync';
 import { useOfflineSync } from './hooks/useOfflineSync';
 import { usePushRegistration } from './hooks/usePushRegistration';
 import { SendEventContext } from './hooks/useSendEvent';
@@ -66,6 +67,7 @@ function StartupGate({ children }: { children: ReactNode }): ReactNode {
 
 /** A component of its own, so that the state which these hooks read renders nothing else. */
 function BackgroundSync(): ReactNode {
+  useErasureSync();
   useOfflineSync();
   usePushRegistration();
   useSessionRevocation();

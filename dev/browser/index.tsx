@@ -25,6 +25,7 @@ const services: Services = {
   openCheckout: openCheckoutWindow,
   shareText: copyText,
   shareFile: downloadFile,
+  deleteSharedFiles: () => {},
   DatePicker: BrowserDatePicker,
   PinMap: BrowserMap,
   media: browserMediaService,

@@ -9,7 +9,7 @@ import { createMessageClasses } from './http/messageClasses.ts';
 import { runQueuedJobs, startJobWorker } from './jobs/jobQueue.ts';
 import { startScheduler } from './jobs/scheduler.ts';
 import { modules } from './modules/index.ts';
-import { findSession } from './modules/users/sessions.ts';
+import { findSession, isErasedSession } from './modules/users/sessions.ts';
 import { createSocketServer } from './realtime/socketServer.ts';
 import { startTopicListener } from './realtime/topicListener.ts';
 import { coreTopics } from './realtime/topics.ts';
@@ -48,6 +48,7 @@ export function createServer(
   const app = createHttpApp(context, {
     middleware,
     findSession,
+    isErasedSession,
     routes: modules.flatMap((module) => module.routes ?? []),
     routers: modules.flatMap((module) => module.createRouter?.(context) ?? []),
   });

@@ -51,6 +51,8 @@ export interface Services {
   openCheckout: (url: string) => Promise<void>;
   shareText: (message: string) => Promise<void>;
   shareFile: (file: RemoteFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` left on the phone. */
+  deleteSharedFiles: () => void;
   DatePicker: ComponentType<DatePickerProps>;
   /** Absent when the build cannot show a map. */
   PinMap?: ComponentType<PinMapProps>;

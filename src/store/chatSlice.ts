@@ -1,10 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type {
-  ChatMessage,
-  ChatReadEvent,
-  SocketErrorEvent,
+import { uniq } from 'es-toolkit';
+import {
+  api,
+  type ChatMessage,
+  type ChatReadEvent,
+  type SocketErrorEvent,
 } from '../services/api/generatedApi';
 import { socketEventReceived } from '../services/realtime/socketActions';
+import { isBlank } from '../utils/text';
 import { mergeMessages, type UnsentMessage } from './chat/messages';
 import { isSessionEnd } from './sessionSlice';
 
@@ -82,6 +85,12 @@ function applyRefusal(state: ChatState, error: SocketErrorEvent): void {
   message.refusalMessage = error.message;
 }
 
+function removeThread(state: ChatState, userId: string): void {
+  delete state.drafts[userId];
+  delete state.recentMessages[userId];
+  state.outbox = state.outbox.filter((message) => message.userId !== userId);
+}
+
 export const chatSlice = createSlice({
   name: 'chat',
   initialState,
@@ -125,15 +134,31 @@ export const chatSlice = createSlice({
         state.outbox.push(payload);
       }
     },
-    sendTimedOut(state, { payload: requestId }: PayloadAction<string>) {
-      const message = findUnsentMessage(state, requestId);
-      if (message?.status === 'sending') message.status = 'timed_out';
+    sendTimedOut(
+      state,
+      { payload }: PayloadAction<Pick<UnsentMessage, 'requestId' | 'status'>>,
+    ) {
+      const message = findUnsentMessage(state, payload.requestId);
+      if (message?.status === 'sending') message.status = payload.status;
     },
     unsentMessageDeleted(state, { payload: requestId }: PayloadAction<string>) {
       state.outbox = state.outbox.filter(
         (message) => message.requestId !== requestId,
       );
     },
+  },
+  selectors: {
+    /** Everyone of whose thread the slice stores anything. */
+    selectThreadOwnerIds: ({ drafts, recentMessages, outbox }) =>
+      uniq([
+        ...Object.keys(drafts),
+        ...Object.keys(recentMessages),
+        ...outbox.map(({ userId }) => userId),
+      ]).sort(),
+    /** Counts what exists only on this phone. */
+    selectUnsentCount: ({ drafts, outbox }) =>
+      outbox.length +
+      Object.values(drafts).filter((text) => !isBlank(text)).length,
   },
   extraReducers: (builder) =>
     builder
@@ -143,6 +168,13 @@ export const chatSlice = createSlice({
         if (event.type === 'chat:read') applyReadReceipt(state, event);
         if (event.type === 'error') applyRefusal(state, event);
       })
+      .addMatcher(
+        api.endpoints.getErasureStatus.matchFulfilled,
+        (state, { payload }) => {
+          for (const userId of payload.erasedUserIds)
+            removeThread(state, userId);
+        },
+      )
       .addMatcher(isSessionEnd, () => initialState),
 });
 
@@ -154,3 +186,5 @@ export const {
   sendTimedOut,
   unsentMessageDeleted,
 } = chatSlice.actions;
+
+export const { selectThreadOwnerIds, selectUnsentCount } = chatSlice.selectors;

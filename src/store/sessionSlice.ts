@@ -9,6 +9,8 @@ interface SessionState {
   isBrowsing: boolean;
   /** The server ended the last session; the user did not sign out. */
   hasExpired: boolean;
+  /** With `hasExpired`: the session ended because its account was erased. */
+  isErased: boolean;
 }
 
 const initialState: SessionState = {
@@ -16,6 +18,7 @@ const initialState: SessionState = {
   user: null,
   isBrowsing: false,
   hasExpired: false,
+  isErased: false,
 };
 
 export const signedOut = createAction<{ token: string }>('session/signedOut');
@@ -36,7 +39,11 @@ export const sessionSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(signedOut, () => initialState)
-      .addCase(sessionRejected, () => ({ ...initialState, hasExpired: true }))
+      .addCase(sessionRejected, (_state, { payload }) => ({
+        ...initialState,
+        ...payload,
+        hasExpired: true,
+      }))
       .addMatcher(
         api.endpoints.signIn.matchFulfilled,
         (_state, { payload }) => ({

@@ -8,10 +8,12 @@ import {
   sendText,
 } from '../support/chatActions';
 import { buildChatMessage } from '../support/communityBuilders';
+import { dropRequest } from '../support/fakeApi';
 import {
   advanceTime,
   enterText,
   pressControl,
+  restartApp,
   setOnline,
 } from '../support/renderApp';
 
@@ -79,6 +81,41 @@ test('marks a message as not sent after 10 seconds without an acknowledgement', 
   await advanceTime(10_000);
 
   expect(screen.getByText('10:00 am · Not sent')).toBeOnTheScreen();
+});
+
+test('shows a message as sent when the socket lost only its acknowledgement', async () => {
+  const { api, socket } = await renderChat();
+  await sendText('Message 1');
+  api.setRoutes({
+    [HISTORY_ROUTE]: buildPage([
+      buildAcknowledgedMessage(socket.sentEvents[0]),
+    ]),
+  });
+
+  await advanceTime(10_000);
+
+  expect(screen.getByText('9:44 am · Sent')).toBeOnTheScreen();
+});
+
+test('does not say "Not sent" while the server cannot be asked', async () => {
+  const { api } = await renderChat();
+  await sendText('Hello');
+  api.setRoutes({ [HISTORY_ROUTE]: dropRequest });
+
+  await advanceTime(10_000);
+
+  expect(screen.getByText('10:00 am · Not confirmed yet')).toBeOnTheScreen();
+});
+
+test('warns of an unsent message and a draft before signing out', async () => {
+  await renderChat();
+  await sendText('Hello');
+  await enterText('Write a message', 'Half a thought');
+  await restartApp({ tab: { name: 'Profile' } });
+
+  await pressControl(/Sign out/);
+
+  expect(screen.getByText('You have 2 unsent chat messages')).toBeOnTheScreen();
 });
 
 test('restarts the timeout of a message that is resent on a reconnect', async () => {

@@ -101,3 +101,16 @@ test('asks for a new sign-in when the server rejects the session', async () => {
     screen.getByText('Your session has ended. Please sign in again.'),
   ).toBeOnTheScreen();
 });
+
+test('tells an erased user that the account is deleted', async () => {
+  await renderApp({
+    routes: {
+      'GET /me': refuseRequest(401, {
+        code: 'account_erased',
+        message: 'Your account has been deleted.',
+      }),
+    },
+  });
+
+  expect(screen.getByText('Your account has been deleted')).toBeOnTheScreen();
+});

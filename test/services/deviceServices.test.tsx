@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -11,7 +11,7 @@ import { deviceServices } from '../../src/services/device/deviceServices';
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
+  Paths: { cache: { toString: () => 'file:///cache', list: jest.fn() } },
   File: Object.assign(
     jest.fn((directory, name) => ({ uri: `${directory}/${name}` })),
     { downloadFileAsync: jest.fn(async (_url, file) => file) },
@@ -55,6 +55,20 @@ test("downloads a file with the session's token", async () => {
   expect(jest.mocked(File.downloadFileAsync).mock.lastCall[2].headers).toEqual({
     Authorization: 'Bearer session-token',
   });
+});
+
+test('deletes shared receipts and exports, and nothing else in the cache', () => {
+  const deletedNames = [];
+  jest.mocked(Paths.cache.list).mockReturnValue(
+    ['receipt-PM-7K4Q2X.pdf', 'bookings.csv', 'ImagePicker'].map((name) => ({
+      name,
+      delete: () => deletedNames.push(name),
+    })),
+  );
+
+  deviceServices.deleteSharedFiles();
+
+  expect(deletedNames).toEqual(['receipt-PM-7K4Q2X.pdf', 'bookings.csv']);
 });
 
 test('shares the downloaded file', async () => {

@@ -31,6 +31,7 @@ export function createFakeServices(overrides = {}) {
     openCheckout: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
+    deleteSharedFiles: jest.fn(),
     DatePicker: FakeDatePicker,
     media: createFakeMediaService(),
     ...overrides,

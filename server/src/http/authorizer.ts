@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import type { Context, Session, SessionLookup } from '../context.ts';
 import type { Access } from './defineRoute.ts';
-import { ForbiddenError, UnauthorizedError } from './errors.ts';
+import { ForbiddenError, RequestError, UnauthorizedError } from './errors.ts';
 import { createRateLimiter } from './rateLimiter.ts';
 
 export type Authorizer = (
@@ -9,13 +9,23 @@ export type Authorizer = (
   access: Access,
 ) => Promise<Session | undefined>;
 
+export interface SessionLookups {
+  findSession: SessionLookup;
+  /** True for a token whose account has been erased. */
+  isErasedSession: (context: Context, token: string) => Promise<boolean>;
+}
+
+function getBearerToken(request: Request): string | undefined {
+  return request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
 /**
  * Mobile carriers put many users behind one address. Requests with a session
  * therefore count against the user, and only the others against the address.
  */
 export function createAuthorizer(
   context: Context,
-  findSession: SessionLookup,
+  { findSession, isErasedSession }: SessionLookups,
 ): Authorizer {
   const { userRequestsPerMinute, addressRequestsPerMinute } = context.config;
   const userLimiter = createRateLimiter(userRequestsPerMinute);
@@ -24,8 +34,19 @@ export function createAuthorizer(
   async function findRequestSession(
     request: Request,
   ): Promise<Session | undefined> {
-    const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+    const token = getBearerToken(request);
     return token ? findSession(context, token) : undefined;
+  }
+
+  async function createSessionError(request: Request): Promise<RequestError> {
+    const token = getBearerToken(request);
+    return token && (await isErasedSession(context, token))
+      ? new RequestError(
+          401,
+          'account_erased',
+          'Your account has been deleted.',
+        )
+      : new UnauthorizedError();
   }
 
   // A public route skips the session query until the address is over its limit.
@@ -49,7 +70,7 @@ export function createAuthorizer(
     if (!session) {
       await addressLimiter.consume(String(request.ip));
       if (access === 'optional') return undefined;
-      throw new UnauthorizedError();
+      throw await createSessionError(request);
     }
 
     await userLimiter.consume(session.userId);

@@ -4,8 +4,8 @@ import express, {
   type Router,
 } from 'express';
 import helmet from 'helmet';
-import type { Context, SessionLookup } from '../context.ts';
-import { createAuthorizer } from './authorizer.ts';
+import type { Context } from '../context.ts';
+import { createAuthorizer, type SessionLookups } from './authorizer.ts';
 import type { Route } from './defineRoute.ts';
 import { handleError } from './errorHandler.ts';
 import { NotFoundError } from './errors.ts';
@@ -13,18 +13,17 @@ import { createPageAssetRouter } from './htmlPages.ts';
 import { createRequestLogger } from './requestLogger.ts';
 import { createRouteHandler } from './routeHandler.ts';
 
-interface HttpAppOptions {
+interface HttpAppOptions extends SessionLookups {
   middleware: RequestHandler[];
   routes: Route[];
   routers: Router[];
-  findSession: SessionLookup;
 }
 
 export function createHttpApp(
   context: Context,
-  { middleware, routes, routers, findSession }: HttpAppOptions,
+  { middleware, routes, routers, ...sessionLookups }: HttpAppOptions,
 ): Express {
-  const authorizeRequest = createAuthorizer(context, findSession);
+  const authorizeRequest = createAuthorizer(context, sessionLookups);
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);

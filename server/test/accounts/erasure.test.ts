@@ -54,6 +54,41 @@ test.each([
   },
 );
 
+test("an erased user's session learns that the account is deleted", async () => {
+  const { server, traveller } = await setUpAccount();
+
+  await eraseTraveller(server, traveller);
+
+  expect((await traveller.get('/me')).body).toEqual({
+    code: 'account_erased',
+    message: 'Your account has been deleted.',
+  });
+});
+
+test("an erased user's session is forgotten when it would have expired", async () => {
+  const { server, traveller } = await setUpAccount();
+  await eraseTraveller(server, traveller);
+
+  await server.advanceClock(365 * secondsInDay);
+
+  expect((await traveller.get('/me')).body.code).toBe('unauthorized');
+});
+
+test('a staff phone learns which of its users are erased, and when', async () => {
+  const { server, traveller } = await setUpAccount();
+  const staff = await server.signInStaff();
+  await eraseTraveller(server, traveller);
+
+  const response = await staff.get(
+    `/staff/erasures?userIds=${staff.user.id},${traveller.user.id}`,
+  );
+
+  expect(response.body).toEqual({
+    erasedUserIds: [traveller.user.id],
+    lastErasedAt: '2027-03-15T04:30:00.000Z',
+  });
+});
+
 test('a withdrawn request erases nothing', async () => {
   const { server, traveller } = await setUpAccount();
   await readBody(traveller.delete('/me'));

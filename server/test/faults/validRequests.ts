@@ -26,6 +26,7 @@ function buildFieldValues(records) {
     travellerAges: [30],
     endsAt: '2027-03-09T04:30:00Z',
     'Idempotency-Key': 'key',
+    userIds: records.traveller.user.id,
     cursor: undefined,
     expected: undefined,
     expectedPaidPaise: 5_200_00,

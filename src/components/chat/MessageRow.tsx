@@ -16,6 +16,13 @@ const BUBBLE_COLORS = {
   failed: { text: 'textPrimary', detail: 'error' },
 } as const;
 
+const UNSENT_LABELS = {
+  sending: 'Sending…',
+  unconfirmed: 'Not confirmed yet',
+  timed_out: 'Not sent',
+  refused: 'Not sent',
+};
+
 interface MessageRowProps {
   message: DisplayedMessage;
   isOwn: boolean;
@@ -27,7 +34,7 @@ interface MessageRowProps {
 
 function describeDelivery(message: DisplayedMessage, isRead: boolean): string {
   if (!isUnsent(message)) return isRead ? 'Read' : 'Sent';
-  return message.status === 'sending' ? 'Sending…' : 'Not sent';
+  return UNSENT_LABELS[message.status];
 }
 
 export const MessageRow = memo(function MessageRow({

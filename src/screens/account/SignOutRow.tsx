@@ -2,13 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { Notice } from '../../components/feedback/Notice';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { selectUnsentCount } from '../../store/chatSlice';
 import { signedOut } from '../../store/sessionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/store';
+import { formatCount } from '../../utils/text';
 import { SettingsRow } from './SettingsGroup';
 
 export function SignOutRow(): ReactNode {
   const dispatch = useAppDispatch();
   const token = useAppSelector((state) => state.session.token);
+  const unsentCount = useAppSelector(selectUnsentCount);
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -30,6 +33,14 @@ export function SignOutRow(): ReactNode {
           onConfirm={() => dispatch(signedOut({ token }))}
           onClose={() => setIsConfirming(false)}
         >
+          {unsentCount > 0 && (
+            <Notice
+              tone="error"
+              icon="chatbubble-ellipses-outline"
+              title={`You have ${formatCount(unsentCount, 'unsent chat message')}`}
+              message="Signing out deletes anything unsent. Open the chat to send it first."
+            />
+          )}
           {!isOnline && (
             <Notice
               tone="warning"

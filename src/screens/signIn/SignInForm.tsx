@@ -15,6 +15,16 @@ const REFERRAL_MESSAGES = {
     "Welcome back. Referral codes are for first-time users, so this one wasn't applied.",
 };
 
+const EXPIRED_NOTICE = {
+  tone: 'warning',
+  message: 'Your session has ended. Please sign in again.',
+} as const;
+
+const ERASED_NOTICE = {
+  title: 'Your account has been deleted',
+  message: 'If you sign in again, you start with a new, empty account.',
+};
+
 export function SignInForm({
   onSignedIn,
 }: {
@@ -22,7 +32,7 @@ export function SignInForm({
 }): ReactNode {
   const { SignInButtons } = useServices();
   const { showSuccess, showFailure } = useToast();
-  const hasExpired = useAppSelector((state) => state.session.hasExpired);
+  const { hasExpired, isErased } = useAppSelector((state) => state.session);
   const [signIn] = useSignInMutation();
   const [referralCode, setReferralCode] = useState('');
   const [lastCredential, setLastCredential] = useState<Credential>();
@@ -44,10 +54,7 @@ export function SignInForm({
   return (
     <>
       {hasExpired && !failure && (
-        <Notice
-          tone="warning"
-          message="Your session has ended. Please sign in again."
-        />
+        <Notice {...(isErased ? ERASED_NOTICE : EXPIRED_NOTICE)} />
       )}
       {!referralError && (
         <FailureNotice

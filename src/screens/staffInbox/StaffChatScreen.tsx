@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -30,6 +31,18 @@ export function StaffChatScreen({
     [navigation],
   );
 
+  if (failure?.code === 'not_found') {
+    return (
+      <Screen header={<Header title="Chat" onBack={navigation.goBack} />}>
+        <EmptyState
+          icon="person-remove-outline"
+          tone="neutral"
+          title="This account was deleted"
+          message="Its messages were erased with it."
+        />
+      </Screen>
+    );
+  }
   return (
     <Conversation
       key={userId}
@@ -59,7 +72,7 @@ export function StaffChatScreen({
               onOpenBooking={openBooking}
             />
           )}
-          {!thread && failure && failure.code !== 'not_found' && (
+          {!thread && failure && (
             <Button
               compact
               variant="header"

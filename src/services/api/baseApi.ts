@@ -16,7 +16,9 @@ const SESSION_ENDED_FAILURE: RequestFailure = {
   message: 'Please sign in to continue.',
 };
 
-export const sessionRejected = createAction('server/sessionRejected');
+export const sessionRejected = createAction<{ isErased: boolean }>(
+  'server/sessionRejected',
+);
 export const serverUnreachable = createAction('server/unreachable');
 export const serverResponded = createAction<{ clockOffsetMs?: number }>(
   'server/responded',
@@ -64,7 +66,8 @@ const baseQuery: BaseQuery = async (request, queryApi) => {
   }
   // A late response to an ended session must not reach, or end, the next one.
   if (token && token !== getToken()) return { error: SESSION_ENDED_FAILURE };
-  if (token && error?.status === 401) dispatch(sessionRejected());
+  if (token && error?.status === 401)
+    dispatch(sessionRejected({ isErased: failure?.code === 'account_erased' }));
 
   return failure ? { error: failure } : { data };
 };

@@ -7,6 +7,7 @@ import { isMapAvailable, NativePinMap } from './map/NativePinMap';
 import { nativeMediaService } from './media/nativeMediaService';
 import { NativeDatePicker } from './NativeDatePicker';
 
+const SHARED_FILE_PATTERN = /\.(pdf|csv)$/;
 const CHECKOUT_RETURN_URL = 'pamposh://checkout-return';
 
 export async function openCheckoutSession(
@@ -35,6 +36,13 @@ export const deviceServices: Omit<
       { headers, idempotent: true },
     );
     await shareAsync(file.uri, { mimeType });
+  },
+
+  // Android can resolve `shareAsync` before the other app has read the file, so `shareFile` keeps it.
+  deleteSharedFiles() {
+    for (const entry of Paths.cache.list()) {
+      if (SHARED_FILE_PATTERN.test(entry.name)) entry.delete();
+    }
   },
 
   DatePicker: NativeDatePicker,

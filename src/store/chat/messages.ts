@@ -13,7 +13,8 @@ export interface UnsentMessage extends Pick<
   'userId' | 'requestId' | 'senderRole' | 'text' | 'booking' | 'sentAt'
 > {
   bookingId?: string;
-  status: 'sending' | 'timed_out' | 'refused';
+  /** After a timeout, the server's history lacks it (`timed_out`) or is out of reach (`unconfirmed`). */
+  status: 'sending' | 'timed_out' | 'unconfirmed' | 'refused';
   refusalMessage?: string;
 }
 

@@ -1,6 +1,7 @@
 import type { ClientEvent } from '../../services/api/generatedApi';
-import { sendStarted, sendTimedOut } from '../chatSlice';
+import { messagesFetched, sendStarted, sendTimedOut } from '../chatSlice';
 import type { AppDispatch, AppStore } from '../store';
+import { fetchMessagePage } from './historyRequests';
 import type { UnsentMessage } from './messages';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
@@ -9,12 +10,35 @@ const timeoutsByRequestId = new Map<string, ReturnType<typeof setTimeout>>();
 
 type SendEvent = (event: ClientEvent) => boolean;
 
+/** A socket can deliver a message and lose its acknowledgement, so the history decides. */
+async function checkDelivery(
+  dispatch: AppDispatch,
+  { userId, senderRole, requestId }: UnsentMessage,
+): Promise<void> {
+  const page = await fetchMessagePage(
+    dispatch,
+    { userId, role: senderRole },
+    {},
+  ).catch(() => undefined);
+  if (page) dispatch(messagesFetched({ userId, messages: page.items }));
+  // A resend during the request has a timeout of its own.
+  if (timeoutsByRequestId.has(requestId)) return;
+  dispatch(
+    sendTimedOut({ requestId, status: page ? 'timed_out' : 'unconfirmed' }),
+  );
+}
+
 /** An earlier attempt's timeout must not fail the current attempt. */
-function restartTimeout(dispatch: AppDispatch, requestId: string): void {
+function restartTimeout(dispatch: AppDispatch, message: UnsentMessage): void {
+  const { requestId } = message;
   clearTimeout(timeoutsByRequestId.get(requestId));
   const timeout = setTimeout(() => {
     timeoutsByRequestId.delete(requestId);
-    dispatch(sendTimedOut(requestId));
+    const { outbox } = dispatch((_dispatch, getState) => getState().chat);
+    const isPending = outbox.some(
+      (unsent) => unsent.requestId === requestId && unsent.status === 'sending',
+    );
+    if (isPending) void checkDelivery(dispatch, message);
   }, ACKNOWLEDGEMENT_TIMEOUT_MS);
   timeoutsByRequestId.set(requestId, timeout);
 }
@@ -35,7 +59,7 @@ export function sendChatMessage(
     bookingId,
     userId: senderRole === 'staff' ? userId : undefined,
   });
-  restartTimeout(dispatch, requestId);
+  restartTimeout(dispatch, message);
 }
 
 /** Resends in the original order. A refused message waits for the user's retry. */

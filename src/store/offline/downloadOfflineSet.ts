@@ -12,6 +12,7 @@ import {
   downloadResponse,
   type Download,
 } from './downloader';
+import { selectSavedResponse } from './savedSelectors';
 
 // A page has 20 items.
 const MAX_CATALOGUE_PAGES = 5;
@@ -113,8 +114,13 @@ export async function downloadOfflineSet(download: Download): Promise<void> {
     listedPackages.map((summary) => [summary.id, summary]),
   );
   const packages = [...packagesById.values()].slice(0, MAX_PACKAGE_DETAILS);
+  // A saved list is also replaced when its last review has been erased or hidden.
   const reviewedPackages = packages.filter(
-    ({ ratingCount }) => ratingCount > 0,
+    ({ id, ratingCount }) =>
+      ratingCount > 0 ||
+      selectSavedResponse(download.store.getState(), endpoints.listReviews, {
+        id,
+      }),
   );
 
   await downloadCategoryLists(download);

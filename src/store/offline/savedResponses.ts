@@ -34,6 +34,11 @@ export const savedResponsesDiscarded = createAction(
   'offline/savedResponsesDiscarded',
 );
 
+/** The payload lists keys, which are unique across the scopes. */
+export const savedResponsesRemoved = createAction<string[]>(
+  'offline/savedResponsesRemoved',
+);
+
 export function countBytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }
@@ -74,6 +79,9 @@ export function createSavedResponsesReducer(
   return createReducer<SavedResponses>({}, (builder) =>
     builder
       .addCase(savedResponsesDiscarded, () => ({}))
+      .addCase(savedResponsesRemoved, (responses, { payload: keys }) => {
+        for (const key of keys) delete responses[key];
+      })
       .addMatcher(isSessionEnd, (responses) =>
         SAVED_SCOPES[scope].isPrivate ? {} : responses,
       )

@@ -46,3 +46,29 @@ export function selectSavedBooking(
   if (!opened || !listed) return (opened ?? listed)?.data;
   return listed.savedAt > opened.savedAt ? listed.data : opened.data;
 }
+
+/** The keys of the bookings that staff have opened and that are not their own. */
+export function selectOthersBookingKeys({
+  savedAccount,
+  session,
+}: AppState): string[] {
+  const keyPrefix = `${api.endpoints.getBooking.name}[`;
+  return Object.entries(savedAccount)
+    .filter(
+      ([key, { data }]) =>
+        key.startsWith(keyPrefix) &&
+        (data as Booking).userId !== session.user?.id,
+    )
+    .map(([key]) => key);
+}
+
+/** `instant` is by the server's clock. */
+export function selectReviewKeysSavedBefore(
+  { savedReviews, serverClock }: AppState,
+  instant: string,
+): string[] {
+  const cutoffMs = Date.parse(instant) - serverClock.offsetMs;
+  return Object.entries(savedReviews)
+    .filter(([, { savedAt }]) => savedAt < cutoffMs)
+    .map(([key]) => key);
+}

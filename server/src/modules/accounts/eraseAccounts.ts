@@ -14,6 +14,7 @@ import { publishBookingChange } from '../bookings/stages.ts';
 import { sendPushJob } from '../notifications/sendPush.ts';
 import { removeUserReviews } from '../reviews/removeUserReviews.ts';
 import { applyWalletEntry } from '../rewards/wallet.ts';
+import { insertErasedSessions } from '../users/erasedSessionQueries.ts';
 import { insertErasedIdentityDigests } from '../users/identityQueries.ts';
 import { findActiveUserForUpdate } from '../users/queries.ts';
 import type { User } from '../users/schemas.ts';
@@ -58,6 +59,7 @@ async function eraseUser(
   }
   await detachUserBookings(transaction, userId);
   await removeUserReviews(transaction, userId);
+  await insertErasedSessions(transaction, userId);
   await deleteUserRecords(transaction, userId);
   await anonymiseUser(transaction, userId, now);
   await disconnectUserSockets(transaction, userId);

@@ -7,11 +7,27 @@ import {
   getCreationKey,
   toPage,
 } from '../../http/pagination.ts';
+import {
+  erasureStatusQuerySchema,
+  erasureStatusSchema,
+  getErasureStatus,
+} from './erasureStatus.ts';
 import { listWebRequests } from './queries.ts';
 import { webDeletionRequestSchema } from './schemas.ts';
 import { confirmWebRequest, dismissWebRequest } from './webRequests.ts';
 
 export const staffAccountRoutes: Route[] = [
+  defineRoute({
+    operationId: 'getErasureStatus',
+    summary: 'Tell a staff phone whose data to remove from its storage',
+    method: 'get',
+    path: '/staff/erasures',
+    access: 'staff',
+    tags: ['Staff'],
+    query: erasureStatusQuerySchema,
+    response: erasureStatusSchema,
+    handle: ({ pool }, { query }) => getErasureStatus(pool, query.userIds),
+  }),
   defineRoute({
     operationId: 'listWebDeletionRequests',
     summary: 'List the unconfirmed requests from the public page, oldest first',

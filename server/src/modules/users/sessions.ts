@@ -6,6 +6,10 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { disconnectUserSockets } from '../../realtime/topics.ts';
 import { generateSecretToken } from '../../utils/randomCodes.ts';
 import {
+  deleteExpiredErasedSessions,
+  hasErasedSession,
+} from './erasedSessionQueries.ts';
+import {
   deleteExpiredSessions,
   deleteSession,
   findSessionByTokenHash,
@@ -41,6 +45,13 @@ export function findSession(
   return findSessionByTokenHash(pool, hashToken(token), clock.now());
 }
 
+export function isErasedSession(
+  { pool }: Context,
+  token: string,
+): Promise<boolean> {
+  return hasErasedSession(pool, hashToken(token));
+}
+
 export function revokeSession(
   { pool }: Context,
   session: Session,
@@ -55,6 +66,7 @@ export async function removeExpiredSessions({
   pool,
   clock,
 }: Context): Promise<void> {
+  await deleteExpiredErasedSessions(pool, clock.now());
   for (const { userId } of await deleteExpiredSessions(pool, clock.now())) {
     await disconnectUserSockets(pool, userId);
   }
