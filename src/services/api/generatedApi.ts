@@ -1094,6 +1094,18 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/deletion`, method: 'DELETE' }),
         invalidatesTags: ['Me'],
       }),
+      getErasureStatus: build.query<
+        GetErasureStatusApiResponse,
+        GetErasureStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/erasures`,
+          params: {
+            userIds: queryArg.userIds,
+          },
+        }),
+        providesTags: ['Staff'],
+      }),
       listWebDeletionRequests: build.query<
         ListWebDeletionRequestsApiResponse,
         ListWebDeletionRequestsApiArg
@@ -2035,6 +2047,12 @@ export type GetDeletionPreviewApiResponse =
 export type GetDeletionPreviewApiArg = void;
 export type WithdrawDeletionApiResponse = /** status 200 Success */ User;
 export type WithdrawDeletionApiArg = void;
+export type GetErasureStatusApiResponse =
+  /** status 200 Success */ ErasureStatus;
+export type GetErasureStatusApiArg = {
+  /** The users whom the phone holds data of, separated by commas. */
+  userIds?: string;
+};
 export type ListWebDeletionRequestsApiResponse = /** status 200 Success */ {
   items: WebDeletionRequest[];
   nextCursor: string | null;
@@ -3364,6 +3382,12 @@ export type DeletionPreview = {
   requestedAt: string | null;
   /** For the pending request, or else for one made now. */
   erasesAt: string;
+};
+export type ErasureStatus = {
+  /** Those of `userIds` who are erased. */
+  erasedUserIds: string[];
+  /** The latest erasure of any account. */
+  lastErasedAt: string | null;
 };
 export type WebDeletionRequest = {
   id: string;
