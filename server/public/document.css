@@ -1,3 +1,11 @@
+/* Policies and tables. */
+.document,
+.document-form {
+  width: 100%;
+  max-width: 760px;
+  padding: clamp(20px, 4vw, 40px);
+}
+
 .document {
   gap: 24px;
 }
@@ -17,24 +25,24 @@
   color: var(--primary);
 }
 
-.document table {
+table {
   width: 100%;
   border-collapse: collapse;
 }
 
-.document th {
+th {
   color: var(--text-secondary);
   font-size: 14px;
   font-weight: normal;
 }
 
-.document :is(th, td) {
+:is(th, td) {
   padding-block: 8px;
   border-bottom: 1px solid var(--border);
   text-align: left;
 }
 
-.document :is(th, td):last-child {
+:is(th, td):last-child {
   text-align: right;
 }
 

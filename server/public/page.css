@@ -1,23 +1,44 @@
+/* The tokens and controls of every page. Each latin-ext file is loaded only for its ₹. */
 @font-face {
   font-family: Inter;
+  font-weight: 400;
   font-display: swap;
-  src: url('fonts/400Regular/Inter_400Regular.ttf');
+  src: url('fonts/inter-latin-400-normal.woff2');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 400;
+  font-display: swap;
+  src: url('fonts/inter-latin-ext-400-normal.woff2');
+  unicode-range: U+20B9;
 }
 @font-face {
   font-family: Poppins;
   font-weight: 600;
   font-display: swap;
-  src: url('fonts/600SemiBold/Poppins_600SemiBold.ttf');
+  src: url('fonts/poppins-latin-600-normal.woff2');
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 600;
+  font-display: swap;
+  src: url('fonts/poppins-latin-ext-600-normal.woff2');
+  unicode-range: U+20B9;
 }
 
 :root {
   color-scheme: light dark;
   --background: #f8fafc;
   --surface: #ffffff;
+  --surface-muted: #f1f5f9;
   --border: #e2e8f0;
   --text-primary: #0f172a;
   --text-secondary: #5b6b82;
   --header: #065f46;
+  --on-header: #ffffff;
+  --on-header-secondary: #a7f3d0;
+  --deal: #fbbf24;
+  --on-deal: #422006;
   --primary: #047857;
   --on-primary: #ffffff;
   --primary-container: #dcfce7;
@@ -31,6 +52,7 @@
   :root {
     --background: #0b1412;
     --surface: #14211e;
+    --surface-muted: #1c2d29;
     --border: #27403a;
     --text-primary: #ecf5f1;
     --text-secondary: #9db5ad;
@@ -61,38 +83,27 @@ body {
   text-wrap: pretty;
 }
 
-header {
-  background: var(--header);
-  border-radius: 0 0 28px 28px;
-  padding: 16px 0 60px;
-}
-
-.brand,
-main {
-  max-width: 520px;
-  margin-inline: auto;
-  padding-inline: 20px;
-}
-
 .brand {
   display: flex;
   align-items: center;
   gap: 8px;
-  color: #ffffff;
+  color: var(--on-header);
   font:
     600 22px Poppins,
     sans-serif;
+  text-decoration: none;
 }
 
 .brand img {
+  flex: none;
   width: 44px;
+  height: 44px;
 }
 
-main {
-  display: grid;
-  gap: 12px;
-  margin-top: -44px;
-  padding-bottom: 32px;
+.icon {
+  flex: none;
+  width: 1.25em;
+  height: 1.25em;
 }
 
 h1 {
@@ -104,6 +115,13 @@ h1 {
 h2 {
   font:
     600 18px/24px Poppins,
+    sans-serif;
+}
+
+h3,
+strong {
+  font:
+    600 16px/22px Poppins,
     sans-serif;
 }
 
@@ -152,8 +170,11 @@ a {
 }
 
 .button {
-  display: grid;
-  place-items: center;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  text-align: center;
   width: 100%;
   min-height: 52px;
   padding: 8px 16px;
@@ -180,21 +201,6 @@ a {
 .button.plain {
   background: none;
   color: var(--primary);
-}
-
-.cover {
-  width: 100%;
-  aspect-ratio: 2;
-  border-radius: 12px;
-  object-fit: cover;
-}
-
-.card > .cover:first-child {
-  width: calc(100% + 40px);
-  margin: -20px -20px 4px;
-  aspect-ratio: 2.6;
-  border-radius: 15px 15px 0 0;
-  object-position: center 60%;
 }
 
 progress {
@@ -261,40 +267,6 @@ input[aria-invalid] {
   margin-top: -8px;
   color: var(--error);
   font-size: 14px;
-}
-
-.notice {
-  justify-items: center;
-  padding-block: 32px;
-  text-align: center;
-}
-
-.notice h1 {
-  text-wrap: balance;
-}
-
-.notice .button {
-  margin-top: 8px;
-}
-
-.symbol {
-  display: grid;
-  place-items: center;
-  width: 88px;
-  height: 88px;
-  border-radius: 50%;
-}
-
-.symbol::before {
-  content: '';
-  width: 44px;
-  height: 44px;
-  background: currentColor;
-  mask: url('icons/alert.svg') center / contain;
-}
-
-.symbol.success::before {
-  mask-image: url('icons/checkmark.svg');
 }
 
 .success {

@@ -1,7 +1,8 @@
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
+import { buildWhatsAppUrl } from '../../server/src/shared/phoneNumbers';
 import { useServices } from '../services/services';
-import { buildWhatsAppUrl, formatPhone } from '../utils/phoneNumbers';
+import { formatPhone } from '../utils/phoneNumbers';
 import { useToast } from './useToast';
 
 export interface ExternalLinks {

@@ -21,7 +21,3 @@ export function validateMobilePhone(text: string): true | string {
     MOBILE_PHONE_MESSAGE
   );
 }
-
-export function buildWhatsAppUrl(phone: string, message = ''): string {
-  return `https://wa.me/${phone.replace('+', '')}?text=${encodeURIComponent(message)}`;
-}

@@ -9,7 +9,7 @@ import { createAuthorizer, type SessionLookups } from './authorizer.ts';
 import type { Route } from './defineRoute.ts';
 import { handleError } from './errorHandler.ts';
 import { NotFoundError } from './errors.ts';
-import { createPageAssetRouter } from './htmlPages.ts';
+import { createPageAssetRouter, handleNavigationError } from './htmlPages.ts';
 import { createRequestLogger } from './requestLogger.ts';
 import { createRouteHandler } from './routeHandler.ts';
 
@@ -44,6 +44,6 @@ export function createHttpApp(
   app.use(() => {
     throw new NotFoundError('page');
   });
-  app.use(handleError);
+  app.use(handleNavigationError, handleError);
   return app;
 }

@@ -1,18 +1,16 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { memoize } from 'es-toolkit';
 import express, {
   Router,
   type ErrorRequestHandler,
   type Response,
 } from 'express';
-import Handlebars from 'handlebars';
 import { prepareErrorResponse } from './errorHandler.ts';
+import { renderTemplate } from './templates.ts';
 
-const SERVER_DIRECTORY = join(import.meta.dirname, '../..');
-const TEMPLATE_DIRECTORY = join(SERVER_DIRECTORY, 'templates');
-const DEFAULT_POLICY =
+const PUBLIC_DIRECTORY = join(import.meta.dirname, '../../public');
+
+export const DEFAULT_POLICY =
   "default-src 'self'; base-uri 'none'; frame-ancestors 'none'";
 
 export interface HtmlPage {
@@ -25,28 +23,17 @@ export interface HtmlPage {
 
 interface PageValues {
   title: string;
-  /** Open Graph data, for the link preview in WhatsApp. */
-  preview?: { description: string; imageUrl: string | null };
   [name: string]: unknown;
 }
 
-const loadTemplate = memoize((path: string) =>
-  Handlebars.compile(readFileSync(path, 'utf8'), { strict: true }),
-);
-
-/** Renders `<name>.hbs` inside the branded layout, escaping every value. */
+/** Renders `<name>.hbs` in the one-column layout of payments and notices. */
 export function renderPage(
   name: string,
   values: PageValues,
-  templateDirectory: string = TEMPLATE_DIRECTORY,
+  templateDirectory?: string,
 ): HtmlPage {
-  const content = loadTemplate(join(templateDirectory, `${name}.hbs`))(values);
-  const html = loadTemplate(join(TEMPLATE_DIRECTORY, 'layout.hbs'))({
-    title: values.title,
-    preview: values.preview,
-    content,
-  });
-  return { html };
+  const content = renderTemplate(name, values, templateDirectory);
+  return { html: renderTemplate('layout', { title: values.title, content }) };
 }
 
 export interface Notice {
@@ -85,16 +72,27 @@ export const handlePageError: ErrorRequestHandler = (
   sendPage(response, renderNoticePage({ tone: 'error', title, message }));
 };
 
+/** Answers a browser's navigation with a page, and leaves other requests to the next handler. */
+export const handleNavigationError: ErrorRequestHandler = (
+  error: Error,
+  request,
+  response,
+  next,
+) => {
+  if (request.accepts('json', 'html') !== 'html') return next(error);
+  return handlePageError(error, request, response, next);
+};
+
 export function createPageAssetRouter(): Router {
   const require = createRequire(import.meta.url);
   const fontDirectories = ['inter', 'poppins'].map((family) =>
-    dirname(require.resolve(`@expo-google-fonts/${family}/package.json`)),
+    join(
+      dirname(require.resolve(`@fontsource/${family}/package.json`)),
+      'files',
+    ),
   );
   return Router()
-    .use(
-      '/static',
-      express.static(join(SERVER_DIRECTORY, 'public'), { maxAge: '1h' }),
-    )
+    .use('/static', express.static(PUBLIC_DIRECTORY, { maxAge: '1h' }))
     .use(
       '/static/fonts',
       fontDirectories.map((directory) =>

@@ -19,6 +19,7 @@ import { reelsModule } from './reels/index.ts';
 import { reschedulingModule } from './rescheduling/index.ts';
 import { reviewsModule } from './reviews/index.ts';
 import { rewardsModule } from './rewards/index.ts';
+import { siteModule } from './site/index.ts';
 import { usersModule } from './users/index.ts';
 import { vouchersModule } from './vouchers/index.ts';
 import { waitlistModule } from './waitlist/index.ts';
@@ -51,4 +52,5 @@ export const modules: ServerModule[] = [
   reschedulingModule,
   checklistsModule,
   waitlistModule,
+  siteModule,
 ];

@@ -39,3 +39,8 @@ export function parseMobilePhone(
     ? phoneNumber
     : undefined;
 }
+
+/** `phone` is in E.164 format. */
+export function buildWhatsAppUrl(phone: string, message = ''): string {
+  return `https://wa.me/${phone.replace('+', '')}?text=${encodeURIComponent(message)}`;
+}

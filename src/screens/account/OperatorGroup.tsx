@@ -69,7 +69,7 @@ export function OperatorFootnote(): ReactNode {
         operator?.name,
         operator?.tourismRegistrationNumber &&
           `Tourism registration ${operator.tourismRegistrationNumber}`,
-        operator?.gstin && `GSTIN ${operator.gstin}`,
+        operator?.gstin && `GSTIN\u00a0${operator.gstin}`,
         nativeApplicationVersion && `Version ${nativeApplicationVersion}`,
       )}
     </Text>

@@ -1,30 +1,21 @@
 import express, { Router, type Response } from 'express';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { RequestError } from '../../http/errors.ts';
 import {
   handlePageError,
   renderNoticePage,
-  renderPage,
   sendPage,
   type Notice,
 } from '../../http/htmlPages.ts';
 import { emailSchema } from '../../http/inputSchemas.ts';
 import { parseInput } from '../../http/parseInput.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
-import { getOperator } from '../operator/queries.ts';
-import { describeRefundTiers } from './describeRefundTiers.ts';
+import { renderSitePage } from '../site/sitePage.ts';
 import { ERASURE_DELAY_DAYS } from './schemas.ts';
 import { submitWebRequest } from './webRequests.ts';
 
 const SUBMISSIONS_PER_MINUTE = 10;
-
-const TITLE_BY_TEMPLATE = {
-  terms: 'Terms of use',
-  privacy: 'Privacy policy',
-  'delete-account': 'Delete your account',
-};
 
 // The same for every address, so that the page reveals nobody's account.
 const RECEIVED_NOTICE: Notice = {
@@ -35,36 +26,25 @@ const RECEIVED_NOTICE: Notice = {
 
 const formSchema = z.object({ email: z.string().default('') });
 
-/** The public pages that the app stores ask for. */
+/** The account deletion page that Google Play requires. */
 export function createAccountPageRouter(context: Context): Router {
   const submissionLimiter = createRateLimiter(SUBMISSIONS_PER_MINUTE);
   const router = Router();
 
-  async function sendTemplate(
+  async function sendForm(
     response: Response,
-    template: keyof typeof TITLE_BY_TEMPLATE,
     form = { email: '', errorMessage: '' },
   ): Promise<void> {
-    const operator = await getOperator(context.pool);
-    const helpline = parsePhoneNumberFromString(operator.helplinePhone ?? '');
-    const page = renderPage(template, {
+    const page = await renderSitePage(context, 'delete-account', {
       ...form,
-      title: TITLE_BY_TEMPLATE[template],
-      operator,
-      helpline: helpline?.formatInternational(),
-      refundTiers: describeRefundTiers(operator.refundPolicy),
+      title: 'Delete your account',
+      path: '/delete-account',
       erasureDelayDays: ERASURE_DELAY_DAYS,
     });
     sendPage(response, page);
   }
 
-  router.get('/terms', (_request, response) => sendTemplate(response, 'terms'));
-  router.get('/privacy', (_request, response) =>
-    sendTemplate(response, 'privacy'),
-  );
-  router.get('/delete-account', (_request, response) =>
-    sendTemplate(response, 'delete-account'),
-  );
+  router.get('/delete-account', (_request, response) => sendForm(response));
 
   router.post(
     '/delete-account',
@@ -78,7 +58,7 @@ export function createAccountPageRouter(context: Context): Router {
       } catch (error) {
         if (!(error instanceof RequestError)) throw error;
         response.status(error.status);
-        await sendTemplate(response, 'delete-account', {
+        await sendForm(response, {
           email,
           errorMessage: error.message,
         });

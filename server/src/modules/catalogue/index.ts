@@ -1,6 +1,5 @@
 import type { ServerModule } from '../../serverModule.ts';
 import { catalogueRoutes } from './routes.ts';
-import { createSharePageRouter } from './sharePageRouter.ts';
 import { seatChangeTopic, seatsChangedEventSchema } from './seatEvents.ts';
 import { staffDepartureRoutes } from './staffDepartureRoutes.ts';
 import { staffCatalogueRoutes } from './staffRoutes.ts';
@@ -13,5 +12,4 @@ export const catalogueModule: ServerModule = {
   ],
   topics: [seatChangeTopic],
   socketEvents: [seatsChangedEventSchema],
-  createRouter: createSharePageRouter,
 };

@@ -1,17 +1,16 @@
-import type { RefundPolicy } from '../operator/schemas.ts';
-
-function formatDays(dayCount: number): string {
-  return dayCount === 1 ? '1 day' : `${dayCount} days`;
-}
+import { formatCount } from '../../utils/formatCount.ts';
+import type { RefundPolicy } from './schemas.ts';
 
 /** `endDays` is exclusive, and undefined for the earliest tier. */
 function describePeriod(minDays: number, endDays: number | undefined): string {
   if (endDays === undefined) {
-    return minDays === 0 ? 'Any time' : `${formatDays(minDays)} or more`;
+    return minDays === 0
+      ? 'Any time'
+      : `${formatCount(minDays, 'day')} or more`;
   }
-  if (minDays === 0) return `Under ${formatDays(endDays)}`;
-  if (minDays === endDays - 1) return formatDays(minDays);
-  return `${minDays} to ${formatDays(endDays - 1)}`;
+  if (minDays === 0) return `Under ${formatCount(endDays, 'day')}`;
+  if (minDays === endDays - 1) return formatCount(minDays, 'day');
+  return `${minDays} to ${formatCount(endDays - 1, 'day')}`;
 }
 
 export function describeRefundTiers(
