@@ -23,6 +23,9 @@ const RENDITIONS: { size: ImageSize; crop: Dimensions; quality: number }[] = [
 ];
 const LINK_PREVIEW = { width: 1200, height: 630, quality: 70 };
 
+// The cache would keep a decoder's memory while the renditions are encoded.
+sharp.cache(false);
+
 /** EX_DATAERR of sysexits.h. `storeImageProcess.ts` exits with it on an `ImageDecodeError`. */
 export const DECODE_ERROR_EXIT_CODE = 65;
 
