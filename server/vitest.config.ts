@@ -7,7 +7,7 @@ export default defineConfig({
     // Every test has its own database and server, so files can share a process.
     isolate: false,
     // The server's image subprocess runs from its TypeScript source.
-    env: { NODE_OPTIONS: '--import tsx' },
+    env: { NODE_OPTIONS: `--import ${import.meta.resolve('tsx')}` },
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },
