@@ -4,6 +4,7 @@ import {
   findLabel,
   findText,
   openBookingForm,
+  openTracker,
   payAtCheckout,
   pressButton,
   readSharedText,
@@ -54,4 +55,39 @@ test('two friends pay their shares from their own browsers, and the lead pays th
 
   await expect(findLabel(page, /^Advance paid, done/)).toBeVisible();
   await expect(findLabel(page, 'Paid: ₹5,200')).toBeVisible();
+});
+
+test("a friend who is paying is not disturbed when the lead corrects another friend's number", async ({
+  page,
+  scenario,
+  openSecondPhone,
+}) => {
+  const lead = await scenario.signIn();
+  const hold = await scenario.createBooking(
+    lead,
+    await scenario.createDeparture(),
+  );
+  const { items } = await lead.post(`/bookings/${hold.id}/split-shares`, {
+    shares: [
+      { payerPhone: '98765 43210', amountPaise: 1_734_00 },
+      { payerPhone: '98765 43211', amountPaise: 1_733_00 },
+      { payerPhone: '98765 43219', amountPaise: 1_733_00 },
+    ],
+  });
+  const friendPage = await openSecondPhone();
+  await friendPage.goto(items[1].url);
+  await friendPage.getByLabel('Your name').fill('Rohan');
+  await pressButton(friendPage, /^Pay ₹1,733/);
+  await signIn(page);
+  await openTracker(page);
+  await pressButton(page, 'View the split');
+  await pressButton(page, /^Change/);
+  await findLabel(page, "Friend 2's mobile").fill('98765 43212');
+  await pressButton(page, 'Save the shares');
+  await expect(findText(page, '+91 98765 43212')).toBeVisible();
+
+  await pressButton(friendPage, 'Succeed');
+
+  await expect(findText(friendPage, 'Your share is paid')).toBeVisible();
+  await expect(findText(page, 'Paid')).toBeVisible();
 });
