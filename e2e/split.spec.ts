@@ -11,15 +11,18 @@ import {
   signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { createSplitHold, startSharePayment } from './support/splitActions';
 
 async function payShare(
   friendPage: Page,
   sharedText: string,
   payerName: string,
 ) {
-  await friendPage.goto(sharedText.slice(sharedText.indexOf('http')));
-  await friendPage.getByLabel('Your name').fill(payerName);
-  await pressButton(friendPage, /^Pay ₹1,733/);
+  await startSharePayment(
+    friendPage,
+    sharedText.slice(sharedText.indexOf('http')),
+    payerName,
+  );
   await pressButton(friendPage, 'Succeed');
   await expect(findText(friendPage, 'Your share is paid')).toBeVisible();
 }
@@ -62,22 +65,8 @@ test("a friend who is paying is not disturbed when the lead corrects another fri
   scenario,
   openSecondPhone,
 }) => {
-  const lead = await scenario.signIn();
-  const hold = await scenario.createBooking(
-    lead,
-    await scenario.createDeparture(),
-  );
-  const { items } = await lead.post(`/bookings/${hold.id}/split-shares`, {
-    shares: [
-      { payerPhone: '98765 43210', amountPaise: 1_734_00 },
-      { payerPhone: '98765 43211', amountPaise: 1_733_00 },
-      { payerPhone: '98765 43219', amountPaise: 1_733_00 },
-    ],
-  });
   const friendPage = await openSecondPhone();
-  await friendPage.goto(items[1].url);
-  await friendPage.getByLabel('Your name').fill('Rohan');
-  await pressButton(friendPage, /^Pay ₹1,733/);
+  await startSharePayment(friendPage, await createSplitHold(scenario), 'Rohan');
   await signIn(page);
   await openTracker(page);
   await pressButton(page, 'View the split');

@@ -14,6 +14,7 @@ import { openSupportChat, sendChatText } from '../support/communityActions';
 import { test } from '../support/fixtures';
 import { dropNextResponse } from '../support/network';
 import { getDateInDays, STAFF_EMAIL } from '../support/scenario';
+import { createSplitHold, startSharePayment } from '../support/splitActions';
 import { openStaffBooking } from '../support/staffBookingActions';
 import { captureLargeText, captureScreen } from './capture';
 
@@ -60,7 +61,7 @@ test('obstacles to a booking', async ({ page, scenario, server }) => {
   await pressButton(page, 'Change the date or party');
   await captureWithText(page, '05-own-hold-notice', /in all/);
 
-  await pressButton(page, 'Continue to payment');
+  await pressButton(page, 'Pay for those seats');
   await pressButton(page, 'Pay ₹5,200');
   await findText(page, 'Open the payment page').waitFor();
   await page.bringToFront();
@@ -82,17 +83,7 @@ test('a changed and an expired split', async ({
   scenario,
   openSecondPhone,
 }) => {
-  const lead = await scenario.signIn();
-  const hold = await scenario.createBooking(
-    lead,
-    await scenario.createDeparture(),
-  );
-  const { items } = await lead.post(`/bookings/${hold.id}/split-shares`, {
-    shares: [
-      { payerPhone: '98765 43210', amountPaise: 2_600_00 },
-      { payerPhone: '98765 43211', amountPaise: 2_600_00 },
-    ],
-  });
+  const friendUrl = await createSplitHold(scenario);
   await signIn(page);
   await openTab(page, 'Trips');
   await findText(page, 'Dal Lake Romance').click();
@@ -102,9 +93,7 @@ test('a changed and an expired split', async ({
   await pressButton(page, 'Back');
 
   const friendPage = await openSecondPhone();
-  await friendPage.goto(items[1].url);
-  await friendPage.getByLabel('Your name').fill('Rohan');
-  await pressButton(friendPage, /^Pay ₹/);
+  await startSharePayment(friendPage, friendUrl, 'Rohan');
   await pressButton(friendPage, 'Succeed');
   await findText(page, 'Paid').waitFor();
   await scenario.advanceClock(15 * 60);

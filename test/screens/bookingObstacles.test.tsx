@@ -142,6 +142,17 @@ describe("the traveller's own hold", () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
   });
 
+  test('is mentioned at the review of another party', async () => {
+    await renderReviewStep({
+      'GET /bookings': buildPage([
+        buildHold({ travellerNames: ['Ira', 'Dev'] }),
+      ]),
+    });
+
+    expect(screen.getByText(OWN_HOLD_TITLE)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Pay advance/ })).toBeEnabled();
+  });
+
   test('leads to its payment after a lost response', async () => {
     const { api } = await renderReviewStep({ 'POST /bookings': dropRequest });
     api.setRoutes(holdRoutes);

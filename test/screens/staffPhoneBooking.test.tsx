@@ -5,7 +5,7 @@ import {
   buildQuote,
   buildStaffUser,
 } from '../support/builders';
-import { refuseRequest, stallRequest } from '../support/fakeApi';
+import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
 import {
   buildManifest,
   buildScheduledDeparture,
@@ -44,6 +44,22 @@ async function submitParty() {
   await advanceTime(0);
 }
 
+test('keeps the idempotency key when a name is edited before a retry', async () => {
+  const { api } = await renderPhoneBooking({ [CREATE_ROUTE]: dropRequest });
+  await submitParty();
+  await pressControl('Book 2 seats');
+  await pressControl('Back');
+  await enterText('Traveller 2', 'Asmaa Wani');
+  await pressControl('Continue');
+
+  await pressControl('Book 2 seats');
+
+  const [first, second] = api.listRequests(CREATE_ROUTE);
+  expect(second.headers['idempotency-key']).toBe(
+    first.headers['idempotency-key'],
+  );
+});
+
 test('holds the seats until 6 pm tomorrow, India time, at the quoted total', async () => {
   const { api } = await renderPhoneBooking();
   await submitParty();
@@ -63,7 +79,7 @@ test('holds the seats until 6 pm tomorrow, India time, at the quoted total', asy
 test('refuses an agreed total that is not an amount', async () => {
   await renderPhoneBooking();
   await submitParty();
-  await enterText('Agreed total (optional)', '24k');
+  await enterText('Agreed total (optional)', '24x');
 
   await pressControl('Book 2 seats');
 
@@ -75,7 +91,7 @@ test('refuses an agreed total that is not an amount', async () => {
 test('returns to the last step while the agreed total is invalid', async () => {
   await renderPhoneBooking();
   await submitParty();
-  await enterText('Agreed total (optional)', '24k');
+  await enterText('Agreed total (optional)', '24x');
   await pressControl('Back');
 
   await pressControl('Continue');

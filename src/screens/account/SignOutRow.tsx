@@ -35,7 +35,7 @@ export function SignOutRow(): ReactNode {
         >
           {unsentCount > 0 && (
             <Notice
-              tone="error"
+              tone="warning"
               icon="chatbubble-ellipses-outline"
               title={`You have ${formatCount(unsentCount, 'unsent chat message')}`}
               message="Signing out deletes anything unsent. Open the chat to send it first."

@@ -41,11 +41,24 @@ interface DepartureStepProps {
   onContinue: () => void;
 }
 
+/** The traveller's own hold, when too few seats remain beside it. */
+function findBlockingHold({
+  departure,
+  travellers,
+  ownHold,
+}: DepartureStepProps): Booking | undefined {
+  if (!departure || departure.seatsLeft >= travellers) return undefined;
+  return ownHold?.departureId === departure.id ? ownHold : undefined;
+}
+
 export function DepartureStep(props: DepartureStepProps): ReactNode {
-  const { header, travelPackage, departure, travellers } = props;
+  const { header, travelPackage, departure, travellers, ownHold } = props;
   return (
     <Screen header={header} footer={<DepartureFooter {...props} />}>
       <ScrollBody>
+        {ownHold && !findBlockingHold(props) && (
+          <OwnHoldNotice hold={ownHold} onOpenHold={props.onOpenHold} />
+        )}
         <MediaCard
           picture={travelPackage.cover}
           title={travelPackage.title}
@@ -94,17 +107,16 @@ export function DepartureStep(props: DepartureStepProps): ReactNode {
 }
 
 function DepartureFooter(props: DepartureStepProps): ReactNode {
-  const { departure, travellers, ownHold, onOpenHold } = props;
+  const { departure, travellers, onOpenHold } = props;
   if (!departure) return <NoDepartureFooter {...props} />;
 
-  const isSoldOut = departure.seatsLeft < travellers;
-  if (isSoldOut && ownHold?.departureId === departure.id)
-    return <OwnHoldFooter hold={ownHold} onOpenHold={onOpenHold} />;
-  if (isSoldOut)
+  const blockingHold = findBlockingHold(props);
+  if (blockingHold)
+    return <OwnHoldFooter hold={blockingHold} onOpenHold={onOpenHold} />;
+  if (departure.seatsLeft < travellers)
     return <WaitlistFooter departure={departure} travellers={travellers} />;
   return (
     <>
-      {ownHold && <OwnHoldNotice hold={ownHold} onOpenHold={onOpenHold} />}
       <QuoteCaption departureId={departure.id} travellers={travellers} />
       <Button label="Continue" onPress={props.onContinue} />
     </>

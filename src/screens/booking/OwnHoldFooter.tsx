@@ -6,8 +6,6 @@ import type { Booking } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 
-const OPEN_LABEL = 'Continue to payment';
-
 interface OwnHoldProps {
   hold: Booking;
   onOpenHold: (hold: Booking) => void;
@@ -17,7 +15,7 @@ function getNoticeProps({ travellers, startDate }: Booking): NoticeProps {
   return {
     tone: 'success',
     icon: 'checkmark-circle',
-    title: `You're holding ${formatCount(travellers, 'seat')} on ${formatDate(startDate)}`,
+    title: `You're holding ${formatCount(travellers, 'seat')} on ${formatDate(startDate, 'EEE\u00a0d\u00a0MMM')}`,
     message: 'Pay the advance to secure the trip.',
   };
 }
@@ -27,7 +25,7 @@ export function OwnHoldNotice({ hold, onOpenHold }: OwnHoldProps): ReactNode {
   return (
     <Notice
       {...getNoticeProps(hold)}
-      action={{ label: OPEN_LABEL, onPress: () => onOpenHold(hold) }}
+      action={{ label: 'Pay for those seats', onPress: () => onOpenHold(hold) }}
     />
   );
 }
@@ -40,7 +38,7 @@ export function OwnHoldFooter({ hold, onOpenHold }: OwnHoldProps): ReactNode {
         <HoldCountdown booking={hold} />
       </Notice>
       <Button
-        label={OPEN_LABEL}
+        label="Continue to payment"
         needsNetwork
         onPress={() => onOpenHold(hold)}
       />

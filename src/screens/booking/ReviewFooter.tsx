@@ -16,7 +16,7 @@ import {
 import type { RequestFailure } from '../../services/api/requestFailure';
 import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
-import { OwnHoldFooter } from './OwnHoldFooter';
+import { OwnHoldFooter, OwnHoldNotice } from './OwnHoldFooter';
 import { WaitlistFooter } from './WaitlistFooter';
 
 export interface ReviewActions {
@@ -97,6 +97,9 @@ export function ReviewFooter({
   }
   return (
     <>
+      {ownHold && !isSubmitting && (
+        <OwnHoldNotice hold={ownHold} onOpenHold={onOpenHold} />
+      )}
       {failure !== explainedFailure && <FailureNotice failure={failure} />}
       <Text variant="caption" color="textSecondary" align="center">
         Seats are held for 15 minutes.{describeRefund(quote)}

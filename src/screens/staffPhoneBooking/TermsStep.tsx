@@ -16,7 +16,6 @@ import {
   api,
   useCreateStaffBookingMutation,
   type ScheduledDeparture,
-  type StaffBookingRequest,
 } from '../../services/api/generatedApi';
 import type { RequestFailure } from '../../services/api/requestFailure';
 import { parseRupees, validateRupees } from '../../utils/money';
@@ -38,7 +37,7 @@ interface TermsStepProps {
   header: ReactNode;
   departure: ScheduledDeparture;
   travellers: number;
-  getIdempotencyKey: (request: StaffBookingRequest) => string;
+  getIdempotencyKey: (departureId: string) => string;
   onTravellerError: () => void;
   onBooked: (bookingId: string) => void;
 }
@@ -67,7 +66,8 @@ export function TermsStep({
   async function bookSeats(values: PhoneBookingValues): Promise<void> {
     const request = toStaffBookingRequest(values, travellers, departure);
     const booking = await createBooking({
-      'Idempotency-Key': getIdempotencyKey(request),
+      // One key for the departure: an edit before a retry must not book the party twice.
+      'Idempotency-Key': getIdempotencyKey(departure.id),
       staffBookingRequest: {
         ...request,
         expectedTotalPaise: quote.data?.totalPaise,
