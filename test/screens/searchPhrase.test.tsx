@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildPage, buildTravelPackage } from '../support/builders';
+import {
+  buildDeparture,
+  buildPage,
+  buildTravelPackage,
+} from '../support/builders';
 import {
   buildCatalogueRoutes,
   buildDestination,
@@ -101,18 +105,13 @@ describe('the filters of a phrase', () => {
   });
 
   test("reach the package's screen as its first date", async () => {
-    const departures = buildTravelPackage().departures;
     await renderExplore(
       { search: 'in december' },
       {
         'GET /packages/package-1': buildTravelPackage({
           departures: [
-            ...departures,
-            {
-              ...departures[0],
-              id: 'departure-december',
-              startDate: '2027-12-25',
-            },
+            buildDeparture(),
+            buildDeparture({ id: 'departure-2', startDate: '2027-12-25' }),
           ],
         }),
       },
@@ -178,6 +177,12 @@ describe('offline', () => {
                 }),
               ])
             : buildPackagePage([buildTravelPackage()], { nextCursor: '2' }),
+        'GET /packages/package-1': buildTravelPackage({
+          departures: [
+            buildDeparture({ startDate: '2027-07-20' }),
+            buildDeparture({ startDate: '2027-09-18' }),
+          ],
+        }),
         'GET /destinations': buildPage([buildDestination(destination)]),
       },
     );
@@ -213,6 +218,12 @@ describe('offline', () => {
     await searchOffline('gulmarg', { alternativeNames: undefined });
 
     expect(listTitles()).toEqual(['Snow Escape']);
+  });
+
+  test("a card shows the cached departure of the phrase's month", async () => {
+    await searchOffline('in september');
+
+    expect(screen.getByText('Leaves Sat 18 Sep')).toBeOnTheScreen();
   });
 
   test('the part to drop is named', async () => {

@@ -34,6 +34,9 @@ const useStyles = createThemedStyles((colors) => ({
   target: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
+    // The touch target reaches into the gap between rows of chips.
+    paddingVertical: 4,
+    marginVertical: -4,
     justifyContent: 'center',
   },
   chip: {

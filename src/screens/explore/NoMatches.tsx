@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconCircle } from '../../components/content/IconCircle';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
+import { TextButton } from '../../components/controls/TextButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Card } from '../../components/layout/Card';
+import { Column, Row } from '../../components/layout/Flex';
 import type {
   SearchPart,
   SearchSuggestion,
 } from '../../services/api/generatedApi';
+import { spacing } from '../../theme/metrics';
 import { describePart } from './describePart';
+
+const TITLE = 'No packages match';
 
 interface NoMatchesProps {
   phrase: string;
@@ -38,36 +46,55 @@ export function NoMatches({
   onRemove,
   onClear,
 }: NoMatchesProps): ReactNode {
-  const message = suggestions
-    .map((suggestion) => describeSuggestion(suggestion, phrase))
-    .join('\n');
-  return (
-    <EmptyState
-      icon="search"
-      title="No packages match"
-      message={
-        message || 'Try other dates, a wider price range or fewer words.'
-      }
-    >
-      {suggestions.map(({ parts }, index) => (
-        <Button
-          key={index}
-          label={`Remove ${quoteParts(parts, phrase)}`}
-          variant={index === 0 ? 'primary' : 'tonal'}
-          onPress={() => onRemove(parts)}
-        />
-      ))}
-      <Button
-        label="Clear filters"
-        variant={suggestions.length > 0 ? 'tonal' : 'primary'}
-        onPress={onClear}
+  const clearAction = { label: 'Clear filters', onPress: onClear };
+  if (suggestions.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title={TITLE}
+        message="Try other dates, a wider price range or fewer words."
+        action={clearAction}
       />
-      {isOffline && (
-        <Text color="textSecondary" align="center">
-          Without a connection, we search only the names and places of saved
-          trips.
-        </Text>
-      )}
-    </EmptyState>
+    );
+  }
+
+  // Without a picture, so that the advice stays above the open keyboard.
+  return (
+    <Card style={styles.card}>
+      <Column gap={12}>
+        <Row gap={12}>
+          <IconCircle icon="search" tone="success" size={40} />
+          <Column grow>
+            <Text role="heading" aria-live="polite" variant="subheading">
+              {TITLE}
+            </Text>
+          </Column>
+        </Row>
+        {suggestions.map((suggestion, index) => (
+          <Column key={index} gap={8}>
+            <Text color="textSecondary">
+              {describeSuggestion(suggestion, phrase)}
+            </Text>
+            <Button
+              compact
+              label={`Remove ${quoteParts(suggestion.parts, phrase)}`}
+              variant={index === 0 ? 'primary' : 'tonal'}
+              onPress={() => onRemove(suggestion.parts)}
+            />
+          </Column>
+        ))}
+        {isOffline && (
+          <Text color="textSecondary">
+            Without a connection, we search only the names and places of saved
+            trips.
+          </Text>
+        )}
+      </Column>
+      <TextButton {...clearAction} />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 20, marginTop: 16, marginHorizontal: spacing.screen },
+});

@@ -29,7 +29,7 @@ export function ResultsHeader({
   return (
     <>
       {filterParts.length > 0 && (
-        <Row wrap gap={0} style={styles.chips}>
+        <Row wrap style={styles.chips}>
           {filterParts.map((part, index) => (
             <FilterChip
               key={index}
@@ -57,6 +57,5 @@ export function ResultsHeader({
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target is taller than the chip.
-  chips: { columnGap: 8, marginTop: -12, marginBottom: -6 },
+  chips: { marginTop: -8, marginBottom: -2 },
 });

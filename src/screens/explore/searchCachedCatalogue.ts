@@ -23,19 +23,25 @@ import { toIndiaDate, type CalendarDate } from '../../utils/dates';
 
 const TITLE_WEIGHT = 2;
 
+interface CachedDeparture {
+  startDate: CalendarDate;
+  seatsLeft: number;
+}
+
 export interface CachedCatalogue {
   /** In the recommended order. */
   packages: PackageSummary[];
   destinations: Destination[];
   /** Undefined for a package whose details are not cached. */
-  listStartDates: (packageId: string) => CalendarDate[] | undefined;
+  listDepartures: (packageId: string) => CachedDeparture[] | undefined;
 }
 
 interface Candidate {
   summary: PackageSummary;
   pricePaise: number;
   hasDeal: boolean;
-  startDates: CalendarDate[];
+  /** Those that can still be booked, earliest first. */
+  departures: CachedDeparture[];
   /** For each term; 0 when the package does not satisfy it. */
   termRanks: number[];
 }
@@ -102,7 +108,7 @@ function isInRange<Value extends number | string>(
 }
 
 function meetsFilters(
-  { summary, pricePaise, hasDeal, startDates }: Candidate,
+  { summary, pricePaise, hasDeal, departures }: Candidate,
   filters: SearchFilters,
 ): boolean {
   const { category, dealOnly, minStartDate, maxStartDate } = filters;
@@ -112,8 +118,23 @@ function meetsFilters(
     isInRange(pricePaise, filters.minPricePaise, filters.maxPricePaise) &&
     isInRange(summary.days, filters.minDays, filters.maxDays) &&
     (!(minStartDate ?? maxStartDate) ||
-      startDates.some((date) => isInRange(date, minStartDate, maxStartDate)))
+      departures.some(({ startDate }) =>
+        isInRange(startDate, minStartDate, maxStartDate),
+      ))
   );
+}
+
+/** A card shows the first departure from `minStartDate` on. */
+function summarizeFrom(
+  minStartDate: CalendarDate,
+  { summary, departures }: Candidate,
+): PackageSummary {
+  const next = departures.find(({ startDate }) => startDate >= minStartDate);
+  return {
+    ...summary,
+    nextDepartureDate: next?.startDate ?? null,
+    seatsLeft: next?.seatsLeft ?? 0,
+  };
 }
 
 function groupNearMisses(results: boolean[][]): NearMiss[] {
@@ -138,16 +159,18 @@ export function searchCachedCatalogue(
   const filterParts = [...listParameterParts(args), ...phrase.parts];
 
   const candidates = catalogue.packages.map((summary): Candidate => {
-    const { id, deal, nextDepartureDate } = summary;
+    const { id, deal, nextDepartureDate, seatsLeft } = summary;
     const hasDeal = deal !== null && Date.parse(deal.endsAt) > nowMs;
-    const startDates =
-      catalogue.listStartDates(id) ??
-      (nextDepartureDate ? [nextDepartureDate] : []);
+    const departures =
+      catalogue.listDepartures(id) ??
+      (nextDepartureDate ? [{ startDate: nextDepartureDate, seatsLeft }] : []);
     return {
       summary,
       hasDeal,
       pricePaise: (hasDeal ? deal : summary).pricePerPersonPaise,
-      startDates: startDates.filter((date) => date > today),
+      departures: departures.filter(
+        (departure) => departure.startDate > today && departure.seatsLeft > 0,
+      ),
       termRanks: terms.map((term) => rankTerm(summary, term)),
     };
   });
@@ -156,12 +179,14 @@ export function searchCachedCatalogue(
     ...candidate.termRanks.map((rank) => rank > 0),
   ];
 
+  const phraseFilters = mergeFilters(phrase.parts);
   const getSortKey =
-    SORT_KEYS[args.sort ?? mergeFilters(phrase.parts).sort ?? 'recommended'];
+    SORT_KEYS[args.sort ?? phraseFilters.sort ?? 'recommended'];
+  const minStartDate = args.minStartDate ?? phraseFilters.minStartDate ?? today;
   const items = candidates
     .filter((candidate) => checkParts(candidate).every(Boolean))
     .sort((left, right) => getSortKey(left) - getSortKey(right))
-    .map(({ summary }) => summary);
+    .map((candidate) => summarizeFrom(minStartDate, candidate));
   return {
     items,
     nextCursor: null,

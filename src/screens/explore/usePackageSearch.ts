@@ -58,10 +58,8 @@ function searchCache(
     packages,
     destinations:
       selectSavedResponse(state, listDestinations, undefined)?.data.items ?? [],
-    listStartDates: (id) =>
-      selectSavedResponse(state, getPackage, { id })
-        ?.data.departures.filter(({ seatsLeft }) => seatsLeft > 0)
-        .map(({ startDate }) => startDate),
+    listDepartures: (id) =>
+      selectSavedResponse(state, getPackage, { id })?.data.departures,
   };
   const nowMs = Date.now() + state.serverClock.offsetMs;
   return searchCachedCatalogue(catalogue, args, nowMs);
