@@ -42,6 +42,8 @@ CREATE TABLE search_vocabulary (word text PRIMARY KEY, lexeme text NOT NULL);
 CREATE INDEX ON search_vocabulary (get_initial(word)) INCLUDE (word, lexeme);
 
 CREATE INDEX ON packages (lower(title)) WHERE active;
+-- Lets a search rank its matches without reading the wide rows.
+CREATE INDEX ON packages (id) INCLUDE (featured, rating_sum) WHERE active;
 
 -- The words of each destination, which a trigger keeps current. The packages that visit
 -- it are indexed under "@" and its id, so editing a destination rewrites no package.

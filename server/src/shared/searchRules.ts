@@ -185,9 +185,11 @@ export const SEARCH_RULES: SearchRule[] = [
   // The size of the party, and the start of an amount that is still being typed.
   { pattern: `${COUNT} people|(?:for|between|${BOUND}) ${NUMBER}` },
 
+  // After a place, the Hindi word for a yatra means any journey: "गुलमर्ग यात्रा".
+  { pattern: '(?<=(?:word|filler) )journey' },
   // "Family honeymoon" is a honeymoon, and "group yatra" is a yatra.
   createKeywordRule('category', 'honeymoon', { category: 'honeymoon' }),
-  createKeywordRule('category', 'yatra', { category: 'yatra' }),
+  createKeywordRule('category', 'yatra|journey', { category: 'yatra' }),
   createKeywordRule('category', 'solo', { category: 'solo' }),
   createKeywordRule('category', 'group', { category: 'group' }),
   createKeywordRule('deal', 'deals', { dealOnly: true }),

@@ -16,7 +16,7 @@ import {
 const MAX_TERM_COUNT = 8;
 const MIN_COMPOUND_SUFFIX_LENGTH = 4;
 const MIN_NAME_CONSONANTS = 3;
-const MIN_PARTIAL_NAME_LENGTH = 5;
+const MIN_PARTIAL_NAME_LENGTH = 4;
 
 /** How well a typed word fits a word of the vocabulary. */
 const SCORES = {
@@ -147,7 +147,7 @@ function joinWords(
     : first.text + second.text;
 }
 
-/** The joined word must fit at least as well as the worse of its halves. */
+/** A joined word with a typo counts only when its halves are not words themselves. */
 function findJoinedMatches(
   first: SearchWord,
   second: SearchWord | undefined,
@@ -157,12 +157,16 @@ function findJoinedMatches(
   if (!second || !text) return [];
   const matches = findMatches(text, candidates);
   if (matches.length === 0) return [];
-  const halfScores = [first, second].map((word) =>
+  const [firstScore, secondScore] = [first, second].map((word) =>
     word.role === 'filler'
       ? SCORES.exact
       : getBestScore(findMatches(word.text, candidates)),
   );
-  return getBestScore(matches) >= Math.min(...halfScores) ? matches : [];
+  const areSeparateWords =
+    firstScore === SCORES.exact && secondScore !== SCORES.none;
+  return areSeparateWords && getBestScore(matches) < SCORES.sameSound
+    ? []
+    : matches;
 }
 
 function findSingleMatches(

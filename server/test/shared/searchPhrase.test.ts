@@ -144,6 +144,7 @@ test.each([
   ['हनीमून', 'honeymoon'],
   ['ہنی مون', 'honeymoon'],
   ['pilgrimage', 'yatra'],
+  ['यात्रा', 'yatra'],
   ['yaatra', 'yatra'],
   ['amarnathyatra', 'yatra'],
   ['group yatra', 'yatra'],
