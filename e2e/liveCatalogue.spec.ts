@@ -8,6 +8,7 @@ import {
   openTab,
   pressButton,
   signIn,
+  submitSignIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { delayResponses } from './support/network';
@@ -52,6 +53,22 @@ test('a guest on a slow connection sees the end of a deal within 10 seconds', as
     PUBLIC_CHANGE_OPTIONS,
   );
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('a deal that ends during the sign-in is announced on the booking form', async ({
+  page,
+  scenario,
+}) => {
+  const deal = await createDeal(scenario);
+  await openPackageAsGuest(page);
+  await pressButton(page, 'Book');
+  await scenario.staff.post(`/staff/deals/${deal.id}/end`);
+
+  await submitSignIn(page);
+
+  await expect(
+    findText(page, 'The price has changed from ₹17,000 to ₹20,000 per person.'),
+  ).toBeVisible();
 });
 
 test("a guest's seat count follows a booking on another phone, with every response dropped", async ({

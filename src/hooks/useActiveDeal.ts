@@ -1,5 +1,9 @@
 import { useEffect } from 'react';
-import { api, type ActiveDeal } from '../services/api/generatedApi';
+import {
+  api,
+  type ActiveDeal,
+  type PackageSummary,
+} from '../services/api/generatedApi';
 import { useAppDispatch } from '../store/store';
 import { useHasPassed } from './useServerTime';
 
@@ -22,4 +26,10 @@ export function useActiveDeal(deal: ActiveDeal | null): ActiveDeal | null {
   }, [dispatch, hasEnded]);
 
   return hasEnded ? null : deal;
+}
+
+/** The price per person, after a deal that has not ended. */
+export function useCurrentPricePaise(travelPackage: PackageSummary): number {
+  return (useActiveDeal(travelPackage.deal) ?? travelPackage)
+    .pricePerPersonPaise;
 }

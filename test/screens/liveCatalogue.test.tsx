@@ -9,7 +9,7 @@ import {
   buildPackagePage,
 } from '../support/catalogueBuilders';
 import { delayResponse } from '../support/fakeApi';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { buildWaitlistEntry } from '../support/tripBuilders';
 
 const PACKAGE_ROUTE = 'GET /packages/package-1';
@@ -121,6 +121,25 @@ describe('an open package', () => {
     // The first request loaded the screen.
     expect(api.listRequests(PACKAGE_ROUTE)).toHaveLength(3);
   });
+});
+
+test('the booking form announces a price that differs from the one at Book', async () => {
+  const { api, socket } = await renderApp({
+    route: { name: 'Package', params: { packageId: 'package-1' } },
+    routes: buildCatalogueRoutes(),
+  });
+  await pressControl('Book');
+  api.setRoutes({
+    [PACKAGE_ROUTE]: buildTravelPackage({ pricePerPersonPaise: 20_000_00 }),
+  });
+
+  await socket.emitEvent(PACKAGES_CHANGED);
+
+  expect(
+    await screen.findByText(
+      'The price has changed from ₹12,999 to ₹20,000 per person.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 describe('a card', () => {

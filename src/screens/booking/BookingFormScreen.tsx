@@ -12,6 +12,7 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { StepHeader } from '../../components/layout/StepHeader';
+import { useCurrentPricePaise } from '../../hooks/useActiveDeal';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useQuery } from '../../hooks/useQuery';
@@ -26,6 +27,7 @@ import {
 import type { RequestFailure } from '../../services/api/requestFailure';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { DepartureStep } from './DepartureStep';
+import { PriceChangeNotice } from './PriceChangeNotice';
 import { ReviewStep } from './ReviewStep';
 import { PendingDeletionView } from './PendingDeletionView';
 
@@ -76,6 +78,10 @@ function BookingForm({
   const { departures, category } = travelPackage;
   const user = useCurrentUser();
   const { getKey } = useIdempotencyKey();
+  const currentPricePaise = useCurrentPricePaise(travelPackage);
+  const [shownPricePaise, setShownPricePaise] = useState(
+    params.shownPricePaise ?? currentPricePaise,
+  );
   const [stepIndex, setStepIndex] = useState(DEPARTURE_STEP);
   const [travellers, setTravellers] = useState(
     params.travellers ?? (category === 'solo' ? 1 : 2),
@@ -157,11 +163,18 @@ function BookingForm({
     return <PendingDeletionView onBack={navigation.goBack} />;
 
   const header = (
-    <StepHeader
-      titles={STEP_TITLES}
-      stepIndex={stepIndex}
-      onBack={navigation.goBack}
-    />
+    <>
+      <StepHeader
+        titles={STEP_TITLES}
+        stepIndex={stepIndex}
+        onBack={navigation.goBack}
+      />
+      <PriceChangeNotice
+        shownPricePaise={shownPricePaise}
+        currentPricePaise={currentPricePaise}
+        onDismiss={() => setShownPricePaise(currentPricePaise)}
+      />
+    </>
   );
 
   return (

@@ -194,6 +194,7 @@ function DepartureNotes({
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flex: 1,
+    justifyContent: 'space-between',
     gap: 2,
     paddingHorizontal: 2,
     paddingVertical: 10,

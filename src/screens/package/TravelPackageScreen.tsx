@@ -4,6 +4,7 @@ import { DestinationAdvisories } from '../../components/advisories/DestinationAd
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ReviewsSection } from '../../components/reviews/ReviewsSection';
+import { useCurrentPricePaise } from '../../hooks/useActiveDeal';
 import { useQuery } from '../../hooks/useQuery';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import type { ScreenProps } from '../../navigation/routes';
@@ -60,6 +61,7 @@ function LoadedPackage({
     travelPackage.departures,
     route.params,
   );
+  const shownPricePaise = useCurrentPricePaise(travelPackage);
   const departure = departureSelection.selectedDeparture;
 
   function openReviews(): void {
@@ -71,6 +73,7 @@ function LoadedPackage({
       packageId,
       departureId: departure?.id,
       travellers: travellerCount,
+      shownPricePaise,
     });
   }
 

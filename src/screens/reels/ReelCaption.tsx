@@ -9,7 +9,7 @@ import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
-import { useActiveDeal } from '../../hooks/useActiveDeal';
+import { useCurrentPricePaise } from '../../hooks/useActiveDeal';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { PackageSummary, Reel } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
@@ -74,8 +74,7 @@ function LinkedPackage({
 }): ReactNode {
   const { title, days, cover } = travelPackage;
   const isNarrow = useIsNarrow();
-  const { pricePerPersonPaise } =
-    useActiveDeal(travelPackage.deal) ?? travelPackage;
+  const pricePerPersonPaise = useCurrentPricePaise(travelPackage);
   return (
     <Card style={styles.card}>
       {!isNarrow && <Photo source={cover?.thumbUrl} style={styles.thumbnail} />}
