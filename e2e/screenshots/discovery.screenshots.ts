@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { waitUntilStored } from '../support/accountActions';
 import {
+  browseAsGuest,
   findButton,
   findLabel,
   findText,
@@ -11,6 +12,7 @@ import {
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
+import { getDateInDays } from '../support/scenario';
 import { captureLargeText, captureScreen } from './capture';
 
 async function captureWithText(
@@ -27,11 +29,6 @@ async function captureSection(page: Page, title: string, name: string) {
     heading.scrollIntoView({ block: 'center' }),
   );
   await captureScreen(page, `discovery/${name}`);
-}
-
-async function browseAsGuest(page: Page) {
-  await launchApp(page);
-  await pressButton(page, 'Browse first');
 }
 
 test.describe('with the demo catalogue', () => {
@@ -75,6 +72,7 @@ test.describe('with the demo catalogue', () => {
     await page.getByRole('radio', { name: '₹10–20k' }).click();
     await page.getByRole('radio', { name: '4–6 days' }).click();
     await captureWithText(page, /^Show \d+ packages/, '06-filters');
+    await captureSection(page, 'Dates', '06-filters-dates');
     await pressButton(page, /^Show \d+ packages/);
     await captureWithText(page, '₹10,000–₹20,000', '07-explore-filtered');
     await page.getByRole('searchbox').fill('scuba');
@@ -120,6 +118,51 @@ test.describe('with the demo catalogue', () => {
     await pressButton(page, 'Back');
     await captureWithText(page, /^Weather from/, '23-home-offline');
   });
+});
+
+test('trips that cannot be booked as they were shown', async ({
+  page,
+  scenario,
+}) => {
+  const createPackage = (title: string, pricePerPersonPaise: number) =>
+    scenario.createPackage({ title, pricePerPersonPaise });
+  await createPackage('Sacred Srinagar', 6_999_00);
+  await scenario.createDeparture({
+    packageId: (
+      await scenario.createPackage({
+        title: 'Gurez Valley Trek',
+        pricePerPersonPaise: 7_499_00,
+        featured: true,
+      })
+    ).id,
+    seatsTotal: 1,
+    startDate: getDateInDays(400),
+  });
+  const { id } = await createPackage('Dal Lake Romance', 9_499_00);
+  for (const dayCount of [60, 400, 407])
+    await scenario.createDeparture({
+      packageId: id,
+      startDate: getDateInDays(dayCount),
+    });
+  await signIn(page);
+  await openTab(page, 'Explore');
+  await captureSection(page, '1 seat left', '34-card-next-year');
+  await captureLargeText(page, 'discovery/34-card-next-year');
+
+  await openTab(page, 'Budget');
+  await captureSection(
+    page,
+    'In budget, but not open to book',
+    '35-budget-marks',
+  );
+  await findText(page, 'Dal Lake Romance').click();
+  await captureSection(page, 'Departures', '36-package-party');
+
+  await pressButton(page, 'Book');
+  await scenario.staff.patch(`/staff/packages/${id}`, {
+    pricePerPersonPaise: 9_999_00,
+  });
+  await captureWithText(page, /^The price has changed/, '37-price-changed');
 });
 
 test('an empty catalogue', async ({ page }) => {

@@ -207,3 +207,16 @@ test('marks the next trip when a closure affects it', async () => {
 
   expect(screen.getByText('Gurez Valley is closed')).toBeOnTheScreen();
 });
+
+test('a category without open dates shows no price', async () => {
+  const category = {
+    category: 'yatra',
+    packageCount: 1,
+    bookableCount: 0,
+    fromPricePaise: 6_999_00,
+  };
+
+  await renderHome({ 'GET /categories': buildPage([category]) });
+
+  expect(screen.getByText('No open dates')).toBeOnTheScreen();
+});

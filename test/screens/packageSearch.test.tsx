@@ -78,6 +78,22 @@ describe('Explore', () => {
     expect(getLastQuery()).toEqual({ category: 'yatra', sort: 'price_asc' });
   });
 
+  test.each([
+    ['April', '2027-04-01', '2027-04-30'],
+    ['Feb 2028', '2028-02-01', '2028-02-29'],
+  ])(
+    'the month shortcut %s searches from %s to %s',
+    async (label, minStartDate, maxStartDate) => {
+      const { getLastQuery } = await renderTab('Explore');
+      await pressControl('Filters');
+      await pressControl(label, 'radio');
+
+      await pressControl(/^Show/);
+
+      expect(getLastQuery()).toEqual({ minStartDate, maxStartDate });
+    },
+  );
+
   test('applies the price, duration and date filters', async () => {
     const { getLastQuery } = await renderTab('Explore');
     await pressControl('Filters');
@@ -187,6 +203,22 @@ describe('Budget', () => {
 
     expect(await screen.findByText('₹13,998')).toBeOnTheScreen();
     expect(screen.getByText('₹6,002 to spare')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['no_dates', 'No dates yet'],
+    ['closed', 'Closed for now'],
+    ['too_full', 'No date has 2 seats'],
+  ])('marks a match that is %s as "%s"', async (availability, expectedText) => {
+    const match = buildTravelPackage({
+      budget: { totalPaise: 13_998_00, remainingPaise: 6_002_00, availability },
+    });
+
+    await renderTab('Budget', {
+      'GET /packages': buildPackagePage([match], { bookableCount: 0 }),
+    });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test.each([

@@ -81,7 +81,12 @@ export function buildCatalogueRoutes(overrides = {}) {
       ),
     'GET /packages/package-1': buildTravelPackage(),
     'GET /categories': buildPage([
-      { category: 'honeymoon', packageCount: 1, fromPricePaise: 12_999_00 },
+      {
+        category: 'honeymoon',
+        packageCount: 1,
+        bookableCount: 1,
+        fromPricePaise: 12_999_00,
+      },
     ]),
     'GET /destinations': buildPage([buildDestination()]),
     'GET /weather': buildWeatherReport(),

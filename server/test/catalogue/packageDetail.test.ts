@@ -74,7 +74,7 @@ test('an inactive package is not found', async () => {
   expect(response.status).toBe(404);
 });
 
-test('a category starts at the lowest list price of its active packages', async () => {
+test('a category without dates starts at the lowest list price of its active packages', async () => {
   const { server } = await setUpPackages([
     { category: 'yatra', pricePerPersonPaise: 6_999_00 },
     { pricePerPersonPaise: 20_000_00 },
@@ -85,7 +85,17 @@ test('a category starts at the lowest list price of its active packages', async 
   const { items } = await readBody(server.guest.get('/categories'));
 
   expect(items).toEqual([
-    { category: 'honeymoon', packageCount: 2, fromPricePaise: 12_999_00 },
-    { category: 'yatra', packageCount: 1, fromPricePaise: 6_999_00 },
+    {
+      category: 'honeymoon',
+      packageCount: 2,
+      bookableCount: 0,
+      fromPricePaise: 12_999_00,
+    },
+    {
+      category: 'yatra',
+      packageCount: 1,
+      bookableCount: 0,
+      fromPricePaise: 6_999_00,
+    },
   ]);
 });

@@ -7,16 +7,20 @@ import { useActiveDeal } from '../../hooks/useActiveDeal';
 import type { PackageMatch } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
+import { describeObstacle } from './availabilityText';
 
 export function BudgetMatchCard({
   match,
+  travellerCount,
   onPress,
 }: {
   match: PackageMatch;
+  travellerCount: number;
   onPress: () => void;
 }): ReactNode {
   const { cover, title, days, pricePerPersonPaise, budget } = match;
   const deal = useActiveDeal(match.deal);
+  const obstacle = describeObstacle(budget?.availability, travellerCount);
   return (
     <MediaCard
       picture={cover}
@@ -31,6 +35,7 @@ export function BudgetMatchCard({
         <Row wrap gap={4} justify="space-between">
           <Text variant="subheading">{formatRupees(budget.totalPaise)}</Text>
           <Badge
+            tone={obstacle ? 'neutral' : 'success'}
             label={
               budget.remainingPaise === 0
                 ? 'Right on budget'
@@ -39,7 +44,12 @@ export function BudgetMatchCard({
           />
         </Row>
       )}
-      {deal && (
+      {obstacle && (
+        <Row>
+          <Badge tone="warning" icon="calendar-outline" label={obstacle} />
+        </Row>
+      )}
+      {deal && !obstacle && (
         <Text
           variant="captionStrong"
           color="warning"

@@ -3,6 +3,7 @@ import { useDebounce } from 'use-debounce';
 import { EmptyCatalogue } from '../../components/catalogue/EmptyCatalogue';
 import { Text } from '../../components/content/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Column } from '../../components/layout/Flex';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { StatusBarBackground } from '../../components/layout/ScrollingHeader';
@@ -12,6 +13,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { formatCount } from '../../utils/text';
+import { describeBookableCount } from './availabilityText';
 import { BudgetForm } from './BudgetForm';
 import {
   BUDGET_RANGE_MESSAGE,
@@ -45,6 +47,9 @@ export function BudgetScreen({
     ? matches
     : { ...matches, data: EMPTY_PAGE };
   const matchCount = results.data?.totalCount ?? 0;
+  const bookableCount = results.data?.bookableCount ?? matchCount;
+  // The server lists the bookable packages first.
+  const firstUnbookable = results.data?.items[bookableCount];
 
   return (
     <Screen isTab header={<StatusBarBackground />}>
@@ -61,22 +66,37 @@ export function BudgetScreen({
               }
             />
             {matchCount > 0 && (
-              <Text role="heading" aria-live="polite" variant="heading">
-                {formatCount(matchCount, 'trip fits', 'trips fit')}
-              </Text>
+              <Column gap={2}>
+                <Text role="heading" aria-live="polite" variant="heading">
+                  {formatCount(matchCount, 'trip fits', 'trips fit')}
+                </Text>
+                {bookableCount < matchCount && (
+                  <Text color="textSecondary">
+                    {describeBookableCount(bookableCount, travellers)}
+                  </Text>
+                )}
+              </Column>
             )}
           </>
         }
         renderItem={(match) => (
-          <BudgetMatchCard
-            match={match}
-            onPress={() =>
-              navigation.navigate('Package', {
-                packageId: match.id,
-                travellerCount: travellers,
-              })
-            }
-          />
+          <Column gap={12}>
+            {bookableCount > 0 && match === firstUnbookable && (
+              <Text role="heading" variant="subheading">
+                In budget, but not open to book
+              </Text>
+            )}
+            <BudgetMatchCard
+              travellerCount={travellers}
+              match={match}
+              onPress={() =>
+                navigation.navigate('Package', {
+                  packageId: match.id,
+                  travellerCount: travellers,
+                })
+              }
+            />
+          </Column>
         )}
         empty={
           isValid ? (
@@ -107,14 +127,16 @@ function NoMatches({
   onOpenAllPackages: () => void;
 }): ReactNode {
   const categories = useQuery(api.endpoints.listCategories, undefined);
-  const fromPrices = categories.data?.items.map(
-    ({ fromPricePaise }) => fromPricePaise,
-  );
-  if (fromPrices?.length === 0) return <EmptyCatalogue onOpenMap={onOpenMap} />;
+  if (categories.data?.items.length === 0)
+    return <EmptyCatalogue onOpenMap={onOpenMap} />;
 
-  const priceHint = fromPrices
-    ? `Trips start at ${formatRupees(Math.min(...fromPrices))} per person. `
-    : '';
+  const fromPrices = (categories.data?.items ?? [])
+    .filter(({ bookableCount }) => bookableCount !== 0)
+    .map(({ fromPricePaise }) => fromPricePaise);
+  const priceHint =
+    fromPrices.length > 0
+      ? `Trips start at ${formatRupees(Math.min(...fromPrices))} per person. `
+      : '';
   return (
     <EmptyState
       icon="wallet"

@@ -13,6 +13,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useServerTime';
 import { api, type ListPackagesApiArg } from '../../services/api/generatedApi';
 import { formatCount } from '../../utils/text';
+import { MonthChips } from './MonthChips';
 import {
   FILTER_VALIDATORS,
   toFilters,
@@ -65,6 +66,11 @@ export function FilterSheet({
     onApply(toFilters(values)),
   );
 
+  function setStartDates(minDate: string, maxDate: string): void {
+    form.setValue('minStartDate', minDate);
+    form.setValue('maxStartDate', maxDate, { shouldValidate: true });
+  }
+
   return (
     <Sheet title="Filters" onClose={onClose}>
       <RangeFields form={form} range={PRICE_RANGE} />
@@ -73,6 +79,11 @@ export function FilterSheet({
         <Text role="heading" variant="subheading">
           Dates
         </Text>
+        <MonthChips
+          minStartDate={minStartDate.field.value}
+          maxStartDate={maxStartDate.field.value}
+          onChange={setStartDates}
+        />
         <DateField
           label="Earliest start"
           placeholder="Any date"

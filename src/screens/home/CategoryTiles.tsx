@@ -33,12 +33,16 @@ export function CategoryTiles({
 }: CategoryTilesProps): ReactNode {
   return (
     <Row wrap gap={12}>
-      {categories.map(({ category, fromPricePaise }) => (
+      {categories.map(({ category, bookableCount, fromPricePaise }) => (
         <View key={category} style={styles.tile}>
           <PictureTile
             source={PICTURES[category]}
             title={CATEGORY_LABELS[category]}
-            subtitle={`from ${formatRupees(fromPricePaise)}`}
+            subtitle={
+              bookableCount === 0
+                ? 'No open dates'
+                : `from ${formatRupees(fromPricePaise)}`
+            }
             minHeight={CATEGORY_TILE_HEIGHT}
             onPress={() => onSelect(category)}
           />

@@ -36,6 +36,24 @@ export function buildOnSaleCondition(now: Date): Sql {
   return sql`(departures.start_date > ${toIndiaDate(now)} AND ${isOperating})`;
 }
 
+/** The `Availability` of the row of `packages` for a party of `travellerCount`. */
+export function buildAvailability(travellerCount: number, now: Date): Sql {
+  const upcomingDepartures = sql`
+    SELECT FROM departures
+    WHERE package_id = packages.id AND departures.active
+      AND start_date > ${toIndiaDate(now)}`;
+  return sql`
+    CASE
+      WHEN EXISTS (
+        ${upcomingDepartures} AND ${isOperating}
+          AND seats_total - seats_booked >= ${travellerCount}
+      ) THEN 'bookable'
+      WHEN EXISTS (${upcomingDepartures} AND ${isOperating}) THEN 'too_full'
+      WHEN EXISTS (${upcomingDepartures}) THEN 'closed'
+      ELSE 'no_dates'
+    END`;
+}
+
 /** Joins the deal of `packages` that is active at `now`, as `flash_deals`. */
 export function buildActiveDealJoin(now: Date): Sql {
   return sql`

@@ -13,6 +13,7 @@ import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
 import type { RefundPolicy } from '../operator/schemas.ts';
 import {
   buildActiveDealJoin,
+  buildAvailability,
   buildOnSaleCondition,
 } from './departureQueries.ts';
 import type { CategorySummary, PackageSummary } from './schemas.ts';
@@ -107,13 +108,23 @@ export function findPackage(
 
 export function listCategorySummaries(
   database: Database,
+  now: Date,
 ): Promise<CategorySummary[]> {
   return queryRows(
     database,
     sql`
+      WITH offers AS MATERIALIZED (
+        SELECT category, price_per_person_paise,
+          ${buildAvailability(1, now)} = 'bookable' AS is_bookable
+        FROM packages WHERE active
+      )
       SELECT category, count(*) AS package_count,
-        min(price_per_person_paise) AS from_price_paise
-      FROM packages WHERE active
+        count(*) FILTER (WHERE is_bookable) AS bookable_count,
+        coalesce(
+          min(price_per_person_paise) FILTER (WHERE is_bookable),
+          min(price_per_person_paise)
+        ) AS from_price_paise
+      FROM offers
       GROUP BY category
       ORDER BY array_position('{honeymoon,yatra,solo,group}', category)`,
   );

@@ -43,7 +43,8 @@ export const catalogueRoutes: Route[] = [
     access: 'public',
     tags: ['Packages'],
     response: createPageSchema(categorySummarySchema),
-    handle: async ({ pool }) => toSinglePage(await listCategorySummaries(pool)),
+    handle: async ({ pool, clock }) =>
+      toSinglePage(await listCategorySummaries(pool, clock.now())),
   }),
   defineRoute({
     operationId: 'listDestinations',

@@ -14,7 +14,13 @@ export const categorySummarySchema = z
   .object({
     category: categorySchema,
     packageCount: z.int(),
-    fromPricePaise: z.int(),
+    bookableCount: z
+      .int()
+      .meta({ description: 'The packages with a free seat on sale.' }),
+    fromPricePaise: z.int().meta({
+      description:
+        'The lowest list price of the bookable packages, or of all when there is none.',
+    }),
   })
   .meta({ id: 'CategorySummary' });
 

@@ -19,10 +19,13 @@ import {
   type SearchTerm,
 } from '../../shared/searchTerms.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
-import { createReadCoalescer } from '../../utils/readCoalescer.ts';
 import { buildPackageSummary } from './packageSummary.ts';
 import type { PackageSummary } from './schemas.ts';
-import { listMatchingPackages, listNearMisses } from './searchQueries.ts';
+import {
+  listMatchingPackages,
+  listNearMisses,
+  type MatchingPackageRow,
+} from './searchQueries.ts';
 import type { BudgetFit, PackagePage, PackageSearch } from './searchSchemas.ts';
 import {
   hasActiveTitle,
@@ -32,15 +35,12 @@ import {
 import { listStaffPackageRows } from './staffPackageQueries.ts';
 import type { StaffPackageSearch } from './staffSchemas.ts';
 
-const coalesceSearch = createReadCoalescer<PackagePage>();
-
 export function searchPackages(
   context: Context,
   { q, ...parameters }: PackageSearch,
 ): Promise<PackagePage> {
   const search = q ? { search: q, ...parameters } : parameters;
-  const key = context.config.databaseUrl + JSON.stringify(search);
-  return coalesceSearch(key, () => readSearchResult(context, search));
+  return readSearchResult(context, search);
 }
 
 async function resolveWords(
@@ -93,11 +93,13 @@ async function readPackagePage(
     : await listMatchingPackages(pool, search, clock.now());
   const page = toPage(rows, ({ sortKey, id }) => ({ sortKey, id }));
   return {
-    items: page.items.map((row) =>
-      addBudgetFit(buildPackageSummary(config, row), parameters),
-    ),
+    items: page.items.map((row) => ({
+      ...buildPackageSummary(config, row),
+      budget: buildBudgetFit(row, parameters),
+    })),
     nextCursor: page.nextCursor,
     totalCount: rows[0]?.totalCount ?? 0,
+    bookableCount: parameters.budgetPaise && (rows[0]?.bookableCount ?? 0),
     phraseParts: parameters.search
       ? [...parts, ...terms.map(toWordPart)]
       : undefined,
@@ -142,14 +144,11 @@ export async function searchStaffPackages(
   };
 }
 
-function addBudgetFit(
-  summary: PackageSummary,
+function buildBudgetFit(
+  { pricePerPersonPaise, availability }: MatchingPackageRow,
   { budgetPaise, travellers = 1 }: PackageSearch,
-): PackageSummary & { budget?: BudgetFit } {
-  if (budgetPaise === undefined) return summary;
-  const totalPaise = summary.pricePerPersonPaise * travellers;
-  return {
-    budget: { totalPaise, remainingPaise: budgetPaise - totalPaise },
-    ...summary,
-  };
+): BudgetFit | undefined {
+  if (budgetPaise === undefined || availability === null) return undefined;
+  const totalPaise = pricePerPersonPaise * travellers;
+  return { totalPaise, remainingPaise: budgetPaise - totalPaise, availability };
 }

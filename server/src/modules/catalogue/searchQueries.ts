@@ -12,6 +12,7 @@ import type { NearMiss, SearchFilters } from '../../shared/searchParts.ts';
 import type { SearchTerm } from '../../shared/searchTerms.ts';
 import {
   buildActiveDealJoin,
+  buildAvailability,
   buildOnSaleCondition,
 } from './departureQueries.ts';
 import {
@@ -19,7 +20,11 @@ import {
   packageSummaryColumns,
   type PackageSummaryRow,
 } from './packageQueries.ts';
-import type { PackageSearch, PackageSort } from './searchSchemas.ts';
+import type {
+  Availability,
+  PackageSearch,
+  PackageSort,
+} from './searchSchemas.ts';
 import { buildTermCondition, buildTextMatchJoin } from './searchTextQueries.ts';
 
 /** A request with its phrase read. Every filter and term of it must hold. */
@@ -35,16 +40,19 @@ interface NearMissSearch {
   terms: SearchTerm[];
 }
 
-interface MatchingPackageRow extends PackageSummaryRow {
-  sortKey: number;
+export interface MatchingPackageRow extends PackageSummaryRow {
+  sortKey: number[];
+  /** Null without a budget. */
+  availability: Availability | null;
   totalCount: number;
+  bookableCount: number;
 }
 
 // Integer division rounds the discount down, as calculatePrice does.
 const currentPrice = sql`
   (price_per_person_paise - price_per_person_paise * coalesce(discount_pct, 0) / 100)`;
 
-/** An integer whose ascending order is the requested order. */
+/** An array of integers whose ascending order is the requested order. */
 function buildSortKey(
   { budgetPaise, sort }: PackageSearch,
   hasTerms: boolean,
@@ -52,17 +60,18 @@ function buildSortKey(
   const price = budgetPaise ? sql`price_per_person_paise` : currentPrice;
   const textRank = hasTerms ? sql`text_match.rank` : sql`0`;
   const sortKeys: Record<PackageSort, Sql> = {
-    // By text rank, then featured packages first, then by the sum of the ratings.
-    recommended: sql`-(${textRank} * 1e10::bigint + featured::int * 1e9::bigint + rating_sum)`,
+    recommended: sql`-${textRank}, -featured::int, -rating_sum`,
     price_asc: price,
     price_desc: sql`-${price}`,
     days_asc: sql`days`,
     days_desc: sql`-days`,
     // By the average to two decimals, then by the number of ratings.
-    rating: sql`-(rating_sum * 100 / greatest(rating_count, 1) * 1e9::bigint + rating_count)`,
+    rating: sql`-rating_sum * 100 / greatest(rating_count, 1), -rating_count`,
   };
-  const defaultSort = budgetPaise ? 'price_asc' : 'recommended';
-  return sql`(${sortKeys[sort ?? defaultSort]})::bigint`;
+  const keys = budgetPaise
+    ? sql`(availability <> 'bookable')::int, ${sortKeys[sort ?? 'price_asc']}`
+    : sortKeys[sort ?? 'recommended'];
+  return sql`ARRAY[${keys}]::bigint[]`;
 }
 
 function listFilterConditions(search: PackageSearch): Sql[] {
@@ -126,6 +135,9 @@ export function listMatchingPackages(
 ): Promise<MatchingPackageRow[]> {
   const search = { ...phraseFilters, ...parameters };
   const { cursor, sort, minStartDate, maxStartDate } = search;
+  const availability = parameters.budgetPaise
+    ? buildAvailability(parameters.travellers ?? 1, now)
+    : sql`NULL::text`;
   // Preparing each combination would keep thousands of plans on every connection.
   const isRefined =
     listFilterConditions(search).length > 1 ||
@@ -134,18 +146,21 @@ export function listMatchingPackages(
     database,
     sql`
       WITH matches AS (
-        SELECT packages.id, ${buildSortKey(search, terms.length > 0)} AS sort_key
+        SELECT packages.id, availability,
+          ${buildSortKey(search, terms.length > 0)} AS sort_key
         FROM packages ${buildTextMatchJoin(terms)}
+        CROSS JOIN LATERAL (SELECT ${availability} AS availability) AS party_fit
         ${dependsOnDeals(search) ? buildActiveDealJoin(now) : empty}
         WHERE active AND ${buildFilterCondition(parameters, now)}
           AND ${buildFilterCondition(phraseFilters, now)}
       ), page AS (
-        SELECT id, sort_key FROM matches
-        ${cursor ? sql`WHERE (sort_key, id) > (${cursor.sortKey}, ${cursor.id})` : empty}
+        SELECT id, sort_key, availability FROM matches
+        ${cursor ? sql`WHERE (sort_key, id) > (${cursor.sortKey}::bigint[], ${cursor.id})` : empty}
         ORDER BY sort_key, id ${buildLimit(PAGE_QUERY_LIMIT)}
       )
-      SELECT ${packageSummaryColumns}, page.sort_key,
-        (SELECT count(*) FROM matches) AS total_count
+      SELECT ${packageSummaryColumns}, to_json(page.sort_key) AS sort_key,
+        page.availability, (SELECT count(*) FROM matches) AS total_count,
+        (SELECT count(*) FROM matches WHERE availability = 'bookable') AS bookable_count
       FROM page JOIN packages USING (id)
       ${buildPackageSummaryJoins(now, minStartDate)}
       ORDER BY page.sort_key, page.id`,

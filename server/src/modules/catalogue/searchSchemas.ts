@@ -91,7 +91,9 @@ export const packageSearchSchema = z
       description:
         'If absent, `price_asc` with a budget and otherwise `recommended`.',
     }),
-    cursor: createCursorSchema(z.object({ sortKey: z.int(), id: z.uuid() })),
+    cursor: createCursorSchema(
+      z.object({ sortKey: z.array(z.int()), id: z.uuid() }),
+    ),
   })
   .refine((query) => isOrderedRange(query.minPricePaise, query.maxPricePaise), {
     path: ['maxPricePaise'],
@@ -108,8 +110,22 @@ export const packageSearchSchema = z
 
 export type PackageSearch = z.output<typeof packageSearchSchema>;
 
+const availabilitySchema = z
+  .enum(['bookable', 'too_full', 'closed', 'no_dates'])
+  .meta({
+    id: 'Availability',
+    description:
+      '`too_full`: no date on sale has seats for `travellers`. `closed`: a closure stops every date.',
+  });
+
+export type Availability = z.output<typeof availabilitySchema>;
+
 const budgetFitSchema = z
-  .object({ totalPaise: z.int(), remainingPaise: z.int() })
+  .object({
+    totalPaise: z.int(),
+    remainingPaise: z.int(),
+    availability: availabilitySchema,
+  })
   .meta({
     id: 'BudgetFit',
     description: 'Present when the request has `budgetPaise`.',
@@ -165,6 +181,10 @@ const searchSuggestionSchema = z
 export const packagePageSchema = createPageSchema(packageMatchSchema)
   .extend({
     totalCount: z.int(),
+    bookableCount: z.int().optional().meta({
+      description:
+        'With `budgetPaise`, the matches that are `bookable`, which come first.',
+    }),
     phraseParts: z.array(searchPartSchema).optional().meta({
       description: 'What was read out of the phrase, when there is one.',
     }),
