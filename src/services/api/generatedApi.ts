@@ -2375,9 +2375,11 @@ export type Picture = {
   cardUrl: string;
   fullUrl: string;
 };
+export type Availability = 'bookable' | 'too_full' | 'closed' | 'no_dates';
 export type BudgetFit = {
   totalPaise: number;
   remainingPaise: number;
+  availability: Availability;
 };
 export type PackageMatch = {
   id: string;
@@ -2437,6 +2439,8 @@ export type PackagePage = {
   items: PackageMatch[];
   nextCursor: string | null;
   totalCount: number;
+  /** With `budgetPaise`, the matches that are `bookable`, which come first. */
+  bookableCount?: number;
   /** What was read out of the phrase, when there is one. */
   phraseParts?: SearchPart[];
   /** The fewest parts to drop, when a phrase or several filters match nothing. */
@@ -2502,6 +2506,9 @@ export type TravelPackage = {
 export type CategorySummary = {
   category: Category;
   packageCount: number;
+  /** The packages with a free seat on sale. */
+  bookableCount: number;
+  /** The lowest list price of the bookable packages, or of all when there is none. */
   fromPricePaise: number;
 };
 export type Destination = {
