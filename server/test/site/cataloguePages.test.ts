@@ -9,6 +9,7 @@ import { REVIEW_TEXT, setUpReview } from '../support/reviews.ts';
 import { readBody } from '../support/serverClient.ts';
 import { fetchPageHtml, fetchPageText } from '../support/sitePages.ts';
 import { startTestServer } from '../support/testServer.ts';
+import { createTestPackage, createTestDeparture } from '../support/builders.ts';
 
 test.each(['/', '/trips'])(
   '%s says that trips are coming while the catalogue is empty',
@@ -49,11 +50,15 @@ test('a card shows the deal price beside the list price', async () => {
   );
 });
 
-test("the home page shows each category's lowest price", async () => {
+test("the home page shows each category's lowest price with a date", async () => {
   const { server } = await setUpPackages([
-    { category: 'yatra', pricePerPersonPaise: 6_999_00 },
-    { category: 'yatra', pricePerPersonPaise: 9_999_00 },
+    { category: 'yatra', pricePerPersonPaise: 4_999_00 },
   ]);
+  const { id: packageId } = await createTestPackage(server, {
+    category: 'yatra',
+    pricePerPersonPaise: 6_999_00,
+  });
+  await createTestDeparture(server, { packageId });
 
   expect(await fetchPageText(server, '/')).toContain('Yatra from ₹6,999');
 });

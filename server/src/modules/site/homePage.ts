@@ -44,7 +44,7 @@ async function listNewestReviews(
 export async function renderHomePage(context: Context): Promise<HtmlPage> {
   const [{ items, totalCount }, categories, destinations] = await Promise.all([
     searchPackages(context, {}),
-    listCategorySummaries(context.pool),
+    listCategorySummaries(context.pool, context.clock.now()),
     listDestinations(context),
   ]);
   const packages = items.map(buildPackageCard);

@@ -34,7 +34,7 @@ export async function renderPackageListPage(
   const [{ items, totalCount, nextCursor }, categories, destinations] =
     await Promise.all([
       searchPackages(context, search),
-      listCategorySummaries(context.pool),
+      listCategorySummaries(context.pool, context.clock.now()),
       listDestinations(context),
     ]);
   const destination = destinations.find(
