@@ -1,23 +1,23 @@
-import { useEffect, useEffectEvent } from 'react';
-import {
-  useUpdateMeMutation,
-  type ThemePreference,
-} from '../services/api/generatedApi';
-import { useAppSelector } from '../store/store';
+import { useEffect, useRef } from 'react';
+import { useUpdateMeMutation } from '../services/api/generatedApi';
+import { useAppSelector, useAppStore } from '../store/store';
 
-/** Saves the phone's theme to the account, for the next sign-in on any phone. */
+/** Saves a theme that the user chose on this phone to the account. */
 export function useThemeSync(): void {
-  const theme = useAppSelector((state) => state.settings.theme);
-  const accountTheme = useAppSelector((state) => state.session.user?.theme);
+  const store = useAppStore();
+  const unsavedTheme = useAppSelector(({ settings }) =>
+    settings.isThemeUnsaved ? settings.theme : undefined,
+  );
   const isSocketOpen = useAppSelector((state) => state.connection.isSocketOpen);
   const [updateMe] = useUpdateMeMutation();
+  const lastSave = useRef(Promise.resolve());
 
-  // If `accountTheme` triggered the effect, two phones would overwrite each other forever.
-  const saveTheme = useEffectEvent((newTheme: ThemePreference) => {
-    if (newTheme !== accountTheme)
-      void updateMe({ userChanges: { theme: newTheme } });
-  });
   useEffect(() => {
-    if (isSocketOpen) saveTheme(theme);
-  }, [isSocketOpen, theme]);
+    if (!isSocketOpen || !unsavedTheme) return;
+    // Concurrent requests could reach the server out of order.
+    lastSave.current = lastSave.current.then(async () => {
+      const { theme, isThemeUnsaved } = store.getState().settings;
+      if (isThemeUnsaved) await updateMe({ userChanges: { theme } });
+    });
+  }, [isSocketOpen, unsavedTheme, store, updateMe]);
 }

@@ -4,11 +4,17 @@ import { isSessionEnd } from './sessionSlice';
 
 interface SettingsState {
   theme: ThemePreference;
+  /** The user chose `theme` on this phone, and the account does not have it yet. */
+  isThemeUnsaved: boolean;
   /** Which tabs a staff member sees. */
   view: 'staff' | 'traveller';
 }
 
-const initialState: SettingsState = { theme: 'system', view: 'staff' };
+const initialState: SettingsState = {
+  theme: 'system',
+  isThemeUnsaved: false,
+  view: 'staff',
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -16,6 +22,7 @@ export const settingsSlice = createSlice({
   reducers: {
     themeChanged(state, { payload }: PayloadAction<ThemePreference>) {
       state.theme = payload;
+      state.isThemeUnsaved = true;
     },
     viewChanged(state, { payload }: PayloadAction<SettingsState['view']>) {
       state.view = payload;
@@ -23,13 +30,22 @@ export const settingsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addMatcher(isSessionEnd, (state) => {
-        state.view = initialState.view;
-      })
+      .addMatcher(isSessionEnd, () => initialState)
       .addMatcher(api.endpoints.signIn.matchFulfilled, (state, { payload }) => {
         // `system` is a new account's default, and must not undo a guest's choice.
-        if (payload.user.theme !== 'system') state.theme = payload.user.theme;
-      }),
+        if (payload.user.theme === 'system' && state.isThemeUnsaved) return;
+        state.theme = payload.user.theme;
+        state.isThemeUnsaved = false;
+      })
+      .addMatcher(api.endpoints.getMe.matchFulfilled, (state, { payload }) => {
+        if (!state.isThemeUnsaved) state.theme = payload.theme;
+      })
+      .addMatcher(
+        api.endpoints.updateMe.matchFulfilled,
+        (state, { payload }) => {
+          if (payload.theme === state.theme) state.isThemeUnsaved = false;
+        },
+      ),
 });
 
 export const { themeChanged, viewChanged } = settingsSlice.actions;

@@ -70,7 +70,11 @@ describe('versions', () => {
 
     const store = await restoreStore();
 
-    expect(store.getState().settings).toEqual({ theme: 'dark', view: 'staff' });
+    expect(store.getState().settings).toEqual({
+      theme: 'dark',
+      isThemeUnsaved: false,
+      view: 'staff',
+    });
   });
 });
 
