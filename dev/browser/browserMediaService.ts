@@ -13,7 +13,11 @@ export const browserMediaService: MediaService = {
     });
     return (assets ?? [])
       .slice(0, maxCount)
-      .map(({ uri, fileSize = 0 }) => ({ uri, sizeBytes: fileSize }));
+      .map(({ uri, fileName, fileSize = 0 }) => ({
+        uri,
+        fileName,
+        sizeBytes: fileSize,
+      }));
   },
 
   // Chromium cannot decode HEIC, and the server accepts the other formats as they are.

@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import {
   getFailure,
-  type RequestFailure,
+  UNKNOWN_RESULT_FAILURE,
 } from '../services/api/requestFailure';
-
-const UNKNOWN_RESULT_FAILURE: RequestFailure = {
-  code: 'unreachable',
-  message:
-    "We can't reach Pamposh, so we can't tell whether this was saved. Try again: it won't be saved twice.",
-};
 
 type Matcher<Item> = (item: Item) => boolean;
 

@@ -1,9 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { buildAuthHeaders } from '../services/api/baseApi';
-import {
-  getFailure,
-  type RequestFailure,
-} from '../services/api/requestFailure';
+import { getFailure } from '../services/api/requestFailure';
 import type {
   LocalFile,
   MediaKind,
@@ -14,6 +11,12 @@ import {
 } from '../services/device/media/uploadMedia';
 import { useServices } from '../services/services';
 import { useAppSelector } from '../store/store';
+import {
+  QueuedFile,
+  FailedUpload,
+  describeFailedUploads,
+  buildUploadQueue,
+} from '../services/device/media/uploadQueue';
 
 export interface UploadProgress {
   fileNumber: number;
@@ -27,9 +30,11 @@ interface UploadState {
   isBusy: boolean;
   progress?: UploadProgress;
   failure?: { message: string };
+  /** Those that failed for want of a connection. */
+  unsentFiles?: QueuedFile[];
 }
 
-export interface MediaUpload extends UploadState {
+export interface MediaUpload extends Omit<UploadState, 'unsentFiles'> {
   kind: MediaKind;
   chooseFiles: (maxCount?: number) => void;
   uploadFrom: (loadFiles: () => Promise<LocalFile[]>) => void;
@@ -45,19 +50,17 @@ export function useMediaUpload<Kind extends MediaKind>(
 ): MediaUpload {
   const { media, apiBaseUrl } = useServices();
   const token = useAppSelector((state) => state.session.token);
-  const [state, setState] = useState<
-    UploadState & { unsentFiles?: LocalFile[] }
-  >({ isBusy: false });
+  const [state, setState] = useState<UploadState>({ isBusy: false });
   const abortControllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   async function uploadFiles(
-    files: LocalFile[],
+    files: QueuedFile[],
     signal: AbortSignal,
   ): Promise<void> {
-    const unsentFiles: LocalFile[] = [];
-    let failure: RequestFailure | undefined;
-    for (const [index, file] of files.entries()) {
+    const failedUploads: FailedUpload[] = [];
+    for (const [index, queuedFile] of files.entries()) {
+      const { file, idempotencyKey } = queuedFile;
       if (signal.aborted) return;
       const showPercent = (percent: number): void => {
         const progress = {
@@ -73,7 +76,10 @@ export function useMediaUpload<Kind extends MediaKind>(
           media,
           apiBaseUrl,
           signal,
-          headers: buildAuthHeaders(token),
+          headers: {
+            ...buildAuthHeaders(token),
+            'Idempotency-Key': idempotencyKey,
+          },
           onProgress: ({ bytesSent, totalBytes }) =>
             showPercent(
               totalBytes > 0 ? Math.floor((100 * bytesSent) / totalBytes) : 0,
@@ -81,25 +87,36 @@ export function useMediaUpload<Kind extends MediaKind>(
         });
         if (!signal.aborted) onUploaded(uploaded, file);
       } catch (error) {
-        failure = getFailure(error);
-        if (failure.code === 'unreachable') unsentFiles.push(file);
+        failedUploads.push({ ...queuedFile, failure: getFailure(error) });
       }
     }
-    if (!signal.aborted) setState({ isBusy: false, failure, unsentFiles });
+    if (signal.aborted) return;
+    const message = describeFailedUploads(failedUploads);
+    setState({
+      isBusy: false,
+      failure: message ? { message } : undefined,
+      unsentFiles: failedUploads.filter(
+        ({ failure }) => failure.code === 'unreachable',
+      ),
+    });
   }
 
-  function uploadFrom(loadFiles: () => Promise<LocalFile[]>): void {
+  function uploadQueue(loadQueue: () => Promise<QueuedFile[]>): void {
     abortControllerRef.current?.abort();
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setState({ isBusy: true });
-    loadFiles().then(
+    loadQueue().then(
       (files) => uploadFiles(files, signal),
       () => {
         const message = `We couldn't open that ${kind}. Choose another.`;
         if (!signal.aborted) setState({ isBusy: false, failure: { message } });
       },
     );
+  }
+
+  function uploadFrom(loadFiles: () => Promise<LocalFile[]>): void {
+    uploadQueue(() => loadFiles().then(buildUploadQueue));
   }
 
   const { unsentFiles = [], ...visibleState } = state;
@@ -115,7 +132,7 @@ export function useMediaUpload<Kind extends MediaKind>(
     },
     retryUpload:
       unsentFiles.length > 0
-        ? () => uploadFrom(async () => unsentFiles)
+        ? () => uploadQueue(async () => unsentFiles)
         : undefined,
   };
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { createFakePushService } from '../../dev/fakePushService';
 import { buildOperator, buildUser } from '../support/builders';
-import { dropRequest, refuseRequest } from '../support/fakeApi';
+import { delayResponse, dropRequest, refuseRequest } from '../support/fakeApi';
 import {
   advanceTime,
   enterText,
@@ -69,6 +69,7 @@ describe('personal details', () => {
     expect(api.listRequests('PATCH /me')[0].body).toEqual({
       name: 'आरव शर्मा',
       phone: '098765 43210',
+      expected: { name: 'Aarav Sharma', phone: null },
     });
   });
 
@@ -126,6 +127,50 @@ describe('theme', () => {
     expect(api.listRequests('PATCH /me')).toMatchObject([
       { body: { theme: 'dark' } },
     ]);
+  });
+
+  test('takes a theme that another phone saved, and does not overwrite it', async () => {
+    const { api, socket } = await renderApp({
+      tab,
+      routes: { 'GET /me': buildUser({ theme: 'dark' }) },
+    });
+
+    await socket.openConnection();
+    await advanceTime(0);
+
+    expect(screen.getByRole('radio', { name: 'Dark theme' })).toBeChecked();
+    expect(api.listRequests('PATCH /me')).toEqual([]);
+  });
+
+  test('saves the last of two quick choices after the first is answered', async () => {
+    const { api, socket } = await renderApp({
+      tab,
+      routes: {
+        'PATCH /me': delayResponse(buildUser({ theme: 'dark' }), 1_500),
+      },
+    });
+    await socket.openConnection();
+    await pressControl('Dark theme', 'radio');
+    await pressControl('System theme', 'radio');
+
+    await advanceTime(1_500);
+
+    expect(api.listRequests('PATCH /me')).toMatchObject([
+      { body: { theme: 'dark' } },
+      { body: { theme: 'system' } },
+    ]);
+    expect(screen.getByRole('radio', { name: 'System theme' })).toBeChecked();
+  });
+
+  test('returns to the system theme for the next user', async () => {
+    await renderApp({ tab, user: buildUser({ theme: 'dark' }) });
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
+
+    await pressControl('Browse first');
+    await pressControl(/Profile/, 'tab');
+
+    expect(screen.getByRole('radio', { name: 'System theme' })).toBeChecked();
   });
 
   test("applies the account's theme at sign-in", async () => {

@@ -3,6 +3,7 @@ import { buildDeparture, buildPage } from '../support/builders';
 import { refuseRequest } from '../support/fakeApi';
 import { enterText, pressControl } from '../support/renderApp';
 import {
+  buildEditablePackage,
   buildFlashDeal,
   getRequestBody,
   pickDate,
@@ -150,15 +151,63 @@ test("reads a scheduled deal's times as India time", async () => {
 
 test('keeps the exact start of an active deal that is edited', async () => {
   const { api } = await renderActiveDeal({
-    'PUT /staff/deals/deal-1': buildFlashDeal(),
+    'PATCH /staff/deals/deal-1': buildFlashDeal(),
   });
   await enterText('Discount, in percent', '25');
 
   await pressControl('Save deal');
 
-  expect(getRequestBody(api, 'PUT /staff/deals/deal-1').startsAt).toBe(
-    '2027-02-28T04:30:45.000Z',
+  expect(getRequestBody(api, 'PATCH /staff/deals/deal-1')).toEqual({
+    discountPct: 25,
+    expected: { discountPct: 20 },
+  });
+});
+
+test("does not send back an end time that a colleague changed while the deal's editor was open", async () => {
+  const { api, socket } = await renderActiveDeal({
+    'PATCH /staff/deals/deal-1': buildFlashDeal(),
+  });
+  api.setRoutes({
+    'GET /staff/deals/deal-1': buildFlashDeal({
+      endsAt: '2027-03-09T18:29:00.000Z',
+    }),
+  });
+  await socket.openConnection();
+  await enterText('Discount, in percent', '25');
+
+  await pressControl('Save deal');
+
+  expect(getRequestBody(api, 'PATCH /staff/deals/deal-1')).not.toHaveProperty(
+    'endsAt',
   );
+});
+
+test.each([
+  [
+    'DealEditor',
+    "Travellers won't see the deal until you put the package on sale.",
+  ],
+  [
+    'DepartureEditor',
+    "Travellers can't book its dates until you put it on sale.",
+  ],
+])('%s warns that its package is off sale', async (name, expectedText) => {
+  await renderRoute(name, {
+    'GET /staff/packages/package-1': buildEditablePackage({ active: false }),
+  });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('rejects a weekly repetition of 17 months as soon as it is chosen', async () => {
+  await renderWeeklyForm();
+
+  await enterText('Repeat until picker', '2028-09-10');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Add up to a year of departures at a time.',
+  );
+  expect(screen.queryByText(/every Saturday/)).toBeNull();
 });
 
 test.each(['', '0', '91', '12.5'])(

@@ -34,7 +34,7 @@ async function renderEditor(name: string, params = {}) {
     routes: {
       'POST /staff/reels': savedReel,
       'GET /staff/reels/reel-1': savedReel,
-      'PUT /staff/reels/reel-1': savedReel,
+      'PATCH /staff/reels/reel-1': savedReel,
       'DELETE /staff/reels/reel-1': null,
       'PATCH /staff/destinations/gulmarg': {},
     },
@@ -158,6 +158,39 @@ test('retries only the photo that did not arrive', async () => {
   ]);
 });
 
+test('repeats the idempotency key of a photo that is retried', async () => {
+  const { media } = await renderPhotos();
+  media.uploadFile.mockRejectedValueOnce(new Error('Connection reset'));
+  await pressControl('Add photos');
+
+  await pressControl('Try again');
+
+  const [firstKey, secondKey] = media.uploadFile.mock.calls.map(
+    ([, { headers }]) => headers['Idempotency-Key'],
+  );
+  expect(firstKey).toEqual(expect.any(String));
+  expect(secondKey).toBe(firstKey);
+});
+
+test('names each photo that failed, with its reason', async () => {
+  const { media } = await renderPhotos();
+  media.pickFiles.mockResolvedValue([
+    buildLocalFile({ fileName: 'IMG_7.heic' }),
+    buildLocalFile(),
+    buildLocalFile(),
+  ]);
+  media.convertPicture.mockRejectedValueOnce(new Error('Decoding failed'));
+  media.uploadFile
+    .mockResolvedValueOnce(pictureResponse)
+    .mockRejectedValueOnce(new Error('Connection reset'));
+
+  await pressControl('Add photos');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    "IMG_7.heic: We couldn't open that photo. Choose another. File 3 of 3: We can't reach Pamposh. Check your connection and try again.",
+  );
+});
+
 test('shows the progress of a video upload', async () => {
   const { onProgress } = await startVideoUpload();
 
@@ -252,6 +285,57 @@ test('publishes a reel whose first frame cannot be captured', async () => {
   expect(getRequestBody(api, 'POST /staff/reels').coverImageId).toBeNull();
 });
 
+describe('replacing a video', () => {
+  /** Each upload gets the next id: `video-1`, `picture-2` and so on. */
+  async function renderNewReel() {
+    const { api, media } = await renderEditor('ReelEditor');
+    media.uploadFile.mockImplementation(async (_file, { url }) => {
+      const kind = url.endsWith('/videos') ? 'video' : 'picture';
+      const id = `${kind}-${media.uploadFile.mock.calls.length}`;
+      return buildUploadResponse({ ...buildUploadedPicture(id), url });
+    });
+    await enterText('Caption', 'Sunrise on the Dal');
+    await pressControl('Choose a video');
+    return async function publishReel() {
+      await pressControl('Publish reel');
+      return getRequestBody(api, 'POST /staff/reels');
+    };
+  }
+
+  test('keeps a chosen cover', async () => {
+    const publishReel = await renderNewReel();
+    await pressControl('Change cover');
+
+    await pressControl('Replace video');
+
+    expect(await publishReel()).toMatchObject({
+      videoId: 'video-4',
+      coverImageId: 'picture-3',
+    });
+  });
+
+  test("replaces a cover that is the old video's first frame", async () => {
+    const publishReel = await renderNewReel();
+
+    await pressControl('Replace video');
+
+    expect(await publishReel()).toMatchObject({
+      videoId: 'video-3',
+      coverImageId: 'picture-4',
+    });
+  });
+
+  test('offers the first frame in place of a chosen cover', async () => {
+    const publishReel = await renderNewReel();
+    await pressControl('Change cover');
+    await pressControl('Replace video');
+
+    await pressControl("Use the video's first frame as the cover");
+
+    expect(await publishReel()).toMatchObject({ coverImageId: 'picture-5' });
+  });
+});
+
 test('unlinks a reel from its package', async () => {
   const { api } = await renderEditor('ReelEditor', { reelId: 'reel-1' });
   await pressControl('Package: Dal Lake Romance');
@@ -259,7 +343,7 @@ test('unlinks a reel from its package', async () => {
 
   await pressControl('Save changes');
 
-  expect(getRequestBody(api, 'PUT /staff/reels/reel-1').packageId).toBeNull();
+  expect(getRequestBody(api, 'PATCH /staff/reels/reel-1').packageId).toBeNull();
 });
 
 test('removes a reel after confirmation', async () => {
@@ -283,6 +367,7 @@ test("saves a destination's picture and highlights", async () => {
   expect(getRequestBody(api, 'PATCH /staff/destinations/gulmarg')).toEqual({
     highlights: ['Gondola', 'Skiing'],
     imageId: 'picture-1',
+    expected: { highlights: ['Gondola'], imageId: null },
   });
 });
 

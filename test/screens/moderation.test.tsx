@@ -4,7 +4,7 @@ import { buildStaffReview } from '../support/communityBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const MODERATION_ROUTE = 'POST /staff/reviews/review-1/moderation';
-const REPLY_ROUTE = 'PUT /staff/reviews/review-1/reply';
+const REPLY_ROUTE = 'PATCH /staff/reviews/review-1/reply';
 const DELETE_REPLY_ROUTE = 'DELETE /staff/reviews/review-1/reply';
 
 const openReports = {
@@ -67,7 +67,8 @@ test('posts a reply', async () => {
   await pressControl('Post reply');
 
   expect(api.listRequests(REPLY_ROUTE)[0].body).toEqual({
-    text: 'Thank you, Sana.',
+    replyText: 'Thank you, Sana.',
+    expected: { replyText: null },
   });
 });
 

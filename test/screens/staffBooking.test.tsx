@@ -145,7 +145,7 @@ test('corrects a name', async () => {
 
   expect(api.listRequests(CORRECTION_ROUTE)[0].body).toEqual({
     travellerNames: ['Aarav Sharma', 'Mira Sharma'],
-    leadPhone: '+91 98765 43210',
+    expected: { travellerNames: ['Aarav Sharma', 'Meera Sharma'] },
   });
 });
 

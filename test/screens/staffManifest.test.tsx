@@ -17,6 +17,7 @@ function buildReadinessPage(overrides = {}) {
       itemCount: 2,
       missingItems: [],
       voucherState: 'latest',
+      isVoucherEmpty: false,
       ...overrides,
     },
   ]);
@@ -48,6 +49,17 @@ function renderManifest(routes = {}) {
     },
   });
 }
+
+test('does not count an empty pass as the latest', async () => {
+  await renderManifest({
+    [READINESS_ROUTE]: buildReadinessPage({ isVoucherEmpty: true }),
+  });
+
+  expect(
+    screen.getByText('Trip pass has no pickup, driver or stay yet'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/latest.* pass/i)).toBeNull();
+});
 
 test('shares the travellers, phones and amounts due as text', async () => {
   const { services } = await renderManifest();

@@ -46,7 +46,7 @@ test('counts the reported reviews', async () => {
 });
 
 describe('operator details', () => {
-  test('saves every field', async () => {
+  test('saves only the changed fields', async () => {
     const { api } = await renderMore('OperatorDetails');
     await enterText('Helpline', '0194 2501234');
     await enterText('Office address', 'Boulevard Road');
@@ -55,14 +55,14 @@ describe('operator details', () => {
     await pressControl('Save');
 
     expect(api.listRequests(OPERATOR_ROUTE)[0].body).toEqual({
-      name: 'Pamposh',
       helplinePhone: '0194 2501234',
-      whatsappPhone: '+91 98765 43200',
-      email: '',
       address: 'Boulevard Road',
-      gstin: '',
       tourismRegistrationNumber: 'JKEA00001234',
-      aboutText: '',
+      expected: {
+        helplinePhone: '+919876543200',
+        address: null,
+        tourismRegistrationNumber: null,
+      },
     });
   });
 

@@ -37,6 +37,23 @@ describe('trip pass', () => {
     expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
   });
 
+  test("shows the departure's message and the booking's own", async () => {
+    await renderTripPass(
+      buildPage([
+        buildVoucher({
+          note: { text: 'Road blocked.', updatedAt: '2027-03-01T04:00:00Z' },
+          earlierNote: {
+            text: 'Lake view.',
+            updatedAt: '2027-02-20T04:00:00Z',
+          },
+        }),
+      ]),
+    );
+
+    expect(screen.getByText('Road blocked.')).toBeOnTheScreen();
+    expect(screen.getByText('Lake view.')).toBeOnTheScreen();
+  });
+
   test('explains a booking without a voucher', async () => {
     await renderTripPass(buildPage([buildVoucher({ bookingId: 'booking-2' })]));
 
@@ -101,7 +118,7 @@ Payment: ₹20,798 due by Sat 3 Apr
 Pickup, 10:30 am · Srinagar airport
 Driver Bilal · White Innova · +91 98765 43220
 Lotus Houseboat · Ghat 9 · +91 98765 43230
-Pamposh helpline · Open all day and night · +91 98765 43200
+Pamposh helpline · For help on your trip · +91 98765 43200
 
 Day 1: Houseboat on Dal Lake`);
   });

@@ -39,7 +39,11 @@ export function buildOperator(overrides = {}) {
     name: 'Pamposh',
     helplinePhone: '+919876543200',
     whatsappPhone: '+919876543200',
+    email: null,
+    address: null,
     gstin: null,
+    tourismRegistrationNumber: null,
+    aboutText: null,
     refundPolicy: [
       { minDaysBefore: 30, feePct: 0 },
       { minDaysBefore: 0, feePct: 100 },

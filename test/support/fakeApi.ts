@@ -3,7 +3,12 @@ export const API_BASE_URL = 'https://pamposh.test';
 /** A handler for a request that the server refuses. */
 export function refuseRequest(
   status: number,
-  error: { code: string; message: string; fieldErrors?: object },
+  error: {
+    code: string;
+    message: string;
+    fieldErrors?: object;
+    currentValues?: object;
+  },
 ) {
   return () => Response.json(error, { status });
 }

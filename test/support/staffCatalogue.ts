@@ -30,6 +30,7 @@ export function buildFlashDeal(overrides = {}) {
     id: 'deal-1',
     packageId: 'package-1',
     packageTitle: 'Dal Lake Romance',
+    isPackageActive: true,
     cover: null,
     discountPct: 20,
     startsAt: '2027-02-28T04:30:45.000Z',

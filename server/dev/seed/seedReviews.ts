@@ -68,7 +68,7 @@ async function seedReview(
   });
   if (replyText) {
     const staff = await signInDemoStaff(context);
-    await setReviewReply(reviewContext, staff, id, replyText);
+    await setReviewReply(reviewContext, staff, id, { replyText });
   }
   return id;
 }

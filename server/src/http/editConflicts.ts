@@ -1,6 +1,8 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { ConflictError } from './errors.ts';
+
+const MAX_SHOWN_VALUE_LENGTH = 120;
 
 /** The `expected` property of a PATCH body. */
 export const expectedValuesSchema = z
@@ -8,37 +10,65 @@ export const expectedValuesSchema = z
   .optional()
   .meta({
     description:
-      "Each changed field's value in the response that the editor opened. If another user has changed one since, the status is 409 and the code `edit_conflict`.",
+      "Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`.",
   });
 
 export type ExpectedValues = z.output<typeof expectedValuesSchema>;
 
+/** A field's name on the screen, and its value unless that has no short form. */
+type FieldSummary = [label: string, value?: string | number | boolean | null];
+
+export type FieldSummaries<Changes> = Record<
+  Exclude<keyof Changes, 'expected'>,
+  FieldSummary
+>;
+
 function toJsonValues(record: object): Record<string, unknown> {
   return JSON.parse(JSON.stringify(record)) as Record<string, unknown>;
+}
+
+function formatFieldLine([label, value]: FieldSummary): string {
+  if (value === undefined || String(value).length > MAX_SHOWN_VALUE_LENGTH)
+    return `• ${label}`;
+  if (value === null || value === '') return `• ${label}: empty`;
+  if (typeof value === 'boolean') return `• ${label}: ${value ? 'on' : 'off'}`;
+  return `• ${label}: ${value}`;
 }
 
 /**
  * Call after the update, inside its transaction, with the locked record as its GET
  * route returns it. A repeated edit passes, because it leaves `before` unchanged.
  */
-export function assertNoEditConflict(
-  before: object,
-  after: object,
+export function assertNoEditConflict<Stored extends object>(
+  before: Stored,
+  after: Stored,
   expected: ExpectedValues = {},
+  summarizeFields: (record: Stored) => Record<string, FieldSummary>,
 ): void {
   const beforeValues = toJsonValues(before);
   const afterValues = toJsonValues(after);
-  const conflictingNames = Object.keys(expected).filter(
-    (name) =>
+  const conflicts = Object.entries(summarizeFields(before)).filter(
+    ([name]) =>
+      name in expected &&
       !isEqual(beforeValues[name], expected[name]) &&
       !isEqual(beforeValues[name], afterValues[name]),
   );
-  if (conflictingNames.length === 0) return;
-  throw new ConflictError(
+  if (conflicts.length === 0) return;
+
+  const names = conflicts.map(([name]) => name);
+  // The other change can be the same user's, from a request whose response was lost.
+  const message = [
+    'Another change was saved while you were editing:',
+    ...conflicts.map(([, summary]) => formatFieldLine(summary)),
+    'Save again to replace it with yours.',
+  ].join('\n');
+  const error = new ConflictError(
     'edit_conflict',
-    'Someone else changed this while you were editing. Save again to replace their change with yours.',
+    message,
     Object.fromEntries(
-      conflictingNames.map((name) => [name, 'Someone else has changed this.']),
+      names.map((name) => [name, 'Someone else has changed this.']),
     ),
   );
+  error.currentValues = pick(beforeValues, names);
+  throw error;
 }

@@ -57,6 +57,9 @@ export const handleError: ErrorRequestHandler = (
   next,
 ) => {
   if (response.headersSent) return next(error);
-  const { code, message, fieldErrors } = prepareErrorResponse(response, error);
-  response.json({ code, message, fieldErrors });
+  const { code, message, fieldErrors, currentValues } = prepareErrorResponse(
+    response,
+    error,
+  );
+  response.json({ code, message, fieldErrors, currentValues });
 };

@@ -7,6 +7,10 @@ export const errorResponseSchema = z
     fieldErrors: z.record(z.string(), z.string()).optional().meta({
       description: 'Messages by field path, such as `travellerNames.1`.',
     }),
+    currentValues: z.record(z.string(), z.unknown()).optional().meta({
+      description:
+        'With `edit_conflict`: the stored value of each conflicting field. Send them as `expected` to replace them.',
+    }),
   })
   .meta({ id: 'ErrorResponse' });
 
@@ -14,6 +18,8 @@ export type FieldErrors = Record<string, string>;
 
 /** A refused request. The app shows `message` to the user as it is. */
 export class RequestError extends Error {
+  currentValues?: Record<string, unknown>;
+
   constructor(
     readonly status: number,
     readonly code: string,

@@ -44,3 +44,8 @@ export function formatIndiaTime(
 ): string {
   return format(toZonedTime(instant, '+05:30'), pattern);
 }
+
+/** Formats `HH:mm` for users: `2:30 pm`. */
+export function formatTimeOfDay(time: string): string {
+  return format(parseISO(`2000-01-01T${time}`), 'h:mm aaa');
+}

@@ -42,13 +42,50 @@ test('an unaffected traveller is not notified', async () => {
   expect(await listPushes()).toEqual([]);
 });
 
-test('an edit of the text does not notify again', async () => {
+test('an edit of the text is pushed to the affected traveller', async () => {
   const { staff, listPushes } = await setUpPushes();
   const advisory = await createTestAdvisory(staff);
 
-  await editTestAdvisory(staff, advisory, { text: 'Still in flood.' }).expect(
-    200,
-  );
+  await editTestAdvisory(staff, advisory, { text: 'Still in flood.' });
+
+  expect(await listPushes()).toMatchObject([
+    { title: 'Dal Lake is closed' },
+    { title: 'Update on the closure of Dal Lake', body: 'Still in flood.' },
+  ]);
+});
+
+test('a repeated edit of the text is pushed once', async () => {
+  const { staff, listPushes } = await setUpPushes();
+  const advisory = await createTestAdvisory(staff, { isClosure: false });
+  const edit = { isClosure: false, text: 'The water is falling.' };
+  await editTestAdvisory(staff, advisory, edit);
+
+  await editTestAdvisory(staff, advisory, edit).expect(200);
+
+  expect(await listPushes()).toMatchObject([
+    { title: 'Travel update for Dal Lake' },
+    { title: 'New travel update for Dal Lake' },
+  ]);
+});
+
+test('an edit that first reaches a traveller is pushed once', async () => {
+  const { staff, listPushes } = await setUpPushes();
+  const advisory = await createTestAdvisory(staff, { endDate: '2027-07-16' });
+
+  await editTestAdvisory(staff, advisory, { text: 'Still in flood.' });
+
+  expect(await listPushes()).toMatchObject([{ title: 'Dal Lake is closed' }]);
+});
+
+test('an edit is not pushed to a traveller whom it no longer affects', async () => {
+  const { staff, listPushes } = await setUpPushes();
+  const advisory = await createTestAdvisory(staff, { isClosure: false });
+
+  await editTestAdvisory(staff, advisory, {
+    isClosure: false,
+    endDate: '2027-07-16',
+    text: 'The water is falling.',
+  }).expect(200);
 
   expect(await listPushes()).toHaveLength(1);
 });

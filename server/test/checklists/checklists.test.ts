@@ -100,6 +100,21 @@ test("a status follows its item when the package's list changes", async () => {
   ]);
 });
 
+test("correcting an item's spelling keeps its status", async () => {
+  const { staff, traveller, departure, booking } = await setUpChecklist();
+  await updateItem(traveller, booking, 'Postpaid SIM');
+
+  await staff.patch(`/staff/packages/${departure.packageId}`, {
+    checklist: ['Permit', 'Post-paid SIM'],
+  });
+
+  const { body } = await traveller.get(`/bookings/${booking.id}/checklist`);
+  expect(body.items).toEqual([
+    { text: 'Permit', isCompleted: false },
+    { text: 'Post-paid SIM', isCompleted: true },
+  ]);
+});
+
 test('staff can complete an item for a traveller', async () => {
   const { staff, booking } = await setUpChecklist();
 
@@ -162,6 +177,20 @@ test('a voucher that changed before its acknowledgement is outdated', async () =
   await acknowledgeTestVoucher(traveller, storedVoucher);
 
   expect(await fetchReadiness()).toMatchObject([{ voucherState: 'outdated' }]);
+});
+
+test('staff see that a voucher has no details', async () => {
+  const { fetchReadiness } = await setUpChecklist();
+
+  expect(await fetchReadiness()).toMatchObject([{ isVoucherEmpty: true }]);
+});
+
+test("a voucher with only the departure's details is not empty", async () => {
+  const { staff, departure, fetchReadiness } = await setUpChecklist();
+
+  await saveTestVoucher(staff, departure);
+
+  expect(await fetchReadiness()).toMatchObject([{ isVoucherEmpty: false }]);
 });
 
 test('a phone that signed out has no voucher', async () => {

@@ -10,7 +10,7 @@ import { DateField } from './DateField';
 type FormDateFieldProps<
   Values extends FieldValues,
   Name extends FieldPathByValue<Values, string>,
-> = Omit<ComponentProps<typeof DateField>, 'value' | 'onChange' | 'error'> &
+> = Omit<ComponentProps<typeof DateField>, 'value' | 'onChange'> &
   Pick<UseControllerProps<Values, Name>, 'control' | 'name' | 'rules'>;
 
 export function FormDateField<
@@ -31,7 +31,7 @@ export function FormDateField<
       {...dateProps}
       value={value}
       onChange={onChange}
-      error={fieldState.error?.message}
+      error={dateProps.error ?? fieldState.error?.message}
     />
   );
 }

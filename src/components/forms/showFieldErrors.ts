@@ -10,6 +10,10 @@ export function showFieldErrors<Values extends FieldValues>(
   failure: RequestFailure,
   formPaths: Record<string, FieldPath<Values>> = {},
 ): FieldPath<Values>[] {
+  // A conflict's `message` lists its fields. An error set on a group of fields, such as
+  // `driver`, would never be cleared, and would block the next save.
+  if (failure.code === 'edit_conflict') return [];
+
   const shownPaths: FieldPath<Values>[] = [];
   for (const [serverPath, message] of Object.entries(
     failure.fieldErrors ?? {},

@@ -12,24 +12,27 @@ import { useUpdateMeMutation } from '../../services/api/generatedApi';
 import { formatPhone, validateMobilePhone } from '../../utils/phoneNumbers';
 import { isBlank } from '../../utils/text';
 import { SettingsForm } from './SettingsForm';
+import { useEdit } from '../../hooks/useEdit';
 
 export function PersonalDetailsScreen({
   navigation,
 }: ScreenProps<'PersonalDetails'>): ReactNode {
   const user = useCurrentUser();
   const [updateMe] = useUpdateMeMutation();
-  const form = useForm({
-    defaultValues: {
-      name: user?.name ?? '',
-      phone: formatPhone(user?.phone ?? ''),
-    },
-  });
+  const defaultValues = {
+    name: user?.name ?? '',
+    phone: formatPhone(user?.phone ?? ''),
+  };
+  const form = useForm({ defaultValues });
+  const saveEdit = useEdit(user ?? {}, defaultValues, (userChanges) =>
+    updateMe({ userChanges }).unwrap(),
+  );
 
   return (
     <SettingsForm
       title="Personal details"
       form={form}
-      onSave={(userChanges) => updateMe({ userChanges }).unwrap()}
+      onSave={saveEdit}
       onBack={navigation.goBack}
     >
       <FormTextField

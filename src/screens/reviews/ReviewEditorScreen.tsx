@@ -18,11 +18,15 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import {
+  api,
   useCreateReviewMutation,
   type ReviewRequest,
 } from '../../services/api/generatedApi';
 import { formatDateRange } from '../../utils/dates';
 import { RatingPicker } from './RatingPicker';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useQuery } from '../../hooks/useQuery';
+import { PostedReview } from './PostedReview';
 
 export function ReviewEditorScreen({
   navigation,
@@ -31,23 +35,35 @@ export function ReviewEditorScreen({
   const { bookingId } = route.params;
   const bookingQuery = useBookingQuery(bookingId);
   const [createReview] = useCreateReviewMutation();
+  const { getKey } = useIdempotencyKey();
+  // A failed `createReview` refetches this, and so finds a review whose response was lost.
+  const postedReview = useQuery(api.endpoints.getBookingReview, {
+    id: bookingId,
+  }).data?.review;
   const { showSuccess } = useToast();
   const form = useForm<ReviewRequest>({
     defaultValues: { rating: 0, text: '' },
   });
   const text = useWatch({ control: form.control, name: 'text' });
   const { discardSheet, leaveScreen } = useLeaveGuard({
-    hasUnsavedChanges: form.formState.isDirty,
+    hasUnsavedChanges: form.formState.isDirty && !postedReview,
   });
 
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
     async (reviewRequest) => {
-      await createReview({ id: bookingId, reviewRequest }).unwrap();
+      await createReview({
+        id: bookingId,
+        reviewRequest,
+        'Idempotency-Key': getKey(reviewRequest),
+      }).unwrap();
       showSuccess('Thank you for your review');
       leaveScreen();
     },
   );
+
+  if (postedReview && !isSubmitting)
+    return <PostedReview review={postedReview} onBack={navigation.goBack} />;
 
   return (
     <Screen

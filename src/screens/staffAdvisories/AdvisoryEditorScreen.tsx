@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../components/layout/QueryScreen';
-import { skipToken, useQuery } from '../../hooks/useQuery';
+import { skipToken } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { api, type StaffAdvisory } from '../../services/api/generatedApi';
 import { AdvisoryForm } from './AdvisoryForm';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
 
 export function AdvisoryEditorScreen({
   navigation,
   route: { params },
 }: ScreenProps<'AdvisoryEditor'>): ReactNode {
-  const query = useQuery(
+  const query = useEditorQuery(
     api.endpoints.getStaffAdvisory,
     params ? { id: params.advisoryId } : skipToken,
   );

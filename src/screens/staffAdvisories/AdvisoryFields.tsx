@@ -18,7 +18,10 @@ interface AdvisoryFieldsProps {
   control: Control<AdvisoryInput>;
 }
 
-export function AdvisoryFields({ control }: AdvisoryFieldsProps): ReactNode {
+export function AdvisoryFields({
+  control,
+  isPosted,
+}: AdvisoryFieldsProps & { isPosted: boolean }): ReactNode {
   const today = useToday();
   const startDate = useWatch({ control, name: 'startDate' });
 
@@ -50,6 +53,11 @@ export function AdvisoryFields({ control }: AdvisoryFieldsProps): ReactNode {
           }}
           label="Message to travellers"
           placeholder="Snow has closed Razdan Pass."
+          hint={
+            isPosted
+              ? 'If you change it, affected travellers are notified.'
+              : undefined
+          }
           multiline
           maxLength={500}
         />

@@ -18,6 +18,7 @@ import {
 } from '../../services/api/generatedApi';
 import { AdvisoryFields } from './AdvisoryFields';
 import { ClosurePreviewSheet } from './ClosurePreviewSheet';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 
 interface AdvisoryFormProps {
   /** Undefined for a new advisory. */
@@ -36,24 +37,28 @@ export function AdvisoryForm({
   const [editAdvisory] = useEditAdvisoryMutation();
   const { showSuccess } = useToast();
   const [previewInput, setPreviewInput] = useState<AdvisoryInput>();
-  const form = useForm<AdvisoryInput>({
-    defaultValues: {
-      destinationId: advisory?.destinationId ?? '',
-      startDate: advisory?.startDate ?? today,
-      endDate: advisory?.endDate ?? '',
-      text: advisory?.text ?? '',
-      isClosure: advisory?.isClosure ?? false,
-    },
+  const defaultValues: AdvisoryInput = {
+    destinationId: advisory?.destinationId ?? '',
+    startDate: advisory?.startDate ?? today,
+    endDate: advisory?.endDate ?? '',
+    text: advisory?.text ?? '',
+    isClosure: advisory?.isClosure ?? false,
+  };
+  const form = useForm({ defaultValues });
+  const saveRecord = useSaveRecord({
+    record: advisory,
+    initialInput: defaultValues,
+    sendCreate: (advisoryInput, key) =>
+      createAdvisory({ advisoryInput, 'Idempotency-Key': key }).unwrap(),
+    sendEdit: (advisoryChanges, id) =>
+      editAdvisory({ id, advisoryChanges }).unwrap(),
   });
   const { isDirty, errors } = form.formState;
   const isClosure = useWatch({ control: form.control, name: 'isClosure' });
   const { discardSheet } = useLeaveGuard({ hasUnsavedChanges: isDirty });
 
-  async function saveAdvisory(advisoryInput: AdvisoryInput): Promise<void> {
-    const request = advisory
-      ? editAdvisory({ id: advisory.id, advisoryInput })
-      : createAdvisory({ advisoryInput });
-    const { id } = await request.unwrap();
+  async function saveAdvisory(input: AdvisoryInput): Promise<void> {
+    const { id } = await saveRecord(input);
     showSuccess(advisory ? 'Advisory updated' : 'Advisory posted');
     onSaved(id);
   }
@@ -92,7 +97,10 @@ export function AdvisoryForm({
       }
     >
       <ScrollBody>
-        <AdvisoryFields control={form.control} />
+        <AdvisoryFields
+          control={form.control}
+          isPosted={advisory !== undefined}
+        />
       </ScrollBody>
       {previewInput && (
         <ClosurePreviewSheet

@@ -15,6 +15,7 @@ import {
   type Booking,
 } from '../../services/api/generatedApi';
 import { formatPhone } from '../../utils/phoneNumbers';
+import { useEdit } from '../../hooks/useEdit';
 
 interface CorrectionSheetProps {
   booking: Booking;
@@ -27,16 +28,18 @@ export function CorrectionSheet({
 }: CorrectionSheetProps): ReactNode {
   const [correctBooking] = useCorrectBookingMutation();
   const { showSuccess } = useToast();
-  const form = useForm({
-    defaultValues: {
-      travellerNames: booking.travellerNames,
-      leadPhone: formatPhone(booking.leadPhone),
-    },
-  });
+  const defaultValues = {
+    travellerNames: booking.travellerNames,
+    leadPhone: formatPhone(booking.leadPhone),
+  };
+  const form = useForm({ defaultValues });
+  const saveEdit = useEdit(booking, defaultValues, (bookingCorrection) =>
+    correctBooking({ id: booking.id, bookingCorrection }).unwrap(),
+  );
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
-    async (bookingCorrection) => {
-      await correctBooking({ id: booking.id, bookingCorrection }).unwrap();
+    async (values) => {
+      await saveEdit(values);
       showSuccess('Details saved');
       onClose();
     },

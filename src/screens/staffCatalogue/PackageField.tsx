@@ -17,17 +17,21 @@ import { api } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { joinDetails } from '../../utils/text';
 import { describePackage } from './StaffPackageCard';
+import { OffSaleNotice } from './OffSaleNotice';
 
 interface PackageFieldProps extends Pick<FieldProps, 'hint' | 'error'> {
   packageId: string | null;
   /** Offers "No package". */
   isOptional?: boolean;
+  /** Shown while the chosen package is off sale. */
+  offSaleMessage: string;
   onChange: (packageId: string | null) => void;
 }
 
 export function PackageField({
   packageId,
   isOptional,
+  offSaleMessage,
   onChange,
   ...fieldProps
 }: PackageFieldProps): ReactNode {
@@ -48,6 +52,7 @@ export function PackageField({
           setIsOpen(true);
         }}
       />
+      {data?.active === false && <OffSaleNotice message={offSaleMessage} />}
       {isOpen && (
         <Sheet title="Choose a package" onClose={() => setIsOpen(false)}>
           <PackageOptions
@@ -68,7 +73,7 @@ function PackageOptions({
   packageId,
   isOptional,
   onChange,
-}: PackageFieldProps): ReactNode {
+}: Omit<PackageFieldProps, 'offSaleMessage'>): ReactNode {
   const { text: searchText, setText: setSearchText, search } = useSearchText();
   const query = usePagedQuery(api.endpoints.listStaffPackages, { search });
   return (

@@ -54,6 +54,9 @@ export function DealCard({
           label={`${deal.discountPct}% off`}
         />
         <DealStatusBadge deal={deal} />
+        {!deal.isPackageActive && deal.status !== 'ended' && (
+          <Badge tone="warning" label="Package off sale" />
+        )}
       </Row>
     </MediaCard>
   );

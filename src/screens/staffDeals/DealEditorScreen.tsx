@@ -1,17 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { skipToken, useQuery } from '../../hooks/useQuery';
+import { skipToken } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useServerTime';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   api,
   useCreateDealMutation,
+  useEditDealMutation,
   useEndDealMutation,
-  useUpdateDealMutation,
   type FlashDeal,
 } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/store';
@@ -28,6 +28,8 @@ import {
   toDealInput,
 } from './dealValues';
 import { OtherDeals } from './OtherDeals';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 
 const discountField = createIntegerField({
   min: 1,
@@ -49,7 +51,7 @@ const CANCEL_PROMPT = {
 
 export function DealEditorScreen(props: ScreenProps<'DealEditor'>): ReactNode {
   const { dealId } = props.route.params;
-  const query = useQuery(
+  const query = useEditorQuery(
     api.endpoints.getDeal,
     dealId ? { id: dealId } : skipToken,
   );
@@ -73,11 +75,12 @@ function DealForm({
 }: ScreenProps<'DealEditor'> & { saved?: FlashDeal }): ReactNode {
   const today = useToday();
   const clockOffsetMs = useAppSelector((state) => state.serverClock.offsetMs);
-  const form = useForm({
-    defaultValues: saved
-      ? buildSavedDealValues(saved)
-      : buildNewDealValues(route.params, today),
-  });
+  // `saved` follows a colleague's edits, which must not count as changes to the form.
+  const [openedDeal] = useState(saved);
+  const defaultValues = openedDeal
+    ? buildSavedDealValues(openedDeal)
+    : buildNewDealValues(route.params, today);
+  const form = useForm({ defaultValues });
   const {
     field: { value: packageId, onChange: setPackageId },
     fieldState: packageState,
@@ -88,18 +91,25 @@ function DealForm({
   });
   const { discardSheet, finishEditing } = useEditorExit(form.formState.isDirty);
   const [createDeal] = useCreateDealMutation();
-  const [updateDeal] = useUpdateDealMutation();
+  const [editDeal] = useEditDealMutation();
   const [endDeal] = useEndDealMutation();
+  const saveDeal = useSaveRecord({
+    record: saved,
+    initialInput: toDealInput(defaultValues, 0, openedDeal),
+    sendCreate: (dealInput, key) =>
+      createDeal({ dealInput, 'Idempotency-Key': key }).unwrap(),
+    sendEdit: (dealChanges, id) => editDeal({ id, dealChanges }).unwrap(),
+  });
 
   // An error about the period concerns four fields, so it stays beside the button.
   const submission = useFormSubmit(form, async (values) => {
-    const dealInput = toDealInput(values, Date.now() + clockOffsetMs, saved);
-    const request = saved
-      ? updateDeal({ id: saved.id, dealInput })
-      : createDeal({ dealInput });
-    const { dealPricePerPersonPaise } = await request.unwrap();
+    const { dealPricePerPersonPaise, isPackageActive } = await saveDeal(
+      toDealInput(values, Date.now() + clockOffsetMs, openedDeal),
+    );
     finishEditing(
-      `Deal saved at ${formatRupees(dealPricePerPersonPaise)} a person`,
+      isPackageActive
+        ? `Deal saved at ${formatRupees(dealPricePerPersonPaise)} a person`
+        : "Deal saved. Travellers can't see it while the package is off sale.",
     );
   });
 
@@ -118,6 +128,7 @@ function DealForm({
       <PackageField
         packageId={packageId}
         error={packageState.error?.message}
+        offSaleMessage="Travellers won't see the deal until you put the package on sale."
         onChange={setPackageId}
       />
       <FormTextField

@@ -7,20 +7,18 @@ import { combineQueries, skipToken, useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   api,
-  useCreateDepartureMutation,
-  useCreateWeeklyDeparturesMutation,
   useDeleteDepartureMutation,
-  useUpdateDepartureMutation,
   type EditableDeparture,
   type EditablePackage,
 } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { DestructiveButton } from '../staffCatalogue/DestructiveButton';
 import { EditorScreen } from '../staffCatalogue/EditorScreen';
-import { parseInteger } from '../staffCatalogue/integerField';
 import { useEditorExit } from '../staffCatalogue/useEditorExit';
 import { DepartureFields } from './DepartureFields';
-import { buildDepartureValues, describeWeeklyResult } from './departureValues';
+import { buildDepartureValues } from './departureValues';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
+import { useSaveDeparture } from './useSaveDeparture';
 
 export function DepartureEditorScreen({
   navigation,
@@ -30,7 +28,7 @@ export function DepartureEditorScreen({
   const packageQuery = useQuery(api.endpoints.getEditablePackage, {
     id: packageId,
   });
-  const departureQuery = useQuery(
+  const departureQuery = useEditorQuery(
     api.endpoints.getEditableDeparture,
     departureId ? { id: departureId } : skipToken,
   );
@@ -78,39 +76,18 @@ function DepartureForm({
   saved,
   onBack,
 }: DepartureFormProps): ReactNode {
-  const form = useForm({
-    defaultValues: buildDepartureValues(travelPackage, saved),
-  });
+  const defaultValues = buildDepartureValues(travelPackage, saved);
+  const form = useForm({ defaultValues });
   const { discardSheet, finishEditing } = useEditorExit(form.formState.isDirty);
-  const [createDeparture] = useCreateDepartureMutation();
-  const [createWeeklyDepartures] = useCreateWeeklyDeparturesMutation();
-  const [updateDeparture] = useUpdateDepartureMutation();
+  const saveDeparture = useSaveDeparture(
+    travelPackage.id,
+    saved,
+    defaultValues,
+  );
   const [deleteDeparture] = useDeleteDepartureMutation();
-
-  const submission = useFormSubmit(form, async (values) => {
-    const { startDate, fixedGroup, active, untilDate } = values;
-    const input = {
-      packageId: travelPackage.id,
-      startDate,
-      fixedGroup,
-      seatsTotal: parseInteger(values.seatsTotal),
-    };
-    if (saved) {
-      await updateDeparture({
-        id: saved.id,
-        departureChanges: { ...input, active },
-      }).unwrap();
-      finishEditing('Departure saved');
-    } else if (values.repeatsWeekly) {
-      const result = await createWeeklyDepartures({
-        weeklyDeparturesInput: { ...input, untilDate },
-      }).unwrap();
-      finishEditing(describeWeeklyResult(result));
-    } else {
-      await createDeparture({ departureInput: input }).unwrap();
-      finishEditing('Departure added');
-    }
-  });
+  const submission = useFormSubmit(form, async (values) =>
+    finishEditing(await saveDeparture(values)),
+  );
 
   return (
     <EditorScreen

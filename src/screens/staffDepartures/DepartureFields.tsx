@@ -13,7 +13,12 @@ import type {
 import { addCalendarDays, formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import { createIntegerField } from '../staffCatalogue/integerField';
-import { describeRepetition, type DepartureValues } from './departureValues';
+import {
+  describeRepetition,
+  findUntilDateError,
+  type DepartureValues,
+} from './departureValues';
+import { OffSaleNotice } from '../staffCatalogue/OffSaleNotice';
 
 const seatsField = createIntegerField({
   min: 1,
@@ -29,7 +34,7 @@ interface DepartureFieldsProps {
 
 export function DepartureFields({
   control,
-  travelPackage: { days, category },
+  travelPackage: { days, category, active },
   saved,
 }: DepartureFieldsProps): ReactNode {
   const today = useToday();
@@ -41,6 +46,9 @@ export function DepartureFields({
   const repetition = describeRepetition(startDate, untilDate);
   return (
     <>
+      {!active && (
+        <OffSaleNotice message="Travellers can't book its dates until you put it on sale." />
+      )}
       {saved?.hasBookings ? (
         <Notice
           icon="lock-closed-outline"
@@ -104,7 +112,12 @@ export function DepartureFields({
           name="untilDate"
           label="Repeat until"
           minimumDate={startDate || today}
-          rules={{ required: 'Choose the last date.' }}
+          rules={{
+            required: 'Choose the last date.',
+            validate: (date, values) =>
+              findUntilDateError(values.startDate, date) ?? true,
+          }}
+          error={findUntilDateError(startDate, untilDate)}
         />
       )}
       {repeatsWeekly && repetition ? (

@@ -1,3 +1,4 @@
+import { findRepetitionError } from '../../../server/src/shared/weeklyRepetition';
 import type {
   EditableDeparture,
   EditablePackage,
@@ -36,12 +37,22 @@ export function buildDepartureValues(
   };
 }
 
-/** Undefined until the dates form a range. */
+/** Undefined while a date is missing. */
+export function findUntilDateError(
+  startDate: CalendarDate,
+  untilDate: CalendarDate,
+): string | undefined {
+  if (!startDate || !untilDate) return undefined;
+  return findRepetitionError(countDaysBetween(startDate, untilDate));
+}
+
+/** Undefined until the dates form a range that the server accepts. */
 export function describeRepetition(
   startDate: CalendarDate,
   untilDate: CalendarDate,
 ): string | undefined {
-  if (!startDate || untilDate < startDate) return undefined;
+  if (!startDate || !untilDate || findUntilDateError(startDate, untilDate))
+    return undefined;
   const weekCount = Math.floor(
     countDaysBetween(startDate, untilDate) / DAYS_PER_WEEK,
   );

@@ -11,11 +11,11 @@ import { Section } from '../../components/layout/Section';
 import { UploadPrompt } from '../../components/media/UploadPrompt';
 import { UploadStatus } from '../../components/media/UploadStatus';
 import { useMediaUpload } from '../../hooks/useMediaUpload';
-import { useQuery } from '../../hooks/useQuery';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   api,
+  DestinationChanges,
   useUpdateDestinationMutation,
   type Destination,
 } from '../../services/api/generatedApi';
@@ -26,12 +26,26 @@ import {
   TextListField,
 } from '../staffCatalogue/TextListField';
 import { useEditorExit } from '../staffCatalogue/useEditorExit';
+import { useEdit } from '../../hooks/useEdit';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
+
+type DestinationValues = Pick<Destination, 'picture' | 'highlights'>;
+
+function toDestinationInput({
+  picture,
+  highlights,
+}: DestinationValues): DestinationChanges {
+  return {
+    highlights: removeBlankItems(highlights),
+    imageId: picture?.id ?? null,
+  };
+}
 
 export function DestinationEditorScreen({
   navigation,
   route,
 }: ScreenProps<'DestinationEditor'>): ReactNode {
-  const query = useQuery(api.endpoints.listDestinations, undefined);
+  const query = useEditorQuery(api.endpoints.listDestinations, undefined);
   const destination = query.data?.items.find(
     ({ id }) => id === route.params.destinationId,
   );
@@ -54,7 +68,7 @@ function DestinationForm({
   saved: Destination;
   onBack: () => void;
 }): ReactNode {
-  const form = useForm({
+  const form = useForm<DestinationValues>({
     defaultValues: { picture: saved.picture, highlights: saved.highlights },
   });
   const {
@@ -65,14 +79,14 @@ function DestinationForm({
     form.formState.isDirty || upload.isBusy,
   );
   const [updateDestination] = useUpdateDestinationMutation();
+  const savedInput = toDestinationInput(saved);
+  const saveEdit = useEdit(savedInput, savedInput, (destinationChanges) =>
+    updateDestination({ id: saved.id, destinationChanges }).unwrap(),
+  );
 
   const submission = useSubmit(
     form.handleSubmit(async (values) => {
-      const destinationChanges = {
-        highlights: removeBlankItems(values.highlights),
-        imageId: values.picture?.id ?? null,
-      };
-      await updateDestination({ id: saved.id, destinationChanges }).unwrap();
+      await saveEdit(toDestinationInput(values));
       finishEditing(`${saved.name} saved`);
     }),
   );

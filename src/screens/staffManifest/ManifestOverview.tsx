@@ -25,14 +25,16 @@ interface ManifestOverviewProps {
   onEditDeparture: () => void;
 }
 
-/** Counts only the bookings with an account, since no other phone can store a pass. */
+/** Counts only the bookings with an account and a filled-in pass: no other phone has one to store. */
 function describePassDelivery(
   bookings: ManifestBooking[],
   readinessByBookingId: Map<string, BookingReadiness>,
 ): string {
   const states = bookings
     .filter(({ userId }) => userId)
-    .flatMap(({ id }) => readinessByBookingId.get(id)?.voucherState ?? []);
+    .flatMap(({ id }) => readinessByBookingId.get(id) ?? [])
+    .filter(({ isVoucherEmpty }) => !isVoucherEmpty)
+    .map(({ voucherState }) => voucherState);
   if (states.length === 0) return 'Pickup, driver and stay';
   const latestCount = states.filter((state) => state === 'latest').length;
   return `Latest pass saved on ${latestCount} of ${formatCount(states.length, 'phone')}`;

@@ -27,13 +27,19 @@ const PASS_LINES: Record<BookingReadiness['voucherState'], ReadinessLine> = {
   missing: { ...NOT_READY, text: 'No trip pass on their phone yet' },
 };
 
+const EMPTY_PASS_LINE: ReadinessLine = {
+  ...NOT_READY,
+  text: 'Trip pass has no pickup, driver or stay yet',
+};
+
 function listAccountLines({
   voucherState,
+  isVoucherEmpty,
   itemCount,
   missingItems,
 }: BookingReadiness): ReadinessLine[] {
   const lines = [
-    PASS_LINES[voucherState],
+    isVoucherEmpty ? EMPTY_PASS_LINE : PASS_LINES[voucherState],
     ...missingItems.map((item) => ({ ...NOT_READY, text: `Missing: ${item}` })),
   ];
   const isChecklistDone = itemCount > 0 && missingItems.length === 0;
@@ -43,8 +49,12 @@ function listAccountLines({
 }
 
 /** Without an account, nobody stores the pass or ticks the checklist. */
-function listWalkInLines({ missingItems }: BookingReadiness): ReadinessLine[] {
+function listWalkInLines({
+  isVoucherEmpty,
+  missingItems,
+}: BookingReadiness): ReadinessLine[] {
   return [
+    ...(isVoucherEmpty ? [EMPTY_PASS_LINE] : []),
     { ...UNKNOWN, text: 'No app, so send the pass from their booking' },
     ...missingItems.map((item) => ({ ...UNKNOWN, text: `Ask about: ${item}` })),
   ];

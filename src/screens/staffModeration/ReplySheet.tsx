@@ -15,16 +15,16 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import {
   useDeleteReviewReplyMutation,
-  useReplyToReviewMutation,
-  type ReplyRequest,
+  useEditReviewReplyMutation,
   type StaffReview,
 } from '../../services/api/generatedApi';
+import { useEdit } from '../../hooks/useEdit';
 
 interface ReplySheetProps {
   review: StaffReview;
   /** The text that the last `onClose` returned. */
   draft: string | undefined;
-  /** Receives the typed text, unless it was posted or the reply removed. */
+  /** Receives the typed text, unless it is unchanged, was posted or the reply was removed. */
   onClose: (draft?: string) => void;
 }
 
@@ -33,19 +33,21 @@ export function ReplySheet({
   draft,
   onClose,
 }: ReplySheetProps): ReactNode {
-  const [replyToReview] = useReplyToReviewMutation();
+  const [editReply] = useEditReviewReplyMutation();
   const [deleteReply] = useDeleteReviewReplyMutation();
   const { showSuccess } = useToast();
   const [isRemoving, setIsRemoving] = useState(false);
-  const form = useForm<ReplyRequest>({
-    defaultValues: { text: draft ?? review.replyText ?? '' },
-  });
-  const text = useWatch({ control: form.control, name: 'text' });
+  const [openedText] = useState(review.replyText ?? '');
+  const form = useForm({ defaultValues: { replyText: draft ?? openedText } });
+  const text = useWatch({ control: form.control, name: 'replyText' });
+  const saveEdit = useEdit(review, { replyText: openedText }, (replyChanges) =>
+    editReply({ id: review.id, replyChanges }).unwrap(),
+  );
 
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
-    async (replyRequest) => {
-      await replyToReview({ id: review.id, replyRequest }).unwrap();
+    async (values) => {
+      await saveEdit(values);
       showSuccess('Reply posted');
       onClose();
     },
@@ -71,12 +73,12 @@ export function ReplySheet({
   return (
     <Sheet
       title={`Reply to ${review.authorName}`}
-      onClose={() => onClose(form.getValues('text'))}
+      onClose={() => onClose(text === openedText ? undefined : text)}
     >
       <Text color="textSecondary" numberOfLines={3}>{`“${review.text}”`}</Text>
       <FormTextField
         control={form.control}
-        name="text"
+        name="replyText"
         rules={{ validate: validateReplyText }}
         label="Public reply"
         hint={formatCharacterCount(text)}

@@ -5,19 +5,21 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import {
+  api,
   useUpdateOperatorMutation,
   type Operator,
 } from '../../services/api/generatedApi';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { SettingsForm } from '../account/SettingsForm';
-import { useEditableOperator } from './useEditableOperator';
+import { useEdit } from '../../hooks/useEdit';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
 
 const TITLE = 'Operator details';
 
 export function OperatorDetailsScreen({
   navigation,
 }: ScreenProps<'OperatorDetails'>): ReactNode {
-  const query = useEditableOperator();
+  const query = useEditorQuery(api.endpoints.getOperator, undefined);
   return (
     <QueryScreen
       query={query}
@@ -40,26 +42,23 @@ function OperatorForm({
   onBack: () => void;
 }): ReactNode {
   const [updateOperator] = useUpdateOperatorMutation();
-  const form = useForm({
-    defaultValues: {
-      name: operator.name,
-      helplinePhone: formatPhone(operator.helplinePhone ?? ''),
-      whatsappPhone: formatPhone(operator.whatsappPhone ?? ''),
-      email: operator.email ?? '',
-      address: operator.address ?? '',
-      gstin: operator.gstin ?? '',
-      tourismRegistrationNumber: operator.tourismRegistrationNumber ?? '',
-      aboutText: operator.aboutText ?? '',
-    },
-  });
+  const defaultValues = {
+    name: operator.name,
+    helplinePhone: formatPhone(operator.helplinePhone ?? ''),
+    whatsappPhone: formatPhone(operator.whatsappPhone ?? ''),
+    email: operator.email ?? '',
+    address: operator.address ?? '',
+    gstin: operator.gstin ?? '',
+    tourismRegistrationNumber: operator.tourismRegistrationNumber ?? '',
+    aboutText: operator.aboutText ?? '',
+  };
+  const form = useForm({ defaultValues });
+  const saveEdit = useEdit(operator, defaultValues, (operatorChanges) =>
+    updateOperator({ operatorChanges }).unwrap(),
+  );
 
   return (
-    <SettingsForm
-      title={TITLE}
-      form={form}
-      onSave={(operatorChanges) => updateOperator({ operatorChanges }).unwrap()}
-      onBack={onBack}
-    >
+    <SettingsForm title={TITLE} form={form} onSave={saveEdit} onBack={onBack}>
       <FormTextField
         {...nameField}
         control={form.control}

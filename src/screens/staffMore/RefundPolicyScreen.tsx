@@ -15,6 +15,7 @@ import { Row } from '../../components/layout/Flex';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import {
+  api,
   useUpdateOperatorMutation,
   type RefundTier,
 } from '../../services/api/generatedApi';
@@ -28,7 +29,8 @@ import {
   toTierFields,
   type PolicyFields,
 } from './refundTierFields';
-import { useEditableOperator } from './useEditableOperator';
+import { useEdit } from '../../hooks/useEdit';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
 
 const TITLE = 'Refund policy';
 const MAX_TIER_COUNT = 8;
@@ -36,7 +38,7 @@ const MAX_TIER_COUNT = 8;
 export function RefundPolicyScreen({
   navigation,
 }: ScreenProps<'RefundPolicy'>): ReactNode {
-  const query = useEditableOperator();
+  const query = useEditorQuery(api.endpoints.getOperator, undefined);
   return (
     <QueryScreen
       query={query}
@@ -66,6 +68,10 @@ function PolicyForm({
     control: form.control,
     name: 'refundPolicy',
   });
+  const savedPolicy = { refundPolicy: tiers };
+  const saveEdit = useEdit(savedPolicy, savedPolicy, (operatorChanges) =>
+    updateOperator({ operatorChanges }).unwrap(),
+  );
   const finalIndex = fields.length - 1;
 
   return (
@@ -73,9 +79,7 @@ function PolicyForm({
       title={TITLE}
       form={form}
       onSave={({ refundPolicy }) =>
-        updateOperator({
-          operatorChanges: { refundPolicy: refundPolicy.map(toRefundTier) },
-        }).unwrap()
+        saveEdit({ refundPolicy: refundPolicy.map(toRefundTier) })
       }
       onBack={onBack}
     >

@@ -8,7 +8,9 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import {
+  PackageInput,
   useCreatePackageMutation,
+  useEditPackageMutation,
   type TravelPackage,
 } from '../../services/api/generatedApi';
 import { EditorScreen } from '../staffCatalogue/EditorScreen';
@@ -17,6 +19,7 @@ import { PACKAGE_SECTION_NAMES, PACKAGE_SECTIONS } from './packageSections';
 import { toPackageInput } from './packageValues';
 import { ReviewFields } from './ReviewFields';
 import { usePackageForm } from './usePackageForm';
+import { useCreate } from '../../hooks/useCreate';
 
 const STEPS = PACKAGE_SECTION_NAMES.map((name) => PACKAGE_SECTIONS[name]);
 const STEP_TITLES = [...STEPS.map(({ title }) => title), 'Review'];
@@ -36,6 +39,12 @@ export function NewPackageForm({
   const isActive = useWatch({ control: form.control, name: 'active' });
   const { showSuccess } = useToast();
   const [createPackage] = useCreatePackageMutation();
+  const [editPackage] = useEditPackageMutation();
+  const createOnce = useCreate(
+    (packageInput: Required<PackageInput>, key) =>
+      createPackage({ packageInput, 'Idempotency-Key': key }).unwrap(),
+    ({ id }, packageChanges) => editPackage({ id, packageChanges }).unwrap(),
+  );
 
   function showPreviousStep(): void {
     if (isPreviewing) setIsPreviewing(false);
@@ -47,9 +56,7 @@ export function NewPackageForm({
   });
 
   const submission = useSubmit(async () => {
-    const created = await createPackage({
-      packageInput: toPackageInput(form.getValues()),
-    }).unwrap();
+    const created = await createOnce(toPackageInput(form.getValues()));
     showSuccess(created.active ? 'Package published' : 'Package saved');
     onCreated(created);
   });

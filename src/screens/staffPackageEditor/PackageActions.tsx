@@ -11,6 +11,7 @@ import {
   type TravelPackage,
 } from '../../services/api/generatedApi';
 import { DestructiveButton } from '../staffCatalogue/DestructiveButton';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 
 interface PackageActionsProps {
   saved: EditablePackage;
@@ -26,8 +27,12 @@ export function PackageActions({
   const { showSuccess, showFailure } = useToast();
   const [duplicatePackage] = useDuplicatePackageMutation();
   const [deletePackage] = useDeletePackageMutation();
+  const { getKey } = useIdempotencyKey();
   const duplication = useSubmit(async () => {
-    const copy = await duplicatePackage({ id }).unwrap();
+    const copy = await duplicatePackage({
+      id,
+      'Idempotency-Key': getKey(id),
+    }).unwrap();
     showSuccess('Copied. The copy is off sale and has no dates.');
     onDuplicated(copy);
   }, showFailure);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useEdit } from '../../hooks/useEdit';
-import { skipToken, useQuery } from '../../hooks/useQuery';
+import { skipToken } from '../../hooks/useQuery';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { PackageSection } from '../../navigation/params/staffCatalogue';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,13 +21,14 @@ import {
   type PackageValues,
 } from './packageValues';
 import { usePackageForm } from './usePackageForm';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
 
 export function PackageEditorScreen({
   navigation,
   route,
 }: ScreenProps<'PackageEditor'>): ReactNode {
   const { packageId, section = 'basics' } = route.params;
-  const query = useQuery(
+  const query = useEditorQuery(
     api.endpoints.getEditablePackage,
     packageId ? { id: packageId } : skipToken,
   );

@@ -72,7 +72,8 @@ export function RequirementFields({ control }: PackageFieldsProps): ReactNode {
       </Section>
       <Section title="Get-ready checklist">
         <Text color="textSecondary">
-          Travellers tick these off after they book.
+          Travellers tick these off after they book. A spelling correction keeps
+          their ticks, and a reworded item starts unticked.
         </Text>
         <PackageListField
           control={control}

@@ -4,13 +4,13 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { skipToken, useQuery } from '../../hooks/useQuery';
+import { skipToken } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   api,
   useCreateReelMutation,
   useDeleteReelMutation,
-  useUpdateReelMutation,
+  useEditReelMutation,
   type EditableReel,
 } from '../../services/api/generatedApi';
 import { isBlank } from '../../utils/text';
@@ -19,14 +19,16 @@ import { EditorScreen } from '../staffCatalogue/EditorScreen';
 import { PackageField } from '../staffCatalogue/PackageField';
 import { useEditorExit } from '../staffCatalogue/useEditorExit';
 import { ReelMediaFields } from './ReelMediaFields';
-import { useReelForm } from './useReelForm';
+import { buildReelValues, toReelInput, useReelForm } from './useReelForm';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 
 export function ReelEditorScreen({
   navigation,
   route,
 }: ScreenProps<'ReelEditor'>): ReactNode {
   const { reelId } = route.params;
-  const query = useQuery(
+  const query = useEditorQuery(
     api.endpoints.getReel,
     reelId ? { id: reelId } : skipToken,
   );
@@ -57,24 +59,21 @@ function ReelForm({
     form.formState.isDirty || isUploading,
   );
   const [createReel] = useCreateReelMutation();
-  const [updateReel] = useUpdateReelMutation();
+  const [editReel] = useEditReelMutation();
   const [deleteReel] = useDeleteReelMutation();
+  const initialInput = toReelInput(buildReelValues(saved));
+  const saveReel = useSaveRecord({
+    record: saved && { id: saved.id, ...initialInput },
+    initialInput,
+    sendCreate: (reelInput, key) =>
+      createReel({ reelInput, 'Idempotency-Key': key }).unwrap(),
+    sendEdit: (reelChanges, id) => editReel({ id, reelChanges }).unwrap(),
+  });
 
-  const submission = useFormSubmit(
-    form,
-    async ({ video, cover, ...details }) => {
-      const reelInput = {
-        ...details,
-        videoId: video?.id ?? '',
-        coverImageId: cover?.id ?? null,
-      };
-      const request = saved
-        ? updateReel({ id: saved.id, reelInput })
-        : createReel({ reelInput });
-      await request.unwrap();
-      finishEditing(saved ? 'Reel saved' : 'Reel published');
-    },
-  );
+  const submission = useFormSubmit(form, async (values) => {
+    await saveReel(toReelInput(values));
+    finishEditing(saved ? 'Reel saved' : 'Reel published');
+  });
 
   return (
     <EditorScreen
@@ -108,6 +107,7 @@ function ReelForm({
         render={({ field, fieldState }) => (
           <PackageField
             isOptional
+            offSaleMessage="The reel is shown without a link to it until you put it on sale."
             packageId={field.value}
             hint="Travellers can open it from the reel."
             error={fieldState.error?.message}

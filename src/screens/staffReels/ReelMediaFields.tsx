@@ -14,6 +14,7 @@ export function ReelMediaFields({
   form: { control },
   videoUpload,
   coverUpload,
+  resetCover,
 }: ReelFormState): ReactNode {
   const {
     field: { value: video },
@@ -44,6 +45,17 @@ export function ReelMediaFields({
               disabled={isUploading}
               onPress={coverUpload.chooseFiles}
             />
+            {resetCover && (
+              <Button
+                compact
+                needsNetwork
+                variant="tonal"
+                label="Use first frame"
+                accessibilityLabel="Use the video's first frame as the cover"
+                disabled={isUploading}
+                onPress={resetCover}
+              />
+            )}
             <Button
               compact
               needsNetwork

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
-import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   api,
-  useSaveVoucherOverrideMutation,
+  useEditVoucherOverrideMutation,
 } from '../../services/api/generatedApi';
 import { joinDetails } from '../../utils/text';
 import { VOUCHER_FORM_HEIGHTS, VoucherForm } from './VoucherForm';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
 
 const TITLE = "Booking's trip pass";
 
@@ -18,9 +18,9 @@ export function BookingVoucherEditorScreen({
   route,
 }: ScreenProps<'BookingVoucherEditor'>): ReactNode {
   const id = route.params.bookingId;
-  const query = useQuery(api.endpoints.getVoucherOverride, { id });
+  const query = useEditorQuery(api.endpoints.getVoucherOverride, { id });
   const booking = useBookingQuery(id).data;
-  const [saveOverride] = useSaveVoucherOverrideMutation();
+  const [editOverride] = useEditVoucherOverrideMutation();
   const subtitle = joinDetails(booking?.travellerNames[0], booking?.code);
   return (
     <QueryScreen
@@ -40,7 +40,9 @@ export function BookingVoucherEditorScreen({
           }
           details={overrideDetails}
           inheritedDetails={departureDetails}
-          onSave={(voucherInput) => saveOverride({ id, voucherInput }).unwrap()}
+          onSave={(voucherChanges) =>
+            editOverride({ id, voucherChanges }).unwrap()
+          }
         />
       )}
     </QueryScreen>

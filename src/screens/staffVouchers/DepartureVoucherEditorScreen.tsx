@@ -5,11 +5,12 @@ import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   api,
-  useSaveDepartureVoucherMutation,
+  useEditDepartureVoucherMutation,
 } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { VOUCHER_FORM_HEIGHTS, VoucherForm } from './VoucherForm';
+import { useEditorQuery } from '../../hooks/useEditorQuery';
 
 const TITLE = "Departure's trip pass";
 
@@ -18,9 +19,9 @@ export function DepartureVoucherEditorScreen({
   route,
 }: ScreenProps<'DepartureVoucherEditor'>): ReactNode {
   const id = route.params.departureId;
-  const query = useQuery(api.endpoints.getDepartureVoucher, { id });
+  const query = useEditorQuery(api.endpoints.getDepartureVoucher, { id });
   const departure = useQuery(api.endpoints.getManifest, { id }).data?.departure;
-  const [saveVoucher] = useSaveDepartureVoucherMutation();
+  const [editVoucher] = useEditDepartureVoucherMutation();
   return (
     <QueryScreen
       query={query}
@@ -44,7 +45,9 @@ export function DepartureVoucherEditorScreen({
             />
           }
           details={details}
-          onSave={(voucherInput) => saveVoucher({ id, voucherInput }).unwrap()}
+          onSave={(voucherChanges) =>
+            editVoucher({ id, voucherChanges }).unwrap()
+          }
         />
       )}
     </QueryScreen>

@@ -12,13 +12,14 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToast } from '../../hooks/useToast';
 import type {
+  VoucherChanges,
   VoucherDetails,
-  VoucherInput,
 } from '../../services/api/generatedApi';
 import { InheritedValue } from './InheritedValue';
 import { StayFields } from './StayFields';
 import { DriverFields, PickupFields } from './TransportFields';
 import { toVoucherInput, toVoucherValues } from './voucherValues';
+import { useEdit } from '../../hooks/useEdit';
 
 export const VOUCHER_FORM_HEIGHTS = [200, 290, 52];
 
@@ -27,7 +28,7 @@ interface VoucherFormProps {
   details: VoucherDetails;
   /** The departure's details, when `details` is a booking's override of them. */
   inheritedDetails?: VoucherDetails;
-  onSave: (input: VoucherInput) => Promise<unknown>;
+  onSave: (changes: VoucherChanges) => Promise<unknown>;
 }
 
 export function VoucherForm({
@@ -37,7 +38,9 @@ export function VoucherForm({
   onSave,
 }: VoucherFormProps): ReactNode {
   const { showSuccess } = useToast();
-  const form = useForm({ defaultValues: toVoucherValues(details) });
+  const defaultValues = toVoucherValues(details);
+  const form = useForm({ defaultValues });
+  const saveEdit = useEdit(details, toVoucherInput(defaultValues), onSave);
   const { isDirty, errors } = form.formState;
   const { discardSheet, leaveScreen } = useLeaveGuard({
     hasUnsavedChanges: isDirty,
@@ -45,7 +48,7 @@ export function VoucherForm({
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
     async (values) => {
-      await onSave(toVoucherInput(values));
+      await saveEdit(toVoucherInput(values));
       showSuccess('Trip pass saved');
       leaveScreen();
     },
@@ -92,6 +95,7 @@ export function VoucherForm({
                 name="note"
                 label="Message to travellers"
                 placeholder="A change of plan, or what to look for"
+                hint={inherited && "Shown as well as the departure's message."}
                 multiline
                 maxLength={500}
               />

@@ -16,7 +16,11 @@ import type { Advisory, Voucher } from '../../services/api/generatedApi';
 import { formatInstant, toIndiaDate } from '../../utils/dates';
 import { VoucherCard } from './VoucherCard';
 import { VoucherItinerary } from './VoucherItinerary';
-import { formatVoucherText } from './voucherText';
+import {
+  formatVoucherText,
+  listVoucherNotes,
+  VoucherNote,
+} from './voucherText';
 
 function renderAdvisory(advisory: Advisory): ReactNode {
   return <AdvisoryNotice key={advisory.id} advisory={advisory} />;
@@ -46,7 +50,9 @@ export function TripPassScreen({
                 .filter(({ isClosure }) => isClosure)
                 .map(renderAdvisory)}
               <VoucherCard voucher={voucher} />
-              {voucher.note && <StaffNote {...voucher.note} />}
+              {listVoucherNotes(voucher).map((note) => (
+                <StaffNote key={note.text} {...note} />
+              ))}
               {voucher.advisories
                 .filter(({ isClosure }) => !isClosure)
                 .map(renderAdvisory)}
@@ -81,10 +87,7 @@ function ShareButton({ voucher }: { voucher: Voucher }): ReactNode {
   );
 }
 
-function StaffNote({
-  text,
-  updatedAt,
-}: NonNullable<Voucher['note']>): ReactNode {
+function StaffNote({ text, updatedAt }: VoucherNote): ReactNode {
   const today = useToday();
   const pattern =
     toIndiaDate(updatedAt) === today ? "'Today,' h:mm aaa" : undefined;

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { describeAdvisory } from '../../components/advisories/describeAdvisory';
 import type { IconName } from '../../components/content/Icon';
 import type { Voucher } from '../../services/api/generatedApi';
@@ -50,11 +51,21 @@ export function listVoucherEntries(voucher: Voucher): VoucherEntry[] {
     entries.push({
       icon: 'help-buoy-outline',
       title: `${voucher.operatorName} helpline`,
-      subtitle: 'Open all day and night',
+      subtitle: 'For help on your trip',
       phone: helplinePhone,
     });
   }
   return entries;
+}
+
+export type VoucherNote = NonNullable<Voucher['note']>;
+
+/** The booking's own note and its departure's, the newer first. */
+export function listVoucherNotes({
+  note,
+  earlierNote,
+}: Voucher): VoucherNote[] {
+  return compact([note, earlierNote]);
 }
 
 export function listVoucherFields(
@@ -91,7 +102,9 @@ export function formatVoucherText(voucher: Voucher): string {
     listVoucherEntries(voucher).map(({ title, subtitle, phone }) =>
       joinDetails(title, subtitle, phone && formatPhone(phone)),
     ),
-    voucher.note ? [`Update from the team: ${voucher.note.text}`] : [],
+    listVoucherNotes(voucher).map(
+      ({ text }) => `Update from the team: ${text}`,
+    ),
     voucher.advisories.map((advisory) => {
       const { title, dates } = describeAdvisory(advisory);
       return `${title}, ${dates}: ${advisory.text}`;

@@ -9,6 +9,13 @@ export const UNREACHABLE_FAILURE: RequestFailure = {
   message: "We can't reach Pamposh. Check your connection and try again.",
 };
 
+/** For a request with an `Idempotency-Key`. */
+export const UNKNOWN_RESULT_FAILURE: RequestFailure = {
+  code: 'unreachable',
+  message:
+    "We can't reach Pamposh, so we can't tell whether this was saved. Try again: it won't be saved twice.",
+};
+
 const UNEXPECTED_FAILURE: RequestFailure = {
   code: 'unexpected',
   message: 'Something went wrong. Please try again.',
@@ -28,4 +35,9 @@ export function toRequestFailure(error: FetchBaseQueryError): RequestFailure {
 /** Narrows a mutation's `error`, or what its `unwrap()` throws. */
 export function getFailure(error: unknown): RequestFailure {
   return isRequestFailure(error) ? error : UNEXPECTED_FAILURE;
+}
+
+/** Whether the server can have applied the failed request. */
+export function isResultUnknown({ code }: RequestFailure): boolean {
+  return code === 'unreachable' || code === 'internal_error';
 }

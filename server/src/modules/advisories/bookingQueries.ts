@@ -105,6 +105,21 @@ export function claimAffectedBookings(
   );
 }
 
+/** The live bookings that were told of the advisory, and that it still affects. */
+export function listNotifiedBookings(
+  database: Database,
+  advisoryId: string,
+): Promise<Pick<BookingRow, 'id' | 'userId'>[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT bookings.id, bookings.user_id
+      FROM advisory_notifications JOIN bookings ON bookings.id = booking_id
+      JOIN departure_advisories USING (advisory_id, departure_id)
+      WHERE advisory_id = ${advisoryId} AND ${isLive}`,
+  );
+}
+
 /**
  * Withdraws the choice from the unanswered bookings that the advisory no longer
  * closes. Returns those of them that no other advisory closes.

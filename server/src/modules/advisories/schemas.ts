@@ -4,6 +4,7 @@ import {
   createTextSchema,
   dateRangeSchema,
 } from '../../http/inputSchemas.ts';
+import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
 export const advisoryScopeSchema = dateRangeSchema.safeExtend({
   destinationId: createTextSchema(40),
@@ -19,6 +20,13 @@ export const advisoryInputSchema = advisoryScopeSchema
   .meta({ id: 'AdvisoryInput' });
 
 export type AdvisoryInput = z.output<typeof advisoryInputSchema>;
+
+export const advisoryChangesSchema = z
+  .object({ ...advisoryInputSchema.shape, expected: expectedValuesSchema })
+  .partial()
+  .meta({ id: 'AdvisoryChanges' });
+
+export type AdvisoryChanges = z.output<typeof advisoryChangesSchema>;
 
 export const advisorySchema = z
   .object({

@@ -3,18 +3,32 @@ import {
   runInTransaction,
   type Transaction,
 } from '../../database/transaction.ts';
+import {
+  assertNoEditConflict,
+  type FieldSummaries,
+} from '../../http/editConflicts.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
+import { parseInput } from '../../http/parseInput.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
+import { formatCalendarDate } from '../../utils/calendarDates.ts';
+import { notifyUser } from '../notifications/sendPush.ts';
 import { assertValidScope } from './advisoryScope.ts';
 import { applyAdvisory, getAdvisoryForUpdate } from './applyAdvisories.ts';
+import { listNotifiedBookings } from './bookingQueries.ts';
 import {
   insertAdvisory,
   markAdvisoryLifted,
   updateAdvisory,
 } from './queries.ts';
 import { getStaffAdvisory } from './readAdvisories.ts';
-import type { AdvisoryInput, StaffAdvisory } from './schemas.ts';
+import {
+  advisoryInputSchema,
+  type Advisory,
+  type AdvisoryChanges,
+  type AdvisoryInput,
+  type StaffAdvisory,
+} from './schemas.ts';
 
 export async function createAdvisory(
   context: Context,
@@ -38,21 +52,62 @@ export async function createAdvisory(
 export async function editAdvisory(
   context: Context,
   advisoryId: string,
-  input: AdvisoryInput,
+  { expected, ...changes }: AdvisoryChanges,
 ): Promise<StaffAdvisory> {
-  await assertValidScope(context.pool, input, context.clock.now());
+  const now = context.clock.now();
   await runInTransaction(context.pool, async (transaction) => {
-    const { liftedAt } = await getAdvisoryForUpdate(transaction, advisoryId);
-    if (liftedAt) {
+    const before = await getAdvisoryForUpdate(transaction, advisoryId);
+    if (before.liftedAt) {
       throw new ConflictError(
         'advisory_lifted',
         'This advisory has been lifted. Post a new one instead.',
       );
     }
+    const input = parseInput(advisoryInputSchema, { ...before, ...changes });
+    await assertValidScope(transaction, input, now);
+
     await updateAdvisory(transaction, advisoryId, input);
-    await publishAdvisoryChange(transaction, advisoryId, context.clock.now());
+    const after = await getAdvisoryForUpdate(transaction, advisoryId);
+    assertNoEditConflict(before, after, expected, summarizeAdvisory);
+    await notifyOfEdit(transaction, before, after);
+    await publishAdvisoryChange(transaction, advisoryId, now);
   });
   return getStaffAdvisory(context, advisoryId);
+}
+
+function summarizeAdvisory(stored: Advisory): FieldSummaries<AdvisoryChanges> {
+  return {
+    isClosure: ['Kind', stored.isClosure ? 'Closure' : 'Notice'],
+    destinationId: ['Destination', stored.destinationName],
+    startDate: ['First day', formatCalendarDate(stored.startDate)],
+    endDate: ['Last day', formatCalendarDate(stored.endDate)],
+    text: ['Message to travellers', stored.text],
+  };
+}
+
+/** Call before `applyAdvisory`, which notifies the newly affected bookings. */
+async function notifyOfEdit(
+  transaction: Transaction,
+  before: Advisory,
+  after: Advisory,
+): Promise<void> {
+  const isNewClosure = after.isClosure && !before.isClosure;
+  const isSameMessage =
+    after.text === before.text && after.destinationId === before.destinationId;
+  if (isNewClosure || isSameMessage) return;
+
+  for (const { id, userId } of await listNotifiedBookings(
+    transaction,
+    after.id,
+  )) {
+    await notifyUser(transaction, userId, {
+      title: after.isClosure
+        ? `Update on the closure of ${after.destinationName}`
+        : `New travel update for ${after.destinationName}`,
+      body: after.text,
+      path: `bookings/${id}`,
+    });
+  }
 }
 
 export async function liftAdvisory(

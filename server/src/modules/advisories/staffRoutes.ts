@@ -12,6 +12,7 @@ import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { previewClosure } from './previewClosure.ts';
 import { getStaffAdvisory } from './readAdvisories.ts';
 import {
+  advisoryChangesSchema,
   advisoryInputSchema,
   advisoryScopeSchema,
   closureAnswerSchema,
@@ -80,14 +81,28 @@ export const staffAdvisoryRoutes: Route[] = [
       createAdvisory(context, session, body),
   }),
   defineRoute({
-    operationId: 'editAdvisory',
-    summary: 'Edit an advisory and notify the newly affected travellers',
+    operationId: 'updateAdvisory',
+    summary: 'Replace an advisory and notify the affected travellers',
     method: 'put',
     path: '/staff/advisories/:id',
     access: 'staff',
     tags: ['Advisories', 'Packages'],
     params: idParamsSchema,
     body: advisoryInputSchema,
+    response: staffAdvisorySchema,
+    handle: (context, { params, body }) =>
+      editAdvisory(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'editAdvisory',
+    summary:
+      'Change some fields of an advisory and notify the affected travellers',
+    method: 'patch',
+    path: '/staff/advisories/:id',
+    access: 'staff',
+    tags: ['Advisories', 'Packages'],
+    params: idParamsSchema,
+    body: advisoryChangesSchema,
     response: staffAdvisorySchema,
     handle: (context, { params, body }) =>
       editAdvisory(context, params.id, body),

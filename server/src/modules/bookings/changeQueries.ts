@@ -1,6 +1,8 @@
 import { sql, writeOneRow } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import type { BookingCorrection } from './staffSchemas.ts';
+import type { BookingRow } from './queries.ts';
+
+export type BookingContact = Pick<BookingRow, 'travellerNames' | 'leadPhone'>;
 
 export interface BookingChange {
   bookingId: string;
@@ -25,7 +27,7 @@ export function recordBookingChange(
 export function updateBookingContact(
   transaction: Transaction,
   bookingId: string,
-  { travellerNames, leadPhone }: Required<BookingCorrection>,
+  { travellerNames, leadPhone }: BookingContact,
 ): Promise<void> {
   return writeOneRow(
     transaction,

@@ -4,16 +4,34 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { getBookingForUpdate } from './access.ts';
-import { recordBookingChange, updateBookingContact } from './changeQueries.ts';
+import {
+  recordBookingChange,
+  updateBookingContact,
+  type BookingContact,
+} from './changeQueries.ts';
 import type { BookingRow } from './queries.ts';
 import { getBooking } from './readBookings.ts';
 import { NAME_COUNT_MESSAGE, type Booking } from './schemas.ts';
 import type { BookingCorrection } from './staffSchemas.ts';
+import {
+  type FieldSummaries,
+  assertNoEditConflict,
+} from '../../http/editConflicts.ts';
+import { formatPhone } from '../../utils/formatPhone.ts';
+
+function summarizeContact(
+  stored: BookingContact,
+): FieldSummaries<BookingCorrection> {
+  return {
+    travellerNames: ['Travellers', stored.travellerNames.join(', ')],
+    leadPhone: ['Mobile number', formatPhone(stored.leadPhone)],
+  };
+}
 
 /** Returns undefined when nothing differs. */
 function describeCorrection(
   booking: BookingRow,
-  { travellerNames, leadPhone }: Required<BookingCorrection>,
+  { travellerNames, leadPhone }: BookingContact,
 ): string | undefined {
   const hasNewNames = !isEqual(travellerNames, booking.travellerNames);
   const hasNewPhone = leadPhone !== booking.leadPhone;
@@ -41,6 +59,12 @@ export async function correctBooking(
     if (!description) return;
 
     await updateBookingContact(transaction, bookingId, contact);
+    assertNoEditConflict(
+      booking,
+      contact,
+      correction.expected,
+      summarizeContact,
+    );
     await recordBookingChange(transaction, {
       bookingId,
       description,

@@ -13,6 +13,7 @@ import {
   quoteRequestSchema,
   travellerNamesSchema,
 } from './schemas.ts';
+import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
 export const MAX_QUEUE_COUNT = 1000;
 export const MAX_SEARCH_COUNT = 100;
@@ -96,6 +97,7 @@ export const bookingCorrectionSchema = z
   .object({
     travellerNames: travellerNamesSchema.optional(),
     leadPhone: mobilePhoneSchema.optional(),
+    expected: expectedValuesSchema,
   })
   .meta({ id: 'BookingCorrection' });
 

@@ -1,10 +1,12 @@
 import {
+  queryOneRow,
   queryOptionalRow,
   queryRows,
   sql,
   writeOneRow,
   type Database,
 } from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
 import type { Destination } from './schemas.ts';
 import type { DestinationChanges } from './staffSchemas.ts';
 
@@ -36,12 +38,24 @@ export function updateDestinationImage(
   );
 }
 
+export function findDestinationForUpdate(
+  transaction: Transaction,
+  destinationId: string,
+): Promise<DestinationRow | undefined> {
+  return queryOptionalRow(
+    transaction,
+    sql`
+      SELECT ${destinationColumns} FROM destinations WHERE id = ${destinationId}
+      FOR NO KEY UPDATE`,
+  );
+}
+
 export function updateDestinationRow(
   database: Database,
   destinationId: string,
   { highlights, imageId }: DestinationChanges,
-): Promise<DestinationRow | undefined> {
-  return queryOptionalRow(
+): Promise<DestinationRow> {
+  return queryOneRow(
     database,
     sql`
       UPDATE destinations SET highlights = coalesce(${highlights}, highlights),

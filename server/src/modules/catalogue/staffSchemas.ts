@@ -139,6 +139,7 @@ export const departureChangesSchema = z
     active: z.boolean(),
   })
   .partial()
+  .extend({ expected: expectedValuesSchema })
   .meta({ id: 'DepartureChanges' });
 
 export type DepartureChanges = z.output<typeof departureChangesSchema>;
@@ -221,6 +222,7 @@ export const destinationChangesSchema = z
     imageId: z.uuid().nullable(),
   })
   .partial()
+  .extend({ expected: expectedValuesSchema })
   .meta({ id: 'DestinationChanges' });
 
 export type DestinationChanges = z.output<typeof destinationChangesSchema>;

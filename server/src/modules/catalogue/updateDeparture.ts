@@ -1,8 +1,10 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
+import { assertNoEditConflict } from '../../http/editConflicts.ts';
 import { ConflictError, InvalidInputError } from '../../http/errors.ts';
 import { assertStartDateNotPast, reserveStartDate } from './createDeparture.ts';
 import { findDepartureForUpdate } from './departureQueries.ts';
+import { summarizeDeparture } from './fieldSummaries.ts';
 import { publishPackageChange } from './publishPackageChange.ts';
 import { getEditableDeparture } from './readDepartures.ts';
 import { updateDepartureRow } from './staffDepartureQueries.ts';
@@ -12,24 +14,22 @@ import type { DepartureChanges, EditableDeparture } from './staffSchemas.ts';
 export function updateDeparture(
   { pool, clock }: Context,
   departureId: string,
-  changes: DepartureChanges,
+  { expected, ...changes }: DepartureChanges,
 ): Promise<EditableDeparture> {
   const now = clock.now();
   return runInTransaction(pool, async (transaction) => {
     await findDepartureForUpdate(transaction, departureId, now);
     // A second statement sees a booking that committed during the lock wait.
-    const departure = await getEditableDeparture(transaction, departureId);
-    assertChangesAllowed(departure, changes, now);
-    if (changes.startDate && changes.startDate !== departure.startDate)
-      await reserveStartDate(
-        transaction,
-        departure.packageId,
-        changes.startDate,
-      );
+    const before = await getEditableDeparture(transaction, departureId);
+    assertChangesAllowed(before, changes, now);
+    if (changes.startDate && changes.startDate !== before.startDate)
+      await reserveStartDate(transaction, before.packageId, changes.startDate);
 
     await updateDepartureRow(transaction, departureId, changes);
+    const after = await getEditableDeparture(transaction, departureId);
+    assertNoEditConflict(before, after, expected, summarizeDeparture);
     await publishPackageChange(transaction);
-    return getEditableDeparture(transaction, departureId);
+    return after;
   });
 }
 

@@ -3,7 +3,10 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { assertNoEditConflict } from '../../http/editConflicts.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { parseInput } from '../../http/parseInput.ts';
+import { renameCompletedItems } from '../checklists/queries.ts';
+import { listRespellings } from '../checklists/respellings.ts';
 import { assertPackageReferences } from './assertPackageReferences.ts';
+import { summarizePackage } from './fieldSummaries.ts';
 import { getEditablePackage } from './getEditablePackage.ts';
 import { getPackage, getPackageForUpdate } from './getPackage.ts';
 import { updatePackageRow } from './packageQueries.ts';
@@ -40,7 +43,9 @@ export async function updatePackage(
 
     await updatePackageRow(transaction, packageId, input);
     const after = await getEditablePackage(transaction, config, packageId);
-    assertNoEditConflict(before, after, expected);
+    assertNoEditConflict(before, after, expected, summarizePackage);
+    for (const respelling of listRespellings(before.checklist, after.checklist))
+      await renameCompletedItems(transaction, packageId, respelling);
     await publishPackageChange(transaction);
   });
   return getPackage(context, packageId);

@@ -8,6 +8,7 @@ import {
   type VoucherRow,
 } from '../vouchers/queries.ts';
 import { buildVersionedContent } from '../vouchers/readVouchers.ts';
+import { isVoucherEmpty } from '../vouchers/voucherDetails.ts';
 import { listDepartureChecklistRows } from './queries.ts';
 import { buildChecklist } from './readChecklists.ts';
 import type { BookingReadiness } from './schemas.ts';
@@ -26,17 +27,21 @@ export async function listDepartureReadiness(
   );
   if (!departure) throw new NotFoundError('departure');
 
-  const voucherStateByBookingId = new Map(
-    voucherRows.map((row) => [row.id, getVoucherState(row, advisories)]),
-  );
-  return checklistRows.map(buildChecklist).map(({ bookingId, items }) => ({
-    bookingId,
-    itemCount: items.length,
-    missingItems: items
-      .filter((item) => !item.isCompleted)
-      .map((item) => item.text),
-    voucherState: voucherStateByBookingId.get(bookingId) ?? 'missing',
-  }));
+  const voucherRowsById = new Map(voucherRows.map((row) => [row.id, row]));
+  return checklistRows.map(buildChecklist).map(({ bookingId, items }) => {
+    const voucherRow = voucherRowsById.get(bookingId);
+    return {
+      bookingId,
+      itemCount: items.length,
+      missingItems: items
+        .filter((item) => !item.isCompleted)
+        .map((item) => item.text),
+      voucherState: voucherRow
+        ? getVoucherState(voucherRow, advisories)
+        : 'missing',
+      isVoucherEmpty: voucherRow !== undefined && isVoucherEmpty(voucherRow),
+    };
+  });
 }
 
 function getVoucherState(

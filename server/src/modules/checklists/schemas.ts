@@ -28,6 +28,9 @@ export const bookingReadinessSchema = z
       description:
         "The newest voucher that any of the traveller's phones has stored.",
     }),
+    isVoucherEmpty: z.boolean().meta({
+      description: 'It has no pickup, driver, vehicle, stay or note.',
+    }),
   })
   .meta({ id: 'BookingReadiness' });
 

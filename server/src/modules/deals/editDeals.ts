@@ -4,6 +4,10 @@ import {
   type Transaction,
 } from '../../database/transaction.ts';
 import {
+  assertNoEditConflict,
+  type FieldSummaries,
+} from '../../http/editConflicts.ts';
+import {
   ConflictError,
   InvalidInputError,
   NotFoundError,
@@ -18,9 +22,10 @@ import {
   insertDeal,
   listOverlappingDeals,
   updateDealRow,
+  type DealRow,
 } from './queries.ts';
 import { getDeal } from './readDeals.ts';
-import type { DealInput, FlashDeal } from './schemas.ts';
+import type { DealChanges, DealInput, FlashDeal } from './schemas.ts';
 
 export async function createDeal(
   context: Context,
@@ -40,21 +45,28 @@ export async function createDeal(
 export async function updateDeal(
   context: Context,
   dealId: string,
-  input: DealInput,
+  { expected, ...changes }: DealChanges,
 ): Promise<FlashDeal> {
   const now = context.clock.now();
+  const { packageId } = { ...(await getDeal(context, dealId)), ...changes };
   await runInTransaction(context.pool, async (transaction) => {
-    await getPackageForUpdate(transaction, input.packageId);
-    const deal = await findDealForUpdate(transaction, dealId, now);
-    if (!deal) throw new NotFoundError('deal');
-    if (deal.status === 'ended') {
+    await getPackageForUpdate(transaction, packageId);
+    const before = await getDealForUpdate(transaction, dealId, now);
+    if (before.status === 'ended') {
       throw new ConflictError(
         'deal_ended',
         'This deal has ended. Create a new one instead.',
       );
     }
-    await assertPeriodAvailable(transaction, input, now, deal.id);
+    const input = { ...before, ...changes };
+    // A concurrent edit has moved the deal since `packageId` was read.
+    if (input.packageId !== packageId)
+      await getPackageForUpdate(transaction, input.packageId);
+    await assertPeriodAvailable(transaction, input, now, dealId);
+
     await updateDealRow(transaction, dealId, input);
+    const after = await getDealForUpdate(transaction, dealId, now);
+    assertNoEditConflict(before, after, expected, summarizeDeal);
     await publishPackageChange(transaction);
   });
   return getDeal(context, dealId);
@@ -67,8 +79,7 @@ export function endDeal(
 ): Promise<void> {
   const now = clock.now();
   return runInTransaction(pool, async (transaction) => {
-    const deal = await findDealForUpdate(transaction, dealId, now);
-    if (!deal) throw new NotFoundError('deal');
+    const deal = await getDealForUpdate(transaction, dealId, now);
     if (deal.status === 'ended') return;
 
     if (deal.startsAt < now) {
@@ -78,6 +89,25 @@ export function endDeal(
     }
     await publishPackageChange(transaction);
   });
+}
+
+async function getDealForUpdate(
+  transaction: Transaction,
+  dealId: string,
+  now: Date,
+): Promise<DealRow> {
+  const deal = await findDealForUpdate(transaction, dealId, now);
+  if (!deal) throw new NotFoundError('deal');
+  return deal;
+}
+
+function summarizeDeal(stored: DealRow): FieldSummaries<DealChanges> {
+  return {
+    packageId: ['Package', stored.packageTitle],
+    discountPct: ['Discount', `${stored.discountPct}%`],
+    startsAt: ['Starts', formatIndiaTime(stored.startsAt)],
+    endsAt: ['Ends', formatIndiaTime(stored.endsAt)],
+  };
 }
 
 /** The caller holds the lock on the package. */

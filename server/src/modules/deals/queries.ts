@@ -30,7 +30,8 @@ function buildDealQuery(now: Date): Sql {
   return sql`
     SELECT flash_deals.id, package_id, discount_pct, starts_at, ends_at,
       ${buildStatusExpression(now)} AS status, packages.title AS package_title,
-      packages.image_ids[1] AS cover_image_id, packages.price_per_person_paise
+      packages.image_ids[1] AS cover_image_id, packages.price_per_person_paise,
+      packages.active AS is_package_active
     FROM flash_deals JOIN packages ON packages.id = package_id`;
 }
 

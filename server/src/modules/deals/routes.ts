@@ -4,6 +4,7 @@ import { createPageSchema } from '../../http/pagination.ts';
 import { createDeal, endDeal, updateDeal } from './editDeals.ts';
 import { getDeal, listDeals } from './readDeals.ts';
 import {
+  dealChangesSchema,
   dealInputSchema,
   dealListQuerySchema,
   flashDealSchema,
@@ -53,6 +54,18 @@ export const dealRoutes: Route[] = [
     tags: ['Packages'],
     params: idParamsSchema,
     body: dealInputSchema,
+    response: flashDealSchema,
+    handle: (context, { params, body }) => updateDeal(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'editDeal',
+    summary: 'Change some fields of a flash deal that has not ended',
+    method: 'patch',
+    path: '/staff/deals/:id',
+    access: 'staff',
+    tags: ['Packages'],
+    params: idParamsSchema,
+    body: dealChangesSchema,
     response: flashDealSchema,
     handle: (context, { params, body }) => updateDeal(context, params.id, body),
   }),

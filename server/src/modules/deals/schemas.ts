@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { instantSchema } from '../../http/inputSchemas.ts';
 import { createCursorSchema } from '../../http/pagination.ts';
 import { pictureSchema } from '../media/schemas.ts';
+import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
 export const dealInputSchema = z
   .object({
@@ -14,11 +15,19 @@ export const dealInputSchema = z
 
 export type DealInput = z.output<typeof dealInputSchema>;
 
+export const dealChangesSchema = dealInputSchema
+  .partial()
+  .extend({ expected: expectedValuesSchema })
+  .meta({ id: 'DealChanges' });
+
+export type DealChanges = z.output<typeof dealChangesSchema>;
+
 export const flashDealSchema = z
   .object({
     id: z.string(),
     packageId: z.string(),
     packageTitle: z.string(),
+    isPackageActive: z.boolean(),
     cover: pictureSchema.nullable(),
     discountPct: z.int(),
     startsAt: z.date(),

@@ -1,22 +1,48 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
+import {
+  assertNoEditConflict,
+  type FieldSummaries,
+} from '../../http/editConflicts.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
+import { formatPhone } from '../../utils/formatPhone.ts';
 import { getOperatorForUpdate, updateOperator } from './queries.ts';
 import type { Operator } from './schemas.ts';
 import type { OperatorChanges } from './staffSchemas.ts';
 
 export function changeOperator(
   { pool }: Context,
-  changes: OperatorChanges,
+  { expected, ...changes }: OperatorChanges,
 ): Promise<Operator> {
   return runInTransaction(pool, async (transaction) => {
-    const operator = await getOperatorForUpdate(transaction);
-    const updatedOperator = { ...operator, ...changes };
-    await updateOperator(transaction, updatedOperator);
+    const before = await getOperatorForUpdate(transaction);
+    const after = { ...before, ...changes };
+    await updateOperator(transaction, after);
+    assertNoEditConflict(before, after, expected, summarizeOperator);
     await publishInvalidation(transaction, { everyone: true }, [
       'Operator',
       'Packages',
     ]);
-    return updatedOperator;
+    return after;
   });
+}
+
+function summarizeOperator(stored: Operator): FieldSummaries<OperatorChanges> {
+  const tierTexts = stored.refundPolicy.map(
+    ({ minDaysBefore, feePct }) => `${feePct}% at ${minDaysBefore}+ days`,
+  );
+  return {
+    name: ['Business name', stored.name],
+    helplinePhone: ['Helpline', formatPhone(stored.helplinePhone ?? '')],
+    whatsappPhone: ['WhatsApp number', formatPhone(stored.whatsappPhone ?? '')],
+    email: ['Email', stored.email],
+    address: ['Office address', stored.address],
+    gstin: ['GSTIN', stored.gstin],
+    tourismRegistrationNumber: [
+      'Tourism registration number',
+      stored.tourismRegistrationNumber,
+    ],
+    aboutText: ['About your business', stored.aboutText],
+    refundPolicy: ['Cancellation fees', tierTexts.join(', ')],
+  };
 }

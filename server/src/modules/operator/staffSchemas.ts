@@ -8,6 +8,7 @@ import {
 } from '../../http/inputSchemas.ts';
 import { isValidGstin } from './gstin.ts';
 import { refundTierSchema, type RefundPolicy } from './schemas.ts';
+import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
 const MAX_REFUND_TIERS = 8;
 
@@ -72,6 +73,7 @@ export const operatorChangesSchema = z
     refundPolicy: refundPolicySchema,
   })
   .partial()
+  .extend({ expected: expectedValuesSchema })
   .meta({ id: 'OperatorChanges' });
 
 export type OperatorChanges = z.output<typeof operatorChangesSchema>;

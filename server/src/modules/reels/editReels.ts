@@ -4,15 +4,24 @@ import {
   runInTransaction,
   type Transaction,
 } from '../../database/transaction.ts';
+import {
+  assertNoEditConflict,
+  type FieldSummaries,
+} from '../../http/editConflicts.ts';
 import { InvalidInputError, NotFoundError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { findPackageForUpdate } from '../catalogue/packageQueries.ts';
 import { assertImageExists } from '../media/assertImageExists.ts';
 import { findVideoForUpdate } from '../media/videoQueries.ts';
-import { deleteReelRow, insertReel, updateReelRow } from './queries.ts';
+import {
+  deleteReelRow,
+  findReelForUpdate,
+  insertReel,
+  updateReelRow,
+} from './queries.ts';
 import { getReel } from './readReels.ts';
-import type { Reel, ReelInput } from './schemas.ts';
+import type { Reel, ReelChanges, ReelInput } from './schemas.ts';
 
 export async function createReel(
   context: Context,
@@ -30,12 +39,16 @@ export async function createReel(
 export async function updateReel(
   context: Context,
   reelId: string,
-  input: ReelInput,
+  { expected, ...changes }: ReelChanges,
 ): Promise<Reel> {
   await runInTransaction(context.pool, async (transaction) => {
-    await assertReelReferences(transaction, context.config, input);
-    const rowCount = await updateReelRow(transaction, reelId, input);
-    if (rowCount === 0) throw new NotFoundError('reel');
+    await assertReelReferences(transaction, context.config, changes);
+    const before = await findReelForUpdate(transaction, reelId);
+    if (!before) throw new NotFoundError('reel');
+
+    const after = { ...before, ...changes };
+    await updateReelRow(transaction, reelId, after);
+    assertNoEditConflict(before, after, expected, summarizeReel);
     await publishReelChange(transaction);
   });
   return getReel(context, reelId);
@@ -50,6 +63,16 @@ export function deleteReel({ pool }: Context, reelId: string): Promise<void> {
   });
 }
 
+function summarizeReel(stored: ReelInput): FieldSummaries<ReelChanges> {
+  return {
+    videoId: ['Video'],
+    coverImageId: ['Cover'],
+    title: ['Title', stored.title],
+    caption: ['Caption', stored.caption],
+    packageId: ['Package'],
+  };
+}
+
 function publishReelChange(transaction: Transaction): Promise<void> {
   return publishInvalidation(transaction, { everyone: true }, ['Reels']);
 }
@@ -58,7 +81,7 @@ function publishReelChange(transaction: Transaction): Promise<void> {
 async function assertReelReferences(
   transaction: Transaction,
   config: Config,
-  { packageId, videoId, coverImageId }: ReelInput,
+  { packageId, videoId, coverImageId }: Partial<ReelInput>,
 ): Promise<void> {
   await assertImageExists(config, coverImageId, 'coverImageId');
   if (packageId && !(await findPackageForUpdate(transaction, packageId))) {
@@ -66,7 +89,7 @@ async function assertReelReferences(
       packageId: 'Choose a package from the list.',
     });
   }
-  if (!(await findVideoForUpdate(transaction, videoId))) {
+  if (videoId && !(await findVideoForUpdate(transaction, videoId))) {
     throw new InvalidInputError({
       videoId: "We couldn't find that video. Upload it again.",
     });

@@ -4,9 +4,11 @@ import {
   queryOptionalRow,
   queryRows,
   sql,
+  writeOneRow,
   writeRows,
   type Database,
 } from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
 import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
 import type { ReelInput } from './schemas.ts';
 
@@ -26,6 +28,19 @@ export function findReel(
   return queryOptionalRow(
     database,
     sql`${selectReels} WHERE reels.id = ${reelId}`,
+  );
+}
+
+/** Lock a reel after its package and its video. */
+export function findReelForUpdate(
+  transaction: Transaction,
+  reelId: string,
+): Promise<ReelInput | undefined> {
+  return queryOptionalRow(
+    transaction,
+    sql`
+      SELECT video_id, cover_image_id, title, caption, package_id FROM reels
+      WHERE id = ${reelId} FOR NO KEY UPDATE`,
   );
 }
 
@@ -63,8 +78,8 @@ export function updateReelRow(
   database: Database,
   reelId: string,
   input: ReelInput,
-): Promise<number> {
-  return writeRows(
+): Promise<void> {
+  return writeOneRow(
     database,
     sql`
       UPDATE reels SET video_id = ${input.videoId}, cover_image_id = ${input.coverImageId},

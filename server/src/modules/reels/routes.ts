@@ -5,6 +5,7 @@ import { createReel, deleteReel, updateReel } from './editReels.ts';
 import { getReel, listReels } from './readReels.ts';
 import {
   editableReelSchema,
+  reelChangesSchema,
   reelInputSchema,
   reelListQuerySchema,
   reelSchema,
@@ -67,6 +68,18 @@ export const reelRoutes: Route[] = [
     tags: ['Reels'],
     params: idParamsSchema,
     body: reelInputSchema,
+    response: reelSchema,
+    handle: (context, { params, body }) => updateReel(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'editReel',
+    summary: 'Change some fields of a reel',
+    method: 'patch',
+    path: '/staff/reels/:id',
+    access: 'staff',
+    tags: ['Reels'],
+    params: idParamsSchema,
+    body: reelChangesSchema,
     response: reelSchema,
     handle: (context, { params, body }) => updateReel(context, params.id, body),
   }),

@@ -3,18 +3,34 @@ import { createTextSchema } from '../../http/inputSchemas.ts';
 import { creationCursorSchema } from '../../http/pagination.ts';
 import { packageSummarySchema } from '../catalogue/schemas.ts';
 import { pictureSchema } from '../media/schemas.ts';
+import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
-export const reelInputSchema = z
-  .object({
-    videoId: z.uuid('Choose a video.'),
-    coverImageId: z.uuid().nullable().default(null),
-    title: createTextSchema(60).default(''),
-    caption: createTextSchema(200).min(1, 'Write a caption.'),
-    packageId: z.uuid().nullable().default(null),
+const reelFieldsSchema = z.object({
+  videoId: z.uuid('Choose a video.'),
+  coverImageId: z.uuid().nullable(),
+  title: createTextSchema(60),
+  caption: createTextSchema(200).min(1, 'Write a caption.'),
+  packageId: z.uuid().nullable(),
+});
+
+const reelFields = reelFieldsSchema.shape;
+
+export const reelInputSchema = reelFieldsSchema
+  .extend({
+    coverImageId: reelFields.coverImageId.default(null),
+    title: reelFields.title.default(''),
+    packageId: reelFields.packageId.default(null),
   })
   .meta({ id: 'ReelInput' });
 
 export type ReelInput = z.output<typeof reelInputSchema>;
+
+export const reelChangesSchema = reelFieldsSchema
+  .partial()
+  .extend({ expected: expectedValuesSchema })
+  .meta({ id: 'ReelChanges' });
+
+export type ReelChanges = z.output<typeof reelChangesSchema>;
 
 export const reelSchema = z
   .object({

@@ -21,7 +21,9 @@ import type {
   ModerationAction,
   ModerationKey,
   ModerationQueue,
+  ReplyChanges,
 } from './schemas.ts';
+import { assertNoEditConflict } from '../../http/editConflicts.ts';
 
 export async function getModerationQueue(
   { pool }: Context,
@@ -77,20 +79,26 @@ export function setReviewReply(
   { pool, clock }: Context,
   session: Session,
   reviewId: string,
-  replyText: string | null,
+  { expected, ...changes }: ReplyChanges,
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
-    const review = await getReviewForUpdate(transaction, session, reviewId);
+    const before = await getReviewForUpdate(transaction, session, reviewId);
+    const after = { ...before, ...changes };
+    if (after.replyText === before.replyText) return;
+
     await updateReviewReply(transaction, reviewId, {
-      replyText,
-      repliedAt: replyText ? clock.now() : null,
+      replyText: after.replyText,
+      repliedAt: after.replyText ? clock.now() : null,
     });
+    assertNoEditConflict(before, after, expected, ({ replyText }) => ({
+      replyText: ['Public reply', replyText],
+    }));
     await publishReviewChange(transaction);
-    if (!replyText || review.replyText) return;
-    await notifyUser(transaction, review.userId, {
+    if (!after.replyText || before.replyText) return;
+    await notifyUser(transaction, before.userId, {
       title: 'We replied to your review',
-      body: review.packageTitle,
-      path: `bookings/${review.bookingId}`,
+      body: before.packageTitle,
+      path: `bookings/${before.bookingId}`,
     });
   });
 }

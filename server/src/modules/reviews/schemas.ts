@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, instantSchema } from '../../http/inputSchemas.ts';
 import { createCursorSchema, createPageSchema } from '../../http/pagination.ts';
+import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
 const RATING_MESSAGE = 'Choose 1 to 5 stars.';
 const MIN_TEXT_LENGTH = 10;
@@ -99,6 +100,15 @@ export type ModerationAction = z.output<
 export const replyRequestSchema = z
   .object({ text: createTextSchema(MAX_TEXT_LENGTH).min(1, 'Write a reply.') })
   .meta({ id: 'ReplyRequest' });
+
+export const replyChangesSchema = z
+  .object({
+    replyText: replyRequestSchema.shape.text.nullable().optional(),
+    expected: expectedValuesSchema,
+  })
+  .meta({ id: 'ReplyChanges' });
+
+export type ReplyChanges = z.output<typeof replyChangesSchema>;
 
 const staffReviewSchema = z
   .object({

@@ -10,6 +10,7 @@ import {
   moderationCursorSchema,
   moderationQueueSchema,
   moderationRequestSchema,
+  replyChangesSchema,
   replyRequestSchema,
 } from './schemas.ts';
 
@@ -48,7 +49,19 @@ export const staffReviewRoutes: Route[] = [
     params: idParamsSchema,
     body: replyRequestSchema,
     handle: (context, { session, params, body }) =>
-      setReviewReply(context, session, params.id, body.text),
+      setReviewReply(context, session, params.id, { replyText: body.text }),
+  }),
+  defineRoute({
+    operationId: 'editReviewReply',
+    summary: "Add or edit the operator's public reply, unless a colleague has",
+    method: 'patch',
+    path: '/staff/reviews/:id/reply',
+    access: 'staff',
+    tags: ['Reviews'],
+    params: idParamsSchema,
+    body: replyChangesSchema,
+    handle: (context, { session, params, body }) =>
+      setReviewReply(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteReviewReply',
@@ -59,6 +72,6 @@ export const staffReviewRoutes: Route[] = [
     tags: ['Reviews'],
     params: idParamsSchema,
     handle: (context, { session, params }) =>
-      setReviewReply(context, session, params.id, null),
+      setReviewReply(context, session, params.id, { replyText: null }),
   }),
 ];

@@ -6,6 +6,7 @@ import {
   mobilePhoneSchema,
   personNameSchema,
 } from '../../http/inputSchemas.ts';
+import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
 const themeSchema = z
   .enum(['system', 'light', 'dark'])
@@ -87,6 +88,7 @@ export const userChangesSchema = z
     notificationsEnabled: z.boolean(),
   })
   .partial()
+  .extend({ expected: expectedValuesSchema })
   .meta({ id: 'UserChanges' });
 
 export type UserChanges = z.output<typeof userChangesSchema>;

@@ -17,39 +17,47 @@ import {
 } from './queries.ts';
 import { getDepartureDetails, getVoucherRow } from './readVouchers.ts';
 import type { VoucherDetails, VoucherOverride } from './schemas.ts';
-import type { VoucherInput } from './staffSchemas.ts';
-import { buildVoucherDetails, mergeVoucherDetails } from './voucherDetails.ts';
+import type { VoucherChanges } from './staffSchemas.ts';
+import {
+  applyVoucherChanges,
+  mergeVoucherDetails,
+  summarizeVoucher,
+} from './voucherDetails.ts';
+import { assertNoEditConflict } from '../../http/editConflicts.ts';
 
 // Both saves lock the departure, so each compares with the other's committed result.
 
 export function saveDepartureVoucher(
   { pool, clock }: Context,
   departureId: string,
-  input: VoucherInput,
+  { expected, ...changes }: VoucherChanges,
 ): Promise<VoucherDetails> {
   const now = clock.now();
   return runInTransaction(pool, async (transaction) => {
     await findDepartureForUpdate(transaction, departureId, now);
-    const previousDetails = await getDepartureDetails(transaction, departureId);
+    const before = await getDepartureDetails(transaction, departureId);
     const previousRows = await listDepartureVoucherRows(
       transaction,
       departureId,
     );
 
-    const departureDetails = buildVoucherDetails(input, previousDetails, now);
-    await upsertDepartureDetails(transaction, departureId, departureDetails);
+    const after = applyVoucherChanges(before, changes, now);
+    await upsertDepartureDetails(transaction, departureId, after);
+    assertNoEditConflict(before, after, expected, summarizeVoucher);
     for (const previousRow of previousRows) {
-      await notifyIfChanged(transaction, previousRow, { departureDetails });
+      await notifyIfChanged(transaction, previousRow, {
+        departureDetails: after,
+      });
     }
     await publishInvalidation(transaction, { staff: true }, ['Vouchers']);
-    return departureDetails;
+    return after;
   });
 }
 
 export function saveVoucherOverride(
   { pool, clock }: Context,
   bookingId: string,
-  input: VoucherInput,
+  { expected, ...changes }: VoucherChanges,
 ): Promise<VoucherOverride> {
   const now = clock.now();
   return runInTransaction(pool, async (transaction) => {
@@ -57,16 +65,19 @@ export function saveVoucherOverride(
     await findDepartureForUpdate(transaction, departureId, now);
     const previousRow = await getVoucherRow(transaction, bookingId);
 
-    const overrideDetails = buildVoucherDetails(
-      input,
-      previousRow.overrideDetails,
-      now,
-    );
-    await upsertVoucherOverride(transaction, bookingId, overrideDetails);
+    const before = previousRow.overrideDetails;
+    const after = applyVoucherChanges(before, changes, now);
+    await upsertVoucherOverride(transaction, bookingId, after);
+    assertNoEditConflict(before, after, expected, summarizeVoucher);
     if (VOUCHER_STATUSES.includes(previousRow.status))
-      await notifyIfChanged(transaction, previousRow, { overrideDetails });
+      await notifyIfChanged(transaction, previousRow, {
+        overrideDetails: after,
+      });
     await publishInvalidation(transaction, { staff: true }, ['Vouchers']);
-    return { departureDetails: previousRow.departureDetails, overrideDetails };
+    return {
+      departureDetails: previousRow.departureDetails,
+      overrideDetails: after,
+    };
   });
 }
 
@@ -80,9 +91,13 @@ async function notifyIfChanged(
   if (isEqual(details, previousDetails)) return;
 
   const { id, userId, packageTitle } = previousRow;
-  const newNote = isEqual(details.note, previousDetails.note)
-    ? null
-    : details.note;
+  const previousTexts = [
+    previousDetails.note?.text,
+    previousDetails.earlierNote?.text,
+  ];
+  const newNote = [details.note, details.earlierNote].find(
+    (note) => note && !previousTexts.includes(note.text),
+  );
   await notifyUser(transaction, userId, {
     title: 'Your trip pass has been updated',
     body:

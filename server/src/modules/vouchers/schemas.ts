@@ -3,6 +3,13 @@ import { createTextSchema } from '../../http/inputSchemas.ts';
 import { advisorySchema } from '../advisories/schemas.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
 
+const voucherNoteSchema = z.object({
+  text: z.string(),
+  updatedAt: z.iso.datetime(),
+});
+
+export type VoucherNote = z.output<typeof voucherNoteSchema>;
+
 export const voucherDetailsSchema = z
   .object({
     pickup: z
@@ -20,9 +27,7 @@ export const voucherDetailsSchema = z
         phone: z.string().nullable(),
       }),
     ),
-    note: z
-      .object({ text: z.string(), updatedAt: z.iso.datetime() })
-      .nullable(),
+    note: voucherNoteSchema.nullable(),
   })
   .meta({ id: 'VoucherDetails' });
 
@@ -43,6 +48,10 @@ export const voucherContentSchema = z.object({
     balanceDueDate: true,
   }).shape,
   ...voucherDetailsSchema.shape,
+  earlierNote: voucherNoteSchema.optional().meta({
+    description:
+      'When both the booking and its departure have a note, the older of the two.',
+  }),
   itinerary: z.array(
     z.object({ day: z.int(), title: z.string(), text: z.string() }),
   ),
@@ -78,7 +87,7 @@ export const voucherOverrideSchema = z
   .meta({
     id: 'VoucherOverride',
     description:
-      "Each non-empty section of the override replaces the departure's.",
+      "Each non-empty section of the override replaces the departure's, except that both notes are shown.",
   });
 
 export type VoucherOverride = z.output<typeof voucherOverrideSchema>;

@@ -3,7 +3,7 @@ import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { getDepartureDetails, getVoucherRow } from './readVouchers.ts';
 import { saveDepartureVoucher, saveVoucherOverride } from './saveVouchers.ts';
 import { voucherDetailsSchema, voucherOverrideSchema } from './schemas.ts';
-import { voucherInputSchema } from './staffSchemas.ts';
+import { voucherChangesSchema, voucherInputSchema } from './staffSchemas.ts';
 
 export const staffVoucherRoutes: Route[] = [
   defineRoute({
@@ -31,6 +31,20 @@ export const staffVoucherRoutes: Route[] = [
       saveDepartureVoucher(context, params.id, body),
   }),
   defineRoute({
+    operationId: 'editDepartureVoucher',
+    summary:
+      "Change some of a departure's voucher details and notify its travellers",
+    method: 'patch',
+    path: '/staff/departures/:id/voucher',
+    access: 'staff',
+    tags: ['Vouchers'],
+    params: idParamsSchema,
+    body: voucherChangesSchema,
+    response: voucherDetailsSchema,
+    handle: (context, { params, body }) =>
+      saveDepartureVoucher(context, params.id, body),
+  }),
+  defineRoute({
     operationId: 'getVoucherOverride',
     summary: "Get a booking's own voucher details, beside its departure's",
     method: 'get',
@@ -51,6 +65,19 @@ export const staffVoucherRoutes: Route[] = [
     tags: ['Vouchers'],
     params: idParamsSchema,
     body: voucherInputSchema,
+    response: voucherOverrideSchema,
+    handle: (context, { params, body }) =>
+      saveVoucherOverride(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'editVoucherOverride',
+    summary: "Change some of a booking's own voucher details",
+    method: 'patch',
+    path: '/staff/bookings/:id/voucher-override',
+    access: 'staff',
+    tags: ['Vouchers'],
+    params: idParamsSchema,
+    body: voucherChangesSchema,
     response: voucherOverrideSchema,
     handle: (context, { params, body }) =>
       saveVoucherOverride(context, params.id, body),

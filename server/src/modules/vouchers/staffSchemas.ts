@@ -6,6 +6,7 @@ import {
   personNameSchema,
   timeOfDaySchema,
 } from '../../http/inputSchemas.ts';
+import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
 const MAX_STAYS = 15;
 
@@ -25,13 +26,21 @@ const stayInputSchema = z.object({
   phone: businessPhoneSchema.nullable().default(null),
 });
 
+const voucherFields = {
+  pickup: pickupInputSchema.nullable(),
+  driver: driverInputSchema.nullable(),
+  vehicle: createTextSchema(80),
+  stays: z.array(stayInputSchema).max(MAX_STAYS),
+  note: createTextSchema(500),
+};
+
 export const voucherInputSchema = z
   .object({
-    pickup: pickupInputSchema.nullable().default(null),
-    driver: driverInputSchema.nullable().default(null),
-    vehicle: createTextSchema(80).default(''),
-    stays: z.array(stayInputSchema).max(MAX_STAYS).default([]),
-    note: createTextSchema(500).default(''),
+    pickup: voucherFields.pickup.default(null),
+    driver: voucherFields.driver.default(null),
+    vehicle: voucherFields.vehicle.default(''),
+    stays: voucherFields.stays.default([]),
+    note: voucherFields.note.default(''),
   })
   .meta({
     id: 'VoucherInput',
@@ -39,3 +48,10 @@ export const voucherInputSchema = z
   });
 
 export type VoucherInput = z.output<typeof voucherInputSchema>;
+
+export const voucherChangesSchema = z
+  .object({ ...voucherFields, expected: expectedValuesSchema })
+  .partial()
+  .meta({ id: 'VoucherChanges' });
+
+export type VoucherChanges = z.output<typeof voucherChangesSchema>;

@@ -1,5 +1,14 @@
-import type { VoucherDetails, VoucherOverride } from './schemas.ts';
-import type { VoucherInput } from './staffSchemas.ts';
+import { compact, isEqual, orderBy, uniqBy } from 'es-toolkit';
+import type {
+  VoucherContent,
+  VoucherDetails,
+  VoucherNote,
+  VoucherOverride,
+} from './schemas.ts';
+import type { VoucherChanges, VoucherInput } from './staffSchemas.ts';
+import type { FieldSummaries } from '../../http/editConflicts.ts';
+import { formatTimeOfDay } from '../../utils/calendarDates.ts';
+import { formatPhone } from '../../utils/formatPhone.ts';
 
 export const EMPTY_VOUCHER_DETAILS: VoucherDetails = {
   pickup: null,
@@ -9,10 +18,22 @@ export const EMPTY_VOUCHER_DETAILS: VoucherDetails = {
   note: null,
 };
 
+type MergedDetails = VoucherDetails & Pick<VoucherContent, 'earlierNote'>;
+
+/** Newest first, and each text once. */
+function listNotes(detailsList: VoucherDetails[]): VoucherNote[] {
+  const notes = compact(detailsList.map(({ note }) => note));
+  return uniqBy(orderBy(notes, ['updatedAt'], ['desc']), ({ text }) => text);
+}
+
 export function mergeVoucherDetails({
   departureDetails,
   overrideDetails,
-}: VoucherOverride): VoucherDetails {
+}: VoucherOverride): MergedDetails {
+  const [note = null, earlierNote] = listNotes([
+    overrideDetails,
+    departureDetails,
+  ]);
   return {
     pickup: overrideDetails.pickup ?? departureDetails.pickup,
     driver: overrideDetails.driver ?? departureDetails.driver,
@@ -21,19 +42,49 @@ export function mergeVoucherDetails({
       overrideDetails.stays.length > 0
         ? overrideDetails.stays
         : departureDetails.stays,
-    note: overrideDetails.note ?? departureDetails.note,
+    note,
+    earlierNote,
   };
 }
 
-export function buildVoucherDetails(
-  input: VoucherInput,
-  previousDetails: VoucherDetails,
+export function isVoucherEmpty(voucher: VoucherOverride): boolean {
+  return [voucher.departureDetails, voucher.overrideDetails].every((details) =>
+    isEqual(details, EMPTY_VOUCHER_DETAILS),
+  );
+}
+
+export function applyVoucherChanges(
+  before: VoucherDetails,
+  { vehicle, note, ...sections }: Partial<VoucherInput>,
   now: Date,
 ): VoucherDetails {
   return {
-    ...input,
-    vehicle: input.vehicle || null,
-    note: buildNote(input.note, previousDetails.note, now),
+    ...before,
+    ...sections,
+    vehicle: vehicle === undefined ? before.vehicle : vehicle || null,
+    note: note === undefined ? before.note : buildNote(note, before.note, now),
+  };
+}
+
+export function summarizeVoucher({
+  pickup,
+  driver,
+  vehicle,
+  stays,
+  note,
+}: VoucherDetails): FieldSummaries<VoucherChanges> {
+  return {
+    pickup: [
+      'Pickup',
+      pickup && `${formatTimeOfDay(pickup.time)}, ${pickup.location}`,
+    ],
+    driver: [
+      'Driver',
+      driver && `${driver.name}, ${formatPhone(driver.phone)}`,
+    ],
+    vehicle: ['Vehicle', vehicle],
+    stays: ['Stays', stays.map(({ name }) => name).join(', ')],
+    note: ['Message to travellers', note && note.text],
   };
 }
 

@@ -3,6 +3,8 @@ export type MediaKind = 'picture' | 'video';
 export interface LocalFile {
   uri: string;
   sizeBytes: number;
+  /** As in the gallery. iOS withholds it under limited access to the library. */
+  fileName?: string | null;
 }
 
 export interface UploadRequest {

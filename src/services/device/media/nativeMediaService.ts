@@ -14,8 +14,11 @@ const MAX_SHORTER_EDGE_PX = 1800;
 const JPEG_QUALITY = 0.9;
 
 /** Reads the size from disk, because the picker's `fileSize` is optional. */
-function toLocalFile({ uri }: { uri: string }): LocalFile {
-  return { uri, sizeBytes: new File(uri).size };
+function toLocalFile({
+  uri,
+  fileName,
+}: Omit<LocalFile, 'sizeBytes'>): LocalFile {
+  return { uri, fileName, sizeBytes: new File(uri).size };
 }
 
 async function encodeJpeg(source: string | VideoThumbnail): Promise<LocalFile> {
