@@ -766,6 +766,14 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Packages'],
       }),
+      editDeal: build.mutation<EditDealApiResponse, EditDealApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/deals/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.dealChanges,
+        }),
+        invalidatesTags: ['Packages'],
+      }),
       endDeal: build.mutation<EndDealApiResponse, EndDealApiArg>({
         query: (queryArg) => ({
           url: `/staff/deals/${encodeURIComponent(String(queryArg.id))}/end`,
@@ -816,6 +824,14 @@ const injectedRtkApi = api
           url: `/staff/reels/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PUT',
           body: queryArg.reelInput,
+        }),
+        invalidatesTags: ['Reels'],
+      }),
+      editReel: build.mutation<EditReelApiResponse, EditReelApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/reels/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.reelChanges,
         }),
         invalidatesTags: ['Reels'],
       }),
@@ -1070,6 +1086,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Reviews'],
       }),
+      editReviewReply: build.mutation<
+        EditReviewReplyApiResponse,
+        EditReviewReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reviews/${encodeURIComponent(String(queryArg.id))}/reply`,
+          method: 'PATCH',
+          body: queryArg.replyChanges,
+        }),
+        invalidatesTags: ['Reviews'],
+      }),
       deleteReviewReply: build.mutation<
         DeleteReviewReplyApiResponse,
         DeleteReviewReplyApiArg
@@ -1261,6 +1288,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Vouchers'],
       }),
+      editDepartureVoucher: build.mutation<
+        EditDepartureVoucherApiResponse,
+        EditDepartureVoucherApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/voucher`,
+          method: 'PATCH',
+          body: queryArg.voucherChanges,
+        }),
+        invalidatesTags: ['Vouchers'],
+      }),
       getVoucherOverride: build.query<
         GetVoucherOverrideApiResponse,
         GetVoucherOverrideApiArg
@@ -1278,6 +1316,17 @@ const injectedRtkApi = api
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/voucher-override`,
           method: 'PUT',
           body: queryArg.voucherInput,
+        }),
+        invalidatesTags: ['Vouchers'],
+      }),
+      editVoucherOverride: build.mutation<
+        EditVoucherOverrideApiResponse,
+        EditVoucherOverrideApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/voucher-override`,
+          method: 'PATCH',
+          body: queryArg.voucherChanges,
         }),
         invalidatesTags: ['Vouchers'],
       }),
@@ -1332,12 +1381,23 @@ const injectedRtkApi = api
         }),
         providesTags: ['Advisories', 'Bookings'],
       }),
+      updateAdvisory: build.mutation<
+        UpdateAdvisoryApiResponse,
+        UpdateAdvisoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.advisoryInput,
+        }),
+        invalidatesTags: ['Advisories', 'Packages'],
+      }),
       editAdvisory: build.mutation<EditAdvisoryApiResponse, EditAdvisoryApiArg>(
         {
           query: (queryArg) => ({
             url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}`,
-            method: 'PUT',
-            body: queryArg.advisoryInput,
+            method: 'PATCH',
+            body: queryArg.advisoryChanges,
           }),
           invalidatesTags: ['Advisories', 'Packages'],
         },
@@ -1875,6 +1935,11 @@ export type UpdateDealApiArg = {
   id: string;
   dealInput: DealInput;
 };
+export type EditDealApiResponse = /** status 200 Success */ FlashDeal;
+export type EditDealApiArg = {
+  id: string;
+  dealChanges: DealChanges;
+};
 export type EndDealApiResponse = unknown;
 export type EndDealApiArg = {
   id: string;
@@ -1906,6 +1971,11 @@ export type UpdateReelApiResponse = /** status 200 Success */ Reel;
 export type UpdateReelApiArg = {
   id: string;
   reelInput: ReelInput;
+};
+export type EditReelApiResponse = /** status 200 Success */ Reel;
+export type EditReelApiArg = {
+  id: string;
+  reelChanges: ReelChanges;
 };
 export type DeleteReelApiResponse = unknown;
 export type DeleteReelApiArg = {
@@ -2038,6 +2108,11 @@ export type ReplyToReviewApiArg = {
   id: string;
   replyRequest: ReplyRequest;
 };
+export type EditReviewReplyApiResponse = unknown;
+export type EditReviewReplyApiArg = {
+  id: string;
+  replyChanges: ReplyChanges;
+};
 export type DeleteReviewReplyApiResponse = unknown;
 export type DeleteReviewReplyApiArg = {
   id: string;
@@ -2130,6 +2205,12 @@ export type SaveDepartureVoucherApiArg = {
   id: string;
   voucherInput: VoucherInput;
 };
+export type EditDepartureVoucherApiResponse =
+  /** status 200 Success */ VoucherDetails;
+export type EditDepartureVoucherApiArg = {
+  id: string;
+  voucherChanges: VoucherChanges;
+};
 export type GetVoucherOverrideApiResponse =
   /** status 200 Success */ VoucherOverride;
 export type GetVoucherOverrideApiArg = {
@@ -2140,6 +2221,12 @@ export type SaveVoucherOverrideApiResponse =
 export type SaveVoucherOverrideApiArg = {
   id: string;
   voucherInput: VoucherInput;
+};
+export type EditVoucherOverrideApiResponse =
+  /** status 200 Success */ VoucherOverride;
+export type EditVoucherOverrideApiArg = {
+  id: string;
+  voucherChanges: VoucherChanges;
 };
 export type ListAdvisoriesApiResponse = /** status 200 Success */ {
   items: Advisory[];
@@ -2168,10 +2255,15 @@ export type GetStaffAdvisoryApiResponse =
 export type GetStaffAdvisoryApiArg = {
   id: string;
 };
+export type UpdateAdvisoryApiResponse = /** status 200 Success */ StaffAdvisory;
+export type UpdateAdvisoryApiArg = {
+  id: string;
+  advisoryInput: AdvisoryInput;
+};
 export type EditAdvisoryApiResponse = /** status 200 Success */ StaffAdvisory;
 export type EditAdvisoryApiArg = {
   id: string;
-  advisoryInput: AdvisoryInput;
+  advisoryChanges: AdvisoryChanges;
 };
 export type GetClosurePreviewApiResponse =
   /** status 200 Success */ ClosurePreview;
@@ -2361,6 +2453,10 @@ export type ErrorResponse = {
   /** Messages by field path, such as `travellerNames.1`. */
   fieldErrors?: {
     [key: string]: string;
+  };
+  /** With `edit_conflict`: the stored value of each conflicting field. Send them as `expected` to replace them. */
+  currentValues?: {
+    [key: string]: unknown;
   };
 };
 export type Category = 'honeymoon' | 'yatra' | 'solo' | 'group';
@@ -2624,7 +2720,7 @@ export type PackageChanges = {
   checklist?: string[];
   featured?: boolean;
   active?: boolean;
-  /** Each changed field's value in the response that the editor opened. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
   expected?: {
     [key: string]: unknown;
   };
@@ -2632,6 +2728,10 @@ export type PackageChanges = {
 export type DestinationChanges = {
   highlights?: string[];
   imageId?: string | null;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type EditableDeparture = {
   id: string;
@@ -2684,6 +2784,10 @@ export type DepartureChanges = {
   seatsTotal?: number;
   fixedGroup?: boolean;
   active?: boolean;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type ThemePreference = 'system' | 'light' | 'dark';
 export type User = {
@@ -2728,6 +2832,10 @@ export type UserChanges = {
   phone?: string | null;
   theme?: ThemePreference;
   notificationsEnabled?: boolean;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type Contact = {
   id: string;
@@ -2765,6 +2873,10 @@ export type OperatorChanges = {
   tourismRegistrationNumber?: string | null;
   aboutText?: string | null;
   refundPolicy?: RefundTierInput[];
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type Video = {
   id: string;
@@ -2944,6 +3056,10 @@ export type BookingCorrection = {
   /** One for each traveller, the lead first. */
   travellerNames?: string[];
   leadPhone?: string;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type StageChange = {
   status: BookingStatus;
@@ -3170,6 +3286,7 @@ export type FlashDeal = {
   id: string;
   packageId: string;
   packageTitle: string;
+  isPackageActive: boolean;
   cover: Picture | null;
   discountPct: number;
   startsAt: string;
@@ -3184,6 +3301,16 @@ export type DealInput = {
   discountPct: number;
   startsAt: string;
   endsAt: string;
+};
+export type DealChanges = {
+  packageId?: string;
+  discountPct?: number;
+  startsAt?: string;
+  endsAt?: string;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type Reel = {
   id: string;
@@ -3219,6 +3346,17 @@ export type EditableReel = {
   createdAt: string;
   /** Null when the file cannot be read. */
   videoSizeBytes: number | null;
+};
+export type ReelChanges = {
+  videoId?: string;
+  coverImageId?: string | null;
+  title?: string;
+  caption?: string;
+  packageId?: string | null;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type ChatSummary = {
   unreadCount: number;
@@ -3357,6 +3495,13 @@ export type ModerationRequest = {
 };
 export type ReplyRequest = {
   text: string;
+};
+export type ReplyChanges = {
+  replyText?: string | null;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type OpenBooking = {
   id: string;
@@ -3572,6 +3717,11 @@ export type Voucher = {
     text: string;
     updatedAt: string;
   } | null;
+  /** When both the booking and its departure have a note, the older of the two. */
+  earlierNote?: {
+    text: string;
+    updatedAt: string;
+  };
   itinerary: {
     day: number;
     title: string;
@@ -3626,6 +3776,27 @@ export type VoucherInput = {
   }[];
   note?: string;
 };
+export type VoucherChanges = {
+  pickup?: {
+    time: string;
+    location: string;
+  } | null;
+  driver?: {
+    name: string;
+    phone: string;
+  } | null;
+  vehicle?: string;
+  stays?: {
+    name: string;
+    address?: string;
+    phone?: string | null;
+  }[];
+  note?: string;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+};
 export type VoucherOverride = {
   departureDetails: VoucherDetails;
   overrideDetails: VoucherDetails;
@@ -3657,6 +3828,17 @@ export type AdvisoryInput = {
   destinationId: string;
   text: string;
   isClosure: boolean;
+};
+export type AdvisoryChanges = {
+  startDate?: string;
+  endDate?: string;
+  destinationId?: string;
+  text?: string;
+  isClosure?: boolean;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type PackageClosureImpact = {
   packageId: string;
@@ -3746,6 +3928,8 @@ export type BookingReadiness = {
   missingItems: string[];
   /** The newest voucher that any of the traveller's phones has stored. */
   voucherState: 'latest' | 'outdated' | 'missing';
+  /** It has no pickup, driver, vehicle, stay or note. */
+  isVoucherEmpty: boolean;
 };
 export type WaitlistEntry = {
   departureId: string;
@@ -3805,9 +3989,11 @@ export const {
   useRegisterPushTokenMutation,
   useCreateDealMutation,
   useUpdateDealMutation,
+  useEditDealMutation,
   useEndDealMutation,
   useCreateReelMutation,
   useUpdateReelMutation,
+  useEditReelMutation,
   useDeleteReelMutation,
   useAddToWishlistMutation,
   useRemoveFromWishlistMutation,
@@ -3822,6 +4008,7 @@ export const {
   useUnhideReviewAuthorMutation,
   useModerateReviewMutation,
   useReplyToReviewMutation,
+  useEditReviewReplyMutation,
   useDeleteReviewReplyMutation,
   useWithdrawDeletionMutation,
   useConfirmWebDeletionRequestMutation,
@@ -3829,8 +4016,11 @@ export const {
   useChangeDepartureStageMutation,
   useAcknowledgeVoucherMutation,
   useSaveDepartureVoucherMutation,
+  useEditDepartureVoucherMutation,
   useSaveVoucherOverrideMutation,
+  useEditVoucherOverrideMutation,
   useCreateAdvisoryMutation,
+  useUpdateAdvisoryMutation,
   useEditAdvisoryMutation,
   useLiftAdvisoryMutation,
   useRescheduleBookingMutation,
