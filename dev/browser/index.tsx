@@ -5,6 +5,7 @@ import type { Services } from '../../src/services/services';
 import { DemoSignInButtons } from '../DemoSignInButtons';
 import { createFakePushService } from '../fakePushService';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserFontScale } from './BrowserFontScale';
 import { BrowserMap } from './BrowserMap';
 import { browserMediaService } from './browserMediaService';
 import { copyText, downloadFile, openCheckoutWindow } from './browserWindows';
@@ -31,4 +32,8 @@ const services: Services = {
   media: browserMediaService,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <BrowserFontScale>
+    <App services={services} />
+  </BrowserFontScale>
+));

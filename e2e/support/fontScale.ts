@@ -1,27 +1,10 @@
 import type { Page } from '@playwright/test';
+import { Text } from '../../src/components/content/Text';
 
-// react-native-web reports a fontScale of 1 and drops maxFontSizeMultiplier, so these
-// functions run in the page and reach both through React's fibers.
-
-/** Gives every `useWindowDimensions` the scale, until the next resize. */
-function setWindowFontScale(fontScale: number) {
-  const root = document.getElementById('root');
-  const rootKey = Object.keys(root).find((key) =>
-    key.startsWith('__reactContainer'),
-  );
-  const fibers = [root[rootKey].stateNode.current];
-  for (const fiber of fibers) {
-    fibers.push(...[fiber.child, fiber.sibling].filter(Boolean));
-    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
-      if (!hook.queue?.dispatch || !hook.memoizedState?.fontScale) continue;
-      // `Dimensions` shares this object with the components that mount later.
-      hook.memoizedState.fontScale = fontScale;
-      hook.queue.dispatch({ ...hook.memoizedState });
-    }
-  }
-}
-
-/** Scales the text that is mounted now, up to each element's own limit. */
+/**
+ * Runs in the page, and scales the text that is mounted now up to each element's limit.
+ * react-native-web drops `maxFontSizeMultiplier`, so it is read from React's props.
+ */
 function scaleTextElements(fontScale: number) {
   function getMaxScale(element: Element) {
     const fiberKey = Object.keys(element).find((key) =>
@@ -63,7 +46,10 @@ function scaleTextElements(fontScale: number) {
 
 /** Imitates a phone's text size setting on the current screen; 1 restores it. */
 export async function setFontScale(page: Page, fontScale: number) {
-  await page.evaluate(setWindowFontScale, fontScale);
+  await page.evaluate(
+    (detail) => dispatchEvent(new CustomEvent('fontscalechange', { detail })),
+    fontScale,
+  );
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate(scaleTextElements, fontScale);
 }

@@ -1,11 +1,11 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './useFontScale';
 
 const MIN_REGULAR_WIDTH = 360;
 const MIN_NARROW_WIDTH = 270;
 
 function useScaledWidth(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale;
+  return useWindowDimensions().width / useFontScale();
 }
 
 /** True on a small phone, and on any phone whose large text leaves as little room. */

@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE, typography } from '../../theme/typography';
 import { Column } from '../layout/Flex';
 import { Icon } from './Icon';
+import { useFontScale } from '../../hooks/useFontScale';
 
 /** An icon centred on the first line of the body text beside it, at any text size. */
 export function FirstLineIcon(props: ComponentProps<typeof Icon>): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const minHeight =
     typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (

@@ -7,6 +7,7 @@ import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Column } from '../layout/Flex';
 import { PictureFan } from './PictureFan';
+import { useFontScale } from '../../hooks/useFontScale';
 
 // In a shorter window, a full-size figure pushes the message and its action out of view.
 const MIN_REGULAR_HEIGHT = 700;
@@ -30,7 +31,8 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
   return (
     <ScrollView

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../../components/content/Icon';
 import { Text } from '../../components/content/Text';
 import { Card } from '../../components/layout/Card';
@@ -14,6 +14,7 @@ import { useWeather } from '../../hooks/useWeather';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { formatAltitude } from '../../utils/altitude';
 import { formatCount } from '../../utils/text';
+import { useFontScale } from '../../hooks/useFontScale';
 
 const MIN_TILE_WIDTH = 84;
 
@@ -67,7 +68,7 @@ function FactTile({
   value: string;
   label: string;
 }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Card style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
       <Icon name={icon} size={20} color="primary" />

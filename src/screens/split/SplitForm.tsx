@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 import { HoldCountdown } from '../../components/booking/HoldCountdown';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
@@ -28,6 +27,7 @@ import {
 } from '../../services/api/generatedApi';
 import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
 import { formatPhone } from '../../utils/phoneNumbers';
+import { useFontScale } from '../../hooks/useFontScale';
 
 const MIN_SHARES = 2;
 const MAX_SHARES = 5;
@@ -93,7 +93,7 @@ interface SplitFormProps {
 
 export function SplitForm(props: SplitFormProps): ReactNode {
   const { booking, equalSplits, onBack, onCancelEdit, onSaved } = props;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [createShares] = useCreateSplitSharesMutation();
   const requestPushPermission = useRequestPushPermission();
   const form = useForm({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isClosed } from '../../components/booking/bookingStatus';
 import { BookingStatusBadge } from '../../components/booking/BookingStatusBadge';
 import { ProgressBar } from '../../components/content/ProgressBar';
@@ -19,6 +19,7 @@ import type { Booking, BookingFilter } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { NextStageButton } from './NextStageButton';
+import { useFontScale } from '../../hooks/useFontScale';
 
 // Above this, the main action needs a line of its own.
 const MAX_INLINE_FONT_SCALE = 1.3;
@@ -50,7 +51,7 @@ export function QueueCard({
 }: QueueCardProps): ReactNode {
   const today = useToday();
   const isNarrow = useIsNarrow();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { paidPaise, totalPaise } = booking;
   return (
     <Card>
