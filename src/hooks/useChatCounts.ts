@@ -1,4 +1,5 @@
 import { api } from '../services/api/generatedApi';
+import { usePagedQuery } from './usePagedQuery';
 import { skipToken, useQuery } from './useQuery';
 import { useCurrentUser, useIsSignedIn } from './useSession';
 
@@ -11,6 +12,6 @@ export function useUnreadChatCount(): number {
 /** Threads that wait for a reply. 0 unless the user is staff. */
 export function useUnansweredChatCount(): number {
   const args = useCurrentUser()?.role === 'staff' ? {} : skipToken;
-  const { data } = useQuery(api.endpoints.listStaffChats, args);
+  const { data } = usePagedQuery(api.endpoints.listStaffChats, args);
   return data?.unansweredCount ?? 0;
 }

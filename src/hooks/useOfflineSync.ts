@@ -3,6 +3,8 @@ import { api } from '../services/api/generatedApi';
 import { downloadOfflineSet } from '../store/offline/downloadOfflineSet';
 import { useAppSelector, useAppStore } from '../store/store';
 import { useIsOnline } from './useIsOnline';
+import { usePagedQuery } from './usePagedQuery';
+import { skipToken } from './useQuery';
 import { useIsSignedIn } from './useSession';
 import { useVoucherSync } from './useVoucherSync';
 
@@ -48,7 +50,7 @@ export function useOfflineSync(): void {
   api.endpoints.listWeather.useQuerySubscription();
   api.endpoints.listAdvisories.useQuerySubscription();
   api.endpoints.getMe.useQuerySubscription(undefined, { skip });
-  api.endpoints.listBookings.useQuerySubscription({}, { skip });
+  usePagedQuery(api.endpoints.listBookings, skip ? skipToken : {});
   api.endpoints.listWishlist.useQuerySubscription(undefined, { skip });
   api.endpoints.listWaitlistEntries.useQuerySubscription(undefined, { skip });
   useVoucherSync();

@@ -1,14 +1,21 @@
 import {
   api,
+  type PackagePage,
   type PackageSeats,
   type PackageSummary,
   type TravelPackage,
   type WaitlistEntry,
 } from '../services/api/generatedApi';
+import { pagedApi } from '../services/api/pagedApi';
 import { patchCache } from './patchCache';
 import type { AppStore } from './store';
 
-const { selectCachedArgsForQuery, updateQueryData } = api.util;
+const { selectCachedArgsForQuery, updateQueryData } = pagedApi.util;
+
+const PACKAGE_LIST_NAMES: string[] = [
+  api.endpoints.listPackages.name,
+  api.endpoints.listStaffPackages.name,
+];
 
 function patchSummary(summary: PackageSummary, seats: PackageSeats): void {
   if (summary.id !== seats.id) return;
@@ -51,6 +58,17 @@ function patchQueries(store: AppStore, seats: PackageSeats): void {
 
   for (const args of selectCachedArgsForQuery(store.getState(), 'listPackages'))
     store.dispatch(updateQueryData('listPackages', args, patchSummaries));
+  for (const request of selectCachedArgsForQuery(
+    store.getState(),
+    'listPages',
+  )) {
+    if (!PACKAGE_LIST_NAMES.includes(request.endpointName)) continue;
+    store.dispatch(
+      updateQueryData('listPages', request, ({ pages }) =>
+        (pages as PackagePage[]).forEach(patchSummaries),
+      ),
+    );
+  }
   store.dispatch(updateQueryData('listWishlist', undefined, patchSummaries));
   store.dispatch(
     updateQueryData('getPackage', { id: seats.id }, (travelPackage) => {

@@ -30,6 +30,7 @@ import { DepartureStep } from './DepartureStep';
 import { PriceChangeNotice } from './PriceChangeNotice';
 import { ReviewStep } from './ReviewStep';
 import { PendingDeletionView } from './PendingDeletionView';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 
 const STEP_TITLES = ['Date and party', "Who's travelling?", 'Review and pay'];
 const [DEPARTURE_STEP, TRAVELLERS_STEP, REVIEW_STEP] = [0, 1, 2];
@@ -98,7 +99,8 @@ function BookingForm({
   if (!chosenDeparture && linkedDeparture) setChosenDeparture(linkedDeparture);
   if (!departure && stepIndex !== DEPARTURE_STEP) setStepIndex(DEPARTURE_STEP);
 
-  const bookings = useQuery(api.endpoints.listBookings, {}).data?.items ?? [];
+  const bookings =
+    usePagedQuery(api.endpoints.listBookings, {}).data?.items ?? [];
   const [latestBooking] = bookings;
   const ownHolds = bookings.filter(
     ({ status, packageId }) =>

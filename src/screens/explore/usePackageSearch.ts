@@ -11,7 +11,10 @@ import {
   type PackageSummary,
   type SearchPart,
 } from '../../services/api/generatedApi';
-import { selectSavedResponse } from '../../store/offline/savedSelectors';
+import {
+  selectSavedPages,
+  selectSavedResponse,
+} from '../../store/offline/savedSelectors';
 import { useAppStore, type AppState } from '../../store/store';
 import {
   searchCachedCatalogue,
@@ -31,14 +34,9 @@ function listCachedPackages(
   state: AppState,
   category: Category | undefined,
 ): PackageSummary[] {
-  const packages: PackageSummary[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = selectSavedResponse(state, listPackages, { category, cursor });
-    packages.push(...(page?.data.items ?? []));
-    cursor = page?.data.nextCursor ?? undefined;
-  } while (cursor);
-  return packages;
+  return selectSavedPages(state, listPackages, { category }).flatMap(
+    ({ data }) => data.items,
+  );
 }
 
 function searchCache(

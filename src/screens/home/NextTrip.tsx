@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { listUpcomingBookings } from '../../components/booking/bookingStatus';
 import { TripCard } from '../../components/booking/TripCard';
 import { Section } from '../../components/layout/Section';
-import { skipToken, useQuery } from '../../hooks/useQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { skipToken } from '../../hooks/useQuery';
 import { useIsSignedIn } from '../../hooks/useSession';
 import { api, type Booking } from '../../services/api/generatedApi';
 
@@ -16,7 +17,7 @@ export function NextTrip({
 }: {
   onOpenBooking: (bookingId: string) => void;
 }): ReactNode {
-  const { data } = useQuery(
+  const { data } = usePagedQuery(
     api.endpoints.listBookings,
     useIsSignedIn() ? {} : skipToken,
   );

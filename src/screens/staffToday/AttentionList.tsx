@@ -3,7 +3,6 @@ import { Badge } from '../../components/content/Badge';
 import { ListRow, type ListRowProps } from '../../components/controls/ListRow';
 import { RowGroup } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
-import { useQuery } from '../../hooks/useQuery';
 import {
   api,
   type BookingFilter,
@@ -12,6 +11,7 @@ import {
 import type { Tone } from '../../theme/colors';
 import { FAILING_SERVICE_TEXTS } from './failingServices';
 import { usePendingClosureIds } from './usePendingClosureIds';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 
 interface AttentionListProps {
   summary: TodaySummary;
@@ -30,7 +30,7 @@ export function AttentionList({
   onOpenInbox,
   onOpenClosures,
 }: AttentionListProps): ReactNode {
-  const chats = useQuery(api.endpoints.listStaffChats, {}).data;
+  const chats = usePagedQuery(api.endpoints.listStaffChats, {}).data;
   const closureIds = usePendingClosureIds();
   const refundReturnCount =
     summary.refundActionCount - summary.refundApprovalCount;

@@ -1,5 +1,6 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../../services/api/generatedApi';
+import type { Page } from '../../services/api/pagedApi';
 import { getFailure } from '../../services/api/requestFailure';
 import type { AppState, AppStore } from '../store';
 import { getSavedLocation, SAVED_SCOPES } from './offlineSet';
@@ -14,12 +15,7 @@ const DETAIL_MAX_AGE_MS = 12 * 3_600_000;
 const MAX_SCOPE_SHARE = 0.8;
 const FATAL_FAILURE_CODES = ['unreachable', 'rate_limited'];
 
-export interface Page {
-  items: { id: string }[];
-  nextCursor: string | null;
-}
-
-export interface FetchableEndpoint<Args, Data> extends Endpoint<Args, Data> {
+interface FetchableEndpoint<Args, Data> extends Endpoint<Args, Data> {
   initiate: NoInfer<
     (
       args: Args,

@@ -5,6 +5,12 @@ import {
   isRejectedWithValue,
   type Reducer,
 } from '@reduxjs/toolkit';
+import type { InfiniteData } from '@reduxjs/toolkit/query';
+import {
+  buildPageArgs,
+  pagedApi,
+  type ListRequest,
+} from '../../services/api/pagedApi';
 import { getFailure } from '../../services/api/requestFailure';
 import { isSessionEnd } from '../sessionSlice';
 import {
@@ -26,7 +32,7 @@ export type SavedResponses = Record<string, SavedResponse>;
 
 /** What RTK Query adds to the action of a settled request. */
 interface RequestMeta {
-  arg: { endpointName: string; originalArgs: unknown };
+  arg: { endpointName: string; originalArgs: unknown; direction?: string };
   fulfilledTimeStamp?: number;
 }
 
@@ -43,8 +49,36 @@ export function countBytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-function getRequestLocation({ arg }: RequestMeta): SavedLocation | undefined {
-  return getSavedLocation(arg.endpointName, arg.originalArgs);
+function isPagedRequest({ arg }: RequestMeta): boolean {
+  return arg.endpointName === pagedApi.endpoints.listPages.name;
+}
+
+/** A page is cached as a response of its generated endpoint; by default the first. */
+function getRequestLocation(
+  meta: RequestMeta,
+  cursor: string | null = null,
+): SavedLocation | undefined {
+  const { arg } = meta;
+  if (!isPagedRequest(meta))
+    return getSavedLocation(arg.endpointName, arg.originalArgs);
+  const { endpointName, args } = arg.originalArgs as ListRequest;
+  return getSavedLocation(endpointName, buildPageArgs(args, cursor));
+}
+
+function listNewResponses(
+  meta: RequestMeta,
+  payload: unknown,
+): { location: SavedLocation | undefined; data: unknown }[] {
+  if (!isPagedRequest(meta))
+    return [{ location: getRequestLocation(meta), data: payload }];
+
+  const { pages, pageParams } = payload as InfiniteData<unknown, string | null>;
+  const responses = pages.map((data, index) => ({
+    location: getRequestLocation(meta, pageParams[index]),
+    data,
+  }));
+  // With a `direction`, the payload repeats the pages that were fetched earlier.
+  return meta.arg.direction ? responses.slice(-1) : responses;
 }
 
 function saveResponse(
@@ -87,13 +121,17 @@ export function createSavedResponsesReducer(
       )
       .addMatcher(isFulfilled(), (responses, action) => {
         const meta = action.meta as RequestMeta;
-        const location = getRequestLocation(meta);
-        if (location?.scope !== scope) return;
-        saveResponse(responses, location, {
-          data: action.payload,
-          byteCount: countBytes(JSON.stringify(action.payload)),
-          savedAt: meta.fulfilledTimeStamp ?? 0,
-        });
+        for (const { location, data } of listNewResponses(
+          meta,
+          action.payload,
+        )) {
+          if (location?.scope !== scope) continue;
+          saveResponse(responses, location, {
+            data,
+            byteCount: countBytes(JSON.stringify(data)),
+            savedAt: meta.fulfilledTimeStamp ?? 0,
+          });
+        }
       })
       .addMatcher(isRejectedWithValue(), (responses, { payload, meta }) => {
         const location = getRequestLocation(meta as RequestMeta);

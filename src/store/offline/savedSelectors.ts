@@ -1,4 +1,5 @@
 import { api, type Booking } from '../../services/api/generatedApi';
+import type { Page } from '../../services/api/pagedApi';
 import type { AppState } from '../store';
 import { getSavedLocation } from './offlineSet';
 import type { SavedResponse } from './savedResponses';
@@ -18,19 +19,31 @@ export function selectSavedResponse<Args, Data>(
     SavedResponse<Data> | undefined;
 }
 
+/** The consecutive cached pages of a list, from `args.cursor` on. */
+export function selectSavedPages<
+  Args extends { cursor?: string },
+  Data extends Page,
+>(
+  state: AppState,
+  endpoint: Endpoint<Args, Data>,
+  args: NoInfer<Args>,
+): SavedResponse<Data>[] {
+  const page = selectSavedResponse(state, endpoint, args);
+  if (!page) return [];
+  const cursor = page.data.nextCursor;
+  return cursor
+    ? [page, ...selectSavedPages(state, endpoint, { ...args, cursor })]
+    : [page];
+}
+
 function selectListedBooking(
   state: AppState,
   bookingId: string,
 ): SavedResponse<Booking> | undefined {
-  let cursor: string | undefined;
-  do {
-    const page = selectSavedResponse(state, api.endpoints.listBookings, {
-      cursor,
-    });
-    const booking = page?.data.items.find(({ id }) => id === bookingId);
-    if (page && booking) return { ...page, data: booking };
-    cursor = page?.data.nextCursor ?? undefined;
-  } while (cursor);
+  for (const page of selectSavedPages(state, api.endpoints.listBookings, {})) {
+    const booking = page.data.items.find(({ id }) => id === bookingId);
+    if (booking) return { ...page, data: booking };
+  }
   return undefined;
 }
 
