@@ -54,6 +54,7 @@ export function renderCatalogue({ routes, ...options }) {
           name: 'Gulmarg',
           highlights: ['Gondola'],
           picture: null,
+          artwork: buildUploadedPicture('artwork-gulmarg'),
         },
       ]),
       'GET /staff/packages': buildPage([buildTravelPackage()]),

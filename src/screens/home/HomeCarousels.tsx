@@ -60,11 +60,14 @@ export function HomeCarousels({
         itemWidth={TILE_WIDTH}
         hasParentScrolled={hasParentScrolled}
         renderItem={(
-          { id, name, picture, altitudeMetres },
+          { id, name, picture, artwork, altitudeMetres },
           isPictureDeferred,
         ) => (
           <PictureTile
-            source={isPictureDeferred ? undefined : picture?.cardUrl}
+            // A response that an earlier version cached has no `artwork`.
+            source={
+              isPictureDeferred ? undefined : (picture ?? artwork)?.cardUrl
+            }
             title={name}
             subtitle={formatAltitude(altitudeMetres)}
             minHeight={168}

@@ -27,7 +27,7 @@ export function DestinationList({
       {destinations.map((destination) => (
         <MediaCard
           key={destination.id}
-          picture={destination.picture}
+          picture={destination.picture ?? destination.artwork}
           title={destination.name}
           subtitle={describeDestination(destination)}
           onPress={() => onSelect(destination.id)}

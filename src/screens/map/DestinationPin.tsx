@@ -3,7 +3,7 @@ import { use, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconCircle } from '../../components/content/IconCircle';
 import { Text } from '../../components/content/Text';
-import type { Destination } from '../../services/api/generatedApi';
+import type { Destination, Picture } from '../../services/api/generatedApi';
 import { PIN_SIZE, RedrawPinContext } from '../../services/device/map/pinMap';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -12,13 +12,15 @@ const PICTURE_SIZE = 44;
 const RING_WIDTH = 3;
 
 export function DestinationPin({
-  destination: { name, picture },
+  destination: { name, picture, artwork },
   selected,
 }: {
   destination: Destination;
   selected: boolean;
 }): ReactNode {
   const styles = useStyles();
+  // A response that an earlier version cached has no `artwork`.
+  const image: Picture | undefined = picture ?? artwork;
   const redrawPin = use(RedrawPinContext);
   useEffect(() => redrawPin(), [redrawPin, selected]);
 
@@ -26,9 +28,9 @@ export function DestinationPin({
     // Android sizes the marker's bitmap from this view, so it must not be flattened.
     <View collapsable={false} style={styles.pin}>
       <View style={[styles.ring, selected && styles.selected]}>
-        {picture ? (
+        {image ? (
           <Image
-            source={picture.thumbUrl}
+            source={image.thumbUrl}
             onDisplay={redrawPin}
             style={styles.picture}
           />

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { Text } from '../../components/content/Text';
@@ -37,11 +38,16 @@ export function PackageContent({
   onOpenReviews,
   ...scrollProps
 }: PackageContentProps): ReactNode {
-  const { pictures, departures, summary, itinerary, refundPolicy } =
+  const { pictures, cover, departures, summary, itinerary, refundPolicy } =
     travelPackage;
   const ownSelection = useDepartureSelection(departures);
   return (
-    <ScrollBody {...scrollProps} top={<Gallery pictures={pictures} />}>
+    <ScrollBody
+      {...scrollProps}
+      top={
+        <Gallery pictures={pictures.length > 0 ? pictures : compact([cover])} />
+      }
+    >
       <PackageOverview
         travelPackage={travelPackage}
         onOpenReviews={onOpenReviews}

@@ -8,7 +8,6 @@ import { Row } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Section } from '../../components/layout/Section';
-import { UploadPrompt } from '../../components/media/UploadPrompt';
 import { UploadStatus } from '../../components/media/UploadStatus';
 import { useMediaUpload } from '../../hooks/useMediaUpload';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -28,6 +27,7 @@ import {
 import { useEditorExit } from '../staffCatalogue/useEditorExit';
 import { useEdit } from '../../hooks/useEdit';
 import { useEditorQuery } from '../../hooks/useEditorQuery';
+import { Text } from '../../components/content/Text';
 
 type DestinationValues = Pick<Destination, 'picture' | 'highlights'>;
 
@@ -104,28 +104,31 @@ function DestinationForm({
       submission={submission}
       isUploading={upload.isBusy}
     >
-      {picture ? (
-        <Photo source={picture.cardUrl} style={styles.picture}>
-          <Row wrap justify="space-between">
-            <Button
-              compact
-              needsNetwork
-              variant="picture"
-              icon="image-outline"
-              label="Change photo"
-              disabled={upload.isBusy}
-              onPress={upload.chooseFiles}
-            />
+      <Photo source={(picture ?? saved.artwork).cardUrl} style={styles.picture}>
+        <Row wrap justify="space-between">
+          <Button
+            compact
+            needsNetwork
+            variant="picture"
+            icon="image-outline"
+            label={picture ? 'Change photo' : 'Add a photo'}
+            disabled={upload.isBusy}
+            onPress={upload.chooseFiles}
+          />
+          {picture && (
             <IconButton
               icon="trash-outline"
               label="Remove photo"
               variant="picture"
               onPress={() => setPicture(null)}
             />
-          </Row>
-        </Photo>
-      ) : (
-        <UploadPrompt label="Add a photo" upload={upload} />
+          )}
+        </Row>
+      </Photo>
+      {!picture && (
+        <Text color="textSecondary">
+          Travellers see this illustration until you add a photo.
+        </Text>
       )}
       <UploadStatus upload={upload} />
       <Section title="Highlights">

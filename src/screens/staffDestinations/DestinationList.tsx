@@ -31,17 +31,17 @@ export function DestinationList({
         ) : (
           <ScrollBody onRefresh={query.refetch}>
             <Column gap={12}>
-              {items.map(({ id, name, picture, highlights }) => (
+              {items.map(({ id, name, picture, artwork, highlights }) => (
                 <MediaCard
                   key={id}
-                  picture={picture}
+                  picture={picture ?? artwork}
                   title={name}
                   subtitle={joinDetails(...highlights)}
                   onPress={() => onOpen(id)}
                 >
                   {!picture && (
                     <Row>
-                      <Badge tone="warning" label="Needs a photo" />
+                      <Badge tone="neutral" label="Illustration" />
                     </Row>
                   )}
                 </MediaCard>

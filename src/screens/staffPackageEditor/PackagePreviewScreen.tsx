@@ -18,6 +18,7 @@ import {
 import { createThemedStyles } from '../../theme/theme';
 import { PackageContent } from '../package/PackageContent';
 import {
+  findDraftCover,
   listDescribedDays,
   toPackageInput,
   type PackageValues,
@@ -90,7 +91,7 @@ function buildDraftPackage(
     id: '',
     shareUrl: '',
     pictures,
-    cover: pictures[0] ?? null,
+    cover: findDraftCover(values, destinations) ?? null,
     images: pictures.map(({ fullUrl }) => fullUrl),
     itinerary: listDescribedDays(values),
     destinationNames: destinationIds.flatMap(

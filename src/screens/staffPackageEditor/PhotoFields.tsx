@@ -47,6 +47,12 @@ export function PhotoFields({
           onRemove={() => onChange(listOtherPictures(picture))}
         />
       ))}
+      {pictures.length === 0 && (
+        <Text color="textSecondary">
+          Until you add one, travellers see an illustration of a place on the
+          trip.
+        </Text>
+      )}
       <UploadStatus upload={photoUpload} />
       {freeSlotCount > 0 && (
         <UploadPrompt

@@ -7,12 +7,17 @@ import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { FormSwitchRow } from '../../components/forms/FormSwitchRow';
 import { RowGroup } from '../../components/layout/Card';
-import type { PackageInput } from '../../services/api/generatedApi';
+import { api, type PackageInput } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { describePackage } from '../staffCatalogue/StaffPackageCard';
 import { FEATURED_ROW, ON_SALE_ROW } from './packageSections';
-import { toPackageInput, type PackageValues } from './packageValues';
+import {
+  findDraftCover,
+  toPackageInput,
+  type PackageValues,
+} from './packageValues';
+import { useQuery } from '../../hooks/useQuery';
 
 interface ReviewFieldsProps {
   form: UseFormReturn<PackageValues>;
@@ -40,12 +45,17 @@ export function ReviewFields({
   form,
   onPreview,
 }: ReviewFieldsProps): ReactNode {
+  const destinations = useQuery(api.endpoints.listDestinations, undefined).data;
   const values = form.getValues();
   const input = toPackageInput(values);
   const missingParts = listMissingParts(input);
   return (
     <>
-      <Photo gradient source={values.pictures[0]?.cardUrl} style={styles.cover}>
+      <Photo
+        gradient
+        source={findDraftCover(values, destinations?.items ?? [])?.cardUrl}
+        style={styles.cover}
+      >
         <Text
           variant="heading"
           color="onHeader"

@@ -1,5 +1,7 @@
+import { GATEWAY_DESTINATION_ID } from '../../../server/src/shared/artwork';
 import type {
   Category,
+  Destination,
   EditablePackage,
   ItineraryDay,
   PackageInput,
@@ -92,4 +94,17 @@ export function toPackageInput(values: PackageValues): Required<PackageInput> {
     minAge: parseOptionalInteger(values.minAge),
     maxAge: parseOptionalInteger(values.maxAge),
   };
+}
+
+/** The cover that the server will give the package. */
+export function findDraftCover(
+  { pictures, destinationIds }: PackageValues,
+  destinations: Destination[],
+): Picture | undefined {
+  const artworkId =
+    destinationIds.find((id) => id !== GATEWAY_DESTINATION_ID) ??
+    GATEWAY_DESTINATION_ID;
+  return (
+    pictures[0] ?? destinations.find(({ id }) => id === artworkId)?.artwork
+  );
 }

@@ -2485,6 +2485,7 @@ export type PackageMatch = {
   /** The list price. */
   pricePerPersonPaise: number;
   deal: ActiveDeal | null;
+  /** The first picture, or else an illustration of a destination. */
   cover: Picture | null;
   destinationIds: string[];
   destinationNames: string[];
@@ -2573,6 +2574,7 @@ export type TravelPackage = {
   /** The list price. */
   pricePerPersonPaise: number;
   deal: ActiveDeal | null;
+  /** The first picture, or else an illustration of a destination. */
   cover: Picture | null;
   destinationIds: string[];
   destinationNames: string[];
@@ -2619,6 +2621,8 @@ export type Destination = {
   bestSeason: string;
   hasWeather: boolean;
   picture: Picture | null;
+  /** An illustration to show while `picture` is null. */
+  artwork: Picture;
 };
 export type PackageSummary = {
   id: string;
@@ -2628,6 +2632,7 @@ export type PackageSummary = {
   /** The list price. */
   pricePerPersonPaise: number;
   deal: ActiveDeal | null;
+  /** The first picture, or else an illustration of a destination. */
   cover: Picture | null;
   destinationIds: string[];
   destinationNames: string[];

@@ -12,6 +12,7 @@ import {
   toIndiaDate,
   type CalendarDate,
 } from '../../utils/calendarDates.ts';
+import { packageCoverId } from '../media/artwork.ts';
 import type { RefundPolicy } from '../operator/schemas.ts';
 import type { BookingAmounts, BookingStatus } from './schemas.ts';
 
@@ -58,7 +59,7 @@ export const bookingColumns = sql`
   bookings.created_at,
   bookings.traveller_names[1] AS lead_name,
   packages.id AS package_id, packages.title AS package_title,
-  packages.image_ids[1] AS cover_image_id, departures.start_date,
+  ${packageCoverId} AS cover_image_id, departures.start_date,
   departures.start_date + packages.days - 1 AS end_date`;
 
 export const bookingTables = sql`

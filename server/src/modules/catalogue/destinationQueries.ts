@@ -10,7 +10,10 @@ import type { Transaction } from '../../database/transaction.ts';
 import type { Destination } from './schemas.ts';
 import type { DestinationChanges } from './staffSchemas.ts';
 
-export interface DestinationRow extends Omit<Destination, 'picture'> {
+export interface DestinationRow extends Omit<
+  Destination,
+  'picture' | 'artwork'
+> {
   imageId: string | null;
 }
 

@@ -1,15 +1,28 @@
+import type { Config } from '../../config.ts';
 import type { Context } from '../../context.ts';
+import { buildArtwork } from '../media/artwork.ts';
 import { buildOptionalPicture } from '../media/pictures.ts';
-import { listDestinationRows } from './destinationQueries.ts';
+import {
+  listDestinationRows,
+  type DestinationRow,
+} from './destinationQueries.ts';
 import type { Destination } from './schemas.ts';
+
+export function buildDestination(
+  config: Config,
+  row: DestinationRow,
+): Destination {
+  return {
+    ...row,
+    picture: buildOptionalPicture(config, row.imageId),
+    artwork: buildArtwork(config, row.id),
+  };
+}
 
 export async function listDestinations({
   pool,
   config,
 }: Context): Promise<Destination[]> {
   const rows = await listDestinationRows(pool);
-  return rows.map((row) => ({
-    ...row,
-    picture: buildOptionalPicture(config, row.imageId),
-  }));
+  return rows.map((row) => buildDestination(config, row));
 }

@@ -10,6 +10,7 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
+import { packageCoverId } from '../media/artwork.ts';
 import type { RefundPolicy } from '../operator/schemas.ts';
 import {
   buildActiveDealJoin,
@@ -31,7 +32,7 @@ export interface PackageSummaryRow extends Omit<
 /** Selects a PackageSummaryRow from `packages` with buildPackageSummaryJoins. */
 export const packageSummaryColumns = sql`
   packages.id, packages.title, packages.category, packages.days,
-  packages.price_per_person_paise, packages.image_ids[1] AS cover_image_id,
+  packages.price_per_person_paise, ${packageCoverId} AS cover_image_id,
   packages.destination_ids, packages.featured, packages.active, packages.rating_count,
   round(packages.rating_sum::numeric / greatest(packages.rating_count, 1), 2)::float
     AS rating_avg,

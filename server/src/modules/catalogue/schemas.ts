@@ -40,6 +40,9 @@ export const destinationSchema = z
     bestSeason: z.string(),
     hasWeather: z.boolean(),
     picture: pictureSchema.nullable(),
+    artwork: pictureSchema.meta({
+      description: 'An illustration to show while `picture` is null.',
+    }),
   })
   .meta({ id: 'Destination' });
 
@@ -85,7 +88,10 @@ export const packageSummarySchema = z
     days: z.int(),
     pricePerPersonPaise: z.int().meta({ description: 'The list price.' }),
     deal: activeDealSchema.nullable(),
-    cover: pictureSchema.nullable(),
+    cover: pictureSchema.nullable().meta({
+      description:
+        'The first picture, or else an illustration of a destination.',
+    }),
     destinationIds: z.array(z.string()),
     destinationNames: z.array(z.string()),
     seatsLeft: z

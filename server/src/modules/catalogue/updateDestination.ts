@@ -4,12 +4,12 @@ import { assertNoEditConflict } from '../../http/editConflicts.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { assertImageExists } from '../media/assertImageExists.ts';
-import { buildOptionalPicture } from '../media/pictures.ts';
 import {
   findDestinationForUpdate,
   updateDestinationRow,
 } from './destinationQueries.ts';
 import { summarizeDestination } from './fieldSummaries.ts';
+import { buildDestination } from './listDestinations.ts';
 import type { Destination } from './schemas.ts';
 import type { DestinationChanges } from './staffSchemas.ts';
 
@@ -31,6 +31,6 @@ export async function updateDestination(
     await publishInvalidation(transaction, { everyone: true }, [
       'Destinations',
     ]);
-    return { ...after, picture: buildOptionalPicture(config, after.imageId) };
+    return buildDestination(config, after);
   });
 }

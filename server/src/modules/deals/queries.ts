@@ -11,6 +11,7 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
+import { packageCoverId } from '../media/artwork.ts';
 import type { DealInput, DealListQuery, FlashDeal } from './schemas.ts';
 
 export interface DealRow extends Omit<
@@ -30,7 +31,7 @@ function buildDealQuery(now: Date): Sql {
   return sql`
     SELECT flash_deals.id, package_id, discount_pct, starts_at, ends_at,
       ${buildStatusExpression(now)} AS status, packages.title AS package_title,
-      packages.image_ids[1] AS cover_image_id, packages.price_per_person_paise,
+      ${packageCoverId} AS cover_image_id, packages.price_per_person_paise,
       packages.active AS is_package_active
     FROM flash_deals JOIN packages ON packages.id = package_id`;
 }

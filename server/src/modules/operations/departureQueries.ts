@@ -17,6 +17,7 @@ import {
   departureColumns,
   isOperating,
 } from '../catalogue/departureQueries.ts';
+import { packageCoverId } from '../media/artwork.ts';
 import type { ScheduledDeparture, ScheduleRequest } from './schemas.ts';
 
 const LEAVING_SOON_DAYS = 14;
@@ -31,7 +32,7 @@ export interface ScheduledDepartureRow extends Omit<
 
 const selectDepartures = sql`
   SELECT ${departureColumns}, packages.title AS package_title,
-    packages.image_ids[1] AS cover_image_id, packages.min_age, packages.max_age,
+    ${packageCoverId} AS cover_image_id, packages.min_age, packages.max_age,
     ${isOperating} AS is_operating
   FROM departures JOIN packages ON packages.id = departures.package_id`;
 

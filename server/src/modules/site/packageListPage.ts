@@ -54,7 +54,7 @@ export async function renderPackageListPage(
       subtitle:
         destination?.highlights.join(', ') ??
         'Every price is for one person, and includes GST.',
-      image: destination?.picture,
+      image: destination?.picture ?? destination?.artwork,
     },
     searchText: search.search ?? '',
     hasCatalogue: categories.length > 0,

@@ -12,6 +12,7 @@ import {
   buildOnSaleCondition,
   departureColumns,
 } from '../catalogue/departureQueries.ts';
+import { packageCoverId } from '../media/artwork.ts';
 import type { WaitlistEntry } from './schemas.ts';
 
 export interface WaitlistKey {
@@ -50,7 +51,7 @@ function buildEntryColumns(now: Date): Sql {
   return sql`
     entries.user_id, entries.departure_id, entries.travellers, entries.notified_at,
     ${departureColumns}, packages.title AS package_title,
-    packages.image_ids[1] AS cover_image_id,
+    ${packageCoverId} AS cover_image_id,
     ${buildOnSaleCondition(now)} AS is_on_sale,
     ${buildBookableCondition(now)} AS is_bookable`;
 }
