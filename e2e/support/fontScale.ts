@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { Text } from '../../src/components/content/Text';
 
 /**
  * Runs in the page, and scales the text that is mounted now up to each element's limit.
