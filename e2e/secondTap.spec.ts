@@ -12,30 +12,24 @@ import { STAFF_EMAIL } from './support/scenario';
 import { openStaffBooking } from './support/staffBookingActions';
 
 /**
- * Clicks `button`, and the same point again as soon as `text` appears or
- * disappears. The page makes the second click, so machine load cannot delay it.
+ * Clicks `button`, and the same point again 350 ms after `text` has left the screen. The
+ * page makes the second click, so the test runner's load cannot delay it.
  */
-async function tapAgainOnChange(page: Page, button: Locator, text: string) {
+async function tapAgainAfterRemoval(page: Page, button: Locator, text: string) {
   const { x, y, width, height } = await button.boundingBox();
   const point = { clientX: x + width / 2, clientY: y + height / 2 };
-  const secondTap = await page.evaluateHandle(
-    ({ point, text }) => {
-      const hasText = () => document.body.innerText.includes(text);
-      const hadText = hasText();
-      const done = new Promise<void>(function poll(resolve) {
-        if (hasText() === hadText)
-          return void requestAnimationFrame(() => poll(resolve));
-        document
-          .elementFromPoint(point.clientX, point.clientY)
-          .dispatchEvent(new MouseEvent('click', { ...point, bubbles: true }));
-        resolve();
-      });
-      return { done };
+  await page.mouse.click(point.clientX, point.clientY);
+  await page.evaluate(
+    async ({ point, text }) => {
+      while (document.body.innerText.includes(text))
+        await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => setTimeout(resolve, 350));
+      document
+        .elementFromPoint(point.clientX, point.clientY)
+        .dispatchEvent(new MouseEvent('click', { ...point, bubbles: true }));
     },
     { point, text },
   );
-  await page.mouse.click(point.clientX, point.clientY);
-  await secondTap.evaluate(({ done }) => done);
 }
 
 test('a second tap on Confirm booking does not confirm the next customer', async ({
@@ -51,7 +45,7 @@ test('a second tap on Confirm booking does not confirm the next customer', async
   await expect(confirmButtons).toHaveCount(2);
   await delayResponses(page, `${server.url}/staff/bookings?*`, 1_500);
 
-  await tapAgainOnChange(page, confirmButtons.first(), firstBooking.code);
+  await tapAgainAfterRemoval(page, confirmButtons.first(), firstBooking.code);
 
   await expect(confirmButtons).toBeEnabled();
   expect(
