@@ -27,7 +27,7 @@ test("a wrong amount is voided and recorded again, live on the traveller's track
   await recordCashPayment(page, '20,798');
   await expect(findLabel(travellerPage, 'Paid: ₹25,998')).toBeVisible();
 
-  await findText(page, '₹20,798 · Cash').click();
+  await pressButton(page, 'Void it');
   await findLabel(page, 'Reason').fill('They paid only part');
   await pressButton(page, 'Void ₹20,798');
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   findLabel,
   findText,
+  openTab,
   openTracker,
   pressButton,
   signIn,
@@ -51,15 +52,45 @@ test('voiding an advance', async ({ page, scenario, openSecondPhone }) => {
   await captureWithText(travellerPage, '05-tracker', 'Pay advance');
 });
 
-test('the advance of a trip that has started', async ({ page, scenario }) => {
-  await scenario.moveBooking(await createRecordedBooking(scenario), [
-    'confirmed',
-    'on_trip',
-  ]);
+test('correcting a payment', async ({ page, scenario }) => {
+  await createRecordedBooking(scenario);
+  await scenario.advanceClock(24 * 60 * 60);
   await signIn(page, STAFF_EMAIL);
   await openStaffBooking(page, 'Aarav Sharma + 1');
-  await findText(page, 'Void it').click();
-  await captureWithText(page, '06-void-refused', 'Back to the booking');
+  await pressButton(page, 'Correct');
+  await findText(page, 'Direct UPI').click();
+  await findLabel(page, 'Reason').fill('It came by UPI');
+  await captureWithText(page, '06-correct', 'Save correction');
+  await pressButton(page, 'Save correction');
+  await captureWithText(page, '06-statement', 'Advance · Direct UPI');
+});
+
+test('the statement of a cancelled booking', async ({ page, scenario }) => {
+  const booking = await scenario.createPaidBooking({
+    startDate: getDateInDays(20),
+  });
+  const traveller = await scenario.signIn();
+  await scenario.payBooking(traveller, booking);
+  await signIn(page);
+  await openTracker(page);
+  await captureWithText(page, '11-statement', 'Balance · UPI');
+  const { refunds } = await traveller.post(
+    `/bookings/${booking.id}/cancel`,
+    {},
+  );
+  await scenario.staff.post(`/staff/refunds/${refunds[0].id}/approve`, {});
+  await captureWithText(page, '12-cancelled-statement', 'Refund · UPI');
+});
+
+test('applying a package edit to bookings', async ({ page, scenario }) => {
+  const { packageId } = await scenario.createPaidBooking();
+  await scenario.staff.patch(`/staff/packages/${packageId}`, {
+    inclusions: ['Hotel'],
+  });
+  await signIn(page, STAFF_EMAIL);
+  await openTab(page, 'Catalogue');
+  await findText(page, 'Dal Lake Romance').click();
+  await captureWithText(page, '13-outdated-bookings', 'Apply the changes');
 });
 
 test('a goodwill refund', async ({ page, scenario }) => {

@@ -26,9 +26,9 @@ export function useSecondsUntil(instant: string): number {
   );
 }
 
-export function useHasPassed(instant: string | undefined): boolean {
+export function useHasPassed(instant: string | null | undefined): boolean {
   return useServerTime(
-    (nowMs) => instant !== undefined && nowMs >= Date.parse(instant),
+    (nowMs) => typeof instant === 'string' && nowMs >= Date.parse(instant),
   );
 }
 

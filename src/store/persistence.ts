@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isPlainObject, type StoreEnhancer } from '@reduxjs/toolkit';
 import { rememberEnhancer, type Driver } from 'redux-remember';
-import { countBytes } from './offline/savedResponses';
+import { countBytes, SavedResponses } from './offline/savedResponses';
+import { upgradeFromVersion2 } from './offline/upgradeFromVersion2';
 
 const KEY_PREFIX = 'pamposh.';
 // Android writes a larger entry than 2 MB, but cannot read it back.
@@ -10,8 +11,9 @@ const MAX_ENTRY_BYTES = 1_900_000;
 type Entry = Record<string, unknown>;
 
 interface EntryFormat {
-  /** An entry with another version is discarded, so a new one needs a migration. */
   version: number;
+  /** By released version. An entry with any other version is discarded. */
+  upgrades?: Record<string, (entry: Entry) => Entry>;
   isValid?: (entry: Entry) => boolean;
 }
 
@@ -20,7 +22,10 @@ function isEntry(value: unknown): value is Entry {
 }
 
 const savedResponsesFormat: EntryFormat = {
-  version: 2,
+  version: 3,
+  upgrades: {
+    2: (responses) => upgradeFromVersion2(responses as SavedResponses),
+  },
   isValid: (responses) =>
     Object.values(responses).every(
       (response) => isEntry(response) && isEntry(response.data),
@@ -62,17 +67,18 @@ function parseEntry(
   key: PersistedKey,
   initialValue: object,
 ): Entry {
-  const { version, isValid }: EntryFormat = FORMATS[key];
+  const { version, upgrades, isValid }: EntryFormat = FORMATS[key];
   const stored: unknown = JSON.parse(json);
   if (!isEntry(stored)) throw new Error('parseEntry: expected a JSON object');
 
   const { formatVersion = 1, ...fields } = stored;
-  if (formatVersion !== version)
+  const upgrade = upgrades?.[String(formatVersion)];
+  if (formatVersion !== version && !upgrade)
     throw new Error(
       `parseEntry: expected formatVersion ${version}, received ${String(formatVersion)}`,
     );
 
-  const entry = { ...initialValue, ...fields };
+  const entry = { ...initialValue, ...(upgrade?.(fields) ?? fields) };
   if (isValid && !isValid(entry))
     throw new Error('parseEntry: unexpected shape');
   return entry;

@@ -117,7 +117,7 @@ test("registers the phone's push token on connecting", async () => {
 
 test('a render error leads to a recovery screen and back to Home', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  await launchApp(buildBooking({ payments: null }));
+  await launchApp({ ...buildBooking(), payments: null });
   await tapNotification();
 
   await pressControl('Start again');

@@ -11,6 +11,7 @@ test('marks a part-paid walk-in booking as overdue', async () => {
   const booking = buildHold({
     source: 'staff',
     paidPaise: 1_000_00,
+    holdExpiresAt: null,
     balanceDueDate: '2027-02-27',
     overdueDays: 2,
   });

@@ -163,7 +163,7 @@ describe('before any share is paid', () => {
 });
 
 describe('a hold that does not expire', () => {
-  const hold = buildHold({ isHoldIndefinite: true });
+  const hold = buildHold({ holdExpiresAt: null });
 
   test('has no countdown in the form', async () => {
     await renderSplit({ 'GET /bookings/booking-1': hold });

@@ -62,7 +62,11 @@ test('lists who made a change, and when', async () => {
 
 test('says that a part-paid walk-in hold does not end', async () => {
   await renderBooking({
-    [BOOKING_ROUTE]: buildHold({ source: 'staff', paidPaise: 1_000_00 }),
+    [BOOKING_ROUTE]: buildHold({
+      source: 'staff',
+      paidPaise: 1_000_00,
+      holdExpiresAt: null,
+    }),
   });
 
   expect(screen.getByText(/the hold does not end/)).toBeOnTheScreen();

@@ -78,6 +78,7 @@ test.each([
   async (destination, status) => {
     const { api } = await renderApprovedRefund(destination, status);
     await pressControl('Returned by hand');
+    await pressControl('Cash', 'radio');
 
     await pressControl('Yes, it is returned');
 

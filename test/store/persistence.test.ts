@@ -84,7 +84,7 @@ describe('an unusable entry', () => {
     ['a value that is not an object', 'null'],
     ['a response without data', '{"formatVersion":2,"getOperator[]":7}'],
     ['an earlier version', '{"getOperator[]":{"data":{}}}'],
-    ['a later version', '{"formatVersion":3,"getOperator[]":{"data":{}}}'],
+    ['a later version', '{"formatVersion":4,"getOperator[]":{"data":{}}}'],
   ])('with %s is dropped, and the session stays', async (_title, json) => {
     await AsyncStorage.setItem('pamposh.savedCatalogue', json);
 
@@ -198,6 +198,6 @@ test("does not save a user's late response for the next user", async () => {
   await jest.advanceTimersByTimeAsync(PERSIST_DELAY_MS);
 
   expect(await AsyncStorage.getItem('pamposh.savedAccount')).toBe(
-    '{"formatVersion":2}',
+    '{"formatVersion":3}',
   );
 });

@@ -1,3 +1,6 @@
+import { buildLine } from '../../server/src/shared/bookingLines';
+import { buildStatement } from '../../server/src/shared/buildStatement';
+
 // The defaults are the standard example: 2 × ₹12,999 = ₹25,998, of which ₹5,200 is
 // the advance. Tests run at 10:00 on 1 March 2027, India time.
 
@@ -126,6 +129,7 @@ export function buildMethodOffers(overrides = {}) {
 }
 
 const standardAmounts = {
+  lines: [buildLine('adult', 'Traveller', 12_999_00, 2)],
   travellers: 2,
   pricePerPersonPaise: 12_999_00,
   discountPaise: 0,
@@ -203,7 +207,7 @@ const heldStage = { status: 'pending_payment', at: '2027-03-01T04:25:00Z' };
 
 /** A booking whose advance is paid. */
 export function buildBooking(overrides = {}) {
-  return {
+  const booking = {
     ...standardAmounts,
     id: 'booking-1',
     code: 'PM-7K4Q2X',
@@ -224,7 +228,8 @@ export function buildBooking(overrides = {}) {
       heldStage,
       { status: 'advance_paid', at: '2027-03-01T04:28:00Z' },
     ],
-    holdExpiresAt: '2027-03-01T04:40:00Z',
+    holdExpiresAt: null,
+    isAwaitingClosureChoice: false,
     hasSplit: false,
     overdueDays: null,
     nextStage: 'confirmed',
@@ -234,6 +239,21 @@ export function buildBooking(overrides = {}) {
     refunds: [],
     ...overrides,
   };
+  const entries = booking.payments
+    .filter(({ status }) => status === 'succeeded')
+    .map(({ id, settledMethod, amountPaise }, index) => ({
+      id: index,
+      kind: 'payment',
+      channel: settledMethod,
+      amountPaise,
+      movedOn: '2027-03-01',
+      paymentId: id,
+    }));
+  return {
+    hasOpenBalance: booking.duePaise > 0 && booking.holdExpiresAt === null,
+    statement: buildStatement({ ...booking, entries }),
+    ...booking,
+  };
 }
 
 /** An unpaid booking with ten minutes left on its hold. */
@@ -242,6 +262,7 @@ export function buildHold(overrides = {}) {
     status: 'pending_payment',
     paidPaise: 0,
     duePaise: 25_998_00,
+    holdExpiresAt: '2027-03-01T04:40:00Z',
     nextStage: null,
     stageHistory: [heldStage],
     payments: [],

@@ -1,4 +1,4 @@
-/** Holds the API's payment methods, and those that the gateway reports as `settledMethod`. */
+/** Holds the API's payment methods, the gateway's `settledMethod` values and the ledger's channels. */
 const METHOD_LABELS: Record<string, string> = {
   upi: 'UPI',
   card: 'Card',
@@ -9,6 +9,7 @@ const METHOD_LABELS: Record<string, string> = {
   cash: 'Cash',
   bank_transfer: 'Bank transfer',
   direct_upi: 'Direct UPI',
+  pamposh_wallet: 'Pamposh wallet',
 };
 
 /** The methods that a payer chooses in the app, and can replace at checkout. */

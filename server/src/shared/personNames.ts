@@ -5,7 +5,7 @@ export const NAME_MESSAGE = 'Enter a name.';
 
 /**
  * Returns the name to store: NFC, with single spaces and no invisible character but a
- * joiner. The result is empty when `text` has no letter.
+ * joiner. The result is empty when `text` has no letter or digit.
  */
 export function normalizePersonName(text: string): string {
   const name = removeInvisibleExceptJoiners(text)
@@ -13,5 +13,5 @@ export function normalizePersonName(text: string): string {
     .replace(/\s+/g, ' ')
     .trim()
     .normalize('NFC');
-  return /\p{L}/u.test(name) ? name : '';
+  return /[\p{L}\p{N}]/u.test(name) ? name : '';
 }

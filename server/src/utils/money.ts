@@ -1,14 +1,6 @@
-export const PAISE_PER_RUPEE = 100;
+import { PAISE_PER_RUPEE } from '../shared/rupees.ts';
 
-const rupeeFormat = new Intl.NumberFormat('en-IN', {
-  style: 'currency',
-  currency: 'INR',
-  trailingZeroDisplay: 'stripIfInteger',
-});
-
-export function formatRupees(amountPaise: number): string {
-  return rupeeFormat.format(amountPaise / PAISE_PER_RUPEE);
-}
+export { formatRupees, PAISE_PER_RUPEE } from '../shared/rupees.ts';
 
 export function floorPercentToPaisa(
   amountPaise: number,

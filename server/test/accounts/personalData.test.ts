@@ -135,11 +135,14 @@ test('the scan finds personal data before erasure', async () => {
   const tableNames = await listMatchingTables(server, PERSONAL_DATA_PATTERN);
 
   expect(tableNames).toEqual([
-    'booking_stages',
+    'audit_events',
+    'booking_status_changes',
+    'booking_travellers',
     'bookings',
     'chat_messages',
     expect.stringMatching(/^graphile_worker\./),
     'identities',
+    'ledger_entries',
     'payments',
     'refunds',
     'reviews',
@@ -163,7 +166,7 @@ test("only financial records still refer to an erased user's id", async () => {
   await server.advanceClock(14 * secondsInDay);
 
   expect(await listMatchingTables(server, userId)).toEqual([
-    'booking_stages',
+    'booking_status_changes',
     'bookings',
     'payments',
     'users',
@@ -185,6 +188,6 @@ test("an erased user's booking keeps its log of staff changes", async () => {
   await server.advanceClock(14 * secondsInDay);
 
   expect(await listMatchingTables(server, 'Names corrected')).toEqual([
-    'booking_changes',
+    'audit_events',
   ]);
 });

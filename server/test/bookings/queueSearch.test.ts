@@ -14,8 +14,9 @@ async function setUpSearch() {
     });
     // A random code could contain the search text.
     await server.context.pool.query(
-      'UPDATE bookings SET code = $1 WHERE id = $2',
-      [code, id],
+      `UPDATE bookings SET code = $1, search_text = build_booking_search_text($1, lead_phone, $3)
+      WHERE id = $2`,
+      [code, id, travellerNames],
     );
     return { id };
   };

@@ -177,7 +177,7 @@ test('a hold that fails to expire does not block the holds after it', async () =
   await server.advanceClock(1);
   const laterBooking = await createTestBooking(traveller, departure);
   await server.context.pool.query(
-    `ALTER TABLE booking_stages ADD CHECK (booking_id <> '${booking.id}') NOT VALID`,
+    `ALTER TABLE booking_status_changes ADD CHECK (booking_id <> '${booking.id}') NOT VALID`,
   );
 
   await server.advanceClock(HOLD_SECONDS);

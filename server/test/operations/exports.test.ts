@@ -15,6 +15,7 @@ import {
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
 import { setUpTrip } from '../support/trips.ts';
+import { cancelAndRefund } from '../support/money.ts';
 
 function requestExport(
   staff,
@@ -63,7 +64,7 @@ test('writes a booking with Hindi names, the phone as text and rupees as numbers
   const records = await readRecords(requestExport(staff, 'bookings'));
 
   expect(records).toEqual([
-    `"${code}","2027-03-01 10:00","Staff","Advance paid","Dal Lake Romance","2027-07-20","2027-07-23","आरव शर्मा","(+91) 9876543210",2,"D'Souza, ""Joe""",1997.5,24000.5,5200,18800.5,"2027-07-13"`,
+    `"${code}","2027-03-01 10:00","Staff","Advance paid","Dal Lake Romance","2027-07-20","2027-07-23","आरव शर्मा","(+91) 9876543210",2,"D'Souza, ""Joe""",1997.5,24000.5,5200,18800.5,"2027-07-13",5200,0,0,0,0`,
   ]);
 });
 
@@ -74,12 +75,13 @@ test('writes a cash payment, and its refund as a negative number', async () => {
   await server.advanceClock(60);
   const { code, refunds } = await cancelAsOperator(staff, booking);
   await readBody(staff.post(`/staff/refunds/${refunds[0].id}/approve`));
+  await readBody(staff.post(`/staff/refunds/${refunds[0].id}/manual-return`));
 
   const records = await readRecords(requestExport(staff, 'payments'));
 
   expect(records).toEqual([
     `"2027-03-01 10:00","Payment","Completed",5200.5,0,"Cash","${code}","Dal Lake Romance","Aarav Sharma","(+91) 9876543210","Aarav Sharma","Staff","Ref. 0041",`,
-    `"2027-03-01 10:01","Refund","In progress",-5200.5,0,,"${code}","Dal Lake Romance","Aarav Sharma","(+91) 9876543210",,"Staff",,`,
+    `"2027-03-01 10:01","Refund","Completed",-5200.5,0,"Cash","${code}","Dal Lake Romance","Aarav Sharma","(+91) 9876543210","Aarav Sharma","Staff",,`,
   ]);
 });
 
@@ -108,7 +110,9 @@ test('separates the part of a refund that returns to the wallet', async () => {
 
   const records = await readRecords(requestExport(staff, 'payments'));
 
-  expect(records.at(-1)).toContain('"Refund","In progress",-25894,-104,');
+  expect(records.at(-1)).toContain(
+    '"Refund","Completed",0,-104,"Pamposh wallet"',
+  );
 });
 
 test('omits failed payments and refunds that are not approved', async () => {
@@ -185,4 +189,48 @@ describe.each(['bookings', 'payments'])('the %s export', (name) => {
     expect(records).toHaveLength(1201);
     expect(new Set(records).size).toBe(1201);
   });
+});
+
+test('writes each channel of a refund on the day that its money moved', async () => {
+  const { server, staff, traveller, booking } = await setUpTrip();
+  await recordCashPayment(staff, booking, 4_800_00);
+  await payTestBooking(traveller, booking, { method: 'card' });
+  const { refunds } = await cancelAndRefund(server, staff, booking, {
+    amountPaise: 20_798_00,
+    reason: 'Agreed',
+  });
+  await server.advanceClockTo('2027-03-03T04:30:00Z');
+  await readBody(staff.post(`/staff/refunds/${refunds[0].id}/manual-return`));
+
+  const records = await readRecords(requestExport(staff, 'payments'));
+
+  expect(records.slice(-2)).toEqual([
+    expect.stringContaining(
+      '"2027-03-01 10:00","Refund","Completed",-15998,0,"Card"',
+    ),
+    expect.stringContaining(
+      '"2027-03-03 10:00","Refund","Completed",-4800,0,"Cash"',
+    ),
+  ]);
+});
+
+test('writes the fee that a cancelled booking keeps', async () => {
+  const { server, staff, traveller, booking } = await setUpTrip({
+    startDate: '2027-03-21',
+  });
+  await payTestBooking(traveller, booking);
+  await cancelAndRefund(server, traveller, booking);
+
+  const records = await readRecords(requestExport(staff, 'bookings'));
+
+  expect(records[0]).toMatch(/,25998,20798,0,5200,0$/);
+});
+
+test('writes nothing as due for an unpaid hold, as Today does', async () => {
+  const { staff, departure } = await setUpStaffDeparture();
+  await createPhoneBooking(staff, departure);
+
+  const records = await readRecords(requestExport(staff, 'bookings'));
+
+  expect(records[0]).toContain(',25998,0,0,"2027-07-13"');
 });

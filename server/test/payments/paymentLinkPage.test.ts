@@ -65,7 +65,7 @@ test("a share's checkout is given no phone number", async () => {
 
 test('markup in a package title is shown as text', async () => {
   const { server, shares } = await setUpSplit();
-  await server.context.pool.query('UPDATE packages SET title = $1', [
+  await server.context.pool.query('UPDATE bookings SET package_title = $1', [
     '<b>"Snow"</b>',
   ]);
 

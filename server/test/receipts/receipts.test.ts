@@ -20,6 +20,7 @@ import {
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
 import type { TestUser } from '../support/testServer.ts';
+import { cancelAndRefund } from '../support/money.ts';
 
 function requestReceipt(client: TestUser, booking) {
   return client.get(`/bookings/${booking.id}/receipt`);
@@ -99,7 +100,7 @@ test('an agreed total below the list price is shown as a discount', async () => 
 
   const [page] = await fetchReceiptPages(staff, booking);
 
-  expect(page).toContain('2 × ₹12,999 per person ₹25,998 Discount -₹1,998');
+  expect(page).toContain('2 travellers × ₹12,999 ₹25,998 Discount −₹1,998');
 });
 
 test('the receipt of an unpaid hold gives no due date for the whole price', async () => {
@@ -178,9 +179,7 @@ test('a refund that waits for approval is shown as pending', async () => {
 
   const [page] = await fetchReceiptPages(traveller, booking);
 
-  expect(page).toContain(
-    'Cancellation Waiting for approval ₹5,200 Total received ₹5,200 Refund pending ₹5,200',
-  );
+  expect(page).toContain('Total received ₹5,200 Refund pending ₹5,200');
 });
 
 test('a completed refund is shown as refunded', async () => {
@@ -195,7 +194,7 @@ test('a completed refund is shown as refunded', async () => {
   const [page] = await fetchReceiptPages(traveller, booking);
 
   expect(page).toContain(
-    'Cancellation Refunded ₹5,200 Total received ₹5,200 Total refunded ₹5,200',
+    'Refund · UPI Aarav Sharma ₹5,200 Total received ₹5,200 Total refunded ₹5,200',
   );
 });
 
@@ -289,4 +288,28 @@ test('a user can request 10 receipts a minute', async () => {
   );
 
   expect((await requestReceipt(traveller, booking)).status).toBe(429);
+});
+
+test('an agreed total above the list price is one line', async () => {
+  const { staff, departure } = await setUpStaffDeparture();
+  const booking = await createPhoneBooking(staff, departure, {
+    travellers: 3,
+    agreedTotalPaise: 40_000_00,
+  });
+
+  const [page] = await fetchReceiptPages(staff, booking);
+
+  expect(page).toContain('Price Agreed price ₹40,000 Trip total');
+});
+
+test('a cancelled booking shows the fee that was kept', async () => {
+  const { server, traveller, booking } = await setUpPaidBooking({
+    startDate: '2027-03-21',
+  });
+  await payTestBooking(traveller, booking);
+  await cancelAndRefund(server, traveller, booking);
+
+  const [page] = await fetchReceiptPages(traveller, booking);
+
+  expect(page).toContain('Cancellation fee ₹5,200 Total charged ₹5,200');
 });

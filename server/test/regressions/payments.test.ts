@@ -90,7 +90,7 @@ async function setUpFailingSettlement() {
   const payment = await startTestPayment(fixture.traveller, fixture.booking);
   await setGatewayResult(fixture.server, payment);
   await fixture.server.context.pool.query(
-    'ALTER TABLE booking_stages ADD CONSTRAINT injected_failure CHECK (false) NOT VALID',
+    'ALTER TABLE booking_status_changes ADD CONSTRAINT injected_failure CHECK (false) NOT VALID',
   );
   return { ...fixture, payment };
 }
@@ -115,7 +115,7 @@ test('a webhook that is redelivered after a database failure settles the payment
     await setUpFailingSettlement();
   await sendWebhook(server, payment).expect(500);
   await server.context.pool.query(
-    'ALTER TABLE booking_stages DROP CONSTRAINT injected_failure',
+    'ALTER TABLE booking_status_changes DROP CONSTRAINT injected_failure',
   );
 
   await sendWebhook(server, payment).expect(204);

@@ -25,15 +25,44 @@ const QUERY_BY_INVARIANT = {
       ) AS refunded
     WHERE paid_paise <> received_paise - refunded_paise`,
 
-  'the booking status agrees with paid_paise': `
-    SELECT id, status, paid_paise FROM bookings WHERE CASE status
-      WHEN 'pending_payment' THEN paid_paise >= advance_paise
-      WHEN 'advance_paid' THEN paid_paise < advance_paise OR due_paise = 0
-      WHEN 'fully_paid' THEN due_paise > 0
+  'paid_paise equals the sum of the ledger entries': `
+    SELECT bookings.id, paid_paise, sum(amount_paise) AS ledger_paise
+    FROM bookings LEFT JOIN ledger_entries ON booking_id = bookings.id
+    GROUP BY bookings.id HAVING paid_paise <> coalesce(sum(amount_paise), 0)`,
+
+  'total_paise equals the sum of the lines': `
+    SELECT bookings.id, total_paise, sum(amount_paise) AS lines_paise
+    FROM bookings LEFT JOIN booking_lines ON booking_id = bookings.id
+    GROUP BY bookings.id HAVING total_paise IS DISTINCT FROM sum(amount_paise)`,
+
+  'a booking has a row for each traveller': `
+    SELECT bookings.id, travellers, count(booking_id) AS row_count
+    FROM bookings LEFT JOIN booking_travellers ON booking_id = bookings.id
+    GROUP BY bookings.id HAVING travellers <> count(booking_id)`,
+
+  'the ledger owes exactly the allocations that are not returned': `
+    SELECT allocations.id, status, sum(entries.amount_paise) AS ledger_paise
+    FROM refund_allocations AS allocations
+    LEFT JOIN ledger_entries AS entries ON allocation_id = allocations.id AND channel = 'refund_owed'
+    GROUP BY allocations.id HAVING coalesce(-sum(entries.amount_paise), 0)
+      <> CASE status WHEN 'succeeded' THEN 0 ELSE allocations.amount_paise END`,
+
+  'paid_paise suits the status': `
+    SELECT id, status, paid_paise FROM bookings
+    WHERE paid_paise > total_paise OR CASE status
       WHEN 'expired' THEN paid_paise > 0
-      WHEN 'cancelled' THEN false
-      ELSE paid_paise < advance_paise AND due_paise > 0
+      WHEN 'confirmed' THEN paid_paise < advance_paise AND due_paise > 0
     END`,
+
+  'the last status in the history is the status': `
+    SELECT id, status FROM bookings WHERE status <> (
+      SELECT status FROM booking_status_changes
+      WHERE booking_id = bookings.id AND undone_at IS NULL ORDER BY id DESC LIMIT 1
+    )`,
+
+  'only an unpaid hold or a closed booking has a hold end': `
+    SELECT id, status FROM bookings
+    WHERE hold_expires_at IS NOT NULL AND status NOT IN ('pending_payment', 'cancelled', 'expired')`,
 
   'the ledger holds the wallet debit of each payment that has not failed': `
     SELECT payments.id, status, wallet_debit_paise, sum(entries.amount_paise) AS ledger_paise
@@ -79,8 +108,11 @@ const QUERY_BY_INVARIANT = {
     SELECT payments.id, source, sum(allocations.amount_paise) AS allocated_paise
     FROM payments JOIN refund_allocations AS allocations ON payment_id = payments.id
     GROUP BY payments.id, source
-    HAVING payments.status IN ('created', 'failed', 'voided') OR sum(allocations.amount_paise)
-      > CASE source WHEN 'charge' THEN payments.amount_paise ELSE wallet_debit_paise END`,
+    HAVING sum(allocations.amount_paise) > CASE
+      WHEN payments.status IN ('created', 'failed', 'voided') THEN 0
+      WHEN source = 'charge' THEN payments.amount_paise
+      ELSE wallet_debit_paise
+    END`,
 
   'the gateway captured exactly the settled payments': `
     SELECT provider_ref, payments.status, orders.status AS gateway_status

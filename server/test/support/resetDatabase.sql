@@ -19,6 +19,12 @@ BEGIN
     RETURN false;
   END IF;
 
+  -- An append-only table rejects a DELETE.
+  EXECUTE (
+    SELECT 'TRUNCATE ' || string_agg(tgrelid::regclass::text, ', ')
+    FROM pg_trigger WHERE tgname = 'reject_rewrite'
+  );
+
   -- One statement, so that foreign keys are checked when every table is empty.
   EXECUTE (
     SELECT 'WITH ' || string_agg(

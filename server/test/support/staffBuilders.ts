@@ -107,9 +107,9 @@ export async function insertBookingCopies(
   booking,
   copyCount: number,
 ) {
-  const bookingColumns = `user_id, departure_id, travellers, traveller_names, lead_phone,
-    price_per_person_paise, discount_paise, total_paise, advance_paise, paid_paise,
-    balance_due_date, refund_policy, status, hold_expires_at, source, created_by, created_at`;
+  const bookingColumns = `user_id, departure_id, package_title, day_count, travellers,
+    lead_phone, search_text, total_paise, advance_paise, paid_paise, balance_due_date,
+    refund_policy, progress, hold_expires_at, source, created_by, created_at`;
   const paymentColumns = `purpose, payer_name, amount_paise, wallet_debit_paise, method,
     status, succeeded_at, created_at`;
   await server.context.pool.query(
@@ -117,10 +117,20 @@ export async function insertBookingCopies(
       INSERT INTO bookings (code, ${bookingColumns})
       SELECT code || generate_series(1, $2), ${bookingColumns} FROM bookings WHERE id = $1
       RETURNING id
+    ), travellers AS (
+      INSERT INTO booking_travellers (booking_id, position, name, has_bed)
+      SELECT copies.id, position, name, has_bed
+      FROM copies, booking_travellers WHERE booking_id = $1
+    ), payment_copies AS (
+      INSERT INTO payments (id, provider_ref, checkout_token, booking_id, ${paymentColumns})
+      SELECT gen_random_uuid(), gen_random_uuid(), gen_random_uuid(), copies.id, ${paymentColumns}
+      FROM copies, payments WHERE booking_id = $1
+      RETURNING *
     )
-    INSERT INTO payments (id, provider_ref, checkout_token, booking_id, ${paymentColumns})
-    SELECT gen_random_uuid(), gen_random_uuid(), gen_random_uuid(), copies.id, ${paymentColumns}
-    FROM copies, payments WHERE booking_id = $1`,
+    INSERT INTO ledger_entries
+      (booking_id, kind, channel, amount_paise, moved_on, payment_id, created_at)
+    SELECT booking_id, 'payment', method, amount_paise, created_at::date, id, created_at
+    FROM payment_copies`,
     [booking.id, copyCount],
   );
 }

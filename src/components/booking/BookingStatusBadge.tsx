@@ -3,11 +3,7 @@ import { useToday } from '../../hooks/useServerTime';
 import type { Booking, BookingStatus } from '../../services/api/generatedApi';
 import type { Tone } from '../../theme/colors';
 import { Badge } from '../content/Badge';
-import {
-  describeDueDate,
-  hasOpenBalance,
-  STATUS_LABELS,
-} from './bookingStatus';
+import { describeDueDate, STATUS_LABELS } from './bookingStatus';
 
 const STATUS_TONES: Partial<Record<BookingStatus, Tone>> = {
   pending_payment: 'warning',
@@ -19,7 +15,7 @@ const STATUS_TONES: Partial<Record<BookingStatus, Tone>> = {
 interface BookingStatusBadgeProps {
   booking: Pick<
     Booking,
-    'status' | 'duePaise' | 'balanceDueDate' | 'overdueDays'
+    'status' | 'hasOpenBalance' | 'isAwaitingClosureChoice' | 'balanceDueDate'
   >;
 }
 
@@ -28,10 +24,11 @@ export function BookingStatusBadge({
   booking,
 }: BookingStatusBadgeProps): ReactNode {
   const today = useToday();
-  // A saved booking can predate its due date, and then has no `overdueDays` yet.
+  // Not `overdueDays`, which is null in a booking that was cached before its due date.
   const isOverdue =
-    booking.overdueDays !== null ||
-    (hasOpenBalance(booking) && booking.balanceDueDate <= today);
+    booking.hasOpenBalance &&
+    !booking.isAwaitingClosureChoice &&
+    booking.balanceDueDate <= today;
   if (isOverdue) {
     return (
       <Badge

@@ -87,8 +87,12 @@ function RefundBreakdown({ quote }: { quote: CancellationQuote }): ReactNode {
     <Column gap={12}>
       <AmountRow label="Paid so far" amountPaise={quote.paidPaise} />
       <AmountRow
-        label={`Cancellation fee (${quote.feePct}%)`}
-        amountPaise={-quote.feePaise}
+        label={
+          quote.keptFeePaise < quote.feePaise
+            ? `Cancellation fee (${quote.feePct}%, up to what is paid)`
+            : `Cancellation fee (${quote.feePct}%)`
+        }
+        amountPaise={-quote.keptFeePaise}
       />
       {quote.rewardDeductionPaise > 0 && (
         <AmountRow

@@ -7,7 +7,7 @@ export function HoldCountdown({
 }: {
   booking: Booking | undefined;
 }): ReactNode {
-  if (booking?.status !== 'pending_payment' || booking.isHoldIndefinite)
+  if (booking?.status !== 'pending_payment' || !booking.holdExpiresAt)
     return null;
   return (
     <CountdownBadge

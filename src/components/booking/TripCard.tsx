@@ -7,7 +7,6 @@ import { ClosureBadge } from '../advisories/ClosureBadge';
 import { MediaCard } from '../content/MediaCard';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Flex';
-import { hasOpenBalance } from './bookingStatus';
 import { BookingStatusBadge } from './BookingStatusBadge';
 import { HoldCountdown } from './HoldCountdown';
 
@@ -37,7 +36,7 @@ export function TripCard({
         ) : (
           <BookingStatusBadge booking={booking} />
         )}
-        {hasOpenBalance(booking) && (
+        {booking.hasOpenBalance && (
           <Text variant="captionStrong">{`${formatRupees(booking.duePaise)} due`}</Text>
         )}
       </Row>

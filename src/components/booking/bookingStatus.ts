@@ -1,21 +1,12 @@
-import type { Booking, BookingStatus } from '../../services/api/generatedApi';
+import {
+  isClosed,
+  STATUS_LABELS,
+} from '../../../server/src/shared/bookingStatuses';
+import type { Booking } from '../../services/api/generatedApi';
 import { countDaysBetween, type CalendarDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 
-export const STATUS_LABELS: Record<BookingStatus, string> = {
-  pending_payment: 'Seats held',
-  advance_paid: 'Advance paid',
-  fully_paid: 'Fully paid',
-  confirmed: 'Confirmed',
-  on_trip: 'On trip',
-  completed: 'Completed',
-  cancelled: 'Cancelled',
-  expired: 'Hold expired',
-};
-
-export function isClosed({ status }: Pick<Booking, 'status'>): boolean {
-  return status === 'cancelled' || status === 'expired';
-}
+export { isClosed, STATUS_LABELS };
 
 export function isPast(booking: Pick<Booking, 'status'>): boolean {
   return isClosed(booking) || booking.status === 'completed';
@@ -35,7 +26,9 @@ export function listUpcomingBookings(bookings: Booking[]): Booking[] {
   const holds = bookings
     .filter(({ status }) => status === 'pending_payment')
     .sort((first, second) =>
-      first.holdExpiresAt.localeCompare(second.holdExpiresAt),
+      (first.holdExpiresAt ?? first.startDate).localeCompare(
+        second.holdExpiresAt ?? second.startDate,
+      ),
     );
   const trips = bookings
     .filter(isUpcomingOrRunning)
@@ -57,12 +50,6 @@ export function canTravellerCancel(
   today: CalendarDate,
 ): boolean {
   return isBeforeTrip(booking) && booking.startDate >= today;
-}
-
-export function hasOpenBalance(
-  booking: Pick<Booking, 'status' | 'duePaise'>,
-): boolean {
-  return booking.duePaise > 0 && booking.status !== 'pending_payment';
 }
 
 export function describeDueDate(

@@ -5,31 +5,21 @@ import { Card } from '../../components/layout/Card';
 import type { Quote } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
+import { formatLineLabel } from '../../../server/src/shared/bookingLines';
+import {
+  ADVANCE_PERCENT,
+  BALANCE_DUE_DAYS,
+} from '../../../server/src/shared/bookingRules';
 
 export function PriceCard({ quote }: { quote: Quote }): ReactNode {
-  const breakdown = `${formatRupees(quote.pricePerPersonPaise)} × ${quote.travellers}`;
   return (
     <Card>
-      {quote.discountPaise > 0 ? (
-        <>
-          <AmountRow
-            label={breakdown}
-            amountPaise={quote.totalPaise + quote.discountPaise}
-          />
-          <AmountRow label="Flash deal" amountPaise={-quote.discountPaise} />
-          <AmountRow label="Total" amountPaise={quote.totalPaise} />
-        </>
-      ) : (
-        <AmountRow
-          label={`Total (${breakdown})`}
-          amountPaise={quote.totalPaise}
-        />
-      )}
+      <QuoteLines quote={quote} />
       {quote.balancePaise > 0 ? (
         <>
           <AmountRow
             highlighted
-            label="Pay now (20% advance)"
+            label={`Pay now (${ADVANCE_PERCENT}% advance)`}
             amountPaise={quote.advancePaise}
           />
           <AmountRow
@@ -45,10 +35,29 @@ export function PriceCard({ quote }: { quote: Quote }): ReactNode {
             amountPaise={quote.advancePaise}
           />
           <Text variant="caption" color="textSecondary">
-            This trip starts in under 7 days, so the full amount is due now.
+            {`This trip starts in under ${BALANCE_DUE_DAYS} days, so the full amount is due now.`}
           </Text>
         </>
       )}
     </Card>
+  );
+}
+
+function QuoteLines({ quote }: { quote: Quote }): ReactNode {
+  if (quote.lines.length === 1) {
+    const label = `Total (${formatRupees(quote.pricePerPersonPaise)} × ${quote.travellers})`;
+    return <AmountRow label={label} amountPaise={quote.totalPaise} />;
+  }
+  return (
+    <>
+      {quote.lines.map((line, index) => (
+        <AmountRow
+          key={index}
+          label={formatLineLabel(line)}
+          amountPaise={line.amountPaise}
+        />
+      ))}
+      <AmountRow label="Total" amountPaise={quote.totalPaise} />
+    </>
   );
 }

@@ -18,6 +18,7 @@ import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { OwnHoldFooter, OwnHoldNotice } from './OwnHoldFooter';
 import { WaitlistFooter } from './WaitlistFooter';
+import { HOLD_MINUTES } from '../../../server/src/shared/bookingRules';
 
 export interface ReviewActions {
   departure: Departure;
@@ -102,7 +103,7 @@ export function ReviewFooter({
       )}
       {failure !== explainedFailure && <FailureNotice failure={failure} />}
       <Text variant="caption" color="textSecondary" align="center">
-        Seats are held for 15 minutes.{describeRefund(quote)}
+        {`Seats are held for ${HOLD_MINUTES} minutes.${describeRefund(quote)}`}
       </Text>
       <Button
         label={`${getPayVerb(quote, choice)} ${formatRupees(quote.advancePaise)}`}

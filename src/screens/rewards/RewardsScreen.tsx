@@ -51,8 +51,7 @@ export function RewardsScreen({
             renderItem={(entry) => <WalletEntryRow entry={entry} />}
             header={
               <>
-                {/* A response that an earlier release cached has no lockedRewards. */}
-                {rewards.lockedRewards?.map(
+                {rewards.lockedRewards.map(
                   ({ amountPaise, spendableOn }, index) => (
                     <Notice
                       key={index}

@@ -14,6 +14,7 @@ import { useIsExtraNarrow, useIsNarrow } from '../../hooks/useIsNarrow';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { SignInForm } from './SignInForm';
+import { ADVANCE_PERCENT } from '../../../server/src/shared/bookingRules';
 
 interface SignInViewProps {
   skipLabel: string;
@@ -60,7 +61,7 @@ export function SignInView({
       </HeroPhoto>
       <View style={[styles.panel, { paddingBottom: insets.bottom + 20 }]}>
         <Text role="heading" variant={isNarrow ? 'title' : 'hero'}>
-          Your Kashmir trip, booked with just 20%
+          {`Your Kashmir trip, booked with just ${ADVANCE_PERCENT}%`}
         </Text>
         <Text variant="bodyLarge" color="textSecondary">
           Pay the rest a week before you leave.

@@ -39,9 +39,9 @@ export function ShareRow({
   const amount = formatRupees(share.amountPaise);
 
   function sendLink(): void {
-    const deadline = booking.isHoldIndefinite
-      ? ''
-      : ` by ${formatInstant(booking.holdExpiresAt, 'h:mm aaa')} IST`;
+    const deadline = booking.holdExpiresAt
+      ? ` by ${formatInstant(booking.holdExpiresAt, 'h:mm aaa')} IST`
+      : '';
     shareMessage(
       `Your share of ${booking.packageTitle} is ${amount}. Please pay${deadline} so we keep the seats: ${share.url}`,
     );

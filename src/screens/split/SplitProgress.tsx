@@ -33,7 +33,7 @@ function describeProgress(booking: Booking): string {
     return 'The seats are no longer held. The booking shows each refund.';
   if (booking.status !== 'pending_payment')
     return 'The advance is complete, and the seats are yours.';
-  if (booking.isHoldIndefinite)
+  if (!booking.holdExpiresAt)
     return 'Your seats are held while the advance is collected.';
   return 'Your seats are held until the timer ends. If it runs out, everyone who paid gets their money back.';
 }
@@ -74,7 +74,7 @@ export function SplitProgress({
                 <Text color="textSecondary">{` of ${formatRupees(booking.advancePaise)}`}</Text>
               </Text>
             </Column>
-            {isOpen && !booking.isHoldIndefinite ? (
+            {isOpen && booking.holdExpiresAt ? (
               <CountdownBadge
                 endsAt={booking.holdExpiresAt}
                 formatLabel={(timeLeft) => `${timeLeft} left`}

@@ -17,6 +17,7 @@ import { joinDetails } from '../../utils/text';
 const KIND_ICONS: Record<ActivityEntry['kind'], IconName> = {
   stage: 'flag-outline',
   undo: 'arrow-undo-outline',
+  void: 'close-circle-outline',
   payment: 'cash-outline',
   refund_approved: 'return-down-back-outline',
   refund_completed: 'checkmark-done-outline',

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
-import { getMethodLabel } from '../../components/booking/paymentLabels';
+import { useForm, useWatch } from 'react-hook-form';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { FailureNotice, Notice } from '../../components/feedback/Notice';
-import { rupeeField } from '../../components/forms/fieldPresets';
-import { FormTextField } from '../../components/forms/FormTextField';
 import { Sheet } from '../../components/layout/Sheet';
 import {
   describeParty,
@@ -25,42 +22,20 @@ import {
 } from '../../services/api/generatedApi';
 import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-import { FieldError } from '../../components/forms/FieldFrame';
-import { Column } from '../../components/layout/Flex';
 import { useBookingQuery } from '../../hooks/useBookingQuery';
 import { useLostResponse } from '../../hooks/useLostResponse';
 import { LostResponseResult } from './LostResponseResult';
 import { useExpectedAmount } from '../../hooks/useExpectedAmount';
+import { useToday } from '../../hooks/useServerTime';
+import { PaymentValues, PaymentFields } from './PaymentFields';
 
 const TITLE = 'Record a payment';
-
-const RECORDED_METHODS: RecordedMethod[] = [
-  'cash',
-  'bank_transfer',
-  'direct_upi',
-];
-const METHOD_OPTIONS = RECORDED_METHODS.map((value) => ({
-  value,
-  label: getMethodLabel(value),
-}));
 
 const METHOD_PHRASES: Record<RecordedMethod, string> = {
   cash: 'in cash',
   bank_transfer: 'by bank transfer',
   direct_upi: 'by direct UPI',
 };
-
-const REFERENCE_PLACEHOLDERS: Record<RecordedMethod, string> = {
-  cash: 'Receipt book number',
-  bank_transfer: 'UTR number',
-  direct_upi: 'UTR number',
-};
-
-interface PaymentValues {
-  method: RecordedMethod;
-  amount: string;
-  reference: string;
-}
 
 function listAmountOptions({
   paidPaise,
@@ -90,17 +65,16 @@ export function RecordPaymentSheet({
   const { getKey } = useIdempotencyKey();
   const { createdItem, trackRequest } = useLostResponse(booking.payments);
   const sendWithPaidAmount = useExpectedAmount(booking.paidPaise);
+  const today = useToday();
   const { showSuccess } = useToast();
   // The method and the amount start empty, so that staff enter what they really received.
   const form = useForm<PaymentValues>({
-    defaultValues: { amount: '', reference: '' },
+    defaultValues: { amount: '', receivedOn: today, reference: '' },
   });
-  const { field: methodField, fieldState: methodState } = useController({
+  const method: RecordedMethod | undefined = useWatch({
     control: form.control,
     name: 'method',
-    rules: { required: 'Choose how it was paid.' },
   });
-  const method: RecordedMethod | undefined = methodField.value;
   const amountPaise =
     parseRupees(useWatch({ control: form.control, name: 'amount' })) ?? 0;
 
@@ -116,6 +90,8 @@ export function RecordPaymentSheet({
             method: values.method,
             amountPaise,
             reference: values.reference.trim() || undefined,
+            receivedOn:
+              values.receivedOn === today ? undefined : values.receivedOn,
             expectedPaidPaise,
           },
         }).unwrap(),
@@ -151,45 +127,23 @@ export function RecordPaymentSheet({
           `${formatRupees(booking.duePaise)} due`,
         )}
       </Text>
-      <Column gap={8}>
-        <Text color="textSecondary">Paid by</Text>
+      <PaymentFields control={form.control} booking={booking}>
         <ChipOptions
-          options={METHOD_OPTIONS}
-          selectedValue={method}
-          onChange={methodField.onChange}
+          options={listAmountOptions(booking)}
+          selectedValue={amountPaise}
+          onChange={(optionPaise) =>
+            form.setValue('amount', formatAmount(optionPaise), {
+              shouldValidate: true,
+            })
+          }
         />
-        <FieldError message={methodState.error?.message} />
-      </Column>
-      <FormTextField
-        {...rupeeField}
-        control={form.control}
-        name="amount"
-        label="Amount received"
-      />
-      <ChipOptions
-        options={listAmountOptions(booking)}
-        selectedValue={amountPaise}
-        onChange={(optionPaise) =>
-          form.setValue('amount', formatAmount(optionPaise), {
-            shouldValidate: true,
-          })
-        }
-      />
-      <FormTextField
-        control={form.control}
-        name="reference"
-        label="Reference (optional)"
-        placeholder={method && REFERENCE_PLACEHOLDERS[method]}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={80}
-      />
+      </PaymentFields>
       {method && amountPaise > 0 && (
         <Notice
           tone="warning"
           icon="cash-outline"
           title={`${formatRupees(amountPaise)} ${METHOD_PHRASES[method]} from ${getLeadName(booking)}`}
-          message="It counts as paid at once. A mistake has to be voided."
+          message="It counts as paid at once. You can correct a mistake later."
         />
       )}
       <FailureNotice failure={failure} />

@@ -1,19 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { getMethodLabel } from '../../components/booking/paymentLabels';
-import { Text } from '../../components/content/Text';
 import { ListRow } from '../../components/controls/ListRow';
 import { RowGroup } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Booking, VoidablePayment } from '../../services/api/generatedApi';
-import { formatInstant } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { VoidPaymentSheet } from './VoidPaymentSheet';
+import { TextButton } from '../../components/controls/TextButton';
+import { Row } from '../../components/layout/Flex';
+import { CorrectPaymentSheet } from './CorrectPaymentSheet';
 
-function describePayment({ createdAt, reference }: VoidablePayment): string {
-  const time = formatInstant(createdAt);
-  return reference ? `${time}\n${reference}` : time;
+function describePayment({ receivedOn, reference }: VoidablePayment): string {
+  const date = formatDate(receivedOn);
+  return reference ? `${date}\n${reference}` : date;
 }
 
 interface RecordedPaymentsSectionProps {
@@ -27,7 +29,11 @@ export function RecordedPaymentsSection({
 }: RecordedPaymentsSectionProps): ReactNode {
   const isOnline = useIsOnline();
   // A copy, so that the sheet stays open when a live update removes the payment.
-  const [selectedPayment, setSelectedPayment] = useState<VoidablePayment>();
+  const [sheet, setSheet] = useState<{
+    name: 'correct' | 'void';
+    payment: VoidablePayment;
+  }>();
+  const closeSheet = (): void => setSheet(undefined);
   return (
     <>
       {payments.length > 0 && (
@@ -41,26 +47,40 @@ export function RecordedPaymentsSection({
                   getMethodLabel(payment.method),
                 )}
                 subtitle={describePayment(payment)}
+                canStack
                 trailing={
-                  <Text
-                    variant="bodyStrong"
-                    color={isOnline ? 'error' : 'textSecondary'}
-                  >
-                    Void it
-                  </Text>
+                  <Row gap={16}>
+                    <TextButton
+                      label="Correct"
+                      accessibilityLabel={`Correct ${formatRupees(payment.amountPaise)}`}
+                      disabled={!isOnline}
+                      onPress={() => setSheet({ name: 'correct', payment })}
+                    />
+                    <TextButton
+                      label="Void it"
+                      color="error"
+                      disabled={!isOnline}
+                      onPress={() => setSheet({ name: 'void', payment })}
+                    />
+                  </Row>
                 }
-                disabled={!isOnline}
-                onPress={() => setSelectedPayment(payment)}
               />
             ))}
           </RowGroup>
         </Section>
       )}
-      {selectedPayment && (
+      {sheet?.name === 'correct' && (
+        <CorrectPaymentSheet
+          booking={booking}
+          payment={sheet.payment}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'void' && (
         <VoidPaymentSheet
           booking={booking}
-          payment={selectedPayment}
-          onClose={() => setSelectedPayment(undefined)}
+          payment={sheet.payment}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -30,6 +30,7 @@ import { StaffCancellationSheet } from './StaffCancellationSheet';
 import { StageCard } from './StageCard';
 import { TripChanges } from './TripChanges';
 import { VoucherSection } from './VoucherSection';
+import { StatementSection } from '../../components/booking/StatementSection';
 
 const SOURCE_LABELS: Record<Booking['source'], string> = {
   app: 'In the app',
@@ -156,6 +157,7 @@ export function StaffBookingScreen({
               onReschedule={() => setOpenSheet('reschedule')}
               onCancel={() => setOpenSheet('cancellation')}
             />
+            <StatementSection booking={booking} />
             <ActivitySection query={activity} />
           </ScrollBody>
           {openSheet === 'payment' && (

@@ -17,12 +17,11 @@ function describeStage(booking: Booking): string | undefined {
     const changedAt = booking.stageHistory.at(-1)?.at;
     return changedAt && formatInstant(changedAt);
   }
-  if (booking.isHoldIndefinite)
-    return 'A payment was voided, so the hold does not end';
-  // A staff booking does not expire once any money is recorded.
-  return booking.source === 'staff' && booking.paidPaise > 0
+  if (booking.holdExpiresAt)
+    return `Until ${formatInstant(booking.holdExpiresAt)}`;
+  return booking.paidPaise > 0
     ? 'Part of the advance is paid, so the hold does not end'
-    : `Until ${formatInstant(booking.holdExpiresAt)}`;
+    : 'A payment was voided, so the hold does not end';
 }
 
 interface StageCardProps {

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { STATUS_LABELS } from '../../components/booking/bookingStatus';
+import {
+  isClosed,
+  STATUS_LABELS,
+} from '../../components/booking/bookingStatus';
 import { getMethodLabel } from '../../components/booking/paymentLabels';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
@@ -17,7 +20,7 @@ import {
   type BookingStatus,
   type VoidablePayment,
 } from '../../services/api/generatedApi';
-import { formatInstant } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { isBlank, joinDetails } from '../../utils/text';
 
@@ -31,10 +34,10 @@ function describeEffect(
   booking: Booking,
   statusAfterVoid: BookingStatus,
 ): string {
-  if (statusAfterVoid === 'cancelled') {
+  if (isClosed(booking)) {
     return booking.refunds.some(({ status }) => status === 'requested')
       ? 'The refund to approve goes down too.'
-      : 'The booking stays cancelled.';
+      : `The booking stays ${statusAfterVoid}.`;
   }
   const label = `“${STATUS_LABELS[statusAfterVoid]}”`;
   const stageText =
@@ -70,50 +73,32 @@ export function VoidPaymentSheet({
         {joinDetails(
           describeParty(booking),
           getMethodLabel(payment.method),
-          formatInstant(payment.createdAt),
+          formatDate(payment.receivedOn),
         )}
       </Text>
-      {payment.statusAfterVoid ? (
-        <>
-          <Notice
-            tone="warning"
-            icon="arrow-undo-outline"
-            title={`${amount} will no longer count as paid`}
-            message={describeEffect(booking, payment.statusAfterVoid)}
-          />
-          <FormTextField
-            {...reasonField}
-            control={form.control}
-            hint="Only staff see this. No money is sent back."
-            rules={{
-              validate: (text) =>
-                !isBlank(text) || 'Say why you are voiding this.',
-            }}
-          />
-          <FailureNotice failure={failure} />
-          <Button
-            label={`Void ${amount}`}
-            variant="danger"
-            needsNetwork
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      ) : (
-        <>
-          <Notice
-            tone="warning"
-            icon="lock-closed-outline"
-            title="A trip that has started needs its advance"
-            message={`Without this ${amount} it would be unpaid. Record the right payment first, or undo the stage back to “${STATUS_LABELS.confirmed}”.`}
-          />
-          <Button
-            label="Back to the booking"
-            variant="tonal"
-            onPress={onClose}
-          />
-        </>
-      )}
+
+      <Notice
+        tone="warning"
+        icon="arrow-undo-outline"
+        title={`${amount} will no longer count as paid`}
+        message={describeEffect(booking, payment.statusAfterVoid)}
+      />
+      <FormTextField
+        {...reasonField}
+        control={form.control}
+        hint="Only staff see this. No money is sent back."
+        rules={{
+          validate: (text) => !isBlank(text) || 'Say why you are voiding this.',
+        }}
+      />
+      <FailureNotice failure={failure} />
+      <Button
+        label={`Void ${amount}`}
+        variant="danger"
+        needsNetwork
+        loading={isSubmitting}
+        onPress={submit}
+      />
     </Sheet>
   );
 }

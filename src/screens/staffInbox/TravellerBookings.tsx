@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { hasOpenBalance } from '../../components/booking/bookingStatus';
 import { BookingStatusBadge } from '../../components/booking/BookingStatusBadge';
 import { Icon } from '../../components/content/Icon';
 import { Photo } from '../../components/content/Photo';
@@ -67,7 +66,7 @@ export function TravellerBookings({
             </Text>
             <Row>
               <BookingStatusBadge booking={booking} />
-              {hasOpenBalance(booking) && (
+              {booking.hasOpenBalance && (
                 <Text
                   variant="captionStrong"
                   maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}

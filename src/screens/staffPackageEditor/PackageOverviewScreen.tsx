@@ -27,6 +27,7 @@ import { formatDealPeriod } from '../staffDeals/DealCard';
 import { PackageActions } from './PackageActions';
 import { PACKAGE_SECTION_NAMES, PACKAGE_SECTIONS } from './packageSections';
 import { VisibilitySwitches } from './VisibilitySwitches';
+import { OutdatedBookingsNotice } from './OutdatedBookingsNotice';
 
 export function PackageOverviewScreen({
   navigation,
@@ -87,6 +88,7 @@ export function PackageOverviewScreen({
               />
             </RowGroup>
             <VisibilitySwitches saved={saved} refetchPackage={query.refetch} />
+            <OutdatedBookingsNotice packageId={saved.id} />
             <Section title="Details">
               <RowGroup>
                 {PACKAGE_SECTION_NAMES.map((section) => {

@@ -12,11 +12,14 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import {
   api,
+  RecordedMethod,
   useRecordManualReturnMutation,
 } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { RefundSheetProps } from './RefundSheets';
 import { Text } from '../../components/content/Text';
+import { ChipOptions } from '../../components/operations/ChipOptions';
+import { RECORDED_METHOD_OPTIONS } from '../../components/operations/recordedMethods';
 
 /** Asks the gateway first, so that staff do not return money that it has already sent. */
 export function ManualReturnSheet({
@@ -27,11 +30,12 @@ export function ManualReturnSheet({
   const [recordManualReturn] = useRecordManualReturnMutation();
   const { showSuccess } = useToast();
   const [hasCheckedDashboard, setHasCheckedDashboard] = useState(false);
+  const [method, setMethod] = useState<RecordedMethod>();
   const { submit, isSubmitting, failure } = useSubmit(
     async (expectedAmountPaise: number) => {
       await recordManualReturn({
         id: item.id,
-        manualReturn: { expectedAmountPaise, hasCheckedDashboard },
+        manualReturn: { expectedAmountPaise, hasCheckedDashboard, method },
       }).unwrap();
       showSuccess('Marked as returned');
       onClose();
@@ -60,12 +64,23 @@ export function ManualReturnSheet({
               </>
             )}
             <AmountRow highlighted label="By hand" amountPaise={amountPaise} />
+            <Column gap={8}>
+              <Text color="textSecondary">Returned by</Text>
+              <ChipOptions
+                options={RECORDED_METHOD_OPTIONS}
+                selectedValue={method}
+                onChange={setMethod}
+              />
+            </Column>
             <FailureNotice failure={failure} />
             <Column gap={8}>
               <Button
                 label="Yes, it is returned"
                 needsNetwork
-                disabled={gatewayRefundedPaise !== 0 && !hasCheckedDashboard}
+                disabled={
+                  !method ||
+                  (gatewayRefundedPaise !== 0 && !hasCheckedDashboard)
+                }
                 loading={isSubmitting}
                 onPress={() => submit(amountPaise)}
               />

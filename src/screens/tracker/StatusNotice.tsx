@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import {
-  describeDueDate,
-  hasOpenBalance,
-} from '../../components/booking/bookingStatus';
+import { describeDueDate } from '../../components/booking/bookingStatus';
 import { Notice } from '../../components/feedback/Notice';
 import { useSecondsUntil, useToday } from '../../hooks/useServerTime';
 import type { Booking } from '../../services/api/generatedApi';
 import { countDaysBetween, formatCountdown } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
+import { HOLD_MINUTES } from '../../../server/src/shared/bookingRules';
 
 const REMINDER_DAYS_BEFORE_DUE = 3;
 
@@ -15,16 +13,17 @@ const REMINDER_DAYS_BEFORE_DUE = 3;
 export function StatusNotice({ booking }: { booking: Booking }): ReactNode {
   const today = useToday();
   if (booking.status === 'pending_payment')
-    return booking.isHoldIndefinite ? (
-      <IndefiniteHoldNotice />
+    return booking.holdExpiresAt ? (
+      <HoldNotice booking={booking} endsAt={booking.holdExpiresAt} />
     ) : (
-      <HoldNotice booking={booking} />
+      <IndefiniteHoldNotice />
     );
   if (booking.status === 'expired') return <HoldEndedNotice />;
 
   const isDueSoon =
     countDaysBetween(today, booking.balanceDueDate) <= REMINDER_DAYS_BEFORE_DUE;
-  if (!hasOpenBalance(booking) || !isDueSoon) return null;
+  if (!booking.hasOpenBalance || booking.isAwaitingClosureChoice || !isDueSoon)
+    return null;
   return (
     <Notice
       tone={booking.balanceDueDate < today ? 'error' : 'warning'}
@@ -35,8 +34,14 @@ export function StatusNotice({ booking }: { booking: Booking }): ReactNode {
   );
 }
 
-function HoldNotice({ booking }: { booking: Booking }): ReactNode {
-  const secondsLeft = useSecondsUntil(booking.holdExpiresAt);
+function HoldNotice({
+  booking,
+  endsAt,
+}: {
+  booking: Booking;
+  endsAt: string;
+}): ReactNode {
+  const secondsLeft = useSecondsUntil(endsAt);
   if (secondsLeft === 0) return <HoldEndedNotice />;
 
   const hasOpenAttempt = booking.payments.some(
@@ -72,7 +77,7 @@ function HoldEndedNotice(): ReactNode {
     <Notice
       icon="time-outline"
       title="The seats were released"
-      message="The advance wasn't paid within 15 minutes. You can book again."
+      message={`The advance wasn't paid within ${HOLD_MINUTES} minutes. You can book again.`}
     />
   );
 }

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { AdvisoryNotice } from '../../components/advisories/AdvisoryNotice';
 import { AmountsCard } from '../../components/booking/AmountsCard';
-import { isBeforeTrip, isClosed } from '../../components/booking/bookingStatus';
+import {
+  canTravellerCancel,
+  isClosed,
+} from '../../components/booking/bookingStatus';
 import { CancelBookingSheet } from '../../components/booking/CancelBookingSheet';
-import { PaymentList } from '../../components/booking/PaymentList';
 import { RescheduleSheet } from '../../components/booking/RescheduleSheet';
 import { TextButton } from '../../components/controls/TextButton';
 import { QueryScreen } from '../../components/layout/QueryScreen';
@@ -22,6 +24,8 @@ import { TrackerFooter } from './TrackerFooter';
 import { TrackerHeader } from './TrackerHeader';
 import { TrackerTiles } from './TrackerTiles';
 import { useBookingAdvisories } from './useBookingAdvisories';
+import { StatementSection } from '../../components/booking/StatementSection';
+import { useToday } from '../../hooks/useServerTime';
 
 export function TrackerScreen({
   navigation,
@@ -54,6 +58,7 @@ interface TrackerProps extends Pick<ScreenProps<'Tracker'>, 'navigation'> {
 
 function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
   const bookingId = booking.id;
+  const today = useToday();
   const isOnline = useIsOnline();
   const { advisories, needsClosureChoice, refetch } =
     useBookingAdvisories(booking);
@@ -104,8 +109,8 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
             navigation.navigate('Checklist', { bookingId })
           }
         />
-        <PaymentList payments={booking.payments} />
-        {isBeforeTrip(booking) && !needsClosureChoice && (
+        <StatementSection booking={booking} />
+        {canTravellerCancel(booking, today) && !needsClosureChoice && (
           <TextButton
             label="Cancel booking"
             color="error"

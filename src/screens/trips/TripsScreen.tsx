@@ -21,6 +21,7 @@ import {
   type ListBookingsApiResponse,
 } from '../../services/api/generatedApi';
 import { WaitlistCard } from './WaitlistCard';
+import { ADVANCE_PERCENT } from '../../../server/src/shared/bookingRules';
 
 export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
   const isSignedIn = useIsSignedIn();
@@ -118,7 +119,7 @@ function TripList({ navigation, query }: TripListProps): ReactNode {
         <EmptyState
           icon="briefcase"
           title="No trips yet"
-          message="Reserve one with 20% down and follow it here."
+          message={`Reserve one with ${ADVANCE_PERCENT}% down and follow it here.`}
           action={{
             label: 'Browse packages',
             onPress: () => navigation.navigate('Explore'),

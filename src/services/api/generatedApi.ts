@@ -492,6 +492,25 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Bookings'],
       }),
+      countOutdatedBookings: build.query<
+        CountOutdatedBookingsApiResponse,
+        CountOutdatedBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}/outdated-bookings`,
+        }),
+        providesTags: ['Bookings', 'Packages'],
+      }),
+      applyPackageToBookings: build.mutation<
+        ApplyPackageToBookingsApiResponse,
+        ApplyPackageToBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}/apply-to-bookings`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Bookings', 'Vouchers'],
+      }),
       getPaymentOptions: build.query<
         GetPaymentOptionsApiResponse,
         GetPaymentOptionsApiArg
@@ -540,6 +559,17 @@ const injectedRtkApi = api
           url: `/staff/payments/${encodeURIComponent(String(queryArg.id))}/void`,
           method: 'POST',
           body: queryArg.paymentVoid,
+        }),
+        invalidatesTags: ['Bookings'],
+      }),
+      correctPayment: build.mutation<
+        CorrectPaymentApiResponse,
+        CorrectPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/payments/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.paymentCorrection,
         }),
         invalidatesTags: ['Bookings'],
       }),
@@ -1783,6 +1813,18 @@ export type UndoBookingStageApiArg = {
   id: string;
   stageUndo: StageUndo;
 };
+export type CountOutdatedBookingsApiResponse = /** status 200 Success */ {
+  bookingCount: number;
+};
+export type CountOutdatedBookingsApiArg = {
+  id: string;
+};
+export type ApplyPackageToBookingsApiResponse = /** status 200 Success */ {
+  bookingCount: number;
+};
+export type ApplyPackageToBookingsApiArg = {
+  id: string;
+};
 export type GetPaymentOptionsApiResponse =
   /** status 200 Success */ PaymentOptions;
 export type GetPaymentOptionsApiArg = {
@@ -1807,6 +1849,11 @@ export type VoidPaymentApiResponse = /** status 200 Success */ Booking;
 export type VoidPaymentApiArg = {
   id: string;
   paymentVoid: PaymentVoid;
+};
+export type CorrectPaymentApiResponse = /** status 200 Success */ Booking;
+export type CorrectPaymentApiArg = {
+  id: string;
+  paymentCorrection: PaymentCorrection;
 };
 export type ResolveUnmatchedCaptureApiResponse = unknown;
 export type ResolveUnmatchedCaptureApiArg = {
@@ -2887,6 +2934,23 @@ export type Video = {
   id: string;
   url: string;
 };
+export type BookingLine = {
+  kind:
+    | 'adult'
+    | 'extra_bed'
+    | 'single_supplement'
+    | 'child_without_bed'
+    | 'free_child'
+    | 'deal'
+    | 'season'
+    | 'add_on'
+    | 'agreed_price'
+    | 'discount';
+  description: string;
+  quantity: number;
+  unitPricePaise: number;
+  amountPaise: number;
+};
 export type MethodOffers = {
   amountPaise: number;
   upiCashbackPaise: number;
@@ -2907,6 +2971,7 @@ export type RefundWindow = {
 };
 export type Quote = {
   travellers: number;
+  lines: BookingLine[];
   pricePerPersonPaise: number;
   discountPaise: number;
   totalPaise: number;
@@ -2916,6 +2981,32 @@ export type Quote = {
   seatsLeft: number;
   offers: MethodOffers;
   refundWindows: RefundWindow[];
+};
+export type StatementEntry = {
+  id: number;
+  kind: 'payment' | 'refund';
+  /** A payment method, or `pamposh_wallet`. */
+  channel: string;
+  /** Negative for a refund. */
+  amountPaise: number;
+  movedOn: string;
+  paymentId: string;
+};
+export type Statement = {
+  /** The total, or for a closed booking the money that is kept. */
+  chargedPaise: number;
+  /** The cancellation fee that is kept. */
+  feePaise: number;
+  spentRewardsPaise: number;
+  receivedPaise: number;
+  refundedPaise: number;
+  /** Requested or approved, and not yet returned. */
+  refundOwedPaise: number;
+  /** A remainder under ₹1. */
+  waivedPaise: number;
+  duePaise: number;
+  /** The money that moved, oldest first, without entries that were reversed. */
+  entries: StatementEntry[];
 };
 export type StaffStage = 'confirmed' | 'on_trip' | 'completed';
 export type PaymentPurpose = 'advance' | 'balance';
@@ -2985,6 +3076,7 @@ export type Booking = {
   travellerAges: number[] | null;
   leadPhone: string;
   travellers: number;
+  lines: BookingLine[];
   pricePerPersonPaise: number;
   discountPaise: number;
   totalPaise: number;
@@ -2992,6 +3084,11 @@ export type Booking = {
   balanceDueDate: string;
   paidPaise: number;
   duePaise: number;
+  /** Money is due on a booking that does not expire. */
+  hasOpenBalance: boolean;
+  /** A closure stops the trip, so its balance is not chased. */
+  isAwaitingClosureChoice: boolean;
+  statement: Statement;
   /** 0 on the due date; null unless a balance is overdue. */
   overdueDays: number | null;
   status: BookingStatus;
@@ -3000,10 +3097,8 @@ export type Booking = {
     status: BookingStatus;
     at: string;
   }[];
-  /** For an indefinite hold, the end of the trip. */
-  holdExpiresAt: string;
-  /** A voided payment left the advance unpaid, so the hold does not expire. */
-  isHoldIndefinite: boolean;
+  /** Null when the booking does not expire. */
+  holdExpiresAt: string | null;
   hasSplit: boolean;
   source: 'app' | 'staff';
   createdAt: string;
@@ -3139,10 +3234,22 @@ export type RecordedPayment = {
   method: RecordedMethod;
   amountPaise: number;
   reference?: string;
+  /** By default today. Not before the booking's creation. */
+  receivedOn?: string;
   /** The booking's `paidPaise` on the screen; a different one is rejected. */
   expectedPaidPaise?: number;
 };
 export type PaymentVoid = {
+  reason: string;
+};
+export type PaymentCorrection = {
+  method?: RecordedMethod;
+  amountPaise?: number;
+  reference?: string;
+  /** By default today. Not before the booking's creation. */
+  receivedOn?: string;
+  /** The booking's `paidPaise` on the screen; a different one is rejected. */
+  expectedPaidPaise?: number;
   reason: string;
 };
 export type SplitShare = {
@@ -3169,6 +3276,8 @@ export type CancellationQuote = {
   paidPaise: number;
   feePct: number;
   feePaise: number;
+  /** The fee, up to what is paid. */
+  keptFeePaise: number;
   /** Taken back from the traveller's wallet. */
   rewardReversalPaise: number;
   /** Rewards already spent, taken off the refund. */
@@ -3216,6 +3325,8 @@ export type ManualReturnPreview = {
 export type ManualReturn = {
   /** The amount on the screen; a different one is rejected. */
   expectedAmountPaise?: number;
+  /** By default, recorded money went back as it came, and any other by bank transfer. */
+  method?: RecordedMethod;
   /** Staff have compared the gateway's dashboard, so the gateway is not asked. */
   hasCheckedDashboard?: boolean;
 };
@@ -3648,6 +3759,7 @@ export type ActivityEntry = {
     | 'stage'
     | 'undo'
     | 'payment'
+    | 'void'
     | 'refund_approved'
     | 'refund_completed'
     | 'change';
@@ -3665,13 +3777,13 @@ export type VoidablePayment = {
   amountPaise: number;
   reference: string | null;
   createdAt: string;
-  /** Null while a void would leave a started trip without its advance. */
-  statusAfterVoid: BookingStatus | null;
+  receivedOn: string;
+  statusAfterVoid: BookingStatus;
 };
 export type BookingActivity = {
   /** Newest first. */
   items: ActivityEntry[];
-  /** The recorded payments on which no refund draws. */
+  /** The payments that staff recorded, and can correct or void. */
   voidablePayments: VoidablePayment[];
   /** Null when no stage change can be undone. */
   undo: {
@@ -3979,9 +4091,11 @@ export const {
   useCorrectBookingMutation,
   useChangeBookingStageMutation,
   useUndoBookingStageMutation,
+  useApplyPackageToBookingsMutation,
   useCreatePaymentMutation,
   useRecordPaymentMutation,
   useVoidPaymentMutation,
+  useCorrectPaymentMutation,
   useResolveUnmatchedCaptureMutation,
   useCreateSplitSharesMutation,
   useCreatePaymentLinkMutation,

@@ -73,6 +73,7 @@ export async function deleteUserRecords(
     sql`DELETE FROM hidden_authors WHERE user_id = ${userId} OR author_id = ${userId}`,
     sql`DELETE FROM wishlist_items WHERE user_id = ${userId}`,
     sql`DELETE FROM waitlist_entries WHERE user_id = ${userId}`,
+    sql`UPDATE audit_events SET values_before = NULL, values_after = NULL WHERE user_id = ${userId}`,
     sql`DELETE FROM check_ins WHERE user_id = ${userId}`,
     sql`DELETE FROM web_deletion_requests WHERE user_id = ${userId}`,
   ];
@@ -138,17 +139,20 @@ export async function anonymiseBooking(
 ): Promise<void> {
   const statements = [
     sql`
-      UPDATE bookings
-      SET traveller_names = array_fill(${ERASED_NAME}::text, ARRAY[travellers]),
-        traveller_ages = NULL, lead_phone = ''
+      UPDATE bookings SET lead_phone = '', search_text = build_booking_search_text(code, '', '{}')
       WHERE id = ${bookingId}`,
     sql`
-      UPDATE payments SET payer_name = ${ERASED_NAME}, reference = NULL, void_reason = NULL
+      UPDATE booking_travellers SET name = ${ERASED_NAME}, age = NULL
+      WHERE booking_id = ${bookingId}`,
+    sql`UPDATE payments SET payer_name = ${ERASED_NAME} WHERE booking_id = ${bookingId}`,
+    sql`UPDATE ledger_entries SET note = NULL WHERE booking_id = ${bookingId}`,
+    sql`
+      UPDATE audit_events SET values_before = NULL, values_after = NULL
       WHERE booking_id = ${bookingId}`,
     sql`UPDATE split_shares SET payer_phone = '' WHERE booking_id = ${bookingId}`,
     sql`UPDATE refunds SET note = NULL WHERE booking_id = ${bookingId}`,
     sql`
-      UPDATE booking_stages SET reason = NULL, undo_reason = NULL
+      UPDATE booking_status_changes SET reason = NULL, undo_reason = NULL
       WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM voucher_overrides WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM completed_checklist_items WHERE booking_id = ${bookingId}`,

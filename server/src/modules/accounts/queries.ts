@@ -13,6 +13,7 @@ import { toIndiaDate } from '../../utils/calendarDates.ts';
 import {
   bookingColumns,
   bookingTables,
+  endDate,
   type BookingRow,
 } from '../bookings/queries.ts';
 import { userColumns } from '../users/queries.ts';
@@ -24,7 +25,7 @@ import type { DeletionPreview, WebDeletionRequest } from './schemas.ts';
 export function buildHasEndedCondition(now: Date): Sql {
   return sql`(
     bookings.status IN ('completed', 'cancelled', 'expired')
-    OR departures.start_date + packages.days <= ${toIndiaDate(now)}
+    OR ${endDate} < ${toIndiaDate(now)}
   )`;
 }
 

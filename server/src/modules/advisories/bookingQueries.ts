@@ -13,10 +13,7 @@ import {
 } from '../bookings/queries.ts';
 import type { AdvisoryScope, PackageImpact } from './schemas.ts';
 
-const isAppHold = sql`(
-  bookings.status = 'pending_payment' AND bookings.source = 'app'
-  AND bookings.hold_expires_at IS NOT NULL
-)`;
+const isAppHold = sql`(bookings.source = 'app' AND bookings.hold_expires_at IS NOT NULL)`;
 const isLive = sql`bookings.status NOT IN ('completed', 'cancelled', 'expired')`;
 const isAwaitingTrip = sql`(${isLive} AND bookings.status <> 'on_trip' AND NOT ${isAppHold})`;
 
@@ -65,7 +62,7 @@ export async function endAffectedHolds(
       UPDATE bookings SET hold_expires_at = ${now}
       WHERE id IN (
         SELECT id FROM bookings
-        WHERE ${isAppHold} AND hold_expires_at > ${now}
+        WHERE ${isLive} AND ${isAppHold} AND hold_expires_at > ${now}
           AND departure_id IN (
             SELECT departure_id FROM departure_advisories WHERE advisory_id = ${advisoryId}
           )

@@ -2,7 +2,7 @@ import type { Context, Session } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
-import { isExpiringHold } from '../bookings/holds.ts';
+import { isTravellerHold } from '../bookings/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
 import { hasStartDatePassed } from '../bookings/stageRules.ts';
 import { listDepartureAdvisories } from './queries.ts';
@@ -13,7 +13,7 @@ import { findStaffAdvisory } from './staffQueries.ts';
 export function canChooseUnderClosure(booking: BookingRow, now: Date): boolean {
   const { status } = booking;
   if (hasStartDatePassed(booking, now)) return false;
-  if (status === 'pending_payment') return !isExpiringHold(booking);
+  if (status === 'pending_payment') return !isTravellerHold(booking);
   return (
     status === 'advance_paid' ||
     status === 'fully_paid' ||

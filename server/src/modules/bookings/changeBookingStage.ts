@@ -5,7 +5,7 @@ import { getBookingForUpdate } from './access.ts';
 import { getBooking } from './readBookings.ts';
 import type { Booking, StageChange } from './schemas.ts';
 import { assertExpectedStage, getNextStage } from './stageRules.ts';
-import { recordStage } from './stages.ts';
+import { changeProgress } from './stages.ts';
 
 export async function changeBookingStage(
   context: Context,
@@ -16,14 +16,14 @@ export async function changeBookingStage(
   await runInTransaction(context.pool, async (transaction) => {
     const booking = await getBookingForUpdate(transaction, bookingId);
     assertExpectedStage(booking, expectedStatus);
-    if (getNextStage(booking) !== status) {
+    const nextProgress = getNextStage(booking);
+    if (nextProgress !== status) {
       throw new ConflictError(
         'invalid_stage',
         'A paid booking moves one stage at a time: confirmed, on trip, then completed.',
       );
     }
-    await recordStage(transaction, booking, {
-      status,
+    await changeProgress(transaction, booking, nextProgress, {
       changedAt: context.clock.now(),
       changedBy: session.userId,
     });

@@ -4,11 +4,6 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { getBookingForUpdate } from './access.ts';
-import {
-  recordBookingChange,
-  updateBookingContact,
-  type BookingContact,
-} from './changeQueries.ts';
 import type { BookingRow } from './queries.ts';
 import { getBooking } from './readBookings.ts';
 import { NAME_COUNT_MESSAGE, type Booking } from './schemas.ts';
@@ -18,6 +13,8 @@ import {
   assertNoEditConflict,
 } from '../../http/editConflicts.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { updateBookingContact, type BookingContact } from './travellers.ts';
 
 function summarizeContact(
   stored: BookingContact,
@@ -65,12 +62,19 @@ export async function correctBooking(
       correction.expected,
       summarizeContact,
     );
-    await recordBookingChange(transaction, {
-      bookingId,
-      description,
-      changedBy: session.userId,
-      changedAt: context.clock.now(),
-    });
+    await recordAuditEvent(
+      transaction,
+      { userId: session.userId, now: context.clock.now() },
+      {
+        action: 'correctBooking',
+        description,
+        recordType: 'booking',
+        recordId: bookingId,
+        bookingId,
+        before: booking,
+        after: { ...booking, ...contact },
+      },
+    );
     await publishInvalidation(
       transaction,
       { userId: booking.userId, staff: true },

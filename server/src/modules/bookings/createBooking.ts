@@ -9,12 +9,12 @@ import { getUserForUpdate } from '../users/queries.ts';
 import type { User } from '../users/schemas.ts';
 import { parseEligibleAges } from './eligibility.ts';
 import { assertWithinHoldLimits, createHold } from './holds.ts';
-import { countUnpaidHolds } from './queries.ts';
 import { calculateBookingAmounts } from './quoteBooking.ts';
 import { getBooking } from './readBookings.ts';
 import type { Booking, BookingRequest } from './schemas.ts';
-
-const HOLD_DURATION_MINUTES = 15;
+import { HOLD_MINUTES } from '../../shared/bookingRules.ts';
+import { countUnpaidHolds } from './holdQueries.ts';
+import { buildTravellers } from './travellers.ts';
 
 export async function createBooking(
   context: Context,
@@ -45,12 +45,10 @@ export async function createBooking(
     return createHold(transaction, departure, {
       ...amounts,
       userId: user.id,
-      departureId: departure.id,
-      travellerNames: input.travellerNames,
-      travellerAges,
+      travellers: buildTravellers(input.travellerNames, travellerAges),
       leadPhone: input.leadPhone,
       refundPolicy: departure.refundPolicy,
-      holdExpiresAt: addMinutes(now, HOLD_DURATION_MINUTES),
+      holdExpiresAt: addMinutes(now, HOLD_MINUTES),
       source: 'app',
       createdBy: user.id,
       createdAt: now,

@@ -15,6 +15,7 @@ import { buildQuote, calculateBookingAmounts } from './quoteBooking.ts';
 import { getBooking } from './readBookings.ts';
 import type { Booking, Quote } from './schemas.ts';
 import type { StaffBookingRequest, StaffQuoteRequest } from './staffSchemas.ts';
+import { buildTravellers } from './travellers.ts';
 
 /** Unlike a traveller, staff can still book on the start date. */
 function assertOnSaleToStaff(departure: DepartureTerms, now: Date): void {
@@ -82,9 +83,10 @@ export async function createStaffBooking(
     return createHold(transaction, departure, {
       ...amounts,
       userId: null,
-      departureId,
-      travellerNames: input.travellerNames,
-      travellerAges: parseEligibleAges(departure, input),
+      travellers: buildTravellers(
+        input.travellerNames,
+        parseEligibleAges(departure, input),
+      ),
       leadPhone: input.leadPhone,
       refundPolicy: departure.refundPolicy,
       holdExpiresAt: resolveHoldEnd(input.holdExpiresAt, departure, now),

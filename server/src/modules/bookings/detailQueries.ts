@@ -8,11 +8,14 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
-import { refundJson } from '../payments/refunds/queries.ts';
+import type { StatementEntry } from '../../shared/buildStatement.ts';
+import { statementEntriesJson } from './money/ledger.ts';
+import { linesJson } from './money/lines.ts';
+import { refundJson } from './money/refundJson.ts';
+import type { Refund } from './money/refundSchemas.ts';
 import {
   bookingColumns,
   bookingTables,
-  hasOpenBalance,
   isAwaitingClosureChoice,
   type BookingRow,
 } from './queries.ts';
@@ -20,18 +23,19 @@ import type { Booking } from './schemas.ts';
 import { PAST_STATUSES, type UserBookingKey } from './userBookingKey.ts';
 
 export type BookingDetailRow = BookingRow &
-  Pick<Booking, 'stageHistory' | 'payments' | 'refunds' | 'hasSplit'> & {
-    hasOpenBalance: boolean;
+  Pick<Booking, 'stageHistory' | 'payments' | 'hasSplit' | 'lines'> & {
+    refunds: Refund[];
+    entries: StatementEntry[];
     isAwaitingClosureChoice: boolean;
   };
 
-// One statement reads one snapshot, so the payments always agree with paid_paise.
-const bookingDetailColumns = sql`
-  ${bookingColumns}, ${hasOpenBalance} AS has_open_balance,
+// One statement reads one snapshot, so the lines and entries agree with their totals.
+export const bookingDetailColumns = sql`
+  ${bookingColumns}, ${linesJson} AS lines, ${statementEntriesJson} AS entries,
   ${isAwaitingClosureChoice} AS is_awaiting_closure_choice,
   to_json(ARRAY(
     SELECT json_build_object('status', status, 'at', changed_at)
-    FROM booking_stages WHERE booking_id = bookings.id AND undone_at IS NULL ORDER BY id
+    FROM booking_status_changes WHERE booking_id = bookings.id AND undone_at IS NULL ORDER BY id
   )) AS stage_history,
   to_json(ARRAY(
     SELECT json_build_object(

@@ -1,28 +1,22 @@
 import { min } from 'date-fns/min';
 import type { Transaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
-import { generateReadableCode } from '../../utils/randomCodes.ts';
 import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
 import type { Departure } from '../catalogue/schemas.ts';
 import { reserveSeats } from '../catalogue/seats.ts';
-import {
-  insertBooking,
-  markBookingPending,
-  type BookingRow,
-  type HoldCounts,
-  type NewBooking,
-} from './queries.ts';
+import { getBookingRow, updateProgress, type BookingRow } from './queries.ts';
 import { publishBookingChange } from './stages.ts';
 import {
   type CalendarDate,
   getStartOfIndiaDay,
   addCalendarDays,
 } from '../../utils/calendarDates.ts';
+import type { HoldCounts } from './holdQueries.ts';
+import { type NewBooking, insertBooking } from './insertBooking.ts';
 
 const MAX_OPEN_HOLDS = 3;
 const MAX_HELD_SEATS = 10;
 const MAX_ENDED_HOLDS_PER_DAY = 5;
-const BOOKING_CODE_LENGTH = 6;
 
 /** Reserves the seats and stores the booking. The caller has locked `departure`. */
 export async function createHold(
@@ -30,18 +24,9 @@ export async function createHold(
   departure: Departure,
   booking: NewBooking,
 ): Promise<string> {
-  await reserveSeats(transaction, departure, booking.travellers);
+  await reserveSeats(transaction, departure, booking.travellers.length);
   await publishBookingChange(transaction, booking);
-  return insertWithUniqueCode(transaction, booking);
-}
-
-async function insertWithUniqueCode(
-  transaction: Transaction,
-  booking: NewBooking,
-): Promise<string> {
-  const code = `PM-${generateReadableCode(BOOKING_CODE_LENGTH)}`;
-  const inserted = await insertBooking(transaction, booking, code);
-  return inserted?.id ?? insertWithUniqueCode(transaction, booking);
+  return insertBooking(transaction, departure, booking);
 }
 
 /**
@@ -62,7 +47,9 @@ export async function reinstateHold(
     return booking;
 
   await reserveSeats(transaction, departure, booking.travellers);
-  return { ...booking, ...(await markBookingPending(transaction, booking.id)) };
+  // No history entry: the same transaction goes on to record a paid status.
+  await updateProgress(transaction, booking.id, 'booked');
+  return getBookingRow(transaction, booking.id);
 }
 
 /** No hold outlasts the start date of its trip. */
@@ -76,20 +63,20 @@ export function limitHoldEnd(
   ]);
 }
 
-/** Such a hold is refunded in full when it expires, so cancelling it is free too. */
-export function isExpiringHold(booking: BookingRow): boolean {
-  return (
-    booking.status === 'pending_payment' &&
-    booking.source === 'app' &&
-    booking.holdExpiresAt !== null
-  );
+/** A traveller's own hold is refunded in full when it expires, so cancelling it is free too. */
+export function isTravellerHold({
+  source,
+  holdExpiresAt,
+}: BookingRow): boolean {
+  return source === 'app' && holdExpiresAt !== null;
 }
 
 /** True from `holdExpiresAt` on, also before the scheduled task expires the booking. */
-export function hasHoldEnded(booking: BookingRow, now: Date): boolean {
-  if (booking.status !== 'pending_payment') return false;
-  if (booking.source === 'staff' && booking.paidPaise > 0) return false;
-  return booking.holdExpiresAt !== null && booking.holdExpiresAt <= now;
+export function hasHoldEnded(
+  { holdExpiresAt }: BookingRow,
+  now: Date,
+): boolean {
+  return holdExpiresAt !== null && holdExpiresAt <= now;
 }
 
 /** Stops one account from blocking a departure. Read `counts` under the user's lock. */

@@ -9,7 +9,7 @@ import {
 import type { CalendarDate } from '../../utils/calendarDates.ts';
 import { buildNameCondition } from '../users/nameSearch.ts';
 import { listBookingDetails, type BookingDetailRow } from './detailQueries.ts';
-import { hasOpenBalance, isAwaitingClosureChoice } from './queries.ts';
+import { endDate, hasOpenBalance, isAwaitingClosureChoice } from './queries.ts';
 import { buildSearchPatterns, isSelectiveSearch } from './searchTerms.ts';
 import {
   bookingFilterSchema,
@@ -34,10 +34,7 @@ export function buildFilterCondition(
         OR (bookings.status = 'pending_payment' AND ${hasOpenBalance}))
       AND (SELECT start_date FROM departures WHERE id = bookings.departure_id) <= ${today}`,
     to_complete: sql`
-      bookings.status = 'on_trip' AND (
-        SELECT start_date + days - 1 FROM departures JOIN packages ON packages.id = package_id
-        WHERE departures.id = bookings.departure_id
-      ) <= ${today}`,
+      bookings.status = 'on_trip' AND (SELECT ${endDate} FROM departures WHERE id = bookings.departure_id) <= ${today}`,
     to_confirm: sql`bookings.status IN ('advance_paid', 'fully_paid')`,
     balance_due: hasOpenBalance,
     held: sql`bookings.status = 'pending_payment'`,
@@ -83,8 +80,7 @@ export function countQueueBookings(
     ? MAX_SEARCH_COUNT
     : MAX_QUEUE_COUNT;
   const selectMatches = sql`
-    SELECT status, source, paid_paise, due_paise, balance_due_date, hold_expires_at,
-      departure_id
+    SELECT status, due_paise, balance_due_date, hold_expires_at, departure_id, day_count
     FROM bookings WHERE ${buildSearchCondition(search)}`;
   // A search runs once for all filters and stops at the cap, which makes every count
   // a lower bound. Without a search, each filter uses its own index.

@@ -1,56 +1,49 @@
 import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { toIndiaDate } from '../../utils/calendarDates.ts';
+import {
+  calculateBookingLines,
+  applyAgreedTotal,
+} from '../../shared/calculateBookingLines.ts';
+import type { RateCard } from '../../shared/rateCard.ts';
+import { sumAmounts } from '../../shared/rupees.ts';
+import { countDaysBetween, toIndiaDate } from '../../utils/calendarDates.ts';
 import {
   findDeparture,
   type DepartureTerms,
 } from '../catalogue/departureQueries.ts';
 import {
+  buildRateCard,
   calculatePaymentSchedule,
-  calculatePrice,
 } from '../catalogue/pricing.ts';
 import { assertOnSale } from '../catalogue/seats.ts';
 import { listRefundWindows } from '../operator/refundWindows.ts';
-import { buildMethodOffers } from '../payments/paymentRules.ts';
+import { summarizeLines } from './money/lines.ts';
+import { buildMethodOffers } from './money/methodOffers.ts';
 import type { BookingAmounts, Quote, QuoteRequest } from './schemas.ts';
-
-type BookingPrice = Pick<
-  BookingAmounts,
-  'pricePerPersonPaise' | 'discountPaise' | 'totalPaise'
->;
-
-/** Keeps price × travellers − discount = total, also above the list price. */
-function calculateAgreedPrice(
-  departure: DepartureTerms,
-  travellers: number,
-  totalPaise: number,
-): BookingPrice {
-  const pricePerPersonPaise = Math.max(
-    departure.pricePerPersonPaise,
-    Math.ceil(totalPaise / travellers),
-  );
-  const discountPaise = pricePerPersonPaise * travellers - totalPaise;
-  return { pricePerPersonPaise, discountPaise, totalPaise };
-}
 
 export function calculateBookingAmounts(
   departure: DepartureTerms,
   travellers: number,
   now: Date,
   agreedTotalPaise?: number,
-): BookingAmounts {
-  const price = agreedTotalPaise
-    ? calculateAgreedPrice(departure, travellers, agreedTotalPaise)
-    : calculatePrice(departure, travellers);
+): BookingAmounts & { rateCard: RateCard } {
+  const { startDate, endDate } = departure;
+  const rateCard = buildRateCard({
+    ...departure,
+    days: countDaysBetween(startDate, endDate) + 1,
+  });
+  const listLines = calculateBookingLines(rateCard, { startDate, travellers });
+  const lines = agreedTotalPaise
+    ? applyAgreedTotal(listLines, agreedTotalPaise)
+    : listLines;
+  const totalPaise = sumAmounts(lines);
   return {
     travellers,
-    pricePerPersonPaise: departure.pricePerPersonPaise,
-    ...price,
-    ...calculatePaymentSchedule(
-      price.totalPaise,
-      departure.startDate,
-      toIndiaDate(now),
-    ),
+    rateCard,
+    lines,
+    totalPaise,
+    ...summarizeLines(lines, travellers),
+    ...calculatePaymentSchedule(totalPaise, startDate, toIndiaDate(now)),
   };
 }
 

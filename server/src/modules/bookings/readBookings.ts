@@ -5,12 +5,8 @@ import {
   type CreationKey,
   type Page,
 } from '../../http/pagination.ts';
-import {
-  addCalendarDays,
-  countDaysBetween,
-  getStartOfIndiaDay,
-  toIndiaDate,
-} from '../../utils/calendarDates.ts';
+import { buildStatement } from '../../shared/buildStatement.ts';
+import { countDaysBetween, toIndiaDate } from '../../utils/calendarDates.ts';
 import { buildOptionalPicture } from '../media/pictures.ts';
 import { listRefundWindows } from '../operator/refundWindows.ts';
 import { assertBookingAccess } from './access.ts';
@@ -19,6 +15,7 @@ import {
   listUserBookingDetails,
   type BookingDetailRow,
 } from './detailQueries.ts';
+import { summarizeLines } from './money/lines.ts';
 import type { Booking } from './schemas.ts';
 import { getNextStage } from './stageRules.ts';
 import { getUserBookingKey, type UserBookingKey } from './userBookingKey.ts';
@@ -38,10 +35,8 @@ function buildBooking(
     refundWindows: listRefundWindows(row, today),
     overdueDays: isOverdue ? countDaysBetween(row.balanceDueDate, today) : null,
     nextStage: getNextStage(row),
-    holdExpiresAt:
-      row.holdExpiresAt ?? getStartOfIndiaDay(addCalendarDays(row.endDate, 1)),
-    isHoldIndefinite:
-      row.status === 'pending_payment' && row.holdExpiresAt === null,
+    ...summarizeLines(row.lines, row.travellers),
+    statement: buildStatement(row),
   };
 }
 

@@ -7,23 +7,19 @@ import {
 import { MAX_TRAVELLERS } from '../catalogue/schemas.ts';
 import { pictureSchema } from '../media/schemas.ts';
 import { refundWindowSchema } from '../operator/schemas.ts';
-import { refundSchema } from '../payments/refunds/schemas.ts';
+import { BOOKING_STATUSES } from '../../shared/bookingStatuses.ts';
 import {
   methodOffersSchema,
   paymentSummarySchema,
-} from '../payments/schemas.ts';
+} from './money/paymentSchemas.ts';
+import { refundSchema } from './money/refundSchemas.ts';
+import {
+  bookingLineSchema,
+  statementSchema,
+} from './money/statementSchemas.ts';
 
 export const bookingStatusSchema = z
-  .enum([
-    'pending_payment',
-    'advance_paid',
-    'fully_paid',
-    'confirmed',
-    'on_trip',
-    'completed',
-    'cancelled',
-    'expired',
-  ])
+  .enum(BOOKING_STATUSES)
   .meta({ id: 'BookingStatus' });
 
 export type BookingStatus = z.output<typeof bookingStatusSchema>;
@@ -55,6 +51,7 @@ export type QuoteRequest = z.output<typeof quoteRequestSchema>;
 
 const amountsSchema = z.object({
   travellers: z.int(),
+  lines: z.array(bookingLineSchema),
   pricePerPersonPaise: z.int(),
   discountPaise: z.int(),
   totalPaise: z.int(),
@@ -136,6 +133,13 @@ export const bookingSchema = z
     ...amountsSchema.shape,
     paidPaise: z.int(),
     duePaise: z.int(),
+    hasOpenBalance: z.boolean().meta({
+      description: 'Money is due on a booking that does not expire.',
+    }),
+    isAwaitingClosureChoice: z.boolean().meta({
+      description: 'A closure stops the trip, so its balance is not chased.',
+    }),
+    statement: statementSchema,
     overdueDays: z.int().nullable().meta({
       description: '0 on the due date; null unless a balance is overdue.',
     }),
@@ -144,12 +148,8 @@ export const bookingSchema = z
     stageHistory: z.array(
       z.object({ status: bookingStatusSchema, at: z.coerce.date() }),
     ),
-    holdExpiresAt: z.date().meta({
-      description: 'For an indefinite hold, the end of the trip.',
-    }),
-    isHoldIndefinite: z.boolean().meta({
-      description:
-        'A voided payment left the advance unpaid, so the hold does not expire.',
+    holdExpiresAt: z.date().nullable().meta({
+      description: 'Null when the booking does not expire.',
     }),
     hasSplit: z.boolean(),
     source: z.enum(['app', 'staff']),

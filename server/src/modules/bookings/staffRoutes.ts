@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createPageSchema } from '../../http/pagination.ts';
@@ -18,6 +19,10 @@ import {
   stageUndoSchema,
 } from './staffSchemas.ts';
 import { undoBookingStage } from './undoBookingStage.ts';
+import {
+  countOutdatedBookings,
+  applyPackageToBookings,
+} from './bookingTerms.ts';
 
 export const staffBookingRoutes: Route[] = [
   defineRoute({
@@ -111,5 +116,29 @@ export const staffBookingRoutes: Route[] = [
     response: bookingSchema,
     handle: (context, { session, params, body }) =>
       undoBookingStage(context, session, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'countOutdatedBookings',
+    summary:
+      'Count the upcoming bookings that keep an earlier version of a package',
+    method: 'get',
+    path: '/staff/packages/:id/outdated-bookings',
+    access: 'staff',
+    tags: ['Bookings', 'Packages'],
+    params: idParamsSchema,
+    response: z.object({ bookingCount: z.int() }),
+    handle: (context, { params }) => countOutdatedBookings(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'applyPackageToBookings',
+    summary: "Give those bookings the package's current text, and tell them",
+    method: 'post',
+    path: '/staff/packages/:id/apply-to-bookings',
+    access: 'staff',
+    tags: ['Bookings', 'Vouchers'],
+    params: idParamsSchema,
+    response: z.object({ bookingCount: z.int() }),
+    handle: (context, { session, params }) =>
+      applyPackageToBookings(context, session, params.id),
   }),
 ];

@@ -1,7 +1,7 @@
 import type { Session } from '../../context.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
-import type { BookingRow } from './queries.ts';
+import type { BookingRow, Progress } from './queries.ts';
 import type { BookingStatus, StaffStage } from './schemas.ts';
 
 const NEXT_STAFF_STAGE: Partial<Record<BookingStatus, StaffStage>> = {
@@ -15,30 +15,25 @@ export function getNextStage({ status }: BookingRow): StaffStage | null {
   return NEXT_STAFF_STAGE[status] ?? null;
 }
 
-/** The stage that an undo returns to; null unless staff set the current one. */
-export function getPreviousStage({
-  status,
-  duePaise,
-}: BookingRow): BookingStatus | null {
-  if (status === 'completed') return 'on_trip';
-  if (status === 'on_trip') return 'confirmed';
-  if (status !== 'confirmed') return null;
-  return duePaise === 0 ? 'fully_paid' : 'advance_paid';
+const PREVIOUS_PROGRESS: Partial<Record<Progress, Progress>> = {
+  confirmed: 'booked',
+  on_trip: 'confirmed',
+  completed: 'on_trip',
+};
+
+/** The progress that an undo returns to; null unless staff set the current one. */
+export function getPreviousProgress({ progress }: BookingRow): Progress | null {
+  return PREVIOUS_PROGRESS[progress] ?? null;
 }
 
-/**
- * The stage after a payment of `amountPaise` is voided. Null when that would leave a
- * trip that has started without its advance.
- */
-export function getStageAfterVoid(
-  { status, paidPaise, advancePaise }: BookingRow,
-  amountPaise: number,
-): BookingStatus | null {
-  if (status === 'cancelled' || status === 'expired') return status;
-  if (paidPaise - amountPaise >= advancePaise)
-    return status === 'fully_paid' ? 'advance_paid' : status;
-  if (status === 'on_trip' || status === 'completed') return null;
-  return 'pending_payment';
+/** A booking that has not left loses its confirmation when it falls below its advance. */
+export function getProgressAfterCorrection(
+  { progress, advancePaise }: BookingRow,
+  paidPaise: number,
+): Progress {
+  return progress === 'confirmed' && paidPaise < advancePaise
+    ? 'booked'
+    : progress;
 }
 
 export function assertExpectedStage(

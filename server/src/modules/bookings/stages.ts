@@ -5,13 +5,20 @@ import {
   publishMessage,
   type Topic,
 } from '../../realtime/topics.ts';
+import { BOOKING_STATUSES } from '../../shared/bookingStatuses.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import {
-  updateBookingStage,
+  getBookingRow,
+  updateProgress,
   type BookingRow,
-  type StageEntry,
+  type Progress,
 } from './queries.ts';
 import type { BookingStageEvent, BookingStatus } from './schemas.ts';
+import {
+  revertStatusHistory,
+  insertStatusChange,
+  type StatusChange,
+} from './statusQueries.ts';
 
 const NOTIFICATION_TITLE_BY_STATUS: Record<BookingStatus, string> = {
   pending_payment: 'Seats held',
@@ -40,31 +47,48 @@ export const bookingStageTopic: Topic<{
   },
 };
 
-export function publishStage(
+/**
+ * Call after a write to the progress or the amounts of `previous`, and use the returned
+ * row from then on. A new status gets its history entry and live event. Only a step
+ * forward gets a push, because "Advance received" would be untrue after a step back.
+ */
+export async function recordStatusChange(
   transaction: Transaction,
-  { id, userId }: BookingRow,
-  status: BookingStatus,
-): Promise<void> {
-  return publishMessage(transaction, bookingStageTopic, {
+  previous: BookingRow,
+  change: StatusChange,
+): Promise<BookingRow> {
+  const booking = await getBookingRow(transaction, previous.id);
+  const { id, userId, status } = booking;
+  if (status === previous.status) return booking;
+
+  await publishMessage(transaction, bookingStageTopic, {
     bookingId: id,
     userId,
     status,
   });
+  if (
+    BOOKING_STATUSES.indexOf(status) < BOOKING_STATUSES.indexOf(previous.status)
+  ) {
+    await revertStatusHistory(transaction, booking, change);
+    return booking;
+  }
+  await insertStatusChange(transaction, booking, change);
+  await notifyUser(transaction, userId, {
+    title: NOTIFICATION_TITLE_BY_STATUS[status],
+    body: `${booking.packageTitle} · ${booking.code}`,
+    path: `bookings/${id}`,
+  });
+  return booking;
 }
 
-/** Changes the stage, with its history entry, live event and push notification. */
-export async function recordStage(
+export async function changeProgress(
   transaction: Transaction,
   booking: BookingRow,
-  entry: StageEntry,
-): Promise<void> {
-  await updateBookingStage(transaction, booking.id, entry);
-  await publishStage(transaction, booking, entry.status);
-  await notifyUser(transaction, booking.userId, {
-    title: NOTIFICATION_TITLE_BY_STATUS[entry.status],
-    body: `${booking.packageTitle} · ${booking.code}`,
-    path: `bookings/${booking.id}`,
-  });
+  progress: Progress,
+  change: StatusChange,
+): Promise<BookingRow> {
+  await updateProgress(transaction, booking.id, progress);
+  return recordStatusChange(transaction, booking, change);
 }
 
 /** Refreshes the traveller's and staff's screens after a change other than a stage. */

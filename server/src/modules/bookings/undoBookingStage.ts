@@ -5,11 +5,10 @@ import { getBookingForUpdate } from './access.ts';
 import { getBooking } from './readBookings.ts';
 import type { Booking } from './schemas.ts';
 import type { StageUndo } from './staffSchemas.ts';
-import { assertExpectedStage, getPreviousStage } from './stageRules.ts';
-import { publishStage } from './stages.ts';
-import { hasReview, revertBookingStage } from './undoQueries.ts';
+import { assertExpectedStage, getPreviousProgress } from './stageRules.ts';
+import { changeProgress } from './stages.ts';
+import { hasReview } from './statusQueries.ts';
 
-/** Sends no push: "Advance received" would announce a payment that nobody made. */
 export async function undoBookingStage(
   context: Context,
   session: Session,
@@ -19,8 +18,8 @@ export async function undoBookingStage(
   await runInTransaction(context.pool, async (transaction) => {
     const booking = await getBookingForUpdate(transaction, bookingId);
     assertExpectedStage(booking, expectedStatus);
-    const status = getPreviousStage(booking);
-    if (!status) {
+    const progress = getPreviousProgress(booking);
+    if (!progress) {
       throw new ConflictError(
         'nothing_to_undo',
         'Only a move to confirmed, on trip or completed can be undone.',
@@ -33,13 +32,11 @@ export async function undoBookingStage(
       );
     }
 
-    await revertBookingStage(transaction, bookingId, {
-      status,
+    await changeProgress(transaction, booking, progress, {
       reason,
       changedBy: session.userId,
       changedAt: context.clock.now(),
     });
-    await publishStage(transaction, booking, status);
   });
   return getBooking(context, session, bookingId);
 }

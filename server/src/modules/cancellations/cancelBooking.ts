@@ -2,7 +2,7 @@ import type { Context, Session } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
-import { isExpiringHold } from '../bookings/holds.ts';
+import { isTravellerHold } from '../bookings/holds.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
@@ -57,7 +57,7 @@ export async function cancelBooking(
       reason: request.reason,
     });
     await failOpenAttempts(transaction, booking, now);
-    if (isExpiringHold(booking))
+    if (isTravellerHold(booking))
       return refundIncompleteAdvance(transaction, booking, now);
 
     const policyAmountPaise = quote.refundPaise + quote.rewardDeductionPaise;

@@ -1,10 +1,7 @@
 import type { Transaction } from '../../database/transaction.ts';
-import {
-  addPaidAmount,
-  type BookingRow,
-  type StageEntry,
-} from '../bookings/queries.ts';
-import { recordStage } from '../bookings/stages.ts';
+import { type BookingRow } from '../bookings/queries.ts';
+import { changeProgress } from '../bookings/stages.ts';
+import type { StatusChange } from '../bookings/statusQueries.ts';
 import { releaseSeats } from '../catalogue/seats.ts';
 import { expireOpenShares } from '../payments/links/queries.ts';
 import { createAutomaticRefund } from '../payments/refunds/issueRefund.ts';
@@ -14,9 +11,9 @@ import { reverseRewards } from '../payments/refunds/rewardReversals.ts';
 export async function closeBooking(
   transaction: Transaction,
   booking: BookingRow,
-  entry: StageEntry & { status: 'cancelled' | 'expired' },
+  { status, ...change }: StatusChange & { status: 'cancelled' | 'expired' },
 ): Promise<void> {
-  await recordStage(transaction, booking, entry);
+  await changeProgress(transaction, booking, status, change);
   await releaseSeats(transaction, booking.departureId, booking.travellers);
   await expireOpenShares(transaction, booking.id);
 }
@@ -37,7 +34,6 @@ export async function refundIncompleteAdvance(
     { reason, amountPaise, rewardDeductionPaise: 0 },
     now,
   );
-  await addPaidAmount(transaction, booking.id, -amountPaise);
   await createAutomaticRefund(transaction, booking, {
     reason,
     amountPaise,

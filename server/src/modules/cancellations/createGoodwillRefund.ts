@@ -3,7 +3,7 @@ import { ConflictError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
-import { addPaidAmount, type BookingRow } from '../bookings/queries.ts';
+import { type BookingRow } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
 import { assertExpectedPaidAmount } from '../payments/amountDue.ts';
@@ -44,7 +44,6 @@ export async function createGoodwillRefund(
     });
     const refund = { ...requestedRefund, amountPaise, note: reason };
     await reverseRewards(transaction, booking, refund, now);
-    await addPaidAmount(transaction, bookingId, -amountPaise);
     await issueRefund(transaction, booking, refund, {
       payments: await listRefundablePayments(transaction, bookingId),
       approvedBy: session.userId,

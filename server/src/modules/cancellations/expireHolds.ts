@@ -1,8 +1,9 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
+import { isClosed } from '../../shared/bookingStatuses.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
+import { listEndedHolds } from '../bookings/holdQueries.ts';
 import { hasHoldEnded } from '../bookings/holds.ts';
-import { listEndedHolds } from '../bookings/queries.ts';
 import { closeBooking, refundIncompleteAdvance } from './closeBooking.ts';
 
 function expireHold(
@@ -13,7 +14,7 @@ function expireHold(
   return runInTransaction(pool, async (transaction) => {
     const booking = await getBookingForUpdate(transaction, bookingId);
     // A payment or another process can have changed it since the list was read.
-    if (!hasHoldEnded(booking, now)) return;
+    if (isClosed(booking) || !hasHoldEnded(booking, now)) return;
     await closeBooking(transaction, booking, {
       status: 'expired',
       changedAt: now,

@@ -4,11 +4,6 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { clearProviderFailure } from '../../integrations/providerFailures.ts';
 import { formatRupees } from '../../utils/money.ts';
-import {
-  listUnsentAllocations,
-  sumManuallyReturnablePaise,
-  markAllocationsManuallyReturned,
-} from '../payments/refunds/allocationQueries.ts';
 import { refreshRefundStatus } from '../payments/refunds/refreshRefundStatus.ts';
 import { listUnrecordedRefunds } from '../payments/refunds/sendRefund.ts';
 import type { ManualReturnPreview, ManualReturn } from './schemas.ts';
@@ -17,6 +12,11 @@ import {
   getRefundForUpdate,
   assertExpectedRefund,
 } from './staffRefundActions.ts';
+import {
+  listUnsentAllocations,
+  sumManuallyReturnablePaise,
+  markAllocationsManuallyReturned,
+} from '../payments/refunds/gatewayAllocationQueries.ts';
 
 /** Resolves to null when the gateway does not answer. */
 async function sumUnrecordedRefunds(
@@ -68,7 +68,7 @@ export async function recordManualReturn(
   context: Context,
   session: Session,
   refundId: string,
-  { expectedAmountPaise, hasCheckedDashboard }: ManualReturn,
+  { expectedAmountPaise, hasCheckedDashboard, method }: ManualReturn,
 ): Promise<void> {
   if (!hasCheckedDashboard)
     assertNotRefundedByGateway(await sumUnrecordedRefunds(context, refundId));
@@ -88,11 +88,10 @@ export async function recordManualReturn(
         service: 'refunds',
         callKey: id,
       });
-    await markAllocationsManuallyReturned(
-      transaction,
-      refundId,
-      session.userId,
-    );
+    await markAllocationsManuallyReturned(transaction, refundId, {
+      returnedBy: session.userId,
+      method,
+    });
     await refreshRefundStatus(
       transaction,
       booking,

@@ -6,12 +6,12 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
-import { bookingTables } from '../bookings/queries.ts';
+import { refundJson } from '../bookings/money/refundJson.ts';
+import { bookingTables, leadName } from '../bookings/queries.ts';
 import {
   isManuallyReturnable,
   isUnsent,
-} from '../payments/refunds/allocationQueries.ts';
-import { refundJson } from '../payments/refunds/queries.ts';
+} from '../payments/refunds/gatewayAllocationQueries.ts';
 import type { RefundQueue, RefundQueueItem } from './schemas.ts';
 
 /** A refund to approve, to retry or to return by hand. */
@@ -40,8 +40,8 @@ export function listRefundQueue(
     database,
     sql`
       SELECT refunds.id, refunds.created_at, ${refundJson} AS refund,
-        bookings.code AS booking_code, bookings.traveller_names[1] AS lead_name,
-        bookings.paid_paise, packages.title AS package_title, departures.start_date,
+        bookings.code AS booking_code, ${leadName} AS lead_name,
+        bookings.paid_paise, bookings.package_title, departures.start_date,
         (
           SELECT min(failure_reason) FROM refund_allocations AS allocations
           WHERE refund_id = refunds.id AND ${isUnsent}

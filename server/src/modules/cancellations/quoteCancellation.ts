@@ -3,7 +3,7 @@ import type { Database } from '../../database/query.ts';
 import { ConflictError, ForbiddenError } from '../../http/errors.ts';
 import { isDepartureClosed } from '../advisories/queries.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
-import { isExpiringHold } from '../bookings/holds.ts';
+import { isTravellerHold } from '../bookings/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
 import {
   assertTravellerCanDecide,
@@ -63,7 +63,7 @@ export async function calculateCancellationQuote(
   party: CancellingParty,
   now: Date,
 ): Promise<CancellationQuote> {
-  const isFree = party === 'operator' || isExpiringHold(booking);
+  const isFree = party === 'operator' || isTravellerHold(booking);
   const { feePct, feePaise } = isFree
     ? { feePct: 0, feePaise: 0 }
     : getCurrentRefundWindow(booking, now);
@@ -83,6 +83,7 @@ export async function calculateCancellationQuote(
     paidPaise: booking.paidPaise,
     feePct,
     feePaise,
+    keptFeePaise: booking.paidPaise - amountPaise,
     rewardReversalPaise,
     rewardDeductionPaise,
     refundPaise: amountPaise - rewardDeductionPaise,

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { createTextSchema, paiseSchema } from '../../http/inputSchemas.ts';
-import { refundSchema } from '../payments/refunds/schemas.ts';
 import { expectedPaidSchema } from '../payments/schemas.ts';
+import { recordedMethodSchema } from '../bookings/money/paymentSchemas.ts';
+import { refundSchema } from '../bookings/money/refundSchemas.ts';
 
 export const cancellingPartySchema = z.enum(['traveller', 'operator']).meta({
   id: 'CancellingParty',
@@ -16,6 +17,7 @@ export const cancellationQuoteSchema = z
     paidPaise: z.int(),
     feePct: z.int(),
     feePaise: z.int(),
+    keptFeePaise: z.int().meta({ description: 'The fee, up to what is paid.' }),
     rewardReversalPaise: z
       .int()
       .meta({ description: "Taken back from the traveller's wallet." }),
@@ -47,6 +49,10 @@ const expectedAmountSchema = paiseSchema.optional().meta({
 export const manualReturnSchema = z
   .object({
     expectedAmountPaise: expectedAmountSchema,
+    method: recordedMethodSchema.optional().meta({
+      description:
+        'By default, recorded money went back as it came, and any other by bank transfer.',
+    }),
     hasCheckedDashboard: z.boolean().optional().meta({
       description:
         "Staff have compared the gateway's dashboard, so the gateway is not asked.",

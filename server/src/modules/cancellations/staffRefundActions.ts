@@ -12,12 +12,12 @@ import {
 import { enqueueJob } from '../../jobs/jobQueue.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
-import { addPaidAmount, type BookingRow } from '../bookings/queries.ts';
+import { type BookingRow } from '../bookings/queries.ts';
+import { listRefundablePayments } from '../payments/refunds/allocationQueries.ts';
 import {
-  listRefundablePayments,
   listUnsentAllocations,
   resetUnsentAllocations,
-} from '../payments/refunds/allocationQueries.ts';
+} from '../payments/refunds/gatewayAllocationQueries.ts';
 import { issueRefund } from '../payments/refunds/issueRefund.ts';
 import { findRefund, type RefundRow } from '../payments/refunds/queries.ts';
 import { refreshRefundStatus } from '../payments/refunds/refreshRefundStatus.ts';
@@ -75,7 +75,6 @@ export function approveRefund(
       : refund;
 
     await reverseRewards(transaction, booking, approvedRefund, now);
-    await addPaidAmount(transaction, booking.id, -approvedRefund.amountPaise);
     const payments = await listRefundablePayments(transaction, booking.id);
     await issueRefund(transaction, booking, approvedRefund, {
       payments: deductFromWalletDebits(

@@ -11,7 +11,7 @@ import {
   type PackageRow,
 } from './packageQueries.ts';
 import { buildPackageSummary } from './packageSummary.ts';
-import { calculatePaymentSchedule, calculatePrice } from './pricing.ts';
+import { calculateCurrentPrice, calculatePaymentSchedule } from './pricing.ts';
 import type { Departure, TravelPackage } from './schemas.ts';
 
 export async function getPackage(
@@ -66,7 +66,7 @@ function buildDepartureOffer(
   today: CalendarDate,
 ): TravelPackage['departures'][number] {
   const { startDate } = departure;
-  const { totalPaise } = calculatePrice(row, 1);
+  const totalPaise = calculateCurrentPrice(row);
   const { advancePaise } = calculatePaymentSchedule(
     totalPaise,
     startDate,

@@ -1,7 +1,7 @@
 import type { Config } from '../../config.ts';
 import { buildOptionalPicture } from '../media/pictures.ts';
 import type { PackageSummaryRow } from './packageQueries.ts';
-import { calculatePrice } from './pricing.ts';
+import { calculateCurrentPrice } from './pricing.ts';
 import type { PackageSummary } from './schemas.ts';
 
 function buildActiveDeal(row: PackageSummaryRow): PackageSummary['deal'] {
@@ -9,7 +9,7 @@ function buildActiveDeal(row: PackageSummaryRow): PackageSummary['deal'] {
   return {
     discountPct: row.discountPct,
     endsAt: row.dealEndsAt,
-    pricePerPersonPaise: calculatePrice(row, 1).totalPaise,
+    pricePerPersonPaise: calculateCurrentPrice(row),
   };
 }
 
@@ -18,10 +18,9 @@ export function buildPackageSummary(
   row: PackageSummaryRow,
 ): PackageSummary {
   return {
+    ...row,
     deal: buildActiveDeal(row),
     cover: buildOptionalPicture(config, row.coverImageId),
     shareUrl: `${config.publicBaseUrl}/trips/${row.id}`,
-    // Last, because V8 is several times slower to add properties after a spread.
-    ...row,
   };
 }

@@ -1,11 +1,14 @@
 import {
+  BALANCE_DUE_DAYS,
+  ADVANCE_PERCENT,
+} from '../../shared/bookingRules.ts';
+import { calculateDealPrice } from '../../shared/calculateBookingLines.ts';
+import type { RateCard } from '../../shared/rateCard.ts';
+import {
   addCalendarDays,
   type CalendarDate,
 } from '../../utils/calendarDates.ts';
-import { ceilPercentToRupee, floorPercentToPaisa } from '../../utils/money.ts';
-
-const ADVANCE_PCT = 20;
-const BALANCE_DUE_DAYS_BEFORE_START = 7;
+import { ceilPercentToRupee } from '../../utils/money.ts';
 
 export interface PriceTerms {
   pricePerPersonPaise: number;
@@ -13,13 +16,25 @@ export interface PriceTerms {
   discountPct: number | null;
 }
 
-export function calculatePrice(
-  { pricePerPersonPaise, discountPct }: PriceTerms,
-  travellers: number,
-): { discountPaise: number; totalPaise: number } {
-  const listTotalPaise = pricePerPersonPaise * travellers;
-  const discountPaise = floorPercentToPaisa(listTotalPaise, discountPct ?? 0);
-  return { discountPaise, totalPaise: listTotalPaise - discountPaise };
+export function calculateCurrentPrice({
+  pricePerPersonPaise,
+  discountPct,
+}: PriceTerms): number {
+  return calculateDealPrice(pricePerPersonPaise, discountPct);
+}
+
+export function buildRateCard(
+  terms: PriceTerms & { packageId: string; days: number },
+): RateCard {
+  const { packageId, pricePerPersonPaise } = terms;
+  return {
+    days: terms.days,
+    tiers: [{ id: packageId, name: 'Standard', pricePerPersonPaise }],
+    addOns: [],
+    seasons: [],
+    freeUnderAge: null,
+    discountPercent: terms.discountPct,
+  };
 }
 
 /** Once the balance's due date has passed, the whole total is due at booking. */
@@ -28,15 +43,12 @@ export function calculatePaymentSchedule(
   startDate: CalendarDate,
   today: CalendarDate,
 ): { advancePaise: number; balanceDueDate: CalendarDate } {
-  const balanceDueDate = addCalendarDays(
-    startDate,
-    -BALANCE_DUE_DAYS_BEFORE_START,
-  );
+  const balanceDueDate = addCalendarDays(startDate, -BALANCE_DUE_DAYS);
   if (balanceDueDate < today) {
     return { advancePaise: totalPaise, balanceDueDate: today };
   }
   return {
-    advancePaise: ceilPercentToRupee(totalPaise, ADVANCE_PCT),
+    advancePaise: ceilPercentToRupee(totalPaise, ADVANCE_PERCENT),
     balanceDueDate,
   };
 }

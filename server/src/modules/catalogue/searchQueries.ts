@@ -48,9 +48,9 @@ export interface MatchingPackageRow extends PackageSummaryRow {
   bookableCount: number;
 }
 
-// Integer division rounds the discount down, as calculatePrice does.
+// Integer division rounds down to the rupee, as calculateDealPrice does.
 const currentPrice = sql`
-  (price_per_person_paise - price_per_person_paise * coalesce(discount_pct, 0) / 100)`;
+  coalesce(price_per_person_paise * (100 - discount_pct) / 10000 * 100, price_per_person_paise)`;
 
 /** An array of integers whose ascending order is the requested order. */
 function buildSortKey(

@@ -15,7 +15,7 @@ const messageColumns = sql`
   id, user_id, sequence_number, request_id, sender_role, text, sent_at, read_at,
   (
     SELECT json_build_object(
-      'id', bookings.id, 'code', bookings.code, 'packageTitle', packages.title
+      'id', bookings.id, 'code', bookings.code, 'packageTitle', bookings.package_title
     )
     FROM ${bookingTables} WHERE bookings.id = chat_messages.booking_id
   ) AS booking`;

@@ -2,7 +2,7 @@ import type { Config } from '../../config.ts';
 import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { toPage, type Page } from '../../http/pagination.ts';
-import { calculatePrice } from '../catalogue/pricing.ts';
+import { calculateCurrentPrice } from '../catalogue/pricing.ts';
 import { buildOptionalPicture } from '../media/pictures.ts';
 import { findDeal, listDealRows, type DealRow } from './queries.ts';
 import type { DealListQuery, FlashDeal } from './schemas.ts';
@@ -11,7 +11,7 @@ function buildDeal(config: Config, row: DealRow): FlashDeal {
   return {
     ...row,
     cover: buildOptionalPicture(config, row.coverImageId),
-    dealPricePerPersonPaise: calculatePrice(row, 1).totalPaise,
+    dealPricePerPersonPaise: calculateCurrentPrice(row),
   };
 }
 

@@ -1,5 +1,5 @@
-import { queryRows, sql, type Database } from '../../database/query.ts';
-import { CHECKOUT_METHODS } from '../../shared/paymentMethods.ts';
+import { type Database, queryRows, sql } from '../../database/query.ts';
+import { REFUND_OWED_CHANNEL } from '../bookings/money/ledger.ts';
 import type { BookingStatus } from '../bookings/schemas.ts';
 import type { ActivityEntry } from './schemas.ts';
 
@@ -7,19 +7,14 @@ export type ActivityRow = Omit<ActivityEntry, 'kind' | 'description'> &
   (
     | { kind: 'stage' | 'undo'; detail: BookingStatus }
     | {
-        kind: 'payment' | 'void';
+        kind: 'payment' | 'void' | 'refund_completed';
+        /** The ledger channel. */
         detail: string;
         amountPaise: number;
-        walletPaise: number;
       }
-    | { kind: 'refund_approved' | 'refund_completed'; amountPaise: number }
+    | { kind: 'refund_approved'; amountPaise: number }
     | { kind: 'change'; detail: string }
   );
-
-/** The method of a row of `payments`, after any switch that the payer made at checkout. */
-export const effectiveMethod = sql`
-  CASE WHEN method = ANY (${CHECKOUT_METHODS})
-    THEN coalesce(settled_method, method) ELSE method END`;
 
 /** Newest first. Within one instant, `rank` orders a cause before its effect. */
 export function listActivityRows(
@@ -29,48 +24,41 @@ export function listActivityRows(
   return queryRows(
     database,
     sql`
-      WITH entries (
-        kind, source_id, at, rank, sequence_number, actor_id, payer_name,
-        detail, amount_paise, wallet_paise, note
+      WITH money AS (
+        SELECT ledger_entries.*, payer_name, payments.created_by AS payer_id, CASE
+          WHEN kind = 'refund' THEN 'refund_completed'
+          WHEN reversed_entry_id IS NULL THEN 'payment'
+          ELSE 'void'
+        END AS activity_kind
+        FROM ledger_entries JOIN payments ON payments.id = payment_id
+        WHERE ledger_entries.booking_id = ${bookingId} AND channel <> ${REFUND_OWED_CHANNEL}
+      ), events (
+        kind, source_id, at, rank, sequence_number, actor_id, payer_name, detail, amount_paise, note
       ) AS (
-        SELECT 'payment', id::text,
-          CASE status WHEN 'voided' THEN created_at ELSE succeeded_at END,
-          1, sequence_number, created_by, payer_name,
-          ${effectiveMethod}, amount_paise, wallet_debit_paise, reference
-        FROM payments WHERE booking_id = ${bookingId}
-        UNION ALL
-        SELECT 'void', id::text, voided_at, 3, sequence_number, voided_by, NULL,
-          method, amount_paise, wallet_debit_paise, void_reason
-        FROM payments WHERE booking_id = ${bookingId}
+        SELECT activity_kind, id::text, created_at,
+          CASE activity_kind WHEN 'payment' THEN 1 WHEN 'void' THEN 3 ELSE 7 END, id,
+          coalesce(created_by, CASE kind WHEN 'payment' THEN payer_id END),
+          CASE kind WHEN 'payment' THEN payer_name END, channel, abs(amount_paise), note
+        FROM money
         UNION ALL
         SELECT 'stage', id::text, changed_at,
           CASE status WHEN 'pending_payment' THEN 0 ELSE 2 END, id, changed_by, NULL,
-          status, NULL, NULL, reason
-        FROM booking_stages WHERE booking_id = ${bookingId}
+          status, NULL, reason
+        FROM booking_status_changes WHERE booking_id = ${bookingId}
         UNION ALL
-        SELECT 'undo', id::text, undone_at, 4, -id, undone_by, NULL,
-          status, NULL, NULL, undo_reason
-        FROM booking_stages WHERE booking_id = ${bookingId}
+        SELECT 'undo', id::text, undone_at, 4, -id, undone_by, NULL, status, NULL, undo_reason
+        FROM booking_status_changes WHERE booking_id = ${bookingId} AND undone_at IS NOT NULL
         UNION ALL
-        SELECT 'change', id::text, changed_at, 5, id, changed_by, NULL,
-          description, NULL, NULL, NULL
-        FROM booking_changes WHERE booking_id = ${bookingId}
+        SELECT 'change', id::text, created_at, 5, id, actor_id, NULL, description, NULL, NULL
+        FROM audit_events WHERE booking_id = ${bookingId} AND record_type = 'booking'
         UNION ALL
-        SELECT 'refund_approved', id::text, approved_at, 6, 0, approved_by, NULL,
-          NULL, amount_paise, NULL, note
-        FROM refunds WHERE booking_id = ${bookingId}
-        UNION ALL
-        SELECT 'refund_completed', id::text, completed_at, 7, 0, (
-            SELECT returned_by FROM refund_allocations
-            WHERE refund_id = refunds.id AND returned_by IS NOT NULL LIMIT 1
-          ), NULL, NULL, amount_paise, NULL, NULL
-        FROM refunds WHERE booking_id = ${bookingId} AND amount_paise > 0
+        SELECT 'refund_approved', id::text, approved_at, 6, 0, approved_by, NULL, NULL,
+          amount_paise, note
+        FROM refunds WHERE booking_id = ${bookingId} AND approved_at IS NOT NULL
       )
       SELECT kind || ':' || source_id AS id, kind, at, detail, amount_paise,
-        entries.wallet_paise, nullif(note, '') AS note,
-        coalesce(users.name, payer_name) AS actor_name
-      FROM entries LEFT JOIN users ON users.id = actor_id
-      WHERE at IS NOT NULL
+        nullif(note, '') AS note, coalesce(users.name, payer_name) AS actor_name
+      FROM events LEFT JOIN users ON users.id = actor_id
       ORDER BY at DESC, rank DESC, sequence_number DESC`,
   );
 }

@@ -4,7 +4,7 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { BookingStatus, StaffStage } from '../bookings/schemas.ts';
 import { getNextStage } from '../bookings/stageRules.ts';
-import { recordStage } from '../bookings/stages.ts';
+import { changeProgress } from '../bookings/stages.ts';
 import {
   findScheduledDeparture,
   listManifestBookingsForUpdate,
@@ -39,9 +39,9 @@ export function changeDepartureStage(
       await listManifestBookingsForUpdate(transaction, departureId),
       (booking) => getNextStage(booking) === status,
     );
-    const entry = { status, changedAt: clock.now(), changedBy: session.userId };
+    const change = { changedAt: clock.now(), changedBy: session.userId };
     for (const booking of eligibleBookings) {
-      await recordStage(transaction, booking, entry);
+      await changeProgress(transaction, booking, status, change);
     }
     return {
       changedCount: eligibleBookings.length,

@@ -11,6 +11,7 @@ import type { CalendarDate } from '../../utils/calendarDates.ts';
 import {
   bookingColumns,
   bookingTables,
+  leadName,
   type BookingRow,
 } from '../bookings/queries.ts';
 import {
@@ -97,7 +98,7 @@ export function listManifestBookings(
     sql`
       SELECT ${bookingColumns} FROM ${bookingTables}
       WHERE bookings.departure_id = ${departureId} AND ${holdsSeats}
-      ORDER BY lower(bookings.traveller_names[1]), bookings.id`,
+      ORDER BY lower(${leadName}), bookings.id`,
   );
 }
 

@@ -1,32 +1,34 @@
 import type { Context } from '../../context.ts';
+import type { Database } from '../../database/query.ts';
 import { NotFoundError } from '../../http/errors.ts';
+import { STATUS_LABELS } from '../../shared/bookingStatuses.ts';
 import { getMethodLabel } from '../../shared/paymentMethods.ts';
 import { formatRupees } from '../../utils/money.ts';
-import { findBooking } from '../bookings/queries.ts';
-import { getPreviousStage, getStageAfterVoid } from '../bookings/stageRules.ts';
-import { hasReview } from '../bookings/undoQueries.ts';
-import { listVoidablePayments } from '../payments/voidQueries.ts';
+import { findBooking, type BookingRow } from '../bookings/queries.ts';
+import type { BookingStatus } from '../bookings/schemas.ts';
+import {
+  getPreviousProgress,
+  getProgressAfterCorrection,
+} from '../bookings/stageRules.ts';
+import { deriveStatus, hasReview } from '../bookings/statusQueries.ts';
+import { listRecordedPayments } from '../payments/recordedPaymentQueries.ts';
 import { listActivityRows, type ActivityRow } from './activityQueries.ts';
-import { STAGE_LABELS } from './labels.ts';
 import type { BookingActivity } from './schemas.ts';
 
 function describeActivity(row: ActivityRow): string {
   switch (row.kind) {
     case 'stage':
-      return STAGE_LABELS[row.detail];
+      return STATUS_LABELS[row.detail];
     case 'undo':
-      return `Undone: ${STAGE_LABELS[row.detail]}`;
-    case 'payment': {
-      const received = `${formatRupees(row.amountPaise)} received · ${getMethodLabel(row.detail)}`;
-      if (row.walletPaise === 0) return received;
-      return `${received}, plus ${formatRupees(row.walletPaise)} from the wallet`;
-    }
+      return `Undone: ${STATUS_LABELS[row.detail]}`;
+    case 'payment':
+      return `${formatRupees(row.amountPaise)} received · ${getMethodLabel(row.detail)}`;
     case 'void':
       return `${formatRupees(row.amountPaise)} voided · ${getMethodLabel(row.detail)}`;
     case 'refund_approved':
       return `Refund of ${formatRupees(row.amountPaise)} approved`;
     case 'refund_completed':
-      return `${formatRupees(row.amountPaise)} refunded`;
+      return `${formatRupees(row.amountPaise)} refunded · ${getMethodLabel(row.detail)}`;
     case 'change':
       return row.detail;
   }
@@ -40,20 +42,41 @@ export async function getBookingActivity(
   if (!booking) throw new NotFoundError('booking');
 
   const rows = await listActivityRows(pool, bookingId);
-  const voidablePayments = await listVoidablePayments(pool, bookingId);
-  const previousStatus = getPreviousStage(booking);
-  const canUndo = previousStatus && !(await hasReview(pool, bookingId));
+  const payments = await listRecordedPayments(pool, bookingId);
   return {
-    items: rows.map((row) => ({
-      ...row,
-      // Released apps have no icon for another kind.
-      kind: row.kind === 'void' ? 'undo' : row.kind,
-      description: describeActivity(row),
-    })),
-    voidablePayments: voidablePayments.map((payment) => ({
-      ...payment,
-      statusAfterVoid: getStageAfterVoid(booking, payment.amountPaise),
-    })),
-    undo: canUndo ? { expectedStatus: booking.status, previousStatus } : null,
+    items: rows.map((row) => ({ ...row, description: describeActivity(row) })),
+    voidablePayments: await Promise.all(
+      payments.map(async (payment) => ({
+        ...payment,
+        statusAfterVoid: await deriveStatusAfterVoid(
+          pool,
+          booking,
+          payment.amountPaise,
+        ),
+      })),
+    ),
+    undo: await findUndo(pool, booking),
+  };
+}
+
+function deriveStatusAfterVoid(
+  database: Database,
+  booking: BookingRow,
+  amountPaise: number,
+): Promise<BookingStatus> {
+  const paidPaise = booking.paidPaise - amountPaise;
+  const progress = getProgressAfterCorrection(booking, paidPaise);
+  return deriveStatus(database, { ...booking, paidPaise, progress });
+}
+
+async function findUndo(
+  database: Database,
+  booking: BookingRow,
+): Promise<BookingActivity['undo']> {
+  const progress = getPreviousProgress(booking);
+  if (!progress || (await hasReview(database, booking.id))) return null;
+  return {
+    expectedStatus: booking.status,
+    previousStatus: await deriveStatus(database, { ...booking, progress }),
   };
 }

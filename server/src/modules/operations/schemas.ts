@@ -8,9 +8,9 @@ import {
 } from '../bookings/schemas.ts';
 import { departureSchema } from '../catalogue/schemas.ts';
 import { pictureSchema } from '../media/schemas.ts';
-import { recordedMethodSchema } from '../payments/schemas.ts';
 import { unmatchedCaptureSchema } from '../payments/unmatchedCaptures.ts';
 import { failingServiceSchema } from './alerts.ts';
+import { recordedMethodSchema } from '../bookings/money/paymentSchemas.ts';
 
 export const scheduledDepartureSchema = z
   .object({
@@ -129,6 +129,7 @@ const activityEntrySchema = z
       'stage',
       'undo',
       'payment',
+      'void',
       'refund_approved',
       'refund_completed',
       'change',
@@ -155,19 +156,17 @@ const voidablePaymentSchema = z
     amountPaise: z.int(),
     reference: z.string().nullable(),
     createdAt: z.date(),
-    statusAfterVoid: bookingStatusSchema.nullable().meta({
-      description:
-        'Null while a void would leave a started trip without its advance.',
-    }),
+    receivedOn: z.iso.date(),
+    statusAfterVoid: bookingStatusSchema,
   })
   .meta({ id: 'VoidablePayment' });
 
 export const bookingActivitySchema = z
   .object({
     items: z.array(activityEntrySchema).meta({ description: 'Newest first.' }),
-    voidablePayments: z
-      .array(voidablePaymentSchema)
-      .meta({ description: 'The recorded payments on which no refund draws.' }),
+    voidablePayments: z.array(voidablePaymentSchema).meta({
+      description: 'The payments that staff recorded, and can correct or void.',
+    }),
     undo: z
       .object({
         expectedStatus: bookingStatusSchema,

@@ -4,11 +4,9 @@ import {
   sql,
   type Database,
 } from '../../database/query.ts';
-import {
-  getStartOfIndiaDay,
-  type CalendarDate,
-} from '../../utils/calendarDates.ts';
+import { type CalendarDate } from '../../utils/calendarDates.ts';
 import { closureAnswer } from '../advisories/bookingQueries.ts';
+import { WALLET_CHANNEL } from '../bookings/money/ledger.ts';
 import { hasOpenBalance } from '../bookings/queries.ts';
 import { buildFilterCondition } from '../bookings/queueQueries.ts';
 import { refundNeedsAction } from '../cancellations/queries.ts';
@@ -30,15 +28,14 @@ export function sumPaymentsByDay(
   database: Database,
   dates: CalendarDate[],
 ): Promise<TodaySummary['collectedByDay']> {
-  const dayStarts = dates.map((date) => getStartOfIndiaDay(date));
   return queryRows(
     database,
     sql`
       SELECT date, (
-        SELECT coalesce(sum(amount_paise), 0)::bigint FROM payments
-        WHERE succeeded_at >= starts_at AND succeeded_at < starts_at + interval '24 hours'
+        SELECT coalesce(sum(amount_paise), 0)::bigint FROM ledger_entries
+        WHERE moved_on = date AND kind = 'payment' AND channel <> ${WALLET_CHANNEL}
       ) AS amount_paise
-      FROM unnest(${dates}::date[], ${dayStarts}::timestamptz[]) AS days (date, starts_at)
+      FROM unnest(${dates}::date[]) AS date
       ORDER BY date`,
   );
 }

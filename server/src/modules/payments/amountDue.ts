@@ -1,10 +1,10 @@
 import { ConflictError } from '../../http/errors.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { hasHoldEnded } from '../bookings/holds.ts';
+import type { PaymentPurpose } from '../bookings/money/paymentSchemas.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import type { SplitShareRow } from './links/queries.ts';
 import { MIN_CHARGE_PAISE } from './paymentRules.ts';
-import type { PaymentPurpose } from './schemas.ts';
 
 export interface AmountDue {
   purpose: PaymentPurpose;
@@ -38,7 +38,7 @@ export function assertPayable(booking: BookingRow, now: Date): void {
       'This booking was cancelled, so there is nothing to pay.',
     );
   }
-  if (booking.status === 'expired' || hasHoldEnded(booking, now)) {
+  if (hasHoldEnded(booking, now)) {
     throw new ConflictError(
       'hold_expired',
       'The seat hold has ended. Please book again.',

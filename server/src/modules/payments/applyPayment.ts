@@ -2,27 +2,24 @@ import { addHours } from 'date-fns/addHours';
 import { clamp } from 'es-toolkit';
 import type { Transaction } from '../../database/transaction.ts';
 import { reinstateHold } from '../bookings/holds.ts';
-import { addPaidAmount, type BookingRow } from '../bookings/queries.ts';
-import type { BookingStatus } from '../bookings/schemas.ts';
-import { publishBookingChange, recordStage } from '../bookings/stages.ts';
-import { awardReferral } from '../rewards/awardReferral.ts';
+import { type BookingRow } from '../bookings/queries.ts';
+import { publishBookingChange } from '../bookings/stages.ts';
 import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import { calculateCashbackPaise } from '../rewards/rewardRules.ts';
 import { applyWalletEntry, debitAvailableBalance } from '../rewards/wallet.ts';
 import { getUser } from '../users/queries.ts';
 import { calculateUnpaidPaise } from './amountDue.ts';
 import { failOpenAttempts } from './attempts.ts';
-import {
-  expireOpenShares,
-  findSplitShare,
-  markSharePaid,
-} from './links/queries.ts';
+import { findSplitShare, markSharePaid } from './links/queries.ts';
 import { isRecordedMethod } from './paymentRules.ts';
-import { markPaymentSucceeded, type PaymentRow } from './queries.ts';
+import { type PaymentRow } from './queries.ts';
 import { createAutomaticRefund } from './refunds/issueRefund.ts';
 import { hasIncompleteAdvanceRefund } from './refunds/queries.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { calculatePaymentSchedule } from '../catalogue/pricing.ts';
+import { isClosed } from '../../shared/bookingStatuses.ts';
+import { type ReceivedPayment, receivePayment } from './receivePayment.ts';
+import { recordPaidStatus } from './recordPaidStatus.ts';
 
 const REINSTATEMENT_HOURS = 24;
 
@@ -34,7 +31,7 @@ const REINSTATEMENT_HOURS = 24;
 export async function applyPayment(
   transaction: Transaction,
   lockedBooking: BookingRow,
-  payment: PaymentRow,
+  payment: ReceivedPayment,
   now: Date,
 ): Promise<void> {
   await listWalletOwnersForUpdate(transaction, lockedBooking.userId);
@@ -56,11 +53,7 @@ export async function applyPayment(
     payment,
     { unpaidPaise, now },
   );
-  await markPaymentSucceeded(
-    transaction,
-    { ...payment, walletDebitPaise },
-    now,
-  );
+  await receivePayment(transaction, { ...payment, walletDebitPaise }, now);
 
   const receivedPaise = payment.amountPaise + walletDebitPaise;
   const appliedPaise = Math.min(receivedPaise, unpaidPaise);
@@ -69,19 +62,16 @@ export async function applyPayment(
     if (payment.splitShareId)
       await markSharePaid(transaction, payment.splitShareId, payment.id);
     await awardCashback(transaction, booking, payment, { surplusPaise, now });
-    const amounts = await addPaidAmount(transaction, booking.id, appliedPaise);
-    await recordPaidStatus(transaction, { ...booking, ...amounts }, now);
   }
   if (surplusPaise > 0) {
-    const isLate =
-      booking.status === 'expired' || booking.status === 'cancelled';
     await createAutomaticRefund(transaction, booking, {
-      reason: isLate ? 'late_payment' : 'surplus',
+      reason: isClosed(booking) ? 'late_payment' : 'surplus',
       amountPaise: surplusPaise,
       paymentId: payment.id,
       now,
     });
   }
+  await recordPaidStatus(transaction, booking, { changedAt: now });
   await publishBookingChange(transaction, booking);
 }
 
@@ -146,7 +136,10 @@ function failCompetingAttempts(
   );
 }
 
-/** A failed attempt's debit was restored; this takes what is needed and still there. */
+/**
+ * A failed attempt's `walletDebitPaise` went back to the wallet. This debits the least of
+ * that amount, what `amountPaise` leaves of `unpaidPaise`, and the wallet balance.
+ */
 async function collectWalletDebit(
   transaction: Transaction,
   booking: BookingRow,
@@ -191,32 +184,4 @@ async function awardCashback(
     bookingId: booking.id,
     createdAt: now,
   });
-}
-
-/** Moves `booking.status` on when `paidPaise` has reached the advance or the total. */
-export async function recordPaidStatus(
-  transaction: Transaction,
-  booking: BookingRow,
-  now: Date,
-): Promise<void> {
-  const status = getStatusAfterPayment(booking);
-  if (status === booking.status) return;
-
-  await recordStage(transaction, booking, { status, changedAt: now });
-  if (booking.status !== 'pending_payment') return;
-  await expireOpenShares(transaction, booking.id);
-  await failOpenAttempts(transaction, booking, now);
-  await awardReferral(transaction, booking, now);
-}
-
-/** A payment never moves a stage backwards. */
-function getStatusAfterPayment({
-  status,
-  duePaise,
-  paidPaise,
-  advancePaise,
-}: BookingRow): BookingStatus {
-  if (status !== 'pending_payment' && status !== 'advance_paid') return status;
-  if (duePaise === 0) return 'fully_paid';
-  return paidPaise >= advancePaise ? 'advance_paid' : status;
 }

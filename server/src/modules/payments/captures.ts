@@ -8,11 +8,11 @@ import {
   getPayment,
   isCaptureRecorded,
   insertPayment,
-  markPaymentSucceeded,
   updateNextCheckTime,
   type PaymentRow,
 } from './queries.ts';
 import { createAutomaticRefund } from './refunds/issueRefund.ts';
+import { receivePayment } from './receivePayment.ts';
 
 /** Returns `payment` with the amount and method that the gateway really captured. */
 export function addCapture(payment: PaymentRow, capture: Capture): PaymentRow {
@@ -50,11 +50,7 @@ export async function refundDuplicateCaptures(
         checkoutToken: generateSecretToken(),
         walletDebitPaise: 0,
       });
-      await markPaymentSucceeded(
-        transaction,
-        addCapture(duplicate, capture),
-        now,
-      );
+      await receivePayment(transaction, addCapture(duplicate, capture), now);
       // Only an order can be verified, and `duplicate` has none of its own.
       await updateNextCheckTime(transaction, duplicate.id, null);
       await createAutomaticRefund(transaction, booking, {

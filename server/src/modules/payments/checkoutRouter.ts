@@ -1,3 +1,4 @@
+import { min } from 'date-fns/min';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import express, { Router } from 'express';
@@ -6,7 +7,6 @@ import { NotFoundError, RequestError } from '../../http/errors.ts';
 import { handlePageError, sendPage } from '../../http/htmlPages.ts';
 import { buildAppLink } from '../../utils/appLinks.ts';
 import { isSecretToken } from '../../utils/randomCodes.ts';
-import { hasHoldEnded } from '../bookings/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
 import { getOperator } from '../operator/queries.ts';
 import {
@@ -41,10 +41,7 @@ function countSecondsToPay(
 ): number {
   if (payment.status !== 'created' || booking.status === 'expired') return 0;
   const attemptEnd = addMinutes(payment.createdAt, ATTEMPT_LIFETIME_MINUTES);
-  const deadline =
-    booking.holdExpiresAt && hasHoldEnded(booking, attemptEnd)
-      ? booking.holdExpiresAt
-      : attemptEnd;
+  const deadline = min([attemptEnd, booking.holdExpiresAt ?? attemptEnd]);
   return differenceInSeconds(deadline, now);
 }
 

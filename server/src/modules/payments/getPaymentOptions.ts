@@ -1,13 +1,10 @@
 import type { Context, Session } from '../../context.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
+import { buildMethodOffers } from '../bookings/money/methodOffers.ts';
 import { findBooking } from '../bookings/queries.ts';
 import { getAmountDue } from './amountDue.ts';
 import { getSpendableWalletPaise } from './attempts.ts';
-import {
-  buildEqualSplits,
-  buildMethodOffers,
-  calculateWalletLimitPaise,
-} from './paymentRules.ts';
+import { buildEqualSplits, calculateWalletLimitPaise } from './paymentRules.ts';
 import type { PaymentOptions } from './schemas.ts';
 
 export async function getPaymentOptions(

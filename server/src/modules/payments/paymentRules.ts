@@ -1,49 +1,18 @@
 import { addHours } from 'date-fns/addHours';
 import { range } from 'es-toolkit';
-import {
-  floorPercentToPaisa,
-  formatRupees,
-  PAISE_PER_RUPEE,
-} from '../../utils/money.ts';
-import {
-  calculateCashbackPaise,
-  WALLET_LIMIT_PCT,
-} from '../rewards/rewardRules.ts';
+import { floorPercentToPaisa, PAISE_PER_RUPEE } from '../../utils/money.ts';
+import { WALLET_LIMIT_PCT } from '../rewards/rewardRules.ts';
 import { MAX_SHARE_COUNT, MIN_SHARE_COUNT } from './links/schemas.ts';
+import { type EqualSplit, type RecordedPayment } from './schemas.ts';
 import {
-  EMI_MONTH_OPTIONS,
   recordedMethodSchema,
-  type EqualSplit,
-  type MethodOffers,
   type PaymentSummary,
-  type RecordedPayment,
-} from './schemas.ts';
+} from '../bookings/money/paymentSchemas.ts';
 
 export const MIN_CHARGE_PAISE = 100;
 export const ATTEMPT_LIFETIME_MINUTES = 30;
 
 const LATE_AUTHORIZATION_HOURS = 72;
-const MAX_UPI_PAISE = 1_00_000_00;
-const MIN_EMI_PAISE = 3_000_00;
-
-export function buildMethodOffers(amountPaise: number): MethodOffers {
-  return {
-    amountPaise,
-    upiCashbackPaise: calculateCashbackPaise(amountPaise),
-    upiUnavailableReason:
-      amountPaise > MAX_UPI_PAISE
-        ? `UPI is for payments up to ${formatRupees(MAX_UPI_PAISE)}`
-        : null,
-    emiPlans: EMI_MONTH_OPTIONS.map((months) => ({
-      months,
-      monthlyPaise: Math.ceil(amountPaise / months),
-    })),
-    emiUnavailableReason:
-      amountPaise < MIN_EMI_PAISE
-        ? `EMI is for payments of ${formatRupees(MIN_EMI_PAISE)} or more`
-        : null,
-  };
-}
 
 /** The other shares are whole rupees, and the lead's takes the remainder. */
 export function buildEqualSplits(advancePaise: number): EqualSplit[] {

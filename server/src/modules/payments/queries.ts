@@ -8,8 +8,9 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import type { PaymentSummary } from '../bookings/money/paymentSchemas.ts';
 import { getLastCheckTime } from './paymentRules.ts';
-import type { PaymentOutcome, PaymentSummary } from './schemas.ts';
+import type { PaymentOutcome } from './schemas.ts';
 
 export interface PaymentRow extends PaymentSummary {
   splitShareId: string | null;
@@ -18,12 +19,10 @@ export interface PaymentRow extends PaymentSummary {
   createdBy: string | null;
 }
 
-export interface NewPayment extends Omit<
+export type NewPayment = Omit<
   PaymentRow,
   'status' | 'settledMethod' | 'succeededAt' | 'captureRef'
-> {
-  reference?: string;
-}
+>;
 
 const paymentColumns = sql`
   id, booking_id, purpose, split_share_id, payer_name, amount_paise,
@@ -40,12 +39,12 @@ export function insertPayment(
       INSERT INTO payments (
         id, booking_id, purpose, split_share_id, payer_name, amount_paise,
         wallet_debit_paise, method, emi_months, provider_ref, checkout_token, status,
-        reference, created_by, created_at, next_check_at
+        created_by, created_at, next_check_at
       ) VALUES (
         ${payment.id}, ${payment.bookingId}, ${payment.purpose}, ${payment.splitShareId},
         ${payment.payerName}, ${payment.amountPaise}, ${payment.walletDebitPaise},
         ${payment.method}, ${payment.emiMonths}, ${payment.providerRef},
-        ${payment.checkoutToken}, 'created', ${payment.reference},
+        ${payment.checkoutToken}, 'created',
         ${payment.createdBy},
         ${payment.createdAt}, ${payment.createdAt}
       )

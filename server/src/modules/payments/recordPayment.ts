@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context, Session } from '../../context.ts';
-import { ConflictError } from '../../http/errors.ts';
+import { ConflictError, InvalidInputError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { generateSecretToken } from '../../utils/randomCodes.ts';
@@ -15,6 +15,12 @@ import {
 import { applyPayment } from './applyPayment.ts';
 import { insertPayment } from './queries.ts';
 import type { RecordedPayment } from './schemas.ts';
+import {
+  type CalendarDate,
+  toIndiaDate,
+  formatCalendarDate,
+} from '../../utils/calendarDates.ts';
+import type { BookingRow } from '../bookings/queries.ts';
 
 interface RecordPaymentInput extends RecordedPayment {
   bookingId: string;
@@ -31,12 +37,8 @@ export async function recordPayment(
     const booking = await getBookingForUpdate(transaction, input.bookingId);
     assertExpectedPaidAmount(booking, input.expectedPaidPaise);
     assertPayable(booking, now);
-    if (input.amountPaise > booking.duePaise) {
-      const message = `Only ${formatRupees(booking.duePaise)} is due.`;
-      throw new ConflictError('more_than_due', message, {
-        amountPaise: message,
-      });
-    }
+    assertWithinMaximum(input.amountPaise, booking.duePaise);
+    assertReceivedOn(booking, input.receivedOn, now);
 
     const id = randomUUID();
     const payment = await insertPayment(transaction, {
@@ -55,9 +57,39 @@ export async function recordPayment(
     await applyPayment(
       transaction,
       booking,
-      { ...payment, settledMethod: input.method },
+      {
+        ...payment,
+        settledMethod: input.method,
+        recording: {
+          movedOn: input.receivedOn,
+          createdBy: session.userId,
+          note: input.reference,
+        },
+      },
       now,
     );
   });
   return getBooking(context, session, input.bookingId);
+}
+
+export function assertWithinMaximum(
+  amountPaise: number,
+  maxAmountPaise: number,
+): void {
+  if (amountPaise <= maxAmountPaise) return;
+  const message = `Only ${formatRupees(maxAmountPaise)} is due.`;
+  throw new ConflictError('more_than_due', message, { amountPaise: message });
+}
+
+export function assertReceivedOn(
+  booking: BookingRow,
+  receivedOn: CalendarDate | undefined,
+  now: Date,
+): void {
+  const bookedOn = toIndiaDate(booking.createdAt);
+  if (!receivedOn || (receivedOn >= bookedOn && receivedOn <= toIndiaDate(now)))
+    return;
+  throw new InvalidInputError({
+    receivedOn: `Choose a day from ${formatCalendarDate(bookedOn)}, when the booking was made, to today.`,
+  });
 }

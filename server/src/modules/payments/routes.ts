@@ -1,11 +1,13 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
+import { correctPayment } from './correctPayment.ts';
 import { createPayment } from './createPayment.ts';
 import { getPaymentOptions } from './getPaymentOptions.ts';
 import { pollPayment } from './pollPayment.ts';
 import { recordPayment } from './recordPayment.ts';
 import {
+  paymentCorrectionSchema,
   paymentOptionsSchema,
   paymentOutcomeSchema,
   paymentRequestSchema,
@@ -14,7 +16,6 @@ import {
   recordedPaymentSchema,
 } from './schemas.ts';
 import { resolveUnmatchedCapture } from './unmatchedCaptures.ts';
-import { voidPayment } from './voidPayment.ts';
 
 export const paymentRoutes: Route[] = [
   defineRoute({
@@ -82,7 +83,21 @@ export const paymentRoutes: Route[] = [
     body: paymentVoidSchema,
     response: bookingSchema,
     handle: (context, { session, params, body }) =>
-      voidPayment(context, session, params.id, body),
+      correctPayment(context, session, params.id, { ...body, amountPaise: 0 }),
+  }),
+  defineRoute({
+    operationId: 'correctPayment',
+    summary:
+      'Correct the method, amount, date or reference of a recorded payment',
+    method: 'patch',
+    path: '/staff/payments/:id',
+    access: 'staff',
+    tags: ['Bookings'],
+    params: idParamsSchema,
+    body: paymentCorrectionSchema,
+    response: bookingSchema,
+    handle: (context, { session, params, body }) =>
+      correctPayment(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'resolveUnmatchedCapture',

@@ -1,50 +1,16 @@
 import { z } from 'zod';
-import { createTextSchema, paiseSchema } from '../../http/inputSchemas.ts';
-
-export const EMI_MONTH_OPTIONS = [3, 6, 9] as const;
-
-const purposeSchema = z
-  .enum(['advance', 'balance'])
-  .meta({ id: 'PaymentPurpose' });
-
-export type PaymentPurpose = z.output<typeof purposeSchema>;
-
-/** Money that staff received outside the gateway. */
-export const recordedMethodSchema = z
-  .enum(['cash', 'bank_transfer', 'direct_upi'], 'Choose how it was paid.')
-  .meta({ id: 'RecordedMethod' });
-
-export const paymentSummarySchema = z
-  .object({
-    id: z.string(),
-    bookingId: z.string(),
-    purpose: purposeSchema,
-    payerName: z.string(),
-    amountPaise: z.int(),
-    walletDebitPaise: z.int(),
-    method: z
-      .enum([
-        'upi',
-        'card',
-        'emi',
-        'split_share',
-        'link',
-        ...recordedMethodSchema.options,
-      ])
-      .meta({ id: 'PaymentMethod' }),
-    settledMethod: z
-      .string()
-      .nullable()
-      .meta({ description: 'The method really used.' }),
-    emiMonths: z.int().nullable(),
-    providerRef: z.string(),
-    status: z.enum(['created', 'succeeded', 'failed', 'refunded', 'voided']),
-    createdAt: z.coerce.date(),
-    succeededAt: z.coerce.date().nullable(),
-  })
-  .meta({ id: 'PaymentSummary' });
-
-export type PaymentSummary = z.output<typeof paymentSummarySchema>;
+import {
+  calendarDateSchema,
+  createTextSchema,
+  paiseSchema,
+} from '../../http/inputSchemas.ts';
+import {
+  paymentSummarySchema,
+  EMI_MONTH_OPTIONS,
+  recordedMethodSchema,
+  purposeSchema,
+  methodOffersSchema,
+} from '../bookings/money/paymentSchemas.ts';
 
 export const paymentSchema = z
   .object({ ...paymentSummarySchema.shape, checkoutUrl: z.string() })
@@ -102,11 +68,21 @@ export const recordedPaymentSchema = z
     method: recordedMethodSchema,
     amountPaise: paiseSchema.min(100, 'Enter at least ₹1.'),
     reference: createTextSchema(80).optional(),
+    receivedOn: calendarDateSchema.optional().meta({
+      description: "By default today. Not before the booking's creation.",
+    }),
     expectedPaidPaise: expectedPaidSchema,
   })
   .meta({ id: 'RecordedPayment' });
 
 export type RecordedPayment = z.output<typeof recordedPaymentSchema>;
+
+export const paymentCorrectionSchema = recordedPaymentSchema
+  .partial()
+  .extend({ reason: createTextSchema(300).min(1, 'Say what was wrong.') })
+  .meta({ id: 'PaymentCorrection' });
+
+export type PaymentCorrection = z.output<typeof paymentCorrectionSchema>;
 
 export const paymentVoidSchema = z
   .object({
@@ -115,20 +91,6 @@ export const paymentVoidSchema = z
   .meta({ id: 'PaymentVoid' });
 
 export type PaymentVoid = z.output<typeof paymentVoidSchema>;
-
-export const methodOffersSchema = z
-  .object({
-    amountPaise: z.int(),
-    upiCashbackPaise: z.int(),
-    upiUnavailableReason: z.string().nullable(),
-    emiPlans: z.array(
-      z.object({ months: z.literal(EMI_MONTH_OPTIONS), monthlyPaise: z.int() }),
-    ),
-    emiUnavailableReason: z.string().nullable(),
-  })
-  .meta({ id: 'MethodOffers', description: 'The ways to pay one amount.' });
-
-export type MethodOffers = z.output<typeof methodOffersSchema>;
 
 const equalSplitSchema = z
   .object({

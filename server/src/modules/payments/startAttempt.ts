@@ -17,13 +17,11 @@ import { debitAvailableBalance } from '../rewards/wallet.ts';
 import { getAmountDue, type AmountDue } from './amountDue.ts';
 import { failOpenAttempts } from './attempts.ts';
 import { findSplitShare } from './links/queries.ts';
-import {
-  buildMethodOffers,
-  calculateWalletLimitPaise,
-} from './paymentRules.ts';
+import { calculateWalletLimitPaise } from './paymentRules.ts';
 import { getPayment, insertPayment, type PaymentRow } from './queries.ts';
 import { monitorProviderCall } from '../../integrations/providerFailures.ts';
 import { consumeAttempt, restoreAttempt } from './attemptLimit.ts';
+import { buildMethodOffers } from '../bookings/money/methodOffers.ts';
 
 export interface AttemptRequest {
   bookingId: string;

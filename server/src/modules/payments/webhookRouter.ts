@@ -2,10 +2,10 @@ import express, { Router } from 'express';
 import type { Context } from '../../context.ts';
 import { RequestError } from '../../http/errors.ts';
 import { findPaymentByProviderRef } from './queries.ts';
-import { findAllocationByRefundRef } from './refunds/allocationQueries.ts';
 import { syncAllocation } from './refunds/sendRefund.ts';
 import { settlePayment } from './settlePayment.ts';
 import { reportUnmatchedCaptures } from './unmatchedCaptures.ts';
+import { findAllocationByRefundRef } from './refunds/gatewayAllocationQueries.ts';
 
 /** A failure answers 5xx, which makes the gateway deliver the webhook again. */
 export function createWebhookRouter(context: Context): Router {

@@ -1,18 +1,19 @@
-import { compact, partition, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import type { z } from 'zod';
 import {
   formatCalendarDate,
   formatIndiaTime,
 } from '../../utils/calendarDates.ts';
-import { formatRupees } from '../../utils/money.ts';
-import type { bookingSchema, BookingStatus } from '../bookings/schemas.ts';
+import type { bookingSchema } from '../bookings/schemas.ts';
 import type { Operator } from '../operator/schemas.ts';
 import {
-  buildPaymentEntries,
-  buildRefundEntry,
+  listPaymentEntries,
+  listRefundEntries,
   type ReceiptEntry,
 } from './receiptEntries.ts';
+import { STATUS_LABELS } from '../../shared/bookingStatuses.ts';
+import { listStatementRows } from '../../shared/statementRows.ts';
 
 type ParsedBooking = z.output<typeof bookingSchema>;
 
@@ -35,21 +36,6 @@ export interface Receipt {
   refunds: ReceiptEntry[];
   subtotals: ReceiptAmount[];
   balance: ReceiptAmount;
-}
-
-const STATUS_LABELS: Record<BookingStatus, string> = {
-  pending_payment: 'Waiting for the advance',
-  advance_paid: 'Advance paid',
-  fully_paid: 'Fully paid',
-  confirmed: 'Confirmed',
-  on_trip: 'On trip',
-  completed: 'Completed',
-  cancelled: 'Cancelled',
-  expired: 'Expired',
-};
-
-function sumAmountsPaise(items: { amountPaise: number }[]): number {
-  return sumBy(items, (item) => item.amountPaise);
 }
 
 function listOperatorDetails({
@@ -76,27 +62,6 @@ function listTripDetails(booking: ParsedBooking): Receipt['tripDetails'] {
   ].filter((detail) => detail.text !== '');
 }
 
-function listCharges(booking: ParsedBooking): ReceiptAmount[] {
-  return [
-    {
-      label: `${booking.travellers} × ${formatRupees(booking.pricePerPersonPaise)} per person`,
-      amountPaise: booking.pricePerPersonPaise * booking.travellers,
-    },
-    { label: 'Discount', amountPaise: -booking.discountPaise },
-  ].filter((charge) => charge.amountPaise !== 0);
-}
-
-function listRefundSubtotals({ refunds }: ParsedBooking): ReceiptAmount[] {
-  const [succeeded, pending] = partition(
-    refunds,
-    (refund) => refund.status === 'succeeded',
-  );
-  return [
-    { label: 'Total refunded', amountPaise: sumAmountsPaise(succeeded) },
-    { label: 'Refund pending', amountPaise: sumAmountsPaise(pending) },
-  ].filter((subtotal) => subtotal.amountPaise > 0);
-}
-
 function getBalanceLabel({
   status,
   duePaise,
@@ -112,7 +77,7 @@ export function buildReceipt(
   operator: Operator,
   now: Date,
 ): Receipt {
-  const payments = booking.payments.flatMap(buildPaymentEntries);
+  const { charges, total, settlements } = listStatementRows(booking);
   return {
     operatorName: operator.name,
     operatorDetails: listOperatorDetails(operator),
@@ -120,19 +85,11 @@ export function buildReceipt(
     issuedAt: formatIndiaTime(now, "d MMM yyyy, h:mm aaa 'IST'"),
     packageTitle: booking.packageTitle,
     tripDetails: listTripDetails(booking),
-    charges: listCharges(booking),
-    total: {
-      label: 'Trip total, including GST',
-      amountPaise: booking.totalPaise,
-    },
-    payments,
-    refunds: booking.refunds
-      .filter(({ amountPaise }) => amountPaise > 0)
-      .map(buildRefundEntry),
-    subtotals: [
-      { label: 'Total received', amountPaise: sumAmountsPaise(payments) },
-      ...listRefundSubtotals(booking),
-    ],
+    charges,
+    total,
+    payments: listPaymentEntries(booking),
+    refunds: listRefundEntries(booking),
+    subtotals: settlements,
     balance: {
       label: getBalanceLabel(booking),
       amountPaise: booking.duePaise,

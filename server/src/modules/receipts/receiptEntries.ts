@@ -1,8 +1,17 @@
 import { upperFirst } from 'es-toolkit';
-import { formatCalendarDate, toIndiaDate } from '../../utils/calendarDates.ts';
-import type { Refund } from '../payments/refunds/schemas.ts';
+import type { z } from 'zod';
+import { getMethodLabel } from '../../shared/paymentMethods.ts';
+import { formatCalendarDate } from '../../utils/calendarDates.ts';
+import { WALLET_CHANNEL } from '../bookings/money/ledger.ts';
+import type { PaymentSummary } from '../bookings/money/paymentSchemas.ts';
+import type { bookingSchema } from '../bookings/schemas.ts';
 import { isRecordedMethod } from '../payments/paymentRules.ts';
-import type { PaymentSummary } from '../payments/schemas.ts';
+import type { StatementEntry } from '../../shared/buildStatement.ts';
+
+type ReceiptBooking = Pick<
+  z.output<typeof bookingSchema>,
+  'statement' | 'payments'
+>;
 
 /** One row of a receipt's list of payments or refunds. */
 export interface ReceiptEntry {
@@ -12,71 +21,48 @@ export interface ReceiptEntry {
   amountPaise: number;
 }
 
-// Holds our methods and those that the gateway reports.
-const METHOD_LABELS: Record<string, string> = {
-  upi: 'UPI',
-  card: 'Card',
-  emi: 'Card EMI',
-  netbanking: 'Net banking',
-  cash: 'Cash',
-  bank_transfer: 'Bank transfer',
-  direct_upi: 'Direct UPI',
-};
-
-const REFUND_REASON_LABELS: Record<Refund['reason'], string> = {
-  cancellation: 'Cancellation',
-  operator_cancellation: 'Cancelled by the operator',
-  late_payment: 'Paid after the booking closed',
-  surplus: 'Paid more than was due',
-  incomplete_advance: 'Advance not completed in time',
-};
-
-const REFUND_STATUS_LABELS: Record<Refund['status'], string> = {
-  requested: 'Waiting for approval',
-  processing: 'On its way',
-  succeeded: 'Refunded',
-  failed: "Didn't go through, and is still owed to you",
-};
-
-function formatEntryDate(instant: Date): string {
-  return formatCalendarDate(toIndiaDate(instant));
-}
-
-function describeMethod(payment: PaymentSummary): string {
-  const label =
-    METHOD_LABELS[payment.settledMethod ?? payment.method] ?? 'Online';
-  return payment.emiMonths ? `${label}, ${payment.emiMonths} months` : label;
-}
-
-/** Returns no entry for an unpaid attempt, and a second one for a wallet debit. */
-export function buildPaymentEntries(payment: PaymentSummary): ReceiptEntry[] {
-  if (!payment.succeededAt) return [];
-
-  const date = formatEntryDate(payment.succeededAt);
-  const purpose = upperFirst(payment.purpose);
-  return [
-    {
-      date,
-      title: `${purpose} · ${describeMethod(payment)}`,
-      detail: isRecordedMethod(payment.method)
-        ? payment.payerName
-        : `${payment.payerName} · ${payment.providerRef}`,
-      amountPaise: payment.amountPaise,
-    },
-    {
-      date,
-      title: `${purpose} · Pamposh wallet`,
-      detail: payment.payerName,
-      amountPaise: payment.walletDebitPaise,
-    },
-  ].filter((entry) => entry.amountPaise > 0);
-}
-
-export function buildRefundEntry(refund: Refund): ReceiptEntry {
+function describePayment(
+  payment: PaymentSummary,
+  channel: string,
+): Pick<ReceiptEntry, 'title' | 'detail'> {
+  const isGatewayCharge =
+    channel !== WALLET_CHANNEL && !isRecordedMethod(payment.method);
+  const months =
+    isGatewayCharge && payment.emiMonths ? `, ${payment.emiMonths} months` : '';
   return {
-    date: formatEntryDate(refund.completedAt ?? refund.createdAt),
-    title: REFUND_REASON_LABELS[refund.reason],
-    detail: REFUND_STATUS_LABELS[refund.status],
-    amountPaise: refund.amountPaise,
+    title: `${upperFirst(payment.purpose)} · ${getMethodLabel(channel)}${months}`,
+    detail: isGatewayCharge
+      ? `${payment.payerName} · ${payment.providerRef}`
+      : payment.payerName,
   };
+}
+
+function listEntries(
+  { statement, payments }: ReceiptBooking,
+  kind: StatementEntry['kind'],
+  describeEntry: (
+    payment: PaymentSummary,
+    channel: string,
+  ) => Pick<ReceiptEntry, 'title' | 'detail'>,
+): ReceiptEntry[] {
+  return statement.entries.flatMap((entry) => {
+    const payment = payments.find(({ id }) => id === entry.paymentId);
+    if (entry.kind !== kind || !payment) return [];
+    return {
+      ...describeEntry(payment, entry.channel),
+      date: formatCalendarDate(entry.movedOn),
+      amountPaise: Math.abs(entry.amountPaise),
+    };
+  });
+}
+
+export function listPaymentEntries(booking: ReceiptBooking): ReceiptEntry[] {
+  return listEntries(booking, 'payment', describePayment);
+}
+
+export function listRefundEntries(booking: ReceiptBooking): ReceiptEntry[] {
+  return listEntries(booking, 'refund', (payment, channel) => ({
+    title: `Refund · ${getMethodLabel(channel)}`,
+    detail: payment.payerName,
+  }));
 }

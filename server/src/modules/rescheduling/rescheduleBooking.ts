@@ -5,12 +5,13 @@ import {
 } from '../../database/transaction.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { formatCalendarDate } from '../../utils/calendarDates.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { assertBookingAccess } from '../bookings/access.ts';
 import {
-  assertBookingAccess,
-  getBookingForUpdate,
-} from '../bookings/access.ts';
-import { recordBookingChange } from '../bookings/changeQueries.ts';
-import { findBookingForUpdate, type BookingRow } from '../bookings/queries.ts';
+  findBookingForUpdate,
+  getBookingRow,
+  type BookingRow,
+} from '../bookings/queries.ts';
 import { getBooking } from '../bookings/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
 import { publishBookingChange } from '../bookings/stages.ts';
@@ -22,9 +23,9 @@ import {
   reserveSeats,
 } from '../catalogue/seats.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
-import { recordPaidStatus } from '../payments/applyPayment.ts';
 import { failOpenAttempts } from '../payments/attempts.ts';
 import { expireOpenShares } from '../payments/links/queries.ts';
+import { recordPaidStatus } from '../payments/recordPaidStatus.ts';
 import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import {
   deletePreviousSchedule,
@@ -59,15 +60,22 @@ export async function rescheduleBooking(
     await deletePreviousSchedule(transaction, bookingId);
     if (!move.isUndo) await insertPreviousSchedule(transaction, booking);
     if (move.advancePaise !== booking.advancePaise)
-      await applyNewAdvance(transaction, bookingId, now);
+      await applyNewAdvance(transaction, booking, now);
 
     const targetDate = formatCalendarDate(target.startDate);
-    await recordBookingChange(transaction, {
-      bookingId,
-      description: `${move.isUndo ? 'Moved back' : 'Moved'} from ${formatCalendarDate(booking.startDate)} to ${targetDate}`,
-      changedBy: session.userId,
-      changedAt: now,
-    });
+    await recordAuditEvent(
+      transaction,
+      { userId: session.userId, now },
+      {
+        action: 'rescheduleBooking',
+        description: `${move.isUndo ? 'Moved back' : 'Moved'} from ${formatCalendarDate(booking.startDate)} to ${targetDate}`,
+        recordType: 'booking',
+        recordId: bookingId,
+        bookingId,
+        before: booking,
+        after: await getBookingRow(transaction, bookingId),
+      },
+    );
     await publishBookingChange(transaction, booking);
     await notifyUser(transaction, booking.userId, {
       title: 'Your trip has new dates',
@@ -81,14 +89,13 @@ export async function rescheduleBooking(
 /** Open shares and attempts are for the old advance, and the money paid can cover the new one. */
 async function applyNewAdvance(
   transaction: Transaction,
-  bookingId: string,
+  booking: BookingRow,
   now: Date,
 ): Promise<void> {
-  const booking = await getBookingForUpdate(transaction, bookingId);
   await listWalletOwnersForUpdate(transaction, booking.userId);
-  await expireOpenShares(transaction, bookingId);
+  await expireOpenShares(transaction, booking.id);
   await failOpenAttempts(transaction, booking, now);
-  await recordPaidStatus(transaction, booking, now);
+  await recordPaidStatus(transaction, booking, { changedAt: now });
 }
 
 async function moveSeats(

@@ -6,7 +6,7 @@ import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { isDepartureClosed } from '../advisories/queries.ts';
 import {
   hasHoldEnded,
-  isExpiringHold,
+  isTravellerHold,
   limitHoldEnd,
 } from '../bookings/holds.ts';
 import type { BookingRow } from '../bookings/queries.ts';
@@ -15,6 +15,7 @@ import type { Departure } from '../catalogue/schemas.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
 import { assertTravellerCanDecide } from '../bookings/stageRules.ts';
 import { findPreviousSchedule, type Schedule } from './queries.ts';
+import { isClosed } from '../../shared/bookingStatuses.ts';
 
 /** Staff can still move a booking to a departure during its start date. */
 const STAFF_SALES_EXTENSION_HOURS = 24;
@@ -37,8 +38,8 @@ export async function getRescheduleTerms(
   assertMovable(booking, now);
   assertTravellerCanDecide(booking, session, now);
   const isStaff = session.role === 'staff';
-  const isClosed = await isDepartureClosed(database, booking.departureId);
-  if (!isStaff && !isClosed) {
+  const isUnderClosure = await isDepartureClosed(database, booking.departureId);
+  if (!isStaff && !isUnderClosure) {
     throw new ConflictError(
       'no_closure',
       'No closure affects this trip. Chat with us to change its dates.',
@@ -46,7 +47,7 @@ export async function getRescheduleTerms(
   }
   return {
     minimumFeePct:
-      isClosed || isExpiringHold(booking) || booking.paidPaise === 0
+      isUnderClosure || isTravellerHold(booking) || booking.paidPaise === 0
         ? booking.minimumFeePct
         : getCurrentRefundWindow(booking, now).feePct,
     onSaleAt: isStaff ? subHours(now, STAFF_SALES_EXTENSION_HOURS) : now,
@@ -103,11 +104,7 @@ function assertMovable(booking: BookingRow, now: Date): void {
       "A trip that has started can't be moved.",
     );
   }
-  if (
-    status === 'cancelled' ||
-    status === 'expired' ||
-    hasHoldEnded(booking, now)
-  ) {
+  if (isClosed(booking) || hasHoldEnded(booking, now)) {
     throw new ConflictError(
       'booking_ended',
       "This booking has ended, so it can't be moved.",

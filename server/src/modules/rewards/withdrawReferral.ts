@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction.ts';
 import { listBookingRewards, listWalletOwnersForUpdate } from './queries.ts';
 import { debitAvailableBalance } from './wallet.ts';
@@ -9,7 +10,6 @@ import { debitAvailableBalance } from './wallet.ts';
 export async function withdrawReferral(
   transaction: Transaction,
   booking: { id: string; userId: string | null },
-  voidedPaymentId: string,
   now: Date,
 ): Promise<void> {
   await listWalletOwnersForUpdate(transaction, booking.userId);
@@ -18,7 +18,7 @@ export async function withdrawReferral(
     await debitAvailableBalance(transaction, {
       ...reward,
       reason: 'referral_reversal',
-      refId: `${reward.refId}:${voidedPaymentId}`,
+      refId: `${reward.refId}:${randomUUID()}`,
       bookingId: booking.id,
       createdAt: now,
     });

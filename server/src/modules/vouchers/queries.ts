@@ -46,7 +46,7 @@ const emptyDetails = sql`${JSON.stringify(EMPTY_VOUCHER_DETAILS)}::jsonb`;
 
 function buildVoucherQuery(condition: Sql): Sql {
   return sql`
-    SELECT ${bookingColumns}, packages.itinerary,
+    SELECT ${bookingColumns}, booking_terms.itinerary,
       (SELECT name FROM operator_settings) AS operator_name,
       (SELECT helpline_phone FROM operator_settings),
       coalesce(departure_vouchers.details, ${emptyDetails}) AS departure_details,
@@ -56,6 +56,7 @@ function buildVoucherQuery(condition: Sql): Sql {
         FROM voucher_acknowledgements WHERE booking_id = bookings.id
       )) AS acknowledgements
     FROM ${bookingTables}
+    JOIN booking_terms ON booking_terms.booking_id = bookings.id
     LEFT JOIN departure_vouchers ON departure_vouchers.departure_id = departures.id
     LEFT JOIN voucher_overrides ON voucher_overrides.booking_id = bookings.id
     WHERE ${condition}

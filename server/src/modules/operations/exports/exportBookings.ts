@@ -1,8 +1,11 @@
 import type { Context } from '../../../context.ts';
 import type { FileDownload } from '../../../http/fileDownload.ts';
 import type { DateRange } from '../../../http/inputSchemas.ts';
-import type { BookingRow } from '../../bookings/queries.ts';
-import { STAGE_LABELS } from '../labels.ts';
+import { STATUS_LABELS } from '../../../shared/bookingStatuses.ts';
+import { buildStatement } from '../../../shared/buildStatement.ts';
+import type { BookingDetailRow } from '../../bookings/detailQueries.ts';
+import { summarizeLines } from '../../bookings/money/lines.ts';
+import type { Booking } from '../../bookings/schemas.ts';
 import {
   createCsvDownload,
   formatPhoneCell,
@@ -12,11 +15,14 @@ import {
 } from './csvFile.ts';
 import { listBookingBatch } from './queries.ts';
 
-const columns: CsvColumns<BookingRow> = {
+type ExportRow = BookingDetailRow &
+  Pick<Booking, 'discountPaise' | 'statement'>;
+
+const columns: CsvColumns<ExportRow> = {
   Booking: (row) => row.code,
   'Booked at (IST)': (row) => formatTimeCell(row.createdAt),
   'Booked through': (row) => (row.source === 'app' ? 'App' : 'Staff'),
-  Stage: (row) => STAGE_LABELS[row.status],
+  Stage: (row) => STATUS_LABELS[row.status],
   Package: (row) => row.packageTitle,
   'Start date': (row) => row.startDate,
   'End date': (row) => row.endDate,
@@ -27,8 +33,13 @@ const columns: CsvColumns<BookingRow> = {
   'Discount (₹)': (row) => toRupees(row.discountPaise),
   'Total (₹)': (row) => toRupees(row.totalPaise),
   'Paid (₹)': (row) => toRupees(row.paidPaise),
-  'Due (₹)': (row) => toRupees(row.duePaise),
+  'Due (₹)': (row) => toRupees(row.hasOpenBalance ? row.duePaise : 0),
   'Balance due date': (row) => row.balanceDueDate,
+  'Received (₹)': (row) => toRupees(row.statement.receivedPaise),
+  'Refunded (₹)': (row) => toRupees(row.statement.refundedPaise),
+  'Refund owed (₹)': (row) => toRupees(row.statement.refundOwedPaise),
+  'Cancellation fee (₹)': (row) => toRupees(row.statement.feePaise),
+  'Rewards kept (₹)': (row) => toRupees(row.statement.spentRewardsPaise),
 };
 
 export function exportBookings(
@@ -39,6 +50,13 @@ export function exportBookings(
     name: 'bookings',
     range,
     columns,
-    listBatch: (lastRow) => listBookingBatch(pool, range, lastRow),
+    listBatch: async (lastRow) => {
+      const rows = await listBookingBatch(pool, range, lastRow);
+      return rows.map((row) => ({
+        ...row,
+        ...summarizeLines(row.lines, row.travellers),
+        statement: buildStatement(row),
+      }));
+    },
   });
 }

@@ -2,6 +2,8 @@ import type { Context } from '../../../context.ts';
 import type { FileDownload } from '../../../http/fileDownload.ts';
 import type { DateRange } from '../../../http/inputSchemas.ts';
 import { getMethodLabel } from '../../../shared/paymentMethods.ts';
+import { toIndiaDate } from '../../../utils/calendarDates.ts';
+import { WALLET_CHANNEL } from '../../bookings/money/ledger.ts';
 import {
   createCsvDownload,
   formatPhoneCell,
@@ -11,24 +13,32 @@ import {
 } from './csvFile.ts';
 import { listLedgerBatch, type LedgerRow } from './queries.ts';
 
-const STATUS_LABELS: Record<LedgerRow['status'], string> = {
-  processing: 'In progress',
-  succeeded: 'Completed',
-  failed: 'Failed',
-};
+function formatTypeCell({ kind, isReversal }: LedgerRow): string {
+  if (isReversal) return 'Correction';
+  return kind === 'payment' ? 'Payment' : 'Refund';
+}
+
+/** An entry that was recorded on a later day has no time of day. */
+function formatMovedAtCell({ movedOn, createdAt }: LedgerRow): string {
+  return toIndiaDate(createdAt) === movedOn
+    ? formatTimeCell(createdAt)
+    : movedOn;
+}
 
 /** The prefix stops Excel from rounding a long reference or dropping its zeros. */
-function formatNoteCell({ kind, note }: LedgerRow): string | null {
-  return note && kind === 'payment' ? `Ref. ${note}` : note;
+function formatNoteCell({ kind, isReversal, note }: LedgerRow): string | null {
+  return note && kind === 'payment' && !isReversal ? `Ref. ${note}` : note;
 }
 
 const columns: CsvColumns<LedgerRow> = {
-  'Time (IST)': (row) => formatTimeCell(row.createdAt),
-  Type: (row) => (row.kind === 'payment' ? 'Payment' : 'Refund'),
-  Status: (row) => STATUS_LABELS[row.status],
-  'Amount (₹)': (row) => toRupees(row.amountPaise),
-  'Wallet (₹)': (row) => toRupees(row.walletPaise),
-  Method: (row) => row.method && getMethodLabel(row.method),
+  'Time (IST)': formatMovedAtCell,
+  Type: formatTypeCell,
+  Status: (row) => (row.isReversed ? 'Reversed' : 'Completed'),
+  'Amount (₹)': (row) =>
+    toRupees(row.channel === WALLET_CHANNEL ? 0 : row.amountPaise),
+  'Wallet (₹)': (row) =>
+    toRupees(row.channel === WALLET_CHANNEL ? row.amountPaise : 0),
+  Method: (row) => getMethodLabel(row.channel),
   Booking: (row) => row.code,
   Package: (row) => row.packageTitle,
   'Lead traveller': (row) => row.leadName,

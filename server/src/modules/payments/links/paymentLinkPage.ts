@@ -36,7 +36,7 @@ function getClosedLinkNotice(
       message: `There is nothing to pay for ${title}. Any refund goes back to the account that paid.`,
     };
   }
-  if (booking.status === 'expired' || hasHoldEnded(booking, now)) {
+  if (hasHoldEnded(booking, now)) {
     return {
       tone: 'warning',
       title: 'This link has expired',
@@ -82,7 +82,6 @@ export function renderPaymentLinkPage(
     buildOptionalPicture(config, booking.coverImageId)?.cardUrl ?? null;
   const amount = formatRupees(duePaise);
   const { holdExpiresAt } = booking;
-  const hasDeadline = holdExpiresAt && hasHoldEnded(booking, holdExpiresAt);
   return renderPage('payment-link', {
     title: booking.packageTitle,
     preview: {
@@ -108,7 +107,7 @@ export function renderPaymentLinkPage(
           max: booking.advancePaise,
         }
       : null,
-    deadline: hasDeadline ? formatIndiaTime(holdExpiresAt) : null,
+    deadline: holdExpiresAt && formatIndiaTime(holdExpiresAt),
     payerName: form.payerName ?? '',
     nameError: form.nameError ?? null,
     errorMessage: form.errorMessage ?? null,

@@ -1,14 +1,21 @@
 import {
   queryOneRow,
-  queryOptionalRow,
   queryRows,
   sql,
   writeRows,
   type Database,
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
-import type { PaymentSummary } from '../schemas.ts';
-import type { AllocationSummary } from './schemas.ts';
+import {
+  type NewLedgerEntry,
+  WALLET_CHANNEL,
+  REFUND_OWED_CHANNEL,
+} from '../../bookings/money/ledger.ts';
+import {
+  type PaymentSummary,
+  recordedMethodSchema,
+} from '../../bookings/money/paymentSchemas.ts';
+import type { AllocationSummary } from '../../bookings/money/refundSchemas.ts';
 
 /** What is left of a successful payment after its earlier refunds. */
 export interface RefundablePayment {
@@ -66,172 +73,40 @@ export function insertAllocation(
   );
 }
 
-export interface GatewayAllocation {
-  id: string;
-  refundId: string;
-  bookingId: string;
-  providerRef: string;
-  captureRef: string | null;
-  amountPaise: number;
-  idempotencyKey: string;
-  /** Null until the gateway has accepted the request. */
-  refundRef: string | null;
-}
-
-/** The gateway rejected the row `allocations`, or it could not be sent. */
-export const isUnsent = sql`(
-  allocations.status = 'failed' OR (
-    allocations.status = 'processing' AND allocations.refund_ref IS NULL
-    AND allocations.failure_reason IS NOT NULL
-  )
-)`;
-
-export const isManuallyReturnable = sql`(
-  ${isUnsent} OR (allocations.status = 'processing' AND allocations.destination = 'manual')
-)`;
-
-const selectGatewayAllocations = sql`
-  SELECT allocations.id, refund_id, booking_id, provider_ref, capture_ref,
-    allocations.amount_paise, allocations.idempotency_key, refund_ref
-  FROM refund_allocations AS allocations JOIN payments ON payments.id = payment_id
-  WHERE destination = 'gateway'`;
-
-const selectPendingAllocations = sql`
-  ${selectGatewayAllocations} AND allocations.status = 'processing'`;
-
-export function listUnsentAllocations(
+/**
+ * The returned allocations of a refund that the ledger still shows as owed. Without a
+ * `returned_method`, staff returned recorded money as it came, and any other by transfer.
+ */
+export function listUnenteredReturns(
   database: Database,
   refundId: string,
-): Promise<GatewayAllocation[]> {
-  return queryRows(
-    database,
-    sql`${selectGatewayAllocations} AND refund_id = ${refundId} AND ${isUnsent}`,
-  );
-}
-
-/** The other gateway allocations that draw on the payment of `allocation`. */
-export function listSiblingAllocations(
-  database: Database,
-  { id, providerRef }: GatewayAllocation,
-): Promise<GatewayAllocation[]> {
-  return queryRows(
-    database,
-    sql`${selectGatewayAllocations} AND provider_ref = ${providerRef} AND allocations.id <> ${id}`,
-  );
-}
-
-export function listPendingAllocations(
-  database: Database,
-  refundId: string,
-): Promise<GatewayAllocation[]> {
-  return queryRows(
-    database,
-    sql`${selectPendingAllocations} AND refund_id = ${refundId}`,
-  );
-}
-
-export function listAllocationsToReconcile(
-  database: Database,
-  checkedBefore: Date,
-): Promise<GatewayAllocation[]> {
+): Promise<
+  Pick<
+    NewLedgerEntry,
+    'allocationId' | 'paymentId' | 'channel' | 'amountPaise' | 'createdBy'
+  >[]
+> {
   return queryRows(
     database,
     sql`
-      ${selectPendingAllocations}
-      AND (checked_at IS NULL OR checked_at <= ${checkedBefore})`,
-  );
-}
-
-export function findAllocationByRefundRef(
-  database: Database,
-  refundRef: string,
-): Promise<GatewayAllocation | undefined> {
-  return queryOptionalRow(
-    database,
-    sql`${selectPendingAllocations} AND refund_ref = ${refundRef}`,
-  );
-}
-
-export interface AllocationResult {
-  status: AllocationSummary['status'];
-  refundRef: string | null;
-  failureReason?: string;
-}
-
-/** Ignores the result of an attempt that has since finished or been retried. */
-export async function updateAllocationResult(
-  transaction: Transaction,
-  allocation: GatewayAllocation,
-  result: AllocationResult,
-  now: Date,
-): Promise<void> {
-  await writeRows(
-    transaction,
-    sql`
-      UPDATE refund_allocations
-      SET status = ${result.status}, refund_ref = ${result.refundRef}, checked_at = ${now},
-        failure_reason = ${result.failureReason}
-      WHERE id = ${allocation.id} AND idempotency_key = ${allocation.idempotencyKey}
-        AND status = 'processing'`,
-  );
-}
-
-/** Resolves to false when the allocation already had a failure, or has been sent since. */
-export async function markAllocationStalled(
-  database: Database,
-  allocationId: string,
-  failureReason: string,
-): Promise<boolean> {
-  const rowCount = await writeRows(
-    database,
-    sql`
-      UPDATE refund_allocations SET failure_reason = ${failureReason}
-      WHERE id = ${allocationId} AND status = 'processing' AND refund_ref IS NULL
-        AND failure_reason IS NULL`,
-  );
-  return rowCount === 1;
-}
-
-/** Only a rejected allocation gets a new key: a stalled one can have reached the gateway. */
-export async function resetUnsentAllocations(
-  transaction: Transaction,
-  refundId: string,
-): Promise<void> {
-  await writeRows(
-    transaction,
-    sql`
-      UPDATE refund_allocations AS allocations
-      SET status = 'processing', refund_ref = NULL, checked_at = NULL, failure_reason = NULL,
-        idempotency_key = CASE status WHEN 'failed' THEN gen_random_uuid() ELSE idempotency_key END
-      WHERE refund_id = ${refundId} AND ${isUnsent}`,
-  );
-}
-
-export async function sumManuallyReturnablePaise(
-  database: Database,
-  refundId: string,
-): Promise<number> {
-  const { amountPaise } = await queryOneRow<{ amountPaise: number }>(
-    database,
-    sql`
-      SELECT coalesce(sum(amount_paise), 0)::bigint AS amount_paise
+      SELECT allocations.id AS allocation_id, payment_id, allocations.amount_paise,
+        coalesce(returned_by, approved_by) AS created_by,
+        CASE
+          WHEN destination = 'wallet' THEN ${WALLET_CHANNEL}
+          WHEN returned_method IS NOT NULL THEN returned_method
+          WHEN destination = 'gateway' OR method = ANY (${recordedMethodSchema.options})
+            THEN coalesce(settled_method, method)
+          ELSE 'bank_transfer'
+        END AS channel
       FROM refund_allocations AS allocations
-      WHERE refund_id = ${refundId} AND ${isManuallyReturnable}`,
-  );
-  return amountPaise;
-}
-
-export async function markAllocationsManuallyReturned(
-  transaction: Transaction,
-  refundId: string,
-  staffUserId: string,
-): Promise<void> {
-  await writeRows(
-    transaction,
-    sql`
-      UPDATE refund_allocations AS allocations
-      SET status = 'succeeded', destination = 'manual', returned_by = ${staffUserId}
-      WHERE refund_id = ${refundId} AND ${isManuallyReturnable}`,
+      JOIN payments ON payments.id = payment_id
+      JOIN refunds ON refunds.id = refund_id
+      WHERE refund_id = ${refundId} AND allocations.status = 'succeeded' AND NOT EXISTS (
+        SELECT FROM ledger_entries
+        WHERE booking_id = refunds.booking_id AND allocation_id = allocations.id
+          AND channel <> ${REFUND_OWED_CHANNEL}
+      )
+      ORDER BY sequence_number DESC`,
   );
 }
 

@@ -1,6 +1,10 @@
 import type { Transaction } from '../../../database/transaction.ts';
 import { enqueueJob } from '../../../jobs/jobQueue.ts';
 import { formatRupees } from '../../../utils/money.ts';
+import {
+  appendLedgerEntry,
+  REFUND_OWED_CHANNEL,
+} from '../../bookings/money/ledger.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { notifyStaff, notifyUser } from '../../notifications/sendPush.ts';
 import { applyWalletEntry } from '../../rewards/wallet.ts';
@@ -20,8 +24,8 @@ import { refreshRefundStatus } from './refreshRefundStatus.ts';
 import { sendRefundJob } from './sendRefund.ts';
 
 /**
- * Starts returning a requested refund from `payments`. The caller has locked the
- * booking, and takes the amount off `paidPaise` if it was counted there.
+ * Starts returning a requested refund from `payments`. The amount leaves
+ * `paidPaise` now, as a debt to the payer. The caller has locked the booking.
  */
 export async function issueRefund(
   transaction: Transaction,
@@ -39,6 +43,16 @@ export async function issueRefund(
   );
   for (const allocation of allocations) {
     const { id } = await insertAllocation(transaction, refund.id, allocation);
+    await appendLedgerEntry(transaction, {
+      bookingId: booking.id,
+      kind: 'refund',
+      channel: REFUND_OWED_CHANNEL,
+      amountPaise: -allocation.amountPaise,
+      paymentId: allocation.paymentId,
+      allocationId: id,
+      createdBy: approval.approvedBy,
+      createdAt: now,
+    });
     if (allocation.destination !== 'wallet' || !booking.userId) continue;
     await applyWalletEntry(transaction, {
       userId: booking.userId,

@@ -7,30 +7,13 @@ import {
   type Database,
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
-import type { Refund } from './schemas.ts';
+import type { Refund } from '../../bookings/money/refundSchemas.ts';
 
 export type RefundRow = Omit<Refund, 'allocations'>;
 
 const refundColumns = sql`
   id, booking_id, amount_paise, policy_amount_paise, reward_deduction_paise,
   reason, status, note, approved_at, completed_at, created_at`;
-
-/** A row of `refunds` as a Refund in JSON. */
-export const refundJson = sql`
-  json_build_object(
-    'id', refunds.id, 'bookingId', refunds.booking_id,
-    'amountPaise', refunds.amount_paise, 'policyAmountPaise', refunds.policy_amount_paise,
-    'rewardDeductionPaise', refunds.reward_deduction_paise, 'reason', refunds.reason,
-    'status', refunds.status, 'note', refunds.note, 'approvedAt', refunds.approved_at,
-    'completedAt', refunds.completed_at, 'createdAt', refunds.created_at,
-    'allocations', ARRAY(
-      SELECT json_build_object(
-        'destination', destination, 'status', status, 'amountPaise', sum(amount_paise)
-      )
-      FROM refund_allocations WHERE refund_id = refunds.id
-      GROUP BY destination, status ORDER BY destination, status
-    )
-  )`;
 
 export function findRefund(
   database: Database,

@@ -1,10 +1,42 @@
 import type { Transaction } from '../../../database/transaction.ts';
 import { formatRupees } from '../../../utils/money.ts';
+import {
+  appendLedgerEntry,
+  REFUND_OWED_CHANNEL,
+} from '../../bookings/money/ledger.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { publishBookingChange } from '../../bookings/stages.ts';
 import { notifyStaff, notifyUser } from '../../notifications/sendPush.ts';
-import { markFullyRefundedPayments } from './allocationQueries.ts';
+import {
+  listUnenteredReturns,
+  markFullyRefundedPayments,
+} from './allocationQueries.ts';
 import { updateRefundStatus } from './queries.ts';
+
+/** Moves each newly returned allocation from `REFUND_OWED_CHANNEL` to the channel that paid it. */
+async function enterReturnedAllocations(
+  transaction: Transaction,
+  bookingId: string,
+  refundId: string,
+  now: Date,
+): Promise<void> {
+  for (const allocation of await listUnenteredReturns(transaction, refundId)) {
+    const entry = {
+      ...allocation,
+      bookingId,
+      kind: 'refund',
+      createdAt: now,
+    } as const;
+    await appendLedgerEntry(transaction, {
+      ...entry,
+      channel: REFUND_OWED_CHANNEL,
+    });
+    await appendLedgerEntry(transaction, {
+      ...entry,
+      amountPaise: -entry.amountPaise,
+    });
+  }
+}
 
 /** Call after changing a refund's allocations, with the booking locked. */
 export async function refreshRefundStatus(
@@ -13,6 +45,7 @@ export async function refreshRefundStatus(
   refundId: string,
   now: Date,
 ): Promise<void> {
+  await enterReturnedAllocations(transaction, booking.id, refundId, now);
   await markFullyRefundedPayments(transaction, booking.id);
   await publishBookingChange(transaction, booking);
 

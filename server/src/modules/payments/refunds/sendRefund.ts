@@ -4,15 +4,6 @@ import type { Context } from '../../../context.ts';
 import { runInTransaction } from '../../../database/transaction.ts';
 import type { Job } from '../../../jobs/jobQueue.ts';
 import { getBookingForUpdate } from '../../bookings/access.ts';
-import {
-  listAllocationsToReconcile,
-  listPendingAllocations,
-  listSiblingAllocations,
-  markAllocationStalled,
-  updateAllocationResult,
-  type AllocationResult,
-  type GatewayAllocation,
-} from './allocationQueries.ts';
 import { refreshRefundStatus } from './refreshRefundStatus.ts';
 import type {
   GatewayRefund,
@@ -21,6 +12,15 @@ import type {
 import { monitorProviderCall } from '../../../integrations/providerFailures.ts';
 import { publishInvalidation } from '../../../realtime/topics.ts';
 import { formatRupees } from '../../../utils/money.ts';
+import {
+  listSiblingAllocations,
+  markAllocationStalled,
+  updateAllocationResult,
+  listPendingAllocations,
+  listAllocationsToReconcile,
+  type GatewayAllocation,
+  type AllocationResult,
+} from './gatewayAllocationQueries.ts';
 
 const STATUS_CHECK_INTERVAL_MINUTES = 30;
 

@@ -7,33 +7,30 @@ import {
 } from './queries.ts';
 import { reverseRewards } from './rewardReversals.ts';
 
-/** Takes `reductionPaise` off the refund that awaits approval, and deletes one left empty. */
-export async function reduceRequestedRefund(
+/** Adds `changePaise` to the refund that awaits approval, and deletes one left empty. */
+export async function adjustRequestedRefund(
   transaction: Transaction,
   booking: BookingRow,
-  reductionPaise: number,
+  changePaise: number,
   now: Date,
 ): Promise<void> {
   const refunds = await listBookingRefunds(transaction, booking.id);
   const refund = refunds.find(({ status }) => status === 'requested');
-  if (!refund) return;
+  if (!refund || changePaise === 0) return;
 
-  const policyAmountPaise = Math.max(
-    0,
-    refund.policyAmountPaise - reductionPaise,
-  );
+  const policyAmountPaise = Math.max(0, refund.policyAmountPaise + changePaise);
   const rewardDeductionPaise = Math.min(
     refund.rewardDeductionPaise,
     policyAmountPaise,
   );
-  const reducedRefund = {
+  const adjustedRefund = {
     ...refund,
     policyAmountPaise,
     rewardDeductionPaise,
     amountPaise: policyAmountPaise - rewardDeductionPaise,
   };
-  await reverseRewards(transaction, booking, reducedRefund, now);
+  await reverseRewards(transaction, booking, adjustedRefund, now);
   if (policyAmountPaise === 0)
     await deleteRequestedRefund(transaction, refund.id);
-  else await updateRequestedRefund(transaction, reducedRefund);
+  else await updateRequestedRefund(transaction, adjustedRefund);
 }

@@ -1,0 +1,115 @@
+import { isEqual } from 'es-toolkit';
+import type { Context, Session } from '../../context.ts';
+import {
+  type Sql,
+  sql,
+  queryOneRow,
+  type Database,
+  writeOneRow,
+  queryRows,
+} from '../../database/query.ts';
+import {
+  type Transaction,
+  runInTransaction,
+} from '../../database/transaction.ts';
+import { publishInvalidation } from '../../realtime/topics.ts';
+import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { notifyUser } from '../notifications/sendPush.ts';
+import { getBookingForUpdate } from './access.ts';
+import { bookingTables, endDate, type BookingRow } from './queries.ts';
+/** The upcoming bookings of a package whose terms differ from the package as it is now. */
+function buildOutdatedQuery(packageId: string, today: CalendarDate): Sql {
+  return sql`
+    SELECT bookings.id FROM ${bookingTables}
+    JOIN booking_terms AS terms ON terms.booking_id = bookings.id
+    WHERE packages.id = ${packageId} AND bookings.progress IN ('booked', 'confirmed', 'on_trip')
+      AND ${endDate} >= ${today}
+      AND (package_title, terms.itinerary, terms.inclusions, terms.exclusions, terms.destination_ids)
+        <> (title, packages.itinerary, packages.inclusions, packages.exclusions, packages.destination_ids)`;
+}
+
+export function countOutdatedBookings(
+  { pool, clock }: Context,
+  packageId: string,
+): Promise<{ bookingCount: number }> {
+  const outdatedQuery = buildOutdatedQuery(packageId, toIndiaDate(clock.now()));
+  return queryOneRow(
+    pool,
+    sql`SELECT count(*) AS booking_count FROM (${outdatedQuery}) AS outdated`,
+  );
+}
+
+function getTerms(database: Database, bookingId: string): Promise<object> {
+  return queryOneRow(
+    database,
+    sql`
+      SELECT package_title, itinerary, inclusions, exclusions, destination_ids
+      FROM booking_terms JOIN bookings ON id = booking_id WHERE id = ${bookingId}`,
+  );
+}
+
+function copyPackageTerms(
+  transaction: Transaction,
+  { id, packageId }: BookingRow,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      WITH package AS (
+        SELECT * FROM packages WHERE id = ${packageId}
+      ), retitled AS (
+        UPDATE bookings SET package_title = title FROM package WHERE bookings.id = ${id}
+      )
+      UPDATE booking_terms
+      SET (itinerary, inclusions, exclusions, destination_ids) =
+        (SELECT itinerary, inclusions, exclusions, destination_ids FROM package)
+      WHERE booking_id = ${id}`,
+  );
+}
+
+/** Gives upcoming bookings the package's current text, and tells them. Prices stay as sold. */
+export function applyPackageToBookings(
+  { pool, clock }: Context,
+  session: Session,
+  packageId: string,
+): Promise<{ bookingCount: number }> {
+  const actor = { userId: session.userId, now: clock.now() };
+  return runInTransaction(pool, async (transaction) => {
+    const outdatedBookings = await queryRows<{ id: string }>(
+      transaction,
+      sql`${buildOutdatedQuery(packageId, toIndiaDate(actor.now))} ORDER BY bookings.id`,
+    );
+    let bookingCount = 0;
+    for (const { id } of outdatedBookings) {
+      const booking = await getBookingForUpdate(transaction, id);
+      const before = await getTerms(transaction, id);
+      await copyPackageTerms(transaction, booking);
+      const after = await getTerms(transaction, id);
+      // A colleague can have applied the same edit during the wait for the lock.
+      if (isEqual(before, after)) continue;
+
+      bookingCount += 1;
+      await recordAuditEvent(transaction, actor, {
+        action: 'applyPackageToBookings',
+        description: 'Itinerary updated from the package',
+        recordType: 'booking',
+        recordId: id,
+        bookingId: id,
+        before,
+        after,
+      });
+      await publishInvalidation(
+        transaction,
+        { userId: booking.userId, staff: true },
+        ['Bookings', 'Vouchers'],
+      );
+      await notifyUser(transaction, booking.userId, {
+        title: 'Your trip plan has changed',
+        body: `We updated the plan for ${booking.packageTitle}. Your price stays the same.`,
+        path: `bookings/${id}`,
+      });
+    }
+    return { bookingCount };
+  });
+}

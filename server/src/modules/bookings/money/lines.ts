@@ -1,0 +1,60 @@
+import { sql, writeRows } from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import type { BookingLine } from '../../../shared/bookingLines.ts';
+import { sumAmounts } from '../../../shared/rupees.ts';
+
+/** The lines of the row `bookings`, as a JSON array of BookingLine. */
+export const linesJson = sql`
+  to_json(ARRAY(
+    SELECT json_build_object(
+      'kind', kind, 'description', description, 'quantity', quantity,
+      'unitPricePaise', unit_price_paise, 'amountPaise', amount_paise
+    )
+    FROM booking_lines WHERE booking_id = bookings.id ORDER BY id
+  ))`;
+
+/** The only writer of lines. It keeps `total_paise` equal to their sum. */
+export async function appendBookingLines(
+  transaction: Transaction,
+  bookingId: string,
+  lines: BookingLine[],
+  now: Date,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`
+      WITH inserted AS (
+        INSERT INTO booking_lines
+          (booking_id, kind, description, quantity, unit_price_paise, amount_paise, created_at)
+        SELECT ${bookingId}, kind, description, quantity, "unitPricePaise", "amountPaise", ${now}
+        FROM json_to_recordset(${JSON.stringify(lines)}) AS lines (
+          kind text, description text, quantity integer, "unitPricePaise" bigint, "amountPaise" bigint
+        )
+        RETURNING amount_paise
+      ), total AS (
+        SELECT sum(amount_paise) AS sum_paise FROM (
+          SELECT amount_paise FROM booking_lines WHERE booking_id = ${bookingId}
+          UNION ALL TABLE inserted
+        ) AS all_lines
+      )
+      UPDATE bookings SET total_paise = sum_paise FROM total
+      WHERE id = ${bookingId} AND total_paise <> sum_paise`,
+  );
+}
+
+/** The API's summary of `lines` as one price and one discount. */
+export function summarizeLines(
+  lines: BookingLine[],
+  travellerCount: number,
+): { pricePerPersonPaise: number; discountPaise: number } {
+  const adultLine = lines.findLast(({ kind }) => kind === 'adult');
+  const discountLines = lines.filter(
+    ({ kind }) => kind === 'deal' || kind === 'discount',
+  );
+  return {
+    pricePerPersonPaise:
+      adultLine?.unitPricePaise ??
+      Math.round(sumAmounts(lines) / travellerCount),
+    discountPaise: Math.abs(sumAmounts(discountLines)),
+  };
+}

@@ -1,0 +1,52 @@
+import { formatRupees } from './rupees.ts';
+
+export const LINE_KINDS = [
+  'adult',
+  'extra_bed',
+  'single_supplement',
+  'child_without_bed',
+  'free_child',
+  'deal',
+  'season',
+  'add_on',
+  'agreed_price',
+  'discount',
+] as const;
+
+export interface BookingLine {
+  kind: (typeof LINE_KINDS)[number];
+  description: string;
+  quantity: number;
+  unitPricePaise: number;
+  amountPaise: number;
+}
+
+export function buildLine(
+  kind: BookingLine['kind'],
+  description: string,
+  unitPricePaise: number,
+  quantity = 1,
+): BookingLine {
+  return {
+    kind,
+    description,
+    quantity,
+    unitPricePaise,
+    amountPaise: quantity * unitPricePaise,
+  };
+}
+
+/** `2 travellers × ₹13,500`, `Extra bed` or `Gondola × 3`. */
+export function formatLineLabel({
+  kind,
+  description,
+  quantity,
+  unitPricePaise,
+}: BookingLine): string {
+  if (kind !== 'adult')
+    return quantity === 1 ? description : `${description} × ${quantity}`;
+  const price = formatRupees(unitPricePaise);
+  return quantity === 1
+    ? `1 traveller × ${price}`
+    : `${quantity} travellers × ${price}`;
+}

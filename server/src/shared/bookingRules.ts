@@ -1,0 +1,3 @@
+export const ADVANCE_PERCENT = 20;
+export const HOLD_MINUTES = 15;
+export const BALANCE_DUE_DAYS = 7;

@@ -1,0 +1,29 @@
+/** In the order in which a booking can reach them. */
+export const BOOKING_STATUSES = [
+  'pending_payment',
+  'advance_paid',
+  'fully_paid',
+  'confirmed',
+  'on_trip',
+  'completed',
+  'cancelled',
+  'expired',
+] as const;
+
+export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+
+export const STATUS_LABELS: Record<BookingStatus, string> = {
+  pending_payment: 'Seats held',
+  advance_paid: 'Advance paid',
+  fully_paid: 'Fully paid',
+  confirmed: 'Confirmed',
+  on_trip: 'On trip',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+  expired: 'Hold expired',
+};
+
+/** A closed booking holds no seats and owes nothing. */
+export function isClosed({ status }: { status: BookingStatus }): boolean {
+  return status === 'cancelled' || status === 'expired';
+}

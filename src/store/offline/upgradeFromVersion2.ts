@@ -1,0 +1,101 @@
+import { mapValues } from 'es-toolkit';
+import { buildLine } from '../../../server/src/shared/bookingLines';
+import { buildStatement } from '../../../server/src/shared/buildStatement';
+import type {
+  Booking,
+  Rewards,
+  StatementEntry,
+} from '../../services/api/generatedApi';
+import { toIndiaDate } from '../../utils/dates';
+import { SavedResponses } from './savedResponses';
+
+type Version2Booking = Omit<
+  Booking,
+  'lines' | 'statement' | 'hasOpenBalance' | 'isAwaitingClosureChoice'
+> & {
+  isHoldIndefinite: boolean;
+};
+
+function listEntries({ payments, refunds }: Version2Booking): StatementEntry[] {
+  const paymentEntries = payments.flatMap(({ id, succeededAt, ...payment }) => {
+    if (!succeededAt) return [];
+    const entry = {
+      kind: 'payment',
+      paymentId: id,
+      movedOn: toIndiaDate(succeededAt),
+    } as const;
+    return [
+      {
+        ...entry,
+        channel: payment.settledMethod ?? payment.method,
+        amountPaise: payment.amountPaise,
+      },
+      {
+        ...entry,
+        channel: 'pamposh_wallet',
+        amountPaise: payment.walletDebitPaise,
+      },
+    ];
+  });
+  const refundEntries = refunds.flatMap(({ completedAt, amountPaise }) => {
+    if (!completedAt) return [];
+    const entry = {
+      kind: 'refund',
+      paymentId: '',
+      movedOn: toIndiaDate(completedAt),
+    } as const;
+    return {
+      ...entry,
+      channel: paymentEntries[0]?.channel ?? '',
+      amountPaise: -amountPaise,
+    };
+  });
+  return [...paymentEntries, ...refundEntries]
+    .filter(({ amountPaise }) => amountPaise !== 0)
+    .map((entry, index) => ({ ...entry, id: index }));
+}
+
+function upgradeBooking(booking: Version2Booking): Booking {
+  const isExpiring =
+    booking.status === 'pending_payment' && !booking.isHoldIndefinite;
+  const lines = [
+    buildLine(
+      'adult',
+      'Traveller',
+      booking.pricePerPersonPaise,
+      booking.travellers,
+    ),
+    buildLine('deal', 'Flash deal', -booking.discountPaise),
+  ];
+  return {
+    ...booking,
+    lines: lines.filter(({ amountPaise }) => amountPaise !== 0),
+    statement: buildStatement({ ...booking, entries: listEntries(booking) }),
+    holdExpiresAt: isExpiring ? booking.holdExpiresAt : null,
+    hasOpenBalance: booking.duePaise > 0 && !isExpiring,
+    isAwaitingClosureChoice: false,
+  };
+}
+
+/** By endpoint name. Each adds the fields that version 2 of its response lacks. */
+const UPGRADES: Record<string, (data: never) => unknown> = {
+  getBooking: upgradeBooking,
+  listBookings: (page: { items: Version2Booking[] }) => ({
+    ...page,
+    items: page.items.map(upgradeBooking),
+  }),
+  getRewards: (rewards: Omit<Rewards, 'lockedRewards'>) => ({
+    lockedRewards: [],
+    ...rewards,
+  }),
+};
+
+/** Keeps what an earlier release cached readable offline, until the server answers. */
+export function upgradeFromVersion2(responses: SavedResponses): SavedResponses {
+  return mapValues(responses, (response, key) => {
+    const upgrade = UPGRADES[key.slice(0, key.indexOf('['))];
+    return upgrade
+      ? { ...response, data: upgrade(response.data as never) }
+      : response;
+  });
+}
