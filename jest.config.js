@@ -8,7 +8,6 @@ const packagesToTransform = [
   '@?expo',
   '@react-navigation',
   '@reduxjs/toolkit',
-  '@shopify/flash-list',
   'immer',
   'react-redux',
   'standard-navigation',

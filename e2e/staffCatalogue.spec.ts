@@ -161,3 +161,25 @@ test("saving a section keeps a colleague's change to another", async ({
     .poll(() => scenario.staff.get(packagePath))
     .toMatchObject({ title: 'Dal Lake in Spring', exclusions: ['Flights'] });
 });
+
+test('scrolling a list loads its later pages', async ({ page, scenario }) => {
+  const { packageId } = await scenario.createDeparture({
+    startDate: getDateInDays(350),
+    seatsTotal: 99,
+  });
+  await scenario.staff.post('/staff/departures/weekly', {
+    packageId,
+    startDate: getDateInDays(10),
+    untilDate: getDateInDays(340),
+    seatsTotal: 12,
+  });
+  await openCatalogue(page);
+  await findText(page, 'Dal Lake Romance').click();
+  await pressButton(page, /^Departures/);
+  await findText(page, '0 of 12 seats').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_500);
+    await expect(findText(page, '0 of 99 seats')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+});

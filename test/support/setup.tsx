@@ -27,16 +27,9 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(async () => {}) }));
 jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
-
-// FlashList renders no item until it has measured its viewport.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual(
-    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
-  ),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));
+jest.mock('react-native/Libraries/Lists/FlatList', () =>
+  jest.requireActual('./measuredFlatList'),
+);
 
 configure({ asyncUtilTimeout: 1_000 });
 

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Page, PagedQuery } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme/metrics';
@@ -8,10 +7,12 @@ import { FailureNotice } from '../feedback/Notice';
 import { QueryView } from '../feedback/QueryView';
 import { Spinner } from '../feedback/Spinner';
 
+const MOUNTED_WINDOW_COUNT = 5;
+
 interface PagedListProps<Data extends Page> {
   query: PagedQuery<Data>;
   renderItem: (item: Data['items'][number]) => ReactElement;
-  /** The height of one item, for the skeleton. */
+  /** The height of one item, for the skeleton and the first render. */
   itemHeight: number;
   empty: ReactNode;
   header?: ReactNode;
@@ -21,7 +22,10 @@ function Separator(): ReactNode {
   return <View style={styles.separator} />;
 }
 
-/** A list with its loading, failed and empty states, paging and pull to refresh. */
+/**
+ * A list with its loading, failed and empty states, paging and pull to refresh. It is
+ * not a FlashList, which up to 2.3 can throw "index out of bounds" when `data` shrinks.
+ */
 export function PagedList<Data extends Page>({
   query,
   renderItem,
@@ -30,10 +34,11 @@ export function PagedList<Data extends Page>({
   header,
 }: PagedListProps<Data>): ReactNode {
   const refreshControl = useRefreshControl(query.refetch);
+  const { height: windowHeight } = useWindowDimensions();
   const { nextPageFailure, hasMore, loadNextPage } = query;
 
   return (
-    <FlashList
+    <FlatList
       data={query.data?.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (
@@ -62,8 +67,10 @@ export function PagedList<Data extends Page>({
         </View>
       }
       onEndReached={nextPageFailure ? undefined : loadNextPage}
-      // Otherwise a new first item arrives above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={0.5}
+      // A mounted row downloads its image, so few are mounted beyond the window.
+      initialNumToRender={Math.ceil(windowHeight / itemHeight)}
+      windowSize={MOUNTED_WINDOW_COUNT}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
