@@ -93,6 +93,27 @@ test('says that an unanswered weekly series exists without the later edit', asyn
   expect(screen.getByText(/had already added the dates/)).toBeOnTheScreen();
 });
 
+test('treats a departure that is already gone as deleted', async () => {
+  await renderCatalogue({
+    route: {
+      name: 'DepartureEditor',
+      params: { packageId: 'package-1', departureId: 'departure-1' },
+    },
+    routes: {
+      'GET /staff/departures/departure-1': buildDeparture(),
+      'DELETE /staff/departures/departure-1': refuseRequest(404, {
+        code: 'not_found',
+        message: "We couldn't find that departure.",
+      }),
+    },
+  });
+  await pressControl('Delete departure');
+
+  await pressControl('Yes, delete departure');
+
+  expect(screen.getByText('Departure deleted')).toBeOnTheScreen();
+});
+
 test('shows a review whose response was lost as posted', async () => {
   const { api } = await renderApp({
     route: { name: 'ReviewEditor', params: { bookingId: 'booking-1' } },

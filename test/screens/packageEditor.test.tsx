@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, buildTravelPackage } from '../support/builders';
-import { dropRequest } from '../support/fakeApi';
+import { delayResponse, dropRequest } from '../support/fakeApi';
 import {
   advanceTime,
   enterText,
@@ -72,6 +72,28 @@ test.each([
     ).toBeOnTheScreen();
   },
 );
+
+test('opens a section with the saved price, not the one cached before the save', async () => {
+  const { api } = await renderCatalogue({
+    route: { name: 'PackageOverview', params: { packageId: 'package-1' } },
+  });
+  await pressControl(/^Basics and price/);
+  await enterText('Price per person', '19,000');
+  api.setRoutes({
+    'GET /staff/packages/package-1': delayResponse(
+      buildEditablePackage({ pricePerPersonPaise: 19_000_00 }),
+      1_500,
+    ),
+  });
+  await pressControl('Save changes');
+
+  await pressControl(/^Basics and price/);
+  await advanceTime(1_500);
+
+  expect(screen.getByLabelText('Price per person')).toHaveDisplayValue(
+    '19,000',
+  );
+});
 
 test('searches the packages that are off sale', async () => {
   const { api } = await renderCatalogue({ tab: { name: 'Catalogue' } });

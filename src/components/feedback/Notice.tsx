@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { TONES, type Tone } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -8,6 +8,8 @@ import type { IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { TextButton } from '../controls/TextButton';
 import { Column, Row } from '../layout/Flex';
+
+const MAX_CONFLICT_HEIGHT_RATIO = 0.3;
 
 export interface NoticeProps {
   message: string;
@@ -61,7 +63,7 @@ export function Notice({
 }
 
 interface FailureNoticeProps {
-  failure: { message: string } | undefined;
+  failure: { message: string; code?: string } | undefined;
   onRetry?: () => void;
 }
 
@@ -70,8 +72,9 @@ export function FailureNotice({
   failure,
   onRetry,
 }: FailureNoticeProps): ReactNode {
+  const { height: windowHeight } = useWindowDimensions();
   if (!failure) return null;
-  return (
+  const notice = (
     <Notice
       tone="error"
       icon="alert-circle-outline"
@@ -79,9 +82,23 @@ export function FailureNotice({
       action={onRetry && { label: 'Try again', onPress: onRetry }}
     />
   );
+  if (failure.code !== 'edit_conflict') return notice;
+  // A conflict lists any number of fields, and must leave room for the form and its button.
+  return (
+    <ScrollView
+      nestedScrollEnabled
+      style={[
+        styles.scroller,
+        { maxHeight: windowHeight * MAX_CONFLICT_HEIGHT_RATIO },
+      ]}
+    >
+      {notice}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
   notice: { padding: 14, borderRadius: radii.button },
+  scroller: { flexGrow: 0, borderRadius: radii.button },
   text: { alignSelf: 'stretch' },
 });

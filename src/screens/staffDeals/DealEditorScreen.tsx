@@ -30,6 +30,7 @@ import {
 import { OtherDeals } from './OtherDeals';
 import { useEditorQuery } from '../../hooks/useEditorQuery';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
+import { ignoreNotFound } from '../../services/api/requestFailure';
 
 const discountField = createIntegerField({
   min: 1,
@@ -143,7 +144,7 @@ function DealForm({
         <DestructiveButton
           {...(isScheduled ? CANCEL_PROMPT : END_PROMPT)}
           onConfirm={async () => {
-            await endDeal({ id: saved.id }).unwrap();
+            await endDeal({ id: saved.id }).unwrap().catch(ignoreNotFound);
             finishEditing(isScheduled ? 'Deal cancelled' : 'Deal ended');
           }}
         />

@@ -19,6 +19,7 @@ import { DepartureFields } from './DepartureFields';
 import { buildDepartureValues } from './departureValues';
 import { useEditorQuery } from '../../hooks/useEditorQuery';
 import { useSaveDeparture } from './useSaveDeparture';
+import { ignoreNotFound } from '../../services/api/requestFailure';
 
 export function DepartureEditorScreen({
   navigation,
@@ -112,7 +113,9 @@ function DepartureForm({
           question={`Delete ${formatDate(saved.startDate)}?`}
           consequence="Nobody has booked it. Travellers will no longer see this date."
           onConfirm={async () => {
-            await deleteDeparture({ id: saved.id }).unwrap();
+            await deleteDeparture({ id: saved.id })
+              .unwrap()
+              .catch(ignoreNotFound);
             finishEditing('Departure deleted');
           }}
         />

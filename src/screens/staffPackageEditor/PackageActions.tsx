@@ -12,6 +12,7 @@ import {
 } from '../../services/api/generatedApi';
 import { DestructiveButton } from '../staffCatalogue/DestructiveButton';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { ignoreNotFound } from '../../services/api/requestFailure';
 
 interface PackageActionsProps {
   saved: EditablePackage;
@@ -38,7 +39,7 @@ export function PackageActions({
   }, showFailure);
 
   async function confirmDeletion(): Promise<void> {
-    await deletePackage({ id }).unwrap();
+    await deletePackage({ id }).unwrap().catch(ignoreNotFound);
     showSuccess('Package deleted');
     onDeleted();
   }

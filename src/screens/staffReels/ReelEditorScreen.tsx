@@ -22,6 +22,7 @@ import { ReelMediaFields } from './ReelMediaFields';
 import { buildReelValues, toReelInput, useReelForm } from './useReelForm';
 import { useEditorQuery } from '../../hooks/useEditorQuery';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
+import { ignoreNotFound } from '../../services/api/requestFailure';
 
 export function ReelEditorScreen({
   navigation,
@@ -121,7 +122,7 @@ function ReelForm({
           question="Remove this reel?"
           consequence="Travellers will no longer see it, and its video is deleted."
           onConfirm={async () => {
-            await deleteReel({ id: saved.id }).unwrap();
+            await deleteReel({ id: saved.id }).unwrap().catch(ignoreNotFound);
             finishEditing('Reel removed');
           }}
         />

@@ -41,3 +41,8 @@ export function getFailure(error: unknown): RequestFailure {
 export function isResultUnknown({ code }: RequestFailure): boolean {
   return code === 'unreachable' || code === 'internal_error';
 }
+
+/** For a deletion: a retry after a lost response finds its record already gone. */
+export function ignoreNotFound(error: unknown): void {
+  if (getFailure(error).code !== 'not_found') throw error;
+}
