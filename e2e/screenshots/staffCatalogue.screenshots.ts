@@ -157,7 +157,7 @@ test.describe('with demo data', () => {
     await pickArtwork(page, 'Choose a video', [
       '../../../test/media/videos/hevc-10bit.mov',
     ]);
-    await captureWhenVisible(findText(page, /^Many phones/), '25-reel-hdr');
+    await captureWhenVisible(findText(page, /Many phones/), '25-reel-hdr');
     await page.route('**/staff/videos', () => {});
     await pickArtwork(page, 'Choose a video', ['night-camp-reel.mp4']);
     await captureWhenVisible(findText(page, /^Uploading/), '26-reel-uploading');
