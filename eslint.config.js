@@ -53,6 +53,10 @@ module.exports = defineConfig(
               from: ['./dev', './test', './e2e'],
             },
             {
+              target: ['./src/screens', './src/routes'],
+              from: './src/navigation',
+            },
+            {
               target: ['./src/components', './src/hooks'],
               from: './src/screens',
             },

@@ -105,7 +105,7 @@ test('weekly repetition skips a date that already has a departure', async ({
   await expect(findText(page, '0 of 12 seats')).toHaveCount(2);
 });
 
-test('an overlapping deal is refused with the details of the other deal', async ({
+test('an overlapping deal is rejected with the details of the other deal', async ({
   page,
   scenario,
 }) => {

@@ -46,7 +46,7 @@ test('an unopened voucher shows its driver after an offline restart', async ({
   await expect(findText(page, /^You're offline/)).toBeVisible();
 });
 
-test('a 72-year-old is refused on an Amarnath package before any booking exists', async ({
+test('a 72-year-old is rejected on an Amarnath package before any booking exists', async ({
   page,
   scenario,
 }) => {

@@ -10,18 +10,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { TapShield } from './components/controls/TapShield';
 import { Toast } from './components/feedback/Toast';
-import { useAppliedTheme } from './hooks/useAppliedTheme';
-import { useErasureSync } from './hooks/useErasureSync';
-import { useOfflineSync } from './hooks/useOfflineSync';
-import { usePushRegistration } from './hooks/usePushRegistration';
-import { SendEventContext } from './hooks/useSendEvent';
-import { useSessionRevocation } from './hooks/useSessionRevocation';
-import { useThemeSync } from './hooks/useThemeSync';
+import { useAppliedTheme } from './hooks/device/useAppliedTheme';
+import { useErasureSync } from './hooks/sync/useErasureSync';
+import { useOfflineSync } from './hooks/sync/useOfflineSync';
+import { usePushRegistration } from './hooks/sync/usePushRegistration';
+import { SendEventContext } from './hooks/sync/useSendEvent';
+import { useSessionRevocation } from './hooks/session/useSessionRevocation';
+import { useThemeSync } from './hooks/sync/useThemeSync';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { ServicesContext, type Services } from './services/services';
 import { createLiveUpdates, type LiveUpdates } from './store/liveUpdates';
-import { replaceSavedResponses } from './store/offline/replaceSavedResponses';
+import { replaceCachedResponses } from './store/offline/replaceCachedResponses';
 import { createAppStore, useAppSelector, useAppStore } from './store/store';
 import { ThemeContext } from './theme/theme';
 import { fontSources } from './theme/typography';
@@ -94,7 +94,7 @@ function StartedApp({
         <StatusBar style="light" />
         <ErrorBoundary
           FallbackComponent={RecoveryScreen}
-          onReset={() => replaceSavedResponses(store)}
+          onReset={() => replaceCachedResponses(store)}
         >
           <TapShield>{children}</TapShield>
         </ErrorBoundary>

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { FontScaleContext } from '../../src/hooks/useFontScale';
+import { FontScaleContext } from '../../src/hooks/device/useFontScale';
 
 /** Hands the app the `detail` of the window's latest `fontscalechange` event. */
 export function BrowserFontScale({

@@ -8,7 +8,7 @@ async function readBlob(uri: string): Promise<Blob> {
 export const browserMediaService: MediaService = {
   async pickFiles(kind, maxCount) {
     const { assets } = await launchImageLibraryAsync({
-      mediaTypes: kind === 'picture' ? 'images' : 'videos',
+      mediaTypes: kind === 'image' ? 'images' : 'videos',
       allowsMultipleSelection: maxCount > 1,
     });
     return (assets ?? [])
@@ -21,7 +21,7 @@ export const browserMediaService: MediaService = {
   },
 
   // Chromium cannot decode HEIC, and the server accepts the other formats as they are.
-  convertPicture: async (picture) => picture,
+  convertImage: async (picture) => picture,
 
   async captureFirstFrame(file) {
     const video = document.createElement('video');

@@ -22,7 +22,7 @@ interface ScreenStates {
 }
 
 /** Keeps the session, but neither the saved responses nor the query cache. */
-async function relaunchWithoutSavedData(page: Page) {
+async function relaunchWithoutCachedData(page: Page) {
   // Until the page unloads, the app could write them again.
   await page.evaluate(() =>
     addEventListener('pagehide', () =>
@@ -68,7 +68,7 @@ export async function captureStates(
       ? handleRequest(route)
       : route.fallback(),
   );
-  await relaunchWithoutSavedData(page);
+  await relaunchWithoutCachedData(page);
   await openScreen();
   await captureState('loading', findLabel(page, 'Loading'));
 

@@ -100,7 +100,7 @@ async function hasForeignData(client: pg.Client): Promise<boolean> {
   return false;
 }
 
-/** Refuses a database with real data, because the dev entry signs anyone in. */
+/** Rejects a database with real data, because the dev entry signs anyone in. */
 export async function prepareDevDatabase(databaseUrl: string): Promise<void> {
   await createDatabaseIfMissing(databaseUrl);
   await runWithConnection(databaseUrl, async (client) => {

@@ -8,7 +8,7 @@ import {
   findPaymentByProviderRef,
   type PaymentRow,
 } from '../src/modules/payments/queries.ts';
-import { settlePayment } from '../src/modules/payments/settlePayment.ts';
+import { settlePayment } from '../src/modules/payments/settlement/settlePayment.ts';
 import type { DevContext } from './devContext.ts';
 import { orderResultSchema } from './fakePaymentGateway.ts';
 

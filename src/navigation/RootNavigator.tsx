@@ -8,7 +8,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useRef, useState, type ReactNode } from 'react';
-import { PendingActionContext } from '../hooks/useSignInGate';
+import { PendingActionContext } from '../hooks/session/useSignInGate';
 import { AccessGate } from '../screens/signIn/AccessGate';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
@@ -16,7 +16,7 @@ import { useServices } from '../services/services';
 import { useAppSelector } from '../store/store';
 import { useTheme, type Theme } from '../theme/theme';
 import { createLinking } from './linking';
-import type { StackParams } from './routes';
+import type { StackParams } from '../routes/screenProps';
 import { stackScreens } from './stackScreens';
 import { StaffTabs } from './StaffTabs';
 import { TravellerTabs } from './TravellerTabs';

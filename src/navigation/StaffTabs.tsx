@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useUnansweredChatCount } from '../hooks/useChatCounts';
-import { BookingQueueScreen } from '../screens/staffBookings/BookingQueueScreen';
-import { CatalogueScreen } from '../screens/staffCatalogue/CatalogueScreen';
-import { InboxScreen } from '../screens/staffInbox/InboxScreen';
-import { MoreScreen } from '../screens/staffMore/MoreScreen';
-import { TodayScreen } from '../screens/staffToday/TodayScreen';
-import type { StaffTabParams } from './params/staffBooking';
-import type { TabParams } from './routes';
+import { useUnansweredChatCount } from '../hooks/queries/useChatCounts';
+import { BookingQueueScreen } from '../screens/staff/bookings/BookingQueueScreen';
+import { CatalogueScreen } from '../screens/staff/catalogue/CatalogueScreen';
+import { InboxScreen } from '../screens/staff/inbox/InboxScreen';
+import { MoreScreen } from '../screens/staff/more/MoreScreen';
+import { TodayScreen } from '../screens/staff/today/TodayScreen';
+import type { StaffTabParams } from '../routes/staffBooking';
+import type { TabParams } from '../routes/screenProps';
 import { TabBar, type TabAppearance } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();

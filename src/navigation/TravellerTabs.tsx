@@ -5,8 +5,8 @@ import { BudgetScreen } from '../screens/budget/BudgetScreen';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
-import type { TravellerTabParams } from './params/discovery';
-import type { TabParams } from './routes';
+import type { TravellerTabParams } from '../routes/discovery';
+import type { TabParams } from '../routes/screenProps';
 import { TabBar, type TabAppearance } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();

@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import type { Services } from '../services/services';
-import type { StackParams } from './routes';
+import type { StackParams } from '../routes/screenProps';
 import { stackScreens } from './stackScreens';
 
 const pathsByScreen = Object.fromEntries(

@@ -1,4 +1,4 @@
-import type { ScreenDefinition, StackParams } from './routes';
+import type { ScreenDefinition, StackParams } from '../routes/screenProps';
 import { accountScreens } from './screens/account';
 import { bookingScreens } from './screens/booking';
 import { communityScreens } from './screens/community';

@@ -78,11 +78,11 @@ function applyReadReceipt(state: ChatState, receipt: ChatReadEvent): void {
   }
 }
 
-function applyRefusal(state: ChatState, error: SocketErrorEvent): void {
+function applyRejection(state: ChatState, error: SocketErrorEvent): void {
   const message = findUnsentMessage(state, error.requestId);
   if (!message) return;
   message.status = 'refused';
-  message.refusalMessage = error.message;
+  message.rejectionMessage = error.message;
 }
 
 function removeThread(state: ChatState, userId: string): void {
@@ -129,7 +129,7 @@ export const chatSlice = createSlice({
       const message = findUnsentMessage(state, payload.requestId);
       if (message) {
         message.status = 'sending';
-        delete message.refusalMessage;
+        delete message.rejectionMessage;
       } else {
         state.outbox.push(payload);
       }
@@ -166,7 +166,7 @@ export const chatSlice = createSlice({
         if (event.type === 'chat:message')
           storeMessages(state, event.message.userId, [event.message]);
         if (event.type === 'chat:read') applyReadReceipt(state, event);
-        if (event.type === 'error') applyRefusal(state, event);
+        if (event.type === 'error') applyRejection(state, event);
       })
       .addMatcher(
         api.endpoints.getErasureStatus.matchFulfilled,

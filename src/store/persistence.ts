@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isPlainObject, type StoreEnhancer } from '@reduxjs/toolkit';
 import { rememberEnhancer, type Driver } from 'redux-remember';
-import { countBytes, SavedResponses } from './offline/savedResponses';
+import { countBytes, CachedResponses } from './offline/cachedResponses';
 import { upgradeFromVersion2 } from './offline/upgradeFromVersion2';
 
 const KEY_PREFIX = 'pamposh.';
@@ -21,10 +21,10 @@ function isEntry(value: unknown): value is Entry {
   return isPlainObject(value);
 }
 
-const savedResponsesFormat: EntryFormat = {
+const cachedResponsesFormat: EntryFormat = {
   version: 3,
   upgrades: {
-    2: (responses) => upgradeFromVersion2(responses as SavedResponses),
+    2: (responses) => upgradeFromVersion2(responses as CachedResponses),
   },
   isValid: (responses) =>
     Object.values(responses).every(
@@ -54,10 +54,10 @@ const FORMATS = {
     isValid: ({ offsetMs }) => Number.isFinite(offsetMs),
   },
   chat: { version: 1 },
-  savedCatalogue: savedResponsesFormat,
-  savedPackages: savedResponsesFormat,
-  savedReviews: savedResponsesFormat,
-  savedAccount: savedResponsesFormat,
+  savedCatalogue: cachedResponsesFormat,
+  savedPackages: cachedResponsesFormat,
+  savedReviews: cachedResponsesFormat,
+  savedAccount: cachedResponsesFormat,
 } satisfies Record<string, EntryFormat>;
 
 type PersistedKey = keyof typeof FORMATS;

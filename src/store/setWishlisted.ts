@@ -11,11 +11,11 @@ const { addToWishlist, removeFromWishlist } = api.endpoints;
 function patchWishlist(
   store: AppStore,
   travelPackage: PackageSummary,
-  isSaved: boolean,
+  isWishlisted: boolean,
 ): void {
   const patch = api.util.updateQueryData('listWishlist', undefined, (list) => {
     const otherItems = list.items.filter(({ id }) => id !== travelPackage.id);
-    list.items = isSaved ? [travelPackage, ...otherItems] : otherItems;
+    list.items = isWishlisted ? [travelPackage, ...otherItems] : otherItems;
   });
   patchCache(store, () => store.dispatch(patch));
 }

@@ -12,7 +12,7 @@ import type { ApiSettings } from '../services/api/baseApi';
 import { api } from '../services/api/generatedApi';
 import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
-import { createSavedResponsesReducer } from './offline/savedResponses';
+import { createCachedResponsesReducer } from './offline/cachedResponses';
 import { createPersistenceEnhancer } from './persistence';
 import { revocationsSlice } from './revocationsSlice';
 import { serverClockSlice } from './serverClockSlice';
@@ -32,10 +32,10 @@ const rootReducer = combineSlices(
   chatSlice,
   wishlistSlice,
   {
-    savedCatalogue: createSavedResponsesReducer('savedCatalogue'),
-    savedPackages: createSavedResponsesReducer('savedPackages'),
-    savedReviews: createSavedResponsesReducer('savedReviews'),
-    savedAccount: createSavedResponsesReducer('savedAccount'),
+    savedCatalogue: createCachedResponsesReducer('savedCatalogue'),
+    savedPackages: createCachedResponsesReducer('savedPackages'),
+    savedReviews: createCachedResponsesReducer('savedReviews'),
+    savedAccount: createCachedResponsesReducer('savedAccount'),
     isRehydrated: (state: boolean = false, action: UnknownAction) =>
       state || action.type === REMEMBER_REHYDRATED,
   },

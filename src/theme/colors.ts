@@ -7,8 +7,8 @@ const sharedColors = {
   star: '#f59e0b',
   heart: '#e11d48',
   /** A control that floats on a picture, and its icon. */
-  pictureControl: '#ffffff',
-  onPictureControl: '#0f172a',
+  imageControl: '#ffffff',
+  onImageControl: '#0f172a',
   scrim: 'rgba(4, 12, 10, 0.62)',
 };
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { createFakePushService } from '../../dev/fakePushService';
 import { buildOperator, buildUser } from '../support/builders';
-import { delayResponse, dropRequest, refuseRequest } from '../support/fakeApi';
+import { delayResponse, dropRequest, rejectRequest } from '../support/fakeApi';
 import {
   advanceTime,
   enterText,
@@ -73,7 +73,7 @@ describe('personal details', () => {
     });
   });
 
-  test('refuses an invalid phone at its field', async () => {
+  test('rejects an invalid phone at its field', async () => {
     await renderApp({ tab, route });
     await enterText('Mobile number (optional)', '12345');
 
@@ -291,7 +291,7 @@ describe('sign-out', () => {
     await signOut();
     await pressControl('Demo traveller');
     api.setRoutes({
-      [SIGN_OUT_ROUTE]: refuseRequest(401, {
+      [SIGN_OUT_ROUTE]: rejectRequest(401, {
         code: 'unauthorized',
         message: 'Please sign in.',
       }),

@@ -12,7 +12,7 @@ import {
   buildQuote,
   buildTravelPackage,
 } from '../support/builders';
-import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import {
   advanceTime,
   enterText,
@@ -75,7 +75,7 @@ test('reports an invalid phone number at its field and keeps the text', async ()
   expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('12345');
 });
 
-test("refuses an age outside the package's limits", async () => {
+test("rejects an age outside the package's limits", async () => {
   await renderBookingForm({
     'GET /packages/package-1': buildTravelPackage({ minAge: 13, maxAge: 70 }),
   });
@@ -144,9 +144,9 @@ test('retries a lost request with the same idempotency key', async () => {
   );
 });
 
-test('shows the new price when the server refuses the old one', async () => {
+test('shows the new price when the server rejects the old one', async () => {
   const { api } = await renderReviewStep({
-    'POST /bookings': refuseRequest(409, {
+    'POST /bookings': rejectRequest(409, {
       code: 'price_changed',
       message: 'The price has changed. The total is now ₹30,000.',
     }),

@@ -7,7 +7,7 @@ import {
   buildTravelPackage,
   buildUser,
 } from '../support/builders';
-import { dropRequest, refuseRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest } from '../support/fakeApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { buildAdvisory } from '../support/tripBuilders';
 
@@ -35,7 +35,7 @@ test('the review shows every full name and the phone number', async () => {
 describe('when the seats run out at the review', () => {
   async function payForSoldOutSeats() {
     const app = await renderReviewStep({
-      'POST /bookings': refuseRequest(409, {
+      'POST /bookings': rejectRequest(409, {
         code: 'not_enough_seats',
         message: 'Only 1 seats left',
       }),
@@ -113,7 +113,7 @@ describe('when the date closes at the review', () => {
 
   test('a withdrawn package offers the chat', async () => {
     await refetchWith(await renderReviewStep(), {
-      [PACKAGE_ROUTE]: refuseRequest(404, { code: 'not_found', message: '' }),
+      [PACKAGE_ROUTE]: rejectRequest(404, { code: 'not_found', message: '' }),
     });
 
     expect(

@@ -26,7 +26,7 @@ function buildAcknowledgedMessage({ requestId, text }) {
   });
 }
 
-function refuseEvent(socket, { requestId }) {
+function rejectEvent(socket, { requestId }) {
   return socket.emitEvent({
     type: 'error',
     requestId,
@@ -140,19 +140,19 @@ test('retries with the same requestId', async () => {
   expect(screen.getByText('10:00 am · Sending…')).toBeOnTheScreen();
 });
 
-test("shows the server's reason for a refusal", async () => {
+test("shows the server's reason for a rejection", async () => {
   const { socket } = await renderChat();
   await sendText('Hello');
 
-  await refuseEvent(socket, socket.sentEvents[0]);
+  await rejectEvent(socket, socket.sentEvents[0]);
 
   expect(screen.getByText('Too many requests.')).toBeOnTheScreen();
 });
 
-test('does not resend a refused message on a reconnect', async () => {
+test('does not resend a rejected message on a reconnect', async () => {
   const { socket } = await renderChat();
   await sendText('Hello');
-  await refuseEvent(socket, socket.sentEvents[0]);
+  await rejectEvent(socket, socket.sentEvents[0]);
 
   await reconnectSocket(socket);
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildDeparture, buildPage } from '../support/builders';
-import { refuseRequest } from '../support/fakeApi';
+import { rejectRequest } from '../support/fakeApi';
 import { enterText, pressControl } from '../support/renderApp';
 import {
   buildEditablePackage,
@@ -27,7 +27,7 @@ async function renderWeeklyForm(routes = {}) {
   return app;
 }
 
-function renderSavedDeparture(departureOverrides = {}, routes = {}) {
+function renderStoredDeparture(departureOverrides = {}, routes = {}) {
   return renderRoute(
     'DepartureEditor',
     {
@@ -70,7 +70,7 @@ test('reports the weekly dates that were skipped', async () => {
 });
 
 test('fixes the date of a departure with bookings', async () => {
-  await renderSavedDeparture({ hasBookings: true });
+  await renderStoredDeparture({ hasBookings: true });
 
   expect(screen.getByText(/can't be moved or deleted/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Start date/ })).toBeNull();
@@ -78,10 +78,10 @@ test('fixes the date of a departure with bookings', async () => {
 
 test('shows why the seats cannot go below those booked', async () => {
   const message = '4 seats are already booked or held.';
-  await renderSavedDeparture(
+  await renderStoredDeparture(
     {},
     {
-      'PATCH /staff/departures/departure-1': refuseRequest(409, {
+      'PATCH /staff/departures/departure-1': rejectRequest(409, {
         code: 'seats_booked',
         message,
         fieldErrors: { seatsTotal: message },
@@ -96,7 +96,7 @@ test('shows why the seats cannot go below those booked', async () => {
 });
 
 test('deletes an unbooked departure after confirmation', async () => {
-  await renderSavedDeparture(
+  await renderStoredDeparture(
     {},
     { 'DELETE /staff/departures/departure-1': null },
   );
@@ -211,7 +211,7 @@ test('rejects a weekly repetition of 17 months as soon as it is chosen', async (
 });
 
 test.each(['', '0', '91', '12.5'])(
-  'refuses the discount "%s"',
+  'rejects the discount "%s"',
   async (text) => {
     await renderRoute('DealEditor');
     await enterText('Discount, in percent', text);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
 import { sendText } from '../support/chatActions';
 import { buildChatMessage } from '../support/communityBuilders';
-import { refuseRequest } from '../support/fakeApi';
+import { rejectRequest } from '../support/fakeApi';
 import { advanceTime, enterText, renderApp } from '../support/renderApp';
 
 const ERASURES_ROUTE = 'GET /staff/erasures';
@@ -64,7 +64,7 @@ describe('a thread with a message, a draft and an unsent reply', () => {
   test('leaves the open screen', async () => {
     const { api, socket } = await openThread();
     api.setRoutes({
-      'GET /staff/chats/user-7': refuseRequest(404, {
+      'GET /staff/chats/user-7': rejectRequest(404, {
         code: 'not_found',
         message: "We couldn't find that chat.",
       }),
@@ -89,7 +89,7 @@ test("a customer's booking that staff open is not kept", async () => {
 });
 
 test('only the reviews saved before an erasure are dropped', async () => {
-  const buildSavedReview = (savedAt: string) => ({
+  const buildStoredReview = (savedAt: string) => ({
     data: {},
     byteCount: 2,
     savedAt: Date.parse(savedAt),
@@ -97,8 +97,8 @@ test('only the reviews saved before an erasure are dropped', async () => {
   await AsyncStorage.setItem(
     'pamposh.savedReviews',
     JSON.stringify({
-      before: buildSavedReview('2027-03-01T03:59:00Z'),
-      after: buildSavedReview('2027-03-01T04:01:00Z'),
+      before: buildStoredReview('2027-03-01T03:59:00Z'),
+      after: buildStoredReview('2027-03-01T04:01:00Z'),
       formatVersion: 2,
     }),
   );

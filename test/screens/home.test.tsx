@@ -10,7 +10,7 @@ import {
   buildCatalogueRoutes,
   buildDealPackage,
   buildPackagePage,
-  buildPicture,
+  buildStoredImage,
   buildWeatherReport,
   EMPTY_CATALOGUE_ROUTES,
 } from '../support/catalogueBuilders';
@@ -31,12 +31,12 @@ const PROMOTED_ROUTES = {
   'GET /packages': ({ query }) =>
     buildPackagePage([
       query.dealOnly
-        ? buildDealPackage({ cover: buildPicture('deal') })
-        : buildTravelPackage({ cover: buildPicture('featured') }),
+        ? buildDealPackage({ cover: buildStoredImage('deal') })
+        : buildTravelPackage({ cover: buildStoredImage('featured') }),
     ]),
 };
 
-function listRemotePictureUrls() {
+function listRemoteImageUrls() {
   return screen
     .UNSAFE_queryAllByType(Image)
     .map((image) => image.props.source)
@@ -144,7 +144,7 @@ test("removes a guest's flash deal at zero", async () => {
 test('loads no carousel picture before the first scroll', async () => {
   await renderHome(PROMOTED_ROUTES);
 
-  expect(listRemotePictureUrls()).toEqual([
+  expect(listRemoteImageUrls()).toEqual([
     'https://pamposh.test/deal-card.webp',
   ]);
 });
@@ -154,7 +154,7 @@ test('loads the carousel pictures after a scroll', async () => {
 
   await act(async () => fireEvent.scroll(screen.getByText('Travel your way')));
 
-  expect(listRemotePictureUrls()).toContain(
+  expect(listRemoteImageUrls()).toContain(
     'https://pamposh.test/featured-card.webp',
   );
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildBooking, buildDeparture } from '../support/builders';
 import { buildReview } from '../support/communityBuilders';
-import { dropRequest, refuseRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 import {
   pickDate,
@@ -13,7 +13,7 @@ const CREATE_ROUTE = 'POST /staff/departures';
 const WEEKLY_ROUTE = 'POST /staff/departures/weekly';
 const EDIT_ROUTE = 'PATCH /staff/departures/departure-1';
 
-const rejectReusedKey = refuseRequest(409, {
+const rejectReusedKey = rejectRequest(409, {
   code: 'idempotency_key_reused',
   message: 'Your earlier attempt was saved, with other details.',
 });
@@ -101,7 +101,7 @@ test('treats a departure that is already gone as deleted', async () => {
     },
     routes: {
       'GET /staff/departures/departure-1': buildDeparture(),
-      'DELETE /staff/departures/departure-1': refuseRequest(404, {
+      'DELETE /staff/departures/departure-1': rejectRequest(404, {
         code: 'not_found',
         message: "We couldn't find that departure.",
       }),

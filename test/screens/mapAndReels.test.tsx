@@ -8,7 +8,7 @@ import { buildPage } from '../support/builders';
 import {
   buildCatalogueRoutes,
   buildDestination,
-  buildPicture,
+  buildStoredImage,
   buildReel,
   EMPTY_CATALOGUE_ROUTES,
 } from '../support/catalogueBuilders';
@@ -89,7 +89,7 @@ describe('Map', () => {
 
   test('redraws a marker when its picture has loaded', async () => {
     const destinations = buildPage([
-      buildDestination({ picture: buildPicture('gulmarg') }),
+      buildDestination({ picture: buildStoredImage('gulmarg') }),
     ]);
     await renderScreen('Map', {
       services,

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { enterText, pressControl, setOnline } from '../support/renderApp';
 import {
   buildLocalFile,
-  buildUploadedPicture,
+  buildUploadedImage,
   buildUploadResponse,
   BYTES_PER_MEGABYTE,
   getRequestBody,
@@ -13,8 +13,8 @@ const videoResponse = buildUploadResponse({
   id: 'video-1',
   url: 'https://pamposh.test/media/video-1.mp4',
 });
-const pictureResponse = buildUploadResponse(buildUploadedPicture('picture-1'));
-const savedReel = {
+const imageResponse = buildUploadResponse(buildUploadedImage('picture-1'));
+const storedReel = {
   id: 'reel-1',
   videoId: 'video-1',
   videoUrl: 'https://pamposh.test/media/video-1.mp4',
@@ -32,9 +32,9 @@ async function renderEditor(name: string, params = {}) {
   } = await renderCatalogue({
     route: { name, params },
     routes: {
-      'POST /staff/reels': savedReel,
-      'GET /staff/reels/reel-1': savedReel,
-      'PATCH /staff/reels/reel-1': savedReel,
+      'POST /staff/reels': storedReel,
+      'GET /staff/reels/reel-1': storedReel,
+      'PATCH /staff/reels/reel-1': storedReel,
       'DELETE /staff/reels/reel-1': null,
       'PATCH /staff/destinations/gulmarg': {},
     },
@@ -43,8 +43,8 @@ async function renderEditor(name: string, params = {}) {
   return { api, media };
 }
 
-const renderPhotos = () =>
-  renderEditor('PackageEditor', { packageId: 'package-1', section: 'photos' });
+const renderImages = () =>
+  renderEditor('PackageEditor', { packageId: 'package-1', section: 'images' });
 const renderDestination = () =>
   renderEditor('DestinationEditor', { destinationId: 'gulmarg' });
 
@@ -56,7 +56,7 @@ async function startVideoUpload() {
 }
 
 test('uploads the converted picture with the session token', async () => {
-  const { media } = await renderPhotos();
+  const { media } = await renderImages();
 
   await pressControl('Add photos');
 
@@ -69,8 +69,8 @@ test('uploads the converted picture with the session token', async () => {
   ]);
 });
 
-test('refuses a picture over 20 MB without uploading it', async () => {
-  const { media } = await renderPhotos();
+test('rejects a picture over 20 MB without uploading it', async () => {
+  const { media } = await renderImages();
   media.pickFiles.mockResolvedValue([
     buildLocalFile({ sizeBytes: 20 * BYTES_PER_MEGABYTE + 1 }),
   ]);
@@ -84,11 +84,11 @@ test('refuses a picture over 20 MB without uploading it', async () => {
 });
 
 test('uploads a picture over 20 MB that the conversion shrinks', async () => {
-  const { media } = await renderPhotos();
+  const { media } = await renderImages();
   media.pickFiles.mockResolvedValue([
     buildLocalFile({ sizeBytes: 45 * BYTES_PER_MEGABYTE }),
   ]);
-  media.convertPicture.mockResolvedValue(
+  media.convertImage.mockResolvedValue(
     buildLocalFile({ sizeBytes: BYTES_PER_MEGABYTE }),
   );
 
@@ -97,7 +97,7 @@ test('uploads a picture over 20 MB that the conversion shrinks', async () => {
   expect(media.uploadFile).toHaveBeenCalledTimes(1);
 });
 
-test('refuses a video over 200 MB without uploading it', async () => {
+test('rejects a video over 200 MB without uploading it', async () => {
   const { media } = await renderEditor('ReelEditor');
   media.pickFiles.mockResolvedValue([
     buildLocalFile({ sizeBytes: 200 * BYTES_PER_MEGABYTE + 1 }),
@@ -112,8 +112,8 @@ test('refuses a video over 200 MB without uploading it', async () => {
 });
 
 test('reports a picture that the phone cannot decode', async () => {
-  const { media } = await renderPhotos();
-  media.convertPicture.mockRejectedValue(new Error('Decoding failed'));
+  const { media } = await renderImages();
+  media.convertImage.mockRejectedValue(new Error('Decoding failed'));
 
   await pressControl('Add photos');
 
@@ -122,7 +122,7 @@ test('reports a picture that the phone cannot decode', async () => {
   );
 });
 
-test("shows the server's reason for refusing a file", async () => {
+test("shows the server's reason for rejecting a file", async () => {
   const { media } = await renderEditor('ReelEditor');
   media.uploadFile.mockResolvedValue(
     buildUploadResponse(
@@ -139,14 +139,14 @@ test("shows the server's reason for refusing a file", async () => {
 });
 
 test('retries only the photo that did not arrive', async () => {
-  const { media } = await renderPhotos();
+  const { media } = await renderImages();
   media.pickFiles.mockResolvedValue([
     buildLocalFile({ uri: 'first' }),
     buildLocalFile({ uri: 'second' }),
   ]);
   media.uploadFile
     .mockRejectedValueOnce(new Error('Connection reset'))
-    .mockResolvedValueOnce(pictureResponse);
+    .mockResolvedValueOnce(imageResponse);
   await pressControl('Add photos');
 
   await pressControl('Try again');
@@ -159,7 +159,7 @@ test('retries only the photo that did not arrive', async () => {
 });
 
 test('repeats the idempotency key of a photo that is retried', async () => {
-  const { media } = await renderPhotos();
+  const { media } = await renderImages();
   media.uploadFile.mockRejectedValueOnce(new Error('Connection reset'));
   await pressControl('Add photos');
 
@@ -173,15 +173,15 @@ test('repeats the idempotency key of a photo that is retried', async () => {
 });
 
 test('names each photo that failed, with its reason', async () => {
-  const { media } = await renderPhotos();
+  const { media } = await renderImages();
   media.pickFiles.mockResolvedValue([
     buildLocalFile({ fileName: 'IMG_7.heic' }),
     buildLocalFile(),
     buildLocalFile(),
   ]);
-  media.convertPicture.mockRejectedValueOnce(new Error('Decoding failed'));
+  media.convertImage.mockRejectedValueOnce(new Error('Decoding failed'));
   media.uploadFile
-    .mockResolvedValueOnce(pictureResponse)
+    .mockResolvedValueOnce(imageResponse)
     .mockRejectedValueOnce(new Error('Connection reset'));
 
   await pressControl('Add photos');
@@ -261,7 +261,7 @@ test("uses a video's first frame as the reel's cover", async () => {
   const { api, media } = await renderEditor('ReelEditor');
   media.uploadFile
     .mockResolvedValueOnce(videoResponse)
-    .mockResolvedValueOnce(pictureResponse);
+    .mockResolvedValueOnce(imageResponse);
   await pressControl('Choose a video');
   await enterText('Caption', 'Sunrise on the Dal');
 
@@ -290,9 +290,9 @@ describe('replacing a video', () => {
   async function renderNewReel() {
     const { api, media } = await renderEditor('ReelEditor');
     media.uploadFile.mockImplementation(async (_file, { url }) => {
-      const kind = url.endsWith('/videos') ? 'video' : 'picture';
+      const kind = url.endsWith('/videos') ? 'video' : 'image';
       const id = `${kind}-${media.uploadFile.mock.calls.length}`;
-      return buildUploadResponse({ ...buildUploadedPicture(id), url });
+      return buildUploadResponse({ ...buildUploadedImage(id), url });
     });
     await enterText('Caption', 'Sunrise on the Dal');
     await pressControl('Choose a video');
@@ -357,7 +357,7 @@ test('removes a reel after confirmation', async () => {
 
 test("saves a destination's picture and highlights", async () => {
   const { api, media } = await renderDestination();
-  media.uploadFile.mockResolvedValue(pictureResponse);
+  media.uploadFile.mockResolvedValue(imageResponse);
   await pressControl('Add a photo');
   await pressControl('Add highlight');
   await enterText('Highlight 2', 'Skiing');

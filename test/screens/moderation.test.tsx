@@ -72,7 +72,7 @@ test('posts a reply', async () => {
   });
 });
 
-test('refuses an empty reply', async () => {
+test('rejects an empty reply', async () => {
   await renderModeration();
   await pressControl('Reply');
 

@@ -9,7 +9,7 @@ import {
 } from '../support/renderApp';
 import {
   buildEditablePackage,
-  buildUploadedPicture,
+  buildUploadedImage,
   getRequestBody,
   renderCatalogue,
   setSwitch,
@@ -161,7 +161,7 @@ test.each([
     "The oldest age can't be below the youngest.",
   ],
   ['requirements', 'Youngest age', '1.5', 'Enter an age of up to 120.'],
-])('in %s, refuses %s "%s"', async (section, label, text, expectedMessage) => {
+])('in %s, rejects %s "%s"', async (section, label, text, expectedMessage) => {
   await renderSection(section, { minAge: 13 });
   await enterText(label, text);
 
@@ -219,8 +219,8 @@ test.each([
   ['Move photo 1 down', ['b', 'a', 'c']],
   ['Remove photo 2', ['a', 'c']],
 ])('saves the photo order after "%s"', async (buttonName, expectedIds) => {
-  const { api } = await renderSection('photos', {
-    pictures: ['a', 'b', 'c'].map(buildUploadedPicture),
+  const { api } = await renderSection('images', {
+    pictures: ['a', 'b', 'c'].map(buildUploadedImage),
   });
   await pressControl(buttonName);
 

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { buildBooking } from '../support/builders';
-import { refuseRequest } from '../support/fakeApi';
+import { rejectRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
-test('shows a refused word at the review and keeps the text', async () => {
+test('shows a rejected word at the review and keeps the text', async () => {
   const message = "We can't publish “shit”. Please reword your review.";
   await renderApp({
     route: { name: 'ReviewEditor', params: { bookingId: 'booking-1' } },
     routes: {
       'GET /bookings/booking-1': buildBooking({ status: 'completed' }),
-      'POST /bookings/booking-1/review': refuseRequest(400, {
+      'POST /bookings/booking-1/review': rejectRequest(400, {
         code: 'invalid_input',
         message,
         fieldErrors: { text: message },

@@ -188,7 +188,7 @@ describe('the editor', () => {
     ['padded text', '   Lovely     ', 'Write at least 10 characters.'],
     ['9 emoji', '😀'.repeat(9), 'Write at least 10 characters.'],
     ['1,001 letters', 'a'.repeat(1001), 'Use at most 1000 characters.'],
-  ])('refuses %s', async (_description, text, expectedError) => {
+  ])('rejects %s', async (_description, text, expectedError) => {
     await renderEditor();
 
     await postReview(text);

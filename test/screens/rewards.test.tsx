@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync } from 'expo-haptics';
 import { buildPage, buildUser } from '../support/builders';
-import { dropRequest, refuseRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest } from '../support/fakeApi';
 import { pressControl, renderApp, setOnline } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({
@@ -107,11 +107,11 @@ describe('streak', () => {
     expect(screen.getByText('Day 7! ₹50 is in your wallet.')).toBeOnTheScreen();
   });
 
-  test('shows the refusal of a second check-in, without haptics', async () => {
+  test('shows the rejection of a second check-in, without haptics', async () => {
     const message = "You've already checked in today.";
     await renderRewards({
       'GET /me/rewards': buildRewards({ lastCheckinDate: '2027-03-01' }),
-      'POST /me/check-ins': refuseRequest(409, {
+      'POST /me/check-ins': rejectRequest(409, {
         code: 'already_checked_in',
         message,
       }),

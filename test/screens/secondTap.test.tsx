@@ -11,7 +11,7 @@ import { advanceTime, renderApp } from '../support/renderApp';
 
 const THUMB_POINT = { pageX: 200, pageY: 780 };
 const QUEUE_ROUTE = 'GET /staff/bookings';
-const SECOND_STAGE_ROUTE = 'POST /staff/bookings/booking-2/stage';
+const SECOND_STATUS_ROUTE = 'POST /staff/bookings/booking-2/stage';
 
 async function tapButton(name: string, nativeEvent = THUMB_POINT) {
   const [button] = screen.getAllByRole('button', { name });
@@ -81,7 +81,7 @@ describe('after a slow refetch moves the next booking under the thumb', () => {
         [QUEUE_ROUTE]: buildPage([buildBooking(), secondBooking]),
         'POST /staff/bookings/booking-1/stage': () =>
           new Promise((resolve) => setTimeout(resolve, 1_500, buildBooking())),
-        [SECOND_STAGE_ROUTE]: secondBooking,
+        [SECOND_STATUS_ROUTE]: secondBooking,
       },
     });
     api.setRoutes({
@@ -103,7 +103,7 @@ describe('after a slow refetch moves the next booking under the thumb', () => {
 
     await tapButton('Confirm booking');
 
-    expect(api.listRequests(SECOND_STAGE_ROUTE)).toEqual([]);
+    expect(api.listRequests(SECOND_STATUS_ROUTE)).toEqual([]);
   });
 
   test('a tap after a second confirms it', async () => {
@@ -112,6 +112,6 @@ describe('after a slow refetch moves the next booking under the thumb', () => {
 
     await tapButton('Confirm booking');
 
-    expect(api.listRequests(SECOND_STAGE_ROUTE)).toHaveLength(1);
+    expect(api.listRequests(SECOND_STATUS_ROUTE)).toHaveLength(1);
   });
 });

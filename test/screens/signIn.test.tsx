@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildBooking, buildUser } from '../support/builders';
-import { dropRequest, refuseRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const signInResult = {
@@ -43,10 +43,10 @@ test('signs in on a retry after the server was unreachable', async () => {
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
-test('shows a refused referral code at its field and keeps it', async () => {
+test('shows a rejected referral code at its field and keeps it', async () => {
   const message = "That referral code isn't valid.";
   await renderWelcome(
-    refuseRequest(400, {
+    rejectRequest(400, {
       code: 'invalid_input',
       message,
       fieldErrors: { referralCode: message },
@@ -90,7 +90,7 @@ test('shows a linked booking once the guest has signed in', async () => {
 test('asks for a new sign-in when the server rejects the session', async () => {
   await renderApp({
     routes: {
-      'GET /me': refuseRequest(401, {
+      'GET /me': rejectRequest(401, {
         code: 'unauthorized',
         message: 'Please sign in to continue.',
       }),
@@ -105,7 +105,7 @@ test('asks for a new sign-in when the server rejects the session', async () => {
 test('tells an erased user that the account is deleted', async () => {
   await renderApp({
     routes: {
-      'GET /me': refuseRequest(401, {
+      'GET /me': rejectRequest(401, {
         code: 'account_erased',
         message: 'Your account has been deleted.',
       }),

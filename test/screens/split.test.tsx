@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildHold, buildPage } from '../support/builders';
-import { refuseRequest } from '../support/fakeApi';
+import { rejectRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const SHARES_PATH = '/bookings/booking-1/split-shares';
@@ -74,7 +74,7 @@ test('says by how much the shares miss the advance', async () => {
 test("shows the server's message at a repeated phone number", async () => {
   const message = 'This number already has a share.';
   await renderSplit({
-    [`POST ${SHARES_PATH}`]: refuseRequest(400, {
+    [`POST ${SHARES_PATH}`]: rejectRequest(400, {
       code: 'invalid_input',
       message: 'Check the shares.',
       fieldErrors: { 'shares.1.payerPhone': message },

@@ -92,7 +92,7 @@ test('posts a notice without a preview', async () => {
   });
 });
 
-test('refuses an end date before the start date', async () => {
+test('rejects an end date before the start date', async () => {
   await renderFilledEditor({ kind: 'Notice', endDate: '2027-02-28' });
 
   await pressControl('Post notice');
@@ -271,7 +271,7 @@ describe('a closure where staff sell', () => {
   });
 
   test("shows above a phone booking's dates", async () => {
-    await renderStaffScreen({ name: 'PhoneBooking' }, routes);
+    await renderStaffScreen({ name: 'NewStaffBooking' }, routes);
 
     await pressControl(/Dal Lake Romance/);
 

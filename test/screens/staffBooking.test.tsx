@@ -6,7 +6,7 @@ import {
   buildHold,
   buildStaffUser,
 } from '../support/builders';
-import { dropRequest, refuseRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest } from '../support/fakeApi';
 import {
   advanceTime,
   enterText,
@@ -247,7 +247,7 @@ test('shares the voucher as text', async () => {
 
 test('shows why the voucher could not be shared', async () => {
   await renderBooking({
-    [VOUCHER_ROUTE]: refuseRequest(404, {
+    [VOUCHER_ROUTE]: rejectRequest(404, {
       code: 'not_found',
       message: "We couldn't find that trip pass.",
     }),

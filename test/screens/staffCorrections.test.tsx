@@ -5,7 +5,7 @@ import {
   buildRefund,
   buildStaffUser,
 } from '../support/builders';
-import { dropRequest, refuseRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const VOID_ROUTE = 'POST /staff/payments/payment-2/void';
@@ -106,10 +106,10 @@ describe('voiding a payment', () => {
     },
   );
 
-  test("shows the server's refusal and keeps the reason", async () => {
+  test("shows the server's rejection and keeps the reason", async () => {
     await renderBooking({
       routes: {
-        [VOID_ROUTE]: refuseRequest(409, {
+        [VOID_ROUTE]: rejectRequest(409, {
           code: 'payment_refunded',
           message: 'A refund draws on it.',
         }),

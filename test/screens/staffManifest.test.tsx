@@ -8,7 +8,7 @@ import {
 import { pressControl, renderApp } from '../support/renderApp';
 
 const READINESS_ROUTE = 'GET /staff/departures/departure-1/readiness';
-const STAGE_ROUTE = 'POST /staff/departures/departure-1/stage';
+const STATUS_ROUTE = 'POST /staff/departures/departure-1/stage';
 
 function buildReadinessPage(overrides = {}) {
   return buildPage([
@@ -34,7 +34,7 @@ function renderManifest(routes = {}) {
         duePaise: 20_798_00,
       }),
       [READINESS_ROUTE]: buildReadinessPage(),
-      [STAGE_ROUTE]: {
+      [STATUS_ROUTE]: {
         changedCount: 1,
         skipped: [
           {
@@ -111,7 +111,7 @@ test('moves all bookings to the earliest stage that one is ready for', async () 
 
   await pressControl('Confirm 1 booking');
 
-  expect(api.listRequests(STAGE_ROUTE)[0].body).toEqual({
+  expect(api.listRequests(STATUS_ROUTE)[0].body).toEqual({
     status: 'confirmed',
   });
 });

@@ -5,7 +5,7 @@ import {
   buildStaffUser,
   buildUser,
 } from '../support/builders';
-import { refuseRequest } from '../support/fakeApi';
+import { rejectRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const OPERATOR_ROUTE = 'PATCH /staff/operator';
@@ -19,8 +19,8 @@ function renderMore(screenName?: string, routes = {}) {
   });
 }
 
-function refuseField(path: string, message: string) {
-  return refuseRequest(400, {
+function rejectField(path: string, message: string) {
+  return rejectRequest(400, {
     code: 'invalid_input',
     message: 'Check the form.',
     fieldErrors: { [path]: message },
@@ -66,9 +66,9 @@ describe('operator details', () => {
     });
   });
 
-  test('shows a refused GSTIN at its field', async () => {
+  test('shows a rejected GSTIN at its field', async () => {
     await renderMore('OperatorDetails', {
-      [OPERATOR_ROUTE]: refuseField('gstin', "That GSTIN isn't valid."),
+      [OPERATOR_ROUTE]: rejectField('gstin', "That GSTIN isn't valid."),
     });
     await enterText('GSTIN', '01ABC');
 
@@ -116,7 +116,7 @@ describe('refund policy', () => {
     expect(screen.getByText('7–29 days before')).toBeOnTheScreen();
   });
 
-  test.each(['', '101', '12.5'])('refuses a fee of "%s"', async (fee) => {
+  test.each(['', '101', '12.5'])('rejects a fee of "%s"', async (fee) => {
     await renderMore('RefundPolicy');
     await enterText('Fee (%), period 1', fee);
 
@@ -157,7 +157,7 @@ describe('staff members', () => {
   test('shows an unknown email at its field', async () => {
     await renderMore('StaffMembers', {
       ...oneMember,
-      'POST /staff/members': refuseField('email', 'No account has this email.'),
+      'POST /staff/members': rejectField('email', 'No account has this email.'),
     });
     await pressControl('Add a staff member');
     await enterText('Their email', 'nobody@example.com');
@@ -177,11 +177,11 @@ describe('deletion requests', () => {
     ]),
   };
 
-  test('shows why a confirmation is refused', async () => {
+  test('shows why a confirmation is rejected', async () => {
     const message = 'Booking PM-7K4Q2X has an open balance of ₹20,798.';
     await renderMore('DeletionRequests', {
       ...oneRequest,
-      'POST /staff/deletion-requests/user-1/confirm': refuseRequest(409, {
+      'POST /staff/deletion-requests/user-1/confirm': rejectRequest(409, {
         code: 'open_balance',
         message,
       }),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
-import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import {
   buildBookingCounts,
   buildScheduledDeparture,
@@ -17,7 +17,7 @@ import {
 const TODAY_ROUTE = 'GET /staff/today';
 const QUEUE_ROUTE = 'GET /staff/bookings';
 const COUNTS_ROUTE = 'GET /staff/booking-counts';
-const STAGE_ROUTE = 'POST /staff/bookings/booking-1/stage';
+const STATUS_ROUTE = 'POST /staff/bookings/booking-1/stage';
 
 const overdueRoutes = {
   [QUEUE_ROUTE]: buildPage([
@@ -33,7 +33,7 @@ function renderTab(name: string, routes = {}) {
       [TODAY_ROUTE]: buildTodaySummary(),
       [COUNTS_ROUTE]: buildBookingCounts(),
       [QUEUE_ROUTE]: buildPage([buildBooking()]),
-      [STAGE_ROUTE]: buildBooking({ status: 'confirmed' }),
+      [STATUS_ROUTE]: buildBooking({ status: 'confirmed' }),
       ...routes,
     },
   });
@@ -230,15 +230,15 @@ describe('the booking queue', () => {
 
     await pressControl('Confirm booking');
 
-    expect(api.listRequests(STAGE_ROUTE)[0].body).toEqual({
+    expect(api.listRequests(STATUS_ROUTE)[0].body).toEqual({
       status: 'confirmed',
       expectedStatus: 'advance_paid',
     });
   });
 
-  test('shows why a stage change was refused', async () => {
+  test('shows why a stage change was rejected', async () => {
     await renderTab('Bookings', {
-      [STAGE_ROUTE]: refuseRequest(409, {
+      [STATUS_ROUTE]: rejectRequest(409, {
         code: 'stale_stage',
         message: 'This booking has changed.',
       }),
@@ -300,7 +300,7 @@ describe('the export', () => {
     );
   });
 
-  test('refuses a reversed date range', async () => {
+  test('rejects a reversed date range', async () => {
     await renderTab('Bookings');
     await pressControl('Export');
     await pressControl(/^Last day/);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildStaffUser } from '../support/builders';
-import { dropRequest, refuseRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest } from '../support/fakeApi';
 import { buildManifest } from '../support/operationsBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 import {
@@ -68,7 +68,7 @@ test.each([
   ["Driver's name", 'Bilal', 'Enter a mobile number, such as 98765 43210.'],
   ["Driver's mobile", '98765 43220', 'Enter a name.'],
   ['Pickup point', 'Srinagar airport', 'Choose the pickup time.'],
-])('refuses a section with only "%s"', async (label, text, expectedError) => {
+])('rejects a section with only "%s"', async (label, text, expectedError) => {
   await renderDepartureEditor(EMPTY_VOUCHER_DETAILS);
   await enterText(label, text);
 
@@ -89,7 +89,7 @@ test('saves a cleared pickup as null', async () => {
 test("shows the server's error at a stay's phone", async () => {
   await renderDepartureEditor(
     VOUCHER_DETAILS,
-    refuseRequest(400, {
+    rejectRequest(400, {
       code: 'invalid_input',
       message: 'Check the form.',
       fieldErrors: {
@@ -129,7 +129,7 @@ describe("a conflict with a colleague's driver", () => {
   async function renderConflict() {
     const app = await renderDepartureEditor(
       VOUCHER_DETAILS,
-      refuseRequest(409, {
+      rejectRequest(409, {
         code: 'edit_conflict',
         message: 'Driver: Imran',
         fieldErrors: { driver: 'Someone else has changed this.' },

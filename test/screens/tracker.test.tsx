@@ -7,7 +7,7 @@ import {
   buildPayment,
   buildRefund,
 } from '../support/builders';
-import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import {
   advanceTime,
   pressControl,
@@ -270,9 +270,9 @@ describe('under a closure', () => {
     expect(screen.getByText(/at least 20% of the total/)).toBeOnTheScreen();
   });
 
-  test("shows the server's refusal of a move", async () => {
+  test("shows the server's rejection of a move", async () => {
     await renderRescheduleSheet({
-      [RESCHEDULE_ROUTE]: refuseRequest(409, {
+      [RESCHEDULE_ROUTE]: rejectRequest(409, {
         code: 'not_enough_seats',
         message: 'Only 1 seats left',
       }),

@@ -8,7 +8,7 @@ import {
   buildCatalogueRoutes,
   buildDealPackage,
 } from '../support/catalogueBuilders';
-import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import {
   advanceTime,
   pressControl,
@@ -203,7 +203,7 @@ test('offers a retry when the package fails to load', async () => {
 test('replaces a package that is withdrawn while it is open', async () => {
   const { api, socket } = await renderPackage(buildTravelPackage());
   api.setRoutes({
-    'GET /packages/package-1': refuseRequest(404, {
+    'GET /packages/package-1': rejectRequest(404, {
       code: 'not_found',
       message: "We couldn't find that trip.",
     }),

@@ -10,7 +10,7 @@ import {
 import {
   delayResponse,
   dropRequest,
-  refuseRequest,
+  rejectRequest,
   stallRequest,
 } from '../support/fakeApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
@@ -27,7 +27,7 @@ jest.mock('../../src/components/controls/Touchable', () => ({
 
 const SAVE_LABEL = 'Save Dal Lake Romance to wishlist';
 const REMOVE_LABEL = 'Remove Dal Lake Romance from wishlist';
-const SAVED_PAGE = buildPage([buildTravelPackage()]);
+const CACHED_PAGE = buildPage([buildTravelPackage()]);
 
 async function renderTab(name: string, routes = {}) {
   const app = await renderApp({
@@ -111,7 +111,7 @@ describe('the heart', () => {
       'PUT /me/wishlist/package-1': null,
       'DELETE /me/wishlist/package-1': null,
     });
-    api.setRoutes({ 'GET /me/wishlist': delayResponse(SAVED_PAGE, 1_500) });
+    api.setRoutes({ 'GET /me/wishlist': delayResponse(CACHED_PAGE, 1_500) });
     await pressControl(SAVE_LABEL);
     await pressControl(REMOVE_LABEL);
 
@@ -131,9 +131,9 @@ describe('the heart', () => {
     expect(screen.getByLabelText(REMOVE_LABEL)).toBeOnTheScreen();
   });
 
-  test('rolls back and gives the reason when the server refuses', async () => {
+  test('rolls back and gives the reason when the server rejects', async () => {
     await renderTab('Explore', {
-      'PUT /me/wishlist/package-1': refuseRequest(409, {
+      'PUT /me/wishlist/package-1': rejectRequest(409, {
         code: 'wishlist_full',
         message: 'Your wishlist is full.',
       }),
@@ -151,7 +151,7 @@ describe.each(['Home', 'Explore'])('renders on %s', (tabName) => {
     const { api } = await renderTab(tabName, {
       'PUT /me/wishlist/package-1': null,
     });
-    api.setRoutes({ 'GET /me/wishlist': SAVED_PAGE });
+    api.setRoutes({ 'GET /me/wishlist': CACHED_PAGE });
     jest.clearAllMocks();
 
     await pressControl(SAVE_LABEL);
@@ -177,7 +177,7 @@ describe.each(['Home', 'Explore'])('renders on %s', (tabName) => {
 describe('the wishlist screen', () => {
   test('removes a package when its heart is tapped', async () => {
     const { api } = await renderWishlist({
-      'GET /me/wishlist': SAVED_PAGE,
+      'GET /me/wishlist': CACHED_PAGE,
       'DELETE /me/wishlist/package-1': null,
     });
     api.setRoutes({ 'GET /me/wishlist': stallRequest });

@@ -53,7 +53,7 @@ function mockVideoPlayer(status: string) {
 test('returns no files when the picker is cancelled', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await nativeMediaService.pickFiles('picture', 12)).toEqual([]);
+  expect(await nativeMediaService.pickFiles('image', 12)).toEqual([]);
 });
 
 test("reads a picked file's size from disk", async () => {
@@ -61,7 +61,7 @@ test("reads a picked file's size from disk", async () => {
     assets: [{ uri: 'file:///IMG_1.heic' }],
   });
 
-  expect(await nativeMediaService.pickFiles('picture', 1)).toEqual([
+  expect(await nativeMediaService.pickFiles('image', 1)).toEqual([
     { uri: 'file:///IMG_1.heic', sizeBytes: 2048 },
   ]);
 });
@@ -71,7 +71,7 @@ test('drops the files beyond maxCount', async () => {
     assets: [heicFile, heicFile, heicFile],
   });
 
-  expect(await nativeMediaService.pickFiles('picture', 2)).toHaveLength(2);
+  expect(await nativeMediaService.pickFiles('image', 2)).toHaveLength(2);
 });
 
 test('asks iOS to export a video as H.264', async () => {
@@ -90,7 +90,7 @@ test('asks iOS to export a video as H.264', async () => {
 test('converts a HEIC picture to JPEG', async () => {
   const { image } = mockDecodedImage();
 
-  const converted = await nativeMediaService.convertPicture(heicFile);
+  const converted = await nativeMediaService.convertImage(heicFile);
 
   expect(image.saveAsync).toHaveBeenCalledWith({
     format: 'jpeg',
@@ -110,7 +110,7 @@ test.each([
   async (width, height, expectedResizeCalls) => {
     const { context } = mockDecodedImage({ width, height });
 
-    await nativeMediaService.convertPicture(heicFile);
+    await nativeMediaService.convertImage(heicFile);
 
     expect(context.resize.mock.calls).toEqual(expectedResizeCalls);
   },
@@ -120,7 +120,7 @@ test('releases the bitmap when saving fails', async () => {
   const { image, context } = mockDecodedImage();
   image.saveAsync.mockRejectedValue(new Error('Disk full'));
 
-  await expect(nativeMediaService.convertPicture(heicFile)).rejects.toThrow(
+  await expect(nativeMediaService.convertImage(heicFile)).rejects.toThrow(
     'Disk full',
   );
 

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { requestAppleCredential } from '../../src/services/device/signIn/appleCredential';
 import { ProviderSignInButtons } from '../../src/services/device/signIn/ProviderSignInButtons';
 import { buildUser } from '../support/builders';
-import { dropRequest, refuseRequest, stallRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 jest.mock('expo-application', () => ({ applicationId: 'com.pamposh.app' }));
@@ -177,7 +177,7 @@ test('treats a denied Google prompt as a cancellation', async () => {
 });
 
 test.each([
-  ['rejected', refuseRequest(401, { code: 'unauthorized', message: 'No.' })],
+  ['rejected', rejectRequest(401, { code: 'unauthorized', message: 'No.' })],
   ['dropped', dropRequest],
 ])('reports a %s exchange', async (_description, answerExchange) => {
   const { api } = await renderWelcome(answerExchange);

@@ -12,7 +12,7 @@ import {
 import {
   API_BASE_URL,
   installFakeApi,
-  refuseRequest,
+  rejectRequest,
 } from '../support/fakeApi';
 
 const PERSIST_DELAY_MS = 200;
@@ -164,7 +164,7 @@ test('forgets a package that the server no longer has', async () => {
   const store = await restoreStore();
   await fetchPackage(store, 'a');
   server.setRoutes({
-    'GET /packages/a': refuseRequest(404, {
+    'GET /packages/a': rejectRequest(404, {
       code: 'not_found',
       message: 'Not found.',
     }),

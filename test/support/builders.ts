@@ -203,7 +203,10 @@ export function buildRefund(overrides = {}) {
   };
 }
 
-const heldStage = { status: 'pending_payment', at: '2027-03-01T04:25:00Z' };
+const heldStatusChange = {
+  status: 'pending_payment',
+  at: '2027-03-01T04:25:00Z',
+};
 
 /** A booking whose advance is paid. */
 export function buildBooking(overrides = {}) {
@@ -225,7 +228,7 @@ export function buildBooking(overrides = {}) {
     duePaise: 20_798_00,
     status: 'advance_paid',
     stageHistory: [
-      heldStage,
+      heldStatusChange,
       { status: 'advance_paid', at: '2027-03-01T04:28:00Z' },
     ],
     holdExpiresAt: null,
@@ -264,7 +267,7 @@ export function buildHold(overrides = {}) {
     duePaise: 25_998_00,
     holdExpiresAt: '2027-03-01T04:40:00Z',
     nextStage: null,
-    stageHistory: [heldStage],
+    stageHistory: [heldStatusChange],
     payments: [],
     ...overrides,
   });

@@ -1,6 +1,6 @@
 import { buildPage, buildTravelPackage } from './builders';
 
-export function buildPicture(id: string) {
+export function buildStoredImage(id: string) {
   return {
     id,
     thumbUrl: `https://pamposh.test/${id}-thumb.webp`,

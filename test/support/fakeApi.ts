@@ -1,7 +1,7 @@
 export const API_BASE_URL = 'https://pamposh.test';
 
-/** A handler for a request that the server refuses. */
-export function refuseRequest(
+/** A handler for a request that the server rejects. */
+export function rejectRequest(
   status: number,
   error: {
     code: string;
@@ -50,7 +50,7 @@ export function installFakeApi(routes: Record<string, unknown>) {
     const handler =
       request.route in routes
         ? routes[request.route]
-        : refuseRequest(501, {
+        : rejectRequest(501, {
             code: 'no_fake',
             message: `No fake for ${request.route}`,
           });

@@ -11,7 +11,7 @@ function FakeDatePicker({ label, onChange }) {
 function createFakeMediaService() {
   return {
     pickFiles: jest.fn(async () => []),
-    convertPicture: jest.fn(async (file) => ({
+    convertImage: jest.fn(async (file) => ({
       ...file,
       uri: `${file.uri}.jpg`,
     })),

@@ -4,7 +4,7 @@ import { advanceTime, enterText, pressControl, renderApp } from './renderApp';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-export function buildUploadedPicture(id: string) {
+export function buildUploadedImage(id: string) {
   const url = `https://pamposh.test/media/${id}.webp`;
   return { id, thumbUrl: url, cardUrl: url, fullUrl: url };
 }
@@ -54,7 +54,7 @@ export function renderCatalogue({ routes, ...options }) {
           name: 'Gulmarg',
           highlights: ['Gondola'],
           picture: null,
-          artwork: buildUploadedPicture('artwork-gulmarg'),
+          artwork: buildUploadedImage('artwork-gulmarg'),
         },
       ]),
       'GET /staff/packages': buildPage([buildTravelPackage()]),

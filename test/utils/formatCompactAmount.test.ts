@@ -1,4 +1,4 @@
-import { formatCompactAmount } from '../../src/screens/staffToday/formatCompactAmount';
+import { formatCompactAmount } from '../../src/screens/staff/today/formatCompactAmount';
 
 test.each([
   [850_00, '850'],

@@ -21,7 +21,7 @@ test.each([
 });
 
 test.each(['', 'abc', '-5', '20,5', '20.000', '1e3'])(
-  'refuses %j as an amount',
+  'rejects %j as an amount',
   (text) => {
     expect(parseRupees(text)).toBeUndefined();
   },

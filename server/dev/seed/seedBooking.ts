@@ -1,12 +1,12 @@
-import { changeBookingStage } from '../../src/modules/bookings/changeBookingStage.ts';
-import { createBooking } from '../../src/modules/bookings/createBooking.ts';
+import { changeBookingStatus } from '../../src/modules/bookings/status/changeBookingStatus.ts';
+import { createBooking } from '../../src/modules/bookings/creation/createBooking.ts';
 import type { Booking } from '../../src/modules/bookings/schemas.ts';
 import { cancelBooking } from '../../src/modules/cancellations/cancelBooking.ts';
-import { createDeparture } from '../../src/modules/catalogue/createDeparture.ts';
-import { listDeparturesOnSale } from '../../src/modules/catalogue/departureQueries.ts';
+import { createDeparture } from '../../src/modules/catalogue/departures/createDeparture.ts';
+import { listDeparturesOnSale } from '../../src/modules/catalogue/departures/departureQueries.ts';
 import type { Departure } from '../../src/modules/catalogue/schemas.ts';
-import { createPayment } from '../../src/modules/payments/createPayment.ts';
-import { pollPayment } from '../../src/modules/payments/pollPayment.ts';
+import { createPayment } from '../../src/modules/payments/attempts/createPayment.ts';
+import { pollPayment } from '../../src/modules/payments/settlement/pollPayment.ts';
 import {
   addCalendarDays,
   toIndiaDate,
@@ -92,7 +92,7 @@ export async function seedBooking(
     } else if (action === 'cancelled') {
       await cancelBooking(actionContext, traveller, booking.id, {});
     } else {
-      await changeBookingStage(actionContext, staff, booking.id, {
+      await changeBookingStatus(actionContext, staff, booking.id, {
         status: action,
       });
     }

@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import { memoize, range } from 'es-toolkit';
 import type { Context } from '../../src/context.ts';
-import { createDeparture } from '../../src/modules/catalogue/createDeparture.ts';
-import { createPackage } from '../../src/modules/catalogue/createPackage.ts';
-import { updateDestinationImage } from '../../src/modules/catalogue/destinationQueries.ts';
+import { createDeparture } from '../../src/modules/catalogue/departures/createDeparture.ts';
+import { createPackage } from '../../src/modules/catalogue/packages/createPackage.ts';
+import { updateDestinationImage } from '../../src/modules/catalogue/destinations/destinationQueries.ts';
 import { packageInputSchema } from '../../src/modules/catalogue/staffSchemas.ts';
 import { storeImage } from '../../src/modules/media/storeImage.ts';
 import {

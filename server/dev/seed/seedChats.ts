@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { minutesInDay } from 'date-fns/constants';
-import { listUserBookings } from '../../src/modules/bookings/readBookings.ts';
+import { listUserBookings } from '../../src/modules/bookings/reading/readBookings.ts';
 import { markChatRead } from '../../src/modules/chat/markChat.ts';
 import type { Participant } from '../../src/modules/chat/schemas.ts';
 import { sendChatMessage } from '../../src/modules/chat/sendChatMessage.ts';

@@ -6,7 +6,7 @@ import { seedCatalogue } from './seedCatalogue.ts';
 import { seedChats } from './seedChats.ts';
 import { seedDeals } from './seedDeals.ts';
 import { seedOperator } from './seedOperator.ts';
-import { seedPhoneBookings } from './seedPhoneBookings.ts';
+import { seedStaffBookings } from './seedStaffBookings.ts';
 import { seedReels } from './seedReels.ts';
 import { seedReviews } from './seedReviews.ts';
 import { seedStreak } from './seedStreak.ts';
@@ -27,7 +27,7 @@ export async function seedEmptyDatabase(
   const catalogue = await seedCatalogue(context);
   await seedStreak(context);
   await seedBookings(context, catalogue);
-  await seedPhoneBookings(context, catalogue);
+  await seedStaffBookings(context, catalogue);
   await seedReviews(context, catalogue);
   await seedChats(context, catalogue);
   await seedTrips(context, catalogue);

@@ -16,7 +16,7 @@ export const errorResponseSchema = z
 
 export type FieldErrors = Record<string, string>;
 
-/** A refused request. The app shows `message` to the user as it is. */
+/** A rejected request. The app shows `message` to the user as it is. */
 export class RequestError extends Error {
   currentValues?: Record<string, unknown>;
 
@@ -55,7 +55,7 @@ export class NotFoundError extends RequestError {
   }
 }
 
-/** A valid request that a business rule refuses. */
+/** A valid request that a business rule rejects. */
 export class ConflictError extends RequestError {
   constructor(code: string, message: string, fieldErrors?: FieldErrors) {
     super(409, code, message, fieldErrors);

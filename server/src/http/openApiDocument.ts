@@ -101,7 +101,7 @@ export function createOpenApiDocument(
         securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
         responses: {
           Error: {
-            description: 'A refused or failed request',
+            description: 'A rejected or failed request',
             content: toJsonContent(errorResponseSchema),
           },
         },

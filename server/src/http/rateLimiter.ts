@@ -6,7 +6,7 @@ export interface RateLimiter {
   consume(key: string): Promise<void>;
 }
 
-/** Counts in this process, so that a refusal costs no database query. */
+/** Counts in this process, so that a rejection costs no database query. */
 export function createRateLimiter(requestsPerMinute: number): RateLimiter {
   const limiter = new RateLimiterMemory({
     points: requestsPerMinute,

@@ -39,7 +39,7 @@ export const socketErrorEventSchema = z
     requestId: z
       .string()
       .optional()
-      .meta({ description: 'The `requestId` of the refused event.' }),
+      .meta({ description: 'The `requestId` of the rejected event.' }),
     code: z.string(),
     message: z.string(),
   })

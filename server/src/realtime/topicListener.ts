@@ -86,7 +86,7 @@ export async function startTopicListener(
       await client.connect();
       await client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
     } catch (error) {
-      // A standby refuses LISTEN and keeps the connection open.
+      // A standby rejects LISTEN and keeps the connection open.
       await client.end();
       throw error;
     }

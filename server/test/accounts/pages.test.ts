@@ -137,7 +137,7 @@ test('the email field refers to its error message', async () => {
   expect(response.text).toContain('aria-describedby="email-error"');
 });
 
-test('the eleventh submission in a minute is refused', async () => {
+test('the eleventh submission in a minute is rejected', async () => {
   const server = await startTestServer();
   await Promise.all(range(10).map(() => submitForm(server)));
 

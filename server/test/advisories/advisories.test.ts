@@ -116,7 +116,7 @@ test.for([
     { endDate: 'Choose today or a later day.' },
   ],
 ])(
-  'an advisory with %j is refused at its field',
+  'an advisory with %j is rejected at its field',
   async ([overrides, expectedErrors]) => {
     const { staff } = await setUpTrip();
 

@@ -25,12 +25,12 @@ test.for([
   [false, 50],
 ])(
   'with isClosure %s the quoted feePct is %i',
-  async ([isClosure, expectedFeePct]) => {
+  async ([isClosure, expectedFeePercent]) => {
     const { traveller, booking } = await setUpAdvisory({ isClosure });
 
     const { feePct } = await fetchCancellationQuote(traveller, booking);
 
-    expect(feePct).toBe(expectedFeePct);
+    expect(feePct).toBe(expectedFeePercent);
   },
 );
 
@@ -42,7 +42,7 @@ test('a traveller cancels under a closure with a full refund', async () => {
   expect(refund.amountPaise).toBe(5_200_00);
 });
 
-test('a refund quoted before the closure was lifted is refused', async () => {
+test('a refund quoted before the closure was lifted is rejected', async () => {
   const { staff, traveller, booking, advisory } = await setUpAdvisory({
     isClosure: true,
   });

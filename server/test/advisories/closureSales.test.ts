@@ -117,7 +117,7 @@ test('lifting a closure reopens sales', async () => {
   expect(response.status).toBe(201);
 });
 
-test('a closure refuses payment for a hold at once', async () => {
+test('a closure rejects payment for a hold at once', async () => {
   const { server, traveller, booking } = await setUpHold();
   await createTestAdvisory(await server.signInStaff());
 

@@ -64,7 +64,7 @@ test('counts a hold in the booked seats', async () => {
   expect(await fetchSeatsBooked(server, departure)).toBe(3);
 });
 
-test('refuses more travellers than there are seats', async () => {
+test('rejects more travellers than there are seats', async () => {
   const { traveller, departure } = await setUpDeparture({ seatsTotal: 1 });
 
   const response = await traveller.post(

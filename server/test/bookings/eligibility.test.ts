@@ -6,7 +6,7 @@ import {
   createTestPackage,
   fetchSeatsBooked,
 } from '../support/builders.ts';
-import { buildPhoneBookingRequest } from '../support/staffBuilders.ts';
+import { buildStaffBookingRequest } from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 async function setUpAgeLimits(ageLimits = { minAge: 13, maxAge: 70 }) {
@@ -71,7 +71,7 @@ test.each([
   expect(response.body.fieldErrors).toEqual(expectedFieldErrors);
 });
 
-test('a refused age holds no seats', async () => {
+test('a rejected age holds no seats', async () => {
   const { server, departure, requestBooking } = await setUpAgeLimits();
 
   await requestBooking([45, 72]);
@@ -108,7 +108,7 @@ test('the age limits also apply to a phone booking', async () => {
 
   const response = await staff.post(
     '/staff/bookings',
-    buildPhoneBookingRequest(departure, { travellerAges: [72, 45] }),
+    buildStaffBookingRequest(departure, { travellerAges: [72, 45] }),
   );
 
   expect(response.body.fieldErrors).toEqual({

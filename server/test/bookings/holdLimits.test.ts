@@ -31,7 +31,7 @@ async function setUpFiveEndedHolds() {
   return fixture;
 }
 
-test('refuses a fourth unpaid hold', async () => {
+test('rejects a fourth unpaid hold', async () => {
   const { traveller, departure } = await setUpThreeHolds();
 
   const response = await traveller.post(
@@ -68,7 +68,7 @@ test("one traveller's holds do not limit another", async () => {
   expect(response.status).toBe(201);
 });
 
-test('refuses a hold after five ended unpaid that day', async () => {
+test('rejects a hold after five ended unpaid that day', async () => {
   const { traveller, departure } = await setUpFiveEndedHolds();
 
   const response = await traveller.post(

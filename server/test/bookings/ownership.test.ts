@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { setUpHold, startTestPayment } from '../support/builders.ts';
 import {
-  createPhoneBooking,
+  createTestStaffBooking,
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
 
@@ -71,7 +71,7 @@ test("a traveller's list omits the bookings of others", async () => {
 
 test('a traveller cannot read a booking without an account', async () => {
   const { staff, traveller, departure } = await setUpStaffDeparture();
-  const booking = await createPhoneBooking(staff, departure);
+  const booking = await createTestStaffBooking(staff, departure);
 
   const response = await traveller.get(`/bookings/${booking.id}`);
 

@@ -104,7 +104,7 @@ test('a full last page has no cursor', async () => {
   expect(response.body.nextCursor).toBeNull();
 });
 
-test('refuses a malformed cursor', async () => {
+test('rejects a malformed cursor', async () => {
   const { traveller } = await setUpDeparture();
 
   const response = await traveller.get('/bookings?cursor=abc');

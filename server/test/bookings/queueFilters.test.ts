@@ -3,11 +3,11 @@ import { readBody } from '../support/serverClient.ts';
 import { payTestBooking } from '../support/builders.ts';
 import {
   cancelAsOperator,
-  createPaidPhoneBooking,
-  createPhoneBooking,
+  createPaidStaffBooking,
+  createTestStaffBooking,
   insertBookingCopies,
   setUpStaffDeparture,
-  setUpStagedBooking,
+  setUpProgressedBooking,
 } from '../support/staffBuilders.ts';
 import { setUpTrip } from '../support/trips.ts';
 
@@ -31,7 +31,7 @@ test.each([
 ])(
   'an advance-paid booking moved through %j counts under %j',
   async (statuses, expectedFilters) => {
-    const { staff } = await setUpStagedBooking(statuses);
+    const { staff } = await setUpProgressedBooking(statuses);
 
     expect(await fetchMatchingFilters(staff)).toEqual(expectedFilters);
   },
@@ -58,14 +58,14 @@ test('an unpaid hold is not overdue, even with its total due today', async () =>
     startDate: '2027-03-04',
   });
 
-  await createPhoneBooking(staff, departure);
+  await createTestStaffBooking(staff, departure);
 
   expect(await fetchMatchingFilters(staff)).toEqual(['all', 'held']);
 });
 
 test('an ended hold counts as expired', async () => {
   const { server, staff, departure } = await setUpStaffDeparture();
-  const { holdExpiresAt } = await createPhoneBooking(staff, departure);
+  const { holdExpiresAt } = await createTestStaffBooking(staff, departure);
 
   await server.advanceClockTo(holdExpiresAt);
 
@@ -82,7 +82,7 @@ test.each([
     const { server, staff, departure } = await setUpStaffDeparture({
       startDate: '2027-03-10',
     });
-    await createPaidPhoneBooking(staff, departure);
+    await createPaidStaffBooking(staff, departure);
     await server.advanceClockTo(instant);
 
     const response = await staff.get('/staff/bookings?filter=overdue');
@@ -93,11 +93,11 @@ test.each([
 
 test('a filter and a search apply together', async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  await createPhoneBooking(staff, departure);
-  await createPaidPhoneBooking(staff, departure, {
+  await createTestStaffBooking(staff, departure);
+  await createPaidStaffBooking(staff, departure, {
     travellerNames: ['Rohan Iyer', 'Dev Iyer'],
   });
-  const { id } = await createPaidPhoneBooking(staff, departure);
+  const { id } = await createPaidStaffBooking(staff, departure);
 
   const response = await staff.get(
     '/staff/bookings?filter=to_confirm&search=aarav+sharma',
@@ -113,7 +113,7 @@ test.each([
   const { server, staff, departure } = await setUpStaffDeparture();
   await insertBookingCopies(
     server,
-    await createPhoneBooking(staff, departure),
+    await createTestStaffBooking(staff, departure),
     1000,
   );
 

@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { readBody } from '../support/serverClient.ts';
 import {
-  createPhoneBooking,
+  createTestStaffBooking,
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
 
 async function setUpSearch() {
   const { server, staff, departure } = await setUpStaffDeparture();
   const createParty = async (code, leadPhone, travellerNames) => {
-    const { id } = await createPhoneBooking(staff, departure, {
+    const { id } = await createTestStaffBooking(staff, departure, {
       leadPhone,
       travellerNames,
     });

@@ -60,7 +60,7 @@ test('a quote holds no seats', async () => {
 });
 
 test.each([0, 11, 1.5, 'two'])(
-  'refuses a quote for %j travellers',
+  'rejects a quote for %j travellers',
   async (travellers) => {
     const { server, departure } = await setUpDeparture();
 
@@ -72,7 +72,7 @@ test.each([0, 11, 1.5, 'two'])(
   },
 );
 
-test('refuses a quote once the start date has begun', async () => {
+test('rejects a quote once the start date has begun', async () => {
   const { server, departure } = await setUpDeparture({
     startDate: '2027-03-02',
   });
@@ -121,7 +121,7 @@ test('a booking keeps its deal price after the deal ends', async () => {
   expect((await fetchBooking(traveller, booking)).totalPaise).toBe(22_098_00);
 });
 
-test('refuses a booking at the price of a deal that has ended', async () => {
+test('rejects a booking at the price of a deal that has ended', async () => {
   const { server, traveller, departure } = await setUpDeal();
   await server.advanceClockTo(DEAL_END);
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { moveTestBooking } from '../support/builders.ts';
 import { readBody } from '../support/serverClient.ts';
-import { setUpStagedBooking } from '../support/staffBuilders.ts';
+import { setUpProgressedBooking } from '../support/staffBuilders.ts';
 import {
   setUpReschedule,
   createTestAdvisory,
@@ -88,7 +88,7 @@ test.each([
 ])(
   'on %s, Today counts a trip moved through %j as %j',
   async (date, statuses, expectedCounts) => {
-    const { server, staff } = await setUpStagedBooking(statuses);
+    const { server, staff } = await setUpProgressedBooking(statuses);
 
     await server.advanceClockTo(`${date}T04:30:00Z`);
 

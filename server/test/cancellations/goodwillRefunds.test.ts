@@ -14,7 +14,7 @@ import {
 import { raceOnRow } from '../support/races.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import {
-  createPaidPhoneBooking,
+  createPaidStaffBooking,
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
 import { setUpTrip } from '../support/trips.ts';
@@ -77,7 +77,7 @@ test('retained money returns through the gateway, with the reason', async () => 
 
 test('retained cash waits in the queue to be returned by hand', async () => {
   const { staff, departure } = await setUpStaffDeparture(NEAR_DEPARTURE);
-  const booking = await createPaidPhoneBooking(staff, departure);
+  const booking = await createPaidStaffBooking(staff, departure);
   await readBody(
     staff.post(`/bookings/${booking.id}/cancel`, { cancelledBy: 'traveller' }),
   );
@@ -98,7 +98,7 @@ test.each([
   [0, 'Goodwill', { amountPaise: 'Enter an amount to refund.' }],
   [1_000_00, ' ', { reason: 'Say why you are refunding this.' }],
 ])(
-  '%i paise with the reason "%s" is refused at its field',
+  '%i paise with the reason "%s" is rejected at its field',
   async (amountPaise, reason, fieldErrors) => {
     const { staff, booking } = await setUpRetainedAdvance();
 

@@ -126,7 +126,7 @@ test('a booking keeps the policy that it was made under', async () => {
   expect((await fetchCancellationQuote(traveller, booking)).feePaise).toBe(0);
 });
 
-test('a cancellation is refused when the refund differs from the one on the screen', async () => {
+test('a cancellation is rejected when the refund differs from the one on the screen', async () => {
   const { server, traveller, booking } = await setUpPaidBooking();
   await server.advanceClockTo('2027-06-20T18:30:00Z');
 

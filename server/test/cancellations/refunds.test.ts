@@ -117,16 +117,19 @@ test.each([
     { amountPaise: 5_200_01, reason: 'Goodwill' },
     { amountPaise: 'Only ₹5,200 was paid.' },
   ],
-])('the approval %j is refused at its field', async (approval, fieldErrors) => {
-  const { staff, refund } = await setUpRequestedRefund();
+])(
+  'the approval %j is rejected at its field',
+  async (approval, fieldErrors) => {
+    const { staff, refund } = await setUpRequestedRefund();
 
-  const response = await staff.post(
-    `/staff/refunds/${refund.id}/approve`,
-    approval,
-  );
+    const response = await staff.post(
+      `/staff/refunds/${refund.id}/approve`,
+      approval,
+    );
 
-  expect(response.body.fieldErrors).toEqual(fieldErrors);
-});
+    expect(response.body.fieldErrors).toEqual(fieldErrors);
+  },
+);
 
 test('a refund that the gateway rejects returns to the staff queue', async () => {
   const { staff } = await setUpSentRefund(REJECTION);
@@ -165,7 +168,7 @@ test.each([
   ['manual-return', 'nothing_to_return'],
   ['approve', 'already_approved'],
 ])(
-  '%s is refused while the gateway processes the refund',
+  '%s is rejected while the gateway processes the refund',
   async (action, code) => {
     const { staff, refund } = await setUpSentRefund({
       status: 'processing',

@@ -30,7 +30,7 @@ test('two simultaneous weekly requests add each date once', async () => {
   expect(dates).toEqual(['2027-08-01', '2027-08-08']);
 });
 
-test('a date change that waits for a booking is refused', async () => {
+test('a date change that waits for a booking is rejected', async () => {
   const { server, traveller, departure } = await setUpDeparture();
   const staff = await server.signInStaff();
   const { id } = departure;

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { DEMO_PACKAGES, seedPackage } from '../../dev/seed/seedCatalogue.ts';
-import { uploadTestPicture } from '../support/catalogueBuilders.ts';
+import { uploadTestImage } from '../support/catalogueBuilders.ts';
 import { readBody } from '../support/serverClient.ts';
 import { copyTemplateDatabase } from '../support/testDatabases.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -30,7 +30,7 @@ const PAHALGAM_TITLES = [
 const seedDemoDatabase = once(async () => {
   const environment = { DATABASE_URL: await copyTemplateDatabase() };
   const server = await startTestServer({ environment });
-  const image = await uploadTestPicture(await server.signInStaff());
+  const image = await uploadTestImage(await server.signInStaff());
   for (const demoPackage of DEMO_PACKAGES)
     await seedPackage(server.context, demoPackage, async () => image.id);
   return environment;
@@ -140,8 +140,8 @@ test.each([
   ['گل مرگ', 'gulmarg'],
   // With the Arabic keyboard's heh.
   ['پهلگام', 'pahalgam'],
-])('"%s" lists what "%s" does', async (phrase, usualPhrase) => {
-  const expectedTitles = await searchTitles(usualPhrase);
+])('"%s" lists what "%s" does', async (phrase, baselinePhrase) => {
+  const expectedTitles = await searchTitles(baselinePhrase);
 
   const titles = await searchTitles(phrase);
 

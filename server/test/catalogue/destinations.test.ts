@@ -4,15 +4,15 @@ import { UNKNOWN_ID } from '../support/builders.ts';
 import {
   fetchFieldValues,
   setUpStaff,
-  uploadTestPicture,
+  uploadTestImage,
 } from '../support/catalogueBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const GULMARG_PATH = '/staff/destinations/gulmarg';
 
-async function setUpDestinationPicture() {
+async function setUpDestinationImage() {
   const { server, staff } = await setUpStaff();
-  const picture = await uploadTestPicture(staff);
+  const picture = await uploadTestImage(staff);
   await readBody(staff.patch(GULMARG_PATH, { imageId: picture.id }));
   return { server, staff, picture };
 }
@@ -35,7 +35,7 @@ test('a new operator has the eight destinations', async () => {
 });
 
 test('changing the highlights keeps the picture', async () => {
-  const { server, staff, picture } = await setUpDestinationPicture();
+  const { server, staff, picture } = await setUpDestinationImage();
 
   await readBody(
     staff.patch(GULMARG_PATH, { highlights: [' Skiing ', 'Golf', 'Skiing'] }),
@@ -46,7 +46,7 @@ test('changing the highlights keeps the picture', async () => {
 });
 
 test('a null imageId removes the picture', async () => {
-  const { staff } = await setUpDestinationPicture();
+  const { staff } = await setUpDestinationImage();
 
   const destination = await readBody(
     staff.patch(GULMARG_PATH, { imageId: null }),
@@ -61,7 +61,7 @@ test.each([
     { imageId: UNKNOWN_ID },
     { imageId: "We couldn't find that photo. Upload it again." },
   ],
-])('%j is refused at its field', async (changes, expectedErrors) => {
+])('%j is rejected at its field', async (changes, expectedErrors) => {
   const { staff } = await setUpStaff();
 
   const response = await staff.patch(GULMARG_PATH, changes);

@@ -95,7 +95,7 @@ describe('filters', () => {
       { budgetPaise: 'Enter a budget between ₹1,000 and ₹10,00,000.' },
     ],
     ['travellers=11', { travellers: 'Choose 1 to 10 travellers.' }],
-  ])('%s is refused at its field', async (query, expectedErrors) => {
+  ])('%s is rejected at its field', async (query, expectedErrors) => {
     const server = await startTestServer();
 
     const response = await server.guest.get(`/packages?${query}`);

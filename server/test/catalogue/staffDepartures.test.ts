@@ -46,7 +46,7 @@ describe('create', () => {
     expect(departure.fixedGroup).toBe(true);
   });
 
-  test('a departure of an unknown package is refused', async () => {
+  test('a departure of an unknown package is rejected', async () => {
     const { staff } = await setUpStaff();
 
     const response = await staff.post('/staff/departures', {
@@ -91,7 +91,7 @@ describe('create', () => {
     ],
     ['soon', '2027-04-01', { startDate: 'Enter a valid date.' }],
   ])(
-    'the range %s to %s is refused',
+    'the range %s to %s is rejected',
     async (startDate, untilDate, expectedErrors) => {
       const { staff, departure } = await setUpEditor();
 
@@ -180,7 +180,7 @@ describe('without bookings', () => {
       { packageId: UNKNOWN_ID },
       { packageId: "A departure can't move to another package." },
     ],
-  ])('%j is refused at its field', async (changes, expectedErrors) => {
+  ])('%j is rejected at its field', async (changes, expectedErrors) => {
     const { staff, departurePath } = await setUpEditor();
 
     const response = await staff.patch(departurePath, changes);

@@ -16,21 +16,21 @@ import {
   setUpPackage,
   setUpPackages,
   setUpStaff,
-  uploadTestPicture,
+  uploadTestImage,
 } from '../support/catalogueBuilders.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 
 async function setUpCompletePackage() {
   const { server, staff } = await setUpStaff();
-  const cover = await uploadTestPicture(staff);
-  const dayPicture = await uploadTestPicture(staff);
+  const cover = await uploadTestImage(staff);
+  const dayImage = await uploadTestImage(staff);
   const input = buildPackageInput({
     summary: 'Three nights on the water.',
     itinerary: [
-      { day: 1, title: 'Arrive', text: 'Check in.', imageId: dayPicture.id },
+      { day: 1, title: 'Arrive', text: 'Check in.', imageId: dayImage.id },
     ],
     exclusions: ['Flights'],
-    images: [cover.id, dayPicture.id],
+    images: [cover.id, dayImage.id],
     highestAltitudeMetres: 1000,
     minAge: 13,
     maxAge: 70,
@@ -80,7 +80,7 @@ describe('create and edit', () => {
       { itinerary: [{ day: 1, text: 'Arrive.', imageId: UNKNOWN_ID }] },
       'itinerary.0.imageId',
     ],
-  ])('%j is refused at %s', async (overrides, expectedField) => {
+  ])('%j is rejected at %s', async (overrides, expectedField) => {
     const { staff } = await setUpStaff();
 
     const response = await staff.post(

@@ -100,7 +100,7 @@ test.each([
   'beforeSequenceNumber=abc',
   'afterSequenceNumber=-1',
   'afterSequenceNumber=9999999999',
-])('history refuses %s', async (query) => {
+])('history rejects %s', async (query) => {
   const { traveller } = await setUpChat();
 
   const response = await traveller.get(`/chat/messages?${query}`);

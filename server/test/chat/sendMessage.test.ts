@@ -119,7 +119,7 @@ test.each([
   ['blank', ' \n ', 'Write a message.'],
   ['too long', 'a'.repeat(2001), 'Enter at most 2000 characters.'],
   ['not storable', 'a\0b', "This has a character that we can't save."],
-])('text that is %s is refused', async (_case, text, expectedMessage) => {
+])('text that is %s is rejected', async (_case, text, expectedMessage) => {
   const { traveller } = await setUpChat();
 
   const reply = await traveller.sendMessage(text);

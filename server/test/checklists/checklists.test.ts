@@ -77,7 +77,7 @@ test('concurrent updates keep each item once', async () => {
   ]);
 });
 
-test("text outside the package's list is refused", async () => {
+test("text outside the package's list is rejected", async () => {
   const { traveller, booking } = await setUpChecklist();
 
   const { body } = await updateItem(traveller, booking, 'Permit 123456');

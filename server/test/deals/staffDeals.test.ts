@@ -55,7 +55,7 @@ test.each([
     { startsAt: '2027-02-01T00:00:00Z', endsAt: '2027-02-02T00:00:00Z' },
     { endsAt: 'That time has passed.' },
   ],
-])('%j is refused at its field', async (overrides, expectedErrors) => {
+])('%j is rejected at its field', async (overrides, expectedErrors) => {
   const { staff, travelPackage } = await setUpPackage();
 
   const response = await staff.post(
@@ -68,7 +68,7 @@ test.each([
 });
 
 describe('overlap', () => {
-  test("a refusal states the other deal's dates", async () => {
+  test("a rejection states the other deal's dates", async () => {
     const { staff, travelPackage } = await setUpDeal(NEXT_HOUR);
 
     const response = await staff.post(

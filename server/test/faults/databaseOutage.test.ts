@@ -26,7 +26,7 @@ import { findReconciliationErrors } from '../support/reconciliation.ts';
 import type { TestServer, TestUser } from '../support/testServer.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 
-/** Drops every connection to the test's database, and refuses new ones during `operation`. */
+/** Drops every connection to the test's database, and rejects new ones during `operation`. */
 function runDuringOutage<Result>(
   server: TestServer,
   operation: () => PromiseLike<Result>,

@@ -13,7 +13,7 @@ import {
 } from './gatewayFixtures.ts';
 
 describe.each(['timeout', 500, 429])('gateway fault %s', (fault) => {
-  test('a new payment is refused and leaves no attempt', async () => {
+  test('a new payment is rejected and leaves no attempt', async () => {
     const { server, razorpay, traveller, booking } = await setUpRazorpayHold();
     razorpay.injectFault('POST /orders', fault, Infinity);
 

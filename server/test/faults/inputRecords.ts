@@ -9,7 +9,7 @@ import {
 } from '../support/builders.ts';
 import {
   createTestDeal,
-  uploadTestPicture,
+  uploadTestImage,
   uploadTestVideo,
 } from '../support/catalogueBuilders.ts';
 import { connectChat } from '../support/chat.ts';
@@ -20,7 +20,7 @@ import {
 } from '../support/money.ts';
 import { addReview } from '../support/reviews.ts';
 import {
-  createPaidPhoneBooking,
+  createPaidStaffBooking,
   recordCashPayment,
 } from '../support/staffBuilders.ts';
 import {
@@ -47,7 +47,7 @@ async function createCatalogueRecords({ server, staff, departure }) {
     video,
     fullDeparture,
     emptyDeparture: await createAlternativeDeparture(server, departure),
-    picture: await uploadTestPicture(staff),
+    picture: await uploadTestImage(staff),
     reel: await readBody(
       staff.post('/staff/reels', { videoId: video.id, caption: 'Dawn' }),
     ),
@@ -119,7 +119,7 @@ async function createCorrectionRecords({
   traveller,
   departure,
 }) {
-  const { payments } = await createPaidPhoneBooking(staff, departure);
+  const { payments } = await createPaidStaffBooking(staff, departure);
   const retainingBooking = await createPaidBooking(traveller, departure);
   const refund = await requestCancellation(traveller, retainingBooking);
   await readBody(

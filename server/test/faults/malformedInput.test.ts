@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { setUpHold } from '../support/builders.ts';
 import {
   createTestImage,
-  postPicture,
+  postImage,
   postVideo,
   SAMPLE_VIDEO_PATH,
   setUpStaff,
@@ -59,7 +59,7 @@ test('every request succeeds before it is mutated, except an upload without a fi
   const results = await sendVariants((request) => [request]);
 
   expect(results.filter(({ status }) => status >= 400)).toMatchObject([
-    { name: 'uploadPicture', status: 400 },
+    { name: 'uploadImage', status: 400 },
     { name: 'uploadVideo', status: 400 },
   ]);
 });
@@ -117,7 +117,7 @@ test('a mutated chat:send event gives no internal error', async () => {
 });
 
 test.each([
-  ['picture', postPicture, () => createTestImage().jpeg().toBuffer()],
+  ['picture', postImage, () => createTestImage().jpeg().toBuffer()],
   ['video', postVideo, () => readFile(SAMPLE_VIDEO_PATH)],
 ])(
   'a corrupted %s upload gives no 5xx',
@@ -138,7 +138,7 @@ test.each([
   ['NUL', '%00'],
   ['invalid percent-encoding', '%E0%A'],
   ['5,000 characters long', 'x'.repeat(5000)],
-])('a socket whose token is %s is refused', async (_name, token) => {
+])('a socket whose token is %s is rejected', async (_name, token) => {
   const server = await startTestServer();
 
   await expect(openTestSocket(server, { token })).rejects.toThrow(

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import openApi from '../../openapi.json' with { type: 'json' };
 import {
   createTestImage,
-  postPicture,
+  postImage,
   postVideo,
   SAMPLE_VIDEO_PATH,
 } from '../support/catalogueBuilders.ts';
@@ -33,8 +33,8 @@ async function readStoredState({ context: { pool, config } }) {
 
 async function sendValidRequest({ server, staff }, request) {
   const upload = {
-    uploadPicture: async () =>
-      postPicture(staff, await createTestImage().jpeg().toBuffer()).set(
+    uploadImage: async () =>
+      postImage(staff, await createTestImage().jpeg().toBuffer()).set(
         request.headers,
       ),
     uploadVideo: () => postVideo(staff, SAMPLE_VIDEO_PATH).set(request.headers),

@@ -80,7 +80,7 @@ export function mutateParameters(request) {
   ];
 }
 
-/** An unchanged expected amount would refuse the request before the mutation is used. */
+/** An unchanged expected amount would reject the request before the mutation is used. */
 export function mutateBody(request) {
   return mutatePart(request, 'body').map((variant) => ({
     ...variant,

@@ -50,7 +50,7 @@ test('a revoked staff role stops receiving events', async () => {
   expect(member.listReceivedMessages()).toEqual([]);
 });
 
-test('a session that is revoked during its upgrade is refused', async () => {
+test('a session that is revoked during its upgrade is rejected', async () => {
   const { server, traveller } = await setUpChat();
   const resumeUpgrade = await suspendUpgrade(server, traveller);
 

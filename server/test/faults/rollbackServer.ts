@@ -35,7 +35,7 @@ function createSavepointPool(client: pg.Client) {
 /**
  * Starts a second server on the database of `server`, and returns a function that
  * sends it one request. Each request is rolled back and has a rate limit window of
- * its own, so that no request is refused because of an earlier one.
+ * its own, so that no request is rejected because of an earlier one.
  */
 export async function startRollbackServer(server: TestServer) {
   const { databaseUrl, mediaDirectory } = server.context.config;

@@ -123,7 +123,7 @@ test('only the socket that does not answer a ping is closed at the next heartbea
   expect(responsiveClient.socket.readyState).toBe(WebSocket.OPEN);
 });
 
-test("a user's eleventh socket is refused", async () => {
+test("a user's eleventh socket is rejected", async () => {
   const { server, client, ...chat } = await setUpFaultySocket();
   await Promise.all(range(9).map(() => openTestSocket(server, client)));
 

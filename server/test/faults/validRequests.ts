@@ -63,7 +63,10 @@ function buildIdsByResource(records) {
 
 function buildOverridesByOperation(records) {
   return {
-    changeBookingStage: { status: 'confirmed', expectedStatus: 'advance_paid' },
+    changeBookingStatus: {
+      status: 'confirmed',
+      expectedStatus: 'advance_paid',
+    },
     createGoodwillRefund: {
       expectedPaidPaise: 5_200_00,
       id: records.retainingBooking.id,
@@ -83,7 +86,7 @@ function buildOverridesByOperation(records) {
     requestDeletion: { client: records.newTraveller },
     rescheduleBooking: { client: records.staff },
     retryRefund: { id: records.failedRefund.id },
-    undoBookingStage: {
+    undoBookingStatus: {
       id: records.confirmedBooking.id,
       expectedStatus: 'confirmed',
     },

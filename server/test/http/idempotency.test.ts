@@ -3,7 +3,7 @@ import { buildPackageInput } from '../support/builders.ts';
 import {
   createTestImage,
   fetchTitles,
-  postPicture,
+  postImage,
   setUpStaff,
 } from '../support/catalogueBuilders.ts';
 import { readBody } from '../support/serverClient.ts';
@@ -41,7 +41,7 @@ test('a key with another body is rejected', async () => {
 test('a key with another file is rejected', async () => {
   const { staff } = await setUpStaff();
   const uploadImage = async (widthPx: number) =>
-    postPicture(staff, await createTestImage(widthPx).jpeg().toBuffer()).set(
+    postImage(staff, await createTestImage(widthPx).jpeg().toBuffer()).set(
       'Idempotency-Key',
       'key-1',
     );

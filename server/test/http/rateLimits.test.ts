@@ -56,7 +56,7 @@ test('a user over the limit does not limit another at the same address', async (
 });
 
 test.each(['/weather', '/packages', '/me', '/static/page.css'])(
-  'an exhausted address refuses a guest at %s',
+  'an exhausted address rejects a guest at %s',
   async (path) => {
     const { server } = await setUpExhaustedAddress();
 

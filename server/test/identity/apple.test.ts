@@ -34,7 +34,7 @@ test.each([
   ['no nonce', undefined],
   ['another nonce', 'nonce-2'],
   ['the hash from the token as its nonce', hash('sha256', APPLE_NONCE)],
-])('a request with %s is refused', async (_description, nonce) => {
+])('a request with %s is rejected', async (_description, nonce) => {
   const { verifier } = await startIdentityServer();
 
   expect(
@@ -43,7 +43,7 @@ test.each([
 });
 
 test.each([{ aud: 'another.app' }, { exp: 1 }, { nonce: undefined }])(
-  'a token with %o is refused',
+  'a token with %o is rejected',
   async (claims) => {
     const { verifier } = await startIdentityServer();
     const token = await signAppleToken(claims);
@@ -52,14 +52,14 @@ test.each([{ aud: 'another.app' }, { exp: 1 }, { nonce: undefined }])(
   },
 );
 
-test("an Apple token signed with Google's key is refused", async () => {
+test("an Apple token signed with Google's key is rejected", async () => {
   const { verifier } = await startIdentityServer();
   const token = await signAppleToken({}, googleKeyPair);
 
   expect(await verifier.verifyIdToken(token, APPLE_NONCE)).toBeUndefined();
 });
 
-test('an Apple token is refused when Apple is not configured', async () => {
+test('an Apple token is rejected when Apple is not configured', async () => {
   const { settings } = await startIdentityServer();
   const verifier = createOidcIdentityVerifier({ google: settings.google });
 

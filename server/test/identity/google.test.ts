@@ -38,7 +38,7 @@ test.each([
   { exp: 1 },
   { exp: undefined },
   { sub: undefined },
-])('a token with %o is refused', async (claims) => {
+])('a token with %o is rejected', async (claims) => {
   const { verifier } = await startIdentityServer();
 
   expect(
@@ -50,7 +50,7 @@ test.each([
   ['another private key', appleKeyPair],
   ['an unknown key id', { ...googleKeyPair, kid: 'key-2' }],
   ['a symmetric algorithm', { privateKey: randomBytes(32), alg: 'HS256' }],
-])('a token signed with %s is refused', async (_description, signingKey) => {
+])('a token signed with %s is rejected', async (_description, signingKey) => {
   const { verifier } = await startIdentityServer();
 
   expect(
@@ -58,7 +58,7 @@ test.each([
   ).toBeUndefined();
 });
 
-test('an unsigned token is refused', async () => {
+test('an unsigned token is rejected', async () => {
   const { verifier } = await startIdentityServer();
   const token = new UnsecuredJWT(decodeJwt(await signGoogleToken())).encode();
 
@@ -66,7 +66,7 @@ test('an unsigned token is refused', async () => {
 });
 
 test.each(['fake:staff@example.com', 'a.b.c', '..', '₹.e30.₹'])(
-  'the text %s is refused',
+  'the text %s is rejected',
   async (token) => {
     const { verifier } = await startIdentityServer();
 

@@ -52,7 +52,7 @@ test('simultaneous first sign-ins create one user', async () => {
   expect(new Set(responses.map(({ body }) => body.user.id)).size).toBe(1);
 });
 
-test('an expired token is refused with status 401', async () => {
+test('an expired token is rejected with status 401', async () => {
   const { signInWithGoogle } = await setUpSignIn();
 
   expect((await signInWithGoogle({ exp: 1 })).status).toBe(401);
@@ -124,7 +124,7 @@ test('a blank referral code counts as none', async () => {
   expect((await signInWithCode('  ')).body.referralOutcome).toBe('none');
 });
 
-test('an unknown referral code is refused at its field', async () => {
+test('an unknown referral code is rejected at its field', async () => {
   const { signInWithCode } = await setUpReferrer();
 
   const { body } = await signInWithCode('UNKNOWN');

@@ -115,7 +115,7 @@ test.each([
     "We couldn't open that video. Choose another.",
   ],
 ])(
-  '%s is refused and leaves no file',
+  '%s is rejected and leaves no file',
   async (_description, content, expectedMessage) => {
     const { server, staff } = await setUpStaff();
 
@@ -126,7 +126,7 @@ test.each([
   },
 );
 
-test('a video over 200 MB is refused and leaves no file', async () => {
+test('a video over 200 MB is rejected and leaves no file', async () => {
   const { server, staff } = await setUpStaff();
   const videoPath = join(await createTemporaryDirectory(), 'large.mp4');
   await copyFile(SAMPLE_VIDEO_PATH, videoPath);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildBookingRequest } from '../support/builders.ts';
 import { startMigratedServer } from './databaseAt0018.ts';
-import { buildPhoneBookingRequest } from '../support/staffBuilders.ts';
+import { buildStaffBookingRequest } from '../support/staffBuilders.ts';
 
 const DEPARTURE = { id: 'efbb6bd8-ddec-4390-b382-faa6a43d9bc1' };
 const CANCELLED_BOOKING_ID = 'd2411ee2-7445-4118-823d-cdfed0c8b87c';
@@ -23,7 +23,7 @@ test.for([
     key: 'PM-9BHUS5',
     email: 'staff@example.com',
     path: '/staff/bookings',
-    body: buildPhoneBookingRequest(DEPARTURE),
+    body: buildStaffBookingRequest(DEPARTURE),
     expected: { id: STAFF_BOOKING_ID },
   },
   {

@@ -102,7 +102,7 @@ test('a message for staff reaches no traveller', async () => {
   expect(listRecipients()).toEqual([TABLET_TOKEN]);
 });
 
-test('an empty token is refused at its field', async () => {
+test('an empty token is rejected at its field', async () => {
   const { traveller } = await setUpDevice();
 
   const { body } = await traveller.put('/me/push-token', { token: ' ' });

@@ -12,11 +12,11 @@ import {
 import { setUpReview } from '../support/reviews.ts';
 import {
   cancelAsOperator,
-  createPaidPhoneBooking,
+  createPaidStaffBooking,
   recordCashPayment,
   requestUndo,
   setUpStaffDeparture,
-  setUpStagedBooking,
+  setUpProgressedBooking,
 } from '../support/staffBuilders.ts';
 import { setUpTrip } from '../support/trips.ts';
 
@@ -59,7 +59,7 @@ test('names the staff member who recorded cash', async () => {
 });
 
 test('shows the part of a payment that came from the wallet', async () => {
-  const { server, staff, traveller, booking } = await setUpStagedBooking([
+  const { server, staff, traveller, booking } = await setUpProgressedBooking([
     'confirmed',
   ]);
   await server.advanceClock(60);
@@ -101,7 +101,7 @@ test('omits a failed payment', async () => {
 });
 
 test('keeps an undone stage, with who undid it and why', async () => {
-  const { server, booking } = await setUpStagedBooking(['confirmed']);
+  const { server, booking } = await setUpProgressedBooking(['confirmed']);
   const staff = await server.signInStaff('bilal.dar@example.com');
   await readBody(requestUndo(staff, booking, 'confirmed', 'No houseboat yet'));
 
@@ -119,7 +119,7 @@ test('keeps an undone stage, with who undid it and why', async () => {
 
 test('lists a cancellation, its refund and the return of the cash', async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  const booking = await createPaidPhoneBooking(staff, departure);
+  const booking = await createPaidStaffBooking(staff, departure);
   const { refunds } = await cancelAsOperator(staff, booking, {
     reason: 'Road closed',
   });
@@ -176,7 +176,7 @@ test('omits a correction that changed nothing', async () => {
 });
 
 test('offers the undo of a stage that staff set', async () => {
-  const { staff, booking } = await setUpStagedBooking(['confirmed']);
+  const { staff, booking } = await setUpProgressedBooking(['confirmed']);
 
   const { undo } = await fetchActivity(staff, booking);
 

@@ -8,8 +8,8 @@ import {
 } from '../support/builders.ts';
 import {
   cancelAsOperator,
-  createPaidPhoneBooking,
-  createPhoneBooking,
+  createPaidStaffBooking,
+  createTestStaffBooking,
   insertBookingCopies,
   recordCashPayment,
   setUpStaffDeparture,
@@ -56,7 +56,7 @@ test('an empty export holds a byte order mark and the heading', async () => {
 
 test('writes a booking with Hindi names, the phone as text and rupees as numbers', async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  const { code } = await createPaidPhoneBooking(staff, departure, {
+  const { code } = await createPaidStaffBooking(staff, departure, {
     travellerNames: ['आरव शर्मा', 'D\'Souza, "Joe"'],
     agreedTotalPaise: 24_000_50,
   });
@@ -70,7 +70,7 @@ test('writes a booking with Hindi names, the phone as text and rupees as numbers
 
 test('writes a cash payment, and its refund as a negative number', async () => {
   const { server, staff, departure } = await setUpStaffDeparture();
-  const booking = await createPhoneBooking(staff, departure);
+  const booking = await createTestStaffBooking(staff, departure);
   await recordCashPayment(staff, booking, 5_200_50, { reference: '0041' });
   await server.advanceClock(60);
   const { code, refunds } = await cancelAsOperator(staff, booking);
@@ -127,7 +127,7 @@ test('omits failed payments and refunds that are not approved', async () => {
   expect(await readRecords(requestExport(staff, 'payments'))).toHaveLength(1);
 });
 
-test('refuses a range that ends before it starts', async () => {
+test('rejects a range that ends before it starts', async () => {
   const { staff } = await setUpStaffDeparture();
 
   const response = await requestExport(
@@ -147,7 +147,7 @@ describe.each(['bookings', 'payments'])('the %s export', (name) => {
     'keeps the name %s as text',
     async (leadName) => {
       const { staff, departure } = await setUpStaffDeparture();
-      await createPaidPhoneBooking(staff, departure, {
+      await createPaidStaffBooking(staff, departure, {
         travellerNames: [leadName, 'Meera'],
       });
 
@@ -161,7 +161,7 @@ describe.each(['bookings', 'payments'])('the %s export', (name) => {
     const { server, staff, departure } = await setUpStaffDeparture();
     const createBookingAt = async (instant: string) => {
       await server.advanceClockTo(instant);
-      await createPaidPhoneBooking(staff, departure, {
+      await createPaidStaffBooking(staff, departure, {
         holdExpiresAt: '2027-03-09T00:00:00Z',
       });
     };
@@ -228,7 +228,7 @@ test('writes the fee that a cancelled booking keeps', async () => {
 
 test('writes nothing as due for an unpaid hold, as Today does', async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  await createPhoneBooking(staff, departure);
+  await createTestStaffBooking(staff, departure);
 
   const records = await readRecords(requestExport(staff, 'bookings'));
 

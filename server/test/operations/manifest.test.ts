@@ -9,10 +9,10 @@ import {
 import { raceOnRow } from '../support/races.ts';
 import {
   cancelAsOperator,
-  createPaidPhoneBooking,
-  createPhoneBooking,
+  createPaidStaffBooking,
+  createTestStaffBooking,
   setUpStaffDeparture,
-  setUpStagedBooking,
+  setUpProgressedBooking,
 } from '../support/staffBuilders.ts';
 import { setUpTrip } from '../support/trips.ts';
 
@@ -33,8 +33,8 @@ function moveDeparture(staff, departure, status: string) {
 
 test('lists each party by name, with its phone and amount due', async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  await createPhoneBooking(staff, departure, iyerParty);
-  await createPaidPhoneBooking(staff, departure);
+  await createTestStaffBooking(staff, departure, iyerParty);
+  await createPaidStaffBooking(staff, departure);
 
   const { bookings } = await fetchManifest(staff, departure);
 
@@ -54,7 +54,7 @@ test('lists each party by name, with its phone and amount due', async () => {
 
 test('totals the travellers and the money', async () => {
   const { staff, departure } = await setUpTrip();
-  await createPaidPhoneBooking(staff, departure, iyerParty);
+  await createPaidStaffBooking(staff, departure, iyerParty);
 
   const manifest = await fetchManifest(staff, departure);
 
@@ -69,7 +69,7 @@ test('lists the ages for a package with age limits', async () => {
   const { server, staff } = await setUpStaffDeparture();
   const { id: packageId } = await createTestPackage(server, { minAge: 13 });
   const departure = await createTestDeparture(server, { packageId });
-  await createPhoneBooking(staff, departure, { travellerAges: [64, 58] });
+  await createTestStaffBooking(staff, departure, { travellerAges: [64, 58] });
 
   const { bookings } = await fetchManifest(staff, departure);
 
@@ -79,8 +79,8 @@ test('lists the ages for a package with age limits', async () => {
 test('omits cancelled and expired bookings, and those of other departures', async () => {
   const { server, staff, departure, booking } = await setUpTrip();
   await cancelAsOperator(staff, booking);
-  await createPaidPhoneBooking(staff, await createTestDeparture(server));
-  const { holdExpiresAt } = await createPhoneBooking(staff, departure);
+  await createPaidStaffBooking(staff, await createTestDeparture(server));
+  const { holdExpiresAt } = await createTestStaffBooking(staff, departure);
   await server.advanceClockTo(holdExpiresAt);
 
   expect((await fetchManifest(staff, departure)).bookings).toEqual([]);
@@ -88,7 +88,7 @@ test('omits cancelled and expired bookings, and those of other departures', asyn
 
 test('one stage change moves every eligible booking', async () => {
   const { staff, departure } = await setUpTrip();
-  await createPaidPhoneBooking(staff, departure, iyerParty);
+  await createPaidStaffBooking(staff, departure, iyerParty);
 
   await moveDeparture(staff, departure, 'confirmed');
 
@@ -100,7 +100,11 @@ test('one stage change moves every eligible booking', async () => {
 
 test('a stage change reports an unpaid hold as skipped', async () => {
   const { staff, departure } = await setUpTrip();
-  const { id, code } = await createPhoneBooking(staff, departure, iyerParty);
+  const { id, code } = await createTestStaffBooking(
+    staff,
+    departure,
+    iyerParty,
+  );
 
   const result = await moveDeparture(staff, departure, 'confirmed');
 
@@ -126,7 +130,7 @@ test.each([
 ])(
   'a change to %s skips a booking with the reason %j',
   async (status, expectedReason, statuses) => {
-    const { staff, departure } = await setUpStagedBooking(statuses);
+    const { staff, departure } = await setUpProgressedBooking(statuses);
 
     const result = await moveDeparture(staff, departure, status);
 
@@ -139,7 +143,7 @@ test.each([
 
 test('simultaneous stage changes move each booking once', async () => {
   const { server, staff, departure, booking } = await setUpTrip();
-  await createPaidPhoneBooking(staff, departure, iyerParty);
+  await createPaidStaffBooking(staff, departure, iyerParty);
   const confirmDeparture = () => moveDeparture(staff, departure, 'confirmed');
 
   const results = await raceOnRow(

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { readBody } from '../support/serverClient.ts';
 import { createTestDeparture } from '../support/builders.ts';
 import {
-  createPaidPhoneBooking,
+  createPaidStaffBooking,
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
 import { createTestAdvisory, setUpTrip } from '../support/trips.ts';
@@ -21,7 +21,7 @@ test.each([
     const { server, staff, departure } = await setUpStaffDeparture({
       startDate: '2027-03-02',
     });
-    await createPaidPhoneBooking(staff, departure);
+    await createPaidStaffBooking(staff, departure);
 
     await server.advanceClockTo(instant);
 

@@ -29,13 +29,13 @@ test('openapi.json supplies the staff operations', () => {
   });
 });
 
-test('every staff route refuses a guest', async () => {
+test('every staff route rejects a guest', async () => {
   const server = await startTestServer();
 
   expect(await listUnexpectedResponses(server.guest, 401)).toEqual([]);
 });
 
-test('every staff route refuses a traveller', async () => {
+test('every staff route rejects a traveller', async () => {
   const server = await startTestServer();
   const traveller = await server.signIn();
 

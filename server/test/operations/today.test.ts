@@ -7,11 +7,11 @@ import {
 } from '../support/builders.ts';
 import {
   cancelAsOperator,
-  createPaidPhoneBooking,
-  createPhoneBooking,
+  createPaidStaffBooking,
+  createTestStaffBooking,
   recordCashPayment,
   setUpStaffDeparture,
-  setUpStagedBooking,
+  setUpProgressedBooking,
 } from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { setUpTrip } from '../support/trips.ts';
@@ -81,16 +81,16 @@ test('a failed payment is not collected', async () => {
 
 test('the amount due omits unpaid holds and cancelled bookings', async () => {
   const { staff, departure } = await setUpTrip();
-  await createPhoneBooking(staff, departure);
-  await cancelAsOperator(staff, await createPaidPhoneBooking(staff, departure));
+  await createTestStaffBooking(staff, departure);
+  await cancelAsOperator(staff, await createPaidStaffBooking(staff, departure));
 
   expect((await fetchToday(staff)).duePaise).toBe(20_798_00);
 });
 
 test('counts the paid bookings that are not confirmed', async () => {
-  const { staff, departure } = await setUpStagedBooking(['confirmed']);
-  await createPhoneBooking(staff, departure);
-  await createPaidPhoneBooking(staff, departure);
+  const { staff, departure } = await setUpProgressedBooking(['confirmed']);
+  await createTestStaffBooking(staff, departure);
+  await createPaidStaffBooking(staff, departure);
 
   expect((await fetchToday(staff)).toConfirmCount).toBe(1);
 });
@@ -100,7 +100,7 @@ test('counts a balance as overdue on its due date', async () => {
   const departure = await createTestDeparture(server, {
     startDate: '2027-03-08',
   });
-  await createPaidPhoneBooking(staff, departure);
+  await createPaidStaffBooking(staff, departure);
 
   expect((await fetchToday(staff)).overdueCount).toBe(1);
 });
@@ -118,7 +118,7 @@ test('counts a refund that waits for approval', async () => {
 
 test('does not count a refund to return by hand as one to approve', async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  const booking = await createPaidPhoneBooking(staff, departure);
+  const booking = await createPaidStaffBooking(staff, departure);
   const { refunds } = await cancelAsOperator(staff, booking);
 
   await readBody(staff.post(`/staff/refunds/${refunds[0].id}/approve`));
@@ -143,7 +143,10 @@ test('lists the booked departures of the next 14 days, soonest first', async () 
     startDate: '2027-03-03',
   });
   const bookDeparture = async (startDate: string) =>
-    createPhoneBooking(staff, await createTestDeparture(server, { startDate }));
+    createTestStaffBooking(
+      staff,
+      await createTestDeparture(server, { startDate }),
+    );
   await bookDeparture('2027-03-16');
   await bookDeparture('2027-03-15');
   await bookDeparture('2027-03-04');

@@ -97,7 +97,7 @@ test.each([
   ['tourismRegistrationNumber', 'x'.repeat(61)],
   ['gstin', '27AAPFU0939F1Z'],
   ['gstin', '27AAPFU0993F1ZV'],
-])('the %s %j is refused at its field', async (field, value) => {
+])('the %s %j is rejected at its field', async (field, value) => {
   const server = await startTestServer();
 
   const response = await updateOperator(server, { [field]: value });
@@ -134,7 +134,7 @@ test.each([
   ['a fee over 100%', [buildTier(0, 101)], 'refundPolicy.0.feePct'],
   ['a null tier', [null], 'refundPolicy.0'],
 ])(
-  'a policy with %s is refused',
+  'a policy with %s is rejected',
   async (_case, refundPolicy, expectedField) => {
     const server = await startTestServer();
 

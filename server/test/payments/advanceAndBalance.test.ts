@@ -71,7 +71,7 @@ test('the balance stays payable after the trip', async () => {
   });
 });
 
-test('a fully paid booking refuses another payment', async () => {
+test('a fully paid booking rejects another payment', async () => {
   const { traveller, booking } = await setUpPaidBooking();
   await payTestBooking(traveller, booking);
 
@@ -83,7 +83,7 @@ test('a fully paid booking refuses another payment', async () => {
   expect(response.body.code).toBe('nothing_due');
 });
 
-test('a cancelled booking refuses a payment', async () => {
+test('a cancelled booking rejects a payment', async () => {
   const { traveller, booking } = await setUpPaidBooking();
   await requestCancellation(traveller, booking);
 
@@ -180,7 +180,7 @@ test.each([
     { method: 'emi', emiMonths: 6 },
   ],
 ])(
-  'the idempotency key of %j is refused for %j',
+  'the idempotency key of %j is rejected for %j',
   async (firstTerms, secondTerms) => {
     const { traveller, booking } = await setUpBalance();
     await traveller

@@ -75,7 +75,7 @@ test('a callback settles the payment and redirects to the result', async () => {
   expect((await fetchBooking(traveller, booking)).status).toBe('advance_paid');
 });
 
-test('a callback with an invalid signature is refused and settles nothing', async () => {
+test('a callback with an invalid signature is rejected and settles nothing', async () => {
   const { server, traveller, booking, payment } = await setUpAttempt();
   await setGatewayResult(server, payment);
   vi.spyOn(server.context.paymentGateway, 'isCallbackValid').mockReturnValue(

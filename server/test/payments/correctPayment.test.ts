@@ -6,7 +6,7 @@ import { findReconciliationErrors } from '../support/reconciliation.ts';
 import { readBody } from '../support/serverClient.ts';
 import {
   setUpStaffDeparture,
-  createPaidPhoneBooking,
+  createPaidStaffBooking,
   recordCashPayment,
 } from '../support/staffBuilders.ts';
 import { setUpTrip } from '../support/trips.ts';
@@ -14,7 +14,7 @@ import { setUpTrip } from '../support/trips.ts';
 /** ₹5,200 was recorded as cash on 1 March, and today is 2 March. */
 async function setUpYesterdaysCash() {
   const fixture = await setUpStaffDeparture();
-  const booking = await createPaidPhoneBooking(
+  const booking = await createPaidStaffBooking(
     fixture.staff,
     fixture.departure,
   );

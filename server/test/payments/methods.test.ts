@@ -62,7 +62,7 @@ test.each([3, 6, 9])(
   },
 );
 
-test('EMI is refused under ₹3,000', async () => {
+test('EMI is rejected under ₹3,000', async () => {
   const { traveller, booking } = await setUpAdvance(2_999_00);
 
   const response = await traveller.post('/payments', {
@@ -99,7 +99,7 @@ test('UPI accepts exactly ₹1,00,000', async () => {
   expect(payment.amountPaise).toBe(1_00_000_00);
 });
 
-test('UPI is refused over ₹1,00,000', async () => {
+test('UPI is rejected over ₹1,00,000', async () => {
   const { traveller, booking } = await setUpAdvance(1_00_001_00);
 
   const response = await traveller.post('/payments', {
@@ -125,7 +125,7 @@ test.each([
     { method: 'upi', walletDebitPaise: -1 },
     { walletDebitPaise: "The amount can't be negative." },
   ],
-])('the request %j is refused at its field', async (terms, fieldErrors) => {
+])('the request %j is rejected at its field', async (terms, fieldErrors) => {
   const { traveller, booking } = await setUpHold();
 
   const response = await traveller.post('/payments', {

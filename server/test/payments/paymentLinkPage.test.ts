@@ -75,7 +75,7 @@ test('markup in a package title is shown as text', async () => {
   expect(html).not.toContain('<b>');
 });
 
-test('a refused form keeps the typed name, escaped', async () => {
+test('a rejected form keeps the typed name, escaped', async () => {
   const { server, shares } = await setUpSplit();
   vi.spyOn(server.context.paymentGateway, 'createOrder').mockRejectedValue(
     new Error('timeout'),
@@ -89,7 +89,7 @@ test('a refused form keeps the typed name, escaped', async () => {
   expect(response.text).toContain('value="कबीर &quot;&gt;&lt;b&gt;"');
 });
 
-test('a blank name is refused at its field', async () => {
+test('a blank name is rejected at its field', async () => {
   const { server, shares } = await setUpSplit();
 
   const response = await submitLinkForm(server, shares[1], { payerName: '  ' });

@@ -105,7 +105,7 @@ test("a share that succeeds during the settlement of the lead's payment is refun
   });
 });
 
-test('a new split during the settlement of a share is refused', async () => {
+test('a new split during the settlement of a share is rejected', async () => {
   const { server, traveller, booking, shares } = await setUpSplit();
   const payment = await startLinkPayment(server, shares[1]);
 

@@ -28,7 +28,7 @@ test('a poll settles a payment and reports its cashback', async () => {
   });
 });
 
-test('a poll reports a refusal', async () => {
+test('a poll reports a rejection', async () => {
   const { server, traveller, payment } = await setUpAttempt();
   await setGatewayResult(server, payment, { status: 'failed' });
 
@@ -199,7 +199,7 @@ test('a webhook for an unknown order is acknowledged', async () => {
   expect(response.status).toBe(204);
 });
 
-test('a webhook with an invalid signature is refused and settles nothing', async () => {
+test('a webhook with an invalid signature is rejected and settles nothing', async () => {
   const { server, traveller, booking, payment } = await setUpAttempt();
   await setGatewayResult(server, payment);
   vi.spyOn(server.context.paymentGateway, 'parseWebhook').mockReturnValue({

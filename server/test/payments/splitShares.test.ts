@@ -63,7 +63,7 @@ test.each([
     { shares: 'The shares add up to ₹5,199.99, but the advance is ₹5,200.' },
   ],
   [[5_199_01, 99], { 'shares.1.amountPaise': 'A share is at least ₹1.' }],
-])('shares of %j paise are refused', async (amountsPaise, fieldErrors) => {
+])('shares of %j paise are rejected', async (amountsPaise, fieldErrors) => {
   const { traveller, booking } = await setUpHold();
 
   const response = await traveller.post(

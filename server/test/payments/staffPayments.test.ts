@@ -38,7 +38,7 @@ test.each([
   [25_998_01, 'Only ₹25,998 is due.'],
   [99, 'Enter at least ₹1.'],
 ])(
-  'recording %i paise is refused at the amount',
+  'recording %i paise is rejected at the amount',
   async (amountPaise, message) => {
     const { server, booking } = await setUpHold();
     const staff = await server.signInStaff();

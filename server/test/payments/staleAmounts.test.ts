@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { readBody } from '../support/serverClient.ts';
 import {
   setUpStaffDeparture,
-  createPaidPhoneBooking,
+  createPaidStaffBooking,
   recordCashPayment,
   cancelAsOperator,
   requestVoid,
@@ -10,7 +10,7 @@ import {
 
 test("an approval is rejected after a colleague's void has changed the refund", async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  const booking = await createPaidPhoneBooking(staff, departure);
+  const booking = await createPaidStaffBooking(staff, departure);
   const { payments } = await recordCashPayment(staff, booking, 8_000_00);
   const [refund] = (await cancelAsOperator(staff, booking)).refunds;
   await readBody(requestVoid(staff, payments[1]));
@@ -27,7 +27,7 @@ test("an approval is rejected after a colleague's void has changed the refund", 
 
 test('a payment is not recorded after a colleague has recorded one', async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  const booking = await createPaidPhoneBooking(staff, departure);
+  const booking = await createPaidStaffBooking(staff, departure);
 
   const response = await staff.post(`/staff/bookings/${booking.id}/payments`, {
     method: 'cash',

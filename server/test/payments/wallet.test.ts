@@ -71,7 +71,7 @@ test('the wallet pays 10% of the balance and the gateway charges the rest', asyn
   expect(await fetchWalletPaise(traveller)).toBe(920_20);
 });
 
-test('one paisa over the wallet limit is refused', async () => {
+test('one paisa over the wallet limit is rejected', async () => {
   const { traveller, booking } = await setUpBalance();
 
   const response = await traveller.post('/payments', {
@@ -85,7 +85,7 @@ test('one paisa over the wallet limit is refused', async () => {
   );
 });
 
-test('a debit over the wallet balance is refused and debits nothing', async () => {
+test('a debit over the wallet balance is rejected and debits nothing', async () => {
   const { traveller, booking } = await setUpBalance(100_00);
 
   const response = await traveller.post('/payments', {

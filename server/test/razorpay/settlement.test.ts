@@ -56,7 +56,7 @@ test('a signed callback pays the advance', async () => {
   });
 });
 
-test('a callback with a wrong signature is refused', async () => {
+test('a callback with a wrong signature is rejected', async () => {
   const { gatewayPayment, postCallback } = await setUpGatewayPayment();
 
   const response = await postCallback({

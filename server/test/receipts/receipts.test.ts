@@ -15,7 +15,7 @@ import {
 } from '../support/builders.ts';
 import { extractPdfPages } from '../support/pdfPages.ts';
 import {
-  createPhoneBooking,
+  createTestStaffBooking,
   recordAndVoidCash,
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
@@ -94,7 +94,7 @@ test('the receipt shows the total, the advance and the balance in rupees', async
 
 test('an agreed total below the list price is shown as a discount', async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  const booking = await createPhoneBooking(staff, departure, {
+  const booking = await createTestStaffBooking(staff, departure, {
     agreedTotalPaise: 24_000_00,
   });
 
@@ -292,7 +292,7 @@ test('a user can request 10 receipts a minute', async () => {
 
 test('an agreed total above the list price is one line', async () => {
   const { staff, departure } = await setUpStaffDeparture();
-  const booking = await createPhoneBooking(staff, departure, {
+  const booking = await createTestStaffBooking(staff, departure, {
     travellers: 3,
     agreedTotalPaise: 40_000_00,
   });

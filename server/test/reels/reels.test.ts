@@ -12,13 +12,13 @@ import {
   fetchTitles,
   requestPublicUrl,
   setUpStaff,
-  uploadTestPicture,
+  uploadTestImage,
   uploadTestVideo,
 } from '../support/catalogueBuilders.ts';
 
 async function setUpReel() {
   const { server, staff } = await setUpStaff();
-  const packageCover = await uploadTestPicture(staff);
+  const packageCover = await uploadTestImage(staff);
   const { id: packageId } = await createTestPackage(server, {
     images: [packageCover.id],
   });
@@ -97,7 +97,7 @@ test("a reel without a cover uses its package's", async () => {
 
 test('staff can change the caption, cover and package', async () => {
   const { staff, input, reel } = await setUpReel();
-  const cover = await uploadTestPicture(staff);
+  const cover = await uploadTestImage(staff);
 
   await readBody(
     staff.put(`/staff/reels/${reel.id}`, {
@@ -144,7 +144,7 @@ test('deleting a package keeps its reel', async () => {
 });
 
 test.each(['videoId', 'coverImageId', 'packageId'])(
-  'an unknown %s is refused at its field',
+  'an unknown %s is rejected at its field',
   async (fieldName) => {
     const { staff, input } = await setUpReel();
 

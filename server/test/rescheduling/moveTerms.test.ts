@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { readBody } from '../support/serverClient.ts';
 import {
   setUpStaffDeparture,
-  createPhoneBooking,
+  createTestStaffBooking,
   recordCashPayment,
 } from '../support/staffBuilders.ts';
 import {
@@ -19,7 +19,9 @@ async function setUpStaffHold({
   const { server, staff, departure } = await setUpStaffDeparture({
     startDate: from,
   });
-  const hold = await createPhoneBooking(staff, departure, { holdExpiresAt });
+  const hold = await createTestStaffBooking(staff, departure, {
+    holdExpiresAt,
+  });
   const target = await createAlternativeDeparture(server, departure, {
     startDate: to,
   });

@@ -171,7 +171,7 @@ test('the traveller is told the new date', async () => {
   ]);
 });
 
-test('a departure of another package is refused', async () => {
+test('a departure of another package is rejected', async () => {
   const { server, staff, booking } = await setUpReschedule();
 
   const { body } = await requestReschedule(
@@ -183,7 +183,7 @@ test('a departure of another package is refused', async () => {
   expect(body.code).toBe('different_package');
 });
 
-test('a closed departure is refused', async () => {
+test('a closed departure is rejected', async () => {
   const { staff, booking, target } = await setUpReschedule();
   await createTestAdvisory(staff, { endDate: '2027-08-31' });
 
@@ -192,7 +192,7 @@ test('a closed departure is refused', async () => {
   expect(body.code).toBe('sales_closed');
 });
 
-test('a departure that started yesterday is refused', async () => {
+test('a departure that started yesterday is rejected', async () => {
   const { server, staff, booking, target } = await setUpReschedule({
     to: '2027-03-02',
   });

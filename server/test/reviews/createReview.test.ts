@@ -77,7 +77,7 @@ test('of two concurrent reviews of one booking, one counts', async () => {
   });
 });
 
-test('a review that loses a race with a stage undo is refused', async () => {
+test('a review that loses a race with a stage undo is rejected', async () => {
   const { server, traveller, booking } = await setUpCompletedBooking();
   const staff = await server.signInStaff();
   const undo = { expectedStatus: 'completed', reason: 'Wrong booking' };
@@ -109,7 +109,7 @@ test('concurrent reviews of one package all count', async () => {
   });
 });
 
-test.each([0, 6, 4.5, '5'])('the rating %j is refused', async (rating) => {
+test.each([0, 6, 4.5, '5'])('the rating %j is rejected', async (rating) => {
   const { traveller, booking } = await setUpCompletedBooking();
 
   const response = await postReview(traveller, booking, { rating });

@@ -14,7 +14,7 @@ import {
   setUpCompletedBooking,
 } from '../support/reviews.ts';
 
-test('a review is refused at its text, with each obscene word named', async () => {
+test('a review is rejected at its text, with each obscene word named', async () => {
   const { server, traveller, departure, booking } =
     await setUpCompletedBooking();
 
@@ -29,7 +29,7 @@ test('a review is refused at its text, with each obscene word named', async () =
   expect(await fetchReviews(server.guest, departure)).toEqual([]);
 });
 
-test('a refused review can be reworded and posted', async () => {
+test('a rejected review can be reworded and posted', async () => {
   const { traveller, booking } = await setUpCompletedBooking();
   await postReview(traveller, booking, { text: 'The rooms were shit.' });
 

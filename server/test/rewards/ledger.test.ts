@@ -41,7 +41,7 @@ test('a new entry does not shift the second page', async () => {
   });
 });
 
-test('a malformed cursor is refused', async () => {
+test('a malformed cursor is rejected', async () => {
   const { traveller } = await setUpLedger(0);
 
   const response = await traveller.get('/me/wallet-entries?cursor=malformed');

@@ -44,7 +44,7 @@ test.each([
   ['LOG_LEVEL', 'verbose'],
   ['ANDROID_PACKAGE_NAME', 'com.pamposh;end'],
   ['APP_STORE_ID', 'id123'],
-])('%s="%s" is refused by name', (name, value) => {
+])('%s="%s" is rejected by name', (name, value) => {
   expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
     `Invalid configuration:\n  ${name}: `,
   );
@@ -132,7 +132,7 @@ test('APPLE_PRIVATE_KEY accepts escaped line breaks', () => {
   expect(apple.privateKey.equals(privateKey)).toBe(true);
 });
 
-test('APPLE_PRIVATE_KEY refuses a file name', () => {
+test('APPLE_PRIVATE_KEY rejects a file name', () => {
   expect(() => parseOidcSettings(buildAppleVariables('AuthKey.p8'))).toThrow(
     'APPLE_PRIVATE_KEY: expected the text of a .p8 file',
   );

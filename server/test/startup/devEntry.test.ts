@@ -37,7 +37,7 @@ test('an unreachable database gives one sentence that names DATABASE_URL', async
   });
 });
 
-test('a production database with a user is refused', async () => {
+test('a production database with a user is rejected', async () => {
   const { context, signIn } = await startTestServer();
   await signIn();
   await context.pool.query('DROP SCHEMA dev CASCADE');
@@ -52,7 +52,7 @@ test('a production database with a user is refused', async () => {
 });
 
 test.each(['invoices', 'destinations', 'migrations'])(
-  "another application's database with rows in %s is refused",
+  "another application's database with rows in %s is rejected",
   async (table) => {
     const databaseUrl = await reserveDatabaseUrl();
     await createDatabaseIfMissing(databaseUrl);

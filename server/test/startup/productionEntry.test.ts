@@ -34,7 +34,7 @@ async function startProductionServer() {
   return { entry, url: `http://127.0.0.1:${environment.PORT}` };
 }
 
-test('an unedited .env.example is refused with every required variable', async () => {
+test('an unedited .env.example is rejected with every required variable', async () => {
   const environment = parseEnv(
     await readFile(new URL('../../.env.example', import.meta.url), 'utf8'),
   );
@@ -58,7 +58,7 @@ test('an unedited .env.example is refused with every required variable', async (
   });
 });
 
-test('a database with a pending migration is refused', async () => {
+test('a database with a pending migration is rejected', async () => {
   const environment = await buildEnvironment();
   await runWithConnection(environment.DATABASE_URL, (client) =>
     client.query("DELETE FROM migrations WHERE name = '0008_weather'"),

@@ -87,7 +87,7 @@ export function createTestImage(width = 60, height = 40) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }
 
-export function postPicture(staff: TestUser, content: Buffer) {
+export function postImage(staff: TestUser, content: Buffer) {
   return staff.post('/staff/pictures').attach('file', content, 'photo.jpg');
 }
 
@@ -95,10 +95,8 @@ export function postVideo(staff: TestUser, content: Buffer | string) {
   return staff.post('/staff/videos').attach('file', content, 'clip.mp4');
 }
 
-export async function uploadTestPicture(staff: TestUser) {
-  return readBody(
-    postPicture(staff, await createTestImage().jpeg().toBuffer()),
-  );
+export async function uploadTestImage(staff: TestUser) {
+  return readBody(postImage(staff, await createTestImage().jpeg().toBuffer()));
 }
 
 export function uploadTestVideo(staff: TestUser) {

@@ -8,18 +8,22 @@ import type { TestServer, TestUser } from './testServer.ts';
 import { setUpTrip } from './trips.ts';
 
 /** The hold ends 24 hours after the test's start time. */
-export function buildPhoneBookingRequest(departure, overrides = {}) {
+export function buildStaffBookingRequest(departure, overrides = {}) {
   return buildBookingRequest(departure, {
     holdExpiresAt: '2027-03-02T04:30:00Z',
     ...overrides,
   });
 }
 
-export function createPhoneBooking(staff: TestUser, departure, overrides = {}) {
+export function createTestStaffBooking(
+  staff: TestUser,
+  departure,
+  overrides = {},
+) {
   return readBody(
     staff.post(
       '/staff/bookings',
-      buildPhoneBookingRequest(departure, overrides),
+      buildStaffBookingRequest(departure, overrides),
     ),
   );
 }
@@ -40,12 +44,12 @@ export function recordCashPayment(
 }
 
 /** Enters a phone booking and records ₹5,200, the standard advance, in cash. */
-export async function createPaidPhoneBooking(
+export async function createPaidStaffBooking(
   staff: TestUser,
   departure,
   overrides = {},
 ) {
-  const booking = await createPhoneBooking(staff, departure, overrides);
+  const booking = await createTestStaffBooking(staff, departure, overrides);
   return recordCashPayment(staff, booking, 5_200_00);
 }
 
@@ -95,7 +99,7 @@ export async function setUpStaffDeparture(departureOverrides = {}) {
 }
 
 /** Starts a server with a traveller's booking that staff moved through `statuses`. */
-export async function setUpStagedBooking(statuses: string[]) {
+export async function setUpProgressedBooking(statuses: string[]) {
   const fixture = await setUpTrip();
   await moveTestBooking(fixture.server, fixture.booking, statuses);
   return fixture;

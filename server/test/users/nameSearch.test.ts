@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { readBody } from '../support/serverClient.ts';
 import {
-  createPhoneBooking,
+  createTestStaffBooking,
   setUpStaffDeparture,
 } from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -23,8 +23,8 @@ test.each(NAMES_AND_SEARCHES)(
   'staff find the booking of %s as %s',
   async (name, search) => {
     const { staff, departure } = await setUpStaffDeparture();
-    await createPhoneBooking(staff, departure);
-    const { id } = await createPhoneBooking(staff, departure, {
+    await createTestStaffBooking(staff, departure);
+    const { id } = await createTestStaffBooking(staff, departure, {
       travellerNames: ['Rohan Iyer', name],
     });
 

@@ -29,7 +29,7 @@ test.for([
 });
 
 test.for(['', '9', '25:00', '10:60', '14:30 pm', 'noon'])(
-  'the pickup time %j is refused',
+  'the pickup time %j is rejected',
   (time) => {
     expect(parsePickupTime(time).error.issues).toMatchObject([
       { path: ['pickup', 'time'], message: 'Enter a time, such as 10:30 am.' },
@@ -37,7 +37,7 @@ test.for(['', '9', '25:00', '10:60', '14:30 pm', 'noon'])(
   },
 );
 
-test("an invalid driver's phone is refused at its field", async () => {
+test("an invalid driver's phone is rejected at its field", async () => {
   const { staff, departure } = await setUpTrip();
 
   const { body } = await saveTestVoucher(staff, departure, {

@@ -11,7 +11,7 @@ import {
   setUpPackage,
 } from '../support/catalogueBuilders.ts';
 
-async function setUpSavedPackage() {
+async function setUpWishlistedPackage() {
   const fixture = await setUpPackage();
   const traveller = await fixture.server.signIn();
   const itemPath = `/me/wishlist/${fixture.travelPackage.id}`;
@@ -20,7 +20,7 @@ async function setUpSavedPackage() {
 }
 
 test('the latest saved package is listed first', async () => {
-  const { server, traveller } = await setUpSavedPackage();
+  const { server, traveller } = await setUpWishlistedPackage();
   const { id } = await createTestPackage(server, { title: 'Snow Escape' });
   await server.advanceClock(1);
 
@@ -33,7 +33,7 @@ test('the latest saved package is listed first', async () => {
 });
 
 test('saving a package twice lists it once', async () => {
-  const { traveller, itemPath } = await setUpSavedPackage();
+  const { traveller, itemPath } = await setUpWishlistedPackage();
 
   await readBody(traveller.put(itemPath));
 
@@ -43,7 +43,7 @@ test('saving a package twice lists it once', async () => {
 });
 
 test('removing a package twice succeeds', async () => {
-  const { traveller, itemPath } = await setUpSavedPackage();
+  const { traveller, itemPath } = await setUpWishlistedPackage();
   await readBody(traveller.delete(itemPath));
 
   const response = await traveller.delete(itemPath);
@@ -53,13 +53,13 @@ test('removing a package twice succeeds', async () => {
 });
 
 test("a user does not see another's wishlist", async () => {
-  const { staff } = await setUpSavedPackage();
+  const { staff } = await setUpWishlistedPackage();
 
   expect(await fetchTitles(staff, '/me/wishlist')).toEqual([]);
 });
 
 test("a removal leaves another user's wishlist", async () => {
-  const { staff, traveller, itemPath } = await setUpSavedPackage();
+  const { staff, traveller, itemPath } = await setUpWishlistedPackage();
 
   await readBody(staff.delete(itemPath));
 
@@ -69,7 +69,7 @@ test("a removal leaves another user's wishlist", async () => {
 });
 
 test('a deactivated package is hidden', async () => {
-  const { staff, traveller, travelPackage } = await setUpSavedPackage();
+  const { staff, traveller, travelPackage } = await setUpWishlistedPackage();
 
   await readBody(
     staff.put(
@@ -82,14 +82,14 @@ test('a deactivated package is hidden', async () => {
 });
 
 test('an unknown package cannot be saved', async () => {
-  const { traveller } = await setUpSavedPackage();
+  const { traveller } = await setUpWishlistedPackage();
 
   const response = await traveller.put(`/me/wishlist/${UNKNOWN_ID}`);
 
   expect(response.status).toBe(404);
 });
 
-test('of 103 simultaneous saves, 3 are refused because the wishlist is full', async () => {
+test('of 103 simultaneous saves, 3 are rejected because the wishlist is full', async () => {
   const { server, packages } = await setUpNumberedPackages(103);
   const traveller = await server.signIn();
 

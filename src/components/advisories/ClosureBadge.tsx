@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useSavedVouchers } from '../../hooks/useVoucherSync';
+import { useCachedVouchers } from '../../hooks/sync/useVoucherSync';
 import { Badge } from '../content/Badge';
 import { Row } from '../layout/Flex';
 import { describeAdvisory } from './describeAdvisory';
 
 /** Renders nothing unless the booking's saved voucher has a closure. */
 export function ClosureBadge({ bookingId }: { bookingId: string }): ReactNode {
-  const voucher = useSavedVouchers().find(
+  const voucher = useCachedVouchers().find(
     (candidate) => candidate.bookingId === bookingId,
   );
   const closure = voucher?.advisories.find(({ isClosure }) => isClosure);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useQuery } from '../../hooks/useQuery';
-import { useToday } from '../../hooks/useServerTime';
+import { useQuery } from '../../hooks/queries/useQuery';
+import { useToday } from '../../hooks/device/useServerTime';
 import { api } from '../../services/api/generatedApi';
 import { Column } from '../layout/Flex';
 import { AdvisoryNotice } from './AdvisoryNotice';

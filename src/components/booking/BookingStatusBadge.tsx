@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useToday } from '../../hooks/useServerTime';
+import { useToday } from '../../hooks/device/useServerTime';
 import type { Booking, BookingStatus } from '../../services/api/generatedApi';
 import type { Tone } from '../../theme/colors';
 import { Badge } from '../content/Badge';

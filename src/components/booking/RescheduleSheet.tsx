@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useQuery } from '../../hooks/useQuery';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
+import { useQuery } from '../../hooks/queries/useQuery';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useToast } from '../../hooks/device/useToast';
 import {
   api,
   useRescheduleBookingMutation,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import type { ActiveDeal } from '../../services/api/generatedApi';
 import { CountdownBadge } from '../content/CountdownBadge';
 

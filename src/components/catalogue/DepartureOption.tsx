@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import type { Departure } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';

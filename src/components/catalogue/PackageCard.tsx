@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useActiveDeal } from '../../hooks/useActiveDeal';
+import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { formatCount, joinDetails } from '../../utils/text';
-import { Photo } from '../content/Photo';
+import { CoverImage } from '../content/CoverImage';
 import { Text } from '../content/Text';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
@@ -20,13 +20,13 @@ export const PACKAGE_CARD_HEIGHT = 328;
 interface PackageCardProps {
   travelPackage: PackageSummary;
   /** Leaves the picture unloaded, for a card that is off screen. */
-  isPictureDeferred?: boolean;
+  isImageDeferred?: boolean;
   onPress: () => void;
 }
 
 export function PackageCard({
   travelPackage,
-  isPictureDeferred,
+  isImageDeferred,
   onPress,
 }: PackageCardProps): ReactNode {
   const { title, cover, days, destinationNames, ratingAvg, ratingCount } =
@@ -35,12 +35,12 @@ export function PackageCard({
   return (
     <View style={styles.frame}>
       <Card onPress={onPress} style={styles.card}>
-        <Photo
-          source={isPictureDeferred ? undefined : cover?.cardUrl}
-          style={styles.photo}
+        <CoverImage
+          source={isImageDeferred ? undefined : cover?.cardUrl}
+          style={styles.image}
         >
           <DealBadge deal={deal} />
-        </Photo>
+        </CoverImage>
         <Column gap={4} style={styles.details}>
           <Row align="flex-start">
             <Text grow variant="subheading" numberOfLines={2}>
@@ -67,7 +67,7 @@ export function PackageCard({
         </Column>
       </Card>
       <View style={styles.heart}>
-        <WishlistButton travelPackage={travelPackage} variant="picture" />
+        <WishlistButton travelPackage={travelPackage} variant="overlay" />
       </View>
     </View>
   );
@@ -76,7 +76,7 @@ export function PackageCard({
 const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
   card: { flexGrow: 1, gap: 0, padding: 0 },
-  photo: {
+  image: {
     height: 184,
     alignItems: 'flex-start',
     padding: 12,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { formatCount } from '../../utils/text';
 import { IconButton } from '../controls/IconButton';
 import type { PackageActionProps } from './WishlistButton';

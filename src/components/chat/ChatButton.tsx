@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useUnreadChatCount } from '../../hooks/useChatCounts';
+import { useUnreadChatCount } from '../../hooks/queries/useChatCounts';
 import { IconButton } from '../controls/IconButton';
 
 export function ChatButton({ onPress }: { onPress: () => void }): ReactNode {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRequestPushPermission } from '../../hooks/usePushRegistration';
-import { skipToken, useQuery } from '../../hooks/useQuery';
-import { useSendEvent } from '../../hooks/useSendEvent';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { useRequestPushPermission } from '../../hooks/sync/usePushRegistration';
+import { skipToken, useQuery } from '../../hooks/queries/useQuery';
+import { useSendEvent } from '../../hooks/sync/useSendEvent';
 import { api } from '../../services/api/generatedApi';
 import type { Participant } from '../../store/chat/messages';
 import { sendChatMessage } from '../../store/chat/outbox';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useAppSelector } from '../../store/store';
 import { FailureNotice } from '../feedback/Notice';
 import { QueryView } from '../feedback/QueryView';

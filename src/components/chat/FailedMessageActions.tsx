@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useSendEvent } from '../../hooks/useSendEvent';
+import { useSendEvent } from '../../hooks/sync/useSendEvent';
 import type { UnsentMessage } from '../../store/chat/messages';
 import { sendChatMessage } from '../../store/chat/outbox';
 import { unsentMessageDeleted } from '../../store/chatSlice';
@@ -18,7 +18,7 @@ export function FailedMessageActions({
   const sendEvent = useSendEvent();
   return (
     <Column align="flex-end" gap={6}>
-      <FieldError message={message.refusalMessage} />
+      <FieldError message={message.rejectionMessage} />
       <Row>
         <IconButton
           icon="trash-outline"

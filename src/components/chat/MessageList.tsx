@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useToday } from '../../hooks/useServerTime';
+import { useToday } from '../../hooks/device/useServerTime';
 import {
   isUnsent,
   type DisplayedMessage,

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { Query } from '../../hooks/useQuery';
-import { useSubmit, type Submission } from '../../hooks/useSubmit';
+import type { Query } from '../../hooks/queries/useQuery';
+import { useSubmit, type Submission } from '../../hooks/forms/useSubmit';
 import type { ChatMessage } from '../../services/api/generatedApi';
 import {
   getFailure,

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useIsForeground } from '../../hooks/useIsForeground';
+import { useIsForeground } from '../../hooks/device/useIsForeground';
 import {
   useMarkChatReadMutation,
   useMarkStaffChatReadMutation,

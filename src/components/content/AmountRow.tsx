@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { formatRupees } from '../../utils/money';

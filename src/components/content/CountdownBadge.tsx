@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useSecondsUntil } from '../../hooks/useServerTime';
+import { useSecondsUntil } from '../../hooks/device/useServerTime';
 import { formatCountdown } from '../../utils/dates';
 import { Badge, type BadgeProps } from './Badge';
 

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { MAX_FONT_SCALE, typography } from '../../theme/typography';
 import { Column } from '../layout/Flex';
 import { Icon } from './Icon';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/device/useFontScale';
 
 /** An icon centred on the first line of the body text beside it, at any text size. */
 export function FirstLineIcon(props: ComponentProps<typeof Icon>): ReactNode {

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
-import type { Picture } from '../../services/api/generatedApi';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
+import type { StoredImage } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Flex';
-import { Photo } from './Photo';
+import { CoverImage } from './CoverImage';
 import { Text } from './Text';
 
 interface MediaCardProps {
-  picture: Picture | null;
+  picture: StoredImage | null;
   title: string;
   subtitle: string;
   onPress?: () => void;
@@ -32,7 +32,7 @@ export function MediaCard({
   const isExtraNarrow = useIsExtraNarrow();
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Photo source={picture?.thumbUrl} style={styles.thumbnail} />
+      <CoverImage source={picture?.thumbUrl} style={styles.thumbnail} />
       <Column grow gap={4}>
         <Text variant="subheading" numberOfLines={isExtraNarrow ? 4 : 2}>
           {title}

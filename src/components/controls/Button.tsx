@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { TONES, type ColorPair } from '../../theme/colors';
 import { radii, sizes } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -13,7 +13,7 @@ const VARIANTS = {
   tonal: TONES.success,
   danger: TONES.error,
   header: { foreground: 'onHeader', background: 'headerControl' },
-  picture: { foreground: 'onHeader', background: 'scrim' },
+  overlay: { foreground: 'onHeader', background: 'scrim' },
 } satisfies Record<string, ColorPair>;
 
 export interface ButtonProps {

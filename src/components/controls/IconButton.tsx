@@ -8,7 +8,7 @@ import { Icon, type IconName } from '../content/Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type IconButtonVariant =
-  'tonal' | 'muted' | 'plain' | 'primary' | 'header' | 'picture';
+  'tonal' | 'muted' | 'plain' | 'primary' | 'header' | 'overlay';
 
 const VARIANTS: Record<IconButtonVariant, ColorPair> = {
   tonal: TONES.success,
@@ -16,7 +16,7 @@ const VARIANTS: Record<IconButtonVariant, ColorPair> = {
   plain: { foreground: 'textPrimary' },
   primary: { foreground: 'onPrimary', background: 'primary' },
   header: { foreground: 'onHeader', background: 'headerControl' },
-  picture: { foreground: 'onPictureControl', background: 'pictureControl' },
+  overlay: { foreground: 'onImageControl', background: 'imageControl' },
 };
 
 export interface IconButtonProps extends Pick<TouchableProps, 'isRepeatable'> {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import type { ColorName } from '../../theme/colors';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useSubmit } from '../../hooks/forms/useSubmit';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Column } from '../layout/Flex';

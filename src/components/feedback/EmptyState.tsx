@@ -6,8 +6,8 @@ import { IconCircle } from '../content/IconCircle';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Column } from '../layout/Flex';
-import { PictureFan } from './PictureFan';
-import { useFontScale } from '../../hooks/useFontScale';
+import { ImageFan } from './ImageFan';
+import { useFontScale } from '../../hooks/device/useFontScale';
 
 // In a shorter window, a full-size figure pushes the message and its action out of view.
 const MIN_REGULAR_HEIGHT = 700;
@@ -47,7 +47,7 @@ export function EmptyState({
         {tone ? (
           <IconCircle icon={icon} tone={tone} size={isShort ? 72 : 104} />
         ) : (
-          <PictureFan icon={icon} compact={isShort} />
+          <ImageFan icon={icon} compact={isShort} />
         )}
       </Column>
       <Text role="heading" aria-live="polite" variant="title" align="center">

@@ -1,5 +1,5 @@
 import { use, useEffect, type ReactNode } from 'react';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 import type { RequestFailure } from '../../services/api/requestFailure';
 import { IsInSheetContext } from '../layout/Sheet';
 import { SetBannerHiddenContext } from './ConnectionBanner';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Query } from '../../hooks/useQuery';
+import type { Query } from '../../hooks/queries/useQuery';
 import { spacing } from '../../theme/metrics';
 import { LoadFailure } from './LoadFailure';
 import { Skeleton } from './Skeleton';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useSignInGate } from '../../hooks/useSignInGate';
+import { useSignInGate } from '../../hooks/session/useSignInGate';
 import type { IconName } from '../content/Icon';
 import { EmptyState } from './EmptyState';
 

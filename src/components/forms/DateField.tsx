@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useToday } from '../../hooks/useServerTime';
+import { useToday } from '../../hooks/device/useServerTime';
 import { useServices, type DatePickerProps } from '../../services/services';
 import { formatDate, formatTimeOfDay } from '../../utils/dates';
 import { Column } from '../layout/Flex';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { BareInput, type BareInputProps } from './BareInput';

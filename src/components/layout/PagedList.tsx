@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Page, PagedQuery } from '../../hooks/usePagedQuery';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
+import type { Page, PagedQuery } from '../../hooks/queries/usePagedQuery';
+import { useRefreshControl } from '../../hooks/queries/useRefreshControl';
 import { spacing } from '../../theme/metrics';
 import { FailureNotice } from '../feedback/Notice';
 import { QueryView } from '../feedback/QueryView';

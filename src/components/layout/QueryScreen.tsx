@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Query } from '../../hooks/useQuery';
+import type { Query } from '../../hooks/queries/useQuery';
 import { QueryView } from '../feedback/QueryView';
 import { Header } from './Header';
 import { Screen } from './Screen';

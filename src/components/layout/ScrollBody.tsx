@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useRefreshControl } from '../../hooks/queries/useRefreshControl';
 import { spacing } from '../../theme/metrics';
 
 // Above the keyboard: the screen's footer and the focused field's message.

@@ -13,8 +13,8 @@ import {
 } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAndroidBack } from '../../hooks/device/useAndroidBack';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Text } from '../content/Text';

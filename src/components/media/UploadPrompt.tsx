@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import type { MediaUpload } from '../../hooks/useMediaUpload';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import type { MediaUpload } from '../../hooks/forms/useMediaUpload';
 import { MAX_UPLOAD_MEGABYTES } from '../../services/device/media/uploadMedia';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -8,9 +8,9 @@ import { IconCircle } from '../content/IconCircle';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 
-const ICONS = { picture: 'images-outline', video: 'videocam-outline' } as const;
+const ICONS = { image: 'images-outline', video: 'videocam-outline' } as const;
 const FORMAT_NAMES = {
-  picture: 'JPEG, PNG, WebP or HEIC',
+  image: 'JPEG, PNG, WebP or HEIC',
   video: 'MP4 or MOV',
 };
 

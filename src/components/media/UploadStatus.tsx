@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import type { MediaUpload } from '../../hooks/useMediaUpload';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import type { MediaUpload } from '../../hooks/forms/useMediaUpload';
 import { Icon } from '../content/Icon';
 import { ProgressBar } from '../content/ProgressBar';
 import { Text } from '../content/Text';

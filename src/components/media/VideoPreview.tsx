@@ -2,7 +2,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../theme/metrics';
-import { Photo } from '../content/Photo';
+import { CoverImage } from '../content/CoverImage';
 import { IconButton } from '../controls/IconButton';
 
 const FRAME_WIDTH = 112;
@@ -16,18 +16,18 @@ interface VideoPreviewProps {
 export function VideoPreview({ url, coverUrl }: VideoPreviewProps): ReactNode {
   const [playedUrl, setPlayedUrl] = useState<string>();
   return (
-    <Photo source={coverUrl} style={styles.frame}>
+    <CoverImage source={coverUrl} style={styles.frame}>
       {playedUrl === url ? (
         <PlayingVideo url={url} onStop={() => setPlayedUrl(undefined)} />
       ) : (
         <IconButton
           icon="play"
           label="Play video"
-          variant="picture"
+          variant="overlay"
           onPress={() => setPlayedUrl(url)}
         />
       )}
-    </Photo>
+    </CoverImage>
   );
 }
 
@@ -55,7 +55,7 @@ function PlayingVideo({
       <IconButton
         icon="stop"
         label="Stop video"
-        variant="picture"
+        variant="overlay"
         onPress={onStop}
       />
     </>

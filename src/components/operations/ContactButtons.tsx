@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import type { Booking } from '../../services/api/generatedApi';
 import { IconButton } from '../controls/IconButton';
 import { getLeadName } from './bookingLabels';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../hooks/useServerTime';
+import { useToday } from '../../hooks/device/useServerTime';
 import type { ScheduledDeparture } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';

@@ -1,11 +1,11 @@
-import type { Booking, StaffStage } from '../../services/api/generatedApi';
+import type { Booking, StaffStatus } from '../../services/api/generatedApi';
 import {
   addCalendarDays,
   formatDate,
   type CalendarDate,
 } from '../../utils/dates';
 
-export const STAGE_ACTION_LABELS: Record<StaffStage, string> = {
+export const STATUS_ACTION_LABELS: Record<StaffStatus, string> = {
   confirmed: 'Confirm booking',
   on_trip: 'Start trip',
   completed: 'Complete trip',

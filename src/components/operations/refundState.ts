@@ -15,7 +15,7 @@ const ACTION_BADGES: Partial<Record<RefundState, BadgeProps>> = {
   failed: { label: 'Failed', tone: 'error' },
 };
 
-function isReturnableByHand({
+function requiresManualRefund({
   destination,
   status,
 }: RefundAllocation): boolean {
@@ -25,7 +25,7 @@ function isReturnableByHand({
 }
 
 function getRefundState({ status, allocations }: Refund): RefundState {
-  return status === 'processing' && allocations.some(isReturnableByHand)
+  return status === 'processing' && allocations.some(requiresManualRefund)
     ? 'manual'
     : status;
 }

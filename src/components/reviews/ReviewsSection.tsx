@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { skipToken, useQuery } from '../../hooks/useQuery';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { skipToken, useQuery } from '../../hooks/queries/useQuery';
 import { api } from '../../services/api/generatedApi';
 import { Notice } from '../feedback/Notice';
 import { QueryView } from '../feedback/QueryView';

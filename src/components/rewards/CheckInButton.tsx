@@ -1,8 +1,8 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { useSignInGate } from '../../hooks/useSignInGate';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
+import { useSignInGate } from '../../hooks/session/useSignInGate';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useToast } from '../../hooks/device/useToast';
 import {
   useCreateCheckInMutation,
   type Rewards,

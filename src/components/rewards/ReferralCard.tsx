@@ -1,10 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { useRewardsQuery } from '../../hooks/useRewardsQuery';
-import { useCurrentUser } from '../../hooks/useSession';
-import { useSignInGate } from '../../hooks/useSignInGate';
-import { useToast } from '../../hooks/useToast';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
+import { useRewardsQuery } from '../../hooks/queries/useRewardsQuery';
+import { useCurrentUser } from '../../hooks/session/useSession';
+import { useSignInGate } from '../../hooks/session/useSignInGate';
+import { useToast } from '../../hooks/device/useToast';
 import { radii, sizes } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { formatRupees } from '../../utils/money';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
-import { useRewardsQuery } from '../../hooks/useRewardsQuery';
-import { useToday } from '../../hooks/useServerTime';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
+import { useRewardsQuery } from '../../hooks/queries/useRewardsQuery';
+import { useToday } from '../../hooks/device/useServerTime';
 import { IconCircle } from '../content/IconCircle';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';

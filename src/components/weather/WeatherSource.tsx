@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
-import type { Weather } from '../../hooks/useWeather';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
+import type { Weather } from '../../hooks/queries/useWeather';
 import type { ColorName } from '../../theme/colors';
 import { sizes } from '../../theme/metrics';
 import { Text } from '../content/Text';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useWeather } from '../../hooks/useWeather';
+import { useIsNarrow } from '../../hooks/device/useIsNarrow';
+import { useWeather } from '../../hooks/queries/useWeather';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Icon } from '../content/Icon';

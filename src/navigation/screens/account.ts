@@ -1,12 +1,12 @@
 import { AccountDeletionScreen } from '../../screens/account/AccountDeletionScreen';
 import { PersonalDetailsScreen } from '../../screens/account/PersonalDetailsScreen';
 import { RewardsScreen } from '../../screens/rewards/RewardsScreen';
-import { DeletionRequestsScreen } from '../../screens/staffMore/DeletionRequestsScreen';
-import { OperatorDetailsScreen } from '../../screens/staffMore/OperatorDetailsScreen';
-import { RefundPolicyScreen } from '../../screens/staffMore/RefundPolicyScreen';
-import { StaffMembersScreen } from '../../screens/staffMore/StaffMembersScreen';
-import type { AccountParams } from '../params/account';
-import type { ScreenDefinitions } from '../routes';
+import { DeletionRequestsScreen } from '../../screens/staff/more/DeletionRequestsScreen';
+import { OperatorDetailsScreen } from '../../screens/staff/more/OperatorDetailsScreen';
+import { RefundPolicyScreen } from '../../screens/staff/more/RefundPolicyScreen';
+import { StaffMembersScreen } from '../../screens/staff/more/StaffMembersScreen';
+import type { AccountParams } from '../../routes/account';
+import type { ScreenDefinitions } from '../../routes/screenProps';
 
 export const accountScreens: ScreenDefinitions<AccountParams> = {
   Rewards: { component: RewardsScreen, access: 'user', path: 'rewards' },

@@ -3,8 +3,8 @@ import { CheckoutScreen } from '../../screens/payment/CheckoutScreen';
 import { PaymentOptionsScreen } from '../../screens/payment/PaymentOptionsScreen';
 import { SplitScreen } from '../../screens/split/SplitScreen';
 import { TrackerScreen } from '../../screens/tracker/TrackerScreen';
-import type { BookingParams } from '../params/booking';
-import type { ScreenDefinitions } from '../routes';
+import type { BookingParams } from '../../routes/booking';
+import type { ScreenDefinitions } from '../../routes/screenProps';
 
 export const bookingScreens: ScreenDefinitions<BookingParams> = {
   BookingForm: { component: BookingFormScreen, access: 'user' },

@@ -2,10 +2,10 @@ import { ChatScreen } from '../../screens/chat/ChatScreen';
 import { HiddenAuthorsScreen } from '../../screens/reviews/HiddenAuthorsScreen';
 import { PackageReviewsScreen } from '../../screens/reviews/PackageReviewsScreen';
 import { ReviewEditorScreen } from '../../screens/reviews/ReviewEditorScreen';
-import { StaffChatScreen } from '../../screens/staffInbox/StaffChatScreen';
-import { ModerationScreen } from '../../screens/staffModeration/ModerationScreen';
-import type { CommunityParams } from '../params/community';
-import type { ScreenDefinitions } from '../routes';
+import { StaffChatScreen } from '../../screens/staff/inbox/StaffChatScreen';
+import { ModerationScreen } from '../../screens/staff/moderation/ModerationScreen';
+import type { CommunityParams } from '../../routes/community';
+import type { ScreenDefinitions } from '../../routes/screenProps';
 
 export const communityScreens: ScreenDefinitions<CommunityParams> = {
   Chat: { component: ChatScreen, access: 'user', path: 'chat' },

@@ -3,8 +3,8 @@ import { MapScreen } from '../../screens/map/MapScreen';
 import { TravelPackageScreen } from '../../screens/package/TravelPackageScreen';
 import { ReelsScreen } from '../../screens/reels/ReelsScreen';
 import { WishlistScreen } from '../../screens/wishlist/WishlistScreen';
-import type { DiscoveryParams } from '../params/discovery';
-import type { ScreenDefinitions } from '../routes';
+import type { DiscoveryParams } from '../../routes/discovery';
+import type { ScreenDefinitions } from '../../routes/screenProps';
 
 function parseTravellerCount(text: string): number | undefined {
   const count = Number(text);

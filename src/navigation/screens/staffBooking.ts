@@ -1,11 +1,11 @@
-import { StaffBookingScreen } from '../../screens/staffBookings/StaffBookingScreen';
-import { ManifestScreen } from '../../screens/staffManifest/ManifestScreen';
-import { PhoneBookingScreen } from '../../screens/staffPhoneBooking/PhoneBookingScreen';
-import { RefundQueueScreen } from '../../screens/staffRefunds/RefundQueueScreen';
-import { AlertsScreen } from '../../screens/staffToday/AlertsScreen';
-import { ScheduleScreen } from '../../screens/staffToday/ScheduleScreen';
-import type { StaffBookingParams } from '../params/staffBooking';
-import type { ScreenDefinitions } from '../routes';
+import { StaffBookingScreen } from '../../screens/staff/bookings/StaffBookingScreen';
+import { ManifestScreen } from '../../screens/staff/manifest/ManifestScreen';
+import { NewStaffBookingScreen } from '../../screens/staff/newBooking/NewStaffBookingScreen';
+import { RefundQueueScreen } from '../../screens/staff/refunds/RefundQueueScreen';
+import { AlertsScreen } from '../../screens/staff/today/AlertsScreen';
+import { ScheduleScreen } from '../../screens/staff/today/ScheduleScreen';
+import type { StaffBookingParams } from '../../routes/staffBooking';
+import type { ScreenDefinitions } from '../../routes/screenProps';
 
 export const staffBookingScreens: ScreenDefinitions<StaffBookingParams> = {
   StaffBooking: {
@@ -13,7 +13,7 @@ export const staffBookingScreens: ScreenDefinitions<StaffBookingParams> = {
     access: 'staff',
     path: 'staff/bookings/:bookingId',
   },
-  PhoneBooking: { component: PhoneBookingScreen, access: 'staff' },
+  NewStaffBooking: { component: NewStaffBookingScreen, access: 'staff' },
   Schedule: { component: ScheduleScreen, access: 'staff' },
   Manifest: { component: ManifestScreen, access: 'staff' },
   Alerts: { component: AlertsScreen, access: 'staff', path: 'staff/alerts' },

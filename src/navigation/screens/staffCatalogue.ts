@@ -1,13 +1,13 @@
-import { DealEditorScreen } from '../../screens/staffDeals/DealEditorScreen';
-import { DepartureEditorScreen } from '../../screens/staffDepartures/DepartureEditorScreen';
-import { PackageDeparturesScreen } from '../../screens/staffDepartures/PackageDeparturesScreen';
-import { DestinationEditorScreen } from '../../screens/staffDestinations/DestinationEditorScreen';
-import { PackageEditorScreen } from '../../screens/staffPackageEditor/PackageEditorScreen';
-import { PackageOverviewScreen } from '../../screens/staffPackageEditor/PackageOverviewScreen';
-import { PackagePreviewScreen } from '../../screens/staffPackageEditor/PackagePreviewScreen';
-import { ReelEditorScreen } from '../../screens/staffReels/ReelEditorScreen';
-import type { StaffCatalogueParams } from '../params/staffCatalogue';
-import type { ScreenDefinitions } from '../routes';
+import { DealEditorScreen } from '../../screens/staff/deals/DealEditorScreen';
+import { DepartureEditorScreen } from '../../screens/staff/departures/DepartureEditorScreen';
+import { PackageDeparturesScreen } from '../../screens/staff/departures/PackageDeparturesScreen';
+import { DestinationEditorScreen } from '../../screens/staff/destinations/DestinationEditorScreen';
+import { PackageEditorScreen } from '../../screens/staff/packageEditor/PackageEditorScreen';
+import { PackageOverviewScreen } from '../../screens/staff/packageEditor/PackageOverviewScreen';
+import { PackagePreviewScreen } from '../../screens/staff/packageEditor/PackagePreviewScreen';
+import { ReelEditorScreen } from '../../screens/staff/reels/ReelEditorScreen';
+import type { StaffCatalogueParams } from '../../routes/staffCatalogue';
+import type { ScreenDefinitions } from '../../routes/screenProps';
 
 export const staffCatalogueScreens: ScreenDefinitions<StaffCatalogueParams> = {
   PackageOverview: { component: PackageOverviewScreen, access: 'staff' },

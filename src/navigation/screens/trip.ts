@@ -1,16 +1,16 @@
 import { ChecklistScreen } from '../../screens/checklist/ChecklistScreen';
-import { AdvisoriesScreen } from '../../screens/staffAdvisories/AdvisoriesScreen';
-import { AdvisoryEditorScreen } from '../../screens/staffAdvisories/AdvisoryEditorScreen';
-import { AdvisoryScreen } from '../../screens/staffAdvisories/AdvisoryScreen';
-import { BookingVoucherEditorScreen } from '../../screens/staffVouchers/BookingVoucherEditorScreen';
-import { DepartureVoucherEditorScreen } from '../../screens/staffVouchers/DepartureVoucherEditorScreen';
-import { TripPassScreen } from '../../screens/tripPass/TripPassScreen';
-import type { TripParams } from '../params/trip';
-import type { ScreenDefinitions } from '../routes';
+import { AdvisoriesScreen } from '../../screens/staff/advisories/AdvisoriesScreen';
+import { AdvisoryEditorScreen } from '../../screens/staff/advisories/AdvisoryEditorScreen';
+import { AdvisoryScreen } from '../../screens/staff/advisories/AdvisoryScreen';
+import { BookingVoucherEditorScreen } from '../../screens/staff/vouchers/BookingVoucherEditorScreen';
+import { DepartureVoucherEditorScreen } from '../../screens/staff/vouchers/DepartureVoucherEditorScreen';
+import { VoucherScreen } from '../../screens/voucher/VoucherScreen';
+import type { TripParams } from '../../routes/trip';
+import type { ScreenDefinitions } from '../../routes/screenProps';
 
 export const tripScreens: ScreenDefinitions<TripParams> = {
-  TripPass: {
-    component: TripPassScreen,
+  Voucher: {
+    component: VoucherScreen,
     access: 'user',
     path: 'bookings/:bookingId/pass',
   },

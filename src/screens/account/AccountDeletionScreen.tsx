@@ -6,10 +6,10 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { useQuery } from '../../hooks/useQuery';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
-import type { ScreenProps } from '../../navigation/routes';
+import { useQuery } from '../../hooks/queries/useQuery';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useToast } from '../../hooks/device/useToast';
+import type { ScreenProps } from '../../routes/screenProps';
 import {
   api,
   useRequestDeletionMutation,
@@ -108,7 +108,7 @@ function DeletionAction({
   const { showSuccess, showFailure } = useToast();
   const [requestDeletion] = useRequestDeletionMutation();
   const [withdrawDeletion] = useWithdrawDeletionMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   const withdrawal = useSubmit(async () => {
     await withdrawDeletion().unwrap();
     showSuccess("Your account stays. We're glad you're here.");
@@ -132,16 +132,16 @@ function DeletionAction({
         variant="danger"
         needsNetwork
         disabled={!preview.canDelete}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsConfirmationOpen(true)}
       />
-      {isConfirming && (
+      {isConfirmationOpen && (
         <ConfirmSheet
           destructive
           title="Delete your account?"
           message={summarizeDeletion(preview)}
           confirmLabel="Yes, delete my account"
           onConfirm={() => requestDeletion().unwrap()}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsConfirmationOpen(false)}
         />
       )}
     </>

@@ -7,7 +7,7 @@ import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Column, Row } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
-import { useSignInGate } from '../../hooks/useSignInGate';
+import { useSignInGate } from '../../hooks/session/useSignInGate';
 import type { User } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';

@@ -13,7 +13,7 @@ import { formatRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { SettingsRow } from './SettingsGroup';
 import { canTravellerCancel } from '../../components/booking/bookingStatus';
-import { useToday } from '../../hooks/useServerTime';
+import { useToday } from '../../hooks/device/useServerTime';
 
 interface BookingsProps {
   bookings: OpenBooking[];

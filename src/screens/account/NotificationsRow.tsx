@@ -2,10 +2,10 @@ import { openSettings } from 'expo-linking';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { SwitchRow } from '../../components/controls/SwitchRow';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRequestPushPermission } from '../../hooks/usePushRegistration';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { useRequestPushPermission } from '../../hooks/sync/usePushRegistration';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useToast } from '../../hooks/device/useToast';
 import {
   useUpdateMeMutation,
   type User,

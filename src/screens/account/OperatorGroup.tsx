@@ -1,8 +1,8 @@
 import { nativeApplicationVersion } from 'expo-application';
 import type { ReactNode } from 'react';
 import { Text } from '../../components/content/Text';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { useQuery } from '../../hooks/useQuery';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
+import { useQuery } from '../../hooks/queries/useQuery';
 import { api } from '../../services/api/generatedApi';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { joinDetails } from '../../utils/text';

@@ -6,13 +6,13 @@ import {
   nameField,
 } from '../../components/forms/fieldPresets';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useCurrentUser } from '../../hooks/useSession';
-import type { ScreenProps } from '../../navigation/routes';
+import { useCurrentUser } from '../../hooks/session/useSession';
+import type { ScreenProps } from '../../routes/screenProps';
 import { useUpdateMeMutation } from '../../services/api/generatedApi';
 import { formatPhone, validateMobilePhone } from '../../utils/phoneNumbers';
 import { isBlank } from '../../utils/text';
 import { SettingsForm } from './SettingsForm';
-import { useEdit } from '../../hooks/useEdit';
+import { useEdit } from '../../hooks/forms/useEdit';
 
 export function PersonalDetailsScreen({
   navigation,

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { Notice } from '../../components/feedback/Notice';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { selectUnsentCount } from '../../store/chatSlice';
 import { signedOut } from '../../store/sessionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/store';
@@ -13,7 +13,7 @@ export function SignOutRow(): ReactNode {
   const token = useAppSelector((state) => state.session.token);
   const unsentCount = useAppSelector(selectUnsentCount);
   const isOnline = useIsOnline();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
 
   return (
     <>
@@ -21,9 +21,9 @@ export function SignOutRow(): ReactNode {
         icon="log-out-outline"
         tone="neutral"
         title="Sign out"
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsConfirmationOpen(true)}
       />
-      {isConfirming && token !== null && (
+      {isConfirmationOpen && token !== null && (
         <ConfirmSheet
           destructive
           worksOffline
@@ -31,7 +31,7 @@ export function SignOutRow(): ReactNode {
           message="Your bookings, trip passes and chat leave this phone until you sign in again."
           confirmLabel="Yes, sign out"
           onConfirm={() => dispatch(signedOut({ token }))}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsConfirmationOpen(false)}
         >
           {unsentCount > 0 && (
             <Notice

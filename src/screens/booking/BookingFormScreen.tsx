@@ -12,12 +12,12 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { StepHeader } from '../../components/layout/StepHeader';
-import { useCurrentPricePaise } from '../../hooks/useActiveDeal';
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useQuery } from '../../hooks/useQuery';
-import { useCurrentUser } from '../../hooks/useSession';
-import type { ScreenProps, StackParams } from '../../navigation/routes';
+import { useCurrentPricePaise } from '../../hooks/catalogue/useActiveDeal';
+import { useIdempotencyKey } from '../../hooks/forms/useIdempotencyKey';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useQuery } from '../../hooks/queries/useQuery';
+import { useCurrentUser } from '../../hooks/session/useSession';
+import type { ScreenProps, StackParams } from '../../routes/screenProps';
 import {
   api,
   Departure,
@@ -30,7 +30,7 @@ import { DepartureStep } from './DepartureStep';
 import { PriceChangeNotice } from './PriceChangeNotice';
 import { ReviewStep } from './ReviewStep';
 import { PendingDeletionView } from './PendingDeletionView';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
 
 const STEP_TITLES = ['Date and party', "Who's travelling?", 'Review and pay'];
 const [DEPARTURE_STEP, TRAVELLERS_STEP, REVIEW_STEP] = [0, 1, 2];

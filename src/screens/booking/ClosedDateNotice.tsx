@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/feedback/Notice';
-import { useQuery } from '../../hooks/useQuery';
+import { useQuery } from '../../hooks/queries/useQuery';
 import { api, type Departure } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 

@@ -10,7 +10,7 @@ import { Card, RowGroup } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
-import { useQuery } from '../../hooks/useQuery';
+import { useQuery } from '../../hooks/queries/useQuery';
 import {
   api,
   Booking,

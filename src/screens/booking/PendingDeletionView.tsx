@@ -3,8 +3,8 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useToast } from '../../hooks/device/useToast';
 import { useWithdrawDeletionMutation } from '../../services/api/generatedApi';
 
 /** Precedes the form, because the server rejects a booking from such an account. */

@@ -5,7 +5,7 @@ import type { PaymentChoice } from '../../components/booking/PaymentMethodPicker
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { FailureNotice } from '../../components/feedback/Notice';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useSubmit } from '../../hooks/forms/useSubmit';
 import {
   useCreateBookingMutation,
   type Booking,

@@ -11,7 +11,7 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { Row } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { useQuery } from '../../hooks/useQuery';
+import { useQuery } from '../../hooks/queries/useQuery';
 import { api, type TravelPackage } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
-import { useQuery } from '../../hooks/useQuery';
-import { useJoinWaitlist, useLeaveWaitlist } from '../../hooks/useWaitlist';
+import { useQuery } from '../../hooks/queries/useQuery';
+import {
+  useJoinWaitlist,
+  useLeaveWaitlist,
+} from '../../hooks/catalogue/useWaitlist';
 import { api, type Departure } from '../../services/api/generatedApi';
 import { formatCount } from '../../utils/text';
 

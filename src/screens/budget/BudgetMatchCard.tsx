@@ -3,7 +3,7 @@ import { Badge } from '../../components/content/Badge';
 import { MediaCard } from '../../components/content/MediaCard';
 import { Text } from '../../components/content/Text';
 import { Row } from '../../components/layout/Flex';
-import { useActiveDeal } from '../../hooks/useActiveDeal';
+import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
 import type { PackageMatch } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';

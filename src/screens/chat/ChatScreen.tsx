@@ -2,8 +2,8 @@ import { useCallback, type ReactNode } from 'react';
 import { Conversation } from '../../components/chat/Conversation';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Header } from '../../components/layout/Header';
-import { useCurrentUser } from '../../hooks/useSession';
-import type { ScreenProps } from '../../navigation/routes';
+import { useCurrentUser } from '../../hooks/session/useSession';
+import type { ScreenProps } from '../../routes/screenProps';
 import { WhatsAppButton } from './WhatsAppButton';
 
 export function ChatScreen({

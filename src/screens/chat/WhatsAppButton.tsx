@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { skipToken, useQuery } from '../../hooks/useQuery';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
+import { useIsNarrow } from '../../hooks/device/useIsNarrow';
+import { skipToken, useQuery } from '../../hooks/queries/useQuery';
 import { api } from '../../services/api/generatedApi';
 
 /** Renders nothing until the operator has set a WhatsApp number. */

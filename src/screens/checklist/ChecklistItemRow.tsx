@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { OptionRow } from '../../components/controls/OptionRow';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useToast } from '../../hooks/device/useToast';
 import {
   useUpdateChecklistItemMutation,
   type Checklist,

@@ -15,7 +15,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { TabScreenProps } from '../../routes/screenProps';
 import type {
   ListPackagesApiArg,
   SearchPart,

@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { IconButton } from '../../components/controls/IconButton';
 import { SearchField } from '../../components/forms/SearchField';
-import { SEARCH_DEBOUNCE_MS } from '../../hooks/useSearchText';
+import { SEARCH_DEBOUNCE_MS } from '../../hooks/queries/useSearchText';
 
 interface ExploreSearchFieldProps {
   ref: Ref<TextInput>;

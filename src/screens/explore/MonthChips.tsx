@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Chip, ChipScroller } from '../../components/controls/Chip';
-import { useToday } from '../../hooks/useServerTime';
+import { useToday } from '../../hooks/device/useServerTime';
 import { formatDate, type CalendarDate } from '../../utils/dates';
 
 const MONTH_COUNT = 12;

@@ -1,8 +1,11 @@
 import { parseSearchPhrase } from '../../../server/src/shared/searchPhrase';
 import { CATEGORIES } from '../../components/catalogue/categories';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
-import { useToday } from '../../hooks/useServerTime';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import {
+  usePagedQuery,
+  type PagedQuery,
+} from '../../hooks/queries/usePagedQuery';
+import { useToday } from '../../hooks/device/useServerTime';
 import {
   api,
   type Category,
@@ -12,9 +15,9 @@ import {
   type SearchPart,
 } from '../../services/api/generatedApi';
 import {
-  selectSavedPages,
-  selectSavedResponse,
-} from '../../store/offline/savedSelectors';
+  selectCachedPages,
+  selectCachedResponse,
+} from '../../store/offline/cachedSelectors';
 import { useAppStore, type AppState } from '../../store/store';
 import {
   searchCachedCatalogue,
@@ -34,7 +37,7 @@ function listCachedPackages(
   state: AppState,
   category: Category | undefined,
 ): PackageSummary[] {
-  return selectSavedPages(state, listPackages, { category }).flatMap(
+  return selectCachedPages(state, listPackages, { category }).flatMap(
     ({ data }) => data.items,
   );
 }
@@ -55,9 +58,10 @@ function searchCache(
   const catalogue: CachedCatalogue = {
     packages,
     destinations:
-      selectSavedResponse(state, listDestinations, undefined)?.data.items ?? [],
+      selectCachedResponse(state, listDestinations, undefined)?.data.items ??
+      [],
     listDepartures: (id) =>
-      selectSavedResponse(state, getPackage, { id })?.data.departures,
+      selectCachedResponse(state, getPackage, { id })?.data.departures,
   };
   const nowMs = Date.now() + state.serverClock.offsetMs;
   return searchCachedCatalogue(catalogue, args, nowMs);

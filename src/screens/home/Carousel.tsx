@@ -13,7 +13,7 @@ interface CarouselProps<Item> {
   items: Item[] | undefined;
   itemWidth: number;
   hasParentScrolled: boolean;
-  renderItem: (item: Item, isPictureDeferred: boolean) => ReactElement;
+  renderItem: (item: Item, isImageDeferred: boolean) => ReactElement;
 }
 
 /**
@@ -30,7 +30,7 @@ export function Carousel<Item extends { id: string }>({
 }: CarouselProps<Item>): ReactNode {
   const { height: windowHeight } = useWindowDimensions();
   const [isOnFirstScreen, setIsOnFirstScreen] = useState(false);
-  const isPictureDeferred = !isOnFirstScreen && !hasParentScrolled;
+  const isImageDeferred = !isOnFirstScreen && !hasParentScrolled;
   if (!items?.length) return null;
 
   return (
@@ -47,7 +47,7 @@ export function Carousel<Item extends { id: string }>({
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => (
             <View style={{ width: itemWidth }}>
-              {renderItem(item, isPictureDeferred)}
+              {renderItem(item, isImageDeferred)}
             </View>
           )}
           initialNumToRender={3}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import groupPicture from '../../../assets/pictures/group.webp';
-import honeymoonPicture from '../../../assets/pictures/honeymoon.webp';
-import soloPicture from '../../../assets/pictures/solo.webp';
-import yatraPicture from '../../../assets/pictures/yatra.webp';
+import groupImage from '../../../assets/images/group.webp';
+import honeymoonImage from '../../../assets/images/honeymoon.webp';
+import soloImage from '../../../assets/images/solo.webp';
+import yatraImage from '../../../assets/images/yatra.webp';
 import { CATEGORY_LABELS } from '../../components/catalogue/categories';
 import { Row } from '../../components/layout/Flex';
 import type {
@@ -11,15 +11,15 @@ import type {
   CategorySummary,
 } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
-import { PictureTile } from './PictureTile';
+import { ImageTile } from './ImageTile';
 
 export const CATEGORY_TILE_HEIGHT = 124;
 
-const PICTURES: Record<Category, number> = {
-  honeymoon: honeymoonPicture,
-  yatra: yatraPicture,
-  solo: soloPicture,
-  group: groupPicture,
+const IMAGES: Record<Category, number> = {
+  honeymoon: honeymoonImage,
+  yatra: yatraImage,
+  solo: soloImage,
+  group: groupImage,
 };
 
 interface CategoryTilesProps {
@@ -35,8 +35,8 @@ export function CategoryTiles({
     <Row wrap gap={12}>
       {categories.map(({ category, bookableCount, fromPricePaise }) => (
         <View key={category} style={styles.tile}>
-          <PictureTile
-            source={PICTURES[category]}
+          <ImageTile
+            source={IMAGES[category]}
             title={CATEGORY_LABELS[category]}
             subtitle={
               bookableCount === 0

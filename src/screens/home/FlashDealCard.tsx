@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { DealBadge } from '../../components/catalogue/DealBadge';
 import { Price } from '../../components/catalogue/Price';
 import { describeSeats } from '../../components/catalogue/SeatsBadge';
-import { Photo } from '../../components/content/Photo';
+import { CoverImage } from '../../components/content/CoverImage';
 import { Text } from '../../components/content/Text';
 import { TextButton } from '../../components/controls/TextButton';
 import { Touchable } from '../../components/controls/Touchable';
 import { Column, Row } from '../../components/layout/Flex';
-import { useActiveDeal } from '../../hooks/useActiveDeal';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
+import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
@@ -46,7 +46,7 @@ export function FlashDealCard({
   return (
     <Column gap={12}>
       <Touchable onPress={() => onOpenPackage(id)}>
-        <Photo gradient source={cover?.cardUrl} style={styles.photo}>
+        <CoverImage gradient source={cover?.cardUrl} style={styles.image}>
           <Row>
             <DealBadge deal={deal} />
           </Row>
@@ -91,7 +91,7 @@ export function FlashDealCard({
               />
             </Column>
           </Row>
-        </Photo>
+        </CoverImage>
       </Touchable>
       {activeDealCount > 1 && (
         <TextButton
@@ -105,7 +105,7 @@ export function FlashDealCard({
 }
 
 const styles = StyleSheet.create({
-  photo: {
+  image: {
     minHeight: FLASH_DEAL_CARD_HEIGHT,
     justifyContent: 'space-between',
     gap: 56,

@@ -8,7 +8,7 @@ import type {
 } from '../../services/api/generatedApi';
 import { formatAltitude } from '../../utils/altitude';
 import { Carousel } from './Carousel';
-import { PictureTile } from './PictureTile';
+import { ImageTile } from './ImageTile';
 
 const MAX_CARD_WIDTH = 300;
 // The screen padding, and the edge of the next card.
@@ -45,10 +45,10 @@ export function HomeCarousels({
         items={featuredPackages}
         itemWidth={Math.min(MAX_CARD_WIDTH, width - CARD_INSET)}
         hasParentScrolled={hasParentScrolled}
-        renderItem={(travelPackage, isPictureDeferred) => (
+        renderItem={(travelPackage, isImageDeferred) => (
           <PackageCard
             travelPackage={travelPackage}
-            isPictureDeferred={isPictureDeferred}
+            isImageDeferred={isImageDeferred}
             onPress={() => onOpenPackage(travelPackage.id)}
           />
         )}
@@ -61,13 +61,11 @@ export function HomeCarousels({
         hasParentScrolled={hasParentScrolled}
         renderItem={(
           { id, name, picture, artwork, altitudeMetres },
-          isPictureDeferred,
+          isImageDeferred,
         ) => (
-          <PictureTile
+          <ImageTile
             // A response that an earlier version cached has no `artwork`.
-            source={
-              isPictureDeferred ? undefined : (picture ?? artwork)?.cardUrl
-            }
+            source={isImageDeferred ? undefined : (picture ?? artwork)?.cardUrl}
             title={name}
             subtitle={formatAltitude(altitudeMetres)}
             minHeight={168}
@@ -81,9 +79,9 @@ export function HomeCarousels({
         items={reels}
         itemWidth={TILE_WIDTH}
         hasParentScrolled={hasParentScrolled}
-        renderItem={({ id, title, caption, thumbUrl }, isPictureDeferred) => (
-          <PictureTile
-            source={isPictureDeferred || !thumbUrl ? undefined : thumbUrl}
+        renderItem={({ id, title, caption, thumbUrl }, isImageDeferred) => (
+          <ImageTile
+            source={isImageDeferred || !thumbUrl ? undefined : thumbUrl}
             icon="play-circle"
             title={title || caption}
             minHeight={236}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { listUpcomingBookings } from '../../components/booking/bookingStatus';
 import { TripCard } from '../../components/booking/TripCard';
 import { Section } from '../../components/layout/Section';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { skipToken } from '../../hooks/useQuery';
-import { useIsSignedIn } from '../../hooks/useSession';
+import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
+import { skipToken } from '../../hooks/queries/useQuery';
+import { useIsSignedIn } from '../../hooks/session/useSession';
 import { api, type Booking } from '../../services/api/generatedApi';
 
 function getSectionTitle({ status }: Booking): string {

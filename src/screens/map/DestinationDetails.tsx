@@ -11,7 +11,7 @@ import {
 } from '../../components/weather/weatherLabels';
 import { WeatherSource } from '../../components/weather/WeatherSource';
 import { DestinationAdvisories } from '../../components/advisories/DestinationAdvisories';
-import { useWeather } from '../../hooks/useWeather';
+import { useWeather } from '../../hooks/queries/useWeather';
 import type { Destination } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';

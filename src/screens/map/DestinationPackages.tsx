@@ -7,8 +7,8 @@ import { Button } from '../../components/controls/Button';
 import { FailureNotice, Notice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Row } from '../../components/layout/Flex';
-import { useActiveDeal } from '../../hooks/useActiveDeal';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
+import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
 import {
   api,
   type Destination,

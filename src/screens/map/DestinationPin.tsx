@@ -3,12 +3,12 @@ import { use, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconCircle } from '../../components/content/IconCircle';
 import { Text } from '../../components/content/Text';
-import type { Destination, Picture } from '../../services/api/generatedApi';
+import type { Destination, StoredImage } from '../../services/api/generatedApi';
 import { PIN_SIZE, RedrawPinContext } from '../../services/device/map/pinMap';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
-const PICTURE_SIZE = 44;
+const IMAGE_SIZE = 44;
 const RING_WIDTH = 3;
 
 export function DestinationPin({
@@ -20,7 +20,7 @@ export function DestinationPin({
 }): ReactNode {
   const styles = useStyles();
   // A response that an earlier version cached has no `artwork`.
-  const image: Picture | undefined = picture ?? artwork;
+  const image: StoredImage | undefined = picture ?? artwork;
   const redrawPin = use(RedrawPinContext);
   useEffect(() => redrawPin(), [redrawPin, selected]);
 
@@ -35,7 +35,7 @@ export function DestinationPin({
             style={styles.picture}
           />
         ) : (
-          <IconCircle icon="location" size={PICTURE_SIZE - 2 * RING_WIDTH} />
+          <IconCircle icon="location" size={IMAGE_SIZE - 2 * RING_WIDTH} />
         )}
       </View>
       <View style={[styles.label, selected && styles.selected]}>
@@ -61,11 +61,11 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   ring: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
+    width: IMAGE_SIZE,
+    height: IMAGE_SIZE,
     padding: RING_WIDTH,
     borderRadius: radii.pill,
-    backgroundColor: colors.pictureControl,
+    backgroundColor: colors.imageControl,
   },
   picture: {
     flex: 1,

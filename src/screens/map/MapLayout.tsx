@@ -9,8 +9,8 @@ import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 
-const COLLAPSED_SHEET_PCT = 46;
-const SNAP_POINTS = [`${COLLAPSED_SHEET_PCT}%`, '100%'];
+const COLLAPSED_SHEET_PERCENT = 46;
+const SNAP_POINTS = [`${COLLAPSED_SHEET_PERCENT}%`, '100%'];
 const BACK_BUTTON_MARGIN = 12;
 
 interface MapLayoutProps {
@@ -45,7 +45,7 @@ export function MapLayout({
             icon="chevron-back"
             label="Back"
             isRepeatable
-            variant="picture"
+            variant="overlay"
             onPress={onBack}
           />
         </View>
@@ -71,7 +71,7 @@ export function MapLayout({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   // Extends under the collapsed sheet's rounded corners.
-  map: { height: `${112 - COLLAPSED_SHEET_PCT}%` },
+  map: { height: `${112 - COLLAPSED_SHEET_PERCENT}%` },
   backButton: { position: 'absolute', left: spacing.screen },
   sheet: { borderRadius: radii.panel, backgroundColor: colors.surface },
   handle: { width: 40, backgroundColor: colors.border },

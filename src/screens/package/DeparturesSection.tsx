@@ -5,7 +5,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';
 import { Column, Row } from '../../components/layout/Flex';
 import { Section } from '../../components/layout/Section';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import type { DepartureOffer } from '../../services/api/generatedApi';
 import { TONES } from '../../theme/colors';
 import { radii } from '../../theme/metrics';

@@ -6,16 +6,16 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { Photo } from '../../components/content/Photo';
+import { CoverImage } from '../../components/content/CoverImage';
 import { Text } from '../../components/content/Text';
-import { StatusBarShade } from '../../components/layout/HeroPhoto';
-import type { Picture } from '../../services/api/generatedApi';
+import { StatusBarShade } from '../../components/layout/HeroImage';
+import type { StoredImage } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
 export const GALLERY_HEIGHT = 330;
 
-export function Gallery({ pictures }: { pictures: Picture[] }): ReactNode {
+export function Gallery({ pictures }: { pictures: StoredImage[] }): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const [activeIndex, setActiveIndex] = useState(0);
@@ -34,7 +34,7 @@ export function Gallery({ pictures }: { pictures: Picture[] }): ReactNode {
         }
       >
         {pictures.length === 0 && (
-          <Photo
+          <CoverImage
             gradient
             source={undefined}
             style={[styles.picture, { width }]}
@@ -42,7 +42,7 @@ export function Gallery({ pictures }: { pictures: Picture[] }): ReactNode {
         )}
         {pictures.map(({ id, cardUrl, fullUrl }, index) => (
           // The card rendition is usually cached, and shows while the full one loads.
-          <Photo
+          <CoverImage
             key={`${index}-${id}`}
             source={index <= activeIndex + 1 ? cardUrl : undefined}
             style={[styles.picture, { width }]}
@@ -50,7 +50,7 @@ export function Gallery({ pictures }: { pictures: Picture[] }): ReactNode {
             {index === activeIndex && (
               <Image source={fullUrl} style={StyleSheet.absoluteFill} />
             )}
-          </Photo>
+          </CoverImage>
         ))}
       </ScrollView>
       <StatusBarShade />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/layout/Flex';
 import { Section } from '../../components/layout/Section';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useIsNarrow } from '../../hooks/device/useIsNarrow';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { IconLine } from './IconLine';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Photo } from '../../components/content/Photo';
+import { CoverImage } from '../../components/content/CoverImage';
 import { Text } from '../../components/content/Text';
 import { TextButton } from '../../components/controls/TextButton';
 import { Column, Row } from '../../components/layout/Flex';
@@ -78,7 +78,9 @@ function DayRow({
           <Text variant="subheading">{title || `Day ${day}`}</Text>
           <Text color="textSecondary">{text}</Text>
         </Column>
-        {picture && <Photo source={picture.thumbUrl} style={styles.picture} />}
+        {picture && (
+          <CoverImage source={picture.thumbUrl} style={styles.picture} />
+        )}
       </Row>
     </Row>
   );

@@ -9,12 +9,12 @@ import {
   formatTemperature,
 } from '../../components/weather/weatherLabels';
 import { WeatherSource } from '../../components/weather/WeatherSource';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useWeather } from '../../hooks/useWeather';
+import { useIsNarrow } from '../../hooks/device/useIsNarrow';
+import { useWeather } from '../../hooks/queries/useWeather';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { formatAltitude } from '../../utils/altitude';
 import { formatCount } from '../../utils/text';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/device/useFontScale';
 
 const MIN_TILE_WIDTH = 84;
 

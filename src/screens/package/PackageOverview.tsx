@@ -7,7 +7,7 @@ import { Badge } from '../../components/content/Badge';
 import { Text } from '../../components/content/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { Column, Row } from '../../components/layout/Flex';
-import { useActiveDeal } from '../../hooks/useActiveDeal';
+import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { sizes } from '../../theme/metrics';
 import { formatCount, joinDetails } from '../../utils/text';

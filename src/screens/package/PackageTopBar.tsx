@@ -43,12 +43,12 @@ export function PackageTopBar({
         icon="chevron-back"
         label="Back"
         isRepeatable
-        variant="picture"
+        variant="overlay"
         onPress={onBack}
       />
       <Row>
-        <SharePackageButton travelPackage={travelPackage} variant="picture" />
-        <WishlistButton travelPackage={travelPackage} variant="picture" />
+        <SharePackageButton travelPackage={travelPackage} variant="overlay" />
+        <WishlistButton travelPackage={travelPackage} variant="overlay" />
       </Row>
     </Row>
   );

@@ -4,9 +4,9 @@ import { Price } from '../../components/catalogue/Price';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { Column, Row } from '../../components/layout/Flex';
-import { useActiveDeal } from '../../hooks/useActiveDeal';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 import type {
   DepartureOffer,
   TravelPackage,

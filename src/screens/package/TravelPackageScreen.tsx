@@ -4,10 +4,10 @@ import { DestinationAdvisories } from '../../components/advisories/DestinationAd
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ReviewsSection } from '../../components/reviews/ReviewsSection';
-import { useCurrentPricePaise } from '../../hooks/useActiveDeal';
-import { useQuery } from '../../hooks/useQuery';
-import { useSignInGate } from '../../hooks/useSignInGate';
-import type { ScreenProps } from '../../navigation/routes';
+import { useCurrentPricePaise } from '../../hooks/catalogue/useActiveDeal';
+import { useQuery } from '../../hooks/queries/useQuery';
+import { useSignInGate } from '../../hooks/session/useSignInGate';
+import type { ScreenProps } from '../../routes/screenProps';
 import { api, type TravelPackage } from '../../services/api/generatedApi';
 import { GALLERY_HEIGHT } from './Gallery';
 import { PackageContent } from './PackageContent';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/screenProps';
 import type { Booking } from '../../services/api/generatedApi';
 
 const EXPIRED_TEXT = {

@@ -16,9 +16,9 @@ import { Header } from '../../components/layout/Header';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { useBookingQuery } from '../../hooks/useBookingQuery';
-import { useQuery } from '../../hooks/useQuery';
-import type { ScreenProps } from '../../navigation/routes';
+import { useBookingQuery } from '../../hooks/queries/useBookingQuery';
+import { useQuery } from '../../hooks/queries/useQuery';
+import type { ScreenProps } from '../../routes/screenProps';
 import {
   api,
   Booking,
@@ -46,7 +46,7 @@ export function PaymentOptionsScreen(
     );
   }
 
-  const refusal =
+  const rejection =
     query.failure?.code === 'unreachable' ? undefined : query.failure;
   return (
     <QueryScreen
@@ -60,7 +60,7 @@ export function PaymentOptionsScreen(
           {...props}
           booking={booking}
           options={options}
-          refusal={refusal}
+          rejection={rejection}
         />
       )}
     </QueryScreen>
@@ -71,7 +71,7 @@ interface PaymentOptionsFormProps extends ScreenProps<'PaymentOptions'> {
   booking: Booking | undefined;
   options: PaymentOptions;
   /** Set when the booking stops being payable while the screen is open. */
-  refusal: RequestFailure | undefined;
+  rejection: RequestFailure | undefined;
 }
 
 function PaymentOptionsForm({
@@ -79,7 +79,7 @@ function PaymentOptionsForm({
   route,
   booking,
   options,
-  refusal,
+  rejection,
 }: PaymentOptionsFormProps): ReactNode {
   const { bookingId } = route.params;
   const [preferredChoice, setPreferredChoice] = useState<PaymentChoice>({
@@ -113,8 +113,8 @@ function PaymentOptionsForm({
         />
       }
       footer={
-        refusal ? (
-          <FailureNotice failure={refusal} />
+        rejection ? (
+          <FailureNotice failure={rejection} />
         ) : (
           <Button
             label={`${verb} ${formatRupees(offers.amountPaise)}`}

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { useRequestPushPermission } from '../../hooks/usePushRegistration';
+import { useRequestPushPermission } from '../../hooks/sync/usePushRegistration';
 import { api, type PaymentOutcome } from '../../services/api/generatedApi';
 import { useAppDispatch } from '../../store/store';
 import { formatRupees } from '../../utils/money';

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
-import { skipToken, useQuery } from '../../hooks/useQuery';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
+import { useIdempotencyKey } from '../../hooks/forms/useIdempotencyKey';
+import { skipToken, useQuery } from '../../hooks/queries/useQuery';
+import { useSubmit } from '../../hooks/forms/useSubmit';
 import {
   api,
   useCreatePaymentMutation,

@@ -13,15 +13,15 @@ export function PlaybackProgress({
 }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [playedPct, setPlayedPct] = useState(0);
+  const [playedPercent, setPlayedPercent] = useState(0);
   useEventListener(player, 'timeUpdate', ({ currentTime }) =>
-    setPlayedPct(
+    setPlayedPercent(
       player.duration > 0 ? (currentTime / player.duration) * 100 : 0,
     ),
   );
   return (
     <View style={[styles.track, { bottom: insets.bottom + 14 }]}>
-      <View style={[styles.fill, { width: `${playedPct}%` }]} />
+      <View style={[styles.fill, { width: `${playedPercent}%` }]} />
     </View>
   );
 }

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SharePackageButton } from '../../components/catalogue/SharePackageButton';
 import { WishlistButton } from '../../components/catalogue/WishlistButton';
-import { Photo } from '../../components/content/Photo';
+import { CoverImage } from '../../components/content/CoverImage';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
-import { useCurrentPricePaise } from '../../hooks/useActiveDeal';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useCurrentPricePaise } from '../../hooks/catalogue/useActiveDeal';
+import { useIsNarrow } from '../../hooks/device/useIsNarrow';
 import type { PackageSummary, Reel } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -77,7 +77,9 @@ function LinkedPackage({
   const pricePerPersonPaise = useCurrentPricePaise(travelPackage);
   return (
     <Card style={styles.card}>
-      {!isNarrow && <Photo source={cover?.thumbUrl} style={styles.thumbnail} />}
+      {!isNarrow && (
+        <CoverImage source={cover?.thumbUrl} style={styles.thumbnail} />
+      )}
       <Column grow>
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}

@@ -1,7 +1,7 @@
 import { useNetInfo } from '@react-native-community/netinfo';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Photo } from '../../components/content/Photo';
+import { CoverImage } from '../../components/content/CoverImage';
 import type { Reel } from '../../services/api/generatedApi';
 import { ReelCaption } from './ReelCaption';
 import { ReelVideo } from './ReelVideo';
@@ -43,7 +43,7 @@ export function ReelFeed({
       keyExtractor={(reel) => reel.id}
       renderItem={({ item: reel, index }) => (
         <View aria-hidden={index !== activeIndex}>
-          <Photo
+          <CoverImage
             source={reel.thumbUrl ?? undefined}
             style={[styles.page, { height: pageHeight }]}
           >
@@ -55,7 +55,7 @@ export function ReelFeed({
               />
             )}
             <ReelCaption reel={reel} onOpenPackage={onOpenPackage} />
-          </Photo>
+          </CoverImage>
         </View>
       )}
       pagingEnabled

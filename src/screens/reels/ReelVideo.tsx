@@ -3,7 +3,7 @@ import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/content/Icon';
-import { Photo } from '../../components/content/Photo';
+import { CoverImage } from '../../components/content/CoverImage';
 import { Touchable } from '../../components/controls/Touchable';
 import { FailureNotice } from '../../components/feedback/Notice';
 import type { Reel } from '../../services/api/generatedApi';
@@ -78,7 +78,7 @@ export function ReelVideo({
         style={styles.video}
       />
       {!hasFirstFrame && reel.thumbUrl ? (
-        <Photo source={reel.thumbUrl} style={StyleSheet.absoluteFill} />
+        <CoverImage source={reel.thumbUrl} style={StyleSheet.absoluteFill} />
       ) : null}
       {hasFailed ? (
         <View style={styles.overlay}>

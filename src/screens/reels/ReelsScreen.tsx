@@ -10,12 +10,12 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
-import { StatusBarShade } from '../../components/layout/HeroPhoto';
+import { StatusBarShade } from '../../components/layout/HeroImage';
 import { Screen } from '../../components/layout/Screen';
 import { QueryView } from '../../components/feedback/QueryView';
-import { useIsForeground } from '../../hooks/useIsForeground';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import type { ScreenProps } from '../../navigation/routes';
+import { useIsForeground } from '../../hooks/device/useIsForeground';
+import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
+import type { ScreenProps } from '../../routes/screenProps';
 import { api } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -115,7 +115,7 @@ export function ReelsScreen({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.onPictureControl },
+  screen: { flex: 1, backgroundColor: colors.onImageControl },
   topBar: {
     position: 'absolute',
     left: spacing.screen,

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { TextButton } from '../../components/controls/TextButton';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSignInGate } from '../../hooks/useSignInGate';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { useSignInGate } from '../../hooks/session/useSignInGate';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useToast } from '../../hooks/device/useToast';
 import {
   useMarkReviewHelpfulMutation,
   useUnmarkReviewHelpfulMutation,

@@ -7,10 +7,10 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ReviewInvitation } from '../../components/reviews/BookingReviewPrompt';
 import { RatingSummaryCard } from '../../components/reviews/RatingSummaryCard';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useQuery } from '../../hooks/useQuery';
-import { useSignInGate } from '../../hooks/useSignInGate';
-import type { ScreenProps } from '../../navigation/routes';
+import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
+import { useQuery } from '../../hooks/queries/useQuery';
+import { useSignInGate } from '../../hooks/session/useSignInGate';
+import type { ScreenProps } from '../../routes/screenProps';
 import {
   api,
   type HiddenAuthor,

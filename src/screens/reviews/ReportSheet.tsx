@@ -9,8 +9,8 @@ import {
   REPORT_REASON_LABELS,
   REPORT_REASONS,
 } from '../../components/reviews/reportReasons';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useToast } from '../../hooks/device/useToast';
 import {
   useReportReviewMutation,
   type ReportReason,

@@ -12,11 +12,11 @@ import {
   formatCharacterCount,
   validateReviewText,
 } from '../../components/reviews/reviewText';
-import { useBookingQuery } from '../../hooks/useBookingQuery';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useToast } from '../../hooks/useToast';
-import type { ScreenProps } from '../../navigation/routes';
+import { useBookingQuery } from '../../hooks/queries/useBookingQuery';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useToast } from '../../hooks/device/useToast';
+import type { ScreenProps } from '../../routes/screenProps';
 import {
   api,
   useCreateReviewMutation,
@@ -24,8 +24,8 @@ import {
 } from '../../services/api/generatedApi';
 import { formatDateRange } from '../../utils/dates';
 import { RatingPicker } from './RatingPicker';
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
-import { useQuery } from '../../hooks/useQuery';
+import { useIdempotencyKey } from '../../hooks/forms/useIdempotencyKey';
+import { useQuery } from '../../hooks/queries/useQuery';
 import { PostedReview } from './PostedReview';
 
 export function ReviewEditorScreen({

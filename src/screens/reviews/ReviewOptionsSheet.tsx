@@ -4,7 +4,7 @@ import { FailureNotice } from '../../components/feedback/Notice';
 import { Spinner } from '../../components/feedback/Spinner';
 import { RowGroup } from '../../components/layout/Card';
 import { Sheet } from '../../components/layout/Sheet';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useSubmit } from '../../hooks/forms/useSubmit';
 import {
   useHideReviewAuthorMutation,
   type HiddenAuthor,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useToast } from '../../hooks/useToast';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useToast } from '../../hooks/device/useToast';
 import {
   useUnhideReviewAuthorMutation,
   type HiddenAuthor,

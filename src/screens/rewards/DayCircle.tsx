@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/content/Icon';
 import { Text } from '../../components/content/Text';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useIsNarrow } from '../../hooks/device/useIsNarrow';
 import { TONES, type ColorPair } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';

@@ -10,8 +10,8 @@ import { IconButton } from '../../components/controls/IconButton';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Column, Row } from '../../components/layout/Flex';
 import { Sheet } from '../../components/layout/Sheet';
-import { useQuery } from '../../hooks/useQuery';
-import { useToday } from '../../hooks/useServerTime';
+import { useQuery } from '../../hooks/queries/useQuery';
+import { useToday } from '../../hooks/device/useServerTime';
 import { api } from '../../services/api/generatedApi';
 import {
   addCalendarDays,

@@ -5,7 +5,7 @@ import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
 import { CheckInButton } from '../../components/rewards/CheckInButton';
 import { getStreakProgress } from '../../components/rewards/streakProgress';
-import { useToday } from '../../hooks/useServerTime';
+import { useToday } from '../../hooks/device/useServerTime';
 import type { Rewards } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { DayCircle } from './DayCircle';

@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { SignInPrompt } from '../../components/feedback/SignInPrompt';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import type { ScreenAccess } from '../../navigation/routes';
+import type { ScreenAccess } from '../../routes/screenProps';
 import { useAppSelector } from '../../store/store';
 
 /** Covers a screen that a link opened without a session, or whose session has ended. */

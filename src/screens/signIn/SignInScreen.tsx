@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
-import { PendingActionContext } from '../../hooks/useSignInGate';
-import type { ScreenProps } from '../../navigation/routes';
+import { PendingActionContext } from '../../hooks/session/useSignInGate';
+import type { ScreenProps } from '../../routes/screenProps';
 import { SignInView } from './SignInView';
 
 /** Opened by an action that needs an account, which continues afterwards. */

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import logoPicture from '../../../assets/pictures/logo.png';
-import signInPicture from '../../../assets/pictures/sign-in.webp';
+import logoImage from '../../../assets/images/logo.png';
+import signInImage from '../../../assets/images/sign-in.webp';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/layout/Flex';
-import { HeroPhoto } from '../../components/layout/HeroPhoto';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { useIsExtraNarrow, useIsNarrow } from '../../hooks/useIsNarrow';
+import { HeroImage } from '../../components/layout/HeroImage';
+import { useExternalLinks } from '../../hooks/device/useExternalLinks';
+import { useIsExtraNarrow, useIsNarrow } from '../../hooks/device/useIsNarrow';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { SignInForm } from './SignInForm';
@@ -38,9 +38,9 @@ export function SignInView({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <HeroPhoto source={signInPicture} style={styles.hero}>
+      <HeroImage source={signInImage} style={styles.hero}>
         <Row gap={10} justify="space-between">
-          <Image source={logoPicture} style={styles.logo} />
+          <Image source={logoImage} style={styles.logo} />
           {!isExtraNarrow && (
             <Text
               grow
@@ -53,12 +53,12 @@ export function SignInView({
           )}
           <Button
             label={skipLabel}
-            variant="picture"
+            variant="overlay"
             compact
             onPress={onSkip}
           />
         </Row>
-      </HeroPhoto>
+      </HeroImage>
       <View style={[styles.panel, { paddingBottom: insets.bottom + 20 }]}>
         <Text role="heading" variant={isNarrow ? 'title' : 'hero'}>
           {`Your Kashmir trip, booked with just ${ADVANCE_PERCENT}%`}

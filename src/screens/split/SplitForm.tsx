@@ -16,9 +16,9 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useRequestPushPermission } from '../../hooks/usePushRegistration';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useRequestPushPermission } from '../../hooks/sync/usePushRegistration';
 import {
   useCreateSplitSharesMutation,
   type Booking,
@@ -27,7 +27,7 @@ import {
 } from '../../services/api/generatedApi';
 import { formatAmount, formatRupees, parseRupees } from '../../utils/money';
 import { formatPhone } from '../../utils/phoneNumbers';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/device/useFontScale';
 
 const MIN_SHARES = 2;
 const MAX_SHARES = 5;

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { QueryScreen } from '../../components/layout/QueryScreen';
-import { useBookingQuery } from '../../hooks/useBookingQuery';
-import { combineQueries, useQuery } from '../../hooks/useQuery';
-import type { ScreenProps } from '../../navigation/routes';
+import { useBookingQuery } from '../../hooks/queries/useBookingQuery';
+import { combineQueries, useQuery } from '../../hooks/queries/useQuery';
+import type { ScreenProps } from '../../routes/screenProps';
 import {
   api,
   type Booking,

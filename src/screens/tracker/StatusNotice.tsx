@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { describeDueDate } from '../../components/booking/bookingStatus';
 import { Notice } from '../../components/feedback/Notice';
-import { useSecondsUntil, useToday } from '../../hooks/useServerTime';
+import { useSecondsUntil, useToday } from '../../hooks/device/useServerTime';
 import type { Booking } from '../../services/api/generatedApi';
 import { countDaysBetween, formatCountdown } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';

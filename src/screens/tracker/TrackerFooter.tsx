@@ -3,9 +3,9 @@ import { isClosed } from '../../components/booking/bookingStatus';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Row } from '../../components/layout/Flex';
-import { useIsExtraNarrow } from '../../hooks/useIsNarrow';
-import { useHasPassed } from '../../hooks/useServerTime';
-import type { ScreenProps } from '../../navigation/routes';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
+import { useHasPassed } from '../../hooks/device/useServerTime';
+import type { ScreenProps } from '../../routes/screenProps';
 import type { Booking } from '../../services/api/generatedApi';
 
 interface TrackerFooterProps extends Pick<

@@ -4,7 +4,7 @@ import { Badge } from '../../components/content/Badge';
 import { Text } from '../../components/content/Text';
 import { IconButton } from '../../components/controls/IconButton';
 import { Column, Row } from '../../components/layout/Flex';
-import { HeroPhoto } from '../../components/layout/HeroPhoto';
+import { HeroImage } from '../../components/layout/HeroImage';
 import type { Booking } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/store';
 import { radii } from '../../theme/metrics';
@@ -22,7 +22,7 @@ export function TrackerHeader({
   const { height } = useWindowDimensions();
   const isLive = useAppSelector((state) => state.connection.isSocketOpen);
   return (
-    <HeroPhoto
+    <HeroImage
       gradient
       source={booking.cover?.cardUrl}
       style={[styles.hero, { minHeight: height / 4 }]}
@@ -32,7 +32,7 @@ export function TrackerHeader({
           icon="chevron-back"
           label="Back"
           isRepeatable
-          variant="picture"
+          variant="overlay"
           onPress={onBack}
         />
         {isLive && <Badge icon="radio-button-on" label="Live" />}
@@ -55,7 +55,7 @@ export function TrackerHeader({
           )}
         </Text>
       </Column>
-    </HeroPhoto>
+    </HeroImage>
   );
 }
 

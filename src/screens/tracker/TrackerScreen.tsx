@@ -12,20 +12,20 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { BookingReviewPrompt } from '../../components/reviews/BookingReviewPrompt';
-import { useBookingQuery } from '../../hooks/useBookingQuery';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import type { ScreenProps } from '../../navigation/routes';
+import { useBookingQuery } from '../../hooks/queries/useBookingQuery';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import type { ScreenProps } from '../../routes/screenProps';
 import type { Booking } from '../../services/api/generatedApi';
 import { ClosureChoiceCard } from './ClosureChoiceCard';
 import { RefundCard } from './RefundCard';
-import { StageTimeline } from './StageTimeline';
+import { StatusTimeline } from './StatusTimeline';
 import { StatusNotice } from './StatusNotice';
 import { TrackerFooter } from './TrackerFooter';
 import { TrackerHeader } from './TrackerHeader';
 import { TrackerTiles } from './TrackerTiles';
 import { useBookingAdvisories } from './useBookingAdvisories';
 import { StatementSection } from '../../components/booking/StatementSection';
-import { useToday } from '../../hooks/useServerTime';
+import { useToday } from '../../hooks/device/useServerTime';
 
 export function TrackerScreen({
   navigation,
@@ -101,10 +101,10 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
         {booking.refunds.map((refund) => (
           <RefundCard key={refund.id} refund={refund} />
         ))}
-        <StageTimeline booking={booking} />
+        <StatusTimeline booking={booking} />
         <TrackerTiles
           booking={booking}
-          onOpenVoucher={() => navigation.navigate('TripPass', { bookingId })}
+          onOpenVoucher={() => navigation.navigate('Voucher', { bookingId })}
           onOpenChecklist={() =>
             navigation.navigate('Checklist', { bookingId })
           }

@@ -8,8 +8,8 @@ import { Text } from '../../components/content/Text';
 import { ListRow } from '../../components/controls/ListRow';
 import { Card, RowGroup } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Flex';
-import { useShareReceipt } from '../../hooks/useShareFile';
-import { useChecklistQuery } from '../../hooks/useTripQueries';
+import { useShareReceipt } from '../../hooks/device/useShareFile';
+import { useChecklistQuery } from '../../hooks/queries/useTripQueries';
 import type { Booking } from '../../services/api/generatedApi';
 
 interface TrackerTilesProps {

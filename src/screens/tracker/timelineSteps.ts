@@ -12,7 +12,7 @@ import {
   type CalendarDate,
 } from '../../utils/dates';
 
-const STAGE_ORDER: BookingStatus[] = [
+const STATUS_ORDER: BookingStatus[] = [
   'pending_payment',
   'advance_paid',
   'fully_paid',
@@ -21,44 +21,46 @@ const STAGE_ORDER: BookingStatus[] = [
   'completed',
 ];
 
-function findStageTime(
+function findStatusTime(
   { stageHistory }: Booking,
-  stage: BookingStatus,
+  status: BookingStatus,
 ): string | undefined {
-  return stageHistory.findLast(({ status }) => status === stage)?.at;
+  return stageHistory.findLast(({ status }) => status === status)?.at;
 }
 
 /** Undefined for a stage that the booking has not reached. */
 function findReachedTime(
   booking: Booking,
-  stage: BookingStatus,
+  status: BookingStatus,
 ): string | undefined {
   // Staff can confirm a booking before its balance is paid, so the money decides.
-  if (stage === 'fully_paid') {
+  if (status === 'fully_paid') {
     if (booking.duePaise > 0) return undefined;
     const lastPayment = booking.payments.findLast(isReceived);
     return (
-      findStageTime(booking, stage) ??
+      findStatusTime(booking, status) ??
       lastPayment?.succeededAt ??
       lastPayment?.createdAt
     );
   }
-  if (STAGE_ORDER.indexOf(stage) > STAGE_ORDER.indexOf(booking.status))
+  if (STATUS_ORDER.indexOf(status) > STATUS_ORDER.indexOf(booking.status))
     return undefined;
   // One payment of the whole total skips advance_paid.
-  return findStageTime(booking, stage) ?? findStageTime(booking, 'fully_paid');
+  return (
+    findStatusTime(booking, status) ?? findStatusTime(booking, 'fully_paid')
+  );
 }
 
-function describeFutureStage(
+function describeFutureStatus(
   booking: Booking,
-  stage: BookingStatus,
+  status: BookingStatus,
   today: CalendarDate,
 ): string | undefined {
-  if (stage === 'advance_paid') return 'Due now';
-  if (stage === 'fully_paid')
+  if (status === 'advance_paid') return 'Due now';
+  if (status === 'fully_paid')
     return describeDueDate(booking.balanceDueDate, today);
-  if (stage === 'on_trip') return formatDate(booking.startDate, 'd MMM');
-  if (stage === 'completed') return formatDate(booking.endDate, 'd MMM');
+  if (status === 'on_trip') return formatDate(booking.startDate, 'd MMM');
+  if (status === 'completed') return formatDate(booking.endDate, 'd MMM');
   return undefined;
 }
 
@@ -74,18 +76,18 @@ export function listTimelineSteps(
     }));
   }
 
-  const nextStage = STAGE_ORDER.find(
-    (stage) => !findReachedTime(booking, stage),
+  const nextStage = STATUS_ORDER.find(
+    (status) => !findReachedTime(booking, status),
   );
-  return STAGE_ORDER.map((stage) => {
-    const label = STATUS_LABELS[stage];
-    const reachedAt = findReachedTime(booking, stage);
+  return STATUS_ORDER.map((status) => {
+    const label = STATUS_LABELS[status];
+    const reachedAt = findReachedTime(booking, status);
     if (reachedAt)
       return { label, state: 'done', detail: formatInstant(reachedAt) };
     return {
       label,
-      state: stage === nextStage ? 'next' : 'later',
-      detail: describeFutureStage(booking, stage, today),
+      state: status === nextStage ? 'next' : 'later',
+      detail: describeFutureStatus(booking, status, today),
     };
   });
 }

@@ -1,6 +1,6 @@
 import { isPast } from '../../components/booking/bookingStatus';
-import { skipToken, useQuery } from '../../hooks/useQuery';
-import { useVoucherQuery } from '../../hooks/useTripQueries';
+import { skipToken, useQuery } from '../../hooks/queries/useQuery';
+import { useVoucherQuery } from '../../hooks/queries/useTripQueries';
 import {
   api,
   type Booking,

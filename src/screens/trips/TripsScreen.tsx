@@ -11,11 +11,14 @@ import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
-import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
-import { skipToken, useQuery } from '../../hooks/useQuery';
-import { useIsSignedIn } from '../../hooks/useSession';
-import { useSavedVouchers } from '../../hooks/useVoucherSync';
-import type { TabScreenProps } from '../../navigation/routes';
+import {
+  usePagedQuery,
+  type PagedQuery,
+} from '../../hooks/queries/usePagedQuery';
+import { skipToken, useQuery } from '../../hooks/queries/useQuery';
+import { useIsSignedIn } from '../../hooks/session/useSession';
+import { useCachedVouchers } from '../../hooks/sync/useVoucherSync';
+import type { TabScreenProps } from '../../routes/screenProps';
 import {
   api,
   type ListBookingsApiResponse,
@@ -29,14 +32,14 @@ export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
     api.endpoints.listBookings,
     isSignedIn ? {} : skipToken,
   );
-  const [nextVoucher] = useSavedVouchers();
+  const [nextVoucher] = useCachedVouchers();
   const voucherButton = nextVoucher && (
     <IconButton
       icon="ticket-outline"
       label="Pass for your next trip"
       variant="header"
       onPress={() =>
-        props.navigation.navigate('TripPass', {
+        props.navigation.navigate('Voucher', {
           bookingId: nextVoucher.bookingId,
         })
       }

@@ -4,8 +4,11 @@ import { MediaCard } from '../../components/content/MediaCard';
 import { Button } from '../../components/controls/Button';
 import { TextButton } from '../../components/controls/TextButton';
 import { Column, Row } from '../../components/layout/Flex';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useJoinWaitlist, useLeaveWaitlist } from '../../hooks/useWaitlist';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import {
+  useJoinWaitlist,
+  useLeaveWaitlist,
+} from '../../hooks/catalogue/useWaitlist';
 import type { WaitlistEntry } from '../../services/api/generatedApi';
 import { formatDateRange } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';

@@ -8,9 +8,9 @@ import { SignInPrompt } from '../../components/feedback/SignInPrompt';
 import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { skipToken, useQuery } from '../../hooks/useQuery';
-import { useIsSignedIn } from '../../hooks/useSession';
-import type { ScreenProps } from '../../navigation/routes';
+import { skipToken, useQuery } from '../../hooks/queries/useQuery';
+import { useIsSignedIn } from '../../hooks/session/useSession';
+import type { ScreenProps } from '../../routes/screenProps';
 import { api } from '../../services/api/generatedApi';
 
 // The server returns the whole wishlist in one response.

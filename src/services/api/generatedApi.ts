@@ -342,10 +342,7 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Operator', 'Packages'],
       }),
-      uploadPicture: build.mutation<
-        UploadPictureApiResponse,
-        UploadPictureApiArg
-      >({
+      uploadImage: build.mutation<UploadImageApiResponse, UploadImageApiArg>({
         query: (queryArg) => ({
           url: `/staff/pictures`,
           method: 'POST',
@@ -470,25 +467,25 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Bookings', 'Checklists', 'Vouchers'],
       }),
-      changeBookingStage: build.mutation<
-        ChangeBookingStageApiResponse,
-        ChangeBookingStageApiArg
+      changeBookingStatus: build.mutation<
+        ChangeBookingStatusApiResponse,
+        ChangeBookingStatusApiArg
       >({
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/stage`,
           method: 'POST',
-          body: queryArg.stageChange,
+          body: queryArg.statusChangeRequest,
         }),
         invalidatesTags: ['Bookings'],
       }),
-      undoBookingStage: build.mutation<
-        UndoBookingStageApiResponse,
-        UndoBookingStageApiArg
+      undoBookingStatus: build.mutation<
+        UndoBookingStatusApiResponse,
+        UndoBookingStatusApiArg
       >({
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/stage/undo`,
           method: 'POST',
-          body: queryArg.stageUndo,
+          body: queryArg.statusUndo,
         }),
         invalidatesTags: ['Bookings'],
       }),
@@ -1219,14 +1216,14 @@ const injectedRtkApi = api
         }),
         providesTags: ['Bookings', 'Packages'],
       }),
-      changeDepartureStage: build.mutation<
-        ChangeDepartureStageApiResponse,
-        ChangeDepartureStageApiArg
+      changeDepartureStatus: build.mutation<
+        ChangeDepartureStatusApiResponse,
+        ChangeDepartureStatusApiArg
       >({
         query: (queryArg) => ({
           url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/stage`,
           method: 'POST',
-          body: queryArg.departureStageChange,
+          body: queryArg.departureStatusChange,
         }),
         invalidatesTags: ['Bookings'],
       }),
@@ -1736,8 +1733,8 @@ export type UpdateOperatorApiResponse = /** status 200 Success */ Operator;
 export type UpdateOperatorApiArg = {
   operatorChanges: OperatorChanges;
 };
-export type UploadPictureApiResponse = /** status 201 Success */ Picture;
-export type UploadPictureApiArg = {
+export type UploadImageApiResponse = /** status 201 Success */ StoredImage;
+export type UploadImageApiArg = {
   'Idempotency-Key'?: string;
   body: {
     file: Blob;
@@ -1803,15 +1800,15 @@ export type CorrectBookingApiArg = {
   id: string;
   bookingCorrection: BookingCorrection;
 };
-export type ChangeBookingStageApiResponse = /** status 200 Success */ Booking;
-export type ChangeBookingStageApiArg = {
+export type ChangeBookingStatusApiResponse = /** status 200 Success */ Booking;
+export type ChangeBookingStatusApiArg = {
   id: string;
-  stageChange: StageChange;
+  statusChangeRequest: StatusChangeRequest;
 };
-export type UndoBookingStageApiResponse = /** status 200 Success */ Booking;
-export type UndoBookingStageApiArg = {
+export type UndoBookingStatusApiResponse = /** status 200 Success */ Booking;
+export type UndoBookingStatusApiArg = {
   id: string;
-  stageUndo: StageUndo;
+  statusUndo: StatusUndo;
 };
 export type CountOutdatedBookingsApiResponse = /** status 200 Success */ {
   bookingCount: number;
@@ -2206,11 +2203,11 @@ export type GetManifestApiResponse = /** status 200 Success */ Manifest;
 export type GetManifestApiArg = {
   id: string;
 };
-export type ChangeDepartureStageApiResponse =
-  /** status 200 Success */ DepartureStageResult;
-export type ChangeDepartureStageApiArg = {
+export type ChangeDepartureStatusApiResponse =
+  /** status 200 Success */ DepartureStatusResult;
+export type ChangeDepartureStatusApiArg = {
   id: string;
-  departureStageChange: DepartureStageChange;
+  departureStatusChange: DepartureStatusChange;
 };
 export type GetBookingActivityApiResponse =
   /** status 200 Success */ BookingActivity;
@@ -2404,7 +2401,7 @@ export type HeartbeatEvent = {
 };
 export type SocketErrorEvent = {
   type: 'error';
-  /** The `requestId` of the refused event. */
+  /** The `requestId` of the rejected event. */
   requestId?: string;
   code: string;
   message: string;
@@ -2435,7 +2432,7 @@ export type BookingStatus =
   | 'completed'
   | 'cancelled'
   | 'expired';
-export type BookingStageEvent = {
+export type BookingStatusEvent = {
   type: 'booking:stage';
   bookingId: string;
   status: BookingStatus;
@@ -2478,7 +2475,7 @@ export type ServerEvent =
   | HeartbeatEvent
   | SocketErrorEvent
   | SeatsChangedEvent
-  | BookingStageEvent
+  | BookingStatusEvent
   | DealTickEvent
   | ChatMessageEvent
   | ChatReadEvent;
@@ -2512,7 +2509,7 @@ export type ActiveDeal = {
   endsAt: string;
   pricePerPersonPaise: number;
 };
-export type Picture = {
+export type StoredImage = {
   id: string;
   thumbUrl: string;
   cardUrl: string;
@@ -2533,7 +2530,7 @@ export type PackageMatch = {
   pricePerPersonPaise: number;
   deal: ActiveDeal | null;
   /** The first picture, or else an illustration of a destination. */
-  cover: Picture | null;
+  cover: StoredImage | null;
   destinationIds: string[];
   destinationNames: string[];
   /** Of the next departure with free seats. */
@@ -2594,7 +2591,7 @@ export type ItineraryDay = {
   day: number;
   title: string;
   text: string;
-  picture: Picture | null;
+  picture: StoredImage | null;
 };
 export type RefundTier = {
   minDaysBefore: number;
@@ -2622,7 +2619,7 @@ export type TravelPackage = {
   pricePerPersonPaise: number;
   deal: ActiveDeal | null;
   /** The first picture, or else an illustration of a destination. */
-  cover: Picture | null;
+  cover: StoredImage | null;
   destinationIds: string[];
   destinationNames: string[];
   /** Of the next departure with free seats. */
@@ -2640,7 +2637,7 @@ export type TravelPackage = {
   exclusions: string[];
   /** The full-size URLs of `pictures`. */
   images: string[];
-  pictures: Picture[];
+  pictures: StoredImage[];
   highestAltitudeMetres: number | null;
   minAge: number | null;
   maxAge: number | null;
@@ -2667,9 +2664,9 @@ export type Destination = {
   altitudeMetres: number;
   bestSeason: string;
   hasWeather: boolean;
-  picture: Picture | null;
+  picture: StoredImage | null;
   /** An illustration to show while `picture` is null. */
-  artwork: Picture;
+  artwork: StoredImage;
 };
 export type PackageSummary = {
   id: string;
@@ -2680,7 +2677,7 @@ export type PackageSummary = {
   pricePerPersonPaise: number;
   deal: ActiveDeal | null;
   /** The first picture, or else an illustration of a destination. */
-  cover: Picture | null;
+  cover: StoredImage | null;
   destinationIds: string[];
   destinationNames: string[];
   /** Of the next departure with free seats. */
@@ -2728,7 +2725,7 @@ export type EditablePackage = {
   inclusions: string[];
   exclusions: string[];
   destinationIds: string[];
-  pictures: Picture[];
+  pictures: StoredImage[];
   highestAltitudeMetres: number | null;
   minAge: number | null;
   maxAge: number | null;
@@ -2741,7 +2738,7 @@ export type EditablePackage = {
     day: number;
     title: string;
     text: string;
-    picture: Picture | null;
+    picture: StoredImage | null;
     imageId: string | null;
   }[];
   /** If true, it cannot be deleted. */
@@ -3008,7 +3005,7 @@ export type Statement = {
   /** The money that moved, oldest first, without entries that were reversed. */
   entries: StatementEntry[];
 };
-export type StaffStage = 'confirmed' | 'on_trip' | 'completed';
+export type StaffStatus = 'confirmed' | 'on_trip' | 'completed';
 export type PaymentPurpose = 'advance' | 'balance';
 export type PaymentMethod =
   | 'upi'
@@ -3069,7 +3066,7 @@ export type Booking = {
   departureId: string;
   packageId: string;
   packageTitle: string;
-  cover: Picture | null;
+  cover: StoredImage | null;
   startDate: string;
   endDate: string;
   travellerNames: string[];
@@ -3092,7 +3089,7 @@ export type Booking = {
   /** 0 on the due date; null unless a balance is overdue. */
   overdueDays: number | null;
   status: BookingStatus;
-  nextStage: StaffStage | null;
+  nextStage: StaffStatus | null;
   stageHistory: {
     status: BookingStatus;
     at: string;
@@ -3161,12 +3158,12 @@ export type BookingCorrection = {
     [key: string]: unknown;
   };
 };
-export type StageChange = {
+export type StatusChangeRequest = {
   status: BookingStatus;
-  /** The stage on the screen; a stale one is refused. */
+  /** The stage on the screen; a stale one is rejected. */
   expectedStatus?: BookingStatus;
 };
-export type StageUndo = {
+export type StatusUndo = {
   expectedStatus: BookingStatus;
   reason: string;
 };
@@ -3207,7 +3204,7 @@ export type PaymentRequest = {
   method: 'upi' | 'card' | 'emi';
   emiMonths?: 3 | 6 | 9;
   walletDebitPaise?: number;
-  /** The charge on the screen; a different one is refused. */
+  /** The charge on the screen; a different one is rejected. */
   expectedAmountPaise?: number;
 };
 export type PaymentOutcome = {
@@ -3288,7 +3285,7 @@ export type CancellingParty = 'traveller' | 'operator';
 export type CancellationRequest = {
   cancelledBy?: CancellingParty;
   reason?: string;
-  /** The refund on the screen; a different one is refused. */
+  /** The refund on the screen; a different one is rejected. */
   expectedRefundPaise?: number;
 };
 export type GoodwillRefund = {
@@ -3403,7 +3400,7 @@ export type FlashDeal = {
   packageId: string;
   packageTitle: string;
   isPackageActive: boolean;
-  cover: Picture | null;
+  cover: StoredImage | null;
   discountPct: number;
   startsAt: string;
   endsAt: string;
@@ -3432,7 +3429,7 @@ export type Reel = {
   id: string;
   videoId: string;
   videoUrl: string;
-  cover: Picture | null;
+  cover: StoredImage | null;
   /** The reel's cover, or else the package's. */
   thumbUrl: string | null;
   title: string;
@@ -3452,7 +3449,7 @@ export type EditableReel = {
   id: string;
   videoId: string;
   videoUrl: string;
-  cover: Picture | null;
+  cover: StoredImage | null;
   /** The reel's cover, or else the package's. */
   thumbUrl: string | null;
   title: string;
@@ -3688,7 +3685,7 @@ export type ScheduledDeparture = {
   fixedGroup: boolean;
   active: boolean;
   packageTitle: string;
-  cover: Picture | null;
+  cover: StoredImage | null;
   minAge: number | null;
   maxAge: number | null;
   /** False when off sale or under a closure. */
@@ -3731,7 +3728,7 @@ export type ManifestBooking = {
   totalPaise: number;
   paidPaise: number;
   duePaise: number;
-  nextStage: StaffStage | null;
+  nextStage: StaffStatus | null;
 };
 export type Manifest = {
   departure: ScheduledDeparture;
@@ -3740,7 +3737,7 @@ export type Manifest = {
   paidPaise: number;
   duePaise: number;
 };
-export type DepartureStageResult = {
+export type DepartureStatusResult = {
   changedCount: number;
   skipped: {
     bookingId: string;
@@ -3750,8 +3747,8 @@ export type DepartureStageResult = {
     reason: string;
   }[];
 };
-export type DepartureStageChange = {
-  status: StaffStage;
+export type DepartureStatusChange = {
+  status: StaffStatus;
 };
 export type ActivityEntry = {
   id: string;
@@ -3804,7 +3801,7 @@ export type Advisory = {
 export type Voucher = {
   bookingId: string;
   status: BookingStatus;
-  cover: Picture | null;
+  cover: StoredImage | null;
   code: string;
   departureId: string;
   packageTitle: string;
@@ -4053,7 +4050,7 @@ export type WaitlistEntry = {
   travellers: number;
   packageId: string;
   packageTitle: string;
-  cover: Picture | null;
+  cover: StoredImage | null;
   startDate: string;
   endDate: string;
   seatsLeft: number;
@@ -4084,13 +4081,13 @@ export const {
   useGrantStaffMutation,
   useRevokeStaffMutation,
   useUpdateOperatorMutation,
-  useUploadPictureMutation,
+  useUploadImageMutation,
   useUploadVideoMutation,
   useCreateBookingMutation,
   useCreateStaffBookingMutation,
   useCorrectBookingMutation,
-  useChangeBookingStageMutation,
-  useUndoBookingStageMutation,
+  useChangeBookingStatusMutation,
+  useUndoBookingStatusMutation,
   useApplyPackageToBookingsMutation,
   useCreatePaymentMutation,
   useRecordPaymentMutation,
@@ -4132,7 +4129,7 @@ export const {
   useWithdrawDeletionMutation,
   useConfirmWebDeletionRequestMutation,
   useDismissWebDeletionRequestMutation,
-  useChangeDepartureStageMutation,
+  useChangeDepartureStatusMutation,
   useAcknowledgeVoucherMutation,
   useSaveDepartureVoucherMutation,
   useEditDepartureVoucherMutation,

@@ -15,7 +15,7 @@ export interface UnsentMessage extends Pick<
   bookingId?: string;
   /** After a timeout, the server's history lacks it (`timed_out`) or is out of reach (`unconfirmed`). */
   status: 'sending' | 'timed_out' | 'unconfirmed' | 'refused';
-  refusalMessage?: string;
+  rejectionMessage?: string;
 }
 
 export type DisplayedMessage = ChatMessage | UnsentMessage;

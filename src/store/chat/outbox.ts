@@ -62,7 +62,7 @@ export function sendChatMessage(
   restartTimeout(dispatch, message);
 }
 
-/** Resends in the original order. A refused message waits for the user's retry. */
+/** Resends in the original order. A rejected message waits for the user's retry. */
 export function resendOutbox(store: AppStore, sendEvent: SendEvent): void {
   for (const message of store.getState().chat.outbox) {
     if (message.status !== 'refused')

@@ -4,7 +4,7 @@ import {
   type Booking,
   type ListPackagesApiArg,
   type PackageSummary,
-  type Picture,
+  type StoredImage,
 } from '../../services/api/generatedApi';
 import {
   downloadDetails,
@@ -12,7 +12,7 @@ import {
   downloadResponse,
   type Download,
 } from './downloader';
-import { selectSavedResponse } from './savedSelectors';
+import { selectCachedResponse } from './cachedSelectors';
 
 // A page has 20 items.
 const MAX_CATALOGUE_PAGES = 5;
@@ -85,7 +85,7 @@ async function downloadDestinationLists(download: Download): Promise<void> {
 
 async function downloadCovers(
   { controller }: Download,
-  records: { cover: Picture | null }[],
+  records: { cover: StoredImage | null }[],
 ): Promise<void> {
   const urls = records.flatMap(({ cover }) =>
     cover ? [cover.cardUrl, cover.thumbUrl] : [],
@@ -118,7 +118,7 @@ export async function downloadOfflineSet(download: Download): Promise<void> {
   const reviewedPackages = packages.filter(
     ({ id, ratingCount }) =>
       ratingCount > 0 ||
-      selectSavedResponse(download.store.getState(), endpoints.listReviews, {
+      selectCachedResponse(download.store.getState(), endpoints.listReviews, {
         id,
       }),
   );

@@ -3,9 +3,9 @@ import { api } from '../../services/api/generatedApi';
 import type { Page } from '../../services/api/pagedApi';
 import { getFailure } from '../../services/api/requestFailure';
 import type { AppState, AppStore } from '../store';
-import { getSavedLocation, SAVED_SCOPES } from './offlineSet';
-import type { SavedResponse } from './savedResponses';
-import { selectSavedResponse, type Endpoint } from './savedSelectors';
+import { getCachedLocation, CACHED_SCOPES } from './offlineSet';
+import type { CachedResponse } from './cachedResponses';
+import { selectCachedResponse, type Endpoint } from './cachedSelectors';
 
 // Keeps a download well under the server's limit of 600 requests a minute.
 const REQUEST_INTERVAL_MS = 150;
@@ -41,20 +41,20 @@ async function waitUntilIdle(store: AppStore): Promise<void> {
   await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
 }
 
-/** Sends the request unless its response was saved at or after `minSavedAt`. */
+/** Sends the request unless its response was saved at or after `minCachedAt`. */
 export async function downloadResponse<Args, Data>(
   { store, controller }: Download,
   endpoint: FetchableEndpoint<Args, Data>,
   args: NoInfer<Args>,
-  minSavedAt: number = Date.now() - LIST_MAX_AGE_MS,
-): Promise<SavedResponse<Data> | undefined> {
-  const saved = selectSavedResponse(store.getState(), endpoint, args);
+  minCachedAt: number = Date.now() - LIST_MAX_AGE_MS,
+): Promise<CachedResponse<Data> | undefined> {
+  const cached = selectCachedResponse(store.getState(), endpoint, args);
   // A `savedAt` in the future means that the phone's clock was set back.
-  if (saved && saved.savedAt >= minSavedAt && saved.savedAt <= Date.now())
-    return saved;
+  if (cached && cached.savedAt >= minCachedAt && cached.savedAt <= Date.now())
+    return cached;
 
   if (!controller.signal.aborted) await waitUntilIdle(store);
-  if (controller.signal.aborted) return saved;
+  if (controller.signal.aborted) return cached;
   try {
     await store
       .dispatch(
@@ -65,7 +65,7 @@ export async function downloadResponse<Args, Data>(
     if (FATAL_FAILURE_CODES.includes(getFailure(error).code))
       controller.abort();
   }
-  return selectSavedResponse(store.getState(), endpoint, args);
+  return selectCachedResponse(store.getState(), endpoint, args);
 }
 
 export async function downloadPages<
@@ -100,18 +100,18 @@ export async function downloadDetails<Data>(
   endpoint: FetchableEndpoint<{ id: string }, Data>,
   ids: string[],
 ): Promise<void> {
-  const minSavedAt = Date.now() - DETAIL_MAX_AGE_MS;
+  const minCachedAt = Date.now() - DETAIL_MAX_AGE_MS;
   let totalBytes = 0;
   for (const id of ids) {
-    const scope = getSavedLocation(endpoint.name, { id })?.scope;
-    if (!scope || totalBytes > SAVED_SCOPES[scope].maxBytes * MAX_SCOPE_SHARE)
+    const scope = getCachedLocation(endpoint.name, { id })?.scope;
+    if (!scope || totalBytes > CACHED_SCOPES[scope].maxBytes * MAX_SCOPE_SHARE)
       return;
-    const saved = await downloadResponse(
+    const cached = await downloadResponse(
       download,
       endpoint,
       { id },
-      minSavedAt,
+      minCachedAt,
     );
-    totalBytes += saved?.byteCount ?? 0;
+    totalBytes += cached?.byteCount ?? 0;
   }
 }

@@ -5,7 +5,7 @@ import type { api } from '../../services/api/generatedApi';
  * booking. Android cannot read an entry over 2 MB, and stores 6 MB in all.
  * A private scope is cleared when the session ends.
  */
-export const SAVED_SCOPES = {
+export const CACHED_SCOPES = {
   savedCatalogue: { maxBytes: 800_000, isPrivate: false },
   savedPackages: { maxBytes: 1_500_000, isPrivate: false },
   // Reviews carry the user's own votes and bookings.
@@ -13,10 +13,10 @@ export const SAVED_SCOPES = {
   savedAccount: { maxBytes: 1_500_000, isPrivate: true },
 };
 
-export type SavedScope = keyof typeof SAVED_SCOPES;
+export type CachedScope = keyof typeof CACHED_SCOPES;
 
 interface OfflineRule {
-  scope: SavedScope;
+  scope: CachedScope;
   /** A query with any other argument, such as a search text, is not saved. */
   argumentNames?: string[];
 }
@@ -54,16 +54,16 @@ const OFFLINE_RULES: Record<string, OfflineRule> = {
   listCheckIns: { scope: 'savedAccount', argumentNames: ['dateInMonth'] },
 } satisfies Partial<Record<keyof typeof api.endpoints, OfflineRule>>;
 
-export interface SavedLocation {
-  scope: SavedScope;
+export interface CachedLocation {
+  scope: CachedScope;
   key: string;
 }
 
 /** Where a query's response is saved; undefined outside the offline set. */
-export function getSavedLocation(
+export function getCachedLocation(
   endpointName: string,
   args: unknown,
-): SavedLocation | undefined {
+): CachedLocation | undefined {
   const rule = OFFLINE_RULES[endpointName];
   const entries = Object.entries(args ?? {}).filter(
     ([, value]) => value !== undefined,

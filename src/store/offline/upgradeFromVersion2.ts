@@ -7,7 +7,7 @@ import type {
   StatementEntry,
 } from '../../services/api/generatedApi';
 import { toIndiaDate } from '../../utils/dates';
-import { SavedResponses } from './savedResponses';
+import { CachedResponses } from './cachedResponses';
 
 type Version2Booking = Omit<
   Booking,
@@ -91,7 +91,9 @@ const UPGRADES: Record<string, (data: never) => unknown> = {
 };
 
 /** Keeps what an earlier release cached readable offline, until the server answers. */
-export function upgradeFromVersion2(responses: SavedResponses): SavedResponses {
+export function upgradeFromVersion2(
+  responses: CachedResponses,
+): CachedResponses {
   return mapValues(responses, (response, key) => {
     const upgrade = UPGRADES[key.slice(0, key.indexOf('['))];
     return upgrade

@@ -10,7 +10,7 @@ import {
   publishInvalidation,
 } from '../../realtime/topics.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
-import { publishBookingChange } from '../bookings/stages.ts';
+import { publishBookingChange } from '../bookings/status/statusChanges.ts';
 import { sendPushJob } from '../notifications/sendPush.ts';
 import { removeUserReviews } from '../reviews/removeUserReviews.ts';
 import { applyWalletEntry } from '../rewards/wallet.ts';

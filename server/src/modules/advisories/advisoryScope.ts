@@ -1,7 +1,7 @@
 import type { Database } from '../../database/query.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
-import { listDestinationRows } from '../catalogue/destinationQueries.ts';
+import { listDestinationRows } from '../catalogue/destinations/destinationQueries.ts';
 import type { AdvisoryScope } from './schemas.ts';
 
 export async function assertValidScope(

@@ -5,7 +5,7 @@ import { InvalidInputError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { getBookingForUpdate } from './access.ts';
 import type { BookingRow } from './queries.ts';
-import { getBooking } from './readBookings.ts';
+import { getBooking } from './reading/readBookings.ts';
 import { NAME_COUNT_MESSAGE, type Booking } from './schemas.ts';
 import type { BookingCorrection } from './staffSchemas.ts';
 import {

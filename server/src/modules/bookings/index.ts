@@ -1,13 +1,13 @@
 import type { ServerModule } from '../../serverModule.ts';
 import { bookingRoutes } from './routes.ts';
-import { bookingStageEventSchema } from './schemas.ts';
-import { sendBalanceReminders } from './sendBalanceReminders.ts';
+import { bookingStatusEventSchema } from './schemas.ts';
+import { sendBalanceReminders } from './reminders/sendBalanceReminders.ts';
 import { staffBookingRoutes } from './staffRoutes.ts';
-import { bookingStageTopic } from './stages.ts';
+import { bookingStatusTopic } from './status/statusChanges.ts';
 
 export const bookingsModule: ServerModule = {
   routes: [...bookingRoutes, ...staffBookingRoutes],
   scheduledTasks: [{ run: sendBalanceReminders, intervalSeconds: 60 }],
-  topics: [bookingStageTopic],
-  socketEvents: [bookingStageEventSchema],
+  topics: [bookingStatusTopic],
+  socketEvents: [bookingStatusEventSchema],
 };

@@ -10,10 +10,10 @@ import type { Transaction } from '../../database/transaction.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
 import { packageCoverId } from '../media/artwork.ts';
 import type { RefundPolicy } from '../operator/schemas.ts';
-import type { BookingStatus, StaffStage } from './schemas.ts';
+import type { BookingStatus, StaffStatus } from './schemas.ts';
 
 /** The stored state. `status` follows from it and the amounts, in `derive_booking_status`. */
-export type Progress = 'booked' | StaffStage | 'cancelled' | 'expired';
+export type Progress = 'booked' | StaffStatus | 'cancelled' | 'expired';
 
 export interface BookingRow {
   id: string;

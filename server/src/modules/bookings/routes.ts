@@ -2,16 +2,16 @@ import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createPageSchema, createCursorSchema } from '../../http/pagination.ts';
-import { createBooking } from './createBooking.ts';
-import { quoteBooking } from './quoteBooking.ts';
-import { getBooking, listUserBookings } from './readBookings.ts';
+import { createBooking } from './creation/createBooking.ts';
+import { quoteBooking } from './creation/quoteBooking.ts';
+import { getBooking, listUserBookings } from './reading/readBookings.ts';
 import {
   bookingRequestSchema,
   bookingSchema,
   quoteRequestSchema,
   quoteSchema,
 } from './schemas.ts';
-import { userBookingKeySchema } from './userBookingKey.ts';
+import { userBookingKeySchema } from './reading/userBookingKey.ts';
 
 export const bookingRoutes: Route[] = [
   defineRoute({

@@ -5,7 +5,7 @@ import {
   personNameSchema,
 } from '../../http/inputSchemas.ts';
 import { MAX_TRAVELLERS } from '../catalogue/schemas.ts';
-import { pictureSchema } from '../media/schemas.ts';
+import { storedImageSchema } from '../media/schemas.ts';
 import { refundWindowSchema } from '../operator/schemas.ts';
 import { BOOKING_STATUSES } from '../../shared/bookingStatuses.ts';
 import {
@@ -24,14 +24,14 @@ export const bookingStatusSchema = z
 
 export type BookingStatus = z.output<typeof bookingStatusSchema>;
 
-export const staffStageSchema = z
+export const staffStatusSchema = z
   .enum(['confirmed', 'on_trip', 'completed'])
   .meta({
-    id: 'StaffStage',
+    id: 'StaffStatus',
     description: 'A stage that staff move a booking to.',
   });
 
-export type StaffStage = z.output<typeof staffStageSchema>;
+export type StaffStatus = z.output<typeof staffStatusSchema>;
 
 const TRAVELLER_COUNT_MESSAGE = `Choose 1 to ${MAX_TRAVELLERS} travellers.`;
 
@@ -124,7 +124,7 @@ export const bookingSchema = z
     departureId: z.string(),
     packageId: z.string(),
     packageTitle: z.string(),
-    cover: pictureSchema.nullable(),
+    cover: storedImageSchema.nullable(),
     startDate: z.iso.date(),
     endDate: z.iso.date(),
     travellerNames: z.array(z.string()),
@@ -144,7 +144,7 @@ export const bookingSchema = z
       description: '0 on the due date; null unless a balance is overdue.',
     }),
     status: bookingStatusSchema,
-    nextStage: staffStageSchema.nullable(),
+    nextStage: staffStatusSchema.nullable(),
     stageHistory: z.array(
       z.object({ status: bookingStatusSchema, at: z.coerce.date() }),
     ),
@@ -164,23 +164,23 @@ export const bookingSchema = z
 
 export type Booking = z.input<typeof bookingSchema>;
 
-export const stageChangeSchema = z
+export const statusChangeRequestSchema = z
   .object({
     status: bookingStatusSchema,
     expectedStatus: bookingStatusSchema.optional().meta({
-      description: 'The stage on the screen; a stale one is refused.',
+      description: 'The stage on the screen; a stale one is rejected.',
     }),
   })
-  .meta({ id: 'StageChange' });
+  .meta({ id: 'StatusChangeRequest' });
 
-export type StageChange = z.output<typeof stageChangeSchema>;
+export type StatusChangeRequest = z.output<typeof statusChangeRequestSchema>;
 
-export const bookingStageEventSchema = z
+export const bookingStatusEventSchema = z
   .object({
     type: z.literal('booking:stage'),
     bookingId: z.string(),
     status: bookingStatusSchema,
   })
-  .meta({ id: 'BookingStageEvent' });
+  .meta({ id: 'BookingStatusEvent' });
 
-export type BookingStageEvent = z.output<typeof bookingStageEventSchema>;
+export type BookingStatusEvent = z.output<typeof bookingStatusEventSchema>;

@@ -3,12 +3,22 @@ import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
-import { changeBookingStage } from './changeBookingStage.ts';
+import { changeBookingStatus } from './status/changeBookingStatus.ts';
 import { correctBooking } from './correctBooking.ts';
-import { createStaffBooking, quoteStaffBooking } from './createStaffBooking.ts';
-import { countQueueBookings, listQueueBookings } from './queueQueries.ts';
-import { buildBookingPage } from './readBookings.ts';
-import { bookingSchema, quoteSchema, stageChangeSchema } from './schemas.ts';
+import {
+  createStaffBooking,
+  quoteStaffBooking,
+} from './creation/createStaffBooking.ts';
+import {
+  countQueueBookings,
+  listQueueBookings,
+} from './reading/queueQueries.ts';
+import { buildBookingPage } from './reading/readBookings.ts';
+import {
+  bookingSchema,
+  quoteSchema,
+  statusChangeRequestSchema,
+} from './schemas.ts';
 import {
   bookingCorrectionSchema,
   bookingCountsSchema,
@@ -16,9 +26,9 @@ import {
   queueRequestSchema,
   staffBookingRequestSchema,
   staffQuoteRequestSchema,
-  stageUndoSchema,
+  statusUndoSchema,
 } from './staffSchemas.ts';
-import { undoBookingStage } from './undoBookingStage.ts';
+import { undoBookingStatus } from './status/undoBookingStatus.ts';
 import {
   countOutdatedBookings,
   applyPackageToBookings,
@@ -92,30 +102,30 @@ export const staffBookingRoutes: Route[] = [
       correctBooking(context, session, params.id, body),
   }),
   defineRoute({
-    operationId: 'changeBookingStage',
+    operationId: 'changeBookingStatus',
     summary: 'Move a booking to its next stage',
     method: 'post',
     path: '/staff/bookings/:id/stage',
     access: 'staff',
     tags: ['Bookings'],
     params: idParamsSchema,
-    body: stageChangeSchema,
+    body: statusChangeRequestSchema,
     response: bookingSchema,
     handle: (context, { session, params, body }) =>
-      changeBookingStage(context, session, params.id, body),
+      changeBookingStatus(context, session, params.id, body),
   }),
   defineRoute({
-    operationId: 'undoBookingStage',
+    operationId: 'undoBookingStatus',
     summary: 'Undo the last stage change that staff made',
     method: 'post',
     path: '/staff/bookings/:id/stage/undo',
     access: 'staff',
     tags: ['Bookings'],
     params: idParamsSchema,
-    body: stageUndoSchema,
+    body: statusUndoSchema,
     response: bookingSchema,
     handle: (context, { session, params, body }) =>
-      undoBookingStage(context, session, params.id, body),
+      undoBookingStatus(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'countOutdatedBookings',

@@ -103,11 +103,11 @@ export const bookingCorrectionSchema = z
 
 export type BookingCorrection = z.output<typeof bookingCorrectionSchema>;
 
-export const stageUndoSchema = z
+export const statusUndoSchema = z
   .object({
     expectedStatus: bookingStatusSchema,
     reason: createTextSchema(300).min(1, 'Say why you are undoing this.'),
   })
-  .meta({ id: 'StageUndo' });
+  .meta({ id: 'StatusUndo' });
 
-export type StageUndo = z.output<typeof stageUndoSchema>;
+export type StatusUndo = z.output<typeof statusUndoSchema>;

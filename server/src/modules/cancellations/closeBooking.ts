@@ -1,8 +1,8 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { type BookingRow } from '../bookings/queries.ts';
-import { changeProgress } from '../bookings/stages.ts';
-import type { StatusChange } from '../bookings/statusQueries.ts';
-import { releaseSeats } from '../catalogue/seats.ts';
+import { changeProgress } from '../bookings/status/statusChanges.ts';
+import type { StatusChange } from '../bookings/status/statusQueries.ts';
+import { releaseSeats } from '../catalogue/departures/seats.ts';
 import { expireOpenShares } from '../payments/links/queries.ts';
 import { createAutomaticRefund } from '../payments/refunds/issueRefund.ts';
 import { reverseRewards } from '../payments/refunds/rewardReversals.ts';

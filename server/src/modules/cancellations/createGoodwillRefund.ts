@@ -4,7 +4,7 @@ import { createOnce } from '../../http/idempotency.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
 import { type BookingRow } from '../bookings/queries.ts';
-import { getBooking } from '../bookings/readBookings.ts';
+import { getBooking } from '../bookings/reading/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
 import { assertExpectedPaidAmount } from '../payments/amountDue.ts';
 import { listRefundablePayments } from '../payments/refunds/allocationQueries.ts';

@@ -2,8 +2,8 @@ import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { isClosed } from '../../shared/bookingStatuses.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
-import { listEndedHolds } from '../bookings/holdQueries.ts';
-import { hasHoldEnded } from '../bookings/holds.ts';
+import { listEndedHolds } from '../bookings/creation/holdQueries.ts';
+import { hasHoldEnded } from '../bookings/creation/holds.ts';
 import { closeBooking, refundIncompleteAdvance } from './closeBooking.ts';
 
 function expireHold(

@@ -3,12 +3,12 @@ import type { Database } from '../../database/query.ts';
 import { ConflictError, ForbiddenError } from '../../http/errors.ts';
 import { isDepartureClosed } from '../advisories/queries.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
-import { isTravellerHold } from '../bookings/holds.ts';
+import { isTravellerHold } from '../bookings/creation/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
 import {
   assertTravellerCanDecide,
   hasStartDatePassed,
-} from '../bookings/stageRules.ts';
+} from '../bookings/status/statusRules.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
 import type { RefundRow } from '../payments/refunds/queries.ts';
 import { planRewardReversals } from '../payments/refunds/rewardReversals.ts';

@@ -35,7 +35,7 @@ export const cancellationRequestSchema = z
     cancelledBy: cancellingPartySchema.optional(),
     reason: createTextSchema(300).optional(),
     expectedRefundPaise: paiseSchema.optional().meta({
-      description: 'The refund on the screen; a different one is refused.',
+      description: 'The refund on the screen; a different one is rejected.',
     }),
   })
   .meta({ id: 'CancellationRequest' });

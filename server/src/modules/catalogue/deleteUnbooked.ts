@@ -5,12 +5,12 @@ import {
   type Transaction,
 } from '../../database/transaction.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
-import { deletePackageRow } from './packageQueries.ts';
+import { deletePackageRow } from './packages/packageQueries.ts';
 import { publishPackageChange } from './publishPackageChange.ts';
 import {
   deleteDepartureRow,
   listPackageSeatsForUpdate,
-} from './staffDepartureQueries.ts';
+} from './departures/staffDepartureQueries.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 

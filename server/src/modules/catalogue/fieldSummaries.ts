@@ -2,7 +2,7 @@ import { capitalize } from 'es-toolkit';
 import type { FieldSummaries } from '../../http/editConflicts.ts';
 import { formatCalendarDate } from '../../utils/calendarDates.ts';
 import { formatRupees } from '../../utils/money.ts';
-import type { DestinationRow } from './destinationQueries.ts';
+import type { DestinationRow } from './destinations/destinationQueries.ts';
 import type {
   EditablePackage,
   PackageChanges,

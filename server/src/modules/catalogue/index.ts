@@ -1,7 +1,10 @@
 import type { ServerModule } from '../../serverModule.ts';
 import { catalogueRoutes } from './routes.ts';
-import { seatChangeTopic, seatsChangedEventSchema } from './seatEvents.ts';
-import { staffDepartureRoutes } from './staffDepartureRoutes.ts';
+import {
+  seatChangeTopic,
+  seatsChangedEventSchema,
+} from './departures/seatEvents.ts';
+import { staffDepartureRoutes } from './departures/staffDepartureRoutes.ts';
 import { staffCatalogueRoutes } from './staffRoutes.ts';
 
 export const catalogueModule: ServerModule = {

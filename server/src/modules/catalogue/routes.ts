@@ -1,16 +1,19 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createPageSchema, toSinglePage } from '../../http/pagination.ts';
-import { getActivePackage } from './getPackage.ts';
-import { listDestinations } from './listDestinations.ts';
-import { listCategorySummaries } from './packageQueries.ts';
+import { getActivePackage } from './packages/getPackage.ts';
+import { listDestinations } from './destinations/listDestinations.ts';
+import { listCategorySummaries } from './packages/packageQueries.ts';
 import {
   categorySummarySchema,
   destinationSchema,
   travelPackageSchema,
 } from './schemas.ts';
-import { searchPackages } from './searchPackages.ts';
-import { packagePageSchema, packageSearchSchema } from './searchSchemas.ts';
+import { searchPackages } from './search/searchPackages.ts';
+import {
+  packagePageSchema,
+  packageSearchSchema,
+} from './search/searchSchemas.ts';
 
 export const catalogueRoutes: Route[] = [
   defineRoute({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pictureSchema } from '../media/schemas.ts';
+import { storedImageSchema } from '../media/schemas.ts';
 import { refundTierSchema } from '../operator/schemas.ts';
 
 export const MAX_TRAVELLERS = 10;
@@ -39,8 +39,8 @@ export const destinationSchema = z
     altitudeMetres: z.int(),
     bestSeason: z.string(),
     hasWeather: z.boolean(),
-    picture: pictureSchema.nullable(),
-    artwork: pictureSchema.meta({
+    picture: storedImageSchema.nullable(),
+    artwork: storedImageSchema.meta({
       description: 'An illustration to show while `picture` is null.',
     }),
   })
@@ -88,7 +88,7 @@ export const packageSummarySchema = z
     days: z.int(),
     pricePerPersonPaise: z.int().meta({ description: 'The list price.' }),
     deal: activeDealSchema.nullable(),
-    cover: pictureSchema.nullable().meta({
+    cover: storedImageSchema.nullable().meta({
       description:
         'The first picture, or else an illustration of a destination.',
     }),
@@ -115,7 +115,7 @@ export const itineraryDaySchema = z
     day: z.int(),
     title: z.string(),
     text: z.string(),
-    picture: pictureSchema.nullable(),
+    picture: storedImageSchema.nullable(),
   })
   .meta({ id: 'ItineraryDay' });
 
@@ -129,7 +129,7 @@ export const travelPackageSchema = z
     images: z
       .array(z.string())
       .meta({ description: 'The full-size URLs of `pictures`.' }),
-    pictures: z.array(pictureSchema),
+    pictures: z.array(storedImageSchema),
     highestAltitudeMetres: z.int().nullable(),
     minAge: z.int().nullable(),
     maxAge: z.int().nullable(),

@@ -1,17 +1,17 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import { createPackage } from './createPackage.ts';
+import { createPackage } from './packages/createPackage.ts';
 import { deletePackage } from './deleteUnbooked.ts';
-import { duplicatePackage } from './duplicatePackage.ts';
-import { getEditablePackage } from './getEditablePackage.ts';
-import { getPackage } from './getPackage.ts';
+import { duplicatePackage } from './packages/duplicatePackage.ts';
+import { getEditablePackage } from './packages/getEditablePackage.ts';
+import { getPackage } from './packages/getPackage.ts';
 import {
   destinationSchema,
   packageSummarySchema,
   travelPackageSchema,
 } from './schemas.ts';
-import { searchStaffPackages } from './searchPackages.ts';
+import { searchStaffPackages } from './search/searchPackages.ts';
 import {
   destinationChangesSchema,
   destinationParamsSchema,
@@ -20,8 +20,8 @@ import {
   packageInputSchema,
   staffPackageSearchSchema,
 } from './staffSchemas.ts';
-import { updateDestination } from './updateDestination.ts';
-import { updatePackage } from './updatePackage.ts';
+import { updateDestination } from './destinations/updateDestination.ts';
+import { updatePackage } from './packages/updatePackage.ts';
 
 export const staffCatalogueRoutes: Route[] = [
   defineRoute({

@@ -16,7 +16,10 @@ import {
   itineraryDaySchema,
   travelPackageSchema,
 } from './schemas.ts';
-import { booleanParameterSchema, searchTextSchema } from './searchSchemas.ts';
+import {
+  booleanParameterSchema,
+  searchTextSchema,
+} from './search/searchSchemas.ts';
 
 export const MAX_TITLE_LENGTH = 80;
 const MAX_DAYS = 30;

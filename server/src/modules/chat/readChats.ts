@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { toPage, type Page } from '../../http/pagination.ts';
-import { listUserBookings } from '../bookings/readBookings.ts';
+import { listUserBookings } from '../bookings/reading/readBookings.ts';
 import { findContact } from '../users/staffQueries.ts';
 import { listMessages } from './messageQueries.ts';
 import type {

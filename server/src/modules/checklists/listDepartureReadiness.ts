@@ -2,7 +2,7 @@ import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { listDepartureAdvisories } from '../advisories/queries.ts';
 import type { Advisory } from '../advisories/schemas.ts';
-import { findDeparture } from '../catalogue/departureQueries.ts';
+import { findDeparture } from '../catalogue/departures/departureQueries.ts';
 import {
   listDepartureVoucherRows,
   type VoucherRow,

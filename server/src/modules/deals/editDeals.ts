@@ -14,7 +14,7 @@ import {
 } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { formatIndiaTime } from '../../utils/calendarDates.ts';
-import { getPackageForUpdate } from '../catalogue/getPackage.ts';
+import { getPackageForUpdate } from '../catalogue/packages/getPackage.ts';
 import { publishPackageChange } from '../catalogue/publishPackageChange.ts';
 import {
   deleteDealRow,

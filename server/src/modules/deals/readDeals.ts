@@ -3,14 +3,14 @@ import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { toPage, type Page } from '../../http/pagination.ts';
 import { calculateCurrentPrice } from '../catalogue/pricing.ts';
-import { buildOptionalPicture } from '../media/pictures.ts';
+import { buildOptionalImage } from '../media/images.ts';
 import { findDeal, listDealRows, type DealRow } from './queries.ts';
 import type { DealListQuery, FlashDeal } from './schemas.ts';
 
 function buildDeal(config: Config, row: DealRow): FlashDeal {
   return {
     ...row,
-    cover: buildOptionalPicture(config, row.coverImageId),
+    cover: buildOptionalImage(config, row.coverImageId),
     dealPricePerPersonPaise: calculateCurrentPrice(row),
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../../http/inputSchemas.ts';
 import { createCursorSchema } from '../../http/pagination.ts';
-import { pictureSchema } from '../media/schemas.ts';
+import { storedImageSchema } from '../media/schemas.ts';
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
 export const dealInputSchema = z
@@ -28,7 +28,7 @@ export const flashDealSchema = z
     packageId: z.string(),
     packageTitle: z.string(),
     isPackageActive: z.boolean(),
-    cover: pictureSchema.nullable(),
+    cover: storedImageSchema.nullable(),
     discountPct: z.int(),
     startsAt: z.date(),
     endsAt: z.date(),

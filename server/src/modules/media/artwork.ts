@@ -2,8 +2,8 @@ import { join } from 'node:path';
 import type { Config } from '../../config.ts';
 import { sql } from '../../database/query.ts';
 import { GATEWAY_DESTINATION_ID } from '../../shared/artwork.ts';
-import { buildPicture } from './pictures.ts';
-import type { Picture } from './schemas.ts';
+import { buildStoredImage } from './images.ts';
+import type { StoredImage } from './schemas.ts';
 
 /** Laid out like `MEDIA_DIRECTORY`, with one illustration for each destination. */
 export const ARTWORK_MEDIA_DIRECTORY = join(
@@ -22,6 +22,9 @@ export const packageCoverId = sql`coalesce(
   )
 )`;
 
-export function buildArtwork(config: Config, destinationId: string): Picture {
-  return buildPicture(config, IMAGE_ID_PREFIX + destinationId);
+export function buildArtwork(
+  config: Config,
+  destinationId: string,
+): StoredImage {
+  return buildStoredImage(config, IMAGE_ID_PREFIX + destinationId);
 }

@@ -2,7 +2,7 @@ import { access } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Config } from '../../config.ts';
 import { InvalidInputError } from '../../http/errors.ts';
-import { getImagePath } from './pictures.ts';
+import { getImagePath } from './images.ts';
 
 /** Accepts an absent `imageId`. `fieldPath` locates the error in the request. */
 export async function assertImageExists(

@@ -1,6 +1,6 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
-import { pictureSchema, videoSchema } from './schemas.ts';
-import { storeUploadedPicture } from './storeUploadedPicture.ts';
+import { storedImageSchema, videoSchema } from './schemas.ts';
+import { storeUploadedImage } from './storeUploadedImage.ts';
 import { storeVideo } from './storeVideo.ts';
 import {
   consumeUpload,
@@ -8,22 +8,22 @@ import {
   type UploadLimit,
 } from './uploadParser.ts';
 
-const PICTURE_LIMIT: UploadLimit = { mediaName: 'photo', maxMegabytes: 20 };
+const IMAGE_LIMIT: UploadLimit = { mediaName: 'photo', maxMegabytes: 20 };
 const VIDEO_LIMIT: UploadLimit = { mediaName: 'video', maxMegabytes: 200 };
 
 export const mediaRoutes: Route[] = [
   defineRoute({
-    operationId: 'uploadPicture',
+    operationId: 'uploadImage',
     summary: 'Upload a JPEG, PNG or WebP picture of up to 20 MB',
     method: 'post',
     path: '/staff/pictures',
     access: 'staff',
     tags: [],
-    createUploadParser: ({ config }) => createFileParser(config, PICTURE_LIMIT),
+    createUploadParser: ({ config }) => createFileParser(config, IMAGE_LIMIT),
     status: 201,
-    response: pictureSchema,
+    response: storedImageSchema,
     handle: (context, { file }) =>
-      consumeUpload(file, (path) => storeUploadedPicture(context, path)),
+      consumeUpload(file, (path) => storeUploadedImage(context, path)),
   }),
   defineRoute({
     operationId: 'uploadVideo',

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
-export const pictureSchema = z
+export const storedImageSchema = z
   .object({
     id: z.string(),
     thumbUrl: z.string(),
     cardUrl: z.string(),
     fullUrl: z.string(),
   })
-  .meta({ id: 'Picture' });
+  .meta({ id: 'StoredImage' });
 
-export type Picture = z.output<typeof pictureSchema>;
+export type StoredImage = z.output<typeof storedImageSchema>;
 
 export const videoSchema = z
   .object({ id: z.string(), url: z.string() })

@@ -8,11 +8,7 @@ import {
   MAX_PIXEL_COUNT,
   type Dimensions,
 } from './imageSizes.ts';
-import {
-  getImagePath,
-  getLinkPreviewPath,
-  type ImageSize,
-} from './pictures.ts';
+import { getImagePath, getLinkPreviewPath, type ImageSize } from './images.ts';
 
 // Each `crop` is the largest area, in pixels, that screens fill with the rendition.
 const FULL_CROP: Dimensions = { width: 1600, height: 1000 };

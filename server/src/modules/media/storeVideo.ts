@@ -8,7 +8,7 @@ import { InvalidInputError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { assertPlayableVideo } from './assertPlayableVideo.ts';
 import { eraseVideoMetadata, VideoParseError } from './eraseVideoMetadata.ts';
-import { buildMediaUrl } from './pictures.ts';
+import { buildMediaUrl } from './images.ts';
 import type { Video } from './schemas.ts';
 import { insertVideo, type VideoRow } from './videoQueries.ts';
 

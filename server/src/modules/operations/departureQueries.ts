@@ -17,12 +17,12 @@ import {
 import {
   departureColumns,
   isOperating,
-} from '../catalogue/departureQueries.ts';
+} from '../catalogue/departures/departureQueries.ts';
 import { packageCoverId } from '../media/artwork.ts';
 import type { ScheduledDeparture, ScheduleRequest } from './schemas.ts';
 
-const LEAVING_SOON_DAYS = 14;
-const LEAVING_SOON_LIMIT = 5;
+const UPCOMING_DAYS = 14;
+const UPCOMING_LIMIT = 5;
 
 export interface ScheduledDepartureRow extends Omit<
   ScheduledDeparture,
@@ -50,7 +50,7 @@ export function findScheduledDeparture(
 }
 
 /** A departure that has left, or is inactive, is listed only if it has travellers. */
-export function listCurrentDepartures(
+export function listScheduledDepartures(
   database: Database,
   { scope, packageId, cursor }: ScheduleRequest,
   today: CalendarDate,
@@ -74,7 +74,7 @@ export function listCurrentDepartures(
   );
 }
 
-export function listDeparturesLeavingSoon(
+export function listUpcomingDepartures(
   database: Database,
   today: CalendarDate,
 ): Promise<ScheduledDepartureRow[]> {
@@ -82,10 +82,10 @@ export function listDeparturesLeavingSoon(
     database,
     sql`
       ${selectDepartures}
-      WHERE departures.start_date BETWEEN ${today} AND ${today}::date + ${LEAVING_SOON_DAYS}::int
+      WHERE departures.start_date BETWEEN ${today} AND ${today}::date + ${UPCOMING_DAYS}::int
         AND departures.seats_booked > 0
       ORDER BY departures.start_date, departures.id
-      LIMIT ${LEAVING_SOON_LIMIT}`,
+      LIMIT ${UPCOMING_LIMIT}`,
   );
 }
 

@@ -9,9 +9,9 @@ import type { BookingStatus } from '../bookings/schemas.ts';
 import {
   getPreviousProgress,
   getProgressAfterCorrection,
-} from '../bookings/stageRules.ts';
-import { deriveStatus, hasReview } from '../bookings/statusQueries.ts';
-import { listRecordedPayments } from '../payments/recordedPaymentQueries.ts';
+} from '../bookings/status/statusRules.ts';
+import { deriveStatus, hasReview } from '../bookings/status/statusQueries.ts';
+import { listRecordedPayments } from '../payments/recorded/recordedPaymentQueries.ts';
 import { listActivityRows, type ActivityRow } from './activityQueries.ts';
 import type { BookingActivity } from './schemas.ts';
 

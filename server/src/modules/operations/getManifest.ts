@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { getNextStage } from '../bookings/stageRules.ts';
+import { getNextProgress } from '../bookings/status/statusRules.ts';
 import {
   findScheduledDeparture,
   listManifestBookings,
@@ -21,7 +21,7 @@ export async function getManifest(
     departure: buildScheduledDeparture(config, departure),
     bookings: bookings.map((booking) => ({
       ...booking,
-      nextStage: getNextStage(booking),
+      nextStage: getNextProgress(booking),
     })),
     travellerCount: sumBy(bookings, (booking) => booking.travellers),
     paidPaise: sumBy(bookings, (booking) => booking.paidPaise),

@@ -1,11 +1,11 @@
 import { range, sumBy } from 'es-toolkit';
 import type { Context } from '../../context.ts';
 import { addCalendarDays, toIndiaDate } from '../../utils/calendarDates.ts';
-import { listDeparturesLeavingSoon } from './departureQueries.ts';
+import { listUpcomingDepartures } from './departureQueries.ts';
 import { buildScheduledDeparture } from './listSchedule.ts';
 import type { TodaySummary } from './schemas.ts';
 import { getOpenTotals, sumPaymentsByDay } from './todayQueries.ts';
-import { listUnmatchedCaptures } from '../payments/unmatchedCaptures.ts';
+import { listUnmatchedCaptures } from '../payments/settlement/unmatchedCaptures.ts';
 import { listFailingServices } from './alerts.ts';
 
 const CHART_DAYS = 7;
@@ -22,7 +22,7 @@ export async function getTodaySummary({
   const [collectedByDay, openTotals, departures] = await Promise.all([
     sumPaymentsByDay(pool, chartDates),
     getOpenTotals(pool, today),
-    listDeparturesLeavingSoon(pool, today),
+    listUpcomingDepartures(pool, today),
   ]);
   return {
     ...openTotals,

@@ -2,9 +2,9 @@ import type { Config } from '../../config.ts';
 import type { Context } from '../../context.ts';
 import { toPage, type Page } from '../../http/pagination.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
-import { buildOptionalPicture } from '../media/pictures.ts';
+import { buildOptionalImage } from '../media/images.ts';
 import {
-  listCurrentDepartures,
+  listScheduledDepartures,
   type ScheduledDepartureRow,
 } from './departureQueries.ts';
 import type { ScheduledDeparture, ScheduleRequest } from './schemas.ts';
@@ -13,7 +13,7 @@ export function buildScheduledDeparture(
   config: Config,
   row: ScheduledDepartureRow,
 ): ScheduledDeparture {
-  return { ...row, cover: buildOptionalPicture(config, row.coverImageId) };
+  return { ...row, cover: buildOptionalImage(config, row.coverImageId) };
 }
 
 export async function listSchedule(
@@ -21,7 +21,7 @@ export async function listSchedule(
   request: ScheduleRequest,
 ): Promise<Page<ScheduledDeparture>> {
   const today = toIndiaDate(clock.now());
-  const rows = await listCurrentDepartures(pool, request, today);
+  const rows = await listScheduledDepartures(pool, request, today);
   return toPage(
     rows.map((row) => buildScheduledDeparture(config, row)),
     ({ startDate, id }) => ({ startDate, id }),

@@ -1,15 +1,15 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import { changeDepartureStage } from './changeDepartureStage.ts';
+import { changeDepartureStatus } from './changeDepartureStatus.ts';
 import { getBookingActivity } from './getBookingActivity.ts';
 import { getManifest } from './getManifest.ts';
 import { getTodaySummary } from './getTodaySummary.ts';
 import { listSchedule } from './listSchedule.ts';
 import {
   bookingActivitySchema,
-  departureStageChangeSchema,
-  departureStageResultSchema,
+  departureStatusChangeSchema,
+  departureStatusResultSchema,
   manifestSchema,
   scheduledDepartureSchema,
   scheduleRequestSchema,
@@ -50,17 +50,17 @@ export const operationRoutes: Route[] = [
     handle: (context, { params }) => getManifest(context, params.id),
   }),
   defineRoute({
-    operationId: 'changeDepartureStage',
+    operationId: 'changeDepartureStatus',
     summary: "Move a departure's bookings to a stage, and report those skipped",
     method: 'post',
     path: '/staff/departures/:id/stage',
     access: 'staff',
     tags: ['Bookings'],
     params: idParamsSchema,
-    body: departureStageChangeSchema,
-    response: departureStageResultSchema,
+    body: departureStatusChangeSchema,
+    response: departureStatusResultSchema,
     handle: (context, { session, params, body }) =>
-      changeDepartureStage(context, session, params.id, body.status),
+      changeDepartureStatus(context, session, params.id, body.status),
   }),
   defineRoute({
     operationId: 'getBookingActivity',

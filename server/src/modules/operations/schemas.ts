@@ -4,11 +4,11 @@ import { createCursorSchema } from '../../http/pagination.ts';
 import {
   bookingSchema,
   bookingStatusSchema,
-  staffStageSchema,
+  staffStatusSchema,
 } from '../bookings/schemas.ts';
 import { departureSchema } from '../catalogue/schemas.ts';
-import { pictureSchema } from '../media/schemas.ts';
-import { unmatchedCaptureSchema } from '../payments/unmatchedCaptures.ts';
+import { storedImageSchema } from '../media/schemas.ts';
+import { unmatchedCaptureSchema } from '../payments/settlement/unmatchedCaptures.ts';
 import { failingServiceSchema } from './alerts.ts';
 import { recordedMethodSchema } from '../bookings/money/paymentSchemas.ts';
 
@@ -16,7 +16,7 @@ export const scheduledDepartureSchema = z
   .object({
     ...departureSchema.shape,
     packageTitle: z.string(),
-    cover: pictureSchema.nullable(),
+    cover: storedImageSchema.nullable(),
     minAge: z.int().nullable(),
     maxAge: z.int().nullable(),
     isOperating: z
@@ -102,11 +102,11 @@ export const manifestSchema = z
 
 export type Manifest = z.output<typeof manifestSchema>;
 
-export const departureStageChangeSchema = z
-  .object({ status: staffStageSchema })
-  .meta({ id: 'DepartureStageChange' });
+export const departureStatusChangeSchema = z
+  .object({ status: staffStatusSchema })
+  .meta({ id: 'DepartureStatusChange' });
 
-export const departureStageResultSchema = z
+export const departureStatusResultSchema = z
   .object({
     changedCount: z.int(),
     skipped: z.array(
@@ -118,9 +118,11 @@ export const departureStageResultSchema = z
       }),
     ),
   })
-  .meta({ id: 'DepartureStageResult' });
+  .meta({ id: 'DepartureStatusResult' });
 
-export type DepartureStageResult = z.output<typeof departureStageResultSchema>;
+export type DepartureStatusResult = z.output<
+  typeof departureStatusResultSchema
+>;
 
 const activityEntrySchema = z
   .object({

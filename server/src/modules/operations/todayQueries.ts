@@ -8,7 +8,7 @@ import { type CalendarDate } from '../../utils/calendarDates.ts';
 import { closureAnswer } from '../advisories/bookingQueries.ts';
 import { WALLET_CHANNEL } from '../bookings/money/ledger.ts';
 import { hasOpenBalance } from '../bookings/queries.ts';
-import { buildFilterCondition } from '../bookings/queueQueries.ts';
+import { buildFilterCondition } from '../bookings/reading/queueQueries.ts';
 import { refundNeedsAction } from '../cancellations/queries.ts';
 import type { TodaySummary } from './schemas.ts';
 

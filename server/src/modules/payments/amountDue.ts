@@ -1,6 +1,6 @@
 import { ConflictError } from '../../http/errors.ts';
 import { formatRupees } from '../../utils/money.ts';
-import { hasHoldEnded } from '../bookings/holds.ts';
+import { hasHoldEnded } from '../bookings/creation/holds.ts';
 import type { PaymentPurpose } from '../bookings/money/paymentSchemas.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import type { SplitShareRow } from './links/queries.ts';

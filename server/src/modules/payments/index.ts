@@ -1,15 +1,15 @@
 import { Router } from 'express';
 import type { ServerModule } from '../../serverModule.ts';
-import { createCheckoutRouter } from './checkoutRouter.ts';
+import { createCheckoutRouter } from './checkout/checkoutRouter.ts';
 import { createPaymentLinkRouter } from './links/paymentLinkRouter.ts';
 import { linkRoutes } from './links/routes.ts';
 import {
   abandonStalePayments,
   reconcilePayments,
-} from './reconcilePayments.ts';
+} from './settlement/reconcilePayments.ts';
 import { reconcileRefunds, sendRefundJob } from './refunds/sendRefund.ts';
 import { paymentRoutes } from './routes.ts';
-import { createWebhookRouter } from './webhookRouter.ts';
+import { createWebhookRouter } from './settlement/webhookRouter.ts';
 
 export const paymentsModule: ServerModule = {
   routes: [...paymentRoutes, ...linkRoutes],

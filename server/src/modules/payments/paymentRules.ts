@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { range } from 'es-toolkit';
 import { floorPercentToPaisa, PAISE_PER_RUPEE } from '../../utils/money.ts';
-import { WALLET_LIMIT_PCT } from '../rewards/rewardRules.ts';
+import { WALLET_LIMIT_PERCENT } from '../rewards/rewardRules.ts';
 import { MAX_SHARE_COUNT, MIN_SHARE_COUNT } from './links/schemas.ts';
 import { type EqualSplit, type RecordedPayment } from './schemas.ts';
 import {
@@ -30,7 +30,7 @@ export function buildEqualSplits(advancePaise: number): EqualSplit[] {
 /** Leaves at least the gateway's minimum to charge. */
 export function calculateWalletLimitPaise(balancePaise: number): number {
   return Math.min(
-    floorPercentToPaisa(balancePaise, WALLET_LIMIT_PCT),
+    floorPercentToPaisa(balancePaise, WALLET_LIMIT_PERCENT),
     balancePaise - MIN_CHARGE_PAISE,
   );
 }

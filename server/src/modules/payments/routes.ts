@@ -1,11 +1,11 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
-import { correctPayment } from './correctPayment.ts';
-import { createPayment } from './createPayment.ts';
-import { getPaymentOptions } from './getPaymentOptions.ts';
-import { pollPayment } from './pollPayment.ts';
-import { recordPayment } from './recordPayment.ts';
+import { correctPayment } from './recorded/correctPayment.ts';
+import { createPayment } from './attempts/createPayment.ts';
+import { getPaymentOptions } from './attempts/getPaymentOptions.ts';
+import { pollPayment } from './settlement/pollPayment.ts';
+import { recordPayment } from './recorded/recordPayment.ts';
 import {
   paymentCorrectionSchema,
   paymentOptionsSchema,
@@ -15,7 +15,7 @@ import {
   paymentVoidSchema,
   recordedPaymentSchema,
 } from './schemas.ts';
-import { resolveUnmatchedCapture } from './unmatchedCaptures.ts';
+import { resolveUnmatchedCapture } from './settlement/unmatchedCaptures.ts';
 
 export const paymentRoutes: Route[] = [
   defineRoute({

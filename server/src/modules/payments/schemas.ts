@@ -37,7 +37,7 @@ export const paymentRequestSchema = z
       .optional(),
     walletDebitPaise: paiseSchema.default(0),
     expectedAmountPaise: paiseSchema.optional().meta({
-      description: 'The charge on the screen; a different one is refused.',
+      description: 'The charge on the screen; a different one is rejected.',
     }),
   })
   .refine(

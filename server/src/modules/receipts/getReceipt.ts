@@ -1,7 +1,7 @@
 import type { Context, Session } from '../../context.ts';
 import type { FileDownload } from '../../http/fileDownload.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
-import { getBooking } from '../bookings/readBookings.ts';
+import { getBooking } from '../bookings/reading/readBookings.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
 import { getOperator } from '../operator/queries.ts';
 import { buildReceipt } from './buildReceipt.ts';

@@ -11,7 +11,7 @@ import {
 import { InvalidInputError, NotFoundError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
-import { findPackageForUpdate } from '../catalogue/packageQueries.ts';
+import { findPackageForUpdate } from '../catalogue/packages/packageQueries.ts';
 import { assertImageExists } from '../media/assertImageExists.ts';
 import { findVideoForUpdate } from '../media/videoQueries.ts';
 import {

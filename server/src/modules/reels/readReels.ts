@@ -13,9 +13,9 @@ import {
 import {
   listPackageSummaries,
   type PackageSummaryRow,
-} from '../catalogue/packageQueries.ts';
-import { buildPackageSummary } from '../catalogue/packageSummary.ts';
-import { buildMediaUrl, buildOptionalPicture } from '../media/pictures.ts';
+} from '../catalogue/packages/packageQueries.ts';
+import { buildPackageSummary } from '../catalogue/packages/packageSummary.ts';
+import { buildMediaUrl, buildOptionalImage } from '../media/images.ts';
 import { findReel, listReelRows, type ReelRow } from './queries.ts';
 import type { EditableReel, Reel } from './schemas.ts';
 
@@ -36,7 +36,7 @@ function buildReel(
   const travelPackage = packageRow
     ? buildPackageSummary(config, packageRow)
     : null;
-  const cover = buildOptionalPicture(config, row.coverImageId);
+  const cover = buildOptionalImage(config, row.coverImageId);
   return {
     ...row,
     videoUrl: buildMediaUrl(config, row.videoPath),

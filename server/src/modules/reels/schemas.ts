@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema } from '../../http/inputSchemas.ts';
 import { creationCursorSchema } from '../../http/pagination.ts';
 import { packageSummarySchema } from '../catalogue/schemas.ts';
-import { pictureSchema } from '../media/schemas.ts';
+import { storedImageSchema } from '../media/schemas.ts';
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
 
 const reelFieldsSchema = z.object({
@@ -37,7 +37,7 @@ export const reelSchema = z
     id: z.string(),
     videoId: z.string(),
     videoUrl: z.string(),
-    cover: pictureSchema.nullable(),
+    cover: storedImageSchema.nullable(),
     thumbUrl: z
       .string()
       .nullable()

@@ -1,7 +1,7 @@
 import type { Context, Session } from '../../context.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { findBooking } from '../bookings/queries.ts';
-import { listDeparturesOnSale } from '../catalogue/departureQueries.ts';
+import { listDeparturesOnSale } from '../catalogue/departures/departureQueries.ts';
 import { getRescheduleTerms, planMove } from './rescheduleTerms.ts';
 import type { RescheduleOptions } from './schemas.ts';
 

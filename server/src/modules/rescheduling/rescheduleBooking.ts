@@ -12,20 +12,20 @@ import {
   getBookingRow,
   type BookingRow,
 } from '../bookings/queries.ts';
-import { getBooking } from '../bookings/readBookings.ts';
+import { getBooking } from '../bookings/reading/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
-import { publishBookingChange } from '../bookings/stages.ts';
-import { findDeparture } from '../catalogue/departureQueries.ts';
+import { publishBookingChange } from '../bookings/status/statusChanges.ts';
+import { findDeparture } from '../catalogue/departures/departureQueries.ts';
 import type { Departure } from '../catalogue/schemas.ts';
 import {
   assertOnSale,
   releaseSeats,
   reserveSeats,
-} from '../catalogue/seats.ts';
+} from '../catalogue/departures/seats.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
-import { failOpenAttempts } from '../payments/attempts.ts';
+import { failOpenAttempts } from '../payments/attempts/attempts.ts';
 import { expireOpenShares } from '../payments/links/queries.ts';
-import { recordPaidStatus } from '../payments/recordPaidStatus.ts';
+import { recordPaidStatus } from '../payments/settlement/recordPaidStatus.ts';
 import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import {
   deletePreviousSchedule,

@@ -8,12 +8,12 @@ import {
   hasHoldEnded,
   isTravellerHold,
   limitHoldEnd,
-} from '../bookings/holds.ts';
+} from '../bookings/creation/holds.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import { calculatePaymentSchedule } from '../catalogue/pricing.ts';
 import type { Departure } from '../catalogue/schemas.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
-import { assertTravellerCanDecide } from '../bookings/stageRules.ts';
+import { assertTravellerCanDecide } from '../bookings/status/statusRules.ts';
 import { findPreviousSchedule, type Schedule } from './queries.ts';
 import { isClosed } from '../../shared/bookingStatuses.ts';
 

@@ -6,7 +6,7 @@ import {
   REFERRAL_REWARD_PAISE,
   STREAK_REWARD_DAY,
   STREAK_REWARD_PAISE,
-  WALLET_LIMIT_PCT,
+  WALLET_LIMIT_PERCENT,
 } from './rewardRules.ts';
 import type { Rewards } from './schemas.ts';
 import { getCurrentStreakCount } from './streak.ts';
@@ -19,7 +19,7 @@ export async function getRewards(
   return {
     walletPaise: user.walletPaise,
     lockedRewards: await listLockedRewards(pool, userId, clock.now()),
-    walletLimitPct: WALLET_LIMIT_PCT,
+    walletLimitPct: WALLET_LIMIT_PERCENT,
     referralCode: user.referralCode,
     referralRewardPaise: REFERRAL_REWARD_PAISE,
     streakCount: getCurrentStreakCount(user, toIndiaDate(clock.now())),

@@ -3,14 +3,14 @@ import { floorPercentToPaisa } from '../../utils/money.ts';
 export const REFERRAL_REWARD_PAISE = 500_00;
 export const STREAK_REWARD_PAISE = 50_00;
 export const STREAK_REWARD_DAY = 7;
-export const WALLET_LIMIT_PCT = 10;
+export const WALLET_LIMIT_PERCENT = 10;
 
-const CASHBACK_PCT = 2;
+const CASHBACK_PERCENT = 2;
 const MAX_CASHBACK_PAISE = 500_00;
 
 export function calculateCashbackPaise(upiAmountPaise: number): number {
   return Math.min(
-    floorPercentToPaisa(upiAmountPaise, CASHBACK_PCT),
+    floorPercentToPaisa(upiAmountPaise, CASHBACK_PERCENT),
     MAX_CASHBACK_PAISE,
   );
 }

@@ -1,9 +1,9 @@
 import { capitalize } from 'es-toolkit';
 import type { Context } from '../../context.ts';
 import type { HtmlPage } from '../../http/htmlPages.ts';
-import { listDestinations } from '../catalogue/listDestinations.ts';
-import { listCategorySummaries } from '../catalogue/packageQueries.ts';
-import { searchPackages } from '../catalogue/searchPackages.ts';
+import { listDestinations } from '../catalogue/destinations/listDestinations.ts';
+import { listCategorySummaries } from '../catalogue/packages/packageQueries.ts';
+import { searchPackages } from '../catalogue/search/searchPackages.ts';
 import { listPackageReviews } from '../reviews/readReviews.ts';
 import {
   buildPackageCard,

@@ -2,11 +2,11 @@ import { capitalize } from 'es-toolkit';
 import type { Context } from '../../context.ts';
 import type { HtmlPage } from '../../http/htmlPages.ts';
 import { parseInput } from '../../http/parseInput.ts';
-import { listDestinations } from '../catalogue/listDestinations.ts';
-import { listCategorySummaries } from '../catalogue/packageQueries.ts';
+import { listDestinations } from '../catalogue/destinations/listDestinations.ts';
+import { listCategorySummaries } from '../catalogue/packages/packageQueries.ts';
 import type { Category } from '../catalogue/schemas.ts';
-import { searchPackages } from '../catalogue/searchPackages.ts';
-import { packageSearchSchema } from '../catalogue/searchSchemas.ts';
+import { searchPackages } from '../catalogue/search/searchPackages.ts';
+import { packageSearchSchema } from '../catalogue/search/searchSchemas.ts';
 import { buildPackageCard } from './packageViews.ts';
 import { renderSitePage } from './sitePage.ts';
 

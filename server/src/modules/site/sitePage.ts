@@ -1,10 +1,10 @@
 import type { Context } from '../../context.ts';
 import { DEFAULT_POLICY, type HtmlPage } from '../../http/htmlPages.ts';
 import { renderTemplate } from '../../http/templates.ts';
-import type { Picture } from '../media/schemas.ts';
+import type { StoredImage } from '../media/schemas.ts';
 import { getSiteDetails } from './siteDetails.ts';
 
-type HeroImage = Pick<Picture, 'cardUrl' | 'fullUrl'>;
+type HeroImage = Pick<StoredImage, 'cardUrl' | 'fullUrl'>;
 
 export interface SitePage {
   /** The page's `h1`, and the start of its `title` element. */

@@ -101,7 +101,7 @@ function getReferralOutcome(
   return !existingUser && user.referredBy ? 'applied' : 'existing_user';
 }
 
-/** A failure does not refuse the sign-in: the next sign-in brings a new code. */
+/** A failure does not reject the sign-in: the next sign-in brings a new code. */
 async function storeAppleRefreshToken(
   { identityVerifier, pool, logger }: Context,
   identity: VerifiedIdentity,

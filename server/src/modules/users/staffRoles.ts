@@ -29,7 +29,7 @@ async function publishRoleChange(
 }
 
 /**
- * Locks the user together with all staff, and refuses the last staff member.
+ * Locks the user together with all staff, and rejects the last staff member.
  * Staff whose deletion is pending do not count, so erasure never removes the last.
  */
 export async function getRemovableUserForUpdate(

@@ -5,7 +5,7 @@ import { NotFoundError } from '../../http/errors.ts';
 import { listDepartureAdvisories } from '../advisories/queries.ts';
 import type { Advisory } from '../advisories/schemas.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
-import { buildOptionalPicture } from '../media/pictures.ts';
+import { buildOptionalImage } from '../media/images.ts';
 import {
   findDepartureDetails,
   findVoucherRow,
@@ -52,7 +52,7 @@ async function loadVoucher(
     ...content,
     bookingId: row.id,
     status: row.status,
-    cover: buildOptionalPicture(config, row.coverImageId),
+    cover: buildOptionalImage(config, row.coverImageId),
     isAcknowledged: row.acknowledgements.some(
       ({ sessionId, version }) =>
         sessionId === session.id && version === content.version,

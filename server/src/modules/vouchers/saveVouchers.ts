@@ -6,7 +6,7 @@ import {
 } from '../../database/transaction.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
-import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
+import { findDepartureForUpdate } from '../catalogue/departures/departureQueries.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import {
   listDepartureVoucherRows,

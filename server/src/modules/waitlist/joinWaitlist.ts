@@ -1,8 +1,8 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
-import { findDepartureForUpdate } from '../catalogue/departureQueries.ts';
-import { assertOnSale } from '../catalogue/seats.ts';
+import { findDepartureForUpdate } from '../catalogue/departures/departureQueries.ts';
+import { assertOnSale } from '../catalogue/departures/seats.ts';
 import { getUserForUpdate } from '../users/queries.ts';
 import { listUserEntries, upsertEntry, type WaitlistKey } from './queries.ts';
 

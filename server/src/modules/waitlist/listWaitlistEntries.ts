@@ -1,5 +1,5 @@
 import type { Context } from '../../context.ts';
-import { buildOptionalPicture } from '../media/pictures.ts';
+import { buildOptionalImage } from '../media/images.ts';
 import { listUserEntries } from './queries.ts';
 import type { WaitlistEntry } from './schemas.ts';
 
@@ -10,6 +10,6 @@ export async function listWaitlistEntries(
   const rows = await listUserEntries(pool, userId, clock.now());
   return rows.map((row) => ({
     ...row,
-    cover: buildOptionalPicture(config, row.coverImageId),
+    cover: buildOptionalImage(config, row.coverImageId),
   }));
 }

@@ -11,7 +11,7 @@ import { toIndiaDate } from '../../utils/calendarDates.ts';
 import {
   buildOnSaleCondition,
   departureColumns,
-} from '../catalogue/departureQueries.ts';
+} from '../catalogue/departures/departureQueries.ts';
 import { packageCoverId } from '../media/artwork.ts';
 import type { WaitlistEntry } from './schemas.ts';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { travellerCountSchema } from '../bookings/schemas.ts';
-import { pictureSchema } from '../media/schemas.ts';
+import { storedImageSchema } from '../media/schemas.ts';
 
 export const waitlistRequestSchema = z
   .object({ travellers: travellerCountSchema })
@@ -12,7 +12,7 @@ export const waitlistEntrySchema = z
     travellers: z.int(),
     packageId: z.string(),
     packageTitle: z.string(),
-    cover: pictureSchema.nullable(),
+    cover: storedImageSchema.nullable(),
     startDate: z.iso.date(),
     endDate: z.iso.date(),
     seatsLeft: z.int(),

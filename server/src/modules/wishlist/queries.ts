@@ -9,7 +9,7 @@ import {
   buildPackageSummaryJoins,
   packageSummaryColumns,
   type PackageSummaryRow,
-} from '../catalogue/packageQueries.ts';
+} from '../catalogue/packages/packageQueries.ts';
 
 export interface WishlistKey {
   userId: string;

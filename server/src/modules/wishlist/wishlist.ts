@@ -2,8 +2,8 @@ import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
-import { findPackage } from '../catalogue/packageQueries.ts';
-import { buildPackageSummary } from '../catalogue/packageSummary.ts';
+import { findPackage } from '../catalogue/packages/packageQueries.ts';
+import { buildPackageSummary } from '../catalogue/packages/packageSummary.ts';
 import type { PackageSummary } from '../catalogue/schemas.ts';
 import { getUserForUpdate } from '../users/queries.ts';
 import {

@@ -1,4 +1,4 @@
-export type MediaKind = 'picture' | 'video';
+export type MediaKind = 'image' | 'video';
 
 export interface LocalFile {
   uri: string;
@@ -23,7 +23,7 @@ export interface MediaService {
   /** Resolves to an empty list when the user cancels. */
   pickFiles(kind: MediaKind, maxCount: number): Promise<LocalFile[]>;
   /** Returns the picture in a format that the server decodes. */
-  convertPicture(picture: LocalFile): Promise<LocalFile>;
+  convertImage(image: LocalFile): Promise<LocalFile>;
   captureFirstFrame(video: LocalFile): Promise<LocalFile>;
   /** Sends `file` as the multipart part `file`. Resolves for every HTTP status. */
   uploadFile(file: LocalFile, request: UploadRequest): Promise<UploadResponse>;

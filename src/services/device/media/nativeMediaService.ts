@@ -61,7 +61,7 @@ function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
 export const nativeMediaService: MediaService = {
   async pickFiles(kind, maxCount) {
     const { assets } = await launchImageLibraryAsync({
-      mediaTypes: kind === 'picture' ? 'images' : 'videos',
+      mediaTypes: kind === 'image' ? 'images' : 'videos',
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
       orderedSelection: true,
@@ -73,7 +73,7 @@ export const nativeMediaService: MediaService = {
   },
 
   // Converts every picture: Android can name a HEIC file `.jpeg`, so its type proves nothing.
-  convertPicture: ({ uri }) => encodeJpeg(uri),
+  convertImage: ({ uri }) => encodeJpeg(uri),
 
   async captureFirstFrame({ uri }) {
     const player = createVideoPlayer(null);

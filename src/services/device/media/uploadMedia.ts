@@ -1,4 +1,4 @@
-import type { Picture, Video } from '../../api/generatedApi';
+import type { StoredImage, Video } from '../../api/generatedApi';
 import {
   toRequestFailure,
   UNREACHABLE_FAILURE,
@@ -12,18 +12,18 @@ import type {
 } from './mediaService';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
-const UPLOAD_PATHS = { picture: '/staff/pictures', video: '/staff/videos' };
+const UPLOAD_PATHS = { image: '/staff/pictures', video: '/staff/videos' };
 
-/** The server's limits. Checking them first saves an upload that would be refused. */
-export const MAX_UPLOAD_MEGABYTES = { picture: 20, video: 200 };
+/** The server's limits. Checking them first saves an upload that would be rejected. */
+export const MAX_UPLOAD_MEGABYTES = { image: 20, video: 200 };
 
-const UNREADABLE_PICTURE_FAILURE: RequestFailure = {
+const UNREADABLE_IMAGE_FAILURE: RequestFailure = {
   code: 'invalid_input',
   message: "We couldn't open that photo. Choose another.",
 };
 
 export interface UploadedMedia {
-  picture: Picture;
+  image: StoredImage;
   video: Video;
 }
 
@@ -39,10 +39,10 @@ export async function uploadMedia<Kind extends MediaKind>(
   { media, apiBaseUrl, ...request }: UploadMediaOptions,
 ): Promise<UploadedMedia[Kind]> {
   const uploadableFile =
-    kind === 'picture'
+    kind === 'image'
       ? await media
-          .convertPicture(file)
-          .catch(() => Promise.reject(UNREADABLE_PICTURE_FAILURE))
+          .convertImage(file)
+          .catch(() => Promise.reject(UNREADABLE_IMAGE_FAILURE))
       : file;
 
   // After the conversion, which shrinks a camera's largest images below the limit.
@@ -50,7 +50,7 @@ export async function uploadMedia<Kind extends MediaKind>(
   if (uploadableFile.sizeBytes > maxMegabytes * BYTES_PER_MEGABYTE) {
     throw {
       code: 'too_large',
-      message: `That ${kind === 'picture' ? 'photo' : 'video'} is too large. Choose one of up to ${maxMegabytes} MB.`,
+      message: `That ${kind === 'image' ? 'photo' : 'video'} is too large. Choose one of up to ${maxMegabytes} MB.`,
     } satisfies RequestFailure;
   }
 

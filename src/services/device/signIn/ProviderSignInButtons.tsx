@@ -12,7 +12,7 @@ import {
   Text,
   View,
 } from 'react-native';
-import googleLogo from '../../../../assets/pictures/google.png';
+import googleLogo from '../../../../assets/images/google.png';
 import { radii, sizes } from '../../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { typography } from '../../../theme/typography';

@@ -3,7 +3,7 @@ import type { FileDownload } from '../../../http/fileDownload.ts';
 import type { DateRange } from '../../../http/inputSchemas.ts';
 import { STATUS_LABELS } from '../../../shared/bookingStatuses.ts';
 import { buildStatement } from '../../../shared/buildStatement.ts';
-import type { BookingDetailRow } from '../../bookings/detailQueries.ts';
+import type { BookingDetailRow } from '../../bookings/reading/detailQueries.ts';
 import { summarizeLines } from '../../bookings/money/lines.ts';
 import type { Booking } from '../../bookings/schemas.ts';
 import {

@@ -14,7 +14,7 @@ import {
 import {
   type BookingDetailRow,
   bookingDetailColumns,
-} from '../../bookings/detailQueries.ts';
+} from '../../bookings/reading/detailQueries.ts';
 import { REFUND_OWED_CHANNEL } from '../../bookings/money/ledger.ts';
 import { recordedMethodSchema } from '../../bookings/money/paymentSchemas.ts';
 import {

@@ -10,9 +10,9 @@ import {
   formatIndiaTime,
 } from '../../../utils/calendarDates.ts';
 import { formatRupees } from '../../../utils/money.ts';
-import { hasHoldEnded } from '../../bookings/holds.ts';
+import { hasHoldEnded } from '../../bookings/creation/holds.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
-import { buildOptionalPicture } from '../../media/pictures.ts';
+import { buildOptionalImage } from '../../media/images.ts';
 import { getAmountDue } from '../amountDue.ts';
 import type { SplitShareRow } from './queries.ts';
 
@@ -79,7 +79,7 @@ export function renderPaymentLinkPage(
   const { booking, share } = target;
   const { purpose, duePaise } = getAmountDue(booking, now, share);
   const imageUrl =
-    buildOptionalPicture(config, booking.coverImageId)?.cardUrl ?? null;
+    buildOptionalImage(config, booking.coverImageId)?.cardUrl ?? null;
   const amount = formatRupees(duePaise);
   const { holdExpiresAt } = booking;
   return renderPage('payment-link', {

@@ -12,7 +12,7 @@ import { parseInput } from '../../../http/parseInput.ts';
 import { isSecretToken } from '../../../utils/randomCodes.ts';
 import { findBooking } from '../../bookings/queries.ts';
 import { buildCheckoutUrl } from '../paymentUrls.ts';
-import { startAttempt } from '../startAttempt.ts';
+import { startAttempt } from '../attempts/startAttempt.ts';
 import { renderPaymentLinkPage, type LinkTarget } from './paymentLinkPage.ts';
 import { findPaymentLink, findSplitShare } from './queries.ts';
 

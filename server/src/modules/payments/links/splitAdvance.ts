@@ -13,7 +13,7 @@ import {
   type BookingRow,
 } from '../../bookings/queries.ts';
 import { assertPayable } from '../amountDue.ts';
-import { failOpenAttempts } from '../attempts.ts';
+import { failOpenAttempts } from '../attempts/attempts.ts';
 import { buildPaymentLinkUrl } from '../paymentUrls.ts';
 import {
   insertSplitShare,
@@ -23,7 +23,7 @@ import {
 } from './queries.ts';
 import type { SplitRequest, SplitShare } from './schemas.ts';
 import { createOnce } from '../../../http/idempotency.ts';
-import { publishBookingChange } from '../../bookings/stages.ts';
+import { publishBookingChange } from '../../bookings/status/statusChanges.ts';
 
 /**
  * Replaces the booking's shares. An open share whose `payerPhone` and `amountPaise`

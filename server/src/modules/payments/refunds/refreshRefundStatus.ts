@@ -5,7 +5,7 @@ import {
   REFUND_OWED_CHANNEL,
 } from '../../bookings/money/ledger.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
-import { publishBookingChange } from '../../bookings/stages.ts';
+import { publishBookingChange } from '../../bookings/status/statusChanges.ts';
 import { notifyStaff, notifyUser } from '../../notifications/sendPush.ts';
 import {
   listUnenteredReturns,

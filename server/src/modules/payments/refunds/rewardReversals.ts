@@ -13,7 +13,7 @@ import {
   debitAvailableBalance,
   applyWalletEntry,
 } from '../../rewards/wallet.ts';
-import { getSpendableWalletPaise } from '../attempts.ts';
+import { getSpendableWalletPaise } from '../attempts/attempts.ts';
 import {
   listRefundablePayments,
   type RefundablePayment,

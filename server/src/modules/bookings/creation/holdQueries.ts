@@ -1,0 +1,70 @@
+import {
+  queryOneRow,
+  sql,
+  writeOneRow,
+  queryRows,
+  type Database,
+} from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import {
+  getStartOfIndiaDay,
+  toIndiaDate,
+} from '../../../utils/calendarDates.ts';
+
+export interface HoldCounts {
+  openCount: number;
+  /** The seats of the open holds on one departure. */
+  heldSeatCount: number;
+  endedUnpaidCount: number;
+}
+
+/** Counts the open holds, and those that ended unpaid today without a closure. */
+export function countUnpaidHolds(
+  database: Database,
+  userId: string,
+  departureId: string,
+  now: Date,
+): Promise<HoldCounts> {
+  const startOfDay = getStartOfIndiaDay(toIndiaDate(now));
+  return queryOneRow(
+    database,
+    sql`
+      WITH holds AS (
+        SELECT departure_id, travellers,
+          status = 'pending_payment' AND hold_expires_at > ${now} AS is_open
+        FROM bookings
+        WHERE user_id = ${userId} AND source = 'app' AND hold_expires_at >= ${startOfDay}
+          AND NOT EXISTS (
+            SELECT FROM advisory_notifications
+            WHERE booking_id = bookings.id AND closed_start_date IS NOT NULL
+          )
+      )
+      SELECT count(*) FILTER (WHERE is_open) AS open_count,
+        coalesce(sum(travellers) FILTER (WHERE is_open AND departure_id = ${departureId}), 0)
+          AS held_seat_count,
+        count(*) FILTER (WHERE NOT is_open) AS ended_unpaid_count
+      FROM holds`,
+  );
+}
+
+export function clearHoldEnd(
+  transaction: Transaction,
+  bookingId: string,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`UPDATE bookings SET hold_expires_at = NULL WHERE id = ${bookingId}`,
+  );
+}
+
+export function listEndedHolds(
+  database: Database,
+  now: Date,
+): Promise<{ id: string }[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT id FROM bookings WHERE status = 'pending_payment' AND hold_expires_at <= ${now}
+      ORDER BY hold_expires_at`,
+  );
+}

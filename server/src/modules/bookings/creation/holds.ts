@@ -1,0 +1,105 @@
+import { min } from 'date-fns/min';
+import type { Transaction } from '../../../database/transaction.ts';
+import { ConflictError } from '../../../http/errors.ts';
+import { findDepartureForUpdate } from '../../catalogue/departures/departureQueries.ts';
+import type { Departure } from '../../catalogue/schemas.ts';
+import { reserveSeats } from '../../catalogue/departures/seats.ts';
+import { getBookingRow, updateProgress, type BookingRow } from '../queries.ts';
+import { publishBookingChange } from '../status/statusChanges.ts';
+import {
+  type CalendarDate,
+  getStartOfIndiaDay,
+  addCalendarDays,
+} from '../../../utils/calendarDates.ts';
+import type { HoldCounts } from './holdQueries.ts';
+import { type NewBooking, insertBooking } from './insertBooking.ts';
+
+const MAX_OPEN_HOLDS = 3;
+const MAX_HELD_SEATS = 10;
+const MAX_ENDED_HOLDS_PER_DAY = 5;
+
+/** Reserves the seats and stores the booking. The caller has locked `departure`. */
+export async function createHold(
+  transaction: Transaction,
+  departure: Departure,
+  booking: NewBooking,
+): Promise<string> {
+  await reserveSeats(transaction, departure, booking.travellers.length);
+  await publishBookingChange(transaction, booking);
+  return insertBooking(transaction, departure, booking);
+}
+
+/**
+ * Takes the seats of an expired booking again, for an advance that arrived late.
+ * Returns the booking unchanged when too few seats are free or sales have closed.
+ */
+export async function reinstateHold(
+  transaction: Transaction,
+  booking: BookingRow,
+  now: Date,
+): Promise<BookingRow> {
+  const departure = await findDepartureForUpdate(
+    transaction,
+    booking.departureId,
+    now,
+  );
+  if (!departure?.isOnSale || departure.seatsLeft < booking.travellers)
+    return booking;
+
+  await reserveSeats(transaction, departure, booking.travellers);
+  // No history entry: the same transaction goes on to record a paid status.
+  await updateProgress(transaction, booking.id, 'booked');
+  return getBookingRow(transaction, booking.id);
+}
+
+/** No hold outlasts the start date of its trip. */
+export function limitHoldEnd(
+  holdExpiresAt: Date,
+  startDate: CalendarDate,
+): Date {
+  return min([
+    holdExpiresAt,
+    getStartOfIndiaDay(addCalendarDays(startDate, 1)),
+  ]);
+}
+
+/** A traveller's own hold is refunded in full when it expires, so cancelling it is free too. */
+export function isTravellerHold({
+  source,
+  holdExpiresAt,
+}: BookingRow): boolean {
+  return source === 'app' && holdExpiresAt !== null;
+}
+
+/** True from `holdExpiresAt` on, also before the scheduled task expires the booking. */
+export function hasHoldEnded(
+  { holdExpiresAt }: BookingRow,
+  now: Date,
+): boolean {
+  return holdExpiresAt !== null && holdExpiresAt <= now;
+}
+
+/** Stops one account from blocking a departure. Read `counts` under the user's lock. */
+export function assertWithinHoldLimits(
+  counts: HoldCounts,
+  seatCount: number,
+): void {
+  if (counts.openCount >= MAX_OPEN_HOLDS) {
+    throw new ConflictError(
+      'too_many_holds',
+      `You already have ${MAX_OPEN_HOLDS} unpaid bookings. Pay for one or cancel one first.`,
+    );
+  }
+  if (counts.heldSeatCount + seatCount > MAX_HELD_SEATS) {
+    throw new ConflictError(
+      'too_many_holds',
+      `You can hold ${MAX_HELD_SEATS} unpaid seats on one date. Pay for the ones that you hold, or cancel them, first.`,
+    );
+  }
+  if (counts.endedUnpaidCount >= MAX_ENDED_HOLDS_PER_DAY) {
+    throw new ConflictError(
+      'too_many_holds',
+      `${MAX_ENDED_HOLDS_PER_DAY} of your bookings ended unpaid today. Try again tomorrow, or chat with us.`,
+    );
+  }
+}

@@ -1,0 +1,91 @@
+import { queryOptionalRow, sql } from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import type { RateCard } from '../../../shared/rateCard.ts';
+import { generateReadableCode } from '../../../utils/randomCodes.ts';
+import type { Departure } from '../../catalogue/schemas.ts';
+import { appendBookingLines } from '../money/lines.ts';
+import type { BookingRow } from '../queries.ts';
+import type { BookingAmounts } from '../schemas.ts';
+import { type Traveller, insertTravellers } from '../travellers.ts';
+
+const BOOKING_CODE_LENGTH = 6;
+
+export interface NewBooking
+  extends
+    Pick<
+      BookingAmounts,
+      'lines' | 'totalPaise' | 'advancePaise' | 'balanceDueDate'
+    >,
+    Pick<
+      BookingRow,
+      | 'userId'
+      | 'leadPhone'
+      | 'refundPolicy'
+      | 'source'
+      | 'createdBy'
+      | 'createdAt'
+    > {
+  travellers: Traveller[];
+  rateCard: RateCard;
+  holdExpiresAt: Date;
+}
+
+/** Resolves to undefined when `code` is taken. */
+function insertBookingRow(
+  transaction: Transaction,
+  departure: Departure,
+  booking: NewBooking,
+  code: string,
+): Promise<{ id: string } | undefined> {
+  const names = booking.travellers.map(({ name }) => name);
+  return queryOptionalRow(
+    transaction,
+    sql`
+      WITH package AS (
+        SELECT * FROM packages WHERE id = ${departure.packageId}
+      ), inserted AS (
+        INSERT INTO bookings (
+          code, user_id, departure_id, package_title, day_count, travellers, lead_phone,
+          search_text, total_paise, advance_paise, balance_due_date, refund_policy,
+          progress, hold_expires_at, source, created_by, created_at
+        )
+        SELECT ${code}, ${booking.userId}, ${departure.id}, title, days, ${names.length},
+          ${booking.leadPhone}, build_booking_search_text(${code}, ${booking.leadPhone}, ${names}),
+          ${booking.totalPaise}, ${booking.advancePaise}, ${booking.balanceDueDate},
+          ${JSON.stringify(booking.refundPolicy)}, 'booked', ${booking.holdExpiresAt},
+          ${booking.source}, ${booking.createdBy}, ${booking.createdAt}
+        FROM package
+        ON CONFLICT (code) DO NOTHING
+        RETURNING id, status, created_by, created_at
+      ), terms AS (
+        INSERT INTO booking_terms
+          (booking_id, itinerary, inclusions, exclusions, destination_ids, rate_card)
+        SELECT inserted.id, itinerary, inclusions, exclusions, destination_ids,
+          ${JSON.stringify(booking.rateCard)}
+        FROM inserted, package
+      )
+      INSERT INTO booking_status_changes (booking_id, status, changed_by, changed_at)
+      SELECT id, status, created_by, created_at FROM inserted
+      RETURNING booking_id AS id`,
+  );
+}
+
+/** Stores a booking with its terms, travellers and lines, and returns its id. */
+export async function insertBooking(
+  transaction: Transaction,
+  departure: Departure,
+  booking: NewBooking,
+): Promise<string> {
+  const code = `PM-${generateReadableCode(BOOKING_CODE_LENGTH)}`;
+  const row = await insertBookingRow(transaction, departure, booking, code);
+  if (!row) return insertBooking(transaction, departure, booking);
+
+  await insertTravellers(transaction, row.id, booking.travellers);
+  await appendBookingLines(
+    transaction,
+    row.id,
+    booking.lines,
+    booking.createdAt,
+  );
+  return row.id;
+}

@@ -1,0 +1,53 @@
+import { addHours } from 'date-fns/addHours';
+import type { Context } from '../../../context.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../../database/transaction.ts';
+import {
+  getStartOfIndiaDay,
+  toIndiaDate,
+} from '../../../utils/calendarDates.ts';
+import { formatRupees } from '../../../utils/money.ts';
+import { notifyStaff, notifyUser } from '../../notifications/sendPush.ts';
+import { claimDueReminders, type DueReminder } from './reminderQueries.ts';
+
+const REMINDER_HOUR = 9;
+
+/** Reminds the traveller 3 days and 1 day before the due date, and staff on it. */
+export async function sendBalanceReminders({
+  pool,
+  clock,
+}: Context): Promise<void> {
+  const now = clock.now();
+  const today = toIndiaDate(now);
+  if (now < addHours(getStartOfIndiaDay(today), REMINDER_HOUR)) return;
+
+  await runInTransaction(pool, async (transaction) => {
+    for (const reminder of await claimDueReminders(transaction, today)) {
+      await sendReminder(transaction, reminder);
+    }
+  });
+}
+
+function sendReminder(
+  transaction: Transaction,
+  reminder: DueReminder,
+): Promise<void> {
+  const amount = formatRupees(reminder.duePaise);
+  if (reminder.daysBefore === 0) {
+    return notifyStaff(transaction, {
+      title: 'Balance due today',
+      body: `${amount} is unpaid on ${reminder.code}, ${reminder.packageTitle}.`,
+      path: `staff/bookings/${reminder.id}`,
+    });
+  }
+  return notifyUser(transaction, reminder.userId, {
+    title:
+      reminder.daysBefore === 1
+        ? 'Balance due tomorrow'
+        : `Balance due in ${reminder.daysBefore} days`,
+    body: `${amount} is left to pay for ${reminder.packageTitle}.`,
+    path: `bookings/${reminder.id}`,
+  });
+}

@@ -1,0 +1,125 @@
+import {
+  empty,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  writeOneRow,
+  writeRows,
+  type Database,
+} from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import { PAGE_QUERY_LIMIT } from '../../../http/pagination.ts';
+import type { CalendarDate } from '../../../utils/calendarDates.ts';
+import { departureColumns, isOperating } from './departureQueries.ts';
+import type {
+  DepartureChanges,
+  DepartureListQuery,
+  EditableDeparture,
+} from '../staffSchemas.ts';
+
+const selectEditableDepartures = sql`
+  SELECT ${departureColumns}, ${isOperating} AS is_operating,
+    EXISTS (SELECT FROM bookings WHERE departure_id = departures.id) AS has_bookings
+  FROM departures JOIN packages ON packages.id = departures.package_id`;
+
+export function findEditableDeparture(
+  database: Database,
+  departureId: string,
+): Promise<EditableDeparture | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`${selectEditableDepartures} WHERE departures.id = ${departureId}`,
+  );
+}
+
+export function listDeparturesById(
+  database: Database,
+  departureIds: string[],
+): Promise<EditableDeparture[]> {
+  return queryRows(
+    database,
+    sql`
+      ${selectEditableDepartures} WHERE departures.id = ANY (${departureIds})
+      ORDER BY start_date`,
+  );
+}
+
+/** In either period, the departure nearest to `today` comes first. */
+export function listEditableDepartures(
+  database: Database,
+  packageId: string,
+  { period, cursor }: DepartureListQuery,
+  today: CalendarDate,
+): Promise<EditableDeparture[]> {
+  const pageClauses =
+    period === 'upcoming'
+      ? sql`
+        start_date >= ${today}
+        ${cursor ? sql`AND (start_date, departures.id) > (${cursor.startDate}, ${cursor.id})` : empty}
+        ORDER BY start_date, departures.id`
+      : sql`
+        start_date < ${today}
+        ${cursor ? sql`AND (start_date, departures.id) < (${cursor.startDate}, ${cursor.id})` : empty}
+        ORDER BY start_date DESC, departures.id DESC`;
+  return queryRows(
+    database,
+    sql`
+      ${selectEditableDepartures}
+      WHERE package_id = ${packageId} AND ${pageClauses} LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+}
+
+export function listPackageSeatsForUpdate(
+  transaction: Transaction,
+  packageId: string,
+): Promise<{ seatsBooked: number }[]> {
+  return queryRows(
+    transaction,
+    sql`
+      SELECT seats_booked FROM departures WHERE package_id = ${packageId}
+      ORDER BY id FOR NO KEY UPDATE`,
+  );
+}
+
+/** Returns those of `startDates` on which the package has a departure. */
+export async function listExistingStartDates(
+  database: Database,
+  packageId: string,
+  startDates: CalendarDate[],
+): Promise<CalendarDate[]> {
+  const rows = await queryRows<{ startDate: CalendarDate }>(
+    database,
+    sql`
+      SELECT DISTINCT start_date FROM departures
+      WHERE package_id = ${packageId} AND start_date = ANY (${startDates})
+      ORDER BY start_date`,
+  );
+  return rows.map((row) => row.startDate);
+}
+
+export function updateDepartureRow(
+  transaction: Transaction,
+  departureId: string,
+  changes: DepartureChanges,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      UPDATE departures SET start_date = coalesce(${changes.startDate}, start_date),
+        seats_total = coalesce(${changes.seatsTotal}, seats_total),
+        fixed_group = coalesce(${changes.fixedGroup}, fixed_group),
+        active = coalesce(${changes.active}, active)
+      WHERE id = ${departureId}`,
+  );
+}
+
+/** A booking causes a foreign key violation. */
+export function deleteDepartureRow(
+  database: Database,
+  departureId: string,
+): Promise<number> {
+  return writeRows(
+    database,
+    sql`DELETE FROM departures WHERE id = ${departureId}`,
+  );
+}

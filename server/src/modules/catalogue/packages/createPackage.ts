@@ -1,0 +1,21 @@
+import type { Context } from '../../../context.ts';
+import { createOnce } from '../../../http/idempotency.ts';
+import { assertPackageReferences } from './assertPackageReferences.ts';
+import { getPackage } from './getPackage.ts';
+import { insertPackage } from './packageQueries.ts';
+import { publishPackageChange } from '../publishPackageChange.ts';
+import type { TravelPackage } from '../schemas.ts';
+import type { PackageInput } from '../staffSchemas.ts';
+
+export async function createPackage(
+  context: Context,
+  input: PackageInput,
+): Promise<TravelPackage> {
+  await assertPackageReferences(context.pool, context.config, input);
+  const packageId = await createOnce(context, async (transaction) => {
+    const { id } = await insertPackage(transaction, input, context.clock.now());
+    await publishPackageChange(transaction);
+    return id;
+  });
+  return getPackage(context, packageId);
+}

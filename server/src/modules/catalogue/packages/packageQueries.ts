@@ -1,0 +1,196 @@
+import {
+  queryOneRow,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  writeOneRow,
+  writeRows,
+  type Database,
+  type Sql,
+} from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import {
+  toIndiaDate,
+  type CalendarDate,
+} from '../../../utils/calendarDates.ts';
+import { packageCoverId } from '../../media/artwork.ts';
+import type { RefundPolicy } from '../../operator/schemas.ts';
+import {
+  buildActiveDealJoin,
+  buildAvailability,
+  buildOnSaleCondition,
+} from '../departures/departureQueries.ts';
+import type { CategorySummary, PackageSummary } from '../schemas.ts';
+import type { ItineraryDayInput, PackageInput } from '../staffSchemas.ts';
+
+export interface PackageSummaryRow extends Omit<
+  PackageSummary,
+  'deal' | 'cover' | 'shareUrl'
+> {
+  coverImageId: string | null;
+  discountPct: number | null;
+  dealEndsAt: Date | null;
+}
+
+/** Selects a PackageSummaryRow from `packages` with buildPackageSummaryJoins. */
+export const packageSummaryColumns = sql`
+  packages.id, packages.title, packages.category, packages.days,
+  packages.price_per_person_paise, ${packageCoverId} AS cover_image_id,
+  packages.destination_ids, packages.featured, packages.active, packages.rating_count,
+  round(packages.rating_sum::numeric / greatest(packages.rating_count, 1), 2)::float
+    AS rating_avg,
+  ARRAY(
+    SELECT name FROM destinations WHERE id = ANY (packages.destination_ids)
+    ORDER BY array_position(packages.destination_ids, id)
+  ) AS destination_names,
+  flash_deals.discount_pct, flash_deals.ends_at AS deal_ends_at,
+  next_departure.start_date AS next_departure_date,
+  coalesce(next_departure.seats_left, 0) AS seats_left`;
+
+/** The next departure is the first with free seats from `minStartDate` on. */
+export function buildPackageSummaryJoins(
+  now: Date,
+  minStartDate: CalendarDate = toIndiaDate(now),
+): Sql {
+  return sql`
+    ${buildActiveDealJoin(now)}
+    LEFT JOIN LATERAL (
+      SELECT start_date, seats_total - seats_booked AS seats_left
+      FROM departures
+      WHERE departures.package_id = packages.id AND seats_booked < seats_total
+        AND start_date >= ${minStartDate} AND ${buildOnSaleCondition(now)}
+      ORDER BY start_date LIMIT 1
+    ) AS next_departure ON true`;
+}
+
+export function listPackageSummaries(
+  database: Database,
+  packageIds: string[],
+  now: Date,
+): Promise<PackageSummaryRow[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${packageSummaryColumns}
+      FROM packages ${buildPackageSummaryJoins(now)}
+      WHERE packages.id = ANY (${packageIds})`,
+  );
+}
+
+export interface PackageRow extends PackageSummaryRow {
+  summary: string;
+  itinerary: ItineraryDayInput[];
+  inclusions: string[];
+  exclusions: string[];
+  imageIds: string[];
+  highestAltitudeMetres: number | null;
+  minAge: number | null;
+  maxAge: number | null;
+  checklist: string[];
+  refundPolicy: RefundPolicy;
+}
+
+export function findPackage(
+  database: Database,
+  packageId: string,
+  now: Date,
+): Promise<PackageRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT ${packageSummaryColumns}, summary, itinerary, inclusions, exclusions,
+        image_ids, min_age, max_age, checklist,
+        greatest(highest_altitude_metres, (
+          SELECT max(altitude_metres) FROM destinations
+          WHERE id = ANY (packages.destination_ids)
+        )) AS highest_altitude_metres,
+        (SELECT refund_policy FROM operator_settings)
+      FROM packages ${buildPackageSummaryJoins(now)}
+      WHERE packages.id = ${packageId}`,
+  );
+}
+
+export function listCategorySummaries(
+  database: Database,
+  now: Date,
+): Promise<CategorySummary[]> {
+  return queryRows(
+    database,
+    sql`
+      WITH offers AS MATERIALIZED (
+        SELECT category, price_per_person_paise,
+          ${buildAvailability(1, now)} = 'bookable' AS is_bookable
+        FROM packages WHERE active
+      )
+      SELECT category, count(*) AS package_count,
+        count(*) FILTER (WHERE is_bookable) AS bookable_count,
+        coalesce(
+          min(price_per_person_paise) FILTER (WHERE is_bookable),
+          min(price_per_person_paise)
+        ) AS from_price_paise
+      FROM offers
+      GROUP BY category
+      ORDER BY array_position('{honeymoon,yatra,solo,group}', category)`,
+  );
+}
+
+/** Lock a package after its departures. */
+export function findPackageForUpdate(
+  transaction: Transaction,
+  packageId: string,
+): Promise<{ days: number } | undefined> {
+  return queryOptionalRow(
+    transaction,
+    sql`SELECT days FROM packages WHERE id = ${packageId} FOR NO KEY UPDATE`,
+  );
+}
+
+const inputColumns = sql`
+  title, summary, category, days, price_per_person_paise, itinerary,
+  inclusions, exclusions, destination_ids, image_ids, highest_altitude_metres,
+  min_age, max_age, checklist, featured, active`;
+
+/** In the order of `inputColumns`. */
+function buildInputValues(input: PackageInput): Sql {
+  return sql`
+    ${input.title}, ${input.summary}, ${input.category}, ${input.days},
+    ${input.pricePerPersonPaise}, ${JSON.stringify(input.itinerary)},
+    ${input.inclusions}, ${input.exclusions}, ${input.destinationIds},
+    ${input.images}, ${input.highestAltitudeMetres}, ${input.minAge},
+    ${input.maxAge}, ${input.checklist}, ${input.featured}, ${input.active}`;
+}
+
+export function insertPackage(
+  database: Database,
+  input: PackageInput,
+  now: Date,
+): Promise<{ id: string }> {
+  return queryOneRow(
+    database,
+    sql`
+      INSERT INTO packages (${inputColumns}, created_at)
+      VALUES (${buildInputValues(input)}, ${now})
+      RETURNING id`,
+  );
+}
+
+export function updatePackageRow(
+  database: Database,
+  packageId: string,
+  input: PackageInput,
+): Promise<void> {
+  return writeOneRow(
+    database,
+    sql`
+      UPDATE packages SET (${inputColumns}) = (${buildInputValues(input)})
+      WHERE id = ${packageId}`,
+  );
+}
+
+/** Cascades to the departures, so a booking causes a foreign key violation. */
+export function deletePackageRow(
+  database: Database,
+  packageId: string,
+): Promise<number> {
+  return writeRows(database, sql`DELETE FROM packages WHERE id = ${packageId}`);
+}

@@ -1,0 +1,26 @@
+import type { Config } from '../../../config.ts';
+import { buildOptionalImage } from '../../media/images.ts';
+import type { PackageSummaryRow } from './packageQueries.ts';
+import { calculateCurrentPrice } from '../pricing.ts';
+import type { PackageSummary } from '../schemas.ts';
+
+function buildActiveDeal(row: PackageSummaryRow): PackageSummary['deal'] {
+  if (row.discountPct === null || row.dealEndsAt === null) return null;
+  return {
+    discountPct: row.discountPct,
+    endsAt: row.dealEndsAt,
+    pricePerPersonPaise: calculateCurrentPrice(row),
+  };
+}
+
+export function buildPackageSummary(
+  config: Config,
+  row: PackageSummaryRow,
+): PackageSummary {
+  return {
+    ...row,
+    deal: buildActiveDeal(row),
+    cover: buildOptionalImage(config, row.coverImageId),
+    shareUrl: `${config.publicBaseUrl}/trips/${row.id}`,
+  };
+}

@@ -1,0 +1,68 @@
+import {
+  buildLimit,
+  empty,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../../database/query.ts';
+import {
+  PAGE_QUERY_LIMIT,
+  type CreationKey,
+} from '../../../http/pagination.ts';
+import type { SearchTerm } from '../../../shared/searchTerms.ts';
+import {
+  buildPackageSummaryJoins,
+  packageSummaryColumns,
+  type PackageSummaryRow,
+} from './packageQueries.ts';
+import { buildTextMatchJoin } from '../search/searchTextQueries.ts';
+import type { PackageInput, StaffPackageSearch } from '../staffSchemas.ts';
+
+export function listStaffPackageRows(
+  database: Database,
+  { active, cursor }: StaffPackageSearch,
+  terms: SearchTerm[],
+  now: Date,
+): Promise<(PackageSummaryRow & CreationKey)[]> {
+  return queryRows(
+    database,
+    sql`
+      WITH page AS (
+        SELECT id FROM packages ${buildTextMatchJoin(terms)}
+        WHERE coalesce(active = ${active}, true)
+          ${cursor ? sql`AND (created_at, id) < (${cursor.createdAt}, ${cursor.id})` : empty}
+        ORDER BY created_at DESC, id DESC ${buildLimit(PAGE_QUERY_LIMIT)}
+      )
+      SELECT ${packageSummaryColumns}, packages.created_at
+      FROM page JOIN packages USING (id) ${buildPackageSummaryJoins(now)}
+      ORDER BY packages.created_at DESC, packages.id DESC`,
+  );
+}
+
+interface EditablePackageRow extends PackageInput {
+  id: string;
+  hasBookings: boolean;
+  hasBookedSeats: boolean;
+}
+
+export function findEditablePackage(
+  database: Database,
+  packageId: string,
+): Promise<EditablePackageRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT id, title, summary, category, days, price_per_person_paise, itinerary,
+        inclusions, exclusions, destination_ids, image_ids AS images,
+        highest_altitude_metres, min_age, max_age, checklist, featured, active,
+        EXISTS (
+          SELECT FROM departures JOIN bookings ON bookings.departure_id = departures.id
+          WHERE departures.package_id = packages.id
+        ) AS has_bookings,
+        EXISTS (
+          SELECT FROM departures WHERE package_id = packages.id AND seats_booked > 0
+        ) AS has_booked_seats
+      FROM packages WHERE id = ${packageId}`,
+  );
+}

@@ -1,0 +1,52 @@
+import type { Context } from '../../../context.ts';
+import { runInTransaction } from '../../../database/transaction.ts';
+import { assertNoEditConflict } from '../../../http/editConflicts.ts';
+import { ConflictError } from '../../../http/errors.ts';
+import { parseInput } from '../../../http/parseInput.ts';
+import { renameCompletedItems } from '../../checklists/queries.ts';
+import { listRespellings } from '../../checklists/respellings.ts';
+import { assertPackageReferences } from './assertPackageReferences.ts';
+import { summarizePackage } from '../fieldSummaries.ts';
+import { getEditablePackage } from './getEditablePackage.ts';
+import { getPackage, getPackageForUpdate } from './getPackage.ts';
+import { updatePackageRow } from './packageQueries.ts';
+import { publishPackageChange } from '../publishPackageChange.ts';
+import type { TravelPackage } from '../schemas.ts';
+import { listPackageSeatsForUpdate } from '../departures/staffDepartureQueries.ts';
+import { packageInputSchema, type PackageChanges } from '../staffSchemas.ts';
+
+const DAYS_FIXED_MESSAGE =
+  "Travellers have booked this trip, so its length can't change. Duplicate it to sell a longer or shorter one.";
+
+export async function updatePackage(
+  context: Context,
+  packageId: string,
+  { expected, ...changes }: PackageChanges,
+): Promise<TravelPackage> {
+  const { pool, config } = context;
+  await runInTransaction(pool, async (transaction) => {
+    const departures = await listPackageSeatsForUpdate(transaction, packageId);
+    await getPackageForUpdate(transaction, packageId);
+    const before = await getEditablePackage(transaction, config, packageId);
+    const input = parseInput(packageInputSchema, { ...before, ...changes });
+    await assertPackageReferences(transaction, config, input);
+
+    // The end date of every booking, past ones included, derives from `days`.
+    const hasBookedSeats = departures.some(
+      ({ seatsBooked }) => seatsBooked > 0,
+    );
+    if (input.days !== before.days && hasBookedSeats) {
+      throw new ConflictError('has_bookings', DAYS_FIXED_MESSAGE, {
+        days: DAYS_FIXED_MESSAGE,
+      });
+    }
+
+    await updatePackageRow(transaction, packageId, input);
+    const after = await getEditablePackage(transaction, config, packageId);
+    assertNoEditConflict(before, after, expected, summarizePackage);
+    for (const respelling of listRespellings(before.checklist, after.checklist))
+      await renameCompletedItems(transaction, packageId, respelling);
+    await publishPackageChange(transaction);
+  });
+  return getPackage(context, packageId);
+}

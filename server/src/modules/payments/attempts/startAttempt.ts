@@ -1,0 +1,203 @@
+import { isEqual } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../../context.ts';
+import type { Database } from '../../../database/query.ts';
+import { type Transaction } from '../../../database/transaction.ts';
+import { ConflictError, UnavailableError } from '../../../http/errors.ts';
+import { createOnce, findEarlierResult } from '../../../http/idempotency.ts';
+import type {
+  GatewayMethod,
+  OrderRequest,
+} from '../../../integrations/payments/paymentGateway.ts';
+import { formatRupees } from '../../../utils/money.ts';
+import { generateSecretToken } from '../../../utils/randomCodes.ts';
+import { getBookingForUpdate } from '../../bookings/access.ts';
+import type { BookingRow } from '../../bookings/queries.ts';
+import { debitAvailableBalance } from '../../rewards/wallet.ts';
+import { getAmountDue, type AmountDue } from '../amountDue.ts';
+import { failOpenAttempts } from './attempts.ts';
+import { findSplitShare } from '../links/queries.ts';
+import { calculateWalletLimitPaise } from '../paymentRules.ts';
+import { getPayment, insertPayment, type PaymentRow } from '../queries.ts';
+import { monitorProviderCall } from '../../../integrations/providerFailures.ts';
+import { consumeAttempt, restoreAttempt } from './attemptLimit.ts';
+import { buildMethodOffers } from '../../bookings/money/methodOffers.ts';
+
+export interface AttemptRequest {
+  bookingId: string;
+  method: GatewayMethod;
+  emiMonths?: number;
+  walletDebitPaise: number;
+  expectedAmountPaise?: number;
+  splitShareId: string | null;
+  payerName: string;
+  createdBy: string | null;
+}
+
+interface Charge extends AmountDue {
+  /** `duePaise` minus the wallet debit. */
+  amountPaise: number;
+}
+
+/**
+ * Creates the gateway's order, then stores the attempt under the booking's lock.
+ * An order whose attempt is not stored has no checkout page, so nobody can pay it.
+ */
+export async function startAttempt(
+  context: Context,
+  booking: BookingRow,
+  request: AttemptRequest,
+): Promise<PaymentRow> {
+  const { pool, clock } = context;
+  const earlierPaymentId = await findEarlierResult<string>(pool, context);
+  if (earlierPaymentId) return getPayment(pool, earlierPaymentId);
+
+  const paymentId = randomUUID();
+  const charge = await calculateCharge(pool, booking, request, clock.now());
+  const providerRef = await createOrder(context, {
+    paymentId,
+    bookingId: booking.id,
+    amountPaise: charge.amountPaise,
+    method: request.method,
+    emiMonths: request.emiMonths,
+  });
+
+  const storedPaymentId = await createOnce(context, async (transaction) => {
+    const now = clock.now();
+    const lockedBooking = await getBookingForUpdate(transaction, booking.id);
+
+    const currentCharge = await calculateCharge(
+      transaction,
+      lockedBooking,
+      request,
+      now,
+    );
+    if (!isEqual(currentCharge, charge))
+      throw createAmountChangedError(currentCharge);
+
+    await failOpenAttempts(
+      transaction,
+      lockedBooking,
+      now,
+      (attempt) => attempt.splitShareId === request.splitShareId,
+    );
+    const payment = await insertPayment(transaction, {
+      ...request,
+      ...charge,
+      id: paymentId,
+      providerRef,
+      emiMonths: request.emiMonths ?? null,
+      checkoutToken: generateSecretToken(),
+      createdAt: now,
+    });
+    await debitWallet(transaction, lockedBooking, payment);
+    return payment.id;
+  });
+  return getPayment(pool, storedPaymentId);
+}
+
+async function calculateCharge(
+  database: Database,
+  booking: BookingRow,
+  request: AttemptRequest,
+  now: Date,
+): Promise<Charge> {
+  const share = await findSplitShare(database, request.splitShareId);
+  const { purpose, duePaise } = getAmountDue(booking, now, share);
+  const charge = {
+    purpose,
+    duePaise,
+    amountPaise: duePaise - request.walletDebitPaise,
+  };
+
+  const { expectedAmountPaise = charge.amountPaise } = request;
+  if (expectedAmountPaise !== charge.amountPaise)
+    throw createAmountChangedError(charge);
+  if (request.walletDebitPaise > 0 && purpose === 'advance') {
+    throw new ConflictError(
+      'wallet_not_allowed',
+      'Your wallet can pay part of a balance, but not an advance.',
+    );
+  }
+  const walletLimitPaise = calculateWalletLimitPaise(duePaise);
+  if (request.walletDebitPaise > walletLimitPaise) {
+    throw new ConflictError(
+      'wallet_limit',
+      `Your wallet can pay up to ${formatRupees(walletLimitPaise)} of this balance.`,
+    );
+  }
+  assertMethodAvailable(request.method, charge.amountPaise);
+  return charge;
+}
+
+function assertMethodAvailable(
+  method: GatewayMethod,
+  amountPaise: number,
+): void {
+  const { upiUnavailableReason, emiUnavailableReason } =
+    buildMethodOffers(amountPaise);
+  if (method === 'upi' && upiUnavailableReason) {
+    throw new ConflictError('method_unavailable', upiUnavailableReason);
+  }
+  if (method === 'emi' && emiUnavailableReason) {
+    throw new ConflictError('method_unavailable', emiUnavailableReason);
+  }
+}
+
+function createAmountChangedError({
+  purpose,
+  duePaise,
+}: AmountDue): ConflictError {
+  return new ConflictError(
+    'amount_changed',
+    `A payment has just reached this booking. The ${purpose} to pay is now ${formatRupees(duePaise)}.`,
+  );
+}
+
+async function createOrder(
+  context: Context,
+  order: OrderRequest,
+): Promise<string> {
+  const { pool, clock, paymentGateway } = context;
+  await consumeAttempt(pool, order.bookingId, clock.now());
+  try {
+    const { providerRef } = await monitorProviderCall(
+      context,
+      { service: 'payments', callKey: 'createOrder' },
+      () => paymentGateway.createOrder(order),
+    );
+    return providerRef;
+  } catch (error) {
+    await restoreAttempt(pool, order.bookingId);
+    throw new UnavailableError(
+      "The payment service isn't answering. No money was taken. Please try again.",
+      error,
+    );
+  }
+}
+
+async function debitWallet(
+  transaction: Transaction,
+  booking: BookingRow,
+  payment: PaymentRow,
+): Promise<void> {
+  if (payment.walletDebitPaise === 0) return;
+  if (!booking.userId) {
+    throw new Error(
+      `debitWallet: booking has no userId (bookingId=${booking.id})`,
+    );
+  }
+  const debitPaise = await debitAvailableBalance(transaction, {
+    userId: booking.userId,
+    amountPaise: payment.walletDebitPaise,
+    reason: 'redeem',
+    refId: payment.id,
+    bookingId: booking.id,
+    createdAt: payment.createdAt,
+  });
+  if (debitPaise === payment.walletDebitPaise) return;
+  throw new ConflictError(
+    'wallet_too_low',
+    `Your wallet holds only ${formatRupees(debitPaise)}.`,
+  );
+}

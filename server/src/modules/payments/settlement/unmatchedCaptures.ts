@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import type { Context, Session } from '../../../context.ts';
+import {
+  writeRows,
+  sql,
+  type Database,
+  queryRows,
+} from '../../../database/query.ts';
+import { runInTransaction } from '../../../database/transaction.ts';
+import { NotFoundError } from '../../../http/errors.ts';
+import { publishInvalidation } from '../../../realtime/topics.ts';
+import { formatRupees } from '../../../utils/money.ts';
+import { notifyStaff } from '../../notifications/sendPush.ts';
+
+export const unmatchedCaptureSchema = z
+  .object({
+    id: z.string(),
+    captureRef: z
+      .string()
+      .meta({ description: "The gateway's id of the payment." }),
+    amountPaise: z.int(),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'UnmatchedCapture' });
+
+export type UnmatchedCapture = z.output<typeof unmatchedCaptureSchema>;
+
+/** Tells staff of money on an order that no payment names, as after a restore from backup. */
+export async function reportUnmatchedCaptures(
+  { pool, clock, logger, paymentGateway }: Context,
+  providerRef: string,
+): Promise<void> {
+  const verification = await paymentGateway.verify(providerRef);
+  if (verification.status !== 'succeeded') return;
+
+  const captures = [verification, ...(verification.laterCaptures ?? [])];
+  await runInTransaction(pool, async (transaction) => {
+    for (const { captureRef, amountPaise } of captures) {
+      const insertedCount = await writeRows(
+        transaction,
+        sql`
+          INSERT INTO unmatched_captures (capture_ref, provider_ref, amount_paise, created_at)
+          VALUES (${captureRef}, ${providerRef}, ${amountPaise}, ${clock.now()})
+          ON CONFLICT DO NOTHING`,
+      );
+      if (insertedCount === 0) continue;
+
+      logger.error(
+        { providerRef, captureRef, amountPaise },
+        'Capture matches no payment',
+      );
+      await publishInvalidation(transaction, { staff: true }, ['Bookings']);
+      await notifyStaff(transaction, {
+        title: 'A payment has no booking',
+        body: `The payment service took ${formatRupees(amountPaise)} that matches no booking.`,
+        path: 'staff/alerts',
+      });
+    }
+  });
+}
+
+export function listUnmatchedCaptures(
+  database: Database,
+): Promise<UnmatchedCapture[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT id, capture_ref, amount_paise, created_at FROM unmatched_captures
+      WHERE resolved_at IS NULL ORDER BY created_at, id`,
+  );
+}
+
+/** Records that staff have refunded the money, or entered it on a booking. */
+export function resolveUnmatchedCapture(
+  { pool, clock }: Context,
+  session: Session,
+  captureId: string,
+): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const rowCount = await writeRows(
+      transaction,
+      sql`
+        UPDATE unmatched_captures
+        SET resolved_by = coalesce(resolved_by, ${session.userId}),
+          resolved_at = coalesce(resolved_at, ${clock.now()})
+        WHERE id = ${captureId}`,
+    );
+    if (rowCount === 0) throw new NotFoundError('payment');
+    await publishInvalidation(transaction, { staff: true }, ['Bookings']);
+  });
+}

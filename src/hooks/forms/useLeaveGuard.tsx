@@ -1,0 +1,57 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+interface LeaveGuardOptions {
+  hasUnsavedChanges: boolean;
+  /** In a form with steps, going back calls this instead of leaving. */
+  onStepBack?: () => void;
+}
+
+export interface LeaveGuard {
+  /** Render this in the screen. */
+  discardSheet: ReactNode;
+  /** Goes back without asking, as after a save. */
+  leaveScreen: () => void;
+}
+
+/** Asks before the back button, gesture or key throws away what was typed. */
+export function useLeaveGuard({
+  hasUnsavedChanges,
+  onStepBack,
+}: LeaveGuardOptions): LeaveGuard {
+  const navigation = useNavigation();
+  const [isAsking, setIsAsking] = useState(false);
+  const isLeaving = useRef(false);
+
+  usePreventRemove(
+    hasUnsavedChanges || onStepBack !== undefined,
+    ({ data: { action } }) => {
+      if (isLeaving.current || !BACK_ACTION_TYPES.includes(action.type))
+        return navigation.dispatch(action);
+      if (onStepBack) return onStepBack();
+      setIsAsking(true);
+    },
+  );
+
+  function leaveScreen(): void {
+    isLeaving.current = true;
+    navigation.goBack();
+  }
+
+  const discardSheet = isAsking && (
+    <ConfirmSheet
+      destructive
+      worksOffline
+      title="Discard your changes?"
+      message="What you entered here won't be saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={leaveScreen}
+      onClose={() => setIsAsking(false)}
+    />
+  );
+  return { discardSheet, leaveScreen };
+}

@@ -1,0 +1,11 @@
+import type { User } from '../../services/api/generatedApi';
+import { useAppSelector } from '../../store/store';
+
+/** Null for a guest. */
+export function useCurrentUser(): User | null {
+  return useAppSelector((state) => state.session.user);
+}
+
+export function useIsSignedIn(): boolean {
+  return useAppSelector((state) => state.session.token !== null);
+}

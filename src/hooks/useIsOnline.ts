@@ -1,5 +1,0 @@
-import { useAppSelector } from '../store/store';
-
-export function useIsOnline(): boolean {
-  return useAppSelector((state) => state.connection.isOnline);
-}

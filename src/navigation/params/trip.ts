@@ -1,9 +1,0 @@
-export type TripParams = {
-  TripPass: { bookingId: string };
-  Checklist: { bookingId: string };
-  Advisories: undefined;
-  Advisory: { advisoryId: string };
-  AdvisoryEditor: { advisoryId: string } | undefined;
-  DepartureVoucherEditor: { departureId: string };
-  BookingVoucherEditor: { bookingId: string };
-};

@@ -1,0 +1,9 @@
+export type TripParams = {
+  Voucher: { bookingId: string };
+  Checklist: { bookingId: string };
+  Advisories: undefined;
+  Advisory: { advisoryId: string };
+  AdvisoryEditor: { advisoryId: string } | undefined;
+  DepartureVoucherEditor: { departureId: string };
+  BookingVoucherEditor: { bookingId: string };
+};

@@ -1,0 +1,151 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { FailureNotice } from '../../../components/feedback/Notice';
+import { Header } from '../../../components/layout/Header';
+import { PagedList } from '../../../components/layout/PagedList';
+import { Screen } from '../../../components/layout/Screen';
+import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
+import type { PagedQuery } from '../../../hooks/queries/usePagedQuery';
+import {
+  combineQueries,
+  useQuery,
+  type Query,
+} from '../../../hooks/queries/useQuery';
+import type { ScreenProps } from '../../../routes/screenProps';
+import {
+  api,
+  type Manifest,
+  type ManifestBooking,
+} from '../../../services/api/generatedApi';
+import { DepartureStatusSheet } from './DepartureStatusSheet';
+import { ManifestCard } from './ManifestCard';
+import { ManifestOverview } from './ManifestOverview';
+import { buildManifestText, formatDepartureDates } from './manifestText';
+
+/** A manifest arrives whole, and is shown as a list of one page. */
+function toSinglePageQuery(
+  query: Query<Manifest>,
+): PagedQuery<{ items: ManifestBooking[]; nextCursor: null }> {
+  return {
+    ...query,
+    data: query.data && { items: query.data.bookings, nextCursor: null },
+    hasMore: false,
+    nextPageFailure: undefined,
+    loadNextPage: () => undefined,
+  };
+}
+
+export function ManifestScreen({
+  navigation,
+  route,
+}: ScreenProps<'Manifest'>): ReactNode {
+  const { departureId } = route.params;
+  const query = useQuery(api.endpoints.getManifest, { id: departureId });
+  const readiness = useQuery(api.endpoints.listDepartureReadiness, {
+    id: departureId,
+  });
+  const { shareMessage } = useExternalLinks();
+  const [isChangingStatus, setIsChangingStatus] = useState(false);
+
+  const manifest = query.data;
+  const { refetch } = combineQueries(query, readiness);
+  const readinessByBookingId = new Map(
+    readiness.data?.items.map((item) => [item.bookingId, item]),
+  );
+
+  const header = (
+    <Header
+      title={manifest?.departure.packageTitle ?? 'Manifest'}
+      subtitle={manifest && formatDepartureDates(manifest.departure)}
+      onBack={navigation.goBack}
+      actions={
+        manifest && (
+          <IconButton
+            icon="share-outline"
+            label="Share manifest"
+            variant="header"
+            disabled={manifest.bookings.length === 0}
+            onPress={() => shareMessage(buildManifestText(manifest))}
+          />
+        )
+      }
+    />
+  );
+  const footer = manifest?.bookings.some(({ nextStage }) => nextStage) && (
+    <Button
+      label="Change stage for all"
+      needsNetwork
+      onPress={() => setIsChangingStatus(true)}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <PagedList
+        query={toSinglePageQuery({ ...query, refetch })}
+        itemHeight={170}
+        header={
+          manifest && (
+            <>
+              <ManifestOverview
+                manifest={manifest}
+                readinessByBookingId={readinessByBookingId}
+                onEditVoucher={() =>
+                  navigation.navigate('DepartureVoucherEditor', { departureId })
+                }
+                onAddBooking={() =>
+                  navigation.navigate('NewStaffBooking', { departureId })
+                }
+                onEditDeparture={() =>
+                  navigation.navigate('DepartureEditor', {
+                    packageId: manifest.departure.packageId,
+                    departureId,
+                  })
+                }
+              />
+              <FailureNotice
+                failure={
+                  readiness.failure && {
+                    message: "We couldn't check who is ready.",
+                  }
+                }
+                onRetry={readiness.refetch}
+              />
+            </>
+          )
+        }
+        renderItem={(booking) => (
+          <ManifestCard
+            booking={booking}
+            readiness={readinessByBookingId.get(booking.id)}
+            onOpen={() =>
+              navigation.navigate('StaffBooking', { bookingId: booking.id })
+            }
+            onChat={(userId) =>
+              navigation.navigate('StaffChat', {
+                userId,
+                bookingId: booking.id,
+              })
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="people"
+            tone="neutral"
+            title="Nobody has booked"
+            message="Travellers appear here with their phones and what they owe."
+          />
+        }
+      />
+      {manifest && isChangingStatus && (
+        <DepartureStatusSheet
+          manifest={manifest}
+          onClose={() => setIsChangingStatus(false)}
+        />
+      )}
+    </Screen>
+  );
+}

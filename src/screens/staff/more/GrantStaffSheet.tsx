@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../../components/controls/Button';
+import { FailureNotice } from '../../../components/feedback/Notice';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { Sheet } from '../../../components/layout/Sheet';
+import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
+import { useToast } from '../../../hooks/device/useToast';
+import { useGrantStaffMutation } from '../../../services/api/generatedApi';
+
+export function GrantStaffSheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactNode {
+  const { showSuccess } = useToast();
+  const [grantStaff] = useGrantStaffMutation();
+  const form = useForm({ defaultValues: { email: '' } });
+  const { submit, isSubmitting, failure } = useFormSubmit(
+    form,
+    async (staffGrant) => {
+      await grantStaff({ staffGrant }).unwrap();
+      showSuccess('Staff member added');
+      onClose();
+    },
+  );
+
+  return (
+    <Sheet title="Add a staff member" onClose={onClose}>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Their email"
+        hint="They need to have signed in to Pamposh with it once."
+        placeholder="name@gmail.com"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        rules={{ required: 'Enter their email address.' }}
+        onSubmitEditing={() => submit()}
+      />
+      <FailureNotice failure={failure} />
+      <Button
+        label="Give staff access"
+        needsNetwork
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+}

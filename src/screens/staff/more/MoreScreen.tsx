@@ -1,0 +1,152 @@
+import type { ReactNode } from 'react';
+import { Badge } from '../../../components/content/Badge';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
+import { useIsNarrow } from '../../../hooks/device/useIsNarrow';
+import { useQuery } from '../../../hooks/queries/useQuery';
+import { useCurrentUser } from '../../../hooks/session/useSession';
+import type { TabScreenProps } from '../../../routes/screenProps';
+import { api } from '../../../services/api/generatedApi';
+import { viewChanged } from '../../../store/settingsSlice';
+import { useAppDispatch } from '../../../store/store';
+import { joinDetails } from '../../../utils/text';
+import { SettingsGroup, SettingsRow } from '../../account/SettingsGroup';
+import { SignOutRow } from '../../account/SignOutRow';
+import { ThemePicker } from '../../account/ThemePicker';
+import { useTodaySummary } from '../today/useTodaySummary';
+
+type MoreScreenProps = Pick<TabScreenProps<'More'>, 'navigation'>;
+
+export function MoreScreen({ navigation }: MoreScreenProps): ReactNode {
+  const user = useCurrentUser();
+  const dispatch = useAppDispatch();
+  return (
+    <Screen
+      isTab
+      header={
+        <Header title="More" subtitle={joinDetails(user?.name, user?.email)} />
+      }
+    >
+      <ScrollBody>
+        <QueueGroup navigation={navigation} />
+        <BusinessGroup navigation={navigation} />
+        <SettingsGroup title="Preferences">
+          <ThemePicker />
+        </SettingsGroup>
+        <SettingsGroup title="Account">
+          <SettingsRow
+            icon="swap-horizontal"
+            title="Switch to traveller view"
+            subtitle="Come back from the Profile tab"
+            onPress={() => dispatch(viewChanged('traveller'))}
+          />
+          <SignOutRow />
+        </SettingsGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function PendingBadge({
+  count = 0,
+  hasMore,
+}: {
+  count?: number;
+  hasMore?: boolean;
+}): ReactNode {
+  const isNarrow = useIsNarrow();
+  if (count === 0) return null;
+  const countLabel = hasMore ? `${count}+` : String(count);
+  return (
+    <Badge
+      tone="warning"
+      label={isNarrow ? countLabel : `${countLabel} waiting`}
+    />
+  );
+}
+
+function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
+  const summary = useQuery(api.endpoints.getTodaySummary, undefined).data;
+  const reviews = useQuery(api.endpoints.listStaffReviews, {}).data;
+  const requests = useQuery(api.endpoints.listWebDeletionRequests, {}).data;
+  const pendingClosureCount =
+    useTodaySummary().data?.unansweredClosureCount ?? 0;
+  return (
+    <SettingsGroup title="Daily work">
+      <SettingsRow
+        icon="arrow-undo-outline"
+        title="Refunds"
+        subtitle="Approve and follow up"
+        trailing={<PendingBadge count={summary?.refundActionCount} />}
+        onPress={() => navigation.navigate('Refunds')}
+      />
+      <SettingsRow
+        icon="star-outline"
+        title="Moderation"
+        subtitle="Reviews and reports"
+        trailing={<PendingBadge count={reviews?.reportedCount} />}
+        onPress={() => navigation.navigate('Moderation')}
+      />
+      <SettingsRow
+        icon="warning-outline"
+        title="Advisories"
+        subtitle="Notices and closures"
+        trailing={<PendingBadge count={pendingClosureCount} />}
+        onPress={() => navigation.navigate('Advisories')}
+      />
+      <SettingsRow
+        icon="person-remove-outline"
+        title="Deletion requests"
+        subtitle="From the web page"
+        trailing={
+          <PendingBadge
+            count={requests?.items.length}
+            hasMore={Boolean(requests?.nextCursor)}
+          />
+        }
+        onPress={() => navigation.navigate('DeletionRequests')}
+      />
+    </SettingsGroup>
+  );
+}
+
+function BusinessGroup({ navigation }: MoreScreenProps): ReactNode {
+  const operator = useQuery(api.endpoints.getOperator, undefined).data;
+  const { openServerPage } = useExternalLinks();
+  const needsHelpline = operator?.helplinePhone === null;
+  return (
+    <SettingsGroup title="Your business">
+      <SettingsRow
+        icon="business-outline"
+        title="Operator details"
+        subtitle={
+          needsHelpline
+            ? 'Add a helpline for travellers'
+            : 'Contacts, address, registration'
+        }
+        subtitleColor={needsHelpline ? 'warning' : undefined}
+        onPress={() => navigation.navigate('OperatorDetails')}
+      />
+      <SettingsRow
+        icon="receipt-outline"
+        title="Refund policy"
+        subtitle="Cancellation fees"
+        onPress={() => navigation.navigate('RefundPolicy')}
+      />
+      <SettingsRow
+        icon="globe-outline"
+        title="Your website"
+        subtitle="Your details and packages, online"
+        onPress={() => openServerPage('/')}
+      />
+      <SettingsRow
+        icon="people-outline"
+        title="Staff members"
+        subtitle="Who can open the staff view"
+        onPress={() => navigation.navigate('StaffMembers')}
+      />
+    </SettingsGroup>
+  );
+}
