@@ -13,7 +13,7 @@ const videoResponse = buildUploadResponse({
   id: 'video-1',
   url: 'https://pamposh.test/media/video-1.mp4',
 });
-const imageResponse = buildUploadResponse(buildUploadedImage('picture-1'));
+const imageResponse = buildUploadResponse(buildUploadedImage('image-1'));
 const storedReel = {
   id: 'reel-1',
   videoId: 'video-1',
@@ -269,7 +269,7 @@ test("uses a video's first frame as the reel's cover", async () => {
 
   expect(getRequestBody(api, 'POST /staff/reels')).toMatchObject({
     videoId: 'video-1',
-    coverImageId: 'picture-1',
+    coverImageId: 'image-1',
   });
 });
 
@@ -310,7 +310,7 @@ describe('replacing a video', () => {
 
     expect(await publishReel()).toMatchObject({
       videoId: 'video-4',
-      coverImageId: 'picture-3',
+      coverImageId: 'image-3',
     });
   });
 
@@ -321,7 +321,7 @@ describe('replacing a video', () => {
 
     expect(await publishReel()).toMatchObject({
       videoId: 'video-3',
-      coverImageId: 'picture-4',
+      coverImageId: 'image-4',
     });
   });
 
@@ -332,7 +332,7 @@ describe('replacing a video', () => {
 
     await pressControl("Use the video's first frame as the cover");
 
-    expect(await publishReel()).toMatchObject({ coverImageId: 'picture-5' });
+    expect(await publishReel()).toMatchObject({ coverImageId: 'image-5' });
   });
 });
 
@@ -366,7 +366,7 @@ test("saves a destination's picture and highlights", async () => {
 
   expect(getRequestBody(api, 'PATCH /staff/destinations/gulmarg')).toEqual({
     highlights: ['Gondola', 'Skiing'],
-    imageId: 'picture-1',
+    imageId: 'image-1',
     expected: { highlights: ['Gondola'], imageId: null },
   });
 });
