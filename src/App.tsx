@@ -25,6 +25,8 @@ import { replaceCachedResponses } from './store/offline/replaceCachedResponses';
 import { createAppStore, useAppSelector, useAppStore } from './store/store';
 import { ThemeContext } from './theme/theme';
 import { fontSources } from './theme/typography';
+import { useAppliedLocale } from './hooks/device/useAppliedLocale';
+import { LocaleContext } from './i18n/localeContext';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -84,23 +86,26 @@ function StartedApp({
 }): ReactNode {
   const store = useAppStore();
   const theme = useAppliedTheme();
+  const locale = useAppliedLocale();
   useEffect(() => liveUpdates.start(), [liveUpdates]);
   useEffect(() => SplashScreen.hide(), []);
 
   return (
     <ThemeContext value={theme}>
-      <SendEventContext value={liveUpdates.sendEvent}>
-        {/* Every screen starts with a dark header or a picture. */}
-        <StatusBar style="light" />
-        <ErrorBoundary
-          FallbackComponent={RecoveryScreen}
-          onReset={() => replaceCachedResponses(store)}
-        >
-          <TapShield>{children}</TapShield>
-        </ErrorBoundary>
-        <Toast />
-        <BackgroundSync />
-      </SendEventContext>
+      <LocaleContext value={locale}>
+        <SendEventContext value={liveUpdates.sendEvent}>
+          {/* Every screen starts with a dark header or a picture. */}
+          <StatusBar style="light" />
+          <ErrorBoundary
+            FallbackComponent={RecoveryScreen}
+            onReset={() => replaceCachedResponses(store)}
+          >
+            <TapShield>{children}</TapShield>
+          </ErrorBoundary>
+          <Toast />
+          <BackgroundSync />
+        </SendEventContext>
+      </LocaleContext>
     </ThemeContext>
   );
 }

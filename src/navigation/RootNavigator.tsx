@@ -20,6 +20,7 @@ import type { StackParams } from '../routes/screenProps';
 import { stackScreens } from './stackScreens';
 import { StaffTabs } from './StaffTabs';
 import { TravellerTabs } from './TravellerTabs';
+import { useLocale, withLocale } from '../i18n/localeContext';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -32,6 +33,7 @@ function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 }
 
 function MainScreen(): ReactNode {
+  useLocale();
   const role = useAppSelector((state) => state.session.user?.role);
   const isBrowsing = useAppSelector((state) => state.session.isBrowsing);
   const view = useAppSelector((state) => state.settings.view);
@@ -43,6 +45,13 @@ function MainScreen(): ReactNode {
     <TravellerTabs />
   );
 }
+
+const LocalizedSignInScreen = withLocale(SignInScreen);
+const localizedScreens = stackScreens.map(([name, { component, access }]) => ({
+  name,
+  access,
+  component: withLocale(component),
+}));
 
 export function RootNavigator({
   initialState,
@@ -66,10 +75,10 @@ export function RootNavigator({
             <Stack.Screen name="Main" component={MainScreen} />
             <Stack.Screen
               name="SignIn"
-              component={SignInScreen}
+              component={LocalizedSignInScreen}
               options={{ animation: 'slide_from_bottom' }}
             />
-            {stackScreens.map(([name, { component, access }]) => (
+            {localizedScreens.map(({ name, component, access }) => (
               <Stack.Screen
                 key={name}
                 name={name}

@@ -8,6 +8,7 @@ import { TripsScreen } from '../screens/trips/TripsScreen';
 import type { TravellerTabParams } from '../routes/discovery';
 import type { TabParams } from '../routes/screenProps';
 import { TabBar, type TabAppearance } from './TabBar';
+import { withLocale } from '../i18n/localeContext';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -19,17 +20,25 @@ const APPEARANCES: Record<keyof TravellerTabParams, TabAppearance> = {
   Profile: { icon: 'person-circle-outline', selectedIcon: 'person-circle' },
 };
 
+const SCREENS = {
+  Home: withLocale(HomeScreen),
+  Explore: withLocale(ExploreScreen),
+  Budget: withLocale(BudgetScreen),
+  Trips: withLocale(TripsScreen),
+  Profile: withLocale(AccountScreen),
+};
+
 export function TravellerTabs(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} appearances={APPEARANCES} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Explore" component={ExploreScreen} />
-      <Tab.Screen name="Budget" component={BudgetScreen} />
-      <Tab.Screen name="Trips" component={TripsScreen} />
-      <Tab.Screen name="Profile" component={AccountScreen} />
+      <Tab.Screen name="Home" component={SCREENS.Home} />
+      <Tab.Screen name="Explore" component={SCREENS.Explore} />
+      <Tab.Screen name="Budget" component={SCREENS.Budget} />
+      <Tab.Screen name="Trips" component={SCREENS.Trips} />
+      <Tab.Screen name="Profile" component={SCREENS.Profile} />
     </Tab.Navigator>
   );
 }

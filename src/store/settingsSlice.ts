@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Locale } from '../../server/src/shared/locales';
 import { api, type ThemePreference } from '../services/api/generatedApi';
 import { isSessionEnd } from './sessionSlice';
 
@@ -6,6 +7,8 @@ interface SettingsState {
   theme: ThemePreference;
   /** The user chose `theme` on this phone, and the account does not have it yet. */
   isThemeUnsaved: boolean;
+  /** Null follows the phone. It stays after sign-out, for the sign-in screen. */
+  locale: Locale | null;
   /** Which tabs a staff member sees. */
   view: 'staff' | 'traveller';
 }
@@ -13,6 +16,7 @@ interface SettingsState {
 const initialState: SettingsState = {
   theme: 'system',
   isThemeUnsaved: false,
+  locale: null,
   view: 'staff',
 };
 
@@ -24,13 +28,16 @@ export const settingsSlice = createSlice({
       state.theme = payload;
       state.isThemeUnsaved = true;
     },
+    localeChanged(state, { payload }: PayloadAction<Locale>) {
+      state.locale = payload;
+    },
     viewChanged(state, { payload }: PayloadAction<SettingsState['view']>) {
       state.view = payload;
     },
   },
   extraReducers: (builder) =>
     builder
-      .addMatcher(isSessionEnd, () => initialState)
+      .addMatcher(isSessionEnd, ({ locale }) => ({ ...initialState, locale }))
       .addMatcher(api.endpoints.signIn.matchFulfilled, (state, { payload }) => {
         // `system` is a new account's default, and must not undo a guest's choice.
         if (payload.user.theme === 'system' && state.isThemeUnsaved) return;
@@ -48,4 +55,5 @@ export const settingsSlice = createSlice({
       ),
 });
 
-export const { themeChanged, viewChanged } = settingsSlice.actions;
+export const { localeChanged, themeChanged, viewChanged } =
+  settingsSlice.actions;

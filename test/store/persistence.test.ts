@@ -73,6 +73,7 @@ describe('versions', () => {
     expect(store.getState().settings).toEqual({
       theme: 'dark',
       isThemeUnsaved: false,
+      locale: null,
       view: 'staff',
     });
   });

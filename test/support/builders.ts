@@ -18,6 +18,7 @@ export function buildUser(overrides = {}) {
     referralCode: 'K7M4QX2R',
     referredBy: null,
     theme: 'system',
+    locale: 'en',
     notificationsEnabled: true,
     walletPaise: 0,
     streakCount: 0,

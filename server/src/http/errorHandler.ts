@@ -6,6 +6,7 @@ import {
   UnavailableError,
 } from './errors.ts';
 import { isDatabaseTimeout } from '../database/pool.ts';
+import { getRequestLocale } from './requestLocale.ts';
 
 export function toRequestError(error: unknown): RequestError {
   if (error instanceof RequestError) return error;
@@ -52,14 +53,12 @@ export function prepareErrorResponse(
 
 export const handleError: ErrorRequestHandler = (
   error: Error,
-  _request,
+  request,
   response,
   next,
 ) => {
   if (response.headersSent) return next(error);
-  const { code, message, fieldErrors, currentValues } = prepareErrorResponse(
-    response,
-    error,
+  response.json(
+    prepareErrorResponse(response, error).toResponse(getRequestLocale(request)),
   );
-  response.json({ code, message, fieldErrors, currentValues });
 };

@@ -1,4 +1,7 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
+import { renderText, type LocalizedText } from '../i18n/i18n.ts';
+import type { Locale } from '../shared/locales.ts';
 
 export const errorResponseSchema = z
   .object({
@@ -14,19 +17,31 @@ export const errorResponseSchema = z
   })
   .meta({ id: 'ErrorResponse' });
 
-export type FieldErrors = Record<string, string>;
+export type FieldErrors = Record<string, LocalizedText>;
 
-/** A rejected request. The app shows `message` to the user as it is. */
+/** A rejected request. The app shows `text` to the user, and `message` is its English form. */
 export class RequestError extends Error {
   currentValues?: Record<string, unknown>;
 
   constructor(
     readonly status: number,
     readonly code: string,
-    message: string,
+    readonly text: LocalizedText,
     readonly fieldErrors?: FieldErrors,
   ) {
-    super(message);
+    super(renderText(text, 'en'));
+  }
+
+  toResponse(locale: Locale): z.output<typeof errorResponseSchema> {
+    const { code, text, fieldErrors, currentValues } = this;
+    return {
+      code,
+      message: renderText(text, locale),
+      fieldErrors:
+        fieldErrors &&
+        mapValues(fieldErrors, (error) => renderText(error, locale)),
+      currentValues,
+    };
   }
 }
 
@@ -38,7 +53,7 @@ export class InvalidInputError extends RequestError {
 }
 
 export class UnauthorizedError extends RequestError {
-  constructor(message = 'Please sign in to continue.') {
+  constructor(message: LocalizedText = 'Please sign in to continue.') {
     super(401, 'unauthorized', message);
   }
 }
@@ -57,7 +72,7 @@ export class NotFoundError extends RequestError {
 
 /** A valid request that a business rule rejects. */
 export class ConflictError extends RequestError {
-  constructor(code: string, message: string, fieldErrors?: FieldErrors) {
+  constructor(code: string, message: LocalizedText, fieldErrors?: FieldErrors) {
     super(409, code, message, fieldErrors);
   }
 }
@@ -65,7 +80,7 @@ export class ConflictError extends RequestError {
 export class RateLimitError extends RequestError {
   constructor(
     readonly retryAfterSeconds: number,
-    message = 'Too many attempts. Wait a minute and try again.',
+    message: LocalizedText = 'Too many attempts. Wait a minute and try again.',
   ) {
     super(429, 'rate_limited', message);
   }
@@ -73,7 +88,7 @@ export class RateLimitError extends RequestError {
 
 /** A provider did not answer; the same request can succeed later. */
 export class UnavailableError extends RequestError {
-  constructor(message: string, cause: unknown) {
+  constructor(message: LocalizedText, cause: unknown) {
     super(503, 'unavailable', message);
     this.cause = cause;
   }

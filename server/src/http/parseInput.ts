@@ -1,17 +1,18 @@
 import type { z } from 'zod';
 import { InvalidInputError, type FieldErrors } from './errors.ts';
+import { toMessageKey, resolveMessage } from '../i18n/i18n.ts';
 
 /** The message of an issue whose schema defines none. */
 function describeIssue(issue: z.core.$ZodRawIssue): string {
-  if (issue.input === undefined) return 'This is required.';
+  if (issue.input === undefined) return toMessageKey('input.required');
   if (issue.code === 'too_big') {
     return `Enter at most ${issue.maximum}${getUnitSuffix(issue.origin)}.`;
   }
   if (issue.code === 'too_small') {
-    if (issue.input === '') return 'This is required.';
+    if (issue.input === '') return toMessageKey('input.required');
     return `Enter at least ${issue.minimum}${getUnitSuffix(issue.origin)}.`;
   }
-  return 'This is not a valid value.';
+  return toMessageKey('input.invalid');
 }
 
 function getUnitSuffix(origin: string): string {
@@ -27,7 +28,7 @@ export function parseInput<Output>(
 
   const fieldErrors: FieldErrors = {};
   for (const issue of result.error.issues) {
-    fieldErrors[issue.path.join('.')] ??= issue.message;
+    fieldErrors[issue.path.join('.')] ??= resolveMessage(issue.message);
   }
   throw new InvalidInputError(fieldErrors);
 }

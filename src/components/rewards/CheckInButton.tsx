@@ -9,6 +9,7 @@ import {
 } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { Button } from '../controls/Button';
+import { t } from '../../i18n/i18n';
 
 interface CheckInButtonProps {
   label: string;
@@ -19,8 +20,11 @@ interface CheckInButtonProps {
 
 function describeCheckIn(streakCount: number, rewards?: Rewards): string {
   return streakCount === rewards?.streakRewardDay
-    ? `Day ${streakCount}! ${formatRupees(rewards.streakRewardPaise)} is in your wallet.`
-    : `Day ${streakCount} done. See you tomorrow.`;
+    ? t('rewards.checkInRewarded', {
+        streakCount,
+        amount: formatRupees(rewards.streakRewardPaise),
+      })
+    : t('rewards.checkInDone', { streakCount });
 }
 
 export function CheckInButton({
@@ -42,7 +46,7 @@ export function CheckInButton({
     <Button
       compact
       needsNetwork
-      label={isCheckedIn ? 'Checked in' : label}
+      label={isCheckedIn ? t('rewards.checkedIn') : label}
       variant={isCheckedIn ? 'tonal' : 'primary'}
       loading={isSubmitting}
       onPress={() => runSignedIn(submit)}

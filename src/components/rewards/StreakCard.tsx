@@ -10,7 +10,8 @@ import { Skeleton } from '../feedback/Skeleton';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Flex';
 import { CheckInButton } from './CheckInButton';
-import { getStreakProgress, NO_STREAK } from './streakProgress';
+import { getGuestProgress, getStreakProgress } from './streakProgress';
+import { t } from '../../i18n/i18n';
 
 const CARD_HEIGHT = 66;
 
@@ -26,11 +27,11 @@ export function StreakCard({
 
   const { title, hint, isCheckedIn } = rewards
     ? getStreakProgress(rewards, today)
-    : NO_STREAK;
+    : getGuestProgress();
   return (
     <Card style={[styles.card, !isExtraNarrow && styles.row]}>
       <Touchable
-        aria-label={`${title}. ${hint}. Open rewards`}
+        aria-label={t('rewards.streakCardLabel', { title, hint })}
         onPress={onOpenRewards}
         style={[styles.row, styles.summary]}
       >
@@ -43,7 +44,7 @@ export function StreakCard({
         </Column>
       </Touchable>
       <CheckInButton
-        label="Check in"
+        label={t('rewards.checkIn')}
         isCheckedIn={isCheckedIn}
         rewards={rewards}
       />

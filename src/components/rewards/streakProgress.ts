@@ -1,7 +1,7 @@
+import { t } from '../../i18n/i18n';
 import type { Rewards } from '../../services/api/generatedApi';
 import { countDaysBetween, type CalendarDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
-import { formatCount } from '../../utils/text';
 
 export interface StreakProgress {
   count: number;
@@ -10,20 +10,22 @@ export interface StreakProgress {
   hint: string;
 }
 
-export const NO_STREAK: StreakProgress = {
-  count: 0,
-  isCheckedIn: false,
-  title: 'Start a streak',
-  hint: 'Visit daily to earn rewards',
-};
+export function getGuestProgress(): StreakProgress {
+  return {
+    count: 0,
+    isCheckedIn: false,
+    title: t('rewards.streakStartTitle'),
+    hint: t('rewards.streakGuestHint'),
+  };
+}
 
 function describeNextReward(rewards: Rewards, count: number): string {
-  const reward = formatRupees(rewards.streakRewardPaise);
-  const remainingDays = rewards.streakRewardDay - count;
-  if (count === 0) return `${remainingDays} days in a row earn ${reward}`;
-  if (remainingDays > 0)
-    return `${formatCount(remainingDays, 'more day')} to earn ${reward}`;
-  return `${reward} earned. Keep it going`;
+  const amount = formatRupees(rewards.streakRewardPaise);
+  const dayCount = rewards.streakRewardDay - count;
+  if (count === 0) return t('rewards.streakStartHint', { dayCount, amount });
+  if (dayCount > 0)
+    return t('rewards.streakRemainingHint', { count: dayCount, amount });
+  return t('rewards.streakEarnedHint', { amount });
 }
 
 export function getStreakProgress(
@@ -38,7 +40,10 @@ export function getStreakProgress(
   return {
     count,
     isCheckedIn: daysSinceCheckIn <= 0,
-    title: count > 0 ? `${count}-day streak` : NO_STREAK.title,
+    title:
+      count > 0
+        ? t('rewards.streakTitle', { streakCount: count })
+        : t('rewards.streakStartTitle'),
     hint: describeNextReward(rewards, count),
   };
 }

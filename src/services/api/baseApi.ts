@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { fetchBufferedResponse } from './fetchBufferedResponse';
 import { toRequestFailure, type RequestFailure } from './requestFailure';
+import { i18n } from '../../i18n/i18n';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const FRESHNESS_SECONDS = 30;
@@ -46,7 +47,14 @@ const baseQuery: BaseQuery = async (request, queryApi) => {
     fetchFn: fetchBufferedResponse,
   });
   const { data, error, meta } = await sendRequest(
-    { ...request, headers: { ...request.headers, ...buildAuthHeaders(token) } },
+    {
+      ...request,
+      headers: {
+        ...request.headers,
+        'Accept-Language': i18n.language,
+        ...buildAuthHeaders(token),
+      },
+    },
     queryApi,
     {},
   );

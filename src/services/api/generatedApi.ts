@@ -2848,6 +2848,7 @@ export type User = {
   referralCode: string;
   referredBy: string | null;
   theme: ThemePreference;
+  locale: 'en' | 'hi';
   notificationsEnabled: boolean;
   walletPaise: number;
   streakCount: number;
@@ -2880,6 +2881,7 @@ export type UserChanges = {
   name?: string;
   phone?: string | null;
   theme?: ThemePreference;
+  locale?: 'en' | 'hi';
   notificationsEnabled?: boolean;
   /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
   expected?: {

@@ -4,6 +4,7 @@ import {
   writeRows,
   type Database,
 } from '../../database/query.ts';
+import type { Locale } from '../../shared/locales.ts';
 
 export type Recipient = { userId: string } | { role: 'staff' };
 
@@ -33,7 +34,7 @@ export async function replacePushToken(
 export function listPushTokens(
   database: Database,
   recipient: Recipient,
-): Promise<{ token: string }[]> {
+): Promise<{ token: string; locale: Locale }[]> {
   const isRecipient =
     'userId' in recipient
       ? sql`users.id = ${recipient.userId}`
@@ -41,7 +42,7 @@ export function listPushTokens(
   return queryRows(
     database,
     sql`
-      SELECT token FROM push_tokens
+      SELECT token, locale FROM push_tokens
       JOIN sessions ON sessions.id = push_tokens.session_id
       JOIN users ON users.id = sessions.user_id
       WHERE ${isRecipient} AND users.notifications_enabled`,

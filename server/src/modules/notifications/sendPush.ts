@@ -9,32 +9,63 @@ import {
 } from './queries.ts';
 import { monitorProviderCall } from '../../integrations/providerFailures.ts';
 import { recordPushResult } from './recordPushResult.ts';
+import { renderText, type LocalizedText } from '../../i18n/i18n.ts';
+import type { Locale } from '../../shared/locales.ts';
 
 export interface Notification {
-  title: string;
-  body: string;
+  title: LocalizedText;
+  body: LocalizedText;
   /** The app path that a tap opens, such as `bookings/<id>`. */
   path: string;
 }
 
-export const sendPushJob: Job<{
+interface PushText {
+  title: string;
+  body: string;
+}
+
+interface PushPayload {
   recipient: Recipient;
-  notification: Notification;
-}> = {
+  /** In English. */
+  notification: PushText & { path: string };
+  translations?: Partial<Record<Locale, PushText>>;
+}
+
+/** A job is stored as JSON, so its text is rendered in every language beforehand. */
+function buildPayload(
+  recipient: Recipient,
+  { title, body, path }: Notification,
+): PushPayload {
+  const renderPush = (locale: Locale): PushText => ({
+    title: renderText(title, locale),
+    body: renderText(body, locale),
+  });
+  return {
+    recipient,
+    notification: { ...renderPush('en'), path },
+    translations: { hi: renderPush('hi') },
+  };
+}
+
+export const sendPushJob: Job<PushPayload> = {
   name: 'send_push',
-  async run(context, { recipient, notification }) {
+  async run(context, { recipient, notification, translations }) {
     const { config, pool, pushSender, clock } = context;
     const devices = await listPushTokens(pool, recipient);
     if (devices.length === 0) return;
 
-    const { title, body, path } = notification;
+    const { path, ...englishText } = notification;
     const url = buildAppLink(config, path);
     const tickets = await monitorProviderCall(
       context,
       { service: 'pushes', callKey: 'sendMessages' },
       () =>
         pushSender.sendMessages(
-          devices.map(({ token }) => ({ token, title, body, url })),
+          devices.map(({ token, locale }) => ({
+            token,
+            url,
+            ...(translations?.[locale] ?? englishText),
+          })),
         ),
     );
 
@@ -59,18 +90,20 @@ export async function notifyUser(
   notification: Notification,
 ): Promise<void> {
   if (!userId) return;
-  await enqueueJob(database, sendPushJob, {
-    recipient: { userId },
-    notification,
-  });
+  await enqueueJob(
+    database,
+    sendPushJob,
+    buildPayload({ userId }, notification),
+  );
 }
 
 export function notifyStaff(
   database: Database,
   notification: Notification,
 ): Promise<void> {
-  return enqueueJob(database, sendPushJob, {
-    recipient: { role: 'staff' },
-    notification,
-  });
+  return enqueueJob(
+    database,
+    sendPushJob,
+    buildPayload({ role: 'staff' }, notification),
+  );
 }

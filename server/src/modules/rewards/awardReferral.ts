@@ -37,8 +37,11 @@ export async function awardReferral(
       });
       if (!isApplied) continue;
       await notifyUser(transaction, owner.id, {
-        title: 'Referral reward',
-        body: `${formatRupees(reward.amountPaise)} is in your wallet.`,
+        title: (t) => t('rewards.referralPushTitle'),
+        body: (t) =>
+          t('rewards.referralPushBody', {
+            amount: formatRupees(reward.amountPaise),
+          }),
         path: 'rewards',
       });
     }

@@ -29,9 +29,8 @@ export async function checkInUser(
   await createOnce(context, async (transaction) => {
     const user = await getUserForUpdate(transaction, userId);
     if (user.lastCheckinDate && user.lastCheckinDate >= today) {
-      throw new ConflictError(
-        'already_checked_in',
-        "You've already checked in today. Come back tomorrow.",
+      throw new ConflictError('already_checked_in', (t) =>
+        t('rewards.alreadyCheckedIn'),
       );
     }
 

@@ -13,7 +13,7 @@ import type { User } from './schemas.ts';
 
 export const userColumns = sql`
   users.id, users.name, users.phone, users.email, users.role, users.referral_code,
-  users.referred_by, users.theme, users.notifications_enabled, users.wallet_paise,
+  users.referred_by, users.theme, users.locale, users.notifications_enabled, users.wallet_paise,
   users.streak_count, users.last_checkin_date, users.deleted_requested_at`;
 
 export function getUser(database: Database, userId: string): Promise<User> {
@@ -83,6 +83,7 @@ export function updateUserSettings(
     sql`
       UPDATE users
       SET name = ${user.name}, phone = ${user.phone}, theme = ${user.theme},
+        locale = ${user.locale},
         notifications_enabled = ${user.notificationsEnabled}
       WHERE id = ${user.id}`,
   );

@@ -7,6 +7,7 @@ import {
   personNameSchema,
 } from '../../http/inputSchemas.ts';
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
+import { LOCALES } from '../../shared/locales.ts';
 
 const themeSchema = z
   .enum(['system', 'light', 'dark'])
@@ -22,6 +23,7 @@ export const userSchema = z
     referralCode: z.string(),
     referredBy: z.string().nullable(),
     theme: themeSchema,
+    locale: z.enum(LOCALES),
     notificationsEnabled: z.boolean(),
     walletPaise: z.int(),
     streakCount: z.int(),
@@ -85,6 +87,7 @@ export const userChangesSchema = z
     name: personNameSchema,
     phone: createClearableSchema(mobilePhoneSchema),
     theme: themeSchema,
+    locale: z.enum(LOCALES),
     notificationsEnabled: z.boolean(),
   })
   .partial()

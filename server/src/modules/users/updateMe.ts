@@ -31,6 +31,7 @@ function summarizeUser(stored: User): FieldSummaries<UserChanges> {
   return {
     name: ['Full name', stored.name],
     phone: ['Mobile number', formatPhone(stored.phone ?? '')],
+    locale: ['Language', stored.locale],
     theme: ['Theme', stored.theme],
     notificationsEnabled: ['Notifications', stored.notificationsEnabled],
   };

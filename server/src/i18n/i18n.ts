@@ -1,0 +1,40 @@
+import { createInstance, type ParseKeys, type TFunction } from 'i18next';
+import { selectTranslations, type Locale } from '../shared/locales.ts';
+import * as features from './resources/index.ts';
+
+const i18n = createInstance();
+
+const resources = {
+  en: { translation: selectTranslations(features, 'en') },
+  hi: { translation: selectTranslations(features, 'hi') },
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: (typeof resources)['en'];
+  }
+}
+
+// Templates escape what they print, and JSON needs no escaping.
+void i18n.init({
+  resources,
+  lng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+/** A function is translated for its reader. A string is for staff, and stays in English. */
+export type LocalizedText = string | ((t: TFunction) => string);
+
+export function renderText(text: LocalizedText, locale: Locale): string {
+  return typeof text === 'string' ? text : text(i18n.getFixedT(locale));
+}
+
+/** For a zod message, which has to be a string. `resolveMessage` reverses it. */
+export function toMessageKey(key: ParseKeys): string {
+  return key;
+}
+
+export function resolveMessage(message: string): LocalizedText {
+  return i18n.exists(message) ? (t) => t(message as ParseKeys) : message;
+}

@@ -1,0 +1,2 @@
+export { input } from './input.ts';
+export { rewards } from './rewards.ts';
