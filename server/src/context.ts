@@ -34,6 +34,8 @@ export interface Session {
   id: string;
   userId: string;
   role: 'traveller' | 'staff';
+  /** Read for each request, so a demotion applies to the next one. */
+  isManager: boolean;
 }
 
 export type SessionLookup = (

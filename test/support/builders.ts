@@ -15,6 +15,7 @@ export function buildUser(overrides = {}) {
     phone: null,
     email: 'aarav.sharma@example.com',
     role: 'traveller',
+    isManager: false,
     referralCode: 'K7M4QX2R',
     referredBy: null,
     theme: 'system',
@@ -34,6 +35,7 @@ export function buildStaffUser(overrides = {}) {
     name: 'Bilal Dar',
     email: 'staff@example.com',
     role: 'staff',
+    isManager: true,
     ...overrides,
   });
 }

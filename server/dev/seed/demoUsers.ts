@@ -20,6 +20,7 @@ export async function signInDemoUser(
 
 export async function signInDemoStaff(context: Context): Promise<Session> {
   const session = await signInDemoUser(context, 'Staff');
-  await updateUserRole(context.pool, session.userId, 'staff');
-  return { ...session, role: 'staff' };
+  const managerRole = { role: 'staff', isManager: true } as const;
+  await updateUserRole(context.pool, session.userId, managerRole);
+  return { ...session, ...managerRole };
 }

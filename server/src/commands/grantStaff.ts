@@ -1,7 +1,7 @@
+import pg from 'pg';
 import { z } from 'zod';
 import { parseDatabaseUrl } from '../config.ts';
 import { assertDatabaseMigrated } from '../database/migrations.ts';
-import { runWithConnection } from '../database/pool.ts';
 import { RequestError } from '../http/errors.ts';
 import { emailSchema } from '../http/inputSchemas.ts';
 import { grantStaff } from '../modules/users/staffRoles.ts';
@@ -18,11 +18,14 @@ await runEntryPoint(async () => {
   const databaseUrl = parseDatabaseUrl(process.env);
   await assertDatabaseMigrated(databaseUrl);
 
+  const pool = new pg.Pool({ connectionString: databaseUrl });
   try {
-    await runWithConnection(databaseUrl, (client) => grantStaff(client, email));
+    await grantStaff(pool, { email, isManager: true });
   } catch (error) {
     if (error instanceof RequestError) throw new StartupError(error.message);
     throw error;
+  } finally {
+    await pool.end();
   }
-  console.log(`${email} is now staff.`);
+  console.log(`${email} is now a manager.`);
 });

@@ -15,6 +15,20 @@ export interface SessionLookups {
   isErasedSession: (context: Context, token: string) => Promise<boolean>;
 }
 
+export function assertStaff(session: Session): void {
+  if (session.role !== 'staff') throw new ForbiddenError();
+}
+
+export function assertManager(session: Session): void {
+  assertStaff(session);
+  if (session.isManager) return;
+  throw new RequestError(
+    403,
+    'manager_required',
+    'Only a manager can do this.',
+  );
+}
+
 function getBearerToken(request: Request): string | undefined {
   return request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
 }
@@ -74,9 +88,8 @@ export function createAuthorizer(
     }
 
     await userLimiter.consume(session.userId);
-    if (access === 'staff' && session.role !== 'staff') {
-      throw new ForbiddenError();
-    }
+    if (access === 'staff') assertStaff(session);
+    if (access === 'manager') assertManager(session);
     return session;
   };
 }

@@ -10,6 +10,8 @@ interface SessionByAccess {
   optional: Session | undefined;
   user: Session;
   staff: Session;
+  /** Staff with `isManager`. For a part of a request, call `assertManager`. */
+  manager: Session;
 }
 
 export type Access = keyof SessionByAccess;

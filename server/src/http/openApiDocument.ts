@@ -16,6 +16,7 @@ const securityByAccess: Record<Access, Record<string, string[]>[]> = {
   optional: [{}, { session: [] }],
   user: [{ session: [] }],
   staff: [{ session: ['staff'] }],
+  manager: [{ session: ['manager'] }],
 };
 
 const uploadSchema = z.object({ file: z.file() });

@@ -152,7 +152,8 @@ async function createAccountRecords(fixture) {
   await (await connectChat(server, traveller)).sendMessage('Hello');
   const [deletionRequest] = await fetchItems(staff, '/staff/deletion-requests');
   const [hiddenAuthor] = await fetchItems(traveller, '/me/hidden-authors');
-  return { newTraveller, review, deletionRequest, hiddenAuthor };
+  const member = await server.signInMember();
+  return { member, newTraveller, review, deletionRequest, hiddenAuthor };
 }
 
 /** Starts a server with a record on which each operation can succeed. */

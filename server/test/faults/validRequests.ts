@@ -50,7 +50,7 @@ function buildIdsByResource(records) {
     departures: records.departure.id,
     destinations: 'dal-lake',
     'hidden-authors': records.hiddenAuthor.id,
-    members: records.newTraveller.user.id,
+    members: records.member.user.id,
     packages: records.departure.packageId,
     payments: records.payment.id,
     reels: records.reel.id,

@@ -66,7 +66,10 @@ test('a removed staff role applies to the open session', async () => {
   const server = await startTestServer();
   const staff = await server.signInStaff();
 
-  await updateUserRole(server.context.pool, staff.user.id, 'traveller');
+  await updateUserRole(server.context.pool, staff.user.id, {
+    role: 'traveller',
+    isManager: false,
+  });
 
   expect((await staff.get('/staff/bookings')).status).toBe(403);
 });

@@ -20,6 +20,7 @@ test('a first sign-in creates a traveller', async () => {
     name: 'Aarav Sharma',
     email: 'aarav@gmail.com',
     role: 'traveller',
+    isManager: false,
     walletPaise: 0,
   });
 });

@@ -58,10 +58,19 @@ export async function startTestServer({
     return { ...createApiClient(url, token), token, user };
   }
 
-  async function signInStaff(email = 'staff@example.com') {
+  /** A manager by default. */
+  async function signInStaff(email = 'staff@example.com', isManager = true) {
     const staff = await signIn(email);
-    await updateUserRole(context.pool, staff.user.id, 'staff');
+    await updateUserRole(context.pool, staff.user.id, {
+      role: 'staff',
+      isManager,
+    });
     return staff;
+  }
+
+  /** Staff who is no manager. */
+  function signInMember(email = 'bilal.dar@example.com') {
+    return signInStaff(email, false);
   }
 
   /** Moves the clock, then runs the scheduled tasks and the queued jobs. */
@@ -82,6 +91,7 @@ export async function startTestServer({
     guest,
     signIn,
     signInStaff,
+    signInMember,
     advanceClock,
     advanceClockTo,
     runBackgroundWork,

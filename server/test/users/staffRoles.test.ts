@@ -153,9 +153,12 @@ test('the command grants the first staff role', async () => {
 
   expect(result).toMatchObject({
     status: 0,
-    stdout: 'owner@example.com is now staff.\n',
+    stdout: 'owner@example.com is now a manager.\n',
   });
-  expect((await readBody(owner.get('/me'))).role).toBe('staff');
+  expect(await readBody(owner.get('/me'))).toMatchObject({
+    role: 'staff',
+    isManager: true,
+  });
 });
 
 test.each([

@@ -9,3 +9,8 @@ export function useCurrentUser(): User | null {
 export function useIsSignedIn(): boolean {
   return useAppSelector((state) => state.session.token !== null);
 }
+
+/** Decides what to show. The server enforces the permission. */
+export function useIsManager(): boolean {
+  return useAppSelector((state) => state.session.user?.isManager ?? false);
+}

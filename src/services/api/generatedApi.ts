@@ -318,7 +318,18 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.staffGrant,
         }),
-        invalidatesTags: ['Staff'],
+        invalidatesTags: ['Staff', 'Me'],
+      }),
+      updateStaffMember: build.mutation<
+        UpdateStaffMemberApiResponse,
+        UpdateStaffMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/members/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.staffMemberChanges,
+        }),
+        invalidatesTags: ['Staff', 'Me'],
       }),
       revokeStaff: build.mutation<RevokeStaffApiResponse, RevokeStaffApiArg>({
         query: (queryArg) => ({
@@ -1715,13 +1726,18 @@ export type SearchTravellersApiArg = {
   cursor?: string;
 };
 export type ListStaffMembersApiResponse = /** status 200 Success */ {
-  items: Contact[];
+  items: StaffMember[];
   nextCursor: string | null;
 };
 export type ListStaffMembersApiArg = void;
 export type GrantStaffApiResponse = unknown;
 export type GrantStaffApiArg = {
   staffGrant: StaffGrant;
+};
+export type UpdateStaffMemberApiResponse = unknown;
+export type UpdateStaffMemberApiArg = {
+  id: string;
+  staffMemberChanges: StaffMemberChanges;
 };
 export type RevokeStaffApiResponse = unknown;
 export type RevokeStaffApiArg = {
@@ -2845,6 +2861,8 @@ export type User = {
   phone: string | null;
   email: string;
   role: 'traveller' | 'staff';
+  /** True only for staff. */
+  isManager: boolean;
   referralCode: string;
   referredBy: string | null;
   theme: ThemePreference;
@@ -2894,8 +2912,20 @@ export type Contact = {
   email: string;
   phone: string | null;
 };
+export type StaffMember = {
+  id: string;
+  name: string;
+  email: string;
+  phone: string | null;
+  isManager: boolean;
+};
 export type StaffGrant = {
   email: string;
+  /** By default, a new member is no manager and an existing one keeps their permission. */
+  isManager?: boolean;
+};
+export type StaffMemberChanges = {
+  isManager: boolean;
 };
 export type Operator = {
   name: string;
@@ -3637,6 +3667,7 @@ export type DeletionPreview = {
   canDelete: boolean;
   /** Bookings with an open balance. */
   blockingBookings: OpenBooking[];
+  /** True for the last manager. */
   isLastStaff: boolean;
   /** Paid trips that have not ended. Unless the user cancels them, they stay with the operator. */
   paidTrips: OpenBooking[];
@@ -4081,6 +4112,7 @@ export const {
   useUpdateMeMutation,
   useRequestDeletionMutation,
   useGrantStaffMutation,
+  useUpdateStaffMemberMutation,
   useRevokeStaffMutation,
   useUpdateOperatorMutation,
   useUploadImageMutation,

@@ -91,7 +91,7 @@ export function anonymiseUser(
     sql`
       UPDATE users
       SET name = ${ERASED_NAME}, email = '', phone = NULL, role = 'traveller',
-        streak_count = 0, last_checkin_date = NULL, erased_at = ${now}
+        is_manager = false, streak_count = 0, last_checkin_date = NULL, erased_at = ${now}
       WHERE id = ${userId}`,
   );
 }

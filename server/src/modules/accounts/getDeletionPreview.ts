@@ -7,20 +7,23 @@ import {
   listPendingRefunds,
 } from './queries.ts';
 import { ERASURE_DELAY_DAYS, type DeletionPreview } from './schemas.ts';
+import { hasOtherManager } from '../users/staffQueries.ts';
 
 export async function getDeletionPreview(
   { pool, clock }: Context,
   userId: string,
 ): Promise<DeletionPreview> {
   const now = clock.now();
-  const account = await getAccountState(pool, userId);
+  const { isManager, ...account } = await getAccountState(pool, userId);
+  const isLastStaff = isManager && !(await hasOtherManager(pool, userId));
   const [blockingBookings, paidTrips] = partition(
     await listOpenBookings(pool, userId, now),
     (booking) => booking.duePaise > 0,
   );
   return {
     ...account,
-    canDelete: blockingBookings.length === 0 && !account.isLastStaff,
+    canDelete: blockingBookings.length === 0 && !isLastStaff,
+    isLastStaff,
     blockingBookings,
     paidTrips,
     pendingRefunds: await listPendingRefunds(pool, userId),

@@ -64,22 +64,16 @@ export function getAccountState(
   database: Database,
   userId: string,
 ): Promise<
-  Pick<
-    DeletionPreview,
-    | 'forfeitPaise'
-    | 'requestedAt'
-    | 'isLastStaff'
-    | 'needsManualAppleRevocation'
-  >
+  Pick<User, 'isManager'> &
+    Pick<
+      DeletionPreview,
+      'forfeitPaise' | 'requestedAt' | 'needsManualAppleRevocation'
+    >
 > {
   return queryOneRow(
     database,
     sql`
-      SELECT wallet_paise AS forfeit_paise, deleted_requested_at AS requested_at,
-        role = 'staff' AND NOT EXISTS (
-          SELECT FROM users
-          WHERE role = 'staff' AND deleted_requested_at IS NULL AND id <> ${userId}
-        ) AS is_last_staff,
+      SELECT wallet_paise AS forfeit_paise, deleted_requested_at AS requested_at, is_manager,
         EXISTS (
           SELECT FROM identities
           WHERE user_id = ${userId} AND provider = 'apple' AND refresh_token IS NULL

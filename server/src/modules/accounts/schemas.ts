@@ -23,7 +23,9 @@ export const deletionPreviewSchema = z
     blockingBookings: z
       .array(openBookingSchema)
       .meta({ description: 'Bookings with an open balance.' }),
-    isLastStaff: z.boolean(),
+    isLastStaff: z
+      .boolean()
+      .meta({ description: 'True for the last manager.' }),
     paidTrips: z.array(openBookingSchema).meta({
       description:
         'Paid trips that have not ended. Unless the user cancels them, they stay with the operator.',

@@ -5,7 +5,7 @@ import {
 } from '../../database/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
-import { notifyStaff, notifyUser } from '../notifications/sendPush.ts';
+import { notifyManagers, notifyUser } from '../notifications/sendPush.ts';
 import { getRemovableUserForUpdate } from '../users/staffRoles.ts';
 import { scheduleErasure } from './deletionRequests.ts';
 import { deleteWebRequest, insertWebRequests } from './queries.ts';
@@ -27,7 +27,7 @@ export function submitWebRequest(
     );
     if (requestCount === 0) return;
     await publishInvalidation(transaction, { staff: true }, ['Staff']);
-    await notifyStaff(transaction, {
+    await notifyManagers(transaction, {
       title: 'Account deletion requested',
       body: 'Check with the traveller that the request is theirs.',
       path: 'staff/deletion-requests',

@@ -7,7 +7,7 @@ import { findBookingForUpdate } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/reading/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
 import { findDepartureForUpdate } from '../catalogue/departures/departureQueries.ts';
-import { notifyStaff } from '../notifications/sendPush.ts';
+import { notifyManagers } from '../notifications/sendPush.ts';
 import { failOpenAttempts } from '../payments/attempts/attempts.ts';
 import { insertRequestedRefund } from '../payments/refunds/queries.ts';
 import { reverseRewards } from '../payments/refunds/rewardReversals.ts';
@@ -70,7 +70,7 @@ export async function cancelBooking(
       createdAt: now,
     });
     await reverseRewards(transaction, booking, refund, now);
-    await notifyStaff(transaction, {
+    await notifyManagers(transaction, {
       title: 'Refund to approve',
       body: `${booking.code} was cancelled, with ${formatRupees(quote.refundPaise)} to return.`,
       path: 'staff/refunds',

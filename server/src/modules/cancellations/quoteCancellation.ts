@@ -1,6 +1,7 @@
 import type { Context, Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
-import { ConflictError, ForbiddenError } from '../../http/errors.ts';
+import { assertStaff } from '../../http/authorizer.ts';
+import { ConflictError } from '../../http/errors.ts';
 import { isDepartureClosed } from '../advisories/queries.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { isTravellerHold } from '../bookings/creation/holds.ts';
@@ -29,8 +30,7 @@ export async function resolveCancellingParty(
   session: Session,
   { cancelledBy, now }: { cancelledBy?: CancellingParty; now: Date },
 ): Promise<CancellingParty> {
-  if (cancelledBy === 'operator' && session.role !== 'staff')
-    throw new ForbiddenError();
+  if (cancelledBy === 'operator') assertStaff(session);
   assertCancellable(booking);
   assertTravellerCanDecide(booking, session, now);
 

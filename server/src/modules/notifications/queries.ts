@@ -3,10 +3,11 @@ import {
   sql,
   writeRows,
   type Database,
+  type Sql,
 } from '../../database/query.ts';
 import type { Locale } from '../../shared/locales.ts';
 
-export type Recipient = { userId: string } | { role: 'staff' };
+export type Recipient = { userId: string } | { role: 'staff' | 'manager' };
 
 /** A device has one session, and a session has one device. */
 export async function replacePushToken(
@@ -31,21 +32,24 @@ export async function replacePushToken(
   );
 }
 
+function buildRecipientCondition(recipient: Recipient): Sql {
+  if ('userId' in recipient) return sql`users.id = ${recipient.userId}`;
+  return recipient.role === 'manager'
+    ? sql`users.role = 'staff' AND users.is_manager`
+    : sql`users.role = 'staff'`;
+}
+
 export function listPushTokens(
   database: Database,
   recipient: Recipient,
 ): Promise<{ token: string; locale: Locale }[]> {
-  const isRecipient =
-    'userId' in recipient
-      ? sql`users.id = ${recipient.userId}`
-      : sql`users.role = 'staff'`;
   return queryRows(
     database,
     sql`
       SELECT token, locale FROM push_tokens
       JOIN sessions ON sessions.id = push_tokens.session_id
       JOIN users ON users.id = sessions.user_id
-      WHERE ${isRecipient} AND users.notifications_enabled`,
+      WHERE ${buildRecipientCondition(recipient)} AND users.notifications_enabled`,
   );
 }
 

@@ -107,3 +107,15 @@ export function notifyStaff(
     buildPayload({ role: 'staff' }, notification),
   );
 }
+
+/** For work that only a route with `access: 'manager'` can do. */
+export function notifyManagers(
+  database: Database,
+  notification: Notification,
+): Promise<void> {
+  return enqueueJob(
+    database,
+    sendPushJob,
+    buildPayload({ role: 'manager' }, notification),
+  );
+}

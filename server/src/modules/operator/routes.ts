@@ -21,7 +21,7 @@ export const operatorRoutes: Route[] = [
       "Change the operator's details, or the refund policy of new bookings",
     method: 'patch',
     path: '/staff/operator',
-    access: 'staff',
+    access: 'manager',
     tags: ['Operator', 'Packages'],
     body: operatorChangesSchema,
     response: operatorSchema,

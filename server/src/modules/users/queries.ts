@@ -9,12 +9,12 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import type { User } from './schemas.ts';
+import type { User, UserRole } from './schemas.ts';
 
 export const userColumns = sql`
-  users.id, users.name, users.phone, users.email, users.role, users.referral_code,
-  users.referred_by, users.theme, users.locale, users.notifications_enabled, users.wallet_paise,
-  users.streak_count, users.last_checkin_date, users.deleted_requested_at`;
+  users.id, users.name, users.phone, users.email, users.role, users.is_manager,
+  users.referral_code, users.referred_by, users.theme, users.locale, users.notifications_enabled,
+  users.wallet_paise, users.streak_count, users.last_checkin_date, users.deleted_requested_at`;
 
 export function getUser(database: Database, userId: string): Promise<User> {
   return queryOneRow(
@@ -92,11 +92,11 @@ export function updateUserSettings(
 export function updateUserRole(
   database: Database,
   userId: string,
-  role: User['role'],
+  { role, isManager }: UserRole,
 ): Promise<void> {
   return writeOneRow(
     database,
-    sql`UPDATE users SET role = ${role} WHERE id = ${userId}`,
+    sql`UPDATE users SET role = ${role}, is_manager = ${isManager} WHERE id = ${userId}`,
   );
 }
 
@@ -120,7 +120,7 @@ export function findSessionByTokenHash(
   return queryOptionalRow(
     database,
     sql`
-      SELECT sessions.id, sessions.user_id, users.role
+      SELECT sessions.id, sessions.user_id, users.role, users.is_manager
       FROM sessions JOIN users ON users.id = sessions.user_id
       WHERE token_hash = ${tokenHash} AND expires_at > ${now}`,
   );

@@ -3,6 +3,7 @@ import {
   createClearableSchema,
   createNormalizedTextSchema,
   createTextSchema,
+  emailSchema,
   mobilePhoneSchema,
   personNameSchema,
 } from '../../http/inputSchemas.ts';
@@ -20,6 +21,7 @@ export const userSchema = z
     phone: z.string().nullable(),
     email: z.string(),
     role: z.enum(['traveller', 'staff']),
+    isManager: z.boolean().meta({ description: 'True only for staff.' }),
     referralCode: z.string(),
     referredBy: z.string().nullable(),
     theme: themeSchema,
@@ -33,6 +35,8 @@ export const userSchema = z
   .meta({ id: 'User' });
 
 export type User = z.output<typeof userSchema>;
+
+export type UserRole = Pick<User, 'role' | 'isManager'>;
 
 export const signInRequestSchema = z
   .object({
@@ -81,6 +85,28 @@ export const contactSchema = userSchema
   .meta({ id: 'Contact' });
 
 export type Contact = z.output<typeof contactSchema>;
+
+export const staffMemberSchema = contactSchema
+  .extend({ isManager: z.boolean() })
+  .meta({ id: 'StaffMember' });
+
+export type StaffMember = z.output<typeof staffMemberSchema>;
+
+export const staffGrantSchema = z
+  .object({
+    email: emailSchema,
+    isManager: z.boolean().optional().meta({
+      description:
+        'By default, a new member is no manager and an existing one keeps their permission.',
+    }),
+  })
+  .meta({ id: 'StaffGrant' });
+
+export type StaffGrant = z.output<typeof staffGrantSchema>;
+
+export const staffMemberChangesSchema = z
+  .object({ isManager: z.boolean() })
+  .meta({ id: 'StaffMemberChanges' });
 
 export const userChangesSchema = z
   .object({

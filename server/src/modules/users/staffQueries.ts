@@ -1,5 +1,6 @@
 import {
   empty,
+  queryOneRow,
   queryOptionalRow,
   queryRows,
   sql,
@@ -10,7 +11,7 @@ import type { Transaction } from '../../database/transaction.ts';
 import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
 import { buildNameCondition } from './nameSearch.ts';
 import { userColumns } from './queries.ts';
-import type { Contact, User } from './schemas.ts';
+import type { Contact, StaffMember, User } from './schemas.ts';
 
 export const contactColumns = sql`users.id, users.name, users.email, users.phone`;
 
@@ -59,37 +60,52 @@ export function searchContacts(
   );
 }
 
-export function listStaffContacts(database: Database): Promise<Contact[]> {
+export function listStaffMembers(database: Database): Promise<StaffMember[]> {
   return queryRows(
     database,
-    sql`SELECT ${contactColumns} FROM users WHERE role = 'staff' ORDER BY name, id`,
+    sql`SELECT ${contactColumns}, is_manager FROM users WHERE role = 'staff' ORDER BY name, id`,
   );
 }
 
-export function listStaffAndUserForUpdate(
-  transaction: Transaction,
+/** A manager whose deletion is pending does not count, so erasure never removes the last. */
+export async function hasOtherManager(
+  database: Database,
   userId: string,
+): Promise<boolean> {
+  const { hasManager } = await queryOneRow<{ hasManager: boolean }>(
+    database,
+    sql`
+      SELECT EXISTS (
+        SELECT FROM users
+        WHERE role = 'staff' AND is_manager AND deleted_requested_at IS NULL AND id <> ${userId}
+      ) AS has_manager`,
+  );
+  return hasManager;
+}
+
+/** Locks all staff too, which serialises the changes that `hasOtherManager` guards. */
+export async function listUsersAndLockStaff(
+  transaction: Transaction,
+  userIds: string[],
 ): Promise<User[]> {
-  return queryRows(
+  const lockedUsers = await queryRows<User>(
     transaction,
     sql`
       SELECT ${userColumns} FROM users
-      WHERE (role = 'staff' OR id = ${userId}) AND erased_at IS NULL
+      WHERE (role = 'staff' OR id = ANY (${userIds})) AND erased_at IS NULL
       ORDER BY id FOR NO KEY UPDATE`,
   );
+  return lockedUsers.filter(({ id }) => userIds.includes(id));
 }
 
 /** `email` can match two accounts, because identities are joined only at their first sign-in. */
-export function grantStaffRoleByVerifiedEmail(
+export async function listUserIdsByVerifiedEmail(
   database: Database,
   email: string,
-): Promise<Contact[]> {
-  return queryRows(
+): Promise<string[]> {
+  const rows = await queryRows<{ userId: string }>(
     database,
-    sql`
-      UPDATE users SET role = 'staff'
-      WHERE deleted_requested_at IS NULL
-        AND id IN (SELECT user_id FROM identities WHERE email = ${email} AND email_verified)
-      RETURNING ${contactColumns}`,
+    sql`SELECT user_id FROM identities WHERE email = ${email} AND email_verified`,
   );
+  return rows.map(({ userId }) => userId);
 }

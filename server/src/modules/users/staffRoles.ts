@@ -1,5 +1,5 @@
+import type { Pool } from 'pg';
 import type { Context } from '../../context.ts';
-import type { Database } from '../../database/query.ts';
 import {
   runInTransaction,
   type Transaction,
@@ -14,62 +14,98 @@ import {
   publishInvalidation,
 } from '../../realtime/topics.ts';
 import { updateUserRole } from './queries.ts';
-import type { Contact, User } from './schemas.ts';
+import type { StaffGrant, User, UserRole } from './schemas.ts';
 import {
-  grantStaffRoleByVerifiedEmail,
-  listStaffAndUserForUpdate,
+  hasOtherManager,
+  listUserIdsByVerifiedEmail,
+  listUsersAndLockStaff,
 } from './staffQueries.ts';
 
-async function publishRoleChange(
-  database: Database,
+async function getUserAndLockStaff(
+  transaction: Transaction,
   userId: string,
-): Promise<void> {
-  await disconnectUserSockets(database, userId);
-  await publishInvalidation(database, { staff: true }, ['Staff']);
+): Promise<User> {
+  const [user] = await listUsersAndLockStaff(transaction, [userId]);
+  if (!user) throw new NotFoundError('account');
+  return user;
 }
 
-/**
- * Locks the user together with all staff, and rejects the last staff member.
- * Staff whose deletion is pending do not count, so erasure never removes the last.
- */
+async function assertNotLastManager(
+  transaction: Transaction,
+  user: User,
+): Promise<void> {
+  if (!user.isManager || (await hasOtherManager(transaction, user.id))) return;
+  throw new ConflictError(
+    'last_staff',
+    'The business needs at least one manager. Make someone else a manager first.',
+  );
+}
+
+/** Locks the user together with all staff, and rejects the last manager. */
 export async function getRemovableUserForUpdate(
   transaction: Transaction,
   userId: string,
 ): Promise<User> {
-  const lockedUsers = await listStaffAndUserForUpdate(transaction, userId);
-  const user = lockedUsers.find(({ id }) => id === userId);
-  if (!user) throw new NotFoundError('account');
-
-  const hasOtherStaff = lockedUsers.some(
-    ({ id, deletedRequestedAt }) => id !== userId && !deletedRequestedAt,
-  );
-  if (user.role !== 'staff' || hasOtherStaff) return user;
-  throw new ConflictError(
-    'last_staff',
-    "The last staff member can't be removed. Add another staff member first.",
-  );
+  const user = await getUserAndLockStaff(transaction, userId);
+  await assertNotLastManager(transaction, user);
+  return user;
 }
 
-export async function grantStaff(
-  database: Database,
-  email: string,
-): Promise<Contact[]> {
-  const contacts = await grantStaffRoleByVerifiedEmail(database, email);
-  if (contacts.length === 0) {
-    throw new InvalidInputError({
-      email:
-        'No active account has this verified email. Ask them to sign in to the app with Gmail, Google Workspace or Apple first.',
-    });
-  }
-  for (const { id } of contacts) await publishRoleChange(database, id);
-  return contacts;
+/** The caller has locked `user` and all staff. A repeated change does nothing. */
+async function changeRole(
+  transaction: Transaction,
+  user: User,
+  newRole: UserRole,
+): Promise<void> {
+  if (user.role === newRole.role && user.isManager === newRole.isManager)
+    return;
+  await assertNotLastManager(transaction, user);
+  await updateUserRole(transaction, user.id, newRole);
+  await disconnectUserSockets(transaction, user.id);
+  await publishInvalidation(transaction, { staff: true }, ['Staff']);
+}
+
+export function grantStaff(
+  pool: Pool,
+  { email, isManager }: StaffGrant,
+): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const userIds = await listUserIdsByVerifiedEmail(transaction, email);
+    const users = await listUsersAndLockStaff(transaction, userIds);
+    const activeUsers = users.filter((user) => !user.deletedRequestedAt);
+    if (activeUsers.length === 0) {
+      throw new InvalidInputError({
+        email:
+          'No active account has this verified email. Ask them to sign in to the app with Gmail, Google Workspace or Apple first.',
+      });
+    }
+    for (const user of activeUsers) {
+      await changeRole(transaction, user, {
+        role: 'staff',
+        isManager: isManager ?? user.isManager,
+      });
+    }
+  });
+}
+
+export function updateStaffMember(
+  { pool }: Context,
+  userId: string,
+  isManager: boolean,
+): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const user = await getUserAndLockStaff(transaction, userId);
+    if (user.role !== 'staff') throw new NotFoundError('staff member');
+    await changeRole(transaction, user, { role: 'staff', isManager });
+  });
 }
 
 export function revokeStaff({ pool }: Context, userId: string): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
-    const user = await getRemovableUserForUpdate(transaction, userId);
-    if (user.role !== 'staff') return;
-    await updateUserRole(transaction, userId, 'traveller');
-    await publishRoleChange(transaction, userId);
+    const user = await getUserAndLockStaff(transaction, userId);
+    await changeRole(transaction, user, {
+      role: 'traveller',
+      isManager: false,
+    });
   });
 }

@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { runInTransaction } from '../../database/transaction.ts';
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import {
   createNormalizedTextSchema,
-  emailSchema,
   idParamsSchema,
 } from '../../http/inputSchemas.ts';
 import {
@@ -13,9 +11,14 @@ import {
   toPage,
   toSinglePage,
 } from '../../http/pagination.ts';
-import { contactSchema } from './schemas.ts';
-import { listStaffContacts, searchContacts } from './staffQueries.ts';
-import { grantStaff, revokeStaff } from './staffRoles.ts';
+import {
+  contactSchema,
+  staffGrantSchema,
+  staffMemberChangesSchema,
+  staffMemberSchema,
+} from './schemas.ts';
+import { listStaffMembers, searchContacts } from './staffQueries.ts';
+import { grantStaff, revokeStaff, updateStaffMember } from './staffRoles.ts';
 
 export const staffUserRoutes: Route[] = [
   defineRoute({
@@ -40,29 +43,38 @@ export const staffUserRoutes: Route[] = [
     path: '/staff/members',
     access: 'staff',
     tags: ['Staff'],
-    response: createPageSchema(contactSchema),
-    handle: async ({ pool }) => toSinglePage(await listStaffContacts(pool)),
+    response: createPageSchema(staffMemberSchema),
+    handle: async ({ pool }) => toSinglePage(await listStaffMembers(pool)),
   }),
   defineRoute({
     operationId: 'grantStaff',
     summary: 'Grant the staff role to the owner of a verified email address',
     method: 'post',
     path: '/staff/members',
-    access: 'staff',
-    tags: ['Staff'],
-    body: z.object({ email: emailSchema }).meta({ id: 'StaffGrant' }),
-    async handle({ pool }, { body }) {
-      await runInTransaction(pool, (transaction) =>
-        grantStaff(transaction, body.email),
-      );
-    },
+    access: 'manager',
+    tags: ['Staff', 'Me'],
+    body: staffGrantSchema,
+    handle: ({ pool }, { body }) => grantStaff(pool, body),
+  }),
+  defineRoute({
+    operationId: 'updateStaffMember',
+    summary:
+      'Make a staff member a manager, or demote any manager but the last',
+    method: 'patch',
+    path: '/staff/members/:id',
+    access: 'manager',
+    tags: ['Staff', 'Me'],
+    params: idParamsSchema,
+    body: staffMemberChangesSchema,
+    handle: (context, { params, body }) =>
+      updateStaffMember(context, params.id, body.isManager),
   }),
   defineRoute({
     operationId: 'revokeStaff',
-    summary: 'Revoke the staff role of anyone but the last staff member',
+    summary: 'Revoke the staff role of anyone but the last manager',
     method: 'delete',
     path: '/staff/members/:id',
-    access: 'staff',
+    access: 'manager',
     tags: ['Staff', 'Me'],
     params: idParamsSchema,
     handle: (context, { params }) => revokeStaff(context, params.id),

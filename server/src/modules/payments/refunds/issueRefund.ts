@@ -6,7 +6,7 @@ import {
   REFUND_OWED_CHANNEL,
 } from '../../bookings/money/ledger.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
-import { notifyStaff, notifyUser } from '../../notifications/sendPush.ts';
+import { notifyManagers, notifyUser } from '../../notifications/sendPush.ts';
 import { applyWalletEntry } from '../../rewards/wallet.ts';
 import {
   insertAllocation,
@@ -73,7 +73,7 @@ export async function issueRefund(
     });
   }
   if (allocations.some(({ destination }) => destination === 'manual')) {
-    await notifyStaff(transaction, {
+    await notifyManagers(transaction, {
       title: 'Refund to return by hand',
       body: `The refund on ${booking.code} has money that the gateway can't return.`,
       path: 'staff/refunds',

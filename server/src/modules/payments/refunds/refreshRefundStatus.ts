@@ -6,7 +6,7 @@ import {
 } from '../../bookings/money/ledger.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { publishBookingChange } from '../../bookings/status/statusChanges.ts';
-import { notifyStaff, notifyUser } from '../../notifications/sendPush.ts';
+import { notifyManagers, notifyUser } from '../../notifications/sendPush.ts';
 import {
   listUnenteredReturns,
   markFullyRefundedPayments,
@@ -61,7 +61,7 @@ export async function refreshRefundStatus(
     });
   }
   if (changedRefund.status === 'failed') {
-    await notifyStaff(transaction, {
+    await notifyManagers(transaction, {
       title: 'A refund failed',
       body: `The ${amount} refund on ${booking.code} needs your attention.`,
       path: 'staff/refunds',

@@ -10,7 +10,7 @@ import { runInTransaction } from '../../../database/transaction.ts';
 import { NotFoundError } from '../../../http/errors.ts';
 import { publishInvalidation } from '../../../realtime/topics.ts';
 import { formatRupees } from '../../../utils/money.ts';
-import { notifyStaff } from '../../notifications/sendPush.ts';
+import { notifyManagers } from '../../notifications/sendPush.ts';
 
 export const unmatchedCaptureSchema = z
   .object({
@@ -50,7 +50,7 @@ export async function reportUnmatchedCaptures(
         'Capture matches no payment',
       );
       await publishInvalidation(transaction, { staff: true }, ['Bookings']);
-      await notifyStaff(transaction, {
+      await notifyManagers(transaction, {
         title: 'A payment has no booking',
         body: `The payment service took ${formatRupees(amountPaise)} that matches no booking.`,
         path: 'staff/alerts',
