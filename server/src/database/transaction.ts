@@ -5,9 +5,9 @@ export type Transaction = PoolClient;
 /**
  * Commits when `operation` resolves and rolls back when it throws.
  *
- * Lock order: the idempotency key, advisories, bookings, departures, payments, users, reviews, packages,
- * then deals or videos, then reels; several rows of one table by id. Make no network call and no
- * query on the pool inside `operation`.
+ * Lock order: the idempotency key, advisories, bookings, departures, a package's calendar, payments,
+ * users, reviews, packages, then deals or videos, then reels; several rows of one table by id. Make no
+ * network call and no query on the pool inside `operation`.
  */
 export async function runInTransaction<Result>(
   pool: Pool,

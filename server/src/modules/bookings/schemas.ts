@@ -17,6 +17,7 @@ import {
   bookingLineSchema,
   statementSchema,
 } from './money/statementSchemas.ts';
+import { departureChoiceSchema } from '../catalogue/departures/availabilitySchemas.ts';
 
 export const bookingStatusSchema = z
   .enum(BOOKING_STATUSES)
@@ -41,7 +42,7 @@ export const travellerCountSchema = z
   .max(MAX_TRAVELLERS, TRAVELLER_COUNT_MESSAGE);
 
 export const quoteRequestSchema = z.object({
-  departureId: z.uuid(),
+  ...departureChoiceSchema.shape,
   travellers: z.coerce
     .number(TRAVELLER_COUNT_MESSAGE)
     .pipe(travellerCountSchema),
@@ -65,7 +66,12 @@ export const quoteSchema = z
   .object({
     ...amountsSchema.shape,
     balancePaise: z.int(),
-    seatsLeft: z.int(),
+    seatsLeft: z
+      .int()
+      .meta({
+        description:
+          'For a `startDate`: 0 on a full day, and otherwise the largest party.',
+      }),
     offers: methodOffersSchema,
     refundWindows: z.array(refundWindowSchema),
   })
@@ -91,7 +97,7 @@ export const travellerNamesSchema = z
 /** The fields that a traveller's request and a staff member's share. */
 export const bookingFieldsSchema = z
   .object({
-    departureId: z.uuid('Choose a departure.'),
+    ...departureChoiceSchema.shape,
     travellers: travellerCountSchema,
     travellerNames: travellerNamesSchema,
     travellerAges: z

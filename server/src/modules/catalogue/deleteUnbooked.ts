@@ -9,7 +9,7 @@ import { deletePackageRow } from './packages/packageQueries.ts';
 import { publishPackageChange } from './publishPackageChange.ts';
 import {
   deleteDepartureRow,
-  listPackageSeatsForUpdate,
+  lockPackageSales,
 } from './departures/staffDepartureQueries.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -20,7 +20,7 @@ export function deletePackage(
 ): Promise<void> {
   return deleteUnbooked(context, 'package', async (transaction) => {
     // The cascade alone would lock the departures after the package.
-    await listPackageSeatsForUpdate(transaction, packageId);
+    await lockPackageSales(transaction, packageId);
     return deletePackageRow(transaction, packageId);
   });
 }

@@ -35,6 +35,7 @@ export function summarizePackage(
     minAge: ['Youngest age', stored.minAge],
     maxAge: ['Oldest age', stored.maxAge],
     checklist: ['Checklist', stored.checklist.join(', ')],
+    availability: ['Any-date booking'],
     featured: ['Featured', stored.featured],
     active: ['On sale', stored.active],
   };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { storedImageSchema } from '../media/schemas.ts';
 import { refundTierSchema } from '../operator/schemas.ts';
+import { packageAvailabilitySchema } from './departures/availabilitySchemas.ts';
 
 export const MAX_TRAVELLERS = 10;
 
@@ -98,6 +99,11 @@ export const packageSummarySchema = z
       .int()
       .meta({ description: 'Of the next departure with free seats.' }),
     nextDepartureDate: z.iso.date().nullable(),
+    availability: packageAvailabilitySchema.nullable(),
+    firstOpenDate: z.iso.date().nullable().meta({
+      description:
+        'The first date of `availability` that a traveller can book.',
+    }),
     ratingAvg: z.number(),
     ratingCount: z.int(),
     featured: z.boolean(),

@@ -20,6 +20,7 @@ import {
   booleanParameterSchema,
   searchTextSchema,
 } from './search/searchSchemas.ts';
+import { packageAvailabilitySchema } from './departures/availabilitySchemas.ts';
 
 export const MAX_TITLE_LENGTH = 80;
 const MAX_DAYS = 30;
@@ -57,6 +58,7 @@ const packageFieldsSchema = z.object({
   minAge: ageSchema.nullable(),
   maxAge: ageSchema.nullable(),
   checklist: textListSchema,
+  availability: packageAvailabilitySchema.nullable(),
   featured: z.boolean(),
   active: z.boolean(),
 });
@@ -71,6 +73,7 @@ export const packageInputSchema = packageFieldsSchema
     minAge: packageFields.minAge.default(null),
     maxAge: packageFields.maxAge.default(null),
     checklist: packageFields.checklist.default([]),
+    availability: packageFields.availability.default(null),
     featured: packageFields.featured.default(false),
   })
   .refine(({ minAge, maxAge }) => (minAge ?? 0) <= (maxAge ?? Infinity), {
@@ -194,6 +197,7 @@ export const editablePackageSchema = travelPackageSchema
     minAge: true,
     maxAge: true,
     checklist: true,
+    availability: true,
     featured: true,
     active: true,
   })

@@ -49,13 +49,16 @@ export function findScheduledDeparture(
   );
 }
 
-/** A departure that has left, or is inactive, is listed only if it has travellers. */
+/** A departure that has left, is inactive or is unlisted is listed only if it has travellers. */
 export function listScheduledDepartures(
   database: Database,
   { scope, packageId, cursor }: ScheduleRequest,
   today: CalendarDate,
 ): Promise<ScheduledDepartureRow[]> {
-  const orIsOpen = sql`OR (departures.active AND packages.active AND departures.start_date >= ${today})`;
+  const orIsOpen = sql`OR (
+    departures.active AND packages.active AND NOT departures.is_unlisted
+    AND departures.start_date >= ${today}
+  )`;
   const isAfterCursor = cursor
     ? sql`AND (departures.start_date, departures.id) > (${cursor.startDate}, ${cursor.id})`
     : empty;

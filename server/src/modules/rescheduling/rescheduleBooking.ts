@@ -3,7 +3,7 @@ import {
   runInTransaction,
   type Transaction,
 } from '../../database/transaction.ts';
-import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import { ConflictError } from '../../http/errors.ts';
 import { formatCalendarDate } from '../../utils/calendarDates.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
@@ -15,13 +15,8 @@ import {
 import { getBooking } from '../bookings/reading/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
 import { publishBookingChange } from '../bookings/status/statusChanges.ts';
-import { findDeparture } from '../catalogue/departures/departureQueries.ts';
 import type { Departure } from '../catalogue/schemas.ts';
-import {
-  assertOnSale,
-  releaseSeats,
-  reserveSeats,
-} from '../catalogue/departures/seats.ts';
+import { releaseSeats, reserveSeats } from '../catalogue/departures/seats.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import { failOpenAttempts } from '../payments/attempts/attempts.ts';
 import { expireOpenShares } from '../payments/links/queries.ts';
@@ -34,6 +29,7 @@ import {
   updateBookingSchedule,
 } from './queries.ts';
 import { getRescheduleTerms, planMove } from './rescheduleTerms.ts';
+import { getChosenDeparture } from '../catalogue/departures/chosenDeparture.ts';
 
 /** Keeps the booking's total and payments. A repeated request changes nothing. */
 export async function rescheduleBooking(
@@ -105,15 +101,17 @@ async function moveSeats(
   onSaleAt: Date,
 ): Promise<Departure> {
   await lockDepartures(transaction, [booking.departureId, targetId]);
-  const target = await findDeparture(transaction, targetId, onSaleAt);
-  if (!target) throw new NotFoundError('departure');
+  const target = await getChosenDeparture(
+    transaction,
+    { departureId: targetId },
+    { isStaff: false, now: onSaleAt },
+  );
   if (target.packageId !== booking.packageId) {
     throw new ConflictError(
       'different_package',
       'A booking can move only to another date of the same trip.',
     );
   }
-  assertOnSale(target);
   await reserveSeats(transaction, target, booking.travellers);
   await releaseSeats(transaction, booking.departureId, booking.travellers);
   return target;

@@ -1,8 +1,7 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
-import { ConflictError, NotFoundError } from '../../http/errors.ts';
-import { findDepartureForUpdate } from '../catalogue/departures/departureQueries.ts';
-import { assertOnSale } from '../catalogue/departures/seats.ts';
+import { ConflictError } from '../../http/errors.ts';
+import { getChosenDepartureForUpdate } from '../catalogue/departures/chosenDeparture.ts';
 import { getUserForUpdate } from '../users/queries.ts';
 import { listUserEntries, upsertEntry, type WaitlistKey } from './queries.ts';
 
@@ -15,13 +14,11 @@ export function joinWaitlist(
 ): Promise<void> {
   const now = clock.now();
   return runInTransaction(pool, async (transaction) => {
-    const departure = await findDepartureForUpdate(
+    const departure = await getChosenDepartureForUpdate(
       transaction,
-      departureId,
-      now,
+      { departureId },
+      { isStaff: false, now },
     );
-    if (!departure) throw new NotFoundError('departure');
-    assertOnSale(departure);
     if (travellers <= departure.seatsLeft) {
       throw new ConflictError(
         'seats_available',

@@ -81,7 +81,7 @@ export function upsertEntry(
     sql`
       INSERT INTO waitlist_entries (user_id, departure_id, travellers, created_at)
       VALUES (${entry.userId}, ${entry.departureId}, ${entry.travellers}, ${entry.createdAt})
-      ON CONFLICT (user_id, departure_id) DO UPDATE
+      ON CONFLICT ON CONSTRAINT waitlist_entries_target_key DO UPDATE
       SET travellers = excluded.travellers, created_at = excluded.created_at,
         notified_at = NULL`,
   );

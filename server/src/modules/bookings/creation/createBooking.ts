@@ -1,10 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Context, Session } from '../../../context.ts';
-import { ConflictError, NotFoundError } from '../../../http/errors.ts';
+import { ConflictError } from '../../../http/errors.ts';
 import { createOnce } from '../../../http/idempotency.ts';
 import { formatRupees } from '../../../utils/money.ts';
-import { findDepartureForUpdate } from '../../catalogue/departures/departureQueries.ts';
-import { assertOnSale } from '../../catalogue/departures/seats.ts';
 import { getUserForUpdate } from '../../users/queries.ts';
 import type { User } from '../../users/schemas.ts';
 import { parseEligibleAges } from './eligibility.ts';
@@ -15,6 +13,7 @@ import type { Booking, BookingRequest } from '../schemas.ts';
 import { HOLD_MINUTES } from '../../../shared/bookingRules.ts';
 import { countUnpaidHolds } from './holdQueries.ts';
 import { buildTravellers } from '../travellers.ts';
+import { getChosenDepartureForUpdate } from '../../catalogue/departures/chosenDeparture.ts';
 
 export async function createBooking(
   context: Context,
@@ -24,21 +23,18 @@ export async function createBooking(
   const now = context.clock.now();
 
   const bookingId = await createOnce(context, async (transaction) => {
-    const departure = await findDepartureForUpdate(
-      transaction,
-      input.departureId,
+    const departure = await getChosenDepartureForUpdate(transaction, input, {
+      isStaff: false,
       now,
-    );
-    if (!departure) throw new NotFoundError('departure');
+    });
     const user = await getUserForUpdate(transaction, session.userId);
 
     const amounts = calculateBookingAmounts(departure, input.travellers, now);
     assertNoDeletionRequest(user);
-    assertOnSale(departure);
     const travellerAges = parseEligibleAges(departure, input);
     assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
     assertWithinHoldLimits(
-      await countUnpaidHolds(transaction, user.id, departure.id, now),
+      await countUnpaidHolds(transaction, user.id, departure, now),
       input.travellers,
     );
 

@@ -1,13 +1,7 @@
 import type { Context, Session } from '../../../context.ts';
-import { InvalidInputError, NotFoundError } from '../../../http/errors.ts';
+import { InvalidInputError } from '../../../http/errors.ts';
 import { createOnce } from '../../../http/idempotency.ts';
-import { toIndiaDate } from '../../../utils/calendarDates.ts';
-import {
-  findDeparture,
-  findDepartureForUpdate,
-  type DepartureTerms,
-} from '../../catalogue/departures/departureQueries.ts';
-import { assertOnSale } from '../../catalogue/departures/seats.ts';
+import { type DepartureTerms } from '../../catalogue/departures/departureQueries.ts';
 import { assertExpectedTotal } from './createBooking.ts';
 import { parseEligibleAges } from './eligibility.ts';
 import { createHold, limitHoldEnd } from './holds.ts';
@@ -19,12 +13,10 @@ import type {
   StaffQuoteRequest,
 } from '../staffSchemas.ts';
 import { buildTravellers } from '../travellers.ts';
-
-/** Unlike a traveller, staff can still book on the start date. */
-function assertOnSaleToStaff(departure: DepartureTerms, now: Date): void {
-  if (departure.isOperating && departure.startDate === toIndiaDate(now)) return;
-  assertOnSale(departure);
-}
+import {
+  getChosenDeparture,
+  getChosenDepartureForUpdate,
+} from '../../catalogue/departures/chosenDeparture.ts';
 
 function resolveHoldEnd(
   requestedEnd: Date,
@@ -41,12 +33,13 @@ function resolveHoldEnd(
 
 export async function quoteStaffBooking(
   { pool, clock }: Context,
-  { departureId, travellers, agreedTotalPaise }: StaffQuoteRequest,
+  { travellers, agreedTotalPaise, ...choice }: StaffQuoteRequest,
 ): Promise<Quote> {
   const now = clock.now();
-  const departure = await findDeparture(pool, departureId, now);
-  if (!departure) throw new NotFoundError('departure');
-  assertOnSaleToStaff(departure, now);
+  const departure = await getChosenDeparture(pool, choice, {
+    isStaff: true,
+    now,
+  });
 
   const amounts = calculateBookingAmounts(
     departure,
@@ -63,16 +56,14 @@ export async function createStaffBooking(
   session: Session,
   input: StaffBookingRequest,
 ): Promise<Booking> {
-  const { departureId, travellers, agreedTotalPaise } = input;
+  const { travellers, agreedTotalPaise } = input;
   const now = context.clock.now();
 
   const bookingId = await createOnce(context, async (transaction) => {
-    const departure = await findDepartureForUpdate(
-      transaction,
-      departureId,
+    const departure = await getChosenDepartureForUpdate(transaction, input, {
+      isStaff: true,
       now,
-    );
-    if (!departure) throw new NotFoundError('departure');
+    });
 
     const amounts = calculateBookingAmounts(
       departure,
@@ -80,7 +71,6 @@ export async function createStaffBooking(
       now,
       agreedTotalPaise,
     );
-    assertOnSaleToStaff(departure, now);
     assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
 
     return createHold(transaction, departure, {

@@ -10,10 +10,11 @@ import {
   getStartOfIndiaDay,
   toIndiaDate,
 } from '../../../utils/calendarDates.ts';
+import type { Departure } from '../../catalogue/schemas.ts';
 
 export interface HoldCounts {
   openCount: number;
-  /** The seats of the open holds on one departure. */
+  /** The seats of the open holds on one start date of a package. */
   heldSeatCount: number;
   endedUnpaidCount: number;
 }
@@ -22,7 +23,7 @@ export interface HoldCounts {
 export function countUnpaidHolds(
   database: Database,
   userId: string,
-  departureId: string,
+  { packageId, startDate }: Departure,
   now: Date,
 ): Promise<HoldCounts> {
   const startOfDay = getStartOfIndiaDay(toIndiaDate(now));
@@ -30,9 +31,9 @@ export function countUnpaidHolds(
     database,
     sql`
       WITH holds AS (
-        SELECT departure_id, travellers,
+        SELECT travellers, package_id = ${packageId} AND start_date = ${startDate} AS is_same_trip,
           status = 'pending_payment' AND hold_expires_at > ${now} AS is_open
-        FROM bookings
+        FROM bookings JOIN departures ON departures.id = departure_id
         WHERE user_id = ${userId} AND source = 'app' AND hold_expires_at >= ${startOfDay}
           AND NOT EXISTS (
             SELECT FROM advisory_notifications
@@ -40,8 +41,7 @@ export function countUnpaidHolds(
           )
       )
       SELECT count(*) FILTER (WHERE is_open) AS open_count,
-        coalesce(sum(travellers) FILTER (WHERE is_open AND departure_id = ${departureId}), 0)
-          AS held_seat_count,
+        coalesce(sum(travellers) FILTER (WHERE is_open AND is_same_trip), 0) AS held_seat_count,
         count(*) FILTER (WHERE NOT is_open) AS ended_unpaid_count
       FROM holds`,
   );

@@ -1,18 +1,25 @@
 import { min } from 'date-fns/min';
 import type { Transaction } from '../../../database/transaction.ts';
 import { ConflictError } from '../../../http/errors.ts';
-import { findDepartureForUpdate } from '../../catalogue/departures/departureQueries.ts';
-import type { Departure } from '../../catalogue/schemas.ts';
-import { reserveSeats } from '../../catalogue/departures/seats.ts';
+import {
+  findDepartureForUpdate,
+  type DepartureTerms,
+} from '../../catalogue/departures/departureQueries.ts';
+import {
+  countFreeSeats,
+  reserveSeats,
+} from '../../catalogue/departures/seats.ts';
 import { getBookingRow, updateProgress, type BookingRow } from '../queries.ts';
 import { publishBookingChange } from '../status/statusChanges.ts';
 import {
   type CalendarDate,
   getStartOfIndiaDay,
   addCalendarDays,
+  toIndiaDate,
 } from '../../../utils/calendarDates.ts';
 import type { HoldCounts } from './holdQueries.ts';
 import { type NewBooking, insertBooking } from './insertBooking.ts';
+import { isInDateRange } from '../../catalogue/departures/saleWindow.ts';
 
 const MAX_OPEN_HOLDS = 3;
 const MAX_HELD_SEATS = 10;
@@ -21,12 +28,30 @@ const MAX_ENDED_HOLDS_PER_DAY = 5;
 /** Reserves the seats and stores the booking. The caller has locked `departure`. */
 export async function createHold(
   transaction: Transaction,
-  departure: Departure,
+  departure: DepartureTerms,
   booking: NewBooking,
 ): Promise<string> {
   await reserveSeats(transaction, departure, booking.travellers.length);
   await publishBookingChange(transaction, booking);
   return insertBooking(transaction, departure, booking);
+}
+
+/** The notice period applied when the hold was made, and does not apply again. */
+function canReinstateOn(
+  departure: DepartureTerms,
+  { travellers, source }: BookingRow,
+  now: Date,
+): boolean {
+  const { startDate, availability, isUnlisted, isOperating } = departure;
+  const isDateOffered = availability
+    ? isInDateRange(startDate, availability)
+    : source === 'staff';
+  return (
+    isOperating &&
+    startDate > toIndiaDate(now) &&
+    (!isUnlisted || isDateOffered) &&
+    countFreeSeats(departure) >= travellers
+  );
 }
 
 /**
@@ -43,8 +68,7 @@ export async function reinstateHold(
     booking.departureId,
     now,
   );
-  if (!departure?.isOnSale || departure.seatsLeft < booking.travellers)
-    return booking;
+  if (!departure || !canReinstateOn(departure, booking, now)) return booking;
 
   await reserveSeats(transaction, departure, booking.travellers);
   // No history entry: the same transaction goes on to record a paid status.

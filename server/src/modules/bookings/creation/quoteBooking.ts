@@ -1,5 +1,4 @@
 import type { Context } from '../../../context.ts';
-import { NotFoundError } from '../../../http/errors.ts';
 import {
   calculateBookingLines,
   applyAgreedTotal,
@@ -7,19 +6,17 @@ import {
 import type { RateCard } from '../../../shared/rateCard.ts';
 import { sumAmounts } from '../../../shared/rupees.ts';
 import { countDaysBetween, toIndiaDate } from '../../../utils/calendarDates.ts';
-import {
-  findDeparture,
-  type DepartureTerms,
-} from '../../catalogue/departures/departureQueries.ts';
+import { type DepartureTerms } from '../../catalogue/departures/departureQueries.ts';
 import {
   buildRateCard,
   calculatePaymentSchedule,
 } from '../../catalogue/pricing.ts';
-import { assertOnSale } from '../../catalogue/departures/seats.ts';
+import { countFreeSeats } from '../../catalogue/departures/seats.ts';
 import { listRefundWindows } from '../../operator/refundWindows.ts';
 import { summarizeLines } from '../money/lines.ts';
 import { buildMethodOffers } from '../money/methodOffers.ts';
 import type { BookingAmounts, Quote, QuoteRequest } from '../schemas.ts';
+import { getChosenDeparture } from '../../catalogue/departures/chosenDeparture.ts';
 
 export function calculateBookingAmounts(
   departure: DepartureTerms,
@@ -55,7 +52,7 @@ export function buildQuote(
   return {
     ...amounts,
     balancePaise: amounts.totalPaise - amounts.advancePaise,
-    seatsLeft: departure.seatsLeft,
+    seatsLeft: countFreeSeats(departure),
     offers: buildMethodOffers(amounts.advancePaise),
     refundWindows: listRefundWindows(
       { ...departure, ...amounts },
@@ -66,12 +63,13 @@ export function buildQuote(
 
 export async function quoteBooking(
   { pool, clock }: Context,
-  { departureId, travellers }: QuoteRequest,
+  { travellers, ...choice }: QuoteRequest,
 ): Promise<Quote> {
   const now = clock.now();
-  const departure = await findDeparture(pool, departureId, now);
-  if (!departure) throw new NotFoundError('departure');
-  assertOnSale(departure);
+  const departure = await getChosenDeparture(pool, choice, {
+    isStaff: false,
+    now,
+  });
 
   const amounts = calculateBookingAmounts(departure, travellers, now);
   return buildQuote(departure, amounts, now);

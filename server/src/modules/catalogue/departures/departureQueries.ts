@@ -13,6 +13,14 @@ import type { RefundPolicy } from '../../operator/schemas.ts';
 import type { PriceTerms } from '../pricing.ts';
 import type { Departure } from '../schemas.ts';
 import type { DepartureInput } from '../staffSchemas.ts';
+import {
+  buildClosureCondition,
+  buildOfferedDaysQuery,
+  buildFullDayCondition,
+  packageAvailability,
+  lockPackageCalendar,
+} from './availabilityQueries.ts';
+import type { PackageAvailability } from './availabilitySchemas.ts';
 
 /** Needs `departures` joined to `packages`. */
 export const departureColumns = sql`
@@ -20,36 +28,38 @@ export const departureColumns = sql`
   departures.start_date + packages.days - 1 AS end_date,
   departures.seats_total, departures.seats_booked,
   departures.seats_total - departures.seats_booked AS seats_left,
-  departures.fixed_group OR packages.category = 'group' AS fixed_group,
-  departures.active`;
+  departures.fixed_group OR (packages.category = 'group' AND NOT departures.is_unlisted)
+    AS fixed_group,
+  departures.active, departures.is_unlisted`;
 
 /** Active, and under no closure; needs `departures` joined to `packages`. */
 export const isOperating = sql`
-  departures.active AND packages.active AND NOT EXISTS (
-    SELECT FROM advisories
-    WHERE is_closure
-      AND affects_trip(advisories, packages.destination_ids, departures.start_date, packages.days)
-  )`;
+  departures.active AND packages.active 
+  AND NOT ${buildClosureCondition(sql`departures.start_date`)}`;
 
 /** Whether travellers can book; needs `departures` joined to `packages`. */
 export function buildOnSaleCondition(now: Date): Sql {
-  return sql`(departures.start_date > ${toIndiaDate(now)} AND ${isOperating})`;
+  return sql`(
+    departures.start_date > ${toIndiaDate(now)} AND NOT departures.is_unlisted AND ${isOperating}
+  )`;
 }
 
 /** The `Availability` of the row of `packages` for a party of `travellerCount`. */
 export function buildAvailability(travellerCount: number, now: Date): Sql {
   const upcomingDepartures = sql`
     SELECT FROM departures
-    WHERE package_id = packages.id AND departures.active
+    WHERE package_id = packages.id AND departures.active AND NOT is_unlisted
       AND start_date > ${toIndiaDate(now)}`;
+  const offeredDays = sql`SELECT FROM (${buildOfferedDaysQuery(now)}) AS offered`;
   return sql`
     CASE
       WHEN EXISTS (
         ${upcomingDepartures} AND ${isOperating}
           AND seats_total - seats_booked >= ${travellerCount}
-      ) THEN 'bookable'
-      WHEN EXISTS (${upcomingDepartures} AND ${isOperating}) THEN 'too_full'
-      WHEN EXISTS (${upcomingDepartures}) THEN 'closed'
+      ) OR EXISTS (${offeredDays} WHERE status = 'open') THEN 'bookable'
+      WHEN EXISTS (${upcomingDepartures} AND ${isOperating})
+        OR EXISTS (${offeredDays} WHERE status = 'full') THEN 'too_full'
+      WHEN EXISTS (${upcomingDepartures}) OR EXISTS (${offeredDays}) THEN 'closed'
       ELSE 'no_dates'
     END`;
 }
@@ -65,24 +75,28 @@ export function buildActiveDealJoin(now: Date): Sql {
 export interface DepartureTerms extends Departure, PriceTerms {
   /** Active, and not stopped by a closure. */
   isOperating: boolean;
-  /** Operating, and the start date has not begun. */
-  isOnSale: boolean;
+  /** Made for one booking, on a date that its party chose. */
+  isUnlisted: boolean;
+  /** Unlisted, on a date that has reached `maxBookingsPerDay`. */
+  isDayFull: boolean;
+  availability: PackageAvailability | null;
   minAge: number | null;
   maxAge: number | null;
   refundPolicy: RefundPolicy;
 }
 
-function buildDepartureTermsQuery(departureId: string, now: Date): Sql {
+/** `source` is a query that selects one row in the shape of `departures`. */
+function buildDepartureTermsQuery(source: Sql, now: Date): Sql {
   return sql`
     SELECT ${departureColumns}, packages.price_per_person_paise,
       packages.min_age, packages.max_age, flash_deals.discount_pct,
       ${isOperating} AS is_operating,
-      ${buildOnSaleCondition(now)} AS is_on_sale,
+      departures.is_unlisted AND ${buildFullDayCondition(sql`departures.start_date`)} AS is_day_full,
+      ${packageAvailability} AS availability,
       (SELECT refund_policy FROM operator_settings)
-    FROM departures
+    FROM (${source}) AS departures
     JOIN packages ON packages.id = departures.package_id
-    ${buildActiveDealJoin(now)}
-    WHERE departures.id = ${departureId}`;
+    ${buildActiveDealJoin(now)}`;
 }
 
 export function findDeparture(
@@ -90,17 +104,50 @@ export function findDeparture(
   departureId: string,
   now: Date,
 ): Promise<DepartureTerms | undefined> {
-  return queryOptionalRow(database, buildDepartureTermsQuery(departureId, now));
+  const source = sql`SELECT * FROM departures WHERE id = ${departureId}`;
+  return queryOptionalRow(database, buildDepartureTermsQuery(source, now));
 }
 
-export function findDepartureForUpdate(
+/** Also locks the calendar of an unlisted departure's package. */
+export async function findDepartureForUpdate(
   transaction: Transaction,
   departureId: string,
   now: Date,
 ): Promise<DepartureTerms | undefined> {
-  return queryOptionalRow(
+  const source = sql`SELECT * FROM departures WHERE id = ${departureId} FOR NO KEY UPDATE`;
+  const departure = await queryOptionalRow<DepartureTerms>(
     transaction,
-    sql`${buildDepartureTermsQuery(departureId, now)} FOR NO KEY UPDATE OF departures`,
+    buildDepartureTermsQuery(source, now),
+  );
+  if (!departure?.isUnlisted) return departure;
+
+  await lockPackageCalendar(transaction, departure.packageId);
+  // A second statement sees the bookings that committed during the lock wait.
+  return findDeparture(transaction, departureId, now);
+}
+
+/** The terms that an unlisted departure on `startDate` would have. Stores nothing. */
+export function findUnlistedDraft(
+  database: Database,
+  { packageId, startDate }: Pick<Departure, 'packageId' | 'startDate'>,
+  now: Date,
+): Promise<DepartureTerms | undefined> {
+  const source = sql`
+    SELECT gen_random_uuid() AS id, ${packageId}::uuid AS package_id,
+      ${startDate}::date AS start_date, 1 AS seats_total, 0 AS seats_booked,
+      false AS fixed_group, true AS active, true AS is_unlisted`;
+  return queryOptionalRow(database, buildDepartureTermsQuery(source, now));
+}
+
+export function insertUnlistedDeparture(
+  transaction: Transaction,
+  { id, packageId, startDate, seatsTotal }: Departure,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`
+      INSERT INTO departures (id, package_id, start_date, seats_total, fixed_group, is_unlisted)
+      VALUES (${id}, ${packageId}, ${startDate}, ${seatsTotal}, false, true)`,
   );
 }
 
@@ -155,7 +202,9 @@ export function addBookedSeats(
   return writeOneRow(
     transaction,
     sql`
-      UPDATE departures SET seats_booked = seats_booked + ${seatCount}
+      UPDATE departures SET seats_booked = seats_booked + ${seatCount},
+        seats_total = CASE WHEN is_unlisted
+          THEN greatest(seats_booked + ${seatCount}, 1) ELSE seats_total END
       WHERE id = ${departureId}`,
   );
 }

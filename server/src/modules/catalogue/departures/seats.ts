@@ -1,30 +1,64 @@
 import type { Transaction } from '../../../database/transaction.ts';
 import { ConflictError } from '../../../http/errors.ts';
+import { toIndiaDate } from '../../../utils/calendarDates.ts';
+import { MAX_TRAVELLERS } from '../schemas.ts';
 import { addBookedSeats, type DepartureTerms } from './departureQueries.ts';
-import type { Departure } from '../schemas.ts';
+import {
+  assertInSaleWindow,
+  getSaleWindow,
+  type SaleContext,
+} from './saleWindow.ts';
 import { publishSeatChange } from './seatEvents.ts';
 
-export function assertOnSale(departure: DepartureTerms): void {
-  if (departure.isOnSale) return;
+const FULL_DAY_MESSAGE = 'This date is fully booked. Please choose another.';
+
+/** Unlike a traveller, staff can still book on the start date. */
+export function assertOnSale(
+  departure: DepartureTerms,
+  sale: SaleContext,
+): void {
+  const { startDate, isUnlisted, availability } = departure;
+  if (isUnlisted)
+    assertInSaleWindow(startDate, getSaleWindow(availability, sale));
+
+  const today = toIndiaDate(sale.now);
+  const isUpcoming = sale.isStaff ? startDate >= today : startDate > today;
+  if (departure.isOperating && isUpcoming) return;
+  const message =
+    'This date is no longer open for booking. Please choose another.';
   throw new ConflictError(
     'sales_closed',
-    'This date is no longer open for booking. Please choose another.',
+    message,
+    isUnlisted ? { startDate: message } : undefined,
   );
 }
 
-export function assertSeatsAvailable(
-  departure: Departure,
+/** An unlisted departure grows with its party, but takes none on a full day. */
+export function countFreeSeats(departure: DepartureTerms): number {
+  if (!departure.isUnlisted) return departure.seatsLeft;
+  if (departure.seatsBooked === 0 && departure.isDayFull) return 0;
+  return MAX_TRAVELLERS - departure.seatsBooked;
+}
+
+function assertSeatsAvailable(
+  departure: DepartureTerms,
   seatCount: number,
 ): void {
-  if (seatCount <= departure.seatsLeft) return;
-  const message = `Only ${departure.seatsLeft} seats left`;
+  const freeSeatCount = countFreeSeats(departure);
+  if (seatCount <= freeSeatCount) return;
+  if (departure.isUnlisted && departure.seatsBooked === 0) {
+    throw new ConflictError('day_full', FULL_DAY_MESSAGE, {
+      startDate: FULL_DAY_MESSAGE,
+    });
+  }
+  const message = `Only ${freeSeatCount} seats left`;
   throw new ConflictError('not_enough_seats', message, { travellers: message });
 }
 
-/** The caller holds the lock on `departure`. */
+/** `departure` comes from `findDepartureForUpdate` or `getChosenDepartureForUpdate`. */
 export async function reserveSeats(
   transaction: Transaction,
-  departure: Departure,
+  departure: DepartureTerms,
   seatCount: number,
 ): Promise<void> {
   assertSeatsAvailable(departure, seatCount);

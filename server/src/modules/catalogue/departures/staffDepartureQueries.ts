@@ -16,11 +16,13 @@ import type {
   DepartureListQuery,
   EditableDeparture,
 } from '../staffSchemas.ts';
+import { lockPackageCalendar } from './availabilityQueries.ts';
 
 const selectEditableDepartures = sql`
   SELECT ${departureColumns}, ${isOperating} AS is_operating,
     EXISTS (SELECT FROM bookings WHERE departure_id = departures.id) AS has_bookings
-  FROM departures JOIN packages ON packages.id = departures.package_id`;
+  FROM departures JOIN packages ON packages.id = departures.package_id
+  WHERE NOT departures.is_unlisted`;
 
 export function findEditableDeparture(
   database: Database,
@@ -28,7 +30,7 @@ export function findEditableDeparture(
 ): Promise<EditableDeparture | undefined> {
   return queryOptionalRow(
     database,
-    sql`${selectEditableDepartures} WHERE departures.id = ${departureId}`,
+    sql`${selectEditableDepartures} AND departures.id = ${departureId}`,
   );
 }
 
@@ -39,7 +41,7 @@ export function listDeparturesById(
   return queryRows(
     database,
     sql`
-      ${selectEditableDepartures} WHERE departures.id = ANY (${departureIds})
+      ${selectEditableDepartures} AND departures.id = ANY (${departureIds})
       ORDER BY start_date`,
   );
 }
@@ -65,23 +67,23 @@ export function listEditableDepartures(
     database,
     sql`
       ${selectEditableDepartures}
-      WHERE package_id = ${packageId} AND ${pageClauses} LIMIT ${PAGE_QUERY_LIMIT}`,
+      AND package_id = ${packageId} AND ${pageClauses} LIMIT ${PAGE_QUERY_LIMIT}`,
   );
 }
 
-export function listPackageSeatsForUpdate(
+/** Stops every sale of the package until the transaction ends. */
+export async function lockPackageSales(
   transaction: Transaction,
   packageId: string,
-): Promise<{ seatsBooked: number }[]> {
-  return queryRows(
+): Promise<void> {
+  await queryRows(
     transaction,
-    sql`
-      SELECT seats_booked FROM departures WHERE package_id = ${packageId}
-      ORDER BY id FOR NO KEY UPDATE`,
+    sql`SELECT FROM departures WHERE package_id = ${packageId} ORDER BY id FOR NO KEY UPDATE`,
   );
+  await lockPackageCalendar(transaction, packageId);
 }
 
-/** Returns those of `startDates` on which the package has a departure. */
+/** Returns those of `startDates` on which the package has a listed departure. */
 export async function listExistingStartDates(
   database: Database,
   packageId: string,
@@ -91,7 +93,7 @@ export async function listExistingStartDates(
     database,
     sql`
       SELECT DISTINCT start_date FROM departures
-      WHERE package_id = ${packageId} AND start_date = ANY (${startDates})
+      WHERE package_id = ${packageId} AND start_date = ANY (${startDates}) AND NOT is_unlisted
       ORDER BY start_date`,
   );
   return rows.map((row) => row.startDate);
@@ -120,6 +122,6 @@ export function deleteDepartureRow(
 ): Promise<number> {
   return writeRows(
     database,
-    sql`DELETE FROM departures WHERE id = ${departureId}`,
+    sql`DELETE FROM departures WHERE id = ${departureId} AND NOT is_unlisted`,
   );
 }

@@ -6,6 +6,7 @@ import { insertPackage } from './packageQueries.ts';
 import { publishPackageChange } from '../publishPackageChange.ts';
 import type { TravelPackage } from '../schemas.ts';
 import type { PackageInput } from '../staffSchemas.ts';
+import { replaceAvailability } from '../departures/availabilityQueries.ts';
 
 export async function createPackage(
   context: Context,
@@ -14,6 +15,7 @@ export async function createPackage(
   await assertPackageReferences(context.pool, context.config, input);
   const packageId = await createOnce(context, async (transaction) => {
     const { id } = await insertPackage(transaction, input, context.clock.now());
+    await replaceAvailability(transaction, id, input.availability);
     await publishPackageChange(transaction);
     return id;
   });

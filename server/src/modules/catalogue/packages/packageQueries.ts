@@ -16,6 +16,10 @@ import {
 import { packageCoverId } from '../../media/artwork.ts';
 import type { RefundPolicy } from '../../operator/schemas.ts';
 import {
+  packageAvailability,
+  buildFirstOpenDate,
+} from '../departures/availabilityQueries.ts';
+import {
   buildActiveDealJoin,
   buildAvailability,
   buildOnSaleCondition,
@@ -45,9 +49,10 @@ export const packageSummaryColumns = sql`
   ) AS destination_names,
   flash_deals.discount_pct, flash_deals.ends_at AS deal_ends_at,
   next_departure.start_date AS next_departure_date,
-  coalesce(next_departure.seats_left, 0) AS seats_left`;
+  coalesce(next_departure.seats_left, 0) AS seats_left,
+  any_date.first_open_date, ${packageAvailability} AS availability`;
 
-/** The next departure is the first with free seats from `minStartDate` on. */
+/** The next departure with free seats, and the first open date, count from `minStartDate` on. */
 export function buildPackageSummaryJoins(
   now: Date,
   minStartDate: CalendarDate = toIndiaDate(now),
@@ -60,7 +65,8 @@ export function buildPackageSummaryJoins(
       WHERE departures.package_id = packages.id AND seats_booked < seats_total
         AND start_date >= ${minStartDate} AND ${buildOnSaleCondition(now)}
       ORDER BY start_date LIMIT 1
-    ) AS next_departure ON true`;
+    ) AS next_departure ON true
+    CROSS JOIN LATERAL (SELECT ${buildFirstOpenDate(now, minStartDate)} AS first_open_date) AS any_date`;
 }
 
 export function listPackageSummaries(

@@ -18,6 +18,7 @@ import {
 } from './packageQueries.ts';
 import { buildTextMatchJoin } from '../search/searchTextQueries.ts';
 import type { PackageInput, StaffPackageSearch } from '../staffSchemas.ts';
+import { packageAvailability } from '../departures/availabilityQueries.ts';
 
 export function listStaffPackageRows(
   database: Database,
@@ -56,6 +57,7 @@ export function findEditablePackage(
       SELECT id, title, summary, category, days, price_per_person_paise, itinerary,
         inclusions, exclusions, destination_ids, image_ids AS images,
         highest_altitude_metres, min_age, max_age, checklist, featured, active,
+        ${packageAvailability} AS availability,
         EXISTS (
           SELECT FROM departures JOIN bookings ON bookings.departure_id = departures.id
           WHERE departures.package_id = packages.id

@@ -12,8 +12,9 @@ import { getPackage, getPackageForUpdate } from './getPackage.ts';
 import { updatePackageRow } from './packageQueries.ts';
 import { publishPackageChange } from '../publishPackageChange.ts';
 import type { TravelPackage } from '../schemas.ts';
-import { listPackageSeatsForUpdate } from '../departures/staffDepartureQueries.ts';
+import { lockPackageSales } from '../departures/staffDepartureQueries.ts';
 import { packageInputSchema, type PackageChanges } from '../staffSchemas.ts';
+import { replaceAvailability } from '../departures/availabilityQueries.ts';
 
 const DAYS_FIXED_MESSAGE =
   "Travellers have booked this trip, so its length can't change. Duplicate it to sell a longer or shorter one.";
@@ -25,23 +26,21 @@ export async function updatePackage(
 ): Promise<TravelPackage> {
   const { pool, config } = context;
   await runInTransaction(pool, async (transaction) => {
-    const departures = await listPackageSeatsForUpdate(transaction, packageId);
+    await lockPackageSales(transaction, packageId);
     await getPackageForUpdate(transaction, packageId);
     const before = await getEditablePackage(transaction, config, packageId);
     const input = parseInput(packageInputSchema, { ...before, ...changes });
     await assertPackageReferences(transaction, config, input);
 
     // The end date of every booking, past ones included, derives from `days`.
-    const hasBookedSeats = departures.some(
-      ({ seatsBooked }) => seatsBooked > 0,
-    );
-    if (input.days !== before.days && hasBookedSeats) {
+    if (input.days !== before.days && before.hasBookedSeats) {
       throw new ConflictError('has_bookings', DAYS_FIXED_MESSAGE, {
         days: DAYS_FIXED_MESSAGE,
       });
     }
 
     await updatePackageRow(transaction, packageId, input);
+    await replaceAvailability(transaction, packageId, input.availability);
     const after = await getEditablePackage(transaction, config, packageId);
     assertNoEditConflict(before, after, expected, summarizePackage);
     for (const respelling of listRespellings(before.checklist, after.checklist))

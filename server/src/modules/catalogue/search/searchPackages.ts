@@ -145,7 +145,7 @@ export async function searchStaffPackages(
 }
 
 function buildBudgetFit(
-  { pricePerPersonPaise, availability }: MatchingPackageRow,
+  { pricePerPersonPaise, budgetAvailability: availability }: MatchingPackageRow,
   { budgetPaise, travellers = 1 }: PackageSearch,
 ): BudgetFit | undefined {
   if (budgetPaise === undefined || availability === null) return undefined;

@@ -10,6 +10,7 @@ import {
 import { PAGE_QUERY_LIMIT } from '../../../http/pagination.ts';
 import type { NearMiss, SearchFilters } from '../../../shared/searchParts.ts';
 import type { SearchTerm } from '../../../shared/searchTerms.ts';
+import { buildFirstOpenDate } from '../departures/availabilityQueries.ts';
 import {
   buildActiveDealJoin,
   buildAvailability,
@@ -43,7 +44,7 @@ interface NearMissSearch {
 export interface MatchingPackageRow extends PackageSummaryRow {
   sortKey: number[];
   /** Null without a budget. */
-  availability: Availability | null;
+  budgetAvailability: Availability | null;
   totalCount: number;
   bookableCount: number;
 }
@@ -111,14 +112,15 @@ function buildStartDateCondition(
 ): Sql {
   if (!minStartDate && !maxStartDate) return sql`true`;
   // Uncorrelated, so that the closures are read once and not for each departure.
-  return sql`
+  return sql`(
     packages.id IN (
       SELECT package_id FROM departures JOIN packages ON packages.id = package_id
       WHERE seats_booked < seats_total
         AND start_date >= ${minStartDate ?? '-infinity'}
         AND start_date <= ${maxStartDate ?? 'infinity'}
         AND ${buildOnSaleCondition(now)}
-    )`;
+    ) OR ${buildFirstOpenDate(now, minStartDate, maxStartDate)} IS NOT NULL
+  )`;
 }
 
 function buildFilterCondition(filters: PackageSearch, now: Date): Sql {
@@ -159,7 +161,8 @@ export function listMatchingPackages(
         ORDER BY sort_key, id ${buildLimit(PAGE_QUERY_LIMIT)}
       )
       SELECT ${packageSummaryColumns}, to_json(page.sort_key) AS sort_key,
-        page.availability, (SELECT count(*) FROM matches) AS total_count,
+        page.availability AS budget_availability,
+        (SELECT count(*) FROM matches) AS total_count,
         (SELECT count(*) FROM matches WHERE availability = 'bookable') AS bookable_count
       FROM page JOIN packages USING (id)
       ${buildPackageSummaryJoins(now, minStartDate)}

@@ -1,0 +1,141 @@
+import {
+  queryRows,
+  sql,
+  writeOneRow,
+  writeRows,
+  type Database,
+  type Sql,
+} from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import type { DateRange } from '../../../http/inputSchemas.ts';
+import {
+  toIndiaDate,
+  type CalendarDate,
+} from '../../../utils/calendarDates.ts';
+import type { DayStatus, PackageAvailability } from './availabilitySchemas.ts';
+
+export interface Day {
+  date: CalendarDate;
+  status: DayStatus;
+}
+
+/** The PackageAvailability of the row of `packages`, or null. */
+export const packageAvailability = sql`(
+  SELECT json_build_object(
+    'startDate', start_date, 'endDate', end_date,
+    'noticeDays', notice_days, 'maxBookingsPerDay', max_bookings_per_day
+  )
+  FROM package_availabilities WHERE package_id = packages.id
+)`;
+
+/** Whether a closure stops a trip of the row of `packages` that starts on `startDate`. */
+export function buildClosureCondition(startDate: Sql): Sql {
+  return sql`EXISTS (
+    SELECT FROM advisories
+    WHERE is_closure
+      AND affects_trip(advisories, packages.destination_ids, ${startDate}, packages.days)
+  )`;
+}
+
+/** The count is derived from `seats_booked`, so a booking cannot be released from it twice. */
+export function buildFullDayCondition(startDate: Sql): Sql {
+  return sql`EXISTS (
+    SELECT FROM package_availabilities
+    WHERE package_id = packages.id AND max_bookings_per_day <= (
+      SELECT count(*) FROM departures AS booked
+      WHERE booked.package_id = packages.id AND booked.start_date = ${startDate}
+        AND booked.is_unlisted AND booked.seats_booked > 0
+    )
+  )`;
+}
+
+const dayStatus = sql`
+  CASE WHEN ${buildClosureCondition(sql`days.date`)} THEN 'closed'
+    WHEN ${buildFullDayCondition(sql`days.date`)} THEN 'full' ELSE 'open' END`;
+
+/** Selects each Day from `firstDate` to `lastDate`, in order, for the row of `packages`. */
+function buildDaysQuery(firstDate: Sql, lastDate: Sql): Sql {
+  // In a select list, generate_series is lazy, so EXISTS and LIMIT stop at the first match.
+  return sql`
+    SELECT days.date, ${dayStatus} AS status
+    FROM (SELECT ${firstDate} + generate_series(0, ${lastDate} - ${firstDate}) AS date) AS days`;
+}
+
+/** Selects the Days that the row of `packages` offers to travellers, as `getSaleWindow` does. */
+export function buildOfferedDaysQuery(
+  now: Date,
+  minDate: Sql = sql`NULL`,
+  maxDate: Sql = sql`NULL`,
+): Sql {
+  const firstDate = sql`greatest(
+    offer.start_date, ${toIndiaDate(now)}::date + greatest(offer.notice_days, 1), ${minDate}
+  )`;
+  const lastDate = sql`least(offer.end_date, ${maxDate})`;
+  return sql`
+    SELECT days.date, days.status
+    FROM package_availabilities AS offer,
+      LATERAL (${buildDaysQuery(firstDate, lastDate)}) AS days
+    WHERE offer.package_id = packages.id AND packages.active`;
+}
+
+/** The first date from `minDate` to `maxDate` that a traveller can choose, or null. */
+export function buildFirstOpenDate(
+  now: Date,
+  minDate?: CalendarDate,
+  maxDate?: CalendarDate,
+): Sql {
+  return sql`(
+    SELECT date
+    FROM (${buildOfferedDaysQuery(now, sql`${minDate}::date`, sql`${maxDate}::date`)}) AS offered
+    WHERE status = 'open' LIMIT 1
+  )`;
+}
+
+export function listDays(
+  database: Database,
+  packageId: string,
+  { startDate, endDate }: DateRange,
+): Promise<Day[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT days.date, days.status FROM packages,
+        LATERAL (${buildDaysQuery(sql`${startDate}::date`, sql`${endDate}::date`)}) AS days
+      WHERE packages.id = ${packageId} ORDER BY days.date`,
+  );
+}
+
+/**
+ * Guards the count of each day, and the package's length and availability. It is an advisory
+ * lock, because a day has no row, and the package's row comes after users in the lock order.
+ */
+export async function lockPackageCalendar(
+  transaction: Transaction,
+  packageId: string,
+): Promise<void> {
+  await queryRows(
+    transaction,
+    sql`SELECT pg_advisory_xact_lock(hashtextextended(${packageId}::uuid::text, 0))`,
+  );
+}
+
+/** Bookings that were made under the previous availability stay as they are. */
+export async function replaceAvailability(
+  transaction: Transaction,
+  packageId: string,
+  availability: PackageAvailability | null,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`DELETE FROM package_availabilities WHERE package_id = ${packageId}`,
+  );
+  if (!availability) return;
+  const { startDate, endDate, noticeDays, maxBookingsPerDay } = availability;
+  await writeOneRow(
+    transaction,
+    sql`
+      INSERT INTO package_availabilities
+        (package_id, start_date, end_date, notice_days, max_bookings_per_day)
+      VALUES (${packageId}, ${startDate}, ${endDate}, ${noticeDays}, ${maxBookingsPerDay})`,
+  );
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import {
+  calendarDateSchema,
+  dateRangeSchema,
+} from '../../../http/inputSchemas.ts';
+
+export const packageAvailabilitySchema = dateRangeSchema
+  .safeExtend({
+    noticeDays: z.int('Enter 0 to 365 days.').min(0).max(365).meta({
+      description:
+        'A traveller books at least this many days ahead, and never for the same day. Staff need no notice.',
+    }),
+    maxBookingsPerDay: z.int('Enter 1 to 1,000 bookings.').min(1).max(1000),
+  })
+  .meta({
+    id: 'PackageAvailability',
+    description: 'A party can start on any date from `startDate` to `endDate`.',
+  });
+
+export type PackageAvailability = z.output<typeof packageAvailabilitySchema>;
+
+export const dayStatusSchema = z.enum(['open', 'full', 'closed']).meta({
+  id: 'DayStatus',
+  description:
+    '`full`: `maxBookingsPerDay` is reached. `closed`: a closure stops a trip that starts on the day.',
+});
+
+export type DayStatus = z.output<typeof dayStatusSchema>;
+
+/** A request has `departureId`, or `packageId` with `startDate`. */
+export const departureChoiceSchema = z.object({
+  departureId: z.uuid('Choose a departure.').toLowerCase().optional(),
+  packageId: z.uuid('Choose a package.').toLowerCase().optional(),
+  startDate: calendarDateSchema.optional().meta({
+    description:
+      'With `packageId`, in place of `departureId`: a private trip on this date.',
+  }),
+});
+
+export type DepartureChoice = z.output<typeof departureChoiceSchema>;

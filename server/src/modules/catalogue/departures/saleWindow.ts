@@ -1,0 +1,58 @@
+import { InvalidInputError } from '../../../http/errors.ts';
+import type { DateRange } from '../../../http/inputSchemas.ts';
+import {
+  addCalendarDays,
+  formatCalendarDate,
+  toIndiaDate,
+  type CalendarDate,
+} from '../../../utils/calendarDates.ts';
+import type { PackageAvailability } from './availabilitySchemas.ts';
+
+/** How far ahead staff can sell an unlisted date of a package without an availability. */
+const STAFF_HORIZON_DAYS = 730;
+
+/** Who chooses a date, and when. */
+export interface SaleContext {
+  isStaff: boolean;
+  now: Date;
+}
+
+/** The start dates on which a private trip can be booked; null when there is none. */
+export function getSaleWindow(
+  availability: PackageAvailability | null,
+  { isStaff, now }: SaleContext,
+): DateRange | null {
+  const today = toIndiaDate(now);
+  if (!availability) {
+    const endDate = addCalendarDays(today, STAFF_HORIZON_DAYS);
+    return isStaff ? { startDate: today, endDate } : null;
+  }
+  const { endDate, noticeDays } = availability;
+  const earliestDate = isStaff
+    ? today
+    : addCalendarDays(today, Math.max(noticeDays, 1));
+  const startDate =
+    availability.startDate > earliestDate
+      ? availability.startDate
+      : earliestDate;
+  return startDate <= endDate ? { startDate, endDate } : null;
+}
+
+export function isInDateRange(
+  date: CalendarDate,
+  range: DateRange | null,
+): boolean {
+  return range !== null && date >= range.startDate && date <= range.endDate;
+}
+
+export function assertInSaleWindow(
+  startDate: CalendarDate,
+  saleWindow: DateRange | null,
+): void {
+  if (isInDateRange(startDate, saleWindow)) return;
+  throw new InvalidInputError({
+    startDate: saleWindow
+      ? `Choose a date from ${formatCalendarDate(saleWindow.startDate)} to ${formatCalendarDate(saleWindow.endDate)}.`
+      : "This trip can't be booked on a date of your own. Choose a departure, or ask us.",
+  });
+}
