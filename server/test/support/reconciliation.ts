@@ -8,6 +8,11 @@ const QUERY_BY_INVARIANT = {
       ON departure_id = departures.id AND bookings.status NOT IN ('cancelled', 'expired')
     GROUP BY departures.id HAVING seats_booked <> coalesce(sum(travellers), 0)`,
 
+  'an unlisted departure has one booking at most, and no free seat beside its party': `
+    SELECT departures.id, seats_total, seats_booked, count(bookings.id) AS booking_count
+    FROM departures LEFT JOIN bookings ON departure_id = departures.id WHERE is_unlisted
+    GROUP BY departures.id HAVING count(bookings.id) > 1 OR seats_total <> greatest(seats_booked, 1)`,
+
   'wallet_paise equals the sum of the ledger': `
     SELECT users.id, wallet_paise, sum(amount_paise) AS ledger_paise
     FROM users LEFT JOIN wallet_entries ON user_id = users.id

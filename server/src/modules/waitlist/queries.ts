@@ -134,6 +134,6 @@ export async function deleteDepartedEntries(
     database,
     sql`
       DELETE FROM waitlist_entries USING departures
-      WHERE departures.id = departure_id AND start_date <= ${toIndiaDate(now)}`,
+      WHERE departures.id = departure_id AND departures.start_date <= ${toIndiaDate(now)}`,
   );
 }

@@ -102,6 +102,7 @@ function buildDraftPackage(
     deal: null,
     departures: [],
     nextDepartureDate: null,
+    firstOpenDate: values.availability?.startDate ?? null,
     seatsLeft: 0,
     ratingAvg: 0,
     ratingCount: 0,

@@ -4,6 +4,7 @@ import type {
   Destination,
   EditablePackage,
   ItineraryDay,
+  PackageAvailability,
   PackageInput,
   StoredImage,
 } from '../../../services/api/generatedApi';
@@ -33,6 +34,7 @@ export interface PackageValues {
   minAge: string;
   maxAge: string;
   checklist: string[];
+  availability: PackageAvailability | null;
   featured: boolean;
   active: boolean;
 }
@@ -60,6 +62,7 @@ export function buildPackageValues(stored?: EditablePackage): PackageValues {
     minAge: String(stored?.minAge ?? ''),
     maxAge: String(stored?.maxAge ?? ''),
     checklist: stored?.checklist ?? [],
+    availability: stored?.availability ?? null,
     featured: stored?.featured ?? false,
     active: stored?.active ?? true,
   };
