@@ -42,6 +42,9 @@ export function createPool(config: Config, logger: Logger): pg.Pool {
     // Without these, requests that wait behind one transaction occupy the whole pool.
     lock_timeout: config.databaseLockTimeoutMs,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // PostgreSQL costs a generate_series of days as 1,000 rows, and would spend seconds
+    // compiling a package query that runs in a millisecond.
+    options: '-c jit=off',
     // Detects a database host that stopped without closing its connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,

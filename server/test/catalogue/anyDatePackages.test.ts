@@ -1,4 +1,28 @@
 import { describe, expect, test } from 'vitest';
+import {
+  setUpAnyDate,
+  createAnyDateBooking,
+  buildAvailability,
+  setUpFullDay,
+  postAnyDateBooking,
+  postStaffAnyDateBooking,
+} from '../support/anyDate.ts';
+import {
+  buildPackageInput,
+  fetchBooking,
+  createTestPackage,
+} from '../support/builders.ts';
+import {
+  setUpStaff,
+  fetchPackage,
+  fetchFieldValues,
+  fetchTitles,
+  setUpPackage,
+} from '../support/catalogueBuilders.ts';
+import { raceOnRow } from '../support/races.ts';
+import { fetchItems } from '../support/serverClient.ts';
+import type { TestServer } from '../support/testServer.ts';
+import { createTestAdvisory } from '../support/trips.ts';
 
 const ONE_DAY = { startDate: '2027-07-20', endDate: '2027-07-20' };
 
@@ -39,7 +63,9 @@ describe('editing', () => {
   test('an edit of another field keeps the availability', async () => {
     const { staff, travelPackage } = await setUpAnyDate();
 
-    const response = await staff.patch(`/staff/packages/${travelPackage.id}`, { title: 'Lake' });
+    const response = await staff.patch(`/staff/packages/${travelPackage.id}`, {
+      title: 'Lake',
+    });
 
     expect(response.body.firstOpenDate).toBe('2027-06-01');
   });
@@ -47,7 +73,9 @@ describe('editing', () => {
   test('a copy has the same availability', async () => {
     const { staff, travelPackage } = await setUpAnyDate();
 
-    const response = await staff.post(`/staff/packages/${travelPackage.id}/duplicate`);
+    const response = await staff.post(
+      `/staff/packages/${travelPackage.id}/duplicate`,
+    );
 
     expect(response.body.availability).toEqual(buildAvailability());
   });
@@ -55,7 +83,9 @@ describe('editing', () => {
   test('removing the availability leaves its bookings', async () => {
     const { staff, traveller, travelPackage, booking } = await setUpFullDay();
 
-    await staff.patch(`/staff/packages/${travelPackage.id}`, { availability: null }).expect(200);
+    await staff
+      .patch(`/staff/packages/${travelPackage.id}`, { availability: null })
+      .expect(200);
 
     expect(await fetchBooking(traveller, booking)).toMatchObject({
       status: 'pending_payment',
@@ -66,10 +96,14 @@ describe('editing', () => {
   test('the length cannot change under a concurrent booking', async () => {
     const { server, staff, traveller, travelPackage } = await setUpAnyDate();
 
-    const responses = await raceOnRow(server, { table: 'users', id: traveller.user.id }, [
-      () => postAnyDateBooking(traveller, travelPackage),
-      () => staff.patch(`/staff/packages/${travelPackage.id}`, { days: 5 }),
-    ]);
+    const responses = await raceOnRow(
+      server,
+      { table: 'users', id: traveller.user.id },
+      [
+        () => postAnyDateBooking(traveller, travelPackage),
+        () => staff.patch(`/staff/packages/${travelPackage.id}`, { days: 5 }),
+      ],
+    );
 
     expect(responses.map(({ status }) => status)).toEqual([201, 409]);
   });
@@ -97,21 +131,33 @@ describe('the first open date', () => {
   test('skips a full day', async () => {
     const { server, traveller, travelPackage } = await setUpAnyDate();
 
-    await createAnyDateBooking(traveller, travelPackage, { startDate: '2027-06-01' });
+    await createAnyDateBooking(traveller, travelPackage, {
+      startDate: '2027-06-01',
+    });
 
-    expect((await fetchPackage(server, travelPackage)).firstOpenDate).toBe('2027-06-02');
+    expect((await fetchPackage(server, travelPackage)).firstOpenDate).toBe(
+      '2027-06-02',
+    );
   });
 
   test('skips a closure', async () => {
     const { server, staff, travelPackage } = await setUpAnyDate();
 
-    await createTestAdvisory(staff, { startDate: '2027-06-04', endDate: '2027-06-10' });
+    await createTestAdvisory(staff, {
+      startDate: '2027-06-04',
+      endDate: '2027-06-10',
+    });
 
-    expect((await fetchPackage(server, travelPackage)).firstOpenDate).toBe('2027-06-11');
+    expect((await fetchPackage(server, travelPackage)).firstOpenDate).toBe(
+      '2027-06-11',
+    );
   });
 
   test('is null after the availability has ended', async () => {
-    const { travelPackage } = await setUpAnyDate({ startDate: '2027-01-01', endDate: '2027-03-03' });
+    const { travelPackage } = await setUpAnyDate({
+      startDate: '2027-01-01',
+      endDate: '2027-03-03',
+    });
 
     expect(travelPackage.firstOpenDate).toBeNull();
   });
@@ -121,7 +167,9 @@ describe('the first open date', () => {
 
     await traveller.put(`/me/wishlist/${travelPackage.id}`);
 
-    expect(await fetchFieldValues(traveller, '/me/wishlist', 'firstOpenDate')).toEqual(['2027-06-01']);
+    expect(
+      await fetchFieldValues(traveller, '/me/wishlist', 'firstOpenDate'),
+    ).toEqual(['2027-06-01']);
   });
 });
 
@@ -136,7 +184,11 @@ describe('search', () => {
   ])('%s finds the first open dates %o', async (query, expectedDates) => {
     const { server } = await setUpAnyDate();
 
-    const dates = await fetchFieldValues(server.guest, `/packages?${query}`, 'firstOpenDate');
+    const dates = await fetchFieldValues(
+      server.guest,
+      `/packages?${query}`,
+      'firstOpenDate',
+    );
 
     expect(dates).toEqual(expectedDates);
   });
@@ -144,7 +196,10 @@ describe('search', () => {
   test('a date filter omits a package whose days in it are full', async () => {
     const { server } = await setUpFullDay();
 
-    const titles = await fetchTitles(server.guest, '/packages?minStartDate=2027-07-20&maxStartDate=2027-07-20');
+    const titles = await fetchTitles(
+      server.guest,
+      '/packages?minStartDate=2027-07-20&maxStartDate=2027-07-20',
+    );
 
     expect(titles).toEqual([]);
   });
@@ -161,7 +216,10 @@ describe('search', () => {
 
 describe('a budget match', () => {
   async function fetchBudgetAvailability(server: TestServer) {
-    const [match] = await fetchItems(server.guest, '/packages?budgetPaise=5000000&travellers=2');
+    const [match] = await fetchItems(
+      server.guest,
+      '/packages?budgetPaise=5000000&travellers=2',
+    );
     return match.budget.availability;
   }
 

@@ -11,6 +11,7 @@ import {
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import type { TestServer } from '../support/testServer.ts';
 import { spawnServerProcess } from './serverProcess.ts';
+import { setUpAnyDate, buildAnyDateRequest } from '../support/anyDate.ts';
 
 // More would wait longer than the pool's timeout on a slow machine.
 const MAX_CONCURRENT_REQUESTS = 250;
@@ -67,23 +68,32 @@ test(
   },
 );
 
-test('60 users who race for a day with a limit of 3 across two processes book exactly 3', { timeout: 120_000 }, async () => {
-  const { server, travelPackage } = await setUpAnyDate({ maxBookingsPerDay: 3 });
-  const [tokens, ...processes] = await Promise.all([
-    createSessionTokens(server, 60),
-    spawnServerProcess(server),
-    spawnServerProcess(server),
-  ]);
+test(
+  '60 users who race for a day with a limit of 3 across two processes book exactly 3',
+  { timeout: 120_000 },
+  async () => {
+    const { server, travelPackage } = await setUpAnyDate({
+      maxBookingsPerDay: 3,
+    });
+    const [tokens, ...processes] = await Promise.all([
+      createSessionTokens(server, 60),
+      spawnServerProcess(server),
+      spawnServerProcess(server),
+    ]);
 
-  const responses = await Promise.all(
-    tokens.map((token, index) =>
-      createApiClient(processes[index % 2].url, token).post('/bookings', buildAnyDateRequest(travelPackage)),
-    ),
-  );
+    const responses = await Promise.all(
+      tokens.map((token, index) =>
+        createApiClient(processes[index % 2].url, token).post(
+          '/bookings',
+          buildAnyDateRequest(travelPackage),
+        ),
+      ),
+    );
 
-  expect(countBy(responses, ({ body }) => body.status ?? body.code)).toEqual({
-    pending_payment: 3,
-    day_full: 57,
-  });
-  expect(await findReconciliationErrors(server.context.pool)).toEqual([]);
-});
+    expect(countBy(responses, ({ body }) => body.status ?? body.code)).toEqual({
+      pending_payment: 3,
+      day_full: 57,
+    });
+    expect(await findReconciliationErrors(server.context.pool)).toEqual([]);
+  },
+);

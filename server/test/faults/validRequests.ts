@@ -67,6 +67,10 @@ function buildOverridesByOperation(records) {
       status: 'confirmed',
       expectedStatus: 'advance_paid',
     },
+    createBooking: { startDate: undefined },
+    createStaffBooking: { departureId: undefined },
+    getQuote: { startDate: undefined },
+    getStaffQuote: { departureId: undefined },
     createGoodwillRefund: {
       expectedPaidPaise: 5_200_00,
       id: records.retainingBooking.id,

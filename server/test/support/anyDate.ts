@@ -1,7 +1,7 @@
 import { buildBookingRequest } from './builders.ts';
 import { setUpPackage } from './catalogueBuilders.ts';
 import { readBody } from './serverClient.ts';
-import type { TestUser } from './testServer.ts';
+import type { TestServer, TestUser } from './testServer.ts';
 
 /** By default: June to August 2027, 3 days of notice, and one booking a day. */
 export function buildAvailability(overrides = {}) {
@@ -35,16 +35,34 @@ export function buildAnyDateRequest(travelPackage, overrides = {}) {
   );
 }
 
-export function postAnyDateBooking(client: TestUser, travelPackage, overrides = {}) {
-  return client.post('/bookings', buildAnyDateRequest(travelPackage, overrides));
+export function postAnyDateBooking(
+  client: TestUser,
+  travelPackage,
+  overrides = {},
+) {
+  return client.post(
+    '/bookings',
+    buildAnyDateRequest(travelPackage, overrides),
+  );
 }
 
-export function createAnyDateBooking(client: TestUser, travelPackage, overrides = {}) {
+export function createAnyDateBooking(
+  client: TestUser,
+  travelPackage,
+  overrides = {},
+) {
   return readBody(postAnyDateBooking(client, travelPackage, overrides));
 }
 
-export function postStaffAnyDateBooking(staff: TestUser, travelPackage, overrides = {}) {
-  return staff.post('/staff/bookings', buildAnyDateRequest(travelPackage, overrides));
+export function postStaffAnyDateBooking(
+  staff: TestUser,
+  travelPackage,
+  overrides = {},
+) {
+  return staff.post(
+    '/staff/bookings',
+    buildAnyDateRequest(travelPackage, overrides),
+  );
 }
 
 /** Starts a server on which a traveller's hold fills 20 July 2027. */
@@ -52,12 +70,17 @@ export async function setUpFullDay() {
   const fixture = await setUpAnyDate();
   return {
     ...fixture,
-    booking: await createAnyDateBooking(fixture.traveller, fixture.travelPackage),
+    booking: await createAnyDateBooking(
+      fixture.traveller,
+      fixture.travelPackage,
+    ),
     otherTraveller: await fixture.server.signIn('other@example.com'),
   };
 }
 
 export async function countDepartures(server: TestServer) {
-  const { rows } = await server.context.pool.query('SELECT count(*) FROM departures');
+  const { rows } = await server.context.pool.query(
+    'SELECT count(*) FROM departures',
+  );
   return rows[0].count;
 }

@@ -380,6 +380,8 @@ const injectedRtkApi = api
           url: `/quotes`,
           params: {
             departureId: queryArg.departureId,
+            packageId: queryArg.packageId,
+            startDate: queryArg.startDate,
             travellers: queryArg.travellers,
           },
         }),
@@ -460,6 +462,8 @@ const injectedRtkApi = api
             url: `/staff/quotes`,
             params: {
               departureId: queryArg.departureId,
+              packageId: queryArg.packageId,
+              startDate: queryArg.startDate,
               travellers: queryArg.travellers,
               agreedTotalPaise: queryArg.agreedTotalPaise,
             },
@@ -1765,7 +1769,10 @@ export type UploadVideoApiArg = {
 };
 export type GetQuoteApiResponse = /** status 200 Success */ Quote;
 export type GetQuoteApiArg = {
-  departureId: string;
+  departureId?: string;
+  packageId?: string;
+  /** With `packageId`, in place of `departureId`: a private trip on this date. */
+  startDate?: string;
   travellers: number;
 };
 export type CreateBookingApiResponse = /** status 201 Success */ Booking;
@@ -1807,7 +1814,10 @@ export type CountStaffBookingsApiArg = {
 };
 export type GetStaffQuoteApiResponse = /** status 200 Success */ Quote;
 export type GetStaffQuoteApiArg = {
-  departureId: string;
+  departureId?: string;
+  packageId?: string;
+  /** With `packageId`, in place of `departureId`: a private trip on this date. */
+  startDate?: string;
   travellers: number;
   agreedTotalPaise?: number;
 };
@@ -2531,6 +2541,13 @@ export type StoredImage = {
   cardUrl: string;
   fullUrl: string;
 };
+export type PackageAvailabilityOutput = {
+  startDate: string;
+  endDate: string;
+  /** A traveller books at least this many days ahead, and never for the same day. Staff need no notice. */
+  noticeDays: number;
+  maxBookingsPerDay: number;
+};
 export type Availability = 'bookable' | 'too_full' | 'closed' | 'no_dates';
 export type BudgetFit = {
   totalPaise: number;
@@ -2552,6 +2569,9 @@ export type PackageMatch = {
   /** Of the next departure with free seats. */
   seatsLeft: number;
   nextDepartureDate: string | null;
+  availability: PackageAvailabilityOutput | null;
+  /** The first date of `availability` that a traveller can book. */
+  firstOpenDate: string | null;
   ratingAvg: number;
   ratingCount: number;
   featured: boolean;
@@ -2641,6 +2661,9 @@ export type TravelPackage = {
   /** Of the next departure with free seats. */
   seatsLeft: number;
   nextDepartureDate: string | null;
+  availability: PackageAvailabilityOutput | null;
+  /** The first date of `availability` that a traveller can book. */
+  firstOpenDate: string | null;
   ratingAvg: number;
   ratingCount: number;
   featured: boolean;
@@ -2699,12 +2722,22 @@ export type PackageSummary = {
   /** Of the next departure with free seats. */
   seatsLeft: number;
   nextDepartureDate: string | null;
+  availability: PackageAvailabilityOutput | null;
+  /** The first date of `availability` that a traveller can book. */
+  firstOpenDate: string | null;
   ratingAvg: number;
   ratingCount: number;
   featured: boolean;
   active: boolean;
   /** A public page about the package. */
   shareUrl: string;
+};
+export type PackageAvailability = {
+  startDate: string;
+  endDate: string;
+  /** A traveller books at least this many days ahead, and never for the same day. Staff need no notice. */
+  noticeDays: number;
+  maxBookingsPerDay: number;
 };
 export type PackageInput = {
   title: string;
@@ -2727,6 +2760,7 @@ export type PackageInput = {
   minAge?: number | null;
   maxAge?: number | null;
   checklist?: string[];
+  availability?: PackageAvailability | null;
   featured?: boolean;
   active: boolean;
 };
@@ -2746,6 +2780,7 @@ export type EditablePackage = {
   minAge: number | null;
   maxAge: number | null;
   checklist: string[];
+  availability: PackageAvailabilityOutput | null;
   featured: boolean;
   active: boolean;
   /** The ids of `pictures`. */
@@ -2783,6 +2818,7 @@ export type PackageChanges = {
   minAge?: number | null;
   maxAge?: number | null;
   checklist?: string[];
+  availability?: PackageAvailability | null;
   featured?: boolean;
   active?: boolean;
   /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
@@ -3007,6 +3043,7 @@ export type Quote = {
   advancePaise: number;
   balanceDueDate: string;
   balancePaise: number;
+  /** For a `startDate`: 0 on a full day, and otherwise the largest party. */
   seatsLeft: number;
   offers: MethodOffers;
   refundWindows: RefundWindow[];
@@ -3137,7 +3174,10 @@ export type Booking = {
   refundWindows: RefundWindow[];
 };
 export type BookingRequest = {
-  departureId: string;
+  departureId?: string;
+  packageId?: string;
+  /** With `packageId`, in place of `departureId`: a private trip on this date. */
+  startDate?: string;
   travellers: number;
   /** One for each traveller, the lead first. */
   travellerNames: string[];
@@ -3160,7 +3200,10 @@ export type BookingFilter =
   | 'cancelled'
   | 'expired';
 export type StaffBookingRequest = {
-  departureId: string;
+  departureId?: string;
+  packageId?: string;
+  /** With `packageId`, in place of `departureId`: a private trip on this date. */
+  startDate?: string;
   travellers: number;
   /** One for each traveller, the lead first. */
   travellerNames: string[];
@@ -3717,6 +3760,8 @@ export type ScheduledDeparture = {
   seatsLeft: number;
   fixedGroup: boolean;
   active: boolean;
+  /** A private trip of one booking. It cannot be edited or booked. */
+  isUnlisted: boolean;
   packageTitle: string;
   cover: StoredImage | null;
   minAge: number | null;

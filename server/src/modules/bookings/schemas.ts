@@ -66,12 +66,10 @@ export const quoteSchema = z
   .object({
     ...amountsSchema.shape,
     balancePaise: z.int(),
-    seatsLeft: z
-      .int()
-      .meta({
-        description:
-          'For a `startDate`: 0 on a full day, and otherwise the largest party.',
-      }),
+    seatsLeft: z.int().meta({
+      description:
+        'For a `startDate`: 0 on a full day, and otherwise the largest party.',
+    }),
     offers: methodOffersSchema,
     refundWindows: z.array(refundWindowSchema),
   })

@@ -15,12 +15,10 @@ import { recordedMethodSchema } from '../bookings/money/paymentSchemas.ts';
 export const scheduledDepartureSchema = z
   .object({
     ...departureSchema.shape,
-    isUnlisted: z
-      .boolean()
-      .meta({
-        description:
-          'A private trip of one booking. It cannot be edited or booked.',
-      }),
+    isUnlisted: z.boolean().meta({
+      description:
+        'A private trip of one booking. It cannot be edited or booked.',
+    }),
     packageTitle: z.string(),
     cover: storedImageSchema.nullable(),
     minAge: z.int().nullable(),
