@@ -45,7 +45,7 @@ async function findOrCreateDeparture(
   );
   return (
     departures.find((departure) => departure.startDate === startDate) ??
-    createDeparture(context, {
+    createDeparture(context, await signInDemoStaff(context), {
       packageId,
       startDate,
       seatsTotal: 12,

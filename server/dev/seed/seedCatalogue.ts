@@ -16,6 +16,7 @@ import { groupPackages } from './packages/group.ts';
 import { honeymoonPackages } from './packages/honeymoon.ts';
 import { soloPackages } from './packages/solo.ts';
 import { yatraPackages } from './packages/yatra.ts';
+import { signInDemoStaff } from './demoUsers.ts';
 
 export const ARTWORK_DIRECTORY = join(import.meta.dirname, 'artwork');
 
@@ -91,13 +92,14 @@ export async function seedPackage(
     ),
     active: true,
   });
-  const { id: packageId } = await createPackage(context, input);
+  const staff = await signInDemoStaff(context);
+  const { id: packageId } = await createPackage(context, staff, input);
 
   for (const startDate of listStartDates(
     demoPackage,
     toIndiaDate(context.clock.now()),
   )) {
-    await createDeparture(context, {
+    await createDeparture(context, staff, {
       packageId,
       startDate,
       seatsTotal: demoPackage.seatsTotal,

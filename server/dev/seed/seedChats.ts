@@ -116,6 +116,7 @@ async function seedChat(
     );
     await markChatRead(
       messageContext,
+      sessionByRole[role],
       { userId, role },
       message.sequenceNumber,
     );

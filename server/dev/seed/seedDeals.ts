@@ -4,6 +4,7 @@ import { range } from 'es-toolkit';
 import type { Context } from '../../src/context.ts';
 import { createDeal } from '../../src/modules/deals/editDeals.ts';
 import type { DemoCatalogue } from './seedCatalogue.ts';
+import { signInDemoStaff } from './demoUsers.ts';
 
 // The durations add up to one week.
 const WEEKLY_DEALS = [
@@ -20,11 +21,12 @@ export async function seedDeals(
   context: Context,
   catalogue: DemoCatalogue,
 ): Promise<void> {
+  const staff = await signInDemoStaff(context);
   const demoDeals = range(WEEK_COUNT).flatMap(() => WEEKLY_DEALS);
   let startsAt = startOfMinute(context.clock.now());
   for (const { title, discountPct, durationHours } of demoDeals) {
     const endsAt = addHours(startsAt, durationHours);
-    await createDeal(context, {
+    await createDeal(context, staff, {
       packageId: catalogue.getPackageId(title),
       discountPct,
       startsAt,

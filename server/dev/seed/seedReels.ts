@@ -4,6 +4,7 @@ import { createReel } from '../../src/modules/reels/editReels.ts';
 import type { DevContext } from '../devContext.ts';
 import { backdateContext } from './backdateContext.ts';
 import { ARTWORK_DIRECTORY, type DemoCatalogue } from './seedCatalogue.ts';
+import { signInDemoStaff } from './demoUsers.ts';
 
 // Newest first, one day apart.
 const DEMO_REELS = [
@@ -37,15 +38,17 @@ export async function seedReels(
   context: DevContext,
   catalogue: DemoCatalogue,
 ): Promise<void> {
+  const staff = await signInDemoStaff(context);
   for (const [
     daysAgo,
     { artwork, title, caption, packageTitle },
   ] of DEMO_REELS.entries()) {
     const video = await storeVideo(
       context,
+      staff,
       join(ARTWORK_DIRECTORY, `${artwork}-reel.mp4`),
     );
-    await createReel(backdateContext(context, daysAgo), {
+    await createReel(backdateContext(context, daysAgo), staff, {
       videoId: video.id,
       coverImageId: await catalogue.storeArtwork(`${artwork}-portrait`),
       title,

@@ -90,7 +90,12 @@ async function seedVouchers(
         )`,
     );
     for (const { id } of bookedDepartures)
-      await saveDepartureVoucher(context, id, input);
+      await saveDepartureVoucher(
+        context,
+        await signInDemoStaff(context),
+        id,
+        input,
+      );
   }
 }
 

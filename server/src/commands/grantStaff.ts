@@ -20,7 +20,11 @@ await runEntryPoint(async () => {
 
   const pool = new pg.Pool({ connectionString: databaseUrl });
   try {
-    await grantStaff(pool, { email, isManager: true });
+    await grantStaff(
+      pool,
+      { userId: null, now: new Date() },
+      { email, isManager: true },
+    );
   } catch (error) {
     if (error instanceof RequestError) throw new StartupError(error.message);
     throw error;

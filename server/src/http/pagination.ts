@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { instantSchema } from './inputSchemas.ts';
+import { PAGE_SIZE } from '../database/keyset.ts';
 
-const PAGE_SIZE = 20;
-/** A page query reads one extra row, which shows that another page exists. */
-export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
+export { PAGE_QUERY_LIMIT } from '../database/keyset.ts';
 
 export interface Page<Item> {
   items: Item[];

@@ -2,6 +2,7 @@ import type { ServerModule } from '../serverModule.ts';
 import { accountsModule } from './accounts/index.ts';
 import { advisoriesModule } from './advisories/index.ts';
 import { appLinksModule } from './appLinks/index.ts';
+import { auditModule } from './audit/index.ts';
 import { bookingsModule } from './bookings/index.ts';
 import { cancellationsModule } from './cancellations/index.ts';
 import { catalogueModule } from './catalogue/index.ts';
@@ -47,6 +48,7 @@ export const modules: ServerModule[] = [
   reviewsModule,
   accountsModule,
   operationsModule,
+  auditModule,
   vouchersModule,
   advisoriesModule,
   reschedulingModule,

@@ -100,6 +100,9 @@ async function addReviewedBooking({ server, traveller, staff }) {
   const review = await readBody(
     postReview(traveller, booking, { text: PERSONAL_TEXT }),
   );
+  await readBody(
+    staff.put(`/staff/reviews/${review.id}/reply`, { text: PERSONAL_TEXT }),
+  );
   await readBody(staff.post('/me/hidden-authors', { reviewId: review.id }));
   await readBody(traveller.put(`/me/wishlist/${departure.packageId}`));
 }
@@ -160,12 +163,13 @@ test("no table holds an erased user's name, email or phone", async () => {
   expect(await listMatchingTables(server, PERSONAL_DATA_PATTERN)).toEqual([]);
 });
 
-test("only financial records still refer to an erased user's id", async () => {
+test("only financial and audit records still refer to an erased user's id", async () => {
   const { server, userId } = await setUpUsedAccount();
 
   await server.advanceClock(14 * secondsInDay);
 
   expect(await listMatchingTables(server, userId)).toEqual([
+    'audit_events',
     'booking_status_changes',
     'bookings',
     'payments',
@@ -179,7 +183,10 @@ test("an erased user's checklist progress is deleted", async () => {
 
   await server.advanceClock(14 * secondsInDay);
 
-  expect(await listMatchingTables(server, 'Photo ID')).toEqual(['packages']);
+  expect(await listMatchingTables(server, 'Photo ID')).toEqual([
+    'audit_events',
+    'packages',
+  ]);
 });
 
 test("an erased user's booking keeps its log of staff changes", async () => {

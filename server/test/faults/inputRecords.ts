@@ -148,6 +148,9 @@ async function createAccountRecords(fixture) {
       .send({ email: newTraveller.user.email }),
   );
   const review = await addReview(fixture, 'kabir@example.com');
+  await readBody(
+    staff.put(`/staff/reviews/${review.id}/reply`, { text: 'Thank you.' }),
+  );
   await readBody(traveller.post('/me/hidden-authors', { reviewId: review.id }));
   await (await connectChat(server, traveller)).sendMessage('Hello');
   const [deletionRequest] = await fetchItems(staff, '/staff/deletion-requests');
@@ -160,7 +163,7 @@ async function createAccountRecords(fixture) {
 export async function setUpInputRecords() {
   const fixture = await setUpTrip({ seatsTotal: 50 });
   await fixture.server.context.pool.query(
-    "UPDATE packages SET checklist = '{Permit}'",
+    "UPDATE packages SET checklist = '{Permit}', exclusions = '{Flights}'",
   );
   return {
     ...fixture,

@@ -35,9 +35,13 @@ function createSavepointPool(client: pg.Client) {
 /**
  * Starts a second server on the database of `server`, and returns a function that
  * sends it one request. Each request is rolled back and has a rate limit window of
- * its own, so that no request is rejected because of an earlier one.
+ * its own, so that no request is rejected because of an earlier one. `inspect` gets the
+ * server's URL and pool before the rollback, and its result is returned as `inspection`.
  */
-export async function startRollbackServer(server: TestServer) {
+export async function startRollbackServer(
+  server: TestServer,
+  inspect = undefined,
+) {
   const { databaseUrl, mediaDirectory } = server.context.config;
   const client = new pg.Client(databaseUrl);
   await client.connect();
@@ -61,7 +65,8 @@ export async function startRollbackServer(server: TestServer) {
     const reconciliationErrors = hasWritten
       ? await findReconciliationErrors(pool)
       : [];
+    const inspection = await inspect?.({ url, pool });
     await pool.query('ROLLBACK');
-    return { status: response.status, text, reconciliationErrors };
+    return { status: response.status, text, reconciliationErrors, inspection };
   };
 }

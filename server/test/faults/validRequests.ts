@@ -26,6 +26,8 @@ function buildFieldValues(records) {
     travellerAges: [30],
     endsAt: '2027-03-09T04:30:00Z',
     'Idempotency-Key': 'key',
+    sequenceNumber: 1,
+    actorId: records.staff.user.id,
     userIds: records.traveller.user.id,
     cursor: undefined,
     expected: undefined,

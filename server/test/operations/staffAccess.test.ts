@@ -60,7 +60,7 @@ test('no staff route rejects a manager', async () => {
   expect(await listOperationsAnswering(manager, 403)).toEqual([]);
 });
 
-test('refunds, corrections, exports, settings, staff and deletions need a manager', () => {
+test('refunds, corrections, the audit log, exports, settings, staff and deletions need a manager', () => {
   expect(managerOperationIds).toEqual(
     expect.arrayContaining([
       'approveRefund',
@@ -70,6 +70,7 @@ test('refunds, corrections, exports, settings, staff and deletions need a manage
       'voidPayment',
       'correctPayment',
       'resolveUnmatchedCapture',
+      'listAuditEvents',
       'exportBookings',
       'exportPayments',
       'updateOperator',

@@ -161,6 +161,19 @@ test('the command grants the first staff role', async () => {
   });
 });
 
+test("the command's grant is in the audit log, without an actor", async () => {
+  const server = await startTestServer();
+  const owner = await server.signIn('owner@example.com');
+
+  runGrantCommand(server, ['owner@example.com']);
+
+  expect(
+    (await readBody(owner.get('/staff/audit-events'))).items,
+  ).toMatchObject([
+    { description: 'Added to the staff', subject: 'Owner', actorId: null },
+  ]);
+});
+
 test.each([
   [[], 'Usage: npm run grant-staff -- <email>'],
   [['unknown@example.com'], NO_ACCOUNT_MESSAGE],

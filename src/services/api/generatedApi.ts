@@ -1277,6 +1277,20 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
+      listAuditEvents: build.query<
+        ListAuditEventsApiResponse,
+        ListAuditEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/audit-events`,
+          params: {
+            actorId: queryArg.actorId,
+            kind: queryArg.kind,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Staff'],
+      }),
       listVouchers: build.query<ListVouchersApiResponse, ListVouchersApiArg>({
         query: () => ({ url: `/vouchers` }),
         providesTags: [
@@ -2249,6 +2263,15 @@ export type ExportPaymentsApiResponse = /** status 200 Success */ Blob;
 export type ExportPaymentsApiArg = {
   startDate: string;
   endDate: string;
+};
+export type ListAuditEventsApiResponse = /** status 200 Success */ {
+  items: AuditLogEntry[];
+  nextCursor: string | null;
+};
+export type ListAuditEventsApiArg = {
+  actorId?: string;
+  kind?: AuditKind;
+  cursor?: string;
 };
 export type ListVouchersApiResponse = /** status 200 Success */ {
   items: Voucher[];
@@ -3865,6 +3888,54 @@ export type BookingActivity = {
     expectedStatus: BookingStatus;
     previousStatus: BookingStatus;
   } | null;
+};
+export type AuditKind =
+  'bookings' | 'money' | 'catalogue' | 'trips' | 'customers' | 'settings';
+export type AuditRecordType =
+  | 'booking'
+  | 'bookingStatus'
+  | 'payment'
+  | 'refund'
+  | 'package'
+  | 'departure'
+  | 'destination'
+  | 'hotel'
+  | 'season'
+  | 'deal'
+  | 'reel'
+  | 'upload'
+  | 'advisory'
+  | 'bookingVoucher'
+  | 'checklist'
+  | 'departureVoucher'
+  | 'chat'
+  | 'deletionRequest'
+  | 'review'
+  | 'operator'
+  | 'staffMember';
+export type FieldChange = {
+  label: string;
+  before: string | null;
+  after: string | null;
+};
+export type AuditLogEntry = {
+  id: string;
+  createdAt: string;
+  /** Null for a command that was run on the server. */
+  actorId: string | null;
+  actorName: string | null;
+  /** A route's `operationId`. */
+  action: string;
+  description: string;
+  kind: AuditKind;
+  recordType: AuditRecordType;
+  recordId: string;
+  isRecordDeleted: boolean;
+  bookingId: string | null;
+  /** The booking or the person that the event concerns, as named now. */
+  subject: string | null;
+  /** Erasure empties it. */
+  changes: FieldChange[];
 };
 export type Advisory = {
   id: string;

@@ -48,7 +48,8 @@ export const staffAccountRoutes: Route[] = [
     access: 'manager',
     tags: ['Staff'],
     params: idParamsSchema,
-    handle: (context, { params }) => confirmWebRequest(context, params.id),
+    handle: (context, { session, params }) =>
+      confirmWebRequest(context, session, params.id),
   }),
   defineRoute({
     operationId: 'dismissWebDeletionRequest',
@@ -58,6 +59,7 @@ export const staffAccountRoutes: Route[] = [
     access: 'manager',
     tags: ['Staff'],
     params: idParamsSchema,
-    handle: (context, { params }) => dismissWebRequest(context, params.id),
+    handle: (context, { session, params }) =>
+      dismissWebRequest(context, session, params.id),
   }),
 ];

@@ -1,10 +1,11 @@
-import type { Context } from '../../context.ts';
+import type { Context, Session } from '../../context.ts';
 import {
   runInTransaction,
   type Transaction,
 } from '../../database/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { notifyManagers, notifyUser } from '../notifications/sendPush.ts';
 import { getRemovableUserForUpdate } from '../users/staffRoles.ts';
 import { scheduleErasure } from './deletionRequests.ts';
@@ -46,12 +47,20 @@ async function closeWebRequest(
 
 export function confirmWebRequest(
   { pool, clock }: Context,
+  session: Session,
   userId: string,
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     const user = await getRemovableUserForUpdate(transaction, userId);
     await closeWebRequest(transaction, userId);
     await scheduleErasure(transaction, user, clock.now());
+    await recordAuditEvent(transaction, toActor(session, clock.now()), {
+      action: 'confirmWebDeletionRequest',
+      description: 'Deletion request confirmed',
+      recordType: 'deletionRequest',
+      recordId: userId,
+      userId,
+    });
     await notifyUser(transaction, userId, {
       title: `Your account will be deleted in ${ERASURE_DELAY_DAYS} days`,
       body: 'To keep it, withdraw the request in your profile or write to us.',
@@ -61,10 +70,18 @@ export function confirmWebRequest(
 }
 
 export function dismissWebRequest(
-  { pool }: Context,
+  { pool, clock }: Context,
+  session: Session,
   userId: string,
 ): Promise<void> {
-  return runInTransaction(pool, (transaction) =>
-    closeWebRequest(transaction, userId),
-  );
+  return runInTransaction(pool, async (transaction) => {
+    await closeWebRequest(transaction, userId);
+    await recordAuditEvent(transaction, toActor(session, clock.now()), {
+      action: 'dismissWebDeletionRequest',
+      description: 'Deletion request dismissed',
+      recordType: 'deletionRequest',
+      recordId: userId,
+      userId,
+    });
+  });
 }

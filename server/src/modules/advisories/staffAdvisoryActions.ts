@@ -12,6 +12,7 @@ import { createOnce } from '../../http/idempotency.ts';
 import { parseInput } from '../../http/parseInput.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { formatCalendarDate } from '../../utils/calendarDates.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import { assertValidScope } from './advisoryScope.ts';
 import { applyAdvisory, getAdvisoryForUpdate } from './applyAdvisories.ts';
@@ -43,6 +44,14 @@ export async function createAdvisory(
       createdBy: session.userId,
       createdAt: now,
     });
+    const advisory = await getAdvisoryForUpdate(transaction, id);
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'createAdvisory',
+      description: `${getKindLabel(advisory)} posted: ${advisory.destinationName}`,
+      recordType: 'advisory',
+      recordId: id,
+      after: input,
+    });
     await publishAdvisoryChange(transaction, id, now);
     return id;
   });
@@ -51,6 +60,7 @@ export async function createAdvisory(
 
 export async function editAdvisory(
   context: Context,
+  session: Session,
   advisoryId: string,
   { expected, ...changes }: AdvisoryChanges,
 ): Promise<StaffAdvisory> {
@@ -69,15 +79,27 @@ export async function editAdvisory(
     await updateAdvisory(transaction, advisoryId, input);
     const after = await getAdvisoryForUpdate(transaction, advisoryId);
     assertNoEditConflict(before, after, expected, summarizeAdvisory);
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'editAdvisory',
+      description: `${getKindLabel(after)} edited: ${after.destinationName}`,
+      recordType: 'advisory',
+      recordId: advisoryId,
+      before,
+      after,
+    });
     await notifyOfEdit(transaction, before, after);
     await publishAdvisoryChange(transaction, advisoryId, now);
   });
   return getStaffAdvisory(context, advisoryId);
 }
 
+function getKindLabel({ isClosure }: Advisory): string {
+  return isClosure ? 'Closure' : 'Notice';
+}
+
 function summarizeAdvisory(stored: Advisory): FieldSummaries<AdvisoryChanges> {
   return {
-    isClosure: ['Kind', stored.isClosure ? 'Closure' : 'Notice'],
+    isClosure: ['Kind', getKindLabel(stored)],
     destinationId: ['Destination', stored.destinationName],
     startDate: ['First day', formatCalendarDate(stored.startDate)],
     endDate: ['Last day', formatCalendarDate(stored.endDate)],
@@ -112,13 +134,20 @@ async function notifyOfEdit(
 
 export async function liftAdvisory(
   context: Context,
+  session: Session,
   advisoryId: string,
 ): Promise<StaffAdvisory> {
   const now = context.clock.now();
   await runInTransaction(context.pool, async (transaction) => {
-    const { liftedAt } = await getAdvisoryForUpdate(transaction, advisoryId);
-    if (liftedAt) return;
+    const advisory = await getAdvisoryForUpdate(transaction, advisoryId);
+    if (advisory.liftedAt) return;
     await markAdvisoryLifted(transaction, advisoryId, now);
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'liftAdvisory',
+      description: `${getKindLabel(advisory)} lifted: ${advisory.destinationName}`,
+      recordType: 'advisory',
+      recordId: advisoryId,
+    });
     await publishAdvisoryChange(transaction, advisoryId, now);
   });
   return getStaffAdvisory(context, advisoryId);

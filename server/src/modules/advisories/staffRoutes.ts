@@ -90,8 +90,8 @@ export const staffAdvisoryRoutes: Route[] = [
     params: idParamsSchema,
     body: advisoryInputSchema,
     response: staffAdvisorySchema,
-    handle: (context, { params, body }) =>
-      editAdvisory(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      editAdvisory(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'editAdvisory',
@@ -104,8 +104,8 @@ export const staffAdvisoryRoutes: Route[] = [
     params: idParamsSchema,
     body: advisoryChangesSchema,
     response: staffAdvisorySchema,
-    handle: (context, { params, body }) =>
-      editAdvisory(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      editAdvisory(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'liftAdvisory',
@@ -116,7 +116,8 @@ export const staffAdvisoryRoutes: Route[] = [
     tags: ['Advisories', 'Packages'],
     params: idParamsSchema,
     response: staffAdvisorySchema,
-    handle: (context, { params }) => liftAdvisory(context, params.id),
+    handle: (context, { session, params }) =>
+      liftAdvisory(context, session, params.id),
   }),
   defineRoute({
     operationId: 'listClosureBookings',

@@ -14,7 +14,7 @@ import {
 } from '../../database/transaction.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
-import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import { getBookingForUpdate } from './access.ts';
 import { bookingTables, endDate, type BookingRow } from './queries.ts';
@@ -74,7 +74,7 @@ export function applyPackageToBookings(
   session: Session,
   packageId: string,
 ): Promise<{ bookingCount: number }> {
-  const actor = { userId: session.userId, now: clock.now() };
+  const actor = toActor(session, clock.now());
   return runInTransaction(pool, async (transaction) => {
     const outdatedBookings = await queryRows<{ id: string }>(
       transaction,

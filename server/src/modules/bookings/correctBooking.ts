@@ -13,7 +13,7 @@ import {
   assertNoEditConflict,
 } from '../../http/editConflicts.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
-import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { updateBookingContact, type BookingContact } from './travellers.ts';
 
 function summarizeContact(
@@ -62,19 +62,15 @@ export async function correctBooking(
       correction.expected,
       summarizeContact,
     );
-    await recordAuditEvent(
-      transaction,
-      { userId: session.userId, now: context.clock.now() },
-      {
-        action: 'correctBooking',
-        description,
-        recordType: 'booking',
-        recordId: bookingId,
-        bookingId,
-        before: booking,
-        after: { ...booking, ...contact },
-      },
-    );
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'correctBooking',
+      description,
+      recordType: 'booking',
+      recordId: bookingId,
+      bookingId,
+      before: booking,
+      after: { ...booking, ...contact },
+    });
     await publishInvalidation(
       transaction,
       { userId: booking.userId, staff: true },

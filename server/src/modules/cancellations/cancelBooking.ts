@@ -1,11 +1,13 @@
 import type { Context, Session } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { formatRupees } from '../../utils/money.ts';
+import { toActor } from '../audit/recordAuditEvent.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { isTravellerHold } from '../bookings/creation/holds.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/reading/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
+import { auditStatusChange } from '../bookings/status/auditStatusChange.ts';
 import { findDepartureForUpdate } from '../catalogue/departures/departureQueries.ts';
 import { notifyManagers } from '../notifications/sendPush.ts';
 import { failOpenAttempts } from '../payments/attempts/attempts.ts';
@@ -56,6 +58,19 @@ export async function cancelBooking(
       changedBy: session.userId,
       reason: request.reason,
     });
+    if (session.role === 'staff') {
+      await auditStatusChange(transaction, toActor(session, now), {
+        action: 'cancelBooking',
+        description: 'Booking cancelled',
+        previous: booking,
+        after: {
+          status: 'cancelled',
+          cancelledBy: party,
+          refundPaise: quote.refundPaise,
+          reason: request.reason,
+        },
+      });
+    }
     await failOpenAttempts(transaction, booking, now);
     if (isTravellerHold(booking))
       return refundIncompleteAdvance(transaction, booking, now);

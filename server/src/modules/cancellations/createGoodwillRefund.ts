@@ -2,6 +2,7 @@ import type { Context, Session } from '../../context.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { formatRupees } from '../../utils/money.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
 import { type BookingRow } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/reading/readBookings.ts';
@@ -48,6 +49,14 @@ export async function createGoodwillRefund(
       payments: await listRefundablePayments(transaction, bookingId),
       approvedBy: session.userId,
       approvedAt: now,
+    });
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'createGoodwillRefund',
+      description: `Goodwill refund of ${formatRupees(amountPaise)} given`,
+      recordType: 'refund',
+      recordId: refund.id,
+      bookingId,
+      after: { amountPaise, reason },
     });
   });
   return getBooking(context, session, bookingId);

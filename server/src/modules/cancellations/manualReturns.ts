@@ -17,6 +17,7 @@ import {
   sumManuallyReturnablePaise,
   markAllocationsManuallyReturned,
 } from '../payments/refunds/gatewayAllocationQueries.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 
 /** Resolves to null when the gateway does not answer. */
 async function sumUnrecordedRefunds(
@@ -91,6 +92,14 @@ export async function recordManualReturn(
     await markAllocationsManuallyReturned(transaction, refundId, {
       returnedBy: session.userId,
       method,
+    });
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'recordManualReturn',
+      description: `Refund of ${formatRupees(amountPaise)} returned by hand`,
+      recordType: 'refund',
+      recordId: refundId,
+      bookingId: booking.id,
+      after: { method, hasCheckedDashboard },
     });
     await refreshRefundStatus(
       transaction,

@@ -109,7 +109,8 @@ export const cancellationRoutes: Route[] = [
     access: 'manager',
     tags: ['Bookings'],
     params: idParamsSchema,
-    handle: (context, { params }) => retryRefund(context, params.id),
+    handle: (context, { session, params }) =>
+      retryRefund(context, session, params.id),
   }),
   defineRoute({
     operationId: 'previewManualReturn',

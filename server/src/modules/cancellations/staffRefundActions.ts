@@ -11,6 +11,7 @@ import {
 } from '../../http/errors.ts';
 import { enqueueJob } from '../../jobs/jobQueue.ts';
 import { formatRupees } from '../../utils/money.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
 import { type BookingRow } from '../bookings/queries.ts';
 import { listRefundablePayments } from '../payments/refunds/allocationQueries.ts';
@@ -84,6 +85,15 @@ export function approveRefund(
       approvedBy: session.userId,
       approvedAt: now,
     });
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'approveRefund',
+      description: `Refund of ${formatRupees(approvedRefund.amountPaise)} approved`,
+      recordType: 'refund',
+      recordId: refundId,
+      bookingId: booking.id,
+      before: change && { amountPaise: refund.amountPaise },
+      after: change,
+    });
   });
 }
 
@@ -121,10 +131,11 @@ function parseAmountChange(
 
 export function retryRefund(
   { pool, clock }: Context,
+  session: Session,
   refundId: string,
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
-    const { booking } = await getRefundForUpdate(transaction, refundId);
+    const { booking, refund } = await getRefundForUpdate(transaction, refundId);
     const allocations = await listUnsentAllocations(transaction, refundId);
     if (allocations.length === 0) {
       throw new ConflictError(
@@ -134,6 +145,13 @@ export function retryRefund(
     }
     await resetUnsentAllocations(transaction, refundId);
     await enqueueJob(transaction, sendRefundJob, { refundId });
+    await recordAuditEvent(transaction, toActor(session, clock.now()), {
+      action: 'retryRefund',
+      description: `Refund of ${formatRupees(refund.amountPaise)} tried again`,
+      recordType: 'refund',
+      recordId: refundId,
+      bookingId: booking.id,
+    });
     await refreshRefundStatus(transaction, booking, refundId, clock.now());
   });
 }

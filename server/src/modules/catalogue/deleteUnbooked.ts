@@ -1,5 +1,5 @@
 import pg from 'pg';
-import type { Context } from '../../context.ts';
+import type { Context, Session } from '../../context.ts';
 import {
   runInTransaction,
   type Transaction,
@@ -11,27 +11,55 @@ import {
   deleteDepartureRow,
   lockPackageSales,
 } from './departures/staffDepartureQueries.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
+import { findDepartureForUpdate } from './departures/departureQueries.ts';
+import { describeDeparture } from './departures/describeDeparture.ts';
+import { getEditableDeparture } from './departures/readDepartures.ts';
+import { getEditablePackage } from './packages/getEditablePackage.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
 export function deletePackage(
   context: Context,
+  session: Session,
   packageId: string,
 ): Promise<void> {
   return deleteUnbooked(context, 'package', async (transaction) => {
     // The cascade alone would lock the departures after the package.
     await lockPackageSales(transaction, packageId);
+    const before = await getEditablePackage(
+      transaction,
+      context.config,
+      packageId,
+    );
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'deletePackage',
+      description: `Package deleted: ${before.title}`,
+      recordType: 'package',
+      recordId: packageId,
+      before,
+    });
     return deletePackageRow(transaction, packageId);
   });
 }
 
 export function deleteDeparture(
   context: Context,
+  session: Session,
   departureId: string,
 ): Promise<void> {
-  return deleteUnbooked(context, 'departure', (transaction) =>
-    deleteDepartureRow(transaction, departureId),
-  );
+  return deleteUnbooked(context, 'departure', async (transaction) => {
+    await findDepartureForUpdate(transaction, departureId, context.clock.now());
+    const before = await getEditableDeparture(transaction, departureId);
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'deleteDeparture',
+      description: `Departure deleted: ${await describeDeparture(transaction, departureId)}`,
+      recordType: 'departure',
+      recordId: departureId,
+      before,
+    });
+    return deleteDepartureRow(transaction, departureId);
+  });
 }
 
 /** The foreign key decides, because it also covers a concurrent booking. */

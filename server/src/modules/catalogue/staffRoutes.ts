@@ -45,7 +45,8 @@ export const staffCatalogueRoutes: Route[] = [
     body: packageInputSchema,
     status: 201,
     response: travelPackageSchema,
-    handle: (context, { body }) => createPackage(context, body),
+    handle: (context, { session, body }) =>
+      createPackage(context, session, body),
   }),
   defineRoute({
     operationId: 'getEditablePackage',
@@ -80,8 +81,8 @@ export const staffCatalogueRoutes: Route[] = [
     params: idParamsSchema,
     body: packageInputSchema,
     response: travelPackageSchema,
-    handle: (context, { params, body }) =>
-      updatePackage(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      updatePackage(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'editPackage',
@@ -93,8 +94,8 @@ export const staffCatalogueRoutes: Route[] = [
     params: idParamsSchema,
     body: packageChangesSchema,
     response: travelPackageSchema,
-    handle: (context, { params, body }) =>
-      updatePackage(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      updatePackage(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'duplicatePackage',
@@ -106,7 +107,8 @@ export const staffCatalogueRoutes: Route[] = [
     params: idParamsSchema,
     status: 201,
     response: travelPackageSchema,
-    handle: (context, { params }) => duplicatePackage(context, params.id),
+    handle: (context, { session, params }) =>
+      duplicatePackage(context, session, params.id),
   }),
   defineRoute({
     operationId: 'deletePackage',
@@ -116,7 +118,8 @@ export const staffCatalogueRoutes: Route[] = [
     access: 'staff',
     tags: ['Packages'],
     params: idParamsSchema,
-    handle: (context, { params }) => deletePackage(context, params.id),
+    handle: (context, { session, params }) =>
+      deletePackage(context, session, params.id),
   }),
   defineRoute({
     operationId: 'updateDestination',
@@ -128,7 +131,7 @@ export const staffCatalogueRoutes: Route[] = [
     params: destinationParamsSchema,
     body: destinationChangesSchema,
     response: destinationSchema,
-    handle: (context, { params, body }) =>
-      updateDestination(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      updateDestination(context, session, params.id, body),
   }),
 ];

@@ -45,6 +45,7 @@ export const chatRoutes: Route[] = [
     handle: (context, { session, body }) =>
       markChatRead(
         context,
+        session,
         { userId: session.userId, role: 'traveller' },
         body.sequenceNumber,
       ),

@@ -59,9 +59,10 @@ export const staffChatRoutes: Route[] = [
     tags: ['Chat'],
     params: idParamsSchema,
     body: readReceiptSchema,
-    handle: (context, { params, body }) =>
+    handle: (context, { session, params, body }) =>
       markChatRead(
         context,
+        session,
         { userId: params.id, role: 'staff' },
         body.sequenceNumber,
       ),
@@ -75,7 +76,7 @@ export const staffChatRoutes: Route[] = [
     tags: ['Chat'],
     params: idParamsSchema,
     body: readReceiptSchema,
-    handle: (context, { params, body }) =>
-      markChatAnswered(context, params.id, body.sequenceNumber),
+    handle: (context, { session, params, body }) =>
+      markChatAnswered(context, session, params.id, body.sequenceNumber),
   }),
 ];

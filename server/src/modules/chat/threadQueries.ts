@@ -82,16 +82,17 @@ export async function countUnansweredThreads(
   return count;
 }
 
-/** Changes nothing when the thread has a message newer than `sequenceNumber`. */
+/** Resolves to false when the thread is answered, or has a message newer than `sequenceNumber`. */
 export async function markThreadAnswered(
   database: Database,
   userId: string,
   sequenceNumber: number,
-): Promise<void> {
-  await writeRows(
+): Promise<boolean> {
+  const rowCount = await writeRows(
     database,
     sql`
       UPDATE chat_threads SET is_unanswered = false
-      WHERE user_id = ${userId} AND last_sequence_number <= ${sequenceNumber}`,
+      WHERE user_id = ${userId} AND is_unanswered AND last_sequence_number <= ${sequenceNumber}`,
   );
+  return rowCount === 1;
 }

@@ -2,6 +2,7 @@ import type { Context, Session } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import {
   deleteCompletedItem,
@@ -29,6 +30,22 @@ export async function updateChecklistItem(
     }
     if (isCompleted) await insertCompletedItem(transaction, bookingId, text);
     else await deleteCompletedItem(transaction, bookingId, text);
+    if (session.role === 'staff') {
+      await recordAuditEvent(
+        transaction,
+        toActor(session, context.clock.now()),
+        {
+          action: 'updateChecklistItem',
+          description: isCompleted
+            ? 'Checklist item ticked'
+            : 'Checklist item unticked',
+          recordType: 'checklist',
+          recordId: bookingId,
+          bookingId,
+          after: { item: text },
+        },
+      );
+    }
     await publishInvalidation(
       transaction,
       { userId: row.userId, staff: true },

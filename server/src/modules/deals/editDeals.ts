@@ -1,4 +1,5 @@
-import type { Context } from '../../context.ts';
+import { pick } from 'es-toolkit';
+import type { Context, Session } from '../../context.ts';
 import {
   runInTransaction,
   type Transaction,
@@ -26,9 +27,13 @@ import {
 } from './queries.ts';
 import { getDeal } from './readDeals.ts';
 import type { DealChanges, DealInput, FlashDeal } from './schemas.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
+
+const DEAL_FIELDS = ['packageId', 'discountPct', 'startsAt', 'endsAt'] as const;
 
 export async function createDeal(
   context: Context,
+  session: Session,
   input: DealInput,
 ): Promise<FlashDeal> {
   const now = context.clock.now();
@@ -36,6 +41,14 @@ export async function createDeal(
     await getPackageForUpdate(transaction, input.packageId);
     await assertPeriodAvailable(transaction, input, now);
     const { id } = await insertDeal(transaction, input);
+    const { packageTitle } = await getDealForUpdate(transaction, id, now);
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'createDeal',
+      description: `Deal added: ${packageTitle}`,
+      recordType: 'deal',
+      recordId: id,
+      after: input,
+    });
     await publishPackageChange(transaction);
     return id;
   });
@@ -44,6 +57,7 @@ export async function createDeal(
 
 export async function updateDeal(
   context: Context,
+  session: Session,
   dealId: string,
   { expected, ...changes }: DealChanges,
 ): Promise<FlashDeal> {
@@ -67,6 +81,14 @@ export async function updateDeal(
     await updateDealRow(transaction, dealId, input);
     const after = await getDealForUpdate(transaction, dealId, now);
     assertNoEditConflict(before, after, expected, summarizeDeal);
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'editDeal',
+      description: `Deal edited: ${after.packageTitle}`,
+      recordType: 'deal',
+      recordId: dealId,
+      before: pick(before, DEAL_FIELDS),
+      after: pick(after, DEAL_FIELDS),
+    });
     await publishPackageChange(transaction);
   });
   return getDeal(context, dealId);
@@ -75,6 +97,7 @@ export async function updateDeal(
 /** Ends an active deal now, and deletes one that has not run yet. */
 export function endDeal(
   { pool, clock }: Context,
+  session: Session,
   dealId: string,
 ): Promise<void> {
   const now = clock.now();
@@ -82,11 +105,22 @@ export function endDeal(
     const deal = await getDealForUpdate(transaction, dealId, now);
     if (deal.status === 'ended') return;
 
-    if (deal.startsAt < now) {
+    const hasStarted = deal.startsAt < now;
+    if (hasStarted) {
       await updateDealRow(transaction, dealId, { ...deal, endsAt: now });
     } else {
       await deleteDealRow(transaction, dealId);
     }
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'endDeal',
+      description: `Deal ${hasStarted ? 'ended' : 'deleted'}: ${deal.packageTitle}`,
+      recordType: 'deal',
+      recordId: dealId,
+      before: pick(deal, DEAL_FIELDS),
+      after: hasStarted
+        ? { ...pick(deal, DEAL_FIELDS), endsAt: now }
+        : undefined,
+    });
     await publishPackageChange(transaction);
   });
 }

@@ -32,7 +32,7 @@ export const dealRoutes: Route[] = [
     body: dealInputSchema,
     status: 201,
     response: flashDealSchema,
-    handle: (context, { body }) => createDeal(context, body),
+    handle: (context, { session, body }) => createDeal(context, session, body),
   }),
   defineRoute({
     operationId: 'getDeal',
@@ -55,7 +55,8 @@ export const dealRoutes: Route[] = [
     params: idParamsSchema,
     body: dealInputSchema,
     response: flashDealSchema,
-    handle: (context, { params, body }) => updateDeal(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      updateDeal(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'editDeal',
@@ -67,7 +68,8 @@ export const dealRoutes: Route[] = [
     params: idParamsSchema,
     body: dealChangesSchema,
     response: flashDealSchema,
-    handle: (context, { params, body }) => updateDeal(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      updateDeal(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'endDeal',
@@ -77,6 +79,7 @@ export const dealRoutes: Route[] = [
     access: 'staff',
     tags: ['Packages'],
     params: idParamsSchema,
-    handle: (context, { params }) => endDeal(context, params.id),
+    handle: (context, { session, params }) =>
+      endDeal(context, session, params.id),
   }),
 ];

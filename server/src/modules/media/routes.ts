@@ -22,8 +22,8 @@ export const mediaRoutes: Route[] = [
     createUploadParser: ({ config }) => createFileParser(config, IMAGE_LIMIT),
     status: 201,
     response: storedImageSchema,
-    handle: (context, { file }) =>
-      consumeUpload(file, (path) => storeUploadedImage(context, path)),
+    handle: (context, { session, file }) =>
+      consumeUpload(file, (path) => storeUploadedImage(context, session, path)),
   }),
   defineRoute({
     operationId: 'uploadVideo',
@@ -35,7 +35,7 @@ export const mediaRoutes: Route[] = [
     createUploadParser: ({ config }) => createFileParser(config, VIDEO_LIMIT),
     status: 201,
     response: videoSchema,
-    handle: (context, { file }) =>
-      consumeUpload(file, (path) => storeVideo(context, path)),
+    handle: (context, { session, file }) =>
+      consumeUpload(file, (path) => storeVideo(context, session, path)),
   }),
 ];

@@ -6,13 +6,14 @@ import { limitAsync } from 'es-toolkit';
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 import type { Config } from '../../config.ts';
-import type { Context } from '../../context.ts';
+import type { Context, Session } from '../../context.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { isTooLargeToDecode } from './imageSizes.ts';
 import { buildStoredImage } from './images.ts';
 import type { StoredImage } from './schemas.ts';
 import { DECODE_ERROR_EXIT_CODE } from './storeImage.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 
 const IMAGE_EXTENSIONS = ['jpg', 'png', 'webp'];
 const UNREADABLE_MESSAGE = "We couldn't open that photo. Choose another.";
@@ -75,18 +76,30 @@ async function storeImageInSubprocess(
  * is outside `createOnce`, so a waiting upload holds no database connection.
  */
 const storeImageSerially = limitAsync(
-  (context: Context, sourcePath: string) =>
-    createOnce(context, () =>
-      storeImageInSubprocess(context.config, sourcePath),
-    ),
+  (context: Context, session: Session, sourcePath: string) =>
+    createOnce(context, async (transaction) => {
+      const imageId = await storeImageInSubprocess(context.config, sourcePath);
+      await recordAuditEvent(
+        transaction,
+        toActor(session, context.clock.now()),
+        {
+          action: 'uploadImage',
+          description: 'Photo uploaded',
+          recordType: 'upload',
+          recordId: imageId,
+        },
+      );
+      return imageId;
+    }),
   1,
 );
 
 export async function storeUploadedImage(
   context: Context,
+  session: Session,
   sourcePath: string,
 ): Promise<StoredImage> {
   await assertDecodableImage(sourcePath);
-  const imageId = await storeImageSerially(context, sourcePath);
+  const imageId = await storeImageSerially(context, session, sourcePath);
   return buildStoredImage(context.config, imageId);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { copyFile, mkdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileTypeFromFile } from 'file-type';
-import type { Context } from '../../context.ts';
+import type { Context, Session } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
@@ -11,6 +11,7 @@ import { eraseVideoMetadata, VideoParseError } from './eraseVideoMetadata.ts';
 import { buildMediaUrl } from './images.ts';
 import type { Video } from './schemas.ts';
 import { insertVideo, type VideoRow } from './videoQueries.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 
 // One container under several brands: Android cameras write `3gp4` into .mp4 files.
 const CONTAINER_EXTENSIONS = ['mp4', 'mov', 'm4v', 'm4a', '3gp', '3g2', 'f4v'];
@@ -18,11 +19,19 @@ const CONTAINER_EXTENSIONS = ['mp4', 'mov', 'm4v', 'm4a', '3gp', '3g2', 'f4v'];
 /** Stores a copy of a video without its metadata. It is not transcoded. */
 export async function storeVideo(
   context: Context,
+  session: Session,
   sourcePath: string,
 ): Promise<Video> {
-  const { id, path } = await createOnce(context, (transaction) =>
-    writeVideo(transaction, context, sourcePath),
-  );
+  const { id, path } = await createOnce(context, async (transaction) => {
+    const video = await writeVideo(transaction, context, sourcePath);
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'uploadVideo',
+      description: 'Video uploaded',
+      recordType: 'upload',
+      recordId: video.id,
+    });
+    return video;
+  });
   return { id, url: buildMediaUrl(context.config, path) };
 }
 

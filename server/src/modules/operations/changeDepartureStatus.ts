@@ -10,6 +10,8 @@ import {
   listManifestBookingsForUpdate,
 } from './departureQueries.ts';
 import type { DepartureStatusResult } from './schemas.ts';
+import { auditStatusChange } from '../bookings/status/auditStatusChange.ts';
+import { toActor } from '../audit/recordAuditEvent.ts';
 
 function describeSkipReason(
   status: BookingStatus,
@@ -42,6 +44,12 @@ export function changeDepartureStatus(
     const change = { changedAt: clock.now(), changedBy: session.userId };
     for (const booking of eligibleBookings) {
       await changeProgress(transaction, booking, status, change);
+      await auditStatusChange(transaction, toActor(session, clock.now()), {
+        action: 'changeDepartureStatus',
+        description: 'Stage changed with its departure',
+        previous: booking,
+        after: { status },
+      });
     }
     return {
       changedCount: eligibleBookings.length,

@@ -1,4 +1,4 @@
-import type { Context } from '../../context.ts';
+import type { Context, Session } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import {
   assertNoEditConflict,
@@ -6,12 +6,15 @@ import {
 } from '../../http/editConflicts.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
+import { describeRefundTiers } from './describeRefundTiers.ts';
 import { getOperatorForUpdate, updateOperator } from './queries.ts';
 import type { Operator } from './schemas.ts';
 import type { OperatorChanges } from './staffSchemas.ts';
 
 export function changeOperator(
-  { pool }: Context,
+  { pool, clock }: Context,
+  session: Session,
   { expected, ...changes }: OperatorChanges,
 ): Promise<Operator> {
   return runInTransaction(pool, async (transaction) => {
@@ -19,12 +22,27 @@ export function changeOperator(
     const after = { ...before, ...changes };
     await updateOperator(transaction, after);
     assertNoEditConflict(before, after, expected, summarizeOperator);
+    await recordAuditEvent(transaction, toActor(session, clock.now()), {
+      action: 'updateOperator',
+      description: 'Business settings edited',
+      recordType: 'operator',
+      recordId: 'operator',
+      before: toAuditValues(before),
+      after: toAuditValues(after),
+    });
     await publishInvalidation(transaction, { everyone: true }, [
       'Operator',
       'Packages',
     ]);
     return after;
   });
+}
+
+function toAuditValues(operator: Operator): object {
+  const refundPolicy = describeRefundTiers(operator.refundPolicy).map(
+    ({ period, fee }) => `${period}: ${fee}`,
+  );
+  return { ...operator, refundPolicy };
 }
 
 function summarizeOperator(stored: Operator): FieldSummaries<OperatorChanges> {

@@ -25,6 +25,7 @@ export const operatorRoutes: Route[] = [
     tags: ['Operator', 'Packages'],
     body: operatorChangesSchema,
     response: operatorSchema,
-    handle: (context, { body }) => changeOperator(context, body),
+    handle: (context, { session, body }) =>
+      changeOperator(context, session, body),
   }),
 ];

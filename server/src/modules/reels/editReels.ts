@@ -1,5 +1,5 @@
 import type { Config } from '../../config.ts';
-import type { Context } from '../../context.ts';
+import type { Context, Session } from '../../context.ts';
 import {
   runInTransaction,
   type Transaction,
@@ -11,6 +11,7 @@ import {
 import { InvalidInputError, NotFoundError } from '../../http/errors.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { findPackageForUpdate } from '../catalogue/packages/packageQueries.ts';
 import { assertImageExists } from '../media/assertImageExists.ts';
 import { findVideoForUpdate } from '../media/videoQueries.ts';
@@ -25,11 +26,19 @@ import type { Reel, ReelChanges, ReelInput } from './schemas.ts';
 
 export async function createReel(
   context: Context,
+  session: Session,
   input: ReelInput,
 ): Promise<Reel> {
   const reelId = await createOnce(context, async (transaction) => {
     await assertReelReferences(transaction, context.config, input);
     const { id } = await insertReel(transaction, input, context.clock.now());
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'createReel',
+      description: `Reel added: ${getReelName(input)}`,
+      recordType: 'reel',
+      recordId: id,
+      after: input,
+    });
     await publishReelChange(transaction);
     return id;
   });
@@ -38,6 +47,7 @@ export async function createReel(
 
 export async function updateReel(
   context: Context,
+  session: Session,
   reelId: string,
   { expected, ...changes }: ReelChanges,
 ): Promise<Reel> {
@@ -49,18 +59,42 @@ export async function updateReel(
     const after = { ...before, ...changes };
     await updateReelRow(transaction, reelId, after);
     assertNoEditConflict(before, after, expected, summarizeReel);
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'editReel',
+      description: `Reel edited: ${getReelName(after)}`,
+      recordType: 'reel',
+      recordId: reelId,
+      before,
+      after,
+    });
     await publishReelChange(transaction);
   });
   return getReel(context, reelId);
 }
 
 /** deleteUnusedVideos removes the video file later. */
-export function deleteReel({ pool }: Context, reelId: string): Promise<void> {
+export function deleteReel(
+  { pool, clock }: Context,
+  session: Session,
+  reelId: string,
+): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
-    const rowCount = await deleteReelRow(transaction, reelId);
-    if (rowCount === 0) throw new NotFoundError('reel');
+    const before = await findReelForUpdate(transaction, reelId);
+    if (!before) throw new NotFoundError('reel');
+    await deleteReelRow(transaction, reelId);
+    await recordAuditEvent(transaction, toActor(session, clock.now()), {
+      action: 'deleteReel',
+      description: `Reel deleted: ${getReelName(before)}`,
+      recordType: 'reel',
+      recordId: reelId,
+      before,
+    });
     await publishReelChange(transaction);
   });
+}
+
+function getReelName({ title, caption }: ReelInput): string {
+  return title || caption;
 }
 
 function summarizeReel(stored: ReelInput): FieldSummaries<ReelChanges> {

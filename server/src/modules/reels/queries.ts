@@ -5,7 +5,6 @@ import {
   queryRows,
   sql,
   writeOneRow,
-  writeRows,
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
@@ -91,6 +90,6 @@ export function updateReelRow(
 export function deleteReelRow(
   database: Database,
   reelId: string,
-): Promise<number> {
-  return writeRows(database, sql`DELETE FROM reels WHERE id = ${reelId}`);
+): Promise<void> {
+  return writeOneRow(database, sql`DELETE FROM reels WHERE id = ${reelId}`);
 }

@@ -46,7 +46,7 @@ export const reelRoutes: Route[] = [
     body: reelInputSchema,
     status: 201,
     response: reelSchema,
-    handle: (context, { body }) => createReel(context, body),
+    handle: (context, { session, body }) => createReel(context, session, body),
   }),
   defineRoute({
     operationId: 'getReel',
@@ -69,7 +69,8 @@ export const reelRoutes: Route[] = [
     params: idParamsSchema,
     body: reelInputSchema,
     response: reelSchema,
-    handle: (context, { params, body }) => updateReel(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      updateReel(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'editReel',
@@ -81,7 +82,8 @@ export const reelRoutes: Route[] = [
     params: idParamsSchema,
     body: reelChangesSchema,
     response: reelSchema,
-    handle: (context, { params, body }) => updateReel(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      updateReel(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteReel',
@@ -91,6 +93,7 @@ export const reelRoutes: Route[] = [
     access: 'staff',
     tags: ['Reels'],
     params: idParamsSchema,
-    handle: (context, { params }) => deleteReel(context, params.id),
+    handle: (context, { session, params }) =>
+      deleteReel(context, session, params.id),
   }),
 ];

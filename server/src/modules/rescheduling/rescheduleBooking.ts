@@ -5,7 +5,7 @@ import {
 } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { formatCalendarDate } from '../../utils/calendarDates.ts';
-import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import {
   findBookingForUpdate,
@@ -59,19 +59,15 @@ export async function rescheduleBooking(
       await applyNewAdvance(transaction, booking, now);
 
     const targetDate = formatCalendarDate(target.startDate);
-    await recordAuditEvent(
-      transaction,
-      { userId: session.userId, now },
-      {
-        action: 'rescheduleBooking',
-        description: `${move.isUndo ? 'Moved back' : 'Moved'} from ${formatCalendarDate(booking.startDate)} to ${targetDate}`,
-        recordType: 'booking',
-        recordId: bookingId,
-        bookingId,
-        before: booking,
-        after: await getBookingRow(transaction, bookingId),
-      },
-    );
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'rescheduleBooking',
+      description: `${move.isUndo ? 'Moved back' : 'Moved'} from ${formatCalendarDate(booking.startDate)} to ${targetDate}`,
+      recordType: 'booking',
+      recordId: bookingId,
+      bookingId,
+      before: booking,
+      after: await getBookingRow(transaction, bookingId),
+    });
     await publishBookingChange(transaction, booking);
     await notifyUser(transaction, booking.userId, {
       title: 'Your trip has new dates',

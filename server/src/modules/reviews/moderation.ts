@@ -24,6 +24,19 @@ import type {
   ReplyChanges,
 } from './schemas.ts';
 import { assertNoEditConflict } from '../../http/editConflicts.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
+
+const STATUS_BY_ACTION: Partial<Record<ModerationAction, ReviewRow['status']>> =
+  {
+    hide: 'hidden',
+    restore: 'visible',
+  };
+
+const DESCRIPTION_BY_ACTION: Record<ModerationAction, string> = {
+  hide: 'Review hidden',
+  restore: 'Review restored',
+  dismiss_reports: 'Reports on a review dismissed',
+};
 
 export async function getModerationQueue(
   { pool }: Context,
@@ -58,7 +71,7 @@ async function changeReviewStatus(
 
 /** Every action is a decision on the review, so each resolves its open reports. */
 export function moderateReview(
-  { pool }: Context,
+  { pool, clock }: Context,
   session: Session,
   reviewId: string,
   action: ModerationAction,
@@ -66,10 +79,17 @@ export function moderateReview(
   return runInTransaction(pool, async (transaction) => {
     const review = await getReviewForUpdate(transaction, session, reviewId);
     await resolveReports(transaction, reviewId);
-    if (action !== 'dismiss_reports') {
-      const status = action === 'hide' ? 'hidden' : 'visible';
-      await changeReviewStatus(transaction, review, status);
-    }
+    const status = STATUS_BY_ACTION[action] ?? review.status;
+    await changeReviewStatus(transaction, review, status);
+    await recordAuditEvent(transaction, toActor(session, clock.now()), {
+      action: 'moderateReview',
+      description: `${DESCRIPTION_BY_ACTION[action]}: ${review.packageTitle}`,
+      recordType: 'review',
+      recordId: reviewId,
+      userId: review.userId,
+      before: pick(review, ['status', 'openReportCount']),
+      after: { status, openReportCount: 0 },
+    });
     await publishReviewChange(transaction);
   });
 }
@@ -93,6 +113,15 @@ export function setReviewReply(
     assertNoEditConflict(before, after, expected, ({ replyText }) => ({
       replyText: ['Public reply', replyText],
     }));
+    await recordAuditEvent(transaction, toActor(session, clock.now()), {
+      action: after.replyText ? 'editReviewReply' : 'deleteReviewReply',
+      description: `Reply to a review ${after.replyText ? 'saved' : 'removed'}: ${before.packageTitle}`,
+      recordType: 'review',
+      recordId: reviewId,
+      userId: before.userId,
+      before,
+      after,
+    });
     await publishReviewChange(transaction);
     if (!after.replyText || before.replyText) return;
     await notifyUser(transaction, before.userId, {

@@ -1,5 +1,6 @@
+import { pick } from 'es-toolkit';
 import type { Pool } from 'pg';
-import type { Context } from '../../context.ts';
+import type { Context, Session } from '../../context.ts';
 import {
   runInTransaction,
   type Transaction,
@@ -20,6 +21,12 @@ import {
   listUserIdsByVerifiedEmail,
   listUsersAndLockStaff,
 } from './staffQueries.ts';
+import {
+  recordAuditEvent,
+  type AuditEvent,
+  type AuditActor,
+  toActor,
+} from '../audit/recordAuditEvent.ts';
 
 async function getUserAndLockStaff(
   transaction: Transaction,
@@ -51,9 +58,24 @@ export async function getRemovableUserForUpdate(
   return user;
 }
 
+function describeRoleChange(
+  before: UserRole,
+  after: UserRole,
+): Pick<AuditEvent, 'action' | 'description'> {
+  if (before.role !== 'staff')
+    return { action: 'grantStaff', description: 'Added to the staff' };
+  if (after.role !== 'staff')
+    return { action: 'revokeStaff', description: 'Removed from the staff' };
+  return {
+    action: 'updateStaffMember',
+    description: after.isManager ? 'Made a manager' : 'No longer a manager',
+  };
+}
+
 /** The caller has locked `user` and all staff. A repeated change does nothing. */
 async function changeRole(
   transaction: Transaction,
+  actor: AuditActor,
   user: User,
   newRole: UserRole,
 ): Promise<void> {
@@ -61,12 +83,21 @@ async function changeRole(
     return;
   await assertNotLastManager(transaction, user);
   await updateUserRole(transaction, user.id, newRole);
+  await recordAuditEvent(transaction, actor, {
+    ...describeRoleChange(user, newRole),
+    recordType: 'staffMember',
+    recordId: user.id,
+    userId: user.id,
+    before: pick(user, ['role', 'isManager']),
+    after: newRole,
+  });
   await disconnectUserSockets(transaction, user.id);
   await publishInvalidation(transaction, { staff: true }, ['Staff']);
 }
 
 export function grantStaff(
   pool: Pool,
+  actor: AuditActor,
   { email, isManager }: StaffGrant,
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
@@ -80,7 +111,7 @@ export function grantStaff(
       });
     }
     for (const user of activeUsers) {
-      await changeRole(transaction, user, {
+      await changeRole(transaction, actor, user, {
         role: 'staff',
         isManager: isManager ?? user.isManager,
       });
@@ -89,21 +120,29 @@ export function grantStaff(
 }
 
 export function updateStaffMember(
-  { pool }: Context,
+  { pool, clock }: Context,
+  session: Session,
   userId: string,
   isManager: boolean,
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     const user = await getUserAndLockStaff(transaction, userId);
     if (user.role !== 'staff') throw new NotFoundError('staff member');
-    await changeRole(transaction, user, { role: 'staff', isManager });
+    await changeRole(transaction, toActor(session, clock.now()), user, {
+      role: 'staff',
+      isManager,
+    });
   });
 }
 
-export function revokeStaff({ pool }: Context, userId: string): Promise<void> {
+export function revokeStaff(
+  { pool, clock }: Context,
+  session: Session,
+  userId: string,
+): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     const user = await getUserAndLockStaff(transaction, userId);
-    await changeRole(transaction, user, {
+    await changeRole(transaction, toActor(session, clock.now()), user, {
       role: 'traveller',
       isManager: false,
     });

@@ -19,6 +19,7 @@ import {
 } from './schemas.ts';
 import { listStaffMembers, searchContacts } from './staffQueries.ts';
 import { grantStaff, revokeStaff, updateStaffMember } from './staffRoles.ts';
+import { toActor } from '../audit/recordAuditEvent.ts';
 
 export const staffUserRoutes: Route[] = [
   defineRoute({
@@ -54,7 +55,8 @@ export const staffUserRoutes: Route[] = [
     access: 'manager',
     tags: ['Staff', 'Me'],
     body: staffGrantSchema,
-    handle: ({ pool }, { body }) => grantStaff(pool, body),
+    handle: ({ pool, clock }, { session, body }) =>
+      grantStaff(pool, toActor(session, clock.now()), body),
   }),
   defineRoute({
     operationId: 'updateStaffMember',
@@ -66,8 +68,8 @@ export const staffUserRoutes: Route[] = [
     tags: ['Staff', 'Me'],
     params: idParamsSchema,
     body: staffMemberChangesSchema,
-    handle: (context, { params, body }) =>
-      updateStaffMember(context, params.id, body.isManager),
+    handle: (context, { session, params, body }) =>
+      updateStaffMember(context, session, params.id, body.isManager),
   }),
   defineRoute({
     operationId: 'revokeStaff',
@@ -77,6 +79,7 @@ export const staffUserRoutes: Route[] = [
     access: 'manager',
     tags: ['Staff', 'Me'],
     params: idParamsSchema,
-    handle: (context, { params }) => revokeStaff(context, params.id),
+    handle: (context, { session, params }) =>
+      revokeStaff(context, session, params.id),
   }),
 ];

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import type { Context } from '../../context.ts';
+import type { Context, Session } from '../../context.ts';
 import {
   runInTransaction,
   type Transaction,
@@ -24,11 +24,14 @@ import {
   summarizeVoucher,
 } from './voucherDetails.ts';
 import { assertNoEditConflict } from '../../http/editConflicts.ts';
+import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
+import { describeDeparture } from '../catalogue/departures/describeDeparture.ts';
 
 // Both saves lock the departure, so each compares with the other's committed result.
 
 export function saveDepartureVoucher(
   { pool, clock }: Context,
+  session: Session,
   departureId: string,
   { expected, ...changes }: VoucherChanges,
 ): Promise<VoucherDetails> {
@@ -44,6 +47,14 @@ export function saveDepartureVoucher(
     const after = applyVoucherChanges(before, changes, now);
     await upsertDepartureDetails(transaction, departureId, after);
     assertNoEditConflict(before, after, expected, summarizeVoucher);
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'editDepartureVoucher',
+      description: `Trip pass edited: ${await describeDeparture(transaction, departureId)}`,
+      recordType: 'departureVoucher',
+      recordId: departureId,
+      before,
+      after,
+    });
     for (const previousRow of previousRows) {
       await notifyIfChanged(transaction, previousRow, {
         departureDetails: after,
@@ -56,6 +67,7 @@ export function saveDepartureVoucher(
 
 export function saveVoucherOverride(
   { pool, clock }: Context,
+  session: Session,
   bookingId: string,
   { expected, ...changes }: VoucherChanges,
 ): Promise<VoucherOverride> {
@@ -69,6 +81,15 @@ export function saveVoucherOverride(
     const after = applyVoucherChanges(before, changes, now);
     await upsertVoucherOverride(transaction, bookingId, after);
     assertNoEditConflict(before, after, expected, summarizeVoucher);
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'editVoucherOverride',
+      description: 'Trip pass edited',
+      recordType: 'bookingVoucher',
+      recordId: bookingId,
+      bookingId,
+      before,
+      after,
+    });
     if (VOUCHER_STATUSES.includes(previousRow.status))
       await notifyIfChanged(transaction, previousRow, {
         overrideDetails: after,

@@ -27,8 +27,8 @@ export const staffVoucherRoutes: Route[] = [
     params: idParamsSchema,
     body: voucherInputSchema,
     response: voucherDetailsSchema,
-    handle: (context, { params, body }) =>
-      saveDepartureVoucher(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      saveDepartureVoucher(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'editDepartureVoucher',
@@ -41,8 +41,8 @@ export const staffVoucherRoutes: Route[] = [
     params: idParamsSchema,
     body: voucherChangesSchema,
     response: voucherDetailsSchema,
-    handle: (context, { params, body }) =>
-      saveDepartureVoucher(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      saveDepartureVoucher(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'getVoucherOverride',
@@ -66,8 +66,8 @@ export const staffVoucherRoutes: Route[] = [
     params: idParamsSchema,
     body: voucherInputSchema,
     response: voucherOverrideSchema,
-    handle: (context, { params, body }) =>
-      saveVoucherOverride(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      saveVoucherOverride(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'editVoucherOverride',
@@ -79,7 +79,7 @@ export const staffVoucherRoutes: Route[] = [
     params: idParamsSchema,
     body: voucherChangesSchema,
     response: voucherOverrideSchema,
-    handle: (context, { params, body }) =>
-      saveVoucherOverride(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      saveVoucherOverride(context, session, params.id, body),
   }),
 ];

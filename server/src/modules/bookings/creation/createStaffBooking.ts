@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import type { Context, Session } from '../../../context.ts';
 import { InvalidInputError } from '../../../http/errors.ts';
 import { createOnce } from '../../../http/idempotency.ts';
@@ -17,6 +18,8 @@ import {
   getChosenDeparture,
   getChosenDepartureForUpdate,
 } from '../../catalogue/departures/chosenDeparture.ts';
+import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
+import { getBookingRow } from '../queries.ts';
 
 function resolveHoldEnd(
   requestedEnd: Date,
@@ -73,7 +76,7 @@ export async function createStaffBooking(
     );
     assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
 
-    return createHold(transaction, departure, {
+    const id = await createHold(transaction, departure, {
       ...amounts,
       userId: null,
       travellers: buildTravellers(
@@ -87,6 +90,26 @@ export async function createStaffBooking(
       createdBy: session.userId,
       createdAt: now,
     });
+    const booking = await getBookingRow(transaction, id);
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'createStaffBooking',
+      description: 'Booking entered',
+      recordType: 'bookingStatus',
+      recordId: id,
+      bookingId: id,
+      after: {
+        ...pick(booking, [
+          'packageTitle',
+          'startDate',
+          'travellerNames',
+          'leadPhone',
+          'totalPaise',
+          'holdExpiresAt',
+        ]),
+        agreedTotalPaise,
+      },
+    });
+    return id;
   });
 
   return getBooking(context, session, bookingId);

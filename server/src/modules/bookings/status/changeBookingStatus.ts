@@ -6,6 +6,8 @@ import { getBooking } from '../reading/readBookings.ts';
 import type { Booking, StatusChangeRequest } from '../schemas.ts';
 import { assertExpectedStatus, getNextProgress } from './statusRules.ts';
 import { changeProgress } from './statusChanges.ts';
+import { auditStatusChange } from './auditStatusChange.ts';
+import { toActor } from '../../audit/recordAuditEvent.ts';
 
 export async function changeBookingStatus(
   context: Context,
@@ -27,6 +29,16 @@ export async function changeBookingStatus(
       changedAt: context.clock.now(),
       changedBy: session.userId,
     });
+    await auditStatusChange(
+      transaction,
+      toActor(session, context.clock.now()),
+      {
+        action: 'changeBookingStatus',
+        description: 'Stage changed',
+        previous: booking,
+        after: { status },
+      },
+    );
   });
   return getBooking(context, session, bookingId);
 }

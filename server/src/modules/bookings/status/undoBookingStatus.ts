@@ -8,6 +8,8 @@ import type { StatusUndo } from '../staffSchemas.ts';
 import { assertExpectedStatus, getPreviousProgress } from './statusRules.ts';
 import { changeProgress } from './statusChanges.ts';
 import { hasReview } from './statusQueries.ts';
+import { auditStatusChange } from './auditStatusChange.ts';
+import { toActor } from '../../audit/recordAuditEvent.ts';
 
 export async function undoBookingStatus(
   context: Context,
@@ -32,11 +34,21 @@ export async function undoBookingStatus(
       );
     }
 
-    await changeProgress(transaction, booking, progress, {
+    const { status } = await changeProgress(transaction, booking, progress, {
       reason,
       changedBy: session.userId,
       changedAt: context.clock.now(),
     });
+    await auditStatusChange(
+      transaction,
+      toActor(session, context.clock.now()),
+      {
+        action: 'undoBookingStatus',
+        description: 'Stage change undone',
+        previous: booking,
+        after: { status, reason },
+      },
+    );
   });
   return getBooking(context, session, bookingId);
 }

@@ -1,6 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import { difference, range } from 'es-toolkit';
-import type { Context } from '../../../context.ts';
+import type { Context, Session } from '../../../context.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 import { ConflictError, InvalidInputError } from '../../../http/errors.ts';
 import {
@@ -26,6 +26,9 @@ import type {
 import { createOnce } from '../../../http/idempotency.ts';
 import { findRepetitionError } from '../../../shared/weeklyRepetition.ts';
 import { getEditableDeparture } from './readDepartures.ts';
+import { formatCount } from '../../../utils/formatCount.ts';
+import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
+import { describeDeparture } from './describeDeparture.ts';
 
 export function assertStartDateNotPast(
   startDate: CalendarDate,
@@ -57,12 +60,20 @@ export async function reserveStartDate(
 
 export async function createDeparture(
   context: Context,
+  session: Session,
   input: DepartureInput,
 ): Promise<Departure> {
   const departureId = await createOnce(context, async (transaction) => {
     assertStartDateNotPast(input.startDate, context.clock.now());
     await reserveStartDate(transaction, input.packageId, input.startDate);
     const { id } = await insertDeparture(transaction, input);
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'createDeparture',
+      description: `Departure added: ${await describeDeparture(transaction, id)}`,
+      recordType: 'departure',
+      recordId: id,
+      after: input,
+    });
     await publishPackageChange(transaction);
     return id;
   });
@@ -72,6 +83,7 @@ export async function createDeparture(
 /** Skips the dates that have a departure. */
 export async function createWeeklyDepartures(
   context: Context,
+  session: Session,
   input: WeeklyDeparturesInput,
 ): Promise<WeeklyDepartures> {
   const result = await createOnce(context, async (transaction) => {
@@ -90,6 +102,19 @@ export async function createWeeklyDepartures(
         startDate,
       });
       departureIds.push(id);
+    }
+    if (departureIds.length > 0) {
+      await recordAuditEvent(
+        transaction,
+        toActor(session, context.clock.now()),
+        {
+          action: 'createWeeklyDepartures',
+          description: `${formatCount(departureIds.length, 'weekly departure')} added`,
+          recordType: 'package',
+          recordId: input.packageId,
+          after: { ...input, skippedDates },
+        },
+      );
     }
     await publishPackageChange(transaction);
     return { departureIds, skippedDates };

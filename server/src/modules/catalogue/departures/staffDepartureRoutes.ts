@@ -42,7 +42,8 @@ export const staffDepartureRoutes: Route[] = [
     body: departureInputSchema,
     status: 201,
     response: departureSchema,
-    handle: (context, { body }) => createDeparture(context, body),
+    handle: (context, { session, body }) =>
+      createDeparture(context, session, body),
   }),
   defineRoute({
     operationId: 'createWeeklyDepartures',
@@ -54,7 +55,8 @@ export const staffDepartureRoutes: Route[] = [
     body: weeklyDeparturesInputSchema,
     status: 201,
     response: weeklyDeparturesSchema,
-    handle: (context, { body }) => createWeeklyDepartures(context, body),
+    handle: (context, { session, body }) =>
+      createWeeklyDepartures(context, session, body),
   }),
   defineRoute({
     operationId: 'getEditableDeparture',
@@ -77,8 +79,8 @@ export const staffDepartureRoutes: Route[] = [
     params: idParamsSchema,
     body: departureChangesSchema,
     response: editableDepartureSchema,
-    handle: (context, { params, body }) =>
-      updateDeparture(context, params.id, body),
+    handle: (context, { session, params, body }) =>
+      updateDeparture(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteDeparture',
@@ -88,6 +90,7 @@ export const staffDepartureRoutes: Route[] = [
     access: 'staff',
     tags: ['Packages'],
     params: idParamsSchema,
-    handle: (context, { params }) => deleteDeparture(context, params.id),
+    handle: (context, { session, params }) =>
+      deleteDeparture(context, session, params.id),
   }),
 ];

@@ -1,4 +1,4 @@
-import type { Context } from '../../../context.ts';
+import type { Context, Session } from '../../../context.ts';
 import { runInTransaction } from '../../../database/transaction.ts';
 import { assertNoEditConflict } from '../../../http/editConflicts.ts';
 import { ConflictError, InvalidInputError } from '../../../http/errors.ts';
@@ -9,10 +9,13 @@ import { publishPackageChange } from '../publishPackageChange.ts';
 import { getEditableDeparture } from './readDepartures.ts';
 import { updateDepartureRow } from './staffDepartureQueries.ts';
 import type { DepartureChanges, EditableDeparture } from '../staffSchemas.ts';
+import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
+import { describeDeparture } from './describeDeparture.ts';
 
 /** Deactivation stops new sales and leaves the existing bookings as they are. */
 export function updateDeparture(
   { pool, clock }: Context,
+  session: Session,
   departureId: string,
   { expected, ...changes }: DepartureChanges,
 ): Promise<EditableDeparture> {
@@ -28,6 +31,14 @@ export function updateDeparture(
     await updateDepartureRow(transaction, departureId, changes);
     const after = await getEditableDeparture(transaction, departureId);
     assertNoEditConflict(before, after, expected, summarizeDeparture);
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'updateDeparture',
+      description: `Departure edited: ${await describeDeparture(transaction, departureId)}`,
+      recordType: 'departure',
+      recordId: departureId,
+      before,
+      after,
+    });
     await publishPackageChange(transaction);
     return after;
   });

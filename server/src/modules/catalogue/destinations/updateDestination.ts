@@ -1,4 +1,4 @@
-import type { Context } from '../../../context.ts';
+import type { Context, Session } from '../../../context.ts';
 import { runInTransaction } from '../../../database/transaction.ts';
 import { assertNoEditConflict } from '../../../http/editConflicts.ts';
 import { NotFoundError } from '../../../http/errors.ts';
@@ -12,9 +12,11 @@ import { summarizeDestination } from '../fieldSummaries.ts';
 import { buildDestination } from './listDestinations.ts';
 import type { Destination } from '../schemas.ts';
 import type { DestinationChanges } from '../staffSchemas.ts';
+import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
 
 export async function updateDestination(
-  { pool, config }: Context,
+  { pool, config, clock }: Context,
+  session: Session,
   destinationId: string,
   { expected, ...changes }: DestinationChanges,
 ): Promise<Destination> {
@@ -28,6 +30,14 @@ export async function updateDestination(
       changes,
     );
     assertNoEditConflict(before, after, expected, summarizeDestination);
+    await recordAuditEvent(transaction, toActor(session, clock.now()), {
+      action: 'updateDestination',
+      description: `Destination edited: ${after.name}`,
+      recordType: 'destination',
+      recordId: destinationId,
+      before,
+      after,
+    });
     await publishInvalidation(transaction, { everyone: true }, [
       'Destinations',
     ]);

@@ -1,4 +1,4 @@
-import type { Context } from '../../../context.ts';
+import type { Context, Session } from '../../../context.ts';
 import { createOnce } from '../../../http/idempotency.ts';
 import { assertPackageReferences } from './assertPackageReferences.ts';
 import { getPackage } from './getPackage.ts';
@@ -7,9 +7,11 @@ import { publishPackageChange } from '../publishPackageChange.ts';
 import type { TravelPackage } from '../schemas.ts';
 import type { PackageInput } from '../staffSchemas.ts';
 import { replaceAvailability } from '../departures/availabilityQueries.ts';
+import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
 
 export async function createPackage(
   context: Context,
+  session: Session,
   input: PackageInput,
 ): Promise<TravelPackage> {
   await assertPackageReferences(context.pool, context.config, input);
@@ -17,6 +19,13 @@ export async function createPackage(
     const { id } = await insertPackage(transaction, input, context.clock.now());
     await replaceAvailability(transaction, id, input.availability);
     await publishPackageChange(transaction);
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'createPackage',
+      description: `Package added: ${input.title}`,
+      recordType: 'package',
+      recordId: id,
+      after: input,
+    });
     return id;
   });
   return getPackage(context, packageId);

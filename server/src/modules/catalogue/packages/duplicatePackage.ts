@@ -1,4 +1,4 @@
-import type { Context } from '../../../context.ts';
+import type { Context, Session } from '../../../context.ts';
 import { NotFoundError } from '../../../http/errors.ts';
 import { createPackage } from './createPackage.ts';
 import type { TravelPackage } from '../schemas.ts';
@@ -8,13 +8,14 @@ import { MAX_TITLE_LENGTH } from '../staffSchemas.ts';
 /** The copy is inactive, and has no departures, deals or reviews. */
 export async function duplicatePackage(
   context: Context,
+  session: Session,
   packageId: string,
 ): Promise<TravelPackage> {
   const source = await findEditablePackage(context.pool, packageId);
   if (!source) throw new NotFoundError('package');
 
   const copyTitle = `${source.title} (copy)`;
-  return createPackage(context, {
+  return createPackage(context, session, {
     ...source,
     title: copyTitle.length <= MAX_TITLE_LENGTH ? copyTitle : source.title,
     featured: false,

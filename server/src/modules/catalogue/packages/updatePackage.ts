@@ -1,4 +1,4 @@
-import type { Context } from '../../../context.ts';
+import type { Context, Session } from '../../../context.ts';
 import { runInTransaction } from '../../../database/transaction.ts';
 import { assertNoEditConflict } from '../../../http/editConflicts.ts';
 import { ConflictError } from '../../../http/errors.ts';
@@ -15,12 +15,14 @@ import type { TravelPackage } from '../schemas.ts';
 import { lockPackageSales } from '../departures/staffDepartureQueries.ts';
 import { packageInputSchema, type PackageChanges } from '../staffSchemas.ts';
 import { replaceAvailability } from '../departures/availabilityQueries.ts';
+import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
 
 const DAYS_FIXED_MESSAGE =
   "Travellers have booked this trip, so its length can't change. Duplicate it to sell a longer or shorter one.";
 
 export async function updatePackage(
   context: Context,
+  session: Session,
   packageId: string,
   { expected, ...changes }: PackageChanges,
 ): Promise<TravelPackage> {
@@ -46,6 +48,14 @@ export async function updatePackage(
     for (const respelling of listRespellings(before.checklist, after.checklist))
       await renameCompletedItems(transaction, packageId, respelling);
     await publishPackageChange(transaction);
+    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+      action: 'editPackage',
+      description: `Package edited: ${after.title}`,
+      recordType: 'package',
+      recordId: packageId,
+      before,
+      after,
+    });
   });
   return getPackage(context, packageId);
 }

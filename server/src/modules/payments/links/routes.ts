@@ -42,6 +42,7 @@ export const linkRoutes: Route[] = [
     tags: [],
     params: idParamsSchema,
     response: z.object({ url: z.string(), amountPaise: z.int() }),
-    handle: (context, { params }) => createPaymentLink(context, params.id),
+    handle: (context, { session, params }) =>
+      createPaymentLink(context, session, params.id),
   }),
 ];

@@ -8,7 +8,11 @@ import {
 import { ConflictError, NotFoundError } from '../../../http/errors.ts';
 import { isClosed } from '../../../shared/bookingStatuses.ts';
 import { formatRupees } from '../../../shared/rupees.ts';
-import { recordAuditEvent, type Actor } from '../../audit/recordAuditEvent.ts';
+import {
+  recordAuditEvent,
+  toActor,
+  type Actor,
+} from '../../audit/recordAuditEvent.ts';
 import { getBookingForUpdate } from '../../bookings/access.ts';
 import { clearHoldEnd } from '../../bookings/creation/holdQueries.ts';
 import { appendLedgerEntry } from '../../bookings/money/ledger.ts';
@@ -128,7 +132,7 @@ export async function correctPayment(
 ): Promise<Booking> {
   const bookingId = await getRecordedPaymentBookingId(context.pool, paymentId);
   await runInTransaction(context.pool, async (transaction) => {
-    const actor = { userId: session.userId, now: context.clock.now() };
+    const actor = toActor(session, context.clock.now());
     const booking = await getBookingForUpdate(transaction, bookingId);
     const payments = await listRecordedPayments(transaction, bookingId);
     const payment = payments.find(({ id }) => id === paymentId);
@@ -162,7 +166,7 @@ export async function correctPayment(
     const isVoid = corrected.amountPaise === 0;
     await recordAuditEvent(transaction, actor, {
       action: isVoid ? 'voidPayment' : 'correctPayment',
-      description: `${isVoid ? 'Voided' : 'Corrected'} a payment of ${formatRupees(payment.amountPaise)} on ${booking.code}`,
+      description: `Payment of ${formatRupees(payment.amountPaise)} ${isVoid ? 'voided' : 'corrected'}`,
       recordType: 'payment',
       recordId: paymentId,
       bookingId,

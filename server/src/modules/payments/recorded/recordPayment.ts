@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pick } from 'es-toolkit';
 import type { Context, Session } from '../../../context.ts';
 import { ConflictError, InvalidInputError } from '../../../http/errors.ts';
 import { createOnce } from '../../../http/idempotency.ts';
@@ -21,6 +22,7 @@ import {
   formatCalendarDate,
 } from '../../../utils/calendarDates.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
+import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
 
 interface RecordPaymentInput extends RecordedPayment {
   bookingId: string;
@@ -68,6 +70,14 @@ export async function recordPayment(
       },
       now,
     );
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'recordPayment',
+      description: `Payment of ${formatRupees(input.amountPaise)} recorded`,
+      recordType: 'payment',
+      recordId: id,
+      bookingId: booking.id,
+      after: pick(input, ['method', 'receivedOn', 'reference']),
+    });
   });
   return getBooking(context, session, input.bookingId);
 }

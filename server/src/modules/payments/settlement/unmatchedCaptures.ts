@@ -5,12 +5,15 @@ import {
   sql,
   type Database,
   queryRows,
+  queryOptionalRow,
+  writeOneRow,
 } from '../../../database/query.ts';
 import { runInTransaction } from '../../../database/transaction.ts';
 import { NotFoundError } from '../../../http/errors.ts';
 import { publishInvalidation } from '../../../realtime/topics.ts';
 import { formatRupees } from '../../../utils/money.ts';
 import { notifyManagers } from '../../notifications/sendPush.ts';
+import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
 
 export const unmatchedCaptureSchema = z
   .object({
@@ -77,15 +80,33 @@ export function resolveUnmatchedCapture(
   captureId: string,
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
-    const rowCount = await writeRows(
+    const capture = await queryOptionalRow<{
+      captureRef: string;
+      amountPaise: number;
+      resolvedAt: Date | null;
+    }>(
       transaction,
       sql`
-        UPDATE unmatched_captures
-        SET resolved_by = coalesce(resolved_by, ${session.userId}),
-          resolved_at = coalesce(resolved_at, ${clock.now()})
+        SELECT capture_ref, amount_paise, resolved_at FROM unmatched_captures
+        WHERE id = ${captureId} FOR NO KEY UPDATE`,
+    );
+    if (!capture) throw new NotFoundError('payment');
+    if (capture.resolvedAt) return;
+
+    const now = clock.now();
+    await writeOneRow(
+      transaction,
+      sql`
+        UPDATE unmatched_captures SET resolved_by = ${session.userId}, resolved_at = ${now}
         WHERE id = ${captureId}`,
     );
-    if (rowCount === 0) throw new NotFoundError('payment');
+    await recordAuditEvent(transaction, toActor(session, now), {
+      action: 'resolveUnmatchedCapture',
+      description: `Payment of ${formatRupees(capture.amountPaise)} without a booking marked as dealt with`,
+      recordType: 'payment',
+      recordId: captureId,
+      after: { reference: capture.captureRef },
+    });
     await publishInvalidation(transaction, { staff: true }, ['Bookings']);
   });
 }
