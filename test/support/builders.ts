@@ -75,6 +75,20 @@ export function buildDeparture(overrides = {}) {
   };
 }
 
+export function buildTier(overrides = {}) {
+  return {
+    id: 'tier-1',
+    name: 'Standard',
+    pricePerPersonPaise: 12_999_00,
+    partyPrices: [],
+    extraBedPaise: null,
+    childWithoutBedPaise: null,
+    singleSupplementPaise: null,
+    stays: [],
+    ...overrides,
+  };
+}
+
 export function buildTravelPackage(overrides = {}) {
   return {
     id: 'package-1',
@@ -109,6 +123,12 @@ export function buildTravelPackage(overrides = {}) {
     minAge: null,
     maxAge: null,
     checklist: [],
+    meals: null,
+    transport: null,
+    tiers: [buildTier()],
+    addOns: [],
+    seasons: [],
+    freeUnderAge: null,
     refundPolicy: buildOperator().refundPolicy,
     departures: [buildDeparture()],
     shareUrl: 'https://pamposh.test/trips/package-1',
@@ -134,6 +154,11 @@ export function buildMethodOffers(overrides = {}) {
 const standardAmounts = {
   lines: [buildLine('adult', 'Traveller', 12_999_00, 2)],
   travellers: 2,
+  tierId: 'tier-1',
+  tierName: null,
+  roomCount: 1,
+  children: [],
+  addOns: [],
   pricePerPersonPaise: 12_999_00,
   discountPaise: 0,
   totalPaise: 25_998_00,
@@ -160,6 +185,7 @@ const standardAmounts = {
 export function buildQuote(overrides = {}) {
   return {
     ...standardAmounts,
+    hasWithdrawnChoice: false,
     balancePaise: 20_798_00,
     seatsLeft: 10,
     offers: buildMethodOffers(),
@@ -226,6 +252,7 @@ export function buildBooking(overrides = {}) {
     endDate: '2027-04-13',
     travellerNames: ['Aarav Sharma', 'Meera Sharma'],
     travellerAges: null,
+    stays: [],
     leadPhone: '+919876543210',
     paidPaise: 5_200_00,
     duePaise: 20_798_00,

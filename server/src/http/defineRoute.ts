@@ -41,6 +41,8 @@ export interface Route<
   params?: Params;
   query?: Query;
   body?: Body;
+  /** Raises the 100 kB limit of a JSON body. */
+  maxBodyBytes?: number;
   /** Properties outside this schema are dropped. Without it the status is 204. */
   response?: Response;
   /** A route with 201 accepts an `Idempotency-Key`, and writes through `createOnce`. */

@@ -122,3 +122,23 @@ export function createClearableSchema(
     .transform((text) => trimText(text ?? '') || null)
     .pipe(schema.nullable());
 }
+
+function parseJsonOrKeep(text: unknown): unknown {
+  try {
+    return JSON.parse(String(text));
+  } catch {
+    return text;
+  }
+}
+
+/** A list of objects in a query string. Text that is not JSON fails as an item of `listSchema`. */
+export function createJsonListSchema<List extends z.ZodArray>(
+  listSchema: List,
+): z.ZodType<z.output<List>> {
+  return z
+    .preprocess((texts) => [texts].flat().flatMap(parseJsonOrKeep), listSchema)
+    .meta({
+      description:
+        'A JSON array, or the parameter repeated with each item as JSON.',
+    });
+}

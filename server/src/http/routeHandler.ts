@@ -14,8 +14,9 @@ export const idempotencyHeaderSchema = z.object({
   'Idempotency-Key': z.string().min(1).max(200).optional(),
 });
 
+const DEFAULT_MAX_BODY_BYTES = 100 * 1024;
+
 const emptySchema = z.object({});
-const jsonParser = express.json({ limit: '100kb' });
 const compileSchema = memoize((schema: z.ZodType) => z.compile(schema));
 
 function parseIdempotentRequest(
@@ -44,7 +45,8 @@ export function createRouteHandler(
   authorizeRequest: Authorizer,
 ): RequestHandler {
   const parseBody = promisify(
-    route.createUploadParser?.(context) ?? jsonParser,
+    route.createUploadParser?.(context) ??
+      express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),
   );
 
   return async (request, response) => {

@@ -10,6 +10,7 @@ import { chatModule } from './chat/index.ts';
 import { checklistsModule } from './checklists/index.ts';
 import { dealsModule } from './deals/index.ts';
 import { healthModule } from './health/index.ts';
+import { hotelsModule } from './hotels/index.ts';
 import { mediaModule } from './media/index.ts';
 import { notificationsModule } from './notifications/index.ts';
 import { operationsModule } from './operations/index.ts';
@@ -20,6 +21,7 @@ import { reelsModule } from './reels/index.ts';
 import { reschedulingModule } from './rescheduling/index.ts';
 import { reviewsModule } from './reviews/index.ts';
 import { rewardsModule } from './rewards/index.ts';
+import { seasonsModule } from './seasons/index.ts';
 import { siteModule } from './site/index.ts';
 import { usersModule } from './users/index.ts';
 import { vouchersModule } from './vouchers/index.ts';
@@ -42,6 +44,8 @@ export const modules: ServerModule[] = [
   weatherModule,
   receiptsModule,
   dealsModule,
+  hotelsModule,
+  seasonsModule,
   reelsModule,
   wishlistModule,
   chatModule,

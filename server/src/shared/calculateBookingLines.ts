@@ -1,9 +1,23 @@
 import { buildLine, type BookingLine } from './bookingLines.ts';
-import type { PriceRequest, RateCard, Season, Tier } from './rateCard.ts';
+import type {
+  PriceRequest,
+  RateCard,
+  Season,
+  SelectionRequest,
+  StayTerms,
+  Tier,
+  TierPrices,
+} from './rateCard.ts';
 import { floorToRupee, sumAmounts } from './rupees.ts';
+import {
+  BEDS_PER_ROOM,
+  countGuests,
+  getTier,
+  isFreeChild,
+  resolveSelection,
+} from './selection.ts';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
-const BEDS_PER_ROOM = 2;
 
 export function calculateDealPrice(
   pricePaise: number,
@@ -13,7 +27,7 @@ export function calculateDealPrice(
   return floorToRupee((pricePaise * (100 - discountPercent)) / 100);
 }
 
-function getAdultPrice(tier: Tier, guestCount: number): number {
+function getAdultPrice(tier: TierPrices, guestCount: number): number {
   const partyPrices = (tier.partyPrices ?? []).filter(
     ({ minGuestCount }) => guestCount >= minGuestCount,
   );
@@ -25,18 +39,18 @@ function getAdultPrice(tier: Tier, guestCount: number): number {
 
 /** Anyone for whom `tier` has no price of their own is counted in the adult line. */
 function listStayLines(
-  tier: Tier,
-  freeUnderAge: number,
-  { travellers, children = [], roomCount }: PriceRequest,
+  rateCard: StayTerms,
+  tier: TierPrices,
+  request: SelectionRequest,
 ): BookingLine[] {
-  const freeCount = children.filter(({ age }) => age < freeUnderAge).length;
-  const withoutBedCount = children.filter(
-    ({ age, hasBed }) => age >= freeUnderAge && !hasBed,
+  const { travellers } = request;
+  const { children, roomCount } = resolveSelection(rateCard, request);
+  const guestCount = countGuests(rateCard, request);
+  const freeCount = children.filter((child) =>
+    isFreeChild(rateCard, child),
   ).length;
-  const guestCount = travellers - freeCount - withoutBedCount;
-  const bedCount =
-    BEDS_PER_ROOM *
-    (roomCount ?? Math.max(1, Math.floor(guestCount / BEDS_PER_ROOM)));
+  const withoutBedCount = travellers - guestCount - freeCount;
+  const bedCount = BEDS_PER_ROOM * roomCount;
 
   const {
     extraBedPaise = null,
@@ -124,12 +138,9 @@ export function calculateBookingLines(
   rateCard: RateCard,
   request: PriceRequest,
 ): BookingLine[] {
-  const { days, tiers, seasons, freeUnderAge, discountPercent } = rateCard;
-  const tier = tiers.find(({ id }) => !request.tierId || id === request.tierId);
-  if (!tier)
-    throw new Error(`calculateBookingLines: unknown tierId ${request.tierId}`);
-
-  const stayLines = listStayLines(tier, freeUnderAge ?? 0, request);
+  const { days, seasons, discountPercent } = rateCard;
+  const tier = getTier(rateCard, request.tierId);
+  const stayLines = listStayLines(rateCard, tier, request);
   const dealLine = buildDealLine(stayLines, discountPercent);
   const stayPaise = sumAmounts([...stayLines, dealLine]);
   const seasonLines = seasons.map((season) =>
@@ -140,6 +151,15 @@ export function calculateBookingLines(
     ...[dealLine, ...seasonLines].filter((line) => line.amountPaise !== 0),
     ...listAddOnLines(rateCard, tier, request),
   ];
+}
+
+/** The total before any season or deal, which needs no date. */
+export function calculateListTotal(
+  rateCard: StayTerms,
+  request: Omit<SelectionRequest, 'addOns'>,
+): number {
+  const tier = getTier(rateCard, request.tierId);
+  return sumAmounts(listStayLines(rateCard, tier, request));
 }
 
 /** Makes `lines` sum to `agreedTotalPaise`: by a discount, or above the list price as one line. */

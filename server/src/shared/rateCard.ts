@@ -1,5 +1,14 @@
+/** Consecutive nights at one hotel. A tier's stays are in order, from the first night. */
+export interface Stay {
+  hotelId: string;
+  name: string;
+  location: string;
+  imageId: string | null;
+  nightCount: number;
+}
+
 /** A missing price is the adult price, and a missing supplement is zero. */
-export interface Tier {
+export interface TierPrices {
   id: string;
   name: string;
   /** For an adult, with two sharing a room. */
@@ -8,6 +17,10 @@ export interface Tier {
   extraBedPaise?: number | null;
   childWithoutBedPaise?: number | null;
   singleSupplementPaise?: number | null;
+}
+
+export interface Tier extends TierPrices {
+  stays?: Stay[];
 }
 
 export interface AddOn {
@@ -28,14 +41,19 @@ export interface Season {
 }
 
 /** Everything that prices a trip. A booking stores the one that it was sold on. */
-export interface RateCard {
+export interface RateCard extends StayTerms {
   days: number;
   tiers: Tier[];
   addOns: AddOn[];
   seasons: Season[];
-  freeUnderAge: number | null;
   /** Null without a deal. */
   discountPercent: number | null;
+}
+
+/** The part of a rate card that prices the stay. */
+export interface StayTerms {
+  tiers: TierPrices[];
+  freeUnderAge: number | null;
 }
 
 export interface Child {
@@ -43,13 +61,24 @@ export interface Child {
   hasBed: boolean;
 }
 
-export interface PriceRequest {
-  startDate: string;
+export interface AddOnChoice {
+  addOnId: string;
+  quantity: number;
+}
+
+/** What a party chooses, with every default applied. */
+export interface Selection {
+  tierId: string;
+  roomCount: number;
+  children: Child[];
+  addOns: AddOnChoice[];
+}
+
+export interface SelectionRequest extends Partial<Selection> {
   /** Counts adults and children. */
   travellers: number;
-  children?: Child[];
-  roomCount?: number;
-  /** By default, the first tier. */
-  tierId?: string;
-  addOns?: { addOnId: string; quantity: number }[];
+}
+
+export interface PriceRequest extends SelectionRequest {
+  startDate: string;
 }

@@ -18,6 +18,7 @@ import {
   requestCancellation,
   splitTestAdvance,
 } from '../support/money.ts';
+import { createTestHotel, createTestSeason } from '../support/rateCards.ts';
 import { addReview } from '../support/reviews.ts';
 import {
   createPaidStaffBooking,
@@ -30,6 +31,20 @@ import {
   saveTestVoucher,
   setUpTrip,
 } from '../support/trips.ts';
+
+async function createRateCardRecords({ staff, departure, unusedPackage }) {
+  const { tiers, addOns } = await readBody(
+    staff.patch(`/staff/packages/${departure.packageId}`, {
+      addOns: [{ name: 'Shikara', unit: 'person', pricePaise: 0 }],
+    }),
+  );
+  return {
+    tier: tiers[0],
+    addOn: addOns[0],
+    hotel: await createTestHotel(staff),
+    season: await createTestSeason(staff, unusedPackage),
+  };
+}
 
 async function createCatalogueRecords({ server, staff, departure }) {
   const unusedPackage = await createTestPackage(server);
@@ -44,6 +59,7 @@ async function createCatalogueRecords({ server, staff, departure }) {
   );
   return {
     unusedPackage,
+    ...(await createRateCardRecords({ staff, departure, unusedPackage })),
     video,
     fullDeparture,
     emptyDeparture: await createAlternativeDeparture(server, departure),

@@ -45,6 +45,25 @@ const QUERY_BY_INVARIANT = {
     FROM bookings LEFT JOIN booking_travellers ON booking_id = bookings.id
     GROUP BY bookings.id HAVING travellers <> count(booking_id)`,
 
+  'the tier and add-ons of a booking are on its rate card': `
+    SELECT booking_id FROM booking_terms
+    WHERE NOT rate_card -> 'tiers' @> jsonb_build_array(jsonb_build_object('id', tier_id))
+      OR NOT jsonb_path_query_array(rate_card, '$.addOns[*].id')
+        @> jsonb_path_query_array(add_ons, '$[*].addOnId')`,
+
+  'every hotel of a tier exists': `
+    SELECT packages.id, hotel_id
+    FROM packages, jsonb_path_query(tiers, '$[*].stays[*].hotelId') AS hotel_id
+    WHERE hotel_id NOT IN (SELECT to_jsonb(id) FROM hotels)`,
+
+  'the seasons of a package do not overlap': `
+    WITH periods AS (
+      SELECT package_id, season_id, daterange(start_date, end_date, '[]') AS dates
+      FROM package_seasons JOIN seasons ON seasons.id = season_id
+    )
+    SELECT package_id FROM periods JOIN periods AS others USING (package_id)
+    WHERE periods.season_id < others.season_id AND periods.dates && others.dates`,
+
   'the ledger owes exactly the allocations that are not returned': `
     SELECT allocations.id, status, sum(entries.amount_paise) AS ledger_paise
     FROM refund_allocations AS allocations

@@ -125,6 +125,10 @@ export async function insertBookingCopies(
       INSERT INTO booking_travellers (booking_id, position, name, has_bed)
       SELECT copies.id, position, name, has_bed
       FROM copies, booking_travellers WHERE booking_id = $1
+    ), terms AS (
+      INSERT INTO booking_terms
+      SELECT (jsonb_populate_record(booking_terms, jsonb_build_object('booking_id', copies.id))).*
+      FROM copies, booking_terms WHERE booking_id = $1
     ), payment_copies AS (
       INSERT INTO payments (id, provider_ref, checkout_token, booking_id, ${paymentColumns})
       SELECT gen_random_uuid(), gen_random_uuid(), gen_random_uuid(), copies.id, ${paymentColumns}

@@ -35,6 +35,17 @@ export function buildAuthHeaders(token: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
+/** The server reads a list of objects, such as a quote's `children`, as JSON. */
+function serializeParameters(parameters: Record<string, unknown>): string {
+  const entries = Object.entries(parameters)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => [
+      name,
+      typeof value === 'string' ? value : JSON.stringify(value),
+    ]);
+  return new URLSearchParams(entries).toString();
+}
+
 const baseQuery: BaseQuery = async (request, queryApi) => {
   const { dispatch, getState, extra } = queryApi;
   const getToken = (): string | null =>
@@ -45,6 +56,7 @@ const baseQuery: BaseQuery = async (request, queryApi) => {
     baseUrl: (extra as ApiSettings).apiBaseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     fetchFn: fetchBufferedResponse,
+    paramsSerializer: serializeParameters,
   });
   const { data, error, meta } = await sendRequest(
     {

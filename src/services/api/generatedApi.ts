@@ -11,6 +11,7 @@ export const addTagTypes = [
   'Rewards',
   'Advisories',
   'Weather',
+  'Hotels',
   'Reels',
   'Wishlist',
   'Chat',
@@ -383,6 +384,10 @@ const injectedRtkApi = api
             packageId: queryArg.packageId,
             startDate: queryArg.startDate,
             travellers: queryArg.travellers,
+            tierId: queryArg.tierId,
+            roomCount: queryArg.roomCount,
+            children: queryArg.children,
+            addOns: queryArg.addOns,
           },
         }),
         providesTags: ['Packages'],
@@ -465,6 +470,10 @@ const injectedRtkApi = api
               packageId: queryArg.packageId,
               startDate: queryArg.startDate,
               travellers: queryArg.travellers,
+              tierId: queryArg.tierId,
+              roomCount: queryArg.roomCount,
+              children: queryArg.children,
+              addOns: queryArg.addOns,
               agreedTotalPaise: queryArg.agreedTotalPaise,
             },
           }),
@@ -823,6 +832,82 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Packages'],
       }),
+      listHotels: build.query<ListHotelsApiResponse, ListHotelsApiArg>({
+        query: () => ({ url: `/staff/hotels` }),
+        providesTags: ['Hotels'],
+      }),
+      createHotel: build.mutation<CreateHotelApiResponse, CreateHotelApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/hotels`,
+          method: 'POST',
+          body: queryArg.hotelInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Hotels'],
+      }),
+      getHotel: build.query<GetHotelApiResponse, GetHotelApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/hotels/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Hotels'],
+      }),
+      editHotel: build.mutation<EditHotelApiResponse, EditHotelApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/hotels/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.hotelChanges,
+        }),
+        invalidatesTags: ['Hotels', 'Packages'],
+      }),
+      deleteHotel: build.mutation<DeleteHotelApiResponse, DeleteHotelApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/hotels/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Hotels'],
+      }),
+      listSeasons: build.query<ListSeasonsApiResponse, ListSeasonsApiArg>({
+        query: () => ({ url: `/staff/seasons` }),
+        providesTags: ['Packages'],
+      }),
+      createSeason: build.mutation<CreateSeasonApiResponse, CreateSeasonApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/seasons`,
+            method: 'POST',
+            body: queryArg.seasonInput,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['Packages'],
+        },
+      ),
+      getSeason: build.query<GetSeasonApiResponse, GetSeasonApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/seasons/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Packages'],
+      }),
+      editSeason: build.mutation<EditSeasonApiResponse, EditSeasonApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/seasons/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.seasonChanges,
+        }),
+        invalidatesTags: ['Packages'],
+      }),
+      deleteSeason: build.mutation<DeleteSeasonApiResponse, DeleteSeasonApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/seasons/${encodeURIComponent(String(queryArg.id))}`,
+            method: 'DELETE',
+          }),
+          invalidatesTags: ['Packages'],
+        },
+      ),
       listReels: build.query<ListReelsApiResponse, ListReelsApiArg>({
         query: (queryArg) => ({
           url: `/reels`,
@@ -1610,7 +1695,7 @@ export type ListPackagesApiArg = {
   maxDays?: number;
   minStartDate?: string;
   maxStartDate?: string;
-  /** For all `travellers`, at the list price. */
+  /** For `travellers` adults, at the first tier's list prices. */
   budgetPaise?: number;
   /** Used with `budgetPaise`; 1 if absent. */
   travellers?: number;
@@ -1788,6 +1873,10 @@ export type GetQuoteApiArg = {
   /** With `packageId`, in place of `departureId`: a private trip on this date. */
   startDate?: string;
   travellers: number;
+  tierId?: string;
+  roomCount?: number;
+  children?: Child[];
+  addOns?: AddOnChoice[];
 };
 export type CreateBookingApiResponse = /** status 201 Success */ Booking;
 export type CreateBookingApiArg = {
@@ -1833,6 +1922,10 @@ export type GetStaffQuoteApiArg = {
   /** With `packageId`, in place of `departureId`: a private trip on this date. */
   startDate?: string;
   travellers: number;
+  tierId?: string;
+  roomCount?: number;
+  children?: Child[];
+  addOns?: AddOnChoice[];
   agreedTotalPaise?: number;
 };
 export type CorrectBookingApiResponse = /** status 200 Success */ Booking;
@@ -2026,6 +2119,52 @@ export type EditDealApiArg = {
 };
 export type EndDealApiResponse = unknown;
 export type EndDealApiArg = {
+  id: string;
+};
+export type ListHotelsApiResponse = /** status 200 Success */ {
+  items: Hotel[];
+  nextCursor: string | null;
+};
+export type ListHotelsApiArg = void;
+export type CreateHotelApiResponse = /** status 201 Success */ Hotel;
+export type CreateHotelApiArg = {
+  'Idempotency-Key'?: string;
+  hotelInput: HotelInput;
+};
+export type GetHotelApiResponse = /** status 200 Success */ Hotel;
+export type GetHotelApiArg = {
+  id: string;
+};
+export type EditHotelApiResponse = /** status 200 Success */ Hotel;
+export type EditHotelApiArg = {
+  id: string;
+  hotelChanges: HotelChanges;
+};
+export type DeleteHotelApiResponse = unknown;
+export type DeleteHotelApiArg = {
+  id: string;
+};
+export type ListSeasonsApiResponse = /** status 200 Success */ {
+  items: Season[];
+  nextCursor: string | null;
+};
+export type ListSeasonsApiArg = void;
+export type CreateSeasonApiResponse = /** status 201 Success */ Season;
+export type CreateSeasonApiArg = {
+  'Idempotency-Key'?: string;
+  seasonInput: SeasonInput;
+};
+export type GetSeasonApiResponse = /** status 200 Success */ Season;
+export type GetSeasonApiArg = {
+  id: string;
+};
+export type EditSeasonApiResponse = /** status 200 Success */ Season;
+export type EditSeasonApiArg = {
+  id: string;
+  seasonChanges: SeasonChanges;
+};
+export type DeleteSeasonApiResponse = unknown;
+export type DeleteSeasonApiArg = {
   id: string;
 };
 export type ListReelsApiResponse = /** status 200 Success */ {
@@ -2430,6 +2569,7 @@ export type ResourceTag =
   | 'Chat'
   | 'Checklists'
   | 'Destinations'
+  | 'Hotels'
   | 'Me'
   | 'Operator'
   | 'Packages'
@@ -2582,7 +2722,7 @@ export type PackageMatch = {
   title: string;
   category: Category;
   days: number;
-  /** The list price. */
+  /** The first tier's list price. */
   pricePerPersonPaise: number;
   deal: ActiveDeal | null;
   /** The first picture, or else an illustration of a destination. */
@@ -2652,6 +2792,46 @@ export type ItineraryDay = {
   text: string;
   picture: StoredImage | null;
 };
+export type Meals = 'breakfast' | 'breakfast_and_dinner' | 'all_meals';
+export type Transport = 'private_cab' | 'shared_vehicle';
+export type Stay = {
+  hotelId: string;
+  name: string;
+  location: string;
+  image: StoredImage | null;
+  nightCount: number;
+};
+export type Tier = {
+  id: string;
+  name: string;
+  /** For an adult, with two sharing. */
+  pricePerPersonPaise: number;
+  partyPrices: {
+    minGuestCount: number;
+    pricePerPersonPaise: number;
+  }[];
+  extraBedPaise: number | null;
+  childWithoutBedPaise: number | null;
+  singleSupplementPaise: number | null;
+  /** In order, from the first night. */
+  stays: Stay[];
+};
+export type AddOnUnit = 'person' | 'party';
+export type AddOn = {
+  id: string;
+  name: string;
+  unit: AddOnUnit;
+  pricePaise: number;
+  /** One for each tier, in order. Replaces `pricePaise`. */
+  tierPricesPaise: number[] | null;
+  image: StoredImage | null;
+};
+export type PackageSeason = {
+  name: string;
+  startDate: string;
+  endDate: string;
+  surchargePercent: number;
+};
 export type RefundTier = {
   minDaysBefore: number;
   feePct: number;
@@ -2674,7 +2854,7 @@ export type TravelPackage = {
   title: string;
   category: Category;
   days: number;
-  /** The list price. */
+  /** The first tier's list price. */
   pricePerPersonPaise: number;
   deal: ActiveDeal | null;
   /** The first picture, or else an illustration of a destination. */
@@ -2704,6 +2884,14 @@ export type TravelPackage = {
   minAge: number | null;
   maxAge: number | null;
   checklist: string[];
+  meals: Meals | null;
+  transport: Transport | null;
+  /** At least one, the cheapest first. */
+  tiers: Tier[];
+  addOns: AddOn[];
+  /** Those that have not ended, by date. */
+  seasons: PackageSeason[];
+  freeUnderAge: number | null;
   refundPolicy: RefundTier[];
   departures: DepartureOffer[];
 };
@@ -2735,7 +2923,7 @@ export type PackageSummary = {
   title: string;
   category: Category;
   days: number;
-  /** The list price. */
+  /** The first tier's list price. */
   pricePerPersonPaise: number;
   deal: ActiveDeal | null;
   /** The first picture, or else an illustration of a destination. */
@@ -2755,6 +2943,34 @@ export type PackageSummary = {
   /** A public page about the package. */
   shareUrl: string;
 };
+export type TierInput = {
+  /** Names the stored item that this replaces. Without it, the item of the same name keeps its id. */
+  id?: string;
+  name: string;
+  pricePerPersonPaise: number;
+  partyPrices?: {
+    minGuestCount: number;
+    pricePerPersonPaise: number;
+  }[];
+  extraBedPaise?: number | null;
+  childWithoutBedPaise?: number | null;
+  singleSupplementPaise?: number | null;
+  /** In order, from the first night. */
+  stays?: {
+    hotelId: string;
+    nightCount: number;
+  }[];
+};
+export type AddOnInput = {
+  /** Names the stored item that this replaces. Without it, the item of the same name keeps its id. */
+  id?: string;
+  name: string;
+  unit: AddOnUnit;
+  pricePaise: number;
+  /** One for each tier, in order. Replaces `pricePaise`. */
+  tierPricesPaise?: number[] | null;
+  imageId?: string | null;
+};
 export type PackageAvailability = {
   startDate: string;
   endDate: string;
@@ -2767,7 +2983,14 @@ export type PackageInput = {
   summary?: string;
   category: Category;
   days: number;
-  pricePerPersonPaise: number;
+  /** The first tier's adult price. Required without `tiers`, and ignored when `tiers` changes that price. */
+  pricePerPersonPaise?: number;
+  /** The cheapest first. */
+  tiers?: TierInput[];
+  addOns?: AddOnInput[];
+  freeUnderAge?: number | null;
+  meals?: Meals | null;
+  transport?: Transport | null;
   itinerary: {
     day: number;
     title?: string;
@@ -2787,13 +3010,40 @@ export type PackageInput = {
   featured?: boolean;
   active: boolean;
 };
+export type EditableTier = {
+  id: string;
+  name: string;
+  /** For an adult, with two sharing. */
+  pricePerPersonPaise: number;
+  partyPrices: {
+    minGuestCount: number;
+    pricePerPersonPaise: number;
+  }[];
+  extraBedPaise: number | null;
+  childWithoutBedPaise: number | null;
+  singleSupplementPaise: number | null;
+  stays: {
+    hotelId: string;
+    nightCount: number;
+  }[];
+};
+export type EditableAddOn = {
+  id: string;
+  name: string;
+  unit: AddOnUnit;
+  pricePaise: number;
+  /** One for each tier, in order. Replaces `pricePaise`. */
+  tierPricesPaise: number[] | null;
+  image: StoredImage | null;
+  imageId: string | null;
+};
 export type EditablePackage = {
   id: string;
   title: string;
   summary: string;
   category: Category;
   days: number;
-  /** The list price. */
+  /** The first tier's list price. */
   pricePerPersonPaise: number;
   inclusions: string[];
   exclusions: string[];
@@ -2804,6 +3054,9 @@ export type EditablePackage = {
   maxAge: number | null;
   checklist: string[];
   availability: PackageAvailabilityOutput | null;
+  meals: Meals | null;
+  transport: Transport | null;
+  freeUnderAge: number | null;
   featured: boolean;
   active: boolean;
   /** The ids of `pictures`. */
@@ -2815,6 +3068,8 @@ export type EditablePackage = {
     picture: StoredImage | null;
     imageId: string | null;
   }[];
+  tiers: EditableTier[];
+  addOns: EditableAddOn[];
   /** If true, it cannot be deleted. */
   hasBookings: boolean;
   /** If true, `days` is fixed. */
@@ -2825,7 +3080,14 @@ export type PackageChanges = {
   summary?: string;
   category?: Category;
   days?: number;
+  /** The first tier's adult price. Required without `tiers`, and ignored when `tiers` changes that price. */
   pricePerPersonPaise?: number;
+  /** The cheapest first. */
+  tiers?: TierInput[];
+  addOns?: AddOnInput[];
+  freeUnderAge?: number | null;
+  meals?: Meals | null;
+  transport?: Transport | null;
   itinerary?: {
     day: number;
     title?: string;
@@ -3022,6 +3284,16 @@ export type Video = {
   id: string;
   url: string;
 };
+export type ChildOutput = {
+  age: number;
+  /** A child under `freeUnderAge` has none. */
+  hasBed: boolean;
+};
+export type AddOnChoiceOutput = {
+  addOnId: string;
+  /** The number of people, or 1 for an add-on that is priced per party. */
+  quantity: number;
+};
 export type BookingLine = {
   kind:
     | 'adult'
@@ -3059,17 +3331,35 @@ export type RefundWindow = {
 };
 export type Quote = {
   travellers: number;
+  tierId: string;
+  /** Null when the package had one tier. */
+  tierName: string | null;
+  roomCount: number;
+  children: ChildOutput[];
+  addOns: AddOnChoiceOutput[];
   lines: BookingLine[];
   pricePerPersonPaise: number;
   discountPaise: number;
   totalPaise: number;
   advancePaise: number;
   balanceDueDate: string;
+  /** A requested tier or add-on is no longer sold. The quote is for its own `tierId` and `addOns`. */
+  hasWithdrawnChoice: boolean;
   balancePaise: number;
   /** For a `startDate`: 0 on a full day, and otherwise the largest party. */
   seatsLeft: number;
   offers: MethodOffers;
   refundWindows: RefundWindow[];
+};
+export type Child = {
+  age: number;
+  /** A child under `freeUnderAge` has none. */
+  hasBed: boolean;
+};
+export type AddOnChoice = {
+  addOnId: string;
+  /** The number of people, or 1 for an add-on that is priced per party. */
+  quantity: number;
 };
 export type StatementEntry = {
   id: number;
@@ -3165,12 +3455,20 @@ export type Booking = {
   travellerAges: number[] | null;
   leadPhone: string;
   travellers: number;
+  tierId: string;
+  /** Null when the package had one tier. */
+  tierName: string | null;
+  roomCount: number;
+  children: ChildOutput[];
+  addOns: AddOnChoiceOutput[];
   lines: BookingLine[];
   pricePerPersonPaise: number;
   discountPaise: number;
   totalPaise: number;
   advancePaise: number;
   balanceDueDate: string;
+  /** The hotels as sold, in order from the first night. */
+  stays: Stay[];
   paidPaise: number;
   duePaise: number;
   /** Money is due on a booking that does not expire. */
@@ -3204,8 +3502,15 @@ export type BookingRequest = {
   travellers: number;
   /** One for each traveller, the lead first. */
   travellerNames: string[];
-  /** In the order of the names. Required for a package with age limits, and otherwise not stored. */
+  /** In the order of the names; those of `children` can be left out. Required for a package with age limits, and otherwise not stored. */
   travellerAges?: number[];
+  /** By default, the first tier. */
+  tierId?: string;
+  /** By default, one for every two beds, rounded down. */
+  roomCount?: number;
+  /** They count in `travellers`, and their names come last. */
+  children?: Child[];
+  addOns?: AddOnChoice[];
   leadPhone: string;
   expectedTotalPaise?: number;
 };
@@ -3230,8 +3535,15 @@ export type StaffBookingRequest = {
   travellers: number;
   /** One for each traveller, the lead first. */
   travellerNames: string[];
-  /** In the order of the names. Required for a package with age limits, and otherwise not stored. */
+  /** In the order of the names; those of `children` can be left out. Required for a package with age limits, and otherwise not stored. */
   travellerAges?: number[];
+  /** By default, the first tier. */
+  tierId?: string;
+  /** By default, one for every two beds, rounded down. */
+  roomCount?: number;
+  /** They count in `travellers`, and their names come last. */
+  children?: Child[];
+  addOns?: AddOnChoice[];
   leadPhone: string;
   expectedTotalPaise?: number;
   /** A time after the start date is reduced to the end of that date. */
@@ -3518,6 +3830,64 @@ export type DealChanges = {
   discountPct?: number;
   startsAt?: string;
   endsAt?: string;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+};
+export type Hotel = {
+  id: string;
+  name: string;
+  location: string;
+  phone: string | null;
+  imageId: string | null;
+  image: StoredImage | null;
+};
+export type HotelInput = {
+  name: string;
+  /** As travellers see it, such as `Pahalgam`. */
+  location: string;
+  phone?: string | null;
+  imageId?: string | null;
+};
+export type HotelChanges = {
+  name?: string;
+  /** As travellers see it, such as `Pahalgam`. */
+  location?: string;
+  phone?: string | null;
+  imageId?: string | null;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+};
+export type Season = {
+  id: string;
+  name: string;
+  startDate: string;
+  endDate: string;
+  surchargePercent: number;
+  packageIds: string[];
+  /** In the order of `packageIds`. */
+  packageTitles: string[];
+};
+export type SeasonInput = {
+  name: string;
+  /** The first night. */
+  startDate: string;
+  /** The last night. */
+  endDate: string;
+  surchargePercent: number;
+  packageIds: string[];
+};
+export type SeasonChanges = {
+  name?: string;
+  /** The first night. */
+  startDate?: string;
+  /** The last night. */
+  endDate?: string;
+  surchargePercent?: number;
+  packageIds?: string[];
   /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
   expected?: {
     [key: string]: unknown;
@@ -4257,6 +4627,12 @@ export const {
   useUpdateDealMutation,
   useEditDealMutation,
   useEndDealMutation,
+  useCreateHotelMutation,
+  useEditHotelMutation,
+  useDeleteHotelMutation,
+  useCreateSeasonMutation,
+  useEditSeasonMutation,
+  useDeleteSeasonMutation,
   useCreateReelMutation,
   useUpdateReelMutation,
   useEditReelMutation,

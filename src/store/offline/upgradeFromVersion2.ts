@@ -3,15 +3,27 @@ import { buildLine } from '../../../server/src/shared/bookingLines';
 import { buildStatement } from '../../../server/src/shared/buildStatement';
 import type {
   Booking,
+  PackageSummary,
   Rewards,
   StatementEntry,
 } from '../../services/api/generatedApi';
 import { toIndiaDate } from '../../utils/dates';
 import { CachedResponses } from './cachedResponses';
+import { getRoomLimits } from '../../../server/src/shared/selection';
+import { buildPlainRateCard } from '../../utils/plainRateCard';
 
 type Version2Booking = Omit<
   Booking,
-  'lines' | 'statement' | 'hasOpenBalance' | 'isAwaitingClosureChoice'
+  | 'lines'
+  | 'statement'
+  | 'hasOpenBalance'
+  | 'isAwaitingClosureChoice'
+  | 'tierId'
+  | 'tierName'
+  | 'roomCount'
+  | 'children'
+  | 'addOns'
+  | 'stays'
 > & {
   isHoldIndefinite: boolean;
 };
@@ -74,11 +86,21 @@ function upgradeBooking(booking: Version2Booking): Booking {
     holdExpiresAt: isExpiring ? booking.holdExpiresAt : null,
     hasOpenBalance: booking.duePaise > 0 && !isExpiring,
     isAwaitingClosureChoice: false,
+    tierId: booking.packageId,
+    tierName: null,
+    roomCount: getRoomLimits(booking.travellers).defaultRoomCount,
+    children: [],
+    addOns: [],
+    stays: [],
   };
 }
 
 /** By endpoint name. Each adds the fields that version 2 of its response lacks. */
 const UPGRADES: Record<string, (data: never) => unknown> = {
+  getPackage: (travelPackage: PackageSummary) => ({
+    ...buildPlainRateCard(travelPackage),
+    ...travelPackage,
+  }),
   getBooking: upgradeBooking,
   listBookings: (page: { items: Version2Booking[] }) => ({
     ...page,

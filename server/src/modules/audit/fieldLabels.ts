@@ -53,12 +53,14 @@ export const HIDDEN_FIELD_NAMES = new Set([
   'image',
   'isOperating',
   'leadName',
+  'packageTitles',
   'picture',
   'pictures',
   'progress',
   'seatsBooked',
   'seatsLeft',
   'updatedAt',
+  'withdrawnIds',
 ]);
 
 /** By default `pricePerPersonPaise` gives "Price per person". */

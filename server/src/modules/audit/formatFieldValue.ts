@@ -27,7 +27,10 @@ const TEXT_FORMATTERS: [RegExp, (value: string) => string][] = [
   [/^time$/, formatTimeOfDay],
   [/phone$/i, formatPhone],
   [/^method$/, getMethodLabel],
-  [/^(status|category|role|cancelledBy|kind|unit)$/, formatEnumValue],
+  [
+    /^(status|category|role|cancelledBy|kind|unit|meals|transport)$/,
+    formatEnumValue,
+  ],
 ];
 
 export function isReferenceField(name: string): boolean {

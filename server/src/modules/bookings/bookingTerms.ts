@@ -18,6 +18,21 @@ import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import { getBookingForUpdate } from './access.ts';
 import { bookingTables, endDate, type BookingRow } from './queries.ts';
+import { tierStaysJson } from '../catalogue/rateCards/rateCardQueries.ts';
+
+/** The hotels that the tier of `terms` now has in `packages`. A withdrawn tier keeps its own. */
+const currentStays = sql`coalesce((
+  SELECT ${tierStaysJson} FROM jsonb_array_elements(packages.tiers) AS tier
+  WHERE tier ->> 'id' = terms.tier_id::text
+), terms.stays)`;
+
+/** A hotel's new photo or spelling is no change of plan, so only ids and nights are compared. */
+function buildStayNights(stays: Sql): Sql {
+  return sql`ARRAY(
+    SELECT sold_stay - '{name,location,imageId}'::text[] FROM jsonb_array_elements(${stays}) AS sold_stay
+  )`;
+}
+
 /** The upcoming bookings of a package whose terms differ from the package as it is now. */
 function buildOutdatedQuery(packageId: string, today: CalendarDate): Sql {
   return sql`
@@ -25,8 +40,10 @@ function buildOutdatedQuery(packageId: string, today: CalendarDate): Sql {
     JOIN booking_terms AS terms ON terms.booking_id = bookings.id
     WHERE packages.id = ${packageId} AND bookings.progress IN ('booked', 'confirmed', 'on_trip')
       AND ${endDate} >= ${today}
-      AND (package_title, terms.itinerary, terms.inclusions, terms.exclusions, terms.destination_ids)
-        <> (title, packages.itinerary, packages.inclusions, packages.exclusions, packages.destination_ids)`;
+      AND (package_title, terms.itinerary, terms.inclusions, terms.exclusions, terms.destination_ids,
+          ${buildStayNights(sql`terms.stays`)})
+        <> (title, packages.itinerary, packages.inclusions, packages.exclusions, packages.destination_ids,
+          ${buildStayNights(currentStays)})`;
 }
 
 export function countOutdatedBookings(
@@ -44,7 +61,7 @@ function getTerms(database: Database, bookingId: string): Promise<object> {
   return queryOneRow(
     database,
     sql`
-      SELECT package_title, itinerary, inclusions, exclusions, destination_ids
+      SELECT package_title, itinerary, inclusions, exclusions, destination_ids, stays
       FROM booking_terms JOIN bookings ON id = booking_id WHERE id = ${bookingId}`,
   );
 }
@@ -61,14 +78,16 @@ function copyPackageTerms(
       ), retitled AS (
         UPDATE bookings SET package_title = title FROM package WHERE bookings.id = ${id}
       )
-      UPDATE booking_terms
-      SET (itinerary, inclusions, exclusions, destination_ids) =
-        (SELECT itinerary, inclusions, exclusions, destination_ids FROM package)
+      UPDATE booking_terms AS terms
+      SET (itinerary, inclusions, exclusions, destination_ids, stays) = (
+        SELECT itinerary, inclusions, exclusions, destination_ids, ${currentStays}
+        FROM package AS packages
+      )
       WHERE booking_id = ${id}`,
   );
 }
 
-/** Gives upcoming bookings the package's current text, and tells them. Prices stay as sold. */
+/** Gives upcoming bookings the package's current text and hotels, and tells them. Prices stay as sold. */
 export function applyPackageToBookings(
   { pool, clock }: Context,
   session: Session,

@@ -18,6 +18,12 @@ import {
   statementSchema,
 } from './money/statementSchemas.ts';
 import { departureChoiceSchema } from '../catalogue/departures/availabilitySchemas.ts';
+import { staySchema } from '../catalogue/rateCards/rateCardSchemas.ts';
+import {
+  selectionQuerySchema,
+  selectionSchema,
+  selectionFieldsSchema,
+} from './selectionSchemas.ts';
 
 export const bookingStatusSchema = z
   .enum(BOOKING_STATUSES)
@@ -46,12 +52,14 @@ export const quoteRequestSchema = z.object({
   travellers: z.coerce
     .number(TRAVELLER_COUNT_MESSAGE)
     .pipe(travellerCountSchema),
+  ...selectionQuerySchema.shape,
 });
 
 export type QuoteRequest = z.output<typeof quoteRequestSchema>;
 
 const amountsSchema = z.object({
   travellers: z.int(),
+  ...selectionSchema.shape,
   lines: z.array(bookingLineSchema),
   pricePerPersonPaise: z.int(),
   discountPaise: z.int(),
@@ -65,6 +73,10 @@ export type BookingAmounts = z.output<typeof amountsSchema>;
 export const quoteSchema = z
   .object({
     ...amountsSchema.shape,
+    hasWithdrawnChoice: z.boolean().meta({
+      description:
+        'A requested tier or add-on is no longer sold. The quote is for its own `tierId` and `addOns`.',
+    }),
     balancePaise: z.int(),
     seatsLeft: z.int().meta({
       description:
@@ -104,8 +116,9 @@ export const bookingFieldsSchema = z
       .optional()
       .meta({
         description:
-          'In the order of the names. Required for a package with age limits, and otherwise not stored.',
+          'In the order of the names; those of `children` can be left out. Required for a package with age limits, and otherwise not stored.',
       }),
+    ...selectionFieldsSchema.shape,
     leadPhone: mobilePhoneSchema,
     expectedTotalPaise: paiseSchema.optional(),
   })
@@ -135,6 +148,9 @@ export const bookingSchema = z
     travellerAges: z.array(z.int()).nullable(),
     leadPhone: z.string(),
     ...amountsSchema.shape,
+    stays: z.array(staySchema).meta({
+      description: 'The hotels as sold, in order from the first night.',
+    }),
     paidPaise: z.int(),
     duePaise: z.int(),
     hasOpenBalance: z.boolean().meta({

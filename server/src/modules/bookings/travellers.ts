@@ -1,22 +1,32 @@
 import { writeRows, sql, writeOneRow } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import type { Child } from '../../shared/rateCard.ts';
 import type { BookingRow } from './queries.ts';
 
 export interface Traveller {
   name: string;
   age: number | null;
   hasBed: boolean;
+  isChild: boolean;
 }
 
+/** The last of `names` belong to `children`. */
 export function buildTravellers(
   names: string[],
-  ages: number[] | null,
+  adultAges: number[] | null,
+  children: Child[],
 ): Traveller[] {
-  return names.map((name, index) => ({
-    name,
-    age: ages?.[index] ?? null,
-    hasBed: true,
-  }));
+  const adultCount = names.length - children.length;
+  return names.map((name, index) => {
+    const child = children[index - adultCount];
+    if (child) return { ...child, name, isChild: true };
+    return {
+      name,
+      age: adultAges?.[index] ?? null,
+      hasBed: true,
+      isChild: false,
+    };
+  });
 }
 
 /** The lead traveller is first. */
@@ -28,13 +38,14 @@ export async function insertTravellers(
   await writeRows(
     transaction,
     sql`
-      INSERT INTO booking_travellers (booking_id, position, name, age, has_bed)
-      SELECT ${bookingId}, ordinal - 1, name, age, has_bed
+      INSERT INTO booking_travellers (booking_id, position, name, age, has_bed, is_child)
+      SELECT ${bookingId}, ordinal - 1, name, age, has_bed, is_child
       FROM unnest(
         ${travellers.map(({ name }) => name)}::text[],
         ${travellers.map(({ age }) => age)}::integer[],
-        ${travellers.map(({ hasBed }) => hasBed)}::boolean[]
-      ) WITH ORDINALITY AS travellers (name, age, has_bed, ordinal)`,
+        ${travellers.map(({ hasBed }) => hasBed)}::boolean[],
+        ${travellers.map(({ isChild }) => isChild)}::boolean[]
+      ) WITH ORDINALITY AS travellers (name, age, has_bed, is_child, ordinal)`,
   );
 }
 

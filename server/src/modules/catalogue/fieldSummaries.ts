@@ -23,6 +23,19 @@ export function summarizePackage(
       'Price per person',
       formatRupees(stored.pricePerPersonPaise),
     ],
+    tiers: [
+      'Prices and hotels',
+      stored.tiers
+        .map(
+          ({ name, pricePerPersonPaise }) =>
+            `${name} ${formatRupees(pricePerPersonPaise)}`,
+        )
+        .join(', '),
+    ],
+    addOns: ['Extras', stored.addOns.map(({ name }) => name).join(', ')],
+    freeUnderAge: ['Free under age', stored.freeUnderAge],
+    meals: ['Meals'],
+    transport: ['Transport'],
     itinerary: ['Itinerary'],
     inclusions: ['In the price', stored.inclusions.join(', ')],
     exclusions: ['Not in the price', stored.exclusions.join(', ')],

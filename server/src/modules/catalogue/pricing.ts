@@ -3,7 +3,6 @@ import {
   ADVANCE_PERCENT,
 } from '../../shared/bookingRules.ts';
 import { calculateDealPrice } from '../../shared/calculateBookingLines.ts';
-import type { RateCard } from '../../shared/rateCard.ts';
 import {
   addCalendarDays,
   type CalendarDate,
@@ -21,20 +20,6 @@ export function calculateCurrentPrice({
   discountPct,
 }: PriceTerms): number {
   return calculateDealPrice(pricePerPersonPaise, discountPct);
-}
-
-export function buildRateCard(
-  terms: PriceTerms & { packageId: string; days: number },
-): RateCard {
-  const { packageId, pricePerPersonPaise } = terms;
-  return {
-    days: terms.days,
-    tiers: [{ id: packageId, name: 'Standard', pricePerPersonPaise }],
-    addOns: [],
-    seasons: [],
-    freeUnderAge: null,
-    discountPercent: terms.discountPct,
-  };
 }
 
 /** Once the balance's due date has passed, the whole total is due at booking. */

@@ -2,6 +2,11 @@ import { z } from 'zod';
 import { storedImageSchema } from '../media/schemas.ts';
 import { refundTierSchema } from '../operator/schemas.ts';
 import { packageAvailabilitySchema } from './departures/availabilitySchemas.ts';
+import {
+  addOnSchema,
+  packageSeasonSchema,
+  tierSchema,
+} from './rateCards/rateCardSchemas.ts';
 
 export const MAX_TRAVELLERS = 10;
 
@@ -87,7 +92,9 @@ export const packageSummarySchema = z
     title: z.string(),
     category: categorySchema,
     days: z.int(),
-    pricePerPersonPaise: z.int().meta({ description: 'The list price.' }),
+    pricePerPersonPaise: z
+      .int()
+      .meta({ description: "The first tier's list price." }),
     deal: activeDealSchema.nullable(),
     cover: storedImageSchema.nullable().meta({
       description:
@@ -125,6 +132,14 @@ export const itineraryDaySchema = z
   })
   .meta({ id: 'ItineraryDay' });
 
+export const mealsSchema = z
+  .enum(['breakfast', 'breakfast_and_dinner', 'all_meals'])
+  .meta({ id: 'Meals', description: 'What each day includes.' });
+
+export const transportSchema = z
+  .enum(['private_cab', 'shared_vehicle'])
+  .meta({ id: 'Transport' });
+
 export const travelPackageSchema = z
   .object({
     ...packageSummarySchema.shape,
@@ -140,6 +155,16 @@ export const travelPackageSchema = z
     minAge: z.int().nullable(),
     maxAge: z.int().nullable(),
     checklist: z.array(z.string()),
+    meals: mealsSchema.nullable(),
+    transport: transportSchema.nullable(),
+    tiers: z
+      .array(tierSchema)
+      .meta({ description: 'At least one, the cheapest first.' }),
+    addOns: z.array(addOnSchema),
+    seasons: z
+      .array(packageSeasonSchema)
+      .meta({ description: 'Those that have not ended, by date.' }),
+    freeUnderAge: z.int().nullable(),
     refundPolicy: z.array(refundTierSchema),
     departures: z.array(departureOfferSchema),
   })

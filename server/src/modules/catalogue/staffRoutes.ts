@@ -23,6 +23,9 @@ import {
 import { updateDestination } from './destinations/updateDestination.ts';
 import { updatePackage } from './packages/updatePackage.ts';
 
+// The longest itinerary is 180 kB in Devanagari, and a PATCH repeats it in `expected`.
+const MAX_PACKAGE_BODY_BYTES = 512 * 1024;
+
 export const staffCatalogueRoutes: Route[] = [
   defineRoute({
     operationId: 'listStaffPackages',
@@ -43,6 +46,7 @@ export const staffCatalogueRoutes: Route[] = [
     access: 'staff',
     tags: ['Packages'],
     body: packageInputSchema,
+    maxBodyBytes: MAX_PACKAGE_BODY_BYTES,
     status: 201,
     response: travelPackageSchema,
     handle: (context, { session, body }) =>
@@ -80,6 +84,7 @@ export const staffCatalogueRoutes: Route[] = [
     tags: ['Packages'],
     params: idParamsSchema,
     body: packageInputSchema,
+    maxBodyBytes: MAX_PACKAGE_BODY_BYTES,
     response: travelPackageSchema,
     handle: (context, { session, params, body }) =>
       updatePackage(context, session, params.id, body),
@@ -93,6 +98,7 @@ export const staffCatalogueRoutes: Route[] = [
     tags: ['Packages'],
     params: idParamsSchema,
     body: packageChangesSchema,
+    maxBodyBytes: MAX_PACKAGE_BODY_BYTES,
     response: travelPackageSchema,
     handle: (context, { session, params, body }) =>
       updatePackage(context, session, params.id, body),

@@ -4,7 +4,6 @@ import { expectedValuesSchema } from '../../http/editConflicts.ts';
 import {
   calendarDateSchema,
   createTextSchema,
-  paiseSchema,
 } from '../../http/inputSchemas.ts';
 import {
   createCursorSchema,
@@ -14,6 +13,8 @@ import {
   categorySchema,
   departureSchema,
   itineraryDaySchema,
+  mealsSchema,
+  transportSchema,
   travelPackageSchema,
 } from './schemas.ts';
 import {
@@ -21,11 +22,15 @@ import {
   searchTextSchema,
 } from './search/searchSchemas.ts';
 import { packageAvailabilitySchema } from './departures/availabilitySchemas.ts';
+import {
+  rateCardFieldsSchema,
+  editableTierSchema,
+  editableAddOnSchema,
+} from './rateCards/rateCardSchemas.ts';
 
 export const MAX_TITLE_LENGTH = 80;
 const MAX_DAYS = 30;
-const MIN_PRICE_PAISE = 100_00;
-const MAX_PRICE_PAISE = 10_00_000_00;
+const MAX_DAY_TEXT_LENGTH = 2_000;
 
 const ageSchema = z.int().min(0).max(120);
 const textListSchema = z.array(createTextSchema(120).min(1)).max(30);
@@ -33,7 +38,7 @@ const textListSchema = z.array(createTextSchema(120).min(1)).max(30);
 const itineraryDayInputSchema = z.object({
   day: z.int().min(1).max(MAX_DAYS),
   title: createTextSchema(80).default(''),
-  text: createTextSchema(600).min(1, 'Describe this day.'),
+  text: createTextSchema(MAX_DAY_TEXT_LENGTH).min(1, 'Describe this day.'),
   imageId: z.uuid().nullish(),
 });
 
@@ -44,9 +49,9 @@ const packageFieldsSchema = z.object({
   summary: createTextSchema(400),
   category: categorySchema,
   days: z.int('Enter the number of days.').min(1).max(MAX_DAYS),
-  pricePerPersonPaise: paiseSchema
-    .min(MIN_PRICE_PAISE, 'Enter at least ₹100.')
-    .max(MAX_PRICE_PAISE, 'Enter at most ₹10,00,000.'),
+  ...rateCardFieldsSchema.shape,
+  meals: mealsSchema.nullable().optional(),
+  transport: transportSchema.nullable().optional(),
   itinerary: z.array(itineraryDayInputSchema).max(MAX_DAYS),
   inclusions: textListSchema,
   exclusions: textListSchema,
@@ -198,6 +203,9 @@ export const editablePackageSchema = travelPackageSchema
     maxAge: true,
     checklist: true,
     availability: true,
+    meals: true,
+    transport: true,
+    freeUnderAge: true,
     featured: true,
     active: true,
   })
@@ -206,6 +214,8 @@ export const editablePackageSchema = travelPackageSchema
     itinerary: z.array(
       z.object({ ...itineraryDaySchema.shape, imageId: z.string().nullable() }),
     ),
+    tiers: z.array(editableTierSchema),
+    addOns: z.array(editableAddOnSchema),
     hasBookings: z
       .boolean()
       .meta({ description: 'If true, it cannot be deleted.' }),

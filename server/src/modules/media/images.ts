@@ -32,3 +32,13 @@ export function buildOptionalImage(
 ): StoredImage | null {
   return imageId ? buildStoredImage(config, imageId) : null;
 }
+
+export function attachImages<Item extends { imageId: string | null }>(
+  config: Config,
+  items: Item[],
+): (Item & { image: StoredImage | null })[] {
+  return items.map((item) => ({
+    ...item,
+    image: buildOptionalImage(config, item.imageId),
+  }));
+}

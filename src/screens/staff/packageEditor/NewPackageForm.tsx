@@ -41,7 +41,7 @@ export function NewPackageForm({
   const [createPackage] = useCreatePackageMutation();
   const [editPackage] = useEditPackageMutation();
   const createOnce = useCreate(
-    (packageInput: Required<PackageInput>, key) =>
+    (packageInput: PackageInput, key) =>
       createPackage({ packageInput, 'Idempotency-Key': key }).unwrap(),
     ({ id }, packageChanges) => editPackage({ id, packageChanges }).unwrap(),
   );

@@ -23,6 +23,7 @@ import {
   toPackageInput,
   type PackageValues,
 } from './packageValues';
+import { buildPlainRateCard } from '../../../utils/plainRateCard';
 
 const SKELETON_HEIGHTS = [240, 76, 200];
 
@@ -86,8 +87,10 @@ function buildDraftPackage(
   refundPolicy: RefundTier[],
 ): TravelPackage {
   const { pictures, destinationIds } = values;
+  const input = toPackageInput(values);
   return {
-    ...toPackageInput(values),
+    ...input,
+    ...buildPlainRateCard({ ...input, id: '' }),
     id: '',
     shareUrl: '',
     pictures,

@@ -80,7 +80,14 @@ export function listDescribedDays({
 }
 
 /** Expects values that have passed their fields' rules. */
-export function toPackageInput(values: PackageValues): Required<PackageInput> {
+export function toPackageInput(
+  values: PackageValues,
+): Required<
+  Omit<
+    PackageInput,
+    'tiers' | 'addOns' | 'freeUnderAge' | 'meals' | 'transport'
+  >
+> {
   const { price, pictures, ...sameNamedValues } = values;
   return {
     ...sameNamedValues,

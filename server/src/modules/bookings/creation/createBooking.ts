@@ -2,7 +2,6 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { Context, Session } from '../../../context.ts';
 import { ConflictError } from '../../../http/errors.ts';
 import { createOnce } from '../../../http/idempotency.ts';
-import { formatRupees } from '../../../utils/money.ts';
 import { getUserForUpdate } from '../../users/queries.ts';
 import type { User } from '../../users/schemas.ts';
 import { parseEligibleAges } from './eligibility.ts';
@@ -14,6 +13,7 @@ import { HOLD_MINUTES } from '../../../shared/bookingRules.ts';
 import { countUnpaidHolds } from './holdQueries.ts';
 import { buildTravellers } from '../travellers.ts';
 import { getChosenDepartureForUpdate } from '../../catalogue/departures/chosenDeparture.ts';
+import { assertExpectedPrice } from './priceSelection.ts';
 
 export async function createBooking(
   context: Context,
@@ -29,10 +29,10 @@ export async function createBooking(
     });
     const user = await getUserForUpdate(transaction, session.userId);
 
-    const amounts = calculateBookingAmounts(departure, input.travellers, now);
+    const amounts = calculateBookingAmounts(departure, input, now);
     assertNoDeletionRequest(user);
     const travellerAges = parseEligibleAges(departure, input);
-    assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
+    assertExpectedPrice(input.expectedTotalPaise, amounts);
     assertWithinHoldLimits(
       await countUnpaidHolds(transaction, user.id, departure, now),
       input.travellers,
@@ -41,7 +41,11 @@ export async function createBooking(
     return createHold(transaction, departure, {
       ...amounts,
       userId: user.id,
-      travellers: buildTravellers(input.travellerNames, travellerAges),
+      travellers: buildTravellers(
+        input.travellerNames,
+        travellerAges,
+        amounts.children,
+      ),
       leadPhone: input.leadPhone,
       refundPolicy: departure.refundPolicy,
       holdExpiresAt: addMinutes(now, HOLD_MINUTES),
@@ -59,17 +63,5 @@ function assertNoDeletionRequest(user: User): void {
   throw new ConflictError(
     'deletion_requested',
     'Your account is due to be deleted. Keep it, from your profile, to book again.',
-  );
-}
-
-export function assertExpectedTotal(
-  expectedTotalPaise: number | undefined,
-  totalPaise: number,
-): void {
-  if (expectedTotalPaise === undefined || expectedTotalPaise === totalPaise)
-    return;
-  throw new ConflictError(
-    'price_changed',
-    `The price has changed. The total is now ${formatRupees(totalPaise)}.`,
   );
 }

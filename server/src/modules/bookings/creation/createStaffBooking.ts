@@ -3,7 +3,6 @@ import type { Context, Session } from '../../../context.ts';
 import { InvalidInputError } from '../../../http/errors.ts';
 import { createOnce } from '../../../http/idempotency.ts';
 import { type DepartureTerms } from '../../catalogue/departures/departureQueries.ts';
-import { assertExpectedTotal } from './createBooking.ts';
 import { parseEligibleAges } from './eligibility.ts';
 import { createHold, limitHoldEnd } from './holds.ts';
 import { buildQuote, calculateBookingAmounts } from './quoteBooking.ts';
@@ -20,6 +19,7 @@ import {
 } from '../../catalogue/departures/chosenDeparture.ts';
 import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
 import { getBookingRow } from '../queries.ts';
+import { assertExpectedPrice } from './priceSelection.ts';
 
 function resolveHoldEnd(
   requestedEnd: Date,
@@ -36,17 +36,17 @@ function resolveHoldEnd(
 
 export async function quoteStaffBooking(
   { pool, clock }: Context,
-  { travellers, agreedTotalPaise, ...choice }: StaffQuoteRequest,
+  { agreedTotalPaise, ...request }: StaffQuoteRequest,
 ): Promise<Quote> {
   const now = clock.now();
-  const departure = await getChosenDeparture(pool, choice, {
+  const departure = await getChosenDeparture(pool, request, {
     isStaff: true,
     now,
   });
 
   const amounts = calculateBookingAmounts(
     departure,
-    travellers,
+    request,
     now,
     agreedTotalPaise,
   );
@@ -59,7 +59,7 @@ export async function createStaffBooking(
   session: Session,
   input: StaffBookingRequest,
 ): Promise<Booking> {
-  const { travellers, agreedTotalPaise } = input;
+  const { agreedTotalPaise } = input;
   const now = context.clock.now();
 
   const bookingId = await createOnce(context, async (transaction) => {
@@ -70,11 +70,11 @@ export async function createStaffBooking(
 
     const amounts = calculateBookingAmounts(
       departure,
-      travellers,
+      input,
       now,
       agreedTotalPaise,
     );
-    assertExpectedTotal(input.expectedTotalPaise, amounts.totalPaise);
+    assertExpectedPrice(input.expectedTotalPaise, amounts);
 
     const id = await createHold(transaction, departure, {
       ...amounts,
@@ -82,6 +82,7 @@ export async function createStaffBooking(
       travellers: buildTravellers(
         input.travellerNames,
         parseEligibleAges(departure, input),
+        amounts.children,
       ),
       leadPhone: input.leadPhone,
       refundPolicy: departure.refundPolicy,

@@ -1,9 +1,12 @@
 import { range } from 'es-toolkit';
-import { InvalidInputError, type FieldErrors } from '../../../http/errors.ts';
+import { InvalidInputError } from '../../../http/errors.ts';
 import type { DepartureTerms } from '../../catalogue/departures/departureQueries.ts';
 import type { BookingRequest } from '../schemas.ts';
+import type { StayTerms, Child } from '../../../shared/rateCard.ts';
+import { MIN_ADULT_AGE, hasChildPrices } from '../../../shared/selection.ts';
 
 type AgeLimits = Pick<DepartureTerms, 'minAge' | 'maxAge'>;
+type AgeTerms = AgeLimits & { rateCard: StayTerms };
 
 function describeAgeLimits({ minAge, maxAge }: AgeLimits): string {
   if (maxAge === null) return `${minAge} and over`;
@@ -21,24 +24,71 @@ function findAgeError(
   return `This trip is for ages ${describeAgeLimits(limits)}.`;
 }
 
-/** Returns the ages to store, which is null for a package without age limits. */
-export function parseEligibleAges(
+function assertNoFieldErrors(
+  messages: [path: string, message?: string][],
+): void {
+  const errors = messages.filter((entry): entry is [string, string] =>
+    Boolean(entry[1]),
+  );
+  if (errors.length > 0)
+    throw new InvalidInputError(Object.fromEntries(errors));
+}
+
+export function assertEligibleChildren(
   limits: AgeLimits,
-  { travellers, travellerAges = [] }: BookingRequest,
+  children: Child[],
+): void {
+  assertNoFieldErrors(
+    children.map(({ age }, index) => [
+      `children.${index}.age`,
+      findAgeError(limits, age),
+    ]),
+  );
+}
+
+function findAdultAgeError(
+  terms: AgeTerms,
+  age: number | undefined,
+): string | undefined {
+  const isOvercharged =
+    age !== undefined && age < MIN_ADULT_AGE && hasChildPrices(terms.rateCard);
+  return (
+    findAgeError(terms, age) ??
+    (isOvercharged ? 'Count this traveller as a child.' : undefined)
+  );
+}
+
+function findChildAgeError(
+  child: Child,
+  age: number = child.age,
+): string | undefined {
+  return age === child.age
+    ? undefined
+    : `The price is for a child of ${child.age}.`;
+}
+
+/** Returns the adults' ages to store, which is null for a package without age limits. */
+export function parseEligibleAges(
+  terms: AgeTerms,
+  { travellers, travellerAges = [], children = [] }: BookingRequest,
 ): number[] | null {
-  if (limits.minAge === null && limits.maxAge === null) return null;
+  if (terms.minAge === null && terms.maxAge === null) return null;
   if (travellerAges.length > travellers) {
     throw new InvalidInputError({
       travellerAges: 'Enter one age for each traveller.',
     });
   }
 
-  const fieldErrors: FieldErrors = {};
-  for (const index of range(travellers)) {
-    const message = findAgeError(limits, travellerAges[index]);
-    if (message) fieldErrors[`travellerAges.${index}`] = message;
-  }
-  if (Object.keys(fieldErrors).length > 0)
-    throw new InvalidInputError(fieldErrors);
-  return travellerAges;
+  const adultCount = travellers - children.length;
+  assertNoFieldErrors(
+    range(travellers).map((index) => {
+      const child = children[index - adultCount];
+      const age = travellerAges[index];
+      return [
+        `travellerAges.${index}`,
+        child ? findChildAgeError(child, age) : findAdultAgeError(terms, age),
+      ];
+    }),
+  );
+  return travellerAges.slice(0, adultCount);
 }

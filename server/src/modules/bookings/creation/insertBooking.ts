@@ -1,6 +1,7 @@
 import { queryOptionalRow, sql } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 import type { RateCard } from '../../../shared/rateCard.ts';
+import { getTier } from '../../../shared/selection.ts';
 import { generateReadableCode } from '../../../utils/randomCodes.ts';
 import type { Departure } from '../../catalogue/schemas.ts';
 import { appendBookingLines } from '../money/lines.ts';
@@ -14,7 +15,13 @@ export interface NewBooking
   extends
     Pick<
       BookingAmounts,
-      'lines' | 'totalPaise' | 'advancePaise' | 'balanceDueDate'
+      | 'lines'
+      | 'totalPaise'
+      | 'advancePaise'
+      | 'balanceDueDate'
+      | 'tierId'
+      | 'roomCount'
+      | 'addOns'
     >,
     Pick<
       BookingRow,
@@ -38,6 +45,7 @@ function insertBookingRow(
   code: string,
 ): Promise<{ id: string } | undefined> {
   const names = booking.travellers.map(({ name }) => name);
+  const { stays = [] } = getTier(booking.rateCard, booking.tierId);
   return queryOptionalRow(
     transaction,
     sql`
@@ -58,10 +66,13 @@ function insertBookingRow(
         ON CONFLICT (code) DO NOTHING
         RETURNING id, status, created_by, created_at
       ), terms AS (
-        INSERT INTO booking_terms
-          (booking_id, itinerary, inclusions, exclusions, destination_ids, rate_card)
+        INSERT INTO booking_terms (
+          booking_id, itinerary, inclusions, exclusions, destination_ids, rate_card,
+          priced_start_date, tier_id, room_count, add_ons, stays
+        )
         SELECT inserted.id, itinerary, inclusions, exclusions, destination_ids,
-          ${JSON.stringify(booking.rateCard)}
+          ${JSON.stringify(booking.rateCard)}, ${departure.startDate}, ${booking.tierId},
+          ${booking.roomCount}, ${JSON.stringify(booking.addOns)}, ${JSON.stringify(stays)}
         FROM inserted, package
       )
       INSERT INTO booking_status_changes (booking_id, status, changed_by, changed_at)

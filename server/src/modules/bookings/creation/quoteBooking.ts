@@ -1,40 +1,39 @@
 import type { Context } from '../../../context.ts';
-import {
-  calculateBookingLines,
-  applyAgreedTotal,
-} from '../../../shared/calculateBookingLines.ts';
-import type { RateCard } from '../../../shared/rateCard.ts';
+import { applyAgreedTotal } from '../../../shared/calculateBookingLines.ts';
+import type { RateCard, SelectionRequest } from '../../../shared/rateCard.ts';
 import { sumAmounts } from '../../../shared/rupees.ts';
-import { countDaysBetween, toIndiaDate } from '../../../utils/calendarDates.ts';
+import { toIndiaDate } from '../../../utils/calendarDates.ts';
 import { type DepartureTerms } from '../../catalogue/departures/departureQueries.ts';
-import {
-  buildRateCard,
-  calculatePaymentSchedule,
-} from '../../catalogue/pricing.ts';
+import { calculatePaymentSchedule } from '../../catalogue/pricing.ts';
 import { countFreeSeats } from '../../catalogue/departures/seats.ts';
 import { listRefundWindows } from '../../operator/refundWindows.ts';
 import { summarizeLines } from '../money/lines.ts';
 import { buildMethodOffers } from '../money/methodOffers.ts';
 import type { BookingAmounts, Quote, QuoteRequest } from '../schemas.ts';
 import { getChosenDeparture } from '../../catalogue/departures/chosenDeparture.ts';
+import { assertEligibleChildren } from './eligibility.ts';
+import { type PricedSelection, priceSelection } from './priceSelection.ts';
+
+export interface PricedBooking extends BookingAmounts, PricedSelection {
+  rateCard: RateCard;
+}
 
 export function calculateBookingAmounts(
   departure: DepartureTerms,
-  travellers: number,
+  request: SelectionRequest,
   now: Date,
   agreedTotalPaise?: number,
-): BookingAmounts & { rateCard: RateCard } {
-  const { startDate, endDate } = departure;
-  const rateCard = buildRateCard({
-    ...departure,
-    days: countDaysBetween(startDate, endDate) + 1,
-  });
-  const listLines = calculateBookingLines(rateCard, { startDate, travellers });
+): PricedBooking {
+  const { startDate, rateCard } = departure;
+  const { travellers } = request;
+  const priced = priceSelection(departure, { ...request, startDate });
+  assertEligibleChildren(departure, priced.children);
   const lines = agreedTotalPaise
-    ? applyAgreedTotal(listLines, agreedTotalPaise)
-    : listLines;
+    ? applyAgreedTotal(priced.lines, agreedTotalPaise)
+    : priced.lines;
   const totalPaise = sumAmounts(lines);
   return {
+    ...priced,
     travellers,
     rateCard,
     lines,
@@ -46,7 +45,7 @@ export function calculateBookingAmounts(
 
 export function buildQuote(
   departure: DepartureTerms,
-  amounts: BookingAmounts,
+  amounts: PricedBooking,
   now: Date,
 ): Quote {
   return {
@@ -63,14 +62,14 @@ export function buildQuote(
 
 export async function quoteBooking(
   { pool, clock }: Context,
-  { travellers, ...choice }: QuoteRequest,
+  request: QuoteRequest,
 ): Promise<Quote> {
   const now = clock.now();
-  const departure = await getChosenDeparture(pool, choice, {
+  const departure = await getChosenDeparture(pool, request, {
     isStaff: false,
     now,
   });
 
-  const amounts = calculateBookingAmounts(departure, travellers, now);
+  const amounts = calculateBookingAmounts(departure, request, now);
   return buildQuote(departure, amounts, now);
 }

@@ -23,10 +23,12 @@ import {
   type BookingRow,
 } from '../queries.ts';
 import type { Booking } from '../schemas.ts';
+import { type SoldSelection, selectionJson } from './selectionJson.ts';
 import { PAST_STATUSES, type UserBookingKey } from './userBookingKey.ts';
 
 export type BookingDetailRow = BookingRow &
   Pick<Booking, 'stageHistory' | 'payments' | 'hasSplit' | 'lines'> & {
+    selection: SoldSelection;
     refunds: Refund[];
     entries: StatementEntry[];
     isAwaitingClosureChoice: boolean;
@@ -35,6 +37,7 @@ export type BookingDetailRow = BookingRow &
 // One statement reads one snapshot, so the lines and entries agree with their totals.
 export const bookingDetailColumns = sql`
   ${bookingColumns}, ${linesJson} AS lines, ${statementEntriesJson} AS entries,
+  ${selectionJson} AS selection,
   ${isAwaitingClosureChoice} AS is_awaiting_closure_choice,
   to_json(ARRAY(
     SELECT json_build_object('status', status, 'at', changed_at)

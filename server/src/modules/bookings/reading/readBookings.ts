@@ -7,7 +7,7 @@ import {
 } from '../../../http/pagination.ts';
 import { buildStatement } from '../../../shared/buildStatement.ts';
 import { countDaysBetween, toIndiaDate } from '../../../utils/calendarDates.ts';
-import { buildOptionalImage } from '../../media/images.ts';
+import { attachImages, buildOptionalImage } from '../../media/images.ts';
 import { listRefundWindows } from '../../operator/refundWindows.ts';
 import { assertBookingAccess } from '../access.ts';
 import {
@@ -31,6 +31,8 @@ function buildBooking(
     row.balanceDueDate <= today;
   return {
     ...row,
+    ...row.selection,
+    stays: attachImages(config, row.selection.stays),
     cover: buildOptionalImage(config, row.coverImageId),
     refundWindows: listRefundWindows(row, today),
     overdueDays: isOverdue ? countDaysBetween(row.balanceDueDate, today) : null,

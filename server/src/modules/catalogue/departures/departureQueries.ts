@@ -10,7 +10,10 @@ import {
 import type { Transaction } from '../../../database/transaction.ts';
 import { toIndiaDate } from '../../../utils/calendarDates.ts';
 import type { RefundPolicy } from '../../operator/schemas.ts';
-import type { PriceTerms } from '../pricing.ts';
+import {
+  type RateCardRow,
+  buildRateCardColumns,
+} from '../rateCards/rateCardQueries.ts';
 import type { Departure } from '../schemas.ts';
 import type { DepartureInput } from '../staffSchemas.ts';
 import {
@@ -72,7 +75,7 @@ export function buildActiveDealJoin(now: Date): Sql {
 }
 
 /** A departure with everything that decides whether and at what price it sells. */
-export interface DepartureTerms extends Departure, PriceTerms {
+export interface DepartureTerms extends Departure, RateCardRow {
   /** Active, and not stopped by a closure. */
   isOperating: boolean;
   /** Made for one booking, on a date that its party chose. */
@@ -88,8 +91,8 @@ export interface DepartureTerms extends Departure, PriceTerms {
 /** `source` is a query that selects one row in the shape of `departures`. */
 function buildDepartureTermsQuery(source: Sql, now: Date): Sql {
   return sql`
-    SELECT ${departureColumns}, packages.price_per_person_paise,
-      packages.min_age, packages.max_age, flash_deals.discount_pct,
+    SELECT ${departureColumns}, ${buildRateCardColumns(now)},
+      packages.min_age, packages.max_age,
       ${isOperating} AS is_operating,
       departures.is_unlisted AND ${buildFullDayCondition(sql`departures.start_date`)} AS is_day_full,
       ${packageAvailability} AS availability,

@@ -67,3 +67,14 @@ export function updateDestinationRow(
       RETURNING ${destinationColumns}`,
   );
 }
+
+export async function listDestinationIdsForKeyShare(
+  transaction: Transaction,
+  destinationIds: string[],
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    transaction,
+    sql`SELECT id FROM destinations WHERE id = ANY (${destinationIds}) FOR KEY SHARE`,
+  );
+  return rows.map(({ id }) => id);
+}

@@ -8,15 +8,25 @@ import type { TravelPackage } from '../schemas.ts';
 import type { PackageInput } from '../staffSchemas.ts';
 import { replaceAvailability } from '../departures/availabilityQueries.ts';
 import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
+import { copySeasons } from '../../seasons/queries.ts';
+import { mergeRateCard } from '../rateCards/mergeRateCard.ts';
 
+/** The package joins the seasons of `sourcePackageId`. */
 export async function createPackage(
   context: Context,
   session: Session,
   input: PackageInput,
+  sourcePackageId?: string,
 ): Promise<TravelPackage> {
-  await assertPackageReferences(context.pool, context.config, input);
+  const values = { ...input, ...mergeRateCard(input, input.days) };
   const packageId = await createOnce(context, async (transaction) => {
-    const { id } = await insertPackage(transaction, input, context.clock.now());
+    await assertPackageReferences(transaction, context.config, values);
+    const { id } = await insertPackage(
+      transaction,
+      values,
+      context.clock.now(),
+    );
+    if (sourcePackageId) await copySeasons(transaction, sourcePackageId, id);
     await replaceAvailability(transaction, id, input.availability);
     await publishPackageChange(transaction);
     await recordAuditEvent(transaction, toActor(session, context.clock.now()), {

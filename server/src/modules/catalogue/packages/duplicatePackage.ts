@@ -5,7 +5,7 @@ import type { TravelPackage } from '../schemas.ts';
 import { findEditablePackage } from './staffPackageQueries.ts';
 import { MAX_TITLE_LENGTH } from '../staffSchemas.ts';
 
-/** The copy is inactive, and has no departures, deals or reviews. */
+/** The copy is inactive. It has the source's seasons, and no departures, deals or reviews. */
 export async function duplicatePackage(
   context: Context,
   session: Session,
@@ -15,10 +15,15 @@ export async function duplicatePackage(
   if (!source) throw new NotFoundError('package');
 
   const copyTitle = `${source.title} (copy)`;
-  return createPackage(context, session, {
-    ...source,
-    title: copyTitle.length <= MAX_TITLE_LENGTH ? copyTitle : source.title,
-    featured: false,
-    active: false,
-  });
+  return createPackage(
+    context,
+    session,
+    {
+      ...source,
+      title: copyTitle.length <= MAX_TITLE_LENGTH ? copyTitle : source.title,
+      featured: false,
+      active: false,
+    },
+    packageId,
+  );
 }

@@ -5,7 +5,11 @@ import {
   toIndiaDate,
   type CalendarDate,
 } from '../../../utils/calendarDates.ts';
-import { buildOptionalImage, buildStoredImage } from '../../media/images.ts';
+import {
+  attachImages,
+  buildOptionalImage,
+  buildStoredImage,
+} from '../../media/images.ts';
 import { listRefundWindows } from '../../operator/refundWindows.ts';
 import { listDeparturesOnSale } from '../departures/departureQueries.ts';
 import {
@@ -14,8 +18,11 @@ import {
   type PackageRow,
 } from './packageQueries.ts';
 import { buildPackageSummary } from './packageSummary.ts';
-import { calculateCurrentPrice, calculatePaymentSchedule } from '../pricing.ts';
+import { calculatePaymentSchedule } from '../pricing.ts';
 import type { Departure, TravelPackage } from '../schemas.ts';
+import { calculateBookingLines } from '../../../shared/calculateBookingLines.ts';
+import { sumAmounts } from '../../../shared/rupees.ts';
+import { BEDS_PER_ROOM } from '../../../shared/selection.ts';
 
 export async function getPackage(
   { pool, clock, config }: Context,
@@ -35,6 +42,12 @@ export async function getPackage(
   return {
     ...row,
     ...buildPackageSummary(config, row),
+    ...row.rateCard,
+    tiers: row.rateCard.tiers.map((tier) => ({
+      ...tier,
+      stays: attachImages(config, tier.stays),
+    })),
+    addOns: attachImages(config, row.rateCard.addOns),
     pictures,
     images: pictures.map((picture) => picture.fullUrl),
     itinerary: row.itinerary.map((day) => ({
@@ -71,7 +84,11 @@ function buildDepartureOffer(
   today: CalendarDate,
 ): TravelPackage['departures'][number] {
   const { startDate } = departure;
-  const totalPaise = calculateCurrentPrice(row);
+  const lines = calculateBookingLines(row.rateCard, {
+    startDate,
+    travellers: BEDS_PER_ROOM,
+  });
+  const totalPaise = Math.round(sumAmounts(lines) / BEDS_PER_ROOM);
   const { advancePaise } = calculatePaymentSchedule(
     totalPaise,
     startDate,

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import {
   queryOneRow,
   queryOptionalRow,
@@ -24,8 +25,20 @@ import {
   buildAvailability,
   buildOnSaleCondition,
 } from '../departures/departureQueries.ts';
-import type { CategorySummary, PackageSummary } from '../schemas.ts';
+import {
+  MAX_TRAVELLERS,
+  type CategorySummary,
+  type PackageSummary,
+  type TravelPackage,
+} from '../schemas.ts';
 import type { ItineraryDayInput, PackageInput } from '../staffSchemas.ts';
+import { calculateListTotal } from '../../../shared/calculateBookingLines.ts';
+import type { StoredRateCard } from '../rateCards/mergeRateCard.ts';
+import {
+  type RateCardRow,
+  buildRateCardColumns,
+} from '../rateCards/rateCardQueries.ts';
+import type { RateCardFields } from '../rateCards/rateCardSchemas.ts';
 
 export interface PackageSummaryRow extends Omit<
   PackageSummary,
@@ -83,7 +96,11 @@ export function listPackageSummaries(
   );
 }
 
-export interface PackageRow extends PackageSummaryRow {
+export interface PackageRow
+  extends
+    PackageSummaryRow,
+    RateCardRow,
+    Pick<TravelPackage, 'meals' | 'transport'> {
   summary: string;
   itinerary: ItineraryDayInput[];
   inclusions: string[];
@@ -105,7 +122,7 @@ export function findPackage(
     database,
     sql`
       SELECT ${packageSummaryColumns}, summary, itinerary, inclusions, exclusions,
-        image_ids, min_age, max_age, checklist,
+        image_ids, min_age, max_age, checklist, meals, transport, ${buildRateCardColumns(now)},
         greatest(highest_altitude_metres, (
           SELECT max(altitude_metres) FROM destinations
           WHERE id = ANY (packages.destination_ids)
@@ -151,24 +168,35 @@ export function findPackageForUpdate(
   );
 }
 
+/** A valid PackageInput, with its rate card merged. */
+export type PackageValues = Omit<PackageInput, keyof RateCardFields> &
+  StoredRateCard;
+
 const inputColumns = sql`
   title, summary, category, days, price_per_person_paise, itinerary,
   inclusions, exclusions, destination_ids, image_ids, highest_altitude_metres,
-  min_age, max_age, checklist, featured, active`;
+  min_age, max_age, checklist, featured, active, meals, transport,
+  tiers, add_ons, free_under_age, withdrawn_ids, adult_totals_paise`;
 
 /** In the order of `inputColumns`. */
-function buildInputValues(input: PackageInput): Sql {
+function buildInputValues(input: PackageValues): Sql {
+  const adultTotalsPaise = range(1, MAX_TRAVELLERS + 1).map((travellers) =>
+    calculateListTotal(input, { travellers }),
+  );
   return sql`
     ${input.title}, ${input.summary}, ${input.category}, ${input.days},
-    ${input.pricePerPersonPaise}, ${JSON.stringify(input.itinerary)},
+    ${input.tiers[0]?.pricePerPersonPaise}, ${JSON.stringify(input.itinerary)},
     ${input.inclusions}, ${input.exclusions}, ${input.destinationIds},
     ${input.images}, ${input.highestAltitudeMetres}, ${input.minAge},
-    ${input.maxAge}, ${input.checklist}, ${input.featured}, ${input.active}`;
+    ${input.maxAge}, ${input.checklist}, ${input.featured}, ${input.active},
+    ${input.meals}, ${input.transport}, ${JSON.stringify(input.tiers)},
+    ${JSON.stringify(input.addOns)}, ${input.freeUnderAge}, ${input.withdrawnIds},
+    ${adultTotalsPaise}`;
 }
 
 export function insertPackage(
   database: Database,
-  input: PackageInput,
+  input: PackageValues,
   now: Date,
 ): Promise<{ id: string }> {
   return queryOneRow(
@@ -183,7 +211,7 @@ export function insertPackage(
 export function updatePackageRow(
   database: Database,
   packageId: string,
-  input: PackageInput,
+  input: PackageValues,
 ): Promise<void> {
   return writeOneRow(
     database,

@@ -15,9 +15,10 @@ import {
   buildPackageSummaryJoins,
   packageSummaryColumns,
   type PackageSummaryRow,
+  type PackageValues,
 } from './packageQueries.ts';
 import { buildTextMatchJoin } from '../search/searchTextQueries.ts';
-import type { PackageInput, StaffPackageSearch } from '../staffSchemas.ts';
+import type { EditablePackage, StaffPackageSearch } from '../staffSchemas.ts';
 import { packageAvailability } from '../departures/availabilityQueries.ts';
 
 export function listStaffPackageRows(
@@ -41,8 +42,11 @@ export function listStaffPackageRows(
   );
 }
 
-interface EditablePackageRow extends PackageInput {
+export interface EditablePackageRow
+  extends PackageValues, Pick<EditablePackage, 'pricePerPersonPaise'> {
   id: string;
+  meals: EditablePackage['meals'];
+  transport: EditablePackage['transport'];
   hasBookings: boolean;
   hasBookedSeats: boolean;
 }
@@ -58,6 +62,7 @@ export function findEditablePackage(
         inclusions, exclusions, destination_ids, image_ids AS images,
         highest_altitude_metres, min_age, max_age, checklist, featured, active,
         ${packageAvailability} AS availability,
+        meals, transport, tiers, add_ons, free_under_age, withdrawn_ids,
         EXISTS (
           SELECT FROM departures JOIN bookings ON bookings.departure_id = departures.id
           WHERE departures.package_id = packages.id

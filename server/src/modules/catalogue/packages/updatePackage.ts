@@ -16,6 +16,7 @@ import { lockPackageSales } from '../departures/staffDepartureQueries.ts';
 import { packageInputSchema, type PackageChanges } from '../staffSchemas.ts';
 import { replaceAvailability } from '../departures/availabilityQueries.ts';
 import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
+import { mergeRateCard } from '../rateCards/mergeRateCard.ts';
 
 const DAYS_FIXED_MESSAGE =
   "Travellers have booked this trip, so its length can't change. Duplicate it to sell a longer or shorter one.";
@@ -32,7 +33,8 @@ export async function updatePackage(
     await getPackageForUpdate(transaction, packageId);
     const before = await getEditablePackage(transaction, config, packageId);
     const input = parseInput(packageInputSchema, { ...before, ...changes });
-    await assertPackageReferences(transaction, config, input);
+    const values = { ...input, ...mergeRateCard(changes, input.days, before) };
+    await assertPackageReferences(transaction, config, values);
 
     // The end date of every booking, past ones included, derives from `days`.
     if (input.days !== before.days && before.hasBookedSeats) {
@@ -41,7 +43,7 @@ export async function updatePackage(
       });
     }
 
-    await updatePackageRow(transaction, packageId, input);
+    await updatePackageRow(transaction, packageId, values);
     await replaceAvailability(transaction, packageId, input.availability);
     const after = await getEditablePackage(transaction, config, packageId);
     assertNoEditConflict(before, after, expected, summarizePackage);

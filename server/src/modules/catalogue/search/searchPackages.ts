@@ -145,10 +145,12 @@ export async function searchStaffPackages(
 }
 
 function buildBudgetFit(
-  { pricePerPersonPaise, budgetAvailability: availability }: MatchingPackageRow,
-  { budgetPaise, travellers = 1 }: PackageSearch,
+  {
+    adultTotalPaise: totalPaise,
+    budgetAvailability: availability,
+  }: MatchingPackageRow,
+  { budgetPaise }: PackageSearch,
 ): BudgetFit | undefined {
   if (budgetPaise === undefined || availability === null) return undefined;
-  const totalPaise = pricePerPersonPaise * travellers;
   return { totalPaise, remainingPaise: budgetPaise - totalPaise, availability };
 }

@@ -45,6 +45,8 @@ export interface MatchingPackageRow extends PackageSummaryRow {
   sortKey: number[];
   /** Null without a budget. */
   budgetAvailability: Availability | null;
+  /** For `travellers` adults, at the first tier's list prices. */
+  adultTotalPaise: number;
   totalCount: number;
   bookableCount: number;
 }
@@ -53,12 +55,16 @@ export interface MatchingPackageRow extends PackageSummaryRow {
 const currentPrice = sql`
   coalesce(price_per_person_paise * (100 - discount_pct) / 10000 * 100, price_per_person_paise)`;
 
+function buildAdultTotal(adultCount = 1): Sql {
+  return sql`adult_totals_paise[${adultCount}]`;
+}
+
 /** An array of integers whose ascending order is the requested order. */
 function buildSortKey(
-  { budgetPaise, sort }: PackageSearch,
+  { budgetPaise, travellers, sort }: PackageSearch,
   hasTerms: boolean,
 ): Sql {
-  const price = budgetPaise ? sql`price_per_person_paise` : currentPrice;
+  const price = budgetPaise ? buildAdultTotal(travellers) : currentPrice;
   const textRank = hasTerms ? sql`text_match.rank` : sql`0`;
   const sortKeys: Record<PackageSort, Sql> = {
     recommended: sql`-${textRank}, -featured::int, -rating_sum`,
@@ -76,7 +82,7 @@ function buildSortKey(
 }
 
 function listFilterConditions(search: PackageSearch): Sql[] {
-  const { budgetPaise, travellers = 1, destinationId, dealOnly } = search;
+  const { budgetPaise, travellers, destinationId, dealOnly } = search;
   const filters: [value: unknown, condition: Sql][] = [
     [search.category, sql`category = ${search.category}`],
     [search.featured, sql`featured = ${search.featured}`],
@@ -84,10 +90,7 @@ function listFilterConditions(search: PackageSearch): Sql[] {
     [search.maxDays, sql`days <= ${search.maxDays}`],
     [search.minPricePaise, sql`${currentPrice} >= ${search.minPricePaise}`],
     [search.maxPricePaise, sql`${currentPrice} <= ${search.maxPricePaise}`],
-    [
-      budgetPaise,
-      sql`price_per_person_paise * ${travellers} <= ${budgetPaise}`,
-    ],
+    [budgetPaise, sql`${buildAdultTotal(travellers)} <= ${budgetPaise}`],
     [destinationId || undefined, sql`${destinationId} = ANY (destination_ids)`],
     [dealOnly || undefined, sql`discount_pct IS NOT NULL`],
   ];
@@ -161,6 +164,7 @@ export function listMatchingPackages(
         ORDER BY sort_key, id ${buildLimit(PAGE_QUERY_LIMIT)}
       )
       SELECT ${packageSummaryColumns}, to_json(page.sort_key) AS sort_key,
+        ${buildAdultTotal(parameters.travellers)} AS adult_total_paise,
         page.availability AS budget_availability,
         (SELECT count(*) FROM matches) AS total_count,
         (SELECT count(*) FROM matches WHERE availability = 'bookable') AS bookable_count

@@ -83,7 +83,9 @@ export const packageSearchSchema = z
     maxStartDate: calendarDateSchema.optional(),
     budgetPaise: createIntegerParameterSchema(
       z.int(BUDGET_MESSAGE).min(MIN_BUDGET_PAISE).max(MAX_BUDGET_PAISE),
-    ).meta({ description: 'For all `travellers`, at the list price.' }),
+    ).meta({
+      description: "For `travellers` adults, at the first tier's list prices.",
+    }),
     travellers: createIntegerParameterSchema(
       z
         .int(`Choose 1 to ${MAX_TRAVELLERS} travellers.`)

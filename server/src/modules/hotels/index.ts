@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../serverModule.ts';
+import { hotelRoutes } from './routes.ts';
+
+export const hotelsModule: ServerModule = { routes: hotelRoutes };
