@@ -1,7 +1,54 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { importX } from 'eslint-plugin-import-x';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
+
+/** A module imports only those above it. Add a new module below all that it imports. */
+const MODULE_ORDER = [
+  'audit',
+  'health',
+  'appLinks',
+  'weather',
+  'notifications',
+  'media',
+  'users',
+  'operator',
+  'rewards',
+  'catalogue',
+  'deals',
+  'reels',
+  'wishlist',
+  'bookings',
+  'payments',
+  'advisories',
+  'cancellations',
+  'rescheduling',
+  'receipts',
+  'reviews',
+  'chat',
+  'waitlist',
+  'vouchers',
+  'checklists',
+  'operations',
+  'site',
+  'accounts',
+];
+
+// A directory that MODULE_ORDER lacks can neither import a module nor be imported by one.
+const moduleZones = readdirSync(`${import.meta.dirname}/src/modules`, {
+  withFileTypes: true,
+})
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => ({
+    target: `./src/modules/${name}`,
+    from: './src/modules',
+    except: [
+      name,
+      ...MODULE_ORDER.slice(0, Math.max(0, MODULE_ORDER.indexOf(name))),
+    ],
+    message: `"${name}" imports only the modules above it in MODULE_ORDER (eslint.config.js).`,
+  }));
 
 export default defineConfig(
   { ignores: ['dist', 'storage'] },
@@ -39,6 +86,7 @@ export default defineConfig(
               ],
               from: './src/modules',
             },
+            ...moduleZones,
           ],
         },
       ],

@@ -5,7 +5,6 @@ import type { AddressInfo } from 'node:net';
 import type { Context } from './context.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
 import { deleteExpiredIdempotencyKeys } from './http/idempotency.ts';
-import { createMessageClasses } from './http/messageClasses.ts';
 import { runQueuedJobs, startJobWorker } from './jobs/jobQueue.ts';
 import { startScheduler } from './jobs/scheduler.ts';
 import { modules } from './modules/index.ts';
@@ -54,7 +53,6 @@ export function createServer(
   });
   const httpServer = createHttpServer(
     {
-      ...createMessageClasses(app),
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
       requestTimeout: REQUEST_TIMEOUT_MS,
     },

@@ -1,4 +1,3 @@
-import type { Value } from 'sql-template-tag';
 import { buildLimit, join, sql, type Sql } from './query.ts';
 
 export const PAGE_SIZE = 20;
@@ -12,7 +11,7 @@ interface KeysetClauses {
 }
 
 /** `columns` gives the expression for each property of `cursor`, the most significant first. */
-export function buildKeysetClauses<Key extends Record<keyof Key, Value>>(
+export function buildKeysetClauses<Key extends object>(
   direction: 'ascending' | 'descending',
   columns: Record<NoInfer<keyof Key>, Sql>,
   cursor: Key | undefined,

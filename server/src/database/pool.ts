@@ -1,4 +1,3 @@
-import { noop, once } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
@@ -16,26 +15,12 @@ const QUERY_CANCELED = '57014';
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-type ConnectCallback = Parameters<pg.Pool['connect']>[0];
-
-/**
- * graphile-worker releases its listening client twice when the LISTEN fails while the
- * worker stops. pg would throw, as an unhandled rejection that terminates the process.
- */
-class SingleReleasePool extends pg.Pool {
-  override connect(): Promise<pg.PoolClient>;
-  override connect(callback: ConnectCallback): void;
-  override connect(callback?: ConnectCallback): Promise<pg.PoolClient> | void {
-    if (!callback) return super.connect();
-    // A pool that has ended passes no `release`.
-    super.connect((error, client, release = noop) =>
-      callback(error, client, once(release)),
-    );
-  }
-}
-
-export function createPool(config: Config, logger: Logger): pg.Pool {
-  const pool = new SingleReleasePool({
+export function createPool(
+  config: Config,
+  logger: Logger,
+  PoolClass = pg.Pool,
+): pg.Pool {
+  const pool = new PoolClass({
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: POOL_WAIT_TIMEOUT_MS,

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { instantSchema } from './inputSchemas.ts';
 import { PAGE_SIZE } from '../database/keyset.ts';
 
-export { PAGE_QUERY_LIMIT } from '../database/keyset.ts';
-
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

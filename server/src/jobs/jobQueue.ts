@@ -7,9 +7,11 @@ import {
   type RunnerOptions,
   type WorkerEvents,
 } from 'graphile-worker';
+import type { Pool } from 'pg';
 import type { Context } from '../context.ts';
 import { queryOneRow, sql, type Database } from '../database/query.ts';
 import { startBackgroundLoop } from './backgroundLoop.ts';
+import { createWorkerPool } from './workerPool.ts';
 
 const WORKER_RESTART_DELAY_MS = 1_000;
 const WORKER_CONCURRENCY = 4;
@@ -38,10 +40,11 @@ export async function enqueueJob<Payload>(
 
 function buildRunnerOptions(
   context: Context,
+  pgPool: Pool,
   jobs: Job<unknown>[],
 ): RunnerOptions {
   return {
-    pgPool: context.pool,
+    pgPool,
     noHandleSignals: true,
     logger: new Logger(() => (level: string, message) => {
       context.logger[level === 'error' ? 'error' : 'debug'](message);
@@ -91,29 +94,40 @@ export function startJobWorker(
   context: Context,
   jobs: Job<unknown>[],
 ): { stop(): Promise<void> } {
+  const pool = createWorkerPool(context);
   let previousPoolId: string | undefined;
-  return startBackgroundLoop({
+  const loop = startBackgroundLoop({
     intervalMs: WORKER_RESTART_DELAY_MS,
     async runIteration(signal) {
       if (previousPoolId) {
         // Its jobs would otherwise stay locked for 4 hours.
         await queryOneRow(
-          context.pool,
+          pool,
           sql`SELECT graphile_worker.force_unlock_workers(${[previousPoolId]})`,
         );
       }
-      await runWorker(buildRunnerOptions(context, jobs), signal, (poolId) => {
-        previousPoolId = poolId;
-      });
+      await runWorker(
+        buildRunnerOptions(context, pool, jobs),
+        signal,
+        (poolId) => {
+          previousPoolId = poolId;
+        },
+      );
     },
     onError: (error) =>
       context.logger.error({ err: error }, 'Job worker failed'),
   });
+  return {
+    async stop() {
+      await loop.stop();
+      await pool.end();
+    },
+  };
 }
 
 export function runQueuedJobs(
   context: Context,
   jobs: Job<unknown>[],
 ): Promise<void> {
-  return runOnce(buildRunnerOptions(context, jobs));
+  return runOnce(buildRunnerOptions(context, context.pool, jobs));
 }

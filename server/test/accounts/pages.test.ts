@@ -145,3 +145,15 @@ test('the eleventh submission in a minute is rejected', async () => {
 
   expect(response.status).toBe(429);
 });
+
+test.each([
+  ['/terms', 'for 15 minutes while you pay the 20% advance'],
+  ['/terms', 'due 7 days before the trip'],
+  ['/about', 'Reserve with 20%'],
+])('%s states the booking rule "%s"', async (path, expectedText) => {
+  const { guest } = await startTestServer();
+
+  const response = await guest.get(path);
+
+  expect(response.text).toContain(expectedText);
+});

@@ -30,7 +30,7 @@ import {
   listUsersDueForErasure,
   lockUserBookings,
 } from './erasureQueries.ts';
-import { ERASURE_DELAY_DAYS } from './schemas.ts';
+import { ERASURE_DELAY_DAYS } from '../users/schemas.ts';
 
 /** A job, so that an outage at Apple does not delay the erasure. */
 export const revokeAppleTokenJob: Job<{ refreshToken: string }> = {

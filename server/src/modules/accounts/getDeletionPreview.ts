@@ -6,7 +6,8 @@ import {
   listOpenBookings,
   listPendingRefunds,
 } from './queries.ts';
-import { ERASURE_DELAY_DAYS, type DeletionPreview } from './schemas.ts';
+import { ERASURE_DELAY_DAYS } from '../users/schemas.ts';
+import type { DeletionPreview } from './schemas.ts';
 import { hasOtherManager } from '../users/staffQueries.ts';
 
 export async function getDeletionPreview(

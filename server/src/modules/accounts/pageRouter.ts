@@ -12,7 +12,7 @@ import { emailSchema } from '../../http/inputSchemas.ts';
 import { parseInput } from '../../http/parseInput.ts';
 import { createRateLimiter } from '../../http/rateLimiter.ts';
 import { renderSitePage } from '../site/sitePage.ts';
-import { ERASURE_DELAY_DAYS } from './schemas.ts';
+import { ERASURE_DELAY_DAYS } from '../users/schemas.ts';
 import { submitWebRequest } from './webRequests.ts';
 
 const SUBMISSIONS_PER_MINUTE = 10;

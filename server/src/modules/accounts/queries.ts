@@ -1,5 +1,5 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
-  empty,
   queryOneRow,
   queryRows,
   sql,
@@ -8,7 +8,7 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { type CreationKey } from '../../http/pagination.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
 import {
   bookingColumns,
@@ -115,17 +115,18 @@ export function listWebRequests(
   database: Database,
   cursor?: CreationKey,
 ): Promise<WebDeletionRequest[]> {
-  const isAfterCursor = cursor
-    ? sql`WHERE (requests.created_at, user_id) > (${cursor.createdAt}, ${cursor.id})`
-    : empty;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'ascending',
+    { createdAt: sql`requests.created_at`, id: sql`user_id` },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
       SELECT ${contactColumns}, requests.created_at
       FROM web_deletion_requests AS requests JOIN users ON users.id = requests.user_id
-      ${isAfterCursor}
-      ORDER BY requests.created_at, user_id
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      WHERE ${isAfterCursor}
+      ${orderAndLimit}`,
   );
 }
 

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { bookingStatusSchema } from '../bookings/schemas.ts';
 import { contactSchema } from '../users/schemas.ts';
 
-export const ERASURE_DELAY_DAYS = 14;
-
 const openBookingSchema = z
   .object({
     id: z.string(),

@@ -10,7 +10,7 @@ import { notifyManagers, notifyUser } from '../notifications/sendPush.ts';
 import { getRemovableUserForUpdate } from '../users/staffRoles.ts';
 import { scheduleErasure } from './deletionRequests.ts';
 import { deleteWebRequest, insertWebRequests } from './queries.ts';
-import { ERASURE_DELAY_DAYS } from './schemas.ts';
+import { ERASURE_DELAY_DAYS } from '../users/schemas.ts';
 
 /**
  * The sender is not authenticated, so the account does not change until staff

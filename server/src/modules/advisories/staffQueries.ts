@@ -1,13 +1,12 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
-  buildLimit,
-  empty,
   queryOptionalRow,
   queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../database/query.ts';
-import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { type CreationKey } from '../../http/pagination.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
 import { bookingColumns, bookingTables } from '../bookings/queries.ts';
 import { closureAnswer } from './bookingQueries.ts';
@@ -35,11 +34,19 @@ function buildAnswerCount(answer: ClosureAnswer): Sql {
   return sql`coalesce(sum(booking_count) FILTER (WHERE answer = ${answer}), 0)::bigint`;
 }
 
-function buildStaffAdvisoryQuery(condition: Sql, today: CalendarDate): Sql {
+function buildStaffAdvisoryQuery(
+  condition: Sql,
+  today: CalendarDate,
+  cursor?: CreationKey,
+): Sql {
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    { createdAt: sql`created_at`, id: sql`id` },
+    cursor,
+  );
   return sql`
     WITH advisories AS (
-      SELECT * FROM advisories WHERE ${condition}
-      ORDER BY created_at DESC, id DESC ${buildLimit(PAGE_QUERY_LIMIT)}
+      SELECT * FROM advisories WHERE ${condition} AND ${isAfterCursor} ${orderAndLimit}
     )
     SELECT ${advisoryColumns}, answers.*,
       CASE
@@ -73,10 +80,7 @@ export function listStaffAdvisories(
   today: CalendarDate,
   cursor?: CreationKey,
 ): Promise<StaffAdvisory[]> {
-  const isAfterCursor = cursor
-    ? sql`(created_at, id) < (${cursor.createdAt}, ${cursor.id})`
-    : sql`true`;
-  return queryRows(database, buildStaffAdvisoryQuery(isAfterCursor, today));
+  return queryRows(database, buildStaffAdvisoryQuery(sql`true`, today, cursor));
 }
 
 export function listClosureBookings(
@@ -87,22 +91,23 @@ export function listClosureBookings(
   const hasAnswer = answer
     ? sql`${closureAnswer} = ${answer}`
     : sql`${closureAnswer} IS NOT NULL`;
-  const isAfterCursor = cursor
-    ? sql`AND (closed_start_date, booking_id) > (${cursor.closedStartDate}, ${cursor.id})`
-    : empty;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'ascending',
+    { closedStartDate: sql`closed_start_date`, id: sql`booking_id` },
+    cursor,
+  );
   // Sorting before the joins lets them stop at the end of the page.
   return queryRows(
     database,
     sql`
       WITH advisory_notifications AS (
         SELECT booking_id, closed_start_date FROM advisory_notifications
-        WHERE advisory_id = ${advisoryId} AND closed_start_date IS NOT NULL ${isAfterCursor}
+        WHERE advisory_id = ${advisoryId} AND closed_start_date IS NOT NULL AND ${isAfterCursor}
         ORDER BY closed_start_date, booking_id
       )
       SELECT ${bookingColumns}, closed_start_date, ${closureAnswer} AS answer
       FROM ${bookingTables} JOIN advisory_notifications ON booking_id = bookings.id
       WHERE ${hasAnswer}
-      ORDER BY closed_start_date, booking_id
-      ${buildLimit(PAGE_QUERY_LIMIT)}`,
+      ${orderAndLimit}`,
   );
 }

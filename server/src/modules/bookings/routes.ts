@@ -12,6 +12,7 @@ import {
   quoteSchema,
 } from './schemas.ts';
 import { userBookingKeySchema } from './reading/userBookingKey.ts';
+import { HOLD_MINUTES } from '../../shared/bookingRules.ts';
 
 export const bookingRoutes: Route[] = [
   defineRoute({
@@ -27,7 +28,7 @@ export const bookingRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'createBooking',
-    summary: 'Book seats and hold them for 15 minutes',
+    summary: `Book seats and hold them for ${HOLD_MINUTES} minutes`,
     method: 'post',
     path: '/bookings',
     access: 'user',

@@ -1,11 +1,11 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
-  empty,
   queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../database/query.ts';
-import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { type CreationKey } from '../../http/pagination.ts';
 import { refundJson } from '../bookings/money/refundJson.ts';
 import { bookingTables, leadName } from '../bookings/queries.ts';
 import {
@@ -33,9 +33,11 @@ export function listRefundQueue(
   queue: RefundQueue,
   cursor?: CreationKey,
 ): Promise<RefundQueueItem[]> {
-  const isAfterCursor = cursor
-    ? sql`AND (refunds.created_at, refunds.id) < (${cursor.createdAt}, ${cursor.id})`
-    : empty;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    { createdAt: sql`refunds.created_at`, id: sql`refunds.id` },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
@@ -47,8 +49,7 @@ export function listRefundQueue(
           WHERE refund_id = refunds.id AND ${isUnsent}
         ) AS failure_reason
       FROM ${bookingTables} JOIN refunds ON refunds.booking_id = bookings.id
-      WHERE ${conditionByQueue[queue]} ${isAfterCursor}
-      ORDER BY refunds.created_at DESC, refunds.id DESC
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      WHERE ${conditionByQueue[queue]} AND ${isAfterCursor}
+      ${orderAndLimit}`,
   );
 }

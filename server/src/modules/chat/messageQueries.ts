@@ -1,5 +1,5 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
-  empty,
   queryOneRow,
   queryOptionalRow,
   queryRows,
@@ -7,7 +7,6 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
 import { bookingTables } from '../bookings/queries.ts';
 import type { ChatMessage, HistoryQuery, Participant } from './schemas.ts';
 
@@ -83,15 +82,18 @@ export function listMessages(
   { cursor, beforeSequenceNumber, afterSequenceNumber = 0 }: HistoryQuery,
 ): Promise<ChatMessage[]> {
   const upperBound = cursor ?? beforeSequenceNumber;
-  const isOlder =
-    upperBound === undefined ? empty : sql`AND sequence_number < ${upperBound}`;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    { upperBound: sql`sequence_number` },
+    upperBound === undefined ? undefined : { upperBound },
+  );
   return queryRows(
     database,
     sql`
       SELECT ${messageColumns} FROM chat_messages
-      WHERE user_id = ${userId} AND sequence_number > ${afterSequenceNumber} ${isOlder}
-      ORDER BY sequence_number DESC
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      WHERE user_id = ${userId} AND sequence_number > ${afterSequenceNumber}
+        AND ${isAfterCursor}
+      ${orderAndLimit}`,
   );
 }
 

@@ -1,5 +1,5 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
-  empty,
   queryOneRow,
   queryOptionalRow,
   queryRows,
@@ -8,7 +8,6 @@ import {
   type Database,
   type Sql,
 } from '../../database/query.ts';
-import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
 import type {
   ChatThread,
   InboxEntry,
@@ -48,11 +47,15 @@ export function listInboxEntries(
   database: Database,
   cursor?: InboxKey,
 ): Promise<InboxEntry[]> {
-  const isAfterCursor = cursor
-    ? sql`
-      WHERE (is_unanswered, last_sent_at, chat_threads.user_id)
-        < (${cursor.isUnanswered}, ${cursor.lastSentAt}, ${cursor.userId})`
-    : empty;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    {
+      isUnanswered: sql`is_unanswered`,
+      lastSentAt: sql`last_sent_at`,
+      userId: sql`chat_threads.user_id`,
+    },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
@@ -66,9 +69,8 @@ export function listInboxEntries(
         SELECT text, sender_role FROM chat_messages WHERE user_id = chat_threads.user_id
         ORDER BY sequence_number DESC LIMIT 1
       ) AS last_message
-      ${isAfterCursor}
-      ORDER BY is_unanswered DESC, last_sent_at DESC, chat_threads.user_id DESC
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      WHERE ${isAfterCursor}
+      ${orderAndLimit}`,
   );
 }
 

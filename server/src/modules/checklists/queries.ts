@@ -6,13 +6,11 @@ import {
   type Database,
   type Sql,
 } from '../../database/query.ts';
-import type { Transaction } from '../../database/transaction.ts';
 import {
   bookingColumns,
   bookingTables,
   type BookingRow,
 } from '../bookings/queries.ts';
-import type { Respelling } from './respellings.ts';
 
 export interface ChecklistRow extends BookingRow {
   checklist: string[];
@@ -83,28 +81,5 @@ export async function deleteCompletedItem(
   await writeRows(
     database,
     sql`DELETE FROM completed_checklist_items WHERE booking_id = ${bookingId} AND text = ${text}`,
-  );
-}
-
-/** Moves the package's completed items from `oldText` to `newText`. */
-export async function renameCompletedItems(
-  transaction: Transaction,
-  packageId: string,
-  { oldText, newText }: Respelling,
-): Promise<void> {
-  const isOfPackage = sql`booking_id IN (
-    SELECT bookings.id FROM bookings JOIN departures ON departures.id = departure_id
-    WHERE package_id = ${packageId}
-  )`;
-  // Rows with `newText` remain if the list had that item once before.
-  await writeRows(
-    transaction,
-    sql`DELETE FROM completed_checklist_items WHERE text = ${newText} AND ${isOfPackage}`,
-  );
-  await writeRows(
-    transaction,
-    sql`
-      UPDATE completed_checklist_items SET text = ${newText}
-      WHERE text = ${oldText} AND ${isOfPackage}`,
   );
 }

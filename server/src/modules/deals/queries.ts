@@ -1,3 +1,4 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
   empty,
   queryOneRow,
@@ -10,7 +11,6 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
 import { packageCoverId } from '../media/artwork.ts';
 import type { DealInput, DealListQuery, FlashDeal } from './schemas.ts';
 
@@ -80,22 +80,19 @@ export function listDealRows(
   { packageId, period, cursor }: DealListQuery,
   now: Date,
 ): Promise<DealRow[]> {
-  const pageClauses =
-    period === 'current'
-      ? sql`
-        ends_at > ${now}
-        ${cursor ? sql`AND (ends_at, flash_deals.id) > (${cursor.endsAt}, ${cursor.id})` : empty}
-        ORDER BY ends_at, flash_deals.id`
-      : sql`
-        ends_at <= ${now}
-        ${cursor ? sql`AND (ends_at, flash_deals.id) < (${cursor.endsAt}, ${cursor.id})` : empty}
-        ORDER BY ends_at DESC, flash_deals.id DESC`;
+  const isCurrent = period === 'current';
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    isCurrent ? 'ascending' : 'descending',
+    { endsAt: sql`ends_at`, id: sql`flash_deals.id` },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
       ${buildDealQuery(now)}
-      WHERE ${packageId ? sql`package_id = ${packageId} AND` : empty} ${pageClauses}
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      WHERE ${isCurrent ? sql`ends_at > ${now}` : sql`ends_at <= ${now}`}
+        ${packageId ? sql`AND package_id = ${packageId}` : empty} AND ${isAfterCursor}
+      ${orderAndLimit}`,
   );
 }
 

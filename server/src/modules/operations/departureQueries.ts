@@ -1,3 +1,4 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
   empty,
   queryOptionalRow,
@@ -6,7 +7,6 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
 import {
   bookingColumns,
@@ -59,9 +59,11 @@ export function listScheduledDepartures(
     departures.active AND packages.active AND NOT departures.is_unlisted
     AND departures.start_date >= ${today}
   )`;
-  const isAfterCursor = cursor
-    ? sql`AND (departures.start_date, departures.id) > (${cursor.startDate}, ${cursor.id})`
-    : empty;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'ascending',
+    { startDate: sql`departures.start_date`, id: sql`departures.id` },
+    cursor,
+  );
   // The bound on start_date alone lets the index skip the past seasons.
   return queryRows(
     database,
@@ -71,9 +73,8 @@ export function listScheduledDepartures(
         AND departures.start_date + packages.days > ${today}
         AND (departures.seats_booked > 0 ${scope === 'all' ? orIsOpen : empty})
         ${packageId ? sql`AND departures.package_id = ${packageId}` : empty}
-        ${isAfterCursor}
-      ORDER BY departures.start_date, departures.id
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+        AND ${isAfterCursor}
+      ${orderAndLimit}`,
   );
 }
 

@@ -1,5 +1,5 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
-  empty,
   queryOneRow,
   queryOptionalRow,
   queryRows,
@@ -8,7 +8,7 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { type CreationKey } from '../../http/pagination.ts';
 import type { ReelInput } from './schemas.ts';
 
 export interface ReelRow extends ReelInput, CreationKey {
@@ -47,12 +47,16 @@ export function listReelRows(
   database: Database,
   cursor: CreationKey | undefined,
 ): Promise<ReelRow[]> {
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    { createdAt: sql`reels.created_at`, id: sql`reels.id` },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
       ${selectReels}
-      ${cursor ? sql`WHERE (reels.created_at, reels.id) < (${cursor.createdAt}, ${cursor.id})` : empty}
-      ORDER BY reels.created_at DESC, reels.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+      WHERE ${isAfterCursor} ${orderAndLimit}`,
   );
 }
 

@@ -1,5 +1,5 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
-  empty,
   queryOneRow,
   queryRows,
   sql,
@@ -7,7 +7,6 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
 import { buildReviewColumns, reviewTables, type ReviewRow } from './queries.ts';
 import type { ModerationKey, StaffReview } from './schemas.ts';
 
@@ -17,11 +16,15 @@ export function listModerationRows(
   viewerId: string,
   cursor?: ModerationKey,
 ): Promise<Omit<StaffReview, 'authorName'>[]> {
-  const isAfterCursor = cursor
-    ? sql`
-      WHERE (open_report_count, reviews.created_at, reviews.id)
-        < (${cursor.openReportCount}, ${cursor.createdAt}, ${cursor.id})`
-    : empty;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    {
+      openReportCount: sql`open_report_count`,
+      createdAt: sql`reviews.created_at`,
+      id: sql`reviews.id`,
+    },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
@@ -30,9 +33,8 @@ export function listModerationRows(
           SELECT DISTINCT reason FROM review_reports
           WHERE review_id = reviews.id AND NOT is_resolved ORDER BY reason
         ) AS open_report_reasons
-      FROM ${reviewTables} ${isAfterCursor}
-      ORDER BY open_report_count DESC, reviews.created_at DESC, reviews.id DESC
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      FROM ${reviewTables} WHERE ${isAfterCursor}
+      ${orderAndLimit}`,
   );
 }
 

@@ -1,5 +1,5 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
-  empty,
   queryOptionalRow,
   queryRows,
   sql,
@@ -8,7 +8,7 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { type CreationKey } from '../../http/pagination.ts';
 import { bookingTables } from '../bookings/queries.ts';
 import type { ReviewSummary, StaffReview } from './schemas.ts';
 
@@ -71,19 +71,20 @@ export function listVisibleReviews(
   viewerId: string | undefined,
   cursor?: CreationKey,
 ): Promise<ReviewRow[]> {
-  const isAfterCursor = cursor
-    ? sql`AND (reviews.created_at, reviews.id) < (${cursor.createdAt}, ${cursor.id})`
-    : empty;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    { createdAt: sql`reviews.created_at`, id: sql`reviews.id` },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
       SELECT ${buildReviewColumns(viewerId)} FROM ${reviewTables}
-      WHERE reviews.package_id = ${packageId} AND reviews.status = 'visible' ${isAfterCursor}
+      WHERE reviews.package_id = ${packageId} AND reviews.status = 'visible' AND ${isAfterCursor}
         AND NOT EXISTS (
           SELECT FROM hidden_authors WHERE user_id = ${viewerId} AND author_id = reviews.user_id
         )
-      ORDER BY reviews.created_at DESC, reviews.id DESC
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      ${orderAndLimit}`,
   );
 }
 

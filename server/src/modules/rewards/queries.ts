@@ -1,5 +1,5 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
-  empty,
   queryRows,
   sql,
   writeOneRow,
@@ -7,7 +7,6 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT } from '../../http/pagination.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
 import type { RefundTerms } from '../operator/refundWindows.ts';
 import type { WalletEntry } from './schemas.ts';
@@ -147,6 +146,11 @@ export function listWalletEntries(
   userId: string,
   beforeId?: string,
 ): Promise<WalletEntry[]> {
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    { id: sql`entries.id` },
+    beforeId ? { id: beforeId } : undefined,
+  );
   return queryRows(
     database,
     sql`
@@ -158,8 +162,7 @@ export function listWalletEntries(
           WHERE bookings.id = entries.booking_id AND bookings.user_id = entries.user_id
         ) AS package_title
       FROM wallet_entries AS entries
-      WHERE user_id = ${userId} ${beforeId ? sql`AND entries.id < ${beforeId}` : empty}
-      ORDER BY entries.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+      WHERE user_id = ${userId} AND ${isAfterCursor} ${orderAndLimit}`,
   );
 }
 

@@ -7,11 +7,24 @@ import { formatCount } from '../../utils/formatCount.ts';
 import { describeRefundTiers } from '../operator/describeRefundTiers.ts';
 import { getOperator } from '../operator/queries.ts';
 import type { Operator, RefundPolicy } from '../operator/schemas.ts';
+import {
+  ADVANCE_PERCENT,
+  BALANCE_DUE_DAYS,
+  HOLD_MINUTES,
+} from '../../shared/bookingRules.ts';
 
 interface Link {
   label: string;
   url: string;
 }
+
+const BOOKING_RULES = {
+  advancePercent: ADVANCE_PERCENT,
+  balanceDueDays: BALANCE_DUE_DAYS,
+  holdMinutes: HOLD_MINUTES,
+  advanceLabel: `Reserve with ${ADVANCE_PERCENT}%`,
+  balanceText: `Pay the rest ${BALANCE_DUE_DAYS} days before you leave.`,
+};
 
 /** The values that every template of the website can read. */
 export interface SiteDetails {
@@ -24,6 +37,7 @@ export interface SiteDetails {
   refundTiers: ReturnType<typeof describeRefundTiers>;
   /** Null when every cancellation has a fee. */
   freeCancellationText: string | null;
+  bookingRules: typeof BOOKING_RULES;
 }
 
 function listStoreLinks({ androidPackageName, appStoreId }: Config): Link[] {
@@ -67,6 +81,7 @@ export async function getSiteDetails(
   const { address, email, refundPolicy } = operator;
   return {
     operator,
+    bookingRules: BOOKING_RULES,
     helpline: buildPhoneLink(operator.helplinePhone, (phone) => `tel:${phone}`),
     whatsapp: buildPhoneLink(operator.whatsappPhone, (phone) =>
       buildWhatsAppUrl(phone, whatsappMessage),

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { handlePageError, sendPage } from '../../http/htmlPages.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
-import { ERASURE_DELAY_DAYS } from '../accounts/schemas.ts';
+import { ERASURE_DELAY_DAYS } from '../users/schemas.ts';
 import { renderHomePage } from './homePage.ts';
 import { renderPackageListPage } from './packageListPage.ts';
 import { renderPackagePage } from './packagePage.ts';

@@ -10,6 +10,8 @@ import {
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
 import { LOCALES } from '../../shared/locales.ts';
 
+export const ERASURE_DELAY_DAYS = 14;
+
 const themeSchema = z
   .enum(['system', 'light', 'dark'])
   .meta({ id: 'ThemePreference' });

@@ -1,3 +1,4 @@
+import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
   empty,
   queryOneRow,
@@ -8,7 +9,7 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { type CreationKey } from '../../http/pagination.ts';
 import { buildNameCondition } from './nameSearch.ts';
 import { userColumns } from './queries.ts';
 import type { Contact, StaffMember, User } from './schemas.ts';
@@ -47,16 +48,17 @@ export function searchContacts(
   const matchesSearch = search
     ? sql`AND ${buildSearchCondition(search)}`
     : empty;
-  const isAfterCursor = cursor
-    ? sql`AND (created_at, id) < (${cursor.createdAt}, ${cursor.id})`
-    : empty;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    { createdAt: sql`created_at`, id: sql`id` },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
       SELECT ${contactColumns}, created_at FROM users
-      WHERE erased_at IS NULL ${matchesSearch} ${isAfterCursor}
-      ORDER BY created_at DESC, id DESC
-      LIMIT ${PAGE_QUERY_LIMIT}`,
+      WHERE erased_at IS NULL ${matchesSearch} AND ${isAfterCursor}
+      ${orderAndLimit}`,
   );
 }
 

@@ -1,4 +1,8 @@
 import {
+  buildKeysetClauses,
+  PAGE_QUERY_LIMIT,
+} from '../../../database/keyset.ts';
+import {
   buildLimit,
   empty,
   queryRows,
@@ -7,10 +11,7 @@ import {
   type QueryOptions,
   type Sql,
 } from '../../../database/query.ts';
-import {
-  PAGE_QUERY_LIMIT,
-  type CreationKey,
-} from '../../../http/pagination.ts';
+import { getCreationKey, type CreationKey } from '../../../http/pagination.ts';
 import type { StatementEntry } from '../../../shared/buildStatement.ts';
 import { statementEntriesJson } from '../money/ledger.ts';
 import { linesJson } from '../money/lines.ts';
@@ -59,6 +60,11 @@ export const bookingDetailColumns = sql`
   )) AS refunds,
   (SELECT count(*) > 0 FROM split_shares WHERE booking_id = bookings.id) AS has_split`;
 
+export const bookingCreationColumns = {
+  createdAt: sql`bookings.created_at`,
+  id: sql`bookings.id`,
+};
+
 /** Reads one page, newest first, of the bookings that satisfy `condition`. */
 export function listBookingDetails(
   database: Database,
@@ -66,16 +72,17 @@ export function listBookingDetails(
   cursor?: CreationKey,
   options?: QueryOptions,
 ): Promise<BookingDetailRow[]> {
-  const isAfterCursor = cursor
-    ? sql`AND (bookings.created_at, bookings.id) < (${cursor.createdAt}, ${cursor.id})`
-    : empty;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    bookingCreationColumns,
+    cursor,
+  );
   return queryRows(
     database,
     sql`
       SELECT ${bookingDetailColumns} FROM ${bookingTables}
-      WHERE ${condition} ${isAfterCursor}
-      ORDER BY bookings.created_at DESC, bookings.id DESC
-      ${buildLimit(PAGE_QUERY_LIMIT)}`,
+      WHERE ${condition} AND ${isAfterCursor}
+      ${orderAndLimit}`,
     options,
   );
 }
@@ -101,9 +108,14 @@ export function listUserBookingDetails(
     CASE WHEN bookings.status = ANY (${PAST_STATUSES}) THEN 'infinity'
       ELSE departures.start_date END`;
   const cursorDate = cursor?.upcomingDate ?? 'infinity';
+  // The date ascends and the creation descends, so one row comparison cannot cover both.
+  const { isAfterCursor: isOlder } = buildKeysetClauses(
+    'descending',
+    bookingCreationColumns,
+    cursor && getCreationKey(cursor),
+  );
   const isAfterCursor = cursor
-    ? sql`AND (${sortDate} > ${cursorDate} OR ${sortDate} = ${cursorDate}
-        AND (bookings.created_at, bookings.id) < (${cursor.createdAt}, ${cursor.id}))`
+    ? sql`AND (${sortDate} > ${cursorDate} OR ${sortDate} = ${cursorDate} AND ${isOlder})`
     : empty;
   return queryRows(
     database,

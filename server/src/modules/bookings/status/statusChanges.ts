@@ -5,7 +5,10 @@ import {
   publishMessage,
   type Topic,
 } from '../../../realtime/topics.ts';
-import { BOOKING_STATUSES } from '../../../shared/bookingStatuses.ts';
+import {
+  BOOKING_STATUSES,
+  STATUS_LABELS,
+} from '../../../shared/bookingStatuses.ts';
 import { notifyUser } from '../../notifications/sendPush.ts';
 import {
   getBookingRow,
@@ -21,9 +24,9 @@ import {
 } from './statusQueries.ts';
 
 const NOTIFICATION_TITLE_BY_STATUS: Record<BookingStatus, string> = {
-  pending_payment: 'Seats held',
+  pending_payment: STATUS_LABELS.pending_payment,
   advance_paid: 'Advance received',
-  fully_paid: 'Fully paid',
+  fully_paid: STATUS_LABELS.fully_paid,
   confirmed: 'Your trip is confirmed',
   on_trip: 'Your trip has started',
   completed: 'Welcome back! How was your trip?',

@@ -1,5 +1,4 @@
 import {
-  empty,
   queryOptionalRow,
   queryRows,
   sql,
@@ -8,7 +7,6 @@ import {
   type Database,
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
-import { PAGE_QUERY_LIMIT } from '../../../http/pagination.ts';
 import type { CalendarDate } from '../../../utils/calendarDates.ts';
 import { departureColumns, isOperating } from './departureQueries.ts';
 import type {
@@ -17,6 +15,7 @@ import type {
   EditableDeparture,
 } from '../staffSchemas.ts';
 import { lockPackageCalendar } from './availabilityQueries.ts';
+import { buildKeysetClauses } from '../../../database/keyset.ts';
 
 const selectEditableDepartures = sql`
   SELECT ${departureColumns}, ${isOperating} AS is_operating,
@@ -53,21 +52,19 @@ export function listEditableDepartures(
   { period, cursor }: DepartureListQuery,
   today: CalendarDate,
 ): Promise<EditableDeparture[]> {
-  const pageClauses =
-    period === 'upcoming'
-      ? sql`
-        start_date >= ${today}
-        ${cursor ? sql`AND (start_date, departures.id) > (${cursor.startDate}, ${cursor.id})` : empty}
-        ORDER BY start_date, departures.id`
-      : sql`
-        start_date < ${today}
-        ${cursor ? sql`AND (start_date, departures.id) < (${cursor.startDate}, ${cursor.id})` : empty}
-        ORDER BY start_date DESC, departures.id DESC`;
+  const isUpcoming = period === 'upcoming';
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    isUpcoming ? 'ascending' : 'descending',
+    { startDate: sql`departures.start_date`, id: sql`departures.id` },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
       ${selectEditableDepartures}
-      AND package_id = ${packageId} AND ${pageClauses} LIMIT ${PAGE_QUERY_LIMIT}`,
+      AND package_id = ${packageId} AND ${isAfterCursor}
+      AND ${isUpcoming ? sql`start_date >= ${today}` : sql`start_date < ${today}`}
+      ${orderAndLimit}`,
   );
 }
 

@@ -1,15 +1,10 @@
 import {
-  buildLimit,
-  empty,
   queryOptionalRow,
   queryRows,
   sql,
   type Database,
 } from '../../../database/query.ts';
-import {
-  PAGE_QUERY_LIMIT,
-  type CreationKey,
-} from '../../../http/pagination.ts';
+import { type CreationKey } from '../../../http/pagination.ts';
 import type { SearchTerm } from '../../../shared/searchTerms.ts';
 import {
   buildPackageSummaryJoins,
@@ -20,6 +15,7 @@ import {
 import { buildTextMatchJoin } from '../search/searchTextQueries.ts';
 import type { EditablePackage, StaffPackageSearch } from '../staffSchemas.ts';
 import { packageAvailability } from '../departures/availabilityQueries.ts';
+import { buildKeysetClauses } from '../../../database/keyset.ts';
 
 export function listStaffPackageRows(
   database: Database,
@@ -27,14 +23,18 @@ export function listStaffPackageRows(
   terms: SearchTerm[],
   now: Date,
 ): Promise<(PackageSummaryRow & CreationKey)[]> {
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'descending',
+    { createdAt: sql`created_at`, id: sql`id` },
+    cursor,
+  );
   return queryRows(
     database,
     sql`
       WITH page AS (
         SELECT id FROM packages ${buildTextMatchJoin(terms)}
-        WHERE coalesce(active = ${active}, true)
-          ${cursor ? sql`AND (created_at, id) < (${cursor.createdAt}, ${cursor.id})` : empty}
-        ORDER BY created_at DESC, id DESC ${buildLimit(PAGE_QUERY_LIMIT)}
+        WHERE coalesce(active = ${active}, true) AND ${isAfterCursor}
+        ${orderAndLimit}
       )
       SELECT ${packageSummaryColumns}, packages.created_at
       FROM page JOIN packages USING (id) ${buildPackageSummaryJoins(now)}

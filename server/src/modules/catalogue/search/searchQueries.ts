@@ -1,5 +1,5 @@
+import { buildKeysetClauses } from '../../../database/keyset.ts';
 import {
-  buildLimit,
   empty,
   join,
   queryRows,
@@ -7,7 +7,6 @@ import {
   type Database,
   type Sql,
 } from '../../../database/query.ts';
-import { PAGE_QUERY_LIMIT } from '../../../http/pagination.ts';
 import type { NearMiss, SearchFilters } from '../../../shared/searchParts.ts';
 import type { SearchTerm } from '../../../shared/searchTerms.ts';
 import { buildFirstOpenDate } from '../departures/availabilityQueries.ts';
@@ -143,6 +142,11 @@ export function listMatchingPackages(
   const availability = parameters.budgetPaise
     ? buildAvailability(parameters.travellers ?? 1, now)
     : sql`NULL::text`;
+  const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
+    'ascending',
+    { sortKey: sql`sort_key`, id: sql`id` },
+    cursor,
+  );
   // Preparing each combination would keep thousands of plans on every connection.
   const isRefined =
     listFilterConditions(search).length > 1 ||
@@ -160,8 +164,7 @@ export function listMatchingPackages(
           AND ${buildFilterCondition(phraseFilters, now)}
       ), page AS (
         SELECT id, sort_key, availability FROM matches
-        ${cursor ? sql`WHERE (sort_key, id) > (${cursor.sortKey}::bigint[], ${cursor.id})` : empty}
-        ORDER BY sort_key, id ${buildLimit(PAGE_QUERY_LIMIT)}
+        WHERE ${isAfterCursor} ${orderAndLimit}
       )
       SELECT ${packageSummaryColumns}, to_json(page.sort_key) AS sort_key,
         ${buildAdultTotal(parameters.travellers)} AS adult_total_paise,

@@ -1,9 +1,4 @@
-import {
-  empty,
-  queryRows,
-  sql,
-  type Database,
-} from '../../../database/query.ts';
+import { queryRows, sql, type Database } from '../../../database/query.ts';
 import type { DateRange } from '../../../http/inputSchemas.ts';
 import type { CreationKey } from '../../../http/pagination.ts';
 import type { StatementEntry } from '../../../shared/buildStatement.ts';
@@ -14,6 +9,7 @@ import {
 import {
   type BookingDetailRow,
   bookingDetailColumns,
+  bookingCreationColumns,
 } from '../../bookings/reading/detailQueries.ts';
 import { REFUND_OWED_CHANNEL } from '../../bookings/money/ledger.ts';
 import { recordedMethodSchema } from '../../bookings/money/paymentSchemas.ts';
@@ -22,6 +18,7 @@ import {
   leadName,
   type BookingRow,
 } from '../../bookings/queries.ts';
+import { buildKeysetClauses } from '../../../database/keyset.ts';
 
 const BATCH_SIZE = 500;
 
@@ -30,13 +27,18 @@ export function listBookingBatch(
   { startDate, endDate }: DateRange,
   cursor?: CreationKey,
 ): Promise<BookingDetailRow[]> {
+  const { isAfterCursor } = buildKeysetClauses(
+    'ascending',
+    bookingCreationColumns,
+    cursor,
+  );
   return queryRows(
     database,
     sql`
       SELECT ${bookingDetailColumns} FROM ${bookingTables}
       WHERE bookings.created_at >= ${cursor?.createdAt ?? getStartOfIndiaDay(startDate)}
         AND bookings.created_at < ${getStartOfIndiaDay(addCalendarDays(endDate, 1))}
-        ${cursor ? sql`AND (bookings.created_at, bookings.id) > (${cursor.createdAt}, ${cursor.id})` : empty}
+        AND ${isAfterCursor}
       ORDER BY bookings.created_at, bookings.id LIMIT ${BATCH_SIZE}`,
   );
 }

@@ -4,7 +4,9 @@ import {
   isSameSound,
   isTypo,
   toSoundKey,
-} from '../../shared/spelling.ts';
+} from '../../../shared/spelling.ts';
+import { sql, writeRows } from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
 
 export interface Respelling {
   oldText: string;
@@ -52,4 +54,27 @@ export function listRespellings(
     respellings.push({ oldText, newText });
   }
   return respellings;
+}
+
+/** Moves the package's completed items from `oldText` to `newText`. */
+export async function renameCompletedItems(
+  transaction: Transaction,
+  packageId: string,
+  { oldText, newText }: Respelling,
+): Promise<void> {
+  const isOfPackage = sql`booking_id IN (
+    SELECT bookings.id FROM bookings JOIN departures ON departures.id = departure_id
+    WHERE package_id = ${packageId}
+  )`;
+  // Rows with `newText` remain if the list had that item once before.
+  await writeRows(
+    transaction,
+    sql`DELETE FROM completed_checklist_items WHERE text = ${newText} AND ${isOfPackage}`,
+  );
+  await writeRows(
+    transaction,
+    sql`
+      UPDATE completed_checklist_items SET text = ${newText}
+      WHERE text = ${oldText} AND ${isOfPackage}`,
+  );
 }

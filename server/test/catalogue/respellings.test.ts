@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listRespellings } from '../../src/modules/checklists/respellings.ts';
+import { listRespellings } from '../../src/modules/catalogue/packages/respellings.ts';
 
 test.for([
   ['Medcal certificate', 'Medical certificate'],
