@@ -61,3 +61,8 @@ export function describeDueDate(
   if (dayCount === 0) return 'Due today';
   return dayCount === 1 ? 'Due tomorrow' : `Due in ${dayCount} days`;
 }
+
+/** Null when `booking` does not expire. A closed booking keeps its past `holdExpiresAt`. */
+export function getOpenHoldEnd(booking: Booking | undefined): string | null {
+  return booking && !isClosed(booking) ? booking.holdExpiresAt : null;
+}

@@ -3,6 +3,7 @@ import { selectCachedBooking } from '../../store/offline/cachedSelectors';
 import { useAppSelector } from '../../store/store';
 import { useQuery, type Query } from './useQuery';
 import { useHasPassed } from '../device/useServerTime';
+import { getOpenHoldEnd } from '../../components/booking/bookingStatus';
 
 const ENDED_HOLD_POLL_INTERVAL_MS = 3_000;
 
@@ -17,11 +18,7 @@ export function useBookingQuery(bookingId: string): Query<Booking> {
   const booking = cachedBooking ?? query.data;
 
   // Without the socket, no event reports that the server has expired the hold.
-  const hasHoldEnded = useHasPassed(
-    booking?.status === 'pending_payment' && booking.source === 'app'
-      ? booking.holdExpiresAt
-      : undefined,
-  );
+  const hasHoldEnded = useHasPassed(getOpenHoldEnd(booking));
   api.endpoints.getBooking.useQuerySubscription(
     { id: bookingId },
     { skip: !hasHoldEnded, pollingInterval: ENDED_HOLD_POLL_INTERVAL_MS },

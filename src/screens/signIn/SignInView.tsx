@@ -14,7 +14,10 @@ import { useIsExtraNarrow, useIsNarrow } from '../../hooks/device/useIsNarrow';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { SignInForm } from './SignInForm';
-import { ADVANCE_PERCENT } from '../../../server/src/shared/bookingRules';
+import {
+  ADVANCE_PERCENT,
+  BALANCE_DUE_DAYS,
+} from '../../../server/src/shared/bookingRules';
 
 interface SignInViewProps {
   skipLabel: string;
@@ -64,7 +67,7 @@ export function SignInView({
           {`Your Kashmir trip, booked with just ${ADVANCE_PERCENT}%`}
         </Text>
         <Text variant="bodyLarge" color="textSecondary">
-          Pay the rest a week before you leave.
+          {`Pay the rest ${BALANCE_DUE_DAYS} days before you leave.`}
         </Text>
         <SignInForm onSignedIn={onSignedIn} />
         <Text variant="caption" color="textSecondary" align="center">

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import { isClosed } from '../../components/booking/bookingStatus';
+import {
+  getOpenHoldEnd,
+  isClosed,
+} from '../../components/booking/bookingStatus';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Row } from '../../components/layout/Flex';
@@ -44,7 +47,7 @@ export function TrackerFooter(props: TrackerFooterProps): ReactNode {
 function MainAction({ booking, navigation }: TrackerFooterProps): ReactNode {
   const { id: bookingId, packageId } = booking;
   const isHold = booking.status === 'pending_payment';
-  const hasHoldEnded = useHasPassed(isHold ? booking.holdExpiresAt : undefined);
+  const hasHoldEnded = useHasPassed(getOpenHoldEnd(booking));
 
   if (isClosed(booking) || hasHoldEnded) {
     return (

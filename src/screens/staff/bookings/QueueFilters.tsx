@@ -5,6 +5,7 @@ import type {
   BookingCounts,
   BookingFilter,
 } from '../../../services/api/generatedApi';
+import { STATUS_LABELS } from '../../../components/booking/bookingStatus';
 
 const FILTER_OPTIONS: ChipOption<BookingFilter>[] = [
   { value: 'all', label: 'All' },
@@ -14,10 +15,10 @@ const FILTER_OPTIONS: ChipOption<BookingFilter>[] = [
   { value: 'to_complete', label: 'To complete' },
   { value: 'balance_due', label: 'Balance due' },
   { value: 'held', label: 'Held' },
-  { value: 'confirmed', label: 'Confirmed' },
-  { value: 'on_trip', label: 'On trip' },
-  { value: 'completed', label: 'Completed' },
-  { value: 'cancelled', label: 'Cancelled' },
+  { value: 'confirmed', label: STATUS_LABELS.confirmed },
+  { value: 'on_trip', label: STATUS_LABELS.on_trip },
+  { value: 'completed', label: STATUS_LABELS.completed },
+  { value: 'cancelled', label: STATUS_LABELS.cancelled },
   { value: 'expired', label: 'Expired' },
 ];
 
