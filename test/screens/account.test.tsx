@@ -2,7 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { createFakePushService } from '../../dev/fakePushService';
 import { buildOperator, buildUser } from '../support/builders';
-import { delayResponse, dropRequest, rejectRequest } from '../support/fakeApi';
+import {
+  delayResponse,
+  dropRequest,
+  rejectRequest,
+  sendInvalidResponse,
+} from '../support/fakeApi';
 import {
   advanceTime,
   enterText,
@@ -42,9 +47,14 @@ describe("the operator's details", () => {
   });
 
   test('omit the fields that a response of an earlier version lacks', async () => {
-    await renderProfile({
+    const operator = buildOperator({
       address: undefined,
       tourismRegistrationNumber: undefined,
+    });
+
+    await renderApp({
+      tab,
+      routes: { 'GET /operator': sendInvalidResponse(operator) },
     });
 
     expect(screen.getByText('Call our helpline')).toBeOnTheScreen();
@@ -163,7 +173,11 @@ describe('theme', () => {
   });
 
   test('returns to the system theme for the next user', async () => {
-    await renderApp({ tab, user: buildUser({ theme: 'dark' }) });
+    await renderApp({
+      tab,
+      user: buildUser({ theme: 'dark' }),
+      routes: { 'DELETE /auth/session': null },
+    });
     await pressControl('Sign out');
     await pressControl('Yes, sign out');
 

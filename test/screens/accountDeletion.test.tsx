@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pickSchemaProperties } from '../support/apiContract';
 import { buildBooking, buildUser } from '../support/builders';
 import { pressControl, renderApp } from '../support/renderApp';
 
@@ -17,6 +18,10 @@ function buildPreview(overrides = {}) {
   };
 }
 
+function buildOpenBooking(overrides = {}) {
+  return pickSchemaProperties('OpenBooking', buildBooking(overrides));
+}
+
 function renderDeletion(previewOverrides = {}) {
   return renderApp({
     tab: { name: 'Profile' },
@@ -33,7 +38,7 @@ function renderDeletion(previewOverrides = {}) {
 test('is blocked by an open balance, and says so', async () => {
   await renderDeletion({
     canDelete: false,
-    blockingBookings: [buildBooking()],
+    blockingBookings: [buildOpenBooking()],
   });
 
   expect(screen.getByText('You have an open balance')).toBeOnTheScreen();
@@ -45,7 +50,7 @@ test('is blocked by an open balance, and says so', async () => {
 test('links to the booking that blocks it', async () => {
   await renderDeletion({
     canDelete: false,
-    blockingBookings: [buildBooking()],
+    blockingBookings: [buildOpenBooking()],
   });
 
   await pressControl(/₹20,798 due/);
@@ -54,7 +59,7 @@ test('links to the booking that blocks it', async () => {
 });
 
 test('offers to cancel a paid trip', async () => {
-  await renderDeletion({ paidTrips: [buildBooking({ duePaise: 0 })] });
+  await renderDeletion({ paidTrips: [buildOpenBooking({ duePaise: 0 })] });
 
   expect(
     screen.getByRole('button', {
@@ -66,7 +71,7 @@ test('offers to cancel a paid trip', async () => {
 test('names the wallet and the paid trips in the confirmation', async () => {
   await renderDeletion({
     forfeitPaise: 654_00,
-    paidTrips: [buildBooking({ duePaise: 0 })],
+    paidTrips: [buildOpenBooking({ duePaise: 0 })],
   });
 
   await pressControl('Delete my account');

@@ -3,6 +3,7 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { expoPushService } from '../../src/services/device/expoPushService';
 import { buildBooking } from '../support/builders';
+import { sendInvalidResponse } from '../support/fakeApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 jest.mock('expo-linking', () => ({
@@ -117,7 +118,7 @@ test("registers the phone's push token on connecting", async () => {
 
 test('a render error leads to a recovery screen and back to Home', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  await launchApp({ ...buildBooking(), payments: null });
+  await launchApp(sendInvalidResponse({ ...buildBooking(), payments: null }));
   await tapNotification();
 
   await pressControl('Start again');

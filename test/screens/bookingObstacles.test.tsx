@@ -4,10 +4,11 @@ import {
   buildDeparture,
   buildHold,
   buildPage,
+  buildQuote,
   buildTravelPackage,
   buildUser,
 } from '../support/builders';
-import { dropRequest, rejectRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { buildAdvisory } from '../support/tripBuilders';
 
@@ -154,7 +155,10 @@ describe("the traveller's own hold", () => {
   });
 
   test('leads to its payment after a lost response', async () => {
-    const { api } = await renderReviewStep({ 'POST /bookings': dropRequest });
+    const { api } = await renderReviewStep({
+      'POST /bookings': dropRequest,
+      'GET /bookings/booking-1/payment-options': stallRequest,
+    });
     api.setRoutes(holdRoutes);
     await pressControl('Pay advance ₹5,200');
 
@@ -186,6 +190,7 @@ describe('with a pending deletion', () => {
   test('keeping the account opens the first step', async () => {
     const { api } = await renderForm();
     api.setRoutes({
+      'GET /quotes': buildQuote(),
       'DELETE /me/deletion': buildUser(),
       'GET /me': buildUser(),
     });

@@ -6,7 +6,6 @@ import {
   buildOperator,
   buildPage,
   buildStaffUser,
-  buildUser,
 } from '../support/builders';
 import {
   HISTORY_ROUTE,
@@ -17,6 +16,7 @@ import {
 } from '../support/chatActions';
 import {
   buildChatMessage,
+  buildChatThread,
   buildInboxEntry,
 } from '../support/communityBuilders';
 import { dropRequest, stallRequest } from '../support/fakeApi';
@@ -168,13 +168,9 @@ describe("staff's thread", () => {
         'GET /staff/chats': buildPage([buildInboxEntry()], {
           unansweredCount: 1,
         }),
-        'GET /staff/chats/user-1': {
-          unreadCount: 0,
-          lastSequenceNumber: 1,
-          isUnanswered: true,
-          traveller: buildUser(),
+        'GET /staff/chats/user-1': buildChatThread({
           bookings: [buildBooking()],
-        },
+        }),
         'GET /staff/chats/user-1/messages': buildHistory([1]),
         [ANSWERED_ROUTE]: null,
       },

@@ -4,14 +4,17 @@ import {
   buildBooking,
   buildHold,
   buildMethodOffers,
-  buildPayment,
+  buildPaymentAttempt,
+  buildPaymentOptions,
+  buildPaymentOutcome,
+  buildQuote,
   buildTravelPackage,
 } from '../support/builders';
-import { dropRequest } from '../support/fakeApi';
+import { dropRequest, stallRequest } from '../support/fakeApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
-const openPayment = buildPayment({ status: 'created' });
-const failedPayment = buildPayment({ status: 'failed' });
+const openPayment = buildPaymentOutcome({ status: 'created' });
+const failedPayment = buildPaymentOutcome({ status: 'failed' });
 
 function renderCheckout(routes = {}) {
   return renderApp({
@@ -21,7 +24,7 @@ function renderCheckout(routes = {}) {
     },
     routes: {
       'GET /bookings/booking-1': buildHold(),
-      'POST /payments': openPayment,
+      'POST /payments': buildPaymentAttempt(),
       'GET /payments/payment-1': openPayment,
       ...routes,
     },
@@ -32,15 +35,16 @@ function renderBalanceOptions() {
   return renderApp({
     route: { name: 'PaymentOptions', params: { bookingId: 'booking-1' } },
     routes: {
+      'POST /payments': stallRequest,
       'GET /bookings/booking-1': buildBooking(),
-      'GET /bookings/booking-1/payment-options': {
+      'GET /bookings/booking-1/payment-options': buildPaymentOptions({
         purpose: 'balance',
         duePaise: 20_798_00,
         walletPaise: 3_000_00,
         maxWalletDebitPaise: 2_079_80,
         offers: buildMethodOffers({ amountPaise: 20_798_00 }),
         offersWithWallet: buildMethodOffers({ amountPaise: 18_718_20 }),
-      },
+      }),
     },
   });
 }
@@ -70,7 +74,7 @@ test('says "Still checking" when the result is slow', async () => {
 test('learns of a success by polling', async () => {
   const { api } = await renderCheckout();
   api.setRoutes({
-    'GET /payments/payment-1': buildPayment({ cashbackPaise: 104_00 }),
+    'GET /payments/payment-1': buildPaymentOutcome({ cashbackPaise: 104_00 }),
   });
 
   await advanceTime(2_100);
@@ -83,7 +87,7 @@ test('learns of a success by polling', async () => {
 });
 
 test('announces a success to screen readers', async () => {
-  await renderCheckout({ 'GET /payments/payment-1': buildPayment() });
+  await renderCheckout({ 'GET /payments/payment-1': buildPaymentOutcome() });
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Payment received',
@@ -92,7 +96,7 @@ test('announces a success to screen readers', async () => {
 
 test('goes on to the tracker after a success', async () => {
   await renderCheckout({
-    'GET /payments/payment-1': buildPayment(),
+    'GET /payments/payment-1': buildPaymentOutcome(),
     'GET /bookings/booking-1': buildBooking(),
   });
 
@@ -103,7 +107,7 @@ test('goes on to the tracker after a success', async () => {
 
 test('asks for notification permission after a success and registers the device', async () => {
   const { api } = await renderCheckout({
-    'GET /payments/payment-1': buildPayment(),
+    'GET /payments/payment-1': buildPaymentOutcome(),
   });
 
   expect(api.listRequests('PUT /me/push-token')).toHaveLength(1);
@@ -111,7 +115,7 @@ test('asks for notification permission after a success and registers the device'
 
 test('says that a late payment is being returned', async () => {
   await renderCheckout({
-    'GET /payments/payment-1': buildPayment({ refundedPaise: 5_200_00 }),
+    'GET /payments/payment-1': buildPaymentOutcome({ refundedPaise: 5_200_00 }),
   });
 
   expect(screen.getByText("We're returning ₹5,200")).toBeOnTheScreen();
@@ -189,6 +193,7 @@ describe('after the hold has ended', () => {
 
   test('books the same date and party again', async () => {
     const { api } = await renderCheckout({
+      'GET /quotes': buildQuote(),
       'GET /bookings/booking-1': { ...expiredBooking, travellers: 3 },
       'GET /packages/package-1': buildTravelPackage(),
     });
@@ -205,7 +210,7 @@ describe('after the hold has ended', () => {
     const { api } = await renderCheckout({
       'GET /bookings/booking-1': expiredBooking,
     });
-    api.setRoutes({ 'GET /payments/payment-1': buildPayment() });
+    api.setRoutes({ 'GET /payments/payment-1': buildPaymentOutcome() });
 
     await advanceTime(2_100);
 
@@ -215,7 +220,10 @@ describe('after the hold has ended', () => {
   test('the choice of method offers to book again', async () => {
     await renderApp({
       route: { name: 'PaymentOptions', params: { bookingId: 'booking-1' } },
-      routes: { 'GET /bookings/booking-1': expiredBooking },
+      routes: {
+        'GET /bookings/booking-1/payment-options': stallRequest,
+        'GET /bookings/booking-1': expiredBooking,
+      },
     });
 
     expect(screen.getByRole('button', { name: 'Book again' })).toBeEnabled();

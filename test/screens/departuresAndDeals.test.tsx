@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildDeparture, buildPage } from '../support/builders';
-import { rejectRequest } from '../support/fakeApi';
+import { buildPage } from '../support/builders';
+import { rejectRequest, stallRequest } from '../support/fakeApi';
+import {
+  buildEditableDeparture,
+  buildPlainDeparture,
+} from '../support/operationsBuilders';
 import { enterText, pressControl } from '../support/renderApp';
 import {
   buildEditablePackage,
@@ -31,7 +35,8 @@ function renderStoredDeparture(departureOverrides = {}, routes = {}) {
   return renderRoute(
     'DepartureEditor',
     {
-      'GET /staff/departures/departure-1': buildDeparture(departureOverrides),
+      'GET /staff/departures/departure-1':
+        buildEditableDeparture(departureOverrides),
       ...routes,
     },
     { departureId: 'departure-1' },
@@ -57,7 +62,7 @@ test('counts the weekly departures before they are added', async () => {
 test('reports the weekly dates that were skipped', async () => {
   await renderWeeklyForm({
     'POST /staff/departures/weekly': {
-      departures: [buildDeparture()],
+      departures: [buildPlainDeparture()],
       skippedDates: ['2027-04-17', '2027-04-24', '2027-05-01'],
     },
   });
@@ -109,7 +114,10 @@ test('deletes an unbooked departure after confirmation', async () => {
 
 test("opens a departure's manifest", async () => {
   const { api } = await renderRoute('PackageDepartures', {
-    'GET /staff/packages/package-1/departures': buildPage([buildDeparture()]),
+    'GET /staff/departures/departure-1/manifest': stallRequest,
+    'GET /staff/packages/package-1/departures': buildPage([
+      buildEditableDeparture(),
+    ]),
   });
 
   await pressControl('Manifest for Sat 10 Apr 2027');
@@ -122,7 +130,7 @@ test("opens a departure's manifest", async () => {
 test('lists a departure under a closure as off sale', async () => {
   await renderRoute('PackageDepartures', {
     'GET /staff/packages/package-1/departures': buildPage([
-      buildDeparture({ active: true, isOperating: false }),
+      buildEditableDeparture({ active: true, isOperating: false }),
     ]),
   });
 

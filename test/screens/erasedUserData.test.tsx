@@ -2,7 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
 import { sendText } from '../support/chatActions';
-import { buildChatMessage } from '../support/communityBuilders';
+import {
+  buildChatMessage,
+  buildChatThread,
+} from '../support/communityBuilders';
 import { rejectRequest } from '../support/fakeApi';
 import { advanceTime, enterText, renderApp } from '../support/renderApp';
 
@@ -28,6 +31,7 @@ describe('a thread with a message, a draft and an unsent reply', () => {
     const app = await renderStaffApp({
       route: { name: 'StaffChat', params: { userId: 'user-7' } },
       routes: {
+        'GET /staff/chats/user-7': buildChatThread(),
         'GET /staff/chats/user-7/messages': buildPage([
           buildChatMessage(1, { userId: 'user-7' }),
         ]),

@@ -28,6 +28,7 @@ function renderHome(routes = {}, options = {}) {
 }
 
 const PROMOTED_ROUTES = {
+  'GET /packages/package-2': buildDealPackage(),
   'GET /packages': ({ query }) =>
     buildPackagePage([
       query.dealOnly

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import {
   buildBooking,
   buildDeparture,
+  buildQuote,
   buildTravelPackage,
 } from '../support/builders';
 import { buildDealPackage } from '../support/catalogueBuilders';
@@ -28,7 +29,10 @@ function getHostParent({ parent }) {
 test("moves a departure's seat count below its date", async () => {
   await renderApp({
     route: { name: 'BookingForm', params: { packageId: 'package-1' } },
-    routes: { 'GET /packages/package-1': buildTravelPackage() },
+    routes: {
+      'GET /quotes': buildQuote(),
+      'GET /packages/package-1': buildTravelPackage(),
+    },
   });
 
   expect(

@@ -8,7 +8,7 @@ import {
   buildCatalogueRoutes,
   buildPackagePage,
 } from '../support/catalogueBuilders';
-import { delayResponse } from '../support/fakeApi';
+import { delayResponse, stallRequest } from '../support/fakeApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { buildWaitlistEntry } from '../support/tripBuilders';
 
@@ -126,7 +126,7 @@ describe('an open package', () => {
 test('the booking form announces a price that differs from the one at Book', async () => {
   const { api, socket } = await renderApp({
     route: { name: 'Package', params: { packageId: 'package-1' } },
-    routes: buildCatalogueRoutes(),
+    routes: buildCatalogueRoutes({ 'GET /quotes': stallRequest }),
   });
   await pressControl('Book');
   api.setRoutes({

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildBooking, buildDeparture } from '../support/builders';
-import { buildReview } from '../support/communityBuilders';
+import { buildBooking } from '../support/builders';
+import { buildOwnReview } from '../support/communityBuilders';
 import { dropRequest, rejectRequest } from '../support/fakeApi';
+import {
+  buildEditableDeparture,
+  buildPlainDeparture,
+} from '../support/operationsBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 import {
   pickDate,
@@ -29,7 +33,7 @@ async function renderDepartureForm() {
     routes: {
       [CREATE_ROUTE]: dropRequest,
       [WEEKLY_ROUTE]: dropRequest,
-      [EDIT_ROUTE]: buildDeparture(),
+      [EDIT_ROUTE]: buildEditableDeparture(),
     },
   });
   await pickDate('Start date', '2027-04-10');
@@ -64,7 +68,9 @@ test('sends one key with every attempt, also after an edit', async () => {
 test('applies an edit to the record that an unanswered request created', async () => {
   const { api } = await renderDepartureForm();
   await pressControl('Open for booking');
-  api.setRoutes({ [CREATE_ROUTE]: repeatStoredResponse(buildDeparture()) });
+  api.setRoutes({
+    [CREATE_ROUTE]: repeatStoredResponse(buildPlainDeparture()),
+  });
   await enterText('Seats', '16');
 
   await pressControl('Open for booking');
@@ -82,7 +88,7 @@ test('says that an unanswered weekly series exists without the later edit', asyn
   await pressControl('Open for booking');
   api.setRoutes({
     [WEEKLY_ROUTE]: repeatStoredResponse({
-      departures: [buildDeparture()],
+      departures: [buildPlainDeparture()],
       skippedDates: [],
     }),
   });
@@ -100,7 +106,7 @@ test('treats a departure that is already gone as deleted', async () => {
       params: { packageId: 'package-1', departureId: 'departure-1' },
     },
     routes: {
-      'GET /staff/departures/departure-1': buildDeparture(),
+      'GET /staff/departures/departure-1': buildEditableDeparture(),
       'DELETE /staff/departures/departure-1': rejectRequest(404, {
         code: 'not_found',
         message: "We couldn't find that departure.",
@@ -128,7 +134,7 @@ test('shows a review whose response was lost as posted', async () => {
   api.setRoutes({
     'GET /bookings/booking-1/review': {
       canReview: false,
-      review: buildReview(),
+      review: buildOwnReview(),
     },
   });
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildReel, buildDestination } from '../support/catalogueBuilders';
 import { enterText, pressControl, setOnline } from '../support/renderApp';
 import {
   buildLocalFile,
@@ -14,16 +15,11 @@ const videoResponse = buildUploadResponse({
   url: 'https://pamposh.test/media/video-1.mp4',
 });
 const imageResponse = buildUploadResponse(buildUploadedImage('image-1'));
-const storedReel = {
-  id: 'reel-1',
-  videoId: 'video-1',
+const storedReel = buildReel(1, {
   videoUrl: 'https://pamposh.test/media/video-1.mp4',
-  videoSizeBytes: 4_500_000,
-  cover: null,
   title: '',
   caption: 'Sunrise on the Dal',
-  packageId: 'package-1',
-};
+});
 
 async function renderEditor(name: string, params = {}) {
   const {
@@ -33,10 +29,10 @@ async function renderEditor(name: string, params = {}) {
     route: { name, params },
     routes: {
       'POST /staff/reels': storedReel,
-      'GET /staff/reels/reel-1': storedReel,
+      'GET /staff/reels/reel-1': { ...storedReel, videoSizeBytes: 4_500_000 },
       'PATCH /staff/reels/reel-1': storedReel,
       'DELETE /staff/reels/reel-1': null,
-      'PATCH /staff/destinations/gulmarg': {},
+      'PATCH /staff/destinations/gulmarg': buildDestination(),
     },
   });
   media.pickFiles.mockResolvedValue([buildLocalFile()]);

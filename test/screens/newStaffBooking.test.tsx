@@ -5,6 +5,7 @@ import {
   buildQuote,
   buildStaffUser,
 } from '../support/builders';
+import { buildPackageSummary } from '../support/catalogueBuilders';
 import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import {
   buildManifest,
@@ -16,10 +17,7 @@ import {
   pressControl,
   renderApp,
 } from '../support/renderApp';
-import {
-  buildEditablePackage,
-  renderCatalogue,
-} from '../support/staffCatalogue';
+import { renderCatalogue } from '../support/staffCatalogue';
 
 const CREATE_ROUTE = 'POST /staff/bookings';
 
@@ -31,6 +29,7 @@ function renderNewStaffBooking(routes = {}) {
       'GET /staff/departures/departure-1/manifest': buildManifest(),
       'GET /staff/quotes': buildQuote(),
       [CREATE_ROUTE]: buildHold(),
+      'GET /bookings/booking-1': buildHold(),
       ...routes,
     },
   });
@@ -152,7 +151,7 @@ describe('choosing the package', () => {
     });
   }
   const pageWithoutDates = buildPage([
-    buildEditablePackage({ nextDepartureDate: null }),
+    buildPackageSummary({ nextDepartureDate: null }),
   ]);
 
   test('marks a package without open dates', async () => {

@@ -6,7 +6,12 @@ import {
   buildPage,
   buildTravelPackage,
 } from '../support/builders';
-import { dropRequest, stallRequest } from '../support/fakeApi';
+import { buildPackagePage } from '../support/catalogueBuilders';
+import {
+  dropRequest,
+  sendInvalidResponse,
+  stallRequest,
+} from '../support/fakeApi';
 import {
   advanceTime,
   pressControl,
@@ -25,10 +30,15 @@ async function launchOnline(routes = {}) {
     tab,
     routes: {
       'GET /categories': buildPage([
-        { category: 'honeymoon', packageCount: 1, fromPricePaise: 9_999_00 },
+        {
+          category: 'honeymoon',
+          packageCount: 1,
+          bookableCount: 1,
+          fromPricePaise: 9_999_00,
+        },
       ]),
-      'GET /packages': buildPage([buildTravelPackage()], { totalCount: 1 }),
-      [PACKAGE_ROUTE]: buildTravelPackage(),
+      'GET /packages': buildPackagePage([buildTravelPackage()]),
+      'GET /packages/{id}': buildTravelPackage(),
       'GET /bookings': buildPage([buildBooking()]),
       ...routes,
     },
@@ -115,7 +125,9 @@ describe('a later launch', () => {
   test('recovers from a saved response that crashes its screen', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation();
     const { socket } = await launchOnline({
-      'GET /bookings': buildPage([buildBooking({ startDate: null })]),
+      'GET /bookings': sendInvalidResponse(
+        buildPage([buildBooking({ startDate: null })]),
+      ),
     });
     globalThis.fetch = stallRequest;
     await restartApp({ tab: { name: 'Trips' } });
@@ -158,7 +170,7 @@ describe('the download', () => {
   test('stops at the fifth page of the catalogue', async () => {
     const { api } = await launchOnline({
       'GET /packages': ({ query: { cursor = '1' } }) =>
-        buildPage([buildTravelPackage({ id: `package-${cursor}` })], {
+        buildPackagePage([buildTravelPackage({ id: `package-${cursor}` })], {
           nextCursor: String(Number(cursor) + 1),
         }),
     });
@@ -169,10 +181,15 @@ describe('the download', () => {
 
   test('stores cover pictures on disk', async () => {
     const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
-    const cover = { cardUrl: 'card.webp', thumbUrl: 'thumb.webp' };
+    const cover = {
+      id: 'image-1',
+      cardUrl: 'card.webp',
+      thumbUrl: 'thumb.webp',
+      fullUrl: 'full.webp',
+    };
 
     await launchOnline({
-      'GET /packages': buildPage([buildTravelPackage({ cover })]),
+      'GET /packages': buildPackagePage([buildTravelPackage({ cover })]),
     });
 
     expect(prefetch.mock.calls).toEqual([

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { buildPage, buildTravelPackage } from '../support/builders';
-import { buildCatalogueRoutes } from '../support/catalogueBuilders';
+import { buildPage } from '../support/builders';
+import {
+  buildCatalogueRoutes,
+  buildPackageSummary,
+} from '../support/catalogueBuilders';
 import { renderApp } from '../support/renderApp';
 
 function renderCard(overrides = {}) {
   return renderApp({
     route: { name: 'Wishlist' },
     routes: buildCatalogueRoutes({
-      'GET /me/wishlist': buildPage([buildTravelPackage(overrides)]),
+      'GET /me/wishlist': buildPage([buildPackageSummary(overrides)]),
     }),
   });
 }

@@ -196,7 +196,11 @@ describe('Budget', () => {
 
   test("shows each match's total and what is left over", async () => {
     const match = buildTravelPackage({
-      budget: { totalPaise: 13_998_00, remainingPaise: 6_002_00 },
+      budget: {
+        totalPaise: 13_998_00,
+        remainingPaise: 6_002_00,
+        availability: 'bookable',
+      },
     });
 
     await renderTab('Budget', { 'GET /packages': buildPackagePage([match]) });

@@ -8,6 +8,7 @@ test('shows a rejected word at the review and keeps the text', async () => {
   await renderApp({
     route: { name: 'ReviewEditor', params: { bookingId: 'booking-1' } },
     routes: {
+      'GET /bookings/booking-1/review': { canReview: true, review: null },
       'GET /bookings/booking-1': buildBooking({ status: 'completed' }),
       'POST /bookings/booking-1/review': rejectRequest(400, {
         code: 'invalid_input',

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { buildBooking, buildPage } from '../support/builders';
-import { buildReview, buildReviewSummary } from '../support/communityBuilders';
+import {
+  buildBooking,
+  buildPage,
+  buildTravelPackage,
+} from '../support/builders';
+import {
+  buildOwnReview,
+  buildReview,
+  buildReviewSummary,
+} from '../support/communityBuilders';
 import { dropRequest, stallRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
@@ -23,6 +31,7 @@ function renderReviews(routes = {}, options = {}) {
     ...options,
     route: { name: 'Reviews', params: { packageId: 'package-1' } },
     routes: {
+      'GET /packages/package-1': buildTravelPackage(),
       [LIST_ROUTE]: buildPage([buildReview()]),
       [SUMMARY_ROUTE]: buildReviewSummary(),
       ...routes,
@@ -30,11 +39,12 @@ function renderReviews(routes = {}, options = {}) {
   });
 }
 
-function renderEditor(createResponse = buildReview()) {
+function renderEditor(createResponse = buildOwnReview()) {
   return renderApp({
     route: { name: 'ReviewEditor', params: { bookingId: 'booking-1' } },
     routes: {
       'GET /bookings/booking-1': buildBooking({ status: 'completed' }),
+      'GET /bookings/booking-1/review': { canReview: true, review: null },
       [CREATE_ROUTE]: createResponse,
     },
   });

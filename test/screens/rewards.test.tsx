@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync } from 'expo-haptics';
-import { buildPage, buildUser } from '../support/builders';
+import { buildPage, buildRewards, buildUser } from '../support/builders';
 import { dropRequest, rejectRequest } from '../support/fakeApi';
 import { pressControl, renderApp, setOnline } from '../support/renderApp';
 
@@ -13,26 +13,13 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 
-function buildRewards(overrides = {}) {
-  return {
-    walletPaise: 654_00,
-    lockedRewards: [],
-    walletLimitPct: 10,
-    referralCode: 'K7M4QX2R',
-    referralRewardPaise: 500_00,
-    streakCount: 4,
-    lastCheckinDate: '2027-02-28',
-    streakRewardDay: 7,
-    streakRewardPaise: 50_00,
-    ...overrides,
-  };
-}
-
 function buildEntry(overrides = {}) {
   return {
     id: '2',
+    userId: 'user-1',
     amountPaise: 104_00,
     reason: 'upi_cashback',
+    refId: 'payment-1',
     packageTitle: 'Dal Lake Romance',
     createdAt: '2027-02-27T19:00:00Z',
     ...overrides,

@@ -9,7 +9,11 @@ import {
   buildDestination,
   buildPackagePage,
 } from '../support/catalogueBuilders';
-import { dropRequest, stallRequest } from '../support/fakeApi';
+import {
+  dropRequest,
+  sendInvalidResponse,
+  stallRequest,
+} from '../support/fakeApi';
 import {
   advanceTime,
   pressControl,
@@ -160,22 +164,23 @@ describe('when nothing matches', () => {
 });
 
 describe('offline', () => {
+  const snowEscape = buildTravelPackage({
+    id: 'package-2',
+    title: 'Snow Escape',
+    days: 5,
+    pricePerPersonPaise: 9_000_00,
+    destinationIds: ['gulmarg'],
+    nextDepartureDate: '2027-12-25',
+    departures: [buildDeparture({ startDate: '2027-12-25' })],
+  });
+
   async function searchOffline(search: string, destination = {}) {
     await renderExplore(
       {},
       {
         'GET /packages': ({ query }) =>
           query.cursor
-            ? buildPackagePage([
-                buildTravelPackage({
-                  id: 'package-2',
-                  title: 'Snow Escape',
-                  days: 5,
-                  pricePerPersonPaise: 9_000_00,
-                  destinationIds: ['gulmarg'],
-                  nextDepartureDate: '2027-12-25',
-                }),
-              ])
+            ? buildPackagePage([snowEscape])
             : buildPackagePage([buildTravelPackage()], { nextCursor: '2' }),
         'GET /packages/package-1': buildTravelPackage({
           departures: [
@@ -183,7 +188,10 @@ describe('offline', () => {
             buildDeparture({ startDate: '2027-09-18' }),
           ],
         }),
-        'GET /destinations': buildPage([buildDestination(destination)]),
+        'GET /packages/package-2': snowEscape,
+        'GET /destinations': sendInvalidResponse(
+          buildPage([buildDestination(destination)]),
+        ),
       },
     );
     await advanceTime(DOWNLOAD_DURATION_MS);

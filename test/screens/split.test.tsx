@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildHold, buildPage } from '../support/builders';
+import { buildHold, buildPage, buildPaymentOptions } from '../support/builders';
 import { rejectRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
@@ -7,6 +7,9 @@ const SHARES_PATH = '/bookings/booking-1/split-shares';
 
 const friendShare = {
   id: 'share-2',
+  bookingId: 'booking-1',
+  paymentId: null,
+  refund: null,
   payerPhone: '+919876543211',
   amountPaise: 2_600_00,
   status: 'open',
@@ -17,7 +20,9 @@ const partPaidRoutes = {
   'GET /bookings/booking-1': buildHold({ paidPaise: 2_600_00, hasSplit: true }),
   [`GET ${SHARES_PATH}`]: buildPage([
     {
+      ...friendShare,
       id: 'share-1',
+      paymentId: 'payment-1',
       payerPhone: '+919876543210',
       amountPaise: 2_600_00,
       status: 'paid',
@@ -32,7 +37,7 @@ function renderSplit(routes = {}) {
     route: { name: 'Split', params: { bookingId: 'booking-1' } },
     routes: {
       'GET /bookings/booking-1': buildHold(),
-      'GET /bookings/booking-1/payment-options': {
+      'GET /bookings/booking-1/payment-options': buildPaymentOptions({
         equalSplits: [
           {
             shareCount: 2,
@@ -45,7 +50,7 @@ function renderSplit(routes = {}) {
             otherSharePaise: 1_733_00,
           },
         ],
-      },
+      }),
       [`GET ${SHARES_PATH}`]: buildPage([]),
       ...routes,
     },
@@ -132,7 +137,9 @@ describe('before any share is paid', () => {
   const unpaidRoutes = {
     [`GET ${SHARES_PATH}`]: buildPage([
       {
+        ...friendShare,
         id: 'share-1',
+        paymentId: 'payment-1',
         payerPhone: '+919123456789',
         amountPaise: 2_600_00,
         status: 'open',

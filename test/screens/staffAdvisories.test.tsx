@@ -1,5 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
+import { pickSchemaProperties } from '../support/apiContract';
+import {
+  buildBooking,
+  buildCancellationQuote,
+  buildPage,
+  buildStaffUser,
+  buildTravelPackage,
+} from '../support/builders';
+import {
+  buildDestination,
+  buildPackageSummary,
+} from '../support/catalogueBuilders';
 import { dropRequest } from '../support/fakeApi';
 import {
   buildBookingCounts,
@@ -16,22 +27,24 @@ const BOOKINGS_ROUTE = 'GET /staff/advisories/advisory-1/bookings';
 const CANCEL_ROUTE = 'POST /bookings/booking-1/cancel';
 const params = { advisoryId: 'advisory-1' };
 
-const closure = buildAdvisory({
-  isClosure: true,
+const publicClosure = buildAdvisory({ isClosure: true });
+
+const closure = {
+  ...publicClosure,
   liftedAt: null,
   status: 'current',
   pendingCount: 1,
   movedCount: 2,
   cancelledCount: 0,
   departedCount: 0,
-});
+};
 
-const closureBooking = {
+const closureBooking = pickSchemaProperties('ClosureBooking', {
   ...buildBooking(),
   leadName: 'Aarav Sharma',
   closedStartDate: '2027-04-10',
   answer: 'pending',
-};
+});
 
 function renderStaffScreen(route, routes = {}) {
   return renderApp({
@@ -39,7 +52,7 @@ function renderStaffScreen(route, routes = {}) {
     user: buildStaffUser(),
     routes: {
       'GET /destinations': buildPage([
-        { id: 'gurez-valley', name: 'Gurez Valley', picture: null },
+        buildDestination({ id: 'gurez-valley', name: 'Gurez Valley' }),
       ]),
       'GET /staff/advisories': buildPage([closure]),
       'GET /staff/advisories/advisory-1': closure,
@@ -151,12 +164,7 @@ test('cancels as the operator for a traveller who has not answered', async () =>
   const { api } = await renderStaffScreen(
     { name: 'Advisory', params },
     {
-      'GET /bookings/booking-1/cancellation-quote': {
-        paidPaise: 5_200_00,
-        feePct: 0,
-        feePaise: 0,
-        refundPaise: 5_200_00,
-      },
+      'GET /bookings/booking-1/cancellation-quote': buildCancellationQuote(),
       [CANCEL_ROUTE]: buildBooking({ status: 'cancelled' }),
     },
   );
@@ -249,16 +257,19 @@ describe('"Closure not answered" on Today', () => {
 });
 
 describe('a closure where staff sell', () => {
-  const travelPackage = buildEditablePackage({
-    destinationIds: ['gurez-valley'],
-  });
+  const overrides = { destinationIds: ['gurez-valley'] };
   const routes = {
-    'GET /advisories': buildPage([closure]),
+    'GET /advisories': buildPage([publicClosure]),
     'GET /bookings/booking-1': buildBooking(),
-    'GET /bookings/booking-1/advisories': { advisories: [closure] },
-    'GET /staff/packages': buildPage([travelPackage]),
-    'GET /staff/packages/package-1': travelPackage,
-    'GET /staff/packages/package-1/preview': travelPackage,
+    'GET /bookings/booking-1/advisories': {
+      advisories: [publicClosure],
+      needsClosureChoice: true,
+    },
+    'GET /staff/packages': buildPage([buildPackageSummary(overrides)]),
+    'GET /staff/packages/package-1': buildEditablePackage(overrides),
+    'GET /staff/packages/package-1/preview': buildTravelPackage(overrides),
+    'GET /staff/deals': buildPage([]),
+    'GET /staff/schedule': buildPage([]),
   };
 
   test.each([

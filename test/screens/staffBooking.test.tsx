@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   buildBooking,
-  buildDeparture,
+  buildCancellationQuote,
   buildHold,
   buildStaffUser,
 } from '../support/builders';
-import { dropRequest, rejectRequest } from '../support/fakeApi';
+import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
+import { buildRescheduleCandidate } from '../support/operationsBuilders';
 import {
   advanceTime,
   enterText,
@@ -34,6 +35,7 @@ function renderBooking(routes = {}) {
         nextStage: 'on_trip',
       }),
       [ACTIVITY_ROUTE]: {
+        voidablePayments: [],
         items: [
           {
             id: 'stage:3',
@@ -122,6 +124,7 @@ test('undoes from the stage that the sheet opened on, also after a live update',
   api.setRoutes({
     [ACTIVITY_ROUTE]: {
       items: [],
+      voidablePayments: [],
       undo: { expectedStatus: 'on_trip', previousStatus: 'confirmed' },
     },
   });
@@ -171,12 +174,7 @@ test('shares a payment link with its amount', async () => {
 
 test("cancels as the operator's decision, with the reason", async () => {
   const { api } = await renderBooking({
-    'GET /bookings/booking-1/cancellation-quote': {
-      paidPaise: 5_200_00,
-      feePct: 0,
-      feePaise: 0,
-      refundPaise: 5_200_00,
-    },
+    'GET /bookings/booking-1/cancellation-quote': buildCancellationQuote(),
     [CANCEL_ROUTE]: buildBooking({ status: 'cancelled' }),
   });
   await pressControl(/Cancel booking/);
@@ -217,6 +215,8 @@ test.each([
 
 test("opens the traveller's chat", async () => {
   const { api } = await renderBooking({
+    'GET /staff/chats/user-7': stallRequest,
+    'GET /staff/chats/user-7/messages': stallRequest,
     [BOOKING_ROUTE]: buildBooking({ userId: 'user-7' }),
   });
 
@@ -267,7 +267,9 @@ test('offers no voucher to share before the advance is paid', async () => {
 });
 
 test("opens the booking's voucher editor", async () => {
-  await renderBooking();
+  await renderBooking({
+    'GET /staff/bookings/booking-1/voucher-override': stallRequest,
+  });
 
   await pressControl(/Edit for this booking/);
 
@@ -277,14 +279,7 @@ test("opens the booking's voucher editor", async () => {
 test('reschedules to another departure', async () => {
   const { api } = await renderBooking({
     'GET /bookings/booking-1/reschedule-options': {
-      departures: [
-        buildDeparture({
-          id: 'departure-2',
-          startDate: '2027-05-01',
-          endDate: '2027-05-04',
-          balanceDueDate: '2027-04-24',
-        }),
-      ],
+      departures: [buildRescheduleCandidate()],
       minimumFeePct: 0,
     },
     [RESCHEDULE_ROUTE]: buildBooking(),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
-import { dropRequest } from '../support/fakeApi';
+import { dropRequest, stallRequest } from '../support/fakeApi';
 import {
   buildManifest,
   buildScheduledDeparture,
@@ -127,7 +127,9 @@ test('lists a skipped booking with its reason', async () => {
 });
 
 test("opens the departure's voucher editor", async () => {
-  await renderManifest();
+  await renderManifest({
+    'GET /staff/departures/departure-1/voucher': stallRequest,
+  });
 
   await pressControl(/Edit the trip pass/);
 
@@ -135,7 +137,10 @@ test("opens the departure's voucher editor", async () => {
 });
 
 test('opens the departure editor', async () => {
-  const { api } = await renderManifest();
+  const { api } = await renderManifest({
+    'GET /staff/packages/package-1': stallRequest,
+    'GET /staff/departures/departure-1': stallRequest,
+  });
 
   await pressControl(/Edit the departure/);
 

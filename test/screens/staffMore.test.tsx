@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pickSchemaProperties } from '../support/apiContract';
 import {
   buildOperator,
   buildPage,
@@ -129,7 +130,15 @@ describe('refund policy', () => {
 });
 
 describe('staff members', () => {
-  const oneMember = { 'GET /staff/members': buildPage([buildStaffUser()]) };
+  function buildMemberPage(users) {
+    return buildPage(
+      users.map((user) => pickSchemaProperties('StaffMember', user)),
+    );
+  }
+
+  const oneMember = {
+    'GET /staff/members': buildMemberPage([buildStaffUser()]),
+  };
 
   test('does not offer to remove the last one', async () => {
     await renderMore('StaffMembers', oneMember);
@@ -142,7 +151,7 @@ describe('staff members', () => {
 
   test('revokes one after a confirmation', async () => {
     await renderMore('StaffMembers', {
-      'GET /staff/members': buildPage([buildUser(), buildStaffUser()]),
+      'GET /staff/members': buildMemberPage([buildUser(), buildStaffUser()]),
       'DELETE /staff/members/user-1': null,
     });
     await pressControl('Remove Aarav Sharma');
@@ -173,7 +182,10 @@ describe('staff members', () => {
 describe('deletion requests', () => {
   const oneRequest = {
     'GET /staff/deletion-requests': buildPage([
-      buildUser({ createdAt: '2027-03-01T04:00:00Z' }),
+      pickSchemaProperties(
+        'WebDeletionRequest',
+        buildUser({ createdAt: '2027-03-01T04:00:00Z' }),
+      ),
     ]),
   };
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
+import { buildPackageSummary } from '../support/catalogueBuilders';
 import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import {
   buildBookingCounts,
@@ -13,6 +14,7 @@ import {
   renderApp,
   setOnline,
 } from '../support/renderApp';
+import { buildEditablePackage } from '../support/staffCatalogue';
 
 const TODAY_ROUTE = 'GET /staff/today';
 const QUEUE_ROUTE = 'GET /staff/bookings';
@@ -118,6 +120,7 @@ describe('Today', () => {
 
   test('shows the setup steps before the first booking', async () => {
     await renderTab('Today', {
+      'GET /staff/packages': buildPage([]),
       [COUNTS_ROUTE]: buildBookingCounts({ count: 0 }),
     });
 
@@ -129,7 +132,8 @@ describe('Today', () => {
   test('opens the departure editor of the first package from the setup steps', async () => {
     const { api } = await renderTab('Today', {
       [COUNTS_ROUTE]: buildBookingCounts({ count: 0 }),
-      'GET /staff/packages': buildPage([{ id: 'package-1' }]),
+      'GET /staff/packages': buildPage([buildPackageSummary()]),
+      'GET /staff/packages/package-1': buildEditablePackage(),
     });
     await advanceTime(0);
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildStaffUser } from '../support/builders';
+import { buildBooking, buildStaffUser } from '../support/builders';
 import { dropRequest, rejectRequest } from '../support/fakeApi';
 import { buildManifest } from '../support/operationsBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
@@ -35,6 +35,7 @@ function renderOverrideEditor() {
     route: { name: 'BookingVoucherEditor', params: { bookingId: 'booking-1' } },
     user: buildStaffUser(),
     routes: {
+      'GET /bookings/booking-1': buildBooking(),
       'GET /staff/bookings/booking-1/voucher-override': override,
       [OVERRIDE_ROUTE]: override,
     },

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
   buildBooking,
-  buildDeparture,
+  buildCancellationQuote,
   buildHold,
   buildPage,
   buildPayment,
   buildRefund,
 } from '../support/builders';
 import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
+import { buildRescheduleCandidate } from '../support/operationsBuilders';
 import {
   advanceTime,
   pressControl,
@@ -23,14 +24,10 @@ import {
 const BOOKING_ROUTE = 'GET /bookings/booking-1';
 
 const cancellationRoutes = {
-  'GET /bookings/booking-1/cancellation-quote': {
-    paidPaise: 5_200_00,
-    feePct: 0,
-    feePaise: 0,
-    rewardReversalPaise: 0,
+  'GET /bookings/booking-1/cancellation-quote': buildCancellationQuote({
     rewardDeductionPaise: 104_00,
     refundPaise: 5_096_00,
-  },
+  }),
   'POST /bookings/booking-1/cancel': buildBooking({ status: 'cancelled' }),
 };
 
@@ -233,11 +230,7 @@ test("falls back to the voucher's advisories", async () => {
 describe('under a closure', () => {
   const OPTIONS_ROUTE = 'GET /bookings/booking-1/reschedule-options';
   const RESCHEDULE_ROUTE = 'POST /bookings/booking-1/reschedule';
-  const target = buildDeparture({
-    id: 'departure-2',
-    startDate: '2027-05-01',
-    balanceDueDate: '2027-04-24',
-  });
+  const target = buildRescheduleCandidate();
 
   async function renderRescheduleSheet(routes = {}) {
     const app = await renderTracker(buildBooking(), {

@@ -3,6 +3,7 @@ import {
   buildBooking,
   buildHold,
   buildPage,
+  buildQuote,
   buildTravelPackage,
 } from '../support/builders';
 import { pressControl, renderApp, setOnline } from '../support/renderApp';
@@ -112,6 +113,7 @@ describe('waitlist', () => {
     return renderApp({
       tab,
       routes: {
+        'GET /quotes': buildQuote(),
         'GET /waitlist': buildPage([buildWaitlistEntry(overrides)]),
         'GET /packages/package-1': buildTravelPackage(),
         [LEAVE_ROUTE]: null,

@@ -6,6 +6,7 @@ import {
   buildCatalogueRoutes,
   buildDealPackage,
   buildPackagePage,
+  buildPackageSummary,
 } from '../support/catalogueBuilders';
 import {
   delayResponse,
@@ -27,7 +28,7 @@ jest.mock('../../src/components/controls/Touchable', () => ({
 
 const SAVE_LABEL = 'Save Dal Lake Romance to wishlist';
 const REMOVE_LABEL = 'Remove Dal Lake Romance from wishlist';
-const CACHED_PAGE = buildPage([buildTravelPackage()]);
+const CACHED_PAGE = buildPage([buildPackageSummary()]);
 
 async function renderTab(name: string, routes = {}) {
   const app = await renderApp({
@@ -96,6 +97,7 @@ describe('the heart', () => {
   test('sends the removal only after the save is answered', async () => {
     const { api } = await renderTab('Explore', {
       'PUT /me/wishlist/package-1': delayResponse(null, 1_500),
+      'DELETE /me/wishlist/package-1': null,
     });
     await pressControl(SAVE_LABEL);
     await pressControl(REMOVE_LABEL);

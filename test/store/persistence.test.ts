@@ -183,6 +183,7 @@ test("does not save a user's late response for the next user", async () => {
     'POST /auth/google': {
       token: 'second-token',
       user: buildUser({ id: 'user-2' }),
+      referralOutcome: 'none',
     },
   });
   const store = await restoreStore();

@@ -9,6 +9,7 @@ export function renderBookingForm(routes = {}) {
       'GET /packages/package-1': buildTravelPackage(),
       'GET /quotes': buildQuote(),
       'POST /bookings': buildHold(),
+      'GET /bookings/booking-1': buildHold(),
       'POST /payments': stallRequest,
       ...routes,
     },

@@ -103,6 +103,8 @@ export function buildTravelPackage(overrides = {}) {
     destinationNames: ['Srinagar', 'Dal Lake'],
     seatsLeft: 10,
     nextDepartureDate: '2027-04-10',
+    availability: null,
+    firstOpenDate: null,
     ratingAvg: 0,
     ratingCount: 0,
     featured: false,
@@ -193,7 +195,7 @@ export function buildQuote(overrides = {}) {
   };
 }
 
-export function buildPayment(overrides = {}) {
+export function buildPayment({ status = 'succeeded', ...overrides } = {}) {
   return {
     id: 'payment-1',
     bookingId: 'booking-1',
@@ -205,11 +207,70 @@ export function buildPayment(overrides = {}) {
     settledMethod: 'upi',
     emiMonths: null,
     providerRef: 'order_1',
-    status: 'succeeded',
+    status,
     createdAt: '2027-03-01T04:28:00Z',
+    succeededAt: status === 'succeeded' ? '2027-03-01T04:28:00Z' : null,
+    ...overrides,
+  };
+}
+
+/** What `POST /payments` answers. */
+export function buildPaymentAttempt(overrides = {}) {
+  return buildPayment({
+    status: 'created',
+    settledMethod: null,
+    checkoutUrl: 'https://pamposh.test/checkout/token-1',
+    ...overrides,
+  });
+}
+
+/** What `GET /payments/{id}` answers. */
+export function buildPaymentOutcome(overrides = {}) {
+  return buildPayment({
     checkoutUrl: 'https://pamposh.test/checkout/token-1',
     cashbackPaise: 0,
     refundedPaise: 0,
+    ...overrides,
+  });
+}
+
+export function buildPaymentOptions(overrides = {}) {
+  return {
+    purpose: 'advance',
+    duePaise: 5_200_00,
+    walletPaise: 0,
+    maxWalletDebitPaise: 0,
+    offers: buildMethodOffers(),
+    offersWithWallet: buildMethodOffers(),
+    equalSplits: [],
+    ...overrides,
+  };
+}
+
+export function buildCancellationQuote(overrides = {}) {
+  return {
+    paidPaise: 5_200_00,
+    feePct: 0,
+    feePaise: 0,
+    keptFeePaise: 0,
+    rewardReversalPaise: 0,
+    rewardDeductionPaise: 0,
+    refundPaise: 5_200_00,
+    ...overrides,
+  };
+}
+
+export function buildRewards(overrides = {}) {
+  return {
+    walletPaise: 654_00,
+    lockedRewards: [],
+    walletLimitPct: 10,
+    referralCode: 'K7M4QX2R',
+    referralRewardPaise: 500_00,
+    streakCount: 4,
+    lastCheckinDate: '2027-02-28',
+    streakRewardDay: 7,
+    streakRewardPaise: 50_00,
     ...overrides,
   };
 }

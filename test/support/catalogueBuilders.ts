@@ -1,3 +1,4 @@
+import { pickSchemaProperties } from './apiContract';
 import { buildPage, buildTravelPackage } from './builders';
 
 export function buildStoredImage(id: string) {
@@ -9,7 +10,14 @@ export function buildStoredImage(id: string) {
   };
 }
 
-export function buildPackagePage(items, overrides = {}) {
+export function buildPackageSummary(overrides = {}) {
+  return pickSchemaProperties('PackageSummary', buildTravelPackage(overrides));
+}
+
+export function buildPackagePage(travelPackages, overrides = {}) {
+  const items = travelPackages.map((travelPackage) =>
+    pickSchemaProperties('PackageMatch', travelPackage),
+  );
   return buildPage(items, { totalCount: items.length, ...overrides });
 }
 
@@ -40,6 +48,7 @@ export function buildDestination(overrides = {}) {
     bestSeason: 'Snow from December to March',
     hasWeather: true,
     picture: null,
+    artwork: buildStoredImage('artwork-gulmarg'),
     ...overrides,
   };
 }
@@ -66,7 +75,7 @@ export function buildReel(reelNumber: number, overrides = {}) {
     title: `Reel ${reelNumber}`,
     caption: 'First light on the lake.',
     packageId: 'package-1',
-    travelPackage: buildTravelPackage(),
+    travelPackage: buildPackageSummary(),
     createdAt: '2027-02-01T04:30:00Z',
     ...overrides,
   };
@@ -90,9 +99,6 @@ export function buildCatalogueRoutes(overrides = {}) {
     ]),
     'GET /destinations': buildPage([buildDestination()]),
     'GET /weather': buildWeatherReport(),
-    'GET /reels': buildPage([]),
-    'GET /advisories': buildPage([]),
-    'GET /me/wishlist': buildPage([]),
     ...overrides,
   };
 }

@@ -1,3 +1,6 @@
+import { pickSchemaProperties } from './apiContract';
+import { buildUser } from './builders';
+
 /** A message from staff that the traveller has read. */
 export function buildChatMessage(sequenceNumber: number, overrides = {}) {
   return {
@@ -10,6 +13,17 @@ export function buildChatMessage(sequenceNumber: number, overrides = {}) {
     booking: null,
     sentAt: '2027-03-01T04:14:00Z',
     readAt: '2027-03-01T04:15:00Z',
+    ...overrides,
+  };
+}
+
+export function buildChatThread(overrides = {}) {
+  return {
+    unreadCount: 0,
+    lastSequenceNumber: 1,
+    isUnanswered: true,
+    traveller: pickSchemaProperties('Contact', buildUser()),
+    bookings: [],
     ...overrides,
   };
 }
@@ -48,9 +62,16 @@ export function buildReview(overrides = {}) {
   };
 }
 
-export function buildStaffReview(overrides = {}) {
+export function buildOwnReview(overrides = {}) {
   return buildReview({
     bookingId: 'booking-1',
+    userId: 'user-1',
+    ...overrides,
+  });
+}
+
+export function buildStaffReview(overrides = {}) {
+  return buildOwnReview({
     userId: 'user-2',
     authorFullName: 'Sana Qureshi',
     packageTitle: 'Dal Lake Romance',

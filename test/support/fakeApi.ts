@@ -1,4 +1,24 @@
+import {
+  findRouteTemplate,
+  listRequestErrors,
+  listResponseErrors,
+} from './apiContract';
+
 export const API_BASE_URL = 'https://pamposh.test';
+
+// The app handles an error that `fetch` throws, so it would not fail the test.
+const contractErrors = new Set<string>();
+
+export function reportContractErrors(errors: string[]): void {
+  for (const error of errors) contractErrors.add(error);
+}
+
+/** Returns the errors that were reported since the last call. */
+export function takeContractErrors(): string[] {
+  const errors = [...contractErrors];
+  contractErrors.clear();
+  return errors;
+}
 
 /** A handler for a request that the server rejects. */
 export function rejectRequest(
@@ -29,9 +49,23 @@ export function delayResponse(body: unknown, delayMs: number) {
     new Promise((resolve) => setTimeout(() => resolve(body), delayMs));
 }
 
+/** A handler whose `body` deliberately differs from openapi.json. */
+export function sendInvalidResponse(body: unknown) {
+  // `checkResponse` reads only `application/json`, and the app ignores the type.
+  return () => new Response(JSON.stringify(body));
+}
+
+async function checkResponse(route: string, response: Response) {
+  if (response.headers.get('Content-Type') !== 'application/json') return;
+  const body = await response.clone().json();
+  reportContractErrors(listResponseErrors(route, response.status, body));
+}
+
 /**
  * Replaces `fetch`. Each key of `routes` is a method and a path, such as
- * `GET /bookings`; its value is the body, or a function of the request that returns it.
+ * `GET /bookings/booking-1`, or its template in openapi.json, `GET /bookings/{id}`. Its
+ * value is the body, or a function of the request that returns it. A request with no
+ * route fails the test, as does a request or a response that openapi.json does not allow.
  */
 export function installFakeApi(routes: Record<string, unknown>) {
   const requests = [];
@@ -47,16 +81,22 @@ export function installFakeApi(routes: Record<string, unknown>) {
     };
     requests.push(request);
 
-    const handler =
-      request.route in routes
-        ? routes[request.route]
-        : rejectRequest(501, {
-            code: 'no_fake',
-            message: `No fake for ${request.route}`,
-          });
+    reportContractErrors(listRequestErrors(request));
+
+    const key = [request.route, findRouteTemplate(request.route)].find(
+      (candidate) => candidate in routes,
+    );
+    if (!key) {
+      reportContractErrors([`${request.route} has no fake`]);
+      return new Response(null, { status: 501 });
+    }
+    const handler = routes[key];
     const result =
       typeof handler === 'function' ? await handler(request) : handler;
-    return result instanceof Response ? result : Response.json(result ?? null);
+    const response =
+      result instanceof Response ? result : Response.json(result ?? null);
+    await checkResponse(request.route, response);
+    return response;
   };
 
   return {

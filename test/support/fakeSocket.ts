@@ -1,4 +1,6 @@
 import { act } from '@testing-library/react-native';
+import { listSchemaErrors } from './apiContract';
+import { reportContractErrors } from './fakeApi';
 
 const [CONNECTING, OPEN, CLOSED] = [0, 1, 3];
 
@@ -23,7 +25,9 @@ export function installFakeSocket() {
       delete this.listeners[type];
     }
     send(message: string) {
-      sentEvents.push(JSON.parse(message));
+      const event = JSON.parse(message);
+      reportContractErrors(listSchemaErrors('ClientEvent', event));
+      sentEvents.push(event);
     }
     close() {
       this.readyState = CLOSED;
@@ -45,8 +49,9 @@ export function installFakeSocket() {
         sockets.at(-1).listeners.close();
       }),
     emitEvent: (event: object) =>
-      act(async () =>
-        sockets.at(-1).listeners.message({ data: JSON.stringify(event) }),
-      ),
+      act(async () => {
+        reportContractErrors(listSchemaErrors('ServerEvent', event));
+        sockets.at(-1).listeners.message({ data: JSON.stringify(event) });
+      }),
   };
 }

@@ -1,12 +1,41 @@
+import { pickSchemaProperties } from './apiContract';
 import { buildDeparture, buildRefund } from './builders';
 
+/** `buildDeparture` without what only a package's page offers. */
+export function buildPlainDeparture(overrides = {}) {
+  return {
+    ...pickSchemaProperties('Departure', buildDeparture()),
+    ...overrides,
+  };
+}
+
+export function buildEditableDeparture(overrides = {}) {
+  return buildPlainDeparture({
+    isOperating: true,
+    hasBookings: false,
+    ...overrides,
+  });
+}
+
+export function buildRescheduleCandidate(overrides = {}) {
+  return buildPlainDeparture({
+    id: 'departure-2',
+    startDate: '2027-05-01',
+    endDate: '2027-05-04',
+    balanceDueDate: '2027-04-24',
+    isUndo: false,
+    ...overrides,
+  });
+}
+
 export function buildScheduledDeparture(overrides = {}) {
-  return buildDeparture({
+  return buildPlainDeparture({
     packageTitle: 'Dal Lake Romance',
     cover: null,
     minAge: null,
     maxAge: null,
     isOperating: true,
+    isUnlisted: false,
     ...overrides,
   });
 }
@@ -40,10 +69,12 @@ export function buildBookingCounts(overrides = {}) {
   };
 }
 
-export function buildManifest(overrides = {}) {
+export function buildManifest({ bookings = [], ...overrides } = {}) {
   return {
     departure: buildScheduledDeparture(),
-    bookings: [],
+    bookings: bookings.map((booking) =>
+      pickSchemaProperties('ManifestBooking', booking),
+    ),
     travellerCount: 0,
     paidPaise: 0,
     duePaise: 0,

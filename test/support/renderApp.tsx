@@ -7,7 +7,8 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { App } from '../../src/App';
-import { buildOperator, buildPage, buildUser } from './builders';
+import { BACKGROUND_ROUTES } from './backgroundRoutes';
+import { buildUser } from './builders';
 import { installFakeApi } from './fakeApi';
 import { createFakeServices } from './fakeServices';
 import { installFakeSocket } from './fakeSocket';
@@ -72,9 +73,8 @@ export async function renderApp({
     }),
   );
   const api = installFakeApi({
+    ...BACKGROUND_ROUTES,
     'GET /me': user,
-    'GET /operator': buildOperator(),
-    'GET /bookings': buildPage([]),
     ...routes,
   });
   const socket = installFakeSocket();

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { takeContractErrors } from './fakeApi';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
@@ -43,4 +44,11 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => jest.clearAllTimers());
+afterEach(() => {
+  jest.clearAllTimers();
+  const errors = takeContractErrors();
+  if (errors.length > 0)
+    throw new Error(
+      `The fake API differs from server/openapi.json:\n${errors.join('\n')}`,
+    );
+});

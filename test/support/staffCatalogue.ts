@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pickSchemaProperties } from './apiContract';
 import { buildPage, buildStaffUser, buildTravelPackage } from './builders';
+import { buildDestination, buildPackageSummary } from './catalogueBuilders';
 import { advanceTime, enterText, pressControl, renderApp } from './renderApp';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -18,11 +20,18 @@ export function buildUploadResponse(body: object, status = 201) {
 }
 
 export function buildEditablePackage(overrides = {}) {
-  return buildTravelPackage({
+  const travelPackage = buildTravelPackage({
     hasBookings: false,
     hasBookedSeats: false,
     ...overrides,
   });
+  return {
+    ...pickSchemaProperties('EditablePackage', travelPackage),
+    itinerary: travelPackage.itinerary.map((day) => ({
+      imageId: null,
+      ...day,
+    })),
+  };
 }
 
 export function buildFlashDeal(overrides = {}) {
@@ -49,15 +58,12 @@ export function renderCatalogue({ routes, ...options }) {
     user: buildStaffUser(),
     routes: {
       'GET /destinations': buildPage([
-        {
-          id: 'gulmarg',
-          name: 'Gulmarg',
+        buildDestination({
           highlights: ['Gondola'],
-          picture: null,
           artwork: buildUploadedImage('artwork-gulmarg'),
-        },
+        }),
       ]),
-      'GET /staff/packages': buildPage([buildTravelPackage()]),
+      'GET /staff/packages': buildPage([buildPackageSummary()]),
       'GET /staff/packages/package-1': buildEditablePackage(),
       'GET /staff/packages/package-1/preview': buildTravelPackage(),
       'PATCH /staff/packages/package-1': buildTravelPackage(),

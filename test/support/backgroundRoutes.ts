@@ -1,0 +1,54 @@
+import { buildOperator, buildPage, buildRewards } from './builders';
+import { buildPackagePage } from './catalogueBuilders';
+import { buildReviewSummary } from './communityBuilders';
+import { buildBookingCounts, buildTodaySummary } from './operationsBuilders';
+
+const EMPTY_PAGE = buildPage([]);
+
+/**
+ * Empty answers to what the app requests beside the screen under test: the first tab,
+ * the badges, the offline set, and the notices of a booking.
+ */
+export const BACKGROUND_ROUTES = {
+  'GET /advisories': EMPTY_PAGE,
+  'GET /bookings': EMPTY_PAGE,
+  'GET /bookings/{id}/advisories': {
+    advisories: [],
+    needsClosureChoice: false,
+  },
+  'GET /categories': EMPTY_PAGE,
+  'GET /chat': { unreadCount: 0, lastSequenceNumber: 0 },
+  'GET /checklists': EMPTY_PAGE,
+  'GET /destinations': EMPTY_PAGE,
+  'GET /me/rewards': buildRewards(),
+  'GET /me/wallet-entries': EMPTY_PAGE,
+  'GET /me/wishlist': EMPTY_PAGE,
+  'GET /operator': buildOperator(),
+  'GET /packages': buildPackagePage([]),
+  'GET /packages/{id}/review-summary': buildReviewSummary({
+    ratingAvg: 0,
+    ratingCount: 0,
+    distribution: [],
+  }),
+  'GET /reels': EMPTY_PAGE,
+  'GET /vouchers': EMPTY_PAGE,
+  'GET /waitlist': EMPTY_PAGE,
+  'GET /weather': buildPage([], { credit: null }),
+  'PUT /me/push-token': null,
+
+  'GET /staff/advisories': EMPTY_PAGE,
+  'GET /staff/booking-counts': buildBookingCounts(),
+  'GET /staff/bookings/{id}/activity': {
+    items: [],
+    voidablePayments: [],
+    undo: null,
+  },
+  'GET /staff/chats': buildPage([], { unansweredCount: 0 }),
+  'GET /staff/deletion-requests': EMPTY_PAGE,
+  'GET /staff/departures/{id}/readiness': EMPTY_PAGE,
+  'GET /staff/erasures': { erasedUserIds: [], lastErasedAt: null },
+  'GET /staff/packages/{id}/outdated-bookings': { bookingCount: 0 },
+  'GET /staff/reviews': buildPage([], { reportedCount: 0 }),
+  'GET /staff/schedule': EMPTY_PAGE,
+  'GET /staff/today': buildTodaySummary(),
+};
