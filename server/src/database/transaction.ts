@@ -6,8 +6,8 @@ export type Transaction = PoolClient;
  * Commits when `operation` resolves and rolls back when it throws.
  *
  * Lock order: the idempotency key, advisories, bookings, departures, a package's calendar, payments,
- * users, reviews, packages, then deals or videos, then reels; several rows of one table by id. Make no
- * network call and no query on the pool inside `operation`.
+ * users, reviews, seasons, packages, then hotels, destinations, deals or videos, then reels; several
+ * rows of one table by id. Make no network call and no query on the pool inside `operation`.
  */
 export async function runInTransaction<Result>(
   pool: Pool,

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { sumAmounts } from '../../src/shared/rupees.ts';
 import { expect, test } from 'vitest';
 import {
   buildBookingRequest,
@@ -75,6 +77,43 @@ test.each([
     ]);
   },
 );
+
+test('the stored lines of any party sum to its total and its quote', async () => {
+  const { staff, departure, travelPackage, gondola } = await setUpRateCard(
+    {},
+    { startDate: '2027-12-21', seatsTotal: 10_000 },
+  );
+  await createTestSeason(staff, travelPackage);
+  await createTestDeal(staff, travelPackage);
+  const requests = fc.record({
+    travellers: fc.integer({ min: 3, max: 10 }),
+    tierId: fc.constantFrom(...travelPackage.tiers.map(({ id }) => id)),
+    children: fc.array(fc.record({ age: fc.nat(11), hasBed: fc.boolean() }), {
+      maxLength: 2,
+    }),
+    addOns: fc.subarray([{ addOnId: gondola.id, quantity: 3 }]),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(requests, async (request) => {
+      const quote = await readBody(requestQuote(staff, departure, request));
+      const booking = await readBody(
+        staff.post(
+          '/staff/bookings',
+          buildBookingRequest(departure, {
+            ...request,
+            holdExpiresAt: '2027-03-02T10:00:00Z',
+          }),
+        ),
+      );
+
+      expect([booking.totalPaise, quote.totalPaise]).toEqual(
+        Array(2).fill(sumAmounts(booking.lines)),
+      );
+    }),
+    { numRuns: 25 },
+  );
+});
 
 test('a booking has the lines and the selection of its tier and add-ons', async () => {
   const { luxury, gondola, localCab, postBooking } = await setUpRateCard();

@@ -18,7 +18,11 @@ import {
   requestCancellation,
   splitTestAdvance,
 } from '../support/money.ts';
-import { createTestHotel, createTestSeason } from '../support/rateCards.ts';
+import {
+  createTestDestination,
+  createTestHotel,
+  createTestSeason,
+} from '../support/rateCards.ts';
 import { addReview } from '../support/reviews.ts';
 import {
   createPaidStaffBooking,
@@ -41,6 +45,7 @@ async function createRateCardRecords({ staff, departure, unusedPackage }) {
   return {
     tier: tiers[0],
     addOn: addOns[0],
+    addedDestination: await createTestDestination(staff),
     hotel: await createTestHotel(staff),
     season: await createTestSeason(staff, unusedPackage),
   };

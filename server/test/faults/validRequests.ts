@@ -85,6 +85,7 @@ function buildOverridesByOperation(records) {
     createReview: { id: records.completedBooking.id },
     createSplitShares: { id: records.hold.id },
     deleteDeparture: { id: records.emptyDeparture.id },
+    deleteDestination: { id: records.addedDestination.id },
     deletePackage: { id: records.unusedPackage.id },
     getRescheduleOptions: { client: records.staff },
     joinWaitlist: { departureId: records.fullDeparture.id },

@@ -53,6 +53,25 @@ export function createTestHotel(staff: TestUser, overrides = {}) {
   );
 }
 
+export function buildDestinationInput(overrides = {}) {
+  return {
+    name: 'Katra',
+    alternativeNames: ['Katara', 'कटरा'],
+    highlights: ['Vaishno Devi'],
+    lat: 32.99,
+    lon: 74.93,
+    altitudeMetres: 875,
+    bestSeason: 'Good all year',
+    ...overrides,
+  };
+}
+
+export function createTestDestination(staff: TestUser, overrides = {}) {
+  return readBody(
+    staff.post('/staff/destinations', buildDestinationInput(overrides)),
+  );
+}
+
 export function buildSeasonInput(travelPackage, overrides = {}) {
   return {
     name: 'New Year',

@@ -169,17 +169,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Packages'],
       }),
-      updateDestination: build.mutation<
-        UpdateDestinationApiResponse,
-        UpdateDestinationApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/destinations/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
-          body: queryArg.destinationChanges,
-        }),
-        invalidatesTags: ['Destinations'],
-      }),
       listPackageDepartures: build.query<
         ListPackageDeparturesApiResponse,
         ListPackageDeparturesApiArg
@@ -250,6 +239,41 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['Packages'],
+      }),
+      createDestination: build.mutation<
+        CreateDestinationApiResponse,
+        CreateDestinationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/destinations`,
+          method: 'POST',
+          body: queryArg.destinationInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Destinations'],
+      }),
+      updateDestination: build.mutation<
+        UpdateDestinationApiResponse,
+        UpdateDestinationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/destinations/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.destinationChanges,
+        }),
+        invalidatesTags: ['Destinations'],
+      }),
+      deleteDestination: build.mutation<
+        DeleteDestinationApiResponse,
+        DeleteDestinationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/destinations/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Destinations'],
       }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
@@ -1760,12 +1784,6 @@ export type DuplicatePackageApiArg = {
   id: string;
   'Idempotency-Key'?: string;
 };
-export type UpdateDestinationApiResponse =
-  /** status 200 Success */ Destination;
-export type UpdateDestinationApiArg = {
-  id: string;
-  destinationChanges: DestinationChanges;
-};
 export type ListPackageDeparturesApiResponse = /** status 200 Success */ {
   items: EditableDeparture[];
   nextCursor: string | null;
@@ -1799,6 +1817,22 @@ export type UpdateDepartureApiArg = {
 };
 export type DeleteDepartureApiResponse = unknown;
 export type DeleteDepartureApiArg = {
+  id: string;
+};
+export type CreateDestinationApiResponse =
+  /** status 201 Success */ Destination;
+export type CreateDestinationApiArg = {
+  'Idempotency-Key'?: string;
+  destinationInput: DestinationInput;
+};
+export type UpdateDestinationApiResponse =
+  /** status 200 Success */ Destination;
+export type UpdateDestinationApiArg = {
+  id: string;
+  destinationChanges: DestinationChanges;
+};
+export type DeleteDestinationApiResponse = unknown;
+export type DeleteDestinationApiArg = {
   id: string;
 };
 export type SignInApiResponse = /** status 200 Success */ SignInResult;
@@ -3111,14 +3145,6 @@ export type PackageChanges = {
     [key: string]: unknown;
   };
 };
-export type DestinationChanges = {
-  highlights?: string[];
-  imageId?: string | null;
-  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
-  expected?: {
-    [key: string]: unknown;
-  };
-};
 export type EditableDeparture = {
   id: string;
   packageId: string;
@@ -3170,6 +3196,32 @@ export type DepartureChanges = {
   seatsTotal?: number;
   fixedGroup?: boolean;
   active?: boolean;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+};
+export type DestinationInput = {
+  name: string;
+  /** Other spellings and scripts that search accepts. */
+  alternativeNames?: string[];
+  highlights: string[];
+  lat: number;
+  lon: number;
+  altitudeMetres: number;
+  bestSeason: string;
+  imageId?: string | null;
+};
+export type DestinationChanges = {
+  name?: string;
+  /** Other spellings and scripts that search accepts. */
+  alternativeNames?: string[];
+  highlights?: string[];
+  lat?: number;
+  lon?: number;
+  altitudeMetres?: number;
+  bestSeason?: string;
+  imageId?: string | null;
   /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
   expected?: {
     [key: string]: unknown;
@@ -4587,11 +4639,13 @@ export const {
   useEditPackageMutation,
   useDeletePackageMutation,
   useDuplicatePackageMutation,
-  useUpdateDestinationMutation,
   useCreateDepartureMutation,
   useCreateWeeklyDeparturesMutation,
   useUpdateDepartureMutation,
   useDeleteDepartureMutation,
+  useCreateDestinationMutation,
+  useUpdateDestinationMutation,
+  useDeleteDestinationMutation,
   useSignInMutation,
   useExchangeGoogleCodeMutation,
   useSignOutMutation,

@@ -8,8 +8,8 @@ import type {
   PackageChanges,
   EditableDeparture,
   DepartureChanges,
-  DestinationChanges,
 } from './staffSchemas.ts';
+import type { DestinationChanges } from './destinations/destinationSchemas.ts';
 
 export function summarizePackage(
   stored: EditablePackage,
@@ -70,6 +70,12 @@ export function summarizeDestination(
   stored: DestinationRow,
 ): FieldSummaries<DestinationChanges> {
   return {
+    name: ['Name', stored.name],
+    alternativeNames: ['Other spellings', stored.alternativeNames.join(', ')],
+    lat: ['Latitude', stored.lat],
+    lon: ['Longitude', stored.lon],
+    altitudeMetres: ['Height, in metres', stored.altitudeMetres],
+    bestSeason: ['When to go', stored.bestSeason],
     highlights: ['Highlights', stored.highlights.join(', ')],
     imageId: ['Photo'],
   };

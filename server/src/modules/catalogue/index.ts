@@ -6,12 +6,14 @@ import {
 } from './departures/seatEvents.ts';
 import { staffDepartureRoutes } from './departures/staffDepartureRoutes.ts';
 import { staffCatalogueRoutes } from './staffRoutes.ts';
+import { staffDestinationRoutes } from './destinations/staffDestinationRoutes.ts';
 
 export const catalogueModule: ServerModule = {
   routes: [
     ...catalogueRoutes,
     ...staffCatalogueRoutes,
     ...staffDepartureRoutes,
+    ...staffDestinationRoutes,
   ],
   topics: [seatChangeTopic],
   socketEvents: [seatsChangedEventSchema],

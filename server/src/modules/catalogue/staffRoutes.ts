@@ -6,21 +6,14 @@ import { deletePackage } from './deleteUnbooked.ts';
 import { duplicatePackage } from './packages/duplicatePackage.ts';
 import { getEditablePackage } from './packages/getEditablePackage.ts';
 import { getPackage } from './packages/getPackage.ts';
-import {
-  destinationSchema,
-  packageSummarySchema,
-  travelPackageSchema,
-} from './schemas.ts';
+import { packageSummarySchema, travelPackageSchema } from './schemas.ts';
 import { searchStaffPackages } from './search/searchPackages.ts';
 import {
-  destinationChangesSchema,
-  destinationParamsSchema,
   editablePackageSchema,
   packageChangesSchema,
   packageInputSchema,
   staffPackageSearchSchema,
 } from './staffSchemas.ts';
-import { updateDestination } from './destinations/updateDestination.ts';
 import { updatePackage } from './packages/updatePackage.ts';
 
 // The longest itinerary is 180 kB in Devanagari, and a PATCH repeats it in `expected`.
@@ -126,18 +119,5 @@ export const staffCatalogueRoutes: Route[] = [
     params: idParamsSchema,
     handle: (context, { session, params }) =>
       deletePackage(context, session, params.id),
-  }),
-  defineRoute({
-    operationId: 'updateDestination',
-    summary: 'Change the picture or the highlights of a destination',
-    method: 'patch',
-    path: '/staff/destinations/:id',
-    access: 'staff',
-    tags: ['Destinations'],
-    params: destinationParamsSchema,
-    body: destinationChangesSchema,
-    response: destinationSchema,
-    handle: (context, { session, params, body }) =>
-      updateDestination(context, session, params.id, body),
   }),
 ];

@@ -226,20 +226,3 @@ export const editablePackageSchema = travelPackageSchema
   .meta({ id: 'EditablePackage', description: 'Also a valid PackageInput.' });
 
 export type EditablePackage = z.output<typeof editablePackageSchema>;
-
-export const destinationParamsSchema = z.object({ id: createTextSchema(40) });
-
-export const destinationChangesSchema = z
-  .object({
-    highlights: z
-      .array(createTextSchema(40).min(1))
-      .min(1, 'Add at least one highlight.')
-      .max(8)
-      .overwrite(uniq),
-    imageId: z.uuid().nullable(),
-  })
-  .partial()
-  .extend({ expected: expectedValuesSchema })
-  .meta({ id: 'DestinationChanges' });
-
-export type DestinationChanges = z.output<typeof destinationChangesSchema>;

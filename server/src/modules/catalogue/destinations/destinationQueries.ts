@@ -1,14 +1,15 @@
 import {
-  queryOneRow,
   queryOptionalRow,
   queryRows,
   sql,
   writeOneRow,
+  writeRows,
   type Database,
+  type Sql,
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 import type { Destination } from '../schemas.ts';
-import type { DestinationChanges } from '../staffSchemas.ts';
+import type { DestinationInput } from './destinationSchemas.ts';
 
 export interface DestinationRow extends Omit<
   Destination,
@@ -41,6 +42,7 @@ export function updateDestinationImage(
   );
 }
 
+/** Waits for a package that is being saved with the destination. */
 export function findDestinationForUpdate(
   transaction: Transaction,
   destinationId: string,
@@ -49,22 +51,77 @@ export function findDestinationForUpdate(
     transaction,
     sql`
       SELECT ${destinationColumns} FROM destinations WHERE id = ${destinationId}
-      FOR NO KEY UPDATE`,
+      FOR UPDATE`,
+  );
+}
+
+/** Serialises the writes of destinations, whose names and positions are checked across rows. */
+export async function lockDestinations(
+  transaction: Transaction,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`LOCK destinations IN SHARE ROW EXCLUSIVE MODE`,
+  );
+}
+
+const inputColumns = sql`
+  name, alternative_names, highlights, lat, lon, altitude_metres, best_season, image_id`;
+
+/** In the order of `inputColumns`. */
+function buildInputValues(input: DestinationInput): Sql {
+  return sql`
+    ${input.name}, ${input.alternativeNames ?? []}, ${input.highlights}, ${input.lat},
+    ${input.lon}, ${input.altitudeMetres}, ${input.bestSeason}, ${input.imageId}`;
+}
+
+export function insertDestination(
+  database: Database,
+  destinationId: string,
+  input: DestinationInput,
+): Promise<void> {
+  return writeOneRow(
+    database,
+    sql`
+      INSERT INTO destinations (id, position, has_weather, ${inputColumns})
+      VALUES (
+        ${destinationId}, (SELECT max(position) + 1 FROM destinations), false,
+        ${buildInputValues(input)}
+      )`,
   );
 }
 
 export function updateDestinationRow(
   database: Database,
+  row: DestinationRow,
+): Promise<void> {
+  return writeOneRow(
+    database,
+    sql`UPDATE destinations SET (${inputColumns}) = (${buildInputValues(row)}) WHERE id = ${row.id}`,
+  );
+}
+
+export async function isDestinationUsed(
+  database: Database,
   destinationId: string,
-  { highlights, imageId }: DestinationChanges,
-): Promise<DestinationRow> {
-  return queryOneRow(
+): Promise<boolean> {
+  const row = await queryOptionalRow(
     database,
     sql`
-      UPDATE destinations SET highlights = coalesce(${highlights}, highlights),
-        image_id = ${imageId === undefined ? sql`image_id` : imageId}
-      WHERE id = ${destinationId}
-      RETURNING ${destinationColumns}`,
+      SELECT WHERE EXISTS (SELECT FROM packages WHERE destination_ids @> ${[destinationId]})
+        OR EXISTS (SELECT FROM advisories WHERE destination_id = ${destinationId})
+        OR EXISTS (SELECT FROM booking_terms WHERE destination_ids @> ${[destinationId]})`,
+  );
+  return row !== undefined;
+}
+
+export function deleteDestinationRow(
+  database: Database,
+  destinationId: string,
+): Promise<void> {
+  return writeOneRow(
+    database,
+    sql`DELETE FROM destinations WHERE id = ${destinationId}`,
   );
 }
 

@@ -7,6 +7,7 @@ import {
   type DestinationRow,
 } from './destinationQueries.ts';
 import type { Destination } from '../schemas.ts';
+import { NotFoundError } from '../../../http/errors.ts';
 
 export function buildDestination(
   config: Config,
@@ -25,4 +26,14 @@ export async function listDestinations({
 }: Context): Promise<Destination[]> {
   const rows = await listDestinationRows(pool);
   return rows.map((row) => buildDestination(config, row));
+}
+
+export async function getDestination(
+  context: Context,
+  destinationId: string,
+): Promise<Destination> {
+  const destinations = await listDestinations(context);
+  const destination = destinations.find(({ id }) => id === destinationId);
+  if (!destination) throw new NotFoundError('destination');
+  return destination;
 }
