@@ -11,6 +11,8 @@ const DELETABLE_RECORD_TYPES: RecordType[] = [
   'departure',
   'departureVoucher',
   'destination',
+  'hotel',
+  'season',
   'deal',
   'reel',
 ];

@@ -13,7 +13,6 @@ import { createOnce } from '../../http/idempotency.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
-import { publishPackageChange } from '../catalogue/publishPackageChange.ts';
 import { assertImageExists } from '../media/assertImageExists.ts';
 import {
   deleteHotelRow,
@@ -72,7 +71,7 @@ export async function editHotel(
       after,
     });
     await publishHotelChange(transaction);
-    await publishPackageChange(transaction);
+    await publishInvalidation(transaction, { everyone: true }, ['Packages']);
   });
   return getHotel(context, hotelId);
 }

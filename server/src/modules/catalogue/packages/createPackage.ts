@@ -8,7 +8,7 @@ import type { TravelPackage } from '../schemas.ts';
 import type { PackageInput } from '../staffSchemas.ts';
 import { replaceAvailability } from '../departures/availabilityQueries.ts';
 import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
-import { copySeasons } from '../../seasons/queries.ts';
+import { copySeasons } from '../rateCards/copySeasons.ts';
 import { mergeRateCard } from '../rateCards/mergeRateCard.ts';
 
 /** The package joins the seasons of `sourcePackageId`. */
