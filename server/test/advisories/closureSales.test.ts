@@ -9,6 +9,7 @@ import {
   fetchBooking,
   fetchSeatsBooked,
   moveTestBooking,
+  payTestBooking,
   settleTestPayment,
   setUpHold,
   startTestPayment,
@@ -23,6 +24,11 @@ import {
   liftTestAdvisory,
   setUpTrip,
 } from '../support/trips.ts';
+import {
+  setUpAnyDate,
+  setUpFullDay,
+  postAnyDateBooking,
+} from '../support/anyDate.ts';
 
 function fetchPreview(staff) {
   return readBody(
@@ -179,4 +185,50 @@ test('an advisory that is not a closure keeps a hold', async () => {
   expect((await fetchBooking(traveller, booking)).status).toBe(
     'pending_payment',
   );
+});
+
+test('the preview counts the start dates of an any-date package without bookings', async () => {
+  const { staff } = await setUpAnyDate();
+
+  expect(await fetchPreview(staff)).toMatchObject({
+    departureCount: 0,
+    anyDateCount: 14,
+    packages: [{ packageTitle: 'Dal Lake Romance' }],
+  });
+});
+
+test('the preview counts a private trip as a booking, and not as a departure', async () => {
+  const { staff, traveller, booking } = await setUpFullDay();
+  await payTestBooking(traveller, booking);
+
+  expect(await fetchPreview(staff)).toMatchObject({
+    departureCount: 0,
+    bookingCount: 1,
+  });
+});
+
+test.for([
+  ['2027-07-11', 201],
+  ['2027-07-12', 409],
+  ['2027-07-25', 409],
+  ['2027-07-26', 201],
+])(
+  'under a closure, a private trip from %s gets %i',
+  async ([startDate, status]) => {
+    const { staff, traveller, travelPackage } = await setUpAnyDate();
+    await createTestAdvisory(staff);
+
+    await postAnyDateBooking(traveller, travelPackage, { startDate }).expect(
+      status,
+    );
+  },
+);
+
+test('a closure ends the unpaid hold of a private trip', async () => {
+  const { server, staff, traveller, booking } = await setUpFullDay();
+
+  await createTestAdvisory(staff);
+  await server.runBackgroundWork();
+
+  expect((await fetchBooking(traveller, booking)).status).toBe('expired');
 });

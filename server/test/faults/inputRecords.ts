@@ -35,6 +35,10 @@ import {
   saveTestVoucher,
   setUpTrip,
 } from '../support/trips.ts';
+import {
+  buildAvailability,
+  postStaffAnyDateBooking,
+} from '../support/anyDate.ts';
 
 async function createRateCardRecords({ staff, departure, unusedPackage }) {
   const { tiers, addOns } = await readBody(
@@ -62,7 +66,14 @@ async function createCatalogueRecords({ server, staff, departure }) {
     await server.signIn('zoya@example.com'),
     fullDeparture,
   );
+  const anyDatePackage = await createTestPackage(server, {
+    availability: buildAvailability(),
+  });
+  await postStaffAnyDateBooking(staff, anyDatePackage, {
+    startDate: '2027-07-21',
+  }).expect(201);
   return {
+    anyDatePackage,
     unusedPackage,
     ...(await createRateCardRecords({ staff, departure, unusedPackage })),
     video,

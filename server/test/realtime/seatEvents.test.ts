@@ -7,6 +7,7 @@ import {
 } from '../support/builders.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 import { createAlternativeDeparture } from '../support/trips.ts';
+import { setUpAnyDate, createAnyDateBooking } from '../support/anyDate.ts';
 
 // Longer than the topic's batchIntervalMs.
 const POLL_OPTIONS = { timeout: 10_000 };
@@ -88,4 +89,25 @@ test('a rush of 20 bookings sends a guest a few events and no invalidation', asy
     .toMatchObject({ seatsLeft: 10 });
   expect(listEvents('seats:changed').length).toBeLessThan(5);
   expect(listEvents('cache:invalidate')).toEqual([]);
+});
+
+test('a private trip that fills a day sends its status and the first open date', async () => {
+  const { server, traveller, travelPackage } = await setUpAnyDate();
+  const { listEvents } = await openTestSocket(server, {});
+
+  await createAnyDateBooking(traveller, travelPackage, {
+    startDate: '2027-06-01',
+  });
+
+  await expect
+    .poll(() => listEvents('seats:changed')[0]?.packages)
+    .toMatchObject([
+      {
+        departures: [],
+        anyDate: {
+          firstOpenDate: '2027-06-02',
+          days: [{ date: '2027-06-01', status: 'full' }],
+        },
+      },
+    ]);
 });

@@ -10,6 +10,7 @@ import { readBody } from '../support/serverClient.ts';
 import { fetchPageHtml, fetchPageText } from '../support/sitePages.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createTestPackage, createTestDeparture } from '../support/builders.ts';
+import { setUpAnyDate } from '../support/anyDate.ts';
 
 test.each(['/', '/trips'])(
   '%s says that trips are coming while the catalogue is empty',
@@ -154,4 +155,12 @@ test('an unknown category gives a 400 page', async () => {
   const response = await server.guest.get('/trips?category=cruise');
 
   expect(response).toMatchObject({ status: 400, type: 'text/html' });
+});
+
+test('the card of an any-date package says so', async () => {
+  const { server } = await setUpAnyDate();
+
+  expect(await fetchPageText(server, '/trips')).toContain(
+    'Any date from 1 Jun 2027',
+  );
 });

@@ -13,6 +13,7 @@ import { REVIEW_TEXT, setUpReview } from '../support/reviews.ts';
 import { fetchPageHtml, fetchPageText } from '../support/sitePages.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createTestAdvisory } from '../support/trips.ts';
+import { setUpAnyDate } from '../support/anyDate.ts';
 
 test('the package page has a button that opens the package in the app', async () => {
   const { server, travelPackage } = await setUpPackage();
@@ -177,4 +178,15 @@ test('a truncated link gives a 404 page', async () => {
   const response = await server.guest.get('/trips/3f2a');
 
   expect(response).toMatchObject({ status: 404, type: 'text/html' });
+});
+
+test('an any-date package states its range in place of departures', async () => {
+  const { server, travelPackage } = await setUpAnyDate();
+
+  const text = await fetchPageText(server, `/trips/${travelPackage.id}`);
+
+  expect(text).toContain(
+    'Start on a day of your choice from 1 Jun 2027 to 31 Aug 2027.',
+  );
+  expect(text).not.toContain('No dates are on sale');
 });

@@ -5,12 +5,13 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import type { CalendarDate } from '../../utils/calendarDates.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
 import {
   bookingColumns,
   bookingTables,
   type BookingRow,
 } from '../bookings/queries.ts';
+import { buildOfferedDaysQuery } from '../catalogue/departures/availabilityQueries.ts';
 import type { AdvisoryScope, PackageImpact } from './schemas.ts';
 
 const isAppHold = sql`(bookings.source = 'app' AND bookings.hold_expires_at IS NOT NULL)`;
@@ -21,16 +22,20 @@ const isAwaitingTrip = sql`(${isLive} AND bookings.status <> 'on_trip' AND NOT $
 export function listPackageImpacts(
   database: Database,
   scope: AdvisoryScope,
-  today: CalendarDate,
+  now: Date,
 ): Promise<PackageImpact[]> {
   const isUpcoming = sql`(
-    departures.active AND packages.active AND departures.start_date >= ${today}
+    departures.active AND packages.active AND NOT departures.is_unlisted
+    AND departures.start_date >= ${toIndiaDate(now)}
   )`;
+  const firstDate = sql`${scope.startDate}::date - packages.days + 1`;
+  const lastDate = sql`${scope.endDate}::date`;
   return queryRows(
     database,
     sql`
       SELECT packages.id AS package_id, packages.title AS package_title,
         count(DISTINCT departures.id) FILTER (WHERE ${isUpcoming}) AS departure_count,
+        any_date_count,
         count(*) FILTER (WHERE ${isAwaitingTrip}) AS booking_count,
         coalesce(sum(travellers) FILTER (WHERE ${isAwaitingTrip}), 0) AS traveller_count,
         coalesce(sum(paid_paise) FILTER (WHERE ${isAwaitingTrip}), 0)::bigint AS paid_paise,
@@ -39,13 +44,16 @@ export function listPackageImpacts(
         coalesce(sum(travellers) FILTER (WHERE bookings.status = 'on_trip'), 0)
           AS on_trip_traveller_count
       FROM packages
-      JOIN departures ON departures.package_id = packages.id
+      CROSS JOIN LATERAL (
+        SELECT count(*) AS any_date_count
+        FROM (${buildOfferedDaysQuery(now, firstDate, lastDate)}) AS offered
+      ) AS any_dates
+      LEFT JOIN departures ON departures.package_id = packages.id
+        AND departures.start_date BETWEEN ${firstDate} AND ${lastDate}
       LEFT JOIN bookings ON bookings.departure_id = departures.id AND ${isLive}
       WHERE ${scope.destinationId} = ANY (packages.destination_ids)
-        AND departures.start_date <= ${scope.endDate}
-        AND departures.start_date + packages.days - 1 >= ${scope.startDate}
-        AND (${isUpcoming} OR bookings.id IS NOT NULL)
-      GROUP BY packages.id
+        AND (${isUpcoming} OR bookings.id IS NOT NULL OR any_date_count > 0)
+      GROUP BY packages.id, any_date_count
       ORDER BY booking_count DESC, packages.title`,
   );
 }

@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit';
 import type { Context } from '../../context.ts';
-import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { assertValidScope } from './advisoryScope.ts';
 import { listPackageImpacts } from './bookingQueries.ts';
 import type {
@@ -17,12 +16,13 @@ export async function previewClosure(
   const packages = await listPackageImpacts(
     context.pool,
     scope,
-    toIndiaDate(context.clock.now()),
+    context.clock.now(),
   );
   const sumField = (field: keyof ClosureImpact): number =>
     sumBy(packages, (impact) => impact[field]);
   return {
     departureCount: sumField('departureCount'),
+    anyDateCount: sumField('anyDateCount'),
     bookingCount: sumField('bookingCount'),
     travellerCount: sumField('travellerCount'),
     paidPaise: sumField('paidPaise'),

@@ -76,6 +76,9 @@ const closureImpactSchema = z.object({
   departureCount: z
     .int()
     .meta({ description: 'Active departures that have not started.' }),
+  anyDateCount: z.int().meta({
+    description: 'Start dates of any-date packages that go off sale.',
+  }),
   bookingCount: z
     .int()
     .meta({ description: 'Bookings that get the choice to move or cancel.' }),

@@ -1,9 +1,10 @@
+import { compact } from 'es-toolkit';
 import type { Context, Session } from '../../context.ts';
 import {
   runInTransaction,
   type Transaction,
 } from '../../database/transaction.ts';
-import { ConflictError } from '../../http/errors.ts';
+import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { formatCalendarDate } from '../../utils/calendarDates.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
@@ -16,7 +17,11 @@ import { getBooking } from '../bookings/reading/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
 import { publishBookingChange } from '../bookings/status/statusChanges.ts';
 import type { Departure } from '../catalogue/schemas.ts';
-import { releaseSeats, reserveSeats } from '../catalogue/departures/seats.ts';
+import {
+  assertOnSale,
+  releaseSeats,
+  reserveSeats,
+} from '../catalogue/departures/seats.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import { failOpenAttempts } from '../payments/attempts/attempts.ts';
 import { expireOpenShares } from '../payments/links/queries.ts';
@@ -28,31 +33,50 @@ import {
   lockDepartures,
   updateBookingSchedule,
 } from './queries.ts';
-import { getRescheduleTerms, planMove } from './rescheduleTerms.ts';
-import { getChosenDeparture } from '../catalogue/departures/chosenDeparture.ts';
+import {
+  getRescheduleTerms,
+  planMove,
+  type RescheduleTerms,
+} from './rescheduleTerms.ts';
+import { getChosenDepartureForUpdate } from '../catalogue/departures/chosenDeparture.ts';
+import {
+  findDeparture,
+  findDepartureForUpdate,
+  type DepartureTerms,
+} from '../catalogue/departures/departureQueries.ts';
+import type { RescheduleRequest } from './schemas.ts';
+
+/** An unlisted departure is also named by its date. */
+function isRequested(
+  departure: DepartureTerms | undefined,
+  { departureId, startDate }: RescheduleRequest,
+): boolean {
+  if (!departure) return false;
+  if (departureId) return !startDate && departureId === departure.id;
+  return departure.isUnlisted && startDate === departure.startDate;
+}
 
 /** Keeps the booking's total and payments. A repeated request changes nothing. */
 export async function rescheduleBooking(
   context: Context,
   session: Session,
   bookingId: string,
-  departureId: string,
+  request: RescheduleRequest,
 ): Promise<Booking> {
   await runInTransaction(context.pool, async (transaction) => {
     const booking = await findBookingForUpdate(transaction, bookingId);
     assertBookingAccess(booking, session);
-    if (booking.departureId === departureId) return;
-
     const now = context.clock.now();
+    const current = await findDeparture(transaction, booking.departureId, now);
+    if (isRequested(current, request)) return;
+
     const terms = await getRescheduleTerms(transaction, session, booking, now);
-    const target = await moveSeats(
-      transaction,
-      booking,
-      departureId,
-      terms.onSaleAt,
-    );
-    const move = planMove(booking, target, terms, now);
-    await updateBookingSchedule(transaction, bookingId, move);
+    const target = await moveSeats(transaction, booking, request, terms);
+    const move = planMove(booking, target, terms);
+    await updateBookingSchedule(transaction, bookingId, {
+      ...move,
+      departureId: target.id,
+    });
     await deletePreviousSchedule(transaction, bookingId);
     if (!move.isUndo) await insertPreviousSchedule(transaction, booking);
     if (move.advancePaise !== booking.advancePaise)
@@ -90,18 +114,39 @@ async function applyNewAdvance(
   await recordPaidStatus(transaction, booking, { changedAt: now });
 }
 
+/** Locks the booking's departure and the target, in the order of their ids. */
+async function getTargetForUpdate(
+  transaction: Transaction,
+  { departureId, packageId }: BookingRow,
+  request: RescheduleRequest,
+  { previousUnlisted, sale }: RescheduleTerms,
+): Promise<DepartureTerms> {
+  if (!previousUnlisted || !isRequested(previousUnlisted, request)) {
+    await lockDepartures(
+      transaction,
+      compact([departureId, request.departureId]),
+    );
+    const choice = request.startDate ? { ...request, packageId } : request;
+    return getChosenDepartureForUpdate(transaction, choice, sale);
+  }
+  await lockDepartures(transaction, [departureId, previousUnlisted.id]);
+  const target = await findDepartureForUpdate(
+    transaction,
+    previousUnlisted.id,
+    sale.now,
+  );
+  if (!target) throw new NotFoundError('departure');
+  assertOnSale(target, sale);
+  return target;
+}
+
 async function moveSeats(
   transaction: Transaction,
   booking: BookingRow,
-  targetId: string,
-  onSaleAt: Date,
+  request: RescheduleRequest,
+  terms: RescheduleTerms,
 ): Promise<Departure> {
-  await lockDepartures(transaction, [booking.departureId, targetId]);
-  const target = await getChosenDeparture(
-    transaction,
-    { departureId: targetId },
-    { isStaff: false, now: onSaleAt },
-  );
+  const target = await getTargetForUpdate(transaction, booking, request, terms);
   if (target.packageId !== booking.packageId) {
     throw new ConflictError(
       'different_package',

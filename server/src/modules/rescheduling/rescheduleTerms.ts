@@ -1,8 +1,7 @@
-import { subHours } from 'date-fns/subHours';
 import type { Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
 import { ConflictError } from '../../http/errors.ts';
-import { toIndiaDate } from '../../utils/calendarDates.ts';
+import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
 import { isDepartureClosed } from '../advisories/queries.ts';
 import {
   hasHoldEnded,
@@ -11,21 +10,23 @@ import {
 } from '../bookings/creation/holds.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import { calculatePaymentSchedule } from '../catalogue/pricing.ts';
-import type { Departure } from '../catalogue/schemas.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
 import { assertTravellerCanDecide } from '../bookings/status/statusRules.ts';
 import { findPreviousSchedule, type Schedule } from './queries.ts';
 import { isClosed } from '../../shared/bookingStatuses.ts';
-
-/** Staff can still move a booking to a departure during its start date. */
-const STAFF_SALES_EXTENSION_HOURS = 24;
+import {
+  type DepartureTerms,
+  findDeparture,
+} from '../catalogue/departures/departureQueries.ts';
+import type { SaleContext } from '../catalogue/departures/saleWindow.ts';
 
 export interface RescheduleTerms {
   minimumFeePct: number;
-  /** The instant at which a target departure has to be on sale. */
-  onSaleAt: Date;
+  sale: SaleContext;
   /** Set for staff, whose move back to this departure is an undo. */
   previousSchedule: Schedule | undefined;
+  /** The departure of `previousSchedule`, if it is unlisted. A move to its date reuses it. */
+  previousUnlisted: DepartureTerms | undefined;
 }
 
 /** Throws when `session` cannot move `booking`. */
@@ -45,19 +46,24 @@ export async function getRescheduleTerms(
       'No closure affects this trip. Chat with us to change its dates.',
     );
   }
+  const previousSchedule = isStaff
+    ? await findPreviousSchedule(database, booking.id)
+    : undefined;
+  const previous =
+    previousSchedule &&
+    (await findDeparture(database, previousSchedule.departureId, now));
   return {
     minimumFeePct:
       isUnderClosure || isTravellerHold(booking) || booking.paidPaise === 0
         ? booking.minimumFeePct
         : getCurrentRefundWindow(booking, now).feePct,
-    onSaleAt: isStaff ? subHours(now, STAFF_SALES_EXTENSION_HOURS) : now,
-    previousSchedule: isStaff
-      ? await findPreviousSchedule(database, booking.id)
-      : undefined,
+    sale: { isStaff, now },
+    previousSchedule,
+    previousUnlisted: previous?.isUnlisted ? previous : undefined,
   };
 }
 
-export interface PlannedMove extends Schedule {
+export interface PlannedMove extends Omit<Schedule, 'departureId'> {
   advancePaise: number;
   isUndo: boolean;
 }
@@ -65,18 +71,17 @@ export interface PlannedMove extends Schedule {
 /** An advance that is already paid stays as it is. */
 export function planMove(
   booking: BookingRow,
-  target: Departure,
-  { minimumFeePct, previousSchedule }: RescheduleTerms,
-  now: Date,
+  target: { id?: string; startDate: CalendarDate },
+  { minimumFeePct, previousSchedule, sale }: RescheduleTerms,
 ): PlannedMove {
   const paymentSchedule = calculatePaymentSchedule(
     booking.totalPaise,
     target.startDate,
-    toIndiaDate(now),
+    toIndiaDate(sale.now),
   );
   const { advancePaise } =
     booking.status === 'pending_payment' ? paymentSchedule : booking;
-  if (previousSchedule?.departureId === target.id) {
+  if (previousSchedule && previousSchedule.departureId === target.id) {
     return {
       ...previousSchedule,
       holdExpiresAt: booking.holdExpiresAt && previousSchedule.holdExpiresAt,
@@ -85,7 +90,6 @@ export function planMove(
     };
   }
   return {
-    departureId: target.id,
     balanceDueDate: paymentSchedule.balanceDueDate,
     minimumFeePct,
     holdExpiresAt:

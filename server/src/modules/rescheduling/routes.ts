@@ -3,25 +3,30 @@ import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
 import { getRescheduleOptions } from './getRescheduleOptions.ts';
 import { rescheduleBooking } from './rescheduleBooking.ts';
-import { rescheduleOptionsSchema, rescheduleRequestSchema } from './schemas.ts';
+import {
+  rescheduleOptionsQuerySchema,
+  rescheduleOptionsSchema,
+  rescheduleRequestSchema,
+} from './schemas.ts';
 
 export const reschedulingRoutes: Route[] = [
   defineRoute({
     operationId: 'getRescheduleOptions',
-    summary: 'List the departures that a booking can move to',
+    summary: 'List the departures and dates that a booking can move to',
     method: 'get',
     path: '/bookings/:id/reschedule-options',
     access: 'user',
     tags: ['Bookings', 'Packages'],
     params: idParamsSchema,
+    query: rescheduleOptionsQuerySchema,
     response: rescheduleOptionsSchema,
-    handle: (context, { session, params }) =>
-      getRescheduleOptions(context, session, params.id),
+    handle: (context, { session, params, query }) =>
+      getRescheduleOptions(context, session, params.id, query.month),
   }),
   defineRoute({
     operationId: 'rescheduleBooking',
     summary:
-      'Move a booking to another departure; a traveller can only under a closure',
+      'Move a booking to another departure or date; a traveller can only under a closure',
     method: 'post',
     path: '/bookings/:id/reschedule',
     access: 'user',
@@ -30,6 +35,6 @@ export const reschedulingRoutes: Route[] = [
     body: rescheduleRequestSchema,
     response: bookingSchema,
     handle: (context, { session, params, body }) =>
-      rescheduleBooking(context, session, params.id, body.departureId),
+      rescheduleBooking(context, session, params.id, body),
   }),
 ];

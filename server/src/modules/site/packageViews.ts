@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { PackageSummary } from '../catalogue/schemas.ts';
 import type { Review } from '../reviews/schemas.ts';
+import { formatCalendarDate } from '../../utils/calendarDates.ts';
 
 const MAX_RATING = 5;
 
@@ -11,6 +12,8 @@ export interface PackageCard extends PackageSummary {
   categoryLabel: string;
   destinationText: string;
   currentPricePaise: number;
+  /** Null when no date is on sale. */
+  datesText: string | null;
   /** Null without reviews. */
   ratingText: string | null;
 }
@@ -18,6 +21,18 @@ export interface PackageCard extends PackageSummary {
 export interface ReviewCard extends Review {
   stars: string;
   tripMonthText: string;
+}
+
+function describeDates({
+  firstOpenDate,
+  nextDepartureDate,
+}: PackageSummary): string | null {
+  if (firstOpenDate)
+    return `Any date from ${formatCalendarDate(firstOpenDate)}`;
+  return (
+    nextDepartureDate &&
+    `Next departure: ${formatCalendarDate(nextDepartureDate)}`
+  );
 }
 
 /** The values of the partials `package-card` and `price`. */
@@ -28,6 +43,7 @@ export function buildPackageCard(summary: PackageSummary): PackageCard {
     categoryLabel: capitalize(summary.category),
     destinationText: summary.destinationNames.join(', '),
     currentPricePaise: (summary.deal ?? summary).pricePerPersonPaise,
+    datesText: describeDates(summary),
     ratingText: summary.ratingCount > 0 ? summary.ratingAvg.toFixed(1) : null,
   };
 }

@@ -5,13 +5,18 @@ import { joinWaitlist } from './joinWaitlist.ts';
 import { listWaitlistEntries } from './listWaitlistEntries.ts';
 import { deleteEntry } from './queries.ts';
 import { waitlistEntrySchema, waitlistRequestSchema } from './schemas.ts';
+import { calendarDateSchema } from '../../http/inputSchemas.ts';
 
-const entryParamsSchema = z.object({ departureId: z.uuid() });
+const entryParamsSchema = z.object({ departureId: z.uuid().toLowerCase() });
+const dayParamsSchema = z.object({
+  packageId: z.uuid().toLowerCase(),
+  startDate: calendarDateSchema,
+});
 
 export const waitlistRoutes: Route[] = [
   defineRoute({
     operationId: 'listWaitlistEntries',
-    summary: 'List the departures that the user is waiting for',
+    summary: 'List the departures and days that the user is waiting for',
     method: 'get',
     path: '/waitlist',
     access: 'user',
@@ -44,6 +49,34 @@ export const waitlistRoutes: Route[] = [
     access: 'user',
     tags: ['Waitlist'],
     params: entryParamsSchema,
+    handle: ({ pool }, { session, params }) =>
+      deleteEntry(pool, { ...params, userId: session.userId }),
+  }),
+  defineRoute({
+    operationId: 'joinDayWaitlist',
+    summary:
+      'Ask for one notification when a full day of an any-date package opens',
+    method: 'put',
+    path: '/waitlist/:packageId/days/:startDate',
+    access: 'user',
+    tags: ['Waitlist'],
+    params: dayParamsSchema,
+    body: waitlistRequestSchema,
+    handle: (context, { session, params, body }) =>
+      joinWaitlist(
+        context,
+        { ...params, userId: session.userId },
+        body.travellers,
+      ),
+  }),
+  defineRoute({
+    operationId: 'leaveDayWaitlist',
+    summary: 'Stop waiting for a day of an any-date package',
+    method: 'delete',
+    path: '/waitlist/:packageId/days/:startDate',
+    access: 'user',
+    tags: ['Waitlist'],
+    params: dayParamsSchema,
     handle: ({ pool }, { session, params }) =>
       deleteEntry(pool, { ...params, userId: session.userId }),
   }),

@@ -8,14 +8,17 @@ export const waitlistRequestSchema = z
 
 export const waitlistEntrySchema = z
   .object({
-    departureId: z.string(),
+    departureId: z
+      .string()
+      .nullable()
+      .meta({ description: 'Null for a day of an any-date package.' }),
     travellers: z.int(),
     packageId: z.string(),
     packageTitle: z.string(),
     cover: storedImageSchema.nullable(),
     startDate: z.iso.date(),
     endDate: z.iso.date(),
-    seatsLeft: z.int(),
+    seatsLeft: z.int().meta({ description: '0 without a departure.' }),
     isOnSale: z.boolean(),
     isBookable: z
       .boolean()

@@ -12,12 +12,7 @@ import {
   toIndiaDate,
   type CalendarDate,
 } from '../../../utils/calendarDates.ts';
-import type { DayStatus, PackageAvailability } from './availabilitySchemas.ts';
-
-export interface Day {
-  date: CalendarDate;
-  status: DayStatus;
-}
+import type { Day, PackageAvailability } from './availabilitySchemas.ts';
 
 /** The PackageAvailability of the row of `packages`, or null. */
 export const packageAvailability = sql`(
@@ -89,6 +84,25 @@ export function buildFirstOpenDate(
     FROM (${buildOfferedDaysQuery(now, sql`${minDate}::date`, sql`${maxDate}::date`)}) AS offered
     WHERE status = 'open' LIMIT 1
   )`;
+}
+
+/** The days of the unlisted departures among `departureIds`. */
+export function listUnlistedDays(
+  database: Database,
+  departureIds: string[],
+): Promise<(Day & { packageId: string })[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT days.package_id, days.date, ${dayStatus} AS status
+      FROM (
+        SELECT DISTINCT package_id, start_date AS date FROM departures
+        WHERE id = ANY (${departureIds}) AND is_unlisted
+      ) AS days
+      JOIN packages ON packages.id = days.package_id AND packages.active
+      WHERE packages.id IN (SELECT package_id FROM package_availabilities)
+      ORDER BY days.date`,
+  );
 }
 
 export function listDays(

@@ -33,8 +33,34 @@ export const departureChoiceSchema = z.object({
   packageId: z.uuid('Choose a package.').toLowerCase().optional(),
   startDate: calendarDateSchema.optional().meta({
     description:
-      'With `packageId`, in place of `departureId`: a private trip on this date.',
+      'In place of `departureId`: a private trip of the package on this date.',
   }),
 });
 
 export type DepartureChoice = z.output<typeof departureChoiceSchema>;
+
+export const daySchema = z.object({
+  date: z.iso.date(),
+  status: dayStatusSchema,
+});
+
+export type Day = z.output<typeof daySchema>;
+
+export const monthParameterSchema = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Choose a month.')
+  .optional()
+  .meta({
+    description:
+      '`YYYY-MM`. A month outside `firstMonth` to `lastMonth` gives the nearest one inside.',
+  });
+
+/** Its `days` omit the dates that the caller cannot choose, such as those inside the notice period. */
+export const calendarMonthSchema = z.object({
+  month: z.string(),
+  firstMonth: z.string(),
+  lastMonth: z.string(),
+  days: z.array(daySchema),
+});
+
+export type CalendarMonth = z.output<typeof calendarMonthSchema>;

@@ -1,9 +1,12 @@
+import { groupBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Database } from '../../../database/query.ts';
 import { publishMessage, type Topic } from '../../../realtime/topics.ts';
 import { filterDeparturesOnSale } from './departureQueries.ts';
 import { listPackageSummaries } from '../packages/packageQueries.ts';
 import { departureSchema, packageSummarySchema } from '../schemas.ts';
+import { listUnlistedDays } from './availabilityQueries.ts';
+import { daySchema } from './availabilitySchemas.ts';
 
 const packageSeatsSchema = packageSummarySchema
   .pick({ id: true, nextDepartureDate: true, seatsLeft: true })
@@ -18,6 +21,13 @@ const packageSeatsSchema = packageSummarySchema
         }),
       )
       .meta({ description: 'Only the departures that changed.' }),
+    anyDate: packageSummarySchema
+      .pick({ firstOpenDate: true })
+      .extend({ days: z.array(daySchema) })
+      .optional()
+      .meta({
+        description: 'Present when a private trip took or left one of `days`.',
+      }),
   })
   .meta({ id: 'PackageSeats' });
 
@@ -35,9 +45,13 @@ export const seatChangeTopic: Topic<string[]> = {
   async deliver(sockets, departureIds, { pool, clock }) {
     const now = clock.now();
     const departures = await filterDeparturesOnSale(pool, departureIds, now);
-    if (departures.length === 0) return;
+    const days = await listUnlistedDays(pool, departureIds);
+    const packageIds = [...departures, ...days].map(
+      ({ packageId }) => packageId,
+    );
+    if (packageIds.length === 0) return;
 
-    const packageIds = departures.map(({ packageId }) => packageId);
+    const daysByPackageId = groupBy(days, ({ packageId }) => packageId);
     const summaries = await listPackageSummaries(pool, packageIds, now);
     // Parsing drops the fields that the schema does not name.
     const event = seatsChangedEventSchema.parse({
@@ -47,6 +61,10 @@ export const seatChangeTopic: Topic<string[]> = {
         departures: departures.filter(
           ({ packageId }) => packageId === summary.id,
         ),
+        anyDate: daysByPackageId[summary.id] && {
+          ...summary,
+          days: daysByPackageId[summary.id],
+        },
       })),
     });
     sockets.send({ everyone: true }, event);

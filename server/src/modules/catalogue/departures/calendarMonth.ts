@@ -1,0 +1,35 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { Database } from '../../../database/query.ts';
+import type { DateRange } from '../../../http/inputSchemas.ts';
+import type { CalendarDate } from '../../../utils/calendarDates.ts';
+import { listDays } from './availabilityQueries.ts';
+import type { CalendarMonth } from './availabilitySchemas.ts';
+
+export function getMonth(date: CalendarDate): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+function clampText(text: string, min: string, max: string): string {
+  if (text < min) return min;
+  return text > max ? max : text;
+}
+
+/** The days of `saleWindow` in `requestedMonth`, or in the nearest month that has any. */
+export async function getCalendarMonth(
+  database: Database,
+  packageId: string,
+  { startDate, endDate }: DateRange,
+  requestedMonth = getMonth(startDate),
+): Promise<CalendarMonth> {
+  const firstMonth = getMonth(startDate);
+  const lastMonth = getMonth(endDate);
+  const month = clampText(requestedMonth, firstMonth, lastMonth);
+  const monthEndDate = format(endOfMonth(parseISO(month)), 'yyyy-MM-dd');
+  const days = await listDays(database, packageId, {
+    startDate: clampText(`${month}-01`, startDate, endDate),
+    endDate: clampText(monthEndDate, startDate, endDate),
+  });
+  return { month, firstMonth, lastMonth, days };
+}
