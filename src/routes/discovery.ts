@@ -15,6 +15,7 @@ export type DiscoveryParams = {
     packageId: string;
     minStartDate?: CalendarDate;
     departureId?: string;
+    startDate?: CalendarDate;
     travellerCount?: number;
   };
   Map: { destinationId?: string } | undefined;

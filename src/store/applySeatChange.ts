@@ -1,5 +1,7 @@
+import { MAX_TRAVELLERS } from '../../server/src/shared/bookingRules';
 import {
   api,
+  DayStatus,
   type PackagePage,
   type PackageSeats,
   type PackageSummary,
@@ -17,8 +19,27 @@ const PACKAGE_LIST_NAMES: string[] = [
   api.endpoints.listStaffPackages.name,
 ];
 
+function findDayStatus(
+  { anyDate }: PackageSeats,
+  date: string | null | undefined,
+): DayStatus | undefined {
+  return anyDate?.days.find((day) => day.date === date)?.status;
+}
+
+function patchFirstOpenDate(
+  summary: PackageSummary,
+  seats: PackageSeats,
+): void {
+  if (!seats.anyDate) return;
+  const { firstOpenDate } = seats.anyDate;
+  // An earlier date than the one shown is outside the dates that were searched for.
+  if (firstOpenDate && firstOpenDate < (summary.firstOpenDate ?? '')) return;
+  summary.firstOpenDate = firstOpenDate;
+}
+
 function patchSummary(summary: PackageSummary, seats: PackageSeats): void {
   if (summary.id !== seats.id) return;
+  patchFirstOpenDate(summary, seats);
   const shownDate = summary.nextDepartureDate ?? '';
   const departure = seats.departures.find(
     ({ startDate }) => startDate === shownDate,
@@ -45,10 +66,42 @@ function patchDepartures(
 }
 
 function patchWaitlistEntry(entry: WaitlistEntry, seats: PackageSeats): void {
+  if (entry.departureId === null && entry.packageId === seats.id) {
+    const status = findDayStatus(seats, entry.startDate);
+    if (status) entry.isBookable = entry.isOnSale && status === 'open';
+  }
   const departure = seats.departures.find(({ id }) => id === entry.departureId);
   if (!departure) return;
   entry.seatsLeft = departure.seatsLeft;
   entry.isBookable = entry.isOnSale && entry.travellers <= entry.seatsLeft;
+}
+
+function patchCalendars(store: AppStore, seats: PackageSeats): void {
+  for (const name of ['getCalendar', 'getStaffCalendar'] as const) {
+    for (const args of selectCachedArgsForQuery(store.getState(), name)) {
+      if (args.id !== seats.id) continue;
+      store.dispatch(
+        updateQueryData(name, args, ({ days }) => {
+          for (const day of days)
+            day.status = findDayStatus(seats, day.date) ?? day.status;
+        }),
+      );
+    }
+  }
+}
+
+function patchPrivateQuotes(store: AppStore, seats: PackageSeats): void {
+  for (const name of ['getQuote', 'getStaffQuote'] as const) {
+    for (const args of selectCachedArgsForQuery(store.getState(), name)) {
+      const status = findDayStatus(seats, args.startDate);
+      if (args.packageId !== seats.id || !status) continue;
+      store.dispatch(
+        updateQueryData(name, args, (quote) => {
+          quote.seatsLeft = status === 'open' ? MAX_TRAVELLERS : 0;
+        }),
+      );
+    }
+  }
 }
 
 function patchQueries(store: AppStore, seats: PackageSeats): void {
@@ -69,6 +122,8 @@ function patchQueries(store: AppStore, seats: PackageSeats): void {
       ),
     );
   }
+  patchCalendars(store, seats);
+  patchPrivateQuotes(store, seats);
   store.dispatch(updateQueryData('listWishlist', undefined, patchSummaries));
   store.dispatch(
     updateQueryData('getPackage', { id: seats.id }, (travelPackage) => {

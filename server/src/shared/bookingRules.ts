@@ -1,3 +1,4 @@
 export const ADVANCE_PERCENT = 20;
 export const HOLD_MINUTES = 15;
 export const BALANCE_DUE_DAYS = 7;
+export const MAX_TRAVELLERS = 10;

@@ -111,6 +111,11 @@ function buildOverridesByOperation(records) {
     createPackage: { id: records.tier.id, days: 4 },
     editPackage: { days: 4 },
     updatePackage: { days: 4 },
+    getCalendar: {
+      id: records.anyDatePackage.id,
+      tierId: undefined,
+      addOns: undefined,
+    },
     getQuote: {
       startDate: undefined,
       travellers: 2,

@@ -9,8 +9,7 @@ import { FormTextField } from '../forms/FormTextField';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
 import { describeAgeLimits, validateAge, type AgeLimits } from './ageLimits';
-
-export const MAX_TRAVELLERS = 10;
+import { MAX_TRAVELLERS } from '../../../server/src/shared/bookingRules';
 
 export interface TravellerValues {
   travellerNames: string[];

@@ -6,25 +6,43 @@ import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Flex';
 import { SeatsBadge } from './SeatsBadge';
+import { Badge } from '../content/Badge';
+
+function describeDates({
+  firstOpenDate,
+  nextDepartureDate,
+}: PackageSummary): string {
+  if (firstOpenDate) return 'Any date';
+  return nextDepartureDate
+    ? `Leaves ${formatDate(nextDepartureDate)}`
+    : 'No open dates';
+}
 
 /** A package's `seatsLeft` is that of one departure, so it shows beside that date. */
 export function NextDeparture({
-  travelPackage: { nextDepartureDate, seatsLeft },
+  travelPackage,
 }: {
   travelPackage: PackageSummary;
 }): ReactNode {
   const styles = useStyles();
+  const { firstOpenDate, nextDepartureDate, seatsLeft } = travelPackage;
   return (
     <Row wrap gap={6} justify="space-between" style={styles.row}>
       <Row gap={6} style={styles.date}>
         <Icon name="calendar-outline" size={16} color="textSecondary" />
         <Text color="textSecondary" style={styles.date}>
-          {nextDepartureDate
-            ? `Leaves ${formatDate(nextDepartureDate)}`
-            : 'No open dates'}
+          {describeDates(travelPackage)}
         </Text>
       </Row>
-      {nextDepartureDate && <SeatsBadge seatsLeft={seatsLeft} />}
+      {firstOpenDate && (
+        <Badge
+          tone="neutral"
+          label={`From ${formatDate(firstOpenDate, 'd MMM')}`}
+        />
+      )}
+      {!firstOpenDate && nextDepartureDate && (
+        <SeatsBadge seatsLeft={seatsLeft} />
+      )}
     </Row>
   );
 }

@@ -10,9 +10,11 @@ import { formatCount, joinDetails } from '../../utils/text';
 
 function describeAvailability({
   active,
+  firstOpenDate,
   nextDepartureDate,
 }: PackageSummary): BadgeProps {
   if (!active) return { label: 'Off sale', tone: 'neutral' };
+  if (firstOpenDate) return { label: 'Any date' };
   if (!nextDepartureDate) return { label: 'No open dates', tone: 'warning' };
   return { label: `Next ${formatDate(nextDepartureDate, 'd MMM')}` };
 }

@@ -7,6 +7,8 @@ import { formatCount, joinDetails } from '../../utils/text';
 import { MediaCard } from '../content/MediaCard';
 import { ProgressBar } from '../content/ProgressBar';
 import { describeStartDate } from './bookingLabels';
+import { Badge } from '../content/Badge';
+import { Row } from '../layout/Flex';
 
 interface ScheduledDepartureCardProps {
   departure: ScheduledDeparture;
@@ -18,7 +20,7 @@ export function ScheduledDepartureCard({
   onPress,
 }: ScheduledDepartureCardProps): ReactNode {
   const today = useToday();
-  const { startDate, endDate, seatsBooked, seatsTotal } = departure;
+  const { startDate, endDate, seatsBooked, seatsTotal, isUnlisted } = departure;
   const dateLabel =
     startDate < today
       ? `Away until ${formatDate(endDate, 'd MMM')}`
@@ -29,16 +31,24 @@ export function ScheduledDepartureCard({
       title={departure.packageTitle}
       subtitle={joinDetails(
         dateLabel,
-        `${seatsBooked} of ${formatCount(seatsTotal, 'seat')}`,
+        isUnlisted
+          ? formatCount(seatsBooked, 'traveller')
+          : `${seatsBooked} of ${formatCount(seatsTotal, 'seat')}`,
       )}
       onPress={onPress}
     >
       <View style={styles.seats}>
-        <ProgressBar
-          label="Seats booked"
-          value={seatsBooked}
-          max={seatsTotal}
-        />
+        {isUnlisted ? (
+          <Row>
+            <Badge tone="neutral" label="Private trip" />
+          </Row>
+        ) : (
+          <ProgressBar
+            label="Seats booked"
+            value={seatsBooked}
+            max={seatsTotal}
+          />
+        )}
       </View>
     </MediaCard>
   );

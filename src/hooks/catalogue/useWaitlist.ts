@@ -1,26 +1,37 @@
 import {
+  useJoinDayWaitlistMutation,
   useJoinWaitlistMutation,
+  useLeaveDayWaitlistMutation,
   useLeaveWaitlistMutation,
+  WaitlistEntry,
 } from '../../services/api/generatedApi';
 import { useRequestPushPermission } from '../sync/usePushRegistration';
 import { useCurrentUser } from '../session/useSession';
 import { useSubmit, type Submission } from '../forms/useSubmit';
 import { useToast } from '../device/useToast';
 
+/** Without `departureId`, a day of an any-date package. */
+type WaitlistTarget = Pick<
+  WaitlistEntry,
+  'departureId' | 'packageId' | 'startDate'
+>;
+
 /** Joins the waitlist, then asks for the push permission that its notification needs. */
 export function useJoinWaitlist(
-  departureId: string,
+  { departureId, packageId, startDate }: WaitlistTarget,
   travellers: number,
 ): Submission<[]> {
   const [joinWaitlist] = useJoinWaitlistMutation();
+  const [joinDayWaitlist] = useJoinDayWaitlistMutation();
   const requestPushPermission = useRequestPushPermission();
   const user = useCurrentUser();
   const { showSuccess, showFailure } = useToast();
   return useSubmit(async () => {
-    await joinWaitlist({
-      departureId,
-      waitlistRequest: { travellers },
-    }).unwrap();
+    const waitlistRequest = { travellers };
+    if (departureId)
+      await joinWaitlist({ departureId, waitlistRequest }).unwrap();
+    else
+      await joinDayWaitlist({ packageId, startDate, waitlistRequest }).unwrap();
     const permission = await requestPushPermission();
     showSuccess(
       permission === 'granted' && user?.notificationsEnabled
@@ -30,11 +41,17 @@ export function useJoinWaitlist(
   }, showFailure);
 }
 
-export function useLeaveWaitlist(departureId: string): Submission<[]> {
+export function useLeaveWaitlist({
+  departureId,
+  packageId,
+  startDate,
+}: WaitlistTarget): Submission<[]> {
   const [leaveWaitlist] = useLeaveWaitlistMutation();
+  const [leaveDayWaitlist] = useLeaveDayWaitlistMutation();
   const { showSuccess, showFailure } = useToast();
   return useSubmit(async () => {
-    await leaveWaitlist({ departureId }).unwrap();
+    if (departureId) await leaveWaitlist({ departureId }).unwrap();
+    else await leaveDayWaitlist({ packageId, startDate }).unwrap();
     showSuccess("You've left the waitlist");
   }, showFailure);
 }

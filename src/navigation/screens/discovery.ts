@@ -1,16 +1,25 @@
-import { MAX_TRAVELLERS } from '../../components/booking/TravellerFields';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { MapScreen } from '../../screens/map/MapScreen';
 import { TravelPackageScreen } from '../../screens/package/TravelPackageScreen';
 import { ReelsScreen } from '../../screens/reels/ReelsScreen';
 import { WishlistScreen } from '../../screens/wishlist/WishlistScreen';
 import type { DiscoveryParams } from '../../routes/discovery';
 import type { ScreenDefinitions } from '../../routes/screenProps';
+import { MAX_TRAVELLERS } from '../../../server/src/shared/bookingRules';
+import { CalendarDate } from '../../utils/dates';
 
 function parseTravellerCount(text: string): number | undefined {
   const count = Number(text);
-  const isValid =
+  const isInRange =
     Number.isInteger(count) && count >= 1 && count <= MAX_TRAVELLERS;
-  return isValid ? count : undefined;
+  return isInRange ? count : undefined;
+}
+
+function parseDate(text: string): CalendarDate | undefined {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text))
+    ? text
+    : undefined;
 }
 
 export const discoveryScreens: ScreenDefinitions<DiscoveryParams> = {
@@ -19,7 +28,11 @@ export const discoveryScreens: ScreenDefinitions<DiscoveryParams> = {
     access: 'public',
     path: 'packages/:packageId',
     webPath: 'trips/:packageId',
-    parse: { travellerCount: parseTravellerCount },
+    parse: {
+      travellerCount: parseTravellerCount,
+      startDate: parseDate,
+      minStartDate: parseDate,
+    },
   },
   Map: { component: MapScreen, access: 'public' },
   Reels: { component: ReelsScreen, access: 'public' },

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { MAX_TRAVELLERS } from '../../components/booking/TravellerFields';
 import { DepartureOption } from '../../components/catalogue/DepartureOption';
 import { MediaCard } from '../../components/content/MediaCard';
 import { Text } from '../../components/content/Text';
@@ -24,6 +23,7 @@ import { formatCount, joinDetails } from '../../utils/text';
 import { WaitlistFooter } from './WaitlistFooter';
 import { ClosedDateNotice } from './ClosedDateNotice';
 import { OwnHoldFooter, OwnHoldNotice } from './OwnHoldFooter';
+import { MAX_TRAVELLERS } from '../../../server/src/shared/bookingRules';
 
 interface DepartureStepProps {
   header: ReactNode;

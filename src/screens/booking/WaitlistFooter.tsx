@@ -8,6 +8,7 @@ import {
 } from '../../hooks/catalogue/useWaitlist';
 import { api, type Departure } from '../../services/api/generatedApi';
 import { formatCount } from '../../utils/text';
+import { buildDepartureDate } from '../../components/booking/tripDate';
 
 interface WaitlistFooterProps {
   departure: Departure;
@@ -20,8 +21,11 @@ export function WaitlistFooter({
   travellers,
 }: WaitlistFooterProps): ReactNode {
   const { data } = useQuery(api.endpoints.listWaitlistEntries, undefined);
-  const joinSubmission = useJoinWaitlist(departure.id, travellers);
-  const leaveSubmission = useLeaveWaitlist(departure.id);
+  const joinSubmission = useJoinWaitlist(
+    buildDepartureDate(departure),
+    travellers,
+  );
+  const leaveSubmission = useLeaveWaitlist(buildDepartureDate(departure));
   // An entry is notified once, so a notified user has to join again.
   const isWaiting = data?.items.some(
     (entry) =>

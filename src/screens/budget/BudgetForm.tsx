@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_TRAVELLERS } from '../../components/booking/TravellerFields';
 import { Chip } from '../../components/controls/Chip';
 import { Stepper } from '../../components/controls/Stepper';
 import { TextField } from '../../components/forms/TextField';
@@ -12,6 +11,7 @@ import { typography } from '../../theme/typography';
 import { formatRupees } from '../../utils/money';
 import { parseBudget, type BudgetInput } from './budgetInput';
 import { MaxDaysPicker } from './MaxDaysPicker';
+import { MAX_TRAVELLERS } from '../../../server/src/shared/bookingRules';
 
 const CARD_OVERLAP = 38;
 const PRESETS = [

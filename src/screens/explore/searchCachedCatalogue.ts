@@ -1,3 +1,4 @@
+import { Period } from '../../../server/src/shared/searchDates';
 import {
   listParameterParts,
   mergeFilters,
@@ -19,7 +20,11 @@ import type {
   PackageSort,
   PackageSummary,
 } from '../../services/api/generatedApi';
-import { toIndiaDate, type CalendarDate } from '../../utils/dates';
+import {
+  addCalendarDays,
+  toIndiaDate,
+  type CalendarDate,
+} from '../../utils/dates';
 
 const TITLE_WEIGHT = 2;
 
@@ -42,6 +47,8 @@ interface Candidate {
   hasDeal: boolean;
   /** Those that can still be booked, earliest first. */
   departures: CachedDeparture[];
+  /** The start dates of a private trip. A full or closed day among them is not known offline. */
+  anyDates: Period | undefined;
   /** For each term; 0 when the package does not satisfy it. */
   termRanks: number[];
 }
@@ -107,8 +114,34 @@ function isInRange<Value extends number | string>(
   return value >= (min ?? value) && value <= (max ?? value);
 }
 
+function getAnyDates(
+  { availability, firstOpenDate }: PackageSummary,
+  today: CalendarDate,
+): Period | undefined {
+  if (!availability || !firstOpenDate) return undefined;
+  const earliestDate = addCalendarDays(
+    today,
+    Math.max(availability.noticeDays, 1),
+  );
+  return [
+    earliestDate > firstOpenDate ? earliestDate : firstOpenDate,
+    availability.endDate,
+  ];
+}
+
+function findFirstOpenDate(
+  anyDates: Period | undefined,
+  minStartDate = '',
+  maxStartDate?: CalendarDate,
+): CalendarDate | null {
+  if (!anyDates) return null;
+  const [startDate, endDate] = anyDates;
+  const date = minStartDate > startDate ? minStartDate : startDate;
+  return date <= endDate && date <= (maxStartDate ?? date) ? date : null;
+}
+
 function meetsFilters(
-  { summary, pricePaise, hasDeal, departures }: Candidate,
+  { summary, pricePaise, hasDeal, departures, anyDates }: Candidate,
   filters: SearchFilters,
 ): boolean {
   const { category, dealOnly, minStartDate, maxStartDate } = filters;
@@ -118,6 +151,7 @@ function meetsFilters(
     isInRange(pricePaise, filters.minPricePaise, filters.maxPricePaise) &&
     isInRange(summary.days, filters.minDays, filters.maxDays) &&
     (!(minStartDate ?? maxStartDate) ||
+      findFirstOpenDate(anyDates, minStartDate, maxStartDate) !== null ||
       departures.some(({ startDate }) =>
         isInRange(startDate, minStartDate, maxStartDate),
       ))
@@ -127,12 +161,13 @@ function meetsFilters(
 /** A card shows the first departure from `minStartDate` on. */
 function summarizeFrom(
   minStartDate: CalendarDate,
-  { summary, departures }: Candidate,
+  { summary, departures, anyDates }: Candidate,
 ): PackageSummary {
   const next = departures.find(({ startDate }) => startDate >= minStartDate);
   return {
     ...summary,
     nextDepartureDate: next?.startDate ?? null,
+    firstOpenDate: findFirstOpenDate(anyDates, minStartDate),
     seatsLeft: next?.seatsLeft ?? 0,
   };
 }
@@ -171,6 +206,7 @@ export function searchCachedCatalogue(
       departures: departures.filter(
         (departure) => departure.startDate > today && departure.seatsLeft > 0,
       ),
+      anyDates: getAnyDates(summary, today),
       termRanks: terms.map((term) => rankTerm(summary, term)),
     };
   });

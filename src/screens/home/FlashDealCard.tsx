@@ -26,9 +26,11 @@ interface FlashDealCardProps {
 }
 
 function describeNextDeparture({
+  firstOpenDate,
   nextDepartureDate,
   seatsLeft,
 }: PackageSummary): string {
+  if (firstOpenDate) return 'Any date';
   if (!nextDepartureDate) return 'No open dates';
   return `${describeSeats(seatsLeft).label} on ${formatDate(nextDepartureDate, 'd\u00a0MMM')}`;
 }

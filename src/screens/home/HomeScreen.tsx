@@ -37,7 +37,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
 
   const dealPackages = deals.data?.items ?? [];
   const dealPackage =
-    dealPackages.find(({ seatsLeft }) => seatsLeft > 0) ?? dealPackages[0];
+    dealPackages.find(
+      ({ seatsLeft, firstOpenDate }) => seatsLeft > 0 || firstOpenDate,
+    ) ?? dealPackages[0];
   const isLoadingDeals = !deals.data && !deals.failure;
   const isCatalogueEmpty = categories.data?.items.length === 0;
 

@@ -25,6 +25,7 @@ import {
 } from '../../services/api/generatedApi';
 import { WaitlistCard } from './WaitlistCard';
 import { ADVANCE_PERCENT } from '../../../server/src/shared/bookingRules';
+import { toDateRequest } from '../../components/booking/tripDate';
 
 export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
   const isSignedIn = useIsSignedIn();
@@ -92,12 +93,14 @@ function TripList({ navigation, query }: TripListProps): ReactNode {
           <Section title="Waitlist">
             {waitlistEntries.map((entry) => (
               <WaitlistCard
-                key={entry.departureId}
+                key={
+                  entry.departureId ?? `${entry.packageId}/${entry.startDate}`
+                }
                 entry={entry}
                 onBook={() =>
                   navigation.navigate('BookingForm', {
                     packageId: entry.packageId,
-                    departureId: entry.departureId,
+                    ...toDateRequest(entry),
                     travellers: entry.travellers,
                   })
                 }

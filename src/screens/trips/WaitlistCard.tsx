@@ -26,10 +26,10 @@ interface WaitlistCardProps {
 }
 
 export function WaitlistCard({ entry, onBook }: WaitlistCardProps): ReactNode {
-  const { departureId, travellers, packageTitle, isBookable } = entry;
+  const { travellers, packageTitle, isBookable } = entry;
   const isOnline = useIsOnline();
-  const joinSubmission = useJoinWaitlist(departureId, travellers);
-  const leaveSubmission = useLeaveWaitlist(departureId);
+  const joinSubmission = useJoinWaitlist(entry, travellers);
+  const leaveSubmission = useLeaveWaitlist(entry);
   const canRejoin = entry.notifiedAt !== null && entry.isOnSale && !isBookable;
 
   return (

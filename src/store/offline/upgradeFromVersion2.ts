@@ -95,11 +95,32 @@ function upgradeBooking(booking: Version2Booking): Booking {
   };
 }
 
+type Version2Summary = Omit<PackageSummary, 'availability' | 'firstOpenDate'>;
+
+function upgradeSummary(summary: Version2Summary): PackageSummary {
+  return { availability: null, firstOpenDate: null, ...summary };
+}
+
+function upgradeSummaryPage(page: { items: Version2Summary[] }): object {
+  return { ...page, items: page.items.map(upgradeSummary) };
+}
+
 /** By endpoint name. Each adds the fields that version 2 of its response lacks. */
 const UPGRADES: Record<string, (data: never) => unknown> = {
-  getPackage: (travelPackage: PackageSummary) => ({
+  getPackage: (travelPackage: Version2Summary) => ({
     ...buildPlainRateCard(travelPackage),
-    ...travelPackage,
+    ...upgradeSummary(travelPackage),
+  }),
+  listPackages: upgradeSummaryPage,
+  listWishlist: upgradeSummaryPage,
+  listReels: (page: {
+    items: { travelPackage: Version2Summary | null }[];
+  }) => ({
+    ...page,
+    items: page.items.map((reel) => ({
+      ...reel,
+      travelPackage: reel.travelPackage && upgradeSummary(reel.travelPackage),
+    })),
   }),
   getBooking: upgradeBooking,
   listBookings: (page: { items: Version2Booking[] }) => ({

@@ -4,7 +4,6 @@ import {
   paiseSchema,
   personNameSchema,
 } from '../../http/inputSchemas.ts';
-import { MAX_TRAVELLERS } from '../catalogue/schemas.ts';
 import { storedImageSchema } from '../media/schemas.ts';
 import { refundWindowSchema } from '../operator/schemas.ts';
 import { BOOKING_STATUSES } from '../../shared/bookingStatuses.ts';
@@ -24,6 +23,7 @@ import {
   selectionSchema,
   selectionFieldsSchema,
 } from './selectionSchemas.ts';
+import { MAX_TRAVELLERS } from '../../shared/bookingRules.ts';
 
 export const bookingStatusSchema = z
   .enum(BOOKING_STATUSES)

@@ -8,8 +8,6 @@ import {
   tierSchema,
 } from './rateCards/rateCardSchemas.ts';
 
-export const MAX_TRAVELLERS = 10;
-
 export const categorySchema = z
   .enum(['honeymoon', 'yatra', 'solo', 'group'], 'Choose a category.')
   .meta({ id: 'Category' });

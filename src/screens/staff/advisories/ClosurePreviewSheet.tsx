@@ -64,7 +64,10 @@ function ClosureImpact({ preview }: { preview: ClosurePreview }): ReactNode {
   return (
     <>
       <Row wrap>
-        <CountTile label="Departures" count={preview.departureCount} />
+        <CountTile
+          label={preview.anyDateCount > 0 ? 'Start dates' : 'Departures'}
+          count={preview.departureCount + preview.anyDateCount}
+        />
         <CountTile label="Bookings" count={preview.bookingCount} />
         <CountTile label="Travellers" count={preview.travellerCount} />
       </Row>
@@ -76,7 +79,10 @@ function ClosureImpact({ preview }: { preview: ClosurePreview }): ReactNode {
               canStack
               title={impact.packageTitle}
               subtitle={joinDetails(
-                formatCount(impact.departureCount, 'departure'),
+                (impact.departureCount > 0 || impact.anyDateCount === 0) &&
+                  formatCount(impact.departureCount, 'departure'),
+                impact.anyDateCount > 0 &&
+                  formatCount(impact.anyDateCount, 'private start date'),
                 formatCount(impact.bookingCount, 'booking'),
               )}
               trailing={

@@ -49,7 +49,9 @@ export function ManifestOverview({
 }: ManifestOverviewProps): ReactNode {
   const { departure, bookings, travellerCount } = manifest;
   const today = useToday();
-  const closedReason = findClosedSaleReason(departure, today);
+  const closedReason = departure.isUnlisted
+    ? 'Private trip'
+    : findClosedSaleReason(departure, today);
   return (
     <>
       <Card>
@@ -63,11 +65,13 @@ export function ManifestOverview({
             <SeatsBadge seatsLeft={departure.seatsLeft} />
           )}
         </Row>
-        <ProgressBar
-          label="Seats booked"
-          value={departure.seatsBooked}
-          max={departure.seatsTotal}
-        />
+        {!departure.isUnlisted && (
+          <ProgressBar
+            label="Seats booked"
+            value={departure.seatsBooked}
+            max={departure.seatsTotal}
+          />
+        )}
         <AmountRow label="Paid" amountPaise={manifest.paidPaise} />
         <AmountRow label="Still due" amountPaise={manifest.duePaise} />
       </Card>
@@ -86,7 +90,7 @@ export function ManifestOverview({
             onPress={onAddBooking}
           />
         )}
-        {departure.startDate >= today && (
+        {!departure.isUnlisted && departure.startDate >= today && (
           <ListRow
             icon="create-outline"
             title="Edit the departure"

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  MAX_TRAVELLERS,
-  TravellerFields,
-} from '../../../components/booking/TravellerFields';
+import { TravellerFields } from '../../../components/booking/TravellerFields';
 import { Button } from '../../../components/controls/Button';
 import { Stepper } from '../../../components/controls/Stepper';
 import { Notice } from '../../../components/feedback/Notice';
@@ -11,6 +8,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { ScheduledDepartureCard } from '../../../components/operations/ScheduledDepartureCard';
 import type { ScheduledDeparture } from '../../../services/api/generatedApi';
+import { MAX_TRAVELLERS } from '../../../../server/src/shared/bookingRules';
 
 interface PartyStepProps {
   header: ReactNode;

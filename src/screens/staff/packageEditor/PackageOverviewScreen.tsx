@@ -59,18 +59,19 @@ export function PackageOverviewScreen({
         >
           <ScrollBody onRefresh={query.refetch}>
             <DestinationAdvisories destinationIds={stored.destinationIds} />
-            {!travelPackage.nextDepartureDate && (
-              <Notice
-                tone="warning"
-                icon="calendar-outline"
-                message="Travellers can't book this until it has an open date."
-                action={{
-                  label: 'Add a departure',
-                  onPress: () =>
-                    navigation.navigate('DepartureEditor', { packageId }),
-                }}
-              />
-            )}
+            {!travelPackage.nextDepartureDate &&
+              !travelPackage.firstOpenDate && (
+                <Notice
+                  tone="warning"
+                  icon="calendar-outline"
+                  message="Travellers can't book this until it has an open date."
+                  action={{
+                    label: 'Add a departure',
+                    onPress: () =>
+                      navigation.navigate('DepartureEditor', { packageId }),
+                  }}
+                />
+              )}
             <RowGroup>
               <ListRow
                 icon="calendar-outline"

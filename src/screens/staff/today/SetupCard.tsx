@@ -32,6 +32,9 @@ export function SetupCard({
   const schedule = useQuery(api.endpoints.listSchedule, { scope: 'all' });
   const operator = useQuery(api.endpoints.getOperator, undefined);
   const firstPackage = packages.data?.items[0];
+  const hasAnyDatePackage = (packages.data?.items ?? []).some(
+    ({ firstOpenDate }) => firstOpenDate,
+  );
   return (
     <RowGroup>
       <Column gap={4} align="center" style={styles.introduction}>
@@ -54,7 +57,7 @@ export function SetupCard({
         icon="calendar-outline"
         title="Put dates on sale"
         subtitle="Give a package its departures and seats"
-        isDone={Boolean(schedule.data?.items.length)}
+        isDone={Boolean(schedule.data?.items.length) || hasAnyDatePackage}
         onPress={
           firstPackage ? () => onAddDeparture(firstPackage.id) : onAddPackage
         }

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../../database/transaction.ts';
 import { ConflictError } from '../../../http/errors.ts';
+import { MAX_TRAVELLERS } from '../../../shared/bookingRules.ts';
 import { toIndiaDate } from '../../../utils/calendarDates.ts';
-import { MAX_TRAVELLERS } from '../schemas.ts';
 import { addBookedSeats, type DepartureTerms } from './departureQueries.ts';
 import {
   assertInSaleWindow,

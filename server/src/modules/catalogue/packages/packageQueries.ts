@@ -26,7 +26,6 @@ import {
   buildOnSaleCondition,
 } from '../departures/departureQueries.ts';
 import {
-  MAX_TRAVELLERS,
   type CategorySummary,
   type PackageSummary,
   type TravelPackage,
@@ -39,6 +38,7 @@ import {
   buildRateCardColumns,
 } from '../rateCards/rateCardQueries.ts';
 import type { RateCardFields } from '../rateCards/rateCardSchemas.ts';
+import { MAX_TRAVELLERS } from '../../../shared/bookingRules.ts';
 
 export interface PackageSummaryRow extends Omit<
   PackageSummary,

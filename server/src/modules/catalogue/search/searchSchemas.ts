@@ -8,11 +8,8 @@ import {
   createCursorSchema,
   createPageSchema,
 } from '../../../http/pagination.ts';
-import {
-  categorySchema,
-  MAX_TRAVELLERS,
-  packageSummarySchema,
-} from '../schemas.ts';
+import { categorySchema, packageSummarySchema } from '../schemas.ts';
+import { MAX_TRAVELLERS } from '../../../shared/bookingRules.ts';
 
 const MIN_BUDGET_PAISE = 1_000_00;
 const MAX_BUDGET_PAISE = 10_00_000_00;
