@@ -58,6 +58,7 @@ function renderStaffScreen(route, routes = {}) {
       'GET /staff/advisories/advisory-1': closure,
       'GET /staff/closure-preview': {
         departureCount: 2,
+        anyDateCount: 0,
         bookingCount: 2,
         travellerCount: 4,
         paidPaise: 10_400_00,

@@ -280,6 +280,7 @@ test('reschedules to another departure', async () => {
   const { api } = await renderBooking({
     'GET /bookings/booking-1/reschedule-options': {
       departures: [buildRescheduleCandidate()],
+      calendar: null,
       minimumFeePct: 0,
     },
     [RESCHEDULE_ROUTE]: buildBooking(),

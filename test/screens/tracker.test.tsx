@@ -238,7 +238,11 @@ describe('under a closure', () => {
         advisories: [buildAdvisory({ isClosure: true })],
         needsClosureChoice: true,
       },
-      [OPTIONS_ROUTE]: { departures: [target], minimumFeePct: 20 },
+      [OPTIONS_ROUTE]: {
+        departures: [target],
+        calendar: null,
+        minimumFeePct: 20,
+      },
       [RESCHEDULE_ROUTE]: buildBooking(),
       ...routes,
     });
@@ -279,7 +283,7 @@ describe('under a closure', () => {
 
   test('says when no other departure has seats', async () => {
     await renderRescheduleSheet({
-      [OPTIONS_ROUTE]: { departures: [], minimumFeePct: 0 },
+      [OPTIONS_ROUTE]: { departures: [], calendar: null, minimumFeePct: 0 },
     });
 
     expect(screen.getByText('No other date has room')).toBeOnTheScreen();

@@ -556,6 +556,37 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Bookings', 'Vouchers'],
       }),
+      getCalendar: build.query<GetCalendarApiResponse, GetCalendarApiArg>({
+        query: (queryArg) => ({
+          url: `/packages/${encodeURIComponent(String(queryArg.id))}/calendar`,
+          params: {
+            travellers: queryArg.travellers,
+            tierId: queryArg.tierId,
+            roomCount: queryArg.roomCount,
+            children: queryArg.children,
+            addOns: queryArg.addOns,
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ['Packages'],
+      }),
+      getStaffCalendar: build.query<
+        GetStaffCalendarApiResponse,
+        GetStaffCalendarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/packages/${encodeURIComponent(String(queryArg.id))}/calendar`,
+          params: {
+            travellers: queryArg.travellers,
+            tierId: queryArg.tierId,
+            roomCount: queryArg.roomCount,
+            children: queryArg.children,
+            addOns: queryArg.addOns,
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ['Packages'],
+      }),
       getPaymentOptions: build.query<
         GetPaymentOptionsApiResponse,
         GetPaymentOptionsApiArg
@@ -1609,6 +1640,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/reschedule-options`,
+          params: {
+            month: queryArg.month,
+          },
         }),
         providesTags: ['Bookings', 'Packages'],
       }),
@@ -1685,6 +1719,27 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/waitlist/${encodeURIComponent(String(queryArg.departureId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Waitlist'],
+      }),
+      joinDayWaitlist: build.mutation<
+        JoinDayWaitlistApiResponse,
+        JoinDayWaitlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/waitlist/${encodeURIComponent(String(queryArg.packageId))}/days/${encodeURIComponent(String(queryArg.startDate))}`,
+          method: 'PUT',
+          body: queryArg.waitlistRequest,
+        }),
+        invalidatesTags: ['Waitlist'],
+      }),
+      leaveDayWaitlist: build.mutation<
+        LeaveDayWaitlistApiResponse,
+        LeaveDayWaitlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/waitlist/${encodeURIComponent(String(queryArg.packageId))}/days/${encodeURIComponent(String(queryArg.startDate))}`,
           method: 'DELETE',
         }),
         invalidatesTags: ['Waitlist'],
@@ -1904,7 +1959,7 @@ export type GetQuoteApiResponse = /** status 200 Success */ Quote;
 export type GetQuoteApiArg = {
   departureId?: string;
   packageId?: string;
-  /** With `packageId`, in place of `departureId`: a private trip on this date. */
+  /** In place of `departureId`: a private trip of the package on this date. */
   startDate?: string;
   travellers: number;
   tierId?: string;
@@ -1953,7 +2008,7 @@ export type GetStaffQuoteApiResponse = /** status 200 Success */ Quote;
 export type GetStaffQuoteApiArg = {
   departureId?: string;
   packageId?: string;
-  /** With `packageId`, in place of `departureId`: a private trip on this date. */
+  /** In place of `departureId`: a private trip of the package on this date. */
   startDate?: string;
   travellers: number;
   tierId?: string;
@@ -1988,6 +2043,29 @@ export type ApplyPackageToBookingsApiResponse = /** status 200 Success */ {
 };
 export type ApplyPackageToBookingsApiArg = {
   id: string;
+};
+export type GetCalendarApiResponse = /** status 200 Success */ PackageCalendar;
+export type GetCalendarApiArg = {
+  id: string;
+  travellers: number;
+  tierId?: string;
+  roomCount?: number;
+  children?: Child[];
+  addOns?: AddOnChoice[];
+  /** `YYYY-MM`. A month outside `firstMonth` to `lastMonth` gives the nearest one inside. */
+  month?: string;
+};
+export type GetStaffCalendarApiResponse =
+  /** status 200 Success */ PackageCalendar;
+export type GetStaffCalendarApiArg = {
+  id: string;
+  travellers: number;
+  tierId?: string;
+  roomCount?: number;
+  children?: Child[];
+  addOns?: AddOnChoice[];
+  /** `YYYY-MM`. A month outside `firstMonth` to `lastMonth` gives the nearest one inside. */
+  month?: string;
 };
 export type GetPaymentOptionsApiResponse =
   /** status 200 Success */ PaymentOptions;
@@ -2555,6 +2633,8 @@ export type GetRescheduleOptionsApiResponse =
   /** status 200 Success */ RescheduleOptions;
 export type GetRescheduleOptionsApiArg = {
   id: string;
+  /** `YYYY-MM`. A month outside `firstMonth` to `lastMonth` gives the nearest one inside. */
+  month?: string;
 };
 export type RescheduleBookingApiResponse = /** status 200 Success */ Booking;
 export type RescheduleBookingApiArg = {
@@ -2597,6 +2677,17 @@ export type LeaveWaitlistApiResponse = unknown;
 export type LeaveWaitlistApiArg = {
   departureId: string;
 };
+export type JoinDayWaitlistApiResponse = unknown;
+export type JoinDayWaitlistApiArg = {
+  packageId: string;
+  startDate: string;
+  waitlistRequest: WaitlistRequest;
+};
+export type LeaveDayWaitlistApiResponse = unknown;
+export type LeaveDayWaitlistApiArg = {
+  packageId: string;
+  startDate: string;
+};
 export type ResourceTag =
   | 'Advisories'
   | 'Bookings'
@@ -2629,6 +2720,7 @@ export type SocketErrorEvent = {
   code: string;
   message: string;
 };
+export type DayStatus = 'open' | 'full' | 'closed';
 export type PackageSeats = {
   id: string;
   nextDepartureDate: string | null;
@@ -2641,6 +2733,15 @@ export type PackageSeats = {
     seatsBooked: number;
     seatsLeft: number;
   }[];
+  /** Present when a private trip took or left one of `days`. */
+  anyDate?: {
+    /** The first date of `availability` that a traveller can book. */
+    firstOpenDate: string | null;
+    days: {
+      date: string;
+      status: DayStatus;
+    }[];
+  };
 };
 export type SeatsChangedEvent = {
   type: 'seats:changed';
@@ -3549,7 +3650,7 @@ export type Booking = {
 export type BookingRequest = {
   departureId?: string;
   packageId?: string;
-  /** With `packageId`, in place of `departureId`: a private trip on this date. */
+  /** In place of `departureId`: a private trip of the package on this date. */
   startDate?: string;
   travellers: number;
   /** One for each traveller, the lead first. */
@@ -3582,7 +3683,7 @@ export type BookingFilter =
 export type StaffBookingRequest = {
   departureId?: string;
   packageId?: string;
-  /** With `packageId`, in place of `departureId`: a private trip on this date. */
+  /** In place of `departureId`: a private trip of the package on this date. */
   startDate?: string;
   travellers: number;
   /** One for each traveller, the lead first. */
@@ -3628,6 +3729,20 @@ export type StatusChangeRequest = {
 export type StatusUndo = {
   expectedStatus: BookingStatus;
   reason: string;
+};
+export type PackageCalendar = {
+  month: string;
+  firstMonth: string;
+  lastMonth: string;
+  days: {
+    date: string;
+    status: DayStatus;
+    totalPaise: number;
+    /** A night of the trip is in a season. */
+    hasSurcharge: boolean;
+  }[];
+  /** The seasons that raise a total in `days`. */
+  seasonNames: string[];
 };
 export type EqualSplit = {
   shareCount: number;
@@ -4530,6 +4645,8 @@ export type PackageClosureImpact = {
   packageTitle: string;
   /** Active departures that have not started. */
   departureCount: number;
+  /** Start dates of any-date packages that go off sale. */
+  anyDateCount: number;
   /** Bookings that get the choice to move or cancel. */
   bookingCount: number;
   travellerCount: number;
@@ -4543,6 +4660,8 @@ export type PackageClosureImpact = {
 export type ClosurePreview = {
   /** Active departures that have not started. */
   departureCount: number;
+  /** Start dates of any-date packages that go off sale. */
+  anyDateCount: number;
   /** Bookings that get the choice to move or cancel. */
   bookingCount: number;
   travellerCount: number;
@@ -4584,14 +4703,33 @@ export type RescheduleCandidate = {
   /** The booking's last move left this departure. Moving back restores its due date and cancellation fees. */
   isUndo: boolean;
 };
+export type RescheduleCalendar = {
+  month: string;
+  firstMonth: string;
+  lastMonth: string;
+  days: {
+    date: string;
+    status: DayStatus;
+    balanceDueDate: string;
+    /** The booking's last move left this departure. Moving back restores its due date and cancellation fees. */
+    isUndo: boolean;
+  }[];
+  /** False for a package without an availability, whose unlisted dates only staff can choose. */
+  isAnyDate: boolean;
+  /** The day, in any month, that has `isUndo`. */
+  undoDate: string | null;
+};
 export type RescheduleOptions = {
   /** The package's other open departures that have seats for the party. */
   departures: RescheduleCandidate[];
+  calendar: RescheduleCalendar | null;
   /** The lowest cancellation fee after a move today. */
   minimumFeePct: number;
 };
 export type RescheduleRequest = {
-  departureId: string;
+  departureId?: string;
+  /** In place of `departureId`: a private trip of the package on this date. */
+  startDate?: string;
 };
 export type Checklist = {
   bookingId: string;
@@ -4617,13 +4755,15 @@ export type BookingReadiness = {
   isVoucherEmpty: boolean;
 };
 export type WaitlistEntry = {
-  departureId: string;
+  /** Null for a day of an any-date package. */
+  departureId: string | null;
   travellers: number;
   packageId: string;
   packageTitle: string;
   cover: StoredImage | null;
   startDate: string;
   endDate: string;
+  /** 0 without a departure. */
   seatsLeft: number;
   isOnSale: boolean;
   /** On sale now, with seats for the party. */
@@ -4723,4 +4863,6 @@ export const {
   useUpdateChecklistItemMutation,
   useJoinWaitlistMutation,
   useLeaveWaitlistMutation,
+  useJoinDayWaitlistMutation,
+  useLeaveDayWaitlistMutation,
 } = injectedRtkApi;
