@@ -26,6 +26,7 @@ const MODULE_ORDER = [
   'advisories',
   'cancellations',
   'rescheduling',
+  'changes',
   'receipts',
   'reviews',
   'chat',

@@ -6,6 +6,7 @@ import { auditModule } from './audit/index.ts';
 import { bookingsModule } from './bookings/index.ts';
 import { cancellationsModule } from './cancellations/index.ts';
 import { catalogueModule } from './catalogue/index.ts';
+import { changesModule } from './changes/index.ts';
 import { chatModule } from './chat/index.ts';
 import { checklistsModule } from './checklists/index.ts';
 import { dealsModule } from './deals/index.ts';
@@ -56,6 +57,7 @@ export const modules: ServerModule[] = [
   vouchersModule,
   advisoriesModule,
   reschedulingModule,
+  changesModule,
   checklistsModule,
   waitlistModule,
   siteModule,

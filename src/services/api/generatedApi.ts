@@ -1657,6 +1657,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Bookings', 'Packages'],
       }),
+      editPaymentTerms: build.mutation<
+        EditPaymentTermsApiResponse,
+        EditPaymentTermsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/terms`,
+          method: 'PATCH',
+          body: queryArg.paymentTermsChanges,
+        }),
+        invalidatesTags: ['Bookings', 'Vouchers'],
+      }),
       listChecklists: build.query<
         ListChecklistsApiResponse,
         ListChecklistsApiArg
@@ -2640,6 +2651,11 @@ export type RescheduleBookingApiResponse = /** status 200 Success */ Booking;
 export type RescheduleBookingApiArg = {
   id: string;
   rescheduleRequest: RescheduleRequest;
+};
+export type EditPaymentTermsApiResponse = /** status 200 Success */ Booking;
+export type EditPaymentTermsApiArg = {
+  id: string;
+  paymentTermsChanges: PaymentTermsChanges;
 };
 export type ListChecklistsApiResponse = /** status 200 Success */ {
   items: Checklist[];
@@ -3703,6 +3719,9 @@ export type StaffBookingRequest = {
   holdExpiresAt: string;
   /** Replaces the list price and any deal. */
   agreedTotalPaise?: number;
+  advancePaise?: number;
+  /** The start date means on arrival. */
+  balanceDueDate?: string;
 };
 export type BookingCounts = {
   items: {
@@ -4731,6 +4750,15 @@ export type RescheduleRequest = {
   /** In place of `departureId`: a private trip of the package on this date. */
   startDate?: string;
 };
+export type PaymentTermsChanges = {
+  advancePaise?: number;
+  /** The start date means on arrival. */
+  balanceDueDate?: string;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+};
 export type Checklist = {
   bookingId: string;
   packageTitle: string;
@@ -4860,6 +4888,7 @@ export const {
   useEditAdvisoryMutation,
   useLiftAdvisoryMutation,
   useRescheduleBookingMutation,
+  useEditPaymentTermsMutation,
   useUpdateChecklistItemMutation,
   useJoinWaitlistMutation,
   useLeaveWaitlistMutation,

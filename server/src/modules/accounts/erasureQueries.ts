@@ -8,6 +8,7 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import { buildDayFilter, isEditedDay } from '../bookings/itinerary/queries.ts';
 import { bookingTables } from '../bookings/queries.ts';
 import { buildHasEndedCondition } from './queries.ts';
 
@@ -143,6 +144,10 @@ export async function anonymiseBooking(
       WHERE id = ${bookingId}`,
     sql`
       UPDATE booking_travellers SET name = ${ERASED_NAME}, age = NULL
+      WHERE booking_id = ${bookingId}`,
+    sql`
+      UPDATE booking_terms AS terms
+      SET itinerary = ${buildDayFilter(sql`itinerary`, sql`NOT ${isEditedDay}`)}
       WHERE booking_id = ${bookingId}`,
     sql`UPDATE payments SET payer_name = ${ERASED_NAME} WHERE booking_id = ${bookingId}`,
     sql`UPDATE ledger_entries SET note = NULL WHERE booking_id = ${bookingId}`,

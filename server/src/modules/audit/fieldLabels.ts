@@ -44,6 +44,8 @@ const LABELS: Record<string, string> = {
 
 /** Fields that repeat another one, or that mean nothing to staff. */
 export const HIDDEN_FIELD_NAMES = new Set([
+  'agreedAdvancePaise',
+  'agreedDueDays',
   'cover',
   'createdAt',
   'day',

@@ -19,6 +19,7 @@ import { notifyUser } from '../notifications/sendPush.ts';
 import { getBookingForUpdate } from './access.ts';
 import { bookingTables, endDate, type BookingRow } from './queries.ts';
 import { tierStaysJson } from '../catalogue/rateCards/rateCardQueries.ts';
+import { buildDayFilter, mergedItinerary } from './itinerary/queries.ts';
 
 /** The hotels that the tier of `terms` now has in `packages`. A withdrawn tier keeps its own. */
 const currentStays = sql`coalesce((
@@ -40,9 +41,10 @@ function buildOutdatedQuery(packageId: string, today: CalendarDate): Sql {
     JOIN booking_terms AS terms ON terms.booking_id = bookings.id
     WHERE packages.id = ${packageId} AND bookings.progress IN ('booked', 'confirmed', 'on_trip')
       AND ${endDate} >= ${today}
-      AND (package_title, terms.itinerary, terms.inclusions, terms.exclusions, terms.destination_ids,
+      AND (package_title, ${buildDayFilter(sql`terms.itinerary`, sql`true`)},
+          terms.inclusions, terms.exclusions, terms.destination_ids,
           ${buildStayNights(sql`terms.stays`)})
-        <> (title, packages.itinerary, packages.inclusions, packages.exclusions, packages.destination_ids,
+        <> (title, ${mergedItinerary}, packages.inclusions, packages.exclusions, packages.destination_ids,
           ${buildStayNights(currentStays)})`;
 }
 
@@ -80,8 +82,8 @@ function copyPackageTerms(
       )
       UPDATE booking_terms AS terms
       SET (itinerary, inclusions, exclusions, destination_ids, stays) = (
-        SELECT itinerary, inclusions, exclusions, destination_ids, ${currentStays}
-        FROM package AS packages
+        SELECT ${mergedItinerary}, inclusions, exclusions, destination_ids, ${currentStays}
+        FROM package AS packages JOIN bookings ON bookings.id = ${id}
       )
       WHERE booking_id = ${id}`,
   );

@@ -8,6 +8,7 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
+import type { AgreedTerms } from '../catalogue/pricing.ts';
 import { packageCoverId } from '../media/artwork.ts';
 import type { RefundPolicy } from '../operator/schemas.ts';
 import type { BookingStatus, StaffStatus } from './schemas.ts';
@@ -15,7 +16,7 @@ import type { BookingStatus, StaffStatus } from './schemas.ts';
 /** The stored state. `status` follows from it and the amounts, in `derive_booking_status`. */
 export type Progress = 'booked' | StaffStatus | 'cancelled' | 'expired';
 
-export interface BookingRow {
+export interface BookingRow extends AgreedTerms {
   id: string;
   code: string;
   userId: string | null;
@@ -73,6 +74,7 @@ export const bookingColumns = sql`
   ${leadName} AS lead_name, bookings.lead_phone,
   bookings.total_paise, bookings.advance_paise, bookings.paid_paise, bookings.due_paise,
   bookings.balance_due_date, bookings.refund_policy, bookings.minimum_fee_pct,
+  bookings.agreed_advance_paise, bookings.agreed_due_days,
   bookings.progress, bookings.status, bookings.hold_expires_at,
   ${hasOpenBalance} AS has_open_balance,
   bookings.source, bookings.created_by, bookings.created_at`;

@@ -14,6 +14,7 @@ import {
   travellerNamesSchema,
 } from './schemas.ts';
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
+import { paymentTermsFieldsSchema } from './paymentTerms/schemas.ts';
 
 export const MAX_QUEUE_COUNT = 1000;
 export const MAX_SEARCH_COUNT = 100;
@@ -88,6 +89,7 @@ export const staffBookingRequestSchema = bookingFieldsSchema
     agreedTotalPaise: agreedTotalSchema
       .optional()
       .meta({ description: 'Replaces the list price and any deal.' }),
+    ...paymentTermsFieldsSchema.shape,
   })
   .meta({ id: 'StaffBookingRequest' });
 

@@ -22,18 +22,39 @@ export function calculateCurrentPrice({
   return calculateDealPrice(pricePerPersonPaise, discountPct);
 }
 
-/** Once the balance's due date has passed, the whole total is due at booking. */
+/** What staff set in place of the standard terms. Null keeps the standard one. */
+export interface AgreedTerms {
+  agreedAdvancePaise: number | null;
+  /** Days before the start date; 0 is on arrival. */
+  agreedDueDays: number | null;
+}
+
+export interface PaymentSchedule {
+  advancePaise: number;
+  balanceDueDate: CalendarDate;
+}
+
+export function calculateStandardAdvance(totalPaise: number): number {
+  return ceilPercentToRupee(totalPaise, ADVANCE_PERCENT);
+}
+
+/** Once the balance's due date has passed, the whole total is due, unless an advance was agreed. */
 export function calculatePaymentSchedule(
   totalPaise: number,
   startDate: CalendarDate,
   today: CalendarDate,
-): { advancePaise: number; balanceDueDate: CalendarDate } {
-  const balanceDueDate = addCalendarDays(startDate, -BALANCE_DUE_DAYS);
-  if (balanceDueDate < today) {
-    return { advancePaise: totalPaise, balanceDueDate: today };
-  }
+  { agreedAdvancePaise, agreedDueDays }: Partial<AgreedTerms> = {},
+): PaymentSchedule {
+  const dueDate = addCalendarDays(
+    startDate,
+    -(agreedDueDays ?? BALANCE_DUE_DAYS),
+  );
+  const hasDueDatePassed = dueDate < today;
+  const standardPaise = hasDueDatePassed
+    ? totalPaise
+    : calculateStandardAdvance(totalPaise);
   return {
-    advancePaise: ceilPercentToRupee(totalPaise, ADVANCE_PERCENT),
-    balanceDueDate,
+    advancePaise: Math.min(agreedAdvancePaise ?? standardPaise, totalPaise),
+    balanceDueDate: hasDueDatePassed ? today : dueDate,
   };
 }

@@ -23,10 +23,6 @@ import {
   reserveSeats,
 } from '../catalogue/departures/seats.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
-import { failOpenAttempts } from '../payments/attempts/attempts.ts';
-import { expireOpenShares } from '../payments/links/queries.ts';
-import { recordPaidStatus } from '../payments/settlement/recordPaidStatus.ts';
-import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import {
   deletePreviousSchedule,
   insertPreviousSchedule,
@@ -45,6 +41,7 @@ import {
   type DepartureTerms,
 } from '../catalogue/departures/departureQueries.ts';
 import type { RescheduleRequest } from './schemas.ts';
+import { applyNewTerms } from '../payments/settlement/applyNewTerms.ts';
 
 /** An unlisted departure is also named by its date. */
 function isRequested(
@@ -80,7 +77,7 @@ export async function rescheduleBooking(
     await deletePreviousSchedule(transaction, bookingId);
     if (!move.isUndo) await insertPreviousSchedule(transaction, booking);
     if (move.advancePaise !== booking.advancePaise)
-      await applyNewAdvance(transaction, booking, now);
+      await applyNewTerms(transaction, booking, { changedAt: now });
 
     const targetDate = formatCalendarDate(target.startDate);
     await recordAuditEvent(transaction, toActor(session, now), {
@@ -100,18 +97,6 @@ export async function rescheduleBooking(
     });
   });
   return getBooking(context, session, bookingId);
-}
-
-/** Open shares and attempts are for the old advance, and the money paid can cover the new one. */
-async function applyNewAdvance(
-  transaction: Transaction,
-  booking: BookingRow,
-  now: Date,
-): Promise<void> {
-  await listWalletOwnersForUpdate(transaction, booking.userId);
-  await expireOpenShares(transaction, booking.id);
-  await failOpenAttempts(transaction, booking, now);
-  await recordPaidStatus(transaction, booking, { changedAt: now });
 }
 
 /** Locks the booking's departure and the target, in the order of their ids. */

@@ -78,12 +78,18 @@ export function planMove(
     booking.totalPaise,
     target.startDate,
     toIndiaDate(sale.now),
+    booking,
   );
   const { advancePaise } =
     booking.status === 'pending_payment' ? paymentSchedule : booking;
   if (previousSchedule && previousSchedule.departureId === target.id) {
     return {
       ...previousSchedule,
+      // Staff can have agreed the due date after the move.
+      balanceDueDate: (booking.agreedDueDays === null
+        ? previousSchedule
+        : paymentSchedule
+      ).balanceDueDate,
       holdExpiresAt: booking.holdExpiresAt && previousSchedule.holdExpiresAt,
       advancePaise,
       isUndo: true,

@@ -20,6 +20,8 @@ import {
 import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
 import { getBookingRow } from '../queries.ts';
 import { assertExpectedPrice } from './priceSelection.ts';
+import { toIndiaDate } from '../../../utils/calendarDates.ts';
+import { planPaymentTerms } from '../paymentTerms/planPaymentTerms.ts';
 
 function resolveHoldEnd(
   requestedEnd: Date,
@@ -78,6 +80,11 @@ export async function createStaffBooking(
 
     const id = await createHold(transaction, departure, {
       ...amounts,
+      ...planPaymentTerms(
+        { ...amounts, startDate: departure.startDate },
+        input,
+        toIndiaDate(now),
+      ),
       userId: null,
       travellers: buildTravellers(
         input.travellerNames,
@@ -105,6 +112,8 @@ export async function createStaffBooking(
           'travellerNames',
           'leadPhone',
           'totalPaise',
+          'advancePaise',
+          'balanceDueDate',
           'holdExpiresAt',
         ]),
         agreedTotalPaise,

@@ -3,6 +3,7 @@ import type { Transaction } from '../../../database/transaction.ts';
 import type { RateCard } from '../../../shared/rateCard.ts';
 import { getTier } from '../../../shared/selection.ts';
 import { generateReadableCode } from '../../../utils/randomCodes.ts';
+import type { AgreedTerms } from '../../catalogue/pricing.ts';
 import type { Departure } from '../../catalogue/schemas.ts';
 import { appendBookingLines } from '../money/lines.ts';
 import type { BookingRow } from '../queries.ts';
@@ -13,6 +14,7 @@ const BOOKING_CODE_LENGTH = 6;
 
 export interface NewBooking
   extends
+    Partial<AgreedTerms>,
     Pick<
       BookingAmounts,
       | 'lines'
@@ -55,13 +57,15 @@ function insertBookingRow(
         INSERT INTO bookings (
           code, user_id, departure_id, package_title, day_count, travellers, lead_phone,
           search_text, total_paise, advance_paise, balance_due_date, refund_policy,
-          progress, hold_expires_at, source, created_by, created_at
+          progress, hold_expires_at, source, created_by, created_at,
+          agreed_advance_paise, agreed_due_days
         )
         SELECT ${code}, ${booking.userId}, ${departure.id}, title, days, ${names.length},
           ${booking.leadPhone}, build_booking_search_text(${code}, ${booking.leadPhone}, ${names}),
           ${booking.totalPaise}, ${booking.advancePaise}, ${booking.balanceDueDate},
           ${JSON.stringify(booking.refundPolicy)}, 'booked', ${booking.holdExpiresAt},
-          ${booking.source}, ${booking.createdBy}, ${booking.createdAt}
+          ${booking.source}, ${booking.createdBy}, ${booking.createdAt},
+          ${booking.agreedAdvancePaise}, ${booking.agreedDueDays}
         FROM package
         ON CONFLICT (code) DO NOTHING
         RETURNING id, status, created_by, created_at

@@ -91,6 +91,7 @@ async function canReinstateHold(
     totalPaise,
     startDate,
     toIndiaDate(now),
+    booking,
   );
   return (
     now <= addHours(holdExpiresAt, REINSTATEMENT_HOURS) &&
