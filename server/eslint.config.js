@@ -22,6 +22,7 @@ const MODULE_ORDER = [
   'reels',
   'wishlist',
   'bookings',
+  'enquiries',
   'payments',
   'advisories',
   'cancellations',
@@ -35,6 +36,8 @@ const MODULE_ORDER = [
   'checklists',
   'operations',
   'site',
+  'bookingPages',
+  'quotations',
   'accounts',
 ];
 

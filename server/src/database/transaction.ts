@@ -5,8 +5,8 @@ export type Transaction = PoolClient;
 /**
  * Commits when `operation` resolves and rolls back when it throws.
  *
- * Lock order: the idempotency key, advisories, bookings, departures, a package's calendar, payments,
- * users, reviews, seasons, packages, then hotels, destinations, deals or videos, then reels; several
+ * Lock order: the idempotency key, quotations, advisories, bookings, departures, a package's calendar, payments,
+ * users, enquiries, reviews, seasons, packages, then hotels, destinations, deals or videos, then reels; several
  * rows of one table by id. Make no network call and no query on the pool inside `operation`.
  */
 export async function runInTransaction<Result>(

@@ -21,6 +21,7 @@ interface RouteRequest<RouteAccess extends Access, Params, Query, Body> {
   params: Params;
   query: Query;
   body: Body;
+  ipAddress: string;
   /** Set by `createUploadParser`. */
   file: Express.Multer.File | undefined;
 }

@@ -11,6 +11,7 @@ export const resourceTagSchema = z
     'Chat',
     'Checklists',
     'Destinations',
+    'Enquiries',
     'Hotels',
     'Me',
     'Operator',

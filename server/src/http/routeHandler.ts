@@ -61,7 +61,14 @@ export function createRouteHandler(
 
     const result = await route.handle(
       { ...context, idempotentRequest },
-      { session, params: params.data, query, body, file: request.file },
+      {
+        session,
+        params: params.data,
+        query,
+        body,
+        ipAddress: String(request.ip),
+        file: request.file,
+      },
     );
 
     // The app corrects its countdowns by the difference from its own clock.

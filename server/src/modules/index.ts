@@ -10,6 +10,7 @@ import { changesModule } from './changes/index.ts';
 import { chatModule } from './chat/index.ts';
 import { checklistsModule } from './checklists/index.ts';
 import { dealsModule } from './deals/index.ts';
+import { enquiriesModule } from './enquiries/index.ts';
 import { healthModule } from './health/index.ts';
 import { hotelsModule } from './hotels/index.ts';
 import { mediaModule } from './media/index.ts';
@@ -60,5 +61,6 @@ export const modules: ServerModule[] = [
   changesModule,
   checklistsModule,
   waitlistModule,
+  enquiriesModule,
   siteModule,
 ];

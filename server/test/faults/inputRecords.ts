@@ -39,6 +39,7 @@ import {
   buildAvailability,
   postStaffAnyDateBooking,
 } from '../support/anyDate.ts';
+import { createTestEnquiry } from '../support/enquiries.ts';
 
 async function createRateCardRecords({ staff, departure, unusedPackage }) {
   const { tiers, addOns } = await readBody(
@@ -204,5 +205,6 @@ export async function setUpInputRecords() {
     ...(await createRefundRecords(fixture)),
     ...(await createCorrectionRecords(fixture)),
     ...(await createAccountRecords(fixture)),
+    enquiry: await createTestEnquiry(fixture.staff),
   };
 }

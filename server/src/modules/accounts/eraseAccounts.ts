@@ -31,6 +31,7 @@ import {
   lockUserBookings,
 } from './erasureQueries.ts';
 import { ERASURE_DELAY_DAYS } from '../users/schemas.ts';
+import { eraseDueEnquiries } from './eraseEnquiries.ts';
 
 /** A job, so that an outage at Apple does not delay the erasure. */
 export const revokeAppleTokenJob: Job<{ refreshToken: string }> = {
@@ -102,6 +103,7 @@ async function eraseEndedBookings({ pool, clock }: Context): Promise<void> {
 export async function eraseAccounts(context: Context): Promise<void> {
   await eraseDueUsers(context);
   await eraseEndedBookings(context);
+  await eraseDueEnquiries(context);
   // A push to an erased user that has attempts left finds no device and completes.
   await deleteExhaustedJobs(context.pool, sendPushJob.name);
 }

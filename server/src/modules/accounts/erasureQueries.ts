@@ -12,7 +12,7 @@ import { buildDayFilter, isEditedDay } from '../bookings/itinerary/queries.ts';
 import { bookingTables } from '../bookings/queries.ts';
 import { buildHasEndedCondition } from './queries.ts';
 
-const ERASED_NAME = 'Deleted user';
+export const ERASED_NAME = 'Deleted user';
 
 export function listUsersDueForErasure(
   database: Database,
@@ -75,6 +75,9 @@ export async function deleteUserRecords(
     sql`DELETE FROM wishlist_items WHERE user_id = ${userId}`,
     sql`DELETE FROM waitlist_entries WHERE user_id = ${userId}`,
     sql`UPDATE audit_events SET values_before = NULL, values_after = NULL WHERE user_id = ${userId}`,
+    sql`
+      INSERT INTO pending_enquiry_erasures (enquiry_id)
+      SELECT id FROM enquiries WHERE user_id = ${userId} ON CONFLICT DO NOTHING`,
     sql`DELETE FROM check_ins WHERE user_id = ${userId}`,
     sql`DELETE FROM web_deletion_requests WHERE user_id = ${userId}`,
   ];
@@ -161,6 +164,11 @@ export async function anonymiseBooking(
       WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM voucher_overrides WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM completed_checklist_items WHERE booking_id = ${bookingId}`,
+    sql`DELETE FROM booking_pages WHERE booking_id = ${bookingId}`,
+    sql`
+      INSERT INTO pending_enquiry_erasures (enquiry_id)
+      SELECT enquiry_id FROM bookings JOIN enquiries ON enquiries.id = enquiry_id
+      WHERE bookings.id = ${bookingId} AND erased_at IS NULL ON CONFLICT DO NOTHING`,
     sql`DELETE FROM pending_booking_erasures WHERE booking_id = ${bookingId}`,
   ];
   for (const statement of statements) await writeRows(transaction, statement);

@@ -14,7 +14,7 @@ import {
 import { buildOfferedDaysQuery } from '../catalogue/departures/availabilityQueries.ts';
 import type { AdvisoryScope, PackageImpact } from './schemas.ts';
 
-const isAppHold = sql`(bookings.source = 'app' AND bookings.hold_expires_at IS NOT NULL)`;
+const isAppHold = sql`(bookings.source <> 'staff' AND bookings.hold_expires_at IS NOT NULL)`;
 const isLive = sql`bookings.status NOT IN ('completed', 'cancelled', 'expired')`;
 const isAwaitingTrip = sql`(${isLive} AND bookings.status <> 'on_trip' AND NOT ${isAppHold})`;
 

@@ -6,6 +6,7 @@ const LABELS: Record<string, string> = {
   active: 'On sale',
   addOns: 'Extras',
   alternativeNames: 'Other spellings',
+  assigneeName: 'Assigned to',
   availability: 'Any date',
   coverImageId: 'Cover',
   destinationIds: 'Destinations',

@@ -36,7 +36,8 @@ export function listAuditEventRows(
             JOIN booking_travellers ON booking_id = bookings.id AND position = 0
             WHERE bookings.id = events.booking_id
           ),
-          (SELECT name FROM users WHERE id = events.user_id)
+          (SELECT name FROM users WHERE id = events.user_id),
+          (SELECT name FROM enquiries WHERE id = CASE record_type WHEN 'enquiry' THEN record_id END::uuid)
         ) AS subject
       FROM audit_events AS events
       WHERE ${isAfterCursor}

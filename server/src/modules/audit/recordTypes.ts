@@ -26,6 +26,7 @@ export const KIND_BY_RECORD_TYPE = {
   departureVoucher: 'trips',
   chat: 'customers',
   deletionRequest: 'customers',
+  enquiry: 'customers',
   review: 'customers',
   operator: 'settings',
   staffMember: 'settings',

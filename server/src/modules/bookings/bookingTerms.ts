@@ -34,13 +34,13 @@ function buildStayNights(stays: Sql): Sql {
   )`;
 }
 
-/** The upcoming bookings of a package whose terms differ from the package as it is now. */
+/** The upcoming bookings of a package whose terms differ from the package as it is now. A quotation's are its own. */
 function buildOutdatedQuery(packageId: string, today: CalendarDate): Sql {
   return sql`
     SELECT bookings.id FROM ${bookingTables}
     JOIN booking_terms AS terms ON terms.booking_id = bookings.id
     WHERE packages.id = ${packageId} AND bookings.progress IN ('booked', 'confirmed', 'on_trip')
-      AND ${endDate} >= ${today}
+      AND ${endDate} >= ${today} AND bookings.source <> 'quotation'
       AND (package_title, ${buildDayFilter(sql`terms.itinerary`, sql`true`)},
           terms.inclusions, terms.exclusions, terms.destination_ids,
           ${buildStayNights(sql`terms.stays`)})

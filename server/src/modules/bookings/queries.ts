@@ -44,8 +44,13 @@ export interface BookingRow extends AgreedTerms {
   /** Null when the booking does not expire. */
   holdExpiresAt: Date | null;
   hasOpenBalance: boolean;
-  source: 'app' | 'staff';
-  createdBy: string;
+  source: 'app' | 'staff' | 'quotation';
+  /** Null when a customer without an account accepted a quotation. */
+  createdBy: string | null;
+  /** The account that made or claimed the booking. Unlike `userId`, erasure keeps it. */
+  ownerId: string | null;
+  isClaimed: boolean;
+  enquiryId: string | null;
   createdAt: Date;
 }
 
@@ -77,7 +82,10 @@ export const bookingColumns = sql`
   bookings.agreed_advance_paise, bookings.agreed_due_days,
   bookings.progress, bookings.status, bookings.hold_expires_at,
   ${hasOpenBalance} AS has_open_balance,
-  bookings.source, bookings.created_by, bookings.created_at`;
+  bookings.source, bookings.created_by, bookings.created_at, bookings.enquiry_id,
+  coalesce(bookings.claimed_by, CASE WHEN bookings.source <> 'staff' THEN bookings.created_by END)
+    AS owner_id,
+  bookings.claimed_by IS NOT NULL AS is_claimed`;
 
 export const bookingTables = sql`
   bookings

@@ -172,7 +172,7 @@ export const bookingSchema = z
       description: 'Null when the booking does not expire.',
     }),
     hasSplit: z.boolean(),
-    source: z.enum(['app', 'staff']),
+    source: z.enum(['app', 'staff', 'quotation']),
     createdAt: z.date(),
     payments: z.array(paymentSummarySchema).meta({
       description: 'Omits voided payments, and in a list also failed ones.',

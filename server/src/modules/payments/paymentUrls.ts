@@ -10,3 +10,7 @@ export function buildCheckoutUrl(
 export function buildPaymentLinkUrl(config: Config, linkToken: string): string {
   return `${config.publicBaseUrl}/pay/${linkToken}`;
 }
+
+export function buildBookingPageUrl(config: Config, pageToken: string): string {
+  return `${config.publicBaseUrl}/booking/${pageToken}`;
+}

@@ -17,6 +17,8 @@ export interface PaymentRow extends PaymentSummary {
   captureRef: string | null;
   checkoutToken: string;
   createdBy: string | null;
+  /** Of the booking page to which the checkout returns. */
+  pageToken?: string | null;
 }
 
 export type NewPayment = Omit<
@@ -27,7 +29,7 @@ export type NewPayment = Omit<
 const paymentColumns = sql`
   id, booking_id, purpose, split_share_id, payer_name, amount_paise,
   wallet_debit_paise, method, settled_method, emi_months, provider_ref, capture_ref,
-  checkout_token, status, created_by, created_at, succeeded_at`;
+  checkout_token, page_token, status, created_by, created_at, succeeded_at`;
 
 export function insertPayment(
   transaction: Transaction,
@@ -38,13 +40,13 @@ export function insertPayment(
     sql`
       INSERT INTO payments (
         id, booking_id, purpose, split_share_id, payer_name, amount_paise,
-        wallet_debit_paise, method, emi_months, provider_ref, checkout_token, status,
+        wallet_debit_paise, method, emi_months, provider_ref, checkout_token, page_token, status,
         created_by, created_at, next_check_at
       ) VALUES (
         ${payment.id}, ${payment.bookingId}, ${payment.purpose}, ${payment.splitShareId},
         ${payment.payerName}, ${payment.amountPaise}, ${payment.walletDebitPaise},
         ${payment.method}, ${payment.emiMonths}, ${payment.providerRef},
-        ${payment.checkoutToken}, 'created',
+        ${payment.checkoutToken}, ${payment.pageToken}, 'created',
         ${payment.createdBy},
         ${payment.createdAt}, ${payment.createdAt}
       )

@@ -6,3 +6,12 @@ export function buildNameCondition(foldedColumn: Sql, patterns: string[]): Sql {
     SELECT fold_name(pattern) FROM unnest(${patterns}::text[]) AS pattern
   ))`;
 }
+
+export function buildSubstringPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** The digits of a `search` that is a phone number or a part of one. */
+export function parsePhoneDigits(search: string): string | undefined {
+  return /^0*(\d+)$/.exec(search.replace(/[\s().+-]/g, ''))?.[1];
+}

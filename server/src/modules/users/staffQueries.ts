@@ -10,7 +10,11 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { type CreationKey } from '../../http/pagination.ts';
-import { buildNameCondition } from './nameSearch.ts';
+import {
+  buildNameCondition,
+  buildSubstringPattern,
+  parsePhoneDigits,
+} from './nameSearch.ts';
 import { userColumns } from './queries.ts';
 import type { Contact, StaffMember, User } from './schemas.ts';
 
@@ -26,12 +30,8 @@ export function findContact(
   );
 }
 
-function buildSubstringPattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-}
-
 function buildSearchCondition(search: string): Sql {
-  const phoneDigits = /^0*(\d+)$/.exec(search.replace(/[\s().+-]/g, ''))?.[1];
+  const phoneDigits = parsePhoneDigits(search);
   if (phoneDigits) return sql`phone LIKE ${`%${phoneDigits}%`}`;
   const namePatterns = search.split(' ').map(buildSubstringPattern);
   return sql`(

@@ -35,6 +35,7 @@ import { StatementSection } from '../../../components/booking/StatementSection';
 const SOURCE_LABELS: Record<Booking['source'], string> = {
   app: 'In the app',
   staff: 'Phone or walk-in',
+  quotation: 'From a quotation',
 };
 
 type SheetName =

@@ -58,7 +58,7 @@ export async function createBooking(
   return getBooking(context, session, bookingId);
 }
 
-function assertNoDeletionRequest(user: User): void {
+export function assertNoDeletionRequest(user: User): void {
   if (!user.deletedRequestedAt) return;
   throw new ConflictError(
     'deletion_requested',

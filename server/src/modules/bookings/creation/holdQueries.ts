@@ -11,6 +11,7 @@ import {
   toIndiaDate,
 } from '../../../utils/calendarDates.ts';
 import type { Departure } from '../../catalogue/schemas.ts';
+import type { BookingRow } from '../queries.ts';
 
 export interface HoldCounts {
   openCount: number;
@@ -67,4 +68,17 @@ export function listEndedHolds(
       SELECT id FROM bookings WHERE status = 'pending_payment' AND hold_expires_at <= ${now}
       ORDER BY hold_expires_at`,
   );
+}
+
+/** Whether `booking` is no longer its quotation's latest. Accepting again locks the latest one. */
+export async function isSupersededHold(
+  database: Database,
+  { id, source }: BookingRow,
+): Promise<boolean> {
+  if (source !== 'quotation') return false;
+  const rows = await queryRows(
+    database,
+    sql`SELECT FROM quotations WHERE booking_id = ${id}`,
+  );
+  return rows.length === 0;
 }

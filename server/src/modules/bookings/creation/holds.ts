@@ -45,7 +45,7 @@ function canReinstateOn(
   const { startDate, availability, isUnlisted, isOperating } = departure;
   const isDateOffered = availability
     ? isInDateRange(startDate, availability)
-    : source === 'staff';
+    : source !== 'app';
   return (
     isOperating &&
     startDate > toIndiaDate(now) &&
@@ -92,7 +92,7 @@ export function isTravellerHold({
   source,
   holdExpiresAt,
 }: BookingRow): boolean {
-  return source === 'app' && holdExpiresAt !== null;
+  return source !== 'staff' && holdExpiresAt !== null;
 }
 
 /** True from `holdExpiresAt` on, also before the scheduled task expires the booking. */

@@ -1,16 +1,30 @@
 import { queryOptionalRow, sql } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
-import type { RateCard } from '../../../shared/rateCard.ts';
+import type { RateCard, Stay } from '../../../shared/rateCard.ts';
 import { getTier } from '../../../shared/selection.ts';
 import { generateReadableCode } from '../../../utils/randomCodes.ts';
 import type { AgreedTerms } from '../../catalogue/pricing.ts';
 import type { Departure } from '../../catalogue/schemas.ts';
+import type { ItineraryDayInput } from '../../catalogue/staffSchemas.ts';
 import { appendBookingLines } from '../money/lines.ts';
 import type { BookingRow } from '../queries.ts';
 import type { BookingAmounts } from '../schemas.ts';
 import { type Traveller, insertTravellers } from '../travellers.ts';
 
 const BOOKING_CODE_LENGTH = 6;
+
+/** What a quotation promised, in place of the package as it is now. */
+export interface QuotedTrip {
+  enquiryId: string;
+  title: string;
+  days: number;
+  itinerary: ItineraryDayInput[];
+  editedDays: number[];
+  inclusions: string[];
+  exclusions: string[];
+  destinationIds: string[];
+  stays: Stay[];
+}
 
 export interface NewBooking
   extends
@@ -37,6 +51,7 @@ export interface NewBooking
   travellers: Traveller[];
   rateCard: RateCard;
   holdExpiresAt: Date;
+  quotedTrip?: QuotedTrip;
 }
 
 /** Resolves to undefined when `code` is taken. */
@@ -47,36 +62,44 @@ function insertBookingRow(
   code: string,
 ): Promise<{ id: string } | undefined> {
   const names = booking.travellers.map(({ name }) => name);
-  const { stays = [] } = getTier(booking.rateCard, booking.tierId);
+  const { quotedTrip } = booking;
+  const { stays = [] } =
+    quotedTrip ?? getTier(booking.rateCard, booking.tierId);
+  const packageOverrides = JSON.stringify({
+    ...quotedTrip,
+    destination_ids: quotedTrip?.destinationIds,
+  });
   return queryOptionalRow(
     transaction,
     sql`
       WITH package AS (
-        SELECT * FROM packages WHERE id = ${departure.packageId}
+        SELECT sold.* FROM packages, jsonb_populate_record(packages, ${packageOverrides}) AS sold
+        WHERE packages.id = ${departure.packageId}
       ), inserted AS (
         INSERT INTO bookings (
           code, user_id, departure_id, package_title, day_count, travellers, lead_phone,
           search_text, total_paise, advance_paise, balance_due_date, refund_policy,
           progress, hold_expires_at, source, created_by, created_at,
-          agreed_advance_paise, agreed_due_days
+          agreed_advance_paise, agreed_due_days, enquiry_id
         )
         SELECT ${code}, ${booking.userId}, ${departure.id}, title, days, ${names.length},
           ${booking.leadPhone}, build_booking_search_text(${code}, ${booking.leadPhone}, ${names}),
           ${booking.totalPaise}, ${booking.advancePaise}, ${booking.balanceDueDate},
           ${JSON.stringify(booking.refundPolicy)}, 'booked', ${booking.holdExpiresAt},
           ${booking.source}, ${booking.createdBy}, ${booking.createdAt},
-          ${booking.agreedAdvancePaise}, ${booking.agreedDueDays}
+          ${booking.agreedAdvancePaise}, ${booking.agreedDueDays}, ${quotedTrip?.enquiryId}
         FROM package
         ON CONFLICT (code) DO NOTHING
         RETURNING id, status, created_by, created_at
       ), terms AS (
         INSERT INTO booking_terms (
           booking_id, itinerary, inclusions, exclusions, destination_ids, rate_card,
-          priced_start_date, tier_id, room_count, add_ons, stays
+          priced_start_date, tier_id, room_count, add_ons, stays, edited_days
         )
         SELECT inserted.id, itinerary, inclusions, exclusions, destination_ids,
           ${JSON.stringify(booking.rateCard)}, ${departure.startDate}, ${booking.tierId},
-          ${booking.roomCount}, ${JSON.stringify(booking.addOns)}, ${JSON.stringify(stays)}
+          ${booking.roomCount}, ${JSON.stringify(booking.addOns)}, ${JSON.stringify(stays)},
+          ${quotedTrip?.editedDays ?? []}
         FROM inserted, package
       )
       INSERT INTO booking_status_changes (booking_id, status, changed_by, changed_at)

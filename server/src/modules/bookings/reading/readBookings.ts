@@ -20,7 +20,7 @@ import type { Booking } from '../schemas.ts';
 import { getNextProgress } from '../status/statusRules.ts';
 import { getUserBookingKey, type UserBookingKey } from './userBookingKey.ts';
 
-function buildBooking(
+export function buildBooking(
   { config, clock }: Context,
   row: BookingDetailRow,
 ): Booking {

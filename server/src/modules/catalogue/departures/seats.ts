@@ -40,7 +40,7 @@ export function countFreeSeats(departure: DepartureTerms): number {
   return MAX_TRAVELLERS - departure.seatsBooked;
 }
 
-function assertSeatsAvailable(
+export function assertSeatsAvailable(
   departure: DepartureTerms,
   seatCount: number,
 ): void {

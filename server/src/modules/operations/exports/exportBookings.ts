@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit';
 import type { Context } from '../../../context.ts';
 import type { FileDownload } from '../../../http/fileDownload.ts';
 import type { DateRange } from '../../../http/inputSchemas.ts';
@@ -21,7 +22,7 @@ type ExportRow = BookingDetailRow &
 const columns: CsvColumns<ExportRow> = {
   Booking: (row) => row.code,
   'Booked at (IST)': (row) => formatTimeCell(row.createdAt),
-  'Booked through': (row) => (row.source === 'app' ? 'App' : 'Staff'),
+  'Booked through': (row) => capitalize(row.source),
   Stage: (row) => STATUS_LABELS[row.status],
   Package: (row) => row.packageTitle,
   'Start date': (row) => row.startDate,

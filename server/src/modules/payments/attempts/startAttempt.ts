@@ -32,6 +32,7 @@ export interface AttemptRequest {
   splitShareId: string | null;
   payerName: string;
   createdBy: string | null;
+  pageToken?: string;
 }
 
 interface Charge extends AmountDue {

@@ -19,7 +19,11 @@ import {
   isLinkMethod,
   isRecordedMethod,
 } from '../paymentRules.ts';
-import { buildCheckoutUrl, buildPaymentLinkUrl } from '../paymentUrls.ts';
+import {
+  buildBookingPageUrl,
+  buildCheckoutUrl,
+  buildPaymentLinkUrl,
+} from '../paymentUrls.ts';
 import { getPaymentOutcome } from '../settlement/pollPayment.ts';
 import { findPaymentByCheckoutToken, type PaymentRow } from '../queries.ts';
 import { trySettlePayment } from '../settlement/settlePayment.ts';
@@ -43,6 +47,16 @@ function countSecondsToPay(
   const attemptEnd = addMinutes(payment.createdAt, ATTEMPT_LIFETIME_MINUTES);
   const deadline = min([attemptEnd, booking.holdExpiresAt ?? attemptEnd]);
   return differenceInSeconds(deadline, now);
+}
+
+/** The page on which a link payment began. A payment link never leads to the booking's page. */
+async function getOriginUrl(
+  { pool, config }: Context,
+  payment: PaymentRow,
+): Promise<string> {
+  if (payment.pageToken) return buildBookingPageUrl(config, payment.pageToken);
+  const { token } = await getLinkToken(pool, payment);
+  return buildPaymentLinkUrl(config, token);
 }
 
 export function createCheckoutRouter(context: Context): Router {
@@ -102,8 +116,7 @@ export function createCheckoutRouter(context: Context): Router {
     const { id } = await getCheckoutPayment(context, request.params.token);
     const payment = await getPaymentOutcome(context, id);
     if (isLinkMethod(payment.method)) {
-      const { token } = await getLinkToken(pool, payment);
-      const linkUrl = buildPaymentLinkUrl(config, token);
+      const linkUrl = await getOriginUrl(context, payment);
       const page = renderLinkResultPage(payment, linkUrl);
       if (page) return sendPage(response, page);
       const query = payment.status === 'failed' ? '?result=failed' : '';

@@ -154,7 +154,7 @@ export async function correctPayment(
       payment.amountPaise + unpaidPaise,
     );
 
-    await listWalletOwnersForUpdate(transaction, booking.createdBy);
+    await listWalletOwnersForUpdate(transaction, booking.ownerId);
     await updateRecordedPayment(transaction, corrected);
     await limitAllocations(transaction, actor, booking, corrected);
     await replaceLedgerEntry(transaction, actor, { bookingId, reason }, [

@@ -23,6 +23,7 @@ export interface RefundablePayment {
   method: PaymentSummary['method'];
   chargePaise: number;
   walletDebitPaise: number;
+  createdBy: string | null;
 }
 
 /** Newest first. */
@@ -33,7 +34,7 @@ export function listRefundablePayments(
   return queryRows(
     database,
     sql`
-      SELECT payments.id, method,
+      SELECT payments.id, method, payments.created_by,
         payments.amount_paise - coalesce(
           sum(allocations.amount_paise) FILTER (WHERE source = 'charge'), 0
         )::bigint AS charge_paise,

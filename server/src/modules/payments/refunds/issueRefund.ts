@@ -23,6 +23,20 @@ import {
 import { refreshRefundStatus } from './refreshRefundStatus.ts';
 import { sendRefundJob } from './sendRefund.ts';
 
+/** After an undone claim, a wallet debit can belong to another account than the booking's. */
+function canReturnToWallet(
+  { userId }: BookingRow,
+  payments: RefundablePayment[],
+): boolean {
+  return (
+    userId !== null &&
+    payments.every(
+      (payment) =>
+        payment.walletDebitPaise === 0 || payment.createdBy === userId,
+    )
+  );
+}
+
 /**
  * Starts returning a requested refund from `payments`. The amount leaves
  * `paidPaise` now, as a debt to the payer. The caller has locked the booking.
@@ -39,7 +53,7 @@ export async function issueRefund(
   const allocations = planAllocations(
     payments,
     refund.amountPaise,
-    booking.userId !== null,
+    canReturnToWallet(booking, payments),
   );
   for (const allocation of allocations) {
     const { id } = await insertAllocation(transaction, refund.id, allocation);

@@ -118,10 +118,7 @@ export async function reverseRewards(
     ...refund,
     amountPaise: refund.amountPaise + refund.rewardDeductionPaise,
   });
-  const owners = await listWalletOwnersForUpdate(
-    transaction,
-    booking.createdBy,
-  );
+  const owners = await listWalletOwnersForUpdate(transaction, booking.ownerId);
   let remainingDeductionPaise = refund.rewardDeductionPaise;
 
   for (const loss of losses) {

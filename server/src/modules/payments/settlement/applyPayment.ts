@@ -23,6 +23,7 @@ import { calculatePaymentSchedule } from '../../catalogue/pricing.ts';
 import { isClosed } from '../../../shared/bookingStatuses.ts';
 import { type ReceivedPayment, receivePayment } from './receivePayment.ts';
 import { recordPaidStatus } from './recordPaidStatus.ts';
+import { isSupersededHold } from '../../bookings/creation/holdQueries.ts';
 
 const REINSTATEMENT_HOURS = 24;
 
@@ -98,17 +99,18 @@ async function canReinstateHold(
     !payment.splitShareId &&
     payment.amountPaise >= advancePaise &&
     !(await hasIncompleteAdvanceRefund(transaction, booking.id)) &&
+    !(await isSupersededHold(transaction, booking)) &&
     !(await hasOwnerRequestedDeletion(transaction, booking))
   );
 }
 
-/** Reads `createdBy`, because erasure clears `userId`. */
+/** Reads `ownerId`, because erasure clears `userId`. */
 async function hasOwnerRequestedDeletion(
   transaction: Transaction,
-  { source, createdBy }: BookingRow,
+  { ownerId }: BookingRow,
 ): Promise<boolean> {
-  if (source === 'staff') return false;
-  const owner = await getUser(transaction, createdBy);
+  if (!ownerId) return false;
+  const owner = await getUser(transaction, ownerId);
   return owner.deletedRequestedAt !== null;
 }
 
@@ -151,7 +153,8 @@ async function collectWalletDebit(
   { unpaidPaise, now }: { unpaidPaise: number; now: Date },
 ): Promise<number> {
   if (payment.status === 'created') return payment.walletDebitPaise;
-  if (!booking.userId) return 0;
+  // After an undone claim, `booking.userId` can be another account than the payer's.
+  if (!booking.userId || booking.userId !== payment.createdBy) return 0;
   return debitAvailableBalance(transaction, {
     userId: booking.userId,
     amountPaise: clamp(

@@ -4,6 +4,7 @@ import { clearHoldEnd } from '../../bookings/creation/holdQueries.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { recordStatusChange } from '../../bookings/status/statusChanges.ts';
 import type { StatusChange } from '../../bookings/status/statusQueries.ts';
+import { markEnquiryWon } from '../../enquiries/markEnquiryWon.ts';
 import { awardReferral } from '../../rewards/awardReferral.ts';
 import { failOpenAttempts } from '../attempts/attempts.ts';
 import { expireOpenShares } from '../links/queries.ts';
@@ -30,6 +31,7 @@ export async function recordPaidStatus(
     await expireOpenShares(transaction, booking.id);
     await failOpenAttempts(transaction, booking, change.changedAt);
     await awardReferral(transaction, booking, change.changedAt);
+    await markEnquiryWon(transaction, booking, change.changedAt);
   }
   return booking;
 }

@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../serverModule.ts';
+import { enquiryRoutes } from './routes.ts';
+
+export const enquiriesModule: ServerModule = { routes: enquiryRoutes };

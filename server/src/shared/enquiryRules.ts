@@ -1,0 +1,12 @@
+export const MAX_ENQUIRY_MESSAGE_LENGTH = 1000;
+export const MAX_ENQUIRY_NOTES_LENGTH = 2000;
+export const MAX_ENQUIRY_PARTY_SIZE = 60;
+export const MAX_LOST_REASON_LENGTH = 200;
+export const LOST_ENQUIRY_RETENTION_DAYS = 365;
+
+export const MAX_OPTION_COUNT = 3;
+export const MAX_OPTION_ADJUSTMENT_COUNT = 5;
+export const MAX_QUOTATION_NOTE_LENGTH = 500;
+export const DEFAULT_VALID_DAYS = 7;
+export const MAX_VALID_DAYS = 90;
+export const DEFAULT_FOLLOW_UP_DAYS = 2;
