@@ -5,5 +5,6 @@ export type AccountParams = {
   OperatorDetails: undefined;
   RefundPolicy: undefined;
   StaffMembers: undefined;
+  AuditLog: undefined;
   DeletionRequests: undefined;
 };

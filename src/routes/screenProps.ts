@@ -34,7 +34,7 @@ export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
   ScreenProps<'Main'>
 >;
 
-export type ScreenAccess = 'public' | 'user' | 'staff';
+export type ScreenAccess = 'public' | 'user' | 'staff' | 'manager';
 
 export interface ScreenDefinition<Props> {
   component: ComponentType<Props>;

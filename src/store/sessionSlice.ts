@@ -1,5 +1,5 @@
 import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { sessionRejected } from '../services/api/baseApi';
+import { permissionRejected, sessionRejected } from '../services/api/baseApi';
 import { api, type User } from '../services/api/generatedApi';
 
 interface SessionState {
@@ -44,6 +44,9 @@ export const sessionSlice = createSlice({
         ...payload,
         hasExpired: true,
       }))
+      .addCase(permissionRejected, (state) => {
+        if (state.user) state.user.isManager = false;
+      })
       .addMatcher(
         api.endpoints.signIn.matchFulfilled,
         (_state, { payload }) => ({

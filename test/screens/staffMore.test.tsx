@@ -140,13 +140,49 @@ describe('staff members', () => {
     'GET /staff/members': buildMemberPage([buildStaffUser()]),
   };
 
-  test('does not offer to remove the last one', async () => {
+  test('does not offer to remove or demote the last manager', async () => {
     await renderMore('StaffMembers', oneMember);
 
-    expect(screen.getByText('Bilal Dar (you)')).toBeOnTheScreen();
+    await pressControl(/Bilal Dar \(you\)/);
+
+    expect(screen.getByText("You're the only manager")).toBeOnTheScreen();
     expect(
-      screen.queryByRole('button', { name: 'Remove Bilal Dar' }),
+      screen.queryByRole('button', { name: 'Remove from staff' }),
     ).toBeNull();
+  });
+
+  test('promotes a member', async () => {
+    const { api } = await renderMore('StaffMembers', {
+      'GET /staff/members': buildMemberPage([buildUser(), buildStaffUser()]),
+      'PATCH /staff/members/user-1': null,
+    });
+    await pressControl(/Aarav Sharma/);
+    await pressControl(/^Manager/, 'radio');
+
+    await pressControl('Save');
+
+    expect(api.listRequests('PATCH /staff/members/user-1')[0].body).toEqual({
+      isManager: true,
+    });
+  });
+
+  test.each([
+    [/^Member/, { email: 'sana@example.com' }],
+    [/^Manager/, { email: 'sana@example.com', isManager: true }],
+  ])('adds one as %s', async (permission, expectedBody) => {
+    const { api } = await renderMore('StaffMembers', {
+      ...oneMember,
+      'POST /staff/members': null,
+    });
+    await pressControl('Add a staff member');
+    await enterText('Their email', 'sana@example.com');
+    await pressControl(permission, 'radio');
+
+    await pressControl('Give staff access');
+
+    expect(api.listRequests('POST /staff/members')[0].body).toEqual(
+      expectedBody,
+    );
   });
 
   test('revokes one after a confirmation', async () => {
@@ -154,9 +190,10 @@ describe('staff members', () => {
       'GET /staff/members': buildMemberPage([buildUser(), buildStaffUser()]),
       'DELETE /staff/members/user-1': null,
     });
-    await pressControl('Remove Aarav Sharma');
-
+    await pressControl(/Aarav Sharma/);
     await pressControl('Remove from staff');
+
+    await pressControl('Yes, remove');
 
     expect(
       screen.getByText('Aarav Sharma is no longer staff'),

@@ -39,9 +39,13 @@ test('an edit shows who changed which field, and when', async () => {
     recordType: 'package',
     recordId: packageId,
     isRecordDeleted: false,
-    changes: expect.arrayContaining([
-      { label: 'Price per person', before: '₹12,999', after: '₹13,500' },
-    ]),
+    changes: [
+      {
+        label: 'Prices · Standard · Price per person',
+        before: '₹12,999',
+        after: '₹13,500',
+      },
+    ],
   });
 });
 

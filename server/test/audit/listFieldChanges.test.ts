@@ -47,7 +47,7 @@ test('rows with an id are compared by it, not by their position', () => {
   );
 
   expect(changes).toEqual([
-    { label: 'Tiers · Deluxe · Name', before: 'Deluxe', after: null },
+    { label: 'Prices · Deluxe · Name', before: 'Deluxe', after: null },
   ]);
 });
 

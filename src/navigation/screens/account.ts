@@ -7,6 +7,7 @@ import { RefundPolicyScreen } from '../../screens/staff/more/RefundPolicyScreen'
 import { StaffMembersScreen } from '../../screens/staff/more/StaffMembersScreen';
 import type { AccountParams } from '../../routes/account';
 import type { ScreenDefinitions } from '../../routes/screenProps';
+import { AuditLogScreen } from '../../screens/staff/audit/AuditLogScreen';
 
 export const accountScreens: ScreenDefinitions<AccountParams> = {
   Rewards: { component: RewardsScreen, access: 'user', path: 'rewards' },
@@ -16,12 +17,13 @@ export const accountScreens: ScreenDefinitions<AccountParams> = {
     access: 'user',
     path: 'account/deletion',
   },
-  OperatorDetails: { component: OperatorDetailsScreen, access: 'staff' },
-  RefundPolicy: { component: RefundPolicyScreen, access: 'staff' },
+  OperatorDetails: { component: OperatorDetailsScreen, access: 'manager' },
+  RefundPolicy: { component: RefundPolicyScreen, access: 'manager' },
   StaffMembers: { component: StaffMembersScreen, access: 'staff' },
+  AuditLog: { component: AuditLogScreen, access: 'manager' },
   DeletionRequests: {
     component: DeletionRequestsScreen,
-    access: 'staff',
+    access: 'manager',
     path: 'staff/deletion-requests',
   },
 };

@@ -59,8 +59,8 @@ export function AccountDeletionScreen({
               <Notice
                 tone="warning"
                 icon="people-outline"
-                title="You're the last staff member"
-                message="Add another one before you delete your account."
+                title="You're the last manager"
+                message="Make someone else a manager before you delete your account."
                 action={{
                   label: 'Staff members',
                   onPress: () => navigation.navigate('StaffMembers'),

@@ -20,6 +20,7 @@ const SESSION_ENDED_FAILURE: RequestFailure = {
 export const sessionRejected = createAction<{ isErased: boolean }>(
   'server/sessionRejected',
 );
+export const permissionRejected = createAction('server/permissionRejected');
 export const serverUnreachable = createAction('server/unreachable');
 export const serverResponded = createAction<{ clockOffsetMs?: number }>(
   'server/responded',
@@ -88,6 +89,8 @@ const baseQuery: BaseQuery = async (request, queryApi) => {
   if (token && token !== getToken()) return { error: SESSION_ENDED_FAILURE };
   if (token && error?.status === 401)
     dispatch(sessionRejected({ isErased: failure?.code === 'account_erased' }));
+  // Without the socket, a rejected request is the first sign of a demotion.
+  if (failure?.code === 'manager_required') dispatch(permissionRejected());
 
   return failure ? { error: failure } : { data };
 };

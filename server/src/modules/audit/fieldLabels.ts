@@ -38,6 +38,7 @@ const LABELS: Record<string, string> = {
   replyText: 'Public reply',
   seatsTotal: 'Seats',
   startsAt: 'Starts',
+  tiers: 'Prices',
   travellerNames: 'Travellers',
   untilDate: 'Until',
   whatsappPhone: 'WhatsApp number',

@@ -1,5 +1,6 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { createPageSchema } from '../../http/pagination.ts';
+import { resourceTagSchema } from '../../http/resourceTags.ts';
 import { listAuditLog } from './listAuditLog.ts';
 import { auditLogEntrySchema, auditLogQuerySchema } from './schemas.ts';
 
@@ -10,7 +11,8 @@ export const auditRoutes: Route[] = [
     method: 'get',
     path: '/staff/audit-events',
     access: 'manager',
-    tags: ['Staff'],
+    // A write to any resource adds an event.
+    tags: resourceTagSchema.options,
     query: auditLogQuerySchema,
     response: createPageSchema(auditLogEntrySchema),
     handle: ({ pool }, { query }) => listAuditLog(pool, query),

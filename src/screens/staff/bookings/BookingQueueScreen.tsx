@@ -14,6 +14,7 @@ import { ExportSheet } from './ExportSheet';
 import { QueueCard } from './QueueCard';
 import { QueueFilters } from './QueueFilters';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
+import { useIsManager } from '../../../hooks/session/useSession';
 
 export function BookingQueueScreen({
   navigation,
@@ -22,6 +23,7 @@ export function BookingQueueScreen({
   const { text, setText, search } = useSearchText();
   const [filter, setFilter] = useState(params?.filter ?? 'all');
   const [bookingToPay, setBookingToPay] = useState<Booking>();
+  const isManager = useIsManager();
   const [isExporting, setIsExporting] = useState(false);
 
   // New params clear the search, so that the list matches the count that opened it.
@@ -52,12 +54,14 @@ export function BookingQueueScreen({
       title="Bookings"
       actions={
         <>
-          <IconButton
-            icon="download-outline"
-            label="Export"
-            variant="header"
-            onPress={() => setIsExporting(true)}
-          />
+          {isManager && (
+            <IconButton
+              icon="download-outline"
+              label="Export"
+              variant="header"
+              onPress={() => setIsExporting(true)}
+            />
+          )}
           <IconButton
             icon="add"
             label="New booking"
@@ -118,7 +122,9 @@ export function BookingQueueScreen({
           onClose={() => setBookingToPay(undefined)}
         />
       )}
-      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
+      {isManager && isExporting && (
+        <ExportSheet onClose={() => setIsExporting(false)} />
+      )}
     </Screen>
   );
 }

@@ -23,6 +23,8 @@ import { useShareReceipt } from '../../../hooks/device/useShareFile';
 import type { Booking } from '../../../services/api/generatedApi';
 import { formatRupees } from '../../../utils/money';
 import { PaymentLinkRow } from './PaymentLinkRow';
+import { ManagerNotice } from '../../../components/operations/ManagerNotice';
+import { useIsManager } from '../../../hooks/session/useSession';
 
 interface MoneySectionProps {
   booking: Booking;
@@ -46,6 +48,7 @@ export function MoneySection({
 }: MoneySectionProps): ReactNode {
   const today = useToday();
   const isOnline = useIsOnline();
+  const isManager = useIsManager();
   const hasReceipt = booking.payments.some(isReceived);
   return (
     <>
@@ -69,7 +72,7 @@ export function MoneySection({
               onPress={needsStaffAction(refund) ? onOpenRefunds : undefined}
             />
           ))}
-          {canRefundAsGoodwill(booking) && (
+          {isManager && canRefundAsGoodwill(booking) && (
             <ListRow
               icon="return-down-back-outline"
               title="Give a goodwill refund"
@@ -81,6 +84,9 @@ export function MoneySection({
           {booking.duePaise > 0 && <PaymentLinkRow booking={booking} />}
           {hasReceipt && <ReceiptRow booking={booking} />}
         </RowGroup>
+      )}
+      {!isManager && canRefundAsGoodwill(booking) && (
+        <ManagerNotice task="give a goodwill refund" />
       )}
     </>
   );

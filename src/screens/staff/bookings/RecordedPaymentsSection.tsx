@@ -15,6 +15,8 @@ import { VoidPaymentSheet } from './VoidPaymentSheet';
 import { TextButton } from '../../../components/controls/TextButton';
 import { Row } from '../../../components/layout/Flex';
 import { CorrectPaymentSheet } from './CorrectPaymentSheet';
+import { ManagerNotice } from '../../../components/operations/ManagerNotice';
+import { useIsManager } from '../../../hooks/session/useSession';
 
 function describePayment({ receivedOn, reference }: VoidablePayment): string {
   const date = formatDate(receivedOn);
@@ -31,6 +33,7 @@ export function RecordedPaymentsSection({
   payments,
 }: RecordedPaymentsSectionProps): ReactNode {
   const isOnline = useIsOnline();
+  const isManager = useIsManager();
   // A copy, so that the sheet stays open when a live update removes the payment.
   const [sheet, setSheet] = useState<{
     name: 'correct' | 'void';
@@ -52,34 +55,37 @@ export function RecordedPaymentsSection({
                 subtitle={describePayment(payment)}
                 canStack
                 trailing={
-                  <Row gap={16}>
-                    <TextButton
-                      label="Correct"
-                      accessibilityLabel={`Correct ${formatRupees(payment.amountPaise)}`}
-                      disabled={!isOnline}
-                      onPress={() => setSheet({ name: 'correct', payment })}
-                    />
-                    <TextButton
-                      label="Void it"
-                      color="error"
-                      disabled={!isOnline}
-                      onPress={() => setSheet({ name: 'void', payment })}
-                    />
-                  </Row>
+                  isManager && (
+                    <Row gap={16}>
+                      <TextButton
+                        label="Correct"
+                        accessibilityLabel={`Correct ${formatRupees(payment.amountPaise)}`}
+                        disabled={!isOnline}
+                        onPress={() => setSheet({ name: 'correct', payment })}
+                      />
+                      <TextButton
+                        label="Void it"
+                        color="error"
+                        disabled={!isOnline}
+                        onPress={() => setSheet({ name: 'void', payment })}
+                      />
+                    </Row>
+                  )
                 }
               />
             ))}
           </RowGroup>
+          {!isManager && <ManagerNotice task="correct or void a payment" />}
         </Section>
       )}
-      {sheet?.name === 'correct' && (
+      {isManager && sheet?.name === 'correct' && (
         <CorrectPaymentSheet
           booking={booking}
           payment={sheet.payment}
           onClose={closeSheet}
         />
       )}
-      {sheet?.name === 'void' && (
+      {isManager && sheet?.name === 'void' && (
         <VoidPaymentSheet
           booking={booking}
           payment={sheet.payment}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/controls/Button';
 import { FailureNotice } from '../../../components/feedback/Notice';
@@ -7,6 +7,7 @@ import { Sheet } from '../../../components/layout/Sheet';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
 import { useToast } from '../../../hooks/device/useToast';
 import { useGrantStaffMutation } from '../../../services/api/generatedApi';
+import { PermissionOptions } from './PermissionOptions';
 
 export function GrantStaffSheet({
   onClose,
@@ -15,12 +16,16 @@ export function GrantStaffSheet({
 }): ReactNode {
   const { showSuccess } = useToast();
   const [grantStaff] = useGrantStaffMutation();
+  const [isManager, setIsManager] = useState(false);
   const form = useForm({ defaultValues: { email: '' } });
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
-    async (staffGrant) => {
-      await grantStaff({ staffGrant }).unwrap();
-      showSuccess('Staff member added');
+    async ({ email }) => {
+      // `false` would demote a manager whose address was typed again.
+      await grantStaff({
+        staffGrant: { email, isManager: isManager || undefined },
+      }).unwrap();
+      showSuccess(isManager ? 'Manager added' : 'Staff member added');
       onClose();
     },
   );
@@ -39,6 +44,7 @@ export function GrantStaffSheet({
         rules={{ required: 'Enter their email address.' }}
         onSubmitEditing={() => submit()}
       />
+      <PermissionOptions isManager={isManager} onChange={setIsManager} />
       <FailureNotice failure={failure} />
       <Button
         label="Give staff access"

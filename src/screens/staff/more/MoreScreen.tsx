@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { Badge } from '../../../components/content/Badge';
 import { Header } from '../../../components/layout/Header';
@@ -6,7 +7,10 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import { useIsNarrow } from '../../../hooks/device/useIsNarrow';
 import { useQuery } from '../../../hooks/queries/useQuery';
-import { useCurrentUser } from '../../../hooks/session/useSession';
+import {
+  useCurrentUser,
+  useIsManager,
+} from '../../../hooks/session/useSession';
 import type { TabScreenProps } from '../../../routes/screenProps';
 import { api } from '../../../services/api/generatedApi';
 import { viewChanged } from '../../../store/settingsSlice';
@@ -16,11 +20,13 @@ import { SettingsGroup, SettingsRow } from '../../account/SettingsGroup';
 import { SignOutRow } from '../../account/SignOutRow';
 import { ThemePicker } from '../../account/ThemePicker';
 import { useTodaySummary } from '../today/useTodaySummary';
+import { ManagerNotice } from '../../../components/operations/ManagerNotice';
 
 type MoreScreenProps = Pick<TabScreenProps<'More'>, 'navigation'>;
 
 export function MoreScreen({ navigation }: MoreScreenProps): ReactNode {
   const user = useCurrentUser();
+  const isManager = useIsManager();
   const dispatch = useAppDispatch();
   return (
     <Screen
@@ -32,6 +38,9 @@ export function MoreScreen({ navigation }: MoreScreenProps): ReactNode {
       <ScrollBody>
         <QueueGroup navigation={navigation} />
         <BusinessGroup navigation={navigation} />
+        {!isManager && (
+          <ManagerNotice task="change settings, export records or handle deletion requests" />
+        )}
         <SettingsGroup title="Preferences">
           <ThemePicker />
         </SettingsGroup>
@@ -70,7 +79,11 @@ function PendingBadge({
 function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
   const summary = useQuery(api.endpoints.getTodaySummary, undefined).data;
   const reviews = useQuery(api.endpoints.listStaffReviews, {}).data;
-  const requests = useQuery(api.endpoints.listWebDeletionRequests, {}).data;
+  const isManager = useIsManager();
+  const requests = useQuery(
+    api.endpoints.listWebDeletionRequests,
+    isManager ? {} : skipToken,
+  ).data;
   const pendingClosureCount =
     useTodaySummary().data?.unansweredClosureCount ?? 0;
   return (
@@ -78,8 +91,12 @@ function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
       <SettingsRow
         icon="arrow-undo-outline"
         title="Refunds"
-        subtitle="Approve and follow up"
-        trailing={<PendingBadge count={summary?.refundActionCount} />}
+        subtitle={
+          isManager ? 'Approve and follow up' : 'See where each one stands'
+        }
+        trailing={
+          isManager && <PendingBadge count={summary?.refundActionCount} />
+        }
         onPress={() => navigation.navigate('Refunds')}
       />
       <SettingsRow
@@ -96,18 +113,20 @@ function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
         trailing={<PendingBadge count={pendingClosureCount} />}
         onPress={() => navigation.navigate('Advisories')}
       />
-      <SettingsRow
-        icon="person-remove-outline"
-        title="Deletion requests"
-        subtitle="From the web page"
-        trailing={
-          <PendingBadge
-            count={requests?.items.length}
-            hasMore={Boolean(requests?.nextCursor)}
-          />
-        }
-        onPress={() => navigation.navigate('DeletionRequests')}
-      />
+      {isManager && (
+        <SettingsRow
+          icon="person-remove-outline"
+          title="Deletion requests"
+          subtitle="From the web page"
+          trailing={
+            <PendingBadge
+              count={requests?.items.length}
+              hasMore={Boolean(requests?.nextCursor)}
+            />
+          }
+          onPress={() => navigation.navigate('DeletionRequests')}
+        />
+      )}
     </SettingsGroup>
   );
 }
@@ -115,26 +134,31 @@ function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
 function BusinessGroup({ navigation }: MoreScreenProps): ReactNode {
   const operator = useQuery(api.endpoints.getOperator, undefined).data;
   const { openServerPage } = useExternalLinks();
+  const isManager = useIsManager();
   const needsHelpline = operator?.helplinePhone === null;
   return (
     <SettingsGroup title="Your business">
-      <SettingsRow
-        icon="business-outline"
-        title="Operator details"
-        subtitle={
-          needsHelpline
-            ? 'Add a helpline for travellers'
-            : 'Contacts, address, registration'
-        }
-        subtitleColor={needsHelpline ? 'warning' : undefined}
-        onPress={() => navigation.navigate('OperatorDetails')}
-      />
-      <SettingsRow
-        icon="receipt-outline"
-        title="Refund policy"
-        subtitle="Cancellation fees"
-        onPress={() => navigation.navigate('RefundPolicy')}
-      />
+      {isManager && (
+        <SettingsRow
+          icon="business-outline"
+          title="Operator details"
+          subtitle={
+            needsHelpline
+              ? 'Add a helpline for travellers'
+              : 'Contacts, address, registration'
+          }
+          subtitleColor={needsHelpline ? 'warning' : undefined}
+          onPress={() => navigation.navigate('OperatorDetails')}
+        />
+      )}
+      {isManager && (
+        <SettingsRow
+          icon="receipt-outline"
+          title="Refund policy"
+          subtitle="Cancellation fees"
+          onPress={() => navigation.navigate('RefundPolicy')}
+        />
+      )}
       <SettingsRow
         icon="globe-outline"
         title="Your website"
@@ -144,9 +168,17 @@ function BusinessGroup({ navigation }: MoreScreenProps): ReactNode {
       <SettingsRow
         icon="people-outline"
         title="Staff members"
-        subtitle="Who can open the staff view"
+        subtitle="Managers and members"
         onPress={() => navigation.navigate('StaffMembers')}
       />
+      {isManager && (
+        <SettingsRow
+          icon="time-outline"
+          title="Audit log"
+          subtitle="Who changed what, and when"
+          onPress={() => navigation.navigate('AuditLog')}
+        />
+      )}
     </SettingsGroup>
   );
 }

@@ -18,6 +18,9 @@ import { RefundActions, type RefundSheetName } from './RefundActions';
 import { RefundQueueCard } from './RefundQueueCard';
 import { ApproveRefundSheet, RefundAmountSheet } from './RefundSheets';
 import { ManualReturnSheet } from './ManualReturnSheet';
+import { Column } from '../../../components/layout/Flex';
+import { ManagerNotice } from '../../../components/operations/ManagerNotice';
+import { useIsManager } from '../../../hooks/session/useSession';
 
 const QUEUE_OPTIONS: ChipOption<RefundQueue>[] = [
   { value: 'needs_action', label: 'To do' },
@@ -50,6 +53,7 @@ export function RefundQueueScreen({
     name: RefundSheetName;
     item: RefundQueueItem;
   }>();
+  const isManager = useIsManager();
   const refunds = usePagedQuery(api.endpoints.listRefunds, { queue });
   const findLiveItem = (item: RefundQueueItem): RefundQueueItem =>
     refunds.data?.items.find(({ id }) => id === item.id) ?? item;
@@ -61,11 +65,16 @@ export function RefundQueueScreen({
         query={refunds}
         itemHeight={230}
         header={
-          <ChipOptions
-            options={QUEUE_OPTIONS}
-            selectedValue={queue}
-            onChange={setQueue}
-          />
+          <Column gap={8}>
+            <ChipOptions
+              options={QUEUE_OPTIONS}
+              selectedValue={queue}
+              onChange={setQueue}
+            />
+            {!isManager && queue === 'needs_action' && (
+              <ManagerNotice task="approve, retry or return a refund" />
+            )}
+          </Column>
         }
         renderItem={(item) => (
           <RefundQueueCard
@@ -76,11 +85,13 @@ export function RefundQueueScreen({
               })
             }
           >
-            <RefundActions
-              key={item.id}
-              item={item}
-              onOpenSheet={(name) => setOpenSheet({ name, item })}
-            />
+            {isManager && (
+              <RefundActions
+                key={item.id}
+                item={item}
+                onOpenSheet={(name) => setOpenSheet({ name, item })}
+              />
+            )}
           </RefundQueueCard>
         )}
         empty={
@@ -91,19 +102,19 @@ export function RefundQueueScreen({
           />
         }
       />
-      {openSheet?.name === 'approval' && (
+      {isManager && openSheet?.name === 'approval' && (
         <ApproveRefundSheet
           item={findLiveItem(openSheet.item)}
           onClose={closeSheet}
         />
       )}
-      {openSheet?.name === 'amount' && (
+      {isManager && openSheet?.name === 'amount' && (
         <RefundAmountSheet
           item={findLiveItem(openSheet.item)}
           onClose={closeSheet}
         />
       )}
-      {openSheet?.name === 'manualReturn' && (
+      {isManager && openSheet?.name === 'manualReturn' && (
         <ManualReturnSheet item={openSheet.item} onClose={closeSheet} />
       )}
     </Screen>

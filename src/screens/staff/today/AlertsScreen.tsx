@@ -20,6 +20,8 @@ import { FAILING_SERVICE_TEXTS } from './failingServices';
 import { useTodaySummary } from './useTodaySummary';
 import { Text } from '../../../components/content/Text';
 import { Screen } from '../../../components/layout/Screen';
+import { ManagerNotice } from '../../../components/operations/ManagerNotice';
+import { useIsManager } from '../../../hooks/session/useSession';
 
 export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactNode {
   const query = useTodaySummary();
@@ -84,6 +86,7 @@ function UnmatchedCaptureCard({
 }): ReactNode {
   const [resolveCapture] = useResolveUnmatchedCaptureMutation();
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
+  const isManager = useIsManager();
   const amount = formatRupees(capture.amountPaise);
   return (
     <Card>
@@ -101,14 +104,18 @@ function UnmatchedCaptureCard({
           "Find this payment in the payment service's dashboard. Refund it there, or record it on the payer's booking."
         }
       </Text>
-      <Button
-        compact
-        needsNetwork
-        variant="tonal"
-        label="Mark as dealt with"
-        onPress={() => setIsConfirmationOpen(true)}
-      />
-      {isConfirmationOpen && (
+      {isManager ? (
+        <Button
+          compact
+          needsNetwork
+          variant="tonal"
+          label="Mark as dealt with"
+          onPress={() => setIsConfirmationOpen(true)}
+        />
+      ) : (
+        <ManagerNotice task="mark it as dealt with" />
+      )}
+      {isManager && isConfirmationOpen && (
         <ConfirmSheet
           title={`Is the ${amount} dealt with?`}
           message="Confirm once it is refunded or recorded on a booking. This alert won't come back."

@@ -15,6 +15,7 @@ import type { Tone } from '../../../theme/colors';
 import { FAILING_SERVICE_TEXTS } from './failingServices';
 import { usePendingClosureIds } from './usePendingClosureIds';
 import { usePagedQuery } from '../../../hooks/queries/usePagedQuery';
+import { useIsManager } from '../../../hooks/session/useSession';
 
 interface AttentionListProps {
   summary: TodaySummary;
@@ -34,6 +35,7 @@ export function AttentionList({
   onOpenClosures,
 }: AttentionListProps): ReactNode {
   const chats = usePagedQuery(api.endpoints.listStaffChats, {}).data;
+  const isManager = useIsManager();
   const closureIds = usePendingClosureIds();
   const refundReturnCount =
     summary.refundActionCount - summary.refundApprovalCount;
@@ -49,7 +51,7 @@ export function AttentionList({
             onPress={onOpenAlerts}
           />
         ))}
-        {summary.unmatchedCaptures.length > 0 && (
+        {isManager && summary.unmatchedCaptures.length > 0 && (
           <CountRow
             icon="help-circle-outline"
             title="Payments without a booking"
@@ -74,14 +76,16 @@ export function AttentionList({
           count={summary.overdueCount}
           onPress={() => onOpenQueue('overdue')}
         />
-        <CountRow
-          icon="return-down-back-outline"
-          title="Refunds to approve"
-          tone="warning"
-          count={summary.refundApprovalCount}
-          onPress={onOpenRefunds}
-        />
-        {refundReturnCount > 0 && (
+        {isManager && (
+          <CountRow
+            icon="return-down-back-outline"
+            title="Refunds to approve"
+            tone="warning"
+            count={summary.refundApprovalCount}
+            onPress={onOpenRefunds}
+          />
+        )}
+        {isManager && refundReturnCount > 0 && (
           <CountRow
             icon="cash-outline"
             title="Refunds to return"

@@ -13,6 +13,7 @@ import { Column } from '../../../components/layout/Flex';
 import { useQuery } from '../../../hooks/queries/useQuery';
 import { api } from '../../../services/api/generatedApi';
 import { spacing } from '../../../theme/metrics';
+import { useIsManager } from '../../../hooks/session/useSession';
 
 interface SetupCardProps {
   onAddPackage: () => void;
@@ -31,6 +32,7 @@ export function SetupCard({
   const packages = useQuery(api.endpoints.listStaffPackages, {});
   const schedule = useQuery(api.endpoints.listSchedule, { scope: 'all' });
   const operator = useQuery(api.endpoints.getOperator, undefined);
+  const isManager = useIsManager();
   const firstPackage = packages.data?.items[0];
   const hasAnyDatePackage = (packages.data?.items ?? []).some(
     ({ firstOpenDate }) => firstOpenDate,
@@ -62,13 +64,15 @@ export function SetupCard({
           firstPackage ? () => onAddDeparture(firstPackage.id) : onAddPackage
         }
       />
-      <SetupRow
-        icon="call-outline"
-        title="Add your helpline"
-        subtitle="So that travellers can reach you"
-        isDone={Boolean(operator.data?.helplinePhone)}
-        onPress={onEditOperator}
-      />
+      {isManager && (
+        <SetupRow
+          icon="call-outline"
+          title="Add your helpline"
+          subtitle="So that travellers can reach you"
+          isDone={Boolean(operator.data?.helplinePhone)}
+          onPress={onEditOperator}
+        />
+      )}
       <SetupRow
         icon="person-add-outline"
         title="Add a booking"

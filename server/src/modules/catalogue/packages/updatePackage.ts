@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { Context, Session } from '../../../context.ts';
 import { runInTransaction } from '../../../database/transaction.ts';
 import { assertNoEditConflict } from '../../../http/editConflicts.ts';
@@ -54,8 +55,9 @@ export async function updatePackage(
       description: `Package edited: ${after.title}`,
       recordType: 'package',
       recordId: packageId,
-      before,
-      after,
+      // `pricePerPersonPaise` repeats the first tier's.
+      before: omit(before, ['pricePerPersonPaise']),
+      after: omit(after, ['pricePerPersonPaise']),
     });
   });
   return getPackage(context, packageId);
