@@ -16,6 +16,7 @@ module.exports = defineConfig(
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      'no-self-compare': 'error',
       // These rules parse every imported package, for what tsc already checks.
       'import/namespace': 'off',
       'import/default': 'off',

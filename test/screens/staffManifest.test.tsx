@@ -171,6 +171,16 @@ test.each([
   expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });
 
+test('selects only the status that the bookings are ready for', async () => {
+  await renderManifest();
+
+  await pressControl('Change stage for all');
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
+    /Confirmed/,
+  );
+});
+
 test('marks a departure that is off sale, in place of its free seats', async () => {
   await renderManifest({
     'GET /staff/departures/departure-1/manifest': buildManifest({

@@ -91,6 +91,14 @@ test('updates on a booking:stage event', async () => {
   ).toBeOnTheScreen();
 });
 
+test('dates each step of the timeline by its own status', async () => {
+  await renderTracker(buildBooking());
+
+  expect(
+    screen.getByLabelText('Seats held, done. 1 Mar, 9:55 am'),
+  ).toBeOnTheScreen();
+});
+
 test('refetches what it missed when the socket reconnects', async () => {
   const { api, socket } = await renderTracker(buildHold());
   await socket.openConnection();

@@ -25,7 +25,7 @@ function findStatusTime(
   { stageHistory }: Booking,
   status: BookingStatus,
 ): string | undefined {
-  return stageHistory.findLast(({ status }) => status === status)?.at;
+  return stageHistory.findLast((entry) => entry.status === status)?.at;
 }
 
 /** Undefined for a stage that the booking has not reached. */
@@ -33,7 +33,7 @@ function findReachedTime(
   booking: Booking,
   status: BookingStatus,
 ): string | undefined {
-  // Staff can confirm a booking before its balance is paid, so the money decides.
+  // Staff can confirm a booking before its balance is paid, so `duePaise` decides this step.
   if (status === 'fully_paid') {
     if (booking.duePaise > 0) return undefined;
     const lastPayment = booking.payments.findLast(isReceived);

@@ -53,7 +53,7 @@ export function DepartureStatusSheet({
   const [changeStatus, { data: result }] = useChangeDepartureStatusMutation();
   const [status, setStatus] = useState(
     TIMELINE_STATUSES.find(
-      (status) => countReadyBookings(manifest, status) > 0,
+      (option) => countReadyBookings(manifest, option) > 0,
     ) ?? 'confirmed',
   );
   const [earlyStatus, setEarlyStatus] = useState<DatedStatus>();
@@ -117,16 +117,16 @@ export function DepartureStatusSheet({
         and you see which.
       </Text>
       <RowGroup>
-        {TIMELINE_STATUSES.map((status) => {
-          const readyCount = countReadyBookings(manifest, status);
+        {TIMELINE_STATUSES.map((option) => {
+          const readyCount = countReadyBookings(manifest, option);
           return (
             <OptionRow
-              key={status}
-              title={STATUS_LABELS[status]}
+              key={option}
+              title={STATUS_LABELS[option]}
               subtitle={`${readyCount} of ${manifest.bookings.length} ready`}
-              selected={status === status}
+              selected={option === status}
               disabled={readyCount === 0 || isSubmitting}
-              onPress={() => setStatus(status)}
+              onPress={() => setStatus(option)}
             />
           );
         })}
