@@ -28,6 +28,18 @@ FROM bookings, unnest(traveller_names) WITH ORDINALITY AS names (name, ordinal);
 
 -- Terms
 
+-- A staff booking's discount is an agreed total, unless it equals a deal of that moment.
+CREATE TEMPORARY TABLE booking_deals ON COMMIT DROP AS
+SELECT bookings.id, discount_percent
+FROM bookings JOIN departures ON departures.id = departure_id,
+  round(discount_paise * 100.0 / (total_paise + discount_paise)) AS discount_percent
+WHERE discount_paise > 0 AND (source = 'app' OR EXISTS (
+  SELECT FROM flash_deals
+  WHERE flash_deals.package_id = departures.package_id
+    AND bookings.created_at BETWEEN starts_at AND ends_at
+    AND abs(discount_paise - (total_paise + discount_paise) * discount_pct / 100) < travellers
+));
+
 -- The package as it was sold. The refund policy is bookings.refund_policy.
 CREATE TABLE booking_terms (
   booking_id uuid PRIMARY KEY REFERENCES bookings,
@@ -48,11 +60,10 @@ SELECT bookings.id, itinerary, inclusions, exclusions, destination_ids,
       'pricePerPersonPaise', bookings.price_per_person_paise
     )),
     'addOns', '[]'::jsonb, 'seasons', '[]'::jsonb, 'freeUnderAge', NULL,
-    -- A staff booking's discount can be an agreed total, which is no deal.
-    'discountPercent', CASE WHEN source = 'app' AND discount_paise > 0
-      THEN round(discount_paise * 100.0 / (total_paise + discount_paise)) END
+    'discountPercent', discount_percent
   )
 FROM bookings
+LEFT JOIN booking_deals ON booking_deals.id = bookings.id
 JOIN departures ON departures.id = departure_id
 JOIN packages ON packages.id = package_id;
 
@@ -76,15 +87,15 @@ FOR EACH ROW EXECUTE FUNCTION reject_rewrite('description');
 INSERT INTO booking_lines
   (booking_id, kind, description, quantity, unit_price_paise, amount_paise, created_at)
 SELECT id, kind, description, quantity, unit_price_paise, quantity * unit_price_paise, created_at
-FROM bookings,
+FROM bookings LEFT JOIN booking_deals USING (id),
   LATERAL (SELECT discount_paise BETWEEN 1 AND travellers - 1 AS is_agreed) AS price,
   LATERAL (
     SELECT 1, 'agreed_price', 'Agreed price', 1, total_paise WHERE is_agreed
     UNION ALL
     SELECT 1, 'adult', 'Traveller', travellers, price_per_person_paise WHERE NOT is_agreed
     UNION ALL
-    SELECT 2, CASE source WHEN 'app' THEN 'deal' ELSE 'discount' END,
-      CASE source WHEN 'app' THEN 'Flash deal' ELSE 'Discount' END, 1, -discount_paise
+    SELECT 2, CASE WHEN discount_percent IS NULL THEN 'discount' ELSE 'deal' END,
+      CASE WHEN discount_percent IS NULL THEN 'Discount' ELSE 'Flash deal' END, 1, -discount_paise
     WHERE NOT is_agreed AND discount_paise <> 0
   ) AS lines (position, kind, description, quantity, unit_price_paise)
 ORDER BY created_at, id, position;

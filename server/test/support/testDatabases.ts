@@ -9,8 +9,9 @@ import { runWithConnection } from '../../src/database/pool.ts';
 const idleDatabaseUrls: string[] = [];
 
 /** A new database, which is dropped when the whole run ends. */
-export async function copyTemplateDatabase() {
-  const templateUrl = inject('templateUrl');
+export async function copyTemplateDatabase(
+  templateUrl = inject('templateUrl'),
+) {
   const url = new URL(templateUrl);
   url.pathname += `_${randomBytes(4).toString('hex')}`;
   await createDatabaseIfMissing(url.href, templateUrl);
@@ -18,8 +19,8 @@ export async function copyTemplateDatabase() {
 }
 
 /** A new database, which the current test may also drop. */
-export async function createTestDatabase() {
-  const databaseUrl = await copyTemplateDatabase();
+export async function createTestDatabase(templateUrl?: string) {
+  const databaseUrl = await copyTemplateDatabase(templateUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
   return databaseUrl;
 }
