@@ -3,6 +3,10 @@ import { isPlainObject, type StoreEnhancer } from '@reduxjs/toolkit';
 import { rememberEnhancer, type Driver } from 'redux-remember';
 import { countBytes, CachedResponses } from './offline/cachedResponses';
 import { upgradeFromVersion2 } from './offline/upgradeFromVersion2';
+import {
+  upgradeChatFromVersion1,
+  upgradeSessionFromVersion1,
+} from './upgradeSlices';
 
 const KEY_PREFIX = 'pamposh.';
 // Android writes a larger entry than 2 MB, but cannot read it back.
@@ -35,7 +39,8 @@ const cachedResponsesFormat: EntryFormat = {
 /** The slices that are persisted, each as one entry with its own version. */
 const FORMATS = {
   session: {
-    version: 1,
+    version: 2,
+    upgrades: { 1: upgradeSessionFromVersion1 },
     isValid: ({ token, user }) =>
       typeof token === 'string'
         ? isEntry(user)
@@ -53,7 +58,7 @@ const FORMATS = {
     version: 1,
     isValid: ({ offsetMs }) => Number.isFinite(offsetMs),
   },
-  chat: { version: 1 },
+  chat: { version: 2, upgrades: { 1: upgradeChatFromVersion1 } },
   savedCatalogue: cachedResponsesFormat,
   savedPackages: cachedResponsesFormat,
   savedReviews: cachedResponsesFormat,
@@ -78,10 +83,10 @@ function parseEntry(
       `parseEntry: expected formatVersion ${version}, received ${String(formatVersion)}`,
     );
 
-  const entry = { ...initialValue, ...(upgrade?.(fields) ?? fields) };
+  const entry = { ...initialValue, ...fields };
   if (isValid && !isValid(entry))
     throw new Error('parseEntry: unexpected shape');
-  return entry;
+  return upgrade?.(entry) ?? entry;
 }
 
 function reportDiscardedEntry(key: string, reason: unknown): void {

@@ -43,13 +43,13 @@ describe('versions', () => {
   test('restores the cached responses of version 2', async () => {
     await AsyncStorage.setItem(
       'pamposh.savedCatalogue',
-      '{"getOperator[]":{"data":{"name":"Pamposh"},"byteCount":18,"savedAt":7},"formatVersion":2}',
+      '{"listWeather[]":{"data":{"items":[]},"byteCount":12,"savedAt":7},"formatVersion":2}',
     );
 
     const store = await restoreStore();
 
     expect(store.getState().savedCatalogue).toEqual({
-      'getOperator[]': { data: { name: 'Pamposh' }, byteCount: 18, savedAt: 7 },
+      'listWeather[]': { data: { items: [] }, byteCount: 12, savedAt: 7 },
     });
   });
 

@@ -1,5 +1,5 @@
 import Ajv, { type ErrorObject } from 'ajv/dist/2020';
-import { memoize, pick } from 'es-toolkit';
+import { findKey, memoize, pick } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 
 // Tests name their records `booking-1`, so a UUID is checked only as a string.
@@ -63,6 +63,13 @@ export const findRouteTemplate = memoize((route: string) =>
       new RegExp(`^${template.replace(/{\w+}/g, '[^/]+')}$`).test(route),
     ),
 );
+
+export function findTemplateByOperationId(operationId: string) {
+  return findKey(
+    operationsByTemplate,
+    (operation) => operation.operationId === operationId,
+  );
+}
 
 function findOperation(route: string) {
   return operationsByTemplate[findRouteTemplate(route)];

@@ -35,7 +35,12 @@ export async function enterText(label: string, text: string) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
-async function mountApp(services, { route, tab }) {
+/** Starts the app from what is stored, with the installed `fetch` and `WebSocket`. */
+export async function mountApp({
+  route,
+  tab,
+  services = createFakeServices(),
+}) {
   const mainRoute = { name: 'Main', state: tab && { routes: [tab] } };
   const routes = route ? [mainRoute, route] : [mainRoute];
   // Without an initial state, the app follows its launch link.
@@ -80,7 +85,7 @@ export async function renderApp({
   const socket = installFakeSocket();
   const services = createFakeServices(serviceOverrides);
 
-  await mountApp(services, { route, tab });
+  await mountApp({ route, tab, services });
   return { api, socket, services };
 }
 
@@ -88,5 +93,5 @@ export async function renderApp({
 export async function restartApp({ route, tab } = {}) {
   await advanceTime(PERSIST_DELAY_MS);
   await screen.unmountAsync();
-  await mountApp(createFakeServices(), { route, tab });
+  await mountApp({ route, tab });
 }

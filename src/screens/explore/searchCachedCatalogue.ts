@@ -81,17 +81,14 @@ function buildVocabulary({
     ...packages.flatMap(({ id, title, category }) =>
       listEntries([title, category], id, 'text'),
     ),
-    // A response that an earlier version cached has no `alternativeNames`.
-    ...destinations.flatMap(
-      ({ id, name, highlights, alternativeNames = [] }) => [
-        ...listEntries(
-          [name, name.replaceAll(' ', ''), ...alternativeNames],
-          id,
-          'destination',
-        ),
-        ...listEntries(highlights, id, 'highlight'),
-      ],
-    ),
+    ...destinations.flatMap(({ id, name, highlights, alternativeNames }) => [
+      ...listEntries(
+        [name, name.replaceAll(' ', ''), ...alternativeNames],
+        id,
+        'destination',
+      ),
+      ...listEntries(highlights, id, 'highlight'),
+    ]),
   ];
 }
 

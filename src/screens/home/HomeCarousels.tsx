@@ -64,8 +64,7 @@ export function HomeCarousels({
           isImageDeferred,
         ) => (
           <ImageTile
-            // A response that an earlier version cached has no `artwork`.
-            source={isImageDeferred ? undefined : (picture ?? artwork)?.cardUrl}
+            source={isImageDeferred ? undefined : (picture ?? artwork).cardUrl}
             title={name}
             subtitle={formatAltitude(altitudeMetres)}
             minHeight={168}

@@ -3,7 +3,7 @@ import { use, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconCircle } from '../../components/content/IconCircle';
 import { Text } from '../../components/content/Text';
-import type { Destination, StoredImage } from '../../services/api/generatedApi';
+import type { Destination } from '../../services/api/generatedApi';
 import { PIN_SIZE, RedrawPinContext } from '../../services/device/map/pinMap';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -19,8 +19,7 @@ export function DestinationPin({
   selected: boolean;
 }): ReactNode {
   const styles = useStyles();
-  // A response that an earlier version cached has no `artwork`.
-  const image: StoredImage | undefined = picture ?? artwork;
+  const { thumbUrl } = picture ?? artwork;
   const redrawPin = use(RedrawPinContext);
   useEffect(() => redrawPin(), [redrawPin, selected]);
 
@@ -28,9 +27,9 @@ export function DestinationPin({
     // Android sizes the marker's bitmap from this view, so it must not be flattened.
     <View collapsable={false} style={styles.pin}>
       <View style={[styles.ring, selected && styles.selected]}>
-        {image ? (
+        {thumbUrl ? (
           <Image
-            source={image.thumbUrl}
+            source={thumbUrl}
             onDisplay={redrawPin}
             style={styles.picture}
           />

@@ -3,14 +3,15 @@ import { buildLine } from '../../../server/src/shared/bookingLines';
 import { buildStatement } from '../../../server/src/shared/buildStatement';
 import type {
   Booking,
+  CategorySummary,
+  Destination,
   PackageSummary,
   Rewards,
-  StatementEntry,
 } from '../../services/api/generatedApi';
-import { toIndiaDate } from '../../utils/dates';
 import { CachedResponses } from './cachedResponses';
 import { getRoomLimits } from '../../../server/src/shared/selection';
 import { buildPlainRateCard } from '../../utils/plainRateCard';
+import { listVersion2Entries } from './version2Entries';
 
 type Version2Booking = Omit<
   Booking,
@@ -28,48 +29,11 @@ type Version2Booking = Omit<
   isHoldIndefinite: boolean;
 };
 
-function listEntries({ payments, refunds }: Version2Booking): StatementEntry[] {
-  const paymentEntries = payments.flatMap(({ id, succeededAt, ...payment }) => {
-    if (!succeededAt) return [];
-    const entry = {
-      kind: 'payment',
-      paymentId: id,
-      movedOn: toIndiaDate(succeededAt),
-    } as const;
-    return [
-      {
-        ...entry,
-        channel: payment.settledMethod ?? payment.method,
-        amountPaise: payment.amountPaise,
-      },
-      {
-        ...entry,
-        channel: 'pamposh_wallet',
-        amountPaise: payment.walletDebitPaise,
-      },
-    ];
-  });
-  const refundEntries = refunds.flatMap(({ completedAt, amountPaise }) => {
-    if (!completedAt) return [];
-    const entry = {
-      kind: 'refund',
-      paymentId: '',
-      movedOn: toIndiaDate(completedAt),
-    } as const;
-    return {
-      ...entry,
-      channel: paymentEntries[0]?.channel ?? '',
-      amountPaise: -amountPaise,
-    };
-  });
-  return [...paymentEntries, ...refundEntries]
-    .filter(({ amountPaise }) => amountPaise !== 0)
-    .map((entry, index) => ({ ...entry, id: index }));
-}
-
-function upgradeBooking(booking: Version2Booking): Booking {
-  const isExpiring =
-    booking.status === 'pending_payment' && !booking.isHoldIndefinite;
+function upgradeBooking({
+  isHoldIndefinite,
+  ...booking
+}: Version2Booking): Booking {
+  const isExpiring = booking.status === 'pending_payment' && !isHoldIndefinite;
   const lines = [
     buildLine(
       'adult',
@@ -82,7 +46,10 @@ function upgradeBooking(booking: Version2Booking): Booking {
   return {
     ...booking,
     lines: lines.filter(({ amountPaise }) => amountPaise !== 0),
-    statement: buildStatement({ ...booking, entries: listEntries(booking) }),
+    statement: buildStatement({
+      ...booking,
+      entries: listVersion2Entries(booking),
+    }),
     holdExpiresAt: isExpiring ? booking.holdExpiresAt : null,
     hasOpenBalance: booking.duePaise > 0 && !isExpiring,
     isAwaitingClosureChoice: false,
@@ -105,11 +72,33 @@ function upgradeSummaryPage(page: { items: Version2Summary[] }): object {
   return { ...page, items: page.items.map(upgradeSummary) };
 }
 
+// The phone has no file for a destination's artwork, so it could not show one offline.
+const MISSING_IMAGE = { id: '', thumbUrl: '', cardUrl: '', fullUrl: '' };
+
 /** By endpoint name. Each adds the fields that version 2 of its response lacks. */
 const UPGRADES: Record<string, (data: never) => unknown> = {
   getPackage: (travelPackage: Version2Summary) => ({
     ...buildPlainRateCard(travelPackage),
     ...upgradeSummary(travelPackage),
+  }),
+  listCategories: (page: {
+    items: Omit<CategorySummary, 'bookableCount'>[];
+  }) => ({
+    ...page,
+    items: page.items.map((summary) => ({
+      bookableCount: summary.packageCount,
+      ...summary,
+    })),
+  }),
+  listDestinations: (page: {
+    items: Omit<Destination, 'alternativeNames' | 'artwork'>[];
+  }) => ({
+    ...page,
+    items: page.items.map((destination) => ({
+      alternativeNames: [],
+      artwork: MISSING_IMAGE,
+      ...destination,
+    })),
   }),
   listPackages: upgradeSummaryPage,
   listWishlist: upgradeSummaryPage,
@@ -126,6 +115,13 @@ const UPGRADES: Record<string, (data: never) => unknown> = {
   listBookings: (page: { items: Version2Booking[] }) => ({
     ...page,
     items: page.items.map(upgradeBooking),
+  }),
+  getOperator: (operator: object) => ({
+    address: null,
+    email: null,
+    tourismRegistrationNumber: null,
+    aboutText: null,
+    ...operator,
   }),
   getRewards: (rewards: Omit<Rewards, 'lockedRewards'>) => ({
     lockedRewards: [],
