@@ -35,6 +35,7 @@ const MODULE_ORDER = [
   'vouchers',
   'checklists',
   'operations',
+  'tax',
   'site',
   'bookingPages',
   'quotations',

@@ -48,6 +48,7 @@ export function buildOperator(overrides = {}) {
     email: null,
     address: null,
     gstin: null,
+    gstRatePercent: 5,
     tourismRegistrationNumber: null,
     aboutText: null,
     refundPolicy: [

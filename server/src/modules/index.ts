@@ -25,6 +25,7 @@ import { reviewsModule } from './reviews/index.ts';
 import { rewardsModule } from './rewards/index.ts';
 import { seasonsModule } from './seasons/index.ts';
 import { siteModule } from './site/index.ts';
+import { taxModule } from './tax/index.ts';
 import { usersModule } from './users/index.ts';
 import { vouchersModule } from './vouchers/index.ts';
 import { waitlistModule } from './waitlist/index.ts';
@@ -45,6 +46,7 @@ export const modules: ServerModule[] = [
   notificationsModule,
   weatherModule,
   receiptsModule,
+  taxModule,
   dealsModule,
   hotelsModule,
   seasonsModule,

@@ -23,7 +23,7 @@ export interface Statement {
   entries: StatementEntry[];
 }
 
-interface StatementSource {
+export interface StatementSource {
   status: BookingStatus;
   totalPaise: number;
   paidPaise: number;

@@ -40,6 +40,7 @@ import {
   postStaffAnyDateBooking,
 } from '../support/anyDate.ts';
 import { createTestEnquiry } from '../support/enquiries.ts';
+import { registerOperator, fetchTaxDocuments } from '../support/tax.ts';
 
 async function createRateCardRecords({ staff, departure, unusedPackage }) {
   const { tiers, addOns } = await readBody(
@@ -192,6 +193,13 @@ async function createAccountRecords(fixture) {
   return { member, newTraveller, review, deletionRequest, hiddenAuthor };
 }
 
+async function createTaxRecords({ staff, traveller, departure }) {
+  await registerOperator(staff);
+  const booking = await createPaidBooking(traveller, departure);
+  const [taxDocument] = await fetchTaxDocuments(traveller, booking);
+  return { taxDocument };
+}
+
 /** Starts a server with a record on which each operation can succeed. */
 export async function setUpInputRecords() {
   const fixture = await setUpTrip({ seatsTotal: 50 });
@@ -201,6 +209,7 @@ export async function setUpInputRecords() {
   return {
     ...fixture,
     ...(await createCatalogueRecords(fixture)),
+    ...(await createTaxRecords(fixture)),
     ...(await createBookingRecords(fixture)),
     ...(await createRefundRecords(fixture)),
     ...(await createCorrectionRecords(fixture)),

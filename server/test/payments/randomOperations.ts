@@ -13,6 +13,7 @@ import {
 } from '../support/money.ts';
 import { requestVoid } from '../support/staffBuilders.ts';
 import type { TestServer } from '../support/testServer.ts';
+import { requestBilling } from '../support/tax.ts';
 
 /** One departure in each tier of the default refund policy. */
 const DAYS_TO_START = [60, 20, 10, 3];
@@ -177,6 +178,30 @@ async function voidCash(scenario: Scenario, choice: Choice) {
   return payment && requestVoid(scenario.staff, payment);
 }
 
+async function correctCash(scenario: Scenario, choice: Choice) {
+  const { payments } = await fetchSelectedBooking(scenario, choice);
+  const payment = payments.findLast(({ method }) => method === 'cash');
+  return (
+    payment &&
+    scenario.staff.patch(`/staff/payments/${payment.id}`, {
+      amountPaise: selectItem([500_00, 3_000_00, 9_000_00], choice.variant),
+      reason: 'Miscounted',
+    })
+  );
+}
+
+function issueInvoice(scenario: Scenario, choice: Choice) {
+  const { id } = selectBooking(scenario, choice);
+  return scenario.staff.post(`/staff/bookings/${id}/invoice`);
+}
+
+function changeBuyer(scenario: Scenario, choice: Choice) {
+  return requestBilling(scenario.staff, selectBooking(scenario, choice), {
+    name: 'Aarav Sharma',
+    stateCode: selectItem(['01', '07'], choice.variant),
+  });
+}
+
 async function refundRetainedMoney(scenario: Scenario, choice: Choice) {
   const { id, paidPaise } = await fetchSelectedBooking(scenario, choice);
   return scenario.staff.post(`/staff/bookings/${id}/refunds`, {
@@ -227,6 +252,9 @@ export const OPERATIONS = {
   startSharePayment,
   recordCash,
   voidCash,
+  correctCash,
+  issueInvoice,
+  changeBuyer,
   refundRetainedMoney,
   advanceClock,
   cancelBooking,

@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createScenario, OPERATIONS } from './randomOperations.ts';
+import { registerOperator } from '../support/tax.ts';
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 20270720);
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 25);
@@ -18,6 +19,9 @@ const WEIGHT_BY_OPERATION: Record<keyof typeof OPERATIONS, number> = {
   startSharePayment: 1,
   recordCash: 3,
   voidCash: 3,
+  correctCash: 2,
+  issueInvoice: 1,
+  changeBuyer: 1,
   refundRetainedMoney: 2,
   advanceClock: 1,
   cancelBooking: 2,
@@ -66,6 +70,7 @@ test(
         RATE_LIMIT_PER_ADDRESS: '1000000',
       },
     });
+    await registerOperator(await server.signInStaff());
     injectRefundRejections(server.context);
     // Scheduled tasks log their failures in place of answering 5xx.
     const logError = vi.spyOn(server.context.logger, 'error');

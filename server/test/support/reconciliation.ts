@@ -1,7 +1,10 @@
 import type { Pool } from 'pg';
+import { QUERY_BY_TAX_INVARIANT } from './taxReconciliation.ts';
 
 /** Each query returns the rows that violate its invariant. */
 const QUERY_BY_INVARIANT = {
+  ...QUERY_BY_TAX_INVARIANT,
+
   'seats_booked equals the travellers of the live bookings': `
     SELECT departures.id, seats_booked, sum(travellers) AS travellers
     FROM departures LEFT JOIN bookings

@@ -1,1 +1,2 @@
 export { rewards } from './rewards';
+export { tax } from './tax';

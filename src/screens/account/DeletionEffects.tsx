@@ -3,6 +3,8 @@ import type { DeletionPreview } from '../../services/api/generatedApi';
 import { formatInstant } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { SettingsGroup, SettingsRow } from './SettingsGroup';
+import { useIsTaxRegistered } from '../../hooks/queries/useIsTaxRegistered';
+import { t } from '../../i18n/i18n';
 
 export function formatErasureDate({ erasesAt }: DeletionPreview): string {
   return formatInstant(erasesAt, 'd MMM yyyy');
@@ -13,6 +15,7 @@ export function DeletionEffects({
 }: {
   preview: DeletionPreview;
 }): ReactNode {
+  const isTaxRegistered = useIsTaxRegistered();
   return (
     <SettingsGroup title="What happens">
       {preview.forfeitPaise > 0 && (
@@ -35,6 +38,14 @@ export function DeletionEffects({
         title="Payment records stay"
         subtitle="We keep the amounts for our accounts, without your name."
       />
+      {isTaxRegistered && (
+        <SettingsRow
+          icon="document-text-outline"
+          tone="neutral"
+          title={t('tax.deletionTitle')}
+          subtitle={t('tax.deletionDetail')}
+        />
+      )}
       <SettingsRow
         icon="arrow-undo-outline"
         title={`You can undo this before ${formatErasureDate(preview)}`}

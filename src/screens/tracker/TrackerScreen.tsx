@@ -26,6 +26,8 @@ import { TrackerTiles } from './TrackerTiles';
 import { useBookingAdvisories } from './useBookingAdvisories';
 import { StatementSection } from '../../components/booking/StatementSection';
 import { useToday } from '../../hooks/device/useServerTime';
+import { useTaxQuery } from '../../components/tax/TaxSection';
+import { TrackerTaxSection } from './TrackerTaxSection';
 
 export function TrackerScreen({
   navigation,
@@ -62,6 +64,7 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
   const isOnline = useIsOnline();
   const { advisories, needsClosureChoice, refetch } =
     useBookingAdvisories(booking);
+  const taxQuery = useTaxQuery(bookingId);
   const [activeSheet, setActiveSheet] = useState<'cancel' | 'reschedule'>();
   const closeSheet = (): void => setActiveSheet(undefined);
 
@@ -80,7 +83,9 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
       <ScrollBody
         // Cancelling is at the bottom of the page, and its refund appears at the top.
         key={String(isClosed(booking))}
-        onRefresh={() => Promise.all([onRefresh(), refetch()])}
+        onRefresh={() =>
+          Promise.all([onRefresh(), refetch(), taxQuery.refetch()])
+        }
       >
         {advisories.map((advisory) => (
           <AdvisoryNotice key={advisory.id} advisory={advisory} />
@@ -110,6 +115,7 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
           }
         />
         <StatementSection booking={booking} />
+        <TrackerTaxSection booking={booking} query={taxQuery} />
         {canTravellerCancel(booking, today) && !needsClosureChoice && (
           <TextButton
             label="Cancel booking"

@@ -1,2 +1,3 @@
 export { input } from './input.ts';
 export { rewards } from './rewards.ts';
+export { tax } from './tax.ts';

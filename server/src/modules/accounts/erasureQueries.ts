@@ -136,7 +136,7 @@ export async function isBookingErasable(
   return isErasable;
 }
 
-/** Erases every name, age, phone number and free text, and keeps the amounts. */
+/** Erases every name, age, phone number and free text, and keeps the amounts and tax documents. */
 export async function anonymiseBooking(
   transaction: Transaction,
   bookingId: string,
@@ -162,6 +162,7 @@ export async function anonymiseBooking(
     sql`
       UPDATE booking_status_changes SET reason = NULL, undo_reason = NULL
       WHERE booking_id = ${bookingId}`,
+    sql`DELETE FROM billing_details WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM voucher_overrides WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM completed_checklist_items WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM booking_pages WHERE booking_id = ${bookingId}`,

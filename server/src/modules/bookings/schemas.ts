@@ -24,6 +24,7 @@ import {
   selectionFieldsSchema,
 } from './selectionSchemas.ts';
 import { MAX_TRAVELLERS } from '../../shared/bookingRules.ts';
+import { billingInputSchema } from './invoicing/billingSchemas.ts';
 
 export const bookingStatusSchema = z
   .enum(BOOKING_STATUSES)
@@ -120,6 +121,7 @@ export const bookingFieldsSchema = z
       }),
     ...selectionFieldsSchema.shape,
     leadPhone: mobilePhoneSchema,
+    billing: billingInputSchema.optional(),
     expectedTotalPaise: paiseSchema.optional(),
   })
   .refine(

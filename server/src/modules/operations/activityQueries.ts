@@ -1,5 +1,5 @@
 import { type Database, queryRows, sql } from '../../database/query.ts';
-import { REFUND_OWED_CHANNEL } from '../bookings/money/ledger.ts';
+import { REFUND_OWED_CHANNEL } from '../bookings/money/statementQueries.ts';
 import type { BookingStatus } from '../bookings/schemas.ts';
 import type { ActivityEntry } from './schemas.ts';
 

@@ -5,10 +5,17 @@ import {
   type FieldSummaries,
 } from '../../http/editConflicts.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
+import { isTaxRegistered } from '../../shared/taxDocuments.ts';
+import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { describeRefundTiers } from './describeRefundTiers.ts';
-import { getOperatorForUpdate, updateOperator } from './queries.ts';
+import {
+  deleteTaxRegistration,
+  getOperatorForUpdate,
+  insertTaxRegistration,
+  updateOperator,
+} from './queries.ts';
 import type { Operator } from './schemas.ts';
 import type { OperatorChanges } from './staffSchemas.ts';
 
@@ -30,6 +37,9 @@ export function changeOperator(
       before: toAuditValues(before),
       after: toAuditValues(after),
     });
+    if (isTaxRegistered(after))
+      await insertTaxRegistration(transaction, toIndiaDate(clock.now()));
+    else await deleteTaxRegistration(transaction);
     await publishInvalidation(transaction, { everyone: true }, [
       'Operator',
       'Packages',
@@ -56,6 +66,7 @@ function summarizeOperator(stored: Operator): FieldSummaries<OperatorChanges> {
     email: ['Email', stored.email],
     address: ['Office address', stored.address],
     gstin: ['GSTIN', stored.gstin],
+    gstRatePercent: ['GST rate', `${stored.gstRatePercent}%`],
     tourismRegistrationNumber: [
       'Tourism registration number',
       stored.tourismRegistrationNumber,

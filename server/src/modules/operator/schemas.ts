@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { GST_RATE_PERCENTS } from '../../shared/taxDocuments.ts';
 
 export const refundTierSchema = z
   .object({
@@ -25,6 +26,8 @@ export const refundWindowSchema = z
 
 export type RefundWindow = z.output<typeof refundWindowSchema>;
 
+export const gstRateSchema = z.literal(GST_RATE_PERCENTS, 'Choose 5% or 18%.');
+
 export const operatorSchema = z
   .object({
     name: z.string(),
@@ -35,6 +38,7 @@ export const operatorSchema = z
       description: "The office's postal address. It can contain line breaks.",
     }),
     gstin: z.string().nullable(),
+    gstRatePercent: gstRateSchema,
     tourismRegistrationNumber: z.string().nullable(),
     aboutText: z
       .string()

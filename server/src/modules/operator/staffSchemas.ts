@@ -6,15 +6,20 @@ import {
   createTextSchema,
   emailSchema,
 } from '../../http/inputSchemas.ts';
-import { isValidGstin } from './gstin.ts';
-import { refundTierSchema, type RefundPolicy } from './schemas.ts';
+import {
+  gstRateSchema,
+  refundTierSchema,
+  type RefundPolicy,
+} from './schemas.ts';
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
+import { normalizeGstin, isValidGstin } from '../../shared/gstin.ts';
+import { MAX_ADDRESS_LENGTH } from '../../shared/taxDocuments.ts';
 
 const MAX_REFUND_TIERS = 8;
 
 const gstinSchema = z
   .string()
-  .transform((text) => text.replace(/[\s-]/g, '').toUpperCase())
+  .transform(normalizeGstin)
   .refine(
     isValidGstin,
     "That GSTIN isn't valid. Check its 15 characters against your certificate.",
@@ -65,8 +70,9 @@ export const operatorChangesSchema = z
     // WhatsApp Business also accepts a landline.
     whatsappPhone: createClearableSchema(businessPhoneSchema),
     email: createClearableSchema(emailSchema),
-    address: createClearableSchema(createTextSchema(300)),
+    address: createClearableSchema(createTextSchema(MAX_ADDRESS_LENGTH)),
     gstin: createClearableSchema(gstinSchema),
+    gstRatePercent: gstRateSchema,
     // The issuing departments share no format.
     tourismRegistrationNumber: createClearableSchema(createTextSchema(60)),
     aboutText: createClearableSchema(createTextSchema(2000)),

@@ -7,36 +7,12 @@ import {
 } from '../../utils/calendarDates.ts';
 import type { bookingSchema } from '../bookings/schemas.ts';
 import type { Operator } from '../operator/schemas.ts';
-import {
-  listPaymentEntries,
-  listRefundEntries,
-  type ReceiptEntry,
-} from './receiptEntries.ts';
+import { listPaymentEntries, listRefundEntries } from './receiptEntries.ts';
+import type { DetailRow, PdfContent } from './pdfContent.ts';
 import { STATUS_LABELS } from '../../shared/bookingStatuses.ts';
 import { listStatementRows } from '../../shared/statementRows.ts';
 
 type ParsedBooking = z.output<typeof bookingSchema>;
-
-export interface ReceiptAmount {
-  label: string;
-  amountPaise: number;
-}
-
-/** Everything that a receipt says, apart from its layout. */
-export interface Receipt {
-  operatorName: string;
-  operatorDetails: string[];
-  bookingCode: string;
-  issuedAt: string;
-  packageTitle: string;
-  tripDetails: { label: string; text: string }[];
-  charges: ReceiptAmount[];
-  total: ReceiptAmount;
-  payments: ReceiptEntry[];
-  refunds: ReceiptEntry[];
-  subtotals: ReceiptAmount[];
-  balance: ReceiptAmount;
-}
 
 function listOperatorDetails({
   gstin,
@@ -50,7 +26,7 @@ function listOperatorDetails({
   ]);
 }
 
-function listTripDetails(booking: ParsedBooking): Receipt['tripDetails'] {
+function listTripDetails(booking: ParsedBooking): DetailRow[] {
   return [
     { label: 'Status', text: STATUS_LABELS[booking.status] },
     {
@@ -76,23 +52,29 @@ export function buildReceipt(
   booking: ParsedBooking,
   operator: Operator,
   now: Date,
-): Receipt {
+): PdfContent {
   const { charges, total, settlements } = listStatementRows(booking);
   return {
-    operatorName: operator.name,
-    operatorDetails: listOperatorDetails(operator),
-    bookingCode: booking.code,
-    issuedAt: formatIndiaTime(now, "d MMM yyyy, h:mm aaa 'IST'"),
-    packageTitle: booking.packageTitle,
-    tripDetails: listTripDetails(booking),
-    charges,
-    total,
-    payments: listPaymentEntries(booking),
-    refunds: listRefundEntries(booking),
+    title: 'Receipt',
+    reference: booking.code,
+    titleDetails: [
+      `Booking ${booking.code}`,
+      formatIndiaTime(now, "d MMM yyyy, h:mm aaa 'IST'"),
+    ],
+    issuerName: operator.name,
+    issuerDetails: listOperatorDetails(operator),
+    heading: booking.packageTitle,
+    details: listTripDetails(booking),
+    sections: [
+      { title: 'Price', amounts: charges, total },
+      { title: 'Payments', entries: listPaymentEntries(booking) },
+      { title: 'Refunds', entries: listRefundEntries(booking) },
+    ],
     subtotals: settlements,
-    balance: {
+    total: {
       label: getBalanceLabel(booking),
       amountPaise: booking.duePaise,
     },
+    footnote: 'This is a record of payments and refunds, not a tax invoice.',
   };
 }

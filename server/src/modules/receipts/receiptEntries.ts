@@ -6,6 +6,7 @@ import { WALLET_CHANNEL } from '../bookings/money/ledger.ts';
 import type { PaymentSummary } from '../bookings/money/paymentSchemas.ts';
 import type { bookingSchema } from '../bookings/schemas.ts';
 import { isRecordedMethod } from '../payments/paymentRules.ts';
+import type { EntryRow } from './pdfContent.ts';
 import type { StatementEntry } from '../../shared/buildStatement.ts';
 
 type ReceiptBooking = Pick<
@@ -13,18 +14,10 @@ type ReceiptBooking = Pick<
   'statement' | 'payments'
 >;
 
-/** One row of a receipt's list of payments or refunds. */
-export interface ReceiptEntry {
-  date: string;
-  title: string;
-  detail: string;
-  amountPaise: number;
-}
-
 function describePayment(
   payment: PaymentSummary,
   channel: string,
-): Pick<ReceiptEntry, 'title' | 'detail'> {
+): Pick<EntryRow, 'title' | 'detail'> {
   const isGatewayCharge =
     channel !== WALLET_CHANNEL && !isRecordedMethod(payment.method);
   const months =
@@ -43,8 +36,8 @@ function listEntries(
   describeEntry: (
     payment: PaymentSummary,
     channel: string,
-  ) => Pick<ReceiptEntry, 'title' | 'detail'>,
-): ReceiptEntry[] {
+  ) => Pick<EntryRow, 'title' | 'detail'>,
+): EntryRow[] {
   return statement.entries.flatMap((entry) => {
     const payment = payments.find(({ id }) => id === entry.paymentId);
     if (entry.kind !== kind || !payment) return [];
@@ -56,11 +49,11 @@ function listEntries(
   });
 }
 
-export function listPaymentEntries(booking: ReceiptBooking): ReceiptEntry[] {
+export function listPaymentEntries(booking: ReceiptBooking): EntryRow[] {
   return listEntries(booking, 'payment', describePayment);
 }
 
-export function listRefundEntries(booking: ReceiptBooking): ReceiptEntry[] {
+export function listRefundEntries(booking: ReceiptBooking): EntryRow[] {
   return listEntries(booking, 'refund', (payment, channel) => ({
     title: `Refund · ${getMethodLabel(channel)}`,
     detail: payment.payerName,

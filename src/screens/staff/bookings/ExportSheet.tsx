@@ -16,8 +16,9 @@ import {
   formatDate,
   type CalendarDate,
 } from '../../../utils/dates';
+import { useIsTaxRegistered } from '../../../hooks/queries/useIsTaxRegistered';
 
-type ExportKind = 'bookings' | 'payments';
+type ExportKind = 'bookings' | 'payments' | 'tax-register';
 type DateRange = ExportBookingsApiArg;
 
 const KIND_OPTIONS: { kind: ExportKind; title: string; subtitle: string }[] = [
@@ -30,6 +31,11 @@ const KIND_OPTIONS: { kind: ExportKind; title: string; subtitle: string }[] = [
     kind: 'payments',
     title: 'Payments',
     subtitle: 'Money received and refunded on these days',
+  },
+  {
+    kind: 'tax-register',
+    title: 'GST register',
+    subtitle: 'Each invoice, note and voucher, with its tax',
   },
 ];
 
@@ -54,7 +60,11 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { submit: shareFile, isSubmitting } = useShareFile();
   const [selectedKind, setSelectedKind] = useState<ExportKind>('bookings');
   const [{ startDate, endDate }, setRange] = useState(getMonthToDate(today));
+  const isTaxRegistered = useIsTaxRegistered();
 
+  const kindOptions = KIND_OPTIONS.filter(
+    ({ kind }) => kind !== 'tax-register' || isTaxRegistered,
+  );
   const rangeOptions = listRangeOptions(today);
   const selectedOption = rangeOptions.find(
     ({ value }) => value.startDate === startDate && value.endDate === endDate,
@@ -72,7 +82,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title="Export for Excel" onClose={onClose}>
       <RowGroup>
-        {KIND_OPTIONS.map(({ kind, ...labels }) => (
+        {kindOptions.map(({ kind, ...labels }) => (
           <OptionRow
             key={kind}
             {...labels}

@@ -12,7 +12,7 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { describeParty } from '../../../components/operations/bookingLabels';
 import { useBookingQuery } from '../../../hooks/queries/useBookingQuery';
 import { useIsNarrow } from '../../../hooks/device/useIsNarrow';
-import { combineQueries, useQuery } from '../../../hooks/queries/useQuery';
+import { useQuery } from '../../../hooks/queries/useQuery';
 import type { ScreenProps } from '../../../routes/screenProps';
 import { api, type Booking } from '../../../services/api/generatedApi';
 import { formatDateRange } from '../../../utils/dates';
@@ -31,6 +31,8 @@ import { StatusCard } from './StatusCard';
 import { TripChanges } from './TripChanges';
 import { VoucherSection } from './VoucherSection';
 import { StatementSection } from '../../../components/booking/StatementSection';
+import { useTaxQuery } from '../../../components/tax/TaxSection';
+import { StaffTaxSection } from './StaffTaxSection';
 
 const SOURCE_LABELS: Record<Booking['source'], string> = {
   app: 'In the app',
@@ -53,6 +55,7 @@ export function StaffBookingScreen({
   const advisories = useQuery(api.endpoints.getBookingAdvisories, {
     id: bookingId,
   }).data?.advisories;
+  const taxQuery = useTaxQuery(bookingId);
   const isNarrow = useIsNarrow();
   const [openSheet, setOpenSheet] = useState<SheetName>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -103,7 +106,15 @@ export function StaffBookingScreen({
             )
           }
         >
-          <ScrollBody onRefresh={combineQueries(query, activity).refetch}>
+          <ScrollBody
+            onRefresh={() =>
+              Promise.all([
+                query.refetch(),
+                activity.refetch(),
+                taxQuery.refetch(),
+              ])
+            }
+          >
             <ContactBar
               booking={booking}
               onChat={(userId) =>
@@ -159,6 +170,7 @@ export function StaffBookingScreen({
               onCancel={() => setOpenSheet('cancellation')}
             />
             <StatementSection booking={booking} />
+            <StaffTaxSection booking={booking} query={taxQuery} />
             <ActivitySection query={activity} />
           </ScrollBody>
           {openSheet === 'payment' && (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { nameField } from '../../../components/forms/fieldPresets';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
@@ -13,6 +13,9 @@ import { formatPhone } from '../../../utils/phoneNumbers';
 import { SettingsForm } from '../../account/SettingsForm';
 import { useEdit } from '../../../hooks/forms/useEdit';
 import { useEditorQuery } from '../../../hooks/queries/useEditorQuery';
+import { MAX_ADDRESS_LENGTH } from '../../../../server/src/shared/taxDocuments';
+import { isBlank } from '../../../utils/text';
+import { GstRateField } from './GstRateField';
 
 const TITLE = 'Operator details';
 
@@ -49,10 +52,15 @@ function OperatorForm({
     email: operator.email ?? '',
     address: operator.address ?? '',
     gstin: operator.gstin ?? '',
+    gstRatePercent: operator.gstRatePercent,
     tourismRegistrationNumber: operator.tourismRegistrationNumber ?? '',
     aboutText: operator.aboutText ?? '',
   };
   const form = useForm({ defaultValues });
+  const [gstin, address, gstRatePercent] = useWatch({
+    control: form.control,
+    name: ['gstin', 'address', 'gstRatePercent'],
+  });
   const saveEdit = useEdit(operator, defaultValues, (operatorChanges) =>
     updateOperator({ operatorChanges }).unwrap(),
   );
@@ -96,7 +104,7 @@ function OperatorForm({
         hint="With the PIN code. Shown on your website and in the app."
         autoCapitalize="words"
         multiline
-        maxLength={300}
+        maxLength={MAX_ADDRESS_LENGTH}
       />
       <FormTextField
         control={form.control}
@@ -111,10 +119,19 @@ function OperatorForm({
         control={form.control}
         name="gstin"
         label="GSTIN"
-        hint="15 characters, printed on receipts. Leave it empty if you have none."
+        hint="15 characters. With it, bookings get GST invoices. Leave it empty if you have none."
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {!isBlank(gstin) && (
+        <GstRateField
+          ratePercent={gstRatePercent}
+          hasAddress={!isBlank(address)}
+          onChange={(ratePercent) =>
+            form.setValue('gstRatePercent', ratePercent, { shouldDirty: true })
+          }
+        />
+      )}
       <FormTextField
         control={form.control}
         name="aboutText"

@@ -47,6 +47,7 @@ export async function createBooking(
         amounts.children,
       ),
       leadPhone: input.leadPhone,
+      billing: input.billing,
       refundPolicy: departure.refundPolicy,
       holdExpiresAt: addMinutes(now, HOLD_MINUTES),
       source: 'app',

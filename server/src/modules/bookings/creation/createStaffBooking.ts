@@ -92,6 +92,7 @@ export async function createStaffBooking(
         amounts.children,
       ),
       leadPhone: input.leadPhone,
+      billing: input.billing,
       refundPolicy: departure.refundPolicy,
       holdExpiresAt: resolveHoldEnd(input.holdExpiresAt, departure, now),
       source: 'staff',

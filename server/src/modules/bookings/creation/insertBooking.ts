@@ -6,6 +6,8 @@ import { generateReadableCode } from '../../../utils/randomCodes.ts';
 import type { AgreedTerms } from '../../catalogue/pricing.ts';
 import type { Departure } from '../../catalogue/schemas.ts';
 import type { ItineraryDayInput } from '../../catalogue/staffSchemas.ts';
+import { upsertBilling } from '../invoicing/billingQueries.ts';
+import type { BillingInput } from '../invoicing/billingSchemas.ts';
 import { appendBookingLines } from '../money/lines.ts';
 import type { BookingRow } from '../queries.ts';
 import type { BookingAmounts } from '../schemas.ts';
@@ -49,6 +51,7 @@ export interface NewBooking
       | 'createdAt'
     > {
   travellers: Traveller[];
+  billing?: BillingInput;
   rateCard: RateCard;
   holdExpiresAt: Date;
   quotedTrip?: QuotedTrip;
@@ -119,6 +122,8 @@ export async function insertBooking(
   if (!row) return insertBooking(transaction, departure, booking);
 
   await insertTravellers(transaction, row.id, booking.travellers);
+  if (booking.billing)
+    await upsertBilling(transaction, row.id, booking.billing);
   await appendBookingLines(
     transaction,
     row.id,

@@ -5,10 +5,9 @@ import {
   type CalendarDate,
   toIndiaDate,
 } from '../../../utils/calendarDates.ts';
+import { issueTaxDocumentsAtCommit } from '../invoicing/issueTaxDocuments.ts';
 
 export const WALLET_CHANNEL = 'pamposh_wallet';
-/** Holds an approved refund until its money is returned. Nothing really moves through it. */
-export const REFUND_OWED_CHANNEL = 'refund_owed';
 
 export interface NewLedgerEntry extends Omit<StatementEntry, 'id' | 'movedOn'> {
   bookingId: string;
@@ -21,24 +20,6 @@ export interface NewLedgerEntry extends Omit<StatementEntry, 'id' | 'movedOn'> {
   note?: string | null;
   createdAt: Date;
 }
-
-/** No other entry reverses the row `entries`, and it reverses none. */
-export const isEntryInForce = sql`(
-  entries.reversed_entry_id IS NULL
-  AND NOT EXISTS (SELECT FROM ledger_entries WHERE reversed_entry_id = entries.id)
-)`;
-
-/** The money that the row `bookings` received and returned, as a JSON array of StatementEntry. */
-export const statementEntriesJson = sql`
-  to_json(ARRAY(
-    SELECT json_build_object(
-      'id', id, 'kind', kind, 'channel', channel, 'amountPaise', amount_paise,
-      'movedOn', moved_on, 'paymentId', payment_id
-    )
-    FROM ledger_entries AS entries
-    WHERE booking_id = bookings.id AND channel <> ${REFUND_OWED_CHANNEL} AND ${isEntryInForce}
-    ORDER BY moved_on, id
-  ))`;
 
 /**
  * The only writer of the ledger. It keeps `paid_paise` equal to the sum of the entries,
@@ -67,4 +48,5 @@ export async function appendLedgerEntry(
       UPDATE bookings SET paid_paise = paid_paise + entry.amount_paise
       FROM entry WHERE bookings.id = entry.booking_id`,
   );
+  issueTaxDocumentsAtCommit(transaction, entry.bookingId, entry.createdAt);
 }

@@ -2,16 +2,7 @@ import { sql, writeRows } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 import type { BookingLine } from '../../../shared/bookingLines.ts';
 import { sumAmounts } from '../../../shared/rupees.ts';
-
-/** The lines of the row `bookings`, as a JSON array of BookingLine. */
-export const linesJson = sql`
-  to_json(ARRAY(
-    SELECT json_build_object(
-      'kind', kind, 'description', description, 'quantity', quantity,
-      'unitPricePaise', unit_price_paise, 'amountPaise', amount_paise
-    )
-    FROM booking_lines WHERE booking_id = bookings.id ORDER BY id
-  ))`;
+import { issueTaxDocumentsAtCommit } from '../invoicing/issueTaxDocuments.ts';
 
 /** The only writer of lines. It keeps `total_paise` equal to their sum. */
 export async function appendBookingLines(
@@ -20,7 +11,7 @@ export async function appendBookingLines(
   lines: BookingLine[],
   now: Date,
 ): Promise<void> {
-  await writeRows(
+  const changedRowCount = await writeRows(
     transaction,
     sql`
       WITH inserted AS (
@@ -40,6 +31,8 @@ export async function appendBookingLines(
       UPDATE bookings SET total_paise = sum_paise FROM total
       WHERE id = ${bookingId} AND total_paise <> sum_paise`,
   );
+  if (changedRowCount > 0)
+    issueTaxDocumentsAtCommit(transaction, bookingId, now);
 }
 
 /** The API's summary of `lines` as one price and one discount. */

@@ -13,8 +13,7 @@ import {
 } from '../../../database/query.ts';
 import { getCreationKey, type CreationKey } from '../../../http/pagination.ts';
 import type { StatementEntry } from '../../../shared/buildStatement.ts';
-import { statementEntriesJson } from '../money/ledger.ts';
-import { linesJson } from '../money/lines.ts';
+import { statementEntriesJson, linesJson } from '../money/statementQueries.ts';
 import { refundJson } from '../money/refundJson.ts';
 import type { Refund } from '../money/refundSchemas.ts';
 import {

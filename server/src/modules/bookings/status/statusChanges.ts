@@ -10,6 +10,7 @@ import {
   STATUS_LABELS,
 } from '../../../shared/bookingStatuses.ts';
 import { notifyUser } from '../../notifications/sendPush.ts';
+import { issueTaxDocumentsAtCommit } from '../invoicing/issueTaxDocuments.ts';
 import {
   getBookingRow,
   updateProgress,
@@ -91,6 +92,7 @@ export async function changeProgress(
   change: StatusChange,
 ): Promise<BookingRow> {
   await updateProgress(transaction, booking.id, progress);
+  issueTaxDocumentsAtCommit(transaction, booking.id, change.changedAt);
   return recordStatusChange(transaction, booking, change);
 }
 

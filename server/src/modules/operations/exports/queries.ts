@@ -11,7 +11,7 @@ import {
   bookingDetailColumns,
   bookingCreationColumns,
 } from '../../bookings/reading/detailQueries.ts';
-import { REFUND_OWED_CHANNEL } from '../../bookings/money/ledger.ts';
+import { REFUND_OWED_CHANNEL } from '../../bookings/money/statementQueries.ts';
 import { recordedMethodSchema } from '../../bookings/money/paymentSchemas.ts';
 import {
   bookingTables,

@@ -6,7 +6,7 @@ import {
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 import type { CalendarDate } from '../../../utils/calendarDates.ts';
-import { isEntryInForce } from '../../bookings/money/ledger.ts';
+import { isEntryInForce } from '../../bookings/money/statementQueries.ts';
 import { recordedMethodSchema } from '../../bookings/money/paymentSchemas.ts';
 import type { RecordedPayment } from '../schemas.ts';
 

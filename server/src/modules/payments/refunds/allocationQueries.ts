@@ -9,8 +9,8 @@ import type { Transaction } from '../../../database/transaction.ts';
 import {
   type NewLedgerEntry,
   WALLET_CHANNEL,
-  REFUND_OWED_CHANNEL,
 } from '../../bookings/money/ledger.ts';
+import { REFUND_OWED_CHANNEL } from '../../bookings/money/statementQueries.ts';
 import {
   type PaymentSummary,
   recordedMethodSchema,

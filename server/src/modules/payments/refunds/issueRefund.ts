@@ -1,13 +1,12 @@
 import type { Transaction } from '../../../database/transaction.ts';
 import { enqueueJob } from '../../../jobs/jobQueue.ts';
 import { formatRupees } from '../../../utils/money.ts';
-import {
-  appendLedgerEntry,
-  REFUND_OWED_CHANNEL,
-} from '../../bookings/money/ledger.ts';
+import { appendLedgerEntry } from '../../bookings/money/ledger.ts';
+import { REFUND_OWED_CHANNEL } from '../../bookings/money/statementQueries.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { notifyManagers, notifyUser } from '../../notifications/sendPush.ts';
 import { applyWalletEntry } from '../../rewards/wallet.ts';
+import { issueTaxDocumentsAtCommit } from '../../bookings/invoicing/issueTaxDocuments.ts';
 import {
   insertAllocation,
   listRefundablePayments,
@@ -49,6 +48,8 @@ export async function issueRefund(
 ): Promise<void> {
   const now = approval.approvedAt;
   await markRefundApproved(transaction, refund, approval);
+  // An approval at ₹0 raises the charge of a cancelled booking without a ledger entry.
+  issueTaxDocumentsAtCommit(transaction, booking.id, now);
 
   const allocations = planAllocations(
     payments,

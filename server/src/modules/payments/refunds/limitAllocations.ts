@@ -9,10 +9,8 @@ import type { Transaction } from '../../../database/transaction.ts';
 import { ConflictError } from '../../../http/errors.ts';
 import { sumAmounts, formatRupees } from '../../../shared/rupees.ts';
 import type { Actor } from '../../audit/recordAuditEvent.ts';
-import {
-  appendLedgerEntry,
-  REFUND_OWED_CHANNEL,
-} from '../../bookings/money/ledger.ts';
+import { appendLedgerEntry } from '../../bookings/money/ledger.ts';
+import { REFUND_OWED_CHANNEL } from '../../bookings/money/statementQueries.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { refreshRefundStatus } from './refreshRefundStatus.ts';
 

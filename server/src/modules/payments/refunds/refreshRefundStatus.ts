@@ -1,9 +1,7 @@
 import type { Transaction } from '../../../database/transaction.ts';
 import { formatRupees } from '../../../utils/money.ts';
-import {
-  appendLedgerEntry,
-  REFUND_OWED_CHANNEL,
-} from '../../bookings/money/ledger.ts';
+import { appendLedgerEntry } from '../../bookings/money/ledger.ts';
+import { REFUND_OWED_CHANNEL } from '../../bookings/money/statementQueries.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { publishBookingChange } from '../../bookings/status/statusChanges.ts';
 import { notifyManagers, notifyUser } from '../../notifications/sendPush.ts';

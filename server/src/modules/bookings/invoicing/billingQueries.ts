@@ -1,0 +1,40 @@
+import {
+  queryOneRow,
+  queryOptionalRow,
+  sql,
+  type Database,
+} from '../../../database/query.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import { getGstinStateCode } from '../../../shared/gstin.ts';
+import type { Billing, BillingInput } from './billingSchemas.ts';
+
+const billingColumns = sql`name, state_code, address, gstin`;
+
+export function findBilling(
+  database: Database,
+  bookingId: string,
+): Promise<Billing | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT ${billingColumns} FROM billing_details WHERE booking_id = ${bookingId}`,
+  );
+}
+
+export function upsertBilling(
+  transaction: Transaction,
+  bookingId: string,
+  { name, stateCode, address, gstin }: BillingInput,
+): Promise<Billing> {
+  return queryOneRow(
+    transaction,
+    sql`
+      INSERT INTO billing_details (booking_id, ${billingColumns})
+      VALUES (
+        ${bookingId}, ${name}, ${gstin ? getGstinStateCode(gstin) : stateCode}, ${address}, ${gstin}
+      )
+      ON CONFLICT (booking_id) DO UPDATE
+      SET name = excluded.name, state_code = excluded.state_code,
+        address = excluded.address, gstin = excluded.gstin
+      RETURNING ${billingColumns}`,
+  );
+}
