@@ -1,6 +1,10 @@
 import { secondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
-import { moveTestBooking } from '../support/builders.ts';
+import {
+  HOLD_SECONDS,
+  moveTestBooking,
+  setUpHold,
+} from '../support/builders.ts';
 import { cancelAndRefund } from '../support/money.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import { readBody } from '../support/serverClient.ts';
@@ -157,3 +161,22 @@ test.each(['2027-02-28', '2027-03-03'])(
     });
   },
 );
+
+test('raising a payment on an expired hold refunds the increase', async () => {
+  const { server, booking } = await setUpHold();
+  const staff = await server.signInStaff();
+  const { payments } = await recordCashPayment(staff, booking, 500_00);
+  await server.advanceClock(HOLD_SECONDS);
+
+  const corrected = await readBody(
+    staff.patch(`/staff/payments/${payments[0].id}`, {
+      amountPaise: 900_00,
+      reason: 'Miscounted',
+    }),
+  );
+
+  expect(corrected).toMatchObject({
+    paidPaise: 0,
+    refunds: [{ amountPaise: 500_00 }, { amountPaise: 400_00 }],
+  });
+});

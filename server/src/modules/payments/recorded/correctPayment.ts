@@ -41,6 +41,7 @@ import { assertReceivedOn, assertWithinMaximum } from './recordPayment.ts';
 import { adjustRequestedRefund } from '../refunds/adjustRequestedRefund.ts';
 import { limitAllocations } from '../refunds/limitAllocations.ts';
 import type { PaymentCorrection } from '../schemas.ts';
+import { createAutomaticRefund } from '../refunds/issueRefund.ts';
 
 /** Replaces the ledger entry of `payment` with a reversal, dated like it, and a new entry. */
 async function replaceLedgerEntry(
@@ -100,6 +101,14 @@ async function applyNewPaidAmount(
     paidPaise - previous.paidPaise,
     now,
   );
+  // An expired hold keeps nothing, and has no requested refund to take the increase.
+  if (booking.status === 'expired' && paidPaise > 0) {
+    await createAutomaticRefund(transaction, booking, {
+      reason: 'incomplete_advance',
+      amountPaise: paidPaise,
+      now,
+    });
+  }
   if (paidPaise < Math.min(previous.paidPaise, booking.advancePaise))
     await withdrawReferral(transaction, booking, now);
 }
