@@ -11,12 +11,13 @@ import {
   toIndiaDate,
   type CalendarDate,
 } from '../../src/utils/calendarDates.ts';
-import type { DemoPackage } from './packages/demoPackage.ts';
+import { isInSeason, type DemoPackage } from './packages/demoPackage.ts';
 import { groupPackages } from './packages/group.ts';
 import { honeymoonPackages } from './packages/honeymoon.ts';
 import { soloPackages } from './packages/solo.ts';
 import { yatraPackages } from './packages/yatra.ts';
 import { signInDemoStaff } from './demoUsers.ts';
+import { privatePackages } from './packages/privateTrips.ts';
 
 export const ARTWORK_DIRECTORY = join(import.meta.dirname, 'artwork');
 
@@ -49,16 +50,13 @@ export interface DemoCatalogue {
 
 /** The next Saturdays of the season, then the last one of each later month. */
 function listStartDates(
-  { seasonMonths }: DemoPackage,
+  demoPackage: DemoPackage,
   today: CalendarDate,
 ): CalendarDate[] {
   return range(10, 375)
     .map((dayOffset) => addCalendarDays(today, dayOffset))
     .filter((date) => new Date(date).getUTCDay() === SATURDAY)
-    .filter(
-      (date) =>
-        seasonMonths?.includes(new Date(date).getUTCMonth() + 1) ?? true,
-    )
+    .filter((date) => isInSeason(demoPackage, date))
     .filter(
       (date, index) =>
         index < WEEKLY_DEPARTURE_COUNT ||
@@ -94,6 +92,8 @@ export async function seedPackage(
   });
   const staff = await signInDemoStaff(context);
   const { id: packageId } = await createPackage(context, staff, input);
+  const { seatsTotal } = demoPackage;
+  if (!seatsTotal) return packageId;
 
   for (const startDate of listStartDates(
     demoPackage,
@@ -102,7 +102,7 @@ export async function seedPackage(
     await createDeparture(context, staff, {
       packageId,
       startDate,
-      seatsTotal: demoPackage.seatsTotal,
+      seatsTotal,
       fixedGroup: demoPackage.category === 'group',
     });
   }
@@ -125,7 +125,7 @@ export async function seedCatalogue(context: Context): Promise<DemoCatalogue> {
   );
 
   const idsByTitle = new Map<string, string>();
-  for (const demoPackage of DEMO_PACKAGES) {
+  for (const demoPackage of [...DEMO_PACKAGES, ...privatePackages]) {
     idsByTitle.set(
       demoPackage.title,
       await seedPackage(context, demoPackage, storeArtwork),

@@ -11,6 +11,7 @@ import { seedReels } from './seedReels.ts';
 import { seedReviews } from './seedReviews.ts';
 import { seedStreak } from './seedStreak.ts';
 import { seedTrips } from './seedTrips.ts';
+import { seedRateCards } from './seedRateCards.ts';
 
 export async function seedEmptyDatabase(
   context: DevContext,
@@ -25,6 +26,7 @@ export async function seedEmptyDatabase(
   console.log('Creating the demo data…');
   await seedOperator(context);
   const catalogue = await seedCatalogue(context);
+  await seedRateCards(context, catalogue);
   await seedStreak(context);
   await seedBookings(context, catalogue);
   await seedStaffBookings(context, catalogue);
