@@ -55,12 +55,14 @@ test.describe('with demo data', () => {
 
   test('every page', async ({ page, server, scenario }) => {
     const deals = await scenario.guest.get('/packages?dealOnly=true');
+    const winter = await scenario.guest.get('/packages?search=heated+rooms');
     const paths = {
       '01-home': '/',
       '02-trips': '/trips',
       '03-trips-destination': '/trips?destinationId=gulmarg',
       '04-trips-no-match': '/trips?search=submarine',
       '05-package': `/trips/${deals.items[0].id}`,
+      '05-package-tiers': `/trips/${winter.items[0].id}`,
       '06-about': '/about',
       '07-contact': '/contact',
       '08-refund-policy': '/refund-policy',

@@ -159,6 +159,24 @@
   margin-top: 6px;
 }
 
+.stays {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(max(110px, 22%), 1fr));
+  gap: 12px;
+}
+
+.stays li {
+  display: grid;
+  align-content: start;
+  gap: 2px;
+}
+
+.stays .card-image {
+  overflow: hidden;
+  margin-bottom: 4px;
+  border-radius: 12px;
+}
+
 .gallery {
   display: grid;
   grid-template-columns: repeat(3, 1fr);

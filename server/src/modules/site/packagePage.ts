@@ -12,6 +12,7 @@ import { buildMediaUrl, getLinkPreviewPath } from '../media/images.ts';
 import { listPackageReviews } from '../reviews/readReviews.ts';
 import { buildPackageCard, buildReviewCard } from './packageViews.ts';
 import { renderSitePage } from './sitePage.ts';
+import { buildRateCardView } from './rateCardView.ts';
 
 const VISIBLE_DEPARTURE_COUNT = 6;
 const REVIEW_COUNT = 4;
@@ -44,6 +45,7 @@ export async function renderPackagePage(
   return renderSitePage(context, 'site/package', {
     ...travelPackage,
     ...card,
+    ...buildRateCardView(travelPackage),
     // A chat keeps its preview after a deal ends, so it states the list price.
     description: `${subtitle} · ${formatRupees(card.pricePerPersonPaise)} per person`,
     previewImageUrl: cover
