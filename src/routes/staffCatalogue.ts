@@ -1,5 +1,11 @@
 export type PackageSection =
-  'basics' | 'images' | 'itinerary' | 'inclusions' | 'requirements';
+  | 'basics'
+  | 'images'
+  | 'itinerary'
+  | 'inclusions'
+  | 'requirements'
+  | 'facts'
+  | 'availability';
 
 export type StaffCatalogueParams = {
   PackageOverview: { packageId: string };
@@ -11,5 +17,11 @@ export type StaffCatalogueParams = {
   /** `packageId` and `discountPct` are the initial values of a new deal. */
   DealEditor: { dealId?: string; packageId?: string; discountPct?: number };
   ReelEditor: { reelId?: string };
-  DestinationEditor: { destinationId: string };
+  DestinationEditor: { destinationId?: string };
+  RateCardEditor: { packageId: string };
+  AddOnEditor: { packageId: string };
+  PackageSeasons: { packageId: string };
+  /** `packageId` is the initial package of a new season. */
+  SeasonEditor: { seasonId?: string; packageId?: string };
+  HotelEditor: { hotelId?: string };
 };

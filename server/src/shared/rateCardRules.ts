@@ -1,11 +1,14 @@
 import type { Tier } from './rateCard.ts';
 import { formatRupees } from './rupees.ts';
 
+export const MIN_ADULT_PRICE_PAISE = 100_00;
+export const MAX_PRICE_PAISE = 10_00_000_00;
 export const MAX_TIER_COUNT = 6;
 export const MAX_ADD_ON_COUNT = 12;
 export const MAX_PARTY_PRICE_COUNT = 6;
 /** The adult price is for two, so a party price starts above that. */
 export const MIN_PARTY_GUEST_COUNT = 3;
+export const MAX_PARTY_GUEST_COUNT = 60;
 export const MAX_TIER_NAME_LENGTH = 30;
 export const MAX_ADD_ON_NAME_LENGTH = 60;
 export const DEFAULT_TIER_NAME = 'Standard';

@@ -210,6 +210,23 @@ test('a PUT with only a price changes the first tier and keeps the rest', async 
   });
 });
 
+test('a PUT without an availability keeps it', async () => {
+  const availability = {
+    startDate: '2027-11-01',
+    endDate: '2028-03-31',
+    noticeDays: 2,
+    maxBookingsPerDay: 5,
+  };
+  const { staff, travelPackage } = await setUpPackage({ availability });
+
+  const { body } = await staff.put(
+    `/staff/packages/${travelPackage.id}`,
+    buildPackageInput(),
+  );
+
+  expect(body.availability).toEqual(availability);
+});
+
 test.each([
   ['the price', { pricePerPersonPaise: 14_000_00 }],
   [

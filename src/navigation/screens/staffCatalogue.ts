@@ -8,6 +8,11 @@ import { PackagePreviewScreen } from '../../screens/staff/packageEditor/PackageP
 import { ReelEditorScreen } from '../../screens/staff/reels/ReelEditorScreen';
 import type { StaffCatalogueParams } from '../../routes/staffCatalogue';
 import type { ScreenDefinitions } from '../../routes/screenProps';
+import { HotelEditorScreen } from '../../screens/staff/hotels/HotelEditorScreen';
+import { AddOnEditorScreen } from '../../screens/staff/rateCard/AddOnEditorScreen';
+import { RateCardEditorScreen } from '../../screens/staff/rateCard/RateCardEditorScreen';
+import { PackageSeasonsScreen } from '../../screens/staff/seasons/PackageSeasonsScreen';
+import { SeasonEditorScreen } from '../../screens/staff/seasons/SeasonEditorScreen';
 
 export const staffCatalogueScreens: ScreenDefinitions<StaffCatalogueParams> = {
   PackageOverview: { component: PackageOverviewScreen, access: 'staff' },
@@ -18,4 +23,9 @@ export const staffCatalogueScreens: ScreenDefinitions<StaffCatalogueParams> = {
   DealEditor: { component: DealEditorScreen, access: 'staff' },
   ReelEditor: { component: ReelEditorScreen, access: 'staff' },
   DestinationEditor: { component: DestinationEditorScreen, access: 'staff' },
+  RateCardEditor: { component: RateCardEditorScreen, access: 'staff' },
+  AddOnEditor: { component: AddOnEditorScreen, access: 'staff' },
+  PackageSeasons: { component: PackageSeasonsScreen, access: 'staff' },
+  SeasonEditor: { component: SeasonEditorScreen, access: 'staff' },
+  HotelEditor: { component: HotelEditorScreen, access: 'staff' },
 };

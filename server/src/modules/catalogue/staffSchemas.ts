@@ -63,7 +63,7 @@ const packageFieldsSchema = z.object({
   minAge: ageSchema.nullable(),
   maxAge: ageSchema.nullable(),
   checklist: textListSchema,
-  availability: packageAvailabilitySchema.nullable(),
+  availability: packageAvailabilitySchema.nullable().optional(),
   featured: z.boolean(),
   active: z.boolean(),
 });
@@ -78,7 +78,6 @@ export const packageInputSchema = packageFieldsSchema
     minAge: packageFields.minAge.default(null),
     maxAge: packageFields.maxAge.default(null),
     checklist: packageFields.checklist.default([]),
-    availability: packageFields.availability.default(null),
     featured: packageFields.featured.default(false),
   })
   .refine(({ minAge, maxAge }) => (minAge ?? 0) <= (maxAge ?? Infinity), {

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { IconCircle } from '../../../components/content/IconCircle';
 import { OptionRow } from '../../../components/controls/OptionRow';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { FieldError } from '../../../components/forms/FieldFrame';
-import { FormDateField } from '../../../components/forms/FormDateField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Card, RowGroup } from '../../../components/layout/Card';
 import { Section } from '../../../components/layout/Section';
 import { ChipOptions } from '../../../components/operations/ChipOptions';
 import { useQuery } from '../../../hooks/queries/useQuery';
-import { useToday } from '../../../hooks/device/useServerTime';
 import { api, type AdvisoryInput } from '../../../services/api/generatedApi';
 import { isBlank } from '../../../utils/text';
+import { DateRangeFields } from '../../../components/forms/DateRangeFields';
 
 interface AdvisoryFieldsProps {
   control: Control<AdvisoryInput>;
@@ -22,27 +21,15 @@ export function AdvisoryFields({
   control,
   isPosted,
 }: AdvisoryFieldsProps & { isPosted: boolean }): ReactNode {
-  const today = useToday();
-  const startDate = useWatch({ control, name: 'startDate' });
-
-  function validateEndDate(endDate: string): true | string {
-    if (endDate === '') return 'Choose the last day.';
-    if (endDate < startDate) return "The last day can't be before the first.";
-    return endDate >= today || 'Choose today or a later day.';
-  }
-
   return (
     <>
       <KindField control={control} />
       <DestinationField control={control} />
       <Card>
-        <FormDateField control={control} name="startDate" label="First day" />
-        <FormDateField
+        <DateRangeFields
           control={control}
-          name="endDate"
-          rules={{ validate: validateEndDate }}
-          label="Last day"
-          minimumDate={startDate > today ? startDate : today}
+          start={{ name: 'startDate', label: 'First day' }}
+          end={{ name: 'endDate', label: 'Last day' }}
         />
         <FormTextField
           control={control}

@@ -9,8 +9,15 @@ import { DestinationList } from '../destinations/DestinationList';
 import { StaffReelList } from '../reels/StaffReelList';
 import { SectionTabs } from './SectionTabs';
 import { StaffPackageList } from './StaffPackageList';
+import { HotelList } from '../hotels/HotelList';
 
-const SECTIONS = ['Packages', 'Deals', 'Reels', 'Destinations'] as const;
+const SECTIONS = [
+  'Packages',
+  'Hotels',
+  'Deals',
+  'Reels',
+  'Destinations',
+] as const;
 type CatalogueSection = (typeof SECTIONS)[number];
 
 export function CatalogueScreen({
@@ -21,6 +28,14 @@ export function CatalogueScreen({
     Packages: {
       label: 'New package',
       onPress: () => navigation.navigate('PackageEditor', {}),
+    },
+    Hotels: {
+      label: 'New hotel',
+      onPress: () => navigation.navigate('HotelEditor', {}),
+    },
+    Destinations: {
+      label: 'New destination',
+      onPress: () => navigation.navigate('DestinationEditor', {}),
     },
     Deals: {
       label: 'New deal',
@@ -47,13 +62,7 @@ export function CatalogueScreen({
         <Header
           title="Catalogue"
           actions={
-            section !== 'Destinations' && (
-              <IconButton
-                variant="header"
-                icon="add"
-                {...addActions[section]}
-              />
-            )
+            <IconButton variant="header" icon="add" {...addActions[section]} />
           }
         >
           <SectionTabs
@@ -70,6 +79,12 @@ export function CatalogueScreen({
           onOpen={(packageId) =>
             navigation.navigate('PackageOverview', { packageId })
           }
+        />
+      )}
+      {section === 'Hotels' && (
+        <HotelList
+          onAdd={addActions.Hotels.onPress}
+          onOpen={(hotelId) => navigation.navigate('HotelEditor', { hotelId })}
         />
       )}
       {section === 'Deals' && (

@@ -1,57 +1,46 @@
-import type { ReactNode } from 'react';
-import { Controller, useController, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { CoverImage } from '../../../components/content/CoverImage';
-import { Button } from '../../../components/controls/Button';
-import { IconButton } from '../../../components/controls/IconButton';
-import { Row } from '../../../components/layout/Flex';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { Header } from '../../../components/layout/Header';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
-import { Section } from '../../../components/layout/Section';
-import { UploadStatus } from '../../../components/media/UploadStatus';
 import { useMediaUpload } from '../../../hooks/forms/useMediaUpload';
-import { useSubmit } from '../../../hooks/forms/useSubmit';
 import type { ScreenProps } from '../../../routes/screenProps';
 import {
   api,
-  DestinationChanges,
+  useCreateDestinationMutation,
+  useDeleteDestinationMutation,
   useUpdateDestinationMutation,
   type Destination,
 } from '../../../services/api/generatedApi';
-import { radii } from '../../../theme/metrics';
 import { EditorScreen } from '../../../components/editor/EditorScreen';
-import {
-  removeBlankItems,
-  TextListField,
-} from '../../../components/editor/TextListField';
 import { useEditorExit } from '../../../components/editor/useEditorExit';
-import { useEdit } from '../../../hooks/forms/useEdit';
 import { useEditorQuery } from '../../../hooks/queries/useEditorQuery';
-import { Text } from '../../../components/content/Text';
-
-type DestinationValues = Pick<Destination, 'picture' | 'highlights'>;
-
-function toDestinationInput({
-  picture,
-  highlights,
-}: DestinationValues): DestinationChanges {
-  return {
-    highlights: removeBlankItems(highlights),
-    imageId: picture?.id ?? null,
-  };
-}
+import { ILLUSTRATED_DESTINATION_IDS } from '../../../../server/src/shared/artwork';
+import { CoverImageField } from '../../../components/editor/CoverImageField';
+import { DestructiveButton } from '../../../components/editor/DestructiveButton';
+import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
+import { useSaveRecord } from '../../../hooks/forms/useSaveRecord';
+import { ignoreNotFound } from '../../../services/api/requestFailure';
+import { DestinationFields } from './DestinationFields';
+import {
+  buildDestinationValues,
+  toDestinationInput,
+} from './destinationValues';
 
 export function DestinationEditorScreen({
   navigation,
   route,
 }: ScreenProps<'DestinationEditor'>): ReactNode {
+  const { destinationId } = route.params;
   const query = useEditorQuery(api.endpoints.listDestinations, undefined);
-  const destination = query.data?.items.find(
-    ({ id }) => id === route.params.destinationId,
-  );
+  // The form stays when its destination leaves the list, which a deletion causes.
+  const [opened, setOpened] = useState<Destination>();
+  const destination = query.data?.items.find(({ id }) => id === destinationId);
+  if (destination && !opened) setOpened(destination);
+
+  if (!destinationId) return <DestinationForm onBack={navigation.goBack} />;
   return (
     <QueryScreen
-      query={{ ...query, data: destination }}
+      query={{ ...query, data: opened }}
       title="Destination"
       onBack={navigation.goBack}
       skeletonHeights={[210, 50, 50]}
@@ -67,107 +56,71 @@ function DestinationForm({
   stored,
   onBack,
 }: {
-  stored: Destination;
+  stored?: Destination;
   onBack: () => void;
 }): ReactNode {
-  const form = useForm<DestinationValues>({
-    defaultValues: { picture: stored.picture, highlights: stored.highlights },
+  const defaultValues = buildDestinationValues(stored);
+  const form = useForm({ defaultValues });
+  const { field: imageField } = useController({
+    control: form.control,
+    name: 'picture',
   });
-  const {
-    field: { value: picture, onChange: setImage },
-  } = useController({ control: form.control, name: 'picture' });
-  const upload = useMediaUpload('image', setImage);
+  const upload = useMediaUpload('image', imageField.onChange);
   const { discardSheet, finishEditing } = useEditorExit(
     form.formState.isDirty || upload.isBusy,
   );
+  const [createDestination] = useCreateDestinationMutation();
   const [updateDestination] = useUpdateDestinationMutation();
-  const cachedInput = toDestinationInput(stored);
-  const saveEdit = useEdit(cachedInput, cachedInput, (destinationChanges) =>
-    updateDestination({ id: stored.id, destinationChanges }).unwrap(),
-  );
+  const [deleteDestination] = useDeleteDestinationMutation();
+  const initialInput = toDestinationInput(defaultValues);
+  const saveDestination = useSaveRecord({
+    record: stored && { ...initialInput, id: stored.id },
+    initialInput,
+    sendCreate: (destinationInput, key) =>
+      createDestination({ destinationInput, 'Idempotency-Key': key }).unwrap(),
+    sendEdit: (destinationChanges, id) =>
+      updateDestination({ id, destinationChanges }).unwrap(),
+  });
 
-  const submission = useSubmit(
-    form.handleSubmit(async (values) => {
-      await saveEdit(toDestinationInput(values));
-      finishEditing(`${stored.name} saved`);
-    }),
-  );
+  const submission = useFormSubmit(form, async (values) => {
+    const { name } = await saveDestination(toDestinationInput(values));
+    finishEditing(`${name} saved`);
+  });
 
   return (
     <EditorScreen
       header={
         <Header
-          title={stored.name}
+          title={stored?.name ?? 'New destination'}
           subtitle="Shown on Home and the map"
           onBack={onBack}
         />
       }
-      submitLabel="Save changes"
+      submitLabel={stored ? 'Save changes' : 'Add destination'}
       submission={submission}
       isUploading={upload.isBusy}
     >
-      <CoverImage
-        source={(picture ?? stored.artwork).cardUrl}
-        style={styles.picture}
-      >
-        <Row wrap justify="space-between">
-          <Button
-            compact
-            needsNetwork
-            variant="overlay"
-            icon="image-outline"
-            label={picture ? 'Change photo' : 'Add a photo'}
-            disabled={upload.isBusy}
-            onPress={upload.chooseFiles}
-          />
-          {picture && (
-            <IconButton
-              icon="trash-outline"
-              label="Remove photo"
-              variant="overlay"
-              onPress={() => setImage(null)}
-            />
-          )}
-        </Row>
-      </CoverImage>
-      {!picture && (
-        <Text color="textSecondary">
-          Travellers see this illustration until you add a photo.
-        </Text>
-      )}
-      <UploadStatus upload={upload} />
-      <Section title="Highlights">
-        <Controller
-          control={form.control}
-          name="highlights"
-          rules={{
-            validate: (items) =>
-              removeBlankItems(items).length > 0 ||
-              'Add at least one highlight.',
+      <CoverImageField
+        image={imageField.value}
+        artwork={stored?.artwork}
+        upload={upload}
+        onRemove={() => imageField.onChange(null)}
+      />
+      <DestinationFields control={form.control} />
+      {stored && !ILLUSTRATED_DESTINATION_IDS.includes(stored.id) && (
+        <DestructiveButton
+          label="Delete destination"
+          question={`Delete ${stored.name}?`}
+          consequence="It leaves Home and the map. A destination that a package, booking or advisory names can't be deleted."
+          onConfirm={async () => {
+            await deleteDestination({ id: stored.id })
+              .unwrap()
+              .catch(ignoreNotFound);
+            finishEditing('Destination deleted');
           }}
-          render={({ field, fieldState }) => (
-            <TextListField
-              itemLabel="Highlight"
-              placeholder="Such as shikara rides"
-              items={field.value}
-              maxItemCount={8}
-              maxItemLength={40}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
         />
-      </Section>
+      )}
       {discardSheet}
     </EditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: {
-    minHeight: 210,
-    justifyContent: 'flex-end',
-    padding: 10,
-    borderRadius: radii.card,
-  },
-});

@@ -13,39 +13,34 @@ import { rupeeField } from '../../../components/forms/fieldPresets';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Card } from '../../../components/layout/Card';
 import { Column, Row } from '../../../components/layout/Flex';
-import { ChipOptions } from '../../../components/operations/ChipOptions';
 import { useQuery } from '../../../hooks/queries/useQuery';
-import { api } from '../../../services/api/generatedApi';
-import {
-  formatRupees,
-  parseRupees,
-  validateRupees,
-} from '../../../utils/money';
+import { api, EditablePackage } from '../../../services/api/generatedApi';
 import { formatCount, isBlank } from '../../../utils/text';
 import { MAX_TRIP_DAYS } from './packageValues';
 import type { PackageFieldsProps } from './usePackageForm';
+import { validateAdultPrice } from '../../../components/editor/priceField';
+import { FormChipField } from '../../../components/forms/FormChipField';
 
-const MIN_PRICE_PAISE = 100_00;
-const MAX_PRICE_PAISE = 10_00_000_00;
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
   value,
   label: CATEGORY_LABELS[value],
 }));
 
-function validatePrice(text: string): true | string {
-  const pricePaise = parseRupees(text);
-  if (pricePaise === undefined) return validateRupees(text);
-  return (
-    (pricePaise >= MIN_PRICE_PAISE && pricePaise <= MAX_PRICE_PAISE) ||
-    `Enter a price from ${formatRupees(MIN_PRICE_PAISE)} to ${formatRupees(MAX_PRICE_PAISE)}.`
-  );
+function describePrice(stored: EditablePackage | undefined): string {
+  const [firstTier, secondTier] = stored?.tiers ?? [];
+  return [
+    secondTier && `For ${firstTier?.name}, the first tier.`,
+    'With GST.',
+    stored?.hasBookings && 'Existing bookings keep their price.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function BasicsFields({
   control,
   stored,
 }: PackageFieldsProps): ReactNode {
-  const { field: category } = useController({ control, name: 'category' });
   return (
     <>
       <FormTextField
@@ -65,25 +60,19 @@ export function BasicsFields({
         multiline
         maxLength={400}
       />
-      <Column gap={6}>
-        <Text color="textSecondary">Category</Text>
-        <ChipOptions
-          options={CATEGORY_OPTIONS}
-          selectedValue={category.value}
-          onChange={category.onChange}
-        />
-      </Column>
+      <FormChipField
+        control={control}
+        name="category"
+        label="Category"
+        options={CATEGORY_OPTIONS}
+      />
       <FormTextField
         {...rupeeField}
         control={control}
         name="price"
         label="Price per person"
-        hint={
-          stored?.hasBookings
-            ? 'With GST. Existing bookings keep their price.'
-            : 'With GST.'
-        }
-        rules={{ validate: validatePrice }}
+        hint={describePrice(stored)}
+        rules={{ validate: validateAdultPrice }}
       />
       <DaysField control={control} stored={stored} />
       <DestinationsField control={control} />

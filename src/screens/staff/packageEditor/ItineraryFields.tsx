@@ -65,7 +65,7 @@ export function ItineraryFields({ control }: PackageFieldsProps): ReactNode {
               label={`Day ${dayNumber} description`}
               placeholder="What travellers do, and where they sleep"
               multiline
-              maxLength={600}
+              maxLength={2000}
               rules={{
                 validate: (_text, { itinerary }) =>
                   validateDay(itinerary[index]),

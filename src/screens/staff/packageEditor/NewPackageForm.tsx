@@ -15,13 +15,13 @@ import {
 } from '../../../services/api/generatedApi';
 import { EditorScreen } from '../../../components/editor/EditorScreen';
 import { DraftPreview } from './PackagePreviewScreen';
-import { PACKAGE_SECTION_NAMES, PACKAGE_SECTIONS } from './packageSections';
+import { NEW_PACKAGE_SECTION_NAMES, PACKAGE_SECTIONS } from './packageSections';
 import { toPackageInput } from './packageValues';
 import { ReviewFields } from './ReviewFields';
 import { usePackageForm } from './usePackageForm';
 import { useCreate } from '../../../hooks/forms/useCreate';
 
-const STEPS = PACKAGE_SECTION_NAMES.map((name) => PACKAGE_SECTIONS[name]);
+const STEPS = NEW_PACKAGE_SECTION_NAMES.map((name) => PACKAGE_SECTIONS[name]);
 const STEP_TITLES = [...STEPS.map(({ title }) => title), 'Review'];
 
 interface NewPackageFormProps {

@@ -29,7 +29,7 @@ export function OutdatedBookingsNotice({
       <Notice
         icon="document-text-outline"
         title={`${bookingsText} on the earlier plan`}
-        message="A booking keeps the title, itinerary and inclusions that it was sold with."
+        message="A booking keeps the title, itinerary, hotels and inclusions that it was sold with."
         action={{
           label: 'Apply the changes',
           onPress: () => setIsConfirmationOpen(true),
@@ -38,7 +38,7 @@ export function OutdatedBookingsNotice({
       {isConfirmationOpen && (
         <ConfirmSheet
           title={`Update ${bookingsText}?`}
-          message="They get this title, itinerary and inclusions, and travellers with the app are told. Their prices stay the same."
+          message="They get this title, itinerary, hotels and inclusions, and travellers with the app are told. Their prices stay the same."
           confirmLabel="Update and tell them"
           onConfirm={async () => {
             await applyPackage({ id: packageId }).unwrap();

@@ -1,16 +1,9 @@
 import type { ReactNode } from 'react';
 import { Header } from '../../../components/layout/Header';
-import { QueryScreen } from '../../../components/layout/QueryScreen';
-import { useEdit } from '../../../hooks/forms/useEdit';
-import { skipToken } from '../../../hooks/queries/useQuery';
 import { useSubmit } from '../../../hooks/forms/useSubmit';
 import type { PackageSection } from '../../../routes/staffCatalogue';
 import type { ScreenProps } from '../../../routes/screenProps';
-import {
-  api,
-  useEditPackageMutation,
-  type EditablePackage,
-} from '../../../services/api/generatedApi';
+import { type EditablePackage } from '../../../services/api/generatedApi';
 import { EditorScreen } from '../../../components/editor/EditorScreen';
 import { useEditorExit } from '../../../components/editor/useEditorExit';
 import { NewPackageForm } from './NewPackageForm';
@@ -21,17 +14,14 @@ import {
   type PackageValues,
 } from './packageValues';
 import { usePackageForm } from './usePackageForm';
-import { useEditorQuery } from '../../../hooks/queries/useEditorQuery';
+import { EditablePackageLoader } from './EditablePackageLoader';
+import { usePackageEdit } from './usePackageEdit';
 
 export function PackageEditorScreen({
   navigation,
   route,
 }: ScreenProps<'PackageEditor'>): ReactNode {
   const { packageId, section = 'basics' } = route.params;
-  const query = useEditorQuery(
-    api.endpoints.getEditablePackage,
-    packageId ? { id: packageId } : skipToken,
-  );
   if (!packageId) {
     return (
       <NewPackageForm
@@ -43,11 +33,10 @@ export function PackageEditorScreen({
     );
   }
   return (
-    <QueryScreen
-      query={query}
+    <EditablePackageLoader
+      packageId={packageId}
       title={PACKAGE_SECTIONS[section].title}
       onBack={navigation.goBack}
-      skeletonHeights={[76, 122, 76, 76]}
     >
       {(stored) => (
         <SectionForm
@@ -56,7 +45,7 @@ export function PackageEditorScreen({
           onBack={navigation.goBack}
         />
       )}
-    </QueryScreen>
+    </EditablePackageLoader>
   );
 }
 
@@ -70,11 +59,9 @@ function SectionForm({ stored, section, onBack }: SectionFormProps): ReactNode {
   const { title, Fields } = PACKAGE_SECTIONS[section];
   const { form, imageUpload, hasUnsavedChanges } = usePackageForm(stored);
   const { discardSheet, finishEditing } = useEditorExit(hasUnsavedChanges);
-  const [editPackage] = useEditPackageMutation();
-  const saveEdit = useEdit(
+  const saveEdit = usePackageEdit(
     stored,
     toPackageInput(buildPackageValues(stored)),
-    (packageChanges) => editPackage({ id: stored.id, packageChanges }).unwrap(),
   );
 
   async function saveSection(values: PackageValues): Promise<void> {

@@ -16,7 +16,11 @@ import { Section } from '../../../components/layout/Section';
 import { useIsNarrow } from '../../../hooks/device/useIsNarrow';
 import { combineQueries, useQuery } from '../../../hooks/queries/useQuery';
 import type { ScreenProps } from '../../../routes/screenProps';
-import { api, type TravelPackage } from '../../../services/api/generatedApi';
+import {
+  api,
+  EditablePackage,
+  type TravelPackage,
+} from '../../../services/api/generatedApi';
 import { radii } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../../theme/typography';
@@ -25,9 +29,16 @@ import { joinDetails } from '../../../utils/text';
 import { describePackage } from '../../../components/editor/StaffPackageCard';
 import { formatDealPeriod } from '../deals/DealCard';
 import { PackageActions } from './PackageActions';
-import { PACKAGE_SECTION_NAMES, PACKAGE_SECTIONS } from './packageSections';
+import { NEW_PACKAGE_SECTION_NAMES, PACKAGE_SECTIONS } from './packageSections';
 import { VisibilitySwitches } from './VisibilitySwitches';
 import { OutdatedBookingsNotice } from './OutdatedBookingsNotice';
+import { PackageSection } from '../../../routes/staffCatalogue';
+import { PriceRows } from './PriceRows';
+
+const DETAIL_SECTION_NAMES: PackageSection[] = [
+  ...NEW_PACKAGE_SECTION_NAMES,
+  'facts',
+];
 
 export function PackageOverviewScreen({
   navigation,
@@ -38,6 +49,8 @@ export function PackageOverviewScreen({
     useQuery(api.endpoints.getEditablePackage, { id: packageId }),
     useQuery(api.endpoints.previewPackage, { id: packageId }),
   );
+  const openSection = (section: PackageSection): void =>
+    navigation.navigate('PackageEditor', { packageId, section });
   return (
     <QueryScreen
       query={query}
@@ -81,6 +94,11 @@ export function PackageOverviewScreen({
                   navigation.navigate('PackageDepartures', { packageId })
                 }
               />
+              <SectionRow
+                section="availability"
+                stored={stored}
+                onOpen={openSection}
+              />
               <DealRow
                 packageId={packageId}
                 onOpen={(dealId) =>
@@ -93,26 +111,24 @@ export function PackageOverviewScreen({
               refetchPackage={query.refetch}
             />
             <OutdatedBookingsNotice packageId={stored.id} />
+            <Section title="Prices">
+              <PriceRows
+                travelPackage={travelPackage}
+                onOpen={(screenName) =>
+                  navigation.navigate(screenName, { packageId })
+                }
+              />
+            </Section>
             <Section title="Details">
               <RowGroup>
-                {PACKAGE_SECTION_NAMES.map((section) => {
-                  const { icon, title, describeContent } =
-                    PACKAGE_SECTIONS[section];
-                  return (
-                    <ListRow
-                      key={section}
-                      icon={icon}
-                      title={title}
-                      subtitle={describeContent(stored)}
-                      onPress={() =>
-                        navigation.navigate('PackageEditor', {
-                          packageId,
-                          section,
-                        })
-                      }
-                    />
-                  );
-                })}
+                {DETAIL_SECTION_NAMES.map((section) => (
+                  <SectionRow
+                    key={section}
+                    section={section}
+                    stored={stored}
+                    onOpen={openSection}
+                  />
+                ))}
               </RowGroup>
             </Section>
             <PackageActions
@@ -126,6 +142,24 @@ export function PackageOverviewScreen({
         </Screen>
       )}
     </QueryScreen>
+  );
+}
+
+interface SectionRowProps {
+  section: PackageSection;
+  stored: EditablePackage;
+  onOpen: (section: PackageSection) => void;
+}
+
+function SectionRow({ section, stored, onOpen }: SectionRowProps): ReactNode {
+  const { icon, title, describeContent } = PACKAGE_SECTIONS[section];
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={describeContent(stored)}
+      onPress={() => onOpen(section)}
+    />
   );
 }
 

@@ -89,8 +89,8 @@ function buildDraftPackage(
   const { pictures, destinationIds } = values;
   const input = toPackageInput(values);
   return {
-    ...input,
     ...buildPlainRateCard({ ...input, id: '' }),
+    ...input,
     id: '',
     shareUrl: '',
     pictures,

@@ -10,6 +10,9 @@ import { ItineraryFields } from './ItineraryFields';
 import { GalleryFields } from './GalleryFields';
 import { RequirementFields } from './RequirementFields';
 import type { PackageFieldsProps } from './usePackageForm';
+import { formatDateRange } from '../../../utils/dates';
+import { AvailabilityFields } from './AvailabilityFields';
+import { FactFields, describeFacts } from './FactFields';
 
 interface SectionDefinition {
   title: string;
@@ -23,7 +26,8 @@ function describeAges({ minAge, maxAge }: EditablePackage): string {
   return minAge === null ? 'Any age' : `Ages ${minAge} and up`;
 }
 
-export const PACKAGE_SECTION_NAMES: PackageSection[] = [
+/** The steps of a new package. The other sections are optional, and come after it is saved. */
+export const NEW_PACKAGE_SECTION_NAMES: PackageSection[] = [
   'basics',
   'images',
   'itinerary',
@@ -64,6 +68,24 @@ export const PACKAGE_SECTIONS: Record<PackageSection, SectionDefinition> = {
         `${inclusions.length} included`,
         `${exclusions.length} not included`,
       ),
+  },
+  facts: {
+    title: 'Meals and transport',
+    icon: 'restaurant-outline',
+    Fields: FactFields,
+    describeContent: describeFacts,
+  },
+  availability: {
+    title: 'Any date',
+    icon: 'calendar-number-outline',
+    Fields: AvailabilityFields,
+    describeContent: ({ availability }) =>
+      availability
+        ? joinDetails(
+            formatDateRange(availability.startDate, availability.endDate),
+            `${formatCount(availability.maxBookingsPerDay, 'party', 'parties')} a day`,
+          )
+        : 'Let a party choose its own date',
   },
   requirements: {
     title: 'Ages and checklist',

@@ -4,14 +4,20 @@ import type {
   Destination,
   EditablePackage,
   ItineraryDay,
-  PackageAvailability,
+  Meals,
   PackageInput,
   StoredImage,
+  Transport,
 } from '../../../services/api/generatedApi';
 import { formatAmount, parseRupees } from '../../../utils/money';
 import { isBlank } from '../../../utils/text';
 import { parseOptionalInteger } from '../../../components/editor/integerField';
 import { removeBlankItems } from '../../../components/editor/TextListField';
+import {
+  AvailabilityValues,
+  buildAvailabilityValues,
+  toAvailability,
+} from './availabilityValues';
 
 export const MAX_TRIP_DAYS = 30;
 const DEFAULT_TRIP_DAYS = 4;
@@ -34,7 +40,9 @@ export interface PackageValues {
   minAge: string;
   maxAge: string;
   checklist: string[];
-  availability: PackageAvailability | null;
+  meals: Meals | null;
+  transport: Transport | null;
+  availability: AvailabilityValues;
   featured: boolean;
   active: boolean;
 }
@@ -62,7 +70,9 @@ export function buildPackageValues(stored?: EditablePackage): PackageValues {
     minAge: String(stored?.minAge ?? ''),
     maxAge: String(stored?.maxAge ?? ''),
     checklist: stored?.checklist ?? [],
-    availability: stored?.availability ?? null,
+    meals: stored?.meals ?? null,
+    transport: stored?.transport ?? null,
+    availability: buildAvailabilityValues(stored?.availability ?? null),
     featured: stored?.featured ?? false,
     active: stored?.active ?? true,
   };
@@ -82,16 +92,12 @@ export function listDescribedDays({
 /** Expects values that have passed their fields' rules. */
 export function toPackageInput(
   values: PackageValues,
-): Required<
-  Omit<
-    PackageInput,
-    'tiers' | 'addOns' | 'freeUnderAge' | 'meals' | 'transport'
-  >
-> {
+): Required<Omit<PackageInput, 'tiers' | 'addOns' | 'freeUnderAge'>> {
   const { price, pictures, ...sameNamedValues } = values;
   return {
     ...sameNamedValues,
     pricePerPersonPaise: parseRupees(price) ?? 0,
+    availability: toAvailability(values.availability),
     images: pictures.map(({ id }) => id),
     itinerary: listDescribedDays(values).map(({ picture, ...entry }) => ({
       ...entry,

@@ -27,7 +27,7 @@ export async function createPackage(
       context.clock.now(),
     );
     if (sourcePackageId) await copySeasons(transaction, sourcePackageId, id);
-    await replaceAvailability(transaction, id, input.availability);
+    await replaceAvailability(transaction, id, input.availability ?? null);
     await publishPackageChange(transaction);
     await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
       action: 'createPackage',

@@ -45,6 +45,7 @@ export function listStaffPackageRows(
 export interface EditablePackageRow
   extends PackageValues, Pick<EditablePackage, 'pricePerPersonPaise'> {
   id: string;
+  availability: EditablePackage['availability'];
   meals: EditablePackage['meals'];
   transport: EditablePackage['transport'];
   hasBookings: boolean;

@@ -44,7 +44,11 @@ export async function updatePackage(
     }
 
     await updatePackageRow(transaction, packageId, values);
-    await replaceAvailability(transaction, packageId, input.availability);
+    await replaceAvailability(
+      transaction,
+      packageId,
+      input.availability ?? null,
+    );
     const after = await getEditablePackage(transaction, config, packageId);
     assertNoEditConflict(before, after, expected, summarizePackage);
     for (const respelling of listRespellings(before.checklist, after.checklist))

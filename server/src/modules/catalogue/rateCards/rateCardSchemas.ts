@@ -3,17 +3,17 @@ import { createTextSchema, paiseSchema } from '../../../http/inputSchemas.ts';
 import {
   MAX_ADD_ON_COUNT,
   MAX_ADD_ON_NAME_LENGTH,
+  MAX_PARTY_GUEST_COUNT,
   MAX_PARTY_PRICE_COUNT,
+  MAX_PRICE_PAISE,
   MAX_TIER_COUNT,
   MAX_TIER_NAME_LENGTH,
+  MIN_ADULT_PRICE_PAISE,
   MIN_PARTY_GUEST_COUNT,
 } from '../../../shared/rateCardRules.ts';
 import { MIN_ADULT_AGE } from '../../../shared/selection.ts';
 import { storedImageSchema } from '../../media/schemas.ts';
 
-const MIN_PRICE_PAISE = 100_00;
-const MAX_PRICE_PAISE = 10_00_000_00;
-const MAX_PARTY_GUEST_COUNT = 60;
 const MAX_NIGHT_COUNT = 29;
 
 const priceSchema = paiseSchema.max(
@@ -21,8 +21,8 @@ const priceSchema = paiseSchema.max(
   'Enter at most ₹10,00,000.',
 );
 
-export const adultPriceSchema = priceSchema.min(
-  MIN_PRICE_PAISE,
+const adultPriceSchema = priceSchema.min(
+  MIN_ADULT_PRICE_PAISE,
   'Enter at least ₹100.',
 );
 

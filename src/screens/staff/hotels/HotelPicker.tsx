@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { Text } from '../../../components/content/Text';
+import { Button } from '../../../components/controls/Button';
+import { OptionRow } from '../../../components/controls/OptionRow';
+import { FailureNotice, Notice } from '../../../components/feedback/Notice';
+import { RowGroup } from '../../../components/layout/Card';
+import { Column, Row } from '../../../components/layout/Flex';
+import type { Hotel } from '../../../services/api/generatedApi';
+import { HotelFields } from './HotelFields';
+import { HotelThumbnail } from './HotelThumbnail';
+import { useHotelForm } from './useHotelForm';
+import { useHotelSearch } from './useHotelSearch';
+import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
+
+interface HotelPickerProps {
+  hotels: Hotel[];
+  selectedId: string | undefined;
+  prompt: string;
+  onSelect: (hotelId: string) => void;
+  onCancel: () => void;
+}
+
+/** For a sheet: chooses a saved hotel, or saves a new one and chooses it. */
+export function HotelPicker({
+  hotels,
+  selectedId,
+  prompt,
+  onSelect,
+  onCancel,
+}: HotelPickerProps): ReactNode {
+  const [isCreating, setIsCreating] = useState(hotels.length === 0);
+  const { searchField, matchingHotels } = useHotelSearch(hotels);
+  if (isCreating) {
+    return (
+      <NewHotelForm
+        onSaved={({ id }) => onSelect(id)}
+        onCancel={hotels.length === 0 ? onCancel : () => setIsCreating(false)}
+      />
+    );
+  }
+  return (
+    <Column gap={12}>
+      <Text color="textSecondary">{prompt}</Text>
+      <Row wrap>
+        <Button
+          compact
+          grow
+          variant="tonal"
+          icon="add"
+          label="New hotel"
+          onPress={() => setIsCreating(true)}
+        />
+        <Button
+          compact
+          grow
+          variant="tonal"
+          label="Cancel"
+          onPress={onCancel}
+        />
+      </Row>
+      {searchField}
+      {matchingHotels.length === 0 ? (
+        <Notice message="No hotels match. Try another word, or add a new hotel." />
+      ) : (
+        <RowGroup>
+          {matchingHotels.map(({ id, name, location, image }) => (
+            <OptionRow
+              key={id}
+              title={name}
+              subtitle={location}
+              leading={<HotelThumbnail image={image} />}
+              selected={id === selectedId}
+              onPress={() => onSelect(id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Column>
+  );
+}
+
+function NewHotelForm({
+  onSaved,
+  onCancel,
+}: {
+  onSaved: (hotel: Hotel) => void;
+  onCancel: () => void;
+}): ReactNode {
+  const { form, upload, saveHotel } = useHotelForm(undefined);
+  const submission = useFormSubmit(form, async (values) =>
+    onSaved(await saveHotel(values)),
+  );
+  return (
+    <Column gap={16}>
+      <Text color="textSecondary">
+        Save a hotel once, and use it in any package.
+      </Text>
+      <HotelFields form={form} upload={upload} />
+      <FailureNotice failure={submission.failure} />
+      <Button
+        needsNetwork
+        label="Save hotel"
+        disabled={upload.isBusy}
+        loading={submission.isSubmitting}
+        onPress={submission.submit}
+      />
+      <Button compact variant="tonal" label="Cancel" onPress={onCancel} />
+    </Column>
+  );
+}
