@@ -16,6 +16,7 @@ export const addTagTypes = [
   'Wishlist',
   'Chat',
   'Reviews',
+  'Enquiries',
   'Waitlist',
 ] as const;
 const injectedRtkApi = api
@@ -1435,6 +1436,7 @@ const injectedRtkApi = api
           'Chat',
           'Checklists',
           'Destinations',
+          'Enquiries',
           'Hotels',
           'Me',
           'Operator',
@@ -1772,6 +1774,68 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['Waitlist'],
+      }),
+      submitEnquiry: build.mutation<
+        SubmitEnquiryApiResponse,
+        SubmitEnquiryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enquiries`,
+          method: 'POST',
+          body: queryArg.enquiryRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      listEnquiries: build.query<ListEnquiriesApiResponse, ListEnquiriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/enquiries`,
+            params: {
+              filter: queryArg.filter,
+              search: queryArg.search,
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: ['Enquiries'],
+        },
+      ),
+      createStaffEnquiry: build.mutation<
+        CreateStaffEnquiryApiResponse,
+        CreateStaffEnquiryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/enquiries`,
+          method: 'POST',
+          body: queryArg.enquiryInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Enquiries'],
+      }),
+      getEnquiryCounts: build.query<
+        GetEnquiryCountsApiResponse,
+        GetEnquiryCountsApiArg
+      >({
+        query: () => ({ url: `/staff/enquiry-counts` }),
+        providesTags: ['Enquiries'],
+      }),
+      getEnquiry: build.query<GetEnquiryApiResponse, GetEnquiryApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/enquiries/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Enquiries'],
+      }),
+      editEnquiry: build.mutation<EditEnquiryApiResponse, EditEnquiryApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/enquiries/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.enquiryChanges,
+        }),
+        invalidatesTags: ['Enquiries'],
       }),
     }),
     overrideExisting: false,
@@ -2722,12 +2786,49 @@ export type LeaveDayWaitlistApiArg = {
   packageId: string;
   startDate: string;
 };
+export type SubmitEnquiryApiResponse = /** status 201 Success */ {
+  id: string;
+};
+export type SubmitEnquiryApiArg = {
+  'Idempotency-Key'?: string;
+  enquiryRequest: EnquiryRequest;
+};
+export type ListEnquiriesApiResponse = /** status 200 Success */ {
+  items: Enquiry[];
+  nextCursor: string | null;
+};
+export type ListEnquiriesApiArg = {
+  /** `to_follow_up` has the new enquiries, and the quoted ones whose `followUpDate` has come. */
+  filter?: 'to_follow_up' | 'quoted' | 'won' | 'lost' | 'all';
+  /** Part of a name or a phone number. */
+  search?: string;
+  cursor?: string;
+};
+export type CreateStaffEnquiryApiResponse =
+  /** status 201 Success */ EnquiryDetail;
+export type CreateStaffEnquiryApiArg = {
+  'Idempotency-Key'?: string;
+  enquiryInput: EnquiryInput;
+};
+export type GetEnquiryCountsApiResponse =
+  /** status 200 Success */ EnquiryCounts;
+export type GetEnquiryCountsApiArg = void;
+export type GetEnquiryApiResponse = /** status 200 Success */ EnquiryDetail;
+export type GetEnquiryApiArg = {
+  id: string;
+};
+export type EditEnquiryApiResponse = /** status 200 Success */ EnquiryDetail;
+export type EditEnquiryApiArg = {
+  id: string;
+  enquiryChanges: EnquiryChanges;
+};
 export type ResourceTag =
   | 'Advisories'
   | 'Bookings'
   | 'Chat'
   | 'Checklists'
   | 'Destinations'
+  | 'Enquiries'
   | 'Hotels'
   | 'Me'
   | 'Operator'
@@ -3674,7 +3775,7 @@ export type Booking = {
   /** Null when the booking does not expire. */
   holdExpiresAt: string | null;
   hasSplit: boolean;
-  source: 'app' | 'staff';
+  source: 'app' | 'staff' | 'quotation';
   createdAt: string;
   /** Omits voided payments, and in a list also failed ones. */
   payments: PaymentSummary[];
@@ -4484,6 +4585,7 @@ export type AuditRecordType =
   | 'departureVoucher'
   | 'chat'
   | 'deletionRequest'
+  | 'enquiry'
   | 'review'
   | 'operator'
   | 'staffMember';
@@ -4819,6 +4921,123 @@ export type WaitlistEntry = {
 export type WaitlistRequest = {
   travellers: number;
 };
+export type EnquiryRequest = {
+  name: string;
+  phone: string;
+  packageId?: string | null;
+  startDate?: string | null;
+  travellers?: number | null;
+  /** They count in `travellers`, and their names come last. */
+  children?: Child[];
+  message?: string;
+};
+export type EnquiryStatus = 'new' | 'quoted' | 'won' | 'lost';
+export type QuotationStatus =
+  'open' | 'held' | 'booked' | 'expired' | 'withdrawn';
+export type Enquiry = {
+  id: string;
+  source: 'app' | 'site' | 'staff';
+  userId: string | null;
+  name: string;
+  /** Empty once `isErased`. */
+  phone: string;
+  packageId: string | null;
+  packageTitle: string | null;
+  startDate: string | null;
+  travellers: number | null;
+  children: ChildOutput[];
+  message: string;
+  notes: string;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  followUpDate: string | null;
+  status: EnquiryStatus;
+  lostReason: string | null;
+  isErased: boolean;
+  createdAt: string;
+  /** The earlier enquiries from the same phone. */
+  earlierCount: number;
+  latestQuotation: {
+    id: string;
+    status: QuotationStatus;
+    validUntil: string;
+    lowestTotalPaise: number;
+    optionCount: number;
+  } | null;
+};
+export type EnquiryDetail = {
+  id: string;
+  source: 'app' | 'site' | 'staff';
+  userId: string | null;
+  name: string;
+  /** Empty once `isErased`. */
+  phone: string;
+  packageId: string | null;
+  packageTitle: string | null;
+  startDate: string | null;
+  travellers: number | null;
+  children: ChildOutput[];
+  message: string;
+  notes: string;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  followUpDate: string | null;
+  status: EnquiryStatus;
+  lostReason: string | null;
+  isErased: boolean;
+  createdAt: string;
+  /** The earlier enquiries from the same phone. */
+  earlierCount: number;
+  latestQuotation: {
+    id: string;
+    status: QuotationStatus;
+    validUntil: string;
+    lowestTotalPaise: number;
+    optionCount: number;
+  } | null;
+  /** The latest ones, newest first. */
+  earlierEnquiries: Enquiry[];
+};
+export type EnquiryInput = {
+  name: string;
+  phone: string;
+  packageId?: string | null;
+  startDate?: string | null;
+  travellers?: number | null;
+  /** They count in `travellers`, and their names come last. */
+  children?: Child[];
+  /** Only staff read them. */
+  notes?: string;
+  assigneeId?: string | null;
+  followUpDate?: string | null;
+};
+export type EnquiryCounts = {
+  /** New, and without a follow-up date. */
+  newCount: number;
+  /** New or quoted, with a follow-up date that has come. */
+  dueCount: number;
+};
+export type EnquiryChanges = {
+  name?: string;
+  phone?: string;
+  packageId?: string | null;
+  startDate?: string | null;
+  travellers?: number | null;
+  /** They count in `travellers`, and their names come last. */
+  children?: Child[];
+  /** Only staff read them. */
+  notes?: string;
+  assigneeId?: string | null;
+  followUpDate?: string | null;
+  /** `new` and `quoted` both reopen it, as `quoted` if it has a quotation. */
+  status?: EnquiryStatus;
+  /** Required with the status `lost`. */
+  lostReason?: string;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+};
 export const {
   useCreatePackageMutation,
   useUpdatePackageMutation,
@@ -4912,4 +5131,7 @@ export const {
   useLeaveWaitlistMutation,
   useJoinDayWaitlistMutation,
   useLeaveDayWaitlistMutation,
+  useSubmitEnquiryMutation,
+  useCreateStaffEnquiryMutation,
+  useEditEnquiryMutation,
 } = injectedRtkApi;
