@@ -837,6 +837,61 @@ const injectedRtkApi = api
         }),
         providesTags: ['Bookings'],
       }),
+      listTaxDocuments: build.query<
+        ListTaxDocumentsApiResponse,
+        ListTaxDocumentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/tax-documents`,
+        }),
+        providesTags: ['Bookings'],
+      }),
+      getTaxDocument: build.query<
+        GetTaxDocumentApiResponse,
+        GetTaxDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tax-documents/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Bookings'],
+      }),
+      replaceBilling: build.mutation<
+        ReplaceBillingApiResponse,
+        ReplaceBillingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/billing`,
+          method: 'PUT',
+          body: queryArg.billingChange,
+        }),
+        invalidatesTags: ['Bookings'],
+      }),
+      issueInvoice: build.mutation<IssueInvoiceApiResponse, IssueInvoiceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/invoice`,
+            method: 'POST',
+            body: queryArg.invoiceRequest,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['Bookings'],
+        },
+      ),
+      exportTaxRegister: build.query<
+        ExportTaxRegisterApiResponse,
+        ExportTaxRegisterApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/exports/tax-register`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: [],
+      }),
       listDeals: build.query<ListDealsApiResponse, ListDealsApiArg>({
         query: (queryArg) => ({
           url: `/staff/deals`,
@@ -2293,6 +2348,30 @@ export type GetReceiptApiResponse = /** status 200 Success */ Blob;
 export type GetReceiptApiArg = {
   id: string;
 };
+export type ListTaxDocumentsApiResponse = /** status 200 Success */ TaxOverview;
+export type ListTaxDocumentsApiArg = {
+  id: string;
+};
+export type GetTaxDocumentApiResponse = /** status 200 Success */ Blob;
+export type GetTaxDocumentApiArg = {
+  id: string;
+};
+export type ReplaceBillingApiResponse = /** status 200 Success */ TaxOverview;
+export type ReplaceBillingApiArg = {
+  id: string;
+  billingChange: BillingChange;
+};
+export type IssueInvoiceApiResponse = /** status 201 Success */ TaxOverview;
+export type IssueInvoiceApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+  invoiceRequest: InvoiceRequest;
+};
+export type ExportTaxRegisterApiResponse = /** status 200 Success */ Blob;
+export type ExportTaxRegisterApiArg = {
+  startDate: string;
+  endDate: string;
+};
 export type ListDealsApiResponse = /** status 200 Success */ {
   items: FlashDeal[];
   nextCursor: string | null;
@@ -3544,6 +3623,7 @@ export type Operator = {
   /** The office's postal address. It can contain line breaks. */
   address: string | null;
   gstin: string | null;
+  gstRatePercent: 5 | 18;
   tourismRegistrationNumber: string | null;
   /** The text of the website's About page. */
   aboutText: string | null;
@@ -3560,6 +3640,7 @@ export type OperatorChanges = {
   email?: string | null;
   address?: string | null;
   gstin?: string | null;
+  gstRatePercent?: 5 | 18;
   tourismRegistrationNumber?: string | null;
   aboutText?: string | null;
   refundPolicy?: RefundTierInput[];
@@ -3782,6 +3863,13 @@ export type Booking = {
   refunds: Refund[];
   refundWindows: RefundWindow[];
 };
+export type BillingInput = {
+  name: string;
+  /** A GST state code, such as `07`. Required without `gstin`. */
+  stateCode?: string;
+  address?: string | null;
+  gstin?: string | null;
+};
 export type BookingRequest = {
   departureId?: string;
   packageId?: string;
@@ -3800,6 +3888,7 @@ export type BookingRequest = {
   children?: Child[];
   addOns?: AddOnChoice[];
   leadPhone: string;
+  billing?: BillingInput;
   expectedTotalPaise?: number;
 };
 export type BookingFilter =
@@ -3833,6 +3922,7 @@ export type StaffBookingRequest = {
   children?: Child[];
   addOns?: AddOnChoice[];
   leadPhone: string;
+  billing?: BillingInput;
   expectedTotalPaise?: number;
   /** A time after the start date is reduced to the end of that date. */
   holdExpiresAt: string;
@@ -4109,6 +4199,55 @@ export type WeatherReport = {
   items: TownWeather[];
   nextCursor: string | null;
   credit: WeatherCredit | null;
+};
+export type TaxDocument = {
+  id: string;
+  kind:
+    | 'receipt_voucher'
+    | 'refund_voucher'
+    | 'invoice'
+    | 'credit_note'
+    | 'debit_note';
+  number: string;
+  issuedOn: string;
+  /** Set on the receipt voucher of a voided or corrected payment. */
+  cancelledOn: string | null;
+  /** An invoice that was credited in full and issued again. */
+  isReplaced: boolean;
+  taxablePaise: number;
+  cgstPaise: number;
+  sgstPaise: number;
+  igstPaise: number;
+  totalPaise: number;
+};
+export type Billing = {
+  name: string;
+  stateCode: string;
+  address: string | null;
+  gstin: string | null;
+};
+export type TaxOverview = {
+  /** In the order of issue. */
+  items: TaxDocument[];
+  billing: Billing | null;
+  /** The latest invoice. Once it is set, only staff can change `billing`. */
+  invoiceId: string | null;
+};
+export type BillingChange = {
+  name: string;
+  /** A GST state code, such as `07`. Required without `gstin`. */
+  stateCode?: string;
+  address?: string | null;
+  gstin?: string | null;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+  /** The invoice on the screen, or null if it shows none; a stale one is rejected. */
+  expectedInvoiceId?: string | null;
+};
+export type InvoiceRequest = {
+  expectedTotalPaise?: number;
 };
 export type FlashDeal = {
   id: string;
@@ -5082,6 +5221,8 @@ export const {
   useRecordManualReturnMutation,
   useCreateCheckInMutation,
   useRegisterPushTokenMutation,
+  useReplaceBillingMutation,
+  useIssueInvoiceMutation,
   useCreateDealMutation,
   useUpdateDealMutation,
   useEditDealMutation,
