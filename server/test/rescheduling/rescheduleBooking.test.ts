@@ -150,7 +150,7 @@ test('the move is logged with its author', async () => {
   await requestReschedule(staff, booking, target);
 
   const { rows } = await server.context.pool.query(
-    'SELECT description, actor_id AS changed_by FROM audit_events',
+    'SELECT description, actor_id AS changed_by FROM audit_events WHERE booking_id IS NOT NULL',
   );
   expect(rows).toEqual([
     {

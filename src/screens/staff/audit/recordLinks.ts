@@ -36,6 +36,14 @@ export function getRecordLink(
       label: 'Open the destination',
       onPress: () => navigate('DestinationEditor', { destinationId: recordId }),
     },
+    hotel: {
+      label: 'Open the hotel',
+      onPress: () => navigate('HotelEditor', { hotelId: recordId }),
+    },
+    season: {
+      label: 'Open the season',
+      onPress: () => navigate('SeasonEditor', { seasonId: recordId }),
+    },
     deal: {
       label: 'Open the deal',
       onPress: () => navigate('DealEditor', { dealId: recordId }),
