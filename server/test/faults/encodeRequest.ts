@@ -29,7 +29,7 @@ export function encodeRequest({
 }) {
   const encodeBody =
     contentType === 'application/json' ? JSON.stringify : encodeParameters;
-  const pathname = path.replace(/{(\w+)}/, (_match, name) =>
+  const pathname = path.replace(/{(\w+)}/g, (_match, name) =>
     encodeValue(params[name]),
   );
   return {

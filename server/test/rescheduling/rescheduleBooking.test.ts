@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { readBody } from '../support/serverClient.ts';
 import {
   createTestBooking,
   createTestDeparture,
@@ -54,9 +55,11 @@ test('the seats move to the new departure', async () => {
 });
 
 test('the booking keeps its amounts after a price rise', async () => {
-  const { server, staff, booking, target } = await setUpReschedule();
-  await server.context.pool.query(
-    'UPDATE packages SET price_per_person_paise = 2000000',
+  const { staff, booking, target } = await setUpReschedule();
+  await readBody(
+    staff.patch(`/staff/packages/${booking.packageId}`, {
+      pricePerPersonPaise: 20_000_00,
+    }),
   );
 
   const { body } = await requestReschedule(staff, booking, target);
