@@ -13,7 +13,7 @@ import {
 import { parseTimeOfDay } from '../shared/timeOfDay.ts';
 import { normalizeTypedText, trimText } from '../shared/typedText.ts';
 
-const MAX_AMOUNT_PAISE = 1_00_00_000_00;
+export const MAX_AMOUNT_PAISE = 1_00_00_000_00;
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2100;
 

@@ -11,6 +11,9 @@ export const LINE_KINDS = [
   'add_on',
   'agreed_price',
   'discount',
+  'charge',
+  'credit',
+  'cancellation_fee',
 ] as const;
 
 export interface BookingLine {
@@ -19,6 +22,8 @@ export interface BookingLine {
   quantity: number;
   unitPricePaise: number;
   amountPaise: number;
+  /** Set on a line that was added after the sale. */
+  reason?: string;
 }
 
 export function buildLine(
@@ -36,13 +41,11 @@ export function buildLine(
   };
 }
 
-/** `2 travellers × ₹13,500`, `Extra bed` or `Gondola × 3`. */
-export function formatLineLabel({
-  kind,
-  description,
-  quantity,
-  unitPricePaise,
-}: BookingLine): string {
+/** `2 travellers × ₹13,500`, `Extra bed`, `Gondola × 3`, or for a negative quantity `Less: Gondola`. */
+export function formatLineLabel(line: BookingLine): string {
+  const { kind, description, quantity, unitPricePaise } = line;
+  if (quantity < 0)
+    return `Less: ${formatLineLabel({ ...line, quantity: -quantity })}`;
   if (kind !== 'adult')
     return quantity === 1 ? description : `${description} × ${quantity}`;
   const price = formatRupees(unitPricePaise);

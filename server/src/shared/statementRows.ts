@@ -5,6 +5,8 @@ import type { Statement } from './buildStatement.ts';
 export interface StatementRow {
   label: string;
   amountPaise: number;
+  /** The reason for a change, on the first of its rows. */
+  heading?: string;
 }
 
 interface StatementSource {
@@ -49,9 +51,11 @@ export function listStatementRows(booking: StatementSource): StatementRows {
     };
   }
   return {
-    charges: lines.map((line) => ({
+    charges: lines.map((line, index) => ({
       label: formatLineLabel(line),
       amountPaise: line.amountPaise,
+      heading:
+        line.reason === lines[index - 1]?.reason ? undefined : line.reason,
     })),
     total: {
       label: 'Trip total, including GST',

@@ -16,6 +16,7 @@ import { recordPushes } from '../support/push.ts';
 import { postReview } from '../support/reviews.ts';
 import { requestVoid } from '../support/staffBuilders.ts';
 import type { TestServer } from '../support/testServer.ts';
+import { changeTestBooking } from '../support/changes.ts';
 
 const PERSONAL_TEXT = 'Aarav Sharma, 9876543210, aarav.sharma@example.com';
 const PERSONAL_DATA_PATTERN = 'aarav|sharma|9876543210';
@@ -43,6 +44,11 @@ async function addStaffEntries({ server, staff }, booking) {
   await readBody(
     staff.patch(path, { travellerNames: ['Aarav K Sharma', 'Meera Sharma'] }),
   );
+  await changeTestBooking(staff, booking, {
+    reason: PERSONAL_TEXT,
+    adjustments: [{ description: PERSONAL_TEXT, amountPaise: 1_000_00 }],
+    days: [{ day: 2, text: PERSONAL_TEXT }],
+  });
   const { payments } = await readBody(
     staff.post(`${path}/payments`, {
       method: 'cash',
@@ -139,7 +145,9 @@ test('the scan finds personal data before erasure', async () => {
 
   expect(tableNames).toEqual([
     'audit_events',
+    'booking_lines',
     'booking_status_changes',
+    'booking_terms',
     'booking_travellers',
     'bookings',
     'chat_messages',

@@ -8,7 +8,6 @@ import {
 } from '../support/builders.ts';
 import { splitTestAdvance, requestCancellation } from '../support/money.ts';
 import { recordPushes } from '../support/push.ts';
-import { setUpRateCard } from '../support/rateCards.ts';
 import { readBody, fetchItems } from '../support/serverClient.ts';
 import {
   recordCashPayment,
@@ -20,24 +19,17 @@ import {
   createAlternativeDeparture,
   requestReschedule,
 } from '../support/trips.ts';
+import { setUpCouple } from '../support/changes.ts';
+import { extractPdfPages } from '../support/pdfPages.ts';
 
 const ON_ARRIVAL = { advancePaise: 3_500_00, balanceDueDate: '2027-07-20' };
 
-/** A traveller's unpaid booking of ₹35,000. */
-async function setUpTerms(departureOverrides = {}) {
-  const fixture = await setUpRateCard({}, departureOverrides);
-  const { staff, postBooking, gondola, localCab } = fixture;
-  const booking = await readBody(
-    postBooking({
-      addOns: [
-        { addOnId: gondola.id, quantity: 2 },
-        { addOnId: localCab.id, quantity: 1 },
-      ],
-    }),
-  );
+async function setUpTerms() {
+  const fixture = await setUpCouple();
+  const { staff, booking } = fixture;
   const editTerms = (terms) =>
     staff.patch(`/staff/bookings/${booking.id}/terms`, terms);
-  return { ...fixture, booking, editTerms };
+  return { ...fixture, editTerms };
 }
 
 async function setUpPaidTerms() {
@@ -244,4 +236,14 @@ test('a staff booking under 7 days ahead can be entered with its terms', async (
     advancePaise: 2_600_00,
     balanceDueDate: '2027-03-04',
   });
+});
+
+test('the PDF says that the balance is due on arrival', async () => {
+  const { traveller, booking } = await setUpPaidTerms();
+
+  const [text] = await extractPdfPages(
+    await readBody(traveller.get(`/bookings/${booking.id}/receipt`)),
+  );
+
+  expect(text).toContain('Balance due on arrival ₹31,500');
 });

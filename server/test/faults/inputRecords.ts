@@ -41,14 +41,24 @@ import {
 } from '../support/anyDate.ts';
 import { createTestEnquiry } from '../support/enquiries.ts';
 import { registerOperator, fetchTaxDocuments } from '../support/tax.ts';
+import { fetchChangeOptions } from '../support/changes.ts';
 
-async function createRateCardRecords({ staff, departure, unusedPackage }) {
+async function createRateCardRecords({
+  staff,
+  traveller,
+  departure,
+  unusedPackage,
+}) {
   const { tiers, addOns } = await readBody(
     staff.patch(`/staff/packages/${departure.packageId}`, {
       addOns: [{ name: 'Shikara', unit: 'person', pricePaise: 0 }],
     }),
   );
+  // Only a booking made after the edit has the add-on on its rate card.
+  const addOnBooking = await createPaidBooking(traveller, departure);
   return {
+    addOnBooking,
+    changeOptions: await fetchChangeOptions(staff, addOnBooking),
     tier: tiers[0],
     addOn: addOns[0],
     addedDestination: await createTestDestination(staff),
@@ -57,7 +67,7 @@ async function createRateCardRecords({ staff, departure, unusedPackage }) {
   };
 }
 
-async function createCatalogueRecords({ server, staff, departure }) {
+async function createCatalogueRecords({ server, staff, traveller, departure }) {
   const unusedPackage = await createTestPackage(server);
   const video = await uploadTestVideo(staff);
   const fullDeparture = await createAlternativeDeparture(server, departure, {
@@ -77,7 +87,12 @@ async function createCatalogueRecords({ server, staff, departure }) {
   return {
     anyDatePackage,
     unusedPackage,
-    ...(await createRateCardRecords({ staff, departure, unusedPackage })),
+    ...(await createRateCardRecords({
+      staff,
+      traveller,
+      departure,
+      unusedPackage,
+    })),
     video,
     fullDeparture,
     emptyDeparture: await createAlternativeDeparture(server, departure),

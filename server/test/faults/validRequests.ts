@@ -78,6 +78,10 @@ function buildIdsByResource(records) {
 }
 
 function buildOverridesByOperation(records) {
+  const addOnChange = {
+    id: records.addOnBooking.id,
+    expectedTotalPaise: 25_998_00,
+  };
   return {
     changeBookingStatus: {
       status: 'confirmed',
@@ -101,7 +105,7 @@ function buildOverridesByOperation(records) {
     joinDayWaitlist: { packageId: records.anyDatePackage.id },
     issueInvoice: { expectedTotalPaise: 25_998_00 },
     joinWaitlist: { departureId: records.fullDeparture.id },
-    createPayment: { method: 'emi' },
+    createPayment: { method: 'emi', amountPaise: 20_798_00 },
     approveRefund: { expectedAmountPaise: 5_200_00 },
     recordManualReturn: {
       id: records.cashRefund.id,
@@ -114,6 +118,17 @@ function buildOverridesByOperation(records) {
       id: records.confirmedBooking.id,
       expectedStatus: 'confirmed',
     },
+    addAddOns: addOnChange,
+    previewAddOns: addOnChange,
+    previewChange: { ...addOnChange, travellers: 2 },
+    changeBooking: {
+      ...addOnChange,
+      travellerNames: ['Aarav Sharma', 'Meera Bhat'],
+      travellerIds: records.changeOptions.party.map(({ id }) => id),
+      expectedTotalPaise: 26_998_00,
+      expectedVersion: records.changeOptions.version,
+    },
+    correctNames: { travellerNames: ['Aarav Sharma', 'Meera Bhat'] },
     editPaymentTerms: { advancePaise: 2_600_00 },
     correctPayment: { id: records.cashPayment.id },
     voidPayment: { id: records.cashPayment.id },

@@ -107,7 +107,7 @@ test('a screen that still shows the advance cannot start the balance', async () 
   expect(response.body).toEqual({
     code: 'amount_changed',
     message:
-      'A payment has just reached this booking. The balance to pay is now ₹20,798.',
+      'A payment or a change has just reached this booking. The balance to pay is now ₹20,798.',
   });
 });
 

@@ -22,6 +22,7 @@ const DAYS_TO_START = [60, 20, 10, 3];
 export async function createScenario(server: TestServer, runIndex: number) {
   const travelPackage = await createTestPackage(server, {
     pricePerPersonPaise: 12_999_50,
+    addOns: [{ name: 'Shikara', unit: 'person', pricePaise: 750_50 }],
   });
   const today = toIndiaDate(server.context.clock.now());
   const departures = [];
@@ -44,6 +45,7 @@ export async function createScenario(server: TestServer, runIndex: number) {
   }
   return {
     server,
+    travelPackage,
     departures,
     travellers,
     staff: await server.signInStaff(),
@@ -51,7 +53,7 @@ export async function createScenario(server: TestServer, runIndex: number) {
   };
 }
 
-type Scenario = Awaited<ReturnType<typeof createScenario>>;
+export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
 /** Two random integers: `target` selects a record, and `variant` what is done to it. */
 export interface Choice {
@@ -59,7 +61,7 @@ export interface Choice {
   variant: number;
 }
 
-function selectItem<Item>(items: Item[], index: number): Item {
+export function selectItem<Item>(items: Item[], index: number): Item {
   return items[index % items.length];
 }
 
@@ -68,7 +70,7 @@ function selectBooking({ bookings }: Scenario, { target }: Choice) {
   return selectItem(bookings.slice(-2), target);
 }
 
-async function fetchSelectedBooking(scenario: Scenario, choice: Choice) {
+export async function fetchSelectedBooking(scenario: Scenario, choice: Choice) {
   const { id, owner } = selectBooking(scenario, choice);
   return { ...(await readBody(owner.get(`/bookings/${id}`))), owner };
 }
@@ -105,7 +107,11 @@ async function startPayment(scenario: Scenario, choice: Choice) {
   });
 }
 
-async function reportResult({ server }: Scenario, payment, status: string) {
+export async function reportResult(
+  { server }: Scenario,
+  payment,
+  status: string,
+) {
   if (!payment) return undefined;
   await setGatewayResult(server, payment, { status });
   return sendWebhook(server, payment);
@@ -234,7 +240,14 @@ async function processRefund({ staff }: Scenario, { target, variant }: Choice) {
   }
   return staff.post(`/staff/refunds/${id}/approve`, {
     amountPaise: selectItem(
-      [undefined, undefined, 50, paidPaise - 50, paidPaise],
+      [
+        undefined,
+        undefined,
+        50,
+        refund.amountPaise - 50,
+        paidPaise - 50,
+        paidPaise,
+      ],
       variant,
     ),
     reason: 'Agreed by phone',
@@ -242,7 +255,7 @@ async function processRefund({ staff }: Scenario, { target, variant }: Choice) {
 }
 
 /** Each resolves to its last response, or to undefined when it has no record to act on. */
-export const OPERATIONS = {
+export const PAYMENT_OPERATIONS = {
   createBooking,
   startPayment,
   payBooking,

@@ -2,8 +2,11 @@ import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createScenario, OPERATIONS } from './randomOperations.ts';
+import { CHANGE_OPERATIONS } from './randomChanges.ts';
+import { createScenario, PAYMENT_OPERATIONS } from './randomOperations.ts';
 import { registerOperator } from '../support/tax.ts';
+
+const OPERATIONS = { ...PAYMENT_OPERATIONS, ...CHANGE_OPERATIONS };
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 20270720);
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 25);
@@ -25,7 +28,13 @@ const WEIGHT_BY_OPERATION: Record<keyof typeof OPERATIONS, number> = {
   refundRetainedMoney: 2,
   advanceClock: 1,
   cancelBooking: 2,
-  processRefund: 3,
+  processRefund: 4,
+  changeParty: 3,
+  adjustTotal: 4,
+  addAddOn: 1,
+  editTerms: 2,
+  payPart: 3,
+  startPartLinkPayment: 2,
 };
 
 const stepArbitrary = fc.record({

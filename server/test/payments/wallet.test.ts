@@ -121,7 +121,7 @@ test('a balance that fell below the wallet debit is reported at its new amount',
   });
 
   expect(response.body.message).toBe(
-    'A payment has just reached this booking. The balance to pay is now ₹798.',
+    'A payment or a change has just reached this booking. The balance to pay is now ₹798.',
   );
 });
 

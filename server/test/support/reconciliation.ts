@@ -76,10 +76,28 @@ const QUERY_BY_INVARIANT = {
 
   'paid_paise suits the status': `
     SELECT id, status, paid_paise FROM bookings
-    WHERE paid_paise > total_paise OR CASE status
+    WHERE CASE status
       WHEN 'expired' THEN paid_paise > 0
       WHEN 'confirmed' THEN paid_paise < advance_paise AND due_paise > 0
     END`,
+
+  'a live booking has a requested refund of exactly its overpayment': `
+    SELECT bookings.id, total_paise, paid_paise, sum(amount_paise) AS requested_paise
+    FROM bookings LEFT JOIN refunds ON booking_id = bookings.id AND refunds.status = 'requested'
+    WHERE bookings.status NOT IN ('cancelled', 'expired') GROUP BY bookings.id
+    HAVING coalesce(sum(amount_paise), 0) <> greatest(0, paid_paise - total_paise)`,
+
+  'a booking has at most one requested refund': `
+    SELECT booking_id FROM refunds WHERE status = 'requested'
+    GROUP BY booking_id HAVING count(*) > 1`,
+
+  'an advance or a balance earns at most 500 rupees of cashback': `
+    SELECT payments.booking_id, purpose, sum(entries.amount_paise) AS cashback_paise
+    FROM wallet_entries AS entries JOIN payments ON payments.id::text = split_part(ref_id, ':', 1)
+    WHERE reason IN ('upi_cashback', 'cashback_reversal') AND NOT EXISTS (
+      SELECT FROM refunds WHERE booking_id = payments.booking_id AND reason = 'booking_change'
+    )
+    GROUP BY payments.booking_id, purpose HAVING sum(entries.amount_paise) > 50000`,
 
   'the last status in the history is the status': `
     SELECT id, status FROM bookings WHERE status <> (
@@ -99,9 +117,9 @@ const QUERY_BY_INVARIANT = {
     HAVING coalesce(-sum(entries.amount_paise), 0)
       <> CASE status WHEN 'failed' THEN 0 ELSE wallet_debit_paise END`,
 
-  'an advance, share or balance has at most one open attempt': `
+  'an advance, share, link for an amount or balance has at most one open attempt': `
     SELECT booking_id, split_share_id FROM payments WHERE status = 'created'
-    GROUP BY booking_id, split_share_id HAVING count(*) > 1`,
+    GROUP BY booking_id, split_share_id, part_link_id HAVING count(*) > 1`,
 
   'only a booking that awaits its advance has open shares': `
     SELECT split_shares.id FROM split_shares JOIN bookings ON bookings.id = booking_id

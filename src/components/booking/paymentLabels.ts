@@ -15,8 +15,9 @@ export const REFUND_REASON_LABELS: Record<Refund['reason'], string> = {
   cancellation: 'The booking was cancelled',
   operator_cancellation: 'Cancelled with no fee',
   late_payment: 'A payment arrived after the booking ended',
-  surplus: 'This amount was paid twice',
+  surplus: 'More was paid than was due',
   incomplete_advance: "The advance wasn't completed",
+  booking_change: 'A change lowered the total',
 };
 
 export const REFUND_DESTINATION_LABELS: Record<

@@ -3,8 +3,8 @@ import type { Context, Session } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
-import { getBookingForUpdate } from './access.ts';
-import type { BookingRow } from './queries.ts';
+import { assertBookingAccess } from './access.ts';
+import { findBookingForUpdate, type BookingRow } from './queries.ts';
 import { getBooking } from './reading/readBookings.ts';
 import { NAME_COUNT_MESSAGE, type Booking } from './schemas.ts';
 import type { BookingCorrection } from './staffSchemas.ts';
@@ -15,6 +15,8 @@ import {
 import { formatPhone } from '../../utils/formatPhone.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { updateBookingContact, type BookingContact } from './travellers.ts';
+import { notifyStaff } from '../notifications/sendPush.ts';
+import { assertBeforeTrip } from './status/changeRules.ts';
 
 function summarizeContact(
   stored: BookingContact,
@@ -37,6 +39,7 @@ function describeCorrection(
   return hasNewPhone ? 'Phone number corrected' : undefined;
 }
 
+/** A traveller can correct their own booking until its trip starts. */
 export async function correctBooking(
   context: Context,
   session: Session,
@@ -44,7 +47,10 @@ export async function correctBooking(
   correction: BookingCorrection,
 ): Promise<Booking> {
   await runInTransaction(context.pool, async (transaction) => {
-    const booking = await getBookingForUpdate(transaction, bookingId);
+    const now = context.clock.now();
+    const booking = await findBookingForUpdate(transaction, bookingId);
+    assertBookingAccess(booking, session);
+    if (session.role !== 'staff') assertBeforeTrip(booking, now);
     const contact = {
       travellerNames: correction.travellerNames ?? booking.travellerNames,
       leadPhone: correction.leadPhone ?? booking.leadPhone,
@@ -62,7 +68,7 @@ export async function correctBooking(
       correction.expected,
       summarizeContact,
     );
-    await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
+    await recordAuditEvent(transaction, toActor(session, now), {
       action: 'correctBooking',
       description,
       recordType: 'booking',
@@ -76,6 +82,13 @@ export async function correctBooking(
       { userId: booking.userId, staff: true },
       ['Bookings', 'Checklists', 'Vouchers'],
     );
+    if (session.role === 'staff') return;
+    // Permits and tickets that staff have bought carry the old names.
+    await notifyStaff(transaction, {
+      title: 'Names corrected',
+      body: `The traveller corrected the names on ${booking.code}, ${booking.packageTitle}.`,
+      path: `staff/bookings/${bookingId}`,
+    });
   });
   return getBooking(context, session, bookingId);
 }

@@ -93,7 +93,7 @@ export type Quote = z.output<typeof quoteSchema>;
 const MAX_AGE_YEARS = 120;
 const AGE_MESSAGE = 'Enter an age in years.';
 
-const travellerAgeSchema = z
+export const travellerAgeSchema = z
   .int(AGE_MESSAGE)
   .min(0, AGE_MESSAGE)
   .max(MAX_AGE_YEARS, AGE_MESSAGE);

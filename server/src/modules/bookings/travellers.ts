@@ -10,6 +10,13 @@ export interface Traveller {
   isChild: boolean;
 }
 
+export interface StoredTraveller extends Traveller {
+  id: string;
+}
+
+/** One without an `id` is new. */
+export type PlannedTraveller = Traveller & { id?: string };
+
 /** The last of `names` belong to `children`. */
 export function buildTravellers(
   names: string[],
@@ -30,22 +37,26 @@ export function buildTravellers(
 }
 
 /** The lead traveller is first. */
-export async function insertTravellers(
+export async function upsertTravellers(
   transaction: Transaction,
   bookingId: string,
-  travellers: Traveller[],
+  travellers: PlannedTraveller[],
 ): Promise<void> {
   await writeRows(
     transaction,
     sql`
-      INSERT INTO booking_travellers (booking_id, position, name, age, has_bed, is_child)
-      SELECT ${bookingId}, ordinal - 1, name, age, has_bed, is_child
+      INSERT INTO booking_travellers (id, booking_id, position, name, age, has_bed, is_child)
+      SELECT coalesce(id, gen_random_uuid()), ${bookingId}, ordinal - 1, name, age, has_bed, is_child
       FROM unnest(
+        ${travellers.map(({ id }) => id)}::uuid[],
         ${travellers.map(({ name }) => name)}::text[],
         ${travellers.map(({ age }) => age)}::integer[],
         ${travellers.map(({ hasBed }) => hasBed)}::boolean[],
         ${travellers.map(({ isChild }) => isChild)}::boolean[]
-      ) WITH ORDINALITY AS travellers (name, age, has_bed, is_child, ordinal)`,
+      ) WITH ORDINALITY AS travellers (id, name, age, has_bed, is_child, ordinal)
+      ON CONFLICT (id) DO UPDATE
+      SET (position, name, age, has_bed, is_child)
+        = (excluded.position, excluded.name, excluded.age, excluded.has_bed, excluded.is_child)`,
   );
 }
 
@@ -67,6 +78,28 @@ export function updateBookingContact(
       UPDATE bookings
       SET lead_phone = ${leadPhone},
         search_text = build_booking_search_text(code, ${leadPhone}, ${travellerNames})
+      WHERE id = ${bookingId}`,
+  );
+}
+
+/** Makes `travellers` the party. A row whose id is among them is updated, and any other deleted. */
+export async function replaceTravellers(
+  transaction: Transaction,
+  bookingId: string,
+  travellers: PlannedTraveller[],
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`
+      DELETE FROM booking_travellers
+      WHERE booking_id = ${bookingId} AND id <> ALL (${travellers.flatMap(({ id }) => id ?? [])})`,
+  );
+  await upsertTravellers(transaction, bookingId, travellers);
+  await writeOneRow(
+    transaction,
+    sql`
+      UPDATE bookings SET travellers = ${travellers.length},
+        search_text = build_booking_search_text(code, lead_phone, ${travellers.map(({ name }) => name)})
       WHERE id = ${bookingId}`,
   );
 }

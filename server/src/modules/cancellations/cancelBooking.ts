@@ -1,5 +1,8 @@
 import type { Context, Session } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { toActor } from '../audit/recordAuditEvent.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
@@ -11,7 +14,13 @@ import { auditStatusChange } from '../bookings/status/auditStatusChange.ts';
 import { findDepartureForUpdate } from '../catalogue/departures/departureQueries.ts';
 import { notifyManagers } from '../notifications/sendPush.ts';
 import { failOpenAttempts } from '../payments/attempts/attempts.ts';
-import { insertRequestedRefund } from '../payments/refunds/queries.ts';
+import {
+  findRequestedRefund,
+  insertRequestedRefund,
+  updateRequestedRefund,
+  type NewRefund,
+  type RefundRow,
+} from '../payments/refunds/queries.ts';
 import { reverseRewards } from '../payments/refunds/rewardReversals.ts';
 import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
 import { closeBooking, refundIncompleteAdvance } from './closeBooking.ts';
@@ -77,7 +86,7 @@ export async function cancelBooking(
 
     const policyAmountPaise = quote.refundPaise + quote.rewardDeductionPaise;
     if (policyAmountPaise === 0) return;
-    const refund = await insertRequestedRefund(transaction, {
+    const refund = await saveRequestedRefund(transaction, {
       bookingId,
       policyAmountPaise,
       rewardDeductionPaise: quote.rewardDeductionPaise,
@@ -92,4 +101,21 @@ export async function cancelBooking(
     });
   });
   return getBooking(context, session, bookingId);
+}
+
+/** Absorbs the refund of an overpayment, whose id the reward reversals so far name. */
+async function saveRequestedRefund(
+  transaction: Transaction,
+  values: NewRefund,
+): Promise<RefundRow> {
+  const requested = await findRequestedRefund(transaction, values.bookingId);
+  if (!requested) return insertRequestedRefund(transaction, values);
+
+  const refund = {
+    ...requested,
+    ...values,
+    amountPaise: values.policyAmountPaise - values.rewardDeductionPaise,
+  };
+  await updateRequestedRefund(transaction, refund);
+  return refund;
 }

@@ -11,7 +11,10 @@ import {
   hasStartDatePassed,
 } from '../bookings/status/statusRules.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
-import type { RefundRow } from '../payments/refunds/queries.ts';
+import {
+  findRequestedRefund,
+  type RefundRow,
+} from '../payments/refunds/queries.ts';
 import { planRewardReversals } from '../payments/refunds/rewardReversals.ts';
 import type { CancellationQuote, CancellingParty } from './schemas.ts';
 
@@ -69,11 +72,14 @@ export async function calculateCancellationQuote(
     : getCurrentRefundWindow(booking, now);
 
   const amountPaise = Math.max(0, booking.paidPaise - feePaise);
+  // The cancellation's refund absorbs that of an overpayment.
+  const requested = await findRequestedRefund(database, booking.id);
   const { rewardReversalPaise, rewardDeductionPaise } =
     await planRewardReversals(
       database,
       booking,
       {
+        id: requested?.id,
         reason: REFUND_REASON_BY_PARTY[party],
         amountPaise,
       },

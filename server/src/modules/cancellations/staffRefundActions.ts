@@ -20,6 +20,7 @@ import {
   resetUnsentAllocations,
 } from '../payments/refunds/gatewayAllocationQueries.ts';
 import { issueRefund } from '../payments/refunds/issueRefund.ts';
+import { chargeKeptOverpayment } from '../payments/refunds/overpayments.ts';
 import { findRefund, type RefundRow } from '../payments/refunds/queries.ts';
 import { refreshRefundStatus } from '../payments/refunds/refreshRefundStatus.ts';
 import {
@@ -65,6 +66,8 @@ export function approveRefund(
     }
     assertExpectedRefund(approval.expectedAmountPaise, refund.amountPaise);
     const change = parseAmountChange(booking, refund, approval);
+    if (change && refund.reason === 'booking_change')
+      await chargeKeptOverpayment(transaction, refund, change, now);
     // An amount that staff chose has no reward deduction.
     const approvedRefund = change
       ? {
@@ -124,7 +127,10 @@ function parseAmountChange(
   }
   if (!reason)
     throw new InvalidInputError({
-      reason: 'Say why the amount differs from the policy.',
+      reason:
+        refund.reason === 'booking_change'
+          ? 'Say why the rest is kept. The traveller sees this.'
+          : 'Say why the amount differs from the policy.',
     });
   return { amountPaise, reason };
 }

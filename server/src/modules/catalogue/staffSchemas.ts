@@ -29,13 +29,13 @@ import {
 } from './rateCards/rateCardSchemas.ts';
 
 export const MAX_TITLE_LENGTH = 80;
-const MAX_DAYS = 30;
+export const MAX_DAYS = 30;
 const MAX_DAY_TEXT_LENGTH = 2_000;
 
 const ageSchema = z.int().min(0).max(120);
 const textListSchema = z.array(createTextSchema(120).min(1)).max(30);
 
-const itineraryDayInputSchema = z.object({
+export const itineraryDayInputSchema = z.object({
   day: z.int().min(1).max(MAX_DAYS),
   title: createTextSchema(80).default(''),
   text: createTextSchema(MAX_DAY_TEXT_LENGTH).min(1, 'Describe this day.'),

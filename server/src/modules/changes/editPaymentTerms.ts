@@ -20,8 +20,8 @@ import type { Booking } from '../bookings/schemas.ts';
 import type { PaymentSchedule } from '../catalogue/pricing.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import { applyNewTerms } from '../payments/settlement/applyNewTerms.ts';
-import { assertChangeable } from './access.ts';
 import type { PaymentTermsChanges } from './schemas.ts';
+import { assertChangeable } from '../bookings/status/changeRules.ts';
 
 function summarizeTerms(
   stored: PaymentSchedule,

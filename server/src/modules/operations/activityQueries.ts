@@ -49,7 +49,8 @@ export function listActivityRows(
         SELECT 'undo', id::text, undone_at, 4, -id, undone_by, NULL, status, NULL, undo_reason
         FROM booking_status_changes WHERE booking_id = ${bookingId} AND undone_at IS NOT NULL
         UNION ALL
-        SELECT 'change', id::text, created_at, 5, id, actor_id, NULL, description, NULL, NULL
+        SELECT 'change', id::text, created_at, 5, id, actor_id, NULL, description, NULL,
+          values_after ->> 'reason'
         FROM audit_events WHERE booking_id = ${bookingId} AND record_type = 'booking'
         UNION ALL
         SELECT 'refund_approved', id::text, approved_at, 6, 0, approved_by, NULL, NULL,

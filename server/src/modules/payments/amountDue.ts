@@ -1,9 +1,10 @@
-import { ConflictError } from '../../http/errors.ts';
+import { ConflictError, InvalidInputError } from '../../http/errors.ts';
+import { findPartError, canPayInParts } from '../../shared/paymentTerms.ts';
 import { formatRupees } from '../../utils/money.ts';
 import { hasHoldEnded } from '../bookings/creation/holds.ts';
 import type { PaymentPurpose } from '../bookings/money/paymentSchemas.ts';
 import type { BookingRow } from '../bookings/queries.ts';
-import type { SplitShareRow } from './links/queries.ts';
+import type { PartLink, SplitShareRow } from './links/queries.ts';
 import { MIN_CHARGE_PAISE } from './paymentRules.ts';
 
 export interface AmountDue {
@@ -65,6 +66,47 @@ export function getAmountDue(
     );
   }
   return { purpose, duePaise: Math.max(unpaidPaise, MIN_CHARGE_PAISE) };
+}
+
+export function assertValidPart(partPaise: number, duePaise: number): void {
+  const message = findPartError(partPaise, duePaise);
+  if (!message) return;
+  if (partPaise < duePaise)
+    throw new InvalidInputError({ amountPaise: message });
+  throw new ConflictError('more_than_due', message, { amountPaise: message });
+}
+
+/** Narrows `amountDue` to the part that the traveller chose, if any. */
+export function selectPart(
+  amountDue: AmountDue,
+  partPaise: number | undefined,
+): AmountDue {
+  if (partPaise === undefined || partPaise === amountDue.duePaise)
+    return amountDue;
+  if (amountDue.purpose === 'advance' && !canPayInParts(amountDue)) {
+    const message = `The advance of ${formatRupees(amountDue.duePaise)} is paid in one go.`;
+    throw new ConflictError('part_not_allowed', message, {
+      amountPaise: message,
+    });
+  }
+  assertValidPart(partPaise, amountDue.duePaise);
+  return { ...amountDue, duePaise: partPaise };
+}
+
+/** Staff chose the amount of `link`, so it can be less or more than an unpaid advance. */
+export function getLinkAmountDue(
+  booking: BookingRow,
+  now: Date,
+  link: PartLink,
+): AmountDue {
+  const amountDue = getAmountDue(booking, now);
+  if (link.isPaid)
+    throw new ConflictError('nothing_due', 'This link has already been paid.');
+  const duePaise = Math.min(link.amountPaise, booking.duePaise);
+  return {
+    purpose: duePaise > amountDue.duePaise ? 'balance' : amountDue.purpose,
+    duePaise,
+  };
 }
 
 export function assertExpectedPaidAmount(

@@ -53,3 +53,19 @@ export function getLastCheckTime({ createdAt }: { createdAt: Date }): Date {
 export function isSettled({ status }: Pick<PaymentSummary, 'status'>): boolean {
   return status !== 'created' && status !== 'failed';
 }
+
+export interface PaymentTarget {
+  splitShareId: string | null;
+  partLinkId: string | null;
+}
+
+/** Each share and each link for an amount has its own payer, whose attempts replace only each other. */
+export function hasSameTarget(
+  first: PaymentTarget,
+  second: PaymentTarget,
+): boolean {
+  return (
+    first.splitShareId === second.splitShareId &&
+    first.partLinkId === second.partLinkId
+  );
+}

@@ -9,11 +9,10 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { PaymentSummary } from '../bookings/money/paymentSchemas.ts';
-import { getLastCheckTime } from './paymentRules.ts';
+import { getLastCheckTime, type PaymentTarget } from './paymentRules.ts';
 import type { PaymentOutcome } from './schemas.ts';
 
-export interface PaymentRow extends PaymentSummary {
-  splitShareId: string | null;
+export interface PaymentRow extends PaymentSummary, PaymentTarget {
   captureRef: string | null;
   checkoutToken: string;
   createdBy: string | null;
@@ -27,7 +26,7 @@ export type NewPayment = Omit<
 >;
 
 const paymentColumns = sql`
-  id, booking_id, purpose, split_share_id, payer_name, amount_paise,
+  id, booking_id, purpose, split_share_id, part_link_id, payer_name, amount_paise,
   wallet_debit_paise, method, settled_method, emi_months, provider_ref, capture_ref,
   checkout_token, page_token, status, created_by, created_at, succeeded_at`;
 
@@ -39,12 +38,12 @@ export function insertPayment(
     transaction,
     sql`
       INSERT INTO payments (
-        id, booking_id, purpose, split_share_id, payer_name, amount_paise,
+        id, booking_id, purpose, split_share_id, part_link_id, payer_name, amount_paise,
         wallet_debit_paise, method, emi_months, provider_ref, checkout_token, page_token, status,
         created_by, created_at, next_check_at
       ) VALUES (
         ${payment.id}, ${payment.bookingId}, ${payment.purpose}, ${payment.splitShareId},
-        ${payment.payerName}, ${payment.amountPaise}, ${payment.walletDebitPaise},
+        ${payment.partLinkId}, ${payment.payerName}, ${payment.amountPaise}, ${payment.walletDebitPaise},
         ${payment.method}, ${payment.emiMonths}, ${payment.providerRef},
         ${payment.checkoutToken}, ${payment.pageToken}, 'created',
         ${payment.createdBy},

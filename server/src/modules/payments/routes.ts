@@ -8,6 +8,7 @@ import { pollPayment } from './settlement/pollPayment.ts';
 import { recordPayment } from './recorded/recordPayment.ts';
 import {
   paymentCorrectionSchema,
+  paymentOptionsRequestSchema,
   paymentOptionsSchema,
   paymentOutcomeSchema,
   paymentRequestSchema,
@@ -26,13 +27,15 @@ export const paymentRoutes: Route[] = [
     access: 'user',
     tags: ['Bookings', 'Rewards'],
     params: idParamsSchema,
+    query: paymentOptionsRequestSchema,
     response: paymentOptionsSchema,
-    handle: (context, { session, params }) =>
-      getPaymentOptions(context, session, params.id),
+    handle: (context, { session, params, query }) =>
+      getPaymentOptions(context, session, params.id, query.amountPaise),
   }),
   defineRoute({
     operationId: 'createPayment',
-    summary: 'Start a payment of the unpaid advance, or else of the balance',
+    summary:
+      'Start a payment of the unpaid advance, or else of the balance or a part of it',
     method: 'post',
     path: '/payments',
     access: 'user',

@@ -11,6 +11,8 @@ import {
   purposeSchema,
   methodOffersSchema,
 } from '../bookings/money/paymentSchemas.ts';
+import { MIN_PART_PAISE } from '../../shared/paymentTerms.ts';
+import { formatRupees } from '../../shared/rupees.ts';
 
 export const paymentSchema = z
   .object({ ...paymentSummarySchema.shape, checkoutUrl: z.string() })
@@ -28,6 +30,18 @@ export const paymentOutcomeSchema = z
 
 export type PaymentOutcome = z.output<typeof paymentOutcomeSchema>;
 
+const partAmountSchema = paiseSchema.optional().meta({
+  description: `A part of the balance, from ${formatRupees(MIN_PART_PAISE)}, with any wallet debit. By default, all that is due. An advance has parts only above the UPI limit.`,
+});
+
+export const paymentOptionsRequestSchema = z.object({
+  amountPaise: z.coerce
+    .number()
+    .pipe(paiseSchema)
+    .optional()
+    .meta({ description: 'Gives the offers for this part.' }),
+});
+
 export const paymentRequestSchema = z
   .object({
     bookingId: z.uuid(),
@@ -35,6 +49,7 @@ export const paymentRequestSchema = z
     emiMonths: z
       .literal(EMI_MONTH_OPTIONS, 'Choose 3, 6 or 9 months.')
       .optional(),
+    amountPaise: partAmountSchema,
     walletDebitPaise: paiseSchema.default(0),
     expectedAmountPaise: paiseSchema.optional().meta({
       description: 'The charge on the screen; a different one is rejected.',

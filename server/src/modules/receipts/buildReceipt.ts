@@ -11,6 +11,7 @@ import { listPaymentEntries, listRefundEntries } from './receiptEntries.ts';
 import type { DetailRow, PdfContent } from './pdfContent.ts';
 import { STATUS_LABELS } from '../../shared/bookingStatuses.ts';
 import { listStatementRows } from '../../shared/statementRows.ts';
+import { isDueOnArrival } from '../../shared/paymentTerms.ts';
 
 type ParsedBooking = z.output<typeof bookingSchema>;
 
@@ -38,13 +39,11 @@ function listTripDetails(booking: ParsedBooking): DetailRow[] {
   ].filter((detail) => detail.text !== '');
 }
 
-function getBalanceLabel({
-  status,
-  duePaise,
-  balanceDueDate,
-}: ParsedBooking): string {
+function getBalanceLabel(booking: ParsedBooking): string {
+  const { status, duePaise, balanceDueDate } = booking;
   // Until the advance is paid, part of the amount is due before balanceDueDate.
   if (duePaise === 0 || status === 'pending_payment') return 'Left to pay';
+  if (isDueOnArrival(booking)) return 'Balance due on arrival';
   return `Balance due by ${formatCalendarDate(balanceDueDate)}`;
 }
 

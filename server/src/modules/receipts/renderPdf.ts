@@ -153,8 +153,13 @@ function drawSection(
 ): void {
   if (amounts.length === 0 && entries.length === 0 && !total) return;
   drawSectionTitle(document, title);
-  for (const row of amounts)
+  for (const row of amounts) {
+    if (row.heading)
+      drawRow(document, [
+        { ...COLUMNS.full, text: row.heading, style: STYLES.label },
+      ]);
     drawRow(document, buildAmountCells(row, STYLES.body));
+  }
   if (total) drawRow(document, buildAmountCells(total, STYLES.strong));
   for (const entry of entries) drawEntry(document, entry);
 }

@@ -24,7 +24,7 @@ export function PaymentLinkRow({ booking }: { booking: Booking }): ReactNode {
   const [createLink, { data: link, reset: clearLink }] =
     useCreatePaymentLinkMutation();
   const { submit, isSubmitting } = useSubmit(
-    () => createLink({ id: booking.id }).unwrap(),
+    () => createLink({ id: booking.id, paymentLinkRequest: {} }).unwrap(),
     showFailure,
   );
   return (

@@ -6,7 +6,7 @@ import type { StayTerms, Child } from '../../../shared/rateCard.ts';
 import { MIN_ADULT_AGE, hasChildPrices } from '../../../shared/selection.ts';
 
 type AgeLimits = Pick<DepartureTerms, 'minAge' | 'maxAge'>;
-type AgeTerms = AgeLimits & { rateCard: StayTerms };
+export type AgeTerms = AgeLimits & { rateCard: StayTerms };
 
 function describeAgeLimits({ minAge, maxAge }: AgeLimits): string {
   if (maxAge === null) return `${minAge} and over`;
@@ -14,7 +14,7 @@ function describeAgeLimits({ minAge, maxAge }: AgeLimits): string {
   return `${minAge} to ${maxAge}`;
 }
 
-function findAgeError(
+export function findAgeError(
   limits: AgeLimits,
   age: number | undefined,
 ): string | undefined {
@@ -24,7 +24,7 @@ function findAgeError(
   return `This trip is for ages ${describeAgeLimits(limits)}.`;
 }
 
-function assertNoFieldErrors(
+export function assertNoFieldErrors(
   messages: [path: string, message?: string][],
 ): void {
   const errors = messages.filter((entry): entry is [string, string] =>
@@ -46,7 +46,7 @@ export function assertEligibleChildren(
   );
 }
 
-function findAdultAgeError(
+export function findAdultAgeError(
   terms: AgeTerms,
   age: number | undefined,
 ): string | undefined {

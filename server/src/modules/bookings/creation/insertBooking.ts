@@ -11,7 +11,7 @@ import type { BillingInput } from '../invoicing/billingSchemas.ts';
 import { appendBookingLines } from '../money/lines.ts';
 import type { BookingRow } from '../queries.ts';
 import type { BookingAmounts } from '../schemas.ts';
-import { type Traveller, insertTravellers } from '../travellers.ts';
+import { upsertTravellers, type Traveller } from '../travellers.ts';
 
 const BOOKING_CODE_LENGTH = 6;
 
@@ -121,7 +121,7 @@ export async function insertBooking(
   const row = await insertBookingRow(transaction, departure, booking, code);
   if (!row) return insertBooking(transaction, departure, booking);
 
-  await insertTravellers(transaction, row.id, booking.travellers);
+  await upsertTravellers(transaction, row.id, booking.travellers);
   if (booking.billing)
     await upsertBilling(transaction, row.id, booking.billing);
   await appendBookingLines(

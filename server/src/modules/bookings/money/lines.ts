@@ -4,7 +4,7 @@ import type { BookingLine } from '../../../shared/bookingLines.ts';
 import { sumAmounts } from '../../../shared/rupees.ts';
 import { issueTaxDocumentsAtCommit } from '../invoicing/issueTaxDocuments.ts';
 
-/** The only writer of lines. It keeps `total_paise` equal to their sum. */
+/** The only writer of lines. It keeps `total_paise` equal to their sum, and the advance within it. */
 export async function appendBookingLines(
   transaction: Transaction,
   bookingId: string,
@@ -16,10 +16,11 @@ export async function appendBookingLines(
     sql`
       WITH inserted AS (
         INSERT INTO booking_lines
-          (booking_id, kind, description, quantity, unit_price_paise, amount_paise, created_at)
-        SELECT ${bookingId}, kind, description, quantity, "unitPricePaise", "amountPaise", ${now}
+          (booking_id, kind, description, quantity, unit_price_paise, amount_paise, reason, created_at)
+        SELECT ${bookingId}, kind, description, quantity, "unitPricePaise", "amountPaise", reason, ${now}
         FROM json_to_recordset(${JSON.stringify(lines)}) AS lines (
-          kind text, description text, quantity integer, "unitPricePaise" bigint, "amountPaise" bigint
+          kind text, description text, quantity integer, "unitPricePaise" bigint, "amountPaise" bigint,
+          reason text
         )
         RETURNING amount_paise
       ), total AS (
@@ -28,7 +29,8 @@ export async function appendBookingLines(
           UNION ALL TABLE inserted
         ) AS all_lines
       )
-      UPDATE bookings SET total_paise = sum_paise FROM total
+      UPDATE bookings SET total_paise = sum_paise, advance_paise = least(advance_paise, sum_paise)
+      FROM total
       WHERE id = ${bookingId} AND total_paise <> sum_paise`,
   );
   if (changedRowCount > 0)

@@ -27,6 +27,7 @@ export const refundSchema = z
       'late_payment',
       'surplus',
       'incomplete_advance',
+      'booking_change',
     ]),
     status: refundStatusSchema,
     note: z.string().nullable().meta({

@@ -24,9 +24,9 @@ export const statementEntriesJson = sql`
 /** The lines of the row `bookings`, as a JSON array of BookingLine. */
 export const linesJson = sql`
   to_json(ARRAY(
-    SELECT json_build_object(
+    SELECT json_strip_nulls(json_build_object(
       'kind', kind, 'description', description, 'quantity', quantity,
-      'unitPricePaise', unit_price_paise, 'amountPaise', amount_paise
-    )
+      'unitPricePaise', unit_price_paise, 'amountPaise', amount_paise, 'reason', reason
+    ))
     FROM booking_lines WHERE booking_id = bookings.id ORDER BY id
   ))`;

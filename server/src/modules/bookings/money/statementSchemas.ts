@@ -8,6 +8,10 @@ export const bookingLineSchema = z
     quantity: z.int(),
     unitPricePaise: z.int(),
     amountPaise: z.int(),
+    reason: z.string().optional().meta({
+      description:
+        'Why the line was added after the sale. A negative `quantity` takes back an earlier line.',
+    }),
   })
   .meta({ id: 'BookingLine' });
 

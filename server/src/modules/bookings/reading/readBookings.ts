@@ -19,6 +19,7 @@ import { summarizeLines } from '../money/lines.ts';
 import type { Booking } from '../schemas.ts';
 import { getNextProgress } from '../status/statusRules.ts';
 import { getUserBookingKey, type UserBookingKey } from './userBookingKey.ts';
+import { limitStays } from './selectionJson.ts';
 
 export function buildBooking(
   { config, clock }: Context,
@@ -32,7 +33,13 @@ export function buildBooking(
   return {
     ...row,
     ...row.selection,
-    stays: attachImages(config, row.selection.stays),
+    stays: attachImages(
+      config,
+      limitStays(
+        row.selection.stays,
+        countDaysBetween(row.startDate, row.endDate),
+      ),
+    ),
     cover: buildOptionalImage(config, row.coverImageId),
     refundWindows: listRefundWindows(row, today),
     overdueDays: isOverdue ? countDaysBetween(row.balanceDueDate, today) : null,

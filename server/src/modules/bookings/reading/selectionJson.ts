@@ -22,3 +22,13 @@ export const selectionJson = sql`(
   )
   FROM booking_terms WHERE booking_id = bookings.id
 )`;
+
+/** The first `nightCount` nights of `stays`, for a trip that ends earlier than it was sold. */
+export function limitStays(stays: Stay[], nightCount: number): Stay[] {
+  let remainingCount = nightCount;
+  return stays.flatMap((stay) => {
+    const keptCount = Math.min(stay.nightCount, remainingCount);
+    remainingCount -= keptCount;
+    return keptCount > 0 ? { ...stay, nightCount: keptCount } : [];
+  });
+}

@@ -15,7 +15,9 @@ export async function createPayment(
 
   const payment = await startAttempt(context, booking, {
     ...input,
+    partPaise: input.amountPaise,
     splitShareId: null,
+    partLinkId: null,
     payerName: booking.leadName,
     createdBy: session.userId,
   });

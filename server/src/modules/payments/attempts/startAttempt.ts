@@ -14,22 +14,32 @@ import { generateSecretToken } from '../../../utils/randomCodes.ts';
 import { getBookingForUpdate } from '../../bookings/access.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { debitAvailableBalance } from '../../rewards/wallet.ts';
-import { getAmountDue, type AmountDue } from '../amountDue.ts';
+import {
+  getAmountDue,
+  getLinkAmountDue,
+  selectPart,
+  type AmountDue,
+} from '../amountDue.ts';
 import { failOpenAttempts } from './attempts.ts';
-import { findSplitShare } from '../links/queries.ts';
-import { calculateWalletLimitPaise } from '../paymentRules.ts';
+import { findPartLink, findSplitShare } from '../links/queries.ts';
+import {
+  calculateWalletLimitPaise,
+  hasSameTarget,
+  type PaymentTarget,
+} from '../paymentRules.ts';
 import { getPayment, insertPayment, type PaymentRow } from '../queries.ts';
 import { monitorProviderCall } from '../../../integrations/providerFailures.ts';
 import { consumeAttempt, restoreAttempt } from './attemptLimit.ts';
 import { buildMethodOffers } from '../../bookings/money/methodOffers.ts';
 
-export interface AttemptRequest {
+export interface AttemptRequest extends PaymentTarget {
   bookingId: string;
   method: GatewayMethod;
   emiMonths?: number;
   walletDebitPaise: number;
   expectedAmountPaise?: number;
-  splitShareId: string | null;
+  /** The part that the traveller chose. */
+  partPaise?: number;
   payerName: string;
   createdBy: string | null;
   pageToken?: string;
@@ -76,11 +86,8 @@ export async function startAttempt(
     if (!isEqual(currentCharge, charge))
       throw createAmountChangedError(currentCharge);
 
-    await failOpenAttempts(
-      transaction,
-      lockedBooking,
-      now,
-      (attempt) => attempt.splitShareId === request.splitShareId,
+    await failOpenAttempts(transaction, lockedBooking, now, (attempt) =>
+      hasSameTarget(attempt, request),
     );
     const payment = await insertPayment(transaction, {
       ...request,
@@ -104,7 +111,10 @@ async function calculateCharge(
   now: Date,
 ): Promise<Charge> {
   const share = await findSplitShare(database, request.splitShareId);
-  const { purpose, duePaise } = getAmountDue(booking, now, share);
+  const link = await findPartLink(database, request.partLinkId);
+  const { purpose, duePaise } = link
+    ? getLinkAmountDue(booking, now, link)
+    : selectPart(getAmountDue(booking, now, share), request.partPaise);
   const charge = {
     purpose,
     duePaise,
@@ -151,7 +161,7 @@ function createAmountChangedError({
 }: AmountDue): ConflictError {
   return new ConflictError(
     'amount_changed',
-    `A payment has just reached this booking. The ${purpose} to pay is now ${formatRupees(duePaise)}.`,
+    `A payment or a change has just reached this booking. The ${purpose} to pay is now ${formatRupees(duePaise)}.`,
   );
 }
 

@@ -13,19 +13,25 @@ import { formatRupees } from '../../../utils/money.ts';
 import { hasHoldEnded } from '../../bookings/creation/holds.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import { buildOptionalImage } from '../../media/images.ts';
-import { getAmountDue } from '../amountDue.ts';
-import type { SplitShareRow } from './queries.ts';
+import {
+  getAmountDue,
+  getLinkAmountDue,
+  type AmountDue,
+} from '../amountDue.ts';
+import type { PartLink, PaymentLink, SplitShareRow } from './queries.ts';
 
 export interface LinkTarget {
   booking: BookingRow;
+  link: PaymentLink;
   share?: SplitShareRow;
+  part?: PartLink;
 }
 
 const LABEL_BY_PURPOSE = { advance: 'Advance', balance: 'Balance' };
 
 /** Says why a link cannot be paid; undefined when it can. */
 function getClosedLinkNotice(
-  { booking, share }: LinkTarget,
+  { booking, share, part }: LinkTarget,
   now: Date,
 ): Notice | undefined {
   const title = booking.packageTitle;
@@ -64,7 +70,24 @@ function getClosedLinkNotice(
       message: `Thank you. Nothing more is due for ${title}.`,
     };
   }
+  if (part?.isPaid) {
+    return {
+      tone: 'success',
+      title: 'This link is paid',
+      message: `Thank you. We received this payment for ${title}. ${formatRupees(booking.duePaise)} is still due on the booking.`,
+    };
+  }
   return undefined;
+}
+
+function getAmountLabel(
+  { booking, share, part }: LinkTarget,
+  { purpose, duePaise }: AmountDue,
+): string {
+  if (share) return 'Your share';
+  if (part && duePaise < booking.duePaise)
+    return `Part of the ${formatRupees(booking.duePaise)} that is due`;
+  return LABEL_BY_PURPOSE[purpose];
 }
 
 export function renderPaymentLinkPage(
@@ -76,8 +99,11 @@ export function renderPaymentLinkPage(
   const notice = getClosedLinkNotice(target, now);
   if (notice) return renderNoticePage(notice);
 
-  const { booking, share } = target;
-  const { purpose, duePaise } = getAmountDue(booking, now, share);
+  const { booking, share, part } = target;
+  const amountDue = part
+    ? getLinkAmountDue(booking, now, part)
+    : getAmountDue(booking, now, share);
+  const { duePaise } = amountDue;
   const imageUrl =
     buildOptionalImage(config, booking.coverImageId)?.cardUrl ?? null;
   const amount = formatRupees(duePaise);
@@ -95,7 +121,7 @@ export function renderPaymentLinkPage(
         ? '1 traveller'
         : `${booking.travellers} travellers`,
     code: booking.code,
-    amountLabel: share ? 'Your share' : LABEL_BY_PURPOSE[purpose],
+    amountLabel: getAmountLabel(target, amountDue),
     amount,
     amountPaise: duePaise,
     paidAmount:

@@ -14,7 +14,7 @@ import { findBooking } from '../../bookings/queries.ts';
 import { buildCheckoutUrl } from '../paymentUrls.ts';
 import { startAttempt } from '../attempts/startAttempt.ts';
 import { renderPaymentLinkPage, type LinkTarget } from './paymentLinkPage.ts';
-import { findPaymentLink, findSplitShare } from './queries.ts';
+import { findPartLink, findPaymentLink, findSplitShare } from './queries.ts';
 
 const FAILURE_MESSAGE = "That payment didn't go through. You can try again.";
 
@@ -30,7 +30,12 @@ async function getLinkTarget(
   const link = isSecretToken(token) && (await findPaymentLink(pool, token));
   const booking = link && (await findBooking(pool, link.bookingId));
   if (!link || !booking) throw new NotFoundError('payment link');
-  return { booking, share: await findSplitShare(pool, link.splitShareId) };
+  return {
+    booking,
+    link,
+    share: await findSplitShare(pool, link.splitShareId),
+    part: await findPartLink(pool, link.partLinkId),
+  };
 }
 
 /** The page on which someone without the app or an account pays. */
@@ -57,7 +62,8 @@ export function createPaymentLinkRouter(context: Context): Router {
       const payment = await startAttempt(context, target.booking, {
         bookingId: target.booking.id,
         method: target.share ? 'split_share' : 'link',
-        splitShareId: target.share?.id ?? null,
+        splitShareId: target.link.splitShareId,
+        partLinkId: target.link.partLinkId,
         payerName: parseInput(personNameSchema, payerName),
         expectedAmountPaise: amountPaise,
         walletDebitPaise: 0,

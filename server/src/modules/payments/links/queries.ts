@@ -6,22 +6,30 @@ import {
   writeOneRow,
   writeRows,
   type Database,
+  type Sql,
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
+import type { PaymentTarget } from '../paymentRules.ts';
 import type { SplitShare } from './schemas.ts';
 
 export interface SplitShareRow extends Omit<SplitShare, 'url'> {
   token: string;
 }
 
-export interface PaymentLink {
+export interface PaymentLink extends PaymentTarget {
   token: string;
   bookingId: string;
-  splitShareId: string | null;
+}
+
+/** A link for an amount, which can be paid once. */
+export interface PartLink {
+  amountPaise: number;
+  isPaid: boolean;
 }
 
 const selectShares = sql`
-  SELECT id, split_shares.booking_id, payer_phone, amount_paise, payment_id, status, token,
+  SELECT split_shares.id, split_shares.booking_id, payer_phone, split_shares.amount_paise,
+    payment_id, status, token,
     (
       SELECT json_build_object(
         'amountPaise', sum(allocations.amount_paise),
@@ -33,14 +41,17 @@ const selectShares = sql`
       FROM refund_allocations AS allocations
       WHERE allocations.payment_id = split_shares.payment_id HAVING count(*) > 0
     ) AS refund
-  FROM split_shares JOIN payment_links ON split_share_id = id`;
+  FROM split_shares JOIN payment_links ON split_share_id = split_shares.id`;
 
 export async function findSplitShare(
   database: Database,
   shareId: string | null,
 ): Promise<SplitShareRow | undefined> {
   if (!shareId) return undefined;
-  return queryOptionalRow(database, sql`${selectShares} WHERE id = ${shareId}`);
+  return queryOptionalRow(
+    database,
+    sql`${selectShares} WHERE split_shares.id = ${shareId}`,
+  );
 }
 
 export function listCurrentShares(
@@ -131,20 +142,61 @@ export function findPaymentLink(
 ): Promise<PaymentLink | undefined> {
   return queryOptionalRow(
     database,
-    sql`SELECT token, booking_id, split_share_id FROM payment_links WHERE token = ${token}`,
+    sql`
+      SELECT token, booking_id, split_share_id,
+        CASE WHEN amount_paise IS NOT NULL THEN id END AS part_link_id
+      FROM payment_links WHERE token = ${token}`,
   );
+}
+
+export async function findPartLink(
+  database: Database,
+  linkId: string | null,
+): Promise<PartLink | undefined> {
+  if (!linkId) return undefined;
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT amount_paise, EXISTS (
+        SELECT FROM payments WHERE part_link_id = ${linkId} AND status IN ('succeeded', 'refunded')
+      ) AS is_paid
+      FROM payment_links WHERE id = ${linkId}`,
+  );
+}
+
+function buildLinkCondition({
+  bookingId,
+  splitShareId,
+  partLinkId,
+}: Omit<PaymentLink, 'token'>): Sql {
+  if (partLinkId) return sql`id = ${partLinkId}`;
+  if (splitShareId) return sql`split_share_id = ${splitShareId}`;
+  return sql`split_share_id IS NULL AND amount_paise IS NULL AND booking_id = ${bookingId}`;
 }
 
 export function getLinkToken(
   database: Database,
-  { bookingId, splitShareId }: Omit<PaymentLink, 'token'>,
+  link: Omit<PaymentLink, 'token'>,
 ): Promise<{ token: string }> {
-  const condition = splitShareId
-    ? sql`split_share_id = ${splitShareId}`
-    : sql`split_share_id IS NULL AND booking_id = ${bookingId}`;
   return queryOneRow(
     database,
-    sql`SELECT token FROM payment_links WHERE ${condition}`,
+    sql`SELECT token FROM payment_links WHERE ${buildLinkCondition(link)}`,
+  );
+}
+
+export function insertPartLink(
+  database: Database,
+  {
+    bookingId,
+    token,
+    amountPaise,
+  }: { bookingId: string; token: string; amountPaise: number },
+): Promise<{ token: string }> {
+  return queryOneRow(
+    database,
+    sql`
+      INSERT INTO payment_links (token, booking_id, amount_paise)
+      VALUES (${token}, ${bookingId}, ${amountPaise}) RETURNING token`,
   );
 }
 
@@ -158,7 +210,7 @@ export function upsertBookingLink(
     database,
     sql`
       INSERT INTO payment_links (token, booking_id) VALUES (${token}, ${bookingId})
-      ON CONFLICT (booking_id) WHERE split_share_id IS NULL
+      ON CONFLICT (booking_id) WHERE split_share_id IS NULL AND amount_paise IS NULL
         DO UPDATE SET token = payment_links.token
       RETURNING token`,
   );

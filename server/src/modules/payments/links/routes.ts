@@ -3,7 +3,11 @@ import { defineRoute, type Route } from '../../../http/defineRoute.ts';
 import { idParamsSchema } from '../../../http/inputSchemas.ts';
 import { createPageSchema, toSinglePage } from '../../../http/pagination.ts';
 import { createPaymentLink } from './createPaymentLink.ts';
-import { splitRequestSchema, splitShareSchema } from './schemas.ts';
+import {
+  paymentLinkRequestSchema,
+  splitRequestSchema,
+  splitShareSchema,
+} from './schemas.ts';
 import { listSplitShares, splitAdvance } from './splitAdvance.ts';
 
 export const linkRoutes: Route[] = [
@@ -35,14 +39,16 @@ export const linkRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'createPaymentLink',
-    summary: 'Get a link on which the customer pays what is due',
+    summary:
+      'Get a link on which the customer pays what is due, or a part of it',
     method: 'post',
     path: '/staff/bookings/:id/payment-link',
     access: 'staff',
     tags: [],
     params: idParamsSchema,
+    body: paymentLinkRequestSchema,
     response: z.object({ url: z.string(), amountPaise: z.int() }),
-    handle: (context, { session, params }) =>
-      createPaymentLink(context, session, params.id),
+    handle: (context, { session, params, body }) =>
+      createPaymentLink(context, session, params.id, body.amountPaise),
   }),
 ];

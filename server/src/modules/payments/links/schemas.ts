@@ -54,3 +54,12 @@ export const splitRequestSchema = z
   .meta({ id: 'SplitRequest' });
 
 export type SplitRequest = z.output<typeof splitRequestSchema>;
+
+export const paymentLinkRequestSchema = z
+  .object({
+    amountPaise: paiseSchema.optional().meta({
+      description:
+        "Makes a new link that pays this amount once. Without it, the booking's one link pays whatever is due.",
+    }),
+  })
+  .meta({ id: 'PaymentLinkRequest' });

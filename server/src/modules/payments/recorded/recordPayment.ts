@@ -48,6 +48,7 @@ export async function recordPayment(
       id,
       purpose: getCurrentPurpose(booking),
       splitShareId: null,
+      partLinkId: null,
       payerName: booking.leadName,
       walletDebitPaise: 0,
       emiMonths: null,

@@ -1,9 +1,9 @@
 import type { Transaction } from '../../../database/transaction.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import {
-  listBookingRefunds,
   deleteRequestedRefund,
   updateRequestedRefund,
+  findRequestedRefund,
 } from './queries.ts';
 import { reverseRewards } from './rewardReversals.ts';
 
@@ -14,8 +14,7 @@ export async function adjustRequestedRefund(
   changePaise: number,
   now: Date,
 ): Promise<void> {
-  const refunds = await listBookingRefunds(transaction, booking.id);
-  const refund = refunds.find(({ status }) => status === 'requested');
+  const refund = await findRequestedRefund(transaction, booking.id);
   if (!refund || changePaise === 0) return;
 
   const policyAmountPaise = Math.max(0, refund.policyAmountPaise + changePaise);

@@ -14,6 +14,7 @@ import { REFUND_OWED_CHANNEL } from '../../bookings/money/statementQueries.ts';
 import {
   type PaymentSummary,
   recordedMethodSchema,
+  type PaymentPurpose,
 } from '../../bookings/money/paymentSchemas.ts';
 import type { AllocationSummary } from '../../bookings/money/refundSchemas.ts';
 
@@ -21,6 +22,9 @@ import type { AllocationSummary } from '../../bookings/money/refundSchemas.ts';
 export interface RefundablePayment {
   id: string;
   method: PaymentSummary['method'];
+  purpose: PaymentPurpose;
+  /** Paid by UPI, and not as a share. */
+  earnsCashback: boolean;
   chargePaise: number;
   walletDebitPaise: number;
   createdBy: string | null;
@@ -34,7 +38,8 @@ export function listRefundablePayments(
   return queryRows(
     database,
     sql`
-      SELECT payments.id, method, payments.created_by,
+      SELECT payments.id, method, purpose, payments.created_by,
+        settled_method = 'upi' AND split_share_id IS NULL AS earns_cashback,
         payments.amount_paise - coalesce(
           sum(allocations.amount_paise) FILTER (WHERE source = 'charge'), 0
         )::bigint AS charge_paise,

@@ -35,6 +35,17 @@ export function listBookingRefunds(
   );
 }
 
+/** A booking has at most one refund that awaits approval. */
+export function findRequestedRefund(
+  database: Database,
+  bookingId: string,
+): Promise<RefundRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT ${refundColumns} FROM refunds WHERE booking_id = ${bookingId} AND status = 'requested'`,
+  );
+}
+
 export async function hasIncompleteAdvanceRefund(
   database: Database,
   bookingId: string,
@@ -48,16 +59,18 @@ export async function hasIncompleteAdvanceRefund(
   return refund !== undefined;
 }
 
+export type NewRefund = Pick<
+  RefundRow,
+  | 'bookingId'
+  | 'policyAmountPaise'
+  | 'rewardDeductionPaise'
+  | 'reason'
+  | 'createdAt'
+>;
+
 export function insertRequestedRefund(
   transaction: Transaction,
-  refund: Pick<
-    RefundRow,
-    | 'bookingId'
-    | 'policyAmountPaise'
-    | 'rewardDeductionPaise'
-    | 'reason'
-    | 'createdAt'
-  >,
+  refund: NewRefund,
 ): Promise<RefundRow> {
   return queryOneRow(
     transaction,
@@ -131,7 +144,7 @@ export function updateRequestedRefund(
     sql`
       UPDATE refunds
       SET amount_paise = ${refund.amountPaise}, policy_amount_paise = ${refund.policyAmountPaise},
-        reward_deduction_paise = ${refund.rewardDeductionPaise}
+        reward_deduction_paise = ${refund.rewardDeductionPaise}, reason = ${refund.reason}
       WHERE id = ${refund.id} AND status = 'requested'`,
   );
 }

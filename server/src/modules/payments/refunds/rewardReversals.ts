@@ -8,7 +8,6 @@ import {
   listWalletOwnersForUpdate,
   type BookingReward,
 } from '../../rewards/queries.ts';
-import { calculateCashbackPaise } from '../../rewards/rewardRules.ts';
 import {
   debitAvailableBalance,
   applyWalletEntry,
@@ -20,6 +19,8 @@ import {
 } from './allocationQueries.ts';
 import { planAllocations } from './planAllocations.ts';
 import type { RefundRow } from './queries.ts';
+import { sumAmounts } from '../../../shared/rupees.ts';
+import { calculateEarnedCashback } from './cashbackParts.ts';
 
 const REVERSAL_REASONS = {
   upi_cashback: 'cashback_reversal',
@@ -43,6 +44,16 @@ async function listRewardLosses(
 ): Promise<RewardLoss[]> {
   const payments = await listRefundablePayments(database, booking.id);
   const allocations = planAllocations(payments, refund.amountPaise, true);
+  const keptPayments = payments.map((payment) => {
+    const returned = allocations.filter(
+      ({ paymentId, source }) =>
+        paymentId === payment.id && source === 'charge',
+    );
+    return {
+      ...payment,
+      chargePaise: payment.chargePaise - sumAmounts(returned),
+    };
+  });
   const isReferralLost =
     refund.reason === 'cancellation' &&
     refund.amountPaise > 0 &&
@@ -54,14 +65,9 @@ async function listRewardLosses(
     amountPaise,
   }: BookingReward): number {
     if (reason === 'referral') return isReferralLost ? amountPaise : 0;
-    const payment = payments.find(({ id }) => id === refId);
-    const allocation = allocations.find(
-      ({ paymentId, source }) => paymentId === refId && source === 'charge',
-    );
-    if (!payment || !allocation) return 0;
     const lostCashbackPaise =
-      calculateCashbackPaise(payment.chargePaise) -
-      calculateCashbackPaise(payment.chargePaise - allocation.amountPaise);
+      calculateEarnedCashback(payments, refId) -
+      calculateEarnedCashback(keptPayments, refId);
     return Math.min(lostCashbackPaise, amountPaise);
   }
 
@@ -79,6 +85,7 @@ export interface ReversalPlan {
   rewardDeductionPaise: number;
 }
 
+/** With a `refund.id`, only what that refund has not yet reversed. */
 export async function planRewardReversals(
   database: Database,
   booking: BookingRow,
@@ -88,7 +95,7 @@ export async function planRewardReversals(
   const losses = await listRewardLosses(database, booking, refund);
   const lostPaise = sumBy(
     losses.filter(({ userId }) => userId === booking.userId),
-    (loss) => loss.lostPaise,
+    (loss) => loss.lostPaise - loss.reversedPaise,
   );
   const walletPaise = await getSpendableWalletPaise(database, booking, now);
   const rewardReversalPaise = Math.min(lostPaise, walletPaise);

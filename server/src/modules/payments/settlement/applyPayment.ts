@@ -13,8 +13,12 @@ import {
 import { getUser } from '../../users/queries.ts';
 import { calculateUnpaidPaise } from '../amountDue.ts';
 import { failOpenAttempts } from '../attempts/attempts.ts';
-import { findSplitShare, markSharePaid } from '../links/queries.ts';
-import { isRecordedMethod } from '../paymentRules.ts';
+import {
+  findPartLink,
+  findSplitShare,
+  markSharePaid,
+} from '../links/queries.ts';
+import { hasSameTarget, isRecordedMethod } from '../paymentRules.ts';
 import { type PaymentRow } from '../queries.ts';
 import { createAutomaticRefund } from '../refunds/issueRefund.ts';
 import { hasIncompleteAdvanceRefund } from '../refunds/queries.ts';
@@ -24,6 +28,8 @@ import { isClosed } from '../../../shared/bookingStatuses.ts';
 import { type ReceivedPayment, receivePayment } from './receivePayment.ts';
 import { recordPaidStatus } from './recordPaidStatus.ts';
 import { isSupersededHold } from '../../bookings/creation/holdQueries.ts';
+import { listRefundablePayments } from '../refunds/allocationQueries.ts';
+import { sumCashbackParts } from '../refunds/cashbackParts.ts';
 
 const REINSTATEMENT_HOURS = 24;
 
@@ -121,6 +127,7 @@ async function getUnpaidPaise(
 ): Promise<number> {
   // Staff can record more than the advance in one payment.
   if (isRecordedMethod(payment.method)) return booking.duePaise;
+  if ((await findPartLink(transaction, payment.partLinkId))?.isPaid) return 0;
   const share = await findSplitShare(transaction, payment.splitShareId);
   return calculateUnpaidPaise(booking, payment.purpose, share);
 }
@@ -136,9 +143,7 @@ function failCompetingAttempts(
     transaction,
     booking,
     now,
-    (attempt) =>
-      attempt.id !== payment.id &&
-      attempt.splitShareId === payment.splitShareId,
+    (attempt) => attempt.id !== payment.id && hasSameTarget(attempt, payment),
   );
 }
 
@@ -181,10 +186,13 @@ async function awardCashback(
     payment.splitShareId
   )
     return;
+  const payments = await listRefundablePayments(transaction, booking.id);
+  const otherPayments = payments.filter(({ id }) => id !== payment.id);
   await applyWalletEntry(transaction, {
     userId: booking.userId,
     amountPaise: calculateCashbackPaise(
       Math.max(0, payment.amountPaise - surplusPaise),
+      sumCashbackParts(otherPayments, payment.purpose),
     ),
     reason: 'upi_cashback',
     refId: payment.id,

@@ -1,0 +1,25 @@
+import { ConflictError } from '../../../http/errors.ts';
+import { isClosed } from '../../../shared/bookingStatuses.ts';
+import { hasHoldEnded } from '../creation/holds.ts';
+import type { BookingRow } from '../queries.ts';
+import { hasStartDatePassed } from './statusRules.ts';
+
+export function assertChangeable(booking: BookingRow, now: Date): void {
+  if (!isClosed(booking) && !hasHoldEnded(booking, now)) return;
+  throw new ConflictError(
+    'booking_ended',
+    "This booking has ended, so it can't be changed.",
+  );
+}
+
+/** For a change that the traveller makes. */
+export function assertBeforeTrip(booking: BookingRow, now: Date): void {
+  assertChangeable(booking, now);
+  const isUpcoming =
+    booking.progress === 'booked' || booking.progress === 'confirmed';
+  if (isUpcoming && !hasStartDatePassed(booking, now)) return;
+  throw new ConflictError(
+    'trip_started',
+    'This trip has started. Chat with us to change it.',
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  type Database,
+  queryOptionalRow,
+  sql,
+  writeOneRow,
+} from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import type { Selection, RateCard } from '../../shared/rateCard.ts';
+import { getTier } from '../../shared/selection.ts';
+import type { CalendarDate } from '../../utils/calendarDates.ts';
+import type { BookingItinerary } from '../bookings/itinerary/queries.ts';
+import {
+  type BookingRow,
+  bookingColumns,
+  isAwaitingClosureChoice,
+  bookingTables,
+} from '../bookings/queries.ts';
+import type { StoredTraveller } from '../bookings/travellers.ts';
+import type { StoredAddOn } from '../catalogue/rateCards/rateCardSchemas.ts';
+
+export interface ChangeRow
+  extends
+    BookingRow,
+    Omit<Selection, 'children'>,
+    Pick<BookingItinerary, 'dayCount' | 'itinerary'> {
+  party: StoredTraveller[];
+  rateCard: SoldRateCard;
+  pricedStartDate: CalendarDate;
+  minAge: number | null;
+  maxAge: number | null;
+  /** The tiers and add-ons that the package no longer has. */
+  withdrawnIds: string[];
+  isAwaitingClosureChoice: boolean;
+}
+
+interface SoldRateCard extends RateCard {
+  addOns: StoredAddOn[];
+}
+
+/** One statement, so the party, the selection and the amounts agree without a lock. */
+export function findChangeRow(
+  database: Database,
+  bookingId: string,
+): Promise<ChangeRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT ${bookingColumns}, bookings.day_count, terms.itinerary, terms.rate_card,
+        terms.priced_start_date, terms.tier_id, terms.room_count, terms.add_ons,
+        packages.min_age, packages.max_age, packages.withdrawn_ids,
+        ${isAwaitingClosureChoice} AS is_awaiting_closure_choice,
+        to_json(ARRAY(
+          SELECT json_build_object(
+            'id', id, 'name', name, 'age', age, 'hasBed', has_bed, 'isChild', is_child
+          )
+          FROM booking_travellers WHERE booking_id = bookings.id ORDER BY position
+        )) AS party
+      FROM ${bookingTables} JOIN booking_terms AS terms ON terms.booking_id = bookings.id
+      WHERE bookings.id = ${bookingId}`,
+  );
+}
+
+/** A new tier brings its hotels as they were sold. The same tier keeps any later edit of them. */
+export function updateSelection(
+  transaction: Transaction,
+  { id, rateCard }: ChangeRow,
+  { tierId, roomCount, addOns }: Selection,
+): Promise<void> {
+  const { stays = [] } = getTier(rateCard, tierId);
+  return writeOneRow(
+    transaction,
+    sql`
+      UPDATE booking_terms
+      SET tier_id = ${tierId}, room_count = ${roomCount}, add_ons = ${JSON.stringify(addOns)},
+        stays = CASE tier_id WHEN ${tierId} THEN stays ELSE ${JSON.stringify(stays)} END
+      WHERE booking_id = ${id}`,
+  );
+}
