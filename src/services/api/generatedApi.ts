@@ -594,6 +594,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.id))}/payment-options`,
+          params: {
+            amountPaise: queryArg.amountPaise,
+          },
         }),
         providesTags: ['Bookings', 'Rewards'],
       }),
@@ -690,6 +693,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/payment-link`,
           method: 'POST',
+          body: queryArg.paymentLinkRequest,
         }),
         invalidatesTags: [],
       }),
@@ -1732,6 +1736,78 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Bookings', 'Packages'],
       }),
+      getChangeOptions: build.query<
+        GetChangeOptionsApiResponse,
+        GetChangeOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/change-options`,
+        }),
+        providesTags: ['Bookings'],
+      }),
+      previewAddOns: build.query<PreviewAddOnsApiResponse, PreviewAddOnsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/bookings/${encodeURIComponent(String(queryArg.id))}/add-on-preview`,
+            params: {
+              addOns: queryArg.addOns,
+            },
+          }),
+          providesTags: ['Bookings'],
+        },
+      ),
+      addAddOns: build.mutation<AddAddOnsApiResponse, AddAddOnsApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/add-ons`,
+          method: 'POST',
+          body: queryArg.addOnRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Bookings', 'Vouchers'],
+      }),
+      correctNames: build.mutation<CorrectNamesApiResponse, CorrectNamesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/bookings/${encodeURIComponent(String(queryArg.id))}/names`,
+            method: 'PATCH',
+            body: queryArg.nameCorrection,
+          }),
+          invalidatesTags: ['Bookings', 'Checklists', 'Vouchers'],
+        },
+      ),
+      previewChange: build.query<PreviewChangeApiResponse, PreviewChangeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/change-preview`,
+            params: {
+              travellers: queryArg.travellers,
+              tierId: queryArg.tierId,
+              roomCount: queryArg.roomCount,
+              children: queryArg.children,
+              addOns: queryArg.addOns,
+              adjustments: queryArg.adjustments,
+              waiveFee: queryArg.waiveFee,
+            },
+          }),
+          providesTags: ['Bookings'],
+        },
+      ),
+      changeBooking: build.mutation<
+        ChangeBookingApiResponse,
+        ChangeBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/changes`,
+          method: 'POST',
+          body: queryArg.bookingChange,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Bookings', 'Checklists', 'Vouchers'],
+      }),
       editPaymentTerms: build.mutation<
         EditPaymentTermsApiResponse,
         EditPaymentTermsApiArg
@@ -2219,6 +2295,8 @@ export type GetPaymentOptionsApiResponse =
   /** status 200 Success */ PaymentOptions;
 export type GetPaymentOptionsApiArg = {
   id: string;
+  /** Gives the offers for this part. */
+  amountPaise?: number;
 };
 export type CreatePaymentApiResponse = /** status 201 Success */ Payment;
 export type CreatePaymentApiArg = {
@@ -2271,6 +2349,7 @@ export type CreatePaymentLinkApiResponse = /** status 200 Success */ {
 };
 export type CreatePaymentLinkApiArg = {
   id: string;
+  paymentLinkRequest: PaymentLinkRequest;
 };
 export type GetCancellationQuoteApiResponse =
   /** status 200 Success */ CancellationQuote;
@@ -2812,6 +2891,44 @@ export type RescheduleBookingApiResponse = /** status 200 Success */ Booking;
 export type RescheduleBookingApiArg = {
   id: string;
   rescheduleRequest: RescheduleRequest;
+};
+export type GetChangeOptionsApiResponse =
+  /** status 200 Success */ ChangeOptions;
+export type GetChangeOptionsApiArg = {
+  id: string;
+};
+export type PreviewAddOnsApiResponse = /** status 200 Success */ ChangePreview;
+export type PreviewAddOnsApiArg = {
+  id: string;
+  addOns?: AddOnChoice[];
+};
+export type AddAddOnsApiResponse = /** status 201 Success */ Booking;
+export type AddAddOnsApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+  addOnRequest: AddOnRequest;
+};
+export type CorrectNamesApiResponse = /** status 200 Success */ Booking;
+export type CorrectNamesApiArg = {
+  id: string;
+  nameCorrection: NameCorrection;
+};
+export type PreviewChangeApiResponse = /** status 200 Success */ ChangePreview;
+export type PreviewChangeApiArg = {
+  id: string;
+  travellers?: number;
+  tierId?: string;
+  roomCount?: number;
+  children?: Child[];
+  addOns?: AddOnChoice[];
+  adjustments?: Adjustment[];
+  waiveFee?: boolean;
+};
+export type ChangeBookingApiResponse = /** status 201 Success */ Booking;
+export type ChangeBookingApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+  bookingChange: BookingChange;
 };
 export type EditPaymentTermsApiResponse = /** status 200 Success */ Booking;
 export type EditPaymentTermsApiArg = {
@@ -3674,11 +3791,16 @@ export type BookingLine = {
     | 'season'
     | 'add_on'
     | 'agreed_price'
-    | 'discount';
+    | 'discount'
+    | 'charge'
+    | 'credit'
+    | 'cancellation_fee';
   description: string;
   quantity: number;
   unitPricePaise: number;
   amountPaise: number;
+  /** Why the line was added after the sale. A negative `quantity` takes back an earlier line. */
+  reason?: string;
 };
 export type MethodOffers = {
   amountPaise: number;
@@ -3800,7 +3922,8 @@ export type Refund = {
     | 'operator_cancellation'
     | 'late_payment'
     | 'surplus'
-    | 'incomplete_advance';
+    | 'incomplete_advance'
+    | 'booking_change';
   status: RefundStatus;
   /** Why staff changed the amount, or granted the refund. */
   note: string | null;
@@ -4008,6 +4131,8 @@ export type PaymentRequest = {
   bookingId: string;
   method: 'upi' | 'card' | 'emi';
   emiMonths?: 3 | 6 | 9;
+  /** A part of the balance, from ₹1,000, with any wallet debit. By default, all that is due. An advance has parts only above the UPI limit. */
+  amountPaise?: number;
   walletDebitPaise?: number;
   /** The charge on the screen; a different one is rejected. */
   expectedAmountPaise?: number;
@@ -4073,6 +4198,10 @@ export type SplitRequest = {
     payerPhone: string;
     amountPaise: number;
   }[];
+};
+export type PaymentLinkRequest = {
+  /** Makes a new link that pays this amount once. Without it, the booking's one link pays whatever is due. */
+  amountPaise?: number;
 };
 export type CancellationQuote = {
   paidPaise: number;
@@ -5009,6 +5138,104 @@ export type RescheduleRequest = {
   /** In place of `departureId`: a private trip of the package on this date. */
   startDate?: string;
 };
+export type BookingTraveller = {
+  id: string;
+  name: string;
+  age: number | null;
+  hasBed: boolean;
+  isChild: boolean;
+};
+export type ChangeOptions = {
+  version: string;
+  party: BookingTraveller[];
+  selection: {
+    travellers: number;
+    tierId: string;
+    roomCount: number;
+    children: ChildOutput[];
+    addOns: AddOnChoiceOutput[];
+  };
+  tiers: Tier[];
+  addOns: AddOn[];
+  /** Tiers and add-ons that only staff can still choose. */
+  withdrawnIds: string[];
+  freeUnderAge: number | null;
+  discountPercent: number | null;
+  minAge: number | null;
+  maxAge: number | null;
+  startDate: string;
+  endDate: string;
+  itinerary: {
+    day: number;
+    title: string;
+    text: string;
+  }[];
+};
+export type ChangePreview = {
+  previousTotalPaise: number;
+  lines: BookingLine[];
+  totalPaise: number;
+  paidPaise: number;
+  duePaise: number;
+  /** The overpayment, which then awaits approval. */
+  refundPaise: number;
+  feePercent: number;
+  /** For removed travellers, also when it is waived. */
+  feePaise: number;
+};
+export type AddOnRequest = {
+  /** The new quantity of each. One that is left out stays as it is. */
+  addOns: AddOnChoice[];
+  /** The new total in the preview; a different one is rejected. */
+  expectedTotalPaise?: number;
+};
+export type NameCorrection = {
+  /** One for each traveller, the lead first. */
+  travellerNames: string[];
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+};
+export type Adjustment = {
+  description: string;
+  /** Negative for a credit, which needs a manager. */
+  amountPaise: number;
+};
+export type BookingChange = {
+  /** One for each traveller, the lead first. */
+  travellerNames?: string[];
+  /** For each name, the id of that traveller, or null for a new one. By default, names are matched. */
+  travellerIds?: (string | null)[];
+  /** For each name. A new adult needs one if the package has age limits. */
+  travellerAges?: (number | null)[];
+  /** By default, the first tier. */
+  tierId?: string;
+  /** By default, one for every two beds, rounded down. */
+  roomCount?: number;
+  /** They count in `travellers`, and their names come last. */
+  children?: Child[];
+  addOns?: AddOnChoice[];
+  adjustments?: Adjustment[];
+  /** Needs a manager. */
+  waiveFee?: boolean;
+  /** Ends the trip earlier or later, and changes no price. */
+  endDate?: string;
+  /** Only the days to replace. */
+  days?: {
+    day: number;
+    title?: string;
+    text: string;
+  }[];
+  /** The new total in the preview; a different one is rejected. */
+  expectedTotalPaise?: number;
+  /** The booking's `paidPaise` on the screen; a different one is rejected. */
+  expectedPaidPaise?: number;
+  /** From ChangeOptions; a stale one is rejected. */
+  expectedVersion?: string;
+  /** The traveller sees it. */
+  reason: string;
+};
 export type PaymentTermsChanges = {
   advancePaise?: number;
   /** The start date means on arrival. */
@@ -5266,6 +5493,9 @@ export const {
   useEditAdvisoryMutation,
   useLiftAdvisoryMutation,
   useRescheduleBookingMutation,
+  useAddAddOnsMutation,
+  useCorrectNamesMutation,
+  useChangeBookingMutation,
   useEditPaymentTermsMutation,
   useUpdateChecklistItemMutation,
   useJoinWaitlistMutation,
