@@ -121,6 +121,7 @@ const UPGRADES: Record<string, (data: never) => unknown> = {
     email: null,
     tourismRegistrationNumber: null,
     aboutText: null,
+    gstRatePercent: 5,
     ...operator,
   }),
   getRewards: (rewards: Omit<Rewards, 'lockedRewards'>) => ({
