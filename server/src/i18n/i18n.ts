@@ -24,10 +24,10 @@ void i18n.init({
 });
 
 /** A function is translated for its reader. A string is for staff, and stays in English. */
-export type LocalizedText = string | ((t: TFunction) => string);
+export type LocalizedText = string | ((t: TFunction, locale: Locale) => string);
 
 export function renderText(text: LocalizedText, locale: Locale): string {
-  return typeof text === 'string' ? text : text(i18n.getFixedT(locale));
+  return typeof text === 'string' ? text : text(i18n.getFixedT(locale), locale);
 }
 
 /** For a zod message, which has to be a string. `resolveMessage` reverses it. */

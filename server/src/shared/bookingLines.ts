@@ -1,4 +1,5 @@
 import { formatRupees } from './rupees.ts';
+import type { Locale } from './locales.ts';
 
 export const LINE_KINDS = [
   'adult',
@@ -41,15 +42,30 @@ export function buildLine(
   };
 }
 
+const LINE_TEXT = {
+  en: {
+    removed: (label: string) => `Less: ${label}`,
+    travellers: (count: number) =>
+      count === 1 ? '1 traveller' : `${count} travellers`,
+  },
+  hi: {
+    removed: (label: string) => `घटाया: ${label}`,
+    travellers: (count: number) => `${count} यात्री`,
+  },
+};
+
 /** `2 travellers × ₹13,500`, `Extra bed`, `Gondola × 3`, or for a negative quantity `Less: Gondola`. */
-export function formatLineLabel(line: BookingLine): string {
+export function formatLineLabel(
+  line: BookingLine,
+  locale: Locale = 'en',
+): string {
   const { kind, description, quantity, unitPricePaise } = line;
+  const text = LINE_TEXT[locale];
   if (quantity < 0)
-    return `Less: ${formatLineLabel({ ...line, quantity: -quantity })}`;
+    return text.removed(
+      formatLineLabel({ ...line, quantity: -quantity }, locale),
+    );
   if (kind !== 'adult')
     return quantity === 1 ? description : `${description} × ${quantity}`;
-  const price = formatRupees(unitPricePaise);
-  return quantity === 1
-    ? `1 traveller × ${price}`
-    : `${quantity} travellers × ${price}`;
+  return `${text.travellers(quantity)} × ${formatRupees(unitPricePaise)}`;
 }

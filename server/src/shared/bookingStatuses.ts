@@ -1,3 +1,5 @@
+import type { Locale } from './locales.ts';
+
 /** In the order in which a booking can reach them. */
 export const BOOKING_STATUSES = [
   'pending_payment',
@@ -22,6 +24,21 @@ export const STATUS_LABELS: Record<BookingStatus, string> = {
   cancelled: 'Cancelled',
   expired: 'Hold expired',
 };
+
+const HINDI_STATUS_LABELS: Record<BookingStatus, string> = {
+  pending_payment: 'सीटें होल्ड पर',
+  advance_paid: 'एडवांस जमा',
+  fully_paid: 'पूरा भुगतान हुआ',
+  confirmed: 'कन्फ़र्म',
+  on_trip: 'यात्रा जारी',
+  completed: 'पूरी हुई',
+  cancelled: 'रद्द',
+  expired: 'होल्ड खत्म',
+};
+
+export function getStatusLabel(status: BookingStatus, locale: Locale): string {
+  return (locale === 'hi' ? HINDI_STATUS_LABELS : STATUS_LABELS)[status];
+}
 
 /** A closed booking holds no seats and owes nothing. */
 export function isClosed({ status }: { status: BookingStatus }): boolean {

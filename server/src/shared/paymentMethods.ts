@@ -1,3 +1,5 @@
+import type { Locale } from './locales.ts';
+
 /** Holds the API's payment methods, the gateway's `settledMethod` values and the ledger's channels. */
 const METHOD_LABELS: Record<string, string> = {
   upi: 'UPI',
@@ -12,10 +14,24 @@ const METHOD_LABELS: Record<string, string> = {
   pamposh_wallet: 'Pamposh wallet',
 };
 
+const HINDI_METHOD_LABELS: Record<string, string> = {
+  upi: 'UPI',
+  card: 'कार्ड',
+  emi: 'EMI',
+  netbanking: 'नेट बैंकिंग',
+  split_share: 'बँटा हुआ हिस्सा',
+  link: 'भुगतान लिंक',
+  cash: 'नकद',
+  bank_transfer: 'बैंक ट्रांसफ़र',
+  direct_upi: 'सीधा UPI',
+  pamposh_wallet: 'Pamposh वॉलेट',
+};
+
 /** The methods that a payer chooses in the app, and can replace at checkout. */
 export const CHECKOUT_METHODS = ['upi', 'card', 'emi'];
 
-export function getMethodLabel(method: string): string {
+export function getMethodLabel(method: string, locale: Locale = 'en'): string {
+  if (locale === 'hi') return HINDI_METHOD_LABELS[method] ?? 'ऑनलाइन';
   return METHOD_LABELS[method] ?? 'Online';
 }
 

@@ -1,5 +1,6 @@
 import type { Statement } from './buildStatement.ts';
 import { formatRupees, sumAmounts } from './rupees.ts';
+import type { Locale } from './locales.ts';
 
 /** From the start date on, staff can set a due date this many days ahead. */
 export const MAX_DEFERRAL_DAYS = 60;
@@ -17,16 +18,33 @@ export function isDueOnArrival({
 export const MIN_PART_PAISE = 1_000_00;
 export const MAX_UPI_PAISE = 1_00_000_00;
 
+const PART_ERRORS = {
+  en: {
+    overDue: (amount: string) => `Only ${amount} is due.`,
+    underMinimum: (amount: string) => `Enter at least ${amount}.`,
+    indivisible: (amount: string) =>
+      `Only ${amount} is left, which is paid in one go.`,
+  },
+  hi: {
+    overDue: (amount: string) => `सिर्फ़ ${amount} बाकी है।`,
+    underMinimum: (amount: string) => `कम से कम ${amount} डालें।`,
+    indivisible: (amount: string) =>
+      `सिर्फ़ ${amount} बाकी है, जो एक बार में देना होगा।`,
+  },
+};
+
 /** Why `amountPaise` is no valid part of `duePaise`. The whole amount is valid at any size. */
 export function findPartError(
   amountPaise: number,
   duePaise: number,
+  locale: Locale = 'en',
 ): string | undefined {
-  if (amountPaise > duePaise) return `Only ${formatRupees(duePaise)} is due.`;
+  const errors = PART_ERRORS[locale];
+  if (amountPaise > duePaise) return errors.overDue(formatRupees(duePaise));
   if (amountPaise >= Math.min(MIN_PART_PAISE, duePaise)) return undefined;
   return duePaise > MIN_PART_PAISE
-    ? `Enter at least ${formatRupees(MIN_PART_PAISE)}.`
-    : `Only ${formatRupees(duePaise)} is left, which is paid in one go.`;
+    ? errors.underMinimum(formatRupees(MIN_PART_PAISE))
+    : errors.indivisible(formatRupees(duePaise));
 }
 
 /** An advance secures the seats, so only one that UPI cannot carry is paid in parts. */

@@ -71,7 +71,7 @@ export async function addAddOns(
     });
     await notifyStaff(transaction, {
       title: 'Extra added',
-      body: `${row.code}, ${row.packageTitle}: ${plan.lines.map(formatLineLabel).join(', ')}`,
+      body: `${row.code}, ${row.packageTitle}: ${plan.lines.map((line) => formatLineLabel(line)).join(', ')}`,
       path: `staff/bookings/${bookingId}`,
     });
   });

@@ -6,6 +6,7 @@ import type { PaymentPurpose } from '../bookings/money/paymentSchemas.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import type { PartLink, SplitShareRow } from './links/queries.ts';
 import { MIN_CHARGE_PAISE } from './paymentRules.ts';
+import type { LocalizedText } from '../../i18n/i18n.ts';
 
 export interface AmountDue {
   purpose: PaymentPurpose;
@@ -69,8 +70,9 @@ export function getAmountDue(
 }
 
 export function assertValidPart(partPaise: number, duePaise: number): void {
-  const message = findPartError(partPaise, duePaise);
-  if (!message) return;
+  if (!findPartError(partPaise, duePaise)) return;
+  const message: LocalizedText = (_t, locale) =>
+    findPartError(partPaise, duePaise, locale) ?? '';
   if (partPaise < duePaise)
     throw new InvalidInputError({ amountPaise: message });
   throw new ConflictError('more_than_due', message, { amountPaise: message });
