@@ -1,7 +1,10 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { selectTranslations } from '../../server/src/shared/locales';
+import {
+  selectTranslations,
+  type Locale,
+} from '../../server/src/shared/locales';
 import * as features from './resources';
 
 export const i18n = createInstance();
@@ -26,3 +29,7 @@ void i18n.init({
 
 /** Call it while rendering or handling an event: a module's constant would keep its language. */
 export const t = i18n.t;
+
+export function getLocale(): Locale {
+  return i18n.language as Locale;
+}

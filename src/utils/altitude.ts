@@ -1,3 +1,7 @@
+import { t } from '../i18n/i18n';
+
 export function formatAltitude(altitudeMetres: number): string {
-  return `${altitudeMetres.toLocaleString('en-IN')} m`;
+  return t('common.altitude', {
+    metres: altitudeMetres.toLocaleString('en-IN'),
+  });
 }

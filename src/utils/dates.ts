@@ -3,6 +3,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { formatLocalizedDate } from '../i18n/formatLocalizedDate';
+import { t } from '../i18n/i18n';
 
 /** A `YYYY-MM-DD` date in India time. Two of them compare as strings. */
 export type CalendarDate = string;
@@ -18,7 +20,7 @@ function formatWithOtherYear(date: Date, pattern: string): string {
   const currentYear = toZonedTime(Date.now(), INDIA_OFFSET).getFullYear();
   const needsYear =
     date.getFullYear() !== currentYear && !pattern.includes('yyyy');
-  return format(
+  return formatLocalizedDate(
     date,
     needsYear ? pattern.replace(DAY_AND_MONTH_TOKENS, '$& yyyy') : pattern,
   );
@@ -58,7 +60,7 @@ export function formatDateRange(
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   return isSameMonth
     ? `${formatDate(startDate, 'd')}–${end}`
-    : `${format(parseISO(startDate), 'd MMM')} – ${end}`;
+    : `${formatLocalizedDate(parseISO(startDate), 'd MMM')} – ${end}`;
 }
 
 export function addCalendarDays(
@@ -76,11 +78,11 @@ export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
 export function formatCountdown(totalSeconds: number): string {
   const days = Math.floor(totalSeconds / 86_400);
   const time = new Date(totalSeconds * 1000).toISOString().slice(11, 19);
-  if (days > 0) return `${days}d ${time}`;
+  if (days > 0) return t('common.countdownWithDays', { dayCount: days, time });
   return totalSeconds >= 3600 ? time : time.slice(3);
 }
 
 /** Formats `HH:mm` as `10:30 am`. */
 export function formatTimeOfDay(time: string): string {
-  return format(parseISO(`2000-01-01T${time}`), 'h:mm aaa');
+  return formatLocalizedDate(parseISO(`2000-01-01T${time}`), 'h:mm aaa');
 }

@@ -1,12 +1,10 @@
 import { parseRupees } from '../../server/src/shared/amounts';
+import { t } from '../i18n/i18n';
 
 export { parseRupees };
 
 export { formatAmount, formatRupees } from '../../server/src/shared/rupees';
 
 export function validateRupees(text: string): true | string {
-  return (
-    parseRupees(text) !== undefined ||
-    'Enter an amount in rupees, such as 20,000.'
-  );
+  return parseRupees(text) !== undefined || t('common.amountInvalid');
 }

@@ -1,8 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
-import {
-  MOBILE_PHONE_MESSAGE,
-  parseMobilePhone,
-} from '../../server/src/shared/phoneNumbers';
+import { parseMobilePhone } from '../../server/src/shared/phoneNumbers';
+import { t } from '../i18n/i18n';
 
 /** Formats an E.164 number for reading: `+91 98765 43210`. */
 export function formatPhone(phone: string): string {
@@ -18,6 +16,6 @@ export function formatTypedPhone(text: string): string {
 export function validateMobilePhone(text: string): true | string {
   return (
     parseMobilePhone(text, parsePhoneNumberFromString) !== undefined ||
-    MOBILE_PHONE_MESSAGE
+    t('common.phoneInvalid')
   );
 }

@@ -1,10 +1,9 @@
-import {
-  NAME_MESSAGE,
-  normalizePersonName,
-} from '../../server/src/shared/personNames';
+import { normalizePersonName } from '../../server/src/shared/personNames';
+import { t } from '../i18n/i18n';
 
 export { isBlank, trimText } from '../../server/src/shared/typedText';
 
+/** English only, for staff screens. A traveller's text uses a plural key, such as `common.dayCount`. */
 export function formatCount(
   count: number,
   singular: string,
@@ -25,5 +24,5 @@ export function joinDetails(
 }
 
 export function validateName(text: string): true | string {
-  return normalizePersonName(text) !== '' || NAME_MESSAGE;
+  return normalizePersonName(text) !== '' || t('common.nameMissing');
 }

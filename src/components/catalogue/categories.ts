@@ -1,10 +1,15 @@
+import { t } from '../../i18n/i18n';
 import type { Category } from '../../services/api/generatedApi';
 
 export const CATEGORIES: Category[] = ['honeymoon', 'yatra', 'solo', 'group'];
 
-export const CATEGORY_LABELS: Record<Category, string> = {
-  honeymoon: 'Honeymoon',
-  yatra: 'Yatra',
-  solo: 'Solo',
-  group: 'Group',
-};
+const CATEGORY_KEYS = {
+  honeymoon: 'common.categoryHoneymoon',
+  yatra: 'common.categoryYatra',
+  solo: 'common.categorySolo',
+  group: 'common.categoryGroup',
+} as const;
+
+export function getCategoryLabel(category: Category): string {
+  return t(CATEGORY_KEYS[category]);
+}

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/i18n';
 import {
   countDaysBetween,
   formatDate,
@@ -10,8 +11,8 @@ export function formatDayLabel(
   today: CalendarDate,
 ): string {
   const ageInDays = countDaysBetween(date, today);
-  if (ageInDays === 0) return 'Today';
-  if (ageInDays === 1) return 'Yesterday';
+  if (ageInDays === 0) return t('common.today');
+  if (ageInDays === 1) return t('common.yesterday');
   const isSameYear = date.slice(0, 4) === today.slice(0, 4);
   return isSameYear ? formatDate(date) : formatDate(date, 'd MMM yyyy');
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { CATEGORY_LABELS } from '../catalogue/categories';
+import { getCategoryLabel } from '../catalogue/categories';
 import { Badge, type BadgeProps } from '../content/Badge';
 import { MediaCard } from '../content/MediaCard';
 import { Row } from '../layout/Flex';
@@ -25,7 +25,7 @@ export function describePackage({
   pricePerPersonPaise,
 }: Pick<PackageSummary, 'category' | 'days' | 'pricePerPersonPaise'>): string {
   return joinDetails(
-    CATEGORY_LABELS[category],
+    getCategoryLabel(category),
     formatCount(days, 'day'),
     formatRupees(pricePerPersonPaise),
   );

@@ -1,2 +1,3 @@
+export { common } from './common';
 export { rewards } from './rewards';
 export { tax } from './tax';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   CATEGORIES,
-  CATEGORY_LABELS,
+  getCategoryLabel,
 } from '../../components/catalogue/categories';
 import { Chip, ChipScroller } from '../../components/controls/Chip';
 import type { Category } from '../../services/api/generatedApi';
@@ -23,7 +23,7 @@ export function CategoryChips({
         {[undefined, ...CATEGORIES].map((category) => (
           <Chip
             key={category ?? 'all'}
-            label={category ? CATEGORY_LABELS[category] : 'All'}
+            label={category ? getCategoryLabel(category) : 'All'}
             selected={category === selectedCategory}
             onPress={() => onSelect(category)}
           />

@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from '../../components/catalogue/categories';
+import { getCategoryLabel } from '../../components/catalogue/categories';
 import type { SearchPart } from '../../services/api/generatedApi';
 import {
   addCalendarDays,
@@ -52,7 +52,7 @@ export function describePart(
   { kind, filters, spans }: SearchPart,
   phrase: string,
 ): string {
-  if (filters.category) return CATEGORY_LABELS[filters.category];
+  if (filters.category) return getCategoryLabel(filters.category);
   if (kind === 'length') return describeDayRange(filters);
   if (kind === 'dates') return describeDateRange(filters);
   if (kind === 'deal') return 'Flash deals';

@@ -4,7 +4,7 @@ import groupImage from '../../../assets/images/group.webp';
 import honeymoonImage from '../../../assets/images/honeymoon.webp';
 import soloImage from '../../../assets/images/solo.webp';
 import yatraImage from '../../../assets/images/yatra.webp';
-import { CATEGORY_LABELS } from '../../components/catalogue/categories';
+import { getCategoryLabel } from '../../components/catalogue/categories';
 import { Row } from '../../components/layout/Flex';
 import type {
   Category,
@@ -37,7 +37,7 @@ export function CategoryTiles({
         <View key={category} style={styles.tile}>
           <ImageTile
             source={IMAGES[category]}
-            title={CATEGORY_LABELS[category]}
+            title={getCategoryLabel(category)}
             subtitle={
               bookableCount === 0
                 ? 'No open dates'

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { CATEGORY_LABELS } from '../../components/catalogue/categories';
+import { getCategoryLabel } from '../../components/catalogue/categories';
 import { Price } from '../../components/catalogue/Price';
 import { MediaCard } from '../../components/content/MediaCard';
 import { Text } from '../../components/content/Text';
@@ -74,7 +74,7 @@ function PackageRow({
       title={title}
       subtitle={joinDetails(
         formatCount(days, 'day'),
-        CATEGORY_LABELS[category],
+        getCategoryLabel(category),
       )}
       onPress={onPress}
     >

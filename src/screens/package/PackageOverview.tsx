@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AverageRating } from '../../components/catalogue/AverageRating';
-import { CATEGORY_LABELS } from '../../components/catalogue/categories';
+import { getCategoryLabel } from '../../components/catalogue/categories';
 import { DealBadge } from '../../components/catalogue/DealBadge';
 import { Badge } from '../../components/content/Badge';
 import { Text } from '../../components/content/Text';
@@ -28,7 +28,7 @@ export function PackageOverview({
   return (
     <Column gap={8}>
       <Row wrap justify="space-between">
-        <Badge label={CATEGORY_LABELS[category]} />
+        <Badge label={getCategoryLabel(category)} />
         {ratingCount > 0 && (
           <Touchable
             disabled={!onOpenReviews}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import {
   CATEGORIES,
-  CATEGORY_LABELS,
+  getCategoryLabel,
 } from '../../../components/catalogue/categories';
 import { Text } from '../../../components/content/Text';
 import { Chip } from '../../../components/controls/Chip';
@@ -23,7 +23,7 @@ import { FormChipField } from '../../../components/forms/FormChipField';
 
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
   value,
-  label: CATEGORY_LABELS[value],
+  label: getCategoryLabel(value),
 }));
 
 function describePrice(stored: EditablePackage | undefined): string {
