@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../content/Text';
-import { Row } from '../layout/Flex';
+import { Column, Row } from '../layout/Flex';
 import { IconButton } from './IconButton';
 
 interface StepperProps {
   label: string;
+  hint?: string;
   value: number;
   min: number;
   max: number;
@@ -14,6 +15,7 @@ interface StepperProps {
 
 export function Stepper({
   label,
+  hint,
   value,
   min,
   max,
@@ -22,9 +24,14 @@ export function Stepper({
   const noun = label.toLowerCase();
   return (
     <Row>
-      <Text grow variant="bodyStrong">
-        {label}
-      </Text>
+      <Column grow gap={2}>
+        <Text variant="bodyStrong">{label}</Text>
+        {hint ? (
+          <Text variant="caption" color="textSecondary">
+            {hint}
+          </Text>
+        ) : null}
+      </Column>
       <IconButton
         icon="remove"
         isRepeatable

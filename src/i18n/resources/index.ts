@@ -1,3 +1,4 @@
 export { common } from './common';
+export { party } from './party';
 export { rewards } from './rewards';
 export { tax } from './tax';
