@@ -132,7 +132,7 @@ export function createFakePaymentGateway(pool: Pool): FakePaymentGateway {
           title: 'Test payment',
           amount: formatRupees(request.amountPaise),
         },
-        TEMPLATE_DIRECTORY,
+        { locale: request.locale, directory: TEMPLATE_DIRECTORY },
       ),
 
     isCallbackValid: () => true,

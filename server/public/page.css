@@ -25,6 +25,13 @@
   src: url('fonts/poppins-latin-ext-600-normal.woff2');
   unicode-range: U+20B9;
 }
+@font-face {
+  font-family: Poppins;
+  font-weight: 600;
+  font-display: swap;
+  src: url('fonts/poppins-devanagari-600-normal.woff2');
+  unicode-range: U+0900-097F, U+200C-200D;
+}
 
 :root {
   color-scheme: light dark;
@@ -241,7 +248,8 @@ label {
   line-height: 20px;
 }
 
-input {
+input,
+textarea {
   width: 100%;
   min-height: 50px;
   padding: 0 16px;
@@ -254,13 +262,18 @@ input {
     sans-serif;
 }
 
-input:focus-visible {
+:is(input, textarea):focus-visible {
   outline-offset: -1px;
 }
 
-input[aria-invalid] {
+:is(input, textarea)[aria-invalid] {
   border-color: var(--error);
   outline-color: var(--error);
+}
+
+textarea {
+  padding-block: 12px;
+  resize: vertical;
 }
 
 .field-error {

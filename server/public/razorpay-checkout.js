@@ -14,7 +14,7 @@ function openCheckout() {
 
 function showLoadError() {
   document.getElementById('load-error').hidden = false;
-  payButton.textContent = 'Try again';
+  payButton.textContent = payButton.dataset.retryLabel;
   payButton.addEventListener('click', () => window.location.reload());
 }
 

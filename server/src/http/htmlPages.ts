@@ -5,8 +5,11 @@ import express, {
   type ErrorRequestHandler,
   type Response,
 } from 'express';
+import { renderText, type LocalizedText } from '../i18n/i18n.ts';
+import type { Locale } from '../shared/locales.ts';
 import { prepareErrorResponse } from './errorHandler.ts';
-import { renderTemplate } from './templates.ts';
+import { getRequestLocale } from './requestLocale.ts';
+import { renderTemplate, type TemplateOptions } from './templates.ts';
 
 const PUBLIC_DIRECTORY = join(import.meta.dirname, '../../public');
 
@@ -30,21 +33,36 @@ interface PageValues {
 export function renderPage(
   name: string,
   values: PageValues,
-  templateDirectory?: string,
+  { locale, directory }: TemplateOptions = {},
 ): HtmlPage {
-  const content = renderTemplate(name, values, templateDirectory);
-  return { html: renderTemplate('layout', { title: values.title, content }) };
+  const content = renderTemplate(name, values, { locale, directory });
+  return {
+    html: renderTemplate(
+      'layout',
+      { title: values.title, content },
+      { locale },
+    ),
+  };
 }
 
 export interface Notice {
   tone: 'success' | 'warning' | 'error';
-  title: string;
-  message: string;
-  action?: { label: string; url: string };
+  title: LocalizedText;
+  message: LocalizedText;
+  action?: { label: LocalizedText; url: string };
 }
 
-export function renderNoticePage(notice: Notice): HtmlPage {
-  return renderPage('notice', { action: null, ...notice });
+export function renderNoticePage(
+  { tone, title, message, action }: Notice,
+  locale: Locale = 'en',
+): HtmlPage {
+  const values = {
+    tone,
+    title: renderText(title, locale),
+    message: renderText(message, locale),
+    action: action && { ...action, label: renderText(action.label, locale) },
+  };
+  return renderPage('notice', values, { locale });
 }
 
 export function sendPage(response: Response, page: HtmlPage): void {
@@ -61,15 +79,19 @@ export function sendPage(response: Response, page: HtmlPage): void {
 /** Answers a browser with a page, where the API would answer with JSON. */
 export const handlePageError: ErrorRequestHandler = (
   error: Error,
-  _request,
+  request,
   response,
   next,
 ) => {
   if (response.headersSent) return next(error);
-  const { status, message } = prepareErrorResponse(response, error);
-  const title =
-    status === 404 ? "This link doesn't work" : 'Something went wrong';
-  sendPage(response, renderNoticePage({ tone: 'error', title, message }));
+  const { status, text } = prepareErrorResponse(response, error);
+  const notice: Notice = {
+    tone: 'error',
+    title: (t) =>
+      status === 404 ? t('pages.notFoundTitle') : t('pages.errorTitle'),
+    message: text,
+  };
+  sendPage(response, renderNoticePage(notice, getRequestLocale(request)));
 };
 
 /** Answers a browser's navigation with a page, and leaves other requests to the next handler. */

@@ -2,8 +2,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import ionicons from '@iconify-json/ion/icons.json' with { type: 'json' };
 import { memoize } from 'es-toolkit';
-import Handlebars from 'handlebars';
-import { formatCalendarDate } from '../utils/calendarDates.ts';
+import Handlebars, { type HelperOptions } from 'handlebars';
+import type { ParseKeys } from 'i18next';
+import { getTranslator } from '../i18n/i18n.ts';
+import type { Locale } from '../shared/locales.ts';
+import { formatCalendarDate, formatIndiaTime } from '../utils/calendarDates.ts';
 import { formatCount } from '../utils/formatCount.ts';
 import { formatRupees } from '../utils/money.ts';
 
@@ -28,9 +31,21 @@ const loadTemplate = memoize((path: string) =>
   }),
 );
 
+function getLocale({ data }: HelperOptions): Locale {
+  return (data as { locale: Locale }).locale;
+}
+
 Handlebars.registerHelper({
+  t: (key: ParseKeys, options: HelperOptions) =>
+    getTranslator(getLocale(options))(
+      key,
+      options.hash as Record<string, unknown>,
+    ),
   renderIcon,
-  formatCalendarDate,
+  formatCalendarDate: (date: string, options: HelperOptions) =>
+    formatCalendarDate(date, getLocale(options)),
+  formatIndiaTime: (instant: Date, options: HelperOptions) =>
+    formatIndiaTime(instant, undefined, getLocale(options)),
   formatCount,
   formatRupees,
 });
@@ -42,11 +57,19 @@ for (const fileName of readdirSync(PARTIAL_DIRECTORY)) {
   );
 }
 
+export interface TemplateOptions {
+  /** The language of the `t` and date helpers. A template reads it as `@locale`. */
+  locale?: Locale;
+  directory?: string;
+}
+
 /** Renders `<name>.hbs`, escaping every value. */
 export function renderTemplate(
   name: string,
   values: object,
-  templateDirectory: string = TEMPLATE_DIRECTORY,
+  { locale = 'en', directory = TEMPLATE_DIRECTORY }: TemplateOptions = {},
 ): string {
-  return loadTemplate(join(templateDirectory, `${name}.hbs`))(values);
+  return loadTemplate(join(directory, `${name}.hbs`))(values, {
+    data: { locale },
+  });
 }

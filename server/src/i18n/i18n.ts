@@ -26,8 +26,12 @@ void i18n.init({
 /** A function is translated for its reader. A string is for staff, and stays in English. */
 export type LocalizedText = string | ((t: TFunction, locale: Locale) => string);
 
+export function getTranslator(locale: Locale): TFunction {
+  return i18n.getFixedT(locale);
+}
+
 export function renderText(text: LocalizedText, locale: Locale): string {
-  return typeof text === 'string' ? text : text(i18n.getFixedT(locale), locale);
+  return typeof text === 'string' ? text : text(getTranslator(locale), locale);
 }
 
 /** For a zod message, which has to be a string. `resolveMessage` reverses it. */

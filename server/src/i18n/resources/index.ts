@@ -1,3 +1,5 @@
 export { input } from './input.ts';
+export { pages } from './pages.ts';
+export { paymentPages } from './paymentPages.ts';
 export { rewards } from './rewards.ts';
 export { tax } from './tax.ts';

@@ -1,5 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { HtmlPage } from '../../http/htmlPages.ts';
+import type { Locale } from '../../shared/locales.ts';
 
 export type GatewayMethod = 'upi' | 'card' | 'emi' | 'split_share' | 'link';
 
@@ -44,6 +45,8 @@ export interface CheckoutRequest {
   callbackUrl: string;
   /** Opened with GET when the payer closes the checkout. */
   cancelUrl: string;
+  /** English by default. */
+  locale?: Locale;
 }
 
 /** Without `captureRef`, it names the earliest capture of the order `providerRef`. */

@@ -1,26 +1,35 @@
-import { formatCount } from '../../utils/formatCount.ts';
+import type { TFunction } from 'i18next';
+import { getTranslator } from '../../i18n/i18n.ts';
+import type { Locale } from '../../shared/locales.ts';
 import type { RefundPolicy } from './schemas.ts';
 
 /** `endDays` is exclusive, and undefined for the earliest tier. */
-function describePeriod(minDays: number, endDays: number | undefined): string {
+function describePeriod(
+  t: TFunction,
+  minDays: number,
+  endDays: number | undefined,
+): string {
   if (endDays === undefined) {
     return minDays === 0
-      ? 'Any time'
-      : `${formatCount(minDays, 'day')} or more`;
+      ? t('pages.anyTime')
+      : t('pages.daysOrMore', { count: minDays });
   }
-  if (minDays === 0) return `Under ${formatCount(endDays, 'day')}`;
-  if (minDays === endDays - 1) return formatCount(minDays, 'day');
-  return `${minDays} to ${formatCount(endDays - 1, 'day')}`;
+  if (minDays === 0) return t('pages.underDays', { count: endDays });
+  if (minDays === endDays - 1) return t('pages.days', { count: minDays });
+  return t('pages.dayRange', { minDays, maxDays: endDays - 1 });
 }
 
 export function describeRefundTiers(
   refundPolicy: RefundPolicy,
+  locale: Locale = 'en',
 ): { period: string; fee: string }[] {
+  const t = getTranslator(locale);
   return refundPolicy.map(({ minDaysBefore, feePct }, index) => ({
     period: describePeriod(
+      t,
       minDaysBefore,
       refundPolicy[index - 1]?.minDaysBefore,
     ),
-    fee: feePct === 0 ? 'No fee' : `${feePct}%`,
+    fee: feePct === 0 ? t('pages.noFee') : `${feePct}%`,
   }));
 }

@@ -1,3 +1,4 @@
+import type { Config } from '../../config.ts';
 import type { Context } from '../../context.ts';
 import { DEFAULT_POLICY, type HtmlPage } from '../../http/htmlPages.ts';
 import { renderTemplate } from '../../http/templates.ts';
@@ -34,6 +35,15 @@ export function getBundledImage(name: 'houseboats' | 'sunrise'): HeroImage {
   };
 }
 
+export function getDefaultPreviewUrl({ publicBaseUrl }: Config): string {
+  return `${publicBaseUrl}/static/images/link-preview.jpg`;
+}
+
+/** Allows no script. Media URLs name `publicBaseUrl`, which can differ from the requested host. */
+export function buildSitePolicy({ publicBaseUrl }: Config): string {
+  return `${DEFAULT_POLICY}; script-src 'none'; img-src 'self' ${new URL(publicBaseUrl).origin}`;
+}
+
 /** Renders `<templateName>.hbs` below the website's navigation and hero, with `page` and the SiteDetails. */
 export async function renderSitePage(
   context: Context,
@@ -47,12 +57,11 @@ export async function renderSitePage(
     hero: page.hero ?? {},
     canonicalUrl: page.path && publicBaseUrl + page.path,
     previewImageUrl:
-      page.previewImageUrl ?? `${publicBaseUrl}/static/images/link-preview.jpg`,
+      page.previewImageUrl ?? getDefaultPreviewUrl(context.config),
   };
   const content = renderTemplate(templateName, values);
   return {
     html: renderTemplate('site/layout', { ...values, content }),
-    // Media URLs name `publicBaseUrl`, which can differ from the requested host.
-    contentSecurityPolicy: `${DEFAULT_POLICY}; script-src 'none'; img-src 'self' ${new URL(publicBaseUrl).origin}`,
+    contentSecurityPolicy: buildSitePolicy(context.config),
   };
 }

@@ -1,4 +1,5 @@
 import { renderPage, type HtmlPage } from '../../../http/htmlPages.ts';
+import { getTranslator } from '../../../i18n/i18n.ts';
 import { formatRupees } from '../../../utils/money.ts';
 import type { CheckoutRequest, GatewayMethod } from '../paymentGateway.ts';
 import { CURRENCY } from './orders.ts';
@@ -63,6 +64,7 @@ export function renderCheckoutPage(
   { keyId }: RazorpaySettings,
   request: CheckoutRequest,
 ): HtmlPage {
+  const { locale = 'en' } = request;
   const options = {
     key: keyId,
     order_id: request.providerRef,
@@ -76,13 +78,17 @@ export function renderCheckoutPage(
     theme: { color: '#047857' },
     config: { display: buildDisplayConfig(request.method) },
   };
-  const { html } = renderPage('razorpay-checkout', {
-    title: 'Secure payment',
-    description: request.description,
-    amount: formatRupees(request.amountPaise),
-    cancelUrl: request.cancelUrl,
-    optionsJson: JSON.stringify(options),
-  });
+  const { html } = renderPage(
+    'razorpay-checkout',
+    {
+      title: getTranslator(locale)('paymentPages.checkoutTitle'),
+      description: request.description,
+      amount: formatRupees(request.amountPaise),
+      cancelUrl: request.cancelUrl,
+      optionsJson: JSON.stringify(options),
+    },
+    { locale },
+  );
   return {
     html,
     contentSecurityPolicy: CONTENT_SECURITY_POLICY,

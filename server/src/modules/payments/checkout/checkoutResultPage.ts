@@ -3,13 +3,14 @@ import {
   type HtmlPage,
   type Notice,
 } from '../../../http/htmlPages.ts';
+import type { Locale } from '../../../shared/locales.ts';
 import { formatRupees } from '../../../utils/money.ts';
 import type { PaymentOutcomeRow, PaymentRow } from '../queries.ts';
 
 const receivedNotice: Notice = {
   tone: 'success',
-  title: 'Payment received',
-  message: 'Go back to the app to see your booking.',
+  title: (t) => t('paymentPages.receivedTitle'),
+  message: (t) => t('paymentPages.receivedMessage'),
 };
 
 const NOTICE_BY_STATUS: Record<PaymentRow['status'], Notice> = {
@@ -17,19 +18,18 @@ const NOTICE_BY_STATUS: Record<PaymentRow['status'], Notice> = {
   refunded: receivedNotice,
   failed: {
     tone: 'error',
-    title: "Payment didn't go through",
-    message: 'Go back to the app to try again or pay another way.',
+    title: (t) => t('paymentPages.failedTitle'),
+    message: (t) => t('paymentPages.failedMessage'),
   },
   voided: {
     tone: 'warning',
-    title: 'Payment removed',
-    message: 'Our team recorded this payment by mistake.',
+    title: (t) => t('paymentPages.voidedTitle'),
+    message: (t) => t('paymentPages.voidedMessage'),
   },
   created: {
     tone: 'warning',
-    title: 'Payment not finished',
-    message:
-      'If you have paid, the app shows it as soon as your bank confirms.',
+    title: (t) => t('paymentPages.unfinishedTitle'),
+    message: (t) => t('paymentPages.unfinishedMessage'),
   },
 };
 
@@ -37,34 +37,43 @@ function getResultNotice(payment: PaymentOutcomeRow): Notice {
   if (payment.refundedPaise === 0) return NOTICE_BY_STATUS[payment.status];
   return {
     tone: 'warning',
-    title: `Your ${formatRupees(payment.refundedPaise)} is coming back`,
-    message:
-      'We received your payment, but the booking no longer needs this amount. It returns to your account in 5 to 7 working days.',
+    title: (t) =>
+      t('paymentPages.returnedTitle', {
+        amount: formatRupees(payment.refundedPaise),
+      }),
+    message: (t) => t('paymentPages.returnedMessage'),
   };
 }
 
 export function renderCheckoutResultPage(
   payment: PaymentOutcomeRow,
   returnUrl: string,
+  locale: Locale,
 ): HtmlPage {
-  return renderNoticePage({
-    ...getResultNotice(payment),
-    action: { label: 'Back to the app', url: returnUrl },
-  });
+  return renderNoticePage(
+    {
+      ...getResultNotice(payment),
+      action: { label: (t) => t('paymentPages.backToApp'), url: returnUrl },
+    },
+    locale,
+  );
 }
 
 /** Undefined when the page at `linkUrl` can show the result itself. */
 export function renderLinkResultPage(
   payment: PaymentOutcomeRow,
   linkUrl: string,
+  locale: Locale,
 ): HtmlPage | undefined {
   if (payment.refundedPaise > 0)
-    return renderNoticePage(getResultNotice(payment));
+    return renderNoticePage(getResultNotice(payment), locale);
   if (payment.status !== 'created') return undefined;
-  return renderNoticePage({
-    ...NOTICE_BY_STATUS.created,
-    message:
-      "If money has left your account, don't pay again. Reload this page in a minute, when your bank has confirmed.",
-    action: { label: "I haven't paid yet", url: linkUrl },
-  });
+  return renderNoticePage(
+    {
+      ...NOTICE_BY_STATUS.created,
+      message: (t) => t('paymentPages.unfinishedLinkMessage'),
+      action: { label: (t) => t('paymentPages.notPaidYet'), url: linkUrl },
+    },
+    locale,
+  );
 }

@@ -5,6 +5,7 @@ import express, { Router } from 'express';
 import type { Context } from '../../../context.ts';
 import { NotFoundError, RequestError } from '../../../http/errors.ts';
 import { handlePageError, sendPage } from '../../../http/htmlPages.ts';
+import { getRequestLocale } from '../../../http/requestLocale.ts';
 import { buildAppLink } from '../../../utils/appLinks.ts';
 import { isSecretToken } from '../../../utils/randomCodes.ts';
 import { findBooking, type BookingRow } from '../../bookings/queries.ts';
@@ -88,6 +89,7 @@ export function createCheckoutRouter(context: Context): Router {
       timeoutSeconds,
       callbackUrl: `${checkoutUrl}/callback`,
       cancelUrl: `${checkoutUrl}/result`,
+      locale: getRequestLocale(request),
     });
     sendPage(response, page);
   });
@@ -98,10 +100,8 @@ export function createCheckoutRouter(context: Context): Router {
     async (request, response) => {
       const payment = await getCheckoutPayment(context, request.params.token);
       if (!paymentGateway.isCallbackValid(payment.providerRef, request.body)) {
-        throw new RequestError(
-          400,
-          'invalid_signature',
-          "We couldn't verify this result. If you paid, your booking updates within a few minutes.",
+        throw new RequestError(400, 'invalid_signature', (t) =>
+          t('paymentPages.invalidSignature'),
         );
       }
       await trySettlePayment(context, payment);
@@ -115,9 +115,10 @@ export function createCheckoutRouter(context: Context): Router {
   router.get('/:token/result', async (request, response) => {
     const { id } = await getCheckoutPayment(context, request.params.token);
     const payment = await getPaymentOutcome(context, id);
+    const locale = getRequestLocale(request);
     if (isLinkMethod(payment.method)) {
       const linkUrl = await getOriginUrl(context, payment);
-      const page = renderLinkResultPage(payment, linkUrl);
+      const page = renderLinkResultPage(payment, linkUrl, locale);
       if (page) return sendPage(response, page);
       const query = payment.status === 'failed' ? '?result=failed' : '';
       return response.redirect(303, linkUrl + query);
@@ -125,7 +126,7 @@ export function createCheckoutRouter(context: Context): Router {
     // The app's browser session closes on this link; the page's button is the fallback.
     const returnUrl = buildAppLink(config, 'checkout-return');
     response.set('Refresh', `0; url=${returnUrl}`);
-    sendPage(response, renderCheckoutResultPage(payment, returnUrl));
+    sendPage(response, renderCheckoutResultPage(payment, returnUrl, locale));
   });
 
   return Router().use('/checkout', router, handlePageError);

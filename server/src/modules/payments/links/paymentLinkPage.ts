@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { Context } from '../../../context.ts';
 import {
   renderNoticePage,
@@ -6,9 +7,11 @@ import {
   type Notice,
 } from '../../../http/htmlPages.ts';
 import {
-  formatCalendarDate,
-  formatIndiaTime,
-} from '../../../utils/calendarDates.ts';
+  getTranslator,
+  renderText,
+  type LocalizedText,
+} from '../../../i18n/i18n.ts';
+import type { Locale } from '../../../shared/locales.ts';
 import { formatRupees } from '../../../utils/money.ts';
 import { hasHoldEnded } from '../../bookings/creation/holds.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
@@ -27,8 +30,6 @@ export interface LinkTarget {
   part?: PartLink;
 }
 
-const LABEL_BY_PURPOSE = { advance: 'Advance', balance: 'Balance' };
-
 /** Says why a link cannot be paid; undefined when it can. */
 function getClosedLinkNotice(
   { booking, share, part }: LinkTarget,
@@ -38,66 +39,84 @@ function getClosedLinkNotice(
   if (booking.status === 'cancelled') {
     return {
       tone: 'warning',
-      title: 'This booking was cancelled',
-      message: `There is nothing to pay for ${title}. Any refund goes back to the account that paid.`,
+      title: (t) => t('paymentPages.cancelledTitle'),
+      message: (t) => t('paymentPages.cancelledMessage', { title }),
     };
   }
   if (hasHoldEnded(booking, now)) {
     return {
       tone: 'warning',
-      title: 'This link has expired',
-      message: `The seats on ${title} are no longer held. Anyone who paid gets their money back in 5 to 7 working days.`,
+      title: (t) => t('paymentPages.expiredTitle'),
+      message: (t) => t('paymentPages.expiredMessage', { title }),
     };
   }
   if (share?.status === 'paid') {
     return {
       tone: 'success',
-      title: 'Your share is paid',
-      message: `Thank you. We received your ${formatRupees(share.amountPaise)} for ${title}.`,
+      title: (t) => t('paymentPages.sharePaidTitle'),
+      message: (t) =>
+        t('paymentPages.sharePaidMessage', {
+          title,
+          amount: formatRupees(share.amountPaise),
+        }),
     };
   }
   if (share?.status === 'expired') {
     return {
       tone: 'warning',
-      title: 'This share is no longer needed',
-      message: `The advance for ${title} was paid or split another way. If you paid here, you get your money back.`,
+      title: (t) => t('paymentPages.shareExpiredTitle'),
+      message: (t) => t('paymentPages.shareExpiredMessage', { title }),
     };
   }
   if (booking.duePaise === 0) {
     return {
       tone: 'success',
-      title: 'Fully paid',
-      message: `Thank you. Nothing more is due for ${title}.`,
+      title: (t) => t('paymentPages.fullyPaidTitle'),
+      message: (t) => t('paymentPages.fullyPaidMessage', { title }),
     };
   }
   if (part?.isPaid) {
     return {
       tone: 'success',
-      title: 'This link is paid',
-      message: `Thank you. We received this payment for ${title}. ${formatRupees(booking.duePaise)} is still due on the booking.`,
+      title: (t) => t('paymentPages.linkPaidTitle'),
+      message: (t) =>
+        t('paymentPages.linkPaidMessage', {
+          title,
+          amount: formatRupees(booking.duePaise),
+        }),
     };
   }
   return undefined;
 }
 
 function getAmountLabel(
+  t: TFunction,
   { booking, share, part }: LinkTarget,
   { purpose, duePaise }: AmountDue,
 ): string {
-  if (share) return 'Your share';
+  if (share) return t('paymentPages.yourShare');
   if (part && duePaise < booking.duePaise)
-    return `Part of the ${formatRupees(booking.duePaise)} that is due`;
-  return LABEL_BY_PURPOSE[purpose];
+    return t('paymentPages.partOfDue', {
+      amount: formatRupees(booking.duePaise),
+    });
+  return purpose === 'advance'
+    ? t('paymentPages.advance')
+    : t('paymentPages.balance');
 }
 
 export function renderPaymentLinkPage(
   { config, clock }: Context,
   target: LinkTarget,
-  form: { payerName?: string; nameError?: string; errorMessage?: string },
+  locale: Locale,
+  form: {
+    payerName?: string;
+    nameError?: LocalizedText;
+    errorMessage?: LocalizedText;
+  },
 ): HtmlPage {
   const now = clock.now();
   const notice = getClosedLinkNotice(target, now);
-  if (notice) return renderNoticePage(notice);
+  if (notice) return renderNoticePage(notice, locale);
 
   const { booking, share, part } = target;
   const amountDue = part
@@ -107,35 +126,38 @@ export function renderPaymentLinkPage(
   const imageUrl =
     buildOptionalImage(config, booking.coverImageId)?.cardUrl ?? null;
   const amount = formatRupees(duePaise);
-  const { holdExpiresAt } = booking;
-  return renderPage('payment-link', {
-    title: booking.packageTitle,
-    preview: {
-      description: `Pay ${amount} securely. No app needed.`,
+  const t = getTranslator(locale);
+  return renderPage(
+    'payment-link',
+    {
+      title: booking.packageTitle,
       imageUrl,
+      startDate: booking.startDate,
+      endDate: booking.endDate,
+      travellers: booking.travellers,
+      code: booking.code,
+      amountLabel: getAmountLabel(t, target, amountDue),
+      amount,
+      amountPaise: duePaise,
+      paidAmount:
+        !share && booking.paidPaise > 0
+          ? formatRupees(booking.paidPaise)
+          : null,
+      progress: share
+        ? {
+            label: t('paymentPages.collected', {
+              paid: formatRupees(booking.paidPaise),
+              advance: formatRupees(booking.advancePaise),
+            }),
+            value: booking.paidPaise,
+            max: booking.advancePaise,
+          }
+        : null,
+      holdExpiresAt: booking.holdExpiresAt,
+      payerName: form.payerName ?? '',
+      nameError: renderText(form.nameError ?? '', locale),
+      errorMessage: renderText(form.errorMessage ?? '', locale),
     },
-    imageUrl,
-    dates: `${formatCalendarDate(booking.startDate)} – ${formatCalendarDate(booking.endDate)}`,
-    travellers:
-      booking.travellers === 1
-        ? '1 traveller'
-        : `${booking.travellers} travellers`,
-    code: booking.code,
-    amountLabel: getAmountLabel(target, amountDue),
-    amount,
-    amountPaise: duePaise,
-    paidAmount:
-      !share && booking.paidPaise > 0 ? formatRupees(booking.paidPaise) : null,
-    progress: share
-      ? {
-          label: `${formatRupees(booking.paidPaise)} of the ${formatRupees(booking.advancePaise)} advance collected`,
-          value: booking.paidPaise,
-          max: booking.advancePaise,
-        }
-      : null,
-    deadline: holdExpiresAt && formatIndiaTime(holdExpiresAt),
-    payerName: form.payerName ?? '',
-    nameError: form.nameError ?? null,
-    errorMessage: form.errorMessage ?? null,
-  });
+    { locale },
+  );
 }

@@ -9,6 +9,8 @@ import {
 import { handlePageError, sendPage } from '../../../http/htmlPages.ts';
 import { personNameSchema } from '../../../http/inputSchemas.ts';
 import { parseInput } from '../../../http/parseInput.ts';
+import { getRequestLocale } from '../../../http/requestLocale.ts';
+import type { LocalizedText } from '../../../i18n/i18n.ts';
 import { isSecretToken } from '../../../utils/randomCodes.ts';
 import { findBooking } from '../../bookings/queries.ts';
 import { buildCheckoutUrl } from '../paymentUrls.ts';
@@ -16,7 +18,7 @@ import { startAttempt } from '../attempts/startAttempt.ts';
 import { renderPaymentLinkPage, type LinkTarget } from './paymentLinkPage.ts';
 import { findPartLink, findPaymentLink, findSplitShare } from './queries.ts';
 
-const FAILURE_MESSAGE = "That payment didn't go through. You can try again.";
+const FAILURE_MESSAGE: LocalizedText = (t) => t('paymentPages.attemptFailed');
 
 const formSchema = z.object({
   payerName: z.string().default(''),
@@ -48,7 +50,9 @@ export function createPaymentLinkRouter(context: Context): Router {
       request.query.result === 'failed' ? FAILURE_MESSAGE : undefined;
     sendPage(
       response,
-      renderPaymentLinkPage(context, target, { errorMessage }),
+      renderPaymentLinkPage(context, target, getRequestLocale(request), {
+        errorMessage,
+      }),
     );
   });
 
@@ -77,10 +81,13 @@ export function createPaymentLinkRouter(context: Context): Router {
       if (!(error instanceof RequestError)) throw error;
       const form =
         error instanceof InvalidInputError
-          ? { payerName, nameError: error.message }
-          : { payerName, errorMessage: error.message };
+          ? { payerName, nameError: error.text }
+          : { payerName, errorMessage: error.text };
       response.status(error.status);
-      sendPage(response, renderPaymentLinkPage(context, target, form));
+      sendPage(
+        response,
+        renderPaymentLinkPage(context, target, getRequestLocale(request), form),
+      );
     }
   });
 
