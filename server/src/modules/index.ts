@@ -18,6 +18,7 @@ import { notificationsModule } from './notifications/index.ts';
 import { operationsModule } from './operations/index.ts';
 import { operatorModule } from './operator/index.ts';
 import { paymentsModule } from './payments/index.ts';
+import { quotationsModule } from './quotations/index.ts';
 import { receiptsModule } from './receipts/index.ts';
 import { reelsModule } from './reels/index.ts';
 import { reschedulingModule } from './rescheduling/index.ts';
@@ -64,5 +65,6 @@ export const modules: ServerModule[] = [
   checklistsModule,
   waitlistModule,
   enquiriesModule,
+  quotationsModule,
   siteModule,
 ];

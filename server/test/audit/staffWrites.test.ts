@@ -38,6 +38,7 @@ async function countEventsWithToken(pool) {
   const { rowCount } = await pool.query(`
     SELECT FROM audit_events, (
       SELECT token FROM payment_links UNION SELECT checkout_token FROM payments
+      UNION SELECT token FROM quotations
     ) AS tokens WHERE strpos(audit_events::text, token) > 0`);
   return rowCount;
 }

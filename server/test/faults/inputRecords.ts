@@ -215,6 +215,18 @@ async function createTaxRecords({ staff, traveller, departure }) {
   return { taxDocument };
 }
 
+async function createEnquiryRecords({ staff, departure }) {
+  const enquiry = await createTestEnquiry(staff);
+  const quotation = await readBody(
+    staff.post(`/staff/enquiries/${enquiry.id}/quotations`, {
+      departureId: departure.id,
+      travellers: 2,
+      options: [{}],
+    }),
+  );
+  return { enquiry, quotation };
+}
+
 /** Starts a server with a record on which each operation can succeed. */
 export async function setUpInputRecords() {
   const fixture = await setUpTrip({ seatsTotal: 50 });
@@ -229,6 +241,6 @@ export async function setUpInputRecords() {
     ...(await createRefundRecords(fixture)),
     ...(await createCorrectionRecords(fixture)),
     ...(await createAccountRecords(fixture)),
-    enquiry: await createTestEnquiry(fixture.staff),
+    ...(await createEnquiryRecords(fixture)),
   };
 }

@@ -36,6 +36,7 @@ function buildFieldValues(records) {
     'Idempotency-Key': 'key',
     sequenceNumber: 1,
     assigneeId: records.member.user.id,
+    enquiryId: records.enquiry.id,
     actorId: records.staff.user.id,
     userIds: records.traveller.user.id,
     cursor: undefined,
@@ -67,6 +68,7 @@ function buildIdsByResource(records) {
     members: records.member.user.id,
     packages: records.departure.packageId,
     payments: records.payment.id,
+    quotations: records.quotation.id,
     reels: records.reel.id,
     refunds: records.refund.id,
     reviews: records.review.id,
@@ -82,6 +84,12 @@ function buildOverridesByOperation(records) {
     id: records.addOnBooking.id,
     expectedTotalPaise: 25_998_00,
   };
+  const quotedTrip = {
+    departureId: undefined,
+    travellers: 2,
+    children: [{ age: 9, hasBed: true }],
+    validUntil: '2027-03-08',
+  };
   return {
     changeBookingStatus: {
       status: 'confirmed',
@@ -96,6 +104,9 @@ function buildOverridesByOperation(records) {
     submitEnquiry: { travellers: 2, children: [{ age: 9, hasBed: true }] },
     createStaffEnquiry: { travellers: 2, children: [{ age: 9, hasBed: true }] },
     editEnquiry: { travellers: 2, children: [{ age: 9, hasBed: true }] },
+    previewQuotation: quotedTrip,
+    createQuotation: quotedTrip,
+    reviseQuotation: quotedTrip,
     createReview: { id: records.completedBooking.id },
     createSplitShares: { id: records.hold.id },
     deleteDeparture: { id: records.emptyDeparture.id },

@@ -1968,6 +1968,91 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Enquiries'],
       }),
+      previewQuotation: build.query<
+        PreviewQuotationApiResponse,
+        PreviewQuotationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/quotation-preview`,
+          params: {
+            departureId: queryArg.departureId,
+            packageId: queryArg.packageId,
+            startDate: queryArg.startDate,
+            travellers: queryArg.travellers,
+            roomCount: queryArg.roomCount,
+            children: queryArg.children,
+            options: queryArg.options,
+          },
+        }),
+        providesTags: ['Packages'],
+      }),
+      createQuotation: build.mutation<
+        CreateQuotationApiResponse,
+        CreateQuotationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/enquiries/${encodeURIComponent(String(queryArg.id))}/quotations`,
+          method: 'POST',
+          body: queryArg.quotationInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Enquiries'],
+      }),
+      listQuotations: build.query<
+        ListQuotationsApiResponse,
+        ListQuotationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/quotations`,
+          params: {
+            enquiryId: queryArg.enquiryId,
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Enquiries', 'Bookings'],
+      }),
+      getQuotation: build.query<GetQuotationApiResponse, GetQuotationApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/quotations/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Enquiries'],
+      }),
+      reviseQuotation: build.mutation<
+        ReviseQuotationApiResponse,
+        ReviseQuotationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/quotations/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.quotationRevision,
+        }),
+        invalidatesTags: ['Enquiries'],
+      }),
+      withdrawQuotation: build.mutation<
+        WithdrawQuotationApiResponse,
+        WithdrawQuotationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/quotations/${encodeURIComponent(String(queryArg.id))}/withdraw`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Enquiries'],
+      }),
+      listMyQuotations: build.query<
+        ListMyQuotationsApiResponse,
+        ListMyQuotationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/quotations`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Enquiries', 'Bookings'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -3017,6 +3102,55 @@ export type EditEnquiryApiResponse = /** status 200 Success */ EnquiryDetail;
 export type EditEnquiryApiArg = {
   id: string;
   enquiryChanges: EnquiryChanges;
+};
+export type PreviewQuotationApiResponse =
+  /** status 200 Success */ QuotationPreview;
+export type PreviewQuotationApiArg = {
+  departureId?: string;
+  packageId?: string;
+  /** In place of `departureId`: a private trip of the package on this date. */
+  startDate?: string;
+  travellers: number;
+  roomCount?: number;
+  children?: Child[];
+  /** A JSON array, or the parameter repeated with each item as JSON. */
+  options?: QuotationOptionInput[];
+};
+export type CreateQuotationApiResponse = /** status 201 Success */ Quotation;
+export type CreateQuotationApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+  quotationInput: QuotationInput;
+};
+export type ListQuotationsApiResponse = /** status 200 Success */ {
+  items: Quotation[];
+  nextCursor: string | null;
+};
+export type ListQuotationsApiArg = {
+  enquiryId?: string;
+  /** Part of the customer's name or phone number. */
+  search?: string;
+  cursor?: string;
+};
+export type GetQuotationApiResponse = /** status 200 Success */ Quotation;
+export type GetQuotationApiArg = {
+  id: string;
+};
+export type ReviseQuotationApiResponse = /** status 200 Success */ Quotation;
+export type ReviseQuotationApiArg = {
+  id: string;
+  quotationRevision: QuotationRevision;
+};
+export type WithdrawQuotationApiResponse = /** status 200 Success */ Quotation;
+export type WithdrawQuotationApiArg = {
+  id: string;
+};
+export type ListMyQuotationsApiResponse = /** status 200 Success */ {
+  items: QuotationSummary[];
+  nextCursor: string | null;
+};
+export type ListMyQuotationsApiArg = {
+  cursor?: string;
 };
 export type ResourceTag =
   | 'Advisories'
@@ -5404,6 +5538,143 @@ export type EnquiryChanges = {
     [key: string]: unknown;
   };
 };
+export type QuotationOption = {
+  tierId: string;
+  /** Null when the package had one tier. */
+  tierName: string | null;
+  stays: Stay[];
+  addOns: AddOnChoiceOutput[];
+  adjustments: {
+    description: string;
+    amountPaise: number;
+  }[];
+  lines: BookingLine[];
+  totalPaise: number;
+  /** If it is accepted today. */
+  advancePaise: number;
+  balanceDueDate: string;
+};
+export type QuotationPreview = {
+  startDate: string;
+  roomCount: number;
+  /** The default. */
+  validUntil: string;
+  options: QuotationOption[];
+};
+export type QuotationOptionInput = {
+  /** By default, the first tier. */
+  tierId?: string;
+  addOns?: AddOnChoice[];
+  /** Any staff member can quote a discount. */
+  adjustments?: Adjustment[];
+};
+export type Quotation = {
+  id: string;
+  /** The customer's private page. */
+  url: string;
+  status: QuotationStatus;
+  title: string;
+  cover: StoredImage | null;
+  startDate: string;
+  endDate: string;
+  travellers: number;
+  optionCount: number;
+  lowestTotalPaise: number;
+  validUntil: string;
+  enquiryId: string;
+  customerName: string;
+  customerPhone: string;
+  revision: number;
+  packageId: string;
+  /** Null for a private trip. */
+  departureId: string | null;
+  roomCount: number;
+  children: ChildOutput[];
+  options: QuotationOption[];
+  dayCount: number;
+  itinerary: ItineraryDay[];
+  editedDays: number[];
+  agreedAdvancePaise: number | null;
+  /** Days before the start date; 0 is on arrival. */
+  agreedDueDays: number | null;
+  note: string;
+  /** Set while the status is `held` or `booked`. */
+  bookingId: string | null;
+  bookedOptionIndex: number | null;
+  createdAt: string;
+};
+export type QuotationInput = {
+  departureId?: string;
+  packageId?: string;
+  /** In place of `departureId`: a private trip of the package on this date. */
+  startDate?: string;
+  travellers: number;
+  /** By default, one for every two beds, rounded down. */
+  roomCount?: number;
+  /** They count in `travellers`, and their names come last. */
+  children?: Child[];
+  options: QuotationOptionInput[];
+  /** By default, the package's. */
+  dayCount?: number;
+  /** Each is merged into the package's day with its number. */
+  days?: {
+    day: number;
+    title?: string;
+    text: string;
+    imageId?: string | null;
+  }[];
+  advancePaise?: number;
+  /** The start date means on arrival. */
+  balanceDueDate?: string;
+  /** The last day on which it can be accepted. */
+  validUntil?: string;
+  /** Shown on the customer's page. */
+  note?: string;
+};
+export type QuotationRevision = {
+  departureId?: string;
+  packageId?: string;
+  /** In place of `departureId`: a private trip of the package on this date. */
+  startDate?: string;
+  travellers: number;
+  /** By default, one for every two beds, rounded down. */
+  roomCount?: number;
+  /** They count in `travellers`, and their names come last. */
+  children?: Child[];
+  options: QuotationOptionInput[];
+  /** By default, the package's. */
+  dayCount?: number;
+  /** Each is merged into the package's day with its number. */
+  days?: {
+    day: number;
+    title?: string;
+    text: string;
+    imageId?: string | null;
+  }[];
+  advancePaise?: number;
+  /** The start date means on arrival. */
+  balanceDueDate?: string;
+  /** The last day on which it can be accepted. */
+  validUntil?: string;
+  /** Shown on the customer's page. */
+  note?: string;
+  /** If another user has revised it since, the status is 409 and the code `edit_conflict`. */
+  expectedRevision?: number;
+};
+export type QuotationSummary = {
+  id: string;
+  /** The customer's private page. */
+  url: string;
+  status: QuotationStatus;
+  title: string;
+  cover: StoredImage | null;
+  startDate: string;
+  endDate: string;
+  travellers: number;
+  optionCount: number;
+  lowestTotalPaise: number;
+  validUntil: string;
+};
 export const {
   useCreatePackageMutation,
   useUpdatePackageMutation,
@@ -5505,4 +5776,7 @@ export const {
   useSubmitEnquiryMutation,
   useCreateStaffEnquiryMutation,
   useEditEnquiryMutation,
+  useCreateQuotationMutation,
+  useReviseQuotationMutation,
+  useWithdrawQuotationMutation,
 } = injectedRtkApi;

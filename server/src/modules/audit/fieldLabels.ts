@@ -41,6 +41,7 @@ const LABELS: Record<string, string> = {
   tiers: 'Prices',
   travellerNames: 'Travellers',
   untilDate: 'Until',
+  validUntilDate: 'Valid until',
   whatsappPhone: 'WhatsApp number',
 };
 
