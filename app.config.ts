@@ -139,6 +139,8 @@ const config: ExpoConfig = {
     // A build with the iOS 27 SDK does not launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-apple-authentication',
+    // Lists the app in the system's per-app language setting.
+    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
     'expo-web-browser',
     'expo-video',
     '@react-native-community/datetimepicker',

@@ -12,6 +12,7 @@ import { TapShield } from './components/controls/TapShield';
 import { Toast } from './components/feedback/Toast';
 import { useAppliedTheme } from './hooks/device/useAppliedTheme';
 import { useErasureSync } from './hooks/sync/useErasureSync';
+import { useLocaleSync } from './hooks/sync/useLocaleSync';
 import { useOfflineSync } from './hooks/sync/useOfflineSync';
 import { usePushRegistration } from './hooks/sync/usePushRegistration';
 import { SendEventContext } from './hooks/sync/useSendEvent';
@@ -70,6 +71,7 @@ function StartupGate({ children }: { children: ReactNode }): ReactNode {
 /** A component of its own, so that the state which these hooks read renders nothing else. */
 function BackgroundSync(): ReactNode {
   useErasureSync();
+  useLocaleSync();
   useOfflineSync();
   usePushRegistration();
   useSessionRevocation();

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../components/content/Icon';
 import { Text } from '../components/content/Text';
 import { CountBubble } from '../components/content/CountBubble';
 import { Touchable } from '../components/controls/Touchable';
+import { t } from '../i18n/i18n';
 import { radii } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 
@@ -38,7 +39,7 @@ export function TabBar({
             <TabButton
               key={key}
               {...appearance}
-              label={name}
+              label={descriptors[key]?.options.title ?? name}
               selected={index === state.index}
               badgeCount={Number(descriptors[key]?.options.tabBarBadge ?? 0)}
               onPress={() => {
@@ -79,7 +80,11 @@ function TabButton({
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-label={
+        badgeCount > 0
+          ? t('common.labelWithNewCount', { label, newCount: badgeCount })
+          : label
+      }
       onPress={onPress}
       style={styles.tab}
     >

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { t } from '../i18n/i18n';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { BudgetScreen } from '../screens/budget/BudgetScreen';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
@@ -34,11 +35,31 @@ export function TravellerTabs(): ReactNode {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} appearances={APPEARANCES} />}
     >
-      <Tab.Screen name="Home" component={SCREENS.Home} />
-      <Tab.Screen name="Explore" component={SCREENS.Explore} />
-      <Tab.Screen name="Budget" component={SCREENS.Budget} />
-      <Tab.Screen name="Trips" component={SCREENS.Trips} />
-      <Tab.Screen name="Profile" component={SCREENS.Profile} />
+      <Tab.Screen
+        name="Home"
+        component={SCREENS.Home}
+        options={{ title: t('common.tabHome') }}
+      />
+      <Tab.Screen
+        name="Explore"
+        component={SCREENS.Explore}
+        options={{ title: t('common.tabExplore') }}
+      />
+      <Tab.Screen
+        name="Budget"
+        component={SCREENS.Budget}
+        options={{ title: t('common.tabBudget') }}
+      />
+      <Tab.Screen
+        name="Trips"
+        component={SCREENS.Trips}
+        options={{ title: t('common.tabTrips') }}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={SCREENS.Profile}
+        options={{ title: t('common.tabProfile') }}
+      />
     </Tab.Navigator>
   );
 }

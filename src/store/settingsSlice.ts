@@ -44,6 +44,10 @@ export const settingsSlice = createSlice({
         state.theme = payload.user.theme;
         state.isThemeUnsaved = false;
       })
+      .addMatcher(api.endpoints.signIn.matchFulfilled, (state, { payload }) => {
+        // `en` is a new account's default, and must not override the phone's language.
+        if (payload.user.locale !== 'en') state.locale ??= payload.user.locale;
+      })
       .addMatcher(api.endpoints.getMe.matchFulfilled, (state, { payload }) => {
         if (!state.isThemeUnsaved) state.theme = payload.theme;
       })

@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import type { TextStyle } from 'react-native';
+import { useLocale } from '../i18n/localeContext';
 
 // Each weight is a family of its own, because Android does not derive weights.
 export const fontSources = {
@@ -36,3 +37,24 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/**
+ * Devanagari's vowel marks need a line height of at least 1.5 em. Poppins has Devanagari
+ * glyphs; Inter has none, so regular text falls back to the system's font.
+ */
+const hindiTypography: typeof typography = {
+  display: defineTextStyle('Poppins_600SemiBold', 36, 54),
+  hero: defineTextStyle('Poppins_600SemiBold', 26, 40),
+  title: defineTextStyle('Poppins_600SemiBold', 24, 38),
+  heading: defineTextStyle('Poppins_600SemiBold', 18, 28),
+  subheading: defineTextStyle('Poppins_600SemiBold', 16, 26),
+  bodyLarge: defineTextStyle('Inter_400Regular', 16, 26),
+  body: defineTextStyle('Inter_400Regular', 14, 22),
+  bodyStrong: defineTextStyle('Poppins_600SemiBold', 14, 22),
+  caption: defineTextStyle('Inter_400Regular', 13, 20),
+  captionStrong: defineTextStyle('Poppins_600SemiBold', 12, 19),
+};
+
+export function useTypography(): typeof typography {
+  return useLocale() === 'hi' ? hindiTypography : typography;
+}

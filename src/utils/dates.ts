@@ -82,6 +82,16 @@ export function formatCountdown(totalSeconds: number): string {
   return totalSeconds >= 3600 ? time : time.slice(3);
 }
 
+/** In the largest whole unit: `5 minutes`, `3 hours` or `2 days`. */
+export function formatDuration(durationMs: number): string {
+  const minutes = Math.floor(durationMs / 60_000);
+  if (minutes < 60) return t('common.minuteCount', { count: minutes });
+  const hours = Math.floor(minutes / 60);
+  return hours < 24
+    ? t('common.hourCount', { count: hours })
+    : t('common.dayCount', { count: Math.floor(hours / 24) });
+}
+
 /** Formats `HH:mm` as `10:30 am`. */
 export function formatTimeOfDay(time: string): string {
   return formatLocalizedDate(parseISO(`2000-01-01T${time}`), 'h:mm aaa');

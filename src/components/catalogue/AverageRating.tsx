@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Flex';
@@ -8,7 +9,10 @@ export function AverageRating({ value }: { value: number }): ReactNode {
   return (
     <Row gap={4}>
       <Icon name="star" size={15} color="star" />
-      <Text variant="bodyStrong" aria-label={`Rated ${rating} out of 5`}>
+      <Text
+        variant="bodyStrong"
+        aria-label={t('catalogue.ratingLabel', { rating })}
+      >
         {rating}
       </Text>
     </Row>

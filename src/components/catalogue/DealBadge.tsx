@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
+import { t } from '../../i18n/i18n';
 import type { ActiveDeal } from '../../services/api/generatedApi';
 import { CountdownBadge } from '../content/CountdownBadge';
 
 export function DealBadge({ deal }: { deal: ActiveDeal | null }): ReactNode {
-  const timePrefix = useIsExtraNarrow() ? '' : 'ends in ';
+  const isExtraNarrow = useIsExtraNarrow();
   if (!deal) return null;
   return (
     <CountdownBadge
@@ -12,7 +13,10 @@ export function DealBadge({ deal }: { deal: ActiveDeal | null }): ReactNode {
       icon="flash"
       endsAt={deal.endsAt}
       formatLabel={(timeLeft) =>
-        `${deal.discountPct}% off · ${timePrefix}${timeLeft}`
+        t(isExtraNarrow ? 'catalogue.dealBadgeShort' : 'catalogue.dealBadge', {
+          percent: deal.discountPct,
+          timeLeft,
+        })
       }
     />
   );

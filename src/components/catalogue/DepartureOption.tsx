@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
+import { t } from '../../i18n/i18n';
 import type { Departure } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
@@ -20,8 +21,8 @@ export function DepartureOption({
   const isExtraNarrow = useIsExtraNarrow();
   const seats = describeSeats(departure.seatsLeft);
   const subtitle = departure.fixedGroup
-    ? `Fixed-date group tour · ${departure.seatsBooked} joined`
-    : `Until ${formatDate(departure.endDate)}`;
+    ? t('catalogue.fixedGroup', { joinedCount: departure.seatsBooked })
+    : t('catalogue.untilDate', { date: formatDate(departure.endDate) });
   return (
     <OptionRow
       {...optionProps}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
 import { EmptyState } from '../feedback/EmptyState';
 
 export function EmptyCatalogue({
@@ -9,9 +10,9 @@ export function EmptyCatalogue({
   return (
     <EmptyState
       icon="compass"
-      title="Trips are on their way"
-      message="We're planning the season's packages. Meanwhile, get to know the valley."
-      action={{ label: 'See the destinations', onPress: onOpenMap }}
+      title={t('catalogue.emptyTitle')}
+      message={t('catalogue.emptyMessage')}
+      action={{ label: t('catalogue.seeDestinations'), onPress: onOpenMap }}
     />
   );
 }

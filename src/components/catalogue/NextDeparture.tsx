@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/theme';
 import { formatDate } from '../../utils/dates';
@@ -12,10 +13,10 @@ function describeDates({
   firstOpenDate,
   nextDepartureDate,
 }: PackageSummary): string {
-  if (firstOpenDate) return 'Any date';
+  if (firstOpenDate) return t('catalogue.anyDate');
   return nextDepartureDate
-    ? `Leaves ${formatDate(nextDepartureDate)}`
-    : 'No open dates';
+    ? t('catalogue.leavesOn', { date: formatDate(nextDepartureDate) })
+    : t('catalogue.noOpenDates');
 }
 
 /** A package's `seatsLeft` is that of one departure, so it shows beside that date. */
@@ -37,7 +38,9 @@ export function NextDeparture({
       {firstOpenDate && (
         <Badge
           tone="neutral"
-          label={`From ${formatDate(firstOpenDate, 'd MMM')}`}
+          label={t('catalogue.fromDate', {
+            date: formatDate(firstOpenDate, 'd MMM'),
+          })}
         />
       )}
       {!firstOpenDate && nextDepartureDate && (

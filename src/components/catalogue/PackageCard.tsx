@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
+import { t } from '../../i18n/i18n';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatDestinationNames } from '../../utils/destinations';
+import { joinDetails } from '../../utils/text';
 import { CoverImage } from '../content/CoverImage';
 import { Text } from '../content/Text';
 import { Card } from '../layout/Card';
@@ -49,18 +51,21 @@ export function PackageCard({
             {ratingCount > 0 && <AverageRating value={ratingAvg} />}
           </Row>
           <Text color="textSecondary" numberOfLines={2} style={styles.route}>
-            {joinDetails(formatCount(days, 'day'), destinationNames.join(', '))}
+            {joinDetails(
+              t('common.dayCount', { count: days }),
+              formatDestinationNames(destinationNames),
+            )}
           </Text>
           <Row wrap gap={6} align="baseline" style={styles.price}>
             <Text variant="caption" color="textSecondary">
-              from
+              {t('catalogue.pricePrefix')}
             </Text>
             <Price
               listPricePaise={travelPackage.pricePerPersonPaise}
               deal={deal}
             />
             <Text variant="caption" color="textSecondary">
-              per person
+              {t('catalogue.perPerson')}
             </Text>
           </Row>
           <NextDeparture travelPackage={travelPackage} />

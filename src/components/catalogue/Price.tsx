@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n/i18n';
 import type { ActiveDeal } from '../../services/api/generatedApi';
 import type { ColorName } from '../../theme/colors';
 import type { TextVariant } from '../../theme/typography';
@@ -29,7 +30,7 @@ export function Price({
       </Text>
       {deal && (
         <Text
-          aria-label={`was ${listPrice}`}
+          aria-label={t('catalogue.previousPrice', { amount: listPrice })}
           variant="caption"
           color={color ?? 'textSecondary'}
           style={styles.listPrice}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
 import type { Tone } from '../../theme/colors';
-import { formatCount } from '../../utils/text';
 import { Badge } from '../content/Badge';
 
 const FEW_SEATS = 5;
@@ -11,9 +11,10 @@ interface SeatsDescription {
 }
 
 export function describeSeats(seatsLeft: number): SeatsDescription {
-  if (seatsLeft === 0) return { label: 'Sold out', tone: 'neutral' };
+  if (seatsLeft === 0)
+    return { label: t('catalogue.soldOut'), tone: 'neutral' };
   return {
-    label: `${formatCount(seatsLeft, 'seat')} left`,
+    label: t('catalogue.seatsLeft', { count: seatsLeft }),
     tone: seatsLeft <= FEW_SEATS ? 'warning' : 'neutral',
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
-import { formatCount } from '../../utils/text';
+import { t } from '../../i18n/i18n';
 import { IconButton } from '../controls/IconButton';
 import type { PackageActionProps } from './WishlistButton';
 
@@ -12,11 +12,11 @@ export function SharePackageButton({
   return (
     <IconButton
       icon="share-outline"
-      label={`Share ${title}`}
+      label={t('catalogue.sharePackage', { title })}
       variant={variant}
       onPress={() =>
         shareMessage(
-          `${title}: ${formatCount(days, 'day')} in Kashmir. ${shareUrl}`,
+          t('catalogue.shareMessage', { title, count: days, shareUrl }),
         )
       }
     />

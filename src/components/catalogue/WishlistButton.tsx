@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWishlistToggle } from '../../hooks/catalogue/useWishlistToggle';
+import { t } from '../../i18n/i18n';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { IconButton } from '../controls/IconButton';
 
@@ -20,8 +21,8 @@ export function WishlistButton({
       iconColor={isWishlisted && variant === 'overlay' ? 'heart' : undefined}
       label={
         isWishlisted
-          ? `Remove ${title} from wishlist`
-          : `Save ${title} to wishlist`
+          ? t('catalogue.removeFromWishlist', { title })
+          : t('catalogue.saveToWishlist', { title })
       }
       variant={variant}
       isRepeatable

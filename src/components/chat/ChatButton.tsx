@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useUnreadChatCount } from '../../hooks/queries/useChatCounts';
+import { t } from '../../i18n/i18n';
 import { IconButton } from '../controls/IconButton';
 
 export function ChatButton({ onPress }: { onPress: () => void }): ReactNode {
@@ -7,7 +8,7 @@ export function ChatButton({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <IconButton
       icon="chatbubble-ellipses-outline"
-      label="Chat with support"
+      label={t('chat.open')}
       variant="header"
       badgeCount={unreadCount}
       onPress={onPress}

@@ -4,6 +4,7 @@ import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useRequestPushPermission } from '../../hooks/sync/usePushRegistration';
 import { skipToken, useQuery } from '../../hooks/queries/useQuery';
 import { useSendEvent } from '../../hooks/sync/useSendEvent';
+import { t } from '../../i18n/i18n';
 import { api } from '../../services/api/generatedApi';
 import type { Participant } from '../../store/chat/messages';
 import { sendChatMessage } from '../../store/chat/outbox';
@@ -74,22 +75,20 @@ export function Composer({
       {!isOnline && (
         <Column aria-live="polite">
           {role === 'traveller' && (
-            <Text variant="bodyStrong">We reply shortly</Text>
+            <Text variant="bodyStrong">{t('chat.offlineTitle')}</Text>
           )}
           <Text variant="caption" color="textSecondary">
-            Your draft is kept until you are online.
+            {t('chat.draftKept')}
           </Text>
         </Column>
       )}
-      {isOutboxFull && (
-        <FieldError message="Send or delete your unsent messages first." />
-      )}
+      {isOutboxFull && <FieldError message={t('chat.outboxFull')} />}
       {bookingId !== undefined && (
         <Row style={styles.attachment}>
           <Icon name="briefcase-outline" size={18} color="primary" />
           <Column grow>
             <Text variant="captionStrong" color="primary" numberOfLines={1}>
-              {booking?.packageTitle ?? 'Booking attached'}
+              {booking?.packageTitle ?? t('chat.bookingAttached')}
             </Text>
             {booking && (
               <Text variant="caption" color="primary">
@@ -99,7 +98,7 @@ export function Composer({
           </Column>
           <IconButton
             icon="close"
-            label="Remove the attached booking"
+            label={t('chat.detachBooking')}
             onPress={onDetachBooking}
           />
         </Row>
@@ -112,7 +111,7 @@ export function Composer({
         <Column justify="center" style={styles.sendButton}>
           <IconButton
             icon="send"
-            label="Send"
+            label={t('chat.send')}
             variant="primary"
             disabled={!isOnline || isOutboxFull || isBlank(draft)}
             onPress={sendDraft}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { t } from '../../i18n/i18n';
 import { useAppSelector } from '../../store/store';
 import { FailureNotice } from '../feedback/Notice';
 import { QueryView } from '../feedback/QueryView';
@@ -46,7 +47,7 @@ export function Conversation({
         <>
           {hasMessages && isOnline && history.failure && (
             <FailureNotice
-              failure={{ message: "We couldn't check for new messages." }}
+              failure={{ message: t('chat.refreshFailed') }}
               onRetry={() => void history.refetch()}
             />
           )}

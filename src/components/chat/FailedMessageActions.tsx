@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSendEvent } from '../../hooks/sync/useSendEvent';
+import { t } from '../../i18n/i18n';
 import type { UnsentMessage } from '../../store/chat/messages';
 import { sendChatMessage } from '../../store/chat/outbox';
 import { unsentMessageDeleted } from '../../store/chatSlice';
@@ -22,14 +23,14 @@ export function FailedMessageActions({
       <Row>
         <IconButton
           icon="trash-outline"
-          label="Delete unsent message"
+          label={t('chat.deleteUnsent')}
           variant="muted"
           onPress={() => dispatch(unsentMessageDeleted(message.requestId))}
         />
         <Button
           compact
           needsNetwork
-          label="Send again"
+          label={t('chat.sendAgain')}
           icon="refresh"
           variant="tonal"
           onPress={() => sendChatMessage(dispatch, sendEvent, message)}

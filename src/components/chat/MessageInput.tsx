@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { t } from '../../i18n/i18n';
 import { sizes } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { typography } from '../../theme/typography';
+import { useTypography } from '../../theme/typography';
 import { Text } from '../content/Text';
 import { BareInput } from '../forms/BareInput';
 
 const MAX_MESSAGE_LENGTH = 2000;
-const PLACEHOLDER = 'Write a message';
 
 interface MessageInputProps {
   value: string;
@@ -20,19 +20,21 @@ export function MessageInput({
   onChangeText,
 }: MessageInputProps): ReactNode {
   const styles = useStyles();
+  const { lineHeight } = useTypography().bodyLarge;
+  const placeholder = t('chat.placeholder');
   return (
     <View style={styles.frame}>
       <Text aria-hidden variant="bodyLarge" style={[styles.text, styles.sizer]}>
-        {`${value || PLACEHOLDER} `}
+        {`${value || placeholder} `}
       </Text>
       <BareInput
         multiline
-        aria-label={PLACEHOLDER}
-        placeholder={PLACEHOLDER}
+        aria-label={placeholder}
+        placeholder={placeholder}
         maxLength={MAX_MESSAGE_LENGTH}
         value={value}
         onChangeText={onChangeText}
-        style={[styles.text, styles.input]}
+        style={[styles.text, styles.input, { lineHeight }]}
       />
     </View>
   );
@@ -50,7 +52,6 @@ const useStyles = createThemedStyles((colors) => ({
   text: {
     paddingHorizontal: 16,
     paddingVertical: 12,
-    lineHeight: typography.bodyLarge.lineHeight,
   },
   sizer: { opacity: 0 },
   input: { position: 'absolute', inset: 0, textAlignVertical: 'top' },

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/device/useServerTime';
+import { t } from '../../i18n/i18n';
 import {
   isUnsent,
   type DisplayedMessage,
@@ -67,7 +68,7 @@ export function MessageList({
       <FlatList
         ref={listRef}
         inverted
-        aria-label="Messages"
+        aria-label={t('chat.messages')}
         data={messages}
         // An unsent message has no id, and its row stays mounted once it is acknowledged.
         keyExtractor={(message) => `${message.senderRole}:${message.requestId}`}
@@ -86,7 +87,7 @@ export function MessageList({
               failure={olderPageRequest.failure}
               onRetry={olderPageRequest.submit}
             />
-            {canLoadOlder && <Spinner label="Loading earlier messages" />}
+            {canLoadOlder && <Spinner label={t('chat.loadingEarlier')} />}
           </View>
         }
         onEndReached={
@@ -112,7 +113,7 @@ export function MessageList({
         <View style={styles.scrollButton}>
           <IconButton
             icon="arrow-down"
-            label="Go to the newest message"
+            label={t('chat.goToNewest')}
             onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
           />
         </View>

@@ -1,4 +1,6 @@
 import { memo, type ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
+import { useLocale } from '../../i18n/localeContext';
 import { isUnsent, type DisplayedMessage } from '../../store/chat/messages';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -16,12 +18,12 @@ const BUBBLE_COLORS = {
   failed: { text: 'textPrimary', detail: 'error' },
 } as const;
 
-const UNSENT_LABELS = {
-  sending: 'Sending…',
-  unconfirmed: 'Not confirmed yet',
-  timed_out: 'Not sent',
-  refused: 'Not sent',
-};
+const UNSENT_KEYS = {
+  sending: 'chat.sending',
+  unconfirmed: 'chat.unconfirmed',
+  timed_out: 'chat.notSent',
+  refused: 'chat.notSent',
+} as const;
 
 interface MessageRowProps {
   message: DisplayedMessage;
@@ -33,8 +35,8 @@ interface MessageRowProps {
 }
 
 function describeDelivery(message: DisplayedMessage, isRead: boolean): string {
-  if (!isUnsent(message)) return isRead ? 'Read' : 'Sent';
-  return UNSENT_LABELS[message.status];
+  if (!isUnsent(message)) return isRead ? t('chat.read') : t('chat.sent');
+  return t(UNSENT_KEYS[message.status]);
 }
 
 export const MessageRow = memo(function MessageRow({
@@ -44,12 +46,14 @@ export const MessageRow = memo(function MessageRow({
   dayLabel,
   onOpenBooking,
 }: MessageRowProps): ReactNode {
+  useLocale();
   const styles = useStyles();
   const { booking, text } = message;
   const hasFailed = isUnsent(message) && message.status !== 'sending';
   const ownVariant = hasFailed ? 'failed' : 'own';
   const bubbleColors = BUBBLE_COLORS[isOwn ? ownVariant : 'received'];
-  const otherName = message.senderRole === 'staff' ? 'Support' : 'Traveller';
+  const otherName =
+    message.senderRole === 'staff' ? t('chat.support') : t('chat.traveller');
   const detail = joinDetails(
     formatInstant(message.sentAt, 'h:mm aaa'),
     isOwn && describeDelivery(message, isRead),
@@ -72,7 +76,10 @@ export const MessageRow = memo(function MessageRow({
       >
         {booking && (
           <Touchable
-            aria-label={`Open booking ${booking.code}, ${booking.packageTitle}`}
+            aria-label={t('chat.openBooking', {
+              code: booking.code,
+              title: booking.packageTitle,
+            })}
             hitSlop={8}
             onPress={() => onOpenBooking(booking.id)}
             style={styles.booking}
@@ -87,7 +94,7 @@ export const MessageRow = memo(function MessageRow({
         )}
         <Column
           accessible
-          aria-label={`${isOwn ? 'You' : otherName}: ${text} (${detail})`}
+          aria-label={`${isOwn ? t('common.you') : otherName}: ${text} (${detail})`}
           gap={2}
         >
           <Text selectable color={bubbleColors.text} style={styles.text}>

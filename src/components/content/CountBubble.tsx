@@ -23,6 +23,7 @@ export function CountBubble({
         color="onDeal"
         align="center"
         maxFontSizeMultiplier={1}
+        style={styles.count}
       >
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
@@ -31,6 +32,8 @@ export function CountBubble({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Digits need none of Hindi's extra line height, which would make the bubble an oval.
+  count: { lineHeight: 16 },
   bubble: {
     position: 'absolute',
     top: -2,

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { MAX_FONT_SCALE, typography } from '../../theme/typography';
+import { MAX_FONT_SCALE, useTypography } from '../../theme/typography';
 import { Column } from '../layout/Flex';
 import { Icon } from './Icon';
 import { useFontScale } from '../../hooks/device/useFontScale';
@@ -8,7 +8,7 @@ import { useFontScale } from '../../hooks/device/useFontScale';
 export function FirstLineIcon(props: ComponentProps<typeof Icon>): ReactNode {
   const fontScale = useFontScale();
   const minHeight =
-    typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+    useTypography().body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <Column justify="center" style={{ minHeight }}>
       <Icon {...props} />

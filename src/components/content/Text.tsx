@@ -8,7 +8,7 @@ import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import {
   MAX_FONT_SCALE,
-  typography,
+  useTypography,
   type TextVariant,
 } from '../../theme/typography';
 
@@ -29,6 +29,7 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const typography = useTypography();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}

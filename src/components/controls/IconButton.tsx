@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n/i18n';
 import { TONES, type ColorName, type ColorPair } from '../../theme/colors';
 import { radii, sizes } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -44,7 +45,11 @@ export function IconButton({
   const { foreground, background } = VARIANTS[variant];
   return (
     <Touchable
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-label={
+        badgeCount > 0
+          ? t('common.labelWithNewCount', { label, newCount: badgeCount })
+          : label
+      }
       disabled={disabled}
       isRepeatable={isRepeatable}
       onPress={onPress}

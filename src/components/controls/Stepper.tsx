@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n/i18n';
 import { Text } from '../content/Text';
 import { Column, Row } from '../layout/Flex';
 import { IconButton } from './IconButton';
@@ -35,7 +36,7 @@ export function Stepper({
       <IconButton
         icon="remove"
         isRepeatable
-        label={`Fewer ${noun}`}
+        label={t('common.decrease', { noun })}
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
@@ -51,7 +52,7 @@ export function Stepper({
       <IconButton
         icon="add"
         isRepeatable
-        label={`More ${noun}`}
+        label={t('common.increase', { noun })}
         disabled={value >= max}
         onPress={() => onChange(value + 1)}
       />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSubmit } from '../../hooks/forms/useSubmit';
+import { t } from '../../i18n/i18n';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Column } from '../layout/Flex';
@@ -19,7 +20,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Not now',
+  cancelLabel = t('common.notNow'),
   destructive,
   onConfirm,
   onClose,

@@ -1,4 +1,5 @@
 import { createContext, type ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
 import { useAppSelector } from '../../store/store';
 import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -35,8 +36,12 @@ export function ConnectionBanner({
     <Row style={[styles.banner, isAboveRaisedTab && styles.aboveRaisedTab]}>
       <Icon name="cloud-offline-outline" size={20} color="warning" />
       <Text aria-live="polite" variant="bodyStrong" color="warning">
-        {isOnline ? "Can't reach Pamposh." : "You're offline."}
-        {hasTrips ? ' Showing saved trips.' : ' This may be out of date.'}
+        {isOnline
+          ? t('failures.bannerUnreachable')
+          : t('failures.bannerOffline')}{' '}
+        {hasTrips
+          ? t('failures.bannerSavedTrips')
+          : t('failures.bannerOutdated')}
       </Text>
     </Row>
   );

@@ -1,15 +1,11 @@
 import { use, useEffect, type ReactNode } from 'react';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { t } from '../../i18n/i18n';
 import type { RequestFailure } from '../../services/api/requestFailure';
 import { IsInSheetContext } from '../layout/Sheet';
 import { SetBannerHiddenContext } from './ConnectionBanner';
 import { EmptyState } from './EmptyState';
 import { FailureNotice, Notice } from './Notice';
-
-const OFFLINE_TEXTS = {
-  title: "You're offline",
-  message: "This will load when you're back online.",
-};
 
 interface LoadFailureProps {
   failure: RequestFailure;
@@ -37,12 +33,13 @@ export function LoadFailure({
     return () => setBannerHidden(false);
   }, [replacesBanner, setBannerHidden]);
 
-  const action = { label: 'Try again', onPress: onRetry };
+  const action = { label: t('common.tryAgain'), onPress: onRetry };
   if (isOffline) {
     const OfflineMessage = inline ? Notice : EmptyState;
     return (
       <OfflineMessage
-        {...OFFLINE_TEXTS}
+        title={t('failures.offlineTitle')}
+        message={t('failures.offlineMessage')}
         icon="cloud-offline-outline"
         tone="warning"
         action={action}
@@ -54,7 +51,7 @@ export function LoadFailure({
     return (
       <EmptyState
         icon="search"
-        title="No longer here"
+        title={t('failures.notFoundTitle')}
         message={failure.message}
       />
     );
@@ -63,7 +60,7 @@ export function LoadFailure({
     <EmptyState
       icon={isUnreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone="warning"
-      title="We couldn't load this"
+      title={t('failures.loadFailedTitle')}
       message={failure.message}
       action={action}
     />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { t } from '../../i18n/i18n';
 import { TONES, type Tone } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -79,7 +80,7 @@ export function FailureNotice({
       tone="error"
       icon="alert-circle-outline"
       message={failure.message}
-      action={onRetry && { label: 'Try again', onPress: onRetry }}
+      action={onRetry && { label: t('common.tryAgain'), onPress: onRetry }}
     />
   );
   if (failure.code !== 'edit_conflict') return notice;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSignInGate } from '../../hooks/session/useSignInGate';
+import { t } from '../../i18n/i18n';
 import type { IconName } from '../content/Icon';
 import { EmptyState } from './EmptyState';
 
@@ -12,7 +13,7 @@ export function SignInPrompt(props: {
   return (
     <EmptyState
       {...props}
-      action={{ label: 'Sign in', onPress: runSignedIn }}
+      action={{ label: t('common.signIn'), onPress: runSignedIn }}
     />
   );
 }

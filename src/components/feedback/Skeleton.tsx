@@ -5,6 +5,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { t } from '../../i18n/i18n';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
@@ -24,7 +25,7 @@ export function Skeleton({ heights }: { heights: number[] }): ReactNode {
     <Animated.View
       accessible
       role="progressbar"
-      aria-label="Loading"
+      aria-label={t('common.loading')}
       style={[styles.blocks, { opacity }]}
     >
       {heights.map((height, index) => (

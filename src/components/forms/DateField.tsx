@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useToday } from '../../hooks/device/useServerTime';
+import { t } from '../../i18n/i18n';
 import { useServices, type DatePickerProps } from '../../services/services';
 import { formatDate, formatTimeOfDay } from '../../utils/dates';
 import { Column } from '../layout/Flex';
@@ -29,7 +30,9 @@ export function DateField({
   value,
   minimumDate,
   onChange,
-  placeholder = `Choose a ${mode}`,
+  placeholder = mode === 'date'
+    ? t('common.chooseDate')
+    : t('common.chooseTime'),
   ...fieldProps
 }: DateFieldProps): ReactNode {
   const { DatePicker } = useServices();

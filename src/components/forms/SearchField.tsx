@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
 import { radii, sizes } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
@@ -34,7 +35,7 @@ export function SearchField({
       {inputProps.value !== '' && (
         <IconButton
           icon="close-circle"
-          label="Clear search"
+          label={t('common.clearSearch')}
           variant="plain"
           iconColor="textSecondary"
           onPress={() => inputProps.onChangeText('')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n/i18n';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
@@ -43,7 +44,7 @@ export function Header({
         {onBack && (
           <IconButton
             icon="chevron-back"
-            label="Back"
+            label={t('common.back')}
             isRepeatable
             variant="header"
             onPress={onBack}

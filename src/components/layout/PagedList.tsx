@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Page, PagedQuery } from '../../hooks/queries/usePagedQuery';
 import { useRefreshControl } from '../../hooks/queries/useRefreshControl';
+import { t } from '../../i18n/i18n';
 import { spacing } from '../../theme/metrics';
 import { FailureNotice } from '../feedback/Notice';
 import { QueryView } from '../feedback/QueryView';
@@ -63,7 +64,9 @@ export function PagedList<Data extends Page>({
       ListFooterComponent={
         <View style={[styles.gutter, styles.footer]}>
           <FailureNotice failure={nextPageFailure} onRetry={loadNextPage} />
-          {hasMore && !nextPageFailure && <Spinner label="Loading more" />}
+          {hasMore && !nextPageFailure && (
+            <Spinner label={t('common.loadingMore')} />
+          )}
         </View>
       }
       onEndReached={nextPageFailure ? undefined : loadNextPage}

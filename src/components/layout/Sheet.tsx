@@ -15,6 +15,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/device/useAndroidBack';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { t } from '../../i18n/i18n';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Text } from '../content/Text';
@@ -92,7 +93,7 @@ export function Sheet({
             </Text>
             <IconButton
               icon="close"
-              label="Close"
+              label={t('common.close')}
               variant="muted"
               onPress={onClose}
             />
@@ -101,7 +102,7 @@ export function Sheet({
             <Notice
               tone="warning"
               icon="cloud-offline-outline"
-              message="You're offline, so nothing can be sent."
+              message={t('failures.offlineSheet')}
             />
           )}
           <IsInSheetContext value>

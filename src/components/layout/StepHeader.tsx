@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { t } from '../../i18n/i18n';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
@@ -28,7 +29,12 @@ export function StepHeader({
           variant="caption"
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           color="onHeader"
-        >{`Step ${stepIndex + 1} of ${titles.length}`}</Text>
+        >
+          {t('common.stepNumber', {
+            stepNumber: stepIndex + 1,
+            stepCount: titles.length,
+          })}
+        </Text>
       }
     >
       <Row gap={6} style={styles.segments}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { skipToken, useQuery } from '../../hooks/queries/useQuery';
+import { t } from '../../i18n/i18n';
 import {
   api,
   type Booking,
@@ -49,14 +50,14 @@ export function BookingReviewPrompt({
 
 function OwnReviewSection({ review }: { review: Review }): ReactNode {
   return (
-    <Section title="Your review">
+    <Section title={t('reviews.yourReview')}>
       <Card>
         <ReviewContent review={review} />
         {review.status === 'hidden' && (
           <Notice
             tone="warning"
             icon="eye-off-outline"
-            message="Our team has hidden this review, so other travellers can't see it."
+            message={t('reviews.hiddenByStaff')}
           />
         )}
       </Card>
@@ -74,13 +75,13 @@ export function ReviewInvitation({
       <Row gap={12}>
         <IconCircle icon="star" tone="warning" />
         <Column grow gap={2}>
-          <Text variant="subheading">How was your trip?</Text>
-          <Text color="textSecondary">Help the next traveller choose.</Text>
+          <Text variant="subheading">{t('reviews.invitationTitle')}</Text>
+          <Text color="textSecondary">{t('reviews.invitationMessage')}</Text>
         </Column>
       </Row>
       <Button
         compact
-        label="Write review"
+        label={t('reviews.write')}
         icon="create-outline"
         onPress={onWrite}
       />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
 import { Icon } from '../content/Icon';
 import { Row } from '../layout/Flex';
 
@@ -6,7 +7,12 @@ export const RATINGS = [1, 2, 3, 4, 5];
 
 export function RatingStars({ rating }: { rating: number }): ReactNode {
   return (
-    <Row accessible role="img" aria-label={`${rating} out of 5 stars`} gap={2}>
+    <Row
+      accessible
+      role="img"
+      aria-label={t('reviews.starsLabel', { rating })}
+      gap={2}
+    >
       {RATINGS.map((value) => (
         <Icon
           key={value}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n/i18n';
 import type { ReviewSummary } from '../../services/api/generatedApi';
-import { formatCount } from '../../utils/text';
 import { ProgressBar } from '../content/ProgressBar';
 import { Text } from '../content/Text';
 import { Card } from '../layout/Card';
@@ -13,13 +13,16 @@ export function RatingSummaryCard({
   summary: ReviewSummary;
 }): ReactNode {
   const average = summary.ratingAvg.toFixed(1);
-  const travellers = formatCount(summary.ratingCount, 'traveller');
+  const travellers = t('common.travellerCount', { count: summary.ratingCount });
   return (
     <Card>
       <Row gap={18}>
         <Column
           accessible
-          aria-label={`Rated ${average} out of 5 by ${travellers}`}
+          aria-label={t('reviews.summaryLabel', {
+            average,
+            count: summary.ratingCount,
+          })}
           align="center"
           style={styles.average}
         >
@@ -43,7 +46,7 @@ export function RatingSummaryCard({
               </Text>
               <Column grow>
                 <ProgressBar
-                  label={`${formatCount(rating, 'star')}: ${formatCount(count, 'review')}`}
+                  label={`${t('reviews.starCount', { count: rating })}: ${t('reviews.reviewCount', { count })}`}
                   value={count}
                   max={summary.ratingCount}
                 />

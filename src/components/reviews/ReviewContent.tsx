@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
 import type { Review } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -33,12 +34,14 @@ export function ReviewContent({
         <InitialCircle name={review.authorName} />
         <Column grow gap={2}>
           <Text variant="bodyStrong">
-            {review.isMine ? `${review.authorName} (you)` : review.authorName}
+            {review.isMine
+              ? t('reviews.ownAuthorName', { name: review.authorName })
+              : review.authorName}
           </Text>
           <Row gap={4}>
             <Icon name="shield-checkmark" size={14} color="primary" />
             <Text variant="captionStrong" color="primary">
-              Verified traveller
+              {t('reviews.verifiedTraveller')}
             </Text>
           </Row>
         </Column>
@@ -47,10 +50,9 @@ export function ReviewContent({
       <Column gap={6}>
         <Row wrap>
           <RatingStars rating={review.rating} />
-          <Text
-            variant="caption"
-            color="textSecondary"
-          >{`Travelled in ${tripMonth}`}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('reviews.travelledIn', { tripMonth })}
+          </Text>
         </Row>
         <Text numberOfLines={isExcerpt ? EXCERPT_LINE_COUNT : undefined}>
           {review.text}
@@ -59,7 +61,7 @@ export function ReviewContent({
       {review.replyText !== null && !isExcerpt && (
         <Column gap={4} style={styles.reply}>
           <Text variant="captionStrong" color="primary">
-            Reply from Pamposh
+            {t('reviews.replyTitle')}
           </Text>
           <Text>{review.replyText}</Text>
         </Column>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { skipToken, useQuery } from '../../hooks/queries/useQuery';
+import { t } from '../../i18n/i18n';
 import { api } from '../../services/api/generatedApi';
 import { Notice } from '../feedback/Notice';
 import { QueryView } from '../feedback/QueryView';
@@ -32,20 +33,17 @@ export function ReviewsSection({
 
   if (!summary.data && !isOnline) {
     return (
-      <Section title="Reviews">
-        <Notice
-          icon="cloud-offline-outline"
-          message="Reviews will appear when you're back online."
-        />
+      <Section title={t('reviews.title')}>
+        <Notice icon="cloud-offline-outline" message={t('reviews.offline')} />
       </Section>
     );
   }
   return (
     <Section
-      title="Reviews"
+      title={t('reviews.title')}
       action={
         hasReviews && onSeeAll
-          ? { label: 'See all', onPress: onSeeAll }
+          ? { label: t('common.seeAll'), onPress: onSeeAll }
           : undefined
       }
     >
@@ -56,8 +54,8 @@ export function ReviewsSection({
           ) : (
             <Notice
               icon="star-outline"
-              title="No reviews yet"
-              message="Only travellers who have completed this trip can write one."
+              title={t('reviews.emptyTitle')}
+              message={t('reviews.emptyMessage')}
             />
           )
         }

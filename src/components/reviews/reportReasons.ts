@@ -1,13 +1,16 @@
+import { t } from '../../i18n/i18n';
 import type { ReportReason } from '../../services/api/generatedApi';
 
-export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
-  offensive: 'Rude or offensive',
-  spam: 'Spam or advertising',
-  personal_information: 'Shares personal details',
-  irrelevant: 'Not about this trip',
-  other: 'Something else',
-};
+const REASON_KEYS = {
+  offensive: 'reviews.reasonOffensive',
+  spam: 'reviews.reasonSpam',
+  personal_information: 'reviews.reasonPersonalInformation',
+  irrelevant: 'reviews.reasonIrrelevant',
+  other: 'reviews.reasonOther',
+} as const;
 
-export const REPORT_REASONS = Object.keys(
-  REPORT_REASON_LABELS,
-) as ReportReason[];
+export const REPORT_REASONS = Object.keys(REASON_KEYS) as ReportReason[];
+
+export function getReportReasonLabel(reason: ReportReason): string {
+  return t(REASON_KEYS[reason]);
+}

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/i18n';
 import { trimText } from '../../utils/text';
 
 const MIN_REVIEW_LENGTH = 10;
@@ -11,22 +12,25 @@ function countCharacters(text: string): number {
 function validateMaxLength(text: string): true | string {
   return (
     countCharacters(text) <= MAX_TEXT_LENGTH ||
-    `Use at most ${MAX_TEXT_LENGTH} characters.`
+    t('reviews.tooLong', { maxLength: MAX_TEXT_LENGTH })
   );
 }
 
 export function formatCharacterCount(text: string): string {
-  return `${countCharacters(text)} of ${MAX_TEXT_LENGTH} characters`;
+  return t('reviews.characterCount', {
+    length: countCharacters(text),
+    maxLength: MAX_TEXT_LENGTH,
+  });
 }
 
 export function validateReviewText(text: string): true | string {
   if (countCharacters(text) < MIN_REVIEW_LENGTH)
-    return `Write at least ${MIN_REVIEW_LENGTH} characters.`;
+    return t('reviews.tooShort', { minLength: MIN_REVIEW_LENGTH });
   return validateMaxLength(text);
 }
 
 export function validateReplyText(text: string): true | string {
   return countCharacters(text) === 0
-    ? 'Write a reply.'
+    ? t('reviews.replyMissing')
     : validateMaxLength(text);
 }

@@ -5,6 +5,7 @@ import { useRewardsQuery } from '../../hooks/queries/useRewardsQuery';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { useSignInGate } from '../../hooks/session/useSignInGate';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 import { radii, sizes } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { formatRupees } from '../../utils/money';
@@ -29,12 +30,10 @@ export function ReferralCard(): ReactNode {
         <Column grow gap={2}>
           <Text role="heading" variant="subheading">
             {reward
-              ? `Give ${reward}, get ${reward}`
-              : 'Refer a friend, both earn'}
+              ? t('rewards.referralTitle', { amount: reward })
+              : t('rewards.referralGuestTitle')}
           </Text>
-          <Text color="textSecondary">
-            When a friend pays their first advance.
-          </Text>
+          <Text color="textSecondary">{t('rewards.referralCondition')}</Text>
         </Column>
         <IconCircle icon="gift" tone="warning" size={40} />
       </Row>
@@ -44,13 +43,16 @@ export function ReferralCard(): ReactNode {
           <Button
             compact
             grow
-            label="Share"
-            accessibilityLabel="Share your referral code"
+            label={t('rewards.share')}
+            accessibilityLabel={t('rewards.shareCode')}
             icon="share-outline"
             variant="tonal"
             onPress={() =>
               shareMessage(
-                `Come to Kashmir with Pamposh. Enter my code ${user.referralCode} when you first sign in to the app, and we both get ${reward ?? 'a reward'} once you pay your first advance.`,
+                t('rewards.referralMessage', {
+                  code: user.referralCode,
+                  reward: reward ?? t('rewards.unknownReward'),
+                }),
               )
             }
           />
@@ -58,7 +60,7 @@ export function ReferralCard(): ReactNode {
       ) : (
         <Button
           compact
-          label="Get your code"
+          label={t('rewards.getCode')}
           variant="tonal"
           onPress={runSignedIn}
         />
@@ -73,13 +75,13 @@ function CopyableCode({ code }: { code: string }): ReactNode {
 
   async function copyCode(): Promise<void> {
     const isCopied = await setStringAsync(code).catch(() => false);
-    if (isCopied) showSuccess('Code copied');
-    else showFailure({ message: "We couldn't copy the code." });
+    if (isCopied) showSuccess(t('rewards.codeCopied'));
+    else showFailure({ message: t('rewards.copyFailed') });
   }
 
   return (
     <Touchable
-      aria-label={`Copy your referral code, ${code}`}
+      aria-label={t('rewards.copyCode', { code })}
       onPress={copyCode}
       style={styles.frame}
     >

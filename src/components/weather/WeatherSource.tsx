@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import type { Weather } from '../../hooks/queries/useWeather';
+import { t } from '../../i18n/i18n';
 import type { ColorName } from '../../theme/colors';
 import { sizes } from '../../theme/metrics';
 import { Text } from '../content/Text';
@@ -22,10 +23,9 @@ export function WeatherSource({
   return (
     <Row wrap>
       {ageLabel ? (
-        <Text
-          variant="caption"
-          color={color}
-        >{`Weather from ${ageLabel}`}</Text>
+        <Text variant="caption" color={color}>
+          {t('weather.readingAge', { ageLabel })}
+        </Text>
       ) : null}
       {credit && (
         <>

@@ -3,6 +3,7 @@ import { useIsNarrow } from '../../hooks/device/useIsNarrow';
 import { useWeather } from '../../hooks/queries/useWeather';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { formatDestinationText } from '../../utils/destinations';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Column, Row } from '../layout/Flex';
@@ -56,7 +57,7 @@ function TownTile({ town }: { town: TownReading }): ReactNode {
           </Text>
         </Row>
         <Text variant="caption" color="onHeader">
-          {town.name}
+          {formatDestinationText(town.name)}
         </Text>
       </Column>
     </Row>

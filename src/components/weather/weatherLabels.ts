@@ -1,29 +1,35 @@
+import type { ParseKeys } from 'i18next';
+import { t } from '../../i18n/i18n';
 import type {
   TownWeather,
   WeatherSymbol,
 } from '../../services/api/generatedApi';
+import { formatDestinationText } from '../../utils/destinations';
 import type { IconName } from '../content/Icon';
 
 interface WeatherCondition {
   icon: IconName;
-  label: string;
+  labelKey: ParseKeys;
   isSunny?: boolean;
 }
 
 const CONDITIONS: Record<WeatherSymbol, WeatherCondition> = {
-  clear_day: { icon: 'sunny', label: 'sunny', isSunny: true },
-  clear_night: { icon: 'moon', label: 'clear' },
+  clear_day: { icon: 'sunny', labelKey: 'weather.sunny', isSunny: true },
+  clear_night: { icon: 'moon', labelKey: 'weather.clear' },
   partly_cloudy_day: {
     icon: 'partly-sunny',
-    label: 'partly cloudy',
+    labelKey: 'weather.partlyCloudy',
     isSunny: true,
   },
-  partly_cloudy_night: { icon: 'cloudy-night', label: 'partly cloudy' },
-  cloudy: { icon: 'cloudy', label: 'cloudy' },
-  fog: { icon: 'reorder-three', label: 'fog' },
-  rain: { icon: 'rainy', label: 'rain' },
-  snow: { icon: 'snow', label: 'snow' },
-  thunderstorm: { icon: 'thunderstorm', label: 'thunderstorm' },
+  partly_cloudy_night: {
+    icon: 'cloudy-night',
+    labelKey: 'weather.partlyCloudy',
+  },
+  cloudy: { icon: 'cloudy', labelKey: 'weather.cloudy' },
+  fog: { icon: 'reorder-three', labelKey: 'weather.fog' },
+  rain: { icon: 'rainy', labelKey: 'weather.rain' },
+  snow: { icon: 'snow', labelKey: 'weather.snow' },
+  thunderstorm: { icon: 'thunderstorm', labelKey: 'weather.thunderstorm' },
 };
 
 export function describeCondition(
@@ -31,7 +37,7 @@ export function describeCondition(
 ): WeatherCondition {
   return symbol
     ? CONDITIONS[symbol]
-    : { icon: 'thermometer-outline', label: 'no weather report' };
+    : { icon: 'thermometer-outline', labelKey: 'weather.noReport' };
 }
 
 export function formatTemperature(tempC: number | null): string {
@@ -42,5 +48,5 @@ export type TownReading = Pick<TownWeather, 'name' | 'tempC' | 'symbol'>;
 
 /** The accessible name of a reading. */
 export function describeReading({ name, tempC, symbol }: TownReading): string {
-  return `${name}: ${formatTemperature(tempC)}, ${describeCondition(symbol).label}`;
+  return `${formatDestinationText(name)}: ${formatTemperature(tempC)}, ${t(describeCondition(symbol).labelKey)}`;
 }

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/i18n';
 import {
   useJoinDayWaitlistMutation,
   useJoinWaitlistMutation,
@@ -35,8 +36,8 @@ export function useJoinWaitlist(
     const permission = await requestPushPermission();
     showSuccess(
       permission === 'granted' && user?.notificationsEnabled
-        ? "We'll tell you when seats open"
-        : 'Saved. Notifications are off, so check Trips for open seats.',
+        ? t('catalogue.waitlistJoined')
+        : t('catalogue.waitlistJoinedWithoutPush'),
     );
   }, showFailure);
 }
@@ -52,6 +53,6 @@ export function useLeaveWaitlist({
   return useSubmit(async () => {
     if (departureId) await leaveWaitlist({ departureId }).unwrap();
     else await leaveDayWaitlist({ packageId, startDate }).unwrap();
-    showSuccess("You've left the waitlist");
+    showSuccess(t('catalogue.waitlistLeft'));
   }, showFailure);
 }

@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { buildWhatsAppUrl } from '../../../server/src/shared/phoneNumbers';
+import { t } from '../../i18n/i18n';
 import { useServices } from '../../services/services';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { useToast } from './useToast';
@@ -25,30 +26,30 @@ export function useExternalLinks(): ExternalLinks {
   }
 
   function openWebPage(url: string): void {
-    reportFailure(openBrowserAsync(url), "We couldn't open that page.");
+    reportFailure(openBrowserAsync(url), t('failures.openPage'));
   }
 
   return {
     callPhone: (phone) =>
       reportFailure(
         openURL(`tel:${phone}`),
-        `The call didn't start. The number is ${formatPhone(phone)}.`,
+        t('failures.startCall', { phone: formatPhone(phone) }),
       ),
     openWhatsApp: (phone, message) =>
       reportFailure(
         openURL(buildWhatsAppUrl(phone, message)),
-        "We couldn't open WhatsApp.",
+        t('failures.openWhatsApp'),
       ),
     composeEmail: (email) =>
       reportFailure(
         openURL(`mailto:${email}`),
-        `We couldn't open your email app. The address is ${email}.`,
+        t('failures.openEmail', { email }),
       ),
     openWebPage,
     openServerPage: (path) => openWebPage(apiBaseUrl + path),
     openPaymentPage: (url) =>
-      reportFailure(openCheckout(url), "We couldn't open the payment page."),
+      reportFailure(openCheckout(url), t('failures.openPaymentPage')),
     shareMessage: (message) =>
-      reportFailure(shareText(message), "We couldn't open the share sheet."),
+      reportFailure(shareText(message), t('failures.openShareSheet')),
   };
 }

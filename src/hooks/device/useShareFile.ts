@@ -1,3 +1,4 @@
+import { t } from '../../i18n/i18n';
 import { buildAuthHeaders } from '../../services/api/baseApi';
 import { useServices, type RemoteFile } from '../../services/services';
 import { useAppSelector } from '../../store/store';
@@ -22,7 +23,7 @@ export function useShareFile(): Submission<[ServerFile]> {
       }),
     () =>
       showFailure({
-        message: "We couldn't download that file. Please try again.",
+        message: t('failures.downloadFile'),
       }),
   );
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import {
   getFailure,
-  UNKNOWN_RESULT_FAILURE,
+  buildUnknownResultFailure,
 } from '../../services/api/requestFailure';
 import { listChangedNames } from './useEdit';
 
@@ -43,7 +43,7 @@ export function useCreate<Input extends object, Result>(
     } catch (error) {
       failedInputs.push(input);
       const isUnreachable = getFailure(error).code === 'unreachable';
-      throw isUnreachable ? UNKNOWN_RESULT_FAILURE : error;
+      throw isUnreachable ? buildUnknownResultFailure() : error;
     }
   };
 }

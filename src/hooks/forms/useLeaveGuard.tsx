@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
+import { t } from '../../i18n/i18n';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
@@ -45,10 +46,10 @@ export function useLeaveGuard({
     <ConfirmSheet
       destructive
       worksOffline
-      title="Discard your changes?"
-      message="What you entered here won't be saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      title={t('common.discardTitle')}
+      message={t('common.discardMessage')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
       onConfirm={leaveScreen}
       onClose={() => setIsAsking(false)}
     />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import {
   getFailure,
-  UNKNOWN_RESULT_FAILURE,
+  buildUnknownResultFailure,
 } from '../../services/api/requestFailure';
 
 type Matcher<Item> = (item: Item) => boolean;
@@ -36,7 +36,7 @@ export function useLostResponse<Item extends { id: string }>(
           ...current,
           (item) => !earlierIds.has(item.id) && isMatch(item),
         ]);
-        throw UNKNOWN_RESULT_FAILURE;
+        throw buildUnknownResultFailure();
       }
     },
   };

@@ -1,9 +1,10 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { t } from '../../i18n/i18n';
 import {
   api,
   type TownWeather,
   type WeatherCredit,
 } from '../../services/api/generatedApi';
+import { formatDuration } from '../../utils/dates';
 import { useIsOnline } from '../device/useIsOnline';
 import { useQuery } from './useQuery';
 import { useServerTime } from '../device/useServerTime';
@@ -30,7 +31,7 @@ export function useWeather(): Weather {
     if (!oldestFetchedAt) return '';
     const ageMs = Math.max(nowMs - Date.parse(oldestFetchedAt), MINUTE_MS);
     if (isConnected && ageMs <= MAX_FRESH_AGE_MS) return '';
-    return `${formatDistanceStrict(0, ageMs, { roundingMethod: 'floor' })} ago`;
+    return t('weather.ago', { duration: formatDuration(ageMs) });
   });
 
   return {

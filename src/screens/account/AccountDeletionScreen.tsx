@@ -9,6 +9,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useQuery } from '../../hooks/queries/useQuery';
 import { useSubmit } from '../../hooks/forms/useSubmit';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import {
   api,
@@ -17,7 +18,6 @@ import {
   type DeletionPreview,
 } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
-import { formatCount } from '../../utils/text';
 import {
   BlockingBookings,
   PaidTrips,
@@ -34,7 +34,7 @@ export function AccountDeletionScreen({
 
   return (
     <Screen
-      header={<Header title="Delete account" onBack={navigation.goBack} />}
+      header={<Header title={t('deletion.title')} onBack={navigation.goBack} />}
       footer={
         query.data && (
           <DeletionAction
@@ -51,18 +51,20 @@ export function AccountDeletionScreen({
               <Notice
                 tone="warning"
                 icon="time-outline"
-                title="Deletion requested"
-                message={`Your account will be erased on ${formatErasureDate(preview)}.`}
+                title={t('deletion.requestedTitle')}
+                message={t('deletion.requestedMessage', {
+                  date: formatErasureDate(preview),
+                })}
               />
             )}
             {preview.isLastStaff && (
               <Notice
                 tone="warning"
                 icon="people-outline"
-                title="You're the last manager"
-                message="Make someone else a manager before you delete your account."
+                title={t('deletion.lastManagerTitle')}
+                message={t('deletion.lastManagerMessage')}
                 action={{
-                  label: 'Staff members',
+                  label: t('deletion.staffMembers'),
                   onPress: () => navigation.navigate('StaffMembers'),
                 }}
               />
@@ -88,11 +90,11 @@ export function AccountDeletionScreen({
 function summarizeDeletion(preview: DeletionPreview): string {
   const { forfeitPaise, paidTrips } = preview;
   return [
-    `We'll erase it for good on ${formatErasureDate(preview)}.`,
+    t('deletion.summaryDate', { date: formatErasureDate(preview) }),
     forfeitPaise > 0 &&
-      `You'll lose the ${formatRupees(forfeitPaise)} in your wallet.`,
+      t('deletion.summaryWallet', { amount: formatRupees(forfeitPaise) }),
     paidTrips.length > 0 &&
-      `You're leaving ${formatCount(paidTrips.length, 'paid trip')} booked without an account.`,
+      t('deletion.summaryPaidTrips', { count: paidTrips.length }),
   ]
     .filter(Boolean)
     .join(' ');
@@ -111,14 +113,14 @@ function DeletionAction({
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   const withdrawal = useSubmit(async () => {
     await withdrawDeletion().unwrap();
-    showSuccess("Your account stays. We're glad you're here.");
+    showSuccess(t('deletion.withdrawn'));
     onWithdrawn();
   }, showFailure);
 
   if (preview.requestedAt) {
     return (
       <Button
-        label="Keep my account"
+        label={t('deletion.keepAccount')}
         needsNetwork
         loading={withdrawal.isSubmitting}
         onPress={withdrawal.submit}
@@ -128,7 +130,7 @@ function DeletionAction({
   return (
     <>
       <Button
-        label="Delete my account"
+        label={t('deletion.deleteAccount')}
         variant="danger"
         needsNetwork
         disabled={!preview.canDelete}
@@ -137,9 +139,9 @@ function DeletionAction({
       {isConfirmationOpen && (
         <ConfirmSheet
           destructive
-          title="Delete your account?"
+          title={t('deletion.confirmTitle')}
           message={summarizeDeletion(preview)}
-          confirmLabel="Yes, delete my account"
+          confirmLabel={t('deletion.confirm')}
           onConfirm={() => requestDeletion().unwrap()}
           onClose={() => setIsConfirmationOpen(false)}
         />

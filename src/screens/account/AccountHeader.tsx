@@ -8,6 +8,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Column, Row } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
 import { useSignInGate } from '../../hooks/session/useSignInGate';
+import { t } from '../../i18n/i18n';
 import type { User } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -28,11 +29,11 @@ export function AccountHeader({
     : [user.email];
   return (
     <Header
-      title="Profile"
+      title={t('account.title')}
       actions={
         <IconButton
           icon="create-outline"
-          label="Edit your details"
+          label={t('account.editDetails')}
           variant="header"
           onPress={onEdit}
         />
@@ -71,7 +72,7 @@ function GuestHeader(): ReactNode {
   const styles = useStyles();
   const runSignedIn = useSignInGate();
   return (
-    <Header title="Profile">
+    <Header title={t('account.title')}>
       <Row gap={14}>
         <View style={styles.ring}>
           <IconCircle icon="person" size={40} />
@@ -82,10 +83,15 @@ function GuestHeader(): ReactNode {
           color="onHeader"
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
-          Sign in to book trips, save favourites and earn rewards.
+          {t('account.guestMessage')}
         </Text>
       </Row>
-      <Button compact label="Sign in" variant="header" onPress={runSignedIn} />
+      <Button
+        compact
+        label={t('common.signIn')}
+        variant="header"
+        onPress={runSignedIn}
+      />
     </Header>
   );
 }

@@ -7,11 +7,13 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useUnreadChatCount } from '../../hooks/queries/useChatCounts';
 import { useRewardsQuery } from '../../hooks/queries/useRewardsQuery';
 import { useCurrentUser } from '../../hooks/session/useSession';
+import { t } from '../../i18n/i18n';
 import type { TabScreenProps } from '../../routes/screenProps';
 import { viewChanged } from '../../store/settingsSlice';
 import { useAppDispatch } from '../../store/store';
 import { formatRupees } from '../../utils/money';
 import { AccountHeader } from './AccountHeader';
+import { LanguagePicker } from './LanguagePicker';
 import { NotificationsRow } from './NotificationsRow';
 import { OperatorFootnote, OperatorGroup } from './OperatorGroup';
 import { SettingsGroup, SettingsRow } from './SettingsGroup';
@@ -40,9 +42,12 @@ export function AccountScreen({ navigation }: AccountScreenProps): ReactNode {
           <Notice
             tone="warning"
             icon="time-outline"
-            title="Your account is set to be deleted"
-            message="You can't book new trips unless you keep it."
-            action={{ label: 'Review the request', onPress: openDeletion }}
+            title={t('deletion.pendingTitle')}
+            message={t('deletion.pendingMessage')}
+            action={{
+              label: t('deletion.reviewRequest'),
+              onPress: openDeletion,
+            }}
           />
         ) : null}
         {user?.role === 'staff' && (
@@ -50,32 +55,33 @@ export function AccountScreen({ navigation }: AccountScreenProps): ReactNode {
             <SettingsRow
               icon="swap-horizontal"
               tone="warning"
-              title="Switch to staff view"
-              subtitle="You're seeing what travellers see"
+              title={t('account.switchToStaffView')}
+              subtitle={t('account.travellerViewHint')}
               onPress={() => dispatch(viewChanged('staff'))}
             />
           </RowGroup>
         )}
         {user && <ShortcutGroup navigation={navigation} />}
-        <SettingsGroup title="Preferences">
+        <SettingsGroup title={t('account.preferences')}>
+          <LanguagePicker />
           <ThemePicker />
           {user && <NotificationsRow user={user} />}
           {user && (
             <SettingsRow
               icon="eye-off-outline"
-              title="Hidden reviewers"
+              title={t('reviews.hiddenAuthors')}
               onPress={() => navigation.navigate('HiddenAuthors')}
             />
           )}
         </SettingsGroup>
         <OperatorGroup />
         {user && (
-          <SettingsGroup title="Account">
+          <SettingsGroup title={t('account.accountGroup')}>
             <SignOutRow />
             <SettingsRow
               icon="trash-outline"
               tone="error"
-              title="Delete account"
+              title={t('deletion.title')}
               titleColor="error"
               onPress={openDeletion}
             />
@@ -94,8 +100,8 @@ function ShortcutGroup({ navigation }: AccountScreenProps): ReactNode {
     <RowGroup>
       <SettingsRow
         icon="gift-outline"
-        title="Rewards"
-        subtitle="Wallet, streak, referrals"
+        title={t('rewards.title')}
+        subtitle={t('account.rewardsHint')}
         canStack
         trailing={
           rewards && <Badge label={formatRupees(rewards.walletPaise)} />
@@ -104,16 +110,21 @@ function ShortcutGroup({ navigation }: AccountScreenProps): ReactNode {
       />
       <SettingsRow
         icon="heart-outline"
-        title="Wishlist"
-        subtitle="Trips you've saved"
+        title={t('wishlist.title')}
+        subtitle={t('account.wishlistHint')}
         onPress={() => navigation.navigate('Wishlist')}
       />
       <SettingsRow
         icon="chatbubble-ellipses-outline"
-        title="Chat with us"
-        subtitle="Day and night"
+        title={t('common.chatWithUs')}
+        subtitle={t('account.chatHint')}
         trailing={
-          unreadCount > 0 && <Badge tone="deal" label={`${unreadCount} new`} />
+          unreadCount > 0 && (
+            <Badge
+              tone="deal"
+              label={t('account.unreadCount', { unreadCount })}
+            />
+          )
         }
         onPress={() => navigation.navigate('Chat')}
       />

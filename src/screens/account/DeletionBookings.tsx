@@ -4,6 +4,7 @@ import { CancelBookingSheet } from '../../components/booking/CancelBookingSheet'
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { RowGroup } from '../../components/layout/Card';
+import { t } from '../../i18n/i18n';
 import type {
   OpenBooking,
   PendingRefund,
@@ -33,8 +34,8 @@ function OpenBookingRow({
       subtitle={joinDetails(
         formatDateRange(booking.startDate, booking.endDate),
         duePaise > 0
-          ? `${formatRupees(duePaise)} due`
-          : `${formatRupees(paidPaise)} paid`,
+          ? t('deletion.amountDue', { amount: formatRupees(duePaise) })
+          : t('deletion.amountPaid', { amount: formatRupees(paidPaise) }),
       )}
       onPress={() => onOpen(booking.id)}
     />
@@ -52,11 +53,11 @@ export function BlockingBookings({
       <Notice
         tone="warning"
         icon="alert-circle-outline"
-        title="You have an open balance"
+        title={t('deletion.openBalanceTitle')}
         message={
           isRequested
-            ? 'This booking keeps its names and phone number until you pay it or cancel it.'
-            : 'Pay it or cancel the booking, and then you can delete your account.'
+            ? t('deletion.openBalanceRequested')
+            : t('deletion.openBalanceMessage')
         }
       />
       <RowGroup>
@@ -77,8 +78,8 @@ export function PendingRefunds({
     <>
       <Notice
         icon="return-down-back-outline"
-        title="We still owe you a refund"
-        message="You get it even if your account is gone. We keep that booking's names, phone number and bank reference until the money is back with you."
+        title={t('deletion.refundOwedTitle')}
+        message={t('deletion.refundOwedMessage')}
       />
       <RowGroup>
         {refunds.map(({ bookingId, packageTitle, amountPaise }) => (
@@ -87,7 +88,9 @@ export function PendingRefunds({
             icon="briefcase-outline"
             tone="success"
             title={packageTitle}
-            subtitle={`${formatRupees(amountPaise)} to come back to you`}
+            subtitle={t('deletion.refundAmount', {
+              amount: formatRupees(amountPaise),
+            })}
             onPress={() => onOpen(bookingId)}
           />
         ))}
@@ -103,8 +106,8 @@ export function PaidTrips({ bookings, onOpen }: BookingsProps): ReactNode {
   return (
     <>
       <Notice
-        title="Keep or cancel your paid trips"
-        message="A trip that you keep stays booked with us, without an account. We erase its names and phone number when it ends."
+        title={t('deletion.paidTripsTitle')}
+        message={t('deletion.paidTripsMessage')}
       />
       {bookings.map((booking) => (
         <RowGroup key={booking.id}>
@@ -114,8 +117,10 @@ export function PaidTrips({ bookings, onOpen }: BookingsProps): ReactNode {
               <Button
                 compact
                 needsNetwork
-                label="Cancel this trip"
-                accessibilityLabel={`Cancel this trip: ${booking.packageTitle}`}
+                label={t('deletion.cancelTrip')}
+                accessibilityLabel={t('deletion.cancelTripLabel', {
+                  title: booking.packageTitle,
+                })}
                 variant="danger"
                 onPress={() => setCancellingId(booking.id)}
               />

@@ -17,26 +17,28 @@ export function DeletionEffects({
 }): ReactNode {
   const isTaxRegistered = useIsTaxRegistered();
   return (
-    <SettingsGroup title="What happens">
+    <SettingsGroup title={t('deletion.effectsTitle')}>
       {preview.forfeitPaise > 0 && (
         <SettingsRow
           icon="wallet-outline"
           tone="error"
-          title={`You lose the ${formatRupees(preview.forfeitPaise)} in your wallet`}
-          subtitle="It can't be paid out or moved to another account."
+          title={t('deletion.walletTitle', {
+            amount: formatRupees(preview.forfeitPaise),
+          })}
+          subtitle={t('deletion.walletDetail')}
         />
       )}
       <SettingsRow
         icon="trash-outline"
         tone="error"
-        title="Your personal data is erased"
-        subtitle="Your name, email, phone, chat, reviews and wishlist."
+        title={t('deletion.personalDataTitle')}
+        subtitle={t('deletion.personalDataDetail')}
       />
       <SettingsRow
         icon="receipt-outline"
         tone="neutral"
-        title="Payment records stay"
-        subtitle="We keep the amounts for our accounts, without your name."
+        title={t('deletion.paymentRecordsTitle')}
+        subtitle={t('deletion.paymentRecordsDetail')}
       />
       {isTaxRegistered && (
         <SettingsRow
@@ -48,15 +50,15 @@ export function DeletionEffects({
       )}
       <SettingsRow
         icon="arrow-undo-outline"
-        title={`You can undo this before ${formatErasureDate(preview)}`}
-        subtitle="Until then you can sign in, but not book a new trip."
+        title={t('deletion.undoTitle', { date: formatErasureDate(preview) })}
+        subtitle={t('deletion.undoDetail')}
       />
       {preview.needsManualAppleRevocation && (
         <SettingsRow
           icon="logo-apple"
           tone="neutral"
-          title="Remove Pamposh from your Apple Account"
-          subtitle="In Settings, tap your name, then Sign in with Apple."
+          title={t('deletion.appleTitle')}
+          subtitle={t('deletion.appleDetail')}
         />
       )}
     </SettingsGroup>

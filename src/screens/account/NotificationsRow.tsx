@@ -6,6 +6,7 @@ import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useRequestPushPermission } from '../../hooks/sync/usePushRegistration';
 import { useSubmit } from '../../hooks/forms/useSubmit';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 import {
   useUpdateMeMutation,
   type User,
@@ -41,8 +42,8 @@ export function NotificationsRow({ user }: { user: User }): ReactNode {
       <SettingsRow
         icon="notifications-off-outline"
         tone="warning"
-        title="Notifications are blocked"
-        subtitle="Allow them in your phone's settings. Reminders still appear on your booking."
+        title={t('account.notificationsBlocked')}
+        subtitle={t('account.notificationsBlockedHint')}
         onPress={systemSettings.submit}
       />
     );
@@ -56,9 +57,11 @@ export function NotificationsRow({ user }: { user: User }): ReactNode {
   return (
     <SwitchRow
       leading={<SettingsIcon icon="notifications-outline" />}
-      title="Notifications"
+      title={t('account.notifications')}
       subtitle={
-        isOnline ? 'Trip updates and replies' : 'Go online to change this'
+        isOnline
+          ? t('account.notificationsHint')
+          : t('account.notificationsOffline')
       }
       value={isEnabled && permission === 'granted'}
       disabled={!isOnline}

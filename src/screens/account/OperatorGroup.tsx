@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from '../../components/content/Text';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { useQuery } from '../../hooks/queries/useQuery';
+import { t } from '../../i18n/i18n';
 import { api } from '../../services/api/generatedApi';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { joinDetails } from '../../utils/text';
@@ -14,11 +15,11 @@ export function OperatorGroup(): ReactNode {
   const { callPhone, openWhatsApp, composeEmail, openServerPage } =
     useExternalLinks();
   return (
-    <SettingsGroup title="Help and policies">
+    <SettingsGroup title={t('account.helpGroup')}>
       {helplinePhone ? (
         <SettingsRow
           icon="call-outline"
-          title="Call our helpline"
+          title={t('account.callHelpline')}
           subtitle={formatPhone(helplinePhone)}
           onPress={() => callPhone(helplinePhone)}
         />
@@ -26,7 +27,7 @@ export function OperatorGroup(): ReactNode {
       {whatsappPhone ? (
         <SettingsRow
           icon="logo-whatsapp"
-          title="WhatsApp"
+          title={t('common.whatsApp')}
           subtitle={formatPhone(whatsappPhone)}
           onPress={() => openWhatsApp(whatsappPhone)}
         />
@@ -34,7 +35,7 @@ export function OperatorGroup(): ReactNode {
       {email ? (
         <SettingsRow
           icon="mail-outline"
-          title="Email us"
+          title={t('account.emailUs')}
           subtitle={email}
           onPress={() => composeEmail(email)}
         />
@@ -42,19 +43,19 @@ export function OperatorGroup(): ReactNode {
       {address ? (
         <SettingsRow
           icon="location-outline"
-          title="Our office"
+          title={t('account.office')}
           subtitle={address}
           onPress={() => openServerPage('/contact')}
         />
       ) : null}
       <SettingsRow
         icon="document-text-outline"
-        title="Terms"
+        title={t('account.terms')}
         onPress={() => openServerPage('/terms')}
       />
       <SettingsRow
         icon="shield-checkmark-outline"
-        title="Privacy policy"
+        title={t('account.privacyPolicy')}
         onPress={() => openServerPage('/privacy')}
       />
     </SettingsGroup>
@@ -68,9 +69,12 @@ export function OperatorFootnote(): ReactNode {
       {joinDetails(
         operator?.name,
         operator?.tourismRegistrationNumber &&
-          `Tourism registration ${operator.tourismRegistrationNumber}`,
-        operator?.gstin && `GSTIN\u00a0${operator.gstin}`,
-        nativeApplicationVersion && `Version ${nativeApplicationVersion}`,
+          t('account.tourismRegistration', {
+            number: operator.tourismRegistrationNumber,
+          }),
+        operator?.gstin && t('account.gstin', { gstin: operator.gstin }),
+        nativeApplicationVersion &&
+          t('account.version', { version: nativeApplicationVersion }),
       )}
     </Text>
   );

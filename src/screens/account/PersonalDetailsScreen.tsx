@@ -7,6 +7,7 @@ import {
 } from '../../components/forms/fieldPresets';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useCurrentUser } from '../../hooks/session/useSession';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import { useUpdateMeMutation } from '../../services/api/generatedApi';
 import { formatPhone, validateMobilePhone } from '../../utils/phoneNumbers';
@@ -30,7 +31,7 @@ export function PersonalDetailsScreen({
 
   return (
     <SettingsForm
-      title="Personal details"
+      title={t('account.personalDetails')}
       form={form}
       onSave={saveEdit}
       onBack={navigation.goBack}
@@ -39,8 +40,8 @@ export function PersonalDetailsScreen({
         {...nameField}
         control={form.control}
         name="name"
-        label="Full name"
-        hint="Reviews show only your first name and an initial."
+        label={t('account.fullName')}
+        hint={t('account.fullNameHint')}
         autoComplete="name"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('phone')}
@@ -49,8 +50,8 @@ export function PersonalDetailsScreen({
         {...mobilePhoneField}
         control={form.control}
         name="phone"
-        label="Mobile number (optional)"
-        hint="We fill it in when you book."
+        label={t('account.mobileNumber')}
+        hint={t('account.mobileNumberHint')}
         autoComplete="tel"
         rules={{
           validate: (text) => isBlank(text) || validateMobilePhone(text),
@@ -59,7 +60,7 @@ export function PersonalDetailsScreen({
       <Notice
         icon="mail-outline"
         title={user?.email}
-        message="Your email comes from the account that you sign in with."
+        message={t('account.emailNote')}
       />
     </SettingsForm>
   );

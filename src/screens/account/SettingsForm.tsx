@@ -12,6 +12,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 
 interface SettingsFormProps<Values extends FieldValues> {
   title: string;
@@ -38,7 +39,7 @@ export function SettingsForm<Values extends FieldValues>({
     form,
     async (values) => {
       await onSave(values);
-      showSuccess(`${title} saved`);
+      showSuccess(t('account.formSaved', { title }));
       leaveScreen();
     },
   );
@@ -50,7 +51,7 @@ export function SettingsForm<Values extends FieldValues>({
         <>
           <FailureNotice failure={failure} />
           <Button
-            label="Save"
+            label={t('common.save')}
             needsNetwork
             loading={isSubmitting}
             onPress={submit}

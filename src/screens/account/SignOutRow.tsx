@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { Notice } from '../../components/feedback/Notice';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { t } from '../../i18n/i18n';
 import { selectUnsentCount } from '../../store/chatSlice';
 import { signedOut } from '../../store/sessionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/store';
-import { formatCount } from '../../utils/text';
 import { SettingsRow } from './SettingsGroup';
 
 export function SignOutRow(): ReactNode {
@@ -20,16 +20,16 @@ export function SignOutRow(): ReactNode {
       <SettingsRow
         icon="log-out-outline"
         tone="neutral"
-        title="Sign out"
+        title={t('account.signOut')}
         onPress={() => setIsConfirmationOpen(true)}
       />
       {isConfirmationOpen && token !== null && (
         <ConfirmSheet
           destructive
           worksOffline
-          title="Sign out?"
-          message="Your bookings, trip passes and chat leave this phone until you sign in again."
-          confirmLabel="Yes, sign out"
+          title={t('account.signOutTitle')}
+          message={t('account.signOutMessage')}
+          confirmLabel={t('account.signOutConfirm')}
           onConfirm={() => dispatch(signedOut({ token }))}
           onClose={() => setIsConfirmationOpen(false)}
         >
@@ -37,15 +37,15 @@ export function SignOutRow(): ReactNode {
             <Notice
               tone="warning"
               icon="chatbubble-ellipses-outline"
-              title={`You have ${formatCount(unsentCount, 'unsent chat message')}`}
-              message="Signing out deletes anything unsent. Open the chat to send it first."
+              title={t('account.unsentCount', { count: unsentCount })}
+              message={t('account.unsentMessage')}
             />
           )}
           {!isOnline && (
             <Notice
               tone="warning"
               icon="cloud-offline-outline"
-              message="You're offline, so you can't sign back in yet. Notifications stop once you open Pamposh with a connection."
+              message={t('account.signOutOffline')}
             />
           )}
         </ConfirmSheet>

@@ -6,6 +6,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Flex';
 import { ScrollingHeader } from '../../components/layout/ScrollingHeader';
+import { t } from '../../i18n/i18n';
 import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import { formatRupees } from '../../utils/money';
@@ -14,12 +15,16 @@ import { MaxDaysPicker } from './MaxDaysPicker';
 import { MAX_TRAVELLERS } from '../../../server/src/shared/bookingRules';
 
 const CARD_OVERLAP = 38;
-const PRESETS = [
-  { label: '₹20k', amountPaise: 20_000_00 },
-  { label: '₹35k', amountPaise: 35_000_00 },
-  { label: '₹50k', amountPaise: 50_000_00 },
-  { label: '₹1L', amountPaise: 1_00_000_00 },
-];
+
+function listPresets(): { label: string; amountPaise: number }[] {
+  return [
+    ...[20, 35, 50].map((thousands) => ({
+      label: t('budget.presetThousands', { thousands }),
+      amountPaise: thousands * 1_000_00,
+    })),
+    { label: t('budget.presetLakh'), amountPaise: 1_00_000_00 },
+  ];
+}
 
 interface BudgetFormProps {
   input: BudgetInput;
@@ -42,14 +47,14 @@ export function BudgetForm({
     <View>
       <View style={styles.header}>
         <ScrollingHeader
-          title="What's your budget?"
-          subtitle="We'll find the trips that fit."
+          title={t('budget.title')}
+          subtitle={t('budget.subtitle')}
           overlap={CARD_OVERLAP}
         />
       </View>
       <Card style={styles.card}>
         <TextField
-          label="Total for everyone"
+          label={t('budget.total')}
           inputMode="decimal"
           enterKeyHint="done"
           selectTextOnFocus
@@ -62,7 +67,7 @@ export function BudgetForm({
           style={styles.amount}
         />
         <Row wrap gap={0} justify="space-between" style={styles.presets}>
-          {PRESETS.map(({ label, amountPaise }) => (
+          {listPresets().map(({ label, amountPaise }) => (
             <Chip
               key={label}
               label={label}
@@ -72,7 +77,7 @@ export function BudgetForm({
           ))}
         </Row>
         <Stepper
-          label="Travellers"
+          label={t('budget.travellers')}
           value={input.travellers}
           min={1}
           max={MAX_TRAVELLERS}

@@ -4,9 +4,10 @@ import { MediaCard } from '../../components/content/MediaCard';
 import { Text } from '../../components/content/Text';
 import { Row } from '../../components/layout/Flex';
 import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
+import { t } from '../../i18n/i18n';
 import type { PackageMatch } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 import { describeObstacle } from './availabilityText';
 
 export function BudgetMatchCard({
@@ -26,8 +27,10 @@ export function BudgetMatchCard({
       picture={cover}
       title={title}
       subtitle={joinDetails(
-        formatCount(days, 'day'),
-        `${formatRupees(pricePerPersonPaise)} per person`,
+        t('common.dayCount', { count: days }),
+        t('catalogue.pricePerPerson', {
+          amount: formatRupees(pricePerPersonPaise),
+        }),
       )}
       onPress={onPress}
     >
@@ -38,8 +41,10 @@ export function BudgetMatchCard({
             tone={obstacle ? 'neutral' : 'success'}
             label={
               budget.remainingPaise === 0
-                ? 'Right on budget'
-                : `${formatRupees(budget.remainingPaise)} to spare`
+                ? t('budget.exactMatch')
+                : t('budget.remainingAmount', {
+                    amount: formatRupees(budget.remainingPaise),
+                  })
             }
           />
         </Row>
@@ -50,10 +55,9 @@ export function BudgetMatchCard({
         </Row>
       )}
       {deal && !obstacle && (
-        <Text
-          variant="captionStrong"
-          color="warning"
-        >{`A flash deal takes ${deal.discountPct}% off this`}</Text>
+        <Text variant="captionStrong" color="warning">
+          {t('budget.dealNote', { percent: deal.discountPct })}
+        </Text>
       )}
     </MediaCard>
   );

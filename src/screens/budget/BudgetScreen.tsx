@@ -9,14 +9,14 @@ import { Screen } from '../../components/layout/Screen';
 import { StatusBarBackground } from '../../components/layout/ScrollingHeader';
 import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
 import { skipToken, useQuery } from '../../hooks/queries/useQuery';
+import { t } from '../../i18n/i18n';
 import type { TabScreenProps } from '../../routes/screenProps';
 import { api } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
-import { formatCount } from '../../utils/text';
 import { describeBookableCount } from './availabilityText';
 import { BudgetForm } from './BudgetForm';
 import {
-  BUDGET_RANGE_MESSAGE,
+  describeBudgetRange,
   parseBudget,
   type BudgetInput,
 } from './budgetInput';
@@ -60,7 +60,7 @@ export function BudgetScreen({
           <>
             <BudgetForm
               input={input}
-              amountError={isValid ? undefined : BUDGET_RANGE_MESSAGE}
+              amountError={isValid ? undefined : describeBudgetRange()}
               onChange={(change) =>
                 setInput((current) => ({ ...current, ...change }))
               }
@@ -68,7 +68,7 @@ export function BudgetScreen({
             {matchCount > 0 && (
               <Column gap={2}>
                 <Text role="heading" aria-live="polite" variant="heading">
-                  {formatCount(matchCount, 'trip fits', 'trips fit')}
+                  {t('budget.matchCount', { count: matchCount })}
                 </Text>
                 {bookableCount < matchCount && (
                   <Text color="textSecondary">
@@ -83,7 +83,7 @@ export function BudgetScreen({
           <Column gap={12}>
             {bookableCount > 0 && match === firstUnbookable && (
               <Text role="heading" variant="subheading">
-                In budget, but not open to book
+                {t('budget.unbookableTitle')}
               </Text>
             )}
             <BudgetMatchCard
@@ -109,8 +109,8 @@ export function BudgetScreen({
           ) : (
             <EmptyState
               icon="wallet"
-              title="Start with an amount"
-              message="Type your total, and the trips that fit appear here."
+              title={t('budget.amountMissingTitle')}
+              message={t('budget.amountMissingMessage')}
             />
           )
         }
@@ -133,16 +133,21 @@ function NoMatches({
   const fromPrices = (categories.data?.items ?? [])
     .filter(({ bookableCount }) => bookableCount !== 0)
     .map(({ fromPricePaise }) => fromPricePaise);
-  const priceHint =
+  const message =
     fromPrices.length > 0
-      ? `Trips start at ${formatRupees(Math.min(...fromPrices))} per person. `
-      : '';
+      ? t('budget.noMatchesWithPrice', {
+          amount: formatRupees(Math.min(...fromPrices)),
+        })
+      : t('budget.noMatchesMessage');
   return (
     <EmptyState
       icon="wallet"
-      title="No trips fit yet"
-      message={`${priceHint}Try a higher budget or more days.`}
-      action={{ label: 'See the lowest prices', onPress: onOpenAllPackages }}
+      title={t('budget.noMatchesTitle')}
+      message={message}
+      action={{
+        label: t('budget.seeLowestPrices'),
+        onPress: onOpenAllPackages,
+      }}
     />
   );
 }

@@ -6,12 +6,11 @@ import { Chip } from '../../components/controls/Chip';
 import { Touchable } from '../../components/controls/Touchable';
 import { Row } from '../../components/layout/Flex';
 import { Sheet } from '../../components/layout/Sheet';
+import { t } from '../../i18n/i18n';
 import { radii, sizes } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { formatCount } from '../../utils/text';
 
 const MAX_DAYS_OPTIONS = [undefined, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 21];
-const NO_LIMIT_LABEL = 'Any length';
 
 interface MaxDaysPickerProps {
   maxDays: number | undefined;
@@ -25,8 +24,8 @@ export function MaxDaysPicker({
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = maxDays
-    ? `Up to ${formatCount(maxDays, 'day')}`
-    : NO_LIMIT_LABEL;
+    ? t('explore.upToDays', { count: maxDays })
+    : t('budget.anyLength');
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -41,10 +40,10 @@ export function MaxDaysPicker({
   return (
     <Row wrap justify="space-between">
       <Text aria-hidden variant="bodyStrong">
-        Days
+        {t('budget.days')}
       </Text>
       <Touchable
-        aria-label={`Days: ${valueLabel}`}
+        aria-label={t('budget.daysLabel', { valueLabel })}
         onPress={openSheet}
         style={styles.button}
       >
@@ -52,15 +51,16 @@ export function MaxDaysPicker({
         <Icon name="chevron-down" size={16} color="textPrimary" />
       </Touchable>
       {isOpen && (
-        <Sheet
-          title="How many days do you have?"
-          onClose={() => setIsOpen(false)}
-        >
+        <Sheet title={t('budget.daysTitle')} onClose={() => setIsOpen(false)}>
           <Row wrap>
             {MAX_DAYS_OPTIONS.map((days) => (
               <Chip
                 key={days ?? 'any'}
-                label={days ? formatCount(days, 'day') : NO_LIMIT_LABEL}
+                label={
+                  days
+                    ? t('common.dayCount', { count: days })
+                    : t('budget.anyLength')
+                }
                 selected={days === maxDays}
                 onPress={() => selectOption(days)}
               />

@@ -1,10 +1,16 @@
+import { t } from '../../i18n/i18n';
 import type { ListPackagesApiArg } from '../../services/api/generatedApi';
 import { formatRupees, parseRupees } from '../../utils/money';
 
 const MIN_BUDGET_PAISE = 1_000_00;
 const MAX_BUDGET_PAISE = 10_00_000_00;
 
-export const BUDGET_RANGE_MESSAGE = `Enter a budget between ${formatRupees(MIN_BUDGET_PAISE)} and ${formatRupees(MAX_BUDGET_PAISE)}.`;
+export function describeBudgetRange(): string {
+  return t('budget.outOfRange', {
+    minAmount: formatRupees(MIN_BUDGET_PAISE),
+    maxAmount: formatRupees(MAX_BUDGET_PAISE),
+  });
+}
 
 export interface BudgetInput extends Pick<ListPackagesApiArg, 'maxDays'> {
   amountText: string;

@@ -3,6 +3,7 @@ import { Conversation } from '../../components/chat/Conversation';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { useCurrentUser } from '../../hooks/session/useSession';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import { WhatsAppButton } from './WhatsAppButton';
 
@@ -27,7 +28,7 @@ export function ChatScreen({
       onOpenBooking={openBooking}
       header={
         <Header
-          title="Support"
+          title={t('chat.support')}
           onBack={navigation.goBack}
           actions={<WhatsAppButton bookingId={attachedBookingId} />}
         />
@@ -35,8 +36,8 @@ export function ChatScreen({
       empty={
         <EmptyState
           icon="chatbubbles"
-          title="How can we help?"
-          message="Ask about a trip, a payment or the roads. We're here day and night."
+          title={t('chat.emptyTitle')}
+          message={t('chat.emptyMessage')}
         />
       }
     />

@@ -4,6 +4,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { useIsNarrow } from '../../hooks/device/useIsNarrow';
 import { skipToken, useQuery } from '../../hooks/queries/useQuery';
+import { t } from '../../i18n/i18n';
 import { api } from '../../services/api/generatedApi';
 
 /** Renders nothing until the operator has set a WhatsApp number. */
@@ -23,10 +24,10 @@ export function WhatsAppButton({
   if (!phone) return null;
 
   const greeting =
-    booking && `Hello, I have a question about booking ${booking.code}.`;
+    booking && t('chat.whatsAppGreeting', { code: booking.code });
   const buttonProps = {
     icon: 'logo-whatsapp',
-    label: 'WhatsApp',
+    label: t('common.whatsApp'),
     variant: 'header',
     onPress: () => openWhatsApp(phone, greeting),
   } as const;

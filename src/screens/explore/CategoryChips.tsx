@@ -5,6 +5,7 @@ import {
   getCategoryLabel,
 } from '../../components/catalogue/categories';
 import { Chip, ChipScroller } from '../../components/controls/Chip';
+import { t } from '../../i18n/i18n';
 import type { Category } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/metrics';
 
@@ -23,7 +24,9 @@ export function CategoryChips({
         {[undefined, ...CATEGORIES].map((category) => (
           <Chip
             key={category ?? 'all'}
-            label={category ? getCategoryLabel(category) : 'All'}
+            label={
+              category ? getCategoryLabel(category) : t('explore.allCategories')
+            }
             selected={category === selectedCategory}
             onPress={() => onSelect(category)}
           />

@@ -15,6 +15,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
+import { t } from '../../i18n/i18n';
 import type { TabScreenProps } from '../../routes/screenProps';
 import type {
   ListPackagesApiArg,
@@ -77,18 +78,18 @@ export function ExploreScreen({
 
   const header = (
     <Header
-      title="Explore"
+      title={t('explore.title')}
       actions={
         <>
           <IconButton
             icon="play-circle-outline"
-            label="Reels"
+            label={t('reels.title')}
             variant="header"
             onPress={() => navigation.navigate('Reels')}
           />
           <IconButton
             icon="map-outline"
-            label="Map"
+            label={t('map.open')}
             variant="header"
             onPress={() => navigation.navigate('Map')}
           />

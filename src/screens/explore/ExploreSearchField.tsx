@@ -4,6 +4,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import { IconButton } from '../../components/controls/IconButton';
 import { SearchField } from '../../components/forms/SearchField';
 import { SEARCH_DEBOUNCE_MS } from '../../hooks/queries/useSearchText';
+import { t } from '../../i18n/i18n';
 
 interface ExploreSearchFieldProps {
   ref: Ref<TextInput>;
@@ -30,7 +31,7 @@ export function ExploreSearchField({
   return (
     <SearchField
       ref={ref}
-      placeholder="Search places or trips"
+      placeholder={t('explore.searchPlaceholder')}
       value={pendingText ?? appliedText}
       onChangeText={(text) => {
         setPendingText(text);
@@ -39,7 +40,7 @@ export function ExploreSearchField({
       trailing={
         <IconButton
           icon="options-outline"
-          label="Filters"
+          label={t('explore.filters')}
           variant={hasFilters ? 'tonal' : 'plain'}
           onPress={onOpenFilters}
         />

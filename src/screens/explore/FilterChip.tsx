@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/content/Icon';
 import { Text } from '../../components/content/Text';
 import { Touchable } from '../../components/controls/Touchable';
+import { t } from '../../i18n/i18n';
 import { radii, sizes } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
@@ -16,7 +17,7 @@ export function FilterChip({ label, onRemove }: FilterChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={`Remove filter: ${label}`}
+      aria-label={t('explore.removeFilter', { label })}
       onPress={onRemove}
       style={styles.target}
     >

@@ -11,8 +11,8 @@ import { Column, Row } from '../../components/layout/Flex';
 import { Sheet } from '../../components/layout/Sheet';
 import { useQuery } from '../../hooks/queries/useQuery';
 import { useToday } from '../../hooks/device/useServerTime';
+import { t } from '../../i18n/i18n';
 import { api, type ListPackagesApiArg } from '../../services/api/generatedApi';
-import { formatCount } from '../../utils/text';
 import { MonthChips } from './MonthChips';
 import {
   FILTER_VALIDATORS,
@@ -20,7 +20,11 @@ import {
   toFormValues,
   type PackageFilters,
 } from './packageFilters';
-import { DURATION_RANGE, PRICE_RANGE, RangeFields } from './RangeFields';
+import {
+  buildDurationRange,
+  buildPriceRange,
+  RangeFields,
+} from './RangeFields';
 
 const COUNT_DEBOUNCE_MS = 300;
 
@@ -72,12 +76,12 @@ export function FilterSheet({
   }
 
   return (
-    <Sheet title="Filters" onClose={onClose}>
-      <RangeFields form={form} range={PRICE_RANGE} />
-      <RangeFields form={form} range={DURATION_RANGE} />
+    <Sheet title={t('explore.filters')} onClose={onClose}>
+      <RangeFields form={form} range={buildPriceRange()} />
+      <RangeFields form={form} range={buildDurationRange()} />
       <Column gap={8}>
         <Text role="heading" variant="subheading">
-          Dates
+          {t('explore.dates')}
         </Text>
         <MonthChips
           minStartDate={minStartDate.field.value}
@@ -85,15 +89,15 @@ export function FilterSheet({
           onChange={setStartDates}
         />
         <DateField
-          label="Earliest start"
-          placeholder="Any date"
+          label={t('explore.earliestStart')}
+          placeholder={t('catalogue.anyDate')}
           minimumDate={today}
           value={minStartDate.field.value}
           onChange={minStartDate.field.onChange}
         />
         <DateField
-          label="Latest start"
-          placeholder="Any date"
+          label={t('explore.latestStart')}
+          placeholder={t('catalogue.anyDate')}
           minimumDate={minStartDate.field.value || today}
           value={maxStartDate.field.value}
           onChange={maxStartDate.field.onChange}
@@ -103,14 +107,14 @@ export function FilterSheet({
       <RowGroup>
         <SwitchRow
           icon="flash-outline"
-          title="Flash deals only"
+          title={t('explore.dealsOnly')}
           value={dealOnly.field.value}
           onChange={dealOnly.field.onChange}
         />
       </RowGroup>
       <Row wrap>
         <Button
-          label="Reset"
+          label={t('explore.reset')}
           variant="tonal"
           onPress={() => form.reset(toFormValues({}))}
         />
@@ -118,8 +122,10 @@ export function FilterSheet({
           grow
           label={
             matches.data
-              ? `Show ${formatCount(matches.data.totalCount, 'package')}`
-              : 'Show packages'
+              ? t('explore.showPackageCount', {
+                  count: matches.data.totalCount,
+                })
+              : t('explore.showPackages')
           }
           onPress={() => void applyFilters()}
         />

@@ -7,14 +7,13 @@ import { TextButton } from '../../components/controls/TextButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
+import { t } from '../../i18n/i18n';
 import type {
   SearchPart,
   SearchSuggestion,
 } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/metrics';
 import { describePart } from './describePart';
-
-const TITLE = 'No packages match';
 
 interface NoMatchesProps {
   phrase: string;
@@ -33,9 +32,7 @@ function describeSuggestion(
   phrase: string,
 ): string {
   const labels = quoteParts(parts, phrase);
-  return packageCount === 1
-    ? `Without ${labels} there is 1 package.`
-    : `Without ${labels} there are ${packageCount} packages.`;
+  return t('explore.suggestion', { labels, count: packageCount });
 }
 
 /** Says which part of the search to drop, and drops it on a press. */
@@ -46,13 +43,13 @@ export function NoMatches({
   onRemove,
   onClear,
 }: NoMatchesProps): ReactNode {
-  const clearAction = { label: 'Clear filters', onPress: onClear };
+  const clearAction = { label: t('explore.clearFilters'), onPress: onClear };
   if (suggestions.length === 0) {
     return (
       <EmptyState
         icon="search"
-        title={TITLE}
-        message="Try other dates, a wider price range or fewer words."
+        title={t('explore.noMatchesTitle')}
+        message={t('explore.noMatchesMessage')}
         action={clearAction}
       />
     );
@@ -66,7 +63,7 @@ export function NoMatches({
           <IconCircle icon="search" tone="success" size={40} />
           <Column grow>
             <Text role="heading" aria-live="polite" variant="subheading">
-              {TITLE}
+              {t('explore.noMatchesTitle')}
             </Text>
           </Column>
         </Row>
@@ -77,17 +74,16 @@ export function NoMatches({
             </Text>
             <Button
               compact
-              label={`Remove ${quoteParts(suggestion.parts, phrase)}`}
+              label={t('explore.removeParts', {
+                labels: quoteParts(suggestion.parts, phrase),
+              })}
               variant={index === 0 ? 'primary' : 'tonal'}
               onPress={() => onRemove(suggestion.parts)}
             />
           </Column>
         ))}
         {isOffline && (
-          <Text color="textSecondary">
-            Without a connection, we search only the names and places of saved
-            trips.
-          </Text>
+          <Text color="textSecondary">{t('explore.offlineNote')}</Text>
         )}
       </Column>
       <TextButton {...clearAction} />

@@ -5,6 +5,7 @@ import { Chip } from '../../components/controls/Chip';
 import { FormTextField } from '../../components/forms/FormTextField';
 import type { TextFieldProps } from '../../components/forms/TextField';
 import { Column, Row } from '../../components/layout/Flex';
+import { t } from '../../i18n/i18n';
 import { FILTER_VALIDATORS, type FilterFormValues } from './packageFilters';
 
 interface RangeDefinition {
@@ -15,29 +16,41 @@ interface RangeDefinition {
   presets: { label: string; min: string; max: string }[];
 }
 
-export const PRICE_RANGE: RangeDefinition = {
-  title: 'Price per person',
-  minField: { name: 'minPrice', label: 'Lowest price' },
-  maxField: { name: 'maxPrice', label: 'Highest price' },
-  inputProps: { inputMode: 'decimal', prefix: '₹' },
-  presets: [
-    { label: 'Up to ₹10k', min: '', max: '10,000' },
-    { label: '₹10–20k', min: '10,000', max: '20,000' },
-    { label: '₹20k+', min: '20,000', max: '' },
-  ],
-};
+export function buildPriceRange(): RangeDefinition {
+  return {
+    title: t('explore.priceTitle'),
+    minField: { name: 'minPrice', label: t('explore.minPrice') },
+    maxField: { name: 'maxPrice', label: t('explore.maxPrice') },
+    inputProps: { inputMode: 'decimal', prefix: '₹' },
+    presets: [
+      { label: t('explore.pricePresetLow'), min: '', max: '10,000' },
+      { label: t('explore.pricePresetMiddle'), min: '10,000', max: '20,000' },
+      { label: t('explore.pricePresetHigh'), min: '20,000', max: '' },
+    ],
+  };
+}
 
-export const DURATION_RANGE: RangeDefinition = {
-  title: 'Length',
-  minField: { name: 'minDays', label: 'Fewest days' },
-  maxField: { name: 'maxDays', label: 'Most days' },
-  inputProps: { inputMode: 'numeric', maxLength: 3 },
-  presets: [
-    { label: '1–3 days', min: '1', max: '3' },
-    { label: '4–6 days', min: '4', max: '6' },
-    { label: '7+ days', min: '7', max: '' },
-  ],
-};
+export function buildDurationRange(): RangeDefinition {
+  return {
+    title: t('explore.lengthTitle'),
+    minField: { name: 'minDays', label: t('explore.minDays') },
+    maxField: { name: 'maxDays', label: t('explore.maxDays') },
+    inputProps: { inputMode: 'numeric', maxLength: 3 },
+    presets: [
+      {
+        label: t('explore.dayRange', { minDays: 1, maxDays: 3 }),
+        min: '1',
+        max: '3',
+      },
+      {
+        label: t('explore.dayRange', { minDays: 4, maxDays: 6 }),
+        min: '4',
+        max: '6',
+      },
+      { label: t('explore.atLeastDays', { minDays: 7 }), min: '7', max: '' },
+    ],
+  };
+}
 
 interface RangeFieldsProps {
   form: UseFormReturn<FilterFormValues>;
@@ -84,7 +97,7 @@ export function RangeFields({
               control={control}
               name={name}
               label={label}
-              placeholder="Any"
+              placeholder={t('explore.noLimit')}
               rules={{
                 validate: FILTER_VALIDATORS[name],
                 deps: [maxField.name],

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../../components/content/Text';
 import { TextButton } from '../../components/controls/TextButton';
 import { Row } from '../../components/layout/Flex';
+import { t } from '../../i18n/i18n';
 import type { PackageSort, SearchPart } from '../../services/api/generatedApi';
-import { formatCount } from '../../utils/text';
 import { describePart } from './describePart';
 import { FilterChip } from './FilterChip';
-import { SORT_LABELS } from './SortSheet';
+import { getSortLabel } from './SortSheet';
 
 interface ResultsHeaderProps {
   phrase: string;
@@ -42,12 +42,15 @@ export function ResultsHeader({
       {totalCount !== 0 && (
         <Row wrap justify="space-between">
           <Text color="textSecondary" aria-live="polite">
-            {totalCount !== undefined && formatCount(totalCount, 'package')}
+            {totalCount !== undefined &&
+              t('explore.packageCount', { count: totalCount })}
           </Text>
           <TextButton
             icon="swap-vertical"
-            label={SORT_LABELS[sort]}
-            accessibilityLabel={`Sort: ${SORT_LABELS[sort]}`}
+            label={getSortLabel(sort)}
+            accessibilityLabel={t('explore.sortLabel', {
+              sort: getSortLabel(sort),
+            })}
             onPress={onOpenSort}
           />
         </Row>

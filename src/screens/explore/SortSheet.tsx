@@ -2,18 +2,23 @@ import type { ReactNode } from 'react';
 import { OptionRow } from '../../components/controls/OptionRow';
 import { RowGroup } from '../../components/layout/Card';
 import { Sheet } from '../../components/layout/Sheet';
+import { t } from '../../i18n/i18n';
 import type { PackageSort } from '../../services/api/generatedApi';
 
-export const SORT_LABELS: Record<PackageSort, string> = {
-  recommended: 'Recommended',
-  price_asc: 'Lowest price',
-  price_desc: 'Highest price',
-  days_asc: 'Shortest first',
-  days_desc: 'Longest first',
-  rating: 'Top rated',
-};
+const SORT_KEYS = {
+  recommended: 'explore.sortRecommended',
+  price_asc: 'explore.sortLowestPrice',
+  price_desc: 'explore.sortHighestPrice',
+  days_asc: 'explore.sortShortest',
+  days_desc: 'explore.sortLongest',
+  rating: 'explore.sortRating',
+} as const;
 
-const SORTS = Object.keys(SORT_LABELS) as PackageSort[];
+const SORTS = Object.keys(SORT_KEYS) as PackageSort[];
+
+export function getSortLabel(sort: PackageSort): string {
+  return t(SORT_KEYS[sort]);
+}
 
 interface SortSheetProps {
   selectedSort: PackageSort;
@@ -27,12 +32,12 @@ export function SortSheet({
   onClose,
 }: SortSheetProps): ReactNode {
   return (
-    <Sheet title="Sort by" onClose={onClose}>
+    <Sheet title={t('explore.sortTitle')} onClose={onClose}>
       <RowGroup>
         {SORTS.map((sort) => (
           <OptionRow
             key={sort}
-            title={SORT_LABELS[sort]}
+            title={getSortLabel(sort)}
             selected={sort === selectedSort}
             onPress={() => onSelect(sort)}
           />

@@ -1,4 +1,5 @@
 import { getCategoryLabel } from '../../components/catalogue/categories';
+import { t } from '../../i18n/i18n';
 import type { SearchPart } from '../../services/api/generatedApi';
 import {
   addCalendarDays,
@@ -7,24 +8,25 @@ import {
   type CalendarDate,
 } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
-import { formatCount } from '../../utils/text';
 
 type Filters = SearchPart['filters'];
 
 function describePriceRange({ minPricePaise, maxPricePaise }: Filters): string {
   if (maxPricePaise === undefined)
-    return `From ${formatRupees(minPricePaise ?? 0)}`;
+    return t('explore.fromAmount', {
+      amount: formatRupees(minPricePaise ?? 0),
+    });
   if (minPricePaise === undefined)
-    return `Up to ${formatRupees(maxPricePaise)}`;
+    return t('explore.upToAmount', { amount: formatRupees(maxPricePaise) });
   return `${formatRupees(minPricePaise)}–${formatRupees(maxPricePaise)}`;
 }
 
-function describeDayRange({ minDays, maxDays }: Filters): string {
-  if (!maxDays) return `${minDays}+ days`;
-  if (!minDays) return `Up to ${formatCount(maxDays, 'day')}`;
+function describeDayRange({ minDays = 0, maxDays }: Filters): string {
+  if (!maxDays) return t('explore.atLeastDays', { minDays });
+  if (!minDays) return t('explore.upToDays', { count: maxDays });
   return minDays === maxDays
-    ? formatCount(maxDays, 'day')
-    : `${minDays}–${maxDays} days`;
+    ? t('common.dayCount', { count: maxDays })
+    : t('explore.dayRange', { minDays, maxDays });
 }
 
 function describePeriod(
@@ -43,8 +45,11 @@ function describePeriod(
 function describeDateRange({ minStartDate, maxStartDate }: Filters): string {
   if (minStartDate && maxStartDate)
     return describePeriod(minStartDate, maxStartDate);
-  if (minStartDate) return `From ${formatDate(minStartDate, 'd MMM')}`;
-  return maxStartDate ? `By ${formatDate(maxStartDate, 'd MMM')}` : 'Any date';
+  if (minStartDate)
+    return t('catalogue.fromDate', { date: formatDate(minStartDate, 'd MMM') });
+  return maxStartDate
+    ? t('explore.byDate', { date: formatDate(maxStartDate, 'd MMM') })
+    : t('catalogue.anyDate');
 }
 
 /** Names a filter by its value, and anything else by its words in `phrase`. */
@@ -55,10 +60,10 @@ export function describePart(
   if (filters.category) return getCategoryLabel(filters.category);
   if (kind === 'length') return describeDayRange(filters);
   if (kind === 'dates') return describeDateRange(filters);
-  if (kind === 'deal') return 'Flash deals';
+  if (kind === 'deal') return t('explore.flashDeals');
   if (kind === 'price') {
     const range = describePriceRange(filters);
-    return filters.travellers ? `${range} each` : range;
+    return filters.travellers ? t('explore.rangePerPerson', { range }) : range;
   }
   return spans.map(({ start, end }) => phrase.slice(start, end)).join(' ');
 }

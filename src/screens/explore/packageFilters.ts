@@ -1,4 +1,5 @@
 import { parseInteger } from '../../../server/src/shared/amounts';
+import { t } from '../../i18n/i18n';
 import type { ListPackagesApiArg } from '../../services/api/generatedApi';
 import { formatAmount, parseRupees, validateRupees } from '../../utils/money';
 import { isBlank } from '../../utils/text';
@@ -77,7 +78,7 @@ function validateDays(text: string): true | string {
   return (
     isBlank(text) ||
     parseDays(text) !== undefined ||
-    `Enter a number of days from 1 to ${MAX_DAYS}.`
+    t('explore.daysInvalid', { maxDays: MAX_DAYS })
   );
 }
 
@@ -85,16 +86,16 @@ export const FILTER_VALIDATORS = {
   minPrice: validatePrice,
   maxPrice: (text, { minPrice }) =>
     isReversed(parseRupees(minPrice), parseRupees(text))
-      ? "The highest price can't be below the lowest."
+      ? t('explore.priceRangeReversed')
       : validatePrice(text),
   minDays: validateDays,
   maxDays: (text, { minDays }) =>
     isReversed(parseDays(minDays), parseDays(text))
-      ? "The longest trip can't be shorter than the shortest."
+      ? t('explore.dayRangeReversed')
       : validateDays(text),
   maxStartDate: (date, { minStartDate }) =>
     !isReversed(minStartDate, date || undefined) ||
-    "The last date can't be before the first.",
+    t('explore.dateRangeReversed'),
 } satisfies Record<
   string,
   (text: string, values: FilterFormValues) => true | string

@@ -6,6 +6,7 @@ import soloImage from '../../../assets/images/solo.webp';
 import yatraImage from '../../../assets/images/yatra.webp';
 import { getCategoryLabel } from '../../components/catalogue/categories';
 import { Row } from '../../components/layout/Flex';
+import { t } from '../../i18n/i18n';
 import type {
   Category,
   CategorySummary,
@@ -40,8 +41,8 @@ export function CategoryTiles({
             title={getCategoryLabel(category)}
             subtitle={
               bookableCount === 0
-                ? 'No open dates'
-                : `from ${formatRupees(fromPricePaise)}`
+                ? t('catalogue.noOpenDates')
+                : t('home.fromPrice', { amount: formatRupees(fromPricePaise) })
             }
             minHeight={CATEGORY_TILE_HEIGHT}
             onPress={() => onSelect(category)}

@@ -10,11 +10,12 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Column, Row } from '../../components/layout/Flex';
 import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
 import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
+import { t } from '../../i18n/i18n';
 import type { PackageSummary } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatDate } from '../../utils/dates';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 
 export const FLASH_DEAL_CARD_HEIGHT = 184;
 
@@ -30,9 +31,12 @@ function describeNextDeparture({
   nextDepartureDate,
   seatsLeft,
 }: PackageSummary): string {
-  if (firstOpenDate) return 'Any date';
-  if (!nextDepartureDate) return 'No open dates';
-  return `${describeSeats(seatsLeft).label} on ${formatDate(nextDepartureDate, 'd\u00a0MMM')}`;
+  if (firstOpenDate) return t('catalogue.anyDate');
+  if (!nextDepartureDate) return t('catalogue.noOpenDates');
+  return t('home.seatsOnDate', {
+    seats: describeSeats(seatsLeft).label,
+    date: formatDate(nextDepartureDate, 'd\u00a0MMM'),
+  });
 }
 
 export function FlashDealCard({
@@ -70,7 +74,7 @@ export function FlashDealCard({
                 maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
                 {joinDetails(
-                  formatCount(days, 'day'),
+                  t('common.dayCount', { count: days }),
                   describeNextDeparture(travelPackage),
                 )}
               </Text>
@@ -84,7 +88,7 @@ export function FlashDealCard({
                 color="onHeader"
                 maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
-                per person
+                {t('catalogue.perPerson')}
               </Text>
               <Price
                 listPricePaise={pricePerPersonPaise}
@@ -98,7 +102,7 @@ export function FlashDealCard({
       {activeDealCount > 1 && (
         <TextButton
           icon="flash"
-          label={`See all ${activeDealCount} flash deals`}
+          label={t('home.seeAllDeals', { dealCount: activeDealCount })}
           onPress={onOpenAllDeals}
         />
       )}

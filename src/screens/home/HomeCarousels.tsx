@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { PackageCard } from '../../components/catalogue/PackageCard';
+import { t } from '../../i18n/i18n';
 import type {
   Destination,
   PackageSummary,
   Reel,
 } from '../../services/api/generatedApi';
 import { formatAltitude } from '../../utils/altitude';
+import { formatDestinationText } from '../../utils/destinations';
 import { Carousel } from './Carousel';
 import { ImageTile } from './ImageTile';
 
@@ -40,8 +42,8 @@ export function HomeCarousels({
   return (
     <>
       <Carousel
-        title="Featured trips"
-        action={{ label: 'See all', onPress: onOpenAllPackages }}
+        title={t('home.featured')}
+        action={{ label: t('common.seeAll'), onPress: onOpenAllPackages }}
         items={featuredPackages}
         itemWidth={Math.min(MAX_CARD_WIDTH, width - CARD_INSET)}
         hasParentScrolled={hasParentScrolled}
@@ -54,8 +56,8 @@ export function HomeCarousels({
         )}
       />
       <Carousel
-        title="Places to see"
-        action={{ label: 'Open map', onPress: onOpenMap }}
+        title={t('map.title')}
+        action={{ label: t('home.openMap'), onPress: onOpenMap }}
         items={destinations}
         itemWidth={TILE_WIDTH}
         hasParentScrolled={hasParentScrolled}
@@ -65,7 +67,7 @@ export function HomeCarousels({
         ) => (
           <ImageTile
             source={isImageDeferred ? undefined : (picture ?? artwork).cardUrl}
-            title={name}
+            title={formatDestinationText(name)}
             subtitle={formatAltitude(altitudeMetres)}
             minHeight={168}
             onPress={() => onOpenMap(id)}
@@ -73,8 +75,8 @@ export function HomeCarousels({
         )}
       />
       <Carousel
-        title="Kashmir in motion"
-        action={{ label: 'Watch reels', onPress: onOpenReels }}
+        title={t('home.reelsTitle')}
+        action={{ label: t('home.watchReels'), onPress: onOpenReels }}
         items={reels}
         itemWidth={TILE_WIDTH}
         hasParentScrolled={hasParentScrolled}

@@ -10,6 +10,7 @@ import { ScrollingHeader } from '../../components/layout/ScrollingHeader';
 import { WeatherStrip } from '../../components/weather/WeatherStrip';
 import { useServerTime } from '../../hooks/device/useServerTime';
 import { useCurrentUser } from '../../hooks/session/useSession';
+import { t } from '../../i18n/i18n';
 import { radii, spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { getFirstName } from '../../utils/text';
@@ -18,8 +19,8 @@ const SEARCH_CARD_OVERLAP = 26;
 
 function getGreeting(nowMs: number): string {
   const localHour = new Date(nowMs).getHours();
-  if (localHour < 4 || localHour >= 17) return 'Good evening';
-  return localHour < 12 ? 'Good morning' : 'Good afternoon';
+  if (localHour < 4 || localHour >= 17) return t('home.goodEvening');
+  return localHour < 12 ? t('home.goodMorning') : t('home.goodAfternoon');
 }
 
 interface HomeHeaderProps {
@@ -41,13 +42,13 @@ export function HomeHeader({
     <View>
       <ScrollingHeader
         overline={user ? `${greeting}, ${getFirstName(user.name)}` : greeting}
-        title="Kashmir is calling"
+        title={t('home.title')}
         overlap={SEARCH_CARD_OVERLAP - 4}
         actions={
           <>
             <IconButton
               icon="heart-outline"
-              label="Wishlist"
+              label={t('wishlist.title')}
               variant="header"
               onPress={onOpenWishlist}
             />
@@ -59,7 +60,7 @@ export function HomeHeader({
       </ScrollingHeader>
       <Card style={styles.searchCard}>
         <Touchable
-          aria-label="Search trips"
+          aria-label={t('home.search')}
           onPress={onOpenSearch}
           style={styles.searchButton}
         >
@@ -71,10 +72,14 @@ export function HomeHeader({
             numberOfLines={1}
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
-            Gulmarg, houseboat, yatra…
+            {t('home.searchExamples')}
           </Text>
         </Touchable>
-        <IconButton icon="map-outline" label="Map" onPress={onOpenMap} />
+        <IconButton
+          icon="map-outline"
+          label={t('map.open')}
+          onPress={onOpenMap}
+        />
       </Card>
     </View>
   );

@@ -12,6 +12,7 @@ import { StreakCard } from '../../components/rewards/StreakCard';
 import { useQuery } from '../../hooks/queries/useQuery';
 import { useRefreshControl } from '../../hooks/queries/useRefreshControl';
 import { useSignInGate } from '../../hooks/session/useSignInGate';
+import { t } from '../../i18n/i18n';
 import type { TabScreenProps } from '../../routes/screenProps';
 import { addTagTypes as allTags, api } from '../../services/api/generatedApi';
 import { useAppDispatch } from '../../store/store';
@@ -99,8 +100,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
             </View>
           ) : (
             <Section
-              title="Travel your way"
-              action={{ label: 'See all', onPress: openAllPackages }}
+              title={t('home.categoriesTitle')}
+              action={{ label: t('common.seeAll'), onPress: openAllPackages }}
             >
               <QueryView
                 inline

@@ -5,11 +5,12 @@ import { Section } from '../../components/layout/Section';
 import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
 import { skipToken } from '../../hooks/queries/useQuery';
 import { useIsSignedIn } from '../../hooks/session/useSession';
+import { t } from '../../i18n/i18n';
 import { api, type Booking } from '../../services/api/generatedApi';
 
 function getSectionTitle({ status }: Booking): string {
-  if (status === 'pending_payment') return 'Finish your booking';
-  return status === 'on_trip' ? 'Enjoy your trip' : 'Your next trip';
+  if (status === 'pending_payment') return t('home.finishBooking');
+  return status === 'on_trip' ? t('home.currentTrip') : t('home.nextTrip');
 }
 
 export function NextTrip({

@@ -12,10 +12,12 @@ import {
 import { WeatherSource } from '../../components/weather/WeatherSource';
 import { DestinationAdvisories } from '../../components/advisories/DestinationAdvisories';
 import { useWeather } from '../../hooks/queries/useWeather';
+import { t } from '../../i18n/i18n';
 import type { Destination } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { formatDestinationText } from '../../utils/destinations';
 import { describeDestination } from './DestinationList';
 import { DestinationPackages } from './DestinationPackages';
 
@@ -48,7 +50,7 @@ export function DestinationDetails({
             variant="title"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
-            {name}
+            {formatDestinationText(name)}
           </Text>
           {town && (
             <Row
@@ -69,7 +71,7 @@ export function DestinationDetails({
           )}
           <IconButton
             icon="close"
-            label="All destinations"
+            label={t('map.allDestinations')}
             variant="muted"
             onPress={onClose}
           />
@@ -79,7 +81,7 @@ export function DestinationDetails({
       {town && <WeatherSource weather={weather} />}
       <Row wrap gap={6}>
         {highlights.map((highlight, index) => (
-          <Badge key={index} label={highlight} />
+          <Badge key={index} label={formatDestinationText(highlight)} />
         ))}
       </Row>
       <DestinationAdvisories destinationIds={[id]} />

@@ -4,13 +4,17 @@ import { Text } from '../../components/content/Text';
 import { Column } from '../../components/layout/Flex';
 import type { Destination } from '../../services/api/generatedApi';
 import { formatAltitude } from '../../utils/altitude';
+import { formatDestinationText } from '../../utils/destinations';
 import { joinDetails } from '../../utils/text';
 
 export function describeDestination({
   altitudeMetres,
   bestSeason,
 }: Destination): string {
-  return joinDetails(formatAltitude(altitudeMetres), bestSeason);
+  return joinDetails(
+    formatAltitude(altitudeMetres),
+    formatDestinationText(bestSeason),
+  );
 }
 
 interface DestinationListProps {
@@ -28,12 +32,12 @@ export function DestinationList({
         <MediaCard
           key={destination.id}
           picture={destination.picture ?? destination.artwork}
-          title={destination.name}
+          title={formatDestinationText(destination.name)}
           subtitle={describeDestination(destination)}
           onPress={() => onSelect(destination.id)}
         >
           <Text variant="captionStrong" color="primary" numberOfLines={2}>
-            {joinDetails(...destination.highlights)}
+            {joinDetails(...destination.highlights.map(formatDestinationText))}
           </Text>
         </MediaCard>
       ))}

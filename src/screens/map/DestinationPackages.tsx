@@ -9,12 +9,14 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { Row } from '../../components/layout/Flex';
 import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
 import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
+import { t } from '../../i18n/i18n';
 import {
   api,
   type Destination,
   type PackageSummary,
 } from '../../services/api/generatedApi';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatDestinationText } from '../../utils/destinations';
+import { joinDetails } from '../../utils/text';
 
 interface DestinationPackagesProps {
   destination: Destination;
@@ -35,7 +37,9 @@ export function DestinationPackages({
           {items.length === 0 && (
             <Notice
               icon="compass-outline"
-              message={`No trips visit ${destination.name} yet. Try another place, or check back soon.`}
+              message={t('map.noPackages', {
+                name: formatDestinationText(destination.name),
+              })}
             />
           )}
           {items.map((item) => (
@@ -48,7 +52,7 @@ export function DestinationPackages({
           <FailureNotice failure={packages.nextPageFailure} />
           {packages.hasMore && (
             <Button
-              label="Show more trips"
+              label={t('map.showMore')}
               variant="tonal"
               onPress={packages.loadNextPage}
             />
@@ -73,7 +77,7 @@ function PackageRow({
       picture={cover}
       title={title}
       subtitle={joinDetails(
-        formatCount(days, 'day'),
+        t('common.dayCount', { count: days }),
         getCategoryLabel(category),
       )}
       onPress={onPress}
@@ -85,7 +89,7 @@ function PackageRow({
           deal={deal}
         />
         <Text variant="caption" color="textSecondary">
-          per person
+          {t('catalogue.perPerson')}
         </Text>
       </Row>
     </MediaCard>

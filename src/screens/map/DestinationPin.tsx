@@ -7,6 +7,7 @@ import type { Destination } from '../../services/api/generatedApi';
 import { PIN_SIZE, RedrawPinContext } from '../../services/device/map/pinMap';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { formatDestinationText } from '../../utils/destinations';
 
 const IMAGE_SIZE = 44;
 const RING_WIDTH = 3;
@@ -45,7 +46,7 @@ export function DestinationPin({
           maxFontSizeMultiplier={1}
           style={styles.name}
         >
-          {name}
+          {formatDestinationText(name)}
         </Text>
       </View>
     </View>

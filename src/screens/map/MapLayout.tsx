@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/controls/IconButton';
 import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
+import { t } from '../../i18n/i18n';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 
@@ -43,7 +44,7 @@ export function MapLayout({
         >
           <IconButton
             icon="chevron-back"
-            label="Back"
+            label={t('common.back')}
             isRepeatable
             variant="overlay"
             onPress={onBack}

@@ -8,23 +8,23 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useAndroidBack } from '../../hooks/device/useAndroidBack';
 import { useQuery } from '../../hooks/queries/useQuery';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import { api, type Destination } from '../../services/api/generatedApi';
 import { useServices } from '../../services/services';
+import { formatDestinationText } from '../../utils/destinations';
 import { DestinationDetails } from './DestinationDetails';
 import { DestinationList } from './DestinationList';
 import { DestinationPin } from './DestinationPin';
 import { MapLayout } from './MapLayout';
 import { calculateAnchorY } from './pinAnchors';
 
-const TITLE = 'Places to see';
-
 export function MapScreen(props: ScreenProps<'Map'>): ReactNode {
   const query = useQuery(api.endpoints.listDestinations, undefined);
   return (
     <QueryScreen
       query={query}
-      title={TITLE}
+      title={t('map.title')}
       onBack={props.navigation.goBack}
       skeletonHeights={[340, 106, 106]}
     >
@@ -69,7 +69,7 @@ function LoadedMap({
       <Screen
         header={
           <Header
-            title={TITLE}
+            title={t('map.title')}
             onBack={selectedDestination ? clearSelection : navigation.goBack}
           />
         }
@@ -81,7 +81,7 @@ function LoadedMap({
 
   const pins = destinations.map((destination) => ({
     id: destination.id,
-    label: `${destination.name} pin`,
+    label: t('map.pinLabel', { name: formatDestinationText(destination.name) }),
     lat: destination.lat,
     lon: destination.lon,
     anchorY: calculateAnchorY(destination, destinations),
@@ -101,11 +101,9 @@ function LoadedMap({
       {!selectedDestination && (
         <Column>
           <Text role="heading" variant="title">
-            {TITLE}
+            {t('map.title')}
           </Text>
-          <Text color="textSecondary">
-            Tap a pin for its highlights and trips.
-          </Text>
+          <Text color="textSecondary">{t('map.hint')}</Text>
         </Column>
       )}
       {content}

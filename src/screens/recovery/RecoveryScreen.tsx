@@ -3,18 +3,22 @@ import type { FallbackProps } from 'react-error-boundary';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { t } from '../../i18n/i18n';
 
 export function RecoveryScreen({
   resetErrorBoundary,
 }: FallbackProps): ReactNode {
   return (
-    <Screen header={<Header title="Pamposh" />}>
+    <Screen header={<Header title={t('common.appName')} />}>
       <EmptyState
         icon="refresh"
         tone="warning"
-        title="Something went wrong"
-        message="Your bookings and payments are safe. Start again to carry on."
-        action={{ label: 'Start again', onPress: resetErrorBoundary }}
+        title={t('failures.recoveryTitle')}
+        message={t('failures.recoveryMessage')}
+        action={{
+          label: t('failures.startAgain'),
+          onPress: resetErrorBoundary,
+        }}
       />
     </Screen>
   );

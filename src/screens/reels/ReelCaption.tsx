@@ -11,11 +11,12 @@ import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
 import { useCurrentPricePaise } from '../../hooks/catalogue/useActiveDeal';
 import { useIsNarrow } from '../../hooks/device/useIsNarrow';
+import { t } from '../../i18n/i18n';
 import type { PackageSummary, Reel } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { formatRupees } from '../../utils/money';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 
 interface ReelCaptionProps {
   reel: Reel;
@@ -86,15 +87,17 @@ function LinkedPackage({
         </Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails(
-            formatCount(days, 'day'),
-            `${formatRupees(pricePerPersonPaise)} per person`,
+            t('common.dayCount', { count: days }),
+            t('catalogue.pricePerPerson', {
+              amount: formatRupees(pricePerPersonPaise),
+            }),
           )}
         </Text>
       </Column>
       <Button
         compact
-        label="View"
-        accessibilityLabel={`View ${title}`}
+        label={t('reels.view')}
+        accessibilityLabel={t('reels.viewPackage', { title })}
         onPress={onOpen}
       />
     </Card>

@@ -2,6 +2,7 @@ import { useNetInfo } from '@react-native-community/netinfo';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CoverImage } from '../../components/content/CoverImage';
+import { t } from '../../i18n/i18n';
 import type { Reel } from '../../services/api/generatedApi';
 import { ReelCaption } from './ReelCaption';
 import { ReelVideo } from './ReelVideo';
@@ -38,7 +39,7 @@ export function ReelFeed({
 
   return (
     <FlatList
-      aria-label="Reels"
+      aria-label={t('reels.title')}
       data={reels}
       keyExtractor={(reel) => reel.id}
       renderItem={({ item: reel, index }) => (

@@ -6,15 +6,13 @@ import { Icon } from '../../components/content/Icon';
 import { CoverImage } from '../../components/content/CoverImage';
 import { Touchable } from '../../components/controls/Touchable';
 import { FailureNotice } from '../../components/feedback/Notice';
+import { t } from '../../i18n/i18n';
 import type { Reel } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { PlaybackProgress } from './PlaybackProgress';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.1;
-const PLAYBACK_FAILURE = {
-  message: "This reel didn't load. Check your connection.",
-};
 
 function configurePlayer(player: VideoPlayer): void {
   player.loop = true;
@@ -83,13 +81,13 @@ export function ReelVideo({
       {hasFailed ? (
         <View style={styles.overlay}>
           <FailureNotice
-            failure={PLAYBACK_FAILURE}
+            failure={{ message: t('reels.playbackFailed') }}
             onRetry={() => void player.replaceAsync(source)}
           />
         </View>
       ) : (
         <Touchable
-          aria-label={isPaused ? 'Play' : 'Pause'}
+          aria-label={isPaused ? t('reels.play') : t('reels.pause')}
           isRepeatable
           onPress={() => setIsPaused(!isPaused)}
           style={styles.overlay}

@@ -15,6 +15,7 @@ import { Screen } from '../../components/layout/Screen';
 import { QueryView } from '../../components/feedback/QueryView';
 import { useIsForeground } from '../../hooks/device/useIsForeground';
 import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import { api } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
@@ -45,15 +46,17 @@ export function ReelsScreen({
 
   if (!reels.data?.items.length) {
     return (
-      <Screen header={<Header title="Reels" onBack={navigation.goBack} />}>
+      <Screen
+        header={<Header title={t('reels.title')} onBack={navigation.goBack} />}
+      >
         <QueryView query={reels} skeletonHeights={[520, 68]}>
           {() => (
             <EmptyState
               icon="play"
-              title="No reels yet"
-              message="Short videos from the valley will play here."
+              title={t('reels.emptyTitle')}
+              message={t('reels.emptyMessage')}
               action={{
-                label: 'Browse packages',
+                label: t('catalogue.browsePackages'),
                 onPress: () =>
                   navigation.popTo('Main', { screen: 'Explore', params: {} }),
               }}
@@ -81,7 +84,7 @@ export function ReelsScreen({
         <Row gap={12}>
           <IconButton
             icon="chevron-back"
-            label="Back"
+            label={t('common.back')}
             isRepeatable
             variant="header"
             onPress={navigation.goBack}
@@ -93,11 +96,11 @@ export function ReelsScreen({
             color="onHeader"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
-            Reels
+            {t('reels.title')}
           </Text>
           <IconButton
             icon={isMuted ? 'volume-mute' : 'volume-high'}
-            label={isMuted ? 'Unmute' : 'Mute'}
+            label={isMuted ? t('reels.unmute') : t('reels.mute')}
             variant="header"
             onPress={() => setIsMuted(!isMuted)}
           />

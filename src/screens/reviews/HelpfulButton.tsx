@@ -4,6 +4,7 @@ import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useSignInGate } from '../../hooks/session/useSignInGate';
 import { useSubmit } from '../../hooks/forms/useSubmit';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 import {
   useMarkReviewHelpfulMutation,
   useUnmarkReviewHelpfulMutation,
@@ -36,11 +37,16 @@ export function HelpfulButton({ review }: { review: Review }): ReactNode {
   const isMarked = optimisticVote ?? review.isMarkedHelpful;
   const otherVoteCount = review.helpfulCount - Number(review.isMarkedHelpful);
   const voteCount = otherVoteCount + Number(isMarked);
-  const label = joinDetails('Helpful', voteCount > 0 && String(voteCount));
+  const label = joinDetails(
+    t('reviews.helpful'),
+    voteCount > 0 && String(voteCount),
+  );
   return (
     <TextButton
       label={label}
-      accessibilityLabel={isMarked ? `${label}, marked by you` : label}
+      accessibilityLabel={
+        isMarked ? t('reviews.markedHelpful', { label }) : label
+      }
       icon={isMarked ? 'thumbs-up' : 'thumbs-up-outline'}
       color={isMarked ? 'primary' : 'textSecondary'}
       disabled={!isOnline}

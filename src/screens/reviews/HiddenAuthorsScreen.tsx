@@ -9,6 +9,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useQuery } from '../../hooks/queries/useQuery';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import { api } from '../../services/api/generatedApi';
 import { formatInstant } from '../../utils/dates';
@@ -20,21 +21,22 @@ export function HiddenAuthorsScreen({
   const query = useQuery(api.endpoints.listHiddenAuthors, undefined);
   return (
     <Screen
-      header={<Header title="Hidden reviewers" onBack={navigation.goBack} />}
+      header={
+        <Header title={t('reviews.hiddenAuthors')} onBack={navigation.goBack} />
+      }
     >
       <QueryView query={query} skeletonHeights={[64, 64]}>
         {({ items: authors }) =>
           authors.length === 0 ? (
             <EmptyState
               icon="eye"
-              title="Nobody is hidden"
-              message="To stop seeing someone's reviews, open the menu on one of them."
+              title={t('reviews.noHiddenAuthorsTitle')}
+              message={t('reviews.noHiddenAuthorsMessage')}
             />
           ) : (
             <ScrollBody onRefresh={query.refetch}>
               <Text color="textSecondary">
-                You do not see reviews by these travellers. Their ratings still
-                count towards the average.
+                {t('reviews.hiddenAuthorsNote')}
               </Text>
               <RowGroup>
                 {authors.map((author) => (
@@ -42,9 +44,14 @@ export function HiddenAuthorsScreen({
                     key={author.id}
                     leading={<InitialCircle name={author.authorName} />}
                     title={author.authorName}
-                    subtitle={`Since ${formatInstant(author.createdAt, 'd MMM yyyy')}`}
+                    subtitle={t('reviews.hiddenSince', {
+                      date: formatInstant(author.createdAt, 'd MMM yyyy'),
+                    })}
                     trailing={
-                      <UnhideAuthorButton author={author} label="Show" />
+                      <UnhideAuthorButton
+                        author={author}
+                        label={t('reviews.unhide')}
+                      />
                     }
                   />
                 ))}

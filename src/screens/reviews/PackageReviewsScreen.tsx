@@ -10,6 +10,7 @@ import { RatingSummaryCard } from '../../components/reviews/RatingSummaryCard';
 import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
 import { useQuery } from '../../hooks/queries/useQuery';
 import { useSignInGate } from '../../hooks/session/useSignInGate';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import {
   api,
@@ -52,7 +53,7 @@ export function PackageReviewsScreen({
     <Screen
       header={
         <Header
-          title="Reviews"
+          title={t('reviews.title')}
           subtitle={travelPackage?.title}
           onBack={navigation.goBack}
         />
@@ -60,13 +61,12 @@ export function PackageReviewsScreen({
       footer={
         hiddenAuthor && (
           <Row gap={12}>
-            <Text
-              grow
-              aria-live="polite"
-            >{`Reviews by ${hiddenAuthor.authorName} are hidden for you.`}</Text>
+            <Text grow aria-live="polite">
+              {t('reviews.authorHidden', { name: hiddenAuthor.authorName })}
+            </Text>
             <UnhideAuthorButton
               author={hiddenAuthor}
-              label="Undo"
+              label={t('reviews.undo')}
               onUnhidden={() => setHiddenAuthor(undefined)}
             />
           </Row>
@@ -105,18 +105,18 @@ export function PackageReviewsScreen({
             <EmptyState
               icon="eye-off-outline"
               tone="neutral"
-              title="No reviews to show"
-              message="You have hidden everyone who reviewed this trip."
+              title={t('reviews.allHiddenTitle')}
+              message={t('reviews.allHiddenMessage')}
               action={{
-                label: 'See hidden reviewers',
+                label: t('reviews.seeHiddenAuthors'),
                 onPress: openHiddenAuthors,
               }}
             />
           ) : (
             <EmptyState
               icon="star"
-              title="No reviews yet"
-              message="Only travellers who have completed this trip can write one."
+              title={t('reviews.emptyTitle')}
+              message={t('reviews.emptyMessage')}
             />
           )
         }

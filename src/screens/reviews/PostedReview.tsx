@@ -6,6 +6,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ReviewContent } from '../../components/reviews/ReviewContent';
+import { t } from '../../i18n/i18n';
 import { Review } from '../../services/api/generatedApi';
 
 interface PostedReviewProps {
@@ -17,15 +18,15 @@ interface PostedReviewProps {
 export function PostedReview({ review, onBack }: PostedReviewProps): ReactNode {
   return (
     <Screen
-      header={<Header title="Your review" onBack={onBack} />}
-      footer={<Button label="Done" onPress={onBack} />}
+      header={<Header title={t('reviews.yourReview')} onBack={onBack} />}
+      footer={<Button label={t('common.done')} onPress={onBack} />}
     >
       <ScrollBody>
         <Notice
           tone="success"
           icon="checkmark-circle-outline"
-          title="Your review is posted"
-          message="Thank you. This is the review that we received."
+          title={t('reviews.postedTitle')}
+          message={t('reviews.postedMessage')}
         />
         <Card>
           <ReviewContent review={review} />

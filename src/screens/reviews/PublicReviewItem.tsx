@@ -5,8 +5,8 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Flex';
 import { ReviewContent } from '../../components/reviews/ReviewContent';
+import { t } from '../../i18n/i18n';
 import type { Review } from '../../services/api/generatedApi';
-import { formatCount } from '../../utils/text';
 import { HelpfulButton } from './HelpfulButton';
 
 interface PublicReviewItemProps {
@@ -24,7 +24,7 @@ export function PublicReviewItem({
         <ReviewContent review={review} />
         {review.helpfulCount > 0 && (
           <Text variant="caption" color="textSecondary">
-            {`${formatCount(review.helpfulCount, 'person', 'people')} found this helpful`}
+            {t('reviews.helpfulCount', { count: review.helpfulCount })}
           </Text>
         )}
       </Card>
@@ -37,7 +37,7 @@ export function PublicReviewItem({
         trailing={
           <IconButton
             icon="ellipsis-horizontal"
-            label={`Options for the review by ${review.authorName}`}
+            label={t('reviews.optionsLabel', { name: review.authorName })}
             variant="plain"
             iconColor="textSecondary"
             onPress={onOpenOptions}
@@ -48,7 +48,7 @@ export function PublicReviewItem({
         {/* The key resets the button's state when the list recycles this row. */}
         <HelpfulButton key={review.id} review={review} />
         {review.isReportedByMe && (
-          <Badge tone="neutral" icon="flag" label="Reported" />
+          <Badge tone="neutral" icon="flag" label={t('reviews.reported')} />
         )}
       </Row>
     </Card>

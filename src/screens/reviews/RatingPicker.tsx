@@ -7,16 +7,15 @@ import { FieldError } from '../../components/forms/FieldFrame';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Flex';
 import { RATINGS } from '../../components/reviews/RatingStars';
-import { formatCount } from '../../utils/text';
+import { t } from '../../i18n/i18n';
 
-const LABELS_BY_RATING = [
-  'Tap a star',
-  'Poor',
-  'Could be better',
-  'Good',
-  'Very good',
-  'Wonderful',
-];
+const KEYS_BY_RATING = [
+  'reviews.ratingPoor',
+  'reviews.ratingFair',
+  'reviews.ratingGood',
+  'reviews.ratingVeryGood',
+  'reviews.ratingWonderful',
+] as const;
 
 interface RatingPickerProps {
   /** 0 until a star is chosen. */
@@ -33,14 +32,14 @@ export function RatingPicker({
   return (
     <Card style={styles.card}>
       <Text variant="subheading" align="center">
-        How was your trip?
+        {t('reviews.invitationTitle')}
       </Text>
-      <Row role="radiogroup" aria-label="Rating" gap={0}>
+      <Row role="radiogroup" aria-label={t('reviews.rating')} gap={0}>
         {RATINGS.map((rating) => (
           <Touchable
             key={rating}
             role="radio"
-            aria-label={formatCount(rating, 'star')}
+            aria-label={t('reviews.starCount', { count: rating })}
             aria-checked={rating === value}
             onPress={() => onChange(rating)}
             style={styles.star}
@@ -56,7 +55,9 @@ export function RatingPicker({
       {error ? (
         <FieldError message={error} />
       ) : (
-        <Text color="textSecondary">{LABELS_BY_RATING[value]}</Text>
+        <Text color="textSecondary">
+          {t(KEYS_BY_RATING[value - 1] ?? 'reviews.ratingPrompt')}
+        </Text>
       )}
     </Card>
   );

@@ -6,11 +6,12 @@ import { FailureNotice } from '../../components/feedback/Notice';
 import { RowGroup } from '../../components/layout/Card';
 import { Sheet } from '../../components/layout/Sheet';
 import {
-  REPORT_REASON_LABELS,
+  getReportReasonLabel,
   REPORT_REASONS,
 } from '../../components/reviews/reportReasons';
 import { useSubmit } from '../../hooks/forms/useSubmit';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 import {
   useReportReviewMutation,
   type ReportReason,
@@ -31,21 +32,19 @@ export function ReportSheet({
   const { submit, isSubmitting, failure } = useSubmit(
     async (reason: ReportReason) => {
       await reportReview({ id: reviewId, reportRequest: { reason } }).unwrap();
-      showSuccess('Thank you. Our team will take a look.');
+      showSuccess(t('reviews.reportSent'));
       onClose();
     },
   );
 
   return (
-    <Sheet title="What's wrong with it?" onClose={onClose}>
-      <Text color="textSecondary">
-        Choose a reason. The author is not told who reported it.
-      </Text>
+    <Sheet title={t('reviews.reportTitle')} onClose={onClose}>
+      <Text color="textSecondary">{t('reviews.reportMessage')}</Text>
       <RowGroup>
         {REPORT_REASONS.map((reason) => (
           <OptionRow
             key={reason}
-            title={REPORT_REASON_LABELS[reason]}
+            title={getReportReasonLabel(reason)}
             selected={reason === selectedReason}
             onPress={() => setSelectedReason(reason)}
           />
@@ -53,7 +52,7 @@ export function ReportSheet({
       </RowGroup>
       <FailureNotice failure={failure} />
       <Button
-        label="Send report"
+        label={t('reviews.sendReport')}
         needsNetwork
         disabled={!selectedReason}
         loading={isSubmitting}

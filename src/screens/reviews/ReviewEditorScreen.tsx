@@ -16,6 +16,7 @@ import { useBookingQuery } from '../../hooks/queries/useBookingQuery';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import {
   api,
@@ -57,7 +58,7 @@ export function ReviewEditorScreen({
         reviewRequest,
         'Idempotency-Key': getKey(reviewRequest),
       }).unwrap();
-      showSuccess('Thank you for your review');
+      showSuccess(t('reviews.thanks'));
       leaveScreen();
     },
   );
@@ -67,12 +68,14 @@ export function ReviewEditorScreen({
 
   return (
     <Screen
-      header={<Header title="Write a review" onBack={navigation.goBack} />}
+      header={
+        <Header title={t('reviews.editorTitle')} onBack={navigation.goBack} />
+      }
       footer={
         <>
           <FailureNotice failure={failure} />
           <Button
-            label="Post review"
+            label={t('reviews.post')}
             needsNetwork
             loading={isSubmitting}
             onPress={submit}
@@ -93,7 +96,9 @@ export function ReviewEditorScreen({
         <Controller
           control={form.control}
           name="rating"
-          rules={{ validate: (rating) => rating > 0 || 'Choose 1 to 5 stars.' }}
+          rules={{
+            validate: (rating) => rating > 0 || t('reviews.ratingMissing'),
+          }}
           render={({ field, fieldState }) => (
             <RatingPicker
               value={field.value}
@@ -106,15 +111,15 @@ export function ReviewEditorScreen({
           control={form.control}
           name="text"
           rules={{ validate: validateReviewText }}
-          label="Your review"
-          placeholder="What stood out? What should others know?"
+          label={t('reviews.yourReview')}
+          placeholder={t('reviews.placeholder')}
           hint={formatCharacterCount(text)}
           multiline
           numberOfLines={6}
         />
         <Notice
           icon="shield-checkmark-outline"
-          message="Others see your first name, an initial and the month of your trip. A review can't be changed once it is posted."
+          message={t('reviews.privacyNote')}
         />
       </ScrollBody>
       {discardSheet}

@@ -5,6 +5,7 @@ import { Spinner } from '../../components/feedback/Spinner';
 import { RowGroup } from '../../components/layout/Card';
 import { Sheet } from '../../components/layout/Sheet';
 import { useSubmit } from '../../hooks/forms/useSubmit';
+import { t } from '../../i18n/i18n';
 import {
   useHideReviewAuthorMutation,
   type HiddenAuthor,
@@ -32,24 +33,27 @@ export function ReviewOptionsSheet({
   });
 
   return (
-    <Sheet title={`Review by ${review.authorName}`} onClose={onClose}>
+    <Sheet
+      title={t('reviews.optionsTitle', { name: review.authorName })}
+      onClose={onClose}
+    >
       <RowGroup>
         <ListRow
           icon="flag-outline"
-          title="Report this review"
+          title={t('reviews.report')}
           subtitle={
             review.isReportedByMe
-              ? 'You have already reported it'
-              : 'Our team will take a look'
+              ? t('reviews.alreadyReported')
+              : t('reviews.reportHint')
           }
           disabled={review.isReportedByMe}
           onPress={onReport}
         />
         <ListRow
           icon="eye-off-outline"
-          title={`Hide reviews by ${review.authorName}`}
-          subtitle="Only for you. You can undo this."
-          trailing={isSubmitting && <Spinner label="Hiding" />}
+          title={t('reviews.hideAuthor', { name: review.authorName })}
+          subtitle={t('reviews.hideAuthorHint')}
+          trailing={isSubmitting && <Spinner label={t('reviews.hiding')} />}
           onPress={submit}
         />
       </RowGroup>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { useSubmit } from '../../hooks/forms/useSubmit';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 import {
   useUnhideReviewAuthorMutation,
   type HiddenAuthor,
@@ -22,7 +23,7 @@ export function UnhideAuthorButton({
   const { showSuccess, showFailure } = useToast();
   const { submit, isSubmitting } = useSubmit(async () => {
     await unhideAuthor({ id: author.id }).unwrap();
-    showSuccess(`Showing reviews by ${author.authorName} again`);
+    showSuccess(t('reviews.authorUnhidden', { name: author.authorName }));
     onUnhidden?.();
   }, showFailure);
 

@@ -12,6 +12,7 @@ import { ReferralCard } from '../../components/rewards/ReferralCard';
 import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
 import { combineQueries } from '../../hooks/queries/useQuery';
 import { useRewardsQuery } from '../../hooks/queries/useRewardsQuery';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import { api, type Rewards } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/metrics';
@@ -33,14 +34,14 @@ export function RewardsScreen({
   return (
     <QueryScreen
       query={{ ...query, refetch }}
-      title="Rewards"
+      title={t('rewards.title')}
       onBack={navigation.goBack}
       skeletonHeights={[160, 132, 44, 44, 44]}
     >
       {(rewards) => (
         <Screen
           header={
-            <Header title="Rewards" onBack={navigation.goBack}>
+            <Header title={t('rewards.title')} onBack={navigation.goBack}>
               <WalletBalance rewards={rewards} />
             </Header>
           }
@@ -56,8 +57,11 @@ export function RewardsScreen({
                     <Notice
                       key={index}
                       icon="time-outline"
-                      title={`${formatRupees(amountPaise)} is yours to spend from ${formatDate(spendableOn, 'd MMMM yyyy')}`}
-                      message="That is when your friend's booking can no longer be cancelled for free."
+                      title={t('rewards.lockedTitle', {
+                        amount: formatRupees(amountPaise),
+                        date: formatDate(spendableOn, 'd MMMM yyyy'),
+                      })}
+                      message={t('rewards.lockedMessage')}
                     />
                   ),
                 )}
@@ -66,15 +70,15 @@ export function RewardsScreen({
                   onOpenCalendar={() => setIsCalendarOpen(true)}
                 />
                 <ReferralCard />
-                <Section title="Wallet history" />
+                <Section title={t('rewards.history')} />
               </>
             }
             empty={
               <View style={styles.emptyLedger}>
                 <Notice
                   icon="wallet-outline"
-                  title="No rewards yet"
-                  message="Pay by UPI, keep a streak or refer a friend to earn your first."
+                  title={t('rewards.emptyTitle')}
+                  message={t('rewards.emptyMessage')}
                 />
               </View>
             }
@@ -92,12 +96,12 @@ function WalletBalance({ rewards }: { rewards: Rewards }): ReactNode {
   const balance = formatRupees(rewards.walletPaise);
   return (
     <Column style={styles.balance}>
-      <Column accessible aria-label={`Wallet balance: ${balance}`}>
+      <Column accessible aria-label={t('rewards.balanceLabel', { balance })}>
         <Text
           color="onHeaderSecondary"
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
-          Wallet balance
+          {t('rewards.balance')}
         </Text>
         <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
           {balance}
@@ -108,7 +112,7 @@ function WalletBalance({ rewards }: { rewards: Rewards }): ReactNode {
         color="onHeaderSecondary"
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
-        {`Pays up to ${rewards.walletLimitPct}% of any balance payment`}
+        {t('rewards.walletLimit', { percent: rewards.walletLimitPct })}
       </Text>
     </Column>
   );

@@ -12,16 +12,19 @@ import { Column, Row } from '../../components/layout/Flex';
 import { Sheet } from '../../components/layout/Sheet';
 import { useQuery } from '../../hooks/queries/useQuery';
 import { useToday } from '../../hooks/device/useServerTime';
+import { t } from '../../i18n/i18n';
 import { api } from '../../services/api/generatedApi';
 import {
   addCalendarDays,
   formatDate,
   type CalendarDate,
 } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
 import { DayCircle } from './DayCircle';
 
-const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+/** Any week from Sunday to Saturday, for the names of its days. */
+const WEEK_DATES = Array.from({ length: 7 }, (_, index) =>
+  addCalendarDays('2023-01-01', index),
+);
 // Six weeks, so that the sheet and its arrows stay put from month to month.
 const MONTH_HEIGHT = 288;
 const CALENDAR_THEME = {
@@ -47,11 +50,11 @@ export function StreakCalendarSheet({
   const nextMonthStart = getMonthStart(addCalendarDays(monthStart, 31));
 
   return (
-    <Sheet worksOffline title="Your check-ins" onClose={onClose}>
+    <Sheet worksOffline title={t('rewards.calendarTitle')} onClose={onClose}>
       <Row>
         <IconButton
           icon="chevron-back"
-          label="Previous month"
+          label={t('rewards.previousMonth')}
           isRepeatable
           onPress={() => setMonthStart(previousMonthStart)}
         />
@@ -61,13 +64,13 @@ export function StreakCalendarSheet({
           </Text>
           {query.data && (
             <Text variant="caption" color="textSecondary">
-              {formatCount(query.data.items.length, 'check-in')}
+              {t('rewards.checkInCount', { count: query.data.items.length })}
             </Text>
           )}
         </Column>
         <IconButton
           icon="chevron-forward"
-          label="Next month"
+          label={t('rewards.nextMonth')}
           isRepeatable
           disabled={nextMonthStart > today}
           onPress={() => setMonthStart(nextMonthStart)}
@@ -95,8 +98,7 @@ export function StreakCalendarSheet({
         </QueryView>
       </View>
       <Text variant="caption" color="textSecondary" align="center">
-        A day ends at midnight, India time. Miss one and the streak starts
-        again.
+        {t('rewards.calendarNote')}
       </Text>
     </Sheet>
   );
@@ -105,15 +107,15 @@ export function StreakCalendarSheet({
 function WeekdayNames(): ReactNode {
   return (
     <Row aria-hidden gap={0} style={styles.weekdays}>
-      {WEEKDAY_NAMES.map((name) => (
+      {WEEK_DATES.map((date) => (
         <Text
-          key={name}
+          key={date}
           grow
           variant="captionStrong"
           align="center"
           maxFontSizeMultiplier={1.2}
         >
-          {name}
+          {formatDate(date, 'EEE')}
         </Text>
       ))}
     </Row>
@@ -129,7 +131,11 @@ function CalendarDay({
   return (
     <View
       accessible
-      aria-label={marking?.selected ? `${spokenDate}, checked in` : spokenDate}
+      aria-label={
+        marking?.selected
+          ? t('rewards.checkedInDay', { date: spokenDate })
+          : spokenDate
+      }
     >
       <DayCircle
         state={marking?.selected ? 'done' : 'blank'}

@@ -6,6 +6,7 @@ import { Column, Row } from '../../components/layout/Flex';
 import { CheckInButton } from '../../components/rewards/CheckInButton';
 import { getStreakProgress } from '../../components/rewards/streakProgress';
 import { useToday } from '../../hooks/device/useServerTime';
+import { t } from '../../i18n/i18n';
 import type { Rewards } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { DayCircle } from './DayCircle';
@@ -61,7 +62,7 @@ export function StreakWeekCard({
         <Text grow role="heading" variant="subheading">
           {title}
         </Text>
-        <TextButton label="Calendar" onPress={onOpenCalendar} />
+        <TextButton label={t('rewards.calendar')} onPress={onOpenCalendar} />
       </Row>
       <Row accessible aria-label={hint} gap={0} justify="space-between">
         {listWeekDayNumbers(todayNumber).map((dayNumber) => (
@@ -69,7 +70,7 @@ export function StreakWeekCard({
         ))}
       </Row>
       <CheckInButton
-        label="Check in for today"
+        label={t('rewards.checkInToday')}
         isCheckedIn={isCheckedIn}
         rewards={rewards}
       />

@@ -1,8 +1,10 @@
+import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import type { IconName } from '../../components/content/Icon';
 import { IconCircle } from '../../components/content/IconCircle';
 import { Text } from '../../components/content/Text';
 import { Column, Row } from '../../components/layout/Flex';
+import { t } from '../../i18n/i18n';
 import type {
   WalletEntry,
   WalletReason,
@@ -12,30 +14,37 @@ import { formatInstant } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 
-const REASONS: Record<WalletReason, { label: string; icon: IconName }> = {
-  upi_cashback: { label: 'UPI cashback', icon: 'flash-outline' },
-  referral: { label: 'Referral reward', icon: 'gift-outline' },
-  streak: { label: 'Streak reward', icon: 'flame-outline' },
-  redeem: { label: 'Used for a balance', icon: 'briefcase-outline' },
+const REASONS: Record<WalletReason, { labelKey: ParseKeys; icon: IconName }> = {
+  upi_cashback: {
+    labelKey: 'rewards.reasonUpiCashback',
+    icon: 'flash-outline',
+  },
+  referral: { labelKey: 'rewards.reasonReferral', icon: 'gift-outline' },
+  streak: { labelKey: 'rewards.reasonStreak', icon: 'flame-outline' },
+  redeem: { labelKey: 'rewards.reasonRedeem', icon: 'briefcase-outline' },
   late_redeem: {
-    label: 'Used for a delayed payment',
+    labelKey: 'rewards.reasonLateRedeem',
     icon: 'briefcase-outline',
   },
   redeem_reversal: {
-    label: 'Back from an unfinished payment',
+    labelKey: 'rewards.reasonRedeemReversal',
     icon: 'arrow-undo-outline',
   },
-  refund: { label: 'Refund', icon: 'arrow-undo-outline' },
-  cashback_reversal: { label: 'Cashback reversed', icon: 'flash-off-outline' },
+  refund: { labelKey: 'rewards.reasonRefund', icon: 'arrow-undo-outline' },
+  cashback_reversal: {
+    labelKey: 'rewards.reasonCashbackReversal',
+    icon: 'flash-off-outline',
+  },
   referral_reversal: {
-    label: 'Referral reward reversed',
+    labelKey: 'rewards.reasonReferralReversal',
     icon: 'gift-outline',
   },
-  forfeit: { label: 'Given up with the account', icon: 'trash-outline' },
+  forfeit: { labelKey: 'rewards.reasonForfeit', icon: 'trash-outline' },
 };
 
 export function WalletEntryRow({ entry }: { entry: WalletEntry }): ReactNode {
-  const { label, icon } = REASONS[entry.reason];
+  const { labelKey, icon } = REASONS[entry.reason];
+  const label = t(labelKey);
   const isCredit = entry.amountPaise > 0;
   const amount = `${isCredit ? '+' : ''}${formatRupees(entry.amountPaise)}`;
   const details = joinDetails(

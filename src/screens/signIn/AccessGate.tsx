@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { SignInPrompt } from '../../components/feedback/SignInPrompt';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { t } from '../../i18n/i18n';
 import type { ScreenAccess } from '../../routes/screenProps';
 import { useManagerAdvice } from '../../components/operations/ManagerNotice';
 import { useCurrentUser } from '../../hooks/session/useSession';
@@ -14,8 +15,8 @@ function ManagersOnly(): ReactNode {
   return (
     <EmptyState
       icon="lock-closed"
-      title="For managers only"
-      message={`Your account can't open this page. ${advice}`}
+      title={t('signIn.managersOnlyTitle')}
+      message={t('signIn.managersOnlyMessage', { advice })}
     />
   );
 }
@@ -46,20 +47,22 @@ export function AccessGate({
   if (hasAccess(user, access)) return children;
 
   return (
-    <Screen header={<Header title="Pamposh" onBack={navigation.goBack} />}>
+    <Screen
+      header={<Header title={t('common.appName')} onBack={navigation.goBack} />}
+    >
       {user?.role === 'staff' && <ManagersOnly />}
       {user?.role === 'traveller' && (
         <EmptyState
           icon="lock-closed"
-          title="For staff only"
-          message="This account doesn't have staff access."
+          title={t('signIn.staffOnlyTitle')}
+          message={t('signIn.staffOnlyMessage')}
         />
       )}
       {!user && (
         <SignInPrompt
           icon="lock-closed"
-          title="Sign in to continue"
-          message="This page belongs to your account."
+          title={t('signIn.requiredTitle')}
+          message={t('signIn.requiredMessage')}
         />
       )}
     </Screen>

@@ -4,26 +4,26 @@ import { Spinner } from '../../components/feedback/Spinner';
 import { TextField } from '../../components/forms/TextField';
 import { useSubmit } from '../../hooks/forms/useSubmit';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 import { useSignInMutation } from '../../services/api/generatedApi';
 import { useServices, type Credential } from '../../services/services';
 import { useAppSelector } from '../../store/store';
 
-const REFERRAL_MESSAGES = {
-  applied:
-    'Referral code applied. Your reward arrives when you pay your first advance.',
-  existing_user:
-    "Welcome back. Referral codes are for first-time users, so this one wasn't applied.",
-};
-
-const EXPIRED_NOTICE = {
-  tone: 'warning',
-  message: 'Your session has ended. Please sign in again.',
+const REFERRAL_KEYS = {
+  applied: 'signIn.referralApplied',
+  existing_user: 'signIn.referralNotApplied',
 } as const;
 
-const ERASED_NOTICE = {
-  title: 'Your account has been deleted',
-  message: 'If you sign in again, you start with a new, empty account.',
-};
+function SessionEndNotice({ isErased }: { isErased: boolean }): ReactNode {
+  return isErased ? (
+    <Notice
+      title={t('signIn.erasedTitle')}
+      message={t('signIn.erasedMessage')}
+    />
+  ) : (
+    <Notice tone="warning" message={t('signIn.sessionExpired')} />
+  );
+}
 
 export function SignInForm({
   onSignedIn,
@@ -44,7 +44,7 @@ export function SignInForm({
         signInRequest: { ...credential, referralCode },
       }).unwrap();
       if (referralOutcome !== 'none')
-        showSuccess(REFERRAL_MESSAGES[referralOutcome]);
+        showSuccess(t(REFERRAL_KEYS[referralOutcome]));
       onSignedIn?.();
     },
   );
@@ -53,25 +53,21 @@ export function SignInForm({
   const canRetry = lastCredential && failure?.code !== 'unauthorized';
   return (
     <>
-      {hasExpired && !failure && (
-        <Notice {...(isErased ? ERASED_NOTICE : EXPIRED_NOTICE)} />
-      )}
+      {hasExpired && !failure && <SessionEndNotice isErased={isErased} />}
       {!referralError && (
         <FailureNotice
           failure={failure}
           onRetry={canRetry ? () => submit(lastCredential) : undefined}
         />
       )}
-      {isSubmitting && <Spinner label="Signing in" />}
+      {isSubmitting && <Spinner label={t('signIn.signingIn')} />}
       <SignInButtons
         disabled={isSubmitting}
         onCredential={submit}
-        onError={() =>
-          showFailure({ message: "Sign-in didn't finish. Please try again." })
-        }
+        onError={() => showFailure({ message: t('signIn.failed') })}
       />
       <TextField
-        label="Referral code (optional)"
+        label={t('signIn.referralCode')}
         hideLabel
         icon="gift-outline"
         autoCapitalize="characters"

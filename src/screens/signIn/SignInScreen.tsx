@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { PendingActionContext } from '../../hooks/session/useSignInGate';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import { SignInView } from './SignInView';
 
@@ -15,7 +16,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   return (
     <SignInView
-      skipLabel="Not now"
+      skipLabel={t('common.notNow')}
       onSkip={navigation.goBack}
       onSignedIn={continuePendingAction}
     />

@@ -11,8 +11,11 @@ import { Row } from '../../components/layout/Flex';
 import { HeroImage } from '../../components/layout/HeroImage';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { useIsExtraNarrow, useIsNarrow } from '../../hooks/device/useIsNarrow';
+import { t } from '../../i18n/i18n';
+import { interpolateNodes } from '../../i18n/interpolateNodes';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { LanguageButton } from './LanguageButton';
 import { SignInForm } from './SignInForm';
 import {
   ADVANCE_PERCENT,
@@ -51,7 +54,7 @@ export function SignInView({
               color="onHeader"
               maxFontSizeMultiplier={1}
             >
-              Pamposh
+              {t('common.appName')}
             </Text>
           )}
           <Button
@@ -61,18 +64,28 @@ export function SignInView({
             onPress={onSkip}
           />
         </Row>
+        <Row justify="flex-end" style={styles.languageRow}>
+          <LanguageButton />
+        </Row>
       </HeroImage>
       <View style={[styles.panel, { paddingBottom: insets.bottom + 20 }]}>
         <Text role="heading" variant={isNarrow ? 'title' : 'hero'}>
-          {`Your Kashmir trip, booked with just ${ADVANCE_PERCENT}%`}
+          {t('signIn.headline', { percent: ADVANCE_PERCENT })}
         </Text>
         <Text variant="bodyLarge" color="textSecondary">
-          {`Pay the rest ${BALANCE_DUE_DAYS} days before you leave.`}
+          {t('signIn.balanceTerms', { dayCount: BALANCE_DUE_DAYS })}
         </Text>
         <SignInForm onSignedIn={onSignedIn} />
         <Text variant="caption" color="textSecondary" align="center">
-          By continuing you accept our <PageLink label="Terms" path="/terms" />{' '}
-          and <PageLink label="Privacy Policy" path="/privacy" />.
+          {interpolateNodes(
+            (placeholders) => t('signIn.consent', placeholders),
+            {
+              terms: <PageLink label={t('signIn.terms')} path="/terms" />,
+              privacyPolicy: (
+                <PageLink label={t('signIn.privacyPolicy')} path="/privacy" />
+              ),
+            },
+          )}
         </Text>
       </View>
     </KeyboardAwareScrollView>
@@ -98,6 +111,7 @@ function PageLink({ label, path }: { label: string; path: string }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, minHeight: 220 },
+  languageRow: { marginTop: 10 },
   logo: { width: sizes.touchTarget, height: sizes.touchTarget },
   panel: {
     gap: 12,

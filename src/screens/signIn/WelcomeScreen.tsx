@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../i18n/i18n';
 import { browsingStarted } from '../../store/sessionSlice';
 import { useAppDispatch } from '../../store/store';
 import { SignInView } from './SignInView';
@@ -7,7 +8,7 @@ export function WelcomeScreen(): ReactNode {
   const dispatch = useAppDispatch();
   return (
     <SignInView
-      skipLabel="Browse first"
+      skipLabel={t('signIn.browseFirst')}
       onSkip={() => dispatch(browsingStarted())}
     />
   );

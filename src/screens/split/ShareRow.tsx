@@ -5,15 +5,16 @@ import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { useIsNarrow } from '../../hooks/device/useIsNarrow';
+import { t } from '../../i18n/i18n';
 import type { Booking, SplitShare } from '../../services/api/generatedApi';
 import { formatInstant } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { formatPhone } from '../../utils/phoneNumbers';
 
 const REFUND_BADGES = {
-  processing: { label: 'Being refunded', tone: 'warning' },
-  succeeded: { label: 'Refunded', tone: 'neutral' },
-  failed: { label: 'Refund delayed', tone: 'error' },
+  processing: { labelKey: 'split.refundProcessing', tone: 'warning' },
+  succeeded: { labelKey: 'split.refunded', tone: 'neutral' },
+  failed: { labelKey: 'split.refundDelayed', tone: 'error' },
 } as const;
 
 function ShareIcon({ share }: { share: SplitShare }): ReactNode {
@@ -39,23 +40,29 @@ export function ShareRow({
   const amount = formatRupees(share.amountPaise);
 
   function sendLink(): void {
-    const deadline = booking.holdExpiresAt
-      ? ` by ${formatInstant(booking.holdExpiresAt, 'h:mm aaa')} IST`
-      : '';
+    const details = { title: booking.packageTitle, amount, url: share.url };
     shareMessage(
-      `Your share of ${booking.packageTitle} is ${amount}. Please pay${deadline} so we keep the seats: ${share.url}`,
+      booking.holdExpiresAt
+        ? t('split.linkMessageWithDeadline', {
+            ...details,
+            time: formatInstant(booking.holdExpiresAt, 'h:mm aaa'),
+          })
+        : t('split.linkMessage', details),
     );
   }
 
   function renderAction(): ReactNode {
-    if (refund) return <Badge {...REFUND_BADGES[refund.status]} />;
-    if (share.status === 'paid') return <Badge label="Paid" />;
+    if (refund) {
+      const { labelKey, tone } = REFUND_BADGES[refund.status];
+      return <Badge label={t(labelKey)} tone={tone} />;
+    }
+    if (share.status === 'paid') return <Badge label={t('split.paid')} />;
     if (share.status === 'expired')
-      return <Badge label="Closed" tone="neutral" />;
+      return <Badge label={t('split.closed')} tone="neutral" />;
     if (isOwnShare)
       return (
         <Button
-          label="Pay my share"
+          label={t('split.payOwnShare')}
           compact
           needsNetwork
           onPress={() => openPaymentPage(share.url)}
@@ -63,8 +70,8 @@ export function ShareRow({
       );
     return (
       <Button
-        label="Send link"
-        accessibilityLabel={`Send link to ${phone}`}
+        label={t('split.sendLink')}
+        accessibilityLabel={t('split.sendLinkLabel', { phone })}
         icon="share-outline"
         variant="tonal"
         compact
@@ -77,10 +84,13 @@ export function ShareRow({
     <ListRow
       canStack
       leading={!isNarrow && <ShareIcon share={share} />}
-      title={isOwnShare ? 'You' : phone}
+      title={isOwnShare ? t('common.you') : phone}
       subtitle={
         refund && refund.amountPaise < share.amountPaise
-          ? `${formatRupees(refund.amountPaise)} of ${amount}`
+          ? t('split.partialRefund', {
+              refundedAmount: formatRupees(refund.amountPaise),
+              amount,
+            })
           : amount
       }
       trailing={renderAction()}

@@ -19,6 +19,7 @@ import { Section } from '../../components/layout/Section';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useRequestPushPermission } from '../../hooks/sync/usePushRegistration';
+import { t } from '../../i18n/i18n';
 import {
   useCreateSplitSharesMutation,
   type Booking,
@@ -76,9 +77,11 @@ function buildInitialShares({
 }
 
 function describeDifference(differencePaise: number): string {
-  if (differencePaise === 0) return 'The shares add up to the advance.';
-  const direction = differencePaise > 0 ? 'over' : 'short of';
-  return `The shares are ${formatRupees(Math.abs(differencePaise))} ${direction} the advance.`;
+  if (differencePaise === 0) return t('split.sharesMatch');
+  const amount = formatRupees(Math.abs(differencePaise));
+  return differencePaise > 0
+    ? t('split.sharesOver', { amount })
+    : t('split.sharesShort', { amount });
 }
 
 interface SplitFormProps {
@@ -132,7 +135,7 @@ export function SplitForm(props: SplitFormProps): ReactNode {
 
   return (
     <Screen
-      header={<Header title="Split the advance" onBack={onBack} />}
+      header={<Header title={t('split.title')} onBack={onBack} />}
       footer={
         <>
           <FailureNotice failure={failure} />
@@ -147,8 +150,8 @@ export function SplitForm(props: SplitFormProps): ReactNode {
           <Button
             label={
               props.currentShares.length > 0
-                ? 'Save the shares'
-                : 'Create payment links'
+                ? t('split.saveShares')
+                : t('split.createLinks')
             }
             needsNetwork
             disabled={differencePaise !== 0}
@@ -162,13 +165,13 @@ export function SplitForm(props: SplitFormProps): ReactNode {
         <Card>
           <Row wrap justify="space-between">
             <Column>
-              <Text color="textSecondary">Advance</Text>
+              <Text color="textSecondary">{t('split.advance')}</Text>
               <Text variant="title">{formatRupees(booking.advancePaise)}</Text>
             </Column>
             <HoldCountdown booking={booking} />
           </Row>
           <Stepper
-            label="People paying"
+            label={t('split.payerCount')}
             value={fields.length}
             min={MIN_SHARES}
             max={MAX_SHARES}
@@ -176,15 +179,15 @@ export function SplitForm(props: SplitFormProps): ReactNode {
           />
         </Card>
         <Section
-          title="Shares"
+          title={t('split.shares')}
           action={{
-            label: 'Split equally',
+            label: t('split.splitEqually'),
             onPress: () => resetToEqualShares(fields.length),
           }}
         >
           <Card>
             {fields.map(({ id }, index) => {
-              const owner = index === 0 ? 'Your' : `Friend ${index}'s`;
+              const isOwn = index === 0;
               return (
                 <Row key={id} wrap gap={12} align="flex-start">
                   <Column
@@ -198,7 +201,11 @@ export function SplitForm(props: SplitFormProps): ReactNode {
                       {...mobilePhoneField}
                       control={control}
                       name={`shares.${index}.payerPhone`}
-                      label={`${owner} mobile`}
+                      label={
+                        isOwn
+                          ? t('split.ownMobile')
+                          : t('split.friendMobile', { index })
+                      }
                     />
                   </Column>
                   <Column
@@ -211,8 +218,12 @@ export function SplitForm(props: SplitFormProps): ReactNode {
                       {...rupeeField}
                       control={control}
                       name={`shares.${index}.amountPaise`}
-                      label="Share"
-                      aria-label={`${owner} share`}
+                      label={t('split.share')}
+                      aria-label={
+                        isOwn
+                          ? t('split.ownShare')
+                          : t('split.friendShare', { index })
+                      }
                     />
                   </Column>
                 </Row>
@@ -221,7 +232,7 @@ export function SplitForm(props: SplitFormProps): ReactNode {
           </Card>
         </Section>
         {props.currentShares.length > 0 && (
-          <Notice message="A share that you change gets a new link, so send it again. The other links keep working." />
+          <Notice message={t('split.changedShareNote')} />
         )}
       </ScrollBody>
       {discardSheet}

@@ -12,6 +12,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
+import { t } from '../../i18n/i18n';
 import type { Booking, SplitShare } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { ShareRow } from './ShareRow';
@@ -27,15 +28,11 @@ interface SplitProgressProps {
 }
 
 function describeProgress(booking: Booking): string {
-  if (booking.status === 'expired')
-    return 'The seats were released. Everyone who paid gets their money back.';
-  if (isClosed(booking))
-    return 'The seats are no longer held. The booking shows each refund.';
-  if (booking.status !== 'pending_payment')
-    return 'The advance is complete, and the seats are yours.';
-  if (!booking.holdExpiresAt)
-    return 'Your seats are held while the advance is collected.';
-  return 'Your seats are held until the timer ends. If it runs out, everyone who paid gets their money back.';
+  if (booking.status === 'expired') return t('split.progressExpired');
+  if (isClosed(booking)) return t('split.progressClosed');
+  if (booking.status !== 'pending_payment') return t('split.progressComplete');
+  if (!booking.holdExpiresAt) return t('split.progressHeld');
+  return t('split.progressTimed');
 }
 
 export function SplitProgress({
@@ -51,16 +48,18 @@ export function SplitProgress({
 
   return (
     <Screen
-      header={<Header title="Split the advance" onBack={onBack} />}
+      header={<Header title={t('split.title')} onBack={onBack} />}
       footer={
         isOpen ? (
           <Button
-            label={`Pay the remaining ${formatRupees(booking.advancePaise - collectedPaise)}`}
+            label={t('split.payRemainder', {
+              amount: formatRupees(booking.advancePaise - collectedPaise),
+            })}
             needsNetwork
             onPress={onPayRemainder}
           />
         ) : (
-          <Button label="View booking" onPress={onOpenTracker} />
+          <Button label={t('split.viewBooking')} onPress={onOpenTracker} />
         )
       }
     >
@@ -68,23 +67,28 @@ export function SplitProgress({
         <Card>
           <Row wrap justify="space-between">
             <Column>
-              <Text color="textSecondary">Collected</Text>
+              <Text color="textSecondary">{t('split.collected')}</Text>
               <Text variant="title">
                 {formatRupees(collectedPaise)}
-                <Text color="textSecondary">{` of ${formatRupees(booking.advancePaise)}`}</Text>
+                <Text color="textSecondary">
+                  {' '}
+                  {t('split.ofAdvance', {
+                    amount: formatRupees(booking.advancePaise),
+                  })}
+                </Text>
               </Text>
             </Column>
             {isOpen && booking.holdExpiresAt ? (
               <CountdownBadge
                 endsAt={booking.holdExpiresAt}
-                formatLabel={(timeLeft) => `${timeLeft} left`}
+                formatLabel={(timeLeft) => t('split.timeLeft', { timeLeft })}
               />
             ) : (
               <BookingStatusBadge booking={booking} />
             )}
           </Row>
           <ProgressBar
-            label="Share of the advance collected"
+            label={t('split.progressLabel')}
             value={collectedPaise}
             max={booking.advancePaise}
           />
@@ -94,8 +98,8 @@ export function SplitProgress({
         </Card>
         {shares.length > 0 && (
           <Section
-            title="Shares"
-            action={onEdit && { label: 'Change', onPress: onEdit }}
+            title={t('split.shares')}
+            action={onEdit && { label: t('split.change'), onPress: onEdit }}
           >
             <RowGroup>
               {shares.map((share, index) => (
@@ -112,9 +116,7 @@ export function SplitProgress({
         {isOpen && (
           <Row>
             <Icon name="information-circle-outline" size={20} />
-            <Text color="textSecondary">
-              {"Friends don't need the app to pay."}
-            </Text>
+            <Text color="textSecondary">{t('split.noAppNeeded')}</Text>
           </Row>
         )}
       </ScrollBody>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useBookingQuery } from '../../hooks/queries/useBookingQuery';
 import { combineQueries, useQuery } from '../../hooks/queries/useQuery';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import {
   api,
@@ -23,7 +24,7 @@ export function SplitScreen({
   const options = useQuery(api.endpoints.getPaymentOptions, { id: bookingId });
   const [isEditing, setIsEditing] = useState(false);
   const frameProps = {
-    title: 'Split the advance',
+    title: t('split.title'),
     onBack: navigation.goBack,
     skeletonHeights: [144, 260],
   };

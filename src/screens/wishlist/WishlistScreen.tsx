@@ -10,6 +10,7 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { skipToken, useQuery } from '../../hooks/queries/useQuery';
 import { useIsSignedIn } from '../../hooks/session/useSession';
+import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import { api } from '../../services/api/generatedApi';
 
@@ -31,7 +32,7 @@ export function WishlistScreen({
   return (
     <Screen
       hasTrips={Boolean(wishlist.data?.items.length)}
-      header={<Header title="Wishlist" onBack={navigation.goBack} />}
+      header={<Header title={t('wishlist.title')} onBack={navigation.goBack} />}
     >
       {isSignedIn ? (
         <PagedList
@@ -48,10 +49,10 @@ export function WishlistScreen({
           empty={
             <EmptyState
               icon="heart"
-              title="Nothing saved yet"
-              message="Tap the heart on any trip to keep it here."
+              title={t('wishlist.emptyTitle')}
+              message={t('wishlist.emptyMessage')}
               action={{
-                label: 'Browse packages',
+                label: t('catalogue.browsePackages'),
                 onPress: () =>
                   navigation.popTo('Main', { screen: 'Explore', params: {} }),
               }}
@@ -61,8 +62,8 @@ export function WishlistScreen({
       ) : (
         <SignInPrompt
           icon="heart"
-          title="Keep your favourites"
-          message="Sign in to save trips and find them on any phone."
+          title={t('wishlist.guestTitle')}
+          message={t('wishlist.guestMessage')}
         />
       )}
     </Screen>

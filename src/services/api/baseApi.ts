@@ -7,15 +7,10 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { fetchBufferedResponse } from './fetchBufferedResponse';
 import { toRequestFailure, type RequestFailure } from './requestFailure';
-import { i18n } from '../../i18n/i18n';
+import { i18n, t } from '../../i18n/i18n';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const FRESHNESS_SECONDS = 30;
-
-const SESSION_ENDED_FAILURE: RequestFailure = {
-  code: 'unauthorized',
-  message: 'Please sign in to continue.',
-};
 
 export const sessionRejected = createAction<{ isErased: boolean }>(
   'server/sessionRejected',
@@ -86,7 +81,10 @@ const baseQuery: BaseQuery = async (request, queryApi) => {
     dispatch(serverUnreachable());
   }
   // A late response to an ended session must not reach, or end, the next one.
-  if (token && token !== getToken()) return { error: SESSION_ENDED_FAILURE };
+  if (token && token !== getToken())
+    return {
+      error: { code: 'unauthorized', message: t('failures.sessionEnded') },
+    };
   if (token && error?.status === 401)
     dispatch(sessionRejected({ isErased: failure?.code === 'account_erased' }));
   // Without the socket, a rejected request is the first sign of a demotion.

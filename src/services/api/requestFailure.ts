@@ -1,25 +1,18 @@
 import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
+import { t } from '../../i18n/i18n';
 import type { ErrorResponse } from './generatedApi';
 
 /** Every failed request, with a `message` that a screen can show as it is. */
 export type RequestFailure = ErrorResponse;
 
-export const UNREACHABLE_FAILURE: RequestFailure = {
-  code: 'unreachable',
-  message: "We can't reach Pamposh. Check your connection and try again.",
-};
+export function buildUnreachableFailure(): RequestFailure {
+  return { code: 'unreachable', message: t('failures.unreachable') };
+}
 
 /** For a request with an `Idempotency-Key`. */
-export const UNKNOWN_RESULT_FAILURE: RequestFailure = {
-  code: 'unreachable',
-  message:
-    "We can't reach Pamposh, so we can't tell whether this was saved. Try again: it won't be saved twice.",
-};
-
-const UNEXPECTED_FAILURE: RequestFailure = {
-  code: 'unexpected',
-  message: 'Something went wrong. Please try again.',
-};
+export function buildUnknownResultFailure(): RequestFailure {
+  return { code: 'unreachable', message: t('failures.unknownResult') };
+}
 
 function isRequestFailure(value: unknown): value is RequestFailure {
   if (typeof value !== 'object' || value === null || value instanceof Error)
@@ -29,12 +22,14 @@ function isRequestFailure(value: unknown): value is RequestFailure {
 
 /** A body that is not the server's, such as a proxy's error page, counts as unreachable. */
 export function toRequestFailure(error: FetchBaseQueryError): RequestFailure {
-  return isRequestFailure(error.data) ? error.data : UNREACHABLE_FAILURE;
+  return isRequestFailure(error.data) ? error.data : buildUnreachableFailure();
 }
 
 /** Narrows a mutation's `error`, or what its `unwrap()` throws. */
 export function getFailure(error: unknown): RequestFailure {
-  return isRequestFailure(error) ? error : UNEXPECTED_FAILURE;
+  return isRequestFailure(error)
+    ? error
+    : { code: 'unexpected', message: t('failures.unexpected') };
 }
 
 /** Whether the server can have applied the failed request. */

@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { useLocale } from '../../i18n/localeContext';
 import { useTheme } from '../../theme/theme';
 import type { DatePickerProps } from '../services';
 
@@ -45,6 +46,7 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
 function IosDatePicker(props: DatePickerProps): ReactNode {
   const { mode, value, onChange, onClose } = props;
   const { scheme, colors } = useTheme();
+  const locale = useLocale();
   // iOS reports no change for a tap on the highlighted value, so it counts as chosen.
   const chooseInitialValue = useEffectEvent(() => onChange(value));
   useEffect(() => {
@@ -56,6 +58,7 @@ function IosDatePicker(props: DatePickerProps): ReactNode {
       {...toPickerDates(props)}
       mode={mode}
       display={mode === 'date' ? 'inline' : 'spinner'}
+      locale={locale === 'hi' ? 'hi-IN' : undefined}
       themeVariant={scheme}
       accentColor={colors.primary}
       onValueChange={(_event, date) => {

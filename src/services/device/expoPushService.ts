@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { t } from '../../i18n/i18n';
 import type { PushPermission, PushService } from '../services';
 
 // The server's expoPushSender.ts addresses every message to this channel.
@@ -17,7 +18,7 @@ Notifications.setNotificationHandler({
 /** Android needs a channel before it grants permission or a token; iOS ignores it. */
 async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-    name: 'Trip updates',
+    name: t('common.notificationChannel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

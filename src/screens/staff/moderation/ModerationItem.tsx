@@ -5,7 +5,7 @@ import { TextButton } from '../../../components/controls/TextButton';
 import { Notice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Flex';
-import { REPORT_REASON_LABELS } from '../../../components/reviews/reportReasons';
+import { getReportReasonLabel } from '../../../components/reviews/reportReasons';
 import { ReviewContent } from '../../../components/reviews/ReviewContent';
 import { useSubmit } from '../../../hooks/forms/useSubmit';
 import { useToast } from '../../../hooks/device/useToast';
@@ -44,7 +44,7 @@ export function ModerationItem({
           icon="flag"
           title={formatCount(review.openReportCount, 'report')}
           message={review.openReportReasons
-            .map((reason) => REPORT_REASON_LABELS[reason])
+            .map(getReportReasonLabel)
             .join(' · ')}
         />
       )}

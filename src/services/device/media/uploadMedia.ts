@@ -1,7 +1,7 @@
 import type { StoredImage, Video } from '../../api/generatedApi';
 import {
   toRequestFailure,
-  UNREACHABLE_FAILURE,
+  buildUnreachableFailure,
   type RequestFailure,
 } from '../../api/requestFailure';
 import type {
@@ -60,7 +60,7 @@ export async function uploadMedia<Kind extends MediaKind>(
       url: apiBaseUrl + UPLOAD_PATHS[kind],
     })
     .then(({ status, body }) => ({ status, data: JSON.parse(body) as unknown }))
-    .catch(() => Promise.reject(UNREACHABLE_FAILURE));
+    .catch(() => Promise.reject(buildUnreachableFailure()));
   if (status !== 201) throw toRequestFailure({ status, data });
   return data as UploadedMedia[Kind];
 }

@@ -13,9 +13,10 @@ import {
   View,
 } from 'react-native';
 import googleLogo from '../../../../assets/images/google.png';
+import { t } from '../../../i18n/i18n';
 import { radii, sizes } from '../../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
-import { typography } from '../../../theme/typography';
+import { useTypography } from '../../../theme/typography';
 import type { Credential, SignInButtonsProps } from '../../services';
 import { requestAppleCredential } from './appleCredential';
 import { useGoogleCredentialRequest } from './googleCredential';
@@ -27,6 +28,7 @@ export function ProviderSignInButtons({
 }: SignInButtonsProps): ReactNode {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const typography = useTypography();
   const requestGoogleCredential = useGoogleCredentialRequest();
   const [isGooglePending, setIsGooglePending] = useState(false);
   const isBusy = disabled || isGooglePending;
@@ -53,7 +55,7 @@ export function ProviderSignInButtons({
     <View style={[styles.buttons, isBusy && styles.dimmed]}>
       <Pressable
         role="button"
-        aria-label="Continue with Google"
+        aria-label={t('signIn.continueWithGoogle')}
         aria-busy={isGooglePending}
         disabled={isBusy}
         onPress={() => void startGoogleSignIn()}
@@ -64,7 +66,9 @@ export function ProviderSignInButtons({
         ) : (
           <Image source={googleLogo} style={styles.googleLogo} />
         )}
-        <Text style={styles.googleLabel}>Continue with Google</Text>
+        <Text style={[typography.subheading, styles.googleLabel]}>
+          {t('signIn.continueWithGoogle')}
+        </Text>
       </Pressable>
       {Platform.OS === 'ios' && (
         <AppleAuthenticationButton
@@ -98,7 +102,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   googleLogo: { width: 20, height: 20 },
   googleLabel: {
-    ...typography.subheading,
     flexShrink: 1,
     color: colors.textPrimary,
   },

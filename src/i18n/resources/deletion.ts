@@ -1,0 +1,103 @@
+import type { Resource } from '../../../server/src/shared/locales';
+
+export const deletion = {
+  en: {
+    title: 'Delete account',
+    requestedTitle: 'Deletion requested',
+    requestedMessage: 'Your account will be erased on {{date}}.',
+    lastManagerTitle: "You're the last manager",
+    lastManagerMessage:
+      'Make someone else a manager before you delete your account.',
+    staffMembers: 'Staff members',
+    summaryDate: "We'll erase it for good on {{date}}.",
+    summaryWallet: "You'll lose the {{amount}} in your wallet.",
+    summaryPaidTrips_one:
+      "You're leaving {{count}} paid trip booked without an account.",
+    summaryPaidTrips_other:
+      "You're leaving {{count}} paid trips booked without an account.",
+    withdrawn: "Your account stays. We're glad you're here.",
+    keepAccount: 'Keep my account',
+    deleteAccount: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirm: 'Yes, delete my account',
+    pendingTitle: 'Your account is set to be deleted',
+    pendingMessage: "You can't book new trips unless you keep it.",
+    reviewRequest: 'Review the request',
+    amountDue: '{{amount}} due',
+    amountPaid: '{{amount}} paid',
+    openBalanceTitle: 'You have an open balance',
+    openBalanceRequested:
+      'This booking keeps its names and phone number until you pay it or cancel it.',
+    openBalanceMessage:
+      'Pay it or cancel the booking, and then you can delete your account.',
+    refundOwedTitle: 'We still owe you a refund',
+    refundOwedMessage:
+      "You get it even if your account is gone. We keep that booking's names, phone number and bank reference until the money is back with you.",
+    refundAmount: '{{amount}} to come back to you',
+    paidTripsTitle: 'Keep or cancel your paid trips',
+    paidTripsMessage:
+      'A trip that you keep stays booked with us, without an account. We erase its names and phone number when it ends.',
+    cancelTrip: 'Cancel this trip',
+    cancelTripLabel: 'Cancel this trip: {{title}}',
+    effectsTitle: 'What happens',
+    walletTitle: 'You lose the {{amount}} in your wallet',
+    walletDetail: "It can't be paid out or moved to another account.",
+    personalDataTitle: 'Your personal data is erased',
+    personalDataDetail: 'Your name, email, phone, chat, reviews and wishlist.',
+    paymentRecordsTitle: 'Payment records stay',
+    paymentRecordsDetail:
+      'We keep the amounts for our accounts, without your name.',
+    undoTitle: 'You can undo this before {{date}}',
+    undoDetail: 'Until then you can sign in, but not book a new trip.',
+    appleTitle: 'Remove Pamposh from your Apple Account',
+    appleDetail: 'In Settings, tap your name, then Sign in with Apple.',
+  },
+  hi: {
+    title: 'अकाउंट डिलीट करें',
+    requestedTitle: 'डिलीट करने का अनुरोध मिल गया',
+    requestedMessage: 'आपका अकाउंट {{date}} को मिटा दिया जाएगा।',
+    lastManagerTitle: 'आप आखिरी मैनेजर हैं',
+    lastManagerMessage: 'अकाउंट डिलीट करने से पहले किसी और को मैनेजर बनाएँ।',
+    staffMembers: 'स्टाफ़ के लोग',
+    summaryDate: 'हम इसे {{date}} को हमेशा के लिए मिटा देंगे।',
+    summaryWallet: 'आपके वॉलेट के {{amount}} खत्म हो जाएँगे।',
+    summaryPaidTrips_one: 'भुगतान की हुई {{count}} यात्रा बिना अकाउंट के बुक रहेगी।',
+    summaryPaidTrips_other:
+      'भुगतान की हुई {{count}} यात्राएँ बिना अकाउंट के बुक रहेंगी।',
+    withdrawn: 'आपका अकाउंट बना रहेगा। हमें खुशी है कि आप साथ हैं।',
+    keepAccount: 'मेरा अकाउंट रहने दें',
+    deleteAccount: 'मेरा अकाउंट डिलीट करें',
+    confirmTitle: 'अकाउंट डिलीट करें?',
+    confirm: 'हाँ, मेरा अकाउंट डिलीट करें',
+    pendingTitle: 'आपका अकाउंट डिलीट होने वाला है',
+    pendingMessage: 'नई यात्रा तभी बुक होगी, जब आप अकाउंट रहने देंगे।',
+    reviewRequest: 'अनुरोध देखें',
+    amountDue: '{{amount}} बाकी',
+    amountPaid: '{{amount}} चुकाए',
+    openBalanceTitle: 'आपकी कुछ रकम बाकी है',
+    openBalanceRequested:
+      'जब तक आप भुगतान या बुकिंग रद्द नहीं करते, इसमें नाम और फ़ोन नंबर बने रहेंगे।',
+    openBalanceMessage:
+      'बाकी रकम चुकाएँ या बुकिंग रद्द करें, फिर आप अकाउंट डिलीट कर सकेंगे।',
+    refundOwedTitle: 'हमें आपका रिफ़ंड देना बाकी है',
+    refundOwedMessage:
+      'अकाउंट न रहे, तब भी यह आपको मिलेगा। पैसा आप तक पहुँचने तक हम उस बुकिंग के नाम, फ़ोन नंबर और बैंक रेफ़रेंस रखेंगे।',
+    refundAmount: '{{amount}} आपको वापस मिलने हैं',
+    paidTripsTitle: 'भुगतान की हुई यात्राएँ रखें या रद्द करें',
+    paidTripsMessage:
+      'जो यात्रा आप रखेंगे, वह बिना अकाउंट के हमारे पास बुक रहेगी। यात्रा खत्म होने पर हम उसके नाम और फ़ोन नंबर मिटा देंगे।',
+    cancelTrip: 'यह यात्रा रद्द करें',
+    cancelTripLabel: 'यह यात्रा रद्द करें: {{title}}',
+    effectsTitle: 'क्या होगा',
+    walletTitle: 'आपके वॉलेट के {{amount}} खत्म हो जाएँगे',
+    walletDetail: 'यह रकम न निकाली जा सकती है, न दूसरे अकाउंट में भेजी जा सकती है।',
+    personalDataTitle: 'आपकी निजी जानकारी मिटा दी जाएगी',
+    personalDataDetail: 'आपका नाम, ईमेल, फ़ोन, चैट, रिव्यू और विशलिस्ट।',
+    paymentRecordsTitle: 'भुगतान के रिकॉर्ड बने रहेंगे',
+    paymentRecordsDetail: 'हम अपने हिसाब के लिए सिर्फ़ रकम रखते हैं, आपका नाम नहीं।',
+    undoTitle: 'आप {{date}} से पहले इसे वापस ले सकते हैं',
+    undoDetail: 'तब तक आप साइन इन कर सकते हैं, पर नई यात्रा बुक नहीं कर सकते।',
+    appleTitle: 'अपने Apple अकाउंट से Pamposh हटाएँ',
+    appleDetail: 'सेटिंग में अपने नाम पर, फिर Sign in with Apple पर टैप करें।',
+  },
+} as const satisfies Resource;

@@ -1,0 +1,53 @@
+import type { Resource } from '../../../server/src/shared/locales';
+
+export const signIn = {
+  en: {
+    continueWithGoogle: 'Continue with Google',
+    managersOnlyTitle: 'For managers only',
+    managersOnlyMessage: "Your account can't open this page. {{advice}}",
+    staffOnlyTitle: 'For staff only',
+    staffOnlyMessage: "This account doesn't have staff access.",
+    requiredTitle: 'Sign in to continue',
+    requiredMessage: 'This page belongs to your account.',
+    referralApplied:
+      'Referral code applied. Your reward arrives when you pay your first advance.',
+    referralNotApplied:
+      "Welcome back. Referral codes are for first-time users, so this one wasn't applied.",
+    sessionExpired: 'Your session has ended. Please sign in again.',
+    erasedTitle: 'Your account has been deleted',
+    erasedMessage: 'If you sign in again, you start with a new, empty account.',
+    signingIn: 'Signing in',
+    failed: "Sign-in didn't finish. Please try again.",
+    referralCode: 'Referral code (optional)',
+    headline: 'Your Kashmir trip, booked with just {{percent}}%',
+    balanceTerms: 'Pay the rest {{dayCount}} days before you leave.',
+    consent: 'By continuing you accept our {{terms}} and {{privacyPolicy}}.',
+    terms: 'Terms',
+    privacyPolicy: 'Privacy Policy',
+    browseFirst: 'Browse first',
+  },
+  hi: {
+    continueWithGoogle: 'Google से आगे बढ़ें',
+    managersOnlyTitle: 'सिर्फ़ मैनेजर के लिए',
+    managersOnlyMessage: 'आपका अकाउंट यह पेज नहीं खोल सकता। {{advice}}',
+    staffOnlyTitle: 'सिर्फ़ स्टाफ़ के लिए',
+    staffOnlyMessage: 'यह स्टाफ़ का अकाउंट नहीं है।',
+    requiredTitle: 'आगे बढ़ने के लिए साइन इन करें',
+    requiredMessage: 'यह पेज आपके अकाउंट से जुड़ा है।',
+    referralApplied: 'रेफ़रल कोड लग गया। पहला एडवांस भरने पर आपको इनाम मिलेगा।',
+    referralNotApplied:
+      'आपका फिर से स्वागत है। रेफ़रल कोड सिर्फ़ नए लोगों के लिए है, इसलिए यह नहीं लगा।',
+    sessionExpired: 'आप साइन आउट हो गए हैं। कृपया फिर से साइन इन करें।',
+    erasedTitle: 'आपका अकाउंट डिलीट हो चुका है',
+    erasedMessage: 'फिर से साइन इन करने पर नया, खाली अकाउंट बनेगा।',
+    signingIn: 'साइन इन हो रहा है',
+    failed: 'साइन इन पूरा नहीं हुआ। कृपया फिर कोशिश करें।',
+    referralCode: 'रेफ़रल कोड (अगर हो)',
+    headline: 'कश्मीर की यात्रा, सिर्फ़ {{percent}}% देकर बुक करें',
+    balanceTerms: 'बाकी रकम रवाना होने से {{dayCount}} दिन पहले दें।',
+    consent: 'आगे बढ़कर आप हमारी {{terms}} और {{privacyPolicy}} स्वीकार करते हैं।',
+    terms: 'शर्तें',
+    privacyPolicy: 'प्राइवेसी पॉलिसी',
+    browseFirst: 'पहले देखें',
+  },
+} as const satisfies Resource;
