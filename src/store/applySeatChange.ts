@@ -1,4 +1,4 @@
-import { MAX_TRAVELLERS } from '../../server/src/shared/bookingRules';
+import { MAX_GROUP_TRAVELLERS } from '../../server/src/shared/bookingRules';
 import {
   api,
   DayStatus,
@@ -97,7 +97,7 @@ function patchPrivateQuotes(store: AppStore, seats: PackageSeats): void {
       if (args.packageId !== seats.id || !status) continue;
       store.dispatch(
         updateQueryData(name, args, (quote) => {
-          quote.seatsLeft = status === 'open' ? MAX_TRAVELLERS : 0;
+          quote.seatsLeft = status === 'open' ? MAX_GROUP_TRAVELLERS : 0;
         }),
       );
     }

@@ -2,3 +2,5 @@ export const ADVANCE_PERCENT = 20;
 export const HOLD_MINUTES = 15;
 export const BALANCE_DUE_DAYS = 7;
 export const MAX_TRAVELLERS = 10;
+/** The largest party that staff can book. */
+export const MAX_GROUP_TRAVELLERS = 60;

@@ -53,7 +53,7 @@ describe('a traveller', () => {
 
     expect(response.body).toMatchObject({
       totalPaise: 25_998_00,
-      seatsLeft: 10,
+      seatsLeft: 60,
     });
     expect(await countDepartures(server)).toBe(0);
   });

@@ -165,8 +165,8 @@ test.each([
   ],
   [{ agreedTotalPaise: 0 }, { agreedTotalPaise: 'Enter at least ₹1.' }],
   [
-    { travellerNames: ['Aarav'] },
-    { travellerNames: 'Enter a name for each traveller.' },
+    { travellerNames: ['Aarav', 'Meera', 'Kabir'] },
+    { travellerNames: 'There are more names than travellers.' },
   ],
 ])('reports %j at its field', async (overrides, expectedFieldErrors) => {
   const { staff, departure } = await setUpStaffDeparture();

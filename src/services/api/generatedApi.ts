@@ -4167,10 +4167,10 @@ export type StaffBookingRequest = {
   /** In place of `departureId`: a private trip of the package on this date. */
   startDate?: string;
   travellers: number;
-  /** One for each traveller, the lead first. */
+  /** The lead first. A traveller without a name is stored as `Traveller N`. */
   travellerNames: string[];
-  /** In the order of the names; those of `children` can be left out. Required for a package with age limits, and otherwise not stored. */
-  travellerAges?: number[];
+  /** In the order of the names. A package with age limits requires the age of each named adult. */
+  travellerAges?: (number | null)[];
   /** By default, the first tier. */
   tierId?: string;
   /** By default, one for every two beds, rounded down. */

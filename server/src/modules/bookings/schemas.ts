@@ -23,7 +23,10 @@ import {
   selectionSchema,
   selectionFieldsSchema,
 } from './selectionSchemas.ts';
-import { MAX_TRAVELLERS } from '../../shared/bookingRules.ts';
+import {
+  MAX_GROUP_TRAVELLERS,
+  MAX_TRAVELLERS,
+} from '../../shared/bookingRules.ts';
 import { billingInputSchema } from './invoicing/billingSchemas.ts';
 
 export const bookingStatusSchema = z
@@ -47,6 +50,18 @@ export const travellerCountSchema = z
   .int(TRAVELLER_COUNT_MESSAGE)
   .min(1, TRAVELLER_COUNT_MESSAGE)
   .max(MAX_TRAVELLERS, TRAVELLER_COUNT_MESSAGE);
+
+const GROUP_SIZE_MESSAGE = `Choose 1 to ${MAX_GROUP_TRAVELLERS} travellers.`;
+
+/** The size of a party that staff book. */
+export const groupSizeSchema = z
+  .int(GROUP_SIZE_MESSAGE)
+  .min(1, GROUP_SIZE_MESSAGE)
+  .max(MAX_GROUP_TRAVELLERS, GROUP_SIZE_MESSAGE);
+
+export const groupSizeParameterSchema = z.coerce
+  .number(GROUP_SIZE_MESSAGE)
+  .pipe(groupSizeSchema);
 
 export const quoteRequestSchema = z.object({
   ...departureChoiceSchema.shape,
@@ -102,36 +117,36 @@ export const NAME_COUNT_MESSAGE = 'Enter a name for each traveller.';
 
 export const travellerNamesSchema = z
   .array(personNameSchema)
-  .max(MAX_TRAVELLERS)
+  .max(MAX_GROUP_TRAVELLERS)
   .meta({ description: 'One for each traveller, the lead first.' });
 
 /** The fields that a traveller's request and a staff member's share. */
-export const bookingFieldsSchema = z
-  .object({
-    ...departureChoiceSchema.shape,
-    travellers: travellerCountSchema,
-    travellerNames: travellerNamesSchema,
-    travellerAges: z
-      .array(travellerAgeSchema)
-      .max(MAX_TRAVELLERS)
-      .optional()
-      .meta({
-        description:
-          'In the order of the names; those of `children` can be left out. Required for a package with age limits, and otherwise not stored.',
-      }),
-    ...selectionFieldsSchema.shape,
-    leadPhone: mobilePhoneSchema,
-    billing: billingInputSchema.optional(),
-    expectedTotalPaise: paiseSchema.optional(),
-  })
+export const bookingFieldsSchema = z.object({
+  ...departureChoiceSchema.shape,
+  travellers: travellerCountSchema,
+  travellerNames: travellerNamesSchema,
+  travellerAges: z
+    .array(travellerAgeSchema)
+    .max(MAX_TRAVELLERS)
+    .optional()
+    .meta({
+      description:
+        'In the order of the names; those of `children` can be left out. Required for a package with age limits, and otherwise not stored.',
+    }),
+  ...selectionFieldsSchema.shape,
+  leadPhone: mobilePhoneSchema,
+  billing: billingInputSchema.optional(),
+  expectedTotalPaise: paiseSchema.optional(),
+});
+
+export const bookingRequestSchema = bookingFieldsSchema
   .refine(
     ({ travellers, travellerNames }) => travellerNames.length === travellers,
     { path: ['travellerNames'], error: NAME_COUNT_MESSAGE },
-  );
-
-export const bookingRequestSchema = bookingFieldsSchema.meta({
-  id: 'BookingRequest',
-});
+  )
+  .meta({
+    id: 'BookingRequest',
+  });
 
 export type BookingRequest = z.output<typeof bookingRequestSchema>;
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createJsonListSchema } from '../../http/inputSchemas.ts';
 import { MAX_ADD_ON_COUNT } from '../../shared/rateCardRules.ts';
+import { MAX_GROUP_TRAVELLERS } from '../../shared/bookingRules.ts';
 import { MIN_ADULT_AGE } from '../../shared/selection.ts';
 
-const MAX_PARTY_SIZE = 60;
 const CHILD_AGE_MESSAGE = `Enter an age from 0 to ${MIN_ADULT_AGE - 1}. From ${MIN_ADULT_AGE}, a traveller counts as an adult.`;
 const ROOM_COUNT_MESSAGE = 'Choose the number of rooms.';
 
@@ -22,7 +22,7 @@ const childSchema = z
 const addOnChoiceSchema = z
   .object({
     addOnId: z.uuid('Choose an extra from the list.'),
-    quantity: z.int().min(1).max(MAX_PARTY_SIZE).meta({
+    quantity: z.int().min(1).max(MAX_GROUP_TRAVELLERS).meta({
       description:
         'The number of people, or 1 for an add-on that is priced per party.',
     }),
@@ -33,8 +33,8 @@ const tierIdSchema = z.uuid('Choose hotels from the list.');
 const roomCountSchema = z
   .int(ROOM_COUNT_MESSAGE)
   .min(1, ROOM_COUNT_MESSAGE)
-  .max(MAX_PARTY_SIZE);
-const childListSchema = z.array(childSchema).max(MAX_PARTY_SIZE);
+  .max(MAX_GROUP_TRAVELLERS);
+const childListSchema = z.array(childSchema).max(MAX_GROUP_TRAVELLERS);
 const addOnListSchema = z.array(addOnChoiceSchema).max(MAX_ADD_ON_COUNT);
 
 /** For a request body. findSelectionErrors checks these fields against a rate card. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_GROUP_TRAVELLERS } from '../../shared/bookingRules.ts';
 import {
   createNormalizedTextSchema,
   createTextSchema,
@@ -10,7 +11,10 @@ import { creationCursorSchema } from '../../http/pagination.ts';
 import {
   bookingFieldsSchema,
   bookingStatusSchema,
+  groupSizeParameterSchema,
+  groupSizeSchema,
   quoteRequestSchema,
+  travellerAgeSchema,
   travellerNamesSchema,
 } from './schemas.ts';
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
@@ -75,13 +79,29 @@ const agreedTotalSchema = paiseSchema.min(100, 'Enter at least ₹1.');
 
 export const staffQuoteRequestSchema = z.object({
   ...quoteRequestSchema.shape,
+  travellers: groupSizeParameterSchema,
   agreedTotalPaise: z.coerce.number().pipe(agreedTotalSchema).optional(),
 });
 
 export type StaffQuoteRequest = z.output<typeof staffQuoteRequestSchema>;
 
 export const staffBookingRequestSchema = bookingFieldsSchema
-  .safeExtend({
+  .extend({
+    travellers: groupSizeSchema,
+    travellerNames: travellerNamesSchema
+      .min(1, "Enter the lead traveller's name.")
+      .meta({
+        description:
+          'The lead first. A traveller without a name is stored as `Traveller N`.',
+      }),
+    travellerAges: z
+      .array(travellerAgeSchema.nullable())
+      .max(MAX_GROUP_TRAVELLERS)
+      .optional()
+      .meta({
+        description:
+          'In the order of the names. A package with age limits requires the age of each named adult.',
+      }),
     holdExpiresAt: instantSchema.meta({
       description:
         'A time after the start date is reduced to the end of that date.',
@@ -91,6 +111,13 @@ export const staffBookingRequestSchema = bookingFieldsSchema
       .meta({ description: 'Replaces the list price and any deal.' }),
     ...paymentTermsFieldsSchema.shape,
   })
+  .refine(
+    ({ travellers, travellerNames }) => travellerNames.length <= travellers,
+    {
+      path: ['travellerNames'],
+      error: 'There are more names than travellers.',
+    },
+  )
   .meta({ id: 'StaffBookingRequest' });
 
 export type StaffBookingRequest = z.output<typeof staffBookingRequestSchema>;

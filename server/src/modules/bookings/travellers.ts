@@ -20,7 +20,7 @@ export type PlannedTraveller = Traveller & { id?: string };
 /** The last of `names` belong to `children`. */
 export function buildTravellers(
   names: string[],
-  adultAges: number[] | null,
+  adultAges: (number | null)[] | null,
   children: Child[],
 ): Traveller[] {
   const adultCount = names.length - children.length;

@@ -10,7 +10,7 @@ import {
 } from '../../http/inputSchemas.ts';
 import { bookingLineSchema } from '../bookings/money/statementSchemas.ts';
 import {
-  travellerCountSchema,
+  groupSizeParameterSchema,
   travellerNamesSchema,
   NAME_COUNT_MESSAGE,
   travellerAgeSchema,
@@ -59,7 +59,7 @@ export const adjustmentListSchema = z
 
 export const priceChangeSchema = z
   .object({
-    travellers: z.coerce.number().pipe(travellerCountSchema),
+    travellers: groupSizeParameterSchema,
     ...selectionQuerySchema.shape,
     adjustments: createJsonListSchema(adjustmentListSchema),
     waiveFee: booleanParameterSchema,

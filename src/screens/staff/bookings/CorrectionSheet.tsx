@@ -8,6 +8,8 @@ import {
 } from '../../../components/forms/fieldPresets';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Sheet } from '../../../components/layout/Sheet';
+import { PasteNamesField } from '../../../components/party/PasteNamesField';
+import { isPlaceholderName } from '../../../../server/src/shared/travellerNames';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
 import { useToast } from '../../../hooks/device/useToast';
 import {
@@ -53,6 +55,14 @@ export function CorrectionSheet({
         name="leadPhone"
         label="Mobile number"
       />
+      {booking.travellerNames.some(isPlaceholderName) && (
+        <PasteNamesField
+          getNames={() => form.getValues('travellerNames')}
+          onChange={(names) =>
+            form.setValue('travellerNames', names, { shouldDirty: true })
+          }
+        />
+      )}
       {booking.travellerNames.map((_, index) => (
         <FormTextField
           key={index}

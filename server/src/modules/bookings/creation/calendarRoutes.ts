@@ -3,6 +3,7 @@ import { idParamsSchema } from '../../../http/inputSchemas.ts';
 import {
   calendarRequestSchema,
   packageCalendarSchema,
+  staffCalendarRequestSchema,
 } from './calendarSchemas.ts';
 import { getPackageCalendar } from './getPackageCalendar.ts';
 
@@ -30,7 +31,7 @@ export const calendarRoutes: Route[] = [
     access: 'staff',
     tags: ['Packages'],
     params: idParamsSchema,
-    query: calendarRequestSchema,
+    query: staffCalendarRequestSchema,
     response: packageCalendarSchema,
     handle: (context, { params, query }) =>
       getPackageCalendar(context, params.id, query, { isStaff: true }),

@@ -4,11 +4,15 @@ import {
   calendarMonthSchema,
   daySchema,
 } from '../../catalogue/departures/availabilitySchemas.ts';
-import { quoteRequestSchema } from '../schemas.ts';
+import { groupSizeParameterSchema, quoteRequestSchema } from '../schemas.ts';
 
 export const calendarRequestSchema = quoteRequestSchema
   .omit({ departureId: true, packageId: true, startDate: true })
   .extend({ month: monthParameterSchema });
+
+export const staffCalendarRequestSchema = calendarRequestSchema.extend({
+  travellers: groupSizeParameterSchema,
+});
 
 export type CalendarRequest = z.output<typeof calendarRequestSchema>;
 

@@ -20,6 +20,10 @@ import {
 import { recordAuditEvent, toActor } from '../../audit/recordAuditEvent.ts';
 import { getBookingRow } from '../queries.ts';
 import { assertExpectedPrice } from './priceSelection.ts';
+import {
+  fillTravellerNames,
+  isPlaceholderName,
+} from '../../../shared/travellerNames.ts';
 import { toIndiaDate } from '../../../utils/calendarDates.ts';
 import { planPaymentTerms } from '../paymentTerms/planPaymentTerms.ts';
 
@@ -62,6 +66,10 @@ export async function createStaffBooking(
   input: StaffBookingRequest,
 ): Promise<Booking> {
   const { agreedTotalPaise } = input;
+  const travellerNames = fillTravellerNames(
+    input.travellerNames,
+    input.travellers,
+  );
   const now = context.clock.now();
 
   const bookingId = await createOnce(context, async (transaction) => {
@@ -87,8 +95,12 @@ export async function createStaffBooking(
       ),
       userId: null,
       travellers: buildTravellers(
-        input.travellerNames,
-        parseEligibleAges(departure, input),
+        travellerNames,
+        parseEligibleAges(
+          departure,
+          input,
+          (index) => !isPlaceholderName(travellerNames[index] ?? ''),
+        ),
         amounts.children,
       ),
       leadPhone: input.leadPhone,

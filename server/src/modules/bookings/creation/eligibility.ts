@@ -67,11 +67,16 @@ function findChildAgeError(
     : `The price is for a child of ${child.age}.`;
 }
 
+interface AgeRequest extends Pick<BookingRequest, 'travellers' | 'children'> {
+  travellerAges?: (number | null)[];
+}
+
 /** Returns the adults' ages to store, which is null for a package without age limits. */
 export function parseEligibleAges(
   terms: AgeTerms,
-  { travellers, travellerAges = [], children = [] }: BookingRequest,
-): number[] | null {
+  { travellers, travellerAges = [], children = [] }: AgeRequest,
+  isAgeRequired: (index: number) => boolean = () => true,
+): (number | null)[] | null {
   if (terms.minAge === null && terms.maxAge === null) return null;
   if (travellerAges.length > travellers) {
     throw new InvalidInputError({
@@ -83,9 +88,11 @@ export function parseEligibleAges(
   assertNoFieldErrors(
     range(travellers).map((index) => {
       const child = children[index - adultCount];
-      const age = travellerAges[index];
+      const age = travellerAges[index] ?? undefined;
+      const path = `travellerAges.${index}`;
+      if (age === undefined && !isAgeRequired(index)) return [path];
       return [
-        `travellerAges.${index}`,
+        path,
         child ? findChildAgeError(child, age) : findAdultAgeError(terms, age),
       ];
     }),

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../../database/transaction.ts';
 import { ConflictError } from '../../../http/errors.ts';
-import { MAX_TRAVELLERS } from '../../../shared/bookingRules.ts';
+import { MAX_GROUP_TRAVELLERS } from '../../../shared/bookingRules.ts';
 import { toIndiaDate } from '../../../utils/calendarDates.ts';
 import { addBookedSeats, type DepartureTerms } from './departureQueries.ts';
 import {
@@ -37,7 +37,7 @@ export function assertOnSale(
 export function countFreeSeats(departure: DepartureTerms): number {
   if (!departure.isUnlisted) return departure.seatsLeft;
   if (departure.seatsBooked === 0 && departure.isDayFull) return 0;
-  return MAX_TRAVELLERS - departure.seatsBooked;
+  return MAX_GROUP_TRAVELLERS - departure.seatsBooked;
 }
 
 export function assertSeatsAvailable(
