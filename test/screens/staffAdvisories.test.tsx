@@ -34,6 +34,7 @@ const closure = {
   liftedAt: null,
   status: 'current',
   pendingCount: 1,
+  substitutedCount: 0,
   movedCount: 2,
   cancelledCount: 0,
   departedCount: 0,

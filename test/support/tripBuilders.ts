@@ -63,9 +63,14 @@ export function buildChecklist(overrides = {}) {
     bookingId: 'booking-1',
     packageTitle: 'Dal Lake Romance',
     startDate: '2027-04-10',
+    travellers: [{ id: 'traveller-1', name: 'Aarav Sharma' }],
     items: [
-      { text: 'Original photo ID', isCompleted: true },
-      { text: 'Postpaid SIM', isCompleted: false },
+      {
+        text: 'Original photo ID',
+        isCompleted: true,
+        completedTravellerIds: ['traveller-1'],
+      },
+      { text: 'Postpaid SIM', isCompleted: false, completedTravellerIds: [] },
     ],
     completedCount: 1,
     ...overrides,

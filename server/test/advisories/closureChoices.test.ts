@@ -7,6 +7,7 @@ import {
   fetchSeatsBooked,
   moveTestBooking,
 } from '../support/builders.ts';
+import { fetchNeedsChoice } from '../support/closures.ts';
 import { cancelAndRefund, requestCancellation } from '../support/money.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import {
@@ -32,11 +33,6 @@ async function setUpClosure() {
 
 function fetchAnswers(staff, closure, query = '') {
   return fetchItems(staff, `/staff/advisories/${closure.id}/bookings?${query}`);
-}
-
-async function fetchNeedsChoice(client, booking) {
-  const body = await readBody(client.get(`/bookings/${booking.id}/advisories`));
-  return body.needsClosureChoice;
 }
 
 test('an affected traveller is asked to choose', async () => {

@@ -1,3 +1,4 @@
+import { closeSonmarg, createSonmargDeparture } from '../support/closures.ts';
 import { fetchItems, readBody } from '../support/serverClient.ts';
 import {
   createCompletedBooking,
@@ -208,6 +209,17 @@ async function createAccountRecords(fixture) {
   return { member, newTraveller, review, deletionRequest, hiddenAuthor };
 }
 
+async function createClosureRecords({ server, staff, traveller, booking }) {
+  const departure = await createSonmargDeparture(server);
+  return {
+    closedBooking: await createPaidBooking(traveller, departure),
+    dayClosure: await closeSonmarg(staff, '2027-07-21'),
+    checklist: await readBody(
+      traveller.get(`/bookings/${booking.id}/checklist`),
+    ),
+  };
+}
+
 async function createTaxRecords({ staff, traveller, departure }) {
   await registerOperator(staff);
   const booking = await createPaidBooking(traveller, departure);
@@ -236,6 +248,7 @@ export async function setUpInputRecords() {
   return {
     ...fixture,
     ...(await createCatalogueRecords(fixture)),
+    ...(await createClosureRecords(fixture)),
     ...(await createTaxRecords(fixture)),
     ...(await createBookingRecords(fixture)),
     ...(await createRefundRecords(fixture)),

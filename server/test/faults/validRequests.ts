@@ -144,7 +144,15 @@ function buildOverridesByOperation(records) {
     correctPayment: { id: records.cashPayment.id },
     voidPayment: { id: records.cashPayment.id },
     correctBooking: { travellerNames: ['Aarav Sharma', 'Meera Bhat'] },
-    updateChecklistItem: { text: 'Permit' },
+    updateChecklistItem: {
+      text: 'Permit',
+      travellerId: records.checklist.travellers[0].id,
+    },
+    substituteDay: {
+      id: records.dayClosure.id,
+      date: records.dayClosure.startDate,
+      bookingIds: [records.closedBooking.id],
+    },
     createPackage: { id: records.tier.id, days: 4 },
     editPackage: { days: 4 },
     updatePackage: { days: 4 },

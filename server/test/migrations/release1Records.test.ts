@@ -207,3 +207,23 @@ test.for(['images', 'videos'])('the stored %s are served', async (kind) => {
     expect(body).toEqual(await readFile(join(directory, fileName)));
   }
 });
+
+test("a booking's ticked item is ticked for each of its travellers", async () => {
+  const { staff } = await setUpUpgradedServer();
+
+  const { travellers, items } = await readBody(
+    staff.get('/bookings/d185fb61-503b-47a2-9d0d-2a0349d9b583/checklist'),
+  );
+
+  expect(
+    items.filter(
+      ({ completedTravellerIds }) => completedTravellerIds.length > 0,
+    ),
+  ).toEqual([
+    {
+      text: 'Postpaid SIM',
+      isCompleted: true,
+      completedTravellerIds: [travellers[0].id, travellers[1].id],
+    },
+  ]);
+});

@@ -1713,6 +1713,26 @@ const injectedRtkApi = api
         }),
         providesTags: ['Advisories', 'Bookings'],
       }),
+      listClosedDays: build.query<
+        ListClosedDaysApiResponse,
+        ListClosedDaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}/closed-days`,
+        }),
+        providesTags: ['Advisories', 'Bookings'],
+      }),
+      substituteDay: build.mutation<
+        SubstituteDayApiResponse,
+        SubstituteDayApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/advisories/${encodeURIComponent(String(queryArg.id))}/substitution`,
+          method: 'POST',
+          body: queryArg.daySubstitution,
+        }),
+        invalidatesTags: ['Advisories', 'Bookings', 'Vouchers'],
+      }),
       getRescheduleOptions: build.query<
         GetRescheduleOptionsApiResponse,
         GetRescheduleOptionsApiArg
@@ -2965,6 +2985,18 @@ export type ListClosureBookingsApiArg = {
   answer?: ClosureAnswer;
   cursor?: string;
 };
+export type ListClosedDaysApiResponse = /** status 200 Success */ {
+  items: ClosedDay[];
+  nextCursor: string | null;
+};
+export type ListClosedDaysApiArg = {
+  id: string;
+};
+export type SubstituteDayApiResponse = /** status 200 Success */ StaffAdvisory;
+export type SubstituteDayApiArg = {
+  id: string;
+  daySubstitution: DaySubstitution;
+};
 export type GetRescheduleOptionsApiResponse =
   /** status 200 Success */ RescheduleOptions;
 export type GetRescheduleOptionsApiArg = {
@@ -3391,6 +3423,7 @@ export type ItineraryDay = {
   title: string;
   text: string;
   picture: StoredImage | null;
+  destinationIds?: string[];
 };
 export type Meals = 'breakfast' | 'breakfast_and_dinner' | 'all_meals';
 export type Transport = 'private_cab' | 'shared_vehicle';
@@ -3596,6 +3629,8 @@ export type PackageInput = {
     title?: string;
     text: string;
     imageId?: string | null;
+    /** An advisory for one of these counts only on the days that name it. */
+    destinationIds?: string[];
   }[];
   inclusions: string[];
   exclusions?: string[];
@@ -3666,6 +3701,7 @@ export type EditablePackage = {
     title: string;
     text: string;
     picture: StoredImage | null;
+    destinationIds?: string[];
     imageId: string | null;
   }[];
   tiers: EditableTier[];
@@ -3693,6 +3729,8 @@ export type PackageChanges = {
     title?: string;
     text: string;
     imageId?: string | null;
+    /** An advisory for one of these counts only on the days that name it. */
+    destinationIds?: string[];
   }[];
   inclusions?: string[];
   exclusions?: string[];
@@ -5159,6 +5197,7 @@ export type StaffAdvisory = {
   liftedAt: string | null;
   status: 'current' | 'ended' | 'lifted';
   pendingCount: number;
+  substitutedCount: number;
   movedCount: number;
   cancelledCount: number;
   departedCount: number;
@@ -5214,7 +5253,8 @@ export type ClosurePreview = {
   onTripTravellerCount: number;
   packages: PackageClosureImpact[];
 };
-export type ClosureAnswer = 'pending' | 'moved' | 'cancelled' | 'departed';
+export type ClosureAnswer =
+  'pending' | 'substituted' | 'moved' | 'cancelled' | 'departed';
 export type ClosureBooking = {
   id: string;
   code: string;
@@ -5229,6 +5269,28 @@ export type ClosureBooking = {
   closedStartDate: string;
   paidPaise: number;
   answer: ClosureAnswer;
+};
+export type ClosedDay = {
+  /** The id of the booking. */
+  id: string;
+  userId: string | null;
+  leadName: string;
+  travellers: number;
+  packageTitle: string;
+  /** The day of the trip that is closed. */
+  day: number;
+  dayTitle: string;
+  /** If false, the itinerary does not say on which day it visits the destination. */
+  namesDestination: boolean;
+};
+export type DaySubstitution = {
+  title?: string;
+  text: string;
+  /** An advisory for one of these counts only on the days that name it. */
+  destinationIds?: string[];
+  /** The closure's day; a stale one is rejected. */
+  date: string;
+  bookingIds: string[];
 };
 export type RescheduleCandidate = {
   id: string;
@@ -5303,6 +5365,7 @@ export type ChangeOptions = {
     day: number;
     title: string;
     text: string;
+    destinationIds?: string[];
   }[];
 };
 export type ChangePreview = {
@@ -5360,6 +5423,8 @@ export type BookingChange = {
     day: number;
     title?: string;
     text: string;
+    /** An advisory for one of these counts only on the days that name it. */
+    destinationIds?: string[];
   }[];
   /** The new total in the preview; a different one is rejected. */
   expectedTotalPaise?: number;
@@ -5383,19 +5448,28 @@ export type Checklist = {
   bookingId: string;
   packageTitle: string;
   startDate: string;
+  travellers: {
+    id: string;
+    name: string;
+  }[];
   items: {
     text: string;
+    /** Every traveller has it. */
     isCompleted: boolean;
+    completedTravellerIds: string[];
   }[];
   completedCount: number;
 };
 export type ChecklistItemUpdate = {
   text: string;
   isCompleted: boolean;
+  /** Without it, the whole party is updated. */
+  travellerId?: string;
 };
 export type BookingReadiness = {
   bookingId: string;
   itemCount: number;
+  /** An item that only some travellers lack says who, or how many. */
   missingItems: string[];
   /** The newest voucher that any of the traveller's phones has stored. */
   voucherState: 'latest' | 'outdated' | 'missing';
@@ -5622,6 +5696,8 @@ export type QuotationInput = {
     title?: string;
     text: string;
     imageId?: string | null;
+    /** An advisory for one of these counts only on the days that name it. */
+    destinationIds?: string[];
   }[];
   advancePaise?: number;
   /** The start date means on arrival. */
@@ -5650,6 +5726,8 @@ export type QuotationRevision = {
     title?: string;
     text: string;
     imageId?: string | null;
+    /** An advisory for one of these counts only on the days that name it. */
+    destinationIds?: string[];
   }[];
   advancePaise?: number;
   /** The start date means on arrival. */
@@ -5763,6 +5841,7 @@ export const {
   useUpdateAdvisoryMutation,
   useEditAdvisoryMutation,
   useLiftAdvisoryMutation,
+  useSubstituteDayMutation,
   useRescheduleBookingMutation,
   useAddAddOnsMutation,
   useCorrectNamesMutation,

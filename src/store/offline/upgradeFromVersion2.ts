@@ -90,6 +90,17 @@ const UPGRADES: Record<string, (data: never) => unknown> = {
       ...summary,
     })),
   }),
+  listChecklists: (page: { items: { items: object[] }[] }) => ({
+    ...page,
+    items: page.items.map((checklist) => ({
+      travellers: [],
+      ...checklist,
+      items: checklist.items.map((item) => ({
+        completedTravellerIds: [],
+        ...item,
+      })),
+    })),
+  }),
   listDestinations: (page: {
     items: Omit<Destination, 'alternativeNames' | 'artwork'>[];
   }) => ({

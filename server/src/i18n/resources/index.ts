@@ -1,3 +1,5 @@
+export { advisories } from './advisories.ts';
+export { checklists } from './checklists.ts';
 export { input } from './input.ts';
 export { pages } from './pages.ts';
 export { paymentPages } from './paymentPages.ts';

@@ -30,7 +30,7 @@ export async function getAdvisoryForUpdate(
 }
 
 /**
- * Brings holds and notifications in line with the stored advisory. It is
+ * Ends the holds that the stored advisory closes, and sends its notifications. It is
  * idempotent, and locks the advisory before any booking.
  */
 export async function applyAdvisory(
@@ -54,7 +54,7 @@ export async function applyAdvisory(
 
   for (const booking of await claimReopenedBookings(transaction, advisoryId)) {
     await notifyUser(transaction, booking.userId, {
-      title: 'The closure no longer affects your trip',
+      title: (t) => t('advisories.reopenedTitle'),
       body: `${booking.packageTitle} · ${formatCalendarDate(booking.startDate)}`,
       path: `bookings/${booking.id}`,
     });
@@ -75,17 +75,22 @@ export async function applyCurrentAdvisories({
 }
 
 function buildAdvisoryNotification(
-  { destinationName, text, isClosure }: AdvisoryRow,
+  { destinationName: destination, text, isClosure }: AdvisoryRow,
   booking: BookingRow,
   now: Date,
 ): Notification {
   return {
-    title: isClosure
-      ? `${destinationName} is closed`
-      : `Travel update for ${destinationName}`,
+    title: (t) =>
+      isClosure
+        ? t('advisories.closureTitle', { destination })
+        : t('advisories.noticeTitle', { destination }),
     body:
       isClosure && canChooseUnderClosure(booking, now)
-        ? `Choose another date for ${booking.packageTitle}, or cancel with no fee. ${text}`
+        ? (t) =>
+            t('advisories.closureChoiceBody', {
+              packageTitle: booking.packageTitle,
+              text,
+            })
         : text,
     path: `bookings/${booking.id}`,
   };

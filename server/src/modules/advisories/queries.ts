@@ -51,26 +51,42 @@ export function listCurrentAdvisories(
   );
 }
 
-export function listDepartureAdvisories(
+export function listBookingAdvisories(
   database: Database,
-  departureId: string,
+  bookingId: string,
 ): Promise<AdvisoryRow[]> {
   return queryRows(
     database,
     sql`
       SELECT ${advisoryColumns} FROM ${advisoryTables}
       WHERE advisories.id IN (
-        SELECT advisory_id FROM departure_advisories WHERE departure_id = ${departureId}
+        SELECT advisory_id FROM booking_advisories WHERE booking_id = ${bookingId}
       )
       ORDER BY is_closure DESC, start_date, advisories.id`,
   );
 }
 
-export async function isDepartureClosed(
+/** The advisories of every booking of a departure, each with the booking that it affects. */
+export function listAdvisoriesByBooking(
   database: Database,
   departureId: string,
+): Promise<(AdvisoryRow & { bookingId: string })[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${advisoryColumns}, booking_id FROM ${advisoryTables}
+      JOIN booking_advisories ON advisory_id = advisories.id
+      JOIN bookings ON bookings.id = booking_id
+      WHERE departure_id = ${departureId}
+      ORDER BY advisories.is_closure DESC, start_date, advisories.id`,
+  );
+}
+
+export async function isBookingUnderClosure(
+  database: Database,
+  bookingId: string,
 ): Promise<boolean> {
-  const advisories = await listDepartureAdvisories(database, departureId);
+  const advisories = await listBookingAdvisories(database, bookingId);
   return advisories.some((advisory) => advisory.isClosure);
 }
 

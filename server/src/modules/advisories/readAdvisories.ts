@@ -5,7 +5,7 @@ import { assertBookingAccess } from '../bookings/access.ts';
 import { isTravellerHold } from '../bookings/creation/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
 import { hasStartDatePassed } from '../bookings/status/statusRules.ts';
-import { listDepartureAdvisories } from './queries.ts';
+import { listBookingAdvisories } from './queries.ts';
 import type { BookingAdvisories, StaffAdvisory } from './schemas.ts';
 import { findStaffAdvisory } from './staffQueries.ts';
 
@@ -28,7 +28,7 @@ export async function getBookingAdvisories(
 ): Promise<BookingAdvisories> {
   const booking = await findBooking(pool, bookingId);
   assertBookingAccess(booking, session);
-  const advisories = await listDepartureAdvisories(pool, booking.departureId);
+  const advisories = await listBookingAdvisories(pool, bookingId);
   return {
     advisories,
     needsClosureChoice:

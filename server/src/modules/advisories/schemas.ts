@@ -49,6 +49,7 @@ export const staffAdvisorySchema = z
     liftedAt: z.date().nullable(),
     status: z.enum(['current', 'ended', 'lifted']),
     pendingCount: z.int(),
+    substitutedCount: z.int(),
     movedCount: z.int(),
     cancelledCount: z.int(),
     departedCount: z.int(),
@@ -115,10 +116,11 @@ export const closurePreviewSchema = z
 export type ClosurePreview = z.output<typeof closurePreviewSchema>;
 
 export const closureAnswerSchema = z
-  .enum(['pending', 'moved', 'cancelled', 'departed'])
+  .enum(['pending', 'substituted', 'moved', 'cancelled', 'departed'])
   .meta({
     id: 'ClosureAnswer',
-    description: 'A departed traveller has no choice to make.',
+    description:
+      'A departed traveller, or one whose day was substituted, has no choice to make.',
   });
 
 export type ClosureAnswer = z.output<typeof closureAnswerSchema>;

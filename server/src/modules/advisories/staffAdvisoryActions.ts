@@ -123,9 +123,14 @@ async function notifyOfEdit(
     after.id,
   )) {
     await notifyUser(transaction, userId, {
-      title: after.isClosure
-        ? `Update on the closure of ${after.destinationName}`
-        : `New travel update for ${after.destinationName}`,
+      title: (t) =>
+        after.isClosure
+          ? t('advisories.closureEditedTitle', {
+              destination: after.destinationName,
+            })
+          : t('advisories.noticeEditedTitle', {
+              destination: after.destinationName,
+            }),
       body: after.text,
       path: `bookings/${id}`,
     });

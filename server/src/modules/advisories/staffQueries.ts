@@ -22,11 +22,11 @@ import type {
 const selectAnswerCounts = sql`
   SELECT ${closureAnswer} AS answer, booking_count
   FROM (
-    SELECT departure_id, closed_start_date, status, source, count(*) AS booking_count,
-      max(hold_expires_at) AS hold_expires_at
+    SELECT departure_id, closed_start_date, is_substituted, status, source,
+      count(*) AS booking_count, max(hold_expires_at) AS hold_expires_at
     FROM advisory_notifications JOIN bookings ON bookings.id = booking_id
     WHERE advisory_id = advisories.id AND closed_start_date IS NOT NULL
-    GROUP BY departure_id, closed_start_date, status, source, hold_expires_at IS NULL
+    GROUP BY departure_id, closed_start_date, is_substituted, status, source, hold_expires_at IS NULL
   ) AS bookings
   JOIN departures ON departures.id = bookings.departure_id`;
 
@@ -56,6 +56,7 @@ function buildStaffAdvisoryQuery(
       END AS status
     FROM ${advisoryTables}, LATERAL (
       SELECT ${buildAnswerCount('pending')} AS pending_count,
+        ${buildAnswerCount('substituted')} AS substituted_count,
         ${buildAnswerCount('moved')} AS moved_count,
         ${buildAnswerCount('cancelled')} AS cancelled_count,
         ${buildAnswerCount('departed')} AS departed_count
@@ -101,7 +102,7 @@ export function listClosureBookings(
     database,
     sql`
       WITH advisory_notifications AS (
-        SELECT booking_id, closed_start_date FROM advisory_notifications
+        SELECT booking_id, closed_start_date, is_substituted FROM advisory_notifications
         WHERE advisory_id = ${advisoryId} AND closed_start_date IS NOT NULL AND ${isAfterCursor}
         ORDER BY closed_start_date, booking_id
       )

@@ -7,6 +7,7 @@ import {
   creationCursorSchema,
   getCreationKey,
   toPage,
+  toSinglePage,
 } from '../../http/pagination.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { previewClosure } from './previewClosure.ts';
@@ -27,6 +28,12 @@ import {
   liftAdvisory,
 } from './staffAdvisoryActions.ts';
 import { listClosureBookings, listStaffAdvisories } from './staffQueries.ts';
+import { listClosedDays } from './substitution/queries.ts';
+import {
+  closedDaySchema,
+  daySubstitutionSchema,
+} from './substitution/schemas.ts';
+import { substituteDay } from './substitution/substituteDay.ts';
 
 export const staffAdvisoryRoutes: Route[] = [
   defineRoute({
@@ -138,5 +145,31 @@ export const staffAdvisoryRoutes: Route[] = [
         await listClosureBookings(pool, params.id, query),
         ({ closedStartDate, id }) => ({ closedStartDate, id }),
       ),
+  }),
+  defineRoute({
+    operationId: 'listClosedDays',
+    summary: 'List the bookings whose day a closure of one day can substitute',
+    method: 'get',
+    path: '/staff/advisories/:id/closed-days',
+    access: 'staff',
+    tags: ['Advisories', 'Bookings'],
+    params: idParamsSchema,
+    response: createPageSchema(closedDaySchema),
+    handle: async ({ pool }, { params }) =>
+      toSinglePage(await listClosedDays(pool, params.id)),
+  }),
+  defineRoute({
+    operationId: 'substituteDay',
+    summary:
+      'Replace the closed day of several bookings, and notify their travellers',
+    method: 'post',
+    path: '/staff/advisories/:id/substitution',
+    access: 'staff',
+    tags: ['Advisories', 'Bookings', 'Vouchers'],
+    params: idParamsSchema,
+    body: daySubstitutionSchema,
+    response: staffAdvisorySchema,
+    handle: (context, { session, params, body }) =>
+      substituteDay(context, session, params.id, body),
   }),
 ];

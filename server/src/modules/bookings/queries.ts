@@ -95,9 +95,7 @@ export const bookingTables = sql`
 /** A closure stops a trip that has not left, so its balance is not chased. */
 export const isAwaitingClosureChoice = sql`(
   bookings.status IN ('pending_payment', 'advance_paid', 'fully_paid', 'confirmed')
-  AND bookings.departure_id IN (
-    SELECT departure_id FROM departure_advisories WHERE is_closure
-  )
+  AND EXISTS (SELECT FROM booking_advisories WHERE booking_id = bookings.id AND is_closure)
 )`;
 
 export function findBooking(

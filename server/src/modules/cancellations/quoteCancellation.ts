@@ -2,7 +2,7 @@ import type { Context, Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
 import { assertStaff } from '../../http/authorizer.ts';
 import { ConflictError } from '../../http/errors.ts';
-import { isDepartureClosed } from '../advisories/queries.ts';
+import { isBookingUnderClosure } from '../advisories/queries.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { isTravellerHold } from '../bookings/creation/holds.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
@@ -37,7 +37,7 @@ export async function resolveCancellingParty(
   assertCancellable(booking);
   assertTravellerCanDecide(booking, session, now);
 
-  const isClosed = await isDepartureClosed(database, booking.departureId);
+  const isClosed = await isBookingUnderClosure(database, booking.id);
   if (isClosed && !hasStartDatePassed(booking, now)) return 'operator';
   return (
     cancelledBy ??

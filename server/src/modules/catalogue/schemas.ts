@@ -127,6 +127,7 @@ export const itineraryDaySchema = z
     title: z.string(),
     text: z.string(),
     picture: storedImageSchema.nullable(),
+    destinationIds: z.array(z.string()).optional(),
   })
   .meta({ id: 'ItineraryDay' });
 

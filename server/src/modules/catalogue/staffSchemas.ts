@@ -1,4 +1,4 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { intersection, uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
 import {
@@ -34,15 +34,32 @@ const MAX_DAY_TEXT_LENGTH = 2_000;
 
 const ageSchema = z.int().min(0).max(120);
 const textListSchema = z.array(createTextSchema(120).min(1)).max(30);
+const destinationIdsSchema = z
+  .array(createTextSchema(40))
+  .max(20)
+  .overwrite(uniq);
 
 export const itineraryDayInputSchema = z.object({
   day: z.int().min(1).max(MAX_DAYS),
   title: createTextSchema(80).default(''),
   text: createTextSchema(MAX_DAY_TEXT_LENGTH).min(1, 'Describe this day.'),
   imageId: z.uuid().nullish(),
+  destinationIds: destinationIdsSchema.optional().meta({
+    description:
+      'An advisory for one of these counts only on the days that name it.',
+  }),
 });
 
 export type ItineraryDayInput = z.output<typeof itineraryDayInputSchema>;
+
+/** Omits an empty list, so that a day equals its copy in a booking that was sold without one. */
+function restrictDayDestinations(
+  { destinationIds = [], ...day }: ItineraryDayInput,
+  packageDestinationIds: string[],
+): ItineraryDayInput {
+  const keptIds = intersection(destinationIds, packageDestinationIds);
+  return keptIds.length > 0 ? { ...day, destinationIds: keptIds } : day;
+}
 
 const packageFieldsSchema = z.object({
   title: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
@@ -55,7 +72,7 @@ const packageFieldsSchema = z.object({
   itinerary: z.array(itineraryDayInputSchema).max(MAX_DAYS),
   inclusions: textListSchema,
   exclusions: textListSchema,
-  destinationIds: z.array(createTextSchema(40)).max(20).overwrite(uniq),
+  destinationIds: destinationIdsSchema,
   images: z.array(z.uuid()).max(12).overwrite(uniq).meta({
     description: 'Ids of uploaded pictures; the first is the cover.',
   }),
@@ -96,6 +113,12 @@ export const packageInputSchema = packageFieldsSchema
       error: 'The itinerary has the same day twice.',
     },
   )
+  .overwrite((input) => ({
+    ...input,
+    itinerary: input.itinerary.map((day) =>
+      restrictDayDestinations(day, input.destinationIds),
+    ),
+  }))
   .meta({ id: 'PackageInput' });
 
 export type PackageInput = z.output<typeof packageInputSchema>;

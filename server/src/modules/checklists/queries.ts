@@ -11,19 +11,26 @@ import {
   bookingTables,
   type BookingRow,
 } from '../bookings/queries.ts';
+import type { Checklist } from './schemas.ts';
 
 export interface ChecklistRow extends BookingRow {
   checklist: string[];
-  completedItems: string[];
+  party: Checklist['travellers'];
+  completedItems: { text: string; travellerId: string }[];
 }
 
 /** A booking that has ended has no checklist. */
 function buildChecklistQuery(condition: Sql): Sql {
   return sql`
     SELECT ${bookingColumns}, packages.checklist,
-      ARRAY(
-        SELECT text FROM completed_checklist_items WHERE booking_id = bookings.id
-      ) AS completed_items
+      to_json(ARRAY(
+        SELECT json_build_object('id', id, 'name', name)
+        FROM booking_travellers WHERE booking_id = bookings.id ORDER BY position
+      )) AS party,
+      to_json(ARRAY(
+        SELECT json_build_object('text', text, 'travellerId', traveller_id)
+        FROM completed_checklist_items WHERE booking_id = bookings.id
+      )) AS completed_items
     FROM ${bookingTables}
     WHERE ${condition} AND bookings.status NOT IN ('completed', 'cancelled', 'expired')
     ORDER BY departures.start_date, bookings.created_at, bookings.id`;
@@ -59,27 +66,29 @@ export function listDepartureChecklistRows(
   );
 }
 
-export async function insertCompletedItem(
+export async function insertCompletedItems(
   database: Database,
-  bookingId: string,
+  travellerIds: string[],
   text: string,
 ): Promise<void> {
   await writeRows(
     database,
     sql`
-      INSERT INTO completed_checklist_items (booking_id, text)
-      VALUES (${bookingId}, ${text})
+      INSERT INTO completed_checklist_items (booking_id, traveller_id, text)
+      SELECT booking_id, id, ${text} FROM booking_travellers WHERE id = ANY (${travellerIds})
       ON CONFLICT DO NOTHING`,
   );
 }
 
-export async function deleteCompletedItem(
+export async function deleteCompletedItems(
   database: Database,
-  bookingId: string,
+  travellerIds: string[],
   text: string,
 ): Promise<void> {
   await writeRows(
     database,
-    sql`DELETE FROM completed_checklist_items WHERE booking_id = ${bookingId} AND text = ${text}`,
+    sql`
+      DELETE FROM completed_checklist_items
+      WHERE traveller_id = ANY (${travellerIds}) AND text = ${text}`,
   );
 }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { intersection, uniq } from 'es-toolkit';
 import type { Context, Session } from '../../context.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import {
@@ -9,14 +9,21 @@ import {
 import type { Checklist } from './schemas.ts';
 
 export function buildChecklist(row: ChecklistRow): Checklist {
-  const items = uniq(row.checklist).map((text) => ({
-    text,
-    isCompleted: row.completedItems.includes(text),
-  }));
+  const items = uniq(row.checklist).map((text) => {
+    const completedTravellerIds = intersection(
+      row.party.map(({ id }) => id),
+      row.completedItems
+        .filter((item) => item.text === text)
+        .map((item) => item.travellerId),
+    );
+    const isCompleted = completedTravellerIds.length === row.party.length;
+    return { text, isCompleted, completedTravellerIds };
+  });
   return {
     bookingId: row.id,
     packageTitle: row.packageTitle,
     startDate: row.startDate,
+    travellers: row.party,
     items,
     completedCount: items.filter((item) => item.isCompleted).length,
   };

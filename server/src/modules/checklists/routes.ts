@@ -36,7 +36,8 @@ export const checklistRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'updateChecklistItem',
-    summary: 'Mark one item of a checklist as completed or not',
+    summary:
+      'Mark one item as completed or not, for one traveller or the party',
     method: 'patch',
     path: '/bookings/:id/checklist',
     access: 'user',

@@ -2,7 +2,7 @@ import type { Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
-import { isDepartureClosed } from '../advisories/queries.ts';
+import { isBookingUnderClosure } from '../advisories/queries.ts';
 import {
   hasHoldEnded,
   isTravellerHold,
@@ -39,7 +39,7 @@ export async function getRescheduleTerms(
   assertMovable(booking, now);
   assertTravellerCanDecide(booking, session, now);
   const isStaff = session.role === 'staff';
-  const isUnderClosure = await isDepartureClosed(database, booking.departureId);
+  const isUnderClosure = await isBookingUnderClosure(database, booking.id);
   if (!isStaff && !isUnderClosure) {
     throw new ConflictError(
       'no_closure',

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type { Context, Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { listDepartureAdvisories } from '../advisories/queries.ts';
+import { listBookingAdvisories } from '../advisories/queries.ts';
 import type { Advisory } from '../advisories/schemas.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { buildOptionalImage } from '../media/images.ts';
@@ -46,7 +46,7 @@ async function loadVoucher(
   session: Session,
   row: VoucherRow,
 ): Promise<Voucher> {
-  const advisories = await listDepartureAdvisories(pool, row.departureId);
+  const advisories = await listBookingAdvisories(pool, row.id);
   const content = buildVersionedContent(row, advisories);
   return {
     ...content,

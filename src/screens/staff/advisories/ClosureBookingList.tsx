@@ -25,6 +25,11 @@ const ANSWER_TEXTS: Record<
     emptyTitle: 'Nobody to call',
     emptyMessage: 'No booking is waiting for a choice.',
   },
+  substituted: {
+    label: 'Day replaced',
+    emptyTitle: 'No day is replaced',
+    emptyMessage: 'Bookings that have a new plan for the day appear here.',
+  },
   moved: {
     label: 'Moved',
     emptyTitle: 'Nobody has moved',

@@ -1,4 +1,4 @@
-import { isEqual, pick, sortBy, union } from 'es-toolkit';
+import { compact, difference, isEqual, pick, sortBy, union } from 'es-toolkit';
 import type { Transaction } from '../../../database/transaction.ts';
 import { InvalidInputError } from '../../../http/errors.ts';
 import { publishInvalidation } from '../../../realtime/topics.ts';
@@ -15,9 +15,15 @@ export interface DayEdits {
   days?: ItineraryDayInput[];
   /** Ends the trip earlier or later. A day that returns has the package's plan. */
   dayCount?: number;
+  /** A destination that the trip no longer visits, even if no stored day names it. */
+  skippedDestinationId?: string;
 }
 
 type ItineraryValues = Pick<BookingItinerary, 'dayCount' | 'itinerary'>;
+
+function listNamedDestinationIds(itinerary: ItineraryDayInput[]): string[] {
+  return itinerary.flatMap(({ destinationIds = [] }) => destinationIds);
+}
 
 /**
  * Changes the days of one locked booking, and refreshes the screens that show them. The
@@ -54,15 +60,24 @@ export async function editBookingDays(
     stored.editedDays,
     changedDays.map(({ day }) => day),
   ).filter((day) => day <= dayCount);
+  // Otherwise a destination that loses its last day would count on every day.
+  const skippedDestinationIds = difference(
+    union(stored.skippedDestinationIds, [
+      ...listNamedDestinationIds(stored.itinerary),
+      ...compact([edits.skippedDestinationId]),
+    ]),
+    listNamedDestinationIds(itinerary),
+  );
   await updateBookingItinerary(transaction, booking.id, {
     dayCount,
     itinerary,
     editedDays,
+    skippedDestinationIds,
   });
   await publishInvalidation(
     transaction,
     { userId: booking.userId, staff: true },
-    ['Bookings', 'Vouchers'],
+    ['Advisories', 'Bookings', 'Vouchers'],
   );
   return {
     before: pick(stored, ['dayCount', 'itinerary']),

@@ -15,6 +15,8 @@ export interface BookingItinerary {
   itinerary: ItineraryDayInput[];
   /** The numbers of the days that were written for this booking. */
   editedDays: number[];
+  /** Destinations of the trip that it no longer visits, unless a day names them. */
+  skippedDestinationIds: string[];
 }
 
 /** A JSON array of the days in `days` that satisfy `condition`, which names one `item`. */
@@ -41,7 +43,8 @@ export function getBookingItinerary(
   return queryOneRow(
     database,
     sql`
-      SELECT day_count, terms.itinerary, edited_days, packages.itinerary AS package_itinerary
+      SELECT day_count, terms.itinerary, edited_days, skipped_destination_ids,
+        packages.itinerary AS package_itinerary
       FROM ${bookingTables} JOIN booking_terms AS terms ON booking_id = bookings.id
       WHERE bookings.id = ${bookingId}`,
   );
@@ -50,13 +53,14 @@ export function getBookingItinerary(
 export function updateBookingItinerary(
   transaction: Transaction,
   bookingId: string,
-  { dayCount, itinerary, editedDays }: BookingItinerary,
+  { dayCount, itinerary, editedDays, skippedDestinationIds }: BookingItinerary,
 ): Promise<void> {
   return writeOneRow(
     transaction,
     sql`
       WITH resized AS (UPDATE bookings SET day_count = ${dayCount} WHERE id = ${bookingId})
-      UPDATE booking_terms SET itinerary = ${JSON.stringify(itinerary)}, edited_days = ${editedDays}
+      UPDATE booking_terms SET itinerary = ${JSON.stringify(itinerary)}, edited_days = ${editedDays},
+        skipped_destination_ids = ${skippedDestinationIds}
       WHERE booking_id = ${bookingId}`,
   );
 }

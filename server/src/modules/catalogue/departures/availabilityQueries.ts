@@ -27,8 +27,11 @@ export const packageAvailability = sql`(
 export function buildClosureCondition(startDate: Sql): Sql {
   return sql`EXISTS (
     SELECT FROM advisories
-    WHERE is_closure
-      AND affects_trip(advisories, packages.destination_ids, ${startDate}, packages.days)
+    WHERE is_closure AND lifted_at IS NULL AND advisories.end_date >= ${startDate}
+      AND destination_id = ANY (packages.destination_ids) AND visits_destination(
+        destination_id, advisories.start_date, advisories.end_date,
+        ${startDate}, packages.days, packages.itinerary, packages.destination_ids
+      )
   )`;
 }
 
