@@ -97,8 +97,9 @@ BEGIN
     WHERE departures.id = target_departure_id;
   END IF;
   RETURN state || jsonb_build_object('closureIds', ARRAY(
-    SELECT advisory_id FROM departure_advisories
-    WHERE departure_id = target_departure_id AND is_closure
+    SELECT DISTINCT advisory_id FROM booking_advisories JOIN bookings ON bookings.id = booking_id
+    WHERE departure_id = target_departure_id AND is_closure AND progress <> 'cancelled'
+      AND bookings.id = coalesce(target_booking_id, bookings.id)
   ));
 END $$;
 
