@@ -14,7 +14,7 @@ export type BookingParams = {
     /** The price per person when Book was tapped, which can be before a sign-in. */
     shownPricePaise?: number;
   };
-  PaymentOptions: { bookingId: string };
+  PaymentOptions: { bookingId: string; partPaise?: number };
   Checkout: PaymentRequest;
   Split: { bookingId: string };
   Tracker: { bookingId: string };

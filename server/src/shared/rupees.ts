@@ -20,6 +20,14 @@ export function floorToRupee(amountPaise: number): number {
   return Math.floor(amountPaise / PAISE_PER_RUPEE) * PAISE_PER_RUPEE;
 }
 
+export function ceilPercentToRupee(
+  amountPaise: number,
+  percent: number,
+): number {
+  const rupees = Math.ceil((amountPaise * percent) / (100 * PAISE_PER_RUPEE));
+  return rupees * PAISE_PER_RUPEE;
+}
+
 export function sumAmounts(items: { amountPaise: number }[]): number {
   return items.reduce((sumPaise, item) => sumPaise + item.amountPaise, 0);
 }

@@ -7,6 +7,8 @@ import { ProgressBar } from '../content/ProgressBar';
 import { Text } from '../content/Text';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
+import { isDueOnArrival } from '../../../server/src/shared/paymentTerms';
+import { t } from '../../i18n/i18n';
 
 function describeNextAmount(booking: Booking): {
   label: string;
@@ -14,14 +16,19 @@ function describeNextAmount(booking: Booking): {
 } {
   if (booking.status === 'pending_payment') {
     return {
-      label: 'Advance due now',
+      label: t('bookingMoney.advanceDueNow'),
       amountPaise: booking.advancePaise - booking.paidPaise,
     };
   }
   if (booking.duePaise === 0)
-    return { label: 'Trip total', amountPaise: booking.totalPaise };
+    return {
+      label: t('bookingMoney.tripTotal'),
+      amountPaise: booking.totalPaise,
+    };
   return {
-    label: `Due ${formatDate(booking.balanceDueDate)}`,
+    label: isDueOnArrival(booking)
+      ? t('bookingMoney.dueOnArrival')
+      : t('bookingMoney.dueOn', { date: formatDate(booking.balanceDueDate) }),
     amountPaise: booking.duePaise,
   };
 }
@@ -33,9 +40,9 @@ export function AmountsCard({ booking }: { booking: Booking }): ReactNode {
   return (
     <Card>
       <Row wrap justify="space-between">
-        <Column accessible aria-label={`Paid: ${paid}`}>
+        <Column accessible aria-label={`${t('bookingMoney.paid')}: ${paid}`}>
           <Text variant="caption" color="textSecondary">
-            Paid
+            {t('bookingMoney.paid')}
           </Text>
           <Text variant="heading" color="primary">
             {paid}
@@ -54,7 +61,7 @@ export function AmountsCard({ booking }: { booking: Booking }): ReactNode {
         </Column>
       </Row>
       <ProgressBar
-        label="Share of the total paid"
+        label={t('bookingMoney.paidShare')}
         value={booking.paidPaise}
         max={booking.totalPaise}
       />

@@ -3,7 +3,7 @@ import { useToday } from '../../hooks/device/useServerTime';
 import type { Booking, BookingStatus } from '../../services/api/generatedApi';
 import type { Tone } from '../../theme/colors';
 import { Badge } from '../content/Badge';
-import { describeDueDate, STATUS_LABELS } from './bookingStatus';
+import { describeDueDate, getStatusLabel } from './bookingStatus';
 
 const STATUS_TONES: Partial<Record<BookingStatus, Tone>> = {
   pending_payment: 'warning',
@@ -40,7 +40,7 @@ export function BookingStatusBadge({
   return (
     <Badge
       tone={STATUS_TONES[booking.status]}
-      label={STATUS_LABELS[booking.status]}
+      label={getStatusLabel(booking.status)}
     />
   );
 }

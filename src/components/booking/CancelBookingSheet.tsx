@@ -16,6 +16,7 @@ import { FailureNotice } from '../feedback/Notice';
 import { QueryView } from '../feedback/QueryView';
 import { Column } from '../layout/Flex';
 import { Sheet } from '../layout/Sheet';
+import { t } from '../../i18n/i18n';
 
 interface CancelBookingSheetProps extends Pick<
   CancellationRequest,
@@ -49,12 +50,12 @@ export function CancelBookingSheet({
       expectedRefundPaise: quote.data?.refundPaise,
     };
     await cancelBooking({ id: bookingId, cancellationRequest }).unwrap();
-    showSuccess('Booking cancelled');
+    showSuccess(t('cancellation.done'));
     onClose();
   });
 
   return (
-    <Sheet title="Cancel this booking?" onClose={onClose}>
+    <Sheet title={t('cancellation.question')} onClose={onClose}>
       {children}
       <QueryView inline query={quote} skeletonHeights={[110]}>
         {(data) => <RefundBreakdown quote={data} />}
@@ -62,14 +63,18 @@ export function CancelBookingSheet({
       <FailureNotice failure={failure} />
       <Column gap={8}>
         <Button
-          label="Yes, cancel booking"
+          label={t('cancellation.confirm')}
           variant="danger"
           needsNetwork
           disabled={!quote.data}
           loading={isSubmitting}
           onPress={submit}
         />
-        <Button label="Keep booking" variant="tonal" onPress={onClose} />
+        <Button
+          label={t('cancellation.keep')}
+          variant="tonal"
+          onPress={onClose}
+        />
       </Column>
     </Sheet>
   );
@@ -79,32 +84,39 @@ function RefundBreakdown({ quote }: { quote: CancellationQuote }): ReactNode {
   if (quote.paidPaise === 0) {
     return (
       <Text variant="bodyLarge" color="textSecondary">
-        Nothing has been paid, and the seats are released at once.
+        {t('cancellation.nothingPaid')}
       </Text>
     );
   }
   return (
     <Column gap={12}>
-      <AmountRow label="Paid so far" amountPaise={quote.paidPaise} />
+      <AmountRow
+        label={t('cancellation.paidSoFar')}
+        amountPaise={quote.paidPaise}
+      />
       <AmountRow
         label={
           quote.keptFeePaise < quote.feePaise
-            ? `Cancellation fee (${quote.feePct}%, up to what is paid)`
-            : `Cancellation fee (${quote.feePct}%)`
+            ? t('cancellation.cappedFee', { percent: quote.feePct })
+            : t('cancellation.fee', { percent: quote.feePct })
         }
         amountPaise={-quote.keptFeePaise}
       />
       {quote.rewardDeductionPaise > 0 && (
         <AmountRow
-          label="Rewards from this booking, already spent"
+          label={t('cancellation.spentRewards')}
           amountPaise={-quote.rewardDeductionPaise}
         />
       )}
-      <AmountRow highlighted label="Refund" amountPaise={quote.refundPaise} />
+      <AmountRow
+        highlighted
+        label={t('bookingMoney.refund')}
+        amountPaise={quote.refundPaise}
+      />
       <Text variant="caption" color="textSecondary">
         {quote.rewardReversalPaise > 0 &&
-          `${formatRupees(quote.rewardReversalPaise)} of rewards from this booking will leave the wallet. `}
-        Nothing more is owed, and the seats are released at once.
+          `${t('cancellation.rewardReversal', { amount: formatRupees(quote.rewardReversalPaise) })} `}
+        {t('cancellation.nothingMoreOwed')}
       </Text>
     </Column>
   );

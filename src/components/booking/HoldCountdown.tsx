@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Booking } from '../../services/api/generatedApi';
 import { CountdownBadge } from '../content/CountdownBadge';
 import { getOpenHoldEnd } from './bookingStatus';
+import { t } from '../../i18n/i18n';
 
 export function HoldCountdown({
   booking,
@@ -13,7 +14,7 @@ export function HoldCountdown({
   return (
     <CountdownBadge
       endsAt={holdEnd}
-      formatLabel={(timeLeft) => `Seats held for ${timeLeft}`}
+      formatLabel={(timeLeft) => t('bookingMoney.seatsHeldFor', { timeLeft })}
     />
   );
 }

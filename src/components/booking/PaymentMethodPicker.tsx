@@ -13,6 +13,7 @@ import { OptionRow } from '../controls/OptionRow';
 import { RowGroup } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
 import { Section } from '../layout/Section';
+import { t } from '../../i18n/i18n';
 
 export type PaymentChoice =
   Pick<PaymentRequest, 'method' | 'emiMonths'> | { method: 'split' };
@@ -31,27 +32,32 @@ function listMethodOptions(offers: MethodOffers): MethodOption[] {
       choice: { method: 'upi' },
       icon: 'flash-outline',
       title: 'UPI',
-      description: `Get ${formatRupees(offers.upiCashbackPaise)} cashback`,
+      description:
+        offers.upiCashbackPaise > 0
+          ? t('payment.upiCashback', {
+              amount: formatRupees(offers.upiCashbackPaise),
+            })
+          : t('payment.upiWithoutCashback'),
       unavailableReason: offers.upiUnavailableReason,
     },
     {
       choice: { method: 'card' },
       icon: 'card-outline',
-      title: 'Card',
-      description: 'Credit or debit',
+      title: t('payment.card'),
+      description: t('payment.cardHint'),
     },
     {
       choice: { method: 'emi', emiMonths: 3 },
       icon: 'calendar-outline',
       title: 'EMI',
-      description: '3, 6 or 9 months on a credit card',
+      description: t('payment.emiHint'),
       unavailableReason: offers.emiUnavailableReason,
     },
     {
       choice: { method: 'split' },
       icon: 'people-outline',
-      title: 'Split with friends',
-      description: 'Each person pays by their own link',
+      title: t('payment.split'),
+      description: t('payment.splitHint'),
     },
   ];
 }
@@ -84,7 +90,7 @@ export function PaymentMethodPicker({
     (option) => canSplit || option.choice.method !== 'split',
   );
   return (
-    <Section title="Pay with">
+    <Section title={t('payment.payWith')}>
       <RowGroup>
         {options.map(
           ({
@@ -128,7 +134,7 @@ export function PaymentMethodPicker({
                     ))}
                   </Row>
                   <Text variant="caption" color="textSecondary">
-                    {"Monthly amounts, before your bank's interest."}
+                    {t('payment.emiNote')}
                   </Text>
                 </Column>
               )}

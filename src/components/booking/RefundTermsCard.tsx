@@ -6,6 +6,7 @@ import { Text } from '../content/Text';
 import { ListRow } from '../controls/ListRow';
 import { RowGroup } from '../layout/Card';
 import { Section } from '../layout/Section';
+import { t } from '../../i18n/i18n';
 
 interface RefundTermsCardProps {
   windows: RefundWindow[];
@@ -18,7 +19,7 @@ export function RefundTermsCard({
   paid,
 }: RefundTermsCardProps): ReactNode {
   return (
-    <Section title="If you cancel">
+    <Section title={t('cancellation.termsTitle')}>
       <RowGroup>
         {windows.map(
           ({
@@ -36,13 +37,16 @@ export function RefundTermsCard({
                 key={lastDate}
                 title={
                   lastDate
-                    ? `By ${formatDate(lastDate)}`
-                    : 'Until the trip starts'
+                    ? t('cancellation.byDate', { date: formatDate(lastDate) })
+                    : t('cancellation.untilStart')
                 }
                 subtitle={
                   feePct === 0
-                    ? 'No fee'
-                    : `${feePct}% fee (${formatRupees(feePaise)})`
+                    ? t('cancellation.noFee')
+                    : t('cancellation.windowFee', {
+                        percent: feePct,
+                        amount: formatRupees(feePaise),
+                      })
                 }
                 trailing={
                   <Text
@@ -50,8 +54,10 @@ export function RefundTermsCard({
                     color={refundPaise > 0 ? 'primary' : 'textSecondary'}
                   >
                     {refundPaise > 0
-                      ? `${formatRupees(refundPaise)} back`
-                      : 'No refund'}
+                      ? t('cancellation.amountBack', {
+                          amount: formatRupees(refundPaise),
+                        })
+                      : t('cancellation.noRefund')}
                   </Text>
                 }
               />
@@ -60,8 +66,7 @@ export function RefundTermsCard({
         )}
       </RowGroup>
       <Text variant="caption" color="textSecondary">
-        The fee comes out of what you have paid. You never owe more after
-        cancelling.
+        {t('cancellation.termsNote')}
       </Text>
     </Section>
   );

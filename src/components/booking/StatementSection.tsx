@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type {
   Booking,
@@ -17,8 +17,13 @@ import { Card, RowGroup } from '../layout/Card';
 import { Section } from '../layout/Section';
 import { getMethodLabel } from './paymentLabels';
 import { listStatementRows } from '../../../server/src/shared/statementRows';
+import { getLocale, t } from '../../i18n/i18n';
 
-const PURPOSE_LABELS = { advance: 'Advance', balance: 'Balance' };
+function getPurposeLabel({ purpose }: PaymentSummary): string {
+  return purpose === 'advance'
+    ? t('bookingMoney.advance')
+    : t('bookingMoney.balance');
+}
 
 /** What a booking is charged, what has moved, and what is left. */
 export function StatementSection({ booking }: { booking: Booking }): ReactNode {
@@ -26,18 +31,32 @@ export function StatementSection({ booking }: { booking: Booking }): ReactNode {
   const { entries, duePaise } = booking.statement;
   if (isClosed(booking) && entries.length === 0) return null;
 
-  const { charges, total, settlements } = listStatementRows(booking);
+  const { charges, total, settlements } = listStatementRows(
+    booking,
+    getLocale(),
+  );
   return (
-    <Section title="Statement">
+    <Section title={t('bookingMoney.statement')}>
       <Card>
-        {charges.map((row, index) => (
-          <AmountRow key={index} {...row} />
+        {charges.map(({ heading, ...row }, index) => (
+          <Fragment key={index}>
+            {heading ? (
+              <Text variant="captionStrong" style={styles.reason}>
+                {t('bookingMoney.changeReason', { reason: heading })}
+              </Text>
+            ) : null}
+            <AmountRow {...row} />
+          </Fragment>
         ))}
         {charges.length > 0 && <View style={styles.divider} />}
         {[total, ...settlements].map((row) => (
           <AmountRow key={row.label} {...row} />
         ))}
-        <AmountRow highlighted label="Left to pay" amountPaise={duePaise} />
+        <AmountRow
+          highlighted
+          label={t('bookingMoney.leftToPay')}
+          amountPaise={duePaise}
+        />
       </Card>
       {entries.length > 0 && (
         <RowGroup>
@@ -67,7 +86,7 @@ function EntryRow({ entry, payment }: EntryRowProps): ReactNode {
     <ListRow
       canStack
       title={joinDetails(
-        isPayment ? PURPOSE_LABELS[payment.purpose] : 'Refund',
+        isPayment ? getPurposeLabel(payment) : t('bookingMoney.refund'),
         getMethodLabel(entry.channel),
       )}
       subtitle={joinDetails(
@@ -76,7 +95,7 @@ function EntryRow({ entry, payment }: EntryRowProps): ReactNode {
         isPayment &&
           entry.channel === 'emi' &&
           payment.emiMonths !== null &&
-          `${payment.emiMonths} months`,
+          t('bookingMoney.emiMonths', { monthCount: payment.emiMonths }),
       )}
       trailing={
         <Text variant="bodyStrong">{formatRupees(entry.amountPaise)}</Text>
@@ -87,4 +106,10 @@ function EntryRow({ entry, payment }: EntryRowProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   divider: { height: 1, backgroundColor: colors.border },
+  reason: {
+    marginBottom: -4,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import type { Booking } from '../../services/api/generatedApi';
 import { formatDateRange } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 import { ClosureBadge } from '../advisories/ClosureBadge';
 import { MediaCard } from '../content/MediaCard';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Flex';
 import { BookingStatusBadge } from './BookingStatusBadge';
 import { HoldCountdown } from './HoldCountdown';
+import { t } from '../../i18n/i18n';
 
 export function TripCard({
   booking,
@@ -26,7 +27,7 @@ export function TripCard({
       title={booking.packageTitle}
       subtitle={joinDetails(
         dates,
-        formatCount(booking.travellers, 'traveller'),
+        t('common.travellerCount', { count: booking.travellers }),
       )}
       onPress={onPress}
     >
@@ -37,7 +38,11 @@ export function TripCard({
           <BookingStatusBadge booking={booking} />
         )}
         {booking.hasOpenBalance && (
-          <Text variant="captionStrong">{`${formatRupees(booking.duePaise)} due`}</Text>
+          <Text variant="captionStrong">
+            {t('bookingMoney.amountDue', {
+              amount: formatRupees(booking.duePaise),
+            })}
+          </Text>
         )}
       </Row>
       <ClosureBadge bookingId={booking.id} />

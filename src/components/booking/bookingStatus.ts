@@ -1,12 +1,17 @@
 import {
+  getStatusLabel as getLocalizedStatusLabel,
   isClosed,
   STATUS_LABELS,
 } from '../../../server/src/shared/bookingStatuses';
 import type { Booking } from '../../services/api/generatedApi';
 import { countDaysBetween, type CalendarDate } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
+import { getLocale, t } from '../../i18n/i18n';
 
 export { isClosed, STATUS_LABELS };
+
+export function getStatusLabel(status: Booking['status']): string {
+  return getLocalizedStatusLabel(status, getLocale());
+}
 
 export function isPast(booking: Pick<Booking, 'status'>): boolean {
   return isClosed(booking) || booking.status === 'completed';
@@ -57,9 +62,11 @@ export function describeDueDate(
   today: CalendarDate,
 ): string {
   const dayCount = countDaysBetween(today, dueDate);
-  if (dayCount < 0) return `${formatCount(-dayCount, 'day')} overdue`;
-  if (dayCount === 0) return 'Due today';
-  return dayCount === 1 ? 'Due tomorrow' : `Due in ${dayCount} days`;
+  if (dayCount < 0) return t('bookingMoney.overdue', { count: -dayCount });
+  if (dayCount === 0) return t('bookingMoney.dueToday');
+  return dayCount === 1
+    ? t('bookingMoney.dueTomorrow')
+    : t('bookingMoney.dueInDays', { dayCount });
 }
 
 /** Null when `booking` does not expire. A closed booking keeps its past `holdExpiresAt`. */

@@ -5,36 +5,46 @@ import type {
 } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import type { BadgeProps } from '../content/Badge';
+import { getMethodLabel as getLocalizedMethodLabel } from '../../../server/src/shared/paymentMethods';
+import { getLocale, t } from '../../i18n/i18n';
 
-export {
-  getEffectiveMethod,
-  getMethodLabel,
-} from '../../../server/src/shared/paymentMethods';
+export { getEffectiveMethod } from '../../../server/src/shared/paymentMethods';
 
-export const REFUND_REASON_LABELS: Record<Refund['reason'], string> = {
-  cancellation: 'The booking was cancelled',
-  operator_cancellation: 'Cancelled with no fee',
-  late_payment: 'A payment arrived after the booking ended',
-  surplus: 'More was paid than was due',
-  incomplete_advance: "The advance wasn't completed",
-  booking_change: 'A change lowered the total',
-};
+const REFUND_REASON_KEYS = {
+  cancellation: 'refund.reasonCancellation',
+  operator_cancellation: 'refund.reasonOperatorCancellation',
+  late_payment: 'refund.reasonLatePayment',
+  surplus: 'refund.reasonSurplus',
+  incomplete_advance: 'refund.reasonIncompleteAdvance',
+  booking_change: 'refund.reasonBookingChange',
+} as const;
 
-export const REFUND_DESTINATION_LABELS: Record<
-  RefundAllocation['destination'],
-  string
-> = {
-  gateway: 'To the account that paid',
-  wallet: 'To the Pamposh wallet',
-  manual: 'By hand, from our team',
-};
+const REFUND_DESTINATION_KEYS = {
+  gateway: 'refund.toGateway',
+  wallet: 'refund.toWallet',
+  manual: 'refund.toManual',
+} as const;
 
-const REFUND_STATUS_BADGES: Record<Refund['status'], BadgeProps> = {
-  requested: { label: 'Awaiting approval', tone: 'warning' },
-  processing: { label: 'On its way', tone: 'warning' },
-  succeeded: { label: 'Refunded', tone: 'success' },
-  failed: { label: 'Delayed', tone: 'error' },
-};
+const REFUND_STATUS_BADGES = {
+  requested: { key: 'refund.statusRequested', tone: 'warning' },
+  processing: { key: 'refund.statusProcessing', tone: 'warning' },
+  succeeded: { key: 'refund.statusSucceeded', tone: 'success' },
+  failed: { key: 'refund.statusFailed', tone: 'error' },
+} as const;
+
+export function getMethodLabel(method: string): string {
+  return getLocalizedMethodLabel(method, getLocale());
+}
+
+export function getRefundReasonLabel(reason: Refund['reason']): string {
+  return t(REFUND_REASON_KEYS[reason]);
+}
+
+export function getRefundDestinationLabel(
+  destination: RefundAllocation['destination'],
+): string {
+  return t(REFUND_DESTINATION_KEYS[destination]);
+}
 
 /** Staff approved ₹0, or spent rewards took the whole amount, so no money moved. */
 export function isEmptyRefund({ status, amountPaise }: Refund): boolean {
@@ -42,15 +52,16 @@ export function isEmptyRefund({ status, amountPaise }: Refund): boolean {
 }
 
 export function getRefundBadge(refund: Refund): BadgeProps {
-  return isEmptyRefund(refund)
-    ? { label: 'Nothing to return', tone: 'neutral' }
-    : REFUND_STATUS_BADGES[refund.status];
+  if (isEmptyRefund(refund))
+    return { label: t('refund.statusEmpty'), tone: 'neutral' };
+  const { key, tone } = REFUND_STATUS_BADGES[refund.status];
+  return { label: t(key), tone };
 }
 
 export function getRefundTitle(refund: Refund): string {
   return isEmptyRefund(refund)
-    ? 'No refund'
-    : `${formatRupees(refund.amountPaise)} refund`;
+    ? t('refund.emptyTitle')
+    : t('refund.title', { amount: formatRupees(refund.amountPaise) });
 }
 
 export function isReceived({

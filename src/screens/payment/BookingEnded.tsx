@@ -3,20 +3,27 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import type { ScreenProps } from '../../routes/screenProps';
 import type { Booking } from '../../services/api/generatedApi';
+import type { IconName } from '../../components/content/Icon';
+import { t } from '../../i18n/i18n';
 
-const EXPIRED_TEXT = {
-  icon: 'time-outline',
-  title: 'The seats were released',
-  message:
-    "The advance didn't reach us in time. If money left your account, it will restore this booking or come back to you.",
-} as const;
-
-const CANCELLED_TEXT = {
-  icon: 'close',
-  title: 'This booking was cancelled',
-  message:
-    'There is nothing to pay. If money has just left your account, it will come back to you.',
-} as const;
+function describeEnding(status: Booking['status']): {
+  icon: IconName;
+  title: string;
+  message: string;
+} {
+  if (status === 'expired') {
+    return {
+      icon: 'time-outline',
+      title: t('payment.expiredTitle'),
+      message: t('payment.expiredMessage'),
+    };
+  }
+  return {
+    icon: 'close',
+    title: t('payment.cancelledTitle'),
+    message: t('payment.cancelledMessage'),
+  };
+}
 
 interface BookingEndedProps {
   booking: Booking;
@@ -31,9 +38,9 @@ export function BookingEnded({
   return (
     <EmptyState
       tone="warning"
-      {...(status === 'expired' ? EXPIRED_TEXT : CANCELLED_TEXT)}
+      {...describeEnding(status)}
       action={{
-        label: 'Book again',
+        label: t('payment.bookAgain'),
         needsNetwork: true,
         onPress: () =>
           navigation.replace('BookingForm', {
@@ -44,7 +51,7 @@ export function BookingEnded({
       }}
     >
       <Button
-        label="View booking"
+        label={t('payment.viewBooking')}
         variant="tonal"
         onPress={() => navigation.popTo('Tracker', { bookingId })}
       />

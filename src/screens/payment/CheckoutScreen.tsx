@@ -11,6 +11,7 @@ import { PaymentWait } from './PaymentWait';
 import { usePaymentAttempt } from './usePaymentAttempt';
 import { isClosed } from '../../components/booking/bookingStatus';
 import { BookingEnded } from './BookingEnded';
+import { t } from '../../i18n/i18n';
 
 const RETRYABLE_CODES = [
   'unreachable',
@@ -23,7 +24,7 @@ export function CheckoutScreen({
   navigation,
   route,
 }: ScreenProps<'Checkout'>): ReactNode {
-  const { bookingId } = route.params;
+  const { bookingId, amountPaise } = route.params;
   const { data: booking } = useBookingQuery(bookingId);
   const { payment, outcome, startFailure, startNewAttempt, reopenPaymentPage } =
     usePaymentAttempt(route.params);
@@ -31,7 +32,11 @@ export function CheckoutScreen({
   const openTracker = (): void => navigation.popTo('Tracker', { bookingId });
   const failureProps = {
     booking,
-    onChangeMethod: () => navigation.replace('PaymentOptions', { bookingId }),
+    onChangeMethod: () =>
+      navigation.replace('PaymentOptions', {
+        bookingId,
+        partPaise: amountPaise,
+      }),
     onOpenTracker: openTracker,
   };
 
@@ -45,7 +50,7 @@ export function CheckoutScreen({
       return (
         <PaymentFailure
           {...failureProps}
-          title="Payment didn't start"
+          title={t('payment.notStarted')}
           message={startFailure.message}
           onRetry={
             RETRYABLE_CODES.includes(startFailure.code)
@@ -59,8 +64,10 @@ export function CheckoutScreen({
       return (
         <PaymentFailure
           {...failureProps}
-          title="Payment didn't go through"
-          message={`Your bank didn't confirm the ${formatRupees(outcome.amountPaise)} payment. If money left your account, it will go towards this booking or come back to you.`}
+          title={t('payment.failedTitle')}
+          message={t('payment.failedMessage', {
+            amount: formatRupees(outcome.amountPaise),
+          })}
           purpose={outcome.purpose}
           onRetry={startNewAttempt}
         />
@@ -76,7 +83,9 @@ export function CheckoutScreen({
   }
 
   return (
-    <Screen header={<Header title="Payment" onBack={navigation.goBack} />}>
+    <Screen
+      header={<Header title={t('payment.title')} onBack={navigation.goBack} />}
+    >
       {renderState()}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Column } from '../../components/layout/Flex';
 import type { Booking, PaymentPurpose } from '../../services/api/generatedApi';
+import { t } from '../../i18n/i18n';
 
 interface PaymentFailureProps {
   title: string;
@@ -48,17 +49,21 @@ export function PaymentFailure({
             <HoldCountdown booking={booking} />
           </Column>
           {onRetry && (
-            <Button label="Try again" needsNetwork onPress={onRetry} />
+            <Button
+              label={t('payment.tryAgain')}
+              needsNetwork
+              onPress={onRetry}
+            />
           )}
           <Button
-            label="Pay another way"
+            label={t('payment.payAnotherWay')}
             variant="tonal"
             needsNetwork
             onPress={onChangeMethod}
           />
         </>
       ) : (
-        <Button label="View booking" onPress={onOpenTracker} />
+        <Button label={t('payment.viewBooking')} onPress={onOpenTracker} />
       )}
     </EmptyState>
   );

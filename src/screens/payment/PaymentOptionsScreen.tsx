@@ -28,6 +28,10 @@ import type { RequestFailure } from '../../services/api/requestFailure';
 import { formatRupees } from '../../utils/money';
 import { isClosed } from '../../components/booking/bookingStatus';
 import { BookingEnded } from './BookingEnded';
+import { canPayInParts } from '../../../server/src/shared/paymentTerms';
+import { PartRow } from './PartRow';
+import { usePaymentPart } from './usePaymentPart';
+import { t } from '../../i18n/i18n';
 
 export function PaymentOptionsScreen(
   props: ScreenProps<'PaymentOptions'>,
@@ -39,7 +43,9 @@ export function PaymentOptionsScreen(
   if (booking && isClosed(booking)) {
     return (
       <Screen
-        header={<Header title="Payment" onBack={props.navigation.goBack} />}
+        header={
+          <Header title={t('payment.title')} onBack={props.navigation.goBack} />
+        }
       >
         <BookingEnded booking={booking} navigation={props.navigation} />
       </Screen>
@@ -51,7 +57,7 @@ export function PaymentOptionsScreen(
   return (
     <QueryScreen
       query={query}
-      title="Payment"
+      title={t('payment.title')}
       onBack={props.navigation.goBack}
       skeletonHeights={[106, 110, 200]}
     >
@@ -59,7 +65,7 @@ export function PaymentOptionsScreen(
         <PaymentOptionsForm
           {...props}
           booking={booking}
-          options={options}
+          fullOptions={options}
           rejection={rejection}
         />
       )}
@@ -69,7 +75,8 @@ export function PaymentOptionsScreen(
 
 interface PaymentOptionsFormProps extends ScreenProps<'PaymentOptions'> {
   booking: Booking | undefined;
-  options: PaymentOptions;
+  /** For all that is due. */
+  fullOptions: PaymentOptions;
   /** Set when the booking stops being payable while the screen is open. */
   rejection: RequestFailure | undefined;
 }
@@ -78,7 +85,7 @@ function PaymentOptionsForm({
   navigation,
   route,
   booking,
-  options,
+  fullOptions,
   rejection,
 }: PaymentOptionsFormProps): ReactNode {
   const { bookingId } = route.params;
@@ -87,11 +94,26 @@ function PaymentOptionsForm({
   });
   const [usesWallet, setUsesWallet] = useState(true);
 
+  const { partPaise, setPartPaise, partQuery } = usePaymentPart(
+    route.params,
+    fullOptions,
+  );
+  const options = partQuery.data ?? fullOptions;
+  const isPartPending = partPaise !== undefined && !partQuery.data;
+
   const isAdvance = options.purpose === 'advance';
   const walletDebitPaise = usesWallet ? options.maxWalletDebitPaise : 0;
   const offers = usesWallet ? options.offersWithWallet : options.offers;
+  const canSplit =
+    isAdvance && booking?.hasSplit === false && partPaise === undefined;
   const choice = resolvePaymentChoice(preferredChoice, offers);
-  const verb = choice.method === 'split' ? 'Split' : 'Pay';
+  const amount = formatRupees(offers.amountPaise);
+
+  function changePart(amountPaise: number): void {
+    setPartPaise(amountPaise);
+    if (preferredChoice.method === 'split')
+      setPreferredChoice({ method: 'upi' });
+  }
 
   function openPayment(): void {
     if (choice.method === 'split')
@@ -99,6 +121,7 @@ function PaymentOptionsForm({
     navigation.replace('Checkout', {
       ...choice,
       bookingId,
+      amountPaise: partPaise,
       walletDebitPaise,
       expectedAmountPaise: offers.amountPaise,
     });
@@ -108,7 +131,11 @@ function PaymentOptionsForm({
     <Screen
       header={
         <Header
-          title={`Pay the ${options.purpose}`}
+          title={
+            isAdvance
+              ? t('payment.payAdvanceTitle')
+              : t('payment.payBalanceTitle')
+          }
           onBack={navigation.goBack}
         />
       }
@@ -117,7 +144,13 @@ function PaymentOptionsForm({
           <FailureNotice failure={rejection} />
         ) : (
           <Button
-            label={`${verb} ${formatRupees(offers.amountPaise)}`}
+            label={
+              choice.method === 'split'
+                ? t('payment.splitAmount', { amount })
+                : t('payment.payAmount', { amount })
+            }
+            disabled={isPartPending}
+            loading={isPartPending && partQuery.isFetching}
             icon="lock-closed"
             needsNetwork
             onPress={openPayment}
@@ -129,28 +162,53 @@ function PaymentOptionsForm({
         {booking && <TripCard booking={booking} />}
         <Card>
           <AmountRow
-            label={isAdvance ? 'Advance due' : 'Balance due'}
+            label={
+              isAdvance ? t('payment.advanceDue') : t('payment.balanceDue')
+            }
             amountPaise={options.duePaise}
           />
+          {partPaise !== undefined && !isPartPending && (
+            <AmountRow
+              label={t('payment.leftForLater')}
+              amountPaise={partPaise - options.duePaise}
+            />
+          )}
           {walletDebitPaise > 0 && (
             <AmountRow
-              label="From your wallet"
+              label={t('payment.fromWallet')}
               amountPaise={-walletDebitPaise}
             />
           )}
           <AmountRow
             highlighted
-            label="Pay now"
+            label={t('payment.payNow')}
             amountPaise={offers.amountPaise}
           />
         </Card>
+        {isPartPending && (
+          <FailureNotice
+            failure={partQuery.failure}
+            onRetry={() => void partQuery.refetch()}
+          />
+        )}
+        {canPayInParts(fullOptions) && (
+          <PartRow
+            options={fullOptions}
+            partPaise={partPaise}
+            onChange={changePart}
+          />
+        )}
         {options.maxWalletDebitPaise > 0 && (
           <RowGroup>
             <OptionRow
               role="checkbox"
               leading={<IconCircle icon="wallet-outline" />}
-              title={`Use ${formatRupees(options.maxWalletDebitPaise)} from your wallet`}
-              subtitle={`You have ${formatRupees(options.walletPaise)}. It can cover up to 10% of the balance.`}
+              title={t('payment.useWallet', {
+                amount: formatRupees(options.maxWalletDebitPaise),
+              })}
+              subtitle={t('payment.walletHint', {
+                amount: formatRupees(options.walletPaise),
+              })}
               selected={usesWallet}
               onPress={() => setUsesWallet(!usesWallet)}
             />
@@ -158,11 +216,11 @@ function PaymentOptionsForm({
         )}
         <PaymentMethodPicker
           offers={offers}
-          canSplit={isAdvance && booking?.hasSplit === false}
+          canSplit={canSplit}
           choice={choice}
           onChange={setPreferredChoice}
         />
-        {booking && (
+        {booking && partPaise === undefined && (
           <RefundTermsCard
             windows={booking.refundWindows}
             paid={isAdvance ? 'advance' : 'total'}

@@ -6,9 +6,9 @@ import { useRequestPushPermission } from '../../hooks/sync/usePushRegistration';
 import { api, type PaymentOutcome } from '../../services/api/generatedApi';
 import { useAppDispatch } from '../../store/store';
 import { formatRupees } from '../../utils/money';
+import { t } from '../../i18n/i18n';
 
 const CONTINUE_DELAY_MS = 2_500;
-const SUCCESS_TITLE = 'Payment received';
 
 interface PaymentSuccessProps {
   outcome: PaymentOutcome;
@@ -31,34 +31,38 @@ export function PaymentSuccess({
 
     void notificationAsync(NotificationFeedbackType.Success);
     // VoiceOver has no live regions, and this screen closes by itself.
-    AccessibilityInfo.announceForAccessibility(SUCCESS_TITLE);
+    AccessibilityInfo.announceForAccessibility(t('payment.received'));
     void requestPushPermission();
     const timeout = setTimeout(continueToTracker, CONTINUE_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [dispatch, isReturned, requestPushPermission]);
 
-  const action = { label: 'View booking', onPress: onContinue };
+  const action = { label: t('payment.viewBooking'), onPress: onContinue };
   if (isReturned) {
     return (
       <EmptyState
         icon="return-down-back"
         tone="warning"
-        title={`We're returning ${formatRupees(outcome.refundedPaise)}`}
-        message="Your payment arrived after the booking had ended or was already paid. The refund takes 5 to 7 working days."
+        title={t('payment.returningTitle', {
+          amount: formatRupees(outcome.refundedPaise),
+        })}
+        message={t('payment.returningMessage')}
         action={action}
       />
     );
   }
-  const cashback =
-    outcome.cashbackPaise > 0
-      ? ` Your ${formatRupees(outcome.cashbackPaise)} cashback is in your wallet.`
-      : '';
+  const amount = formatRupees(outcome.amountPaise);
+  const cashback = formatRupees(outcome.cashbackPaise);
   return (
     <EmptyState
       icon="checkmark"
       tone="success"
-      title={SUCCESS_TITLE}
-      message={`Thank you. You paid ${formatRupees(outcome.amountPaise)}.${cashback}`}
+      title={t('payment.received')}
+      message={
+        outcome.cashbackPaise > 0
+          ? t('payment.receivedWithCashback', { amount, cashback })
+          : t('payment.receivedMessage', { amount })
+      }
       action={action}
     />
   );

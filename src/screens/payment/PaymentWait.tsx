@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Column } from '../../components/layout/Flex';
 import type { Booking } from '../../services/api/generatedApi';
+import { t } from '../../i18n/i18n';
 
 const STILL_CHECKING_DELAY_MS = 8_000;
 
@@ -28,20 +29,16 @@ export function PaymentWait({
     <EmptyState
       icon="shield-checkmark-outline"
       tone="success"
-      title={isSlow ? 'Still checking' : 'Waiting for your payment'}
-      message={
-        isSlow
-          ? "Banks can take a few minutes. If you have paid, don't pay again: your booking updates by itself."
-          : 'Finish on the secure payment page, then come back here.'
-      }
+      title={isSlow ? t('payment.slowTitle') : t('payment.waitingTitle')}
+      message={isSlow ? t('payment.slowMessage') : t('payment.waitingMessage')}
     >
       <Column gap={16} align="center">
-        <Spinner label="Checking the payment" size="large" />
+        <Spinner label={t('payment.checking')} size="large" />
         <HoldCountdown booking={booking} />
       </Column>
       {onReopen && (
         <Button
-          label="Open the payment page"
+          label={t('payment.openPage')}
           variant="tonal"
           needsNetwork
           onPress={onReopen}

@@ -3,6 +3,7 @@ import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Flex';
+import { t } from '../../i18n/i18n';
 
 interface ClosureChoiceCardProps {
   onReschedule: () => void;
@@ -17,22 +18,18 @@ export function ClosureChoiceCard({
     <Card>
       <Column gap={4}>
         <Text role="heading" variant="heading">
-          What would you like to do?
+          {t('tracker.closureQuestion')}
         </Text>
-        <Text color="textSecondary">
-          {
-            "This trip can't run as planned. Another date costs the same, and cancelling is free."
-          }
-        </Text>
+        <Text color="textSecondary">{t('tracker.closureMessage')}</Text>
       </Column>
       <Column gap={8}>
         <Button
-          label="Choose another date"
+          label={t('tracker.chooseAnotherDate')}
           needsNetwork
           onPress={onReschedule}
         />
         <Button
-          label="Cancel with no fee"
+          label={t('tracker.cancelWithoutFee')}
           variant="tonal"
           needsNetwork
           onPress={onCancel}

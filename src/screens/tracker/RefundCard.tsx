@@ -3,8 +3,8 @@ import {
   getRefundBadge,
   getRefundTitle,
   isEmptyRefund,
-  REFUND_DESTINATION_LABELS,
-  REFUND_REASON_LABELS,
+  getRefundDestinationLabel,
+  getRefundReasonLabel,
 } from '../../components/booking/paymentLabels';
 import { AmountRow } from '../../components/content/AmountRow';
 import { Badge } from '../../components/content/Badge';
@@ -14,13 +14,14 @@ import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
 import type { Refund } from '../../services/api/generatedApi';
 import { formatInstant } from '../../utils/dates';
+import { t } from '../../i18n/i18n';
 
-const STATUS_HINTS: Partial<Record<Refund['status'], string>> = {
-  requested: 'Our team checks each refund before it is sent.',
-  processing: 'Banks take 5 to 7 working days.',
-  failed:
-    "The bank didn't accept this refund. Our team has been told and will send it again.",
-};
+const STATUS_HINT_KEYS = {
+  requested: 'refund.requestedHint',
+  processing: 'refund.processingHint',
+  failed: 'refund.failedHint',
+  succeeded: undefined,
+} as const;
 
 function listRefundSteps({
   createdAt,
@@ -28,9 +29,9 @@ function listRefundSteps({
   completedAt,
 }: Refund): TimelineStep[] {
   const milestones = [
-    { label: 'Requested', at: createdAt },
-    { label: 'Approved', at: approvedAt },
-    { label: 'Money returned', at: completedAt },
+    { label: t('refund.stepRequested'), at: createdAt },
+    { label: t('refund.stepApproved'), at: approvedAt },
+    { label: t('refund.stepReturned'), at: completedAt },
   ];
   const nextIndex = milestones.findIndex(({ at }) => !at);
   return milestones.map(({ label, at }, index) => {
@@ -40,7 +41,7 @@ function listRefundSteps({
 }
 
 export function RefundCard({ refund }: { refund: Refund }): ReactNode {
-  const hint = STATUS_HINTS[refund.status];
+  const hintKey = STATUS_HINT_KEYS[refund.status];
   return (
     <Card>
       <Column>
@@ -48,26 +49,26 @@ export function RefundCard({ refund }: { refund: Refund }): ReactNode {
           <Text variant="heading">{getRefundTitle(refund)}</Text>
           <Badge {...getRefundBadge(refund)} />
         </Row>
-        <Text color="textSecondary">{REFUND_REASON_LABELS[refund.reason]}</Text>
+        <Text color="textSecondary">{getRefundReasonLabel(refund.reason)}</Text>
       </Column>
       {!isEmptyRefund(refund) && <Timeline steps={listRefundSteps(refund)} />}
       {refund.allocations.map(({ destination, status, amountPaise }) => (
         <AmountRow
           key={destination + status}
-          label={REFUND_DESTINATION_LABELS[destination]}
+          label={getRefundDestinationLabel(destination)}
           amountPaise={amountPaise}
         />
       ))}
       {refund.rewardDeductionPaise > 0 && (
         <AmountRow
-          label="Kept for rewards already spent"
+          label={t('refund.keptForRewards')}
           amountPaise={refund.rewardDeductionPaise}
         />
       )}
-      {refund.note && <Text>{`From our team: ${refund.note}`}</Text>}
-      {hint && (
+      {refund.note && <Text>{t('refund.note', { note: refund.note })}</Text>}
+      {hintKey && (
         <Text variant="caption" color="textSecondary">
-          {hint}
+          {t(hintKey)}
         </Text>
       )}
     </Card>

@@ -1,13 +1,22 @@
 import type { ReactNode } from 'react';
-import { describeDueDate } from '../../components/booking/bookingStatus';
+import { isDueOnArrival } from '../../../server/src/shared/paymentTerms';
 import { Notice } from '../../components/feedback/Notice';
 import { useSecondsUntil, useToday } from '../../hooks/device/useServerTime';
 import type { Booking } from '../../services/api/generatedApi';
 import { countDaysBetween, formatCountdown } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { HOLD_MINUTES } from '../../../server/src/shared/bookingRules';
+import { t } from '../../i18n/i18n';
 
 const REMINDER_DAYS_BEFORE_DUE = 3;
+
+function describeBalanceDue(dayCount: number): string {
+  if (dayCount < 0) return t('tracker.balanceOverdue', { count: -dayCount });
+  if (dayCount === 0) return t('tracker.balanceDueToday');
+  return dayCount === 1
+    ? t('tracker.balanceDueTomorrow')
+    : t('tracker.balanceDueInDays', { dayCount });
+}
 
 /** The hold's countdown, or the balance reminder that needs no push permission. */
 export function StatusNotice({ booking }: { booking: Booking }): ReactNode {
@@ -20,16 +29,27 @@ export function StatusNotice({ booking }: { booking: Booking }): ReactNode {
     );
   if (booking.status === 'expired') return <HoldEndedNotice />;
 
-  const isDueSoon =
-    countDaysBetween(today, booking.balanceDueDate) <= REMINDER_DAYS_BEFORE_DUE;
+  const dayCount = countDaysBetween(today, booking.balanceDueDate);
+  const isDueSoon = dayCount <= REMINDER_DAYS_BEFORE_DUE;
   if (!booking.hasOpenBalance || booking.isAwaitingClosureChoice || !isDueSoon)
     return null;
+
+  const amount = formatRupees(booking.duePaise);
+  if (isDueOnArrival(booking) && dayCount > 0) {
+    return (
+      <Notice
+        icon="wallet-outline"
+        title={t('tracker.balanceDueOnArrival')}
+        message={t('tracker.arrivalReminder', { amount })}
+      />
+    );
+  }
   return (
     <Notice
-      tone={booking.balanceDueDate < today ? 'error' : 'warning'}
+      tone={dayCount < 0 ? 'error' : 'warning'}
       icon="alarm-outline"
-      title={`Balance ${describeDueDate(booking.balanceDueDate, today).toLowerCase()}`}
-      message={`Please pay the remaining ${formatRupees(booking.duePaise)}, or chat with us if you need more time.`}
+      title={describeBalanceDue(dayCount)}
+      message={t('tracker.balanceReminder', { amount })}
     />
   );
 }
@@ -51,11 +71,13 @@ function HoldNotice({
     <Notice
       tone="warning"
       icon="time-outline"
-      title={`Seats held for ${formatCountdown(secondsLeft)}`}
+      title={t('bookingMoney.seatsHeldFor', {
+        timeLeft: formatCountdown(secondsLeft),
+      })}
       message={
         hasOpenAttempt
-          ? 'If you have just paid, this page updates as soon as your bank confirms. If not, pay the advance to keep them.'
-          : 'Pay the advance before the timer ends to keep them.'
+          ? t('tracker.holdAttemptMessage')
+          : t('tracker.holdMessage')
       }
     />
   );
@@ -66,8 +88,8 @@ function IndefiniteHoldNotice(): ReactNode {
     <Notice
       tone="warning"
       icon="time-outline"
-      title="Your seats are held"
-      message="Pay the advance to secure the trip, or chat with us if you have already paid."
+      title={t('tracker.openHoldTitle')}
+      message={t('tracker.openHoldMessage')}
     />
   );
 }
@@ -76,8 +98,8 @@ function HoldEndedNotice(): ReactNode {
   return (
     <Notice
       icon="time-outline"
-      title="The seats were released"
-      message={`The advance wasn't paid within ${HOLD_MINUTES} minutes. You can book again.`}
+      title={t('tracker.holdEndedTitle')}
+      message={t('tracker.holdEndedMessage', { minuteCount: HOLD_MINUTES })}
     />
   );
 }

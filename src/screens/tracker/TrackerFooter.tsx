@@ -10,6 +10,7 @@ import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import { useHasPassed } from '../../hooks/device/useServerTime';
 import type { ScreenProps } from '../../routes/screenProps';
 import type { Booking } from '../../services/api/generatedApi';
+import { t } from '../../i18n/i18n';
 
 interface TrackerFooterProps extends Pick<
   ScreenProps<'Tracker'>,
@@ -26,7 +27,7 @@ export function TrackerFooter(props: TrackerFooterProps): ReactNode {
     isClosed(booking) || (booking.duePaise > 0 && !needsClosureChoice);
   const isExtraNarrow = useIsExtraNarrow();
   const chatProps = {
-    label: 'Chat',
+    label: t('tracker.chat'),
     variant: 'tonal',
     icon: 'chatbubble-ellipses-outline',
     onPress: () => navigation.navigate('Chat', { bookingId: booking.id }),
@@ -52,7 +53,7 @@ function MainAction({ booking, navigation }: TrackerFooterProps): ReactNode {
   if (isClosed(booking) || hasHoldEnded) {
     return (
       <Button
-        label="Book again"
+        label={t('tracker.bookAgain')}
         grow
         onPress={() => navigation.navigate('Package', { packageId })}
       />
@@ -61,7 +62,7 @@ function MainAction({ booking, navigation }: TrackerFooterProps): ReactNode {
   if (isHold && booking.hasSplit) {
     return (
       <Button
-        label="View the split"
+        label={t('tracker.viewSplit')}
         grow
         needsNetwork
         onPress={() => navigation.navigate('Split', { bookingId })}
@@ -70,7 +71,7 @@ function MainAction({ booking, navigation }: TrackerFooterProps): ReactNode {
   }
   return (
     <Button
-      label={isHold ? 'Pay advance' : 'Pay balance'}
+      label={isHold ? t('tracker.payAdvance') : t('tracker.payBalance')}
       grow
       needsNetwork
       onPress={() => navigation.navigate('PaymentOptions', { bookingId })}

@@ -10,7 +10,8 @@ import { useAppSelector } from '../../store/store';
 import { radii } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatDateRange } from '../../utils/dates';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
+import { t } from '../../i18n/i18n';
 
 export function TrackerHeader({
   booking,
@@ -30,12 +31,12 @@ export function TrackerHeader({
       <Row justify="space-between">
         <IconButton
           icon="chevron-back"
-          label="Back"
+          label={t('tracker.back')}
           isRepeatable
           variant="overlay"
           onPress={onBack}
         />
-        {isLive && <Badge icon="radio-button-on" label="Live" />}
+        {isLive && <Badge icon="radio-button-on" label={t('tracker.live')} />}
       </Row>
       <Column>
         <Text
@@ -50,7 +51,7 @@ export function TrackerHeader({
         <Text color="onHeader" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {joinDetails(
             formatDateRange(booking.startDate, booking.endDate),
-            formatCount(booking.travellers, 'traveller'),
+            t('common.travellerCount', { count: booking.travellers }),
             booking.code,
           )}
         </Text>

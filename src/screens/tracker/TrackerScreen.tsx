@@ -28,6 +28,7 @@ import { StatementSection } from '../../components/booking/StatementSection';
 import { useToday } from '../../hooks/device/useServerTime';
 import { useTaxQuery } from '../../components/tax/TaxSection';
 import { TrackerTaxSection } from './TrackerTaxSection';
+import { t } from '../../i18n/i18n';
 
 export function TrackerScreen({
   navigation,
@@ -37,7 +38,7 @@ export function TrackerScreen({
   return (
     <QueryScreen
       query={query}
-      title="Your booking"
+      title={t('tracker.title')}
       onBack={navigation.goBack}
       skeletonHeights={[96, 240, 88]}
     >
@@ -118,7 +119,7 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
         <TrackerTaxSection booking={booking} query={taxQuery} />
         {canTravellerCancel(booking, today) && !needsClosureChoice && (
           <TextButton
-            label="Cancel booking"
+            label={t('tracker.cancelBooking')}
             color="error"
             disabled={!isOnline}
             onPress={() => setActiveSheet('cancel')}

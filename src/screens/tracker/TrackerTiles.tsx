@@ -11,6 +11,7 @@ import { Row } from '../../components/layout/Flex';
 import { useShareReceipt } from '../../hooks/device/useShareFile';
 import { useChecklistQuery } from '../../hooks/queries/useTripQueries';
 import type { Booking } from '../../services/api/generatedApi';
+import { t } from '../../i18n/i18n';
 
 interface TrackerTilesProps {
   booking: Booking;
@@ -30,24 +31,27 @@ export function TrackerTiles({
   if (isUpcomingOrRunning(booking)) {
     tiles.push({
       icon: 'ticket-outline',
-      title: 'Trip pass',
-      subtitle: 'Works offline',
+      title: t('tracker.tripPass'),
+      subtitle: t('tracker.worksOffline'),
       onPress: onOpenVoucher,
     });
   }
   if (checklist && checklist.items.length > 0) {
     tiles.push({
       icon: 'checkbox-outline',
-      title: 'Get ready',
-      subtitle: `${checklist.completedCount} of ${checklist.items.length} done`,
+      title: t('tracker.getReady'),
+      subtitle: t('tracker.checklistProgress', {
+        completedCount: checklist.completedCount,
+        itemCount: checklist.items.length,
+      }),
       onPress: onOpenChecklist,
     });
   }
   if (booking.payments.some(isReceived)) {
     tiles.push({
       icon: 'receipt-outline',
-      title: 'Receipt',
-      subtitle: receipt.isSubmitting ? 'Preparing…' : 'PDF',
+      title: t('tracker.receipt'),
+      subtitle: receipt.isSubmitting ? t('tracker.preparing') : 'PDF',
       onPress: receipt.submit,
     });
   }

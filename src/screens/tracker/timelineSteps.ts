@@ -1,7 +1,7 @@
 import {
   describeDueDate,
+  getStatusLabel,
   isClosed,
-  STATUS_LABELS,
 } from '../../components/booking/bookingStatus';
 import { isReceived } from '../../components/booking/paymentLabels';
 import type { TimelineStep } from '../../components/content/Timeline';
@@ -11,6 +11,8 @@ import {
   formatInstant,
   type CalendarDate,
 } from '../../utils/dates';
+import { isDueOnArrival } from '../../../server/src/shared/paymentTerms';
+import { t } from '../../i18n/i18n';
 
 const STATUS_ORDER: BookingStatus[] = [
   'pending_payment',
@@ -56,9 +58,12 @@ function describeFutureStatus(
   status: BookingStatus,
   today: CalendarDate,
 ): string | undefined {
-  if (status === 'advance_paid') return 'Due now';
-  if (status === 'fully_paid')
-    return describeDueDate(booking.balanceDueDate, today);
+  if (status === 'advance_paid') return t('tracker.dueNow');
+  if (status === 'fully_paid') {
+    return isDueOnArrival(booking) && today < booking.startDate
+      ? t('bookingMoney.dueOnArrival')
+      : describeDueDate(booking.balanceDueDate, today);
+  }
   if (status === 'on_trip') return formatDate(booking.startDate, 'd MMM');
   if (status === 'completed') return formatDate(booking.endDate, 'd MMM');
   return undefined;
@@ -70,7 +75,7 @@ export function listTimelineSteps(
 ): TimelineStep[] {
   if (isClosed(booking)) {
     return booking.stageHistory.map((entry) => ({
-      label: STATUS_LABELS[entry.status],
+      label: getStatusLabel(entry.status),
       state: isClosed(entry) ? 'failed' : 'done',
       detail: formatInstant(entry.at),
     }));
@@ -80,7 +85,7 @@ export function listTimelineSteps(
     (status) => !findReachedTime(booking, status),
   );
   return STATUS_ORDER.map((status) => {
-    const label = STATUS_LABELS[status];
+    const label = getStatusLabel(status);
     const reachedAt = findReachedTime(booking, status);
     if (reachedAt)
       return { label, state: 'done', detail: formatInstant(reachedAt) };

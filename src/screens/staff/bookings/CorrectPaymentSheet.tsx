@@ -16,6 +16,7 @@ import {
 } from '../../../services/api/generatedApi';
 import { isBlank } from '../../../utils/text';
 import { PaymentValues, PaymentFields } from './PaymentFields';
+import { useCashLimitCheck } from './useCashLimitCheck';
 
 interface CorrectPaymentSheetProps {
   booking: Booking;
@@ -30,6 +31,10 @@ export function CorrectPaymentSheet({
 }: CorrectPaymentSheetProps): ReactNode {
   const [correctPayment] = useCorrectPaymentMutation();
   const sendWithPaidAmount = useExpectedAmount(booking.paidPaise);
+  const { confirmPayment, cashLimitSheet } = useCashLimitCheck(
+    booking,
+    payment.id,
+  );
   const { showSuccess } = useToast();
   const form = useForm<PaymentValues>({
     defaultValues: {
@@ -46,6 +51,12 @@ export function CorrectPaymentSheet({
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
     async ({ method, amount, receivedOn, reference, reason }) => {
+      const isNewAmount = dirtyFields.method || dirtyFields.amount;
+      if (
+        isNewAmount &&
+        !(await confirmPayment(method, parseRupees(amount) ?? 0))
+      )
+        return;
       const changes = {
         ...(dirtyFields.method && { method }),
         ...(dirtyFields.amount && { amountPaise: parseRupees(amount) }),
@@ -80,6 +91,7 @@ export function CorrectPaymentSheet({
         loading={isSubmitting}
         onPress={submit}
       />
+      {cashLimitSheet}
     </Sheet>
   );
 }

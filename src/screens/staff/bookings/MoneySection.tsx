@@ -7,7 +7,7 @@ import {
 import {
   getRefundTitle,
   isReceived,
-  REFUND_REASON_LABELS,
+  getRefundReasonLabel,
 } from '../../../components/booking/paymentLabels';
 import { Badge } from '../../../components/content/Badge';
 import { ListRow } from '../../../components/controls/ListRow';
@@ -25,6 +25,7 @@ import { formatRupees } from '../../../utils/money';
 import { PaymentLinkRow } from './PaymentLinkRow';
 import { ManagerNotice } from '../../../components/operations/ManagerNotice';
 import { useIsManager } from '../../../hooks/session/useSession';
+import { PaymentTermsRow } from './PaymentTermsRow';
 
 interface MoneySectionProps {
   booking: Booking;
@@ -67,7 +68,7 @@ export function MoneySection({
             <ListRow
               key={refund.id}
               title={getRefundTitle(refund)}
-              subtitle={REFUND_REASON_LABELS[refund.reason]}
+              subtitle={getRefundReasonLabel(refund.reason)}
               trailing={<Badge {...getStaffRefundBadge(refund)} />}
               onPress={needsStaffAction(refund) ? onOpenRefunds : undefined}
             />
@@ -81,6 +82,7 @@ export function MoneySection({
               onPress={onGoodwillRefund}
             />
           )}
+          {booking.duePaise > 0 && <PaymentTermsRow booking={booking} />}
           {booking.duePaise > 0 && <PaymentLinkRow booking={booking} />}
           {hasReceipt && <ReceiptRow booking={booking} />}
         </RowGroup>

@@ -1,22 +1,28 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import {
+  MAX_UPI_PAISE,
+  MIN_PART_PAISE,
+} from '../../../../server/src/shared/paymentTerms';
+import { PartAmountField } from '../../../components/booking/PartAmountField';
 import { Text } from '../../../components/content/Text';
 import { Button } from '../../../components/controls/Button';
 import { ListRow } from '../../../components/controls/ListRow';
-import { Card } from '../../../components/layout/Card';
-import { Column } from '../../../components/layout/Flex';
+import { TextButton } from '../../../components/controls/TextButton';
+import { FailureNotice, Notice } from '../../../components/feedback/Notice';
 import { Sheet } from '../../../components/layout/Sheet';
 import { getLeadName } from '../../../components/operations/bookingLabels';
-import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
-import { useSubmit } from '../../../hooks/forms/useSubmit';
 import { useToast } from '../../../hooks/device/useToast';
+import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
+import { useSubmit } from '../../../hooks/forms/useSubmit';
 import {
   useCreatePaymentLinkMutation,
   type Booking,
-  type CreatePaymentLinkApiResponse,
+  type CreatePaymentLinkApiResponse as PaymentLink,
 } from '../../../services/api/generatedApi';
-import { formatRupees } from '../../../utils/money';
-import { formatPhone } from '../../../utils/phoneNumbers';
+import { formatRupees, parseRupees } from '../../../utils/money';
+import { MessageActions } from './MessageActions';
 
 export function PaymentLinkRow({ booking }: { booking: Booking }): ReactNode {
   const isOnline = useIsOnline();
@@ -39,7 +45,11 @@ export function PaymentLinkRow({ booking }: { booking: Booking }): ReactNode {
         onPress={submit}
       />
       {link && (
-        <PaymentLinkSheet booking={booking} link={link} onClose={clearLink} />
+        <PaymentLinkSheet
+          booking={booking}
+          initialLink={link}
+          onClose={clearLink}
+        />
       )}
     </>
   );
@@ -47,39 +57,80 @@ export function PaymentLinkRow({ booking }: { booking: Booking }): ReactNode {
 
 interface PaymentLinkSheetProps {
   booking: Booking;
-  link: CreatePaymentLinkApiResponse;
+  initialLink: PaymentLink;
   onClose: () => void;
 }
 
 function PaymentLinkSheet({
   booking,
-  link,
+  initialLink,
   onClose,
 }: PaymentLinkSheetProps): ReactNode {
-  const { openWhatsApp, shareMessage } = useExternalLinks();
-  const message = `Hello ${getLeadName(booking)}, you can pay ${formatRupees(link.amountPaise)} for ${booking.packageTitle} (${booking.code}) here: ${link.url}`;
+  // Undefined while staff enter another amount.
+  const [link, setLink] = useState<PaymentLink | undefined>(initialLink);
   return (
     <Sheet title="Send a payment link" onClose={onClose}>
-      <Card>
-        <Text
-          variant="caption"
-          color="textSecondary"
-        >{`To ${formatPhone(booking.leadPhone)}`}</Text>
-        <Text selectable>{message}</Text>
-      </Card>
-      <Column gap={8}>
-        <Button
-          label="Send on WhatsApp"
-          icon="logo-whatsapp"
-          onPress={() => openWhatsApp(booking.leadPhone, message)}
-        />
-        <Button
-          label="Share another way"
-          icon="share-outline"
-          variant="tonal"
-          onPress={() => shareMessage(message)}
-        />
-      </Column>
+      {link ? (
+        <>
+          {link.amountPaise > MAX_UPI_PAISE && (
+            <Notice
+              tone="warning"
+              message={`UPI takes up to ${formatRupees(MAX_UPI_PAISE)} at a time. If they pay by UPI, send a link for each part.`}
+            />
+          )}
+          <MessageActions
+            phone={booking.leadPhone}
+            message={`Hello ${getLeadName(booking)}, you can pay ${formatRupees(link.amountPaise)} for ${booking.packageTitle} (${booking.code}) here: ${link.url}`}
+          />
+          {booking.duePaise > MIN_PART_PAISE && (
+            <TextButton
+              label="Ask for another amount"
+              onPress={() => setLink(undefined)}
+            />
+          )}
+        </>
+      ) : (
+        <PartLinkForm booking={booking} onCreated={setLink} />
+      )}
     </Sheet>
+  );
+}
+
+interface PartLinkFormProps {
+  booking: Booking;
+  onCreated: (link: PaymentLink) => void;
+}
+
+function PartLinkForm({ booking, onCreated }: PartLinkFormProps): ReactNode {
+  const [createLink] = useCreatePaymentLinkMutation();
+  const form = useForm({ defaultValues: { amount: '' } });
+  const { submit, isSubmitting, failure } = useFormSubmit(
+    form,
+    async ({ amount }) => {
+      const paymentLinkRequest = { amountPaise: parseRupees(amount) };
+      onCreated(
+        await createLink({ id: booking.id, paymentLinkRequest }).unwrap(),
+      );
+    },
+    { amountPaise: 'amount' },
+  );
+  return (
+    <>
+      <Text color="textSecondary">
+        {`${formatRupees(booking.duePaise)} is due. A link for an amount can be paid once, so make one for each person or part.`}
+      </Text>
+      <PartAmountField
+        form={form}
+        label="Amount to ask for"
+        duePaise={booking.duePaise}
+      />
+      <FailureNotice failure={failure} />
+      <Button
+        label="Make the link"
+        needsNetwork
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </>
   );
 }

@@ -28,6 +28,7 @@ import { LostResponseResult } from './LostResponseResult';
 import { useExpectedAmount } from '../../../hooks/forms/useExpectedAmount';
 import { useToday } from '../../../hooks/device/useServerTime';
 import { PaymentValues, PaymentFields } from './PaymentFields';
+import { useCashLimitCheck } from './useCashLimitCheck';
 
 const TITLE = 'Record a payment';
 
@@ -65,6 +66,7 @@ export function RecordPaymentSheet({
   const { getKey } = useIdempotencyKey();
   const { createdItem, trackRequest } = useLostResponse(booking.payments);
   const sendWithPaidAmount = useExpectedAmount(booking.paidPaise);
+  const { confirmPayment, cashLimitSheet } = useCashLimitCheck(booking);
   const today = useToday();
   const { showSuccess } = useToast();
   // The method and the amount start empty, so that staff enter what they really received.
@@ -81,6 +83,7 @@ export function RecordPaymentSheet({
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
     async (values) => {
+      if (!(await confirmPayment(values.method, amountPaise))) return;
       const request = sendWithPaidAmount((expectedPaidPaise) =>
         recordPayment({
           id: booking.id,
@@ -155,6 +158,7 @@ export function RecordPaymentSheet({
         loading={isSubmitting}
         onPress={submit}
       />
+      {cashLimitSheet}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import {
-  REFUND_DESTINATION_LABELS,
-  REFUND_REASON_LABELS,
+  getRefundDestinationLabel,
+  getRefundReasonLabel,
 } from '../../../components/booking/paymentLabels';
 import { AmountRow } from '../../../components/content/AmountRow';
 import { Badge, BadgeProps } from '../../../components/content/Badge';
@@ -22,7 +22,7 @@ const STALLED_BADGE: BadgeProps = { label: 'Stuck', tone: 'error' };
 
 function describeAllocation({ destination, status }: RefundAllocation): string {
   if (status === 'failed') return 'Not sent';
-  if (destination !== 'manual') return REFUND_DESTINATION_LABELS[destination];
+  if (destination !== 'manual') return getRefundDestinationLabel(destination);
   return status === 'succeeded' ? 'Returned by hand' : 'To return by hand';
 }
 
@@ -58,7 +58,7 @@ export function RefundQueueCard({
         )}
         onPress={onOpenBooking}
       >
-        <Text>{REFUND_REASON_LABELS[refund.reason]}</Text>
+        <Text>{getRefundReasonLabel(refund.reason)}</Text>
       </CardSummary>
       <Column gap={8}>
         {isRequested && <AmountRow label="Paid" amountPaise={item.paidPaise} />}
