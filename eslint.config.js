@@ -1,6 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
+const literalTextConfig = require('./eslint.literalText');
 
 module.exports = defineConfig(
   {
@@ -79,6 +80,7 @@ module.exports = defineConfig(
       ],
     },
   },
+  literalTextConfig,
   {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

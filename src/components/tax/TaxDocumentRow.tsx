@@ -19,6 +19,14 @@ function AmountOrStatus({ document }: { document: TaxDocument }): ReactNode {
   return <Text variant="bodyStrong">{formatRupees(document.totalPaise)}</Text>;
 }
 
+const KIND_KEYS = {
+  receipt_voucher: 'tax.receipt_voucher',
+  refund_voucher: 'tax.refund_voucher',
+  invoice: 'tax.invoice',
+  credit_note: 'tax.credit_note',
+  debit_note: 'tax.debit_note',
+} as const;
+
 /** Opens the share sheet on the document's PDF. */
 export function TaxDocumentRow({
   document,
@@ -31,7 +39,7 @@ export function TaxDocumentRow({
   return (
     <ListRow
       canStack
-      title={t(`tax.${kind}`)}
+      title={t(KIND_KEYS[kind])}
       subtitle={
         isSubmitting
           ? t('tax.preparing')
