@@ -33,6 +33,8 @@ const MODULE_ORDER = [
   'chat',
   'waitlist',
   'vouchers',
+  'drivers',
+  'reservations',
   'checklists',
   'operations',
   'tax',

@@ -6,9 +6,11 @@ CREATE TABLE drivers (
   name text NOT NULL,
   phone text NOT NULL,
   -- The default of a new reservation.
-  vehicle text
+  vehicle text,
+  -- A removed driver leaves the lists, and stays on past reservations.
+  is_removed boolean NOT NULL DEFAULT false
 );
-CREATE UNIQUE INDEX drivers_name_phone_key ON drivers (name, phone);
+CREATE UNIQUE INDEX drivers_name_phone_key ON drivers (name, phone) WHERE NOT is_removed;
 
 CREATE TABLE booking_arrivals (
   booking_id uuid PRIMARY KEY REFERENCES bookings,
@@ -177,26 +179,34 @@ SELECT booking_id, departure_id, trip_state, position,
   stay ->> 'name' AS name, stay ->> 'address' AS address, stay ->> 'phone' AS phone
 FROM passes, jsonb_array_elements(details -> 'stays') WITH ORDINALITY AS stays (stay, position);
 
--- The location is the last part of the address. A number keeps apart the hotels that share
--- a name and a location and differ in their address or phone.
-INSERT INTO hotels (name, location, address, phone)
-SELECT name, location || CASE WHEN number > 1 THEN ' (' || number || ')' ELSE '' END, address, phone
-FROM (
-  SELECT *, row_number() OVER (
-    PARTITION BY lower(name), lower(location) ORDER BY address NULLS FIRST
-  ) AS number
-  FROM (
-    SELECT name, address, phone,
-      coalesce(nullif(left(trim(split_part(address, ',', -1)), 50), ''), 'Kashmir') AS location
-    FROM pass_stays
-    UNION
-    SELECT name, address, phone, location FROM hotels
-  ) AS distinct_hotels
-) AS numbered_hotels
-WHERE address IS NOT NULL;
+-- Finds or inserts the hotel of a stay that was typed into a trip pass. A new hotel's location
+-- is the last part of its address, with a number if that name and location are taken.
+CREATE FUNCTION save_typed_hotel(typed_name text, typed_address text, typed_phone text)
+RETURNS uuid LANGUAGE plpgsql AS $$
+DECLARE
+  base_location text :=
+    coalesce(nullif(left(trim(split_part(typed_address, ',', -1)), 50), ''), 'Kashmir');
+  attempt integer := 1;
+  hotel_id uuid;
+BEGIN
+  SELECT id INTO hotel_id FROM hotels
+  WHERE lower(name) = lower(typed_name) AND name = typed_name
+    AND coalesce(address, location) = typed_address AND phone IS NOT DISTINCT FROM typed_phone;
+  WHILE hotel_id IS NULL LOOP
+    INSERT INTO hotels (name, location, address, phone) VALUES (
+      typed_name, base_location || CASE WHEN attempt > 1 THEN ' (' || attempt || ')' ELSE '' END,
+      typed_address, typed_phone
+    ) ON CONFLICT DO NOTHING RETURNING id INTO hotel_id;
+    attempt := attempt + 1;
+  END LOOP;
+  RETURN hotel_id;
+END $$;
 
 INSERT INTO reservations (booking_id, departure_id, kind, hotel_id, status, trip_state)
-SELECT booking_id, departure_id, 'stay', hotels.id, 'confirmed', trip_state
-FROM pass_stays JOIN hotels ON (hotels.name, hotels.address) = (pass_stays.name, pass_stays.address)
-  AND hotels.phone IS NOT DISTINCT FROM pass_stays.phone
-ORDER BY position;
+SELECT booking_id, departure_id, 'stay', save_typed_hotel(name, address, phone), 'confirmed',
+  trip_state
+FROM pass_stays ORDER BY position;
+
+-- details keeps the pickup and the note.
+UPDATE departure_vouchers SET details = details - '{driver,vehicle,stays}'::text[];
+UPDATE voucher_overrides SET details = details - '{driver,vehicle,stays}'::text[];

@@ -10,6 +10,7 @@ import { changesModule } from './changes/index.ts';
 import { chatModule } from './chat/index.ts';
 import { checklistsModule } from './checklists/index.ts';
 import { dealsModule } from './deals/index.ts';
+import { driversModule } from './drivers/index.ts';
 import { enquiriesModule } from './enquiries/index.ts';
 import { healthModule } from './health/index.ts';
 import { hotelsModule } from './hotels/index.ts';
@@ -22,6 +23,7 @@ import { quotationsModule } from './quotations/index.ts';
 import { receiptsModule } from './receipts/index.ts';
 import { reelsModule } from './reels/index.ts';
 import { reschedulingModule } from './rescheduling/index.ts';
+import { reservationsModule } from './reservations/index.ts';
 import { reviewsModule } from './reviews/index.ts';
 import { rewardsModule } from './rewards/index.ts';
 import { seasonsModule } from './seasons/index.ts';
@@ -59,6 +61,8 @@ export const modules: ServerModule[] = [
   operationsModule,
   auditModule,
   vouchersModule,
+  driversModule,
+  reservationsModule,
   advisoriesModule,
   reschedulingModule,
   changesModule,

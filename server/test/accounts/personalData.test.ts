@@ -17,6 +17,7 @@ import { postReview } from '../support/reviews.ts';
 import { requestVoid } from '../support/staffBuilders.ts';
 import type { TestServer } from '../support/testServer.ts';
 import { changeTestBooking } from '../support/changes.ts';
+import { saveTestArrival } from '../support/reservations.ts';
 
 const PERSONAL_TEXT = 'Aarav Sharma, 9876543210, aarav.sharma@example.com';
 const PERSONAL_DATA_PATTERN = 'aarav|sharma|9876543210';
@@ -61,6 +62,7 @@ async function addStaffEntries({ server, staff }, booking) {
   await readBody(
     staff.put(`${path}/voucher-override`, { note: PERSONAL_TEXT }),
   );
+  await readBody(saveTestArrival(staff, booking, { flight: 'Aarav by road' }));
   await readBody(
     staff.post(`${path}/stage/undo`, {
       expectedStatus: 'confirmed',
@@ -145,6 +147,7 @@ test('the scan finds personal data before erasure', async () => {
 
   expect(tableNames).toEqual([
     'audit_events',
+    'booking_arrivals',
     'booking_lines',
     'booking_status_changes',
     'booking_terms',

@@ -43,6 +43,7 @@ import {
 import { createTestEnquiry } from '../support/enquiries.ts';
 import { registerOperator, fetchTaxDocuments } from '../support/tax.ts';
 import { fetchChangeOptions } from '../support/changes.ts';
+import { createTestDriver, reserve, saveTestArrival } from '../support/reservations.ts';
 
 async function createRateCardRecords({
   staff,
@@ -239,6 +240,19 @@ async function createEnquiryRecords({ staff, departure }) {
   return { enquiry, quotation };
 }
 
+async function createReservationRecords({ staff, traveller, booking }) {
+  await readBody(saveTestArrival(traveller, booking, { time: '08:15' }));
+  const hotel = await createTestHotel(staff, { name: 'Reserved Lodge' });
+  const { reservations, version } = await reserve(staff, booking, {
+    hotelId: hotel.id,
+  });
+  return {
+    driver: await createTestDriver(staff),
+    reservation: reservations.find(({ bookingId }) => bookingId),
+    tripVersion: version,
+  };
+}
+
 /** Starts a server with a record on which each operation can succeed. */
 export async function setUpInputRecords() {
   const fixture = await setUpTrip({ seatsTotal: 50 });
@@ -254,6 +268,7 @@ export async function setUpInputRecords() {
     ...(await createRefundRecords(fixture)),
     ...(await createCorrectionRecords(fixture)),
     ...(await createAccountRecords(fixture)),
+    ...(await createReservationRecords(fixture)),
     ...(await createEnquiryRecords(fixture)),
   };
 }

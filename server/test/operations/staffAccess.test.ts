@@ -69,6 +69,7 @@ test('refunds, corrections, the audit log, exports, settings, staff and deletion
       'recordManualReturn',
       'voidPayment',
       'correctPayment',
+      'editReservationCost',
       'resolveUnmatchedCapture',
       'listAuditEvents',
       'exportBookings',

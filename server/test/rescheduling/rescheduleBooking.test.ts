@@ -137,14 +137,15 @@ test('an unpaid hold moves with no minimum fee', async () => {
   expect(body.refundWindows[0].feePct).toBe(0);
 });
 
-test('a voucher override follows the booking', async () => {
+test("a booking's own pickup follows it", async () => {
   const { staff, traveller, booking, target } = await setUpReschedule();
-  await saveTestOverride(staff, booking, { vehicle: 'Red Thar' }).expect(200);
-  await saveTestVoucher(staff, target, { vehicle: 'Grey Scorpio' });
+  const pickup = { time: '14:30', location: 'Ghat 9' };
+  await saveTestOverride(staff, booking, { pickup }).expect(200);
+  await saveTestVoucher(staff, target);
 
   await requestReschedule(staff, booking, target);
 
-  expect((await fetchVoucher(traveller, booking)).vehicle).toBe('Red Thar');
+  expect((await fetchVoucher(traveller, booking)).pickup).toEqual(pickup);
 });
 
 test('the move is logged with its author', async () => {

@@ -16,7 +16,9 @@ export const addTagTypes = [
   'Wishlist',
   'Chat',
   'Reviews',
+  'Drivers',
   'Enquiries',
+  'Reservations',
   'Waitlist',
 ] as const;
 const injectedRtkApi = api
@@ -1495,12 +1497,14 @@ const injectedRtkApi = api
           'Chat',
           'Checklists',
           'Destinations',
+          'Drivers',
           'Enquiries',
           'Hotels',
           'Me',
           'Operator',
           'Packages',
           'Reels',
+          'Reservations',
           'Reviews',
           'Rewards',
           'Staff',
@@ -1543,6 +1547,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Vouchers'],
       }),
+      saveArrival: build.mutation<SaveArrivalApiResponse, SaveArrivalApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/arrival`,
+          method: 'PUT',
+          body: queryArg.arrivalInput,
+        }),
+        invalidatesTags: ['Vouchers', 'Reservations'],
+      }),
+      deleteArrival: build.mutation<
+        DeleteArrivalApiResponse,
+        DeleteArrivalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/arrival`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Vouchers', 'Reservations'],
+      }),
       getDepartureVoucher: build.query<
         GetDepartureVoucherApiResponse,
         GetDepartureVoucherApiArg
@@ -1561,7 +1583,7 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.voucherInput,
         }),
-        invalidatesTags: ['Vouchers'],
+        invalidatesTags: ['Vouchers', 'Reservations'],
       }),
       editDepartureVoucher: build.mutation<
         EditDepartureVoucherApiResponse,
@@ -1572,7 +1594,7 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.voucherChanges,
         }),
-        invalidatesTags: ['Vouchers'],
+        invalidatesTags: ['Vouchers', 'Reservations'],
       }),
       getVoucherOverride: build.query<
         GetVoucherOverrideApiResponse,
@@ -1592,7 +1614,7 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.voucherInput,
         }),
-        invalidatesTags: ['Vouchers'],
+        invalidatesTags: ['Vouchers', 'Reservations'],
       }),
       editVoucherOverride: build.mutation<
         EditVoucherOverrideApiResponse,
@@ -1603,7 +1625,132 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.voucherChanges,
         }),
-        invalidatesTags: ['Vouchers'],
+        invalidatesTags: ['Vouchers', 'Reservations'],
+      }),
+      listDrivers: build.query<ListDriversApiResponse, ListDriversApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/drivers`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ['Drivers', 'Reservations'],
+      }),
+      createDriver: build.mutation<CreateDriverApiResponse, CreateDriverApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/drivers`,
+            method: 'POST',
+            body: queryArg.driverInput,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['Drivers'],
+        },
+      ),
+      getDriver: build.query<GetDriverApiResponse, GetDriverApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/drivers/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Drivers'],
+      }),
+      editDriver: build.mutation<EditDriverApiResponse, EditDriverApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/drivers/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.driverChanges,
+        }),
+        invalidatesTags: ['Drivers', 'Vouchers', 'Reservations'],
+      }),
+      removeDriver: build.mutation<RemoveDriverApiResponse, RemoveDriverApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/drivers/${encodeURIComponent(String(queryArg.id))}`,
+            method: 'DELETE',
+          }),
+          invalidatesTags: ['Drivers'],
+        },
+      ),
+      getBookingReservations: build.query<
+        GetBookingReservationsApiResponse,
+        GetBookingReservationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/reservations`,
+        }),
+        providesTags: [
+          'Reservations',
+          'Bookings',
+          'Advisories',
+          'Drivers',
+          'Hotels',
+          'Me',
+        ],
+      }),
+      getDepartureReservations: build.query<
+        GetDepartureReservationsApiResponse,
+        GetDepartureReservationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/departures/${encodeURIComponent(String(queryArg.id))}/reservations`,
+        }),
+        providesTags: [
+          'Reservations',
+          'Bookings',
+          'Advisories',
+          'Drivers',
+          'Hotels',
+          'Me',
+        ],
+      }),
+      createReservations: build.mutation<
+        CreateReservationsApiResponse,
+        CreateReservationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reservations`,
+          method: 'POST',
+          body: queryArg.reservationBatch,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Reservations', 'Vouchers'],
+      }),
+      confirmReservations: build.mutation<
+        ConfirmReservationsApiResponse,
+        ConfirmReservationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reservations/confirm`,
+          method: 'POST',
+          body: queryArg.reservationConfirmation,
+        }),
+        invalidatesTags: ['Reservations', 'Vouchers'],
+      }),
+      editReservation: build.mutation<
+        EditReservationApiResponse,
+        EditReservationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reservations/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.reservationChanges,
+        }),
+        invalidatesTags: ['Reservations', 'Vouchers'],
+      }),
+      editReservationCost: build.mutation<
+        EditReservationCostApiResponse,
+        EditReservationCostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/reservations/${encodeURIComponent(String(queryArg.id))}/cost`,
+          method: 'PATCH',
+          body: queryArg.reservationCostChanges,
+        }),
+        invalidatesTags: ['Reservations'],
       }),
       listAdvisories: build.query<
         ListAdvisoriesApiResponse,
@@ -2894,6 +3041,15 @@ export type AcknowledgeVoucherApiArg = {
   id: string;
   voucherAcknowledgement: VoucherAcknowledgement;
 };
+export type SaveArrivalApiResponse = unknown;
+export type SaveArrivalApiArg = {
+  id: string;
+  arrivalInput: ArrivalInput;
+};
+export type DeleteArrivalApiResponse = unknown;
+export type DeleteArrivalApiArg = {
+  id: string;
+};
 export type GetDepartureVoucherApiResponse =
   /** status 200 Success */ VoucherDetails;
 export type GetDepartureVoucherApiArg = {
@@ -2927,6 +3083,67 @@ export type EditVoucherOverrideApiResponse =
 export type EditVoucherOverrideApiArg = {
   id: string;
   voucherChanges: VoucherChanges;
+};
+export type ListDriversApiResponse = /** status 200 Success */ {
+  items: ListedDriver[];
+  nextCursor: string | null;
+};
+export type ListDriversApiArg = {
+  /** The first day that `isBusy` covers. By default today. */
+  startDate?: string;
+  /** The last day that `isBusy` covers. By default `startDate`. */
+  endDate?: string;
+};
+export type CreateDriverApiResponse = /** status 201 Success */ Driver;
+export type CreateDriverApiArg = {
+  'Idempotency-Key'?: string;
+  driverInput: DriverInput;
+};
+export type GetDriverApiResponse = /** status 200 Success */ Driver;
+export type GetDriverApiArg = {
+  id: string;
+};
+export type EditDriverApiResponse = /** status 200 Success */ Driver;
+export type EditDriverApiArg = {
+  id: string;
+  driverChanges: DriverChanges;
+};
+export type RemoveDriverApiResponse = unknown;
+export type RemoveDriverApiArg = {
+  id: string;
+};
+export type GetBookingReservationsApiResponse =
+  /** status 200 Success */ TripReservations;
+export type GetBookingReservationsApiArg = {
+  id: string;
+};
+export type GetDepartureReservationsApiResponse =
+  /** status 200 Success */ TripReservations;
+export type GetDepartureReservationsApiArg = {
+  id: string;
+};
+export type CreateReservationsApiResponse =
+  /** status 201 Success */ TripReservations;
+export type CreateReservationsApiArg = {
+  'Idempotency-Key'?: string;
+  reservationBatch: ReservationBatch;
+};
+export type ConfirmReservationsApiResponse =
+  /** status 200 Success */ TripReservations;
+export type ConfirmReservationsApiArg = {
+  reservationConfirmation: ReservationConfirmation;
+};
+export type EditReservationApiResponse =
+  /** status 200 Success */ TripReservations;
+export type EditReservationApiArg = {
+  id: string;
+  reservationChanges: ReservationChanges;
+};
+export type EditReservationCostApiResponse =
+  /** status 200 Success */ TripReservations;
+export type EditReservationCostApiArg = {
+  id: string;
+  reservationCostChanges: ReservationCostChanges;
 };
 export type ListAdvisoriesApiResponse = /** status 200 Success */ {
   items: Advisory[];
@@ -3190,12 +3407,14 @@ export type ResourceTag =
   | 'Chat'
   | 'Checklists'
   | 'Destinations'
+  | 'Drivers'
   | 'Enquiries'
   | 'Hotels'
   | 'Me'
   | 'Operator'
   | 'Packages'
   | 'Reels'
+  | 'Reservations'
   | 'Reviews'
   | 'Rewards'
   | 'Staff'
@@ -4584,6 +4803,7 @@ export type Hotel = {
   id: string;
   name: string;
   location: string;
+  address: string | null;
   phone: string | null;
   imageId: string | null;
   image: StoredImage | null;
@@ -4592,6 +4812,8 @@ export type HotelInput = {
   name: string;
   /** As travellers see it, such as `Pahalgam`. */
   location: string;
+  /** For the trip pass, which otherwise shows `location`. */
+  address?: string | null;
   phone?: string | null;
   imageId?: string | null;
 };
@@ -4599,6 +4821,8 @@ export type HotelChanges = {
   name?: string;
   /** As travellers see it, such as `Pahalgam`. */
   location?: string;
+  /** For the trip pass, which otherwise shows `location`. */
+  address?: string | null;
   phone?: string | null;
   imageId?: string | null;
   /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
@@ -5023,6 +5247,9 @@ export type AuditRecordType =
   | 'bookingVoucher'
   | 'checklist'
   | 'departureVoucher'
+  | 'driver'
+  | 'bookingReservation'
+  | 'departureReservation'
   | 'chat'
   | 'deletionRequest'
   | 'enquiry'
@@ -5052,6 +5279,11 @@ export type AuditLogEntry = {
   subject: string | null;
   /** Erasure empties it. */
   changes: FieldChange[];
+};
+export type Arrival = {
+  flight: string | null;
+  /** `HH:mm` in India time. */
+  time: string;
 };
 export type Advisory = {
   id: string;
@@ -5087,10 +5319,24 @@ export type Voucher = {
     phone: string;
   } | null;
   vehicle: string | null;
+  /** Present when the trip has several vehicles. */
+  otherTransport?: {
+    driver: {
+      name: string;
+      phone: string;
+    } | null;
+    vehicle: string | null;
+    startDate: string;
+    endDate: string;
+  }[];
   stays: {
     name: string;
     address: string;
     phone: string | null;
+    /** Check-in. Absent when the nights were never recorded. */
+    startDate?: string;
+    /** Check-out. */
+    endDate?: string;
   }[];
   note: {
     text: string;
@@ -5101,6 +5347,7 @@ export type Voucher = {
     text: string;
     updatedAt: string;
   };
+  arrival?: Arrival;
   itinerary: {
     day: number;
     title: string;
@@ -5117,6 +5364,10 @@ export type Voucher = {
 export type VoucherAcknowledgement = {
   version: string;
 };
+export type ArrivalInput = {
+  flight?: string | null;
+  time: string;
+};
 export type VoucherDetails = {
   pickup: {
     /** `HH:mm` in India time. */
@@ -5128,10 +5379,24 @@ export type VoucherDetails = {
     phone: string;
   } | null;
   vehicle: string | null;
+  /** Present when the trip has several vehicles. */
+  otherTransport?: {
+    driver: {
+      name: string;
+      phone: string;
+    } | null;
+    vehicle: string | null;
+    startDate: string;
+    endDate: string;
+  }[];
   stays: {
     name: string;
     address: string;
     phone: string | null;
+    /** Check-in. Absent when the nights were never recorded. */
+    startDate?: string;
+    /** Check-out. */
+    endDate?: string;
   }[];
   note: {
     text: string;
@@ -5143,11 +5408,14 @@ export type VoucherInput = {
     time: string;
     location: string;
   } | null;
+  /** Stored as confirmed reservations. Use `createReservations`. */
   driver?: {
     name: string;
     phone: string;
   } | null;
+  /** Stored as confirmed reservations. Use `createReservations`. */
   vehicle?: string;
+  /** Stored as confirmed reservations. Use `createReservations`. */
   stays?: {
     name: string;
     address?: string;
@@ -5160,11 +5428,14 @@ export type VoucherChanges = {
     time: string;
     location: string;
   } | null;
+  /** Stored as confirmed reservations. Use `createReservations`. */
   driver?: {
     name: string;
     phone: string;
   } | null;
+  /** Stored as confirmed reservations. Use `createReservations`. */
   vehicle?: string;
+  /** Stored as confirmed reservations. Use `createReservations`. */
   stays?: {
     name: string;
     address?: string;
@@ -5179,6 +5450,177 @@ export type VoucherChanges = {
 export type VoucherOverride = {
   departureDetails: VoucherDetails;
   overrideDetails: VoucherDetails;
+};
+export type ListedDriver = {
+  id: string;
+  name: string;
+  phone: string;
+  vehicle: string | null;
+  isBusy: boolean;
+};
+export type Driver = {
+  id: string;
+  name: string;
+  phone: string;
+  vehicle: string | null;
+};
+export type DriverInput = {
+  name: string;
+  phone: string;
+  vehicle?: string | null;
+};
+export type DriverChanges = {
+  name?: string;
+  phone?: string;
+  vehicle?: string | null;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+};
+export type TripParty = {
+  bookingId: string;
+  leadName: string;
+  leadPhone: string;
+  travellers: number;
+  children: {
+    age: number;
+    hasBed: boolean;
+  }[];
+  roomCount: number;
+  arrival: Arrival | null;
+  pickup: {
+    /** `HH:mm` in India time. */
+    time: string;
+    location: string;
+  } | null;
+  hasOwnDriver: boolean;
+};
+export type ReservedHotel = {
+  id: string;
+  name: string;
+  location: string;
+  phone: string | null;
+};
+export type ReservationStatus =
+  'to_request' | 'requested' | 'confirmed' | 'cancelled';
+export type OutdatedReason =
+  'cancelled' | 'moved' | 'closure' | 'length' | 'party' | 'rooms' | 'tier';
+export type ReservationSchedule = {
+  /** Check-in, or the first day of transport. Null for a stay whose nights were never recorded. */
+  startDate: string | null;
+  /** Check-out, or the last day of transport. */
+  endDate: string | null;
+  roomCount: number | null;
+};
+export type ReservationCost = {
+  costPaise: number | null;
+  paidPaise: number;
+};
+export type Reservation = {
+  id: string;
+  bookingId: string | null;
+  /** Set, in place of `bookingId`, when it is for a whole departure. */
+  departureId: string | null;
+  kind: 'stay' | 'transport';
+  hotel: ReservedHotel | null;
+  driver: {
+    id: string;
+    name: string;
+    phone: string;
+  } | null;
+  vehicle: string | null;
+  /** Check-in, or the first day of transport. Null for a stay whose nights were never recorded. */
+  startDate: string | null;
+  /** Check-out, or the last day of transport. */
+  endDate: string | null;
+  roomCount: number | null;
+  status: ReservationStatus;
+  outdatedReasons: OutdatedReason[];
+  /** Its dates and rooms, adjusted to the trip as it is now. */
+  matchingSchedule: ReservationSchedule;
+  /** The driver's other trips on the same days. */
+  clashes: {
+    /** The lead traveller's name, or a departure's package. */
+    title: string;
+    startDate: string;
+    endDate: string;
+  }[];
+  /** For managers only. */
+  cost?: ReservationCost;
+};
+export type ProposedStay = {
+  hotel: ReservedHotel;
+  startDate: string;
+  endDate: string;
+  roomCount: number;
+};
+export type TripReservations = {
+  bookingId: string | null;
+  departureId: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  roomCount: number;
+  isGroup: boolean;
+  isCancelled: boolean;
+  /** Opaque. It changes with anything that can outdate a reservation. */
+  version: string;
+  operatorName: string;
+  meals: ('breakfast' | 'breakfast_and_dinner' | 'all_meals') | null;
+  itinerary: {
+    day: number;
+    title: string;
+  }[];
+  parties: TripParty[];
+  /** By date. A booking's list includes those of its departure. */
+  reservations: Reservation[];
+  /** The coming nights that were sold and have no reservation. */
+  proposedStays: ProposedStay[];
+  /** A few drivers without a trip on these days, while this trip has none. */
+  freeDrivers: Driver[];
+};
+export type ReservationInput = {
+  startDate?: string;
+  endDate?: string;
+  roomCount?: number;
+  vehicle?: string | null;
+  status?: ReservationStatus;
+  hotelId?: string;
+  driverId?: string;
+  /** A reservation of the same trip to cancel. */
+  replacedId?: string;
+};
+export type ReservationBatch = {
+  bookingId?: string;
+  departureId?: string;
+  /** If the trip has another `version`, the code is `trip_changed`. */
+  tripVersion?: string;
+  items: ReservationInput[];
+};
+export type ReservationConfirmation = {
+  reservationIds: string[];
+};
+export type ReservationChanges = {
+  startDate?: string;
+  endDate?: string;
+  roomCount?: number;
+  vehicle?: string | null;
+  status?: ReservationStatus;
+  /** The trip's `version` that staff checked the reservation against. It clears `outdatedReasons`. */
+  reviewedVersion?: string;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
+};
+export type ReservationCostChanges = {
+  costPaise?: number | null;
+  paidPaise?: number;
+  /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
+  expected?: {
+    [key: string]: unknown;
+  };
 };
 export type BookingAdvisories = {
   advisories: Advisory[];
@@ -5833,10 +6275,19 @@ export const {
   useDismissWebDeletionRequestMutation,
   useChangeDepartureStatusMutation,
   useAcknowledgeVoucherMutation,
+  useSaveArrivalMutation,
+  useDeleteArrivalMutation,
   useSaveDepartureVoucherMutation,
   useEditDepartureVoucherMutation,
   useSaveVoucherOverrideMutation,
   useEditVoucherOverrideMutation,
+  useCreateDriverMutation,
+  useEditDriverMutation,
+  useRemoveDriverMutation,
+  useCreateReservationsMutation,
+  useConfirmReservationsMutation,
+  useEditReservationMutation,
+  useEditReservationCostMutation,
   useCreateAdvisoryMutation,
   useUpdateAdvisoryMutation,
   useEditAdvisoryMutation,

@@ -6,3 +6,4 @@ export { paymentPages } from './paymentPages.ts';
 export { quotations } from './quotations.ts';
 export { rewards } from './rewards.ts';
 export { tax } from './tax.ts';
+export { vouchers } from './vouchers.ts';

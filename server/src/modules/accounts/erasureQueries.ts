@@ -168,6 +168,7 @@ export async function anonymiseBooking(
       WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM billing_details WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM voucher_overrides WHERE booking_id = ${bookingId}`,
+    sql`DELETE FROM booking_arrivals WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM completed_checklist_items WHERE booking_id = ${bookingId}`,
     sql`DELETE FROM booking_pages WHERE booking_id = ${bookingId}`,
     sql`

@@ -10,6 +10,8 @@ const DELETABLE_RECORD_TYPES: RecordType[] = [
   'package',
   'departure',
   'departureVoucher',
+  'departureReservation',
+  'driver',
   'destination',
   'hotel',
   'season',

@@ -60,6 +60,7 @@ export async function findRecordNames(
     sql`
       SELECT id::text, name FROM destinations WHERE id = ANY (${ids})
       UNION ALL SELECT id::text, name FROM hotels WHERE id = ANY (${uuids})
+      UNION ALL SELECT id::text, name FROM drivers WHERE id = ANY (${uuids}) AND NOT is_removed
       UNION ALL SELECT id::text, name FROM seasons WHERE id = ANY (${uuids})
       UNION ALL SELECT id::text, title FROM packages WHERE id = ANY (${uuids})
       UNION ALL SELECT id::text, '' FROM departures WHERE id = ANY (${uuids})

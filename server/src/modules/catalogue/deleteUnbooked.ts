@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Context, Session } from '../../context.ts';
+import { queryRows, sql, type Sql } from '../../database/query.ts';
 import {
   runInTransaction,
   type Transaction,
@@ -39,6 +40,7 @@ export function deletePackage(
       recordId: packageId,
       before,
     });
+    await assertNoReservations(transaction, sql`package_id = ${packageId}`);
     return deletePackageRow(transaction, packageId);
   });
 }
@@ -58,8 +60,28 @@ export function deleteDeparture(
       recordId: departureId,
       before,
     });
+    await assertNoReservations(transaction, sql`departures.id = ${departureId}`);
     return deleteDepartureRow(transaction, departureId);
   });
+}
+
+/** A departure's deletion cascades to its reservations, so only cancelled, unpaid ones may remain. */
+async function assertNoReservations(
+  transaction: Transaction,
+  departureCondition: Sql,
+): Promise<void> {
+  const rows = await queryRows(
+    transaction,
+    sql`
+      SELECT FROM reservations JOIN departures ON departures.id = departure_id
+      WHERE ${departureCondition} AND (status <> 'cancelled' OR paid_paise > 0)
+        AND NOT EXISTS (SELECT FROM bookings WHERE bookings.departure_id = departures.id)`,
+  );
+  if (rows.length === 0) return;
+  throw new ConflictError(
+    'has_reservations',
+    'A hotel or a driver is reserved for it. Cancel that on the manifest first, or take it off sale instead.',
+  );
 }
 
 /** The foreign key decides, because it also covers a concurrent booking. */

@@ -109,7 +109,7 @@ async function assertHotelUnused(
   transaction: Transaction,
   hotelId: string,
 ): Promise<void> {
-  const { packageTitle, bookingCode } = await getHotelUsage(
+  const { packageTitle, bookingCode, hasReservations } = await getHotelUsage(
     transaction,
     hotelId,
   );
@@ -123,6 +123,12 @@ async function assertHotelUnused(
     throw new ConflictError(
       'hotel_in_use',
       `Booking ${bookingCode} stays at this hotel, so it can't be deleted yet.`,
+    );
+  }
+  if (hasReservations) {
+    throw new ConflictError(
+      'hotel_in_use',
+      "This hotel has reservations, so it can't be deleted.",
     );
   }
 }
@@ -147,6 +153,7 @@ function summarizeHotel(stored: HotelRow): FieldSummaries<HotelChanges> {
   return {
     name: ['Name', stored.name],
     location: ['Place', stored.location],
+    address: ['Address', stored.address],
     phone: ['Phone', stored.phone && formatPhone(stored.phone)],
     imageId: ['Photo'],
   };

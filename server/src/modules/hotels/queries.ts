@@ -11,7 +11,7 @@ import type { Hotel, HotelInput } from './schemas.ts';
 
 export type HotelRow = Omit<Hotel, 'image'>;
 
-const hotelColumns = sql`id, name, location, phone, image_id`;
+const hotelColumns = sql`id, name, location, address, phone, image_id`;
 
 export function listHotelRows(database: Database): Promise<HotelRow[]> {
   return queryRows(
@@ -54,25 +54,25 @@ export async function listHotelIdsForKeyShare(
 
 export function insertHotel(
   database: Database,
-  { name, location, phone, imageId }: HotelInput,
+  { name, location, address, phone, imageId }: HotelInput,
 ): Promise<HotelRow> {
   return queryOneRow(
     database,
     sql`
-      INSERT INTO hotels (name, location, phone, image_id)
-      VALUES (${name}, ${location}, ${phone}, ${imageId})
+      INSERT INTO hotels (name, location, address, phone, image_id)
+      VALUES (${name}, ${location}, ${address}, ${phone}, ${imageId})
       RETURNING ${hotelColumns}`,
   );
 }
 
 export function updateHotelRow(
   database: Database,
-  { id, name, location, phone, imageId }: HotelRow,
+  { id, name, location, address, phone, imageId }: HotelRow,
 ): Promise<void> {
   return writeOneRow(
     database,
     sql`
-      UPDATE hotels SET (name, location, phone, image_id) = (${name}, ${location}, ${phone}, ${imageId})
+      UPDATE hotels SET (name, location, address, phone, image_id) = (${name}, ${location}, ${address}, ${phone}, ${imageId})
       WHERE id = ${id}`,
   );
 }
@@ -82,6 +82,7 @@ export interface HotelUsage {
   packageTitle: string | null;
   /** Of one booking that stays there and has not ended. */
   bookingCode: string | null;
+  hasReservations: boolean;
 }
 
 export function getHotelUsage(
@@ -97,7 +98,8 @@ export function getHotelUsage(
         (
           SELECT min(code) FROM bookings JOIN booking_terms ON booking_id = bookings.id
           WHERE progress IN ('booked', 'confirmed', 'on_trip') AND stays @> ${JSON.stringify(stays)}
-        ) AS booking_code`,
+        ) AS booking_code,
+        EXISTS (SELECT FROM reservations WHERE hotel_id = ${hotelId}) AS has_reservations`,
   );
 }
 

@@ -12,12 +12,15 @@ const hotelFieldsSchema = z.object({
   location: createTextSchema(60).min(1, 'Enter the town or lake.').meta({
     description: 'As travellers see it, such as `Pahalgam`.',
   }),
+  address: createClearableSchema(createTextSchema(160)).meta({
+    description: 'For the trip pass, which otherwise shows `location`.',
+  }),
   phone: createClearableSchema(businessPhoneSchema),
   imageId: z.uuid().nullable(),
 });
 
 export const hotelInputSchema = hotelFieldsSchema
-  .partial({ phone: true, imageId: true })
+  .partial({ address: true, phone: true, imageId: true })
   .meta({ id: 'HotelInput' });
 
 export type HotelInput = z.output<typeof hotelInputSchema>;
@@ -34,6 +37,7 @@ export const hotelSchema = z
     id: z.string(),
     name: z.string(),
     location: z.string(),
+    address: z.string().nullable(),
     phone: z.string().nullable(),
     imageId: z.string().nullable(),
     image: storedImageSchema.nullable(),

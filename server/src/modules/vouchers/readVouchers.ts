@@ -7,10 +7,11 @@ import type { Advisory } from '../advisories/schemas.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { buildOptionalImage } from '../media/images.ts';
 import {
-  findDepartureDetails,
+  findStoredDetails,
   findVoucherRow,
   listUserVoucherRows,
   VOUCHER_STATUSES,
+  type TripKey,
   type VoucherRow,
 } from './queries.ts';
 import {
@@ -19,7 +20,7 @@ import {
   type VoucherContent,
   type VoucherDetails,
 } from './schemas.ts';
-import { mergeVoucherDetails } from './voucherDetails.ts';
+import { buildVoucherDetails, mergeVoucherDetails, type StoredDetails } from './voucherDetails.ts';
 
 /**
  * The version is a hash of the content, so the modules that change a payment, a
@@ -33,6 +34,7 @@ export function buildVersionedContent(
   const content = voucherContentSchema.parse({
     ...row,
     ...mergeVoucherDetails(row),
+    arrival: row.arrival ?? undefined,
     advisories,
   });
   return {
@@ -89,11 +91,18 @@ export async function getVoucherRow(
   return row;
 }
 
-export async function getDepartureDetails(
+export async function getStoredDetails(
   database: Database,
-  departureId: string,
-): Promise<VoucherDetails> {
-  const details = await findDepartureDetails(database, departureId);
-  if (!details) throw new NotFoundError('departure');
+  key: TripKey,
+): Promise<StoredDetails> {
+  const details = await findStoredDetails(database, key);
+  if (!details) throw new NotFoundError(key.bookingId ? 'booking' : 'departure');
   return details;
+}
+
+export async function getVoucherDetails(
+  database: Database,
+  key: TripKey,
+): Promise<VoucherDetails> {
+  return buildVoucherDetails(await getStoredDetails(database, key));
 }

@@ -3,7 +3,8 @@ import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createPageSchema, toSinglePage } from '../../http/pagination.ts';
 import { acknowledgeVoucher } from './acknowledgeVoucher.ts';
 import { getVoucher, listVouchers } from './readVouchers.ts';
-import { voucherAcknowledgementSchema, voucherSchema } from './schemas.ts';
+import { saveArrival } from './saveArrival.ts';
+import { arrivalInputSchema, voucherAcknowledgementSchema, voucherSchema } from './schemas.ts';
 
 export const voucherRoutes: Route[] = [
   defineRoute({
@@ -41,5 +42,28 @@ export const voucherRoutes: Route[] = [
     body: voucherAcknowledgementSchema,
     handle: (context, { session, params, body }) =>
       acknowledgeVoucher(context, session, params.id, body.version),
+  }),
+  defineRoute({
+    operationId: 'saveArrival',
+    summary: 'Give the flight and the time at which a party arrives',
+    method: 'put',
+    path: '/bookings/:id/arrival',
+    access: 'user',
+    tags: ['Vouchers', 'Reservations'],
+    params: idParamsSchema,
+    body: arrivalInputSchema,
+    handle: (context, { session, params, body }) =>
+      saveArrival(context, session, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteArrival',
+    summary: "Remove a party's arrival flight and time",
+    method: 'delete',
+    path: '/bookings/:id/arrival',
+    access: 'user',
+    tags: ['Vouchers', 'Reservations'],
+    params: idParamsSchema,
+    handle: (context, { session, params }) =>
+      saveArrival(context, session, params.id, null),
   }),
 ];

@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { createTextSchema } from '../../http/inputSchemas.ts';
+import {
+  createClearableSchema,
+  createNormalizedTextSchema,
+  createTextSchema,
+  timeOfDaySchema,
+} from '../../http/inputSchemas.ts';
 import { advisorySchema } from '../advisories/schemas.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
+
+const MAX_FLIGHT_LENGTH = 20;
 
 const voucherNoteSchema = z.object({
   text: z.string(),
@@ -10,26 +17,65 @@ const voucherNoteSchema = z.object({
 
 export type VoucherNote = z.output<typeof voucherNoteSchema>;
 
+const timeSchema = z.string().meta({ description: '`HH:mm` in India time.' });
+
+export const pickupSchema = z.object({
+  time: timeSchema,
+  location: z.string(),
+});
+
+export const arrivalSchema = z
+  .object({ flight: z.string().nullable(), time: timeSchema })
+  .meta({ id: 'Arrival', description: "On the trip's start date." });
+
+export type Arrival = z.output<typeof arrivalSchema>;
+
+export const arrivalInputSchema = z
+  .object({
+    flight: createClearableSchema(
+      createNormalizedTextSchema(MAX_FLIGHT_LENGTH).toUpperCase(),
+    ).default(null),
+    time: timeOfDaySchema,
+  })
+  .meta({ id: 'ArrivalInput' });
+
+const driverSchema = z.object({ name: z.string(), phone: z.string() });
+
+const voucherStaySchema = z.object({
+  name: z.string(),
+  address: z.string(),
+  phone: z.string().nullable(),
+  startDate: z.iso.date().optional().meta({
+    description: 'Check-in. Absent when the nights were never recorded.',
+  }),
+  endDate: z.iso.date().optional().meta({ description: 'Check-out.' }),
+});
+
+export type VoucherStay = z.output<typeof voucherStaySchema>;
+
 export const voucherDetailsSchema = z
   .object({
-    pickup: z
-      .object({
-        time: z.string().meta({ description: '`HH:mm` in India time.' }),
-        location: z.string(),
-      })
-      .nullable(),
-    driver: z.object({ name: z.string(), phone: z.string() }).nullable(),
+    pickup: pickupSchema.nullable(),
+    driver: driverSchema.nullable(),
     vehicle: z.string().nullable(),
-    stays: z.array(
-      z.object({
-        name: z.string(),
-        address: z.string(),
-        phone: z.string().nullable(),
-      }),
-    ),
+    otherTransport: z
+      .array(
+        z.object({
+          driver: driverSchema.nullable(),
+          vehicle: z.string().nullable(),
+          startDate: z.iso.date(),
+          endDate: z.iso.date(),
+        }),
+      )
+      .optional()
+      .meta({ description: 'Present when the trip has several vehicles.' }),
+    stays: z.array(voucherStaySchema),
     note: voucherNoteSchema.nullable(),
   })
-  .meta({ id: 'VoucherDetails' });
+  .meta({
+    id: 'VoucherDetails',
+    description: 'The transport and the stays are the confirmed reservations.',
+  });
 
 export type VoucherDetails = z.output<typeof voucherDetailsSchema>;
 
@@ -52,6 +98,7 @@ export const voucherContentSchema = z.object({
     description:
       'When both the booking and its departure have a note, the older of the two.',
   }),
+  arrival: arrivalSchema.optional(),
   itinerary: z.array(
     z.object({ day: z.int(), title: z.string(), text: z.string() }),
   ),
@@ -87,7 +134,7 @@ export const voucherOverrideSchema = z
   .meta({
     id: 'VoucherOverride',
     description:
-      "Each non-empty section of the override replaces the departure's, except that both notes are shown.",
+      "The override's pickup, driver and vehicle replace the departure's, and its stays replace those whose nights they cover. Both notes are shown.",
   });
 
 export type VoucherOverride = z.output<typeof voucherOverrideSchema>;

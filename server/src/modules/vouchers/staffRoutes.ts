@@ -1,6 +1,6 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
-import { getDepartureDetails, getVoucherRow } from './readVouchers.ts';
+import { getVoucherDetails, getVoucherRow } from './readVouchers.ts';
 import { saveDepartureVoucher, saveVoucherOverride } from './saveVouchers.ts';
 import { voucherDetailsSchema, voucherOverrideSchema } from './schemas.ts';
 import { voucherChangesSchema, voucherInputSchema } from './staffSchemas.ts';
@@ -15,7 +15,7 @@ export const staffVoucherRoutes: Route[] = [
     tags: ['Vouchers'],
     params: idParamsSchema,
     response: voucherDetailsSchema,
-    handle: ({ pool }, { params }) => getDepartureDetails(pool, params.id),
+    handle: ({ pool }, { params }) => getVoucherDetails(pool, { departureId: params.id }),
   }),
   defineRoute({
     operationId: 'saveDepartureVoucher',
@@ -23,7 +23,7 @@ export const staffVoucherRoutes: Route[] = [
     method: 'put',
     path: '/staff/departures/:id/voucher',
     access: 'staff',
-    tags: ['Vouchers'],
+    tags: ['Vouchers', 'Reservations'],
     params: idParamsSchema,
     body: voucherInputSchema,
     response: voucherDetailsSchema,
@@ -37,7 +37,7 @@ export const staffVoucherRoutes: Route[] = [
     method: 'patch',
     path: '/staff/departures/:id/voucher',
     access: 'staff',
-    tags: ['Vouchers'],
+    tags: ['Vouchers', 'Reservations'],
     params: idParamsSchema,
     body: voucherChangesSchema,
     response: voucherDetailsSchema,
@@ -62,7 +62,7 @@ export const staffVoucherRoutes: Route[] = [
     method: 'put',
     path: '/staff/bookings/:id/voucher-override',
     access: 'staff',
-    tags: ['Vouchers'],
+    tags: ['Vouchers', 'Reservations'],
     params: idParamsSchema,
     body: voucherInputSchema,
     response: voucherOverrideSchema,
@@ -75,7 +75,7 @@ export const staffVoucherRoutes: Route[] = [
     method: 'patch',
     path: '/staff/bookings/:id/voucher-override',
     access: 'staff',
-    tags: ['Vouchers'],
+    tags: ['Vouchers', 'Reservations'],
     params: idParamsSchema,
     body: voucherChangesSchema,
     response: voucherOverrideSchema,

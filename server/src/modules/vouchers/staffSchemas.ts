@@ -26,11 +26,16 @@ const stayInputSchema = z.object({
   phone: businessPhoneSchema.nullable().default(null),
 });
 
+const RESERVED_SECTION_META = {
+  deprecated: true,
+  description: 'Stored as confirmed reservations. Use `createReservations`.',
+};
+
 const voucherFields = {
   pickup: pickupInputSchema.nullable(),
-  driver: driverInputSchema.nullable(),
-  vehicle: createTextSchema(80),
-  stays: z.array(stayInputSchema).max(MAX_STAYS),
+  driver: driverInputSchema.nullable().meta(RESERVED_SECTION_META),
+  vehicle: createTextSchema(80).meta(RESERVED_SECTION_META),
+  stays: z.array(stayInputSchema).max(MAX_STAYS).meta(RESERVED_SECTION_META),
   note: createTextSchema(500),
 };
 

@@ -1,22 +1,88 @@
-import { compact, isEqual, orderBy, uniqBy } from 'es-toolkit';
+import { compact, isEqual, orderBy, pick, sortBy, uniqBy } from 'es-toolkit';
 import type {
   VoucherContent,
   VoucherDetails,
   VoucherNote,
   VoucherOverride,
+  VoucherStay,
 } from './schemas.ts';
 import type { VoucherChanges, VoucherInput } from './staffSchemas.ts';
 import type { FieldSummaries } from '../../http/editConflicts.ts';
-import { formatTimeOfDay } from '../../utils/calendarDates.ts';
+import { formatTimeOfDay, type CalendarDate } from '../../utils/calendarDates.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
 
-export const EMPTY_VOUCHER_DETAILS: VoucherDetails = {
+const EMPTY_VOUCHER_DETAILS: VoucherDetails = {
   pickup: null,
   driver: null,
   vehicle: null,
   stays: [],
   note: null,
 };
+
+/** The sections that staff type. The others come from reservations. */
+export type TypedDetails = Pick<VoucherDetails, 'pickup' | 'note'>;
+
+export interface ReservedTransport
+  extends Pick<VoucherDetails, 'driver' | 'vehicle'> {
+  id: string;
+  hotel: null;
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+export interface ReservedStay {
+  id: string;
+  hotel: Pick<VoucherStay, 'name' | 'address' | 'phone'>;
+  startDate: CalendarDate | null;
+  endDate: CalendarDate | null;
+}
+
+export interface StoredDetails extends TypedDetails {
+  /** The confirmed ones, by date. */
+  reservations: (ReservedTransport | ReservedStay)[];
+}
+
+export function buildVoucherDetails({
+  pickup,
+  note,
+  reservations,
+}: StoredDetails): VoucherDetails {
+  const [transport, ...otherTransport] = reservations
+    .filter((reservation) => reservation.hotel === null)
+    .map((row) => pick(row, ['driver', 'vehicle', 'startDate', 'endDate']));
+  const stays = reservations
+    .filter((reservation) => reservation.hotel !== null)
+    .map(({ hotel, startDate, endDate }) =>
+      startDate && endDate ? { ...hotel, startDate, endDate } : hotel,
+    );
+  return {
+    pickup,
+    driver: transport?.driver ?? null,
+    vehicle: transport?.vehicle ?? null,
+    ...(otherTransport.length > 0 && { otherTransport }),
+    stays,
+    note,
+  };
+}
+
+/** A stay without dates stands for the whole trip when it covers, and any stay covers it. */
+function coversStay(own: VoucherStay, other: VoucherStay): boolean {
+  if (!own.startDate || !own.endDate || !other.startDate || !other.endDate)
+    return true;
+  return own.startDate <= other.startDate && own.endDate >= other.endDate;
+}
+
+function mergeStays(
+  ownStays: VoucherStay[],
+  departureStays: VoucherStay[],
+): VoucherStay[] {
+  const remainingStays = departureStays.filter(
+    (stay) => !ownStays.some((own) => coversStay(own, stay)),
+  );
+  if (remainingStays.length === 0) return ownStays;
+  if (ownStays.length === 0) return remainingStays;
+  return sortBy([...ownStays, ...remainingStays], ['startDate']);
+}
 
 type MergedDetails = VoucherDetails & Pick<VoucherContent, 'earlierNote'>;
 
@@ -38,10 +104,10 @@ export function mergeVoucherDetails({
     pickup: overrideDetails.pickup ?? departureDetails.pickup,
     driver: overrideDetails.driver ?? departureDetails.driver,
     vehicle: overrideDetails.vehicle ?? departureDetails.vehicle,
-    stays:
-      overrideDetails.stays.length > 0
-        ? overrideDetails.stays
-        : departureDetails.stays,
+    otherTransport: overrideDetails.driver
+      ? overrideDetails.otherTransport
+      : departureDetails.otherTransport,
+    stays: mergeStays(overrideDetails.stays, departureDetails.stays),
     note,
     earlierNote,
   };
@@ -53,15 +119,13 @@ export function isVoucherEmpty(voucher: VoucherOverride): boolean {
   );
 }
 
-export function applyVoucherChanges(
-  before: VoucherDetails,
-  { vehicle, note, ...sections }: Partial<VoucherInput>,
+export function applyTypedChanges(
+  before: TypedDetails,
+  { pickup = before.pickup, note }: Partial<VoucherInput>,
   now: Date,
-): VoucherDetails {
+): TypedDetails {
   return {
-    ...before,
-    ...sections,
-    vehicle: vehicle === undefined ? before.vehicle : vehicle || null,
+    pickup,
     note: note === undefined ? before.note : buildNote(note, before.note, now),
   };
 }
