@@ -31,6 +31,7 @@ const hotel = {
   name: 'Chinar Court',
   location: 'Srinagar',
   phone: null,
+  address: null,
   imageId: null,
   image: null,
 };
