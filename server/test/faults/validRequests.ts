@@ -248,9 +248,16 @@ function buildApiRequest(records, path: string, method: string, operation) {
 }
 
 /** The routes that openapi.json does not describe. */
-function listPageRequests({ departure, payment, share, newTraveller }) {
+function listPageRequests({
+  quotation,
+  departure,
+  payment,
+  share,
+  newTraveller,
+}) {
   const checkout = { token: payment.checkoutUrl.split('/').at(-1) };
   const link = { token: share.url.split('/').at(-1) };
+  const quote = { token: quotation.url.split('/').at(-1) };
   const form = {
     method: 'POST',
     contentType: 'application/x-www-form-urlencoded',
@@ -273,6 +280,19 @@ function listPageRequests({ departure, payment, share, newTraveller }) {
       ...form,
       body: { payerName: 'Kabir Bhat', amountPaise: share.amountPaise },
     },
+    { path: '/quote/{token}', params: quote },
+    {
+      path: '/quote/{token}',
+      params: quote,
+      ...form,
+      body: {
+        optionIndex: 0,
+        version: '1-520000',
+        names: 'Neha Sethi',
+        ages: 30,
+      },
+    },
+    { path: '/quote/{token}/release', params: quote, method: 'POST' },
     { path: '/checkout/{token}', params: checkout },
     { path: '/checkout/{token}/result', params: checkout },
     {

@@ -1,6 +1,9 @@
+import { settleTestPayment } from './builders.ts';
 import { createTestEnquiry } from './enquiries.ts';
 import { setUpRateCard } from './rateCards.ts';
 import { readBody } from './serverClient.ts';
+import { fetchPageHtml } from './sitePages.ts';
+import type { TestServer } from './testServer.ts';
 
 export const HONEYMOON_DISCOUNT = {
   description: 'Honeymoon offer',
@@ -37,6 +40,36 @@ export async function setUpQuoting(
   };
 }
 
+/** Loads the customer's page. `accept` and `pay` submit the form as it was then. */
+export async function openQuotationPage(server: TestServer, { url }) {
+  const path = new URL(url).pathname;
+  const html = await fetchPageHtml(server, path);
+  const version = html.match(/name="version" value="(.*?)"/)?.[1];
+  const accept = (form = {}) =>
+    server.guest
+      .post(path)
+      .type('form')
+      .send({ version, optionIndex: 1, ...form });
+
+  async function startPayment(form = {}) {
+    const { headers } = await accept(form).expect(303);
+    const { rows } = await server.context.pool.query(
+      'SELECT provider_ref FROM payments WHERE checkout_token = $1',
+      [headers.location.split('/').at(-1)],
+    );
+    return { providerRef: rows[0].provider_ref };
+  }
+
+  return {
+    path,
+    html,
+    accept,
+    startPayment,
+    pay: async (form = {}) =>
+      settleTestPayment(server.guest, await startPayment(form)),
+  };
+}
+
 export async function setUpQuotation(overrides = {}, departureOverrides = {}) {
   const fixture = await setUpQuoting({}, departureOverrides);
   const { staff, buildInput, postQuotation } = fixture;
@@ -45,6 +78,7 @@ export async function setUpQuotation(overrides = {}, departureOverrides = {}) {
   return {
     ...fixture,
     quotation,
+    page: await openQuotationPage(fixture.server, quotation),
     fetchQuotation: () => readBody(staff.get(path)),
     revise: (changes = {}) => staff.put(path, buildInput(changes)),
     withdraw: () => staff.post(`${path}/withdraw`),

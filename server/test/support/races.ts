@@ -4,7 +4,8 @@ import { runWithConnection } from '../../src/database/pool.ts';
 import type { TestServer } from './testServer.ts';
 
 interface RowKey {
-  table: 'bookings' | 'departures' | 'packages' | 'reviews' | 'users';
+  table:
+    'bookings' | 'departures' | 'packages' | 'quotations' | 'reviews' | 'users';
   id: string;
 }
 

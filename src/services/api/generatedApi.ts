@@ -2149,6 +2149,9 @@ const injectedRtkApi = api
             roomCount: queryArg.roomCount,
             children: queryArg.children,
             options: queryArg.options,
+            advancePaise: queryArg.advancePaise,
+            balanceDueDate: queryArg.balanceDueDate,
+            validUntil: queryArg.validUntil,
           },
         }),
         providesTags: ['Packages'],
@@ -3364,6 +3367,10 @@ export type PreviewQuotationApiArg = {
   children?: Child[];
   /** A JSON array, or the parameter repeated with each item as JSON. */
   options?: QuotationOptionInput[];
+  advancePaise?: number;
+  balanceDueDate?: string;
+  /** The last day on which it can be accepted. */
+  validUntil?: string;
 };
 export type CreateQuotationApiResponse = /** status 201 Success */ Quotation;
 export type CreateQuotationApiArg = {
@@ -6073,7 +6080,6 @@ export type QuotationOption = {
 export type QuotationPreview = {
   startDate: string;
   roomCount: number;
-  /** The default. */
   validUntil: string;
   options: QuotationOption[];
 };

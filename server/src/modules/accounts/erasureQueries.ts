@@ -154,7 +154,7 @@ export async function anonymiseBooking(
       WHERE booking_id = ${bookingId}`,
     sql`
       UPDATE booking_lines SET reason = NULL,
-        description = CASE WHEN kind IN ('charge', 'credit') THEN initcap(kind) ELSE description END
+        description = CASE WHEN kind IN ('charge', 'credit', 'discount') THEN initcap(kind) ELSE description END
       WHERE booking_id = ${bookingId}`,
     sql`UPDATE payments SET payer_name = ${ERASED_NAME} WHERE booking_id = ${bookingId}`,
     sql`UPDATE ledger_entries SET note = NULL WHERE booking_id = ${bookingId}`,

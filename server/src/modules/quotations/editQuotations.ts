@@ -37,7 +37,7 @@ import type {
   QuotationRevision,
 } from './schemas.ts';
 
-const QUOTATIONS_APP_PATH = 'trips';
+const QUOTATIONS_APP_PATH = 'quotations';
 
 function buildAuditValues({
   content,

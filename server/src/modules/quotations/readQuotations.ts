@@ -80,6 +80,13 @@ export function buildQuotation(
   };
 }
 
+/** Differs after a revision, and once a passed due date has raised an advance. */
+export function buildOfferVersion({ revision, options }: Quotation): string {
+  return [revision, ...options.map(({ advancePaise }) => advancePaise)].join(
+    '-',
+  );
+}
+
 export async function getQuotationRow(
   database: Database,
   quotationId: string,

@@ -32,7 +32,7 @@ const MAX_QUOTATION_BODY_BYTES = 256 * 1024;
 export const quotationRoutes: Route[] = [
   defineRoute({
     operationId: 'previewQuotation',
-    summary: 'Price the options of a quotation, on the standard terms',
+    summary: 'Check and price a quotation without storing it',
     method: 'get',
     path: '/staff/quotation-preview',
     access: 'staff',

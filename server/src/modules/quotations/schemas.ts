@@ -13,10 +13,8 @@ import {
 } from '../../shared/enquiryRules.ts';
 import { bookingLineSchema } from '../bookings/money/statementSchemas.ts';
 import { paymentTermsFieldsSchema } from '../bookings/paymentTerms/schemas.ts';
-import {
-  quoteRequestSchema,
-  travellerCountSchema,
-} from '../bookings/schemas.ts';
+import { groupSizeSchema } from '../bookings/schemas.ts';
+import { staffQuoteRequestSchema } from '../bookings/staffSchemas.ts';
 import {
   selectionFieldsSchema,
   selectionSchema,
@@ -52,7 +50,7 @@ const optionListSchema = z
 export const quotationInputSchema = z
   .object({
     ...departureChoiceSchema.shape,
-    travellers: travellerCountSchema,
+    travellers: groupSizeSchema,
     ...selectionFieldsSchema.pick({ roomCount: true, children: true }).shape,
     options: optionListSchema,
     dayCount: z
@@ -88,8 +86,21 @@ export const quotationRevisionSchema = quotationInputSchema
 export type QuotationRevision = z.output<typeof quotationRevisionSchema>;
 
 export const previewQuerySchema = z.object({
-  ...quoteRequestSchema.omit({ tierId: true, addOns: true }).shape,
+  ...staffQuoteRequestSchema.pick({
+    departureId: true,
+    packageId: true,
+    startDate: true,
+    travellers: true,
+    roomCount: true,
+    children: true,
+  }).shape,
   options: createJsonListSchema(optionListSchema),
+  advancePaise: z.coerce
+    .number()
+    .pipe(paymentTermsFieldsSchema.shape.advancePaise.unwrap())
+    .optional(),
+  ...quotationInputSchema.pick({ balanceDueDate: true, validUntil: true })
+    .shape,
 });
 
 const optionSchema = z
@@ -114,7 +125,7 @@ export const quotationPreviewSchema = z
   .object({
     startDate: z.iso.date(),
     roomCount: z.int(),
-    validUntil: z.iso.date().meta({ description: 'The default.' }),
+    validUntil: z.iso.date(),
     options: z.array(optionSchema),
   })
   .meta({ id: 'QuotationPreview' });

@@ -1,0 +1,276 @@
+import { compact, range } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import type { Context } from '../../context.ts';
+import type { RequestError } from '../../http/errors.ts';
+import type { HtmlPage } from '../../http/htmlPages.ts';
+import { getTranslator } from '../../i18n/i18n.ts';
+import { formatLineLabel } from '../../shared/bookingLines.ts';
+import { HOLD_MINUTES } from '../../shared/bookingRules.ts';
+import type { Locale } from '../../shared/locales.ts';
+import { MAX_NAME_LENGTH } from '../../shared/personNames.ts';
+import {
+  formatCalendarDate,
+  formatDateRange,
+  formatIndiaTime,
+} from '../../utils/calendarDates.ts';
+import { findBookingPage } from '../bookingPages/queries.ts';
+import { getBookingRow } from '../bookings/queries.ts';
+import { describeRefundTiers } from '../operator/describeRefundTiers.ts';
+import { buildBookingPageUrl } from '../payments/paymentUrls.ts';
+import { renderPrivatePage } from '../site/privatePage.ts';
+import { isTripAvailable } from './availability.ts';
+import type { QuotationRow } from './queries.ts';
+import {
+  buildOfferVersion,
+  buildQuotation,
+  buildQuotationPath,
+} from './readQuotations.ts';
+import type { Quotation, QuotationOption } from './schemas.ts';
+
+/** A form that was rejected, to show again as it was typed. */
+export interface RejectedForm {
+  optionIndex: number;
+  names: string[];
+  ages: string[];
+  error: RequestError;
+}
+
+interface StateNotice {
+  tone: 'success' | 'warning';
+  icon: string;
+  title: string;
+  text: string;
+}
+
+interface StateView {
+  /** Null while an option can be accepted. */
+  notice: StateNotice | null;
+  bookingLink?: { label: string; url: string };
+  canRelease?: boolean;
+  /** A withdrawn quotation's prices are no longer shown. */
+  isHidden?: boolean;
+}
+
+const MEAL_KEYS = {
+  breakfast: 'quotations.breakfast',
+  breakfast_and_dinner: 'quotations.breakfastAndDinner',
+  all_meals: 'quotations.allMeals',
+} as const;
+
+const TRANSPORT_KEYS = {
+  private_cab: 'quotations.privateCab',
+  shared_vehicle: 'quotations.sharedVehicle',
+} as const;
+
+function buildWarning(icon: string, title: string, text: string): StateNotice {
+  return { tone: 'warning', icon, title, text };
+}
+
+async function buildBookingState(
+  { pool, config }: Context,
+  bookingId: string,
+  locale: Locale,
+): Promise<StateView> {
+  const t = getTranslator(locale);
+  const { holdExpiresAt, paidPaise } = await getBookingRow(pool, bookingId);
+  const page = await findBookingPage(pool, bookingId);
+  const url =
+    page && !page.isReplaced
+      ? buildBookingPageUrl(config, page.token)
+      : undefined;
+  if (!holdExpiresAt) {
+    return {
+      notice: {
+        tone: 'success',
+        icon: 'checkmark-circle',
+        title: t('quotations.bookedTitle'),
+        text: url ? t('quotations.bookedText') : t('quotations.replacedText'),
+      },
+      bookingLink: url
+        ? { label: t('quotations.openBooking'), url }
+        : undefined,
+    };
+  }
+  const time = formatIndiaTime(holdExpiresAt, undefined, locale);
+  return {
+    notice: buildWarning(
+      'time-outline',
+      t('quotations.heldTitle'),
+      url ? t('quotations.heldText', { time }) : t('quotations.replacedText'),
+    ),
+    bookingLink: url ? { label: t('quotations.payNow'), url } : undefined,
+    canRelease: Boolean(url) && paidPaise === 0,
+  };
+}
+
+async function buildState(
+  context: Context,
+  row: QuotationRow,
+  locale: Locale,
+): Promise<StateView> {
+  const t = getTranslator(locale);
+  const { status, bookingId } = row;
+  if (status === 'withdrawn') {
+    return {
+      notice: buildWarning(
+        'close-circle-outline',
+        t('quotations.withdrawnTitle'),
+        t('quotations.withdrawnText'),
+      ),
+      isHidden: true,
+    };
+  }
+  if (status === 'expired') {
+    const date = formatCalendarDate(row.validUntil, locale);
+    return {
+      notice: buildWarning(
+        'time-outline',
+        t('quotations.expiredTitle'),
+        t('quotations.expiredText', { date }),
+      ),
+    };
+  }
+  if (status !== 'open' && bookingId)
+    return buildBookingState(context, bookingId, locale);
+  if (await isTripAvailable(context.pool, row, context.clock.now()))
+    return { notice: null };
+  return {
+    notice: buildWarning(
+      'calendar-outline',
+      t('quotations.soldOutTitle'),
+      t('quotations.soldOutText'),
+    ),
+  };
+}
+
+function describeStays({ stays }: QuotationOption, t: TFunction): string {
+  const [hotel, ...otherHotels] = new Set(stays.map(({ name }) => name));
+  if (!hotel || otherHotels.length === 0) return hotel ?? '';
+  return t('quotations.moreHotels', { hotel, count: otherHotels.length });
+}
+
+function buildOptionViews(
+  { options, startDate, bookedOptionIndex }: Quotation,
+  locale: Locale,
+  checkedIndex = 0,
+): object[] {
+  const t = getTranslator(locale);
+  const views = options.map((option, index) => ({
+    ...option,
+    index,
+    isChecked:
+      index ===
+      (bookedOptionIndex ?? (options[checkedIndex] ? checkedIndex : 0)),
+    name:
+      option.tierName ??
+      (options.length > 1
+        ? t('quotations.optionName', { number: index + 1 })
+        : t('quotations.yourTrip')),
+    thumbUrl: option.stays.find(({ image }) => image)?.image?.thumbUrl,
+    summary: compact([
+      describeStays(option, t),
+      ...option.lines
+        .filter(({ kind }) => kind === 'add_on')
+        .map(({ description }) => description),
+    ]).join(' · '),
+    lines: option.lines.map((line) => ({
+      ...line,
+      label: formatLineLabel(line, locale),
+      isSaving: line.amountPaise < 0,
+    })),
+    balancePaise: option.totalPaise - option.advancePaise,
+    balanceLabel:
+      option.balanceDueDate === startDate
+        ? t('quotations.balanceOnArrival')
+        : t('quotations.balanceBy', {
+            date: formatCalendarDate(option.balanceDueDate, locale),
+          }),
+  }));
+  return bookedOptionIndex === null
+    ? views
+    : views.filter(({ isChecked }) => isChecked);
+}
+
+function buildTravellerFields(
+  { content, customerName }: QuotationRow,
+  locale: Locale,
+  form: RejectedForm | undefined,
+): object[] {
+  const t = getTranslator(locale);
+  const { travellers, children, minAge, maxAge } = content;
+  const errors = form?.error.toResponse(locale).fieldErrors ?? {};
+  return range(travellers).map((index) => {
+    const child = children[index - (travellers - children.length)];
+    return {
+      index,
+      label: child
+        ? t('quotations.childName', { age: child.age })
+        : t('quotations.adultName', { number: index + 1 }),
+      name: form?.names[index] ?? (index === 0 ? customerName : ''),
+      asksForAge: !child && (minAge !== null || maxAge !== null),
+      age: form?.ages[index] ?? '',
+      nameError: errors[`travellerNames.${index}`],
+      ageError: errors[`travellerAges.${index}`],
+    };
+  });
+}
+
+function describeParty(
+  { travellers, children }: Quotation,
+  t: TFunction,
+): string {
+  return compact([
+    t('quotations.adults', { count: travellers - children.length }),
+    children.length > 0 && t('quotations.children', { count: children.length }),
+  ]).join(', ');
+}
+
+export async function renderQuotationPage(
+  context: Context,
+  row: QuotationRow,
+  locale: Locale,
+  form?: RejectedForm,
+): Promise<HtmlPage> {
+  const t = getTranslator(locale);
+  const quotation = buildQuotation(context.config, row, context.clock.now());
+  const { title, url, dayCount } = quotation;
+  const { content } = row;
+  const { meals, transport } = content;
+  const dates = formatDateRange(quotation.startDate, quotation.endDate, locale);
+  const state = await buildState(context, row, locale);
+  const asksForAges = content.minAge !== null || content.maxAge !== null;
+
+  return renderPrivatePage(context, locale, 'private/quotation', {
+    ...quotation,
+    ...state,
+    eyebrow: t('quotations.madeFor', { name: quotation.customerName }),
+    subtitle: `${dates} · ${describeParty(quotation, t)}`,
+    description: t('quotations.description', { dates }),
+    coverImageId: content.coverImageId,
+    stylesheet: 'quotation.css',
+    whatsappMessage: t('quotations.whatsappMessage', { title, url }),
+    path: buildQuotationPath(row.token),
+    version: buildOfferVersion(quotation),
+    errorMessage: form?.error.toResponse(locale).message,
+    hasChoice: !state.notice && quotation.options.length > 1,
+    canChooseAgain: state.canRelease && quotation.options.length > 1,
+    options: buildOptionViews(quotation, locale, form?.optionIndex),
+    facts: compact([
+      { icon: 'calendar-outline', text: t('pages.days', { count: dayCount }) },
+      dayCount > 1 && {
+        icon: 'bed-outline',
+        text: t('quotations.rooms', { count: quotation.roomCount }),
+      },
+      meals && { icon: 'restaurant-outline', text: t(MEAL_KEYS[meals]) },
+      transport && { icon: 'car-outline', text: t(TRANSPORT_KEYS[transport]) },
+    ]),
+    inclusions: content.inclusions,
+    exclusions: content.exclusions,
+    refundTiers: describeRefundTiers(content.refundPolicy, locale),
+    travellerFields: buildTravellerFields(row, locale, form),
+    asksForAges,
+    arePartyFieldsOpen: asksForAges || Boolean(form?.error.fieldErrors),
+    maxNameLength: MAX_NAME_LENGTH,
+    holdMinutes: HOLD_MINUTES,
+  });
+}

@@ -1,0 +1,258 @@
+import { secondsInDay } from 'date-fns/constants';
+import { expect, test } from 'vitest';
+import {
+  fetchBooking,
+  fetchSeatsBooked,
+  HOLD_SECONDS,
+  settleTestPayment,
+} from '../support/builders.ts';
+import { fetchEnquiry, postEnquiry } from '../support/enquiries.ts';
+import {
+  openQuotationPage,
+  setUpQuotation,
+  setUpQuoting,
+} from '../support/quotations.ts';
+import { raceOnRow } from '../support/races.ts';
+import { DELUXE, LUXURY, PREMIUM } from '../support/rateCards.ts';
+import { findReconciliationErrors } from '../support/reconciliation.ts';
+import { fetchItems, readBody } from '../support/serverClient.ts';
+import { fetchPageHtml } from '../support/sitePages.ts';
+
+async function fetchQuotedBooking({ staff, fetchQuotation }) {
+  return fetchBooking(staff, { id: (await fetchQuotation()).bookingId });
+}
+
+function fetchBookings(staff) {
+  return fetchItems(staff, '/staff/bookings');
+}
+
+test('accepting holds the seats and opens the checkout', async () => {
+  const { server, departure, page } = await setUpQuotation();
+
+  await page
+    .accept()
+    .expect(303)
+    .expect('Location', /\/checkout\//);
+
+  expect(await fetchSeatsBooked(server, departure)).toBe(2);
+});
+
+test('the advance books the chosen option', async () => {
+  const fixture = await setUpQuotation();
+
+  await fixture.page.pay();
+
+  expect(await fetchQuotedBooking(fixture)).toMatchObject({
+    status: 'advance_paid',
+    source: 'quotation',
+    tierName: 'Premium',
+    totalPaise: 30_500_00,
+    paidPaise: 6_100_00,
+    travellerNames: ['Neha Sethi', 'Traveller 2'],
+  });
+  expect(await findReconciliationErrors(fixture.server.context.pool)).toEqual(
+    [],
+  );
+});
+
+test('the advance wins the enquiry', async () => {
+  const { staff, enquiry, page } = await setUpQuotation();
+
+  await page.pay();
+
+  expect(await fetchEnquiry(staff, enquiry)).toMatchObject({
+    status: 'won',
+    latestQuotation: { status: 'booked' },
+  });
+});
+
+test('the booking has the edited days', async () => {
+  const fixture = await setUpQuotation({
+    days: [{ day: 1, text: 'Straight to Gulmarg.' }],
+  });
+
+  await fixture.page.pay();
+
+  const { id } = await fetchQuotedBooking(fixture);
+  const voucher = await readBody(fixture.staff.get(`/bookings/${id}/voucher`));
+  expect(voucher.itinerary).toMatchObject([{ text: 'Straight to Gulmarg.' }]);
+});
+
+test('the quoted price outlasts a price rise', async () => {
+  const fixture = await setUpQuotation();
+  await fixture
+    .editPackage({
+      tiers: [DELUXE, { ...PREMIUM, pricePerPersonPaise: 18_000_00 }, LUXURY],
+    })
+    .expect(200);
+
+  await fixture.page.pay();
+
+  expect((await fetchQuotedBooking(fixture)).totalPaise).toBe(30_500_00);
+});
+
+test('the booking has the quoted terms', async () => {
+  const fixture = await setUpQuotation({
+    advancePaise: 3_500_00,
+    balanceDueDate: '2027-07-20',
+  });
+
+  await fixture.page.pay();
+
+  expect(await fetchQuotedBooking(fixture)).toMatchObject({
+    status: 'advance_paid',
+    paidPaise: 3_500_00,
+    balanceDueDate: '2027-07-20',
+  });
+});
+
+test('a private trip is booked on its own date', async () => {
+  const { server, staff, travelPackage, postQuotation } = await setUpQuoting();
+  const quotation = await readBody(
+    postQuotation({
+      departureId: undefined,
+      packageId: travelPackage.id,
+      startDate: '2027-04-09',
+    }),
+  );
+
+  await (await openQuotationPage(server, quotation)).pay();
+
+  expect(await fetchBookings(staff)).toMatchObject([
+    { startDate: '2027-04-09' },
+  ]);
+});
+
+test("an app user's quotation is booked on their account", async () => {
+  const { server, traveller, postQuotation } = await setUpQuoting();
+  const enquiry = await readBody(postEnquiry(traveller));
+  const quotation = await readBody(postQuotation({}, enquiry));
+
+  await (await openQuotationPage(server, quotation)).pay();
+
+  expect(await fetchItems(traveller, '/bookings')).toMatchObject([
+    { totalPaise: 30_500_00 },
+  ]);
+});
+
+test.each([
+  ['the same option', 1],
+  ['different options', 2],
+])(
+  'two people who accept %s at once make one booking',
+  async (_, optionIndex) => {
+    const { server, staff, quotation, page } = await setUpQuotation();
+
+    const responses = await raceOnRow(
+      server,
+      { table: 'quotations', id: quotation.id },
+      [() => page.accept(), () => page.accept({ optionIndex })],
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual([303, 303]);
+    expect(await fetchBookings(staff)).toMatchObject([
+      { totalPaise: 30_500_00 },
+    ]);
+  },
+);
+
+test('an outdated page shows the new price and books nothing', async () => {
+  const { staff, page, revise } = await setUpQuotation();
+  await revise({ travellers: 4 }).expect(200);
+
+  const { text } = await page.accept().expect(409);
+
+  expect(text).toContain('This quotation has changed');
+  expect(text).toContain('₹61,000');
+  expect(await fetchBookings(staff)).toEqual([]);
+});
+
+test('a page from before the balance fell due shows the larger amount', async () => {
+  const { server, page } = await setUpQuotation(
+    {},
+    { startDate: '2027-03-08' },
+  );
+  await server.advanceClock(secondsInDay);
+
+  const { text } = await page.accept().expect(409);
+
+  expect(text).toContain('Reserve with ₹30,500');
+});
+
+test('a quotation can be accepted again after its hold expires', async () => {
+  const fixture = await setUpQuotation({}, { seatsTotal: 2 });
+  await fixture.page.accept().expect(303);
+  await fixture.server.advanceClock(HOLD_SECONDS);
+
+  await fixture.page.pay({ optionIndex: 0 });
+
+  expect((await fetchQuotedBooking(fixture)).totalPaise).toBe(27_000_00);
+});
+
+test('releasing the hold lets the customer choose another option', async () => {
+  const fixture = await setUpQuotation({}, { seatsTotal: 2 });
+  const { server, page } = fixture;
+  await page.accept().expect(303);
+
+  await server.guest.post(`${page.path}/release`).expect(303);
+  await page.pay({ optionIndex: 2 });
+
+  expect((await fetchQuotedBooking(fixture)).totalPaise).toBe(40_000_00);
+});
+
+test('a paid booking is not released', async () => {
+  const { server, page, fetchQuotation } = await setUpQuotation();
+  await page.pay();
+
+  await server.guest.post(`${page.path}/release`).expect(303);
+
+  expect((await fetchQuotation()).status).toBe('booked');
+});
+
+test('a late payment for a superseded hold makes no second booking', async () => {
+  const { server, departure, page } = await setUpQuotation();
+  const latePayment = await page.startPayment();
+  await server.advanceClock(HOLD_SECONDS);
+  await page.pay({ optionIndex: 0 });
+
+  await settleTestPayment(server.guest, latePayment);
+
+  expect(await fetchSeatsBooked(server, departure)).toBe(2);
+});
+
+test("a booked quotation links to the booking's page", async () => {
+  const { server, page } = await setUpQuotation();
+
+  await page.pay();
+
+  expect(await fetchPageHtml(server, page.path)).toMatch(
+    /\/booking\/[\w-]{43}/,
+  );
+});
+
+test.each(['revise', 'withdraw'])(
+  'staff cannot %s an accepted quotation',
+  async (action) => {
+    const fixture = await setUpQuotation();
+    await fixture.page.accept().expect(303);
+
+    const { body } = await fixture[action]().expect(409);
+
+    expect(body.code).toBe('quotation_accepted');
+  },
+);
+
+test('an age outside the limits is shown at its field, with the typed names', async () => {
+  const { server, postQuotation } = await setUpQuoting({
+    minAge: 13,
+    maxAge: 70,
+  });
+  const page = await openQuotationPage(server, await readBody(postQuotation()));
+
+  const { text } = await page
+    .accept({ names: ['Neha Sethi', 'Om Sethi'], ages: [30, 74] })
+    .expect(400);
+
+  expect(text).toContain('id="error-1">This trip is for ages 13 to 70.');
+  expect(text).toContain('value="Om Sethi"');
+});
