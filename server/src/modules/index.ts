@@ -3,6 +3,7 @@ import { accountsModule } from './accounts/index.ts';
 import { advisoriesModule } from './advisories/index.ts';
 import { appLinksModule } from './appLinks/index.ts';
 import { auditModule } from './audit/index.ts';
+import { bookingPagesModule } from './bookingPages/index.ts';
 import { bookingsModule } from './bookings/index.ts';
 import { cancellationsModule } from './cancellations/index.ts';
 import { catalogueModule } from './catalogue/index.ts';
@@ -70,5 +71,6 @@ export const modules: ServerModule[] = [
   waitlistModule,
   enquiriesModule,
   quotationsModule,
+  bookingPagesModule,
   siteModule,
 ];

@@ -26,6 +26,7 @@ import {
 } from '../support/rateCards.ts';
 import { addReview } from '../support/reviews.ts';
 import {
+  createTestStaffBooking,
   createPaidStaffBooking,
   recordCashPayment,
 } from '../support/staffBuilders.ts';
@@ -40,6 +41,7 @@ import {
   buildAvailability,
   postStaffAnyDateBooking,
 } from '../support/anyDate.ts';
+import { fetchPageLink } from '../support/bookingPages.ts';
 import { createTestEnquiry } from '../support/enquiries.ts';
 import { registerOperator, fetchTaxDocuments } from '../support/tax.ts';
 import { fetchChangeOptions } from '../support/changes.ts';
@@ -270,5 +272,9 @@ export async function setUpInputRecords() {
     ...(await createAccountRecords(fixture)),
     ...(await createReservationRecords(fixture)),
     ...(await createEnquiryRecords(fixture)),
+    bookingPage: await fetchPageLink(
+      fixture.staff,
+      await createTestStaffBooking(fixture.staff, fixture.departure),
+    ),
   };
 }

@@ -121,6 +121,7 @@ function buildOverridesByOperation(records) {
       endDate: '2027-07-22',
       reviewedVersion: records.tripVersion,
     },
+    claimBooking: { token: records.bookingPage.token },
     createReview: { id: records.completedBooking.id },
     createSplitShares: { id: records.hold.id },
     deleteDeparture: { id: records.emptyDeparture.id },

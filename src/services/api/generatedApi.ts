@@ -2223,6 +2223,24 @@ const injectedRtkApi = api
         }),
         providesTags: ['Enquiries', 'Bookings'],
       }),
+      getPageLink: build.mutation<GetPageLinkApiResponse, GetPageLinkApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/page-link`,
+          method: 'POST',
+          body: queryArg.pageLinkRequest,
+        }),
+        invalidatesTags: ['Bookings'],
+      }),
+      claimBooking: build.mutation<ClaimBookingApiResponse, ClaimBookingApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/booking-claims`,
+            method: 'POST',
+            body: queryArg.bookingClaim,
+          }),
+          invalidatesTags: ['Bookings', 'Vouchers', 'Checklists'],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -3407,6 +3425,15 @@ export type ListMyQuotationsApiResponse = /** status 200 Success */ {
 };
 export type ListMyQuotationsApiArg = {
   cursor?: string;
+};
+export type GetPageLinkApiResponse = /** status 200 Success */ PageLink;
+export type GetPageLinkApiArg = {
+  id: string;
+  pageLinkRequest: PageLinkRequest;
+};
+export type ClaimBookingApiResponse = /** status 200 Success */ Booking;
+export type ClaimBookingApiArg = {
+  bookingClaim: BookingClaim;
 };
 export type ResourceTag =
   | 'Advisories'
@@ -6201,6 +6228,18 @@ export type QuotationSummary = {
   lowestTotalPaise: number;
   validUntil: string;
 };
+export type PageLink = {
+  /** Ends in the token. */
+  url: string;
+  isClaimed: boolean;
+};
+export type PageLinkRequest = {
+  /** Ends the current link, and removes the booking from the account that claimed it. */
+  replace?: boolean;
+};
+export type BookingClaim = {
+  token: string;
+};
 export const {
   useCreatePackageMutation,
   useUpdatePackageMutation,
@@ -6315,4 +6354,6 @@ export const {
   useCreateQuotationMutation,
   useReviseQuotationMutation,
   useWithdrawQuotationMutation,
+  useGetPageLinkMutation,
+  useClaimBookingMutation,
 } = injectedRtkApi;

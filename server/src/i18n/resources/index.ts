@@ -1,5 +1,6 @@
 export { advisories } from './advisories.ts';
 export { checklists } from './checklists.ts';
+export { bookingPage } from './bookingPage.ts';
 export { input } from './input.ts';
 export { pages } from './pages.ts';
 export { paymentPages } from './paymentPages.ts';

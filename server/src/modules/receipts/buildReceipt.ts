@@ -15,7 +15,7 @@ import { isDueOnArrival } from '../../shared/paymentTerms.ts';
 
 type ParsedBooking = z.output<typeof bookingSchema>;
 
-function listOperatorDetails({
+export function listOperatorDetails({
   gstin,
   helplinePhone,
   whatsappPhone,
@@ -39,7 +39,12 @@ function listTripDetails(booking: ParsedBooking): DetailRow[] {
   ].filter((detail) => detail.text !== '');
 }
 
-function getBalanceLabel(booking: ParsedBooking): string {
+export function getBalanceLabel(
+  booking: Pick<
+    ParsedBooking,
+    'status' | 'duePaise' | 'balanceDueDate' | 'startDate'
+  >,
+): string {
   const { status, duePaise, balanceDueDate } = booking;
   // Until the advance is paid, part of the amount is due before balanceDueDate.
   if (duePaise === 0 || status === 'pending_payment') return 'Left to pay';

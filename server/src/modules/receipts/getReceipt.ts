@@ -1,10 +1,27 @@
 import type { Context, Session } from '../../context.ts';
 import type { FileDownload } from '../../http/fileDownload.ts';
 import { getBooking } from '../bookings/reading/readBookings.ts';
-import { bookingSchema } from '../bookings/schemas.ts';
+import { bookingSchema, type Booking } from '../bookings/schemas.ts';
 import { getOperator } from '../operator/queries.ts';
 import { buildReceipt } from './buildReceipt.ts';
 import { pdfLimiter, renderPdf } from './renderPdf.ts';
+
+/** The caller has checked access to the booking, and consumed `pdfLimiter`. */
+export async function renderReceipt(
+  { pool, clock }: Context,
+  booking: Booking,
+): Promise<FileDownload> {
+  // Parsing turns the timestamps of the payments and refunds into dates.
+  const content = buildReceipt(
+    bookingSchema.parse(booking),
+    await getOperator(pool),
+    clock.now(),
+  );
+  return {
+    fileName: `Receipt-${booking.code}.pdf`,
+    content: await renderPdf(content),
+  };
+}
 
 export async function getReceipt(
   context: Context,
@@ -12,15 +29,5 @@ export async function getReceipt(
   bookingId: string,
 ): Promise<FileDownload> {
   await pdfLimiter.consume(session.userId);
-  // Parsing turns the timestamps of the payments and refunds into dates.
-  const booking = bookingSchema.parse(
-    await getBooking(context, session, bookingId),
-  );
-  const operator = await getOperator(context.pool);
-  return {
-    fileName: `Receipt-${booking.code}.pdf`,
-    content: await renderPdf(
-      buildReceipt(booking, operator, context.clock.now()),
-    ),
-  };
+  return renderReceipt(context, await getBooking(context, session, bookingId));
 }

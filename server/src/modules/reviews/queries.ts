@@ -158,9 +158,12 @@ export function updateRatingTotals(
 export function deleteUserReviews(
   transaction: Transaction,
   userId: string,
+  bookingId?: string,
 ): Promise<Pick<ReviewRow, 'packageId' | 'rating' | 'status'>[]> {
   return queryRows(
     transaction,
-    sql`DELETE FROM reviews WHERE user_id = ${userId} RETURNING package_id, rating, status`,
+    sql`
+      DELETE FROM reviews WHERE user_id = ${userId} AND booking_id = coalesce(${bookingId}, booking_id)
+      RETURNING package_id, rating, status`,
   );
 }

@@ -1,0 +1,137 @@
+import { expect, test } from 'vitest';
+import {
+  fetchPageLink,
+  payOnPage,
+  requestClaim,
+  setUpBookingPage,
+  setUpClaimedBooking,
+} from '../support/bookingPages.ts';
+import {
+  fetchBooking,
+  fetchWalletPaise,
+  startTestPayment,
+} from '../support/builders.ts';
+import { adjustWallet } from '../support/money.ts';
+import { raceOnRow } from '../support/races.ts';
+import { fetchRating, postReview } from '../support/reviews.ts';
+import { fetchItems, readBody } from '../support/serverClient.ts';
+import { completeTestBooking } from '../support/tax.ts';
+import { setUpTrip } from '../support/trips.ts';
+
+test('a second request returns the same link', async () => {
+  const { staff, booking, page } = await setUpBookingPage();
+
+  expect((await fetchPageLink(staff, booking)).url).toBe(page.url);
+});
+
+test("a claim adds the booking's trip pass to the account", async () => {
+  const { traveller, booking, page } = await setUpBookingPage();
+
+  await requestClaim(traveller, page).expect(200);
+
+  expect(await fetchItems(traveller, '/vouchers')).toMatchObject([
+    { bookingId: booking.id },
+  ]);
+});
+
+test('the same account can repeat its claim', async () => {
+  const { traveller, page } = await setUpClaimedBooking();
+
+  await requestClaim(traveller, page).expect(200);
+});
+
+test('of two accounts that claim at once, one gets the booking', async () => {
+  const { server, traveller, booking, page } = await setUpBookingPage();
+  const otherTraveller = await server.signIn('kabir@example.com');
+
+  const responses = await raceOnRow(
+    server,
+    { table: 'bookings', id: booking.id },
+    [
+      () => requestClaim(traveller, page),
+      () => requestClaim(otherTraveller, page),
+    ],
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+test('a booking that was made in the app cannot be claimed', async () => {
+  const { server, staff, booking } = await setUpTrip();
+  const page = await fetchPageLink(staff, booking);
+
+  const { body } = await requestClaim(
+    await server.signIn('kabir@example.com'),
+    page,
+  ).expect(409);
+
+  expect(body.code).toBe('already_claimed');
+});
+
+test('a replaced link opens no page', async () => {
+  const { server, staff, booking, page } = await setUpBookingPage();
+
+  await fetchPageLink(staff, booking, { replace: true });
+
+  await server.guest.get(page.path).expect(404);
+});
+
+test('a replaced link claims nothing', async () => {
+  const { staff, traveller, booking, page } = await setUpBookingPage();
+
+  await fetchPageLink(staff, booking, { replace: true });
+
+  await requestClaim(traveller, page).expect(404);
+});
+
+test('replacing the link removes the booking from the account that claimed it', async () => {
+  const { staff, traveller, booking } = await setUpClaimedBooking();
+
+  await fetchPageLink(staff, booking, { replace: true });
+
+  await traveller.get(`/bookings/${booking.id}`).expect(404);
+});
+
+test('another account claims with the new link', async () => {
+  const { server, staff, booking } = await setUpClaimedBooking();
+  const page = await fetchPageLink(staff, booking, { replace: true });
+
+  await requestClaim(await server.signIn('kabir@example.com'), page).expect(
+    200,
+  );
+});
+
+test('replacing the link leaves a booking with the account that made it', async () => {
+  const { staff, traveller, booking } = await setUpTrip();
+  await fetchPageLink(staff, booking);
+
+  await fetchPageLink(staff, booking, { replace: true });
+
+  expect(await fetchBooking(staff, booking)).toMatchObject({
+    userId: traveller.user.id,
+  });
+});
+
+test("undoing a claim restores an open attempt's wallet debit", async () => {
+  const { server, staff, traveller, booking } = await setUpClaimedBooking();
+  await adjustWallet(server, traveller, 500_00);
+  await startTestPayment(traveller, booking, { walletDebitPaise: 500_00 });
+
+  await fetchPageLink(staff, booking, { replace: true });
+
+  expect(await fetchWalletPaise(traveller)).toBe(500_00);
+});
+
+test("undoing a claim removes the claimant's review", async () => {
+  const { server, staff, traveller, departure, booking, page } =
+    await setUpClaimedBooking();
+  await payOnPage(server, page);
+  await completeTestBooking(server, booking);
+  await readBody(postReview(traveller, booking));
+
+  await fetchPageLink(staff, booking, { replace: true });
+
+  expect(await fetchRating(server, departure)).toMatchObject({
+    ratingCount: 0,
+  });
+});
