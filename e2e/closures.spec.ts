@@ -8,9 +8,11 @@ import {
 } from './support/actions';
 import {
   createGurezTrips,
+  createSonmargTrip,
   fillGurezClosure,
   GUREZ_CLOSURE,
   openAdvisories,
+  SONMARG_CLOSURE,
 } from './support/closures';
 import { expect, test } from './support/fixtures';
 import { getDateInDays, STAFF_EMAIL } from './support/scenario';
@@ -119,4 +121,29 @@ test('staff reschedule for a traveller who has not answered', async ({
 
   await expect(findText(page, 'Moved 1')).toBeVisible();
   await expect(findText(page, 'Sana Qureshi')).toBeHidden();
+});
+
+test("a replaced day reaches the traveller's trip pass", async ({
+  page,
+  scenario,
+}) => {
+  const booking = await createSonmargTrip(scenario);
+  await scenario.staff.post('/staff/advisories', SONMARG_CLOSURE);
+  await signIn(page, STAFF_EMAIL);
+  await openAdvisories(page);
+  await pressButton(page, /^Sonmarg/);
+  await pressButton(page, /^Replace the day/);
+  await findLabel(page, 'What travellers do instead').fill(
+    'A walk at Yusmarg.',
+  );
+
+  await pressButton(page, 'Replace for 1 party');
+
+  await expect(findText(page, 'Day replaced 1')).toBeVisible();
+  expect(
+    await scenario.staff.get(`/bookings/${booking.id}/voucher`),
+  ).toMatchObject({
+    itinerary: [{ day: 1 }, { day: 2, text: 'A walk at Yusmarg.' }],
+    advisories: [],
+  });
 });

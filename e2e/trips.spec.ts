@@ -85,7 +85,9 @@ test("a checked item leaves the staff's list of missing items", async ({
   await openTracker(page);
   await pressButton(page, /^Get ready/);
 
-  await page.getByRole('checkbox', { name: 'Postpaid SIM' }).click();
+  await page
+    .getByRole('checkbox', { name: /^Postpaid SIM.*travellers/ })
+    .click();
 
   await expect(findText(page, '1 of 2 done')).toBeVisible();
   expect(

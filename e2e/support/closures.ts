@@ -60,3 +60,33 @@ export async function fillGurezClosure(page: Page) {
   await findLabel(page, 'Last day picker').press('Enter');
   await findLabel(page, 'Message to travellers').fill(GUREZ_CLOSURE.text);
 }
+
+/** Four days from day 10, with Sonmarg on the second. Aarav has paid its advance. */
+export async function createSonmargTrip(scenario) {
+  const { id: packageId } = await scenario.createPackage({
+    title: 'Meadows of Gold',
+    destinationIds: ['srinagar', 'sonmarg', 'pahalgam'],
+    itinerary: [
+      { day: 1, title: 'Arrive in Srinagar', text: 'Kahwa and the gardens.' },
+      {
+        day: 2,
+        title: 'Sonmarg',
+        text: 'Thajiwas glacier.',
+        destinationIds: ['sonmarg'],
+      },
+    ],
+    checklist: ['Original photo ID', 'Health certificate', 'Postpaid SIM'],
+  });
+  return scenario.createPaidBooking({
+    packageId,
+    startDate: getDateInDays(10),
+  });
+}
+
+export const SONMARG_CLOSURE = {
+  destinationId: 'sonmarg',
+  startDate: getDateInDays(11),
+  endDate: getDateInDays(11),
+  text: 'An avalanche warning has closed the road beyond Gagangir.',
+  isClosure: true,
+};

@@ -3,6 +3,8 @@ export type TripParams = {
   Checklist: { bookingId: string };
   Advisories: undefined;
   Advisory: { advisoryId: string };
+  DaySubstitution: { advisoryId: string };
+  StaffChecklist: { bookingId: string };
   AdvisoryEditor: { advisoryId: string } | undefined;
   DepartureVoucherEditor: { departureId: string };
   BookingVoucherEditor: { bookingId: string };

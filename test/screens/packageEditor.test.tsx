@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildPage, buildTravelPackage } from '../support/builders';
 import { delayResponse, dropRequest } from '../support/fakeApi';
 import {
@@ -287,4 +287,24 @@ test('explains why a booked package cannot be deleted', async () => {
   });
 
   expect(screen.getByText(/Take it off sale instead/)).toBeOnTheScreen();
+});
+
+test("saves a day's destinations", async () => {
+  const { api } = await renderSection('itinerary', {
+    days: 2,
+    itinerary: twoDayItinerary,
+    destinationIds: ['gulmarg'],
+  });
+  await fireEvent.press(
+    within(screen.getByLabelText('Day 2 visits')).getByRole('checkbox', {
+      name: 'Gulmarg',
+    }),
+  );
+
+  await pressControl('Save changes');
+
+  expect(getRequestBody(api, UPDATE_ROUTE).itinerary).toMatchObject([
+    { day: 1, destinationIds: [] },
+    { day: 2, destinationIds: ['gulmarg'] },
+  ]);
 });

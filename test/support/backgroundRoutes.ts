@@ -2,6 +2,7 @@ import { buildOperator, buildPage, buildRewards } from './builders';
 import { buildPackagePage } from './catalogueBuilders';
 import { buildReviewSummary } from './communityBuilders';
 import { buildBookingCounts, buildTodaySummary } from './operationsBuilders';
+import { buildChecklist } from './tripBuilders';
 
 const EMPTY_PAGE = buildPage([]);
 
@@ -16,6 +17,10 @@ export const BACKGROUND_ROUTES = {
     advisories: [],
     needsClosureChoice: false,
   },
+  'GET /bookings/{id}/checklist': buildChecklist({
+    items: [],
+    completedCount: 0,
+  }),
   'GET /categories': EMPTY_PAGE,
   'GET /chat': { unreadCount: 0, lastSequenceNumber: 0 },
   'GET /checklists': EMPTY_PAGE,

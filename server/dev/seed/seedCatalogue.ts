@@ -74,10 +74,11 @@ export async function seedPackage(
     ...demoPackage.itinerary.map(([, , artwork]) => artwork),
   ]);
   const itinerary = demoPackage.itinerary.map(
-    async ([title, text, artwork], index) => ({
+    async ([title, text, artwork, destinationIds], index) => ({
       day: index + 1,
       title,
       text,
+      destinationIds,
       imageId: await storeArtwork(artwork),
     }),
   );

@@ -142,7 +142,7 @@ test('a traveller who uses Hindi is told in Hindi', async () => {
   await requestSubstitution().expect(200);
 
   expect(await listPushes()).toMatchObject([
-    { body: 'उस दिन Sonmarg बंद है। नया प्लान: Gulmarg' },
+    { body: 'उस दिन सोनमर्ग बंद है। नया प्लान: Gulmarg' },
   ]);
 });
 

@@ -1,6 +1,8 @@
 import type { Advisory } from '../../services/api/generatedApi';
 import { formatDateRange } from '../../utils/dates';
 import type { IconName } from '../content/Icon';
+import { t } from '../../i18n/i18n';
+import { formatDestinationText } from '../../utils/destinations';
 
 interface AdvisoryDescription {
   title: string;
@@ -16,15 +18,16 @@ export function describeAdvisory({
   isClosure,
 }: Advisory): AdvisoryDescription {
   const dates = formatDateRange(startDate, endDate, { withYear: true });
+  const destination = formatDestinationText(destinationName);
   return isClosure
     ? {
-        title: `${destinationName} is closed`,
+        title: t('advisories.closureTitle', { destination }),
         dates,
         tone: 'error',
         icon: 'ban-outline',
       }
     : {
-        title: `Travel update for ${destinationName}`,
+        title: t('advisories.noticeTitle', { destination }),
         dates,
         tone: 'warning',
         icon: 'megaphone-outline',

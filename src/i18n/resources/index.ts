@@ -1,9 +1,11 @@
 export { account } from './account';
+export { advisories } from './advisories';
 export { budget } from './budget';
 export { catalogue } from './catalogue';
 export { chat } from './chat';
 export { bookingMoney } from './bookingMoney';
 export { cancellation } from './cancellation';
+export { checklist } from './checklist';
 export { common } from './common';
 export { deletion } from './deletion';
 export { explore } from './explore';

@@ -2,6 +2,8 @@ import { ChecklistScreen } from '../../screens/checklist/ChecklistScreen';
 import { AdvisoriesScreen } from '../../screens/staff/advisories/AdvisoriesScreen';
 import { AdvisoryEditorScreen } from '../../screens/staff/advisories/AdvisoryEditorScreen';
 import { AdvisoryScreen } from '../../screens/staff/advisories/AdvisoryScreen';
+import { DaySubstitutionScreen } from '../../screens/staff/advisories/DaySubstitutionScreen';
+import { StaffChecklistScreen } from '../../screens/staff/checklist/StaffChecklistScreen';
 import { BookingVoucherEditorScreen } from '../../screens/staff/vouchers/BookingVoucherEditorScreen';
 import { DepartureVoucherEditorScreen } from '../../screens/staff/vouchers/DepartureVoucherEditorScreen';
 import { VoucherScreen } from '../../screens/voucher/VoucherScreen';
@@ -22,6 +24,8 @@ export const tripScreens: ScreenDefinitions<TripParams> = {
   },
   Advisory: { component: AdvisoryScreen, access: 'staff' },
   AdvisoryEditor: { component: AdvisoryEditorScreen, access: 'staff' },
+  DaySubstitution: { component: DaySubstitutionScreen, access: 'staff' },
+  StaffChecklist: { component: StaffChecklistScreen, access: 'staff' },
   DepartureVoucherEditor: {
     component: DepartureVoucherEditorScreen,
     access: 'staff',

@@ -5,7 +5,12 @@ export interface DemoPackage extends Partial<Omit<PackageInput, 'itinerary'>> {
   title: string;
   /** The name of a picture in the artwork directory. */
   cover: string;
-  itinerary: [title: string, text: string, artwork: string][];
+  itinerary: [
+    title: string,
+    text: string,
+    artwork: string,
+    destinationIds?: string[],
+  ][];
   /** Absent for a package without departures. */
   seatsTotal?: number;
   /** The months, from 1 to 12, in which it runs; absent for all year. */

@@ -30,11 +30,13 @@ export const privatePackages: DemoPackage[] = [
         'Sonmarg',
         'Up the Sindh valley for a day of sledging under the glacier.',
         'sonmarg-glacier',
+        ['sonmarg'],
       ],
       [
         'Gulmarg',
         'A day in the snow, and back to a warm room in Srinagar.',
         'gulmarg-gondola',
+        ['gulmarg'],
       ],
       [
         'Pahalgam',

@@ -8,6 +8,7 @@ import { publishInvalidation } from '../../realtime/topics.ts';
 import { formatCalendarDate, toIndiaDate } from '../../utils/calendarDates.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import { notifyUser, type Notification } from '../notifications/sendPush.ts';
+import { buildAdvisoryTitle } from './advisoryText.ts';
 import {
   claimAffectedBookings,
   claimReopenedBookings,
@@ -55,7 +56,8 @@ export async function applyAdvisory(
   for (const booking of await claimReopenedBookings(transaction, advisoryId)) {
     await notifyUser(transaction, booking.userId, {
       title: (t) => t('advisories.reopenedTitle'),
-      body: `${booking.packageTitle} · ${formatCalendarDate(booking.startDate)}`,
+      body: (_t, locale) =>
+        `${booking.packageTitle} · ${formatCalendarDate(booking.startDate, locale)}`,
       path: `bookings/${booking.id}`,
     });
   }
@@ -75,15 +77,15 @@ export async function applyCurrentAdvisories({
 }
 
 function buildAdvisoryNotification(
-  { destinationName: destination, text, isClosure }: AdvisoryRow,
+  { destinationName, text, isClosure }: AdvisoryRow,
   booking: BookingRow,
   now: Date,
 ): Notification {
   return {
-    title: (t) =>
-      isClosure
-        ? t('advisories.closureTitle', { destination })
-        : t('advisories.noticeTitle', { destination }),
+    title: buildAdvisoryTitle(
+      isClosure ? 'advisories.closureTitle' : 'advisories.noticeTitle',
+      destinationName,
+    ),
     body:
       isClosure && canChooseUnderClosure(booking, now)
         ? (t) =>

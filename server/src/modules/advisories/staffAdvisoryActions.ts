@@ -30,6 +30,7 @@ import {
   type AdvisoryInput,
   type StaffAdvisory,
 } from './schemas.ts';
+import { buildAdvisoryTitle } from './advisoryText.ts';
 
 export async function createAdvisory(
   context: Context,
@@ -123,14 +124,12 @@ async function notifyOfEdit(
     after.id,
   )) {
     await notifyUser(transaction, userId, {
-      title: (t) =>
+      title: buildAdvisoryTitle(
         after.isClosure
-          ? t('advisories.closureEditedTitle', {
-              destination: after.destinationName,
-            })
-          : t('advisories.noticeEditedTitle', {
-              destination: after.destinationName,
-            }),
+          ? 'advisories.closureEditedTitle'
+          : 'advisories.noticeEditedTitle',
+        after.destinationName,
+      ),
       body: after.text,
       path: `bookings/${id}`,
     });

@@ -64,6 +64,9 @@ export function AdvisoryScreen({
             <ClosureBookingList
               advisory={advisory}
               onRefresh={query.refetch}
+              onSubstitute={() =>
+                navigation.navigate('DaySubstitution', { advisoryId })
+              }
               onOpenBooking={(bookingId) =>
                 navigation.navigate('StaffBooking', { bookingId })
               }

@@ -70,11 +70,12 @@ export function ClosureBookingCard({
           />
         )}
       </Row>
-      {answer === 'pending' && booking.userId === null && (
-        <Row>
-          <Badge tone="warning" label="No app, so not notified" />
-        </Row>
-      )}
+      {(answer === 'pending' || answer === 'substituted') &&
+        booking.userId === null && (
+          <Row>
+            <Badge tone="warning" label="No app, so not notified" />
+          </Row>
+        )}
       {answer === 'pending' && (
         <Row wrap>
           <Button

@@ -13,8 +13,15 @@ import {
 } from '../../../services/api/generatedApi';
 import { AdvisoryCard } from './AdvisoryCard';
 import { ClosureBookingCard } from './ClosureBookingCard';
+import { SubstitutionCard } from './SubstitutionCard';
 
-const ANSWERS: ClosureAnswer[] = ['pending', 'moved', 'cancelled', 'departed'];
+const ANSWERS: ClosureAnswer[] = [
+  'pending',
+  'substituted',
+  'moved',
+  'cancelled',
+  'departed',
+];
 
 const ANSWER_TEXTS: Record<
   ClosureAnswer,
@@ -50,12 +57,14 @@ const ANSWER_TEXTS: Record<
 interface ClosureBookingListProps {
   advisory: StaffAdvisory;
   onRefresh: () => Promise<unknown>;
+  onSubstitute: () => void;
   onOpenBooking: (bookingId: string) => void;
 }
 
 export function ClosureBookingList({
   advisory,
   onRefresh,
+  onSubstitute,
   onOpenBooking,
 }: ClosureBookingListProps): ReactNode {
   const [answer, setAnswer] = useState<ClosureAnswer>('pending');
@@ -67,6 +76,9 @@ export function ClosureBookingList({
     answer,
   });
   const { emptyTitle, emptyMessage } = ANSWER_TEXTS[answer];
+  const answers = ANSWERS.filter(
+    (option) => option !== 'substituted' || advisory.substitutedCount > 0,
+  );
 
   return (
     <>
@@ -79,8 +91,9 @@ export function ClosureBookingList({
         header={
           <>
             <AdvisoryCard advisory={advisory} />
+            <SubstitutionCard advisory={advisory} onPress={onSubstitute} />
             <ChipScroller>
-              {ANSWERS.map((option) => (
+              {answers.map((option) => (
                 <Chip
                   key={option}
                   label={`${ANSWER_TEXTS[option].label} ${advisory[`${option}Count`]}`}

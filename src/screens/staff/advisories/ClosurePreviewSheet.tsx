@@ -41,7 +41,9 @@ export function ClosurePreviewSheet({
   return (
     <Sheet title="This closure affects" onClose={onClose}>
       <QueryView inline query={query} skeletonHeights={[72, 110, 70]}>
-        {(preview) => <ClosureImpact preview={preview} />}
+        {(preview) => (
+          <ClosureImpact preview={preview} isOneDay={startDate === endDate} />
+        )}
       </QueryView>
       <FailureNotice failure={failure} />
       <Column gap={8}>
@@ -59,7 +61,13 @@ export function ClosurePreviewSheet({
   );
 }
 
-function ClosureImpact({ preview }: { preview: ClosurePreview }): ReactNode {
+function ClosureImpact({
+  preview,
+  isOneDay,
+}: {
+  preview: ClosurePreview;
+  isOneDay: boolean;
+}): ReactNode {
   const { holdCount, onTripTravellerCount, packages } = preview;
   return (
     <>
@@ -114,6 +122,7 @@ function ClosureImpact({ preview }: { preview: ClosurePreview }): ReactNode {
       )}
       <Text variant="caption" color="textSecondary">
         Sales stop at once, and each booking is asked to move or cancel.
+        {isOneDay && ' You can then replace the day for them instead.'}
         {holdCount > 0 &&
           ` ${formatCount(holdCount, 'unpaid seat hold')} will end.`}
       </Text>

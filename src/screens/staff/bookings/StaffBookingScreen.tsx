@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../../routes/screenProps';
 import { api, type Booking } from '../../../services/api/generatedApi';
 import { formatDateRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { ChecklistSection } from '../checklist/ChecklistSection';
 import { ActivitySection } from './ActivitySection';
 import { ContactBar } from './ContactBar';
 import { CorrectionSheet } from './CorrectionSheet';
@@ -157,6 +158,12 @@ export function StaffBookingScreen({
             <PartySection
               booking={booking}
               onCorrect={() => setOpenSheet('correction')}
+            />
+            <ChecklistSection
+              booking={booking}
+              onOpen={() =>
+                navigation.navigate('StaffChecklist', { bookingId })
+              }
             />
             <VoucherSection
               booking={booking}

@@ -48,7 +48,7 @@ function listAccountLines({
     : lines;
 }
 
-/** Without an account, nobody stores the pass or ticks the checklist. */
+/** Without an account, no phone stores the pass, and staff tick the checklist. */
 function listWalkInLines({
   isVoucherEmpty,
   missingItems,

@@ -6,13 +6,16 @@ import { FormTextField } from '../../../components/forms/FormTextField';
 import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Flex';
 import { isBlank } from '../../../utils/text';
+import { DayDestinationsField } from './DayDestinationsField';
 import { DayImageField } from './DayImageField';
 import type { DayValues } from './packageValues';
 import type { PackageFieldsProps } from './usePackageForm';
 
-/** A day may stay blank, but a heading or a picture would be lost without a description. */
+/** A day may stay blank, but its heading, image or destinations would be lost without a description. */
 function validateDay(day: DayValues | undefined): true | string {
-  const isStarted = Boolean(day?.title.trim() || day?.picture);
+  const isStarted = Boolean(
+    day?.title.trim() || day?.picture || day?.destinationIds.length,
+  );
   return !isStarted || !isBlank(day?.text ?? '') || 'Describe this day.';
 }
 
@@ -23,7 +26,8 @@ export function ItineraryFields({ control }: PackageFieldsProps): ReactNode {
     <>
       <Text color="textSecondary">
         Say what happens on each day. Travellers see only the days that you
-        describe.
+        describe. Mark every day that visits a destination, and its closure
+        affects only those days.
       </Text>
       {fields.slice(0, dayCount).map(({ id }, index) => {
         const dayNumber = index + 1;
@@ -71,6 +75,7 @@ export function ItineraryFields({ control }: PackageFieldsProps): ReactNode {
                   validateDay(itinerary[index]),
               }}
             />
+            <DayDestinationsField control={control} index={index} />
             <DayImageField control={control} index={index} />
           </Card>
         );

@@ -22,7 +22,7 @@ import {
 export const MAX_TRIP_DAYS = 30;
 const DEFAULT_TRIP_DAYS = 4;
 
-export type DayValues = Omit<ItineraryDay, 'day'>;
+export type DayValues = Required<Omit<ItineraryDay, 'day'>>;
 
 export interface PackageValues {
   title: string;
@@ -61,8 +61,9 @@ export function buildPackageValues(stored?: EditablePackage): PackageValues {
         title = '',
         text = '',
         picture = null,
+        destinationIds = [],
       } = stored?.itinerary.find(({ day }) => day === index + 1) ?? {};
-      return { title, text, picture };
+      return { title, text, picture, destinationIds };
     }),
     inclusions: stored?.inclusions ?? [],
     exclusions: stored?.exclusions ?? [],

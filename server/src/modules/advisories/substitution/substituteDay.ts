@@ -5,6 +5,7 @@ import {
   type Transaction,
 } from '../../../database/transaction.ts';
 import { ConflictError, InvalidInputError } from '../../../http/errors.ts';
+import { translateDestinationText } from '../../../shared/destinationText.ts';
 import {
   formatCalendarDate,
   toIndiaDate,
@@ -111,9 +112,12 @@ export async function substituteDay(
       });
       await notifyUser(transaction, booking.userId, {
         title: (t) => t('advisories.substitutionTitle', { day }),
-        body: (t) =>
+        body: (t, locale) =>
           t('advisories.substitutionBody', {
-            destination: advisory.destinationName,
+            destination: translateDestinationText(
+              advisory.destinationName,
+              locale,
+            ),
             plan: title || text,
           }),
         path: `bookings/${id}`,
