@@ -1,6 +1,8 @@
 import {
   findLabel,
   findText,
+  launchApp,
+  openTab,
   openTracker,
   pressButton,
   signIn,
@@ -60,7 +62,7 @@ test("a day's destinations and a customer's checklist", async ({
   page,
   scenario,
 }) => {
-  const { id, packageId } = await createSonmargTrip(scenario);
+  const { id } = await createSonmargTrip(scenario);
   await signIn(page, STAFF_EMAIL);
   await page.goto(`/staff/bookings/${id}`);
   await findText(page, '0 of 3 done').scrollIntoViewIfNeeded();
@@ -68,7 +70,9 @@ test("a day's destinations and a customer's checklist", async ({
   await pressButton(page, /^0 of 3 done/);
   await findLabel(page, 'Postpaid SIM, for Aarav Sharma').click();
   await captureWithText(page, '1 of 2 travellers', '06-staff-checklist');
-  await page.goto(`/staff/packages/${packageId}`);
+  await launchApp(page);
+  await openTab(page, 'Catalogue');
+  await pressButton(page, /^Meadows of Gold/);
   await pressButton(page, /^Itinerary/);
   await findText(page, 'Day 2 visits').scrollIntoViewIfNeeded();
   await captureScreen(page, 'closure-days/07-itinerary-editor');

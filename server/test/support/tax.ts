@@ -1,8 +1,4 @@
 import { parse } from 'csv-parse/sync';
-import { runInTransaction } from '../../src/database/transaction.ts';
-import { getBookingForUpdate } from '../../src/modules/bookings/access.ts';
-import { appendBookingLines } from '../../src/modules/bookings/money/lines.ts';
-import { buildLine } from '../../src/shared/bookingLines.ts';
 import {
   createTestBooking,
   createTestDeparture,
@@ -10,6 +6,7 @@ import {
   moveTestBooking,
   payTestBooking,
 } from './builders.ts';
+import { changeTestBooking } from './changes.ts';
 import { extractPdfPages } from './pdfPages.ts';
 import { fetchItems, readBody } from './serverClient.ts';
 import {
@@ -81,20 +78,15 @@ export async function fetchRegister(
   });
 }
 
-export function appendTestLine(
-  { context }: TestServer,
+/** Adds a charge, or a credit if `amountPaise` is negative, through the change route. */
+export function adjustTestBooking(
+  staff: TestUser,
   booking,
   description: string,
   amountPaise: number,
 ) {
-  return runInTransaction(context.pool, async (transaction) => {
-    await getBookingForUpdate(transaction, booking.id);
-    await appendBookingLines(
-      transaction,
-      booking.id,
-      [buildLine('add_on', description, amountPaise)],
-      context.clock.now(),
-    );
+  return changeTestBooking(staff, booking, {
+    adjustments: [{ description, amountPaise }],
   });
 }
 

@@ -18,7 +18,7 @@ import {
   fetchDocumentTotals,
   setUpEarlyInvoice,
   requestInvoice,
-  appendTestLine,
+  adjustTestBooking,
   registerOperator,
 } from '../support/tax.ts';
 
@@ -117,7 +117,7 @@ test('a booking that was cancelled free of charge cannot be invoiced', async () 
 test('a change before the invoice issues no note', async () => {
   const { server, staff, booking } = await setUpTaxedAdvance();
 
-  await appendTestLine(server, booking, 'Gondola', 4_500_00);
+  await adjustTestBooking(staff, booking, 'Gondola', 4_500_00);
   await completeTestBooking(server, booking);
 
   expect(await fetchDocumentTotals(staff, booking)).toEqual([
@@ -132,9 +132,9 @@ test.each([
 ])(
   'a change of %i paise after the invoice issues a %s',
   async (amountPaise, kind, number) => {
-    const { server, staff, booking } = await setUpEarlyInvoice();
+    const { staff, booking } = await setUpEarlyInvoice();
 
-    await appendTestLine(server, booking, 'Gondola', amountPaise);
+    await adjustTestBooking(staff, booking, 'Gondola', amountPaise);
 
     expect(await fetchLastDocument(staff, booking)).toMatchObject({
       kind,
@@ -147,10 +147,10 @@ test.each([
 );
 
 test("a note has its invoice's rate, after the setting changed", async () => {
-  const { server, staff, booking } = await setUpEarlyInvoice();
+  const { staff, booking } = await setUpEarlyInvoice();
   await registerOperator(staff, { gstRatePercent: 18 });
 
-  await appendTestLine(server, booking, 'Gondola', 4_500_00);
+  await adjustTestBooking(staff, booking, 'Gondola', 4_500_00);
 
   expect(await fetchLastDocument(staff, booking)).toMatchObject({
     cgstPaise: 107_14,

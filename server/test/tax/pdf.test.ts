@@ -13,7 +13,7 @@ import {
   fetchDocumentText,
   setUpTaxedFullPayment,
   setUpEarlyInvoice,
-  appendTestLine,
+  adjustTestBooking,
   setUpUnregisteredHold,
   registerOperator,
 } from '../support/tax.ts';
@@ -62,9 +62,9 @@ test('a refund voucher names its receipt voucher', async () => {
 });
 
 test('a credit note names its invoice and the line that caused it', async () => {
-  const { server, traveller, booking } = await setUpEarlyInvoice();
-  await appendTestLine(server, booking, 'Gondola', 4_500_00);
-  await appendTestLine(server, booking, 'Missed shikara ride', -2_000_00);
+  const { staff, traveller, booking } = await setUpEarlyInvoice();
+  await adjustTestBooking(staff, booking, 'Gondola', 4_500_00);
+  await adjustTestBooking(staff, booking, 'Missed shikara ride', -2_000_00);
 
   const text = await fetchDocumentText(traveller, booking, 'CN/26-27/0001');
 

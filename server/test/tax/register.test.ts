@@ -19,7 +19,7 @@ import {
   requestBilling,
   DELHI_COMPANY,
   completeTestBooking,
-  appendTestLine,
+  adjustTestBooking,
   fetchRegister,
   setUpTaxedAdvance,
 } from '../support/tax.ts';
@@ -45,8 +45,8 @@ async function setUpMonth() {
   await payTestBooking(traveller, booking, { method: 'card' });
   await payTestBooking(traveller, booking, { method: 'card' });
   await completeTestBooking(server, booking);
-  await appendTestLine(server, booking, 'Gondola', 4_500_00);
-  await appendTestLine(server, booking, 'Missed shikara ride', -2_000_00);
+  await adjustTestBooking(staff, booking, 'Gondola', 4_500_00);
+  await adjustTestBooking(staff, booking, 'Missed shikara ride', -2_000_00);
 
   await cancelAndRefund(
     server,
