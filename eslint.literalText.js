@@ -29,7 +29,6 @@ module.exports = {
     // Only staff screens use these.
     'src/components/{editor,media,operations}/**',
     'src/components/forms/DateRangeFields.tsx',
-    'src/components/party/PasteNamesField.tsx',
     'src/hooks/forms/useMediaUpload.ts',
     // Not translated yet.
     'src/components/{advisories,booking,party}/**',

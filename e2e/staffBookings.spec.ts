@@ -33,10 +33,10 @@ test('a walk-in sale paid in cash in two parts takes its seats from the catalogu
   await pressButton(page, 'New booking');
   await findText(page, 'Dal Lake Romance').click();
   await findText(page, '5 seats left').click();
-  await fillWalkInParty(page);
-  await pressButton(page, 'Continue');
   await findLabel(page, 'Agreed total (optional)').fill('24,000');
   await expect(findLabel(page, 'Advance to collect: ₹4,800')).toBeVisible();
+  await pressButton(page, 'Continue');
+  await fillWalkInParty(page);
   await pressButton(page, 'Book 2 seats');
   await recordCashPayment(page, '10,000');
   await expect(findLabel(page, 'Paid: ₹10,000')).toBeVisible();

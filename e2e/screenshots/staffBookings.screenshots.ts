@@ -78,10 +78,10 @@ test.describe('with demo data', () => {
     await findText(page, /seats left$/)
       .first()
       .click();
-    await fillWalkInParty(page);
-    await captureWithText(page, '15-party', 'Continue');
+    await captureWithText(page, '15-price', /^Total/);
     await pressButton(page, 'Continue');
-    await captureWithText(page, '16-terms', /^Total/);
+    await fillWalkInParty(page);
+    await captureWithText(page, '16-names', 'Book 2 seats');
     await pressButton(page, 'Book 2 seats');
     await captureWithText(page, '17-hold', 'Open the manifest');
     await pressButton(page, 'Record payment');

@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
-import { findButton, findText, openTab, pressButton } from '../support/actions';
+import { findText, openTab, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
-import {
-  fillWalkInParty,
-  openStaffBooking,
-} from '../support/staffBookingActions';
+import { openStaffBooking } from '../support/staffBookingActions';
 import { captureStaffStates } from './captureStaffStates';
 
 test.use({ demoData: true });
@@ -23,9 +20,9 @@ async function openDateStep(page: Page) {
   await pressButton(page, /^Chinar Company Retreat.*\sa person/);
 }
 
-async function openPartyStep(page: Page) {
+async function openPriceStep(page: Page) {
   await openDateStep(page);
-  await findButton(page, /seats left$/)
+  await findText(page, /seats left$/)
     .first()
     .click();
 }
@@ -122,19 +119,9 @@ test('the states of a phone booking', ({ page, server }) =>
       loadedText: /^Until /,
     },
     {
-      name: 'party-step',
-      requestPath: /\/manifest$/,
-      openScreen: () => openPartyStep(page),
-      loadedText: 'Travellers',
-    },
-    {
-      name: 'terms-step',
+      name: 'price-step',
       requestPath: /^\/staff\/quotes/,
-      async openScreen() {
-        await openPartyStep(page);
-        await fillWalkInParty(page);
-        await pressButton(page, 'Continue');
-      },
+      openScreen: () => openPriceStep(page),
       loadedText: /^Total/,
     },
   ]));

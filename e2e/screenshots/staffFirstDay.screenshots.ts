@@ -55,6 +55,7 @@ test('from nothing on sale to a walk-in under a closure', async ({
   await findLabel(page, 'Search packages').fill('Gurez');
   await captureWithText(page, '05-no-open-dates', 'No open dates');
   await findText(page, 'Hidden Gurez').click();
+  await page.getByRole('radio', { name: 'Departures' }).click();
   await captureWithText(page, '06-date-step-empty', 'No dates on sale');
   await pressButton(page, 'Add a departure');
   await pickDate(page, 'Start date', getDateInDays(10));
@@ -69,8 +70,8 @@ test('from nothing on sale to a walk-in under a closure', async ({
   await findText(page, 'Hidden Gurez').click();
   await captureWithText(page, '07-manifest-empty', 'Nobody has booked');
   await pressButton(page, /^Add a booking/);
-  await fillWalkInParty(page);
   await pressButton(page, 'Continue');
+  await fillWalkInParty(page);
   await pressButton(page, 'Book 2 seats');
   await recordCashPayment(page, '10,000');
   await expect(findText(page, 'Send the receipt')).toBeVisible();

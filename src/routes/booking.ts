@@ -1,4 +1,8 @@
-import type { PaymentRequest } from '../services/api/generatedApi';
+import type {
+  AddOnChoice,
+  Child,
+  PaymentRequest,
+} from '../services/api/generatedApi';
 import { CalendarDate } from '../utils/dates';
 
 export type BookingParams = {
@@ -10,6 +14,9 @@ export type BookingParams = {
     /** Without a date, the calendar opens at the month of this one. */
     minStartDate?: CalendarDate;
     tierId?: string;
+    roomCount?: number;
+    children?: Child[];
+    addOns?: AddOnChoice[];
     travellers?: number;
     /** The price per person when Book was tapped, which can be before a sign-in. */
     shownPricePaise?: number;

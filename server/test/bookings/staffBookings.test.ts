@@ -205,3 +205,17 @@ test('an idempotency key cannot be reused with another agreed total', async () =
 
   expect(response.body.code).toBe('idempotency_key_reused');
 });
+
+test('a staff quote applies agreed payment terms', async () => {
+  const { staff, departure } = await setUpStaffDeparture();
+
+  const response = await staff.get(
+    `/staff/quotes?departureId=${departure.id}&travellers=2&advancePaise=200000&balanceDueDate=2027-07-20`,
+  );
+
+  expect(response.body).toMatchObject({
+    advancePaise: 2_000_00,
+    balancePaise: 23_998_00,
+    balanceDueDate: '2027-07-20',
+  });
+});

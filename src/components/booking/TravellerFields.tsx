@@ -1,15 +1,20 @@
+import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useFormContext, type FieldPath } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { parseInteger } from '../../../server/src/shared/amounts';
+import { MAX_GROUP_TRAVELLERS } from '../../../server/src/shared/bookingRules';
+import { t } from '../../i18n/i18n';
 import type { BookingRequest } from '../../services/api/generatedApi';
+import { isBlank, validateName } from '../../utils/text';
 import { Notice } from '../feedback/Notice';
 import { mobilePhoneField, nameField } from '../forms/fieldPresets';
 import { FormTextField } from '../forms/FormTextField';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
+import { formatChildAge } from '../party/ChildAgeSheet';
+import { countAdults, type Party } from '../party/party';
 import { describeAgeLimits, validateAge, type AgeLimits } from './ageLimits';
-import { MAX_TRAVELLERS } from '../../../server/src/shared/bookingRules';
 
 export interface TravellerValues {
   travellerNames: string[];
@@ -23,67 +28,68 @@ export function buildTravellerValues(
   leadPhone = '',
 ): TravellerValues {
   return {
-    travellerNames: [leadName, ...Array<string>(MAX_TRAVELLERS - 1).fill('')],
-    travellerAges: Array<string>(MAX_TRAVELLERS).fill(''),
+    travellerNames: [
+      leadName,
+      ...Array<string>(MAX_GROUP_TRAVELLERS - 1).fill(''),
+    ],
+    travellerAges: Array<string>(MAX_GROUP_TRAVELLERS).fill(''),
     leadPhone,
   };
 }
 
+/** `travellerAges` has the adults' only: a child's age is in `party`. */
 export function toTravellerRequest(
   values: TravellerValues,
-  travellers: number,
+  party: Party,
   limits: AgeLimits,
-): Omit<BookingRequest, 'departureId'> {
+): Pick<BookingRequest, 'travellerNames' | 'travellerAges' | 'leadPhone'> {
   return {
-    travellers,
-    travellerNames: values.travellerNames.slice(0, travellers),
+    travellerNames: values.travellerNames.slice(0, party.travellers),
     travellerAges: describeAgeLimits(limits)
-      ? values.travellerAges.slice(0, travellers).map(parseInteger)
+      ? values.travellerAges.slice(0, countAdults(party)).map(parseInteger)
       : undefined,
     leadPhone: values.leadPhone,
   };
 }
 
 interface TravellerFieldsProps {
-  travellers: number;
+  party: Party;
   ageLimits: AgeLimits;
+  /** For staff, who need only the lead's name. */
+  areNamesOptional?: boolean;
+  /** Shown above the names that follow the lead's. */
+  children?: ReactNode;
 }
 
 /** Needs a FormProvider whose values include TravellerValues. */
 export function TravellerFields({
-  travellers,
-  ageLimits,
+  children,
+  ...props
 }: TravellerFieldsProps): ReactNode {
   const { control } = useFormContext<TravellerValues>();
-  const ageRange = describeAgeLimits(ageLimits);
+  const { travellers } = props.party;
+  const ages = describeAgeLimits(props.ageLimits);
   return (
     <>
-      {ageRange && (
-        <Notice
-          tone="warning"
-          message={`This trip is for ages ${ageRange}. Enter each age on the day it starts.`}
-        />
+      {ages && (
+        <Notice tone="warning" message={t('party.ageNotice', { ages })} />
       )}
       <Card>
-        <TravellerRow index={0} travellers={travellers} ageLimits={ageLimits} />
+        <TravellerRow {...props} index={0} />
         <FormTextField
           {...mobilePhoneField}
           control={control}
           name="leadPhone"
-          label="Mobile number"
+          label={t('party.mobileNumber')}
           autoComplete="tel"
-          hint="The driver calls this number on arrival."
+          hint={t('party.mobileHint')}
         />
       </Card>
       {travellers > 1 && (
         <Card>
-          {Array.from({ length: travellers - 1 }, (_, index) => (
-            <TravellerRow
-              key={index}
-              index={index + 1}
-              travellers={travellers}
-              ageLimits={ageLimits}
-            />
+          {children}
+          {range(1, travellers).map((index) => (
+            <TravellerRow key={index} {...props} index={index} />
           ))}
         </Card>
       )}
@@ -91,24 +97,53 @@ export function TravellerFields({
   );
 }
 
-/** The field that follows the name at `index`; undefined after the last one. */
-function getNextFieldName(
-  index: number,
-  { travellers, ageLimits }: TravellerFieldsProps,
-): FieldPath<TravellerValues> | undefined {
-  if (describeAgeLimits(ageLimits)) return `travellerAges.${index}`;
-  if (index === 0) return 'leadPhone';
-  return index + 1 < travellers ? `travellerNames.${index + 1}` : undefined;
+interface TravellerRowProps extends TravellerFieldsProps {
+  index: number;
 }
 
-function TravellerRow({
-  index,
-  travellers,
-  ageLimits,
-}: TravellerFieldsProps & { index: number }): ReactNode {
-  const { control, setFocus } = useFormContext<TravellerValues>();
-  const nextFieldName = getNextFieldName(index, { travellers, ageLimits });
-  const label = index === 0 ? 'Lead traveller' : `Traveller ${index + 1}`;
+function isAgeAsked({ index, party, ageLimits }: TravellerRowProps): boolean {
+  return (
+    index < countAdults(party) && describeAgeLimits(ageLimits) !== undefined
+  );
+}
+
+/** The field that follows the name at `index`; undefined after the last one. */
+function getNextFieldName(
+  props: TravellerRowProps,
+): FieldPath<TravellerValues> | undefined {
+  const { index, party } = props;
+  if (isAgeAsked(props)) return `travellerAges.${index}`;
+  if (index === 0) return 'leadPhone';
+  return index + 1 < party.travellers
+    ? `travellerNames.${index + 1}`
+    : undefined;
+}
+
+function getNameLabel({ index, party }: TravellerRowProps): string {
+  if (index === 0) return t('party.leadTraveller');
+  const childIndex = index - countAdults(party);
+  const child = party.children?.[childIndex];
+  if (!child) return t('party.numberedTraveller', { position: index + 1 });
+  return t('party.childWithAge', {
+    position: childIndex + 1,
+    age: formatChildAge(child.age),
+  });
+}
+
+function TravellerRow(props: TravellerRowProps): ReactNode {
+  const { index, ageLimits, areNamesOptional } = props;
+  const { control, setFocus, getValues } = useFormContext<TravellerValues>();
+  const nextFieldName = getNextFieldName(props);
+  const label = getNameLabel(props);
+
+  function isSkipped(): boolean {
+    return (
+      Boolean(areNamesOptional) &&
+      index > 0 &&
+      isBlank(getValues(`travellerNames.${index}`))
+    );
+  }
+
   return (
     <Row gap={12} align="flex-start">
       <Column grow>
@@ -116,22 +151,26 @@ function TravellerRow({
           {...nameField}
           control={control}
           name={`travellerNames.${index}`}
+          rules={{ validate: (text) => isSkipped() || validateName(text) }}
           label={label}
-          placeholder="Name as on ID"
+          placeholder={t('party.namePlaceholder')}
           autoComplete={index === 0 ? 'name' : 'off'}
           enterKeyHint={nextFieldName ? 'next' : 'done'}
           submitBehavior={nextFieldName ? 'submit' : 'blurAndSubmit'}
           onSubmitEditing={nextFieldName && (() => setFocus(nextFieldName))}
         />
       </Column>
-      {describeAgeLimits(ageLimits) && (
+      {isAgeAsked(props) && (
         <View style={styles.age}>
           <FormTextField
             control={control}
             name={`travellerAges.${index}`}
-            rules={{ validate: (text) => validateAge(text, ageLimits) }}
-            label="Age"
-            aria-label={`${label}'s age`}
+            rules={{
+              validate: (text) =>
+                (isSkipped() && isBlank(text)) || validateAge(text, ageLimits),
+            }}
+            label={t('party.age')}
+            aria-label={t('party.ageOf', { label })}
             inputMode="numeric"
             maxLength={3}
           />

@@ -9,17 +9,20 @@ import { Text } from './Text';
 interface AmountRowProps {
   label: string;
   amountPaise: number;
+  /** Replaces the formatted amount, such as `Free`. */
+  amountText?: string;
   highlighted?: boolean;
 }
 
 export function AmountRow({
   label,
   amountPaise,
+  amountText,
   highlighted,
 }: AmountRowProps): ReactNode {
   const styles = useStyles();
   const isExtraNarrow = useIsExtraNarrow();
-  const amount = formatRupees(amountPaise);
+  const amount = amountText ?? formatRupees(amountPaise);
   return (
     <Row
       accessible

@@ -51,7 +51,7 @@ export function PriceCalendar({
       onMonthChange={setMonth}
     >
       <Text variant="caption" color="textSecondary">
-        {isStaff ? 'Totals for this party.' : t('party.calendarTotals')}{' '}
+        {isStaff ? t('party.staffCalendarTotals') : t('party.calendarTotals')}{' '}
         {data && data.seasonNames.length > 0 && (
           <Text variant="caption" color="warning">
             {t('party.seasonNights', { names: data.seasonNames.join(', ') })}

@@ -1,8 +1,11 @@
 import { useEffect } from 'react';
+import { calculateDealPrice } from '../../../server/src/shared/calculateBookingLines';
+import { getTier } from '../../../server/src/shared/selection';
 import {
   api,
   type ActiveDeal,
   type PackageSummary,
+  type TravelPackage,
 } from '../../services/api/generatedApi';
 import { useAppDispatch } from '../../store/store';
 import { useHasPassed } from '../device/useServerTime';
@@ -32,4 +35,19 @@ export function useActiveDeal(deal: ActiveDeal | null): ActiveDeal | null {
 export function useCurrentPricePaise(travelPackage: PackageSummary): number {
   return (useActiveDeal(travelPackage.deal) ?? travelPackage)
     .pricePerPersonPaise;
+}
+
+/** The price per person in a tier, by default the first, after a deal that has not ended. */
+export function useTierPricePaise(
+  travelPackage: TravelPackage,
+  tierId: string | undefined,
+): number {
+  const deal = useActiveDeal(travelPackage.deal);
+  const tier = getTier(travelPackage, tierId);
+  if (tier === travelPackage.tiers[0])
+    return (deal ?? travelPackage).pricePerPersonPaise;
+  return calculateDealPrice(
+    tier.pricePerPersonPaise,
+    deal?.discountPct ?? null,
+  );
 }

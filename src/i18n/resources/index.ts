@@ -1,5 +1,6 @@
 export { account } from './account';
 export { advisories } from './advisories';
+export { bookingForm } from './bookingForm';
 export { budget } from './budget';
 export { catalogue } from './catalogue';
 export { chat } from './chat';

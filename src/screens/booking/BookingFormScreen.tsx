@@ -6,33 +6,40 @@ import {
   toTravellerRequest,
   TravellerFields,
 } from '../../components/booking/TravellerFields';
+import { toDateRequest } from '../../components/booking/tripDate';
 import { Button } from '../../components/controls/Button';
 import { showFieldErrors } from '../../components/forms/showFieldErrors';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { StepHeader } from '../../components/layout/StepHeader';
-import { useCurrentPricePaise } from '../../hooks/catalogue/useActiveDeal';
+import { toPartyRequest } from '../../components/party/party';
 import { useIdempotencyKey } from '../../hooks/forms/useIdempotencyKey';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
 import { useQuery } from '../../hooks/queries/useQuery';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import type { ScreenProps, StackParams } from '../../routes/screenProps';
+import { t } from '../../i18n/i18n';
 import {
   api,
-  Departure,
+  type Billing,
   type Booking,
   type TravelPackage,
 } from '../../services/api/generatedApi';
 import type { RequestFailure } from '../../services/api/requestFailure';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { DepartureStep } from './DepartureStep';
-import { PriceChangeNotice } from './PriceChangeNotice';
+import { isHoldOnDate } from './OwnHoldFooter';
+import {
+  PriceChangeNotice,
+  usePriceChange,
+  WithdrawnChoiceNotice,
+} from './PriceChangeNotice';
 import { ReviewStep } from './ReviewStep';
 import { PendingDeletionView } from './PendingDeletionView';
-import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
+import { useTripChoice } from './useTripChoice';
 
-const STEP_TITLES = ['Date and party', "Who's travelling?", 'Review and pay'];
 const [DEPARTURE_STEP, TRAVELLERS_STEP, REVIEW_STEP] = [0, 1, 2];
 
 export function BookingFormScreen(
@@ -44,7 +51,7 @@ export function BookingFormScreen(
   return (
     <QueryScreen
       query={query}
-      title="Book"
+      title={t('bookingForm.book')}
       onBack={props.navigation.goBack}
       skeletonHeights={[106, 76, 260]}
     >
@@ -54,7 +61,7 @@ export function BookingFormScreen(
           // A package that staff withdraw keeps its last response, but has no dates.
           travelPackage={
             query.failure?.code === 'not_found'
-              ? { ...travelPackage, departures: [] }
+              ? { ...travelPackage, departures: [], availability: null }
               : travelPackage
           }
         />
@@ -63,41 +70,23 @@ export function BookingFormScreen(
   );
 }
 
-function findInitialDeparture(
-  departures: Departure[],
-  departureId: string | undefined,
-): Departure | undefined {
-  if (departureId) return departures.find(({ id }) => id === departureId);
-  return departures.find(({ seatsLeft }) => seatsLeft > 0) ?? departures[0];
-}
-
 function BookingForm({
   navigation,
   route: { params },
   travelPackage,
 }: ScreenProps<'BookingForm'> & { travelPackage: TravelPackage }): ReactNode {
-  const { departures, category } = travelPackage;
   const user = useCurrentUser();
   const { getKey } = useIdempotencyKey();
-  const currentPricePaise = useCurrentPricePaise(travelPackage);
-  const [shownPricePaise, setShownPricePaise] = useState(
-    params.shownPricePaise ?? currentPricePaise,
+  const trip = useTripChoice(travelPackage, params);
+  const { tripDate, party } = trip;
+  const priceChange = usePriceChange(
+    travelPackage,
+    party.tierId,
+    params.shownPricePaise,
   );
+  const [billing, setBilling] = useState<Billing | null>(null);
   const [stepIndex, setStepIndex] = useState(DEPARTURE_STEP);
-  const [travellers, setTravellers] = useState(
-    params.travellers ?? (category === 'solo' ? 1 : 2),
-  );
-  // Holds the whole departure, so that the form can name one that has gone off sale.
-  const [chosenDeparture, setChosenDeparture] = useState(
-    findInitialDeparture(departures, params.departureId),
-  );
-  const departure = departures.find(({ id }) => id === chosenDeparture?.id);
-  // A saved package can lack `params.departureId` until it is fetched again.
-  const linkedDeparture = departures.find(
-    ({ id }) => id === params.departureId,
-  );
-  if (!chosenDeparture && linkedDeparture) setChosenDeparture(linkedDeparture);
-  if (!departure && stepIndex !== DEPARTURE_STEP) setStepIndex(DEPARTURE_STEP);
+  if (!tripDate && stepIndex !== DEPARTURE_STEP) setStepIndex(DEPARTURE_STEP);
 
   const bookings =
     usePagedQuery(api.endpoints.listBookings, {}).data?.items ?? [];
@@ -106,9 +95,7 @@ function BookingForm({
     ({ status, packageId }) =>
       status === 'pending_payment' && packageId === travelPackage.id,
   );
-  const departureHold = ownHolds.find(
-    ({ departureId }) => departureId === departure?.id,
-  );
+  const dateHold = ownHolds.find((hold) => isHoldOnDate(hold, tripDate));
   const form = useForm({
     // Right after a sign-in, `latestBooking` arrives later than the first render.
     values: buildTravellerValues(
@@ -167,15 +154,19 @@ function BookingForm({
   const header = (
     <>
       <StepHeader
-        titles={STEP_TITLES}
+        titles={[
+          t('bookingForm.dateStep'),
+          t('bookingForm.travellersStep'),
+          t('bookingForm.reviewStep'),
+        ]}
         stepIndex={stepIndex}
         onBack={navigation.goBack}
       />
-      <PriceChangeNotice
-        shownPricePaise={shownPricePaise}
-        currentPricePaise={currentPricePaise}
-        onDismiss={() => setShownPricePaise(currentPricePaise)}
-      />
+      {trip.isChoiceWithdrawn ? (
+        <WithdrawnChoiceNotice trip={trip} />
+      ) : (
+        <PriceChangeNotice {...priceChange} />
+      )}
     </>
   );
 
@@ -185,14 +176,12 @@ function BookingForm({
         <DepartureStep
           header={header}
           travelPackage={travelPackage}
-          departure={departure}
-          travellers={travellers}
-          closedDeparture={departure ? undefined : chosenDeparture}
-          ownHold={departureHold ?? ownHolds[0]}
+          trip={trip}
+          minStartDate={params.minStartDate}
+          ownHold={dateHold ?? ownHolds[0]}
           onOpenHold={openHold}
           onOpenChat={() => navigation.navigate('Chat')}
-          onDepartureChange={setChosenDeparture}
-          onTravellersChange={setTravellers}
+          onAskForGroupQuote={() => navigation.navigate('Chat')}
           onContinue={() => setStepIndex(TRAVELLERS_STEP)}
         />
       )}
@@ -201,30 +190,32 @@ function BookingForm({
           header={header}
           footer={
             <Button
-              label="Continue"
+              label={t('common.continue')}
               onPress={form.handleSubmit(() => setStepIndex(REVIEW_STEP))}
             />
           }
         >
           <ScrollBody>
-            <TravellerFields
-              travellers={travellers}
-              ageLimits={travelPackage}
-            />
+            <TravellerFields party={party} ageLimits={travelPackage} />
           </ScrollBody>
         </Screen>
       )}
-      {stepIndex === REVIEW_STEP && departure && (
+      {stepIndex === REVIEW_STEP && tripDate && (
         <ReviewStep
           header={header}
           travelPackage={travelPackage}
-          departure={departure}
+          trip={trip}
+          tripDate={tripDate}
           request={{
-            departureId: departure.id,
-            ...toTravellerRequest(form.getValues(), travellers, travelPackage),
+            ...toDateRequest(tripDate),
+            ...toPartyRequest(party),
+            ...toTravellerRequest(form.getValues(), party, travelPackage),
+            billing: billing ?? undefined,
           }}
+          billing={billing}
+          onBillingChange={setBilling}
           getIdempotencyKey={getKey}
-          ownHold={departureHold}
+          ownHold={dateHold}
           onChangeDate={() => setStepIndex(DEPARTURE_STEP)}
           onEditTravellers={() => setStepIndex(TRAVELLERS_STEP)}
           onOpenHold={openHold}

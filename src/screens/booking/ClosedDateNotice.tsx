@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
+import type { TripDate } from '../../components/booking/tripDate';
 import { Notice } from '../../components/feedback/Notice';
 import { useQuery } from '../../hooks/queries/useQuery';
-import { api, type Departure } from '../../services/api/generatedApi';
+import { t } from '../../i18n/i18n';
+import { api } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
+import { formatDestinationText } from '../../utils/destinations';
 
 interface ClosedDateNoticeProps {
-  departure: Departure;
+  tripDate: TripDate;
   destinationIds: string[];
 }
 
-/** Says why the chosen departure went off sale while the form was open. */
+/** Says why the chosen date went off sale while the form was open. */
 export function ClosedDateNotice({
-  departure: { startDate, endDate },
+  tripDate: { startDate, endDate },
   destinationIds,
 }: ClosedDateNoticeProps): ReactNode {
   const { data } = useQuery(api.endpoints.listAdvisories, undefined);
@@ -23,15 +26,17 @@ export function ClosedDateNotice({
       advisory.endDate >= startDate,
   );
   const reason = closure
-    ? `${closure.destinationName} is closed during this trip.`
-    : "We've stopped taking bookings for this date.";
+    ? t('bookingForm.destinationClosed', {
+        name: formatDestinationText(closure.destinationName),
+      })
+    : t('bookingForm.salesStopped');
 
   return (
     <Notice
       tone="error"
       icon="ban-outline"
-      title={`${formatDate(startDate)} is no longer available`}
-      message={`${reason} What you typed is kept.`}
+      title={t('bookingForm.dateUnavailable', { date: formatDate(startDate) })}
+      message={reason}
     />
   );
 }

@@ -1,163 +1,134 @@
 import type { ReactNode } from 'react';
+import { MAX_TRAVELLERS } from '../../../server/src/shared/bookingRules';
 import { DepartureOption } from '../../components/catalogue/DepartureOption';
 import { MediaCard } from '../../components/content/MediaCard';
 import { Text } from '../../components/content/Text';
-import { Button } from '../../components/controls/Button';
-import { Stepper } from '../../components/controls/Stepper';
+import { ListRow } from '../../components/controls/ListRow';
 import { Notice } from '../../components/feedback/Notice';
-import { Card, RowGroup } from '../../components/layout/Card';
+import { RowGroup } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
-import { useQuery } from '../../hooks/queries/useQuery';
+import { DateKindChips } from '../../components/party/DateKindChips';
+import { PartyPicker } from '../../components/party/PartyPicker';
+import { PriceCalendar } from '../../components/party/PriceCalendar';
+import { StaySummary } from '../../components/party/StaySummary';
+import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
+import { t } from '../../i18n/i18n';
+import { formatDateRange, type CalendarDate } from '../../utils/dates';
+import { formatDestinationNames } from '../../utils/destinations';
+import { joinDetails } from '../../utils/text';
 import {
-  api,
-  Booking,
-  GetQuoteApiArg,
-  type Departure,
-  type TravelPackage,
-} from '../../services/api/generatedApi';
-import { formatDateRange } from '../../utils/dates';
-import { formatRupees } from '../../utils/money';
-import { formatCount, joinDetails } from '../../utils/text';
-import { WaitlistFooter } from './WaitlistFooter';
-import { ClosedDateNotice } from './ClosedDateNotice';
-import { OwnHoldFooter, OwnHoldNotice } from './OwnHoldFooter';
-import { MAX_TRAVELLERS } from '../../../server/src/shared/bookingRules';
+  DepartureFooter,
+  findBlockingHold,
+  type DepartureFooterProps,
+} from './DepartureFooter';
+import { OwnHoldNotice } from './OwnHoldFooter';
+import { useTripQuote } from './useTripQuote';
 
-interface DepartureStepProps {
+interface DepartureStepProps extends Omit<DepartureFooterProps, 'quote'> {
   header: ReactNode;
-  travelPackage: TravelPackage;
-  departure: Departure | undefined;
-  /** The chosen departure, once it has gone off sale. */
-  closedDeparture: Departure | undefined;
-  /** The traveller's unpaid booking of this package, preferably on `departure`. */
-  ownHold: Booking | undefined;
-  travellers: number;
-  onDepartureChange: (departure: Departure) => void;
-  onOpenHold: (hold: Booking) => void;
-  onOpenChat: () => void;
-  onTravellersChange: (travellers: number) => void;
-  onContinue: () => void;
-}
-
-/** The traveller's own hold, when too few seats remain beside it. */
-function findBlockingHold({
-  departure,
-  travellers,
-  ownHold,
-}: DepartureStepProps): Booking | undefined {
-  if (!departure || departure.seatsLeft >= travellers) return undefined;
-  return ownHold?.departureId === departure.id ? ownHold : undefined;
+  /** Without a chosen date, the calendar opens at the month of this one. */
+  minStartDate: CalendarDate | undefined;
+  onAskForGroupQuote: () => void;
 }
 
 export function DepartureStep(props: DepartureStepProps): ReactNode {
-  const { header, travelPackage, departure, travellers, ownHold } = props;
+  const { header, travelPackage, trip, ownHold } = props;
+  const { party, setParty, isPrivate } = trip;
+  const deal = useActiveDeal(travelPackage.deal);
+  const footerProps = { ...props, quote: useTripQuote(trip.tripDate, party) };
   return (
-    <Screen header={header} footer={<DepartureFooter {...props} />}>
+    <Screen header={header} footer={<DepartureFooter {...footerProps} />}>
       <ScrollBody>
-        {ownHold && !findBlockingHold(props) && (
+        {ownHold && !findBlockingHold(footerProps) && (
           <OwnHoldNotice hold={ownHold} onOpenHold={props.onOpenHold} />
         )}
-        <MediaCard
-          picture={travelPackage.cover}
-          title={travelPackage.title}
-          subtitle={joinDetails(
-            formatCount(travelPackage.days, 'day'),
-            travelPackage.destinationNames.join(', '),
-          )}
-        >
-          {/* The selected row can be far down a season's list of dates. */}
-          {departure && (
-            <Text variant="captionStrong" color="primary">
-              {formatDateRange(departure.startDate, departure.endDate, {
-                withYear: true,
+        {!trip.isAnyDateOffered && <PackageHeading {...props} />}
+        <PartyPicker terms={travelPackage} party={party} onChange={setParty}>
+          {party.travellers >= MAX_TRAVELLERS && (
+            <ListRow
+              icon="people-outline"
+              title={t('bookingForm.groupQuote')}
+              titleColor="primary"
+              subtitle={t('bookingForm.groupQuoteHint', {
+                max: MAX_TRAVELLERS,
               })}
-            </Text>
+              onPress={props.onAskForGroupQuote}
+            />
           )}
-        </MediaCard>
-        <Card>
-          <Stepper
-            label="Travellers"
-            value={travellers}
-            min={1}
-            max={MAX_TRAVELLERS}
-            onChange={props.onTravellersChange}
+        </PartyPicker>
+        {trip.isAnyDateOffered && travelPackage.departures.length > 0 && (
+          <DateKindChips isPrivate={isPrivate} onChange={trip.setIsPrivate} />
+        )}
+        {isPrivate && (
+          <PriceCalendar
+            canSelectFullDay
+            packageId={travelPackage.id}
+            party={party}
+            dayCount={travelPackage.days}
+            initialDate={props.minStartDate ?? travelPackage.firstOpenDate}
+            selectedDate={trip.tripDate?.startDate}
+            onSelect={trip.selectStartDate}
           />
-        </Card>
-        <Section title="Choose a date">
-          {travelPackage.departures.length === 0 ? (
-            <Notice message="No dates are open for this trip right now." />
-          ) : (
-            <RowGroup>
-              {travelPackage.departures.map((option) => (
-                <DepartureOption
-                  key={option.id}
-                  departure={option}
-                  selected={option.id === departure?.id}
-                  onPress={() => props.onDepartureChange(option)}
-                />
-              ))}
-            </RowGroup>
-          )}
-        </Section>
+        )}
+        <StaySummary
+          terms={travelPackage}
+          party={party}
+          discountPercent={deal?.discountPct}
+          onChange={setParty}
+        />
+        {!isPrivate && <DepartureList {...props} />}
       </ScrollBody>
     </Screen>
   );
 }
 
-function DepartureFooter(props: DepartureStepProps): ReactNode {
-  const { departure, travellers, onOpenHold } = props;
-  if (!departure) return <NoDepartureFooter {...props} />;
-
-  const blockingHold = findBlockingHold(props);
-  if (blockingHold)
-    return <OwnHoldFooter hold={blockingHold} onOpenHold={onOpenHold} />;
-  if (departure.seatsLeft < travellers)
-    return <WaitlistFooter departure={departure} travellers={travellers} />;
-  return (
-    <>
-      <QuoteCaption departureId={departure.id} travellers={travellers} />
-      <Button label="Continue" onPress={props.onContinue} />
-    </>
-  );
-}
-
-function NoDepartureFooter({
-  travelPackage: { departures, destinationIds },
-  closedDeparture,
-  onContinue,
-  onOpenChat,
+function PackageHeading({
+  travelPackage,
+  trip: { departure },
 }: DepartureStepProps): ReactNode {
   return (
-    <>
-      {closedDeparture && (
-        <ClosedDateNotice
-          departure={closedDeparture}
-          destinationIds={destinationIds}
-        />
+    <MediaCard
+      picture={travelPackage.cover}
+      title={travelPackage.title}
+      subtitle={joinDetails(
+        t('common.dayCount', { count: travelPackage.days }),
+        formatDestinationNames(travelPackage.destinationNames),
       )}
-      {departures.length === 0 ? (
-        <Button label="Ask us about other dates" onPress={onOpenChat} />
-      ) : (
-        <>
-          <Text variant="caption" color="textSecondary" align="center">
-            Choose a date to continue.
-          </Text>
-          <Button label="Continue" disabled onPress={onContinue} />
-        </>
+    >
+      {/* The selected row can be far down a season's list of dates. */}
+      {departure && (
+        <Text variant="captionStrong" color="primary">
+          {formatDateRange(departure.startDate, departure.endDate, {
+            withYear: true,
+          })}
+        </Text>
       )}
-    </>
+    </MediaCard>
   );
 }
 
-function QuoteCaption(args: GetQuoteApiArg): ReactNode {
-  const { data: quote } = useQuery(api.endpoints.getQuote, args);
+function DepartureList({
+  travelPackage: { departures },
+  trip,
+}: DepartureStepProps): ReactNode {
   return (
-    <Text variant="caption" color="textSecondary" align="center">
-      {quote
-        ? `${formatRupees(quote.totalPaise)} in all. Reserve with ${formatRupees(quote.advancePaise)}.`
-        : 'Checking the price…'}
-    </Text>
+    <Section title={t('bookingForm.chooseDate')}>
+      {departures.length === 0 ? (
+        <Notice message={t('bookingForm.noDates')} />
+      ) : (
+        <RowGroup>
+          {departures.map((option) => (
+            <DepartureOption
+              key={option.id}
+              departure={option}
+              selected={option.id === trip.departure?.id}
+              onPress={() => trip.selectDeparture(option)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
   );
 }

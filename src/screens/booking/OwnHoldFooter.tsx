@@ -1,22 +1,35 @@
 import type { ReactNode } from 'react';
 import { HoldCountdown } from '../../components/booking/HoldCountdown';
+import type { TripDate } from '../../components/booking/tripDate';
 import { Button } from '../../components/controls/Button';
 import { Notice, type NoticeProps } from '../../components/feedback/Notice';
+import { t } from '../../i18n/i18n';
 import type { Booking } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
 
 interface OwnHoldProps {
   hold: Booking;
   onOpenHold: (hold: Booking) => void;
 }
 
+/** A hold on a private date has an unlisted departure, so only its date can match. */
+export function isHoldOnDate(
+  hold: Booking,
+  tripDate: TripDate | undefined,
+): boolean {
+  if (tripDate?.departureId) return hold.departureId === tripDate.departureId;
+  return hold.startDate === tripDate?.startDate;
+}
+
 function getNoticeProps({ travellers, startDate }: Booking): NoticeProps {
   return {
     tone: 'success',
     icon: 'checkmark-circle',
-    title: `You're holding ${formatCount(travellers, 'seat')} on ${formatDate(startDate, 'EEE\u00a0d\u00a0MMM')}`,
-    message: 'Pay the advance to secure the trip.',
+    title: t('bookingForm.holding', {
+      count: travellers,
+      date: formatDate(startDate, 'EEE\u00a0d\u00a0MMM'),
+    }),
+    message: t('bookingForm.payToSecure'),
   };
 }
 
@@ -25,7 +38,10 @@ export function OwnHoldNotice({ hold, onOpenHold }: OwnHoldProps): ReactNode {
   return (
     <Notice
       {...getNoticeProps(hold)}
-      action={{ label: 'Pay for those seats', onPress: () => onOpenHold(hold) }}
+      action={{
+        label: t('bookingForm.payForHold'),
+        onPress: () => onOpenHold(hold),
+      }}
     />
   );
 }
@@ -38,7 +54,7 @@ export function OwnHoldFooter({ hold, onOpenHold }: OwnHoldProps): ReactNode {
         <HoldCountdown booking={hold} />
       </Notice>
       <Button
-        label="Continue to payment"
+        label={t('bookingForm.continueToPayment')}
         needsNetwork
         onPress={() => onOpenHold(hold)}
       />

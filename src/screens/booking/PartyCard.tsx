@@ -4,6 +4,7 @@ import { Text } from '../../components/content/Text';
 import { TextButton } from '../../components/controls/TextButton';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
+import { t } from '../../i18n/i18n';
 import type { BookingRequest } from '../../services/api/generatedApi';
 import { formatTypedPhone } from '../../utils/phoneNumbers';
 import { joinDetails } from '../../utils/text';
@@ -13,19 +14,25 @@ interface PartyCardProps {
   onEdit: () => void;
 }
 
-/** The names and the phone number in full, since only staff can correct them later. */
+/** The names and the phone number in full, for a last check before payment. */
 export function PartyCard({ request, onEdit }: PartyCardProps): ReactNode {
-  const { travellerNames, travellerAges, leadPhone } = request;
+  const { travellerNames, travellerAges, leadPhone, children = [] } = request;
+  const adultCount = travellerNames.length - children.length;
+
+  function describeAge(index: number): string | undefined {
+    const age = children[index - adultCount]?.age ?? travellerAges?.[index];
+    return age === undefined
+      ? undefined
+      : t('bookingForm.travellerAge', { age });
+  }
+
   return (
     <Card>
       <Row align="flex-start">
         <Column grow gap={4}>
           {travellerNames.map((name, index) => (
             <Text key={index} variant="bodyStrong">
-              {joinDetails(
-                name,
-                travellerAges && `Age ${travellerAges[index]}`,
-              )}
+              {joinDetails(name, describeAge(index))}
             </Text>
           ))}
           <Row gap={6}>
@@ -33,7 +40,7 @@ export function PartyCard({ request, onEdit }: PartyCardProps): ReactNode {
             <Text color="textSecondary">{formatTypedPhone(leadPhone)}</Text>
           </Row>
         </Column>
-        <TextButton label="Edit" onPress={onEdit} />
+        <TextButton label={t('bookingForm.edit')} onPress={onEdit} />
       </Row>
     </Card>
   );

@@ -5,6 +5,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useSubmit } from '../../hooks/forms/useSubmit';
 import { useToast } from '../../hooks/device/useToast';
+import { t } from '../../i18n/i18n';
 import { useWithdrawDeletionMutation } from '../../services/api/generatedApi';
 
 /** Precedes the form, because the server rejects a booking from such an account. */
@@ -17,18 +18,18 @@ export function PendingDeletionView({
   const { showSuccess } = useToast();
   const { submit, isSubmitting, failure } = useSubmit(async () => {
     await withdrawDeletion().unwrap();
-    showSuccess('Your account stays');
+    showSuccess(t('bookingForm.accountKept'));
   });
 
   return (
-    <Screen header={<Header title="Book" onBack={onBack} />}>
+    <Screen header={<Header title={t('bookingForm.book')} onBack={onBack} />}>
       <EmptyState
         icon="time-outline"
         tone="warning"
-        title="Your account is due to be deleted"
-        message="A booking needs an account. Keep yours, and you can book straight away."
+        title={t('bookingForm.deletionTitle')}
+        message={t('bookingForm.deletionMessage')}
         action={{
-          label: 'Keep my account',
+          label: t('bookingForm.keepAccount'),
           needsNetwork: true,
           loading: isSubmitting,
           onPress: submit,

@@ -1,29 +1,38 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../components/content/AmountRow';
 import { Text } from '../../components/content/Text';
 import { Card } from '../../components/layout/Card';
+import { QuoteLines } from '../../components/party/QuoteLines';
+import { t } from '../../i18n/i18n';
 import type { Quote } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
-import { formatRupees } from '../../utils/money';
-import { formatLineLabel } from '../../../server/src/shared/bookingLines';
 import {
   ADVANCE_PERCENT,
   BALANCE_DUE_DAYS,
 } from '../../../server/src/shared/bookingRules';
 
-export function PriceCard({ quote }: { quote: Quote }): ReactNode {
+interface PriceCardProps {
+  quote: Quote;
+  /** Dims `quote` while the one for a changed choice loads. */
+  isStale: boolean;
+}
+
+export function PriceCard({ quote, isStale }: PriceCardProps): ReactNode {
   return (
-    <Card>
+    <Card style={isStale && styles.stale}>
       <QuoteLines quote={quote} />
       {quote.balancePaise > 0 ? (
         <>
           <AmountRow
             highlighted
-            label={`Pay now (${ADVANCE_PERCENT}% advance)`}
+            label={t('bookingForm.payAdvanceNow', { percent: ADVANCE_PERCENT })}
             amountPaise={quote.advancePaise}
           />
           <AmountRow
-            label={`Balance, due ${formatDate(quote.balanceDueDate)}`}
+            label={t('bookingForm.balanceDue', {
+              date: formatDate(quote.balanceDueDate),
+            })}
             amountPaise={quote.balancePaise}
           />
         </>
@@ -31,11 +40,11 @@ export function PriceCard({ quote }: { quote: Quote }): ReactNode {
         <>
           <AmountRow
             highlighted
-            label="Pay now"
+            label={t('bookingForm.payNow')}
             amountPaise={quote.advancePaise}
           />
           <Text variant="caption" color="textSecondary">
-            {`This trip starts in under ${BALANCE_DUE_DAYS} days, so the full amount is due now.`}
+            {t('bookingForm.fullAmountDue', { days: BALANCE_DUE_DAYS })}
           </Text>
         </>
       )}
@@ -43,21 +52,4 @@ export function PriceCard({ quote }: { quote: Quote }): ReactNode {
   );
 }
 
-function QuoteLines({ quote }: { quote: Quote }): ReactNode {
-  if (quote.lines.length === 1) {
-    const label = `Total (${formatRupees(quote.pricePerPersonPaise)} × ${quote.travellers})`;
-    return <AmountRow label={label} amountPaise={quote.totalPaise} />;
-  }
-  return (
-    <>
-      {quote.lines.map((line, index) => (
-        <AmountRow
-          key={index}
-          label={formatLineLabel(line)}
-          amountPaise={line.amountPaise}
-        />
-      ))}
-      <AmountRow label="Total" amountPaise={quote.totalPaise} />
-    </>
-  );
-}
+const styles = StyleSheet.create({ stale: { opacity: 0.5 } });

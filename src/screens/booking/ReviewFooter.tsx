@@ -1,16 +1,17 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { normalizePersonName } from '../../../server/src/shared/personNames';
 import type { PaymentChoice } from '../../components/booking/PaymentMethodPicker';
+import type { TripDate } from '../../components/booking/tripDate';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { FailureNotice } from '../../components/feedback/Notice';
 import { useSubmit } from '../../hooks/forms/useSubmit';
+import { t } from '../../i18n/i18n';
 import {
   useCreateBookingMutation,
   type Booking,
   type BookingRequest,
-  type Departure,
   type Quote,
 } from '../../services/api/generatedApi';
 import type { RequestFailure } from '../../services/api/requestFailure';
@@ -20,10 +21,12 @@ import { OwnHoldFooter, OwnHoldNotice } from './OwnHoldFooter';
 import { WaitlistFooter } from './WaitlistFooter';
 import { HOLD_MINUTES } from '../../../server/src/shared/bookingRules';
 
+const SELECTION_FIELDS = ['tierId', 'roomCount', 'children', 'addOns'] as const;
+
 export interface ReviewActions {
-  departure: Departure;
+  tripDate: TripDate;
   request: BookingRequest;
-  /** The traveller's unpaid booking on `departure`. */
+  /** The traveller's unpaid booking on `tripDate`. */
   ownHold: Booking | undefined;
   getIdempotencyKey: (request: BookingRequest) => string;
   onChangeDate: () => void;
@@ -32,31 +35,53 @@ export interface ReviewActions {
   onFailure: (failure: RequestFailure) => void;
 }
 
-function getPayVerb(quote: Quote, choice: PaymentChoice): string {
-  if (choice.method === 'split') return 'Split';
-  return quote.balancePaise === 0 ? 'Pay in full' : 'Pay advance';
+interface ReviewFooterProps extends ReviewActions {
+  quote: Quote;
+  isQuoteStale: boolean;
+  seatsLeft: number;
+  choice: PaymentChoice;
+}
+
+function getPayLabel(quote: Quote, choice: PaymentChoice): string {
+  const amount = formatRupees(quote.advancePaise);
+  if (choice.method === 'split')
+    return t('bookingForm.splitAmount', { amount });
+  return quote.balancePaise === 0
+    ? t('bookingForm.payInFull', { amount })
+    : t('bookingForm.payAdvance', { amount });
 }
 
 /** The terms are further down the page, so the best and the worst case show by the button. */
-function describeRefund({ refundWindows: [currentWindow] }: Quote): string {
-  if (currentWindow?.feePct === 0 && currentWindow.lastDate)
-    return ` Full refund until ${formatDate(currentWindow.lastDate, 'd\u00a0MMM')}.`;
+function describeHold({ refundWindows: [currentWindow] }: Quote): string {
+  const minutes = HOLD_MINUTES;
+  if (currentWindow?.feePct === 0 && currentWindow.lastDate) {
+    const date = formatDate(currentWindow.lastDate, 'd\u00a0MMM');
+    return t('bookingForm.holdWithRefund', { minutes, date });
+  }
   return currentWindow?.refundOfAdvancePaise === 0
-    ? ' No refund if you cancel.'
-    : '';
+    ? t('bookingForm.holdWithoutRefund', { minutes })
+    : t('bookingForm.hold', { minutes });
 }
 
-function isSameParty(hold: Booking, request: BookingRequest): boolean {
-  return isEqual(
-    hold.travellerNames,
-    request.travellerNames.map(normalizePersonName),
+function isSameBooking(
+  hold: Booking,
+  request: BookingRequest,
+  quote: Quote,
+): boolean {
+  return (
+    isEqual(
+      hold.travellerNames,
+      request.travellerNames.map(normalizePersonName),
+    ) && isEqual(pick(hold, SELECTION_FIELDS), pick(quote, SELECTION_FIELDS))
   );
 }
 
 export function ReviewFooter({
   quote,
+  isQuoteStale,
+  seatsLeft,
   choice,
-  departure,
+  tripDate,
   request,
   ownHold,
   getIdempotencyKey,
@@ -64,7 +89,7 @@ export function ReviewFooter({
   onOpenHold,
   onBooked,
   onFailure,
-}: ReviewActions & { quote: Quote; choice: PaymentChoice }): ReactNode {
+}: ReviewFooterProps): ReactNode {
   const [createBooking] = useCreateBookingMutation();
   const { submit, isSubmitting, failure } = useSubmit(async () => {
     const booking = await createBooking({
@@ -76,20 +101,28 @@ export function ReviewFooter({
 
   // The server decides: until it rejects the party, `seatsLeft` can count this request's own hold.
   const isSoldOut =
-    failure?.code === 'not_enough_seats' &&
-    departure.seatsLeft < request.travellers;
+    (failure?.code === 'not_enough_seats' || failure?.code === 'day_full') &&
+    seatsLeft < request.travellers;
   // Keeps that rejection from showing again once seats are free.
   const [explainedFailure, setExplainedFailure] = useState<RequestFailure>();
   if (isSoldOut && failure !== explainedFailure) setExplainedFailure(failure);
 
-  if (ownHold && !isSubmitting && (isSoldOut || isSameParty(ownHold, request)))
+  if (
+    ownHold &&
+    !isSubmitting &&
+    (isSoldOut || isSameBooking(ownHold, request, quote))
+  )
     return <OwnHoldFooter hold={ownHold} onOpenHold={onOpenHold} />;
   if (isSoldOut) {
     return (
       <>
-        <WaitlistFooter departure={departure} travellers={request.travellers} />
+        <WaitlistFooter
+          tripDate={tripDate}
+          seatsLeft={seatsLeft}
+          travellers={request.travellers}
+        />
         <Button
-          label="Choose another date"
+          label={t('bookingForm.chooseAnotherDate')}
           variant="tonal"
           onPress={onChangeDate}
         />
@@ -103,12 +136,13 @@ export function ReviewFooter({
       )}
       {failure !== explainedFailure && <FailureNotice failure={failure} />}
       <Text variant="caption" color="textSecondary" align="center">
-        {`Seats are held for ${HOLD_MINUTES} minutes.${describeRefund(quote)}`}
+        {describeHold(quote)}
       </Text>
       <Button
-        label={`${getPayVerb(quote, choice)} ${formatRupees(quote.advancePaise)}`}
+        label={getPayLabel(quote, choice)}
         icon="lock-closed"
         needsNetwork
+        disabled={isQuoteStale}
         loading={isSubmitting}
         onPress={submit}
       />

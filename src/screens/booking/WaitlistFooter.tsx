@@ -1,4 +1,8 @@
 import type { ReactNode } from 'react';
+import {
+  isSameTripDate,
+  type TripDate,
+} from '../../components/booking/tripDate';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { useQuery } from '../../hooks/queries/useQuery';
@@ -6,34 +10,35 @@ import {
   useJoinWaitlist,
   useLeaveWaitlist,
 } from '../../hooks/catalogue/useWaitlist';
-import { api, type Departure } from '../../services/api/generatedApi';
-import { formatCount } from '../../utils/text';
-import { buildDepartureDate } from '../../components/booking/tripDate';
+import { t } from '../../i18n/i18n';
+import { api } from '../../services/api/generatedApi';
+import { formatDate } from '../../utils/dates';
 
 interface WaitlistFooterProps {
-  departure: Departure;
+  tripDate: TripDate;
+  seatsLeft: number;
   travellers: number;
 }
 
-/** For a departure that has fewer free seats than `travellers`. */
+/** For a departure that has fewer free seats than `travellers`, or a private date that is full. */
 export function WaitlistFooter({
-  departure,
+  tripDate,
+  seatsLeft,
   travellers,
 }: WaitlistFooterProps): ReactNode {
   const { data } = useQuery(api.endpoints.listWaitlistEntries, undefined);
-  const joinSubmission = useJoinWaitlist(
-    buildDepartureDate(departure),
-    travellers,
-  );
-  const leaveSubmission = useLeaveWaitlist(buildDepartureDate(departure));
+  const joinSubmission = useJoinWaitlist(tripDate, travellers);
+  const leaveSubmission = useLeaveWaitlist(tripDate);
   // An entry is notified once, so a notified user has to join again.
   const isWaiting = data?.items.some(
     (entry) =>
-      entry.departureId === departure.id &&
+      isSameTripDate(entry, tripDate) &&
       entry.travellers === travellers &&
       entry.notifiedAt === null,
   );
-  const title = `Only ${departure.seatsLeft} seats left`;
+  const title = tripDate.departureId
+    ? t('bookingForm.onlySeatsLeft', { seatsLeft })
+    : t('bookingForm.dayFull', { date: formatDate(tripDate.startDate) });
 
   if (isWaiting) {
     return (
@@ -42,10 +47,10 @@ export function WaitlistFooter({
           tone="success"
           icon="notifications-outline"
           title={title}
-          message={`You're on the waitlist for ${formatCount(travellers, 'seat')}.`}
+          message={t('bookingForm.onWaitlist', { count: travellers })}
         />
         <Button
-          label="Leave the waitlist"
+          label={t('bookingForm.leaveWaitlist')}
           variant="tonal"
           needsNetwork
           loading={leaveSubmission.isSubmitting}
@@ -61,13 +66,13 @@ export function WaitlistFooter({
         icon="people-outline"
         title={title}
         message={
-          departure.seatsLeft === 0
-            ? 'Choose another date, or wait for this one.'
-            : 'Choose another date or a smaller party.'
+          seatsLeft === 0
+            ? t('bookingForm.chooseOrWait')
+            : t('bookingForm.chooseOrShrink')
         }
       />
       <Button
-        label="Tell me when seats open"
+        label={t('bookingForm.joinWaitlist')}
         icon="notifications-outline"
         needsNetwork
         loading={joinSubmission.isSubmitting}

@@ -502,6 +502,8 @@ const injectedRtkApi = api
               children: queryArg.children,
               addOns: queryArg.addOns,
               agreedTotalPaise: queryArg.agreedTotalPaise,
+              advancePaise: queryArg.advancePaise,
+              balanceDueDate: queryArg.balanceDueDate,
             },
           }),
           providesTags: ['Packages'],
@@ -2513,6 +2515,8 @@ export type GetStaffQuoteApiArg = {
   children?: Child[];
   addOns?: AddOnChoice[];
   agreedTotalPaise?: number;
+  advancePaise?: number;
+  balanceDueDate?: string;
 };
 export type CorrectBookingApiResponse = /** status 200 Success */ Booking;
 export type CorrectBookingApiArg = {

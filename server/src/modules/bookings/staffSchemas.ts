@@ -81,6 +81,8 @@ export const staffQuoteRequestSchema = z.object({
   ...quoteRequestSchema.shape,
   travellers: groupSizeParameterSchema,
   agreedTotalPaise: z.coerce.number().pipe(agreedTotalSchema).optional(),
+  advancePaise: z.coerce.number().pipe(agreedTotalSchema).optional(),
+  balanceDueDate: paymentTermsFieldsSchema.shape.balanceDueDate,
 });
 
 export type StaffQuoteRequest = z.output<typeof staffQuoteRequestSchema>;

@@ -8,7 +8,7 @@ import {
 } from '../../../components/forms/fieldPresets';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Sheet } from '../../../components/layout/Sheet';
-import { PasteNamesField } from '../../../components/party/PasteNamesField';
+import { PasteNamesField } from '../../../components/operations/PasteNamesField';
 import { isPlaceholderName } from '../../../../server/src/shared/travellerNames';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
 import { useToast } from '../../../hooks/device/useToast';

@@ -3,25 +3,22 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Screen } from '../../../components/layout/Screen';
 import { StepHeader } from '../../../components/layout/StepHeader';
+import { useToday } from '../../../hooks/device/useServerTime';
 import { useIdempotencyKey } from '../../../hooks/forms/useIdempotencyKey';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
-import { skipToken, useQuery } from '../../../hooks/queries/useQuery';
-import { useToday } from '../../../hooks/device/useServerTime';
+import {
+  skipToken,
+  useQuery,
+  type Query,
+} from '../../../hooks/queries/useQuery';
 import type { ScreenProps } from '../../../routes/screenProps';
-import { api, type PackageSummary } from '../../../services/api/generatedApi';
-import { DateStep } from './DateStep';
+import { api } from '../../../services/api/generatedApi';
+import { PackageBooking } from './PackageBooking';
 import { PackageStep } from './PackageStep';
-import { PartyStep } from './PartyStep';
 import { buildStaffBookingValues } from './staffBookingValues';
-import { TermsStep } from './TermsStep';
 
-const STEP_TITLES = [
-  'Which package?',
-  'Which date?',
-  "Who's travelling?",
-  'Price and hold',
-];
-const [PACKAGE_STEP, DATE_STEP, PARTY_STEP, TERMS_STEP] = [0, 1, 2, 3];
+const STEP_TITLES = ['Which package?', 'Date and price', "Who's travelling?"];
+const [PACKAGE_STEP, PRICE_STEP, NAMES_STEP] = [0, 1, 2];
 
 export function NewStaffBookingScreen({
   navigation,
@@ -29,11 +26,10 @@ export function NewStaffBookingScreen({
 }: ScreenProps<'NewStaffBooking'>): ReactNode {
   const today = useToday();
   const { getKey } = useIdempotencyKey();
-  const firstStepIndex = params?.departureId ? PARTY_STEP : PACKAGE_STEP;
+  const departureId = params?.departureId;
+  const firstStepIndex = departureId ? PRICE_STEP : PACKAGE_STEP;
   const [stepIndex, setStepIndex] = useState(firstStepIndex);
-  const [travelPackage, setTravelPackage] = useState<PackageSummary>();
-  const [departureId, setDepartureId] = useState(params?.departureId);
-  const [travellers, setTravellers] = useState(2);
+  const [chosenPackageId, setChosenPackageId] = useState<string>();
   const form = useForm({ defaultValues: buildStaffBookingValues(today) });
   const { discardSheet } = useLeaveGuard({
     hasUnsavedChanges: form.formState.isDirty,
@@ -47,6 +43,12 @@ export function NewStaffBookingScreen({
     departureId ? { id: departureId } : skipToken,
   );
   const departure = manifest.data?.departure;
+  const packageId = departure?.packageId ?? chosenPackageId;
+  const packageQuery = useQuery(
+    api.endpoints.getPackage,
+    packageId ? { id: packageId } : skipToken,
+  );
+  const travelPackage = packageQuery.data;
 
   const header = (
     <StepHeader
@@ -56,61 +58,59 @@ export function NewStaffBookingScreen({
     />
   );
 
-  return (
-    <FormProvider {...form}>
-      {stepIndex === PACKAGE_STEP && (
+  function selectPackage(id: string): void {
+    // An amount agreed for one package must not price another.
+    if (id !== chosenPackageId) {
+      form.setValue('agreedTotal', '');
+      form.setValue('advance', '');
+    }
+    setChosenPackageId(id);
+    setStepIndex(PRICE_STEP);
+  }
+
+  function renderStep(): ReactNode {
+    if (stepIndex === PACKAGE_STEP) {
+      return (
         <PackageStep
           header={header}
           onAddPackage={() => navigation.navigate('PackageEditor', {})}
-          onSelect={(selectedPackage) => {
-            setTravelPackage(selectedPackage);
-            setStepIndex(DATE_STEP);
-          }}
+          onSelect={({ id }) => selectPackage(id)}
         />
-      )}
-      {stepIndex === DATE_STEP && travelPackage && (
-        <DateStep
-          header={header}
-          travelPackage={travelPackage}
-          onAddDeparture={() =>
-            navigation.navigate('DepartureEditor', {
-              packageId: travelPackage.id,
-            })
-          }
-          onSelect={(selectedId) => {
-            setDepartureId(selectedId);
-            setStepIndex(PARTY_STEP);
-          }}
-        />
-      )}
-      {stepIndex >= PARTY_STEP && !departure && (
+      );
+    }
+    if (!travelPackage) {
+      const pendingQuery: Query<unknown> = packageId ? packageQuery : manifest;
+      return (
         <Screen header={header}>
-          <QueryView query={manifest} skeletonHeights={[106, 76, 200]}>
+          <QueryView query={pendingQuery} skeletonHeights={[24, 66, 300]}>
             {() => null}
           </QueryView>
         </Screen>
-      )}
-      {stepIndex === PARTY_STEP && departure && (
-        <PartyStep
-          header={header}
-          departure={departure}
-          travellers={travellers}
-          onTravellersChange={setTravellers}
-          onContinue={form.handleSubmit(() => setStepIndex(TERMS_STEP))}
-        />
-      )}
-      {stepIndex === TERMS_STEP && departure && (
-        <TermsStep
-          header={header}
-          departure={departure}
-          travellers={travellers}
-          getIdempotencyKey={getKey}
-          onTravellerError={() => setStepIndex(PARTY_STEP)}
-          onBooked={(bookingId) =>
-            navigation.replace('StaffBooking', { bookingId })
-          }
-        />
-      )}
+      );
+    }
+    return (
+      <PackageBooking
+        header={header}
+        travelPackage={travelPackage}
+        initialDeparture={departure}
+        isPriceStep={stepIndex === PRICE_STEP}
+        getIdempotencyKey={getKey}
+        onContinue={() => setStepIndex(NAMES_STEP)}
+        onAddDeparture={() =>
+          navigation.navigate('DepartureEditor', {
+            packageId: travelPackage.id,
+          })
+        }
+        onBooked={(bookingId) =>
+          navigation.replace('StaffBooking', { bookingId })
+        }
+      />
+    );
+  }
+
+  return (
+    <FormProvider {...form}>
+      {renderStep()}
       {discardSheet}
     </FormProvider>
   );

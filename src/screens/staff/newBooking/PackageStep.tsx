@@ -41,7 +41,7 @@ export function PackageStep({
     <EmptyState
       icon="albums"
       title="Nothing is on sale"
-      message="Publish a package with a departure, then book its seats here."
+      message="Publish a package, then book it here."
       action={{ label: 'Add a package', onPress: onAddPackage }}
     />
   );
@@ -68,20 +68,25 @@ export function PackageStep({
             )}
             onPress={() => onSelect(travelPackage)}
           >
-            {travelPackage.nextDepartureDate ? (
-              <Text
-                variant="captionStrong"
-                color="primary"
-              >{`Next on ${formatDate(travelPackage.nextDepartureDate)}`}</Text>
-            ) : (
-              <Text variant="captionStrong" color="warning">
-                No open dates
-              </Text>
-            )}
+            <OpenDates {...travelPackage} />
           </MediaCard>
         )}
         empty={emptyState}
       />
     </Screen>
+  );
+}
+
+function OpenDates({
+  firstOpenDate,
+  nextDepartureDate,
+}: PackageSummary): ReactNode {
+  const nextLabel =
+    nextDepartureDate && `Next on ${formatDate(nextDepartureDate)}`;
+  const label = joinDetails(firstOpenDate && 'Any date', nextLabel);
+  return (
+    <Text variant="captionStrong" color={label ? 'primary' : 'warning'}>
+      {label || 'No open dates'}
+    </Text>
   );
 }

@@ -1,45 +1,26 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../../components/content/AmountRow';
-import { Text } from '../../../components/content/Text';
 import { Card } from '../../../components/layout/Card';
-import { Column } from '../../../components/layout/Flex';
-import type {
-  Quote,
-  ScheduledDeparture,
-} from '../../../services/api/generatedApi';
-import { formatDate, formatDateRange } from '../../../utils/dates';
-import { formatRupees } from '../../../utils/money';
-import { formatCount, joinDetails } from '../../../utils/text';
+import { QuoteLines } from '../../../components/party/QuoteLines';
+import type { Quote } from '../../../services/api/generatedApi';
+import { formatDate, type CalendarDate } from '../../../utils/dates';
 
 interface StaffQuoteCardProps {
-  departure: ScheduledDeparture;
   quote: Quote;
+  startDate: CalendarDate;
+  isStale: boolean;
 }
 
 export function StaffQuoteCard({
-  departure,
   quote,
+  startDate,
+  isStale,
 }: StaffQuoteCardProps): ReactNode {
-  const { discountPaise, balancePaise } = quote;
+  const { balancePaise, balanceDueDate } = quote;
   return (
-    <Card>
-      <Column gap={2}>
-        <Text variant="subheading">{departure.packageTitle}</Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(
-            formatDateRange(departure.startDate, departure.endDate),
-            formatCount(quote.travellers, 'traveller'),
-          )}
-        </Text>
-      </Column>
-      <AmountRow
-        label={
-          discountPaise > 0
-            ? `Total, after ${formatRupees(discountPaise)} off`
-            : 'Total'
-        }
-        amountPaise={quote.totalPaise}
-      />
+    <Card style={isStale && styles.stale}>
+      <QuoteLines quote={quote} />
       <AmountRow
         highlighted
         label={balancePaise > 0 ? 'Advance to collect' : 'To collect now'}
@@ -47,10 +28,12 @@ export function StaffQuoteCard({
       />
       {balancePaise > 0 && (
         <AmountRow
-          label={`Balance, due ${formatDate(quote.balanceDueDate)}`}
+          label={`Balance, due ${balanceDueDate === startDate ? 'on arrival' : formatDate(balanceDueDate)}`}
           amountPaise={balancePaise}
         />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ stale: { opacity: 0.5 } });

@@ -56,7 +56,12 @@ export async function quoteStaffBooking(
     now,
     agreedTotalPaise,
   );
-  return buildQuote(departure, amounts, now);
+  const terms = planPaymentTerms(
+    { ...amounts, startDate: departure.startDate },
+    request,
+    toIndiaDate(now),
+  );
+  return buildQuote(departure, { ...amounts, ...terms }, now);
 }
 
 /** Books for a phone or walk-in customer, who has no account. */
