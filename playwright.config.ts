@@ -25,6 +25,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'network', testDir: 'e2e/network', testMatch: '*.network.ts' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -39,7 +39,7 @@ await runEntryPoint(async () => {
 
   const server = createServer(context, [
     // The browser preview runs on another origin; a phone needs no CORS.
-    cors({ exposedHeaders: ['Server-Time'], maxAge: 600 }),
+    cors({ exposedHeaders: ['ETag', 'Server-Time'], maxAge: 600 }),
     createDevRouter(context, (): Promise<void> =>
       server.runBackgroundWorkOnce(),
     ),

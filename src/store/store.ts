@@ -8,7 +8,8 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { REMEMBER_REHYDRATED, rememberReducer } from 'redux-remember';
-import type { ApiSettings } from '../services/api/baseApi';
+import type { ApiDependencies } from '../services/api/baseApi';
+import type { ApiSettings } from '../services/api/sendRequest';
 import { api } from '../services/api/generatedApi';
 import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
@@ -20,6 +21,8 @@ import { isSessionEnd, sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
 import { wishlistSlice } from './wishlistSlice';
+import { createReadLoader } from '../services/api/readLoader';
+import { repeatRunningQueries } from './repeatRunningQueries';
 
 const rootReducer = combineSlices(
   api,
@@ -42,7 +45,11 @@ const rootReducer = combineSlices(
 );
 
 export type AppState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<AppState, ApiSettings, UnknownAction>;
+export type AppDispatch = ThunkDispatch<
+  AppState,
+  ApiDependencies,
+  UnknownAction
+>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 const initialState = rootReducer(undefined, { type: 'store/created' });
@@ -62,11 +69,13 @@ export function createAppStore({ apiBaseUrl }: ApiSettings): AppStore {
     reducer: rememberReducer(rootReducer),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { apiBaseUrl } },
+        thunk: {
+          extraArgument: { apiBaseUrl, readLoader: createReadLoader() },
+        },
         // Both development checks walk the whole offline set on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, resetCacheOnSessionEnd),
+      }).concat(repeatRunningQueries, api.middleware, resetCacheOnSessionEnd),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers({ autoBatch: { type: 'tick' } }).concat(
         createPersistenceEnhancer(initialState),

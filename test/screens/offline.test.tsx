@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { Image } from 'expo-image';
 import {
   buildBooking,
@@ -167,6 +168,18 @@ describe('the download', () => {
     expect(api.listRequests(PACKAGE_ROUTE)).toHaveLength(2);
   });
 
+  test('reads 20 packages and their review summaries in one request', async () => {
+    const packages = range(20).map((index) =>
+      buildTravelPackage({ id: `package-${index}` }),
+    );
+
+    const { api } = await launchOnline({
+      'GET /packages': buildPackagePage(packages),
+    });
+
+    expect(api.listBatches().at(-1)).toHaveLength(40);
+  });
+
   test('stops at the fifth page of the catalogue', async () => {
     const { api } = await launchOnline({
       'GET /packages': ({ query: { cursor = '1' } }) =>
@@ -179,7 +192,7 @@ describe('the download', () => {
     expect(api.listRequests('GET /packages/package-6')).toHaveLength(0);
   });
 
-  test('stores cover pictures on disk', async () => {
+  test("stores a package's thumbnail on disk", async () => {
     const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
     const cover = {
       id: 'image-1',
@@ -192,9 +205,6 @@ describe('the download', () => {
       'GET /packages': buildPackagePage([buildTravelPackage({ cover })]),
     });
 
-    expect(prefetch.mock.calls).toEqual([
-      ['card.webp', 'disk'],
-      ['thumb.webp', 'disk'],
-    ]);
+    expect(prefetch.mock.calls).toEqual([['thumb.webp', 'disk']]);
   });
 });

@@ -25,10 +25,12 @@ async function restoreStore() {
   return store;
 }
 
-function fetchPackage(store, id: string) {
-  return store.dispatch(
+async function fetchPackage(store, id: string) {
+  const query = store.dispatch(
     api.endpoints.getPackage.initiate({ id }, { forceRefetch: true }),
   );
+  await jest.advanceTimersByTimeAsync(0);
+  return query;
 }
 
 beforeEach(async () => {

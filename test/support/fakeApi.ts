@@ -69,8 +69,9 @@ async function checkResponse(route: string, response: Response) {
  */
 export function installFakeApi(routes: Record<string, unknown>) {
   const requests = [];
+  const batches = [];
 
-  globalThis.fetch = async (fetchRequest: Request) => {
+  async function answerRequest(fetchRequest: Request) {
     const url = new URL(fetchRequest.url);
     const bodyText = await fetchRequest.text();
     const request = {
@@ -97,11 +98,39 @@ export function installFakeApi(routes: Record<string, unknown>) {
       result instanceof Response ? result : Response.json(result ?? null);
     await checkResponse(request.route, response);
     return response;
+  }
+
+  async function answerRead({ url, etag }, batchHeaders: Headers) {
+    const headers = new Headers(batchHeaders);
+    if (etag) headers.set('If-None-Match', etag);
+    const response = await answerRequest(
+      new Request(API_BASE_URL + url, { headers }),
+    );
+    const bodyText = await response.text();
+    return {
+      status: response.status,
+      etag: response.headers.get('ETag') ?? undefined,
+      body: bodyText ? JSON.parse(bodyText) : undefined,
+    };
+  }
+
+  // The reads of a batch reach `routes` and `listRequests` as separate requests.
+  globalThis.fetch = async (fetchRequest: Request) => {
+    if (!fetchRequest.url.endsWith('/batch-reads'))
+      return answerRequest(fetchRequest);
+    const { reads } = await fetchRequest.json();
+    batches.push(reads.map(({ url }) => url));
+    const results = await Promise.all(
+      reads.map((read) => answerRead(read, fetchRequest.headers)),
+    );
+    return Response.json({ results });
   };
 
   return {
     setRoutes: (newRoutes: Record<string, unknown>) =>
       Object.assign(routes, newRoutes),
+    /** The URLs of each batch. */
+    listBatches: () => batches,
     listRequests: (route: string) =>
       requests.filter((request) => request.route === route),
   };

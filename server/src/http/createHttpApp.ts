@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, {
   type Express,
   type RequestHandler,
@@ -27,7 +28,12 @@ export function createHttpApp(
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), helmet(), ...middleware);
+  app.use(
+    createRequestLogger(context.logger),
+    helmet(),
+    compression(),
+    ...middleware,
+  );
 
   for (const route of routes) {
     app[route.method](

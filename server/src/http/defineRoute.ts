@@ -2,6 +2,7 @@ import type { RequestHandler } from 'express';
 import type { z } from 'zod';
 import type { Context, Session } from '../context.ts';
 import type { ResourceTag } from './resourceTags.ts';
+import type { Locale } from '../shared/locales.ts';
 
 interface SessionByAccess {
   /** The session is not looked up. */
@@ -22,6 +23,9 @@ interface RouteRequest<RouteAccess extends Access, Params, Query, Body> {
   query: Query;
   body: Body;
   ipAddress: string;
+  locale: Locale;
+  /** Applies another `access` to this request, and counts it again in the rate limit. */
+  authorizeAccess: (access: Access) => Promise<Session | undefined>;
   /** Set by `createUploadParser`. */
   file: Express.Multer.File | undefined;
 }

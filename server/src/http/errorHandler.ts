@@ -22,9 +22,9 @@ export function toRequestError(error: unknown): RequestError {
   if (expose && status === 413) {
     return new RequestError(413, 'too_large', 'That is too large to send.');
   }
-  if (status && (expose || error instanceof URIError)) {
+  if (error instanceof URIError || (status && expose)) {
     return new RequestError(
-      status,
+      status ?? 400,
       'invalid_input',
       "We couldn't read that request.",
     );

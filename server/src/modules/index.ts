@@ -1,3 +1,4 @@
+import { createBatchRoute } from '../http/batchRoute.ts';
 import type { ServerModule } from '../serverModule.ts';
 import { accountsModule } from './accounts/index.ts';
 import { advisoriesModule } from './advisories/index.ts';
@@ -36,7 +37,7 @@ import { waitlistModule } from './waitlist/index.ts';
 import { weatherModule } from './weather/index.ts';
 import { wishlistModule } from './wishlist/index.ts';
 
-export const modules: ServerModule[] = [
+const featureModules: ServerModule[] = [
   healthModule,
   catalogueModule,
   usersModule,
@@ -73,4 +74,13 @@ export const modules: ServerModule[] = [
   quotationsModule,
   bookingPagesModule,
   siteModule,
+];
+
+const batchRoute = createBatchRoute(
+  featureModules.flatMap((module) => module.routes ?? []),
+);
+
+export const modules: ServerModule[] = [
+  ...featureModules,
+  { routes: [batchRoute] },
 ];

@@ -19,6 +19,7 @@ function buildFieldValues(records) {
     tierId: records.tier.id,
     addOnId: records.addOn.id,
     children: [],
+    reads: [{ url: '/packages?category=yatra', etag: 'W/"stale"' }],
     destinationId: 'dal-lake',
     destinationIds: ['dal-lake'],
     email: records.newTraveller.user.email,

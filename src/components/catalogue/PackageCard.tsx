@@ -39,6 +39,7 @@ export function PackageCard({
       <Card onPress={onPress} style={styles.card}>
         <CoverImage
           source={isImageDeferred ? undefined : cover?.cardUrl}
+          fallbackSource={cover?.thumbUrl}
           style={styles.image}
         >
           <DealBadge deal={deal} />

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme/theme';
 import { Icon } from './Icon';
@@ -14,6 +14,8 @@ const GRADIENT_COLORS = [
 export interface CoverImageProps {
   /** A URL or a bundled picture. Without one, the placeholder stays. */
   source: string | number | undefined;
+  /** Shown when `source` fails to load: the thumbnail, which the offline set holds. */
+  fallbackSource?: string;
   /** Darkens the lower part, for text on top of it. */
   gradient?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -22,19 +24,24 @@ export interface CoverImageProps {
 
 export function CoverImage({
   source,
+  fallbackSource,
   gradient,
   style,
   children,
 }: CoverImageProps): ReactNode {
   const styles = useStyles();
+  const [failedSource, setFailedSource] = useState<typeof source>();
+  const shownSource =
+    source === failedSource ? (fallbackSource ?? source) : source;
   return (
     <View style={[styles.frame, gradient && styles.darkFrame, style]}>
       <View aria-hidden style={styles.background}>
         {!gradient && <Icon name="image-outline" size={28} color="border" />}
         {source !== undefined && (
           <Image
-            source={source}
+            source={shownSource}
             recyclingKey={String(source)}
+            onError={() => setFailedSource(source)}
             transition={FADE_DURATION_MS}
             style={StyleSheet.absoluteFill}
           />

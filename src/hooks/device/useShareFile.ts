@@ -1,5 +1,5 @@
 import { t } from '../../i18n/i18n';
-import { buildAuthHeaders } from '../../services/api/baseApi';
+import { buildAuthHeaders } from '../../services/api/sendRequest';
 import { useServices, type RemoteFile } from '../../services/services';
 import { useAppSelector } from '../../store/store';
 import { useSubmit, type Submission } from '../forms/useSubmit';

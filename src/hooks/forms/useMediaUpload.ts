@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { buildAuthHeaders } from '../../services/api/baseApi';
+import { buildAuthHeaders } from '../../services/api/sendRequest';
 import { getFailure } from '../../services/api/requestFailure';
 import type {
   LocalFile,

@@ -52,7 +52,12 @@ export function FlashDealCard({
   return (
     <Column gap={12}>
       <Touchable onPress={() => onOpenPackage(id)}>
-        <CoverImage gradient source={cover?.cardUrl} style={styles.image}>
+        <CoverImage
+          gradient
+          source={cover?.cardUrl}
+          fallbackSource={cover?.thumbUrl}
+          style={styles.image}
+        >
           <Row>
             <DealBadge deal={deal} />
           </Row>

@@ -40,11 +40,12 @@ export function Gallery({ pictures }: { pictures: StoredImage[] }): ReactNode {
             style={[styles.picture, { width }]}
           />
         )}
-        {pictures.map(({ id, cardUrl, fullUrl }, index) => (
+        {pictures.map(({ id, thumbUrl, cardUrl, fullUrl }, index) => (
           // The card rendition is usually cached, and shows while the full one loads.
           <CoverImage
             key={`${index}-${id}`}
             source={index <= activeIndex + 1 ? cardUrl : undefined}
+            fallbackSource={thumbUrl}
             style={[styles.picture, { width }]}
           >
             {index === activeIndex && (

@@ -26,6 +26,7 @@ export function TrackerHeader({
     <HeroImage
       gradient
       source={booking.cover?.cardUrl}
+      fallbackSource={booking.cover?.thumbUrl}
       style={[styles.hero, { minHeight: height / 4 }]}
     >
       <Row justify="space-between">

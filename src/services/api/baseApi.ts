@@ -1,15 +1,19 @@
 import { createAction } from '@reduxjs/toolkit';
 import {
   createApi,
-  fetchBaseQuery,
+  type BaseQueryApi,
   type BaseQueryFn,
   type FetchArgs,
 } from '@reduxjs/toolkit/query/react';
-import { fetchBufferedResponse } from './fetchBufferedResponse';
-import { toRequestFailure, type RequestFailure } from './requestFailure';
-import { i18n, t } from '../../i18n/i18n';
+import { t } from '../../i18n/i18n';
+import type { ReadLoader } from './readLoader';
+import type { RequestFailure } from './requestFailure';
+import {
+  NOT_MODIFIED_STATUS,
+  sendRequest,
+  type ApiSettings,
+} from './sendRequest';
 
-const REQUEST_TIMEOUT_MS = 20_000;
 const FRESHNESS_SECONDS = 30;
 
 export const sessionRejected = createAction<{ isErased: boolean }>(
@@ -21,76 +25,82 @@ export const serverResponded = createAction<{ clockOffsetMs?: number }>(
   'server/responded',
 );
 
-export interface ApiSettings {
-  apiBaseUrl: string;
+/** Where the store keeps a response of the offline set. */
+export interface CachedLocation {
+  scope: string;
+  key: string;
 }
 
-export type BaseQuery = BaseQueryFn<FetchArgs, unknown, RequestFailure>;
-
-export function buildAuthHeaders(token: string | null): Record<string, string> {
-  return token ? { Authorization: `Bearer ${token}` } : {};
+interface CacheableResponse {
+  data: unknown;
+  etag?: string;
 }
 
-/** The server reads a list of objects, such as a quote's `children`, as JSON. */
-function serializeParameters(parameters: Record<string, unknown>): string {
-  const entries = Object.entries(parameters)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => [
-      name,
-      typeof value === 'string' ? value : JSON.stringify(value),
-    ]);
-  return new URLSearchParams(entries).toString();
+export const responseReceived = createAction<
+  CacheableResponse & { location: CachedLocation; savedAt: number }
+>('server/responseReceived');
+export const recordNotFound = createAction<{ location: CachedLocation }>(
+  'server/recordNotFound',
+);
+
+export interface ApiRequest extends FetchArgs {
+  location?: CachedLocation;
+  /** No screen waits for the response. */
+  isBackground?: boolean;
+}
+
+export interface ApiDependencies extends ApiSettings {
+  readLoader: ReadLoader;
+}
+
+export type BaseQuery = BaseQueryFn<ApiRequest, unknown, RequestFailure>;
+
+function getToken({ getState }: BaseQueryApi): string | null {
+  return (getState() as { session: { token: string | null } }).session.token;
+}
+
+function getCachedResponse(
+  { getState }: BaseQueryApi,
+  { scope, key }: CachedLocation,
+): CacheableResponse | undefined {
+  const state = getState() as Record<string, Record<string, CacheableResponse>>;
+  return state[scope]?.[key];
 }
 
 const baseQuery: BaseQuery = async (request, queryApi) => {
-  const { dispatch, getState, extra } = queryApi;
-  const getToken = (): string | null =>
-    (getState() as { session: { token: string | null } }).session.token;
+  const { location, isBackground } = request;
+  const { dispatch, extra, signal } = queryApi;
+  const token = getToken(queryApi);
+  const cached = location && getCachedResponse(queryApi, location);
 
-  const token = getToken();
-  const sendRequest = fetchBaseQuery({
-    baseUrl: (extra as ApiSettings).apiBaseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    fetchFn: fetchBufferedResponse,
-    paramsSerializer: serializeParameters,
-  });
-  const { data, error, meta } = await sendRequest(
-    {
-      ...request,
-      headers: {
-        ...request.headers,
-        'Accept-Language': i18n.language,
-        ...buildAuthHeaders(token),
-      },
-    },
-    queryApi,
-    {},
-  );
+  // A screen that has nothing to show yet does not wait for the reads of a batch.
+  const httpRequest = { ...request, token, etag: cached?.etag, queryApi };
+  const result = await (cached || isBackground
+    ? (extra as ApiDependencies).readLoader.load(httpRequest)
+    : sendRequest(httpRequest));
 
-  const failure = error && toRequestFailure(error);
-  const serverTime = meta?.response?.headers.get('Server-Time');
-  if (failure?.code !== 'unreachable') {
-    dispatch(
-      serverResponded({
-        clockOffsetMs: serverTime
-          ? Date.parse(serverTime) - Date.now()
-          : undefined,
-      }),
-    );
-  } else if (!queryApi.signal.aborted) {
-    dispatch(serverUnreachable());
-  }
+  const { status, failure, clockOffsetMs } = result;
+  if (failure?.code !== 'unreachable')
+    dispatch(serverResponded({ clockOffsetMs }));
+  else if (!signal.aborted) dispatch(serverUnreachable());
   // A late response to an ended session must not reach, or end, the next one.
-  if (token && token !== getToken())
+  if (token && token !== getToken(queryApi))
     return {
       error: { code: 'unauthorized', message: t('failures.sessionEnded') },
     };
-  if (token && error?.status === 401)
+  if (token && status === 401)
     dispatch(sessionRejected({ isErased: failure?.code === 'account_erased' }));
   // Without the socket, a rejected request is the first sign of a demotion.
   if (failure?.code === 'manager_required') dispatch(permissionRejected());
+  if (location && failure?.code === 'not_found')
+    dispatch(recordNotFound({ location }));
+  if (failure) return { error: failure };
 
-  return failure ? { error: failure } : { data };
+  const { data, etag } =
+    cached && status === NOT_MODIFIED_STATUS ? cached : result;
+  if (location)
+    dispatch(responseReceived({ location, data, etag, savedAt: Date.now() }));
+  return { data };
 };
 
 /** generatedApi.ts adds the endpoints. */

@@ -2243,6 +2243,14 @@ const injectedRtkApi = api
           invalidatesTags: ['Bookings', 'Vouchers', 'Checklists'],
         },
       ),
+      readBatch: build.mutation<ReadBatchApiResponse, ReadBatchApiArg>({
+        query: (queryArg) => ({
+          url: `/batch-reads`,
+          method: 'POST',
+          body: queryArg.batchRequest,
+        }),
+        invalidatesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -3438,6 +3446,12 @@ export type GetPageLinkApiArg = {
 export type ClaimBookingApiResponse = /** status 200 Success */ Booking;
 export type ClaimBookingApiArg = {
   bookingClaim: BookingClaim;
+};
+export type ReadBatchApiResponse = /** status 200 Success */ {
+  results: ReadResult[];
+};
+export type ReadBatchApiArg = {
+  batchRequest: BatchRequest;
 };
 export type ResourceTag =
   | 'Advisories'
@@ -6244,6 +6258,19 @@ export type PageLinkRequest = {
 export type BookingClaim = {
   token: string;
 };
+export type ReadResult = {
+  status: number;
+  etag?: string;
+  /** Absent with 304. */
+  body?: unknown;
+};
+export type BatchRequest = {
+  reads: {
+    /** The path and query string of a GET route. */
+    url: string;
+    etag?: string;
+  }[];
+};
 export const {
   useCreatePackageMutation,
   useUpdatePackageMutation,
@@ -6360,4 +6387,5 @@ export const {
   useWithdrawQuotationMutation,
   useGetPageLinkMutation,
   useClaimBookingMutation,
+  useReadBatchMutation,
 } = injectedRtkApi;

@@ -1,5 +1,5 @@
-import type { FetchArgs } from '@reduxjs/toolkit/query';
-import { api, type ResourceTag } from './generatedApi';
+import { getEndpointDefinition } from './endpointDefinitions';
+import { api } from './generatedApi';
 
 export interface Page {
   items: { id: string }[];
@@ -10,29 +10,6 @@ export interface Page {
 export interface ListRequest {
   endpointName: string;
   args: object;
-}
-
-interface ListDefinition {
-  query: (args: object) => FetchArgs;
-  providesTags: ResourceTag[];
-}
-
-/** `enhanceEndpoints` is RTK Query's public access to an endpoint's definition. */
-function getListDefinition(endpointName: string): ListDefinition {
-  let listDefinition: ListDefinition | undefined;
-  api.enhanceEndpoints({
-    endpoints: {
-      [endpointName]: (definition?: ListDefinition) => {
-        listDefinition = definition;
-      },
-    },
-  });
-  if (listDefinition) return listDefinition;
-  throw new Error(`getListDefinition: unknown endpointName ${endpointName}`);
-}
-
-export function buildPageArgs(args: object, cursor: string | null): object {
-  return { ...args, cursor: cursor ?? undefined };
 }
 
 /**
@@ -47,9 +24,12 @@ export const pagedApi = api.injectEndpoints({
         getNextPageParam: (lastPage) => lastPage.nextCursor,
       },
       query: ({ queryArg: { endpointName, args }, pageParam }) =>
-        getListDefinition(endpointName).query(buildPageArgs(args, pageParam)),
+        getEndpointDefinition(endpointName).query({
+          ...args,
+          cursor: pageParam ?? undefined,
+        }),
       providesTags: (_result, _error, { endpointName }) =>
-        getListDefinition(endpointName).providesTags,
+        getEndpointDefinition(endpointName).providesTags,
     }),
   }),
 });

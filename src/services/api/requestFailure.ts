@@ -1,4 +1,3 @@
-import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
 import { t } from '../../i18n/i18n';
 import type { ErrorResponse } from './generatedApi';
 
@@ -21,8 +20,8 @@ function isRequestFailure(value: unknown): value is RequestFailure {
 }
 
 /** A body that is not the server's, such as a proxy's error page, counts as unreachable. */
-export function toRequestFailure(error: FetchBaseQueryError): RequestFailure {
-  return isRequestFailure(error.data) ? error.data : buildUnreachableFailure();
+export function toRequestFailure(body: unknown): RequestFailure {
+  return isRequestFailure(body) ? body : buildUnreachableFailure();
 }
 
 /** Narrows a mutation's `error`, or what its `unwrap()` throws. */

@@ -1,4 +1,4 @@
-import { buildAuthHeaders } from './baseApi';
+import { buildAuthHeaders } from './sendRequest';
 
 /**
  * Ends the session of `token`, and with it the session's push token. Resolves to

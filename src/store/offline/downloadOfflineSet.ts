@@ -1,10 +1,10 @@
+import { chunk, compact, uniq, uniqBy } from 'es-toolkit';
 import { Image } from 'expo-image';
 import {
   api,
   type Booking,
   type ListPackagesApiArg,
   type PackageSummary,
-  type StoredImage,
 } from '../../services/api/generatedApi';
 import {
   downloadDetails,
@@ -18,6 +18,8 @@ import { selectCachedResponse } from './cachedSelectors';
 const MAX_CATALOGUE_PAGES = 5;
 const MAX_BOOKING_PAGES = 15;
 const MAX_PACKAGE_DETAILS = 100;
+// Leaves connections to the open screen: a native client has 4 to 6 for one host.
+const IMAGE_CONCURRENCY = 3;
 
 const OPEN_STATUSES: Booking['status'][] = [
   'advance_paid',
@@ -29,30 +31,33 @@ const OPEN_STATUSES: Booking['status'][] = [
 const { endpoints } = api;
 const prefetchedUrls = new Set<string>();
 
+function listIds(records: { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}
+
 async function downloadAccount(
   download: Download,
-): Promise<{ bookings: Booking[]; wishlist: PackageSummary[] }> {
+): Promise<{
+  openBookings: Booking[];
+  bookings: Booking[];
+  wishlist: PackageSummary[];
+}> {
   if (!download.store.getState().session.token)
-    return { bookings: [], wishlist: [] };
+    return { openBookings: [], bookings: [], wishlist: [] };
 
-  const bookings = await downloadPages(
-    download,
-    endpoints.listBookings,
-    {},
-    MAX_BOOKING_PAGES,
-  );
-  for (const { id, status } of bookings) {
-    if (OPEN_STATUSES.includes(status))
-      await downloadResponse(download, endpoints.getBookingAdvisories, { id });
-  }
-  await downloadResponse(download, endpoints.getRewards, undefined);
-  await downloadResponse(download, endpoints.listWalletEntries, {});
-  const wishlist = await downloadResponse(
-    download,
-    endpoints.listWishlist,
-    undefined,
-  );
-  return { bookings, wishlist: wishlist?.data.items ?? [] };
+  const [bookings, wishlist] = await Promise.all([
+    downloadPages(download, endpoints.listBookings, {}, MAX_BOOKING_PAGES),
+    downloadResponse(download, endpoints.listWishlist, undefined),
+    downloadResponse(download, endpoints.getRewards, undefined),
+    downloadResponse(download, endpoints.listWalletEntries, {}),
+  ]);
+  return {
+    openBookings: bookings.filter(({ status }) =>
+      OPEN_STATUSES.includes(status),
+    ),
+    bookings,
+    wishlist: wishlist?.data.items ?? [],
+  };
 }
 
 function downloadPackageList(
@@ -69,8 +74,11 @@ async function downloadCategoryLists(download: Download): Promise<void> {
     endpoints.listCategories,
     undefined,
   );
-  for (const { category } of categories?.data.items ?? [])
-    await downloadPackageList(download, { category }, MAX_CATALOGUE_PAGES);
+  await Promise.all(
+    (categories?.data.items ?? []).map(({ category }) =>
+      downloadPackageList(download, { category }, MAX_CATALOGUE_PAGES),
+    ),
+  );
 }
 
 async function downloadDestinationLists(download: Download): Promise<void> {
@@ -79,42 +87,32 @@ async function downloadDestinationLists(download: Download): Promise<void> {
     endpoints.listDestinations,
     undefined,
   );
-  for (const { id } of destinations?.data.items ?? [])
-    await downloadPackageList(download, { destinationId: id });
+  await Promise.all(
+    (destinations?.data.items ?? []).map(({ id }) =>
+      downloadPackageList(download, { destinationId: id }),
+    ),
+  );
 }
 
-async function downloadCovers(
-  { controller }: Download,
-  records: { cover: StoredImage | null }[],
+/** Returns the listed packages: those on a deal, the featured ones, then the rest. */
+async function downloadCatalogue(
+  download: Download,
+): Promise<PackageSummary[]> {
+  const [deals, featured, all] = await Promise.all([
+    downloadPackageList(download, { dealOnly: true }),
+    downloadPackageList(download, { featured: true }),
+    downloadPackageList(download, {}, MAX_CATALOGUE_PAGES),
+    downloadCategoryLists(download),
+    downloadDestinationLists(download),
+  ]);
+  return [...deals, ...featured, ...all];
+}
+
+async function downloadPackageDetails(
+  download: Download,
+  packages: PackageSummary[],
 ): Promise<void> {
-  const urls = records.flatMap(({ cover }) =>
-    cover ? [cover.cardUrl, cover.thumbUrl] : [],
-  );
-  for (const url of urls) {
-    if (controller.signal.aborted) return;
-    if (prefetchedUrls.has(url)) continue;
-    if (await Image.prefetch(url, 'disk')) prefetchedUrls.add(url);
-  }
-}
-
-function listIds(records: { id: string }[]): string[] {
-  return records.map(({ id }) => id);
-}
-
-/** Fetches what is missing or outdated, one request at a time, the most needed first. */
-export async function downloadOfflineSet(download: Download): Promise<void> {
-  const { bookings, wishlist } = await downloadAccount(download);
-  const listedPackages = [
-    ...wishlist,
-    ...(await downloadPackageList(download, { dealOnly: true })),
-    ...(await downloadPackageList(download, { featured: true })),
-    ...(await downloadPackageList(download, {}, MAX_CATALOGUE_PAGES)),
-  ];
-  const packagesById = new Map(
-    listedPackages.map((summary) => [summary.id, summary]),
-  );
-  const packages = [...packagesById.values()].slice(0, MAX_PACKAGE_DETAILS);
-  // A saved list is also replaced when its last review has been erased or hidden.
+  // A cached list is also replaced when its last review has been erased or hidden.
   const reviewedPackages = packages.filter(
     ({ id, ratingCount }) =>
       ratingCount > 0 ||
@@ -122,19 +120,49 @@ export async function downloadOfflineSet(download: Download): Promise<void> {
         id,
       }),
   );
+  await Promise.all([
+    downloadDetails(download, endpoints.getPackage, listIds(packages)),
+    downloadDetails(download, endpoints.getReviewSummary, listIds(packages)),
+    downloadDetails(download, endpoints.listReviews, listIds(reviewedPackages)),
+  ]);
+}
 
-  await downloadCategoryLists(download);
-  await downloadDetails(download, endpoints.getPackage, listIds(packages));
-  await downloadDestinationLists(download);
-  await downloadDetails(
-    download,
-    endpoints.getReviewSummary,
-    listIds(packages),
+async function downloadImages(
+  { controller }: Download,
+  urls: (string | undefined)[],
+): Promise<void> {
+  const newUrls = uniq(compact(urls)).filter((url) => !prefetchedUrls.has(url));
+  for (const chunkUrls of chunk(newUrls, IMAGE_CONCURRENCY)) {
+    if (controller.signal.aborted) return;
+    await Promise.all(
+      chunkUrls.map(async (url) => {
+        if (await Image.prefetch(url, 'disk')) prefetchedUrls.add(url);
+      }),
+    );
+  }
+}
+
+/** Fetches what is missing or outdated, the user's own trips first. */
+export async function downloadOfflineSet(download: Download): Promise<void> {
+  const { openBookings, bookings, wishlist } = await downloadAccount(download);
+  await Promise.all(
+    openBookings.map(({ id }) =>
+      downloadResponse(download, endpoints.getBookingAdvisories, { id }),
+    ),
   );
-  await downloadCovers(download, [...bookings, ...packages]);
-  await downloadDetails(
+  await downloadImages(
     download,
-    endpoints.listReviews,
-    listIds(reviewedPackages),
+    openBookings.map(({ cover }) => cover?.cardUrl),
+  );
+
+  const packages = uniqBy(
+    [...wishlist, ...(await downloadCatalogue(download))],
+    ({ id }) => id,
+  ).slice(0, MAX_PACKAGE_DETAILS);
+  await downloadPackageDetails(download, packages);
+  // Offline, `CoverImage` shows the thumbnail in place of a larger rendition.
+  await downloadImages(
+    download,
+    [...bookings, ...packages].map(({ cover }) => cover?.thumbUrl),
   );
 }

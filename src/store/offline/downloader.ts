@@ -1,33 +1,30 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { chunk, sumBy } from 'es-toolkit';
+import type { ApiRequest } from '../../services/api/baseApi';
+import { getEndpointDefinition } from '../../services/api/endpointDefinitions';
 import { api } from '../../services/api/generatedApi';
 import type { Page } from '../../services/api/pagedApi';
 import { getFailure } from '../../services/api/requestFailure';
-import type { AppState, AppStore } from '../store';
-import { getCachedLocation, CACHED_SCOPES } from './offlineSet';
+import type { AppStore } from '../store';
 import type { CachedResponse } from './cachedResponses';
 import { selectCachedResponse, type Endpoint } from './cachedSelectors';
+import { CACHED_SCOPES, getCachedLocation } from './offlineSet';
 
-// Keeps a download well under the server's limit of 600 requests a minute.
-const REQUEST_INTERVAL_MS = 150;
 const LIST_MAX_AGE_MS = 30 * 60_000;
 const DETAIL_MAX_AGE_MS = 12 * 3_600_000;
+// A batch of this many records takes under a second at 400 kbit/s.
+const DETAIL_CHUNK_SIZE = 20;
 // A full scope would evict the first details of a download to store its last.
-const MAX_SCOPE_SHARE = 0.8;
+const MAX_SCOPE_SHARE = 0.7;
 const FATAL_FAILURE_CODES = ['unreachable', 'rate_limited'];
 
-interface FetchableEndpoint<Args, Data> extends Endpoint<Args, Data> {
-  initiate: NoInfer<
-    (
-      args: Args,
-      options: { subscribe: false; forceRefetch?: boolean },
-    ) => ThunkAction<
-      { unwrap(): Promise<Data> },
-      AppState,
-      unknown,
-      UnknownAction
-    >
-  >;
-}
+/** A mutation, so that a download has no cache entry and no live event repeats it. */
+const { downloadRequest } = api.injectEndpoints({
+  endpoints: (build) => ({
+    downloadRequest: build.mutation<unknown, ApiRequest>({
+      query: (request) => ({ ...request, isBackground: true }),
+    }),
+  }),
+}).endpoints;
 
 export interface Download {
   store: AppStore;
@@ -35,16 +32,13 @@ export interface Download {
   controller: AbortController;
 }
 
-/** Lets the requests of the open screen go first. */
-async function waitUntilIdle(store: AppStore): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, REQUEST_INTERVAL_MS));
-  await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
-}
-
-/** Sends the request unless its response was saved at or after `minCachedAt`. */
+/**
+ * Sends the request unless its response was saved at or after `minCachedAt`.
+ * Concurrent calls share one batch.
+ */
 export async function downloadResponse<Args, Data>(
   { store, controller }: Download,
-  endpoint: FetchableEndpoint<Args, Data>,
+  endpoint: Endpoint<Args, Data>,
   args: NoInfer<Args>,
   minCachedAt: number = Date.now() - LIST_MAX_AGE_MS,
 ): Promise<CachedResponse<Data> | undefined> {
@@ -53,18 +47,16 @@ export async function downloadResponse<Args, Data>(
   if (cached && cached.savedAt >= minCachedAt && cached.savedAt <= Date.now())
     return cached;
 
-  if (!controller.signal.aborted) await waitUntilIdle(store);
+  // The requests of the open screen go first.
+  await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
   if (controller.signal.aborted) return cached;
-  try {
-    await store
-      .dispatch(
-        endpoint.initiate(args, { subscribe: false, forceRefetch: true }),
-      )
-      .unwrap();
-  } catch (error) {
-    if (FATAL_FAILURE_CODES.includes(getFailure(error).code))
-      controller.abort();
-  }
+
+  const request = getEndpointDefinition(endpoint.name).query(args);
+  const { error } = await store.dispatch(
+    downloadRequest.initiate(request, { track: false }),
+  );
+  if (error && FATAL_FAILURE_CODES.includes(getFailure(error).code))
+    controller.abort();
   return selectCachedResponse(store.getState(), endpoint, args);
 }
 
@@ -73,7 +65,7 @@ export async function downloadPages<
   Data extends Page,
 >(
   download: Download,
-  endpoint: FetchableEndpoint<Args, Data>,
+  endpoint: Endpoint<Args, Data>,
   args: NoInfer<Args>,
   maxPageCount: number,
 ): Promise<Data['items'][number][]> {
@@ -97,21 +89,20 @@ export async function downloadPages<
 /** Downloads the records of `ids` in order, for as long as their scope has room. */
 export async function downloadDetails<Data>(
   download: Download,
-  endpoint: FetchableEndpoint<{ id: string }, Data>,
+  endpoint: Endpoint<{ id: string }, Data>,
   ids: string[],
 ): Promise<void> {
+  const scope = getCachedLocation(endpoint.name, {})?.scope;
+  const maxBytes = scope ? CACHED_SCOPES[scope].maxBytes * MAX_SCOPE_SHARE : 0;
   const minCachedAt = Date.now() - DETAIL_MAX_AGE_MS;
   let totalBytes = 0;
-  for (const id of ids) {
-    const scope = getCachedLocation(endpoint.name, { id })?.scope;
-    if (!scope || totalBytes > CACHED_SCOPES[scope].maxBytes * MAX_SCOPE_SHARE)
-      return;
-    const cached = await downloadResponse(
-      download,
-      endpoint,
-      { id },
-      minCachedAt,
+  for (const chunkIds of chunk(ids, DETAIL_CHUNK_SIZE)) {
+    if (totalBytes >= maxBytes) return;
+    const responses = await Promise.all(
+      chunkIds.map((id) =>
+        downloadResponse(download, endpoint, { id }, minCachedAt),
+      ),
     );
-    totalBytes += cached?.byteCount ?? 0;
+    totalBytes += sumBy(responses, (response) => response?.byteCount ?? 0);
   }
 }

@@ -1,3 +1,4 @@
+import { getEndpointDefinition } from '../../services/api/endpointDefinitions';
 import type { api } from '../../services/api/generatedApi';
 
 /**
@@ -41,6 +42,8 @@ const OFFLINE_RULES: Record<string, OfflineRule> = {
   getPackage: { scope: 'savedPackages', argumentNames: ['id'] },
   getReviewSummary: { scope: 'savedReviews', argumentNames: ['id'] },
   listReviews: { scope: 'savedReviews', argumentNames: ['id'] },
+  getMe: { scope: 'savedAccount' },
+  getChatSummary: { scope: 'savedAccount' },
   listBookings: { scope: 'savedAccount', argumentNames: ['cursor'] },
   getBooking: { scope: 'savedAccount', argumentNames: ['id'] },
   getBookingAdvisories: { scope: 'savedAccount', argumentNames: ['id'] },
@@ -54,16 +57,11 @@ const OFFLINE_RULES: Record<string, OfflineRule> = {
   listCheckIns: { scope: 'savedAccount', argumentNames: ['dateInMonth'] },
 } satisfies Partial<Record<keyof typeof api.endpoints, OfflineRule>>;
 
-export interface CachedLocation {
-  scope: CachedScope;
-  key: string;
-}
-
 /** Where a query's response is saved; undefined outside the offline set. */
 export function getCachedLocation(
   endpointName: string,
   args: unknown,
-): CachedLocation | undefined {
+): { scope: CachedScope; key: string } | undefined {
   const rule = OFFLINE_RULES[endpointName];
   const entries = Object.entries(args ?? {}).filter(
     ([, value]) => value !== undefined,
@@ -74,4 +72,15 @@ export function getCachedLocation(
     scope: rule.scope,
     key: `${endpointName}${JSON.stringify(entries.sort())}`,
   };
+}
+
+// The generator has no option for this. With a `location`, the base query sends the
+// cached response's ETag and saves the new response.
+for (const endpointName of Object.keys(OFFLINE_RULES)) {
+  const definition = getEndpointDefinition(endpointName);
+  const buildRequest = definition.query;
+  definition.query = (args) => ({
+    ...buildRequest(args),
+    location: getCachedLocation(endpointName, args),
+  });
 }
