@@ -3,6 +3,7 @@ import { accountScreens } from './screens/account';
 import { bookingScreens } from './screens/booking';
 import { communityScreens } from './screens/community';
 import { discoveryScreens } from './screens/discovery';
+import { quotationScreens } from './screens/quotations';
 import { staffBookingScreens } from './screens/staffBooking';
 import { staffCatalogueScreens } from './screens/staffCatalogue';
 import { tripScreens } from './screens/trip';
@@ -15,5 +16,6 @@ export const stackScreens = Object.entries({
   ...discoveryScreens,
   ...staffBookingScreens,
   ...staffCatalogueScreens,
+  ...quotationScreens,
   ...tripScreens,
 }) as [keyof StackParams, ScreenDefinition<object>][];

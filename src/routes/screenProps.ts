@@ -9,6 +9,7 @@ import type { AccountParams } from './account';
 import type { BookingParams } from './booking';
 import type { CommunityParams } from './community';
 import type { DiscoveryParams, TravellerTabParams } from './discovery';
+import type { QuotationParams } from './quotations';
 import type { StaffBookingParams, StaffTabParams } from './staffBooking';
 import type { StaffCatalogueParams } from './staffCatalogue';
 import type { TripParams } from './trip';
@@ -21,6 +22,7 @@ export type StackParams = AccountParams &
   DiscoveryParams &
   StaffBookingParams &
   StaffCatalogueParams &
+  QuotationParams &
   TripParams & {
     Main: NavigatorScreenParams<TabParams> | undefined;
     SignIn: undefined;

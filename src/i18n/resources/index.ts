@@ -14,6 +14,7 @@ export { failures } from './failures';
 export { home } from './home';
 export { map } from './map';
 export { party } from './party';
+export { quotations } from './quotations';
 export { reels } from './reels';
 export { reviews } from './reviews';
 export { payment } from './payment';

@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from './capture';
+
+const MAX_PAGE_BYTES = 250_000;
+
+test.use({ demoData: true });
+
+async function findPackage({ guest }, title: string) {
+  const { items } = await guest.get(`/packages?q=${title}`);
+  const { id } = items.find((item) => item.title === title);
+  return guest.get(`/packages/${id}`);
+}
+
+async function createEnquiry(scenario) {
+  const travelPackage = await findPackage(scenario, 'Winter in Kashmir');
+  const trip = {
+    packageId: travelPackage.id,
+    startDate: travelPackage.availability.endDate,
+    travellers: 2,
+  };
+  const enquiry = await scenario.guest.post('/enquiries', {
+    ...trip,
+    name: 'Neha Kapoor',
+    phone: '98111 22335',
+    message: 'Can we spend two nights in Gulmarg?',
+  });
+  return { travelPackage, trip, enquiry };
+}
+
+async function createQuotation(scenario) {
+  const { travelPackage, trip, enquiry } = await createEnquiry(scenario);
+  const [deluxe, premium, luxury] = travelPackage.tiers;
+  const input = {
+    ...trip,
+    note: 'Congratulations! Day 4 is your second day in Gulmarg.',
+    options: [
+      { tierId: deluxe.id },
+      { tierId: premium.id },
+      {
+        tierId: luxury.id,
+        addOns: [{ addOnId: travelPackage.addOns[0].id, quantity: 1 }],
+        adjustments: [
+          { description: 'Honeymoon offer', amountPaise: -1_000_00 },
+        ],
+      },
+    ],
+  };
+  const quotation = await scenario.staff.post(
+    `/staff/enquiries/${enquiry.id}/quotations`,
+    input,
+  );
+  return { input, quotation };
+}
+
+async function capturePage(page: Page, name: string, expectedText: string) {
+  await page.getByText(expectedText).first().scrollIntoViewIfNeeded();
+  await captureScreen(page, `quotations/page-${name}`);
+}
+
+async function measureEagerBytes(page: Page) {
+  await page.evaluate(() => document.fonts.ready);
+  return page.evaluate(() => {
+    const lazyUrls = [...document.querySelectorAll('img[loading=lazy]')].map(
+      (image) => image.src,
+    );
+    return performance
+      .getEntries()
+      .filter(({ name }) => !lazyUrls.includes(name))
+      .reduce((sum, entry) => sum + (entry.encodedBodySize ?? 0), 0);
+  });
+}
+
+test("the customer's page", async ({ browser, page, scenario }) => {
+  const { input, quotation } = await createQuotation(scenario);
+  const path = `/staff/quotations/${quotation.id}`;
+  await page.goto(quotation.url);
+  expect(await measureEagerBytes(page)).toBeLessThan(MAX_PAGE_BYTES);
+  await capturePage(page, '01-open', 'Made for');
+  await page.getByText('Luxury ·').click();
+  await capturePage(page, '02-price', 'Honeymoon offer');
+  await capturePage(page, '03-days', 'Day by day');
+  await page.getByText('Who is travelling?').click();
+  await capturePage(page, '04-names', 'Read the terms');
+
+  await scenario.staff.put(path, { ...input, travellers: 3 });
+  await page.getByRole('button', { name: /Reserve/ }).click();
+  await capturePage(page, '05-outdated', 'has changed');
+
+  const hindiPage = await browser.newPage({ locale: 'hi-IN' });
+  await hindiPage.goto(quotation.url);
+  expect(await measureEagerBytes(hindiPage)).toBeLessThan(MAX_PAGE_BYTES);
+  await capturePage(hindiPage, '06-hindi', 'के लिए तैयार');
+  await hindiPage.close();
+
+  await scenario.staff.post(`${path}/withdraw`);
+  await page.goto(quotation.url);
+  await capturePage(page, '07-withdrawn', 'was withdrawn');
+
+  await scenario.staff.put(path, input);
+  await page.goto(quotation.url);
+  await page.getByRole('button', { name: /Reserve/ }).click();
+  await page.getByRole('button', { name: 'Succeed' }).waitFor();
+  await page.goto(quotation.url);
+  await capturePage(page, '08-held', 'One step left');
+
+  await scenario.advanceClock(8 * 24 * 60 * 60);
+  await page.reload();
+  await capturePage(page, '09-expired', 'has expired');
+});

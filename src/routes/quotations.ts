@@ -1,0 +1,5 @@
+export type QuotationParams = {
+  Quotations: undefined;
+  /** With `quotationId`, it revises that quotation. */
+  QuotationEditor: { enquiryId: string; quotationId?: string };
+};
