@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useUnansweredChatCount } from '../hooks/queries/useChatCounts';
+import { useWaitingEnquiryCount } from '../hooks/queries/useEnquiryCounts';
 import { BookingQueueScreen } from '../screens/staff/bookings/BookingQueueScreen';
 import { CatalogueScreen } from '../screens/staff/catalogue/CatalogueScreen';
 import { InboxScreen } from '../screens/staff/inbox/InboxScreen';
@@ -22,6 +23,7 @@ const APPEARANCES: Record<keyof StaffTabParams, TabAppearance> = {
 
 export function StaffTabs(): ReactNode {
   const unansweredChatCount = useUnansweredChatCount();
+  const waitingEnquiryCount = useWaitingEnquiryCount();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -33,7 +35,7 @@ export function StaffTabs(): ReactNode {
       <Tab.Screen
         name="Inbox"
         component={InboxScreen}
-        options={{ tabBarBadge: unansweredChatCount }}
+        options={{ tabBarBadge: unansweredChatCount + waitingEnquiryCount }}
       />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

@@ -4,6 +4,7 @@ import { bookingScreens } from './screens/booking';
 import { communityScreens } from './screens/community';
 import { discoveryScreens } from './screens/discovery';
 import { quotationScreens } from './screens/quotations';
+import { enquiryScreens } from './screens/enquiries';
 import { staffBookingScreens } from './screens/staffBooking';
 import { staffCatalogueScreens } from './screens/staffCatalogue';
 import { tripScreens } from './screens/trip';
@@ -14,6 +15,7 @@ export const stackScreens = Object.entries({
   ...bookingScreens,
   ...communityScreens,
   ...discoveryScreens,
+  ...enquiryScreens,
   ...staffBookingScreens,
   ...staffCatalogueScreens,
   ...quotationScreens,

@@ -10,6 +10,7 @@ import type { BookingParams } from './booking';
 import type { CommunityParams } from './community';
 import type { DiscoveryParams, TravellerTabParams } from './discovery';
 import type { QuotationParams } from './quotations';
+import type { EnquiryParams } from './enquiries';
 import type { StaffBookingParams, StaffTabParams } from './staffBooking';
 import type { StaffCatalogueParams } from './staffCatalogue';
 import type { TripParams } from './trip';
@@ -20,6 +21,7 @@ export type StackParams = AccountParams &
   BookingParams &
   CommunityParams &
   DiscoveryParams &
+  EnquiryParams &
   StaffBookingParams &
   StaffCatalogueParams &
   QuotationParams &

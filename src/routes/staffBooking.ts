@@ -4,7 +4,7 @@ export type StaffTabParams = {
   Today: undefined;
   Bookings: { filter?: BookingFilter } | undefined;
   Catalogue: undefined;
-  Inbox: undefined;
+  Inbox: { section?: 'chats' | 'enquiries' } | undefined;
   More: undefined;
 };
 

@@ -52,6 +52,7 @@ export const BACKGROUND_ROUTES = {
   'GET /staff/chats': buildPage([], { unansweredCount: 0 }),
   'GET /staff/deletion-requests': EMPTY_PAGE,
   'GET /staff/departures/{id}/readiness': EMPTY_PAGE,
+  'GET /staff/enquiry-counts': { newCount: 0, dueCount: 0 },
   'GET /staff/erasures': { erasedUserIds: [], lastErasedAt: null },
   'GET /staff/packages/{id}/outdated-bookings': { bookingCount: 0 },
   'GET /staff/quotations': EMPTY_PAGE,

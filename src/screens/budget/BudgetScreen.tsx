@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EmptyCatalogue } from '../../components/catalogue/EmptyCatalogue';
 import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Column } from '../../components/layout/Flex';
 import { PagedList } from '../../components/layout/PagedList';
@@ -105,6 +106,14 @@ export function BudgetScreen({
               onOpenAllPackages={() =>
                 navigation.navigate('Explore', { sort: 'price_asc' })
               }
+              onAsk={() =>
+                navigation.navigate('Enquiry', {
+                  travellers,
+                  message: t('enquiry.budgetMessage', {
+                    amount: formatRupees(budgetPaise),
+                  }),
+                })
+              }
             />
           ) : (
             <EmptyState
@@ -122,9 +131,11 @@ export function BudgetScreen({
 function NoMatches({
   onOpenMap,
   onOpenAllPackages,
+  onAsk,
 }: {
   onOpenMap: () => void;
   onOpenAllPackages: () => void;
+  onAsk: () => void;
 }): ReactNode {
   const categories = useQuery(api.endpoints.listCategories, undefined);
   if (categories.data?.items.length === 0)
@@ -148,6 +159,8 @@ function NoMatches({
         label: t('budget.seeLowestPrices'),
         onPress: onOpenAllPackages,
       }}
-    />
+    >
+      <Button label={t('enquiry.planForMe')} variant="tonal" onPress={onAsk} />
+    </EmptyState>
   );
 }

@@ -114,6 +114,11 @@ export function ExploreScreen({
         isOffline={isOffline}
         onRemove={removeSearchParts}
         onClear={() => navigation.replaceParams({})}
+        onAsk={() =>
+          navigation.navigate('Enquiry', {
+            message: phrase && t('enquiry.searchMessage', { search: phrase }),
+          })
+        }
       />
     ) : (
       <EmptyCatalogue onOpenMap={() => navigation.navigate('Map')} />

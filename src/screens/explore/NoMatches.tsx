@@ -21,6 +21,7 @@ interface NoMatchesProps {
   isOffline: boolean;
   onRemove: (parts: SearchPart[]) => void;
   onClear: () => void;
+  onAsk: () => void;
 }
 
 function quoteParts(parts: SearchPart[], phrase: string): string {
@@ -42,6 +43,7 @@ export function NoMatches({
   isOffline,
   onRemove,
   onClear,
+  onAsk,
 }: NoMatchesProps): ReactNode {
   const clearAction = { label: t('explore.clearFilters'), onPress: onClear };
   if (suggestions.length === 0) {
@@ -51,7 +53,13 @@ export function NoMatches({
         title={t('explore.noMatchesTitle')}
         message={t('explore.noMatchesMessage')}
         action={clearAction}
-      />
+      >
+        <Button
+          label={t('enquiry.planForMe')}
+          variant="tonal"
+          onPress={onAsk}
+        />
+      </EmptyState>
     );
   }
 
@@ -87,6 +95,7 @@ export function NoMatches({
         )}
       </Column>
       <TextButton {...clearAction} />
+      <TextButton label={t('enquiry.planForMe')} onPress={onAsk} />
     </Card>
   );
 }

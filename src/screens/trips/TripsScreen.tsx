@@ -18,6 +18,7 @@ import {
 import { skipToken, useQuery } from '../../hooks/queries/useQuery';
 import { useIsSignedIn } from '../../hooks/session/useSession';
 import { useCachedVouchers } from '../../hooks/sync/useVoucherSync';
+import { t } from '../../i18n/i18n';
 import type { TabScreenProps } from '../../routes/screenProps';
 import {
   api,
@@ -37,7 +38,7 @@ export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
   const voucherButton = nextVoucher && (
     <IconButton
       icon="ticket-outline"
-      label="Pass for your next trip"
+      label={t('trips.nextPass')}
       variant="header"
       onPress={() =>
         props.navigation.navigate('Voucher', {
@@ -50,15 +51,15 @@ export function TripsScreen(props: TabScreenProps<'Trips'>): ReactNode {
     <Screen
       isTab
       hasTrips={Boolean(bookings.data?.items.length)}
-      header={<Header title="My bookings" actions={voucherButton} />}
+      header={<Header title={t('trips.title')} actions={voucherButton} />}
     >
       {isSignedIn ? (
         <TripList {...props} query={bookings} />
       ) : (
         <SignInPrompt
           icon="briefcase"
-          title="Your trips live here"
-          message="Sign in to follow your bookings and payments."
+          title={t('trips.signInTitle')}
+          message={t('trips.signInMessage')}
         />
       )}
     </Screen>
@@ -76,8 +77,8 @@ function TripList({ navigation, query }: TripListProps): ReactNode {
   const upcoming = listUpcomingBookings(bookings);
   const past = bookings.filter(isPast);
   const sectionTitles = new Map([
-    [upcoming[0], 'Upcoming'],
-    [past[0], 'Past'],
+    [upcoming[0], t('trips.upcoming')],
+    [past[0], t('trips.past')],
   ]);
 
   return (
@@ -90,7 +91,7 @@ function TripList({ navigation, query }: TripListProps): ReactNode {
       itemHeight={106}
       header={
         waitlistEntries.length > 0 && (
-          <Section title="Waitlist">
+          <Section title={t('trips.waitlist')}>
             {waitlistEntries.map((entry) => (
               <WaitlistCard
                 key={
@@ -124,10 +125,10 @@ function TripList({ navigation, query }: TripListProps): ReactNode {
       empty={
         <EmptyState
           icon="briefcase"
-          title="No trips yet"
-          message={`Reserve one with ${ADVANCE_PERCENT}% down and follow it here.`}
+          title={t('trips.emptyTitle')}
+          message={t('trips.emptyMessage', { percent: ADVANCE_PERCENT })}
           action={{
-            label: 'Browse packages',
+            label: t('trips.browse'),
             onPress: () => navigation.navigate('Explore'),
           }}
         />

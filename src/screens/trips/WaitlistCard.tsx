@@ -9,15 +9,17 @@ import {
   useJoinWaitlist,
   useLeaveWaitlist,
 } from '../../hooks/catalogue/useWaitlist';
+import { t } from '../../i18n/i18n';
 import type { WaitlistEntry } from '../../services/api/generatedApi';
 import { formatDateRange } from '../../utils/dates';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 
 function describeEntry(entry: WaitlistEntry): BadgeProps {
-  if (entry.isBookable) return { label: 'Seats are open', tone: 'success' };
-  if (!entry.isOnSale) return { label: 'Not on sale now', tone: 'neutral' };
-  if (entry.notifiedAt) return { label: 'Seats were taken', tone: 'neutral' };
-  return { label: 'Waiting for seats', tone: 'warning' };
+  if (entry.isBookable) return { label: t('trips.seatsOpen'), tone: 'success' };
+  if (!entry.isOnSale) return { label: t('trips.notOnSale'), tone: 'neutral' };
+  if (entry.notifiedAt)
+    return { label: t('trips.seatsTaken'), tone: 'neutral' };
+  return { label: t('trips.waiting'), tone: 'warning' };
 }
 
 interface WaitlistCardProps {
@@ -38,27 +40,34 @@ export function WaitlistCard({ entry, onBook }: WaitlistCardProps): ReactNode {
       title={packageTitle}
       subtitle={joinDetails(
         formatDateRange(entry.startDate, entry.endDate, { withYear: true }),
-        formatCount(travellers, 'seat'),
+        t('common.seatCount', { count: travellers }),
       )}
     >
       <Column gap={10}>
         <Row wrap gap={10} justify="space-between">
           <Badge {...describeEntry(entry)} />
           <TextButton
-            label="Remove"
-            accessibilityLabel={`Remove ${packageTitle} from the waitlist`}
+            label={t('trips.remove')}
+            accessibilityLabel={t('trips.removeFromWaitlist', {
+              title: packageTitle,
+            })}
             color="error"
             disabled={!isOnline || leaveSubmission.isSubmitting}
             onPress={leaveSubmission.submit}
           />
         </Row>
         {isBookable && (
-          <Button compact label="Book now" needsNetwork onPress={onBook} />
+          <Button
+            compact
+            label={t('trips.bookNow')}
+            needsNetwork
+            onPress={onBook}
+          />
         )}
         {canRejoin && (
           <Button
             compact
-            label="Tell me again"
+            label={t('trips.rejoin')}
             variant="tonal"
             needsNetwork
             loading={joinSubmission.isSubmitting}

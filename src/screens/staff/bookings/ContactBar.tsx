@@ -8,7 +8,7 @@ import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import type { Booking } from '../../../services/api/generatedApi';
 
 interface ContactBarProps {
-  booking: Booking;
+  booking: Pick<Booking, 'leadPhone' | 'userId'>;
   onChat: (userId: string) => void;
 }
 

@@ -29,6 +29,7 @@ import { RecordedPaymentsSection } from './RecordedPaymentsSection';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
 import { StaffCancellationSheet } from './StaffCancellationSheet';
 import { StatusCard } from './StatusCard';
+import { TripPageRow } from './TripPageRow';
 import { TripChanges } from './TripChanges';
 import { VoucherSection } from './VoucherSection';
 import { StatementSection } from '../../../components/booking/StatementSection';
@@ -171,6 +172,7 @@ export function StaffBookingScreen({
                 navigation.navigate('BookingVoucherEditor', { bookingId })
               }
             />
+            <TripPageRow booking={booking} />
             <TripChanges
               booking={booking}
               onReschedule={() => setOpenSheet('reschedule')}

@@ -1,29 +1,28 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../components/feedback/EmptyState';
+import { IconButton } from '../../../components/controls/IconButton';
 import { Header } from '../../../components/layout/Header';
-import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
-import { Section } from '../../../components/layout/Section';
-import { usePagedQuery } from '../../../hooks/queries/usePagedQuery';
+import { useUnansweredChatCount } from '../../../hooks/queries/useChatCounts';
+import { useWaitingEnquiryCount } from '../../../hooks/queries/useEnquiryCounts';
 import type { TabScreenProps } from '../../../routes/screenProps';
-import { api } from '../../../services/api/generatedApi';
-import { formatCount } from '../../../utils/text';
-import { InboxRow } from './InboxRow';
+import { SectionTabs } from '../catalogue/SectionTabs';
+import { EnquiryList } from '../enquiries/EnquiryList';
+import { ChatList } from './ChatList';
 
-function describeUnansweredCount(count: number): string {
-  if (count === 0) return 'Nobody is waiting for a reply';
-  return `${formatCount(count, 'traveller')} waiting for a reply`;
+function formatTabLabel(name: string, count: number): string {
+  return count > 0 ? `${name} ${count}` : name;
 }
 
 export function InboxScreen({
   navigation,
+  route,
 }: TabScreenProps<'Inbox'>): ReactNode {
-  const query = usePagedQuery(api.endpoints.listStaffChats, {});
-  const entries = query.data?.items ?? [];
-  const sectionTitles = new Map([
-    [entries.find((entry) => entry.isUnanswered), 'Needs a reply'],
-    [entries.find((entry) => !entry.isUnanswered), 'Answered'],
-  ]);
+  const section = route.params?.section ?? 'chats';
+  const labels = {
+    chats: formatTabLabel('Chats', useUnansweredChatCount()),
+    enquiries: formatTabLabel('Enquiries', useWaitingEnquiryCount()),
+  };
+  const addEnquiry = (): void => navigation.navigate('EnquiryEditor');
 
   return (
     <Screen
@@ -31,35 +30,39 @@ export function InboxScreen({
       header={
         <Header
           title="Inbox"
-          subtitle={
-            query.data && describeUnansweredCount(query.data.unansweredCount)
+          actions={
+            <IconButton
+              icon="add"
+              label="New enquiry"
+              variant="header"
+              onPress={addEnquiry}
+            />
           }
-        />
+        >
+          <SectionTabs
+            labels={[labels.chats, labels.enquiries]}
+            selectedLabel={labels[section]}
+            onSelect={(label) =>
+              navigation.setParams({
+                section: label === labels.chats ? 'chats' : 'enquiries',
+              })
+            }
+          />
+        </Header>
       }
     >
-      <PagedList
-        query={query}
-        itemHeight={84}
-        renderItem={(entry) => {
-          const row = (
-            <InboxRow
-              entry={entry}
-              onPress={() =>
-                navigation.navigate('StaffChat', { userId: entry.userId })
-              }
-            />
-          );
-          const title = sectionTitles.get(entry);
-          return title ? <Section title={title}>{row}</Section> : row;
-        }}
-        empty={
-          <EmptyState
-            icon="chatbubbles"
-            title="No chats yet"
-            message="Messages from travellers appear here as they arrive."
-          />
-        }
-      />
+      {section === 'chats' ? (
+        <ChatList
+          onOpen={(userId) => navigation.navigate('StaffChat', { userId })}
+        />
+      ) : (
+        <EnquiryList
+          onOpen={(enquiryId) =>
+            navigation.navigate('StaffEnquiry', { enquiryId })
+          }
+          onAdd={addEnquiry}
+        />
+      )}
     </Screen>
   );
 }

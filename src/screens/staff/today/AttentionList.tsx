@@ -14,6 +14,7 @@ import {
 import type { Tone } from '../../../theme/colors';
 import { FAILING_SERVICE_TEXTS } from './failingServices';
 import { usePendingClosureIds } from './usePendingClosureIds';
+import { useEnquiryCounts } from '../../../hooks/queries/useEnquiryCounts';
 import { usePagedQuery } from '../../../hooks/queries/usePagedQuery';
 import { useIsManager } from '../../../hooks/session/useSession';
 
@@ -23,6 +24,7 @@ interface AttentionListProps {
   onOpenRefunds: () => void;
   onOpenAlerts: () => void;
   onOpenInbox: () => void;
+  onOpenEnquiries: () => void;
   onOpenClosures: (advisoryIds: string[]) => void;
 }
 
@@ -32,9 +34,11 @@ export function AttentionList({
   onOpenRefunds,
   onOpenAlerts,
   onOpenInbox,
+  onOpenEnquiries,
   onOpenClosures,
 }: AttentionListProps): ReactNode {
   const chats = usePagedQuery(api.endpoints.listStaffChats, {}).data;
+  const enquiries = useEnquiryCounts();
   const isManager = useIsManager();
   const closureIds = usePendingClosureIds();
   const refundReturnCount =
@@ -117,6 +121,24 @@ export function AttentionList({
             tone="warning"
             count={summary.toCompleteCount}
             onPress={() => onOpenQueue('to_complete')}
+          />
+        )}
+        {enquiries && enquiries.newCount > 0 && (
+          <CountRow
+            icon="mail-unread-outline"
+            title="New enquiries"
+            tone="error"
+            count={enquiries.newCount}
+            onPress={onOpenEnquiries}
+          />
+        )}
+        {enquiries && enquiries.dueCount > 0 && (
+          <CountRow
+            icon="call-outline"
+            title="Enquiries to follow up"
+            tone="warning"
+            count={enquiries.dueCount}
+            onPress={onOpenEnquiries}
           />
         )}
         <CountRow

@@ -87,7 +87,12 @@ export function TodayScreen({
               onOpenQueue={openQueue}
               onOpenRefunds={() => navigation.navigate('Refunds')}
               onOpenAlerts={() => navigation.navigate('Alerts')}
-              onOpenInbox={() => navigation.navigate('Inbox')}
+              onOpenInbox={() =>
+                navigation.navigate('Inbox', { section: 'chats' })
+              }
+              onOpenEnquiries={() =>
+                navigation.navigate('Inbox', { section: 'enquiries' })
+              }
               onOpenClosures={openClosures}
             />
             <Section

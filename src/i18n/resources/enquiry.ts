@@ -1,0 +1,48 @@
+import type { Resource } from '../../../server/src/shared/locales';
+
+export const enquiry = {
+  en: {
+    title: 'Ask or customise',
+    subtitle: 'We reply with a price, free of charge',
+    planForMe: 'Ask us to plan a trip',
+    searchMessage: "I'm looking for: {{search}}",
+    budgetMessage: 'My budget is {{amount}} in all.',
+    messageLabel: 'What would you like?',
+    messagePlaceholder: 'An extra night in Gulmarg, vegetarian meals…',
+    dateLabel: 'Start date (optional)',
+    datePlaceholder: 'Not decided yet',
+    clearDate: 'Clear the date',
+    partyTitle: 'Who is travelling',
+    contactTitle: 'How to reach you',
+    nameLabel: 'Your name',
+    phoneLabel: 'Mobile number',
+    phoneHint: 'We call or WhatsApp you about this trip only.',
+    send: 'Send enquiry',
+    sentTitle: 'Enquiry sent',
+    sentMessage: "We'll call or WhatsApp you on {{phone}} with a quotation.",
+    sentMessageSignedIn:
+      "We'll call or WhatsApp you on {{phone}}. Your quotation also appears under Trips.",
+  },
+  hi: {
+    title: 'पूछें या बदलवाएँ',
+    subtitle: 'हम कीमत बताएँगे, कोई शुल्क नहीं',
+    planForMe: 'हमसे यात्रा प्लान करवाएँ',
+    searchMessage: 'मुझे चाहिए: {{search}}',
+    budgetMessage: 'मेरा कुल बजट {{amount}} है।',
+    messageLabel: 'आप क्या चाहते हैं?',
+    messagePlaceholder: 'गुलमर्ग में एक रात और, शाकाहारी खाना…',
+    dateLabel: 'शुरू होने की तारीख (वैकल्पिक)',
+    datePlaceholder: 'अभी तय नहीं',
+    clearDate: 'तारीख हटाएँ',
+    partyTitle: 'कौन जा रहा है',
+    contactTitle: 'आपसे कैसे संपर्क करें',
+    nameLabel: 'आपका नाम',
+    phoneLabel: 'मोबाइल नंबर',
+    phoneHint: 'हम सिर्फ़ इसी यात्रा के बारे में कॉल या WhatsApp करेंगे।',
+    send: 'पूछताछ भेजें',
+    sentTitle: 'आपकी पूछताछ मिल गई',
+    sentMessage: 'हम {{phone}} पर कॉल या WhatsApp करके कोटेशन भेजेंगे।',
+    sentMessageSignedIn:
+      'हम {{phone}} पर कॉल या WhatsApp करेंगे। आपका कोटेशन यात्राएँ टैब में भी दिखेगा।',
+  },
+} as const satisfies Resource;

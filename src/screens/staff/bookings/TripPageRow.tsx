@@ -1,0 +1,140 @@
+import { useState, type ReactNode } from 'react';
+import { Text } from '../../../components/content/Text';
+import { Button } from '../../../components/controls/Button';
+import { ListRow } from '../../../components/controls/ListRow';
+import { TextButton } from '../../../components/controls/TextButton';
+import { ConfirmSheet } from '../../../components/feedback/ConfirmSheet';
+import { Notice } from '../../../components/feedback/Notice';
+import { Card, RowGroup } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Flex';
+import { Sheet } from '../../../components/layout/Sheet';
+import { getLeadName } from '../../../components/operations/bookingLabels';
+import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
+import { useIsOnline } from '../../../hooks/device/useIsOnline';
+import { useToast } from '../../../hooks/device/useToast';
+import { useSubmit } from '../../../hooks/forms/useSubmit';
+import {
+  useGetPageLinkMutation,
+  type Booking,
+  type PageLink,
+} from '../../../services/api/generatedApi';
+import { formatPhone } from '../../../utils/phoneNumbers';
+
+export function TripPageRow({ booking }: { booking: Booking }): ReactNode {
+  const isOnline = useIsOnline();
+  const { showFailure } = useToast();
+  const [getPageLink, { data: link, reset: clearLink }] =
+    useGetPageLinkMutation();
+  const { submit, isSubmitting } = useSubmit(
+    () => getPageLink({ id: booking.id, pageLinkRequest: {} }).unwrap(),
+    showFailure,
+  );
+  if (!booking.leadPhone) return null;
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="globe-outline"
+          title="Send their trip page"
+          subtitle={
+            isSubmitting
+              ? 'Preparing…'
+              : 'Payment, trip pass and receipts, without the app'
+          }
+          disabled={!isOnline}
+          onPress={submit}
+        />
+      </RowGroup>
+      {link && (
+        <TripPageSheet
+          booking={booking}
+          initialLink={link}
+          onClose={clearLink}
+        />
+      )}
+    </>
+  );
+}
+
+interface TripPageSheetProps {
+  booking: Booking;
+  initialLink: PageLink;
+  onClose: () => void;
+}
+
+function TripPageSheet({
+  booking,
+  initialLink,
+  onClose,
+}: TripPageSheetProps): ReactNode {
+  const { openWhatsApp, shareMessage } = useExternalLinks();
+  const [link, setLink] = useState(initialLink);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [getPageLink] = useGetPageLinkMutation();
+  const message = `Hello ${getLeadName(booking)}, here is your page for ${booking.packageTitle} (${booking.code}), with your payments and trip pass: ${link.url}`;
+
+  if (isConfirming) {
+    return (
+      <ConfirmSheet
+        destructive
+        title="Replace the link?"
+        message={
+          link.isClaimed
+            ? 'The old link stops working, and the trip leaves the account that added it to the app.'
+            : 'The old link stops working for everyone who has it.'
+        }
+        confirmLabel="Replace the link"
+        onConfirm={async () =>
+          setLink(
+            await getPageLink({
+              id: booking.id,
+              pageLinkRequest: { replace: true },
+            }).unwrap(),
+          )
+        }
+        onClose={() => setIsConfirming(false)}
+      />
+    );
+  }
+  return (
+    <Sheet title="Send their trip page" onClose={onClose}>
+      {link !== initialLink && (
+        <Notice
+          tone="success"
+          message="This is the new link. The old one no longer works."
+        />
+      )}
+      {link.isClaimed && (
+        <Notice
+          icon="phone-portrait-outline"
+          message="This trip has been added to the app with this link."
+        />
+      )}
+      <Card>
+        <Text
+          variant="caption"
+          color="textSecondary"
+        >{`To ${formatPhone(booking.leadPhone)}`}</Text>
+        <Text selectable>{message}</Text>
+      </Card>
+      <Column gap={8}>
+        <Button
+          label="Send on WhatsApp"
+          icon="logo-whatsapp"
+          onPress={() => openWhatsApp(booking.leadPhone, message)}
+        />
+        <Button
+          label="Share another way"
+          icon="share-outline"
+          variant="tonal"
+          onPress={() => shareMessage(message)}
+        />
+      </Column>
+      <TextButton
+        label="Sent to the wrong person?"
+        color="error"
+        onPress={() => setIsConfirming(true)}
+      />
+    </Sheet>
+  );
+}
