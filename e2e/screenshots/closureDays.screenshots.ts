@@ -47,11 +47,11 @@ test('replacing a closed day', async ({ page, scenario }) => {
   await captureWithText(page, 'Replace the day', '01-closure');
   await pressButton(page, /^Replace the day/);
   await captureWithText(page, 'Parties', '02-parties');
-  await findLabel(page, 'Heading').fill('Yusmarg');
+  await findLabel(page, 'Heading').fill('Gulmarg');
   await findLabel(page, 'What travellers do instead').fill(
-    'A walk through the pines to Doodh Ganga.',
+    'The gondola to Kongdoori, then the meadow.',
   );
-  await page.getByRole('checkbox', { name: 'Yusmarg' }).click();
+  await page.getByRole('checkbox', { name: 'Gulmarg' }).click();
   await captureScreen(page, 'closure-days/03-plan');
   await pressButton(page, 'Replace for 1 party');
   await page.getByRole('radio', { name: 'Day replaced 1' }).click();

@@ -1,3 +1,4 @@
+import { toIndiaDate } from '../../src/utils/calendarDates.ts';
 import { addCalendarDays, toIndiaDate } from '../../src/utils/calendarDates.ts';
 import { readBody } from '../support/serverClient.ts';
 import {
@@ -184,14 +185,29 @@ async function voidCash(scenario: Scenario, choice: Choice) {
   return payment && requestVoid(scenario.staff, payment);
 }
 
-async function correctCash(scenario: Scenario, choice: Choice) {
-  const { payments } = await fetchSelectedBooking(scenario, choice);
-  const payment = payments.findLast(({ method }) => method === 'cash');
+const PAYMENT_CORRECTIONS = [
+  { amountPaise: 500_00 },
+  { amountPaise: 3_000_00 },
+  { amountPaise: 9_000_00 },
+  { method: 'direct_upi', reference: 'UTR 4471' },
+  { method: 'cash', amountPaise: 2_000_00 },
+];
+
+/** Changes the amount, the method or the date of the latest payment that staff recorded. */
+async function correctPayment(scenario: Scenario, choice: Choice) {
+  const { payments, createdAt } = await fetchSelectedBooking(scenario, choice);
+  const payment = payments.findLast(({ method }) =>
+    ['cash', 'direct_upi'].includes(method),
+  );
+  const corrections = [
+    ...PAYMENT_CORRECTIONS,
+    { receivedOn: toIndiaDate(new Date(createdAt)) },
+  ];
   return (
     payment &&
     scenario.staff.patch(`/staff/payments/${payment.id}`, {
-      amountPaise: selectItem([500_00, 3_000_00, 9_000_00], choice.variant),
-      reason: 'Miscounted',
+      ...selectItem(corrections, choice.variant),
+      reason: 'Entered wrongly',
     })
   );
 }
@@ -265,7 +281,7 @@ export const PAYMENT_OPERATIONS = {
   startSharePayment,
   recordCash,
   voidCash,
-  correctCash,
+  correctPayment,
   issueInvoice,
   changeBuyer,
   refundRetainedMoney,

@@ -22,7 +22,7 @@ const WEIGHT_BY_OPERATION: Record<keyof typeof OPERATIONS, number> = {
   startSharePayment: 1,
   recordCash: 3,
   voidCash: 3,
-  correctCash: 2,
+  correctPayment: 4,
   issueInvoice: 1,
   changeBuyer: 1,
   refundRetainedMoney: 2,

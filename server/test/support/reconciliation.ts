@@ -1,8 +1,8 @@
 import type { Pool } from 'pg';
 import { QUERY_BY_TAX_INVARIANT } from './taxReconciliation.ts';
 
-/** Each query returns the rows that violate its invariant. */
-const QUERY_BY_INVARIANT = {
+/** Each query returns the rows that violate its invariant, and has a case in corruptions.ts. */
+export const QUERY_BY_INVARIANT = {
   ...QUERY_BY_TAX_INVARIANT,
 
   'seats_booked equals the travellers of the live bookings': `

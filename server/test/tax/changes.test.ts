@@ -32,6 +32,20 @@ async function setUpParts() {
   return fixture;
 }
 
+async function setUpInvoicedFamily() {
+  const fixture = await setUpFamily();
+  await registerOperator(fixture.staff);
+  await readBody(requestInvoice(fixture.staff, fixture.booking));
+  return fixture;
+}
+
+function removeTraveller(staff, booking) {
+  return changeTestBooking(staff, booking, {
+    travellerNames: booking.travellerNames.slice(0, 3),
+    roomCount: 1,
+  });
+}
+
 test('each part of a balance gets its own receipt voucher', async () => {
   const { traveller, booking } = await setUpParts();
 
@@ -105,17 +119,33 @@ test('a charge and a credit in one change give one note for their sum', async ()
 });
 
 test('a traveller who leaves after the invoice is credited less the fee', async () => {
-  const { staff, booking } = await setUpFamily();
-  await registerOperator(staff);
-  await readBody(requestInvoice(staff, booking));
+  const { staff, booking } = await setUpInvoicedFamily();
 
-  await changeTestBooking(staff, booking, {
-    travellerNames: booking.travellerNames.slice(0, 3),
-    roomCount: 1,
-  });
+  await removeTraveller(staff, booking);
 
   expect(await fetchDocumentTotals(staff, booking)).toEqual([
     ['INV/26-27/0001', 46_000_00],
     ['CN/26-27/0001', 10_400_00],
   ]);
+});
+
+test('a credit note lists what was removed, less what was added', async () => {
+  const { staff, booking } = await setUpInvoicedFamily();
+
+  await removeTraveller(staff, booking);
+
+  expect(await fetchDocumentText(staff, booking, 'CN/26-27/0001')).toContain(
+    'GST 4 travellers × ₹11,500 ₹46,000 Less: 2 travellers × ₹13,500 −₹27,000 Less: Extra bed −₹6,000',
+  );
+});
+
+test('an invoice omits the reason for a change', async () => {
+  const { server, staff, booking } = await setUpTaxedAdvance();
+  await adjustTestBooking(staff, booking, 'Extra night', 4_500_00);
+
+  await completeTestBooking(server, booking);
+
+  expect(
+    await fetchDocumentText(staff, booking, 'INV/26-27/0001'),
+  ).not.toContain('Agreed by phone');
 });

@@ -57,9 +57,13 @@ export function planInvoice(records: TaxRecords): TaxStep | undefined {
   const { chargedPaise } = records.statement;
   if (chargedPaise === 0 || sumInvoicedAmounts(records).totalPaise > 0)
     return undefined;
+  // A row's `heading` is the reason for a change: free text, which erasure could not clear here.
+  const items = listStatementRows(records).charges.map(
+    ({ label, amountPaise }) => ({ label, amountPaise }),
+  );
   return {
     document: {
-      ...buildDraft(records, 'invoice', listStatementRows(records).charges),
+      ...buildDraft(records, 'invoice', items),
       originalId: findLatestInvoice(records)?.id ?? null,
     },
     adjustments: planInvoiceAdjustments(records, chargedPaise),
@@ -97,9 +101,18 @@ function listNoteItems(
     const label = describeChange(records, invoicedPaise);
     return [{ label, amountPaise: Math.abs(changePaise) }];
   }
+  if (changePaise > 0)
+    return newLines.map((line) => ({
+      label: formatLineLabel(line),
+      amountPaise: line.amountPaise,
+    }));
+  // A credit note lists what was removed, less what was added.
   return newLines.map((line) => ({
-    label: formatLineLabel(line),
-    amountPaise: Math.sign(changePaise) * line.amountPaise,
+    label: formatLineLabel({
+      ...line,
+      quantity: -Math.sign(line.amountPaise) * Math.abs(line.quantity),
+    }),
+    amountPaise: -line.amountPaise,
   }));
 }
 
