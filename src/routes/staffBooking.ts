@@ -10,6 +10,8 @@ export type StaffTabParams = {
 
 export type StaffBookingParams = {
   StaffBooking: { bookingId: string };
+  /** `sheet` is open from the start. */
+  ChangeBooking: { bookingId: string; sheet?: 'days' };
   NewStaffBooking: { departureId?: string } | undefined;
   Schedule: undefined;
   Manifest: { departureId: string };

@@ -69,3 +69,42 @@ test('keeps the idempotency key when the amount is edited before a retry', async
     first.headers['idempotency-key'],
   );
 });
+
+const bookingWithLargeCash = buildBooking({
+  payments: [
+    buildPayment({
+      method: 'cash',
+      settledMethod: 'cash',
+      amountPaise: 1_95_000_00,
+    }),
+  ],
+});
+
+test("asks before cash that takes the booking's cash to ₹2,00,000", async () => {
+  const { api } = await enterAmount(bookingWithLargeCash);
+  await pressControl('Cash', 'radio');
+
+  await pressControl('Record ₹5,000');
+
+  expect(screen.getByText('Take ₹2,00,000 in cash?')).toBeOnTheScreen();
+  expect(api.listRequests(PAYMENT_ROUTE)).toEqual([]);
+});
+
+test('records cash over the limit once staff confirm it', async () => {
+  const { api } = await enterAmount(bookingWithLargeCash);
+  await pressControl('Cash', 'radio');
+  await pressControl('Record ₹5,000');
+
+  await pressControl('Record the cash anyway');
+
+  expect(api.listRequests(PAYMENT_ROUTE)).toHaveLength(1);
+});
+
+test('does not count a transfer towards the cash limit', async () => {
+  const { api } = await enterAmount(bookingWithLargeCash);
+  await pressControl('Bank transfer', 'radio');
+
+  await pressControl('Record ₹5,000');
+
+  expect(api.listRequests(PAYMENT_ROUTE)).toHaveLength(1);
+});

@@ -172,6 +172,22 @@ test('shares a payment link with its amount', async () => {
   );
 });
 
+test('makes a payment link for a part of the balance', async () => {
+  const linkRoute = 'POST /staff/bookings/booking-1/payment-link';
+  const { api } = await renderBooking({
+    [linkRoute]: { url: 'https://pamposh.test/pay/abc', amountPaise: 5_000_00 },
+  });
+  await pressControl(/Send a payment link/);
+  await pressControl('Ask for another amount');
+  await enterText('Amount to ask for', '5000');
+
+  await pressControl('Make the link');
+
+  expect(api.listRequests(linkRoute)[1].body).toEqual({
+    amountPaise: 5_000_00,
+  });
+});
+
 test("cancels as the operator's decision, with the reason", async () => {
   const { api } = await renderBooking({
     'GET /bookings/booking-1/cancellation-quote': buildCancellationQuote(),

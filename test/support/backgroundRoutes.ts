@@ -1,5 +1,6 @@
 import { buildOperator, buildPage, buildRewards } from './builders';
 import { buildPackagePage } from './catalogueBuilders';
+import { buildChangeOptions } from './changeBuilders';
 import { buildReviewSummary } from './communityBuilders';
 import { buildBookingCounts, buildTodaySummary } from './operationsBuilders';
 import { buildChecklist } from './tripBuilders';
@@ -21,6 +22,8 @@ export const BACKGROUND_ROUTES = {
     items: [],
     completedCount: 0,
   }),
+  'GET /categories': EMPTY_PAGE,
+  'GET /bookings/{id}/change-options': buildChangeOptions(),
   'GET /categories': EMPTY_PAGE,
   'GET /chat': { unreadCount: 0, lastSequenceNumber: 0 },
   'GET /checklists': EMPTY_PAGE,

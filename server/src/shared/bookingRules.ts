@@ -4,3 +4,7 @@ export const BALANCE_DUE_DAYS = 7;
 export const MAX_TRAVELLERS = 10;
 /** The largest party that staff can book. */
 export const MAX_GROUP_TRAVELLERS = 60;
+/** The charges and credits of one request. */
+export const MAX_ADJUSTMENT_COUNT = 10;
+/** The longest trip. */
+export const MAX_DAYS = 30;

@@ -1,4 +1,5 @@
 import { StaffBookingScreen } from '../../screens/staff/bookings/StaffBookingScreen';
+import { ChangeBookingScreen } from '../../screens/staff/changes/ChangeBookingScreen';
 import { ManifestScreen } from '../../screens/staff/manifest/ManifestScreen';
 import { NewStaffBookingScreen } from '../../screens/staff/newBooking/NewStaffBookingScreen';
 import { RefundQueueScreen } from '../../screens/staff/refunds/RefundQueueScreen';
@@ -13,6 +14,7 @@ export const staffBookingScreens: ScreenDefinitions<StaffBookingParams> = {
     access: 'staff',
     path: 'staff/bookings/:bookingId',
   },
+  ChangeBooking: { component: ChangeBookingScreen, access: 'staff' },
   NewStaffBooking: { component: NewStaffBookingScreen, access: 'staff' },
   Schedule: { component: ScheduleScreen, access: 'staff' },
   Manifest: { component: ManifestScreen, access: 'staff' },

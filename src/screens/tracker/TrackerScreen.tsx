@@ -29,6 +29,7 @@ import { useToday } from '../../hooks/device/useServerTime';
 import { useTaxQuery } from '../../components/tax/TaxSection';
 import { TrackerTaxSection } from './TrackerTaxSection';
 import { t } from '../../i18n/i18n';
+import { TripDetailsSection } from './TripDetailsSection';
 
 export function TrackerScreen({
   navigation,
@@ -115,6 +116,7 @@ function Tracker({ booking, navigation, onRefresh }: TrackerProps): ReactNode {
             navigation.navigate('Checklist', { bookingId })
           }
         />
+        <TripDetailsSection booking={booking} />
         <StatementSection booking={booking} />
         <TrackerTaxSection booking={booking} query={taxQuery} />
         {canTravellerCancel(booking, today) && !needsClosureChoice && (

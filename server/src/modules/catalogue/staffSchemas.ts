@@ -27,9 +27,10 @@ import {
   editableTierSchema,
   editableAddOnSchema,
 } from './rateCards/rateCardSchemas.ts';
+import { MAX_DAYS } from '../../shared/bookingRules.ts';
 
 export const MAX_TITLE_LENGTH = 80;
-export const MAX_DAYS = 30;
+export { MAX_DAYS };
 const MAX_DAY_TEXT_LENGTH = 2_000;
 
 const ageSchema = z.int().min(0).max(120);

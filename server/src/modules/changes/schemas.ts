@@ -31,6 +31,7 @@ import {
   MAX_DAYS,
 } from '../catalogue/staffSchemas.ts';
 import { expectedPaidSchema } from '../payments/schemas.ts';
+import { MAX_ADJUSTMENT_COUNT } from '../../shared/bookingRules.ts';
 
 export const paymentTermsChangesSchema = paymentTermsFieldsSchema
   .extend({ expected: expectedValuesSchema })
@@ -38,7 +39,6 @@ export const paymentTermsChangesSchema = paymentTermsFieldsSchema
 
 export type PaymentTermsChanges = z.output<typeof paymentTermsChangesSchema>;
 
-const MAX_ADJUSTMENT_COUNT = 10;
 const AMOUNT_MESSAGE = 'Enter an amount in rupees.';
 
 const adjustmentSchema = z

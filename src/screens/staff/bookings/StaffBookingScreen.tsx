@@ -175,6 +175,15 @@ export function StaffBookingScreen({
             <TripPageRow booking={booking} />
             <TripChanges
               booking={booking}
+              onChange={() =>
+                navigation.navigate('ChangeBooking', { bookingId })
+              }
+              onEndEarly={() =>
+                navigation.navigate('ChangeBooking', {
+                  bookingId,
+                  sheet: 'days',
+                })
+              }
               onReschedule={() => setOpenSheet('reschedule')}
               onCancel={() => setOpenSheet('cancellation')}
             />

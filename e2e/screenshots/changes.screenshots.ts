@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+import {
+  findLabel,
+  findText,
+  openTracker,
+  pressButton,
+  signIn,
+} from '../support/actions';
+import {
+  addAdjustment,
+  createSoldBooking,
+  FOUR_NAMES,
+  openAsStaff,
+  openChangeScreen,
+  saveChange,
+  TIERED_PACKAGE,
+} from '../support/changeActions';
+import { test } from '../support/fixtures';
+import { dropNextResponse } from '../support/network';
+import { recordCashPayment } from '../support/staffBookingActions';
+import { captureScreen } from './capture';
+
+async function captureWithText(
+  page: Page,
+  name: string,
+  expectedText: string | RegExp,
+) {
+  await findText(page, expectedText).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, `changes/${name}`);
+}
+
+test('changing a booking', async ({ page, scenario }) => {
+  await createSoldBooking(scenario, {
+    packageFields: TIERED_PACKAGE,
+    travellerNames: FOUR_NAMES,
+  });
+  await openChangeScreen(page);
+  await captureWithText(page, '01-unchanged', 'What changes');
+  await addAdjustment(page, 'Charge', 'Extra night in Gulmarg', '4500');
+  await addAdjustment(page, 'Credit', 'Gondola closed by wind', '2000');
+  await captureWithText(page, '02-charge-and-credit', '₹48,500');
+  await findText(page, 'Stay and extras').click();
+  await captureWithText(page, '03-stay', 'Done');
+  await pressButton(page, 'Done');
+  await findText(page, 'Days').click();
+  await captureWithText(page, '04-days', 'Last day');
+  await findText(page, 'Houseboat on Dal Lake').click();
+  await captureWithText(page, '05-day', 'Plan');
+  await pressButton(page, 'Update');
+  await pressButton(page, 'Done');
+  await findText(page, 'Travellers').click();
+  await captureWithText(page, '06-travellers', 'Add a traveller');
+  await findText(page, 'Kabir Sharma').click();
+  await page.getByRole('radio', { name: /^Child/ }).click();
+  await captureWithText(page, '07-traveller', 'Remove from the trip');
+  await pressButton(page, 'Remove from the trip');
+  await pressButton(page, 'Done');
+  await captureWithText(page, '08-fee', 'Waive the cancellation fee');
+  await dropNextResponse(page, '**/changes');
+  await saveChange(page, 'Kabir has exams');
+  await captureWithText(page, '09-unknown-result', 'Was it saved?');
+  await pressButton(page, 'Try again');
+  await captureWithText(page, '10-statement', 'Left to pay');
+});
+
+test('terms, a link for an amount and the cash limit', async ({
+  page,
+  scenario,
+}) => {
+  await createSoldBooking(scenario, {
+    packageFields: { pricePerPersonPaise: 1_25_000_00 },
+    paymentCount: 0,
+  });
+  await openAsStaff(page);
+  await findText(page, 'Payment terms').click();
+  await page.getByRole('radio', { name: 'On arrival' }).click();
+  await captureWithText(page, '11-terms', 'Save terms');
+  await pressButton(page, 'Save terms');
+  await findText(page, 'Send a payment link').click();
+  await captureWithText(page, '12-link', 'Ask for another amount');
+  await pressButton(page, 'Ask for another amount');
+  await captureWithText(page, '13-link-amount', 'Make the link');
+  await pressButton(page, 'Close');
+  await recordCashPayment(page, '2,00,000');
+  await captureWithText(page, '14-cash-limit', 'Record the cash anyway');
+});
+
+test("a traveller's own changes and a part payment", async ({
+  page,
+  scenario,
+}) => {
+  await createSoldBooking(scenario, {
+    packageFields: TIERED_PACKAGE,
+    paymentCount: 1,
+  });
+  await signIn(page);
+  await openTracker(page);
+  await captureWithText(page, '15-trip', 'Add an extra');
+  await findText(page, 'Travellers').click();
+  await captureWithText(page, '16-names', 'Save names');
+  await pressButton(page, 'Close');
+  await findText(page, 'Add an extra').click();
+  await page.getByRole('checkbox', { name: /Gondola/ }).click();
+  await captureWithText(page, '17-extra', 'Add for ₹3,000');
+  await pressButton(page, 'Add for ₹3,000');
+  await pressButton(page, 'Pay balance');
+  await findText(page, 'Pay a part now').click();
+  await findLabel(page, 'Amount to pay now').fill('10000');
+  await captureWithText(page, '18-part', 'Continue');
+  await pressButton(page, 'Continue');
+  await captureWithText(page, '19-part-chosen', 'Left for later');
+});
