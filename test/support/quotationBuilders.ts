@@ -20,6 +20,7 @@ export function buildQuotationOptions(tiers = TIERS) {
     tierId: id,
     tierName: name,
     stays: [],
+    hasOwnStays: false,
     addOns: [],
     adjustments: [],
     lines: [

@@ -13,7 +13,12 @@ import {
   setUpQuoting,
 } from '../support/quotations.ts';
 import { raceOnRow } from '../support/races.ts';
-import { DELUXE, LUXURY, PREMIUM } from '../support/rateCards.ts';
+import {
+  createTestHotel,
+  DELUXE,
+  LUXURY,
+  PREMIUM,
+} from '../support/rateCards.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import { fetchItems, readBody } from '../support/serverClient.ts';
 import { fetchPageHtml } from '../support/sitePages.ts';
@@ -76,6 +81,21 @@ test('the booking has the edited days', async () => {
   const { id } = await fetchQuotedBooking(fixture);
   const voucher = await readBody(fixture.staff.get(`/bookings/${id}/voucher`));
   expect(voucher.itinerary).toMatchObject([{ text: 'Straight to Gulmarg.' }]);
+});
+
+test("the booking has the option's own hotels", async () => {
+  const fixture = await setUpQuotation();
+  const { server, staff, quotation, revise } = fixture;
+  const hotel = await createTestHotel(staff, { name: 'Apharwat Chalet' });
+  await revise({
+    options: [{ stays: [{ hotelId: hotel.id, nightCount: 2 }] }],
+  }).expect(200);
+
+  await (await openQuotationPage(server, quotation)).pay({ optionIndex: 0 });
+
+  expect((await fetchQuotedBooking(fixture)).stays).toMatchObject([
+    { name: 'Apharwat Chalet', nightCount: 2 },
+  ]);
 });
 
 test('the quoted price outlasts a price rise', async () => {

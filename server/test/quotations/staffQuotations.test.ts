@@ -7,7 +7,12 @@ import {
   postEnquiry,
 } from '../support/enquiries.ts';
 import { setUpQuotation, setUpQuoting } from '../support/quotations.ts';
-import { DELUXE, LUXURY, PREMIUM } from '../support/rateCards.ts';
+import {
+  createTestHotel,
+  DELUXE,
+  LUXURY,
+  PREMIUM,
+} from '../support/rateCards.ts';
 import { fetchItems, readBody } from '../support/serverClient.ts';
 
 function listTotals({ options }) {
@@ -78,6 +83,21 @@ test("an edited day replaces the package's day", async () => {
   );
 });
 
+test("an option's hotels end with the trip", async () => {
+  const { staff, postQuotation } = await setUpQuoting();
+  const hotel = await createTestHotel(staff);
+  const stay = { hotelId: hotel.id, nightCount: 2 };
+
+  const { options } = await readBody(
+    postQuotation({ dayCount: 4, options: [{ stays: [stay, stay, stay] }] }),
+  );
+
+  expect(options[0].stays).toMatchObject([
+    { name: 'Chinar Court', nightCount: 2 },
+    { name: 'Chinar Court', nightCount: 1 },
+  ]);
+});
+
 test('quoting assigns the enquiry and sets a follow-up in 2 days', async () => {
   const { staff, enquiry } = await setUpQuotation();
 
@@ -109,6 +129,10 @@ test.each([
         { adjustments: [{ description: 'Free', amountPaise: -27_000_00 }] },
       ],
     },
+  ],
+  [
+    'options.0.stays.0.hotelId',
+    { options: [{ stays: [{ hotelId: crypto.randomUUID(), nightCount: 1 }] }] },
   ],
   ['advancePaise', { advancePaise: 27_001_00 }],
   ['validUntil', { validUntil: '2027-02-28' }],

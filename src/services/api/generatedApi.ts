@@ -2151,6 +2151,7 @@ const injectedRtkApi = api
             roomCount: queryArg.roomCount,
             children: queryArg.children,
             options: queryArg.options,
+            dayCount: queryArg.dayCount,
             advancePaise: queryArg.advancePaise,
             balanceDueDate: queryArg.balanceDueDate,
             validUntil: queryArg.validUntil,
@@ -3397,6 +3398,7 @@ export type PreviewQuotationApiArg = {
   children?: Child[];
   /** A JSON array, or the parameter repeated with each item as JSON. */
   options?: QuotationOptionInput[];
+  dayCount?: number;
   advancePaise?: number;
   balanceDueDate?: string;
   /** The last day on which it can be accepted. */
@@ -6111,6 +6113,8 @@ export type QuotationOption = {
   /** Null when the package had one tier. */
   tierName: string | null;
   stays: Stay[];
+  /** They replace the tier's. */
+  hasOwnStays: boolean;
   addOns: AddOnChoiceOutput[];
   adjustments: {
     description: string;
@@ -6132,6 +6136,11 @@ export type QuotationOptionInput = {
   /** By default, the first tier. */
   tierId?: string;
   addOns?: AddOnChoice[];
+  /** In place of the tier's, at the tier's price. */
+  stays?: {
+    hotelId: string;
+    nightCount: number;
+  }[];
   /** Any staff member can quote a discount. */
   adjustments?: Adjustment[];
 };

@@ -8,7 +8,12 @@ import type { QuotationOption } from './schemas.ts';
 
 export interface PricedOption extends Pick<
   QuotationOption,
-  'tierId' | 'tierName' | 'addOns' | 'adjustments' | 'totalPaise'
+  | 'tierId'
+  | 'tierName'
+  | 'hasOwnStays'
+  | 'addOns'
+  | 'adjustments'
+  | 'totalPaise'
 > {
   stays: Stay[];
   lines: BookingLine[];

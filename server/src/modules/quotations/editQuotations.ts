@@ -48,10 +48,10 @@ function buildAuditValues({
     packageTitle: content.title,
     startDate,
     ...pick(content, ['travellers', 'roomCount', 'children', 'days', 'note']),
-    options: content.options.map(({ tierName, totalPaise, adjustments }) => ({
-      name: tierName,
-      totalPaise,
-      adjustments,
+    options: content.options.map((option) => ({
+      name: option.tierName,
+      ...pick(option, ['totalPaise', 'adjustments']),
+      hotels: option.stays.map(({ name }) => name),
     })),
     itinerary: content.itinerary.filter(({ day }) =>
       content.editedDays.includes(day),

@@ -7,6 +7,8 @@ import {
   DEFAULT_VALID_DAYS,
   MAX_VALID_DAYS,
 } from '../../shared/enquiryRules.ts';
+import { limitStays } from '../../shared/limitStays.ts';
+import type { Stay } from '../../shared/rateCard.ts';
 import { PAISE_PER_RUPEE, sumAmounts } from '../../shared/rupees.ts';
 import {
   findSelectionErrors,
@@ -29,6 +31,7 @@ import {
   findPackage,
   type PackageRow,
 } from '../catalogue/packages/packageQueries.ts';
+import { type HotelRow, listHotelRows } from '../hotels/queries.ts';
 import type {
   PricedOption,
   QuotationContent,
@@ -38,10 +41,32 @@ import type { OptionInput, QuotationInput } from './schemas.ts';
 
 const OPTION_FIELD_PATTERN = /^(tierId|addOns)/;
 
+function resolveStays(
+  stays: NonNullable<OptionInput['stays']>,
+  hotels: HotelRow[],
+  optionIndex: number,
+): Stay[] {
+  return stays.map(({ hotelId, nightCount }, index) => {
+    const hotel = hotels.find(({ id }) => id === hotelId);
+    if (!hotel) {
+      throw new InvalidInputError({
+        [`options.${optionIndex}.stays.${index}.hotelId`]:
+          'Choose a hotel from the list.',
+      });
+    }
+    return {
+      hotelId,
+      nightCount,
+      ...pick(hotel, ['name', 'location', 'imageId']),
+    };
+  });
+}
+
 function priceOption(
   { rateCard, startDate }: DepartureTerms,
-  { travellers, roomCount, children }: QuotationInput,
-  { adjustments = [], ...choice }: OptionInput,
+  hotels: HotelRow[],
+  { travellers, roomCount, children, dayCount = rateCard.days }: QuotationInput,
+  { adjustments = [], stays, ...choice }: OptionInput,
   index: number,
 ): PricedOption {
   const request = { ...choice, travellers, roomCount, children, startDate };
@@ -70,7 +95,13 @@ function priceOption(
   }
   return {
     ...pick(priced, ['tierId', 'tierName', 'addOns']),
-    stays: getTier(rateCard, priced.tierId).stays,
+    stays: limitStays(
+      stays
+        ? resolveStays(stays, hotels, index)
+        : getTier(rateCard, priced.tierId).stays,
+      dayCount - 1,
+    ),
+    hasOwnStays: stays !== undefined,
     adjustments,
     lines,
     totalPaise,
@@ -147,8 +178,10 @@ export async function planQuotation(
   const travelPackage = await findPackage(database, packageId, now);
   if (!travelPackage) throw new NotFoundError('trip');
 
+  const hasOwnStays = input.options.some(({ stays }) => stays);
+  const hotels = hasOwnStays ? await listHotelRows(database) : [];
   const options = input.options.map((option, index) =>
-    priceOption(departure, input, option, index),
+    priceOption(departure, hotels, input, option, index),
   );
   const { roomCount, children } = resolveSelection(rateCard, input);
   assertEligibleChildren(departure, children);

@@ -1,4 +1,4 @@
-import { compact, range } from 'es-toolkit';
+import { compact, differenceBy, range } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { Context } from '../../context.ts';
 import type { RequestError } from '../../http/errors.ts';
@@ -143,10 +143,31 @@ async function buildState(
   };
 }
 
-function describeStays({ stays }: QuotationOption, t: TFunction): string {
-  const [hotel, ...otherHotels] = new Set(stays.map(({ name }) => name));
-  if (!hotel || otherHotels.length === 0) return hotel ?? '';
-  return t('quotations.moreHotels', { hotel, count: otherHotels.length });
+/** The first hotel that no earlier option has, which shows what an option adds. */
+function findLeadStay(
+  options: QuotationOption[],
+  index: number,
+): QuotationOption['stays'][number] | undefined {
+  const stays = options[index]?.stays ?? [];
+  const earlierStays = options.slice(0, index).flatMap(({ stays }) => stays);
+  return (
+    differenceBy(stays, earlierStays, ({ hotelId }) => hotelId)[0] ?? stays[0]
+  );
+}
+
+function describeStays(
+  { stays }: QuotationOption,
+  hotel: string | undefined,
+  t: TFunction,
+): string | undefined {
+  const otherCount = new Set(stays.map(({ hotelId }) => hotelId)).size - 1;
+  if (!hotel || otherCount === 0) return hotel;
+  return t('quotations.moreHotels', { hotel, count: otherCount });
+}
+
+/** Keeps a date on one line. */
+function formatUnbrokenDate(date: string, locale: Locale): string {
+  return formatCalendarDate(date, locale).replaceAll(' ', '\u00a0');
 }
 
 function buildOptionViews(
@@ -166,9 +187,9 @@ function buildOptionViews(
       (options.length > 1
         ? t('quotations.optionName', { number: index + 1 })
         : t('quotations.yourTrip')),
-    thumbUrl: option.stays.find(({ image }) => image)?.image?.thumbUrl,
+    thumbUrl: findLeadStay(options, index)?.image?.thumbUrl,
     summary: compact([
-      describeStays(option, t),
+      describeStays(option, findLeadStay(options, index)?.name, t),
       ...option.lines
         .filter(({ kind }) => kind === 'add_on')
         .map(({ description }) => description),
@@ -183,7 +204,7 @@ function buildOptionViews(
       option.balanceDueDate === startDate
         ? t('quotations.balanceOnArrival')
         : t('quotations.balanceBy', {
-            date: formatCalendarDate(option.balanceDueDate, locale),
+            date: formatUnbrokenDate(option.balanceDueDate, locale),
           }),
   }));
   return bookedOptionIndex === null

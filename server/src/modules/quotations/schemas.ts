@@ -20,7 +20,10 @@ import {
   selectionSchema,
 } from '../bookings/selectionSchemas.ts';
 import { departureChoiceSchema } from '../catalogue/departures/availabilitySchemas.ts';
-import { staySchema } from '../catalogue/rateCards/rateCardSchemas.ts';
+import {
+  stayListInputSchema,
+  staySchema,
+} from '../catalogue/rateCards/rateCardSchemas.ts';
 import { itineraryDaySchema } from '../catalogue/schemas.ts';
 import {
   itineraryDayInputSchema,
@@ -33,6 +36,9 @@ import { storedImageSchema } from '../media/schemas.ts';
 const optionInputSchema = z
   .object({
     ...selectionFieldsSchema.pick({ tierId: true, addOns: true }).shape,
+    stays: stayListInputSchema
+      .optional()
+      .meta({ description: "In place of the tier's, at the tier's price." }),
     adjustments: adjustmentListSchema
       .max(MAX_OPTION_ADJUSTMENT_COUNT)
       .optional()
@@ -41,6 +47,8 @@ const optionInputSchema = z
   .meta({ id: 'QuotationOptionInput' });
 
 export type OptionInput = z.output<typeof optionInputSchema>;
+
+const dayCountSchema = z.int().min(1).max(MAX_DAYS);
 
 const optionListSchema = z
   .array(optionInputSchema)
@@ -53,10 +61,7 @@ export const quotationInputSchema = z
     travellers: groupSizeSchema,
     ...selectionFieldsSchema.pick({ roomCount: true, children: true }).shape,
     options: optionListSchema,
-    dayCount: z
-      .int()
-      .min(1)
-      .max(MAX_DAYS)
+    dayCount: dayCountSchema
       .optional()
       .meta({ description: "By default, the package's." }),
     days: z.array(itineraryDayInputSchema).max(MAX_DAYS).optional().meta({
@@ -95,6 +100,7 @@ export const previewQuerySchema = z.object({
     children: true,
   }).shape,
   options: createJsonListSchema(optionListSchema),
+  dayCount: z.coerce.number().pipe(dayCountSchema).optional(),
   advancePaise: z.coerce
     .number()
     .pipe(paymentTermsFieldsSchema.shape.advancePaise.unwrap())
@@ -108,6 +114,7 @@ const optionSchema = z
     tierId: z.string(),
     tierName: selectionSchema.shape.tierName,
     stays: z.array(staySchema),
+    hasOwnStays: z.boolean().meta({ description: "They replace the tier's." }),
     addOns: selectionSchema.shape.addOns,
     adjustments: z.array(
       z.object({ description: z.string(), amountPaise: z.int() }),

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { MAX_OPTION_ADJUSTMENT_COUNT } from '../../../../server/src/shared/enquiryRules';
+import { getTier } from '../../../../server/src/shared/selection';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ListRow } from '../../../components/controls/ListRow';
@@ -21,7 +22,8 @@ import type {
 import { formatRupees } from '../../../utils/money';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { OptionAmounts } from './OptionAmounts';
-import { type DraftProps, listOptions } from './quotationDraft';
+import { OptionStays } from './OptionStays';
+import { type DraftProps, getDayCount, listOptions } from './quotationDraft';
 
 interface OptionStepProps extends DraftProps {
   index: number;
@@ -42,7 +44,7 @@ export function OptionStep({
   const [isAdjusting, setIsAdjusting] = useState(false);
   const pricedOption = useLatestData(previewQuery.data)?.options[index];
   const options = listOptions(draft, travelPackage);
-  const { tierId, addOns, adjustments = [] } = options[index] ?? {};
+  const { tierId, addOns, stays, adjustments = [] } = options[index] ?? {};
 
   function changeOption(changes: QuotationOptionInput): void {
     onChange({
@@ -80,7 +82,14 @@ export function OptionStep({
           tiers={travelPackage.tiers}
           tierId={tierId}
           discountPercent={travelPackage.deal?.discountPct}
-          onChange={(id) => changeOption({ tierId: id })}
+          onChange={(id) => changeOption({ tierId: id, stays: undefined })}
+        />
+        <OptionStays
+          tier={getTier(travelPackage, tierId)}
+          ownStays={stays}
+          pricedStays={pricedOption?.stays}
+          nightCount={getDayCount(draft, travelPackage) - 1}
+          onChange={(newStays) => changeOption({ stays: newStays })}
         />
         <AddOnPicker
           terms={travelPackage}

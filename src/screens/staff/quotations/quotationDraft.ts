@@ -12,6 +12,7 @@ import type {
   PreviewQuotationApiArg,
   Quotation,
   QuotationInput,
+  QuotationOption,
   QuotationOptionInput,
   TravelPackage,
 } from '../../../services/api/generatedApi';
@@ -36,6 +37,8 @@ export interface QuotationDraft {
   validUntil?: CalendarDate;
   note: string;
 }
+
+type StayInput = NonNullable<QuotationOptionInput['stays']>[number];
 
 export type DraftChangeHandler = (changes: Partial<QuotationDraft>) => void;
 
@@ -68,6 +71,17 @@ export function buildEnquiryDraft(
   };
 }
 
+function toOptionInput(option: QuotationOption): QuotationOptionInput {
+  return {
+    ...pick(option, ['tierId', 'addOns', 'adjustments']),
+    stays: option.hasOwnStays ? option.stays.map(toStayInput) : undefined,
+  };
+}
+
+export function toStayInput({ hotelId, nightCount }: StayInput): StayInput {
+  return { hotelId, nightCount };
+}
+
 export function buildRevisionDraft(
   quotation: Quotation,
   today: CalendarDate,
@@ -78,11 +92,7 @@ export function buildRevisionDraft(
     startDate: keepIfNotPast(quotation.startDate, today),
     departureId: quotation.departureId,
     party: { travellers, children, roomCount },
-    options: quotation.options.map(({ tierId, addOns, adjustments }) => ({
-      tierId,
-      addOns,
-      adjustments,
-    })),
+    options: quotation.options.map(toOptionInput),
     dayCount: quotation.dayCount,
     editedDays: quotation.itinerary.filter(({ day }) =>
       editedDays.includes(day),
@@ -107,10 +117,9 @@ export function copyQuotation(
     dayCount: copy.dayCount,
     editedDays: copy.editedDays,
     dueDays: copy.dueDays,
-    options: source.options.map(({ tierId, addOns, adjustments }) => ({
-      tierId,
-      adjustments,
-      addOns: addOns.map(({ addOnId, quantity }) => ({
+    options: source.options.map((option) => ({
+      ...toOptionInput(option),
+      addOns: option.addOns.map(({ addOnId, quantity }) => ({
         addOnId,
         // A quantity of 1 can be a per-party add-on, which must stay 1.
         quantity:
@@ -147,12 +156,12 @@ export function listOptions(
       .slice(0, MAX_OPTION_COUNT)
       .map(({ id }) => ({ tierId: id }));
   }
-  return options.map(({ adjustments, ...choice }) => {
+  return options.map(({ adjustments, stays, ...choice }) => {
     const { tierId, addOns } = removeWithdrawnChoices(travelPackage, {
       ...party,
       ...choice,
     });
-    return { tierId, addOns, adjustments };
+    return { tierId, addOns, stays, adjustments };
   });
 }
 
@@ -226,6 +235,7 @@ export function buildPreviewRequest(
     ...party,
     children: toPartyRequest(party).children,
     options: listOptions(draft, travelPackage),
+    dayCount: draft.dayCount,
     advancePaise,
     balanceDueDate:
       dueDays === undefined ? undefined : addCalendarDays(startDate, -dueDays),
@@ -240,7 +250,6 @@ export function buildQuotationInput(
 ): QuotationInput {
   return {
     ...buildPreviewRequest(draft, travelPackage, startDate),
-    dayCount: draft.dayCount,
     days: listEditedDays(draft, travelPackage).map(({ picture, ...day }) => ({
       ...day,
       imageId: picture?.id ?? null,

@@ -43,10 +43,12 @@ export function getOptionName(
 
 /** What an option has beside the rate card's stay. */
 export function describeExtras({
+  hasOwnStays,
   lines,
   adjustments,
 }: QuotationOption): string {
   const extras = [
+    hasOwnStays && 'Other hotels',
     ...lines
       .filter(({ kind }) => kind === 'add_on')
       .map(({ description }) => description),

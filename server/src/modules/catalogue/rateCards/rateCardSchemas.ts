@@ -37,6 +37,18 @@ const addOnUnitSchema = z
   .enum(['person', 'party'], 'Choose a person or a party.')
   .meta({ id: 'AddOnUnit' });
 
+export const stayListInputSchema = z
+  .array(
+    z.object({
+      hotelId: z.uuid('Choose a hotel.'),
+      nightCount: z
+        .int('Enter the number of nights.')
+        .min(1)
+        .max(MAX_NIGHT_COUNT),
+    }),
+  )
+  .max(MAX_NIGHT_COUNT);
+
 const tierInputSchema = z
   .object({
     id: itemIdSchema,
@@ -59,17 +71,7 @@ const tierInputSchema = z
     extraBedPaise: optionalPriceSchema,
     childWithoutBedPaise: optionalPriceSchema,
     singleSupplementPaise: optionalPriceSchema,
-    stays: z
-      .array(
-        z.object({
-          hotelId: z.uuid('Choose a hotel.'),
-          nightCount: z
-            .int('Enter the number of nights.')
-            .min(1)
-            .max(MAX_NIGHT_COUNT),
-        }),
-      )
-      .max(MAX_NIGHT_COUNT)
+    stays: stayListInputSchema
       .default([])
       .meta({ description: 'In order, from the first night.' }),
   })
