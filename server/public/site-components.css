@@ -153,6 +153,21 @@ aside .buttons .button {
   color: var(--text-secondary);
 }
 
+.enquiry-form {
+  grid-template-columns: repeat(auto-fit, minmax(min(260px, 100%), 1fr));
+  scroll-margin-top: 16px;
+}
+
+.enquiry-form .full-width {
+  grid-column: 1 / -1;
+}
+
+.field {
+  display: grid;
+  align-content: start;
+  gap: 12px;
+}
+
 .toolbar {
   display: flex;
   flex-wrap: wrap;

@@ -11,6 +11,7 @@ import { seedReels } from './seedReels.ts';
 import { seedReviews } from './seedReviews.ts';
 import { seedStreak } from './seedStreak.ts';
 import { seedTrips } from './seedTrips.ts';
+import { seedEnquiries } from './seedEnquiries.ts';
 import { seedQuotations } from './seedQuotations.ts';
 import { seedRateCards } from './seedRateCards.ts';
 
@@ -34,6 +35,7 @@ export async function seedEmptyDatabase(
   await seedReviews(context, catalogue);
   await seedChats(context, catalogue);
   await seedTrips(context, catalogue);
+  await seedEnquiries(context, catalogue);
   await seedQuotations(context, catalogue);
   await seedDeals(context, catalogue);
   await seedReels(context, catalogue);

@@ -127,3 +127,14 @@ test('a phone can send five enquiries a day, from any address', async () => {
     'We already have several requests from this number today, and will reply to them soon.',
   );
 });
+
+test('a refusal follows Accept-Language', async () => {
+  const server = await startTestServer();
+
+  const { body } = await postEnquiry(server.guest, { travellers: 61 }).set(
+    'Accept-Language',
+    'hi',
+  );
+
+  expect(body.message).toBe('1 से 60 यात्री लिखें।');
+});

@@ -183,3 +183,13 @@ test('simultaneous requests on a link start at most 15 payments', async () => {
     429: 6,
   });
 });
+
+test("a share's page follows Accept-Language", async () => {
+  const { server, shares } = await setUpSplit();
+
+  const { text } = await server.guest
+    .get(getUrlPath(shares[1].url))
+    .set('Accept-Language', 'hi');
+
+  expect(text).toContain('₹1,733 का भुगतान करें');
+});

@@ -1,6 +1,7 @@
 export { advisories } from './advisories.ts';
 export { checklists } from './checklists.ts';
 export { bookingPage } from './bookingPage.ts';
+export { enquiries } from './enquiries.ts';
 export { input } from './input.ts';
 export { pages } from './pages.ts';
 export { paymentPages } from './paymentPages.ts';

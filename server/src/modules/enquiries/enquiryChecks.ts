@@ -14,7 +14,7 @@ export function assertPartyHasAdult({
 }: Pick<EnquiryInput, 'travellers' | 'children'>): void {
   if (children.length === 0 || children.length < (travellers ?? 0)) return;
   throw new InvalidInputError({
-    children: 'At least one traveller must be an adult.',
+    children: (t) => t('enquiries.needsAdult'),
   });
 }
 
@@ -28,7 +28,7 @@ export async function assertEnquiryReferences(
   );
   if (input.packageId && !hasPackage)
     throw new InvalidInputError({
-      packageId: 'This package no longer exists.',
+      packageId: (t) => t('enquiries.packageMissing'),
     });
   if (input.assigneeId && !isAssigneeStaff)
     throw new InvalidInputError({

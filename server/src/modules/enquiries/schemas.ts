@@ -8,6 +8,7 @@ import {
   createNormalizedTextSchema,
 } from '../../http/inputSchemas.ts';
 import { creationCursorSchema } from '../../http/pagination.ts';
+import { toMessageKey } from '../../i18n/i18n.ts';
 import {
   MAX_ENQUIRY_PARTY_SIZE,
   MAX_ENQUIRY_NOTES_LENGTH,
@@ -19,7 +20,7 @@ import {
   selectionSchema,
 } from '../bookings/selectionSchemas.ts';
 
-const PARTY_SIZE_MESSAGE = `Enter 1 to ${MAX_ENQUIRY_PARTY_SIZE} travellers.`;
+const PARTY_SIZE_MESSAGE = toMessageKey('enquiries.partySize');
 
 export const partySizeSchema = z
   .int(PARTY_SIZE_MESSAGE)

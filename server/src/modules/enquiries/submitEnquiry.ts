@@ -43,7 +43,7 @@ export async function submitEnquiry(
   assertPartyHasAdult(request);
   if (request.startDate && request.startDate < toIndiaDate(now))
     throw new InvalidInputError({
-      startDate: 'Choose a date that is still to come.',
+      startDate: (t) => t('enquiries.pastDate'),
     });
   await getRequestLimiter(context.config).consume(userId ?? ipAddress);
 
@@ -57,10 +57,7 @@ export async function submitEnquiry(
     const repeated = recentRequests.find(({ isSameRequest }) => isSameRequest);
     if (repeated) return { id: repeated.id };
     if (recentRequests.length >= REQUESTS_PER_PHONE_PER_DAY) {
-      throw new RateLimitError(
-        secondsInDay,
-        'We already have several requests from this number today, and will reply to them soon.',
-      );
+      throw new RateLimitError(secondsInDay, (t) => t('enquiries.dailyLimit'));
     }
 
     await assertEnquiryReferences(transaction, request);

@@ -10,6 +10,7 @@ import { getActivePackage } from '../catalogue/packages/getPackage.ts';
 import type { TravelPackage } from '../catalogue/schemas.ts';
 import { buildMediaUrl, getLinkPreviewPath } from '../media/images.ts';
 import { listPackageReviews } from '../reviews/readReviews.ts';
+import { buildEnquiryFormView, type RejectedForm } from './enquiryForm.ts';
 import { buildPackageCard, buildReviewCard } from './packageViews.ts';
 import { renderSitePage } from './sitePage.ts';
 import { buildRateCardView } from './rateCardView.ts';
@@ -28,6 +29,7 @@ function describeAgeLimits({ minAge, maxAge }: TravelPackage): string | null {
 export async function renderPackagePage(
   context: Context,
   packageId: string,
+  rejectedForm?: RejectedForm,
 ): Promise<HtmlPage> {
   const { config, pool, clock } = context;
   const [travelPackage, reviews, advisories] = await Promise.all([
@@ -63,6 +65,7 @@ export async function renderPackagePage(
     advisories: advisories.filter(({ destinationId }) =>
       destinationIds.includes(destinationId),
     ),
+    enquiryForm: buildEnquiryFormView(toIndiaDate(clock.now()), rejectedForm),
     reviews: reviews.items.slice(0, REVIEW_COUNT).map(buildReviewCard),
   });
 }

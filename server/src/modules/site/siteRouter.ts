@@ -1,9 +1,18 @@
-import { Router } from 'express';
+import express, { Router } from 'express';
 import type { Context } from '../../context.ts';
-import { NotFoundError } from '../../http/errors.ts';
-import { handlePageError, sendPage } from '../../http/htmlPages.ts';
+import { NotFoundError, RequestError } from '../../http/errors.ts';
+import {
+  handlePageError,
+  renderNoticePage,
+  sendPage,
+  type Notice,
+} from '../../http/htmlPages.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
+import { parseInput } from '../../http/parseInput.ts';
+import { LOST_ENQUIRY_RETENTION_DAYS } from '../../shared/enquiryRules.ts';
+import { submitEnquiry } from '../enquiries/submitEnquiry.ts';
 import { ERASURE_DELAY_DAYS } from '../users/schemas.ts';
+import { enquiryFormSchema, parseEnquiryForm } from './enquiryForm.ts';
 import { renderHomePage } from './homePage.ts';
 import { renderPackageListPage } from './packageListPage.ts';
 import { renderPackagePage } from './packagePage.ts';
@@ -26,6 +35,7 @@ const INFORMATION_PAGES: Record<string, SitePage & { path: string }> = {
     path: '/privacy',
     title: 'Privacy policy',
     erasureDelayDays: ERASURE_DELAY_DAYS,
+    lostEnquiryRetentionDays: LOST_ENQUIRY_RETENTION_DAYS,
   },
   'refund-policy': {
     path: '/refund-policy',
@@ -36,6 +46,19 @@ const INFORMATION_PAGES: Record<string, SitePage & { path: string }> = {
     title: 'Shipping and delivery',
   },
 };
+
+const ENQUIRY_SENT_NOTICE: Notice = {
+  tone: 'success',
+  title: 'Enquiry sent',
+  message: "Thank you. We'll call or WhatsApp you with a quotation.",
+  action: { label: 'See more trips', url: '/trips' },
+};
+
+function parsePackageId(params: unknown): string {
+  const { data } = idParamsSchema.safeParse(params);
+  if (!data) throw new NotFoundError('trip');
+  return data.id;
+}
 
 export function createSiteRouter(context: Context): Router {
   const router = Router();
@@ -53,9 +76,34 @@ export function createSiteRouter(context: Context): Router {
   });
 
   router.get('/trips/:id', async (request, response) => {
-    const params = idParamsSchema.safeParse(request.params);
-    if (!params.success) throw new NotFoundError('trip');
-    sendPage(response, await renderPackagePage(context, params.data.id));
+    sendPage(
+      response,
+      await renderPackagePage(context, parsePackageId(request.params)),
+    );
+  });
+
+  router.post('/trips/:id', express.urlencoded(), async (request, response) => {
+    const packageId = parsePackageId(request.params);
+    const values = parseInput(enquiryFormSchema, request.body ?? {});
+    try {
+      await submitEnquiry(
+        context,
+        { source: 'site', userId: null, ipAddress: String(request.ip) },
+        parseEnquiryForm(packageId, values),
+      );
+      response.redirect(303, '/enquiry-sent');
+    } catch (error) {
+      if (!(error instanceof RequestError)) throw error;
+      const page = await renderPackagePage(context, packageId, {
+        values,
+        error,
+      });
+      sendPage(response.status(error.status), page);
+    }
+  });
+
+  router.get('/enquiry-sent', (_request, response) => {
+    sendPage(response, renderNoticePage(ENQUIRY_SENT_NOTICE));
   });
 
   for (const [templateName, page] of Object.entries(INFORMATION_PAGES)) {
