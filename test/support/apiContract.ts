@@ -114,16 +114,6 @@ export function listSchemaErrors(schemaName: string, value: unknown) {
   return validateJson(schema, value, schemaName);
 }
 
-/** The app sends a list of objects, such as a quote's `children`, as JSON. */
-function parseJsonLists(query: Record<string, string>) {
-  return Object.fromEntries(
-    Object.entries(query).map(([name, value]) => [
-      name,
-      /^\[[{\]]/.test(value) ? JSON.parse(value) : value,
-    ]),
-  );
-}
-
 export function listRequestErrors({ route, query, body }): string[] {
   const operation = findOperation(route);
   if (!operation) return [`${route} is not in openapi.json`];
