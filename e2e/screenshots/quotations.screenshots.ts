@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
+import {
+  findButton,
+  findLabel,
+  findText,
+  openTab,
+  pressButton,
+  readSharedText,
+  signIn,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from './capture';
+import { STAFF_EMAIL } from '../support/scenario';
+import { captureLargeText, captureScreen } from './capture';
 
 const MAX_PAGE_BYTES = 250_000;
 
@@ -79,7 +89,7 @@ test("the customer's page", async ({ browser, page, scenario }) => {
   await capturePage(page, '01-open', 'Made for');
   await page.getByText('Luxury ·').click();
   await capturePage(page, '02-price', 'Honeymoon offer');
-  await capturePage(page, '03-days', 'Day by day');
+  await capturePage(page, '03-days', "What's included");
   await page.getByText('Who is travelling?').click();
   await capturePage(page, '04-names', 'Read the terms');
 
@@ -107,4 +117,67 @@ test("the customer's page", async ({ browser, page, scenario }) => {
   await scenario.advanceClock(8 * 24 * 60 * 60);
   await page.reload();
   await capturePage(page, '09-expired', 'has expired');
+});
+
+async function captureStep(
+  page: Page,
+  name: string,
+  expectedText: string | RegExp,
+) {
+  await expect(findText(page, expectedText).first()).toBeVisible();
+  await captureScreen(page, `quotations/staff-${name}`);
+}
+
+async function openEnquiry(page: Page, name: string) {
+  await signIn(page, STAFF_EMAIL);
+  await openTab(page, 'Inbox');
+  await openTab(page, 'Enquiries');
+  await findText(page, name).click();
+}
+
+test('the editor', async ({ page, scenario }) => {
+  await createEnquiry(scenario);
+  await openEnquiry(page, 'Neha Kapoor');
+  await captureStep(page, '01-enquiry', 'Make a quote');
+  await pressButton(page, 'Make a quote');
+  await pressButton(page, /^Luxury/);
+  await pressButton(page, 'Add a discount or a charge');
+  await findLabel(page, 'Amount').fill('1000');
+  await findLabel(page, 'What it is for').fill('Honeymoon offer');
+  await captureStep(page, '02-discount', 'Change the price');
+  await pressButton(page, 'Add');
+  await captureStep(page, '03-option', '₹40,000');
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Day by day/);
+  await findLabel(page, 'Day 1 heading').fill('Straight to Gulmarg');
+  await captureStep(page, '04-days', 'Undo');
+  await pressButton(page, 'Done');
+  await captureStep(page, '05-overview', '₹40,000');
+  await captureLargeText(page, 'quotations/staff-05-overview');
+  await pressButton(page, /^Winter in Kashmir/);
+  await captureStep(page, '06-trip', 'Start date');
+  await pressButton(page, 'Done');
+  await pressButton(page, /now, the rest/);
+  await captureStep(page, '07-terms', 'Payment terms');
+  await pressButton(page, 'Use these terms');
+  await pressButton(page, /^Valid for/);
+  await captureStep(page, '08-validity', 'How long is it valid?');
+  await findText(page, 'Valid for 3 days').click();
+  await pressButton(page, /^Copy an earlier quote/);
+  await captureStep(page, '09-copy', /options/);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Preview');
+  await captureStep(page, '10-preview', 'Made for Neha Kapoor');
+  await readSharedText(page, 'Send another way');
+  await findButton(page, 'Withdraw').scrollIntoViewIfNeeded();
+  await captureStep(page, '11-sent', 'Revise');
+  await pressButton(page, 'Send again');
+  await captureStep(page, '12-send-again', 'Send the quote');
+});
+
+test("the traveller's card", async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'Trips');
+  await expect(findText(page, 'Your quotations')).toBeVisible();
+  await captureScreen(page, 'quotations/trips');
 });

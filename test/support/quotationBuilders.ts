@@ -1,4 +1,5 @@
 import { buildTier, buildTravelPackage } from './builders';
+import { buildEnquiryDetail } from './enquiryBuilders';
 
 const TIERS = [
   buildTier({ id: 'tier-1', name: 'Deluxe', pricePerPersonPaise: 13_500_00 }),
@@ -92,29 +93,10 @@ export function buildQuotation(overrides = {}) {
 
 /** It names the package, the date and the party. */
 export function buildQuotableEnquiry(overrides = {}) {
-  return {
-    id: 'enquiry-1',
-    source: 'site',
-    userId: null,
-    name: 'Neha Sethi',
-    phone: '+919811122334',
+  return buildEnquiryDetail({
     packageId: 'package-1',
-    packageTitle: 'Winter in Kashmir',
     startDate: '2027-04-10',
     travellers: 2,
-    children: [],
-    message: '',
-    notes: '',
-    assigneeId: null,
-    assigneeName: null,
-    followUpDate: null,
-    status: 'new',
-    lostReason: null,
-    isErased: false,
-    createdAt: '2027-03-01T04:00:00Z',
-    earlierCount: 0,
-    latestQuotation: null,
-    earlierEnquiries: [],
     ...overrides,
-  };
+  });
 }

@@ -11,6 +11,7 @@ import { Header } from '../../components/layout/Header';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
+import { QuotationCard } from '../../components/quotations/QuotationCard';
 import {
   usePagedQuery,
   type PagedQuery,
@@ -73,6 +74,8 @@ interface TripListProps extends TabScreenProps<'Trips'> {
 function TripList({ navigation, query }: TripListProps): ReactNode {
   const waitlist = useQuery(api.endpoints.listWaitlistEntries, undefined);
   const waitlistEntries = waitlist.data?.items ?? [];
+  const quotationQuery = useQuery(api.endpoints.listMyQuotations, {});
+  const quotations = quotationQuery.data?.items ?? [];
   const bookings = query.data?.items ?? [];
   const upcoming = listUpcomingBookings(bookings);
   const past = bookings.filter(isPast);
@@ -86,28 +89,45 @@ function TripList({ navigation, query }: TripListProps): ReactNode {
       query={{
         ...query,
         data: query.data && { ...query.data, items: [...upcoming, ...past] },
-        refetch: () => Promise.all([query.refetch(), waitlist.refetch()]),
+        refetch: () =>
+          Promise.all([
+            query.refetch(),
+            waitlist.refetch(),
+            quotationQuery.refetch(),
+          ]),
       }}
       itemHeight={106}
       header={
-        waitlistEntries.length > 0 && (
-          <Section title={t('trips.waitlist')}>
-            {waitlistEntries.map((entry) => (
-              <WaitlistCard
-                key={
-                  entry.departureId ?? `${entry.packageId}/${entry.startDate}`
-                }
-                entry={entry}
-                onBook={() =>
-                  navigation.navigate('BookingForm', {
-                    packageId: entry.packageId,
-                    ...toDateRequest(entry),
-                    travellers: entry.travellers,
-                  })
-                }
-              />
-            ))}
-          </Section>
+        quotations.length + waitlistEntries.length > 0 && (
+          <>
+            {quotations.length > 0 && (
+              <Section title={t('quotations.title')}>
+                {quotations.map((quotation) => (
+                  <QuotationCard key={quotation.id} quotation={quotation} />
+                ))}
+              </Section>
+            )}
+            {waitlistEntries.length > 0 && (
+              <Section title={t('trips.waitlist')}>
+                {waitlistEntries.map((entry) => (
+                  <WaitlistCard
+                    key={
+                      entry.departureId ??
+                      `${entry.packageId}/${entry.startDate}`
+                    }
+                    entry={entry}
+                    onBook={() =>
+                      navigation.navigate('BookingForm', {
+                        packageId: entry.packageId,
+                        ...toDateRequest(entry),
+                        travellers: entry.travellers,
+                      })
+                    }
+                  />
+                ))}{' '}
+              </Section>
+            )}{' '}
+          </>
         )
       }
       renderItem={(booking) => {

@@ -19,9 +19,14 @@ import { EnquiryBadge } from './EnquiryBadge';
 interface EnquiryCardProps {
   enquiry: Enquiry;
   onOpen: () => void;
+  onQuote: () => void;
 }
 
-export function EnquiryCard({ enquiry, onOpen }: EnquiryCardProps): ReactNode {
+export function EnquiryCard({
+  enquiry,
+  onOpen,
+  onQuote,
+}: EnquiryCardProps): ReactNode {
   const { callPhone, openWhatsApp } = useExternalLinks();
   const {
     name,
@@ -73,8 +78,8 @@ export function EnquiryCard({ enquiry, onOpen }: EnquiryCardProps): ReactNode {
             compact
             grow
             variant="tonal"
-            label={enquiry.latestQuotation ? 'Open the quote' : 'Open'}
-            onPress={onOpen}
+            label={enquiry.latestQuotation ? 'Open the quote' : 'Make a quote'}
+            onPress={enquiry.latestQuotation ? onOpen : onQuote}
           />
         </Row>
       )}

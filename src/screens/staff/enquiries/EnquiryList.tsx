@@ -38,10 +38,15 @@ const FILTERS = [
 
 interface EnquiryListProps {
   onOpen: (enquiryId: string) => void;
+  onQuote: (enquiryId: string) => void;
   onAdd: () => void;
 }
 
-export function EnquiryList({ onOpen, onAdd }: EnquiryListProps): ReactNode {
+export function EnquiryList({
+  onOpen,
+  onQuote,
+  onAdd,
+}: EnquiryListProps): ReactNode {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>(FILTERS[0]);
   const { text, setText, search } = useSearchText();
   const query = usePagedQuery(api.endpoints.listEnquiries, {
@@ -74,7 +79,11 @@ export function EnquiryList({ onOpen, onAdd }: EnquiryListProps): ReactNode {
         </>
       }
       renderItem={(enquiry) => (
-        <EnquiryCard enquiry={enquiry} onOpen={() => onOpen(enquiry.id)} />
+        <EnquiryCard
+          enquiry={enquiry}
+          onOpen={() => onOpen(enquiry.id)}
+          onQuote={() => onQuote(enquiry.id)}
+        />
       )}
       empty={
         <EmptyState

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ListRow } from '../../../components/controls/ListRow';
 import { Notice } from '../../../components/feedback/Notice';
@@ -15,6 +16,7 @@ import { formatInstant } from '../../../utils/dates';
 import { formatPhone } from '../../../utils/phoneNumbers';
 import { joinDetails } from '../../../utils/text';
 import { ContactBar } from '../bookings/ContactBar';
+import { QuotationsSection } from '../quotations/QuotationsSection';
 import { describeEnquiryTrip } from './describeEnquiry';
 import { EnquiryBadge } from './EnquiryBadge';
 import { FollowUpSection } from './FollowUpSection';
@@ -27,6 +29,8 @@ export function StaffEnquiryScreen({
 }: ScreenProps<'StaffEnquiry'>): ReactNode {
   const { enquiryId } = route.params;
   const query = useQuery(api.endpoints.getEnquiry, { id: enquiryId });
+  const editQuotation = (quotationId?: string): void =>
+    navigation.navigate('QuotationEditor', { enquiryId, quotationId });
   return (
     <QueryScreen
       query={query}
@@ -36,6 +40,16 @@ export function StaffEnquiryScreen({
     >
       {(enquiry) => (
         <Screen
+          footer={
+            !enquiry.isErased &&
+            !enquiry.latestQuotation && (
+              <Button
+                needsNetwork
+                label="Make a quote"
+                onPress={() => editQuotation()}
+              />
+            )
+          }
           header={
             <Header
               title={enquiry.name}
@@ -75,6 +89,15 @@ export function StaffEnquiryScreen({
               />
             )}
             <RequestCard enquiry={enquiry} />
+            {enquiry.latestQuotation && (
+              <QuotationsSection
+                enquiryId={enquiryId}
+                onEdit={editQuotation}
+                onOpenBooking={(bookingId) =>
+                  navigation.navigate('StaffBooking', { bookingId })
+                }
+              />
+            )}
             {!enquiry.isErased && <FollowUpSection enquiry={enquiry} />}
             <EarlierEnquiries
               enquiries={enquiry.earlierEnquiries}

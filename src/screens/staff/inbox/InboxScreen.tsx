@@ -60,6 +60,9 @@ export function InboxScreen({
           onOpen={(enquiryId) =>
             navigation.navigate('StaffEnquiry', { enquiryId })
           }
+          onQuote={(enquiryId) =>
+            navigation.navigate('QuotationEditor', { enquiryId })
+          }
           onAdd={addEnquiry}
         />
       )}
