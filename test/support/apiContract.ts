@@ -89,6 +89,16 @@ function buildQuerySchema({ parameters = [] }) {
   };
 }
 
+/** The app sends a list parameter as one JSON array. */
+function parseJsonLists(query: Record<string, string>) {
+  return Object.fromEntries(
+    Object.entries(query).map(([name, text]) => [
+      name,
+      /^\[({.*})?\]$/.test(text) ? JSON.parse(text) : text,
+    ]),
+  );
+}
+
 function getJsonSchema(message) {
   return message?.content?.['application/json']?.schema;
 }
