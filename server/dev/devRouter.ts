@@ -32,7 +32,7 @@ export function createDevRouter(
       context.pool,
       request.params.providerRef,
     );
-    if (!payment) throw new NotFoundError('payment');
+    if (!payment) throw new NotFoundError('notFound.payment');
     const result = parseInput(orderResultSchema, request.body);
     await context.paymentGateway.setOrderResult(payment.providerRef, result);
     return payment;

@@ -6,6 +6,7 @@ import type { PaymentGateway } from './integrations/payments/paymentGateway.ts';
 import type { PushSender } from './integrations/push/pushSender.ts';
 import type { WeatherProvider } from './integrations/weather/weatherProvider.ts';
 import type { Clock } from './utils/clock.ts';
+import type { Locale } from './shared/locales.ts';
 
 /** What an entry point hands to the server, and the server to each use case. */
 export interface Context {
@@ -36,6 +37,8 @@ export interface Session {
   role: 'traveller' | 'staff';
   /** Read for each request, so a demotion applies to the next one. */
   isManager: boolean;
+  /** The account's language, for a socket, which has no `Accept-Language`. */
+  locale: Locale;
 }
 
 export type SessionLookup = (

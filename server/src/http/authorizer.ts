@@ -55,10 +55,8 @@ export function createAuthorizer(
   async function createSessionError(request: Request): Promise<RequestError> {
     const token = getBearerToken(request);
     return token && (await isErasedSession(context, token))
-      ? new RequestError(
-          401,
-          'account_erased',
-          'Your account has been deleted.',
+      ? new RequestError(401, 'account_erased', (t) =>
+          t('errors.accountErased'),
         )
       : new UnauthorizedError();
   }

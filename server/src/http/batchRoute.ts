@@ -76,7 +76,7 @@ async function readBody(
     });
     return parseResponse(responseSchema, result);
   }
-  throw new NotFoundError('page');
+  throw new NotFoundError('notFound.page');
 }
 
 async function runRead(

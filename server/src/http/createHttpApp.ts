@@ -48,7 +48,7 @@ export function createHttpApp(
   });
   app.use(createPageAssetRouter(), ...routers);
   app.use(() => {
-    throw new NotFoundError('page');
+    throw new NotFoundError('notFound.page');
   });
   app.use(handleNavigationError, handleError);
   return app;

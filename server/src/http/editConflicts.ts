@@ -1,6 +1,8 @@
 import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { ConflictError } from './errors.ts';
+import { getTranslator, renderText, type LocalizedText } from '../i18n/i18n.ts';
+import type { Locale } from '../shared/locales.ts';
 
 const MAX_SHOWN_VALUE_LENGTH = 120;
 
@@ -16,7 +18,10 @@ export const expectedValuesSchema = z
 export type ExpectedValues = z.output<typeof expectedValuesSchema>;
 
 /** A field's name on the screen, and its value unless that has no short form. */
-type FieldSummary = [label: string, value?: string | number | boolean | null];
+type FieldSummary = [
+  label: LocalizedText,
+  value?: string | number | boolean | null,
+];
 
 export type FieldSummaries<Changes> = Record<
   Exclude<keyof Changes, 'expected'>,
@@ -27,10 +32,15 @@ function toJsonValues(record: object): Record<string, unknown> {
   return JSON.parse(JSON.stringify(record)) as Record<string, unknown>;
 }
 
-function formatFieldLine([label, value]: FieldSummary): string {
+function formatFieldLine(
+  [labelText, value]: FieldSummary,
+  locale: Locale,
+): string {
+  const label = renderText(labelText, locale);
   if (value === undefined || String(value).length > MAX_SHOWN_VALUE_LENGTH)
     return `• ${label}`;
-  if (value === null || value === '') return `• ${label}: empty`;
+  if (value === null || value === '')
+    return `• ${label}: ${getTranslator(locale)('errors.emptyValue')}`;
   if (typeof value === 'boolean') return `• ${label}: ${value ? 'on' : 'off'}`;
   return `• ${label}: ${value}`;
 }
@@ -57,17 +67,17 @@ export function assertNoEditConflict<Stored extends object>(
 
   const names = conflicts.map(([name]) => name);
   // The other change can be the same user's, from a request whose response was lost.
-  const message = [
-    'Another change was saved while you were editing:',
-    ...conflicts.map(([, summary]) => formatFieldLine(summary)),
-    'Save again to replace it with yours.',
-  ].join('\n');
+  const message: LocalizedText = (t, locale) =>
+    [
+      t('errors.editConflict'),
+      ...conflicts.map(([, summary]) => formatFieldLine(summary, locale)),
+      t('errors.editConflictAdvice'),
+    ].join('\n');
+  const fieldMessage: LocalizedText = (t) => t('errors.fieldConflict');
   const error = new ConflictError(
     'edit_conflict',
     message,
-    Object.fromEntries(
-      names.map((name) => [name, 'Someone else has changed this.']),
-    ),
+    Object.fromEntries(names.map((name) => [name, fieldMessage])),
   );
   error.currentValues = pick(beforeValues, names);
   throw error;

@@ -11,29 +11,20 @@ import { getRequestLocale } from './requestLocale.ts';
 export function toRequestError(error: unknown): RequestError {
   if (error instanceof RequestError) return error;
   if (isDatabaseTimeout(error))
-    return new UnavailableError(
-      "We're busy just now. Please try again.",
-      error,
-    );
+    return new UnavailableError((t) => t('errors.busy'), error);
 
   // Express and its body parsers mark a client's mistake with `expose`.
   const { status, expose } = error as { status?: number; expose?: boolean };
-  if (expose && status === 404) return new NotFoundError('file');
+  if (expose && status === 404) return new NotFoundError('notFound.file');
   if (expose && status === 413) {
-    return new RequestError(413, 'too_large', 'That is too large to send.');
+    return new RequestError(413, 'too_large', (t) => t('errors.tooLarge'));
   }
   if (error instanceof URIError || (status && expose)) {
-    return new RequestError(
-      status ?? 400,
-      'invalid_input',
-      "We couldn't read that request.",
+    return new RequestError(status ?? 400, 'invalid_input', (t) =>
+      t('errors.unreadable'),
     );
   }
-  return new RequestError(
-    500,
-    'internal_error',
-    'Something went wrong on our side. Please try again.',
-  );
+  return new RequestError(500, 'internal_error', (t) => t('errors.internal'));
 }
 
 /** Sets the status and headers for `error`; the caller sends the body. */

@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { renderText, type LocalizedText } from '../i18n/i18n.ts';
 import type { Locale } from '../shared/locales.ts';
+import type { ParseKeys } from 'i18next';
 
 export const errorResponseSchema = z
   .object({
@@ -47,26 +48,31 @@ export class RequestError extends Error {
 
 export class InvalidInputError extends RequestError {
   constructor(fieldErrors: FieldErrors) {
-    const [message = 'Check what you entered.'] = Object.values(fieldErrors);
-    super(400, 'invalid_input', message, fieldErrors);
+    const [message] = Object.values(fieldErrors);
+    super(
+      400,
+      'invalid_input',
+      message ?? ((t) => t('errors.invalidInput')),
+      fieldErrors,
+    );
   }
 }
 
 export class UnauthorizedError extends RequestError {
-  constructor(message: LocalizedText = 'Please sign in to continue.') {
+  constructor(message: LocalizedText = (t) => t('errors.signIn')) {
     super(401, 'unauthorized', message);
   }
 }
 
 export class ForbiddenError extends RequestError {
   constructor() {
-    super(403, 'forbidden', 'Only staff can do this.');
+    super(403, 'forbidden', (t) => t('errors.staffOnly'));
   }
 }
 
 export class NotFoundError extends RequestError {
-  constructor(resourceName: string) {
-    super(404, 'not_found', `We couldn't find that ${resourceName}.`);
+  constructor(messageKey: Extract<ParseKeys, `notFound.${string}`>) {
+    super(404, 'not_found', (t) => t(messageKey));
   }
 }
 
@@ -80,7 +86,7 @@ export class ConflictError extends RequestError {
 export class RateLimitError extends RequestError {
   constructor(
     readonly retryAfterSeconds: number,
-    message: LocalizedText = 'Too many attempts. Wait a minute and try again.',
+    message: LocalizedText = (t) => t('errors.rateLimited'),
   ) {
     super(429, 'rate_limited', message);
   }

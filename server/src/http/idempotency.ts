@@ -34,9 +34,8 @@ export async function findEarlierResult<Result>(
   );
   if (!row?.requestHash || row.requestHash === idempotentRequest.requestHash)
     return row?.result;
-  throw new ConflictError(
-    'idempotency_key_reused',
-    'Your earlier attempt was saved, with other details. Check it before you try again.',
+  throw new ConflictError('idempotency_key_reused', (t) =>
+    t('errors.idempotencyKeyReused'),
   );
 }
 

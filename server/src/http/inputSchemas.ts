@@ -1,17 +1,10 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
-import {
-  MAX_NAME_LENGTH,
-  NAME_MESSAGE,
-  normalizePersonName,
-} from '../shared/personNames.ts';
-import {
-  MOBILE_PHONE_MESSAGE,
-  parseMobilePhone,
-  parsePhone,
-} from '../shared/phoneNumbers.ts';
+import { MAX_NAME_LENGTH, normalizePersonName } from '../shared/personNames.ts';
+import { parseMobilePhone, parsePhone } from '../shared/phoneNumbers.ts';
 import { parseTimeOfDay } from '../shared/timeOfDay.ts';
 import { normalizeTypedText, trimText } from '../shared/typedText.ts';
+import { toMessageKey } from '../i18n/i18n.ts';
 
 export const MAX_AMOUNT_PAISE = 1_00_00_000_00;
 const MIN_YEAR = 2000;
@@ -25,28 +18,28 @@ function hasSupportedYear(isoText: string): boolean {
 }
 
 export const calendarDateSchema = z.iso
-  .date('Enter a valid date.')
-  .refine(hasSupportedYear, 'Check the year.');
+  .date(toMessageKey('input.date'))
+  .refine(hasSupportedYear, toMessageKey('input.year'));
 
 /** Both dates are included, in India time. */
 export const dateRangeSchema = z
   .object({ startDate: calendarDateSchema, endDate: calendarDateSchema })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
-    error: "The last day can't be before the first.",
+    error: toMessageKey('input.dateOrder'),
   });
 
 export type DateRange = z.output<typeof dateRangeSchema>;
 
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Enter a valid date and time.' })
-  .refine(hasSupportedYear, 'Check the year.')
+  .refine(hasSupportedYear, toMessageKey('input.year'))
   .transform((text) => new Date(text));
 
 export const paiseSchema = z
-  .int('Enter an amount in rupees.')
-  .min(0, "The amount can't be negative.")
-  .max(MAX_AMOUNT_PAISE, 'Enter at most ₹1,00,00,000.');
+  .int(toMessageKey('input.amount'))
+  .min(0, toMessageKey('input.negativeAmount'))
+  .max(MAX_AMOUNT_PAISE, toMessageKey('input.maxAmount'));
 
 /** Trimmed text, which may be empty unless the caller adds `.min(1)`. */
 export function createTextSchema(maxLength: number): z.ZodString {
@@ -58,7 +51,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
       // PostgreSQL stores neither NUL nor an unpaired surrogate.
       .refine(
         (text) => !/[\0\p{Surrogate}]/u.test(text),
-        "This has a character that we can't save.",
+        toMessageKey('input.character'),
       )
   );
 }
@@ -70,7 +63,7 @@ export function createNormalizedTextSchema(maxLength: number): z.ZodString {
 
 export const personNameSchema = createTextSchema(MAX_NAME_LENGTH)
   .overwrite(normalizePersonName)
-  .min(1, NAME_MESSAGE);
+  .min(1, toMessageKey('input.name'));
 
 /** Reports `message` when `parseText` returns undefined. */
 function createParsedTextSchema(
@@ -88,7 +81,7 @@ function createParsedTextSchema(
 /** Normalises to E.164. */
 export const mobilePhoneSchema = createParsedTextSchema(
   (text) => parseMobilePhone(text, parsePhoneNumberFromString)?.number,
-  MOBILE_PHONE_MESSAGE,
+  toMessageKey('input.mobilePhone'),
 );
 
 /** Also accepts the landline or toll-free number of a business. */
@@ -100,10 +93,10 @@ export const businessPhoneSchema = createParsedTextSchema(
 /** Normalises to `HH:mm`. */
 export const timeOfDaySchema = createParsedTextSchema(
   parseTimeOfDay,
-  'Enter a time, such as 10:30 am.',
+  toMessageKey('input.time'),
 );
 
-const EMAIL_MESSAGE = 'Enter an email address, such as name@gmail.com.';
+const EMAIL_MESSAGE = toMessageKey('input.email');
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)

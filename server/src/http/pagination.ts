@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from './inputSchemas.ts';
 import { PAGE_SIZE } from '../database/keyset.ts';
+import { toMessageKey } from '../i18n/i18n.ts';
 
 export interface Page<Item> {
   items: Item[];
@@ -31,7 +32,10 @@ export function createCursorSchema<Key>(
           JSON.parse(Buffer.from(cursor, 'base64url').toString()),
         );
       } catch {
-        context.addIssue({ code: 'custom', message: 'Reload the list.' });
+        context.addIssue({
+          code: 'custom',
+          message: toMessageKey('input.cursor'),
+        });
         return z.NEVER;
       }
     })

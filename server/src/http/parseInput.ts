@@ -6,17 +6,17 @@ import { toMessageKey, resolveMessage } from '../i18n/i18n.ts';
 function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined) return toMessageKey('input.required');
   if (issue.code === 'too_big') {
-    return `Enter at most ${issue.maximum}${getUnitSuffix(issue.origin)}.`;
+    const key =
+      issue.origin === 'string' ? 'input.maxLength' : 'input.maxValue';
+    return toMessageKey(key, { limit: issue.maximum });
   }
   if (issue.code === 'too_small') {
     if (issue.input === '') return toMessageKey('input.required');
-    return `Enter at least ${issue.minimum}${getUnitSuffix(issue.origin)}.`;
+    const key =
+      issue.origin === 'string' ? 'input.minLength' : 'input.minValue';
+    return toMessageKey(key, { limit: issue.minimum });
   }
   return toMessageKey('input.invalid');
-}
-
-function getUnitSuffix(origin: string): string {
-  return origin === 'string' ? ' characters' : '';
 }
 
 export function parseInput<Output>(

@@ -50,7 +50,7 @@ export function parseUrlInput(
   input: { params: unknown; query: unknown },
 ): Record<'params' | 'query', Record<string, unknown>> {
   const params = (route.params ?? emptySchema).safeParse(input.params);
-  if (!params.success) throw new NotFoundError('page');
+  if (!params.success) throw new NotFoundError('notFound.page');
   return {
     params: params.data,
     query: parseInput(route.query ?? emptySchema, input.query),

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { createInstance, type ParseKeys, type TFunction } from 'i18next';
 import { selectTranslations, type Locale } from '../shared/locales.ts';
 import * as features from './resources/index.ts';
@@ -35,10 +36,16 @@ export function renderText(text: LocalizedText, locale: Locale): string {
 }
 
 /** For a zod message, which has to be a string. `resolveMessage` reverses it. */
-export function toMessageKey(key: ParseKeys): string {
-  return key;
+export function toMessageKey(
+  key: ParseKeys,
+  parameters: Record<string, number | bigint> = {},
+): string {
+  return `${key}?${new URLSearchParams(mapValues(parameters, String)).toString()}`;
 }
 
 export function resolveMessage(message: string): LocalizedText {
-  return i18n.exists(message) ? (t) => t(message as ParseKeys) : message;
+  const [key = '', query] = message.split('?');
+  if (query === undefined || !i18n.exists(key)) return message;
+  const parameters = Object.fromEntries(new URLSearchParams(query));
+  return (t) => t(key as ParseKeys, { replace: parameters });
 }

@@ -10,6 +10,7 @@ import type {
   SocketHandler,
 } from './socketEvents.ts';
 import { sendMessage } from './socketRegistry.ts';
+import { renderText } from '../i18n/i18n.ts';
 
 const MAX_QUEUED_MESSAGES = 50;
 const CLOSE_CODE_INVALID_PAYLOAD = 1007;
@@ -42,20 +43,21 @@ async function handleEnvelope(
   connection: Connection,
   envelope: Envelope,
 ): Promise<SocketEvent | undefined> {
+  let session: Session | undefined;
   try {
-    const session = await connection.authorizeMessage();
+    session = await connection.authorizeMessage();
     if (!session) throw new UnauthorizedError();
     const handler = connection.handlers.find(
       ({ schema }) => schema.shape.type.value === envelope.type,
     );
-    if (!handler) throw new NotFoundError('action');
+    if (!handler) throw new NotFoundError('notFound.action');
     return await handler.handle(
       context,
       session,
       parseInput(handler.schema, envelope),
     );
   } catch (error) {
-    const { status, code, message } = toRequestError(error);
+    const { status, code, text } = toRequestError(error);
     if (status >= 500) {
       context.logger.error(
         { err: error, type: envelope.type },
@@ -66,7 +68,7 @@ async function handleEnvelope(
       type: 'error',
       requestId: envelope.requestId,
       code,
-      message,
+      message: renderText(text, session?.locale ?? 'en'),
     } satisfies z.input<typeof socketErrorEventSchema>;
   }
 }

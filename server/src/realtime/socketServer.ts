@@ -165,7 +165,7 @@ export function createSocketServer(
       upgrade.request.url ?? '',
       context.config.publicBaseUrl,
     );
-    if (url?.pathname !== '/ws') throw new NotFoundError('page');
+    if (url?.pathname !== '/ws') throw new NotFoundError('notFound.page');
     const token = url.searchParams.get('token');
     await (token === null
       ? upgradeGuest(upgrade)

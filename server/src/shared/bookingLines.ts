@@ -42,6 +42,28 @@ export function buildLine(
   };
 }
 
+/** By the description that the server stores. What staff typed is shown as typed. */
+const HINDI_DESCRIPTIONS = new Map([
+  ['Extra bed', 'अतिरिक्त बेड'],
+  ['Single room', 'सिंगल कमरा'],
+  ['Child, no bed', 'बच्चा, बिना बेड'],
+  ['Young child', 'छोटा बच्चा'],
+  ['Flash deal', 'फ़्लैश डील'],
+  ['Agreed price', 'तय कीमत'],
+  ['Discount', 'छूट'],
+  ['Kept from the refund', 'रिफ़ंड में से कटौती'],
+  ['Added in the app', 'ऐप में जोड़ा गया'],
+]);
+
+/** For a line's `description` or `reason`. */
+export function translateLineText(text: string, locale: Locale): string {
+  if (locale === 'en') return text;
+  return (
+    HINDI_DESCRIPTIONS.get(text) ??
+    text.replace(/^Cancellation fee(?=, \d+%$)/, 'रद्द करने का शुल्क')
+  );
+}
+
 const LINE_TEXT = {
   en: {
     removed: (label: string) => `Less: ${label}`,
@@ -59,7 +81,8 @@ export function formatLineLabel(
   line: BookingLine,
   locale: Locale = 'en',
 ): string {
-  const { kind, description, quantity, unitPricePaise } = line;
+  const { kind, quantity, unitPricePaise } = line;
+  const description = translateLineText(line.description, locale);
   const text = LINE_TEXT[locale];
   if (quantity < 0)
     return text.removed(

@@ -1,4 +1,5 @@
 import { formatRupees } from './rupees.ts';
+import type { Locale } from './locales.ts';
 
 interface ChangeOutcome {
   previousTotalPaise: number;
@@ -7,19 +8,37 @@ interface ChangeOutcome {
   refundPaise: number;
 }
 
-function describeAmounts({
-  previousTotalPaise,
-  totalPaise,
-  duePaise,
-  refundPaise,
-}: ChangeOutcome): string {
-  if (totalPaise === previousTotalPaise) return 'Your price stays the same.';
+const OUTCOME_TEXT = {
+  en: {
+    samePrice: 'Your price stays the same.',
+    refund: (total: string, amount: string) =>
+      `The total is now ${total}, so we owe you ${amount}.`,
+    due: (total: string, amount: string) =>
+      `The total is now ${total}, with ${amount} left to pay.`,
+    paid: (total: string) => `The total is now ${total}, and it is fully paid.`,
+    endDate: (date: string) => `Your trip now ends on ${date}.`,
+  },
+  hi: {
+    samePrice: 'आपकी कीमत वही रहेगी।',
+    refund: (total: string, amount: string) =>
+      `कुल रकम अब ${total} है, इसलिए हमें आपको ${amount} लौटाने हैं।`,
+    due: (total: string, amount: string) =>
+      `कुल रकम अब ${total} है, जिसमें से ${amount} देना बाकी है।`,
+    paid: (total: string) => `कुल रकम अब ${total} है, और पूरा भुगतान हो चुका है।`,
+    endDate: (date: string) => `आपकी यात्रा अब ${date} को खत्म होगी।`,
+  },
+};
+
+function describeAmounts(
+  { previousTotalPaise, totalPaise, duePaise, refundPaise }: ChangeOutcome,
+  locale: Locale,
+): string {
+  const text = OUTCOME_TEXT[locale];
+  if (totalPaise === previousTotalPaise) return text.samePrice;
   const total = formatRupees(totalPaise);
-  if (refundPaise > 0)
-    return `The total is now ${total}, so we owe you ${formatRupees(refundPaise)}.`;
-  if (duePaise > 0)
-    return `The total is now ${total}, with ${formatRupees(duePaise)} left to pay.`;
-  return `The total is now ${total}, and it is fully paid.`;
+  if (refundPaise > 0) return text.refund(total, formatRupees(refundPaise));
+  if (duePaise > 0) return text.due(total, formatRupees(duePaise));
+  return text.paid(total);
 }
 
 /** What a traveller is told, by push or by staff on WhatsApp. `newEndDate` is formatted. */
@@ -27,7 +46,8 @@ export function describeChangeOutcome(
   reason: string,
   outcome: ChangeOutcome,
   newEndDate?: string,
+  locale: Locale = 'en',
 ): string {
-  const endLines = newEndDate ? [`Your trip now ends on ${newEndDate}.`] : [];
-  return [reason, ...endLines, describeAmounts(outcome)].join('\n');
+  const endLines = newEndDate ? [OUTCOME_TEXT[locale].endDate(newEndDate)] : [];
+  return [reason, ...endLines, describeAmounts(outcome, locale)].join('\n');
 }

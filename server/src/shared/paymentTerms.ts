@@ -17,6 +17,7 @@ export function isDueOnArrival({
 
 export const MIN_PART_PAISE = 1_000_00;
 export const MAX_UPI_PAISE = 1_00_000_00;
+export const MIN_EMI_PAISE = 3_000_00;
 
 const PART_ERRORS = {
   en: {

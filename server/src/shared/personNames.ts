@@ -1,7 +1,6 @@
 import { removeInvisibleExceptJoiners } from './typedText.ts';
 
 export const MAX_NAME_LENGTH = 80;
-export const NAME_MESSAGE = 'Enter a name.';
 
 /**
  * Returns the name to store: NFC, with single spaces and no invisible character but a

@@ -1,8 +1,5 @@
 import { normalizeTypedText } from './typedText.ts';
 
-export const MOBILE_PHONE_MESSAGE =
-  'Enter a mobile number, such as 98765 43210.';
-
 const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 
 interface PhoneNumber {

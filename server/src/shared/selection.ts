@@ -1,5 +1,4 @@
 import type {
-  AddOnChoice,
   Child,
   RateCard,
   Selection,
@@ -10,7 +9,7 @@ import type {
 
 export const MIN_ADULT_AGE = 12;
 export const BEDS_PER_ROOM = 2;
-const MAX_GUESTS_PER_ROOM = 3;
+export const MAX_GUESTS_PER_ROOM = 3;
 
 type ChildTerms = Pick<RateCard, 'freeUnderAge'>;
 
@@ -55,7 +54,7 @@ export function getRoomLimits(guestCount: number): {
 }
 
 /** Without `tierId`, the first tier. */
-function findTier<CardTier extends TierPrices>(
+export function findTier<CardTier extends TierPrices>(
   { tiers }: { tiers: CardTier[] },
   tierId: string | undefined,
 ): CardTier | undefined {
@@ -86,61 +85,4 @@ export function resolveSelection(
     })),
     addOns: request.addOns ?? [],
   };
-}
-
-function findPartyErrors(
-  rateCard: RateCard,
-  request: SelectionRequest,
-): Record<string, string> {
-  const { travellers, children = [], roomCount } = request;
-  if (children.length >= travellers)
-    return { children: 'At least one traveller must be an adult.' };
-  if (roomCount === undefined) return {};
-
-  const { minRoomCount, maxRoomCount } = getRoomLimits(
-    countGuests(rateCard, request),
-  );
-  if (roomCount < minRoomCount) {
-    return {
-      roomCount: `A room sleeps ${MAX_GUESTS_PER_ROOM} at most, so this party needs ${minRoomCount} rooms or more.`,
-    };
-  }
-  if (roomCount > maxRoomCount)
-    return { roomCount: 'There are more rooms than travellers with a bed.' };
-  return {};
-}
-
-function findAddOnError(
-  rateCard: RateCard,
-  { travellers, addOns = [] }: SelectionRequest,
-  choice: AddOnChoice,
-): [field: keyof AddOnChoice, message: string] | undefined {
-  const addOn = rateCard.addOns.find(({ id }) => id === choice.addOnId);
-  if (!addOn) return ['addOnId', "This trip doesn't have that extra."];
-  if (addOns.find(({ addOnId }) => addOnId === addOn.id) !== choice)
-    return ['addOnId', `${addOn.name} is already chosen.`];
-  if (addOn.unit === 'party' && choice.quantity > 1)
-    return ['quantity', `${addOn.name} is booked once for the whole party.`];
-  if (choice.quantity > travellers)
-    return [
-      'quantity',
-      `${addOn.name} is chosen for more people than are travelling.`,
-    ];
-  return undefined;
-}
-
-/** Returns messages by field path. With none, calculateBookingLines can price `request`. */
-export function findSelectionErrors(
-  rateCard: RateCard,
-  request: SelectionRequest,
-): Record<string, string> {
-  const errors = findPartyErrors(rateCard, request);
-  if (!findTier(rateCard, request.tierId))
-    errors.tierId =
-      "This trip doesn't have those hotels. Choose from its list.";
-  for (const [index, choice] of (request.addOns ?? []).entries()) {
-    const error = findAddOnError(rateCard, request, choice);
-    if (error) errors[`addOns.${index}.${error[0]}`] = error[1];
-  }
-  return errors;
 }

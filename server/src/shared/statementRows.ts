@@ -1,4 +1,8 @@
-import { formatLineLabel, type BookingLine } from './bookingLines.ts';
+import {
+  formatLineLabel,
+  translateLineText,
+  type BookingLine,
+} from './bookingLines.ts';
 import { isClosed, type BookingStatus } from './bookingStatuses.ts';
 import type { Statement } from './buildStatement.ts';
 import type { Locale } from './locales.ts';
@@ -83,7 +87,9 @@ export function listStatementRows(
       label: formatLineLabel(line, locale),
       amountPaise: line.amountPaise,
       heading:
-        line.reason === lines[index - 1]?.reason ? undefined : line.reason,
+        line.reason && line.reason !== lines[index - 1]?.reason
+          ? translateLineText(line.reason, locale)
+          : undefined,
     })),
     total: {
       label: labels.tripTotal,

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { payTestBooking } from '../support/builders.ts';
+import { translateLineText } from '../../src/shared/bookingLines.ts';
+import { payTestBooking, setUpHold, UNKNOWN_ID } from '../support/builders.ts';
 import { setUpReferredHold } from '../support/money.ts';
 import { recordPushes } from '../support/push.ts';
 import { readBody } from '../support/serverClient.ts';
@@ -42,4 +43,42 @@ test("a push is in the account's language", async () => {
   expect(await listPushes()).toMatchObject([
     { body: '₹500 आपके वॉलेट में आ गए हैं।' },
   ]);
+});
+
+test("a field error's limit is translated with it", async () => {
+  const traveller = await (await startTestServer()).signIn();
+
+  const response = await traveller
+    .patch('/me', { name: 'a'.repeat(81) })
+    .set('Accept-Language', 'hi');
+
+  expect(response.body.message).toBe('ज़्यादा से ज़्यादा 80 अक्षर लिखें।');
+});
+
+test('a missing record has a whole sentence', async () => {
+  const traveller = await (await startTestServer()).signIn();
+
+  const response = await traveller
+    .get(`/bookings/${UNKNOWN_ID}`)
+    .set('Accept-Language', 'hi');
+
+  expect(response.body.message).toBe('हमें वह बुकिंग नहीं मिली।');
+});
+
+test("a status push is in the account's language", async () => {
+  const { server, traveller, booking } = await setUpHold();
+  await readBody(traveller.patch('/me', { locale: 'hi' }));
+  const listPushes = await recordPushes(server, traveller);
+
+  await payTestBooking(traveller, booking);
+
+  expect(await listPushes()).toMatchObject([{ title: 'एडवांस मिल गया' }]);
+});
+
+test.each([
+  ['Extra bed', 'अतिरिक्त बेड'],
+  ['Cancellation fee, 20%', 'रद्द करने का शुल्क, 20%'],
+  ['Gondola', 'Gondola'],
+])('the price line "%s" is "%s" in Hindi', (description, expectedText) => {
+  expect(translateLineText(description, 'hi')).toBe(expectedText);
 });

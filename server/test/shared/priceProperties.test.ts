@@ -8,6 +8,7 @@ import {
 } from '../../src/shared/calculateBookingLines.ts';
 import { sumAmounts } from '../../src/shared/rupees.ts';
 import { findSelectionErrors } from '../../src/shared/selection.ts';
+import { findSelectionErrors } from '../../src/modules/bookings/creation/findSelectionErrors.ts';
 
 const rupees = fc
   .integer({ min: 100, max: 10_00_000 })

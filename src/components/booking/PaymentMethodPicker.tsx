@@ -14,6 +14,10 @@ import { RowGroup } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
 import { Section } from '../layout/Section';
 import { t } from '../../i18n/i18n';
+import {
+  MAX_UPI_PAISE,
+  MIN_EMI_PAISE,
+} from '../../../server/src/shared/paymentTerms';
 
 export type PaymentChoice =
   Pick<PaymentRequest, 'method' | 'emiMonths'> | { method: 'split' };
@@ -38,7 +42,9 @@ function listMethodOptions(offers: MethodOffers): MethodOption[] {
               amount: formatRupees(offers.upiCashbackPaise),
             })
           : t('payment.upiWithoutCashback'),
-      unavailableReason: offers.upiUnavailableReason,
+      unavailableReason:
+        offers.upiUnavailableReason &&
+        t('payment.upiLimit', { amount: formatRupees(MAX_UPI_PAISE) }),
     },
     {
       choice: { method: 'card' },
@@ -51,7 +57,9 @@ function listMethodOptions(offers: MethodOffers): MethodOption[] {
       icon: 'calendar-outline',
       title: 'EMI',
       description: t('payment.emiHint'),
-      unavailableReason: offers.emiUnavailableReason,
+      unavailableReason:
+        offers.emiUnavailableReason &&
+        t('payment.emiMinimum', { amount: formatRupees(MIN_EMI_PAISE) }),
     },
     {
       choice: { method: 'split' },

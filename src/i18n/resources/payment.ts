@@ -64,6 +64,8 @@ export const payment = {
       "Banks can take a few minutes. If you have paid, don't pay again: your booking updates by itself.",
     checking: 'Checking the payment',
     openPage: 'Open the payment page',
+    upiLimit: 'UPI is for payments up to {{amount}}',
+    emiMinimum: 'EMI is for payments of {{amount}} or more',
   },
   hi: {
     title: 'भुगतान',
@@ -128,5 +130,7 @@ export const payment = {
       'बैंक को कुछ मिनट लग सकते हैं। भुगतान कर चुके हैं तो दोबारा न करें: बुकिंग अपने आप अपडेट हो जाएगी।',
     checking: 'भुगतान की जाँच हो रही है',
     openPage: 'भुगतान पेज खोलें',
+    upiLimit: 'UPI से {{amount}} तक का भुगतान हो सकता है',
+    emiMinimum: 'EMI {{amount}} या उससे ज़्यादा के भुगतान पर मिलती है',
   },
 } as const satisfies Resource;

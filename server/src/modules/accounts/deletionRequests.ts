@@ -29,9 +29,11 @@ export async function scheduleErasure(
   const openBookings = await listOpenBookings(transaction, user.id, now);
   const unpaidBooking = openBookings.find((booking) => booking.duePaise > 0);
   if (unpaidBooking) {
-    throw new ConflictError(
-      'open_balance',
-      `Booking ${unpaidBooking.code} has an open balance of ${formatRupees(unpaidBooking.duePaise)}. Pay it or cancel the booking before deleting the account.`,
+    throw new ConflictError('open_balance', (t) =>
+      t('accounts.openBalance', {
+        code: unpaidBooking.code,
+        amount: formatRupees(unpaidBooking.duePaise),
+      }),
     );
   }
   await publishInvalidation(transaction, { userId: user.id }, ['Me']);

@@ -41,7 +41,7 @@ async function closeWebRequest(
   userId: string,
 ): Promise<void> {
   const isDeleted = await deleteWebRequest(transaction, userId);
-  if (!isDeleted) throw new NotFoundError('request');
+  if (!isDeleted) throw new NotFoundError('notFound.request');
   await publishInvalidation(transaction, { staff: true }, ['Staff']);
 }
 
@@ -62,8 +62,9 @@ export function confirmWebRequest(
       userId,
     });
     await notifyUser(transaction, userId, {
-      title: `Your account will be deleted in ${ERASURE_DELAY_DAYS} days`,
-      body: 'To keep it, withdraw the request in your profile or write to us.',
+      title: (t) =>
+        t('accounts.deletionPushTitle', { dayCount: ERASURE_DELAY_DAYS }),
+      body: (t) => t('accounts.deletionPushBody'),
       path: 'chat',
     });
   });

@@ -26,7 +26,7 @@ export async function getAdvisoryForUpdate(
   advisoryId: string,
 ): Promise<AdvisoryRow> {
   const advisory = await findAdvisoryForUpdate(transaction, advisoryId);
-  if (!advisory) throw new NotFoundError('advisory');
+  if (!advisory) throw new NotFoundError('notFound.advisory');
   return advisory;
 }
 

@@ -46,6 +46,6 @@ export async function getStaffAdvisory(
     advisoryId,
     toIndiaDate(clock.now()),
   );
-  if (!advisory) throw new NotFoundError('advisory');
+  if (!advisory) throw new NotFoundError('notFound.advisory');
   return advisory;
 }

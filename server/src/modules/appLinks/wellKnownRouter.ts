@@ -13,7 +13,8 @@ export function createWellKnownRouter({ config }: Context): Router {
   const router = Router();
 
   router.get('/.well-known/assetlinks.json', (_request, response) => {
-    if (!androidCertificateFingerprints) throw new NotFoundError('page');
+    if (!androidCertificateFingerprints)
+      throw new NotFoundError('notFound.page');
     response.json([
       {
         relation: ['delegate_permission/common.handle_all_urls'],
@@ -29,7 +30,8 @@ export function createWellKnownRouter({ config }: Context): Router {
   router.get(
     '/.well-known/apple-app-site-association',
     (_request, response) => {
-      if (!appleTeamId || !appleBundleId) throw new NotFoundError('page');
+      if (!appleTeamId || !appleBundleId)
+        throw new NotFoundError('notFound.page');
       response.json({
         applinks: {
           details: [

@@ -103,7 +103,7 @@ export function createBookingPageRouter(context: Context): Router {
 
   router.get('/:token/tax-documents/:id', async (request, response) => {
     const params = idParamsSchema.safeParse(request.params);
-    if (!params.success) throw new NotFoundError('document');
+    if (!params.success) throw new NotFoundError('notFound.document');
     const { booking } = await readPdfData(request.params.token);
     await sendFileDownload(
       response,

@@ -34,7 +34,7 @@ export async function readPageData(
 ): Promise<PageData> {
   const bookingId = await getPageBookingId(context.pool, token);
   const row = await findBookingDetail(context.pool, bookingId);
-  if (!row) throw new NotFoundError('booking');
+  if (!row) throw new NotFoundError('notFound.booking');
   return {
     token,
     row,

@@ -63,7 +63,7 @@ export async function renderTripPassPdf(
   { pool, clock }: Context,
   { booking, voucher }: PageData,
 ): Promise<FileDownload> {
-  if (!voucher) throw new NotFoundError('trip pass');
+  if (!voucher) throw new NotFoundError('notFound.voucher');
   const operator = await getOperator(pool);
   const content = await renderPdf({
     title: 'Trip pass',

@@ -13,14 +13,15 @@ export function assertBookingAccess<Row extends BookingRow>(
     (session.role === 'staff' || booking.userId === session.userId)
   )
     return;
-  throw new NotFoundError('booking');
+  throw new NotFoundError('notFound.booking');
 }
 
 export function assertBookingOwner<Row extends BookingRow>(
   booking: Row | undefined,
   session: Session,
 ): asserts booking is Row {
-  if (booking?.userId !== session.userId) throw new NotFoundError('booking');
+  if (booking?.userId !== session.userId)
+    throw new NotFoundError('notFound.booking');
 }
 
 export async function getBookingForUpdate(
@@ -28,6 +29,6 @@ export async function getBookingForUpdate(
   bookingId: string,
 ): Promise<BookingRow> {
   const booking = await findBookingForUpdate(transaction, bookingId);
-  if (!booking) throw new NotFoundError('booking');
+  if (!booking) throw new NotFoundError('notFound.booking');
   return booking;
 }

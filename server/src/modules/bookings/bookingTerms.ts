@@ -126,8 +126,9 @@ export function applyPackageToBookings(
         ['Bookings', 'Vouchers'],
       );
       await notifyUser(transaction, booking.userId, {
-        title: 'Your trip plan has changed',
-        body: `We updated the plan for ${booking.packageTitle}. Your price stays the same.`,
+        title: (t) => t('bookings.planPushTitle'),
+        body: (t) =>
+          t('bookings.planPushBody', { packageTitle: booking.packageTitle }),
         path: `bookings/${id}`,
       });
     }

@@ -28,6 +28,7 @@ import {
   MAX_TRAVELLERS,
 } from '../../shared/bookingRules.ts';
 import { billingInputSchema } from './invoicing/billingSchemas.ts';
+import { toMessageKey } from '../../i18n/i18n.ts';
 
 export const bookingStatusSchema = z
   .enum(BOOKING_STATUSES)
@@ -44,14 +45,18 @@ export const staffStatusSchema = z
 
 export type StaffStatus = z.output<typeof staffStatusSchema>;
 
-const TRAVELLER_COUNT_MESSAGE = `Choose 1 to ${MAX_TRAVELLERS} travellers.`;
+const TRAVELLER_COUNT_MESSAGE = toMessageKey('bookings.travellerCount', {
+  limit: MAX_TRAVELLERS,
+});
 
 export const travellerCountSchema = z
   .int(TRAVELLER_COUNT_MESSAGE)
   .min(1, TRAVELLER_COUNT_MESSAGE)
   .max(MAX_TRAVELLERS, TRAVELLER_COUNT_MESSAGE);
 
-const GROUP_SIZE_MESSAGE = `Choose 1 to ${MAX_GROUP_TRAVELLERS} travellers.`;
+const GROUP_SIZE_MESSAGE = toMessageKey('bookings.travellerCount', {
+  limit: MAX_GROUP_TRAVELLERS,
+});
 
 /** The size of a party that staff book. */
 export const groupSizeSchema = z
@@ -106,14 +111,14 @@ export const quoteSchema = z
 export type Quote = z.output<typeof quoteSchema>;
 
 const MAX_AGE_YEARS = 120;
-const AGE_MESSAGE = 'Enter an age in years.';
+const AGE_MESSAGE = toMessageKey('bookings.age');
 
 export const travellerAgeSchema = z
   .int(AGE_MESSAGE)
   .min(0, AGE_MESSAGE)
   .max(MAX_AGE_YEARS, AGE_MESSAGE);
 
-export const NAME_COUNT_MESSAGE = 'Enter a name for each traveller.';
+export const NAME_COUNT_MESSAGE = toMessageKey('bookings.nameCount');
 
 export const travellerNamesSchema = z
   .array(personNameSchema)

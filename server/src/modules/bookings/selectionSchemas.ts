@@ -3,9 +3,13 @@ import { createJsonListSchema } from '../../http/inputSchemas.ts';
 import { MAX_ADD_ON_COUNT } from '../../shared/rateCardRules.ts';
 import { MAX_GROUP_TRAVELLERS } from '../../shared/bookingRules.ts';
 import { MIN_ADULT_AGE } from '../../shared/selection.ts';
+import { toMessageKey } from '../../i18n/i18n.ts';
 
-const CHILD_AGE_MESSAGE = `Enter an age from 0 to ${MIN_ADULT_AGE - 1}. From ${MIN_ADULT_AGE}, a traveller counts as an adult.`;
-const ROOM_COUNT_MESSAGE = 'Choose the number of rooms.';
+const CHILD_AGE_MESSAGE = toMessageKey('bookings.childAge', {
+  maxAge: MIN_ADULT_AGE - 1,
+  adultAge: MIN_ADULT_AGE,
+});
+const ROOM_COUNT_MESSAGE = toMessageKey('bookings.roomCount');
 
 const childSchema = z
   .object({
@@ -21,7 +25,7 @@ const childSchema = z
 
 const addOnChoiceSchema = z
   .object({
-    addOnId: z.uuid('Choose an extra from the list.'),
+    addOnId: z.uuid(toMessageKey('bookings.addOnId')),
     quantity: z.int().min(1).max(MAX_GROUP_TRAVELLERS).meta({
       description:
         'The number of people, or 1 for an add-on that is priced per party.',
@@ -29,7 +33,7 @@ const addOnChoiceSchema = z
   })
   .meta({ id: 'AddOnChoice' });
 
-const tierIdSchema = z.uuid('Choose hotels from the list.');
+const tierIdSchema = z.uuid(toMessageKey('bookings.tierId'));
 const roomCountSchema = z
   .int(ROOM_COUNT_MESSAGE)
   .min(1, ROOM_COUNT_MESSAGE)

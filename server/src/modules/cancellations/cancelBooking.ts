@@ -58,7 +58,7 @@ export async function cancelBooking(
     assertExpectedRefund(
       request.expectedRefundPaise,
       quote.refundPaise,
-      'Check it before you cancel.',
+      'cancellations.refundChangedBeforeCancel',
     );
 
     await closeBooking(transaction, booking, {

@@ -47,15 +47,17 @@ export async function resolveCancellingParty(
 
 function assertCancellable({ status }: BookingRow): void {
   if (status === 'cancelled' || status === 'expired') {
-    throw new ConflictError(
-      'booking_ended',
-      `This booking is already ${status}.`,
+    throw new ConflictError('booking_ended', (t) =>
+      t(
+        status === 'cancelled'
+          ? 'cancellations.alreadyCancelled'
+          : 'cancellations.alreadyExpired',
+      ),
     );
   }
   if (status === 'on_trip' || status === 'completed') {
-    throw new ConflictError(
-      'trip_started',
-      "A trip that has started can't be cancelled.",
+    throw new ConflictError('trip_started', (t) =>
+      t('cancellations.tripStarted'),
     );
   }
 }

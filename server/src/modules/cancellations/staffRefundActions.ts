@@ -35,7 +35,7 @@ export async function getRefund(
   refundId: string,
 ): Promise<RefundRow> {
   const refund = await findRefund(database, refundId);
-  if (!refund) throw new NotFoundError('refund');
+  if (!refund) throw new NotFoundError('notFound.refund');
   return refund;
 }
 
@@ -103,13 +103,14 @@ export function approveRefund(
 export function assertExpectedRefund(
   expectedAmountPaise: number | undefined,
   amountPaise: number,
-  advice = 'Check it before you go on.',
+  messageKey:
+    | 'cancellations.refundChanged'
+    | 'cancellations.refundChangedBeforeCancel' = 'cancellations.refundChanged',
 ): void {
   if (expectedAmountPaise === undefined || expectedAmountPaise === amountPaise)
     return;
-  throw new ConflictError(
-    'refund_changed',
-    `The refund is now ${formatRupees(amountPaise)}. ${advice}`,
+  throw new ConflictError('refund_changed', (t) =>
+    t(messageKey, { amount: formatRupees(amountPaise) }),
   );
 }
 

@@ -60,7 +60,10 @@ export function deleteDeparture(
       recordId: departureId,
       before,
     });
-    await assertNoReservations(transaction, sql`departures.id = ${departureId}`);
+    await assertNoReservations(
+      transaction,
+      sql`departures.id = ${departureId}`,
+    );
     return deleteDepartureRow(transaction, departureId);
   });
 }
@@ -87,13 +90,13 @@ async function assertNoReservations(
 /** The foreign key decides, because it also covers a concurrent booking. */
 async function deleteUnbooked(
   { pool }: Context,
-  resourceName: string,
+  resourceName: 'package' | 'departure',
   deleteRow: (transaction: Transaction) => Promise<number>,
 ): Promise<void> {
   try {
     await runInTransaction(pool, async (transaction) => {
       const rowCount = await deleteRow(transaction);
-      if (rowCount === 0) throw new NotFoundError(resourceName);
+      if (rowCount === 0) throw new NotFoundError(`notFound.${resourceName}`);
       await publishPackageChange(transaction);
     });
   } catch (error) {

@@ -7,9 +7,13 @@ import {
   packageSeasonSchema,
   tierSchema,
 } from './rateCards/rateCardSchemas.ts';
+import { toMessageKey } from '../../i18n/i18n.ts';
 
 export const categorySchema = z
-  .enum(['honeymoon', 'yatra', 'solo', 'group'], 'Choose a category.')
+  .enum(
+    ['honeymoon', 'yatra', 'solo', 'group'],
+    toMessageKey('search.category'),
+  )
   .meta({ id: 'Category' });
 
 export type Category = z.output<typeof categorySchema>;

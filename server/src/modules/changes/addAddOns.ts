@@ -28,14 +28,12 @@ export function planAddedAddOns(
     const bookedQuantity =
       row.addOns.find((choice) => choice.addOnId === addOnId)?.quantity ?? 0;
     if (quantity < bookedQuantity)
-      throw new ConflictError(
-        'add_on_booked',
-        'To take off an extra that is booked, chat with us.',
+      throw new ConflictError('add_on_booked', (t) =>
+        t('changes.addOnRemoval'),
       );
     if (quantity > bookedQuantity && row.withdrawnIds.includes(addOnId))
-      throw new ConflictError(
-        'add_on_withdrawn',
-        'An extra that you chose is no longer offered.',
+      throw new ConflictError('add_on_withdrawn', (t) =>
+        t('changes.addOnWithdrawn'),
       );
   }
   const otherChoices = row.addOns.filter((booked) =>
@@ -58,9 +56,8 @@ export async function addAddOns(
     assertBookingOwner(row, session);
     const plan = planAddedAddOns(row, addOns, now);
     if (plan.lines.length === 0)
-      throw new ConflictError(
-        'nothing_changed',
-        'Your booking already has these extras.',
+      throw new ConflictError('nothing_changed', (t) =>
+        t('changes.addOnsUnchanged'),
       );
     assertExpectedTotal(plan.totalPaise, expectedTotalPaise);
 

@@ -89,13 +89,18 @@ export async function changeBooking(
       travellers: applyPlannedBeds(travellers, plan.selection),
       dayEdits: parseDayEdits(row, change),
     });
-    const newEndDate =
-      booking.endDate === row.endDate
-        ? undefined
-        : formatCalendarDate(booking.endDate);
+    const isEndDateChanged = booking.endDate !== row.endDate;
     await notifyUser(transaction, booking.userId, {
-      title: 'Your booking has changed',
-      body: describeChangeOutcome(change.reason, plan, newEndDate),
+      title: (t) => t('changes.pushTitle'),
+      body: (_t, locale) =>
+        describeChangeOutcome(
+          change.reason,
+          plan,
+          isEndDateChanged
+            ? formatCalendarDate(booking.endDate, locale)
+            : undefined,
+          locale,
+        ),
       path: `bookings/${bookingId}`,
     });
   });

@@ -22,6 +22,7 @@ import { notifyUser } from '../notifications/sendPush.ts';
 import { applyNewTerms } from '../payments/settlement/applyNewTerms.ts';
 import type { PaymentTermsChanges } from './schemas.ts';
 import { assertChangeable } from '../bookings/status/changeRules.ts';
+import type { LocalizedText } from '../../i18n/i18n.ts';
 
 function summarizeTerms(
   stored: PaymentSchedule,
@@ -46,11 +47,15 @@ function assertAdvanceStaysPaid(
   throw new ConflictError('advance_paid', message, { advancePaise: message });
 }
 
-function describeTerms(booking: BookingRow): string {
+function describeTerms(booking: BookingRow): LocalizedText {
   const advance = formatRupees(booking.advancePaise);
   return isDueOnArrival(booking)
-    ? `The advance is ${advance}, and the balance is due on arrival.`
-    : `The advance is ${advance}, and the balance is due by ${formatCalendarDate(booking.balanceDueDate)}.`;
+    ? (t) => t('changes.termsOnArrival', { advance })
+    : (t, locale) =>
+        t('changes.termsByDate', {
+          advance,
+          date: formatCalendarDate(booking.balanceDueDate, locale),
+        });
 }
 
 /** A repeated request changes nothing. */
@@ -104,7 +109,7 @@ export async function editPaymentTerms(
       ['Bookings', 'Vouchers'],
     );
     await notifyUser(transaction, booking.userId, {
-      title: 'Your payment terms have changed',
+      title: (t) => t('changes.termsPushTitle'),
       body: describeTerms(booking),
       path: `bookings/${bookingId}`,
     });

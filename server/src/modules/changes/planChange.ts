@@ -9,11 +9,7 @@ import type {
   SelectionRequest,
 } from '../../shared/rateCard.ts';
 import { sumAmounts, formatRupees } from '../../shared/rupees.ts';
-import {
-  countGuests,
-  findSelectionErrors,
-  resolveSelection,
-} from '../../shared/selection.ts';
+import { countGuests, resolveSelection } from '../../shared/selection.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
 import { ceilPercentToRupee } from '../../utils/money.ts';
 import type { BookingRow } from '../bookings/queries.ts';
@@ -24,6 +20,7 @@ import {
 import { MIN_CHARGE_PAISE } from '../payments/paymentRules.ts';
 import { diffLines } from './diffLines.ts';
 import type { ChangePreview, PriceChange } from './schemas.ts';
+import { findSelectionErrors } from '../bookings/creation/findSelectionErrors.ts';
 
 export interface PartySelection extends Selection {
   travellers: number;

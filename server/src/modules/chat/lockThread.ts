@@ -8,5 +8,5 @@ export async function lockThread(
   userId: string,
 ): Promise<void> {
   const owner = await findActiveUserForUpdate(transaction, userId);
-  if (!owner) throw new NotFoundError('chat');
+  if (!owner) throw new NotFoundError('notFound.chat');
 }

@@ -3,7 +3,7 @@ import { truncate } from 'es-toolkit/compat';
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { enqueueJob, type Job } from '../../jobs/jobQueue.ts';
-import { sendPushJob } from '../notifications/sendPush.ts';
+import { buildPushPayload, sendPushJob } from '../notifications/sendPush.ts';
 import { getUser } from '../users/queries.ts';
 import { claimPendingPushesForUpdate, findMessage } from './messageQueries.ts';
 
@@ -22,16 +22,22 @@ export const chatPushJob: Job<{ messageId: string }> = {
     const { userId, senderRole, text } = message;
     const body = truncate(text, { length: MAX_PREVIEW_LENGTH, omission: '…' });
     if (senderRole === 'staff') {
-      return sendPushJob.run(context, {
-        recipient: { userId },
-        notification: { title: 'New message from support', body, path: 'chat' },
-      });
+      return sendPushJob.run(
+        context,
+        buildPushPayload(
+          { userId },
+          { title: (t) => t('chat.pushTitle'), body, path: 'chat' },
+        ),
+      );
     }
     const { name } = await getUser(context.pool, userId);
-    return sendPushJob.run(context, {
-      recipient: { role: 'staff' },
-      notification: { title: name, body, path: `staff/chats/${userId}` },
-    });
+    return sendPushJob.run(
+      context,
+      buildPushPayload(
+        { role: 'staff' },
+        { title: name, body, path: `staff/chats/${userId}` },
+      ),
+    );
   },
 };
 

@@ -46,7 +46,7 @@ export async function getChatThread(
   userId: string,
 ): Promise<ChatThread> {
   const traveller = await findContact(context.pool, userId);
-  if (!traveller) throw new NotFoundError('chat');
+  if (!traveller) throw new NotFoundError('notFound.chat');
   const state = await getThreadState(context.pool, { userId, role: 'staff' });
   const bookings = await listUserBookings(context, userId);
   return { ...state, traveller, bookings: bookings.items };

@@ -3,6 +3,7 @@ import { createTextSchema, instantSchema } from '../../http/inputSchemas.ts';
 import { createCursorSchema, createPageSchema } from '../../http/pagination.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
 import { contactSchema, userSchema } from '../users/schemas.ts';
+import { toMessageKey } from '../../i18n/i18n.ts';
 
 const MAX_TEXT_LENGTH = 2000;
 
@@ -42,7 +43,10 @@ export const chatSendEventSchema = z
     requestId: createTextSchema(100).min(1).meta({
       description: 'Unique to the message, and repeated in a resend.',
     }),
-    text: createTextSchema(MAX_TEXT_LENGTH).min(1, 'Write a message.'),
+    text: createTextSchema(MAX_TEXT_LENGTH).min(
+      1,
+      toMessageKey('chat.textRequired'),
+    ),
     bookingId: z
       .uuid()
       .optional()

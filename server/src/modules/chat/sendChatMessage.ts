@@ -24,7 +24,8 @@ function resolveSender(
   userId: string | undefined,
 ): Participant {
   if (userId && session.role === 'staff') return { userId, role: 'staff' };
-  if (userId && userId !== session.userId) throw new NotFoundError('chat');
+  if (userId && userId !== session.userId)
+    throw new NotFoundError('notFound.chat');
   return { userId: session.userId, role: 'traveller' };
 }
 
@@ -51,7 +52,8 @@ export async function sendChatMessage(
 
     if (request.bookingId) {
       const booking = await findBooking(transaction, request.bookingId);
-      if (booking?.userId !== userId) throw new NotFoundError('booking');
+      if (booking?.userId !== userId)
+        throw new NotFoundError('notFound.booking');
     }
     const message = await insertMessage(transaction, newMessage);
     await publishMessage(transaction, chatMessageTopic, {

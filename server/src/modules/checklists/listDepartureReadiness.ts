@@ -27,7 +27,7 @@ export async function listDepartureReadiness(
       listAdvisoriesByBooking(pool, departureId),
     ],
   );
-  if (!departure) throw new NotFoundError('departure');
+  if (!departure) throw new NotFoundError('notFound.departure');
 
   const voucherRowsById = new Map(voucherRows.map((row) => [row.id, row]));
   return checklistRows

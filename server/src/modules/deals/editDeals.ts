@@ -131,7 +131,7 @@ async function getDealForUpdate(
   now: Date,
 ): Promise<DealRow> {
   const deal = await findDealForUpdate(transaction, dealId, now);
-  if (!deal) throw new NotFoundError('deal');
+  if (!deal) throw new NotFoundError('notFound.deal');
   return deal;
 }
 

@@ -20,7 +20,7 @@ export async function getDeal(
   dealId: string,
 ): Promise<FlashDeal> {
   const row = await findDeal(pool, dealId, clock.now());
-  if (!row) throw new NotFoundError('deal');
+  if (!row) throw new NotFoundError('notFound.deal');
   return buildDeal(config, row);
 }
 

@@ -37,7 +37,7 @@ export async function getDriver(
     database,
     sql`SELECT ${driverColumns} FROM drivers WHERE id = ${driverId} AND NOT is_removed`,
   );
-  if (!driver) throw new NotFoundError('driver');
+  if (!driver) throw new NotFoundError('notFound.driver');
   return driver;
 }
 

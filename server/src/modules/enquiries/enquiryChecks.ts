@@ -43,7 +43,7 @@ export async function getEnquiryForUpdate(
   now: Date,
 ): Promise<Enquiry> {
   const enquiry = await findEnquiryForUpdate(transaction, enquiryId, now);
-  if (!enquiry) throw new NotFoundError('enquiry');
+  if (!enquiry) throw new NotFoundError('notFound.enquiry');
   if (!enquiry.isErased) return enquiry;
   throw new ConflictError(
     'enquiry_erased',

@@ -14,7 +14,7 @@ export async function getEnquiry(
 ): Promise<EnquiryDetail> {
   const now = clock.now();
   const enquiry = await findEnquiry(pool, enquiryId, now);
-  if (!enquiry) throw new NotFoundError('enquiry');
+  if (!enquiry) throw new NotFoundError('notFound.enquiry');
   return {
     ...enquiry,
     earlierEnquiries: await listEarlierEnquiries(pool, enquiry, now),

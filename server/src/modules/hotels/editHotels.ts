@@ -101,7 +101,7 @@ async function getHotelForUpdate(
   hotelId: string,
 ): Promise<HotelRow> {
   const row = await findHotelForUpdate(transaction, hotelId);
-  if (!row) throw new NotFoundError('hotel');
+  if (!row) throw new NotFoundError('notFound.hotel');
   return row;
 }
 

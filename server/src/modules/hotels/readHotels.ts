@@ -13,6 +13,6 @@ export async function getHotel(
   hotelId: string,
 ): Promise<Hotel> {
   const row = await findHotel(pool, hotelId);
-  if (!row) throw new NotFoundError('hotel');
+  if (!row) throw new NotFoundError('notFound.hotel');
   return { ...row, image: buildOptionalImage(config, row.imageId) };
 }

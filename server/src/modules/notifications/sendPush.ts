@@ -32,7 +32,7 @@ interface PushPayload {
 }
 
 /** A job is stored as JSON, so its text is rendered in every language beforehand. */
-function buildPayload(
+export function buildPushPayload(
   recipient: Recipient,
   { title, body, path }: Notification,
 ): PushPayload {
@@ -93,7 +93,7 @@ export async function notifyUser(
   await enqueueJob(
     database,
     sendPushJob,
-    buildPayload({ userId }, notification),
+    buildPushPayload({ userId }, notification),
   );
 }
 
@@ -104,7 +104,7 @@ export function notifyStaff(
   return enqueueJob(
     database,
     sendPushJob,
-    buildPayload({ role: 'staff' }, notification),
+    buildPushPayload({ role: 'staff' }, notification),
   );
 }
 
@@ -116,6 +116,6 @@ export function notifyManagers(
   return enqueueJob(
     database,
     sendPushJob,
-    buildPayload({ role: 'manager' }, notification),
+    buildPushPayload({ role: 'manager' }, notification),
   );
 }

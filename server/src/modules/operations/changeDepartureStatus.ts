@@ -35,7 +35,7 @@ export function changeDepartureStatus(
 ): Promise<DepartureStatusResult> {
   return runInTransaction(pool, async (transaction) => {
     const departure = await findScheduledDeparture(transaction, departureId);
-    if (!departure) throw new NotFoundError('departure');
+    if (!departure) throw new NotFoundError('notFound.departure');
 
     const [eligibleBookings, skippedBookings] = partition(
       await listManifestBookingsForUpdate(transaction, departureId),

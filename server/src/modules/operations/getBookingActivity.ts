@@ -39,7 +39,7 @@ export async function getBookingActivity(
   bookingId: string,
 ): Promise<BookingActivity> {
   const booking = await findBooking(pool, bookingId);
-  if (!booking) throw new NotFoundError('booking');
+  if (!booking) throw new NotFoundError('notFound.booking');
 
   const rows = await listActivityRows(pool, bookingId);
   const payments = await listRecordedPayments(pool, bookingId);

@@ -14,7 +14,7 @@ export async function getManifest(
   departureId: string,
 ): Promise<Manifest> {
   const departure = await findScheduledDeparture(pool, departureId);
-  if (!departure) throw new NotFoundError('departure');
+  if (!departure) throw new NotFoundError('notFound.departure');
 
   const bookings = await listManifestBookings(pool, departureId);
   return {

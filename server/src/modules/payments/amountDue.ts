@@ -6,7 +6,7 @@ import type { PaymentPurpose } from '../bookings/money/paymentSchemas.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import type { PartLink, SplitShareRow } from './links/queries.ts';
 import { MIN_CHARGE_PAISE } from './paymentRules.ts';
-import type { LocalizedText } from '../../i18n/i18n.ts';
+import { type LocalizedText } from '../../i18n/i18n.ts';
 
 export interface AmountDue {
   purpose: PaymentPurpose;
@@ -35,19 +35,15 @@ export function calculateUnpaidPaise(
 
 export function assertPayable(booking: BookingRow, now: Date): void {
   if (booking.status === 'cancelled') {
-    throw new ConflictError(
-      'booking_cancelled',
-      'This booking was cancelled, so there is nothing to pay.',
+    throw new ConflictError('booking_cancelled', (t) =>
+      t('payments.bookingCancelled'),
     );
   }
   if (hasHoldEnded(booking, now)) {
-    throw new ConflictError(
-      'hold_expired',
-      'The seat hold has ended. Please book again.',
-    );
+    throw new ConflictError('hold_expired', (t) => t('payments.holdEnded'));
   }
   if (booking.duePaise === 0) {
-    throw new ConflictError('nothing_due', 'This booking is fully paid.');
+    throw new ConflictError('nothing_due', (t) => t('payments.fullyPaid'));
   }
 }
 
@@ -61,10 +57,7 @@ export function getAmountDue(
   const purpose = share ? 'advance' : getCurrentPurpose(booking);
   const unpaidPaise = calculateUnpaidPaise(booking, purpose, share);
   if (unpaidPaise === 0) {
-    throw new ConflictError(
-      'nothing_due',
-      'This share no longer needs to be paid.',
-    );
+    throw new ConflictError('nothing_due', (t) => t('payments.shareClosed'));
   }
   return { purpose, duePaise: Math.max(unpaidPaise, MIN_CHARGE_PAISE) };
 }
@@ -86,7 +79,10 @@ export function selectPart(
   if (partPaise === undefined || partPaise === amountDue.duePaise)
     return amountDue;
   if (amountDue.purpose === 'advance' && !canPayInParts(amountDue)) {
-    const message = `The advance of ${formatRupees(amountDue.duePaise)} is paid in one go.`;
+    const message: LocalizedText = (t) =>
+      t('payments.advanceIndivisible', {
+        amount: formatRupees(amountDue.duePaise),
+      });
     throw new ConflictError('part_not_allowed', message, {
       amountPaise: message,
     });
@@ -103,7 +99,7 @@ export function getLinkAmountDue(
 ): AmountDue {
   const amountDue = getAmountDue(booking, now);
   if (link.isPaid)
-    throw new ConflictError('nothing_due', 'This link has already been paid.');
+    throw new ConflictError('nothing_due', (t) => t('payments.linkPaid'));
   const duePaise = Math.min(link.amountPaise, booking.duePaise);
   return {
     purpose: duePaise > amountDue.duePaise ? 'balance' : amountDue.purpose,

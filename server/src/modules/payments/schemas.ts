@@ -13,6 +13,7 @@ import {
 } from '../bookings/money/paymentSchemas.ts';
 import { MIN_PART_PAISE } from '../../shared/paymentTerms.ts';
 import { formatRupees } from '../../shared/rupees.ts';
+import { toMessageKey } from '../../i18n/i18n.ts';
 
 export const paymentSchema = z
   .object({ ...paymentSummarySchema.shape, checkoutUrl: z.string() })
@@ -45,7 +46,7 @@ export const paymentOptionsRequestSchema = z.object({
 export const paymentRequestSchema = z
   .object({
     bookingId: z.uuid(),
-    method: z.enum(['upi', 'card', 'emi'], 'Choose UPI, card or EMI.'),
+    method: z.enum(['upi', 'card', 'emi'], toMessageKey('payments.method')),
     emiMonths: z
       .literal(EMI_MONTH_OPTIONS, 'Choose 3, 6 or 9 months.')
       .optional(),
@@ -66,7 +67,7 @@ export const paymentRequestSchema = z
     ({ method, emiMonths }) => method === 'emi' || emiMonths === undefined,
     {
       path: ['emiMonths'],
-      error: 'Choose EMI to pay in instalments on a card.',
+      error: toMessageKey('payments.emiMonths'),
     },
   )
   .meta({ id: 'PaymentRequest' });
@@ -81,7 +82,7 @@ export const expectedPaidSchema = paiseSchema.optional().meta({
 export const recordedPaymentSchema = z
   .object({
     method: recordedMethodSchema,
-    amountPaise: paiseSchema.min(100, 'Enter at least ₹1.'),
+    amountPaise: paiseSchema.min(100, toMessageKey('payments.minAmount')),
     reference: createTextSchema(80).optional(),
     receivedOn: calendarDateSchema.optional().meta({
       description: "By default today. Not before the booking's creation.",

@@ -62,7 +62,7 @@ async function createQuotedHold(
 ): Promise<string> {
   const { content, startDate, userId, enquiryId } = quotation;
   const option = content.options[acceptance.optionIndex];
-  if (!option) throw new NotFoundError('quotation');
+  if (!option) throw new NotFoundError('notFound.quotation');
 
   // Staff chose the date, so the travellers' notice period does not apply.
   const departure = await getChosenDepartureForUpdate(

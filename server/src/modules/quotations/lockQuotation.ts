@@ -14,7 +14,7 @@ export async function getQuotationForUpdate(
   now: Date,
 ): Promise<QuotationRow> {
   const locked = await findQuotationForUpdate(transaction, quotationId, now);
-  if (!locked) throw new NotFoundError('quotation');
+  if (!locked) throw new NotFoundError('notFound.quotation');
   if (!locked.bookingId) return locked;
 
   await expireEndedHold(transaction, locked.bookingId, now);

@@ -10,11 +10,7 @@ import {
 import { limitStays } from '../../shared/limitStays.ts';
 import type { Stay } from '../../shared/rateCard.ts';
 import { PAISE_PER_RUPEE, sumAmounts } from '../../shared/rupees.ts';
-import {
-  findSelectionErrors,
-  getTier,
-  resolveSelection,
-} from '../../shared/selection.ts';
+import { getTier, resolveSelection } from '../../shared/selection.ts';
 import {
   addCalendarDays,
   type CalendarDate,
@@ -38,6 +34,7 @@ import type {
   QuotationValues,
 } from './content.ts';
 import type { OptionInput, QuotationInput } from './schemas.ts';
+import { findSelectionErrors } from '../bookings/creation/findSelectionErrors.ts';
 
 const OPTION_FIELD_PATTERN = /^(tierId|addOns)/;
 
@@ -176,7 +173,7 @@ export async function planQuotation(
   });
   const { packageId, startDate, rateCard } = departure;
   const travelPackage = await findPackage(database, packageId, now);
-  if (!travelPackage) throw new NotFoundError('trip');
+  if (!travelPackage) throw new NotFoundError('notFound.trip');
 
   const hasOwnStays = input.options.some(({ stays }) => stays);
   const hotels = hasOwnStays ? await listHotelRows(database) : [];

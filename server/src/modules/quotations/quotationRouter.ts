@@ -68,7 +68,7 @@ async function getQuotationByToken(
   const quotation =
     isSecretToken(token) &&
     (await findQuotationByToken(pool, token, clock.now()));
-  if (!quotation) throw new NotFoundError('quotation');
+  if (!quotation) throw new NotFoundError('notFound.quotation');
   return quotation;
 }
 

@@ -93,7 +93,7 @@ export async function getQuotationRow(
   now: Date,
 ): Promise<QuotationRow> {
   const row = await findQuotation(database, quotationId, now);
-  if (!row) throw new NotFoundError('quotation');
+  if (!row) throw new NotFoundError('notFound.quotation');
   return row;
 }
 

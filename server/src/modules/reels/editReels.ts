@@ -54,7 +54,7 @@ export async function updateReel(
   await runInTransaction(context.pool, async (transaction) => {
     await assertReelReferences(transaction, context.config, changes);
     const before = await findReelForUpdate(transaction, reelId);
-    if (!before) throw new NotFoundError('reel');
+    if (!before) throw new NotFoundError('notFound.reel');
 
     const after = { ...before, ...changes };
     await updateReelRow(transaction, reelId, after);
@@ -80,7 +80,7 @@ export function deleteReel(
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     const before = await findReelForUpdate(transaction, reelId);
-    if (!before) throw new NotFoundError('reel');
+    if (!before) throw new NotFoundError('notFound.reel');
     await deleteReelRow(transaction, reelId);
     await recordAuditEvent(transaction, toActor(session, clock.now()), {
       action: 'deleteReel',

@@ -64,7 +64,7 @@ export async function getReel(
 ): Promise<EditableReel> {
   const { pool, config } = context;
   const row = await findReel(pool, reelId);
-  if (!row) throw new NotFoundError('reel');
+  if (!row) throw new NotFoundError('notFound.reel');
   return {
     ...buildReel(config, row, await listLinkedPackages(context, [row])),
     videoSizeBytes: await readVideoSizeBytes(config, row.videoPath),

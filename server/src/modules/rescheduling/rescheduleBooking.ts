@@ -91,8 +91,12 @@ export async function rescheduleBooking(
     });
     await publishBookingChange(transaction, booking);
     await notifyUser(transaction, booking.userId, {
-      title: 'Your trip has new dates',
-      body: `${booking.packageTitle} now starts on ${targetDate}.`,
+      title: (t) => t('rescheduling.pushTitle'),
+      body: (t, locale) =>
+        t('rescheduling.pushBody', {
+          packageTitle: booking.packageTitle,
+          date: formatCalendarDate(target.startDate, locale),
+        }),
       path: `bookings/${bookingId}`,
     });
   });
@@ -120,7 +124,7 @@ async function getTargetForUpdate(
     previousUnlisted.id,
     sale.now,
   );
-  if (!target) throw new NotFoundError('departure');
+  if (!target) throw new NotFoundError('notFound.departure');
   assertOnSale(target, sale);
   return target;
 }
@@ -133,9 +137,8 @@ async function moveSeats(
 ): Promise<Departure> {
   const target = await getTargetForUpdate(transaction, booking, request, terms);
   if (target.packageId !== booking.packageId) {
-    throw new ConflictError(
-      'different_package',
-      'A booking can move only to another date of the same trip.',
+    throw new ConflictError('different_package', (t) =>
+      t('rescheduling.otherPackage'),
     );
   }
   await reserveSeats(transaction, target, booking.travellers);

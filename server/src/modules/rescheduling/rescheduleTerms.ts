@@ -41,10 +41,7 @@ export async function getRescheduleTerms(
   const isStaff = session.role === 'staff';
   const isUnderClosure = await isBookingUnderClosure(database, booking.id);
   if (!isStaff && !isUnderClosure) {
-    throw new ConflictError(
-      'no_closure',
-      'No closure affects this trip. Chat with us to change its dates.',
-    );
+    throw new ConflictError('no_closure', (t) => t('rescheduling.noClosure'));
   }
   const previousSchedule = isStaff
     ? await findPreviousSchedule(database, booking.id)
@@ -109,15 +106,13 @@ export function planMove(
 function assertMovable(booking: BookingRow, now: Date): void {
   const { status } = booking;
   if (status === 'on_trip' || status === 'completed') {
-    throw new ConflictError(
-      'trip_started',
-      "A trip that has started can't be moved.",
+    throw new ConflictError('trip_started', (t) =>
+      t('rescheduling.tripStarted'),
     );
   }
   if (isClosed(booking) || hasHoldEnded(booking, now)) {
-    throw new ConflictError(
-      'booking_ended',
-      "This booking has ended, so it can't be moved.",
+    throw new ConflictError('booking_ended', (t) =>
+      t('rescheduling.bookingEnded'),
     );
   }
 }

@@ -62,7 +62,7 @@ async function cancelReplaced(
   const today = toIndiaDate(actor.now);
   const row = await getReservationRow(transaction, reservationId, today);
   if (row.bookingId !== bookingId || row.departureId !== departureId)
-    throw new NotFoundError('reservation');
+    throw new NotFoundError('notFound.reservation');
   await changeStatus(transaction, actor, row, {
     action: 'createReservations',
     status: 'cancelled',
@@ -90,14 +90,18 @@ async function resolveFields(
     transaction,
     compact([input.hotelId]),
   );
-  if (!hotelId) throw new NotFoundError('hotel');
+  if (!hotelId) throw new NotFoundError('notFound.hotel');
   return { startDate, endDate, status, vehicle: null, roomCount };
 }
 
 async function createReservation(
   transaction: Transaction,
   actor: Actor,
-  { key, trip, input }: { key: TripKey; trip: TripRow; input: ReservationInput },
+  {
+    key,
+    trip,
+    input,
+  }: { key: TripKey; trip: TripRow; input: ReservationInput },
 ): Promise<string> {
   const fields = await resolveFields(transaction, trip, input);
   assertSchedule(input.hotelId ? 'stay' : 'transport', fields, trip);

@@ -118,7 +118,11 @@ export async function confirmReservations(
   const actor = toActor(session, context.clock.now());
   const today = toIndiaDate(actor.now);
   const key = await runInTransaction(context.pool, async (transaction) => {
-    const first = await getReservationForUpdate(transaction, firstId, actor.now);
+    const first = await getReservationForUpdate(
+      transaction,
+      firstId,
+      actor.now,
+    );
     assertTripNotCancelled(await getTripRow(transaction, first));
     await writeVouchers(transaction, first, async () => {
       for (const id of [firstId, ...otherIds]) {
@@ -136,8 +140,11 @@ export async function confirmReservations(
 }
 
 function assertConfirmable(row: ReservationRow, first: ReservationRow): void {
-  if (row.bookingId !== first.bookingId || row.departureId !== first.departureId)
-    throw new NotFoundError('reservation');
+  if (
+    row.bookingId !== first.bookingId ||
+    row.departureId !== first.departureId
+  )
+    throw new NotFoundError('notFound.reservation');
   if (row.status !== 'cancelled' && row.outdatedReasons.length === 0) return;
   throw new ConflictError(
     'reservation_changed',

@@ -92,7 +92,7 @@ export async function getReservationRow(
     sql`id = ${reservationId}`,
     today,
   );
-  if (!row) throw new NotFoundError('reservation');
+  if (!row) throw new NotFoundError('notFound.reservation');
   return row;
 }
 

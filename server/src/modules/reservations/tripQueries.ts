@@ -48,7 +48,10 @@ export async function getTripRow(
         ${departureId}, (SELECT departure_id FROM bookings WHERE id = ${bookingId})
       )`,
   );
-  if (!row) throw new NotFoundError(bookingId ? 'booking' : 'departure');
+  if (!row)
+    throw new NotFoundError(
+      bookingId ? 'notFound.booking' : 'notFound.departure',
+    );
   return row;
 }
 

@@ -13,7 +13,7 @@ export async function getReviewForUpdate(
     reviewId,
     session.userId,
   );
-  if (!review) throw new NotFoundError('review');
+  if (!review) throw new NotFoundError('notFound.review');
   return review;
 }
 
@@ -24,12 +24,9 @@ export async function getFeedbackTargetForUpdate(
   reviewId: string,
 ): Promise<ReviewRow> {
   const review = await getReviewForUpdate(transaction, session, reviewId);
-  if (review.status === 'hidden') throw new NotFoundError('review');
+  if (review.status === 'hidden') throw new NotFoundError('notFound.review');
   if (review.isMine) {
-    throw new ConflictError(
-      'own_review',
-      "You can't do this with your own review.",
-    );
+    throw new ConflictError('own_review', (t) => t('reviews.ownReview'));
   }
   return review;
 }

@@ -18,13 +18,14 @@ import {
 } from './queries.ts';
 import type { OwnReview, ReviewRequest } from './schemas.ts';
 
-const listFormat = new Intl.ListFormat('en-IN');
-
 function assertNoObsceneWords(text: string): void {
   const words = listObsceneWords(text).map((word) => `“${word}”`);
   if (words.length === 0) return;
   throw new InvalidInputError({
-    text: `We can't publish ${listFormat.format(words)}. Please reword your review.`,
+    text: (t, locale) =>
+      t('reviews.obsceneWords', {
+        words: new Intl.ListFormat(`${locale}-IN`).format(words),
+      }),
   });
 }
 
@@ -41,9 +42,8 @@ export async function createReview(
     const booking = await findBookingForUpdate(transaction, bookingId);
     assertBookingOwner(booking, session);
     if (booking.status !== 'completed') {
-      throw new ConflictError(
-        'trip_not_completed',
-        'You can write a review once your trip is completed.',
+      throw new ConflictError('trip_not_completed', (t) =>
+        t('reviews.tripNotCompleted'),
       );
     }
 
@@ -55,9 +55,8 @@ export async function createReview(
       createdAt: context.clock.now(),
     });
     if (!inserted) {
-      throw new ConflictError(
-        'already_reviewed',
-        "You've already reviewed this trip.",
+      throw new ConflictError('already_reviewed', (t) =>
+        t('reviews.duplicate'),
       );
     }
     const review = await getReviewForUpdate(transaction, session, inserted.id);
@@ -71,6 +70,6 @@ export async function createReview(
     ]);
   });
   const review = await findBookingReview(context.pool, bookingId, userId);
-  if (!review) throw new NotFoundError('review');
+  if (!review) throw new NotFoundError('notFound.review');
   return addAuthorName(review);
 }

@@ -76,7 +76,7 @@ export async function hideReviewAuthor(
   });
   const { items } = await listHiddenAuthors(context, session);
   const entry = items.find(({ id }) => id === entryId);
-  if (!entry) throw new NotFoundError('hidden author');
+  if (!entry) throw new NotFoundError('notFound.hiddenAuthor');
   return entry;
 }
 

@@ -125,7 +125,7 @@ export function setReviewReply(
     await publishReviewChange(transaction);
     if (!after.replyText || before.replyText) return;
     await notifyUser(transaction, before.userId, {
-      title: 'We replied to your review',
+      title: (t) => t('reviews.replyPushTitle'),
       body: before.packageTitle,
       path: `bookings/${before.bookingId}`,
     });

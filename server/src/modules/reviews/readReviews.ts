@@ -37,7 +37,7 @@ export async function getReviewSummary(
   packageId: string,
 ): Promise<ReviewSummary> {
   const summary = await findReviewSummary(pool, packageId, session?.userId);
-  if (!summary) throw new NotFoundError('package');
+  if (!summary) throw new NotFoundError('notFound.package');
   return summary;
 }
 

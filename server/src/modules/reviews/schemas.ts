@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, instantSchema } from '../../http/inputSchemas.ts';
 import { createCursorSchema, createPageSchema } from '../../http/pagination.ts';
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
+import { toMessageKey } from '../../i18n/i18n.ts';
 
 const RATING_MESSAGE = 'Choose 1 to 5 stars.';
 const MIN_TEXT_LENGTH = 10;
@@ -12,7 +13,7 @@ export const reviewRequestSchema = z
     rating: z.int(RATING_MESSAGE).min(1, RATING_MESSAGE).max(5, RATING_MESSAGE),
     text: createTextSchema(MAX_TEXT_LENGTH).min(
       MIN_TEXT_LENGTH,
-      `Write at least ${MIN_TEXT_LENGTH} characters.`,
+      toMessageKey('reviews.minLength', { limit: MIN_TEXT_LENGTH }),
     ),
   })
   .meta({ id: 'ReviewRequest' });

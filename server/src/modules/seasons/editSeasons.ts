@@ -106,7 +106,7 @@ async function getSeasonForUpdate(
   seasonId: string,
 ): Promise<Season> {
   const season = await findSeasonForUpdate(transaction, seasonId);
-  if (!season) throw new NotFoundError('season');
+  if (!season) throw new NotFoundError('notFound.season');
   return season;
 }
 

@@ -13,6 +13,6 @@ export async function getSeason(
   seasonId: string,
 ): Promise<Season> {
   const season = await findSeason(pool, seasonId);
-  if (!season) throw new NotFoundError('season');
+  if (!season) throw new NotFoundError('notFound.season');
   return season;
 }

@@ -56,7 +56,7 @@ const ENQUIRY_SENT_NOTICE: Notice = {
 
 function parsePackageId(params: unknown): string {
   const { data } = idParamsSchema.safeParse(params);
-  if (!data) throw new NotFoundError('trip');
+  if (!data) throw new NotFoundError('notFound.trip');
   return data.id;
 }
 

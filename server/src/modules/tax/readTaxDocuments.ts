@@ -35,7 +35,7 @@ export async function renderTaxDocument(
   documentId: string,
 ): Promise<FileDownload> {
   const document = await findTaxDocument(database, bookingId, documentId);
-  if (!document) throw new NotFoundError('document');
+  if (!document) throw new NotFoundError('notFound.document');
   return {
     fileName: formatTaxFileName(document.number),
     content: await renderPdf(buildTaxPdf(document)),

@@ -12,6 +12,7 @@ import {
 import { buildAndroidIntentLink } from '../../utils/appLinks.ts';
 import { requireProviderResult } from './requireProviderResult.ts';
 import type { GoogleCodeRequest } from './schemas.ts';
+import { getRequestLocale } from '../../http/requestLocale.ts';
 
 const REDIRECT_PATH = '/auth/google/callback';
 
@@ -22,14 +23,14 @@ const redirectQuerySchema = z.union([
 
 const AUTHORIZED_NOTICE: Notice = {
   tone: 'success',
-  title: 'One last step',
-  message: 'Go back to the app to finish signing in.',
+  title: (t) => t('accounts.authorizedTitle'),
+  message: (t) => t('accounts.authorizedMessage'),
 };
 
 const UNAUTHORIZED_NOTICE: Notice = {
   tone: 'warning',
-  title: "Sign-in didn't finish",
-  message: 'You can try again in the app.',
+  title: (t) => t('accounts.unauthorizedTitle'),
+  message: (t) => t('accounts.unauthorizedMessage'),
 };
 
 function buildRedirectUrl({ publicBaseUrl }: Config): URL {
@@ -43,18 +44,22 @@ function buildRedirectUrl({ publicBaseUrl }: Config): URL {
 export function createGoogleRedirectRouter({ config }: Context): Router {
   const router = Router().get('/', (request, response) => {
     const { data: query } = redirectQuerySchema.safeParse(request.query);
-    if (!query || !config.androidPackageName) throw new NotFoundError('page');
+    if (!query || !config.androidPackageName)
+      throw new NotFoundError('notFound.page');
 
     const redirectUrl = buildRedirectUrl(config);
     redirectUrl.search = new URLSearchParams(query).toString();
-    const page = renderNoticePage({
-      ...('code' in query ? AUTHORIZED_NOTICE : UNAUTHORIZED_NOTICE),
-      action: {
-        label: 'Back to the app',
-        // Any app can register pamposh://, so the code never goes to that scheme.
-        url: buildAndroidIntentLink(redirectUrl, config.androidPackageName),
+    const page = renderNoticePage(
+      {
+        ...('code' in query ? AUTHORIZED_NOTICE : UNAUTHORIZED_NOTICE),
+        action: {
+          label: (t) => t('accounts.backToApp'),
+          // Any app can register pamposh://, so the code never goes to that scheme.
+          url: buildAndroidIntentLink(redirectUrl, config.androidPackageName),
+        },
       },
-    });
+      getRequestLocale(request),
+    );
     sendPage(response, page);
   });
   return Router().use(REDIRECT_PATH, router, handlePageError);

@@ -120,7 +120,7 @@ export function findSessionByTokenHash(
   return queryOptionalRow(
     database,
     sql`
-      SELECT sessions.id, sessions.user_id, users.role, users.is_manager
+      SELECT sessions.id, sessions.user_id, users.role, users.is_manager, users.locale
       FROM sessions JOIN users ON users.id = sessions.user_id
       WHERE token_hash = ${tokenHash} AND expires_at > ${now}`,
   );

@@ -5,13 +5,8 @@ export async function requireProviderResult<Result>(
   providerCall: Promise<Result | undefined>,
 ): Promise<Result> {
   const result = await providerCall.catch((error: unknown) => {
-    throw new UnavailableError(
-      "We couldn't check your sign-in just now. Please try again.",
-      error,
-    );
+    throw new UnavailableError((t) => t('accounts.providerUnavailable'), error);
   });
   if (result) return result;
-  throw new UnauthorizedError(
-    "We couldn't verify that account. Please sign in again.",
-  );
+  throw new UnauthorizedError((t) => t('accounts.identityRejected'));
 }

@@ -87,8 +87,7 @@ async function resolveReferrerId(
   const referrer = await findUserByReferralCode(transaction, referralCode);
   if (referrer) return referrer.id;
   throw new InvalidInputError({
-    referralCode:
-      "That referral code isn't valid. Check it, or leave it empty.",
+    referralCode: (t) => t('accounts.referralCodeInvalid'),
   });
 }
 

@@ -33,7 +33,7 @@ async function getUserAndLockStaff(
   userId: string,
 ): Promise<User> {
   const [user] = await listUsersAndLockStaff(transaction, [userId]);
-  if (!user) throw new NotFoundError('account');
+  if (!user) throw new NotFoundError('notFound.account');
   return user;
 }
 
@@ -127,7 +127,7 @@ export function updateStaffMember(
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     const user = await getUserAndLockStaff(transaction, userId);
-    if (user.role !== 'staff') throw new NotFoundError('staff member');
+    if (user.role !== 'staff') throw new NotFoundError('notFound.staffMember');
     await changeRole(transaction, toActor(session, clock.now()), user, {
       role: 'staff',
       isManager,

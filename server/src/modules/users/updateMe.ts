@@ -29,8 +29,8 @@ export function updateMe(
 
 function summarizeUser(stored: User): FieldSummaries<UserChanges> {
   return {
-    name: ['Full name', stored.name],
-    phone: ['Mobile number', formatPhone(stored.phone ?? '')],
+    name: [(t) => t('accounts.nameLabel'), stored.name],
+    phone: [(t) => t('accounts.phoneLabel'), formatPhone(stored.phone ?? '')],
     locale: ['Language', stored.locale],
     theme: ['Theme', stored.theme],
     notificationsEnabled: ['Notifications', stored.notificationsEnabled],

@@ -20,7 +20,11 @@ import {
   type VoucherContent,
   type VoucherDetails,
 } from './schemas.ts';
-import { buildVoucherDetails, mergeVoucherDetails, type StoredDetails } from './voucherDetails.ts';
+import {
+  buildVoucherDetails,
+  mergeVoucherDetails,
+  type StoredDetails,
+} from './voucherDetails.ts';
 
 /**
  * The version is a hash of the content, so the modules that change a payment, a
@@ -78,7 +82,7 @@ export async function getVoucher(
   const row = await findVoucherRow(context.pool, bookingId);
   assertBookingAccess(row, session);
   if (!VOUCHER_STATUSES.includes(row.status))
-    throw new NotFoundError('trip pass');
+    throw new NotFoundError('notFound.voucher');
   return loadVoucher(context, session, row);
 }
 
@@ -87,7 +91,7 @@ export async function getVoucherRow(
   bookingId: string,
 ): Promise<VoucherRow> {
   const row = await findVoucherRow(database, bookingId);
-  if (!row) throw new NotFoundError('booking');
+  if (!row) throw new NotFoundError('notFound.booking');
   return row;
 }
 
@@ -96,7 +100,10 @@ export async function getStoredDetails(
   key: TripKey,
 ): Promise<StoredDetails> {
   const details = await findStoredDetails(database, key);
-  if (!details) throw new NotFoundError(key.bookingId ? 'booking' : 'departure');
+  if (!details)
+    throw new NotFoundError(
+      key.bookingId ? 'notFound.booking' : 'notFound.departure',
+    );
   return details;
 }
 

@@ -27,7 +27,7 @@ export async function lockTrip(
     : undefined;
   const id = booking?.departureId ?? departureId;
   if (!id || !(await findDepartureForUpdate(transaction, id, now)))
-    throw new NotFoundError('departure');
+    throw new NotFoundError('notFound.departure');
 }
 
 /** Runs `write`, and notifies each traveller in `scope` whose voucher it changed. */

@@ -42,9 +42,8 @@ export function joinWaitlist(
       now,
     });
     if (travellers <= countFreeSeats(departure)) {
-      throw new ConflictError(
-        'seats_available',
-        'This date has enough seats now. You can book it straight away.',
+      throw new ConflictError('seats_available', (t) =>
+        t('waitlist.seatsAvailable'),
       );
     }
 
@@ -53,9 +52,8 @@ export function joinWaitlist(
     const entries = await listUserEntries(transaction, userId, now);
     const otherEntries = entries.filter((entry) => !isEntryFor(entry, target));
     if (otherEntries.length >= MAX_ENTRIES_PER_USER) {
-      throw new ConflictError(
-        'too_many_waitlists',
-        `You are already waiting for ${MAX_ENTRIES_PER_USER} dates. Remove one first.`,
+      throw new ConflictError('too_many_waitlists', (t) =>
+        t('waitlist.entryLimit', { limit: MAX_ENTRIES_PER_USER }),
       );
     }
     await upsertEntry(transaction, {

@@ -12,18 +12,25 @@ import {
 
 function buildNotification(entry: WaitlistRow): Notification {
   const { packageId, packageTitle, departureId, startDate, travellers } = entry;
-  const dateText = formatCalendarDate(startDate);
   if (departureId === null) {
     return {
-      title: 'Your date has opened',
-      body: `${packageTitle} can start on ${dateText} again. Book before the date fills.`,
+      title: (t) => t('waitlist.datePushTitle'),
+      body: (t, locale) =>
+        t('waitlist.datePushBody', {
+          packageTitle,
+          date: formatCalendarDate(startDate, locale),
+        }),
       path: `packages/${packageId}?startDate=${startDate}&travellerCount=${travellers}`,
     };
   }
-  const party = travellers === 1 ? 'you' : `your party of ${travellers}`;
   return {
-    title: 'Seats have opened',
-    body: `${packageTitle} on ${dateText} has room for ${party}. Book before the seats go.`,
+    title: (t) => t('waitlist.seatsPushTitle'),
+    body: (t, locale) =>
+      t('waitlist.seatsPushBody', {
+        packageTitle,
+        date: formatCalendarDate(startDate, locale),
+        count: travellers,
+      }),
     path: `packages/${packageId}?departureId=${departureId}&travellerCount=${travellers}`,
   };
 }

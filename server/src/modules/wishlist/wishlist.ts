@@ -34,14 +34,13 @@ export function addToWishlist(
   return runInTransaction(pool, async (transaction) => {
     await getUserForUpdate(transaction, userId);
     const travelPackage = await findPackage(transaction, packageId, now);
-    if (!travelPackage?.active) throw new NotFoundError('trip');
+    if (!travelPackage?.active) throw new NotFoundError('notFound.trip');
 
     const rowCount = await insertWishlistItem(transaction, key, now);
     if (rowCount === 0) return;
     if ((await countWishlistItems(transaction, userId)) > MAX_WISHLIST_ITEMS) {
-      throw new ConflictError(
-        'wishlist_full',
-        `Your wishlist holds up to ${MAX_WISHLIST_ITEMS} trips. Remove one to save this.`,
+      throw new ConflictError('wishlist_full', (t) =>
+        t('wishlist.itemLimit', { limit: MAX_WISHLIST_ITEMS }),
       );
     }
     await publishInvalidation(transaction, { userId }, ['Wishlist']);

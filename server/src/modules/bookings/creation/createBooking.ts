@@ -61,8 +61,7 @@ export async function createBooking(
 
 export function assertNoDeletionRequest(user: User): void {
   if (!user.deletedRequestedAt) return;
-  throw new ConflictError(
-    'deletion_requested',
-    'Your account is due to be deleted. Keep it, from your profile, to book again.',
+  throw new ConflictError('deletion_requested', (t) =>
+    t('accounts.deletionPending'),
   );
 }

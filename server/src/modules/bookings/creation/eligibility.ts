@@ -4,30 +4,33 @@ import type { DepartureTerms } from '../../catalogue/departures/departureQueries
 import type { BookingRequest } from '../schemas.ts';
 import type { StayTerms, Child } from '../../../shared/rateCard.ts';
 import { MIN_ADULT_AGE, hasChildPrices } from '../../../shared/selection.ts';
+import type { LocalizedText } from '../../../i18n/i18n.ts';
 
 type AgeLimits = Pick<DepartureTerms, 'minAge' | 'maxAge'>;
 export type AgeTerms = AgeLimits & { rateCard: StayTerms };
 
-function describeAgeLimits({ minAge, maxAge }: AgeLimits): string {
-  if (maxAge === null) return `${minAge} and over`;
-  if (minAge === null) return `${maxAge} and under`;
-  return `${minAge} to ${maxAge}`;
+function describeAgeLimits({ minAge, maxAge }: AgeLimits): LocalizedText {
+  return (t) => {
+    if (maxAge === null) return t('bookings.minAge', { minAge: minAge ?? 0 });
+    if (minAge === null) return t('bookings.maxAge', { maxAge });
+    return t('bookings.ageRange', { minAge, maxAge });
+  };
 }
 
 export function findAgeError(
   limits: AgeLimits,
   age: number | undefined,
-): string | undefined {
-  if (age === undefined) return "Enter this traveller's age.";
+): LocalizedText | undefined {
+  if (age === undefined) return (t) => t('bookings.ageRequired');
   if (age >= (limits.minAge ?? 0) && age <= (limits.maxAge ?? Infinity))
     return undefined;
-  return `This trip is for ages ${describeAgeLimits(limits)}.`;
+  return describeAgeLimits(limits);
 }
 
 export function assertNoFieldErrors(
-  messages: [path: string, message?: string][],
+  messages: [path: string, message?: LocalizedText][],
 ): void {
-  const errors = messages.filter((entry): entry is [string, string] =>
+  const errors = messages.filter((entry): entry is [string, LocalizedText] =>
     Boolean(entry[1]),
   );
   if (errors.length > 0)
@@ -49,22 +52,22 @@ export function assertEligibleChildren(
 export function findAdultAgeError(
   terms: AgeTerms,
   age: number | undefined,
-): string | undefined {
+): LocalizedText | undefined {
   const isOvercharged =
     age !== undefined && age < MIN_ADULT_AGE && hasChildPrices(terms.rateCard);
   return (
     findAgeError(terms, age) ??
-    (isOvercharged ? 'Count this traveller as a child.' : undefined)
+    (isOvercharged ? (t) => t('bookings.countAsChild') : undefined)
   );
 }
 
 function findChildAgeError(
   child: Child,
   age: number = child.age,
-): string | undefined {
+): LocalizedText | undefined {
   return age === child.age
     ? undefined
-    : `The price is for a child of ${child.age}.`;
+    : (t) => t('bookings.childAgeDiffers', { age: child.age });
 }
 
 interface AgeRequest extends Pick<BookingRequest, 'travellers' | 'children'> {
@@ -80,7 +83,7 @@ export function parseEligibleAges(
   if (terms.minAge === null && terms.maxAge === null) return null;
   if (travellerAges.length > travellers) {
     throw new InvalidInputError({
-      travellerAges: 'Enter one age for each traveller.',
+      travellerAges: (t) => t('bookings.ageCount'),
     });
   }
 

@@ -55,13 +55,10 @@ export async function getPackageCalendar(
 ): Promise<PackageCalendar> {
   const now = clock.now();
   const terms = await findCalendarTerms(pool, packageId, now);
-  if (!terms) throw new NotFoundError('trip');
+  if (!terms) throw new NotFoundError('notFound.trip');
   const saleWindow = getSaleWindow(terms.availability, { isStaff, now });
   if (!saleWindow)
-    throw new ConflictError(
-      'sales_closed',
-      'This trip has no dates to choose from right now.',
-    );
+    throw new ConflictError('sales_closed', (t) => t('bookings.noDates'));
 
   const calendar = await getCalendarMonth(pool, packageId, saleWindow, month);
   const days = calendar.days.map((day) => {

@@ -109,21 +109,18 @@ export function assertWithinHoldLimits(
   seatCount: number,
 ): void {
   if (counts.openCount >= MAX_OPEN_HOLDS) {
-    throw new ConflictError(
-      'too_many_holds',
-      `You already have ${MAX_OPEN_HOLDS} unpaid bookings. Pay for one or cancel one first.`,
+    throw new ConflictError('too_many_holds', (t) =>
+      t('bookings.openHoldLimit', { limit: MAX_OPEN_HOLDS }),
     );
   }
   if (counts.heldSeatCount + seatCount > MAX_HELD_SEATS) {
-    throw new ConflictError(
-      'too_many_holds',
-      `You can hold ${MAX_HELD_SEATS} unpaid seats on one date. Pay for the ones that you hold, or cancel them, first.`,
+    throw new ConflictError('too_many_holds', (t) =>
+      t('bookings.heldSeatLimit', { limit: MAX_HELD_SEATS }),
     );
   }
   if (counts.endedUnpaidCount >= MAX_ENDED_HOLDS_PER_DAY) {
-    throw new ConflictError(
-      'too_many_holds',
-      `${MAX_ENDED_HOLDS_PER_DAY} of your bookings ended unpaid today. Try again tomorrow, or chat with us.`,
+    throw new ConflictError('too_many_holds', (t) =>
+      t('bookings.endedHoldLimit', { limit: MAX_ENDED_HOLDS_PER_DAY }),
     );
   }
 }

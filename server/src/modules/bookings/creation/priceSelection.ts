@@ -6,12 +6,9 @@ import type {
   RateCard,
   Selection,
 } from '../../../shared/rateCard.ts';
-import {
-  findSelectionErrors,
-  getTier,
-  resolveSelection,
-} from '../../../shared/selection.ts';
+import { getTier, resolveSelection } from '../../../shared/selection.ts';
 import { formatRupees } from '../../../utils/money.ts';
+import { findSelectionErrors } from './findSelectionErrors.ts';
 
 export interface PricedSelection extends Selection {
   tierName: string | null;
@@ -65,15 +62,13 @@ export function assertExpectedPrice(
 ): void {
   const total = formatRupees(totalPaise);
   if (hasWithdrawnChoice) {
-    throw new ConflictError(
-      'price_changed',
-      `The hotels or an extra that you chose are no longer offered. The total is now ${total}.`,
+    throw new ConflictError('price_changed', (t) =>
+      t('bookings.choiceWithdrawn', { total }),
     );
   }
   if (expectedTotalPaise === undefined || expectedTotalPaise === totalPaise)
     return;
-  throw new ConflictError(
-    'price_changed',
-    `The price has changed. The total is now ${total}.`,
+  throw new ConflictError('price_changed', (t) =>
+    t('bookings.priceChanged', { total }),
   );
 }

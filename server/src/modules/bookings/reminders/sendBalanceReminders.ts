@@ -43,11 +43,12 @@ function sendReminder(
     });
   }
   return notifyUser(transaction, reminder.userId, {
-    title:
-      reminder.daysBefore === 1
-        ? 'Balance due tomorrow'
-        : `Balance due in ${reminder.daysBefore} days`,
-    body: `${amount} is left to pay for ${reminder.packageTitle}.`,
+    title: (t) => t('bookings.reminderTitle', { count: reminder.daysBefore }),
+    body: (t) =>
+      t('bookings.reminderBody', {
+        amount,
+        packageTitle: reminder.packageTitle,
+      }),
     path: `bookings/${reminder.id}`,
   });
 }

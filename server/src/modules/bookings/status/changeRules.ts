@@ -6,10 +6,7 @@ import { hasStartDatePassed } from './statusRules.ts';
 
 export function assertChangeable(booking: BookingRow, now: Date): void {
   if (!isClosed(booking) && !hasHoldEnded(booking, now)) return;
-  throw new ConflictError(
-    'booking_ended',
-    "This booking has ended, so it can't be changed.",
-  );
+  throw new ConflictError('booking_ended', (t) => t('changes.bookingEnded'));
 }
 
 /** For a change that the traveller makes. */
@@ -18,8 +15,5 @@ export function assertBeforeTrip(booking: BookingRow, now: Date): void {
   const isUpcoming =
     booking.progress === 'booked' || booking.progress === 'confirmed';
   if (isUpcoming && !hasStartDatePassed(booking, now)) return;
-  throw new ConflictError(
-    'trip_started',
-    'This trip has started. Chat with us to change it.',
-  );
+  throw new ConflictError('trip_started', (t) => t('changes.tripStarted'));
 }

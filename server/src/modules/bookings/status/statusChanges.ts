@@ -7,7 +7,7 @@ import {
 } from '../../../realtime/topics.ts';
 import {
   BOOKING_STATUSES,
-  STATUS_LABELS,
+  getStatusLabel,
 } from '../../../shared/bookingStatuses.ts';
 import { notifyUser } from '../../notifications/sendPush.ts';
 import { issueTaxDocumentsAtCommit } from '../invoicing/issueTaxDocuments.ts';
@@ -23,16 +23,17 @@ import {
   insertStatusChange,
   type StatusChange,
 } from './statusQueries.ts';
+import type { LocalizedText } from '../../../i18n/i18n.ts';
 
-const NOTIFICATION_TITLE_BY_STATUS: Record<BookingStatus, string> = {
-  pending_payment: STATUS_LABELS.pending_payment,
-  advance_paid: 'Advance received',
-  fully_paid: STATUS_LABELS.fully_paid,
-  confirmed: 'Your trip is confirmed',
-  on_trip: 'Your trip has started',
-  completed: 'Welcome back! How was your trip?',
-  cancelled: 'Booking cancelled',
-  expired: 'Your seat hold has ended',
+const NOTIFICATION_TITLE_BY_STATUS: Record<BookingStatus, LocalizedText> = {
+  pending_payment: (_t, locale) => getStatusLabel('pending_payment', locale),
+  advance_paid: (t) => t('bookings.advancePaidPushTitle'),
+  fully_paid: (_t, locale) => getStatusLabel('fully_paid', locale),
+  confirmed: (t) => t('bookings.confirmedPushTitle'),
+  on_trip: (t) => t('bookings.onTripPushTitle'),
+  completed: (t) => t('bookings.completedPushTitle'),
+  cancelled: (t) => t('bookings.cancelledPushTitle'),
+  expired: (t) => t('bookings.expiredPushTitle'),
 };
 
 export const bookingStatusTopic: Topic<{
@@ -96,7 +97,7 @@ export async function changeProgress(
   return recordStatusChange(transaction, booking, change);
 }
 
-/** Refreshes the traveller's and staff's screens after a change other than a stage. */
+/** Refreshes the traveller's and staff's screens after a change that leaves the status. */
 export function publishBookingChange(
   database: Database,
   { userId }: Pick<BookingRow, 'userId'>,

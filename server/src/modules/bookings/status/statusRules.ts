@@ -41,10 +41,7 @@ export function assertExpectedStatus(
   expectedStatus: BookingStatus | undefined,
 ): void {
   if (!expectedStatus || expectedStatus === booking.status) return;
-  throw new ConflictError(
-    'stale_stage',
-    'This booking has changed since you opened it. Check its stage and try again.',
-  );
+  throw new ConflictError('stale_stage', (t) => t('bookings.statusChanged'));
 }
 
 /** After the start date, the trip can have run even if staff never marked it. */
@@ -61,8 +58,5 @@ export function assertTravellerCanDecide(
   now: Date,
 ): void {
   if (session.role === 'staff' || !hasStartDatePassed(booking, now)) return;
-  throw new ConflictError(
-    'trip_started',
-    "This trip's start date has passed. Chat with us to change or cancel it.",
-  );
+  throw new ConflictError('trip_started', (t) => t('bookings.startDatePassed'));
 }

@@ -3,6 +3,7 @@ import {
   calendarDateSchema,
   dateRangeSchema,
 } from '../../../http/inputSchemas.ts';
+import { toMessageKey } from '../../../i18n/i18n.ts';
 
 export const packageAvailabilitySchema = dateRangeSchema
   .safeExtend({
@@ -29,8 +30,14 @@ export type DayStatus = z.output<typeof dayStatusSchema>;
 
 /** A request has `departureId`, or `packageId` with `startDate`. */
 export const departureChoiceSchema = z.object({
-  departureId: z.uuid('Choose a departure.').toLowerCase().optional(),
-  packageId: z.uuid('Choose a package.').toLowerCase().optional(),
+  departureId: z
+    .uuid(toMessageKey('departures.departureRequired'))
+    .toLowerCase()
+    .optional(),
+  packageId: z
+    .uuid(toMessageKey('departures.packageRequired'))
+    .toLowerCase()
+    .optional(),
   startDate: calendarDateSchema.optional().meta({
     description:
       'In place of `departureId`: a private trip of the package on this date.',
@@ -48,7 +55,7 @@ export type Day = z.output<typeof daySchema>;
 
 export const monthParameterSchema = z
   .string()
-  .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Choose a month.')
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/, toMessageKey('departures.monthRequired'))
   .optional()
   .meta({
     description:

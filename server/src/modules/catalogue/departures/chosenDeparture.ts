@@ -24,15 +24,22 @@ function parseChoice({
 }: DepartureChoice): ParsedChoice {
   if (departureId && startDate) {
     throw new InvalidInputError({
-      startDate: 'Choose a departure or a date of your own, not both.',
+      startDate: (t) => t('departures.ambiguous'),
     });
   }
   if (departureId) return { departureId };
   if (packageId && startDate) return { packageId, startDate };
-  if (packageId) throw new InvalidInputError({ startDate: 'Choose a date.' });
+  if (packageId)
+    throw new InvalidInputError({
+      startDate: (t) => t('departures.dateRequired'),
+    });
   if (startDate)
-    throw new InvalidInputError({ packageId: 'Choose a package.' });
-  throw new InvalidInputError({ departureId: 'Choose a departure.' });
+    throw new InvalidInputError({
+      packageId: (t) => t('departures.packageRequired'),
+    });
+  throw new InvalidInputError({
+    departureId: (t) => t('departures.departureRequired'),
+  });
 }
 
 /** An unlisted departure belongs to its booking, so nobody can choose it by id. */
@@ -40,7 +47,8 @@ function assertListedAndOnSale(
   departure: DepartureTerms | undefined,
   sale: SaleContext,
 ): asserts departure is DepartureTerms {
-  if (!departure || departure.isUnlisted) throw new NotFoundError('departure');
+  if (!departure || departure.isUnlisted)
+    throw new NotFoundError('notFound.departure');
   assertOnSale(departure, sale);
 }
 
@@ -57,7 +65,7 @@ export async function getChosenDeparture(
     return listed;
   }
   const draft = await findUnlistedDraft(database, choice, sale.now);
-  if (!draft) throw new NotFoundError('trip');
+  if (!draft) throw new NotFoundError('notFound.trip');
   assertOnSale(draft, sale);
   return draft;
 }

@@ -14,7 +14,7 @@ export async function getEditableDeparture(
   departureId: string,
 ): Promise<EditableDeparture> {
   const departure = await findEditableDeparture(database, departureId);
-  if (!departure) throw new NotFoundError('departure');
+  if (!departure) throw new NotFoundError('notFound.departure');
   return departure;
 }
 

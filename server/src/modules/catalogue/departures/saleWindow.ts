@@ -52,7 +52,11 @@ export function assertInSaleWindow(
   if (isInDateRange(startDate, saleWindow)) return;
   throw new InvalidInputError({
     startDate: saleWindow
-      ? `Choose a date from ${formatCalendarDate(saleWindow.startDate)} to ${formatCalendarDate(saleWindow.endDate)}.`
-      : "This trip can't be booked on a date of your own. Choose a departure, or ask us.",
+      ? (t, locale) =>
+          t('departures.outsideWindow', {
+            startDate: formatCalendarDate(saleWindow.startDate, locale),
+            endDate: formatCalendarDate(saleWindow.endDate, locale),
+          })
+      : (t) => t('departures.noAvailability'),
   });
 }

@@ -9,8 +9,9 @@ import {
   type SaleContext,
 } from './saleWindow.ts';
 import { publishSeatChange } from './seatEvents.ts';
+import type { LocalizedText } from '../../../i18n/i18n.ts';
 
-const FULL_DAY_MESSAGE = 'This date is fully booked. Please choose another.';
+const FULL_DAY_MESSAGE: LocalizedText = (t) => t('departures.full');
 
 /** Unlike a traveller, staff can still book on the start date. */
 export function assertOnSale(
@@ -24,8 +25,7 @@ export function assertOnSale(
   const today = toIndiaDate(sale.now);
   const isUpcoming = sale.isStaff ? startDate >= today : startDate > today;
   if (departure.isOperating && isUpcoming) return;
-  const message =
-    'This date is no longer open for booking. Please choose another.';
+  const message: LocalizedText = (t) => t('departures.closed');
   throw new ConflictError(
     'sales_closed',
     message,
@@ -51,7 +51,8 @@ export function assertSeatsAvailable(
       startDate: FULL_DAY_MESSAGE,
     });
   }
-  const message = `Only ${freeSeatCount} seats left`;
+  const message: LocalizedText = (t) =>
+    t('departures.seatsLeft', { seatCount: freeSeatCount });
   throw new ConflictError('not_enough_seats', message, { travellers: message });
 }
 

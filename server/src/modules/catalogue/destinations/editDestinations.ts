@@ -130,7 +130,7 @@ async function getDestinationForUpdate(
 ): Promise<DestinationRow> {
   await lockDestinations(transaction);
   const row = await findDestinationForUpdate(transaction, destinationId);
-  if (!row) throw new NotFoundError('destination');
+  if (!row) throw new NotFoundError('notFound.destination');
   return row;
 }
 

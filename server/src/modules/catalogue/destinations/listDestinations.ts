@@ -34,6 +34,6 @@ export async function getDestination(
 ): Promise<Destination> {
   const destinations = await listDestinations(context);
   const destination = destinations.find(({ id }) => id === destinationId);
-  if (!destination) throw new NotFoundError('destination');
+  if (!destination) throw new NotFoundError('notFound.destination');
   return destination;
 }

@@ -12,7 +12,7 @@ export async function duplicatePackage(
   packageId: string,
 ): Promise<TravelPackage> {
   const source = await findEditablePackage(context.pool, packageId);
-  if (!source) throw new NotFoundError('package');
+  if (!source) throw new NotFoundError('notFound.package');
 
   const copyTitle = `${source.title} (copy)`;
   return createPackage(

@@ -16,7 +16,7 @@ export async function getEditablePackage(
   packageId: string,
 ): Promise<EditablePackage & StoredRateCard> {
   const row = await findEditablePackage(database, packageId);
-  if (!row) throw new NotFoundError('package');
+  if (!row) throw new NotFoundError('notFound.package');
   return {
     ...row,
     addOns: attachImages(config, row.addOns),

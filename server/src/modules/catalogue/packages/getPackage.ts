@@ -33,7 +33,7 @@ export async function getPackage(
     findPackage(pool, packageId, now),
     listDeparturesOnSale(pool, packageId, now),
   ]);
-  if (!row) throw new NotFoundError('trip');
+  if (!row) throw new NotFoundError('notFound.trip');
 
   const today = toIndiaDate(now);
   const pictures = row.imageIds.map((imageId) =>
@@ -65,7 +65,7 @@ export async function getActivePackage(
   packageId: string,
 ): Promise<TravelPackage> {
   const travelPackage = await getPackage(context, packageId);
-  if (!travelPackage.active) throw new NotFoundError('trip');
+  if (!travelPackage.active) throw new NotFoundError('notFound.trip');
   return travelPackage;
 }
 
@@ -74,7 +74,7 @@ export async function getPackageForUpdate(
   packageId: string,
 ): Promise<{ days: number }> {
   const row = await findPackageForUpdate(transaction, packageId);
-  if (!row) throw new NotFoundError('package');
+  if (!row) throw new NotFoundError('notFound.package');
   return row;
 }
 

@@ -10,10 +10,11 @@ import {
 } from '../../../http/pagination.ts';
 import { categorySchema, packageSummarySchema } from '../schemas.ts';
 import { MAX_TRAVELLERS } from '../../../shared/bookingRules.ts';
+import { toMessageKey } from '../../../i18n/i18n.ts';
 
 const MIN_BUDGET_PAISE = 1_000_00;
 const MAX_BUDGET_PAISE = 10_00_000_00;
-const BUDGET_MESSAGE = 'Enter a budget between ₹1,000 and ₹10,00,000.';
+const BUDGET_MESSAGE = toMessageKey('search.budget');
 
 /** An optional query parameter. A blank value counts as absent. */
 function createIntegerParameterSchema(
@@ -35,7 +36,7 @@ export const booleanParameterSchema = z
 export const searchTextSchema = createTextSchema(100).optional();
 
 const daysParameterSchema = createIntegerParameterSchema(
-  z.int('Enter a number of days from 1 to 365.').min(1).max(365),
+  z.int(toMessageKey('search.dayCount')).min(1).max(365),
 );
 const priceParameterSchema = createIntegerParameterSchema(paiseSchema).meta({
   description: 'Per person, after an active deal.',
@@ -85,7 +86,7 @@ export const packageSearchSchema = z
     }),
     travellers: createIntegerParameterSchema(
       z
-        .int(`Choose 1 to ${MAX_TRAVELLERS} travellers.`)
+        .int(toMessageKey('bookings.travellerCount', { limit: MAX_TRAVELLERS }))
         .min(1)
         .max(MAX_TRAVELLERS),
     ).meta({ description: 'Used with `budgetPaise`; 1 if absent.' }),
@@ -99,15 +100,15 @@ export const packageSearchSchema = z
   })
   .refine((query) => isOrderedRange(query.minPricePaise, query.maxPricePaise), {
     path: ['maxPricePaise'],
-    error: "The highest price can't be below the lowest.",
+    error: toMessageKey('search.priceOrder'),
   })
   .refine((query) => isOrderedRange(query.minDays, query.maxDays), {
     path: ['maxDays'],
-    error: "The longest trip can't be shorter than the shortest.",
+    error: toMessageKey('search.lengthOrder'),
   })
   .refine((query) => isOrderedRange(query.minStartDate, query.maxStartDate), {
     path: ['maxStartDate'],
-    error: "The last date can't be before the first.",
+    error: toMessageKey('search.dateOrder'),
   });
 
 export type PackageSearch = z.output<typeof packageSearchSchema>;

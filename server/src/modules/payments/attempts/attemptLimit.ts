@@ -39,9 +39,8 @@ export async function consumeAttempt(
     2,
     Math.ceil(retryAfterSeconds / secondsInMinute),
   );
-  throw new RateLimitError(
-    retryAfterSeconds,
-    `This booking has had too many payment attempts. Try again in ${minuteCount} minutes, or contact us.`,
+  throw new RateLimitError(retryAfterSeconds, (t) =>
+    t('payments.attemptLimit', { minuteCount }),
   );
 }
 

@@ -30,7 +30,7 @@ import {
 import { getPayment, insertPayment, type PaymentRow } from '../queries.ts';
 import { monitorProviderCall } from '../../../integrations/providerFailures.ts';
 import { consumeAttempt, restoreAttempt } from './attemptLimit.ts';
-import { buildMethodOffers } from '../../bookings/money/methodOffers.ts';
+import { findMethodError } from '../../bookings/money/methodOffers.ts';
 
 export interface AttemptRequest extends PaymentTarget {
   bookingId: string;
@@ -125,43 +125,32 @@ async function calculateCharge(
   if (expectedAmountPaise !== charge.amountPaise)
     throw createAmountChangedError(charge);
   if (request.walletDebitPaise > 0 && purpose === 'advance') {
-    throw new ConflictError(
-      'wallet_not_allowed',
-      'Your wallet can pay part of a balance, but not an advance.',
+    throw new ConflictError('wallet_not_allowed', (t) =>
+      t('payments.walletForAdvance'),
     );
   }
   const walletLimitPaise = calculateWalletLimitPaise(duePaise);
   if (request.walletDebitPaise > walletLimitPaise) {
-    throw new ConflictError(
-      'wallet_limit',
-      `Your wallet can pay up to ${formatRupees(walletLimitPaise)} of this balance.`,
+    throw new ConflictError('wallet_limit', (t) =>
+      t('payments.walletLimit', { amount: formatRupees(walletLimitPaise) }),
     );
   }
-  assertMethodAvailable(request.method, charge.amountPaise);
+  const methodError = findMethodError(request.method, charge.amountPaise);
+  if (methodError) throw new ConflictError('method_unavailable', methodError);
   return charge;
-}
-
-function assertMethodAvailable(
-  method: GatewayMethod,
-  amountPaise: number,
-): void {
-  const { upiUnavailableReason, emiUnavailableReason } =
-    buildMethodOffers(amountPaise);
-  if (method === 'upi' && upiUnavailableReason) {
-    throw new ConflictError('method_unavailable', upiUnavailableReason);
-  }
-  if (method === 'emi' && emiUnavailableReason) {
-    throw new ConflictError('method_unavailable', emiUnavailableReason);
-  }
 }
 
 function createAmountChangedError({
   purpose,
   duePaise,
 }: AmountDue): ConflictError {
-  return new ConflictError(
-    'amount_changed',
-    `A payment or a change has just reached this booking. The ${purpose} to pay is now ${formatRupees(duePaise)}.`,
+  return new ConflictError('amount_changed', (t) =>
+    t(
+      purpose === 'advance'
+        ? 'payments.advanceChanged'
+        : 'payments.balanceChanged',
+      { amount: formatRupees(duePaise) },
+    ),
   );
 }
 
@@ -180,10 +169,7 @@ async function createOrder(
     return providerRef;
   } catch (error) {
     await restoreAttempt(pool, order.bookingId);
-    throw new UnavailableError(
-      "The payment service isn't answering. No money was taken. Please try again.",
-      error,
-    );
+    throw new UnavailableError((t) => t('payments.gatewayUnavailable'), error);
   }
 }
 
@@ -207,8 +193,7 @@ async function debitWallet(
     createdAt: payment.createdAt,
   });
   if (debitPaise === payment.walletDebitPaise) return;
-  throw new ConflictError(
-    'wallet_too_low',
-    `Your wallet holds only ${formatRupees(debitPaise)}.`,
+  throw new ConflictError('wallet_too_low', (t) =>
+    t('payments.walletBalance', { amount: formatRupees(debitPaise) }),
   );
 }

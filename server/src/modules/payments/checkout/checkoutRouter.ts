@@ -35,7 +35,7 @@ async function getCheckoutPayment(
 ): Promise<PaymentRow> {
   const payment =
     isSecretToken(token) && (await findPaymentByCheckoutToken(pool, token));
-  if (!payment) throw new NotFoundError('payment');
+  if (!payment) throw new NotFoundError('notFound.payment');
   return payment;
 }
 
@@ -68,7 +68,7 @@ export function createCheckoutRouter(context: Context): Router {
     const payment = await getCheckoutPayment(context, request.params.token);
     const booking = await findBooking(pool, payment.bookingId);
     if (!booking || isRecordedMethod(payment.method))
-      throw new NotFoundError('payment');
+      throw new NotFoundError('notFound.payment');
 
     const checkoutUrl = buildCheckoutUrl(config, payment.checkoutToken);
     const timeoutSeconds = countSecondsToPay(booking, payment, clock.now());

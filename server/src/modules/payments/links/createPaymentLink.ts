@@ -17,7 +17,7 @@ export async function createPaymentLink(
   partPaise?: number,
 ): Promise<{ url: string; amountPaise: number }> {
   const booking = await findBooking(pool, bookingId);
-  if (!booking) throw new NotFoundError('booking');
+  if (!booking) throw new NotFoundError('notFound.booking');
 
   const now = clock.now();
   const { duePaise } = getAmountDue(booking, now);

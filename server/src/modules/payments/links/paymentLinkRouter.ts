@@ -31,7 +31,7 @@ async function getLinkTarget(
 ): Promise<LinkTarget> {
   const link = isSecretToken(token) && (await findPaymentLink(pool, token));
   const booking = link && (await findBooking(pool, link.bookingId));
-  if (!link || !booking) throw new NotFoundError('payment link');
+  if (!link || !booking) throw new NotFoundError('notFound.paymentLink');
   return {
     booking,
     link,

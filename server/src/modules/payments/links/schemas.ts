@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { mobilePhoneSchema, paiseSchema } from '../../../http/inputSchemas.ts';
+import { toMessageKey } from '../../../i18n/i18n.ts';
 
 export const MIN_SHARE_COUNT = 2;
 export const MAX_SHARE_COUNT = 5;
 
-const SHARE_COUNT_MESSAGE = `Split the advance between ${MIN_SHARE_COUNT} and ${MAX_SHARE_COUNT} people.`;
+const SHARE_COUNT_MESSAGE = toMessageKey('payments.shareCount', {
+  minCount: MIN_SHARE_COUNT,
+  maxCount: MAX_SHARE_COUNT,
+});
 
 export const splitShareSchema = z
   .object({
@@ -33,7 +37,7 @@ export const splitRequestSchema = z
       .array(
         z.object({
           payerPhone: mobilePhoneSchema,
-          amountPaise: paiseSchema.min(100, 'A share is at least ₹1.'),
+          amountPaise: paiseSchema.min(100, toMessageKey('payments.minShare')),
         }),
       )
       .min(MIN_SHARE_COUNT, SHARE_COUNT_MESSAGE)
@@ -47,7 +51,7 @@ export const splitRequestSchema = z
         context.addIssue({
           code: 'custom',
           path: [repeatIndex, 'payerPhone'],
-          message: 'This number already has a share.',
+          message: toMessageKey('payments.duplicateShare'),
         });
       }),
   })

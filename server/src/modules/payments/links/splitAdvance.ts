@@ -83,21 +83,19 @@ function assertSplittable(
   shares: SplitRequest['shares'],
 ): void {
   if (booking.status !== 'pending_payment') {
-    throw new ConflictError(
-      'advance_paid',
-      'Only the advance can be split, and it is already paid.',
-    );
+    throw new ConflictError('advance_paid', (t) => t('payments.splitClosed'));
   }
   if (booking.paidPaise > 0) {
-    throw new ConflictError(
-      'shares_fixed',
-      "Someone has already paid, so the shares can't be changed.",
-    );
+    throw new ConflictError('shares_fixed', (t) => t('payments.sharesFixed'));
   }
   const sumPaise = sumBy(shares, (share) => share.amountPaise);
   if (sumPaise !== booking.advancePaise) {
     throw new InvalidInputError({
-      shares: `The shares add up to ${formatRupees(sumPaise)}, but the advance is ${formatRupees(booking.advancePaise)}.`,
+      shares: (t) =>
+        t('payments.shareSum', {
+          sum: formatRupees(sumPaise),
+          advance: formatRupees(booking.advancePaise),
+        }),
     });
   }
 }

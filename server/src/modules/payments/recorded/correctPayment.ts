@@ -120,11 +120,20 @@ function notifyTraveller(
 ): Promise<void> {
   const amount = formatRupees(payment.amountPaise);
   return notifyUser(transaction, booking.userId, {
-    title: 'Payment record corrected',
+    title: (t) => t('payments.correctionPushTitle'),
     body:
       corrected.amountPaise === 0
-        ? `We removed ${amount} that we had recorded by mistake for ${booking.packageTitle}.`
-        : `We corrected a payment for ${booking.packageTitle} from ${amount} to ${formatRupees(corrected.amountPaise)}.`,
+        ? (t) =>
+            t('payments.voidPushBody', {
+              amount,
+              packageTitle: booking.packageTitle,
+            })
+        : (t) =>
+            t('payments.correctionPushBody', {
+              packageTitle: booking.packageTitle,
+              oldAmount: amount,
+              newAmount: formatRupees(corrected.amountPaise),
+            }),
     path: `bookings/${booking.id}`,
   });
 }
@@ -194,7 +203,7 @@ async function getRecordedPaymentBookingId(
   paymentId: string,
 ): Promise<string> {
   const payment = await findPayment(database, paymentId);
-  if (!payment) throw new NotFoundError('payment');
+  if (!payment) throw new NotFoundError('notFound.payment');
   if (isRecordedMethod(payment.method)) return payment.bookingId;
   throw new ConflictError(
     'not_recorded',

@@ -82,8 +82,12 @@ export async function issueRefund(
   if (allocations.some(({ destination }) => destination === 'gateway')) {
     await enqueueJob(transaction, sendRefundJob, { refundId: refund.id });
     await notifyUser(transaction, booking.userId, {
-      title: 'Refund on its way',
-      body: `We're returning ${formatRupees(refund.amountPaise)} for ${booking.packageTitle}.`,
+      title: (t) => t('cancellations.refundIssuedTitle'),
+      body: (t) =>
+        t('cancellations.refundIssuedBody', {
+          amount: formatRupees(refund.amountPaise),
+          packageTitle: booking.packageTitle,
+        }),
       path: `bookings/${booking.id}`,
     });
   }

@@ -53,8 +53,12 @@ export async function refreshRefundStatus(
   const amount = formatRupees(changedRefund.amountPaise);
   if (changedRefund.status === 'succeeded') {
     await notifyUser(transaction, booking.userId, {
-      title: 'Refund sent',
-      body: `We have returned ${amount} for ${booking.packageTitle}.`,
+      title: (t) => t('cancellations.refundSentTitle'),
+      body: (t) =>
+        t('cancellations.refundSentBody', {
+          amount,
+          packageTitle: booking.packageTitle,
+        }),
       path: `bookings/${booking.id}`,
     });
   }

@@ -30,6 +30,6 @@ export async function getPaymentOutcome(
   paymentId: string,
 ): Promise<PaymentOutcomeRow> {
   const payment = await findPaymentOutcome(pool, paymentId);
-  if (!payment) throw new NotFoundError('payment');
+  if (!payment) throw new NotFoundError('notFound.payment');
   return payment;
 }

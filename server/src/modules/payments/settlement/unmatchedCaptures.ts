@@ -90,7 +90,7 @@ export function resolveUnmatchedCapture(
         SELECT capture_ref, amount_paise, resolved_at FROM unmatched_captures
         WHERE id = ${captureId} FOR NO KEY UPDATE`,
     );
-    if (!capture) throw new NotFoundError('payment');
+    if (!capture) throw new NotFoundError('notFound.payment');
     if (capture.resolvedAt) return;
 
     const now = clock.now();
