@@ -2,7 +2,8 @@
 
 const TEXT_NAME =
   '/^(?!enterKeyHint).*(label|title|message|hint|placeholder|overline)$/i';
-const HAS_WORD = '/(^|[^\\w.])[A-Za-z]{2,}($|[^\\w.]|\\.($|\\s))/';
+// Neither a key, such as `common.back`, nor an acronym, such as UPI.
+const HAS_WORD = '/(^|[^\\w.])[A-Za-z][a-z]+($|[^\\w.]|\\.($|\\s))/';
 const CAPITALIZED_PHRASE = "/^[A-Z][a-z']+[,.:]? /";
 const NOT_FOR_PROGRAMMERS =
   ':not(NewExpression *, CallExpression[callee.object.name="console"] *)';

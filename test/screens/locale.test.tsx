@@ -142,7 +142,7 @@ describe('in Profile', () => {
     await pressControl('हिंदी', 'radio');
     await pressControl('होम', 'tab');
 
-    expect(screen.getByText('कश्मीर बुला रहा है')).toBeOnTheScreen();
+    expect(screen.getByText('चलिए, कश्मीर')).toBeOnTheScreen();
   });
 
   test('a change made offline survives a restart', async () => {

@@ -38,7 +38,7 @@ export const bookingMoney = {
     amountDue: '{{amount}} बाकी',
     paidShare: 'कुल रकम का जमा हिस्सा',
 
-    seatsHeldFor: 'सीटें {{timeLeft}} तक होल्ड पर',
+    seatsHeldFor: 'सीटें होल्ड पर · {{timeLeft}} बाकी',
     statement: 'हिसाब',
     leftToPay: 'बाकी रकम',
     advance: 'एडवांस',

@@ -52,7 +52,7 @@ export const budget = {
       'यात्राएँ {{amount}} प्रति व्यक्ति से शुरू होती हैं। बजट या दिन बढ़ाकर देखें।',
     noMatchesMessage: 'बजट या दिन बढ़ाकर देखें।',
     noMatchesTitle: 'इस बजट में कोई यात्रा नहीं',
-    seeLowestPrices: 'सबसे कम दाम देखें',
+    seeLowestPrices: 'सबसे कम कीमत देखें',
     anyLength: 'कितने भी दिन',
     days: 'दिन',
     daysLabel: 'दिन: {{valueLabel}}',

@@ -61,7 +61,7 @@ export const catalogue = {
     waitlistJoined: 'सीट खाली होते ही हम आपको बताएँगे',
     waitlistJoinedWithoutPush:
       'सेव हो गया। नोटिफ़िकेशन बंद हैं, इसलिए खाली सीटें ‘यात्राएँ’ में देखते रहें।',
-    waitlistLeft: 'आप वेटिंग लिस्ट से हट गए हैं',
+    waitlistLeft: 'आप वेटलिस्ट से हट गए हैं',
     browsePackages: 'पैकेज देखें',
   },
 } as const satisfies Resource;

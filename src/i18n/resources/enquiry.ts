@@ -31,7 +31,7 @@ export const enquiry = {
     budgetMessage: 'मेरा कुल बजट {{amount}} है।',
     messageLabel: 'आप क्या चाहते हैं?',
     messagePlaceholder: 'गुलमर्ग में एक रात और, शाकाहारी खाना…',
-    dateLabel: 'शुरू होने की तारीख (वैकल्पिक)',
+    dateLabel: 'शुरू होने की तारीख (ज़रूरी नहीं)',
     datePlaceholder: 'अभी तय नहीं',
     clearDate: 'तारीख हटाएँ',
     partyTitle: 'कौन जा रहा है',

@@ -31,7 +31,7 @@ export const failures = {
   hi: {
     bannerUnreachable: 'Pamposh से संपर्क नहीं हो रहा।',
     bannerOffline: 'इंटरनेट नहीं है।',
-    bannerSavedTrips: 'सेव की हुई यात्राएँ दिख रही हैं।',
+    bannerSavedTrips: 'सेव यात्राएँ दिख रही हैं।',
     bannerOutdated: 'यह जानकारी पुरानी हो सकती है।',
     offlineTitle: 'इंटरनेट नहीं है',
     offlineMessage: 'इंटरनेट आते ही यह लोड हो जाएगा।',

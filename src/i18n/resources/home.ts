@@ -31,7 +31,7 @@ export const home = {
     goodEvening: 'नमस्ते',
     goodMorning: 'सुप्रभात',
     goodAfternoon: 'नमस्ते',
-    title: 'कश्मीर बुला रहा है',
+    title: 'चलिए, कश्मीर',
     search: 'यात्राएँ खोजें',
     searchExamples: 'गुलमर्ग, अमरनाथ, यात्रा…',
     categoriesTitle: 'अपनी पसंद की यात्रा',

@@ -92,7 +92,7 @@ export const rewards = {
       'पहला इनाम पाने के लिए UPI से भुगतान करें, रोज़ चेक-इन करें या दोस्त को बुलाएँ।',
     balanceLabel: 'वॉलेट बैलेंस: {{balance}}',
     balance: 'वॉलेट बैलेंस',
-    walletLimit: 'बाकी रकम के किसी भी भुगतान का {{percent}}% तक इससे चुकाएँ',
+    walletLimit: 'बाकी रकम का {{percent}}% तक वॉलेट से दें',
     calendarTitle: 'आपके चेक-इन',
     previousMonth: 'पिछला महीना',
     nextMonth: 'अगला महीना',

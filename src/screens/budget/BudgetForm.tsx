@@ -7,6 +7,7 @@ import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Flex';
 import { ScrollingHeader } from '../../components/layout/ScrollingHeader';
 import { t } from '../../i18n/i18n';
+import { useLocale } from '../../i18n/localeContext';
 import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import { formatRupees } from '../../utils/money';
@@ -37,6 +38,7 @@ export function BudgetForm({
   amountError,
   onChange,
 }: BudgetFormProps): ReactNode {
+  const isHindi = useLocale() === 'hi';
   const budgetPaise = parseBudget(input.amountText);
 
   function setAmount(amountPaise: number): void {
@@ -66,7 +68,13 @@ export function BudgetForm({
           onBlur={() => budgetPaise && setAmount(budgetPaise)}
           style={styles.amount}
         />
-        <Row wrap gap={0} justify="space-between" style={styles.presets}>
+        {/* The Hindi labels are too long for one row. */}
+        <Row
+          wrap
+          gap={isHindi ? 6 : 0}
+          justify={isHindi ? undefined : 'space-between'}
+          style={styles.presets}
+        >
           {listPresets().map(({ label, amountPaise }) => (
             <Chip
               key={label}
