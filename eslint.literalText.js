@@ -32,8 +32,8 @@ module.exports = {
     'src/components/forms/DateRangeFields.tsx',
     'src/hooks/forms/useMediaUpload.ts',
     // Not translated yet.
-    'src/components/{advisories,booking,party}/**',
-    'src/screens/{booking,checklist,package,tracker,trips,voucher}/**',
+    'src/components/{advisories,booking}/**',
+    'src/screens/{checklist,tracker,trips,voucher}/**',
   ],
   rules: {
     'no-restricted-syntax': [

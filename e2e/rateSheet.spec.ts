@@ -1,12 +1,17 @@
 import type { Page } from '@playwright/test';
+import { formatRupees } from '../src/utils/money';
 import {
+  fillBookingForm,
   findButton,
   findLabel,
   findText,
+  openBookingForm,
   pressButton,
+  signIn,
 } from './support/actions';
 import { openCatalogue, pickDate } from './support/catalogueActions';
 import { expect, test } from './support/fixtures';
+import { findFirstOpenDay, findRadio } from './support/privateTrips';
 import { getDateInDays } from './support/scenario';
 
 // In rupees. `totals` are for two adults: the stay alone, with the gondola, and with both extras.
@@ -121,16 +126,49 @@ async function bookEveryBundle(
   return bookings;
 }
 
+/** From the form's first step to its last and back, where each bundle must show its total. */
+async function expectTotalsInForm(
+  page: Page,
+  { name, totals }: (typeof SHEET)[number],
+) {
+  const toggleAddOn = (addOn: RegExp) =>
+    page.getByRole('checkbox', { name: addOn }).click();
+  const expectTotal = (rupees: number) =>
+    expect(
+      findLabel(page, new RegExp(`^Total.*: ${formatRupees(rupees * 100)}$`)),
+    ).toBeVisible();
+  await pressButton(page, /^(Standard|Deluxe|Premium|Luxury|Heritage)/);
+  await findRadio(page, new RegExp(`^${name}`)).click();
+  await pressButton(page, 'Done');
+  await fillBookingForm(page);
+  await expectTotal(totals[0]);
+  await toggleAddOn(/Gondola/);
+  await expectTotal(totals[1]);
+  await toggleAddOn(/Local cab/);
+  await expectTotal(totals[2]);
+  await toggleAddOn(/Gondola/);
+  await toggleAddOn(/Local cab/);
+  await pressButton(page, 'Change the date or party');
+}
+
 test('from an empty catalogue, staff enter a sheet of 6 tiers and 3 bundles, and each of its 18 prices is booked', async ({
   page,
   scenario,
+  openSecondPhone,
 }) => {
+  test.slow();
   await openCatalogue(page);
   await publishPackage(page);
   await enterTiers(page);
   await expect(findText(page, '6 tiers · ₹13,500 to ₹34,500')).toBeVisible();
   await enterAddOns(page);
   await sellOnAnyDate(page);
+
+  const travellerPage = await openSecondPhone();
+  await signIn(travellerPage);
+  await openBookingForm(travellerPage, 'Winter in Kashmir');
+  await findFirstOpenDay(travellerPage).click();
+  for (const tier of SHEET) await expectTotalsInForm(travellerPage, tier);
 
   const { items } = await scenario.guest.get('/packages');
   const travelPackage = await scenario.guest.get(`/packages/${items[0].id}`);

@@ -269,6 +269,33 @@ describe('under a closure', () => {
     });
   });
 
+  test('reschedules a private trip to a day of the calendar', async () => {
+    const day = {
+      date: '2027-05-03',
+      status: 'open',
+      balanceDueDate: '2027-04-26',
+      isUndo: false,
+    };
+    const calendar = {
+      month: '2027-05',
+      firstMonth: '2027-05',
+      lastMonth: '2027-06',
+      days: [day],
+      isAnyDate: true,
+      undoDate: null,
+    };
+    const { api } = await renderRescheduleSheet({
+      [OPTIONS_ROUTE]: { departures: [], calendar, minimumFeePct: 0 },
+    });
+    await pressControl('Mon 3 May 2027', 'radio');
+
+    await pressControl('Move to Mon 3 May');
+
+    expect(api.listRequests(RESCHEDULE_ROUTE)[0].body).toEqual({
+      startDate: '2027-05-03',
+    });
+  });
+
   test('states the minimum fee that a move keeps', async () => {
     await renderRescheduleSheet();
 

@@ -1,103 +1,168 @@
 import { useState, type ReactNode } from 'react';
-import { useQuery } from '../../hooks/queries/useQuery';
-import { useSubmit } from '../../hooks/forms/useSubmit';
 import { useToast } from '../../hooks/device/useToast';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useQuery } from '../../hooks/queries/useQuery';
+import { useRetainedQuery } from '../../hooks/queries/useRetainedQuery';
+import { t } from '../../i18n/i18n';
 import {
   api,
   useRescheduleBookingMutation,
   type RescheduleCandidate,
+  type RescheduleOptions,
+  type RescheduleRequest,
 } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 import { DepartureOption } from '../catalogue/DepartureOption';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
+import { OptionRow } from '../controls/OptionRow';
 import { FailureNotice, Notice } from '../feedback/Notice';
 import { QueryView } from '../feedback/QueryView';
 import { RowGroup } from '../layout/Card';
 import { Column } from '../layout/Flex';
 import { Sheet } from '../layout/Sheet';
+import { DateKindChips } from '../party/DateKindChips';
+import { MonthCalendar } from '../party/MonthCalendar';
+import { getMonth } from '../party/monthGrid';
 
 interface RescheduleSheetProps {
   bookingId: string;
   onClose: () => void;
 }
 
-/** Moves a booking to another departure of its package, at the same price. */
+interface Target extends Pick<
+  RescheduleCandidate,
+  'startDate' | 'balanceDueDate' | 'isUndo'
+> {
+  /** Undefined for a private date. */
+  departure?: RescheduleCandidate;
+}
+
+/** Undefined when `choice` is not, or no longer, among `options`. */
+function findTarget(
+  options: RescheduleOptions | undefined,
+  choice: RescheduleRequest,
+): Target | undefined {
+  const departure = options?.departures.find(
+    ({ id }) => id === choice.departureId,
+  );
+  if (departure) return { ...departure, departure };
+  const day = options?.calendar?.days.find(
+    ({ date, status }) => date === choice.startDate && status === 'open',
+  );
+  return day && { ...day, startDate: day.date };
+}
+
+/** Moves a booking to another departure or private date of its package, at the same price. */
 export function RescheduleSheet({
   bookingId,
   onClose,
 }: RescheduleSheetProps): ReactNode {
-  const options = useQuery(api.endpoints.getRescheduleOptions, {
-    id: bookingId,
-  });
+  const [month, setMonth] = useState<string>();
+  const options = useRetainedQuery(
+    useQuery(api.endpoints.getRescheduleOptions, { id: bookingId, month }),
+  );
   const [rescheduleBooking] = useRescheduleBookingMutation();
   const { showSuccess } = useToast();
-  const [targetId, setTargetId] = useState<string>();
-  const target = options.data?.departures.find(({ id }) => id === targetId);
-  const undoTarget = options.data?.departures.find(({ isUndo }) => isUndo);
+  const [choice, setChoice] = useState<RescheduleRequest>({});
+  const [prefersPrivate, setPrefersPrivate] = useState<boolean>();
+  const target = findTarget(options.data, choice);
 
   const { submit, isSubmitting, failure } = useSubmit(
-    async ({ id: departureId, startDate }: RescheduleCandidate) => {
+    async ({ startDate }: Target) => {
       await rescheduleBooking({
         id: bookingId,
-        rescheduleRequest: { departureId },
+        rescheduleRequest: choice,
       }).unwrap();
-      showSuccess(`Moved to ${formatDate(startDate)}`);
+      showSuccess(t('reschedule.moved', { date: formatDate(startDate) }));
       onClose();
     },
   );
 
+  function choose(newChoice: RescheduleRequest): void {
+    setChoice(newChoice);
+    // The date of an undo can be in a month that is not loaded.
+    if (
+      newChoice.startDate &&
+      getMonth(newChoice.startDate) !== options.data?.calendar?.month
+    )
+      setMonth(getMonth(newChoice.startDate));
+  }
+
+  function renderDates({ departures, calendar }: RescheduleOptions): ReactNode {
+    if (!calendar)
+      return <DepartureList departures={departures} onChoose={choose} />;
+    const isPrivate =
+      departures.length === 0 || (prefersPrivate ?? calendar.isAnyDate);
+    return (
+      <>
+        {departures.length > 0 && (
+          <DateKindChips isPrivate={isPrivate} onChange={setPrefersPrivate} />
+        )}
+        {isPrivate ? (
+          <MonthCalendar
+            calendar={
+              options.isStale && month ? { ...calendar, month } : calendar
+            }
+            isLoading={options.isStale}
+            selectedDate={undefined}
+            dayCount={1}
+            onSelect={(startDate) => choose({ startDate })}
+            onMonthChange={setMonth}
+          />
+        ) : (
+          <DepartureList departures={departures} onChoose={choose} />
+        )}
+      </>
+    );
+  }
+
+  function renderOptions(data: RescheduleOptions): ReactNode {
+    if (data.departures.length === 0 && !data.calendar) {
+      return (
+        <Notice
+          icon="calendar-outline"
+          title={t('reschedule.noDatesTitle')}
+          message={t('reschedule.noDatesMessage')}
+        />
+      );
+    }
+    return (
+      <>
+        {!target && <UndoButton options={data} onChoose={choose} />}
+        <Text color="textSecondary">
+          {describeTerms(data.minimumFeePct, target)}
+        </Text>
+        {/* A whole season of dates would push the buttons off the screen. */}
+        {target ? (
+          <TargetRow target={target} onPress={() => setChoice({})} />
+        ) : (
+          renderDates(data)
+        )}
+      </>
+    );
+  }
+
   return (
-    <Sheet title="Choose another date" onClose={onClose}>
+    <Sheet title={t('reschedule.title')} onClose={onClose}>
       <FailureNotice failure={failure} />
       <QueryView inline query={options} skeletonHeights={[170]}>
-        {({ departures, minimumFeePct }) =>
-          departures.length === 0 ? (
-            <Notice
-              icon="calendar-outline"
-              title="No other date has room"
-              message="No open date of this trip has seats for the whole party. New dates appear here as they are added."
-            />
-          ) : (
-            <>
-              {!target && undoTarget && (
-                <Button
-                  label={`Undo the move: back to ${formatDate(undoTarget.startDate)}`}
-                  variant="tonal"
-                  icon="arrow-undo-outline"
-                  onPress={() => setTargetId(undoTarget.id)}
-                />
-              )}
-              <Text color="textSecondary">
-                {describeTerms(minimumFeePct, target)}
-              </Text>
-              <RowGroup>
-                {/* A whole season of dates would push the buttons off the screen. */}
-                {(target ? [target] : departures).map((departure) => (
-                  <DepartureOption
-                    key={departure.id}
-                    departure={departure}
-                    selected={departure === target}
-                    onPress={() => setTargetId(departure.id)}
-                  />
-                ))}
-              </RowGroup>
-            </>
-          )
-        }
+        {renderOptions}
       </QueryView>
       {target && (
         <Column gap={8}>
           <Button
-            label={`Move to ${formatDate(target.startDate)}`}
+            label={t('reschedule.moveTo', {
+              date: formatDate(target.startDate),
+            })}
             needsNetwork
             loading={isSubmitting}
             onPress={() => submit(target)}
           />
           <Button
-            label="See other dates"
+            label={t('reschedule.seeOtherDates')}
             variant="tonal"
-            onPress={() => setTargetId(undefined)}
+            onPress={() => setChoice({})}
           />
         </Column>
       )}
@@ -105,18 +170,80 @@ export function RescheduleSheet({
   );
 }
 
+interface ChoiceProps {
+  onChoose: (choice: RescheduleRequest) => void;
+}
+
+function UndoButton({
+  options,
+  onChoose,
+}: ChoiceProps & { options: RescheduleOptions }): ReactNode {
+  const departure = options.departures.find(({ isUndo }) => isUndo);
+  const startDate = departure?.startDate ?? options.calendar?.undoDate;
+  if (!startDate) return null;
+  return (
+    <Button
+      label={t('reschedule.undo', { date: formatDate(startDate) })}
+      variant="tonal"
+      icon="arrow-undo-outline"
+      onPress={() =>
+        onChoose(departure ? { departureId: departure.id } : { startDate })
+      }
+    />
+  );
+}
+
+function DepartureList({
+  departures,
+  onChoose,
+}: ChoiceProps & { departures: RescheduleCandidate[] }): ReactNode {
+  return (
+    <RowGroup>
+      {departures.map((departure) => (
+        <DepartureOption
+          key={departure.id}
+          departure={departure}
+          selected={false}
+          onPress={() => onChoose({ departureId: departure.id })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function TargetRow({
+  target: { departure, startDate },
+  onPress,
+}: {
+  target: Target;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <RowGroup>
+      {departure ? (
+        <DepartureOption selected departure={departure} onPress={onPress} />
+      ) : (
+        <OptionRow
+          selected
+          title={formatDate(startDate, 'EEE d MMM yyyy')}
+          subtitle={t('reschedule.privateTrip')}
+          onPress={onPress}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
 function describeTerms(
   minimumFeePct: number,
-  target: RescheduleCandidate | undefined,
+  target: Target | undefined,
 ): string {
-  if (target?.isUndo)
-    return 'This undoes the last move. The booking gets back its earlier due date and cancellation fees.';
+  if (target?.isUndo) return t('reschedule.undoTerms');
   return [
-    'The price stays the same, and everything paid carries over.',
+    t('reschedule.samePrice'),
     target &&
-      `Any balance is then due on ${formatDate(target.balanceDueDate)}.`,
-    minimumFeePct > 0 &&
-      `Cancelling after the move costs at least ${minimumFeePct}% of the total.`,
+      t('reschedule.newDueDate', { date: formatDate(target.balanceDueDate) }),
+    minimumFeePct > 0 && t('reschedule.minimumFee', { percent: minimumFeePct }),
   ]
     .filter(Boolean)
     .join(' ');

@@ -49,7 +49,12 @@ export function MonthCalendar({
   onMonthChange,
   children,
 }: MonthCalendarProps): ReactNode {
-  const weeks = listWeeks(month);
+  const firstDate =
+    days.find(({ date }) => getMonth(date) === month)?.date ?? '';
+  // The weeks before the first date on sale would only push the others down.
+  const weeks = listWeeks(month).filter((week) =>
+    week.some((date) => date >= firstDate),
+  );
   const endDate = selectedDate && addCalendarDays(selectedDate, dayCount - 1);
 
   function renderDay(date: CalendarDate): ReactNode {

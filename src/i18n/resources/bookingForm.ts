@@ -64,6 +64,7 @@ export const bookingForm = {
     chooseOrWait: 'Choose another date, or wait for this one.',
     chooseOrShrink: 'Choose another date or a smaller party.',
     joinWaitlist: 'Tell me when seats open',
+    dueAtBooking: 'Paid in full when you book',
   },
   hi: {
     book: 'बुक करें',
@@ -125,5 +126,6 @@ export const bookingForm = {
     chooseOrWait: 'दूसरी तारीख चुनें, या इसी का इंतज़ार करें।',
     chooseOrShrink: 'दूसरी तारीख चुनें या यात्री कम करें।',
     joinWaitlist: 'सीट खाली होने पर बताएँ',
+    dueAtBooking: 'बुकिंग के समय पूरा भुगतान',
   },
 } as const satisfies Resource;

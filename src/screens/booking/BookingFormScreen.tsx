@@ -181,7 +181,14 @@ function BookingForm({
           ownHold={dateHold ?? ownHolds[0]}
           onOpenHold={openHold}
           onOpenChat={() => navigation.navigate('Chat')}
-          onAskForGroupQuote={() => navigation.navigate('Chat')}
+          onAskForGroupQuote={() =>
+            navigation.navigate('Enquiry', {
+              packageId: travelPackage.id,
+              startDate: tripDate?.startDate,
+              travellers: party.travellers + 1,
+              children: party.children,
+            })
+          }
           onContinue={() => setStepIndex(TRAVELLERS_STEP)}
         />
       )}

@@ -92,6 +92,11 @@ export function DepartureFooter(props: DepartureFooterProps): ReactNode {
   );
 }
 
+function describeAdvance({ advancePaise, balancePaise }: Quote): string {
+  if (balancePaise === 0) return t('bookingForm.dueAtBooking');
+  return t('bookingForm.reserveWith', { advance: formatRupees(advancePaise) });
+}
+
 function describeMissingQuote({ failure, isFetching }: Query<Quote>): string {
   return failure && !isFetching
     ? t('bookingForm.priceLater')
@@ -120,11 +125,7 @@ function PrivateTotal({
           variant="captionStrong"
           color={data ? 'primary' : 'textSecondary'}
         >
-          {data
-            ? t('bookingForm.reserveWith', {
-                advance: formatRupees(data.advancePaise),
-              })
-            : describeMissingQuote(quote)}
+          {data ? describeAdvance(data) : describeMissingQuote(quote)}
         </Text>
       </Column>
       <View style={styles.action}>

@@ -4,6 +4,7 @@ import { Text } from '../../components/content/Text';
 import { RowGroup } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Flex';
 import { Sheet } from '../../components/layout/Sheet';
+import { t } from '../../i18n/i18n';
 import type { Departure } from '../../services/api/generatedApi';
 import { formatDate } from '../../utils/dates';
 
@@ -26,7 +27,7 @@ export function AllDatesSheet({
 }: AllDatesSheetProps): ReactNode {
   const departureMonths = departures.map(formatMonth);
   return (
-    <Sheet worksOffline title="All dates" onClose={onClose}>
+    <Sheet worksOffline title={t('travelPackage.allDates')} onClose={onClose}>
       {[...new Set(departureMonths)].map((month) => (
         <Column key={month} gap={8}>
           <Text role="heading" variant="bodyStrong" color="textSecondary">

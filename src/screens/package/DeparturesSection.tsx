@@ -6,12 +6,12 @@ import { Notice } from '../../components/feedback/Notice';
 import { Column, Row } from '../../components/layout/Flex';
 import { Section } from '../../components/layout/Section';
 import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
+import { t } from '../../i18n/i18n';
 import type { DepartureOffer } from '../../services/api/generatedApi';
 import { TONES } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { formatDate } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
 import { AllDatesSheet } from './AllDatesSheet';
 import { IconLine } from './IconLine';
 import type { DepartureSelection } from './useDepartureSelection';
@@ -31,11 +31,8 @@ export function DeparturesSection({
   const tileCount = useIsExtraNarrow() ? 2 : 3;
   if (!selectedDeparture) {
     return (
-      <Section title="Departures">
-        <Notice
-          icon="calendar-outline"
-          message="No dates are on sale right now. Save this trip, or ask us about your dates."
-        />
+      <Section title={t('travelPackage.departures')}>
+        <Notice icon="calendar-outline" message={t('travelPackage.noDates')} />
       </Section>
     );
   }
@@ -50,14 +47,17 @@ export function DeparturesSection({
   );
   return (
     <Section
-      title="Departures"
-      action={{ label: 'All dates', onPress: () => setIsSheetOpen(true) }}
+      title={t('travelPackage.departures')}
+      action={{
+        label: t('travelPackage.allDates'),
+        onPress: () => setIsSheetOpen(true),
+      }}
     >
       {isChoiceWithdrawn && (
         <Notice
           tone="warning"
           icon="calendar-outline"
-          message="The date you chose is no longer on sale. Please choose another."
+          message={t('travelPackage.dateWithdrawn')}
         />
       )}
       <Row role="radiogroup" align="stretch">
@@ -133,18 +133,17 @@ function PartyLine({
   travellerCount: number;
   seatsLeft: number;
 }): ReactNode {
-  const party = formatCount(travellerCount, 'traveller');
   return seatsLeft >= travellerCount ? (
     <IconLine
       icon="checkmark-circle-outline"
       iconColor="primary"
-      text={`This date has room for ${party}`}
+      text={t('travelPackage.hasRoom', { count: travellerCount })}
     />
   ) : (
     <IconLine
       icon="notifications-outline"
       iconColor="warning"
-      text={`This date has no room for ${party}. Tap Book to join its waitlist.`}
+      text={t('travelPackage.hasNoRoom', { count: travellerCount })}
     />
   );
 }
@@ -162,7 +161,7 @@ function DepartureNotes({
         <IconLine
           icon="notifications-outline"
           iconColor="warning"
-          text="This date is full. Tap Book to join its waitlist."
+          text={t('travelPackage.dateFull')}
         />
       )}
       {travellerCount !== undefined && seatsLeft > 0 && (
@@ -172,19 +171,21 @@ function DepartureNotes({
         <IconLine
           icon="people-outline"
           iconColor="primary"
-          text={`Fixed-date group tour · ${seatsBooked} joined`}
+          text={t('travelPackage.groupTour', { seatsBooked })}
         />
       )}
       {freeCancellationUntil ? (
         <IconLine
           icon="shield-checkmark-outline"
           iconColor="primary"
-          text={`Full refund if you cancel by ${formatDate(freeCancellationUntil, 'd MMM')}`}
+          text={t('travelPackage.fullRefundUntil', {
+            date: formatDate(freeCancellationUntil, 'd MMM'),
+          })}
         />
       ) : (
         <IconLine
           icon="information-circle-outline"
-          text="A fee applies if you cancel this date"
+          text={t('travelPackage.feeApplies')}
         />
       )}
     </Column>

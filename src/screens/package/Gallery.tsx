@@ -9,6 +9,7 @@ import {
 import { CoverImage } from '../../components/content/CoverImage';
 import { Text } from '../../components/content/Text';
 import { StatusBarShade } from '../../components/layout/HeroImage';
+import { t } from '../../i18n/i18n';
 import type { StoredImage } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -26,7 +27,7 @@ export function Gallery({ pictures }: { pictures: StoredImage[] }): ReactNode {
         horizontal
         pagingEnabled
         bounces={false}
-        aria-label="Photos"
+        aria-label={t('travelPackage.photos')}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
@@ -60,7 +61,10 @@ export function Gallery({ pictures }: { pictures: StoredImage[] }): ReactNode {
           <Text
             variant="captionStrong"
             color="onHeader"
-            aria-label={`Photo ${activeIndex + 1} of ${pictures.length}`}
+            aria-label={t('travelPackage.photoPosition', {
+              position: activeIndex + 1,
+              total: pictures.length,
+            })}
           >
             {`${activeIndex + 1} / ${pictures.length}`}
           </Text>

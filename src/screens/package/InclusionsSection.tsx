@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/layout/Flex';
 import { Section } from '../../components/layout/Section';
 import { useIsNarrow } from '../../hooks/device/useIsNarrow';
+import { t } from '../../i18n/i18n';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { IconLine } from './IconLine';
 
@@ -14,13 +15,13 @@ export function InclusionsSection({
   const cellStyle = useIsNarrow() ? styles.fullCell : styles.halfCell;
   if (inclusions.length + exclusions.length === 0) return null;
   return (
-    <Section title="What's included">
+    <Section title={t('travelPackage.inclusions')}>
       <Row wrap gap={10} align="flex-start">
         {inclusions.map((text, index) => (
           <View
             key={index}
             accessible
-            aria-label={`Included: ${text}`}
+            aria-label={t('travelPackage.included', { text })}
             style={cellStyle}
           >
             <IconLine
@@ -38,7 +39,7 @@ export function InclusionsSection({
             <View
               key={index}
               accessible
-              aria-label={`Not included: ${text}`}
+              aria-label={t('travelPackage.notIncluded', { text })}
               style={cellStyle}
             >
               <IconLine icon="close-circle-outline" text={text} />

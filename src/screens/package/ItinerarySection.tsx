@@ -5,6 +5,7 @@ import { Text } from '../../components/content/Text';
 import { TextButton } from '../../components/controls/TextButton';
 import { Column, Row } from '../../components/layout/Flex';
 import { Section } from '../../components/layout/Section';
+import { t } from '../../i18n/i18n';
 import type { ItineraryDay } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -24,7 +25,7 @@ export function ItinerarySection({
     ? itinerary
     : itinerary.slice(0, COLLAPSED_DAY_COUNT);
   return (
-    <Section title="Day by day">
+    <Section title={t('travelPackage.itinerary')}>
       <View>
         {visibleDays.map((itineraryDay, index) => (
           <DayRow
@@ -39,8 +40,8 @@ export function ItinerarySection({
           <TextButton
             label={
               isExpanded
-                ? 'Show fewer days'
-                : `Show all ${itinerary.length} days`
+                ? t('travelPackage.showFewerDays')
+                : t('travelPackage.showAllDays', { days: itinerary.length })
             }
             onPress={() => setIsExpanded(!isExpanded)}
           />
@@ -63,7 +64,7 @@ function DayRow({
       <Column align="center">
         <View style={styles.marker}>
           <Text
-            aria-label={`Day ${day}`}
+            aria-label={t('travelPackage.day', { day })}
             variant="captionStrong"
             color="primary"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
@@ -75,7 +76,9 @@ function DayRow({
       </Column>
       <Row grow gap={12} align="flex-start" style={!isLast && styles.spaced}>
         <Column grow gap={2}>
-          <Text variant="subheading">{title || `Day ${day}`}</Text>
+          <Text variant="subheading">
+            {title || t('travelPackage.day', { day })}
+          </Text>
           <Text color="textSecondary">{text}</Text>
         </Column>
         {picture && (

@@ -11,15 +11,48 @@ import {
 import { WeatherSource } from '../../components/weather/WeatherSource';
 import { useIsNarrow } from '../../hooks/device/useIsNarrow';
 import { useWeather } from '../../hooks/queries/useWeather';
+import { t } from '../../i18n/i18n';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { formatAltitude } from '../../utils/altitude';
-import { formatCount } from '../../utils/text';
+import { formatDestinationText } from '../../utils/destinations';
 import { useFontScale } from '../../hooks/device/useFontScale';
 
 const MIN_TILE_WIDTH = 84;
 
+const MEAL_KEYS = {
+  breakfast: {
+    value: 'travelPackage.breakfast',
+    label: 'travelPackage.everyDay',
+  },
+  breakfast_and_dinner: {
+    value: 'travelPackage.twoMeals',
+    label: 'travelPackage.breakfastAndDinner',
+  },
+  all_meals: {
+    value: 'travelPackage.allMeals',
+    label: 'travelPackage.everyDay',
+  },
+} as const;
+
+const TRANSPORT_KEYS = {
+  private_cab: {
+    value: 'travelPackage.ownCab',
+    label: 'travelPackage.withDriver',
+  },
+  shared_vehicle: {
+    value: 'travelPackage.sharedVehicle',
+    label: 'travelPackage.withGroup',
+  },
+} as const;
+
 export function PackageFacts({
-  travelPackage: { days, highestAltitudeMetres, destinationIds },
+  travelPackage: {
+    days,
+    meals,
+    transport,
+    highestAltitudeMetres,
+    destinationIds,
+  },
 }: {
   travelPackage: TravelPackage;
 }): ReactNode {
@@ -34,23 +67,49 @@ export function PackageFacts({
       <Row wrap align="stretch">
         <FactTile
           icon="time-outline"
-          value={formatCount(days, 'day')}
-          label={days > 1 ? formatCount(days - 1, 'night') : 'Day trip'}
+          value={t('common.dayCount', { count: days })}
+          label={
+            days > 1
+              ? t('common.nightCount', { count: days - 1 })
+              : t('travelPackage.dayTrip')
+          }
         />
+        {meals && (
+          <FactTile
+            icon="restaurant-outline"
+            value={t(MEAL_KEYS[meals].value)}
+            label={t(MEAL_KEYS[meals].label)}
+          />
+        )}
+        {transport && (
+          <FactTile
+            icon={transport === 'private_cab' ? 'car-outline' : 'bus-outline'}
+            value={t(TRANSPORT_KEYS[transport].value)}
+            label={t(TRANSPORT_KEYS[transport].label)}
+          />
+        )}
         {highestAltitudeMetres !== null && (
           <FactTile
             icon="triangle-outline"
             value={formatAltitude(highestAltitudeMetres)}
-            label={isNarrow ? 'Highest' : 'Highest stop'}
+            label={
+              isNarrow
+                ? t('travelPackage.highest')
+                : t('travelPackage.highestStop')
+            }
           />
         )}
         {town && (
           <FactTile
             icon={describeCondition(town.symbol).icon}
             value={
-              formatTemperature(town.tempC) + (weather.ageLabel ? '' : ' now')
+              weather.ageLabel
+                ? formatTemperature(town.tempC)
+                : t('travelPackage.temperatureNow', {
+                    temperature: formatTemperature(town.tempC),
+                  })
             }
-            label={town.name}
+            label={formatDestinationText(town.name)}
           />
         )}
       </Row>

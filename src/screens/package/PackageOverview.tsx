@@ -8,18 +8,26 @@ import { Text } from '../../components/content/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { Column, Row } from '../../components/layout/Flex';
 import { useActiveDeal } from '../../hooks/catalogue/useActiveDeal';
-import type { TravelPackage } from '../../services/api/generatedApi';
+import { t } from '../../i18n/i18n';
+import type { Stay, TravelPackage } from '../../services/api/generatedApi';
 import { sizes } from '../../theme/metrics';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatDestinationText } from '../../utils/destinations';
+import { joinDetails } from '../../utils/text';
+import { describeNightSplit } from './describeNightSplit';
 import { IconLine } from './IconLine';
 
 interface PackageOverviewProps {
   travelPackage: TravelPackage;
+  /** Of the chosen tier. */
+  stays: Stay[];
+  isAnyDateOffered: boolean;
   onOpenReviews?: () => void;
 }
 
 export function PackageOverview({
   travelPackage,
+  stays,
+  isAnyDateOffered,
   onOpenReviews,
 }: PackageOverviewProps): ReactNode {
   const { title, category, ratingAvg, ratingCount, destinationNames } =
@@ -28,7 +36,12 @@ export function PackageOverview({
   return (
     <Column gap={8}>
       <Row wrap justify="space-between">
-        <Badge label={getCategoryLabel(category)} />
+        <Row wrap gap={6} style={styles.badges}>
+          <Badge label={getCategoryLabel(category)} />
+          {isAnyDateOffered && (
+            <Badge tone="neutral" label={t('travelPackage.privateBadge')} />
+          )}
+        </Row>
         {ratingCount > 0 && (
           <Touchable
             disabled={!onOpenReviews}
@@ -37,7 +50,7 @@ export function PackageOverview({
           >
             <AverageRating value={ratingAvg} />
             <Text color="textSecondary" style={styles.reviewCount}>
-              {formatCount(ratingCount, 'verified review')}
+              {t('travelPackage.reviewCount', { count: ratingCount })}
             </Text>
           </Touchable>
         )}
@@ -45,10 +58,18 @@ export function PackageOverview({
       <Text role="heading" variant="title">
         {title}
       </Text>
+      {stays.length > 0 && (
+        <IconLine
+          icon="moon-outline"
+          iconColor="primary"
+          textColor="textPrimary"
+          text={describeNightSplit(stays)}
+        />
+      )}
       {destinationNames.length > 0 && (
         <IconLine
           icon="location-outline"
-          text={joinDetails(...destinationNames)}
+          text={joinDetails(...destinationNames.map(formatDestinationText))}
         />
       )}
       {deal && (
@@ -61,6 +82,7 @@ export function PackageOverview({
 }
 
 const styles = StyleSheet.create({
+  badges: { flexShrink: 1 },
   rating: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',

@@ -6,6 +6,7 @@ import { WishlistButton } from '../../components/catalogue/WishlistButton';
 import { IconButton } from '../../components/controls/IconButton';
 import { Row } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
+import { t } from '../../i18n/i18n';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/metrics';
 
@@ -41,7 +42,7 @@ export function PackageTopBar({
     >
       <IconButton
         icon="chevron-back"
-        label="Back"
+        label={t('common.back')}
         isRepeatable
         variant="overlay"
         onPress={onBack}

@@ -3,20 +3,20 @@ import { Text } from '../../components/content/Text';
 import { ListRow } from '../../components/controls/ListRow';
 import { RowGroup } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
+import { t } from '../../i18n/i18n';
 import type { TravelPackage } from '../../services/api/generatedApi';
-import { formatCount } from '../../utils/text';
 
 function describeDeadline(minDaysBefore: number): string {
   return minDaysBefore === 0
-    ? 'Until the trip starts'
-    : `At least ${formatCount(minDaysBefore, 'day')} before`;
+    ? t('travelPackage.untilStart')
+    : t('travelPackage.daysBefore', { count: minDaysBefore });
 }
 
 export function RefundPolicySection({
   refundPolicy,
 }: Pick<TravelPackage, 'refundPolicy'>): ReactNode {
   return (
-    <Section title="If you cancel">
+    <Section title={t('travelPackage.refundPolicy')}>
       <RowGroup>
         {refundPolicy.map(({ minDaysBefore, feePct }) => (
           <ListRow
@@ -35,13 +35,15 @@ export function RefundPolicySection({
         ))}
       </RowGroup>
       <Text variant="caption" color="textSecondary">
-        A fee is a share of the trip total, and comes out of what you have paid.
+        {t('travelPackage.feeHint')}
       </Text>
     </Section>
   );
 }
 
 function describeFee(feePct: number): string {
-  if (feePct === 0) return 'Full refund';
-  return feePct === 100 ? 'No refund' : `${feePct}% fee`;
+  if (feePct === 0) return t('travelPackage.fullRefund');
+  return feePct === 100
+    ? t('travelPackage.noRefund')
+    : t('travelPackage.fee', { percent: feePct });
 }

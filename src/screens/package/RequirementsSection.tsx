@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { describeAgeLimits } from '../../components/booking/ageLimits';
 import { Card } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
+import { t } from '../../i18n/i18n';
 import type { TravelPackage } from '../../services/api/generatedApi';
 import { IconLine } from './IconLine';
 
@@ -13,14 +14,14 @@ export function RequirementsSection({
   const ageLimits = describeAgeLimits(travelPackage);
   if (!ageLimits && travelPackage.checklist.length === 0) return null;
   return (
-    <Section title="Before you go">
+    <Section title={t('travelPackage.requirements')}>
       <Card>
         {ageLimits ? (
           <IconLine
             icon="person-outline"
             iconColor="warning"
             textColor="textPrimary"
-            text={`For ages ${ageLimits}`}
+            text={t('travelPackage.forAges', { ages: ageLimits })}
           />
         ) : null}
         {travelPackage.checklist.map((text, index) => (

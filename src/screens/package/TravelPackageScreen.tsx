@@ -4,16 +4,17 @@ import { DestinationAdvisories } from '../../components/advisories/DestinationAd
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ReviewsSection } from '../../components/reviews/ReviewsSection';
-import { useCurrentPricePaise } from '../../hooks/catalogue/useActiveDeal';
+import { useTierPricePaise } from '../../hooks/catalogue/useActiveDeal';
 import { useQuery } from '../../hooks/queries/useQuery';
 import { useSignInGate } from '../../hooks/session/useSignInGate';
 import type { ScreenProps } from '../../routes/screenProps';
+import { t } from '../../i18n/i18n';
 import { api, type TravelPackage } from '../../services/api/generatedApi';
 import { GALLERY_HEIGHT } from './Gallery';
 import { PackageContent } from './PackageContent';
 import { PackageTopBar } from './PackageTopBar';
 import { PriceFooter } from './PriceFooter';
-import { useDepartureSelection } from './useDepartureSelection';
+import { useTripOptions } from './useTripOptions';
 
 // The top bar's own height, plus the panel edge that overlaps the gallery.
 const TOP_BAR_CLEARANCE = 100;
@@ -25,7 +26,7 @@ export function TravelPackageScreen(props: ScreenProps<'Package'>): ReactNode {
   return (
     <QueryScreen
       query={isWithdrawn ? { ...query, data: undefined } : query}
-      title="Trip"
+      title={t('travelPackage.title')}
       onBack={props.navigation.goBack}
       skeletonHeights={[210, 90, 84, 120]}
     >
@@ -52,17 +53,16 @@ function LoadedPackage({
   travelPackage,
   onRefresh,
 }: LoadedPackageProps): ReactNode {
-  const { packageId, travellerCount } = route.params;
+  const { packageId, travellerCount, startDate, minStartDate } = route.params;
   const runSignedIn = useSignInGate();
   const galleryEndOffset =
     GALLERY_HEIGHT - useSafeAreaInsets().top - TOP_BAR_CLEARANCE;
   const [isOverGallery, setIsOverGallery] = useState(true);
-  const departureSelection = useDepartureSelection(
-    travelPackage.departures,
-    route.params,
-  );
-  const shownPricePaise = useCurrentPricePaise(travelPackage);
-  const departure = departureSelection.selectedDeparture;
+  const options = useTripOptions(travelPackage, route.params);
+  const shownPricePaise = useTierPricePaise(travelPackage, options.tierId);
+  const departure = options.isPrivate
+    ? undefined
+    : options.departureSelection.selectedDeparture;
 
   function openReviews(): void {
     navigation.navigate('Reviews', { packageId });
@@ -72,6 +72,9 @@ function LoadedPackage({
     navigation.navigate('BookingForm', {
       packageId,
       departureId: departure?.id,
+      startDate: options.isPrivate ? startDate : undefined,
+      minStartDate,
+      tierId: options.tierId,
       travellers: travellerCount,
       shownPricePaise,
     });
@@ -90,7 +93,7 @@ function LoadedPackage({
       footer={
         <PriceFooter
           travelPackage={travelPackage}
-          departure={departure}
+          options={options}
           onBook={() => runSignedIn(openBookingForm)}
           onOpenChat={() => runSignedIn(() => navigation.navigate('Chat'))}
         />
@@ -98,7 +101,7 @@ function LoadedPackage({
     >
       <PackageContent
         travelPackage={travelPackage}
-        departureSelection={departureSelection}
+        options={options}
         advisories={
           <DestinationAdvisories
             destinationIds={travelPackage.destinationIds}
@@ -106,6 +109,13 @@ function LoadedPackage({
         }
         reviews={
           <ReviewsSection packageId={packageId} onSeeAll={openReviews} />
+        }
+        onAsk={() =>
+          navigation.navigate('Enquiry', {
+            packageId,
+            startDate: departure?.startDate ?? startDate,
+            travellers: travellerCount,
+          })
         }
         onOpenReviews={openReviews}
         onRefresh={onRefresh}

@@ -11,7 +11,7 @@ export interface DepartureSelection {
   selectDeparture: (departureId: string) => void;
 }
 
-interface DeparturePreferences {
+export interface DeparturePreferences {
   departureId?: string;
   minStartDate?: CalendarDate;
   travellerCount?: number;

@@ -1,4 +1,6 @@
+import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { MAX_TRAVELLERS } from '../../../server/src/shared/bookingRules';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import type { ScreenProps } from '../../routes/screenProps';
@@ -32,9 +34,14 @@ interface BookingEndedProps {
 
 /** Replaces a payment screen whose booking has expired or been cancelled. */
 export function BookingEnded({
-  booking: { id: bookingId, status, packageId, departureId, travellers },
+  booking,
   navigation,
 }: BookingEndedProps): ReactNode {
+  const { id: bookingId, status, packageId, departureId, startDate } = booking;
+  // Only staff can book a group again.
+  const party =
+    booking.travellers <= MAX_TRAVELLERS &&
+    pick(booking, ['travellers', 'tierId', 'roomCount', 'children', 'addOns']);
   return (
     <EmptyState
       tone="warning"
@@ -46,7 +53,8 @@ export function BookingEnded({
           navigation.replace('BookingForm', {
             packageId,
             departureId,
-            travellers,
+            startDate,
+            ...party,
           }),
       }}
     >

@@ -1,26 +1,37 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { MAX_GROUP_TRAVELLERS } from '../../../../server/src/shared/bookingRules';
 import { DestinationAdvisories } from '../../../components/advisories/DestinationAdvisories';
 import type { TripDate } from '../../../components/booking/tripDate';
 import { Text } from '../../../components/content/Text';
 import { Button } from '../../../components/controls/Button';
+import { Touchable } from '../../../components/controls/Touchable';
 import { Notice } from '../../../components/feedback/Notice';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Section } from '../../../components/layout/Section';
 import { AddOnPicker } from '../../../components/party/AddOnPicker';
-import type { Party } from '../../../components/party/party';
+import {
+  changeTravellers,
+  countAdults,
+  type Party,
+  type PartyPickerProps,
+} from '../../../components/party/party';
 import { PartyPicker } from '../../../components/party/PartyPicker';
 import { RoomPicker } from '../../../components/party/RoomPicker';
 import { TierPicker } from '../../../components/party/TierPicker';
 import { useActiveDeal } from '../../../hooks/catalogue/useActiveDeal';
 import type { RetainedQuery } from '../../../hooks/queries/useRetainedQuery';
 import type { Quote, TravelPackage } from '../../../services/api/generatedApi';
+import { sizes } from '../../../theme/metrics';
 import { formatRupees } from '../../../utils/money';
 import { AgreedFields } from './AgreedFields';
 import { StaffQuoteCard } from './StaffQuoteCard';
 import { useStaffQuote } from './useStaffQuote';
+
+const MIN_GROUP_SIZE = 5;
+const GROUP_INCREMENT = 10;
 
 interface PriceStepProps {
   header: ReactNode;
@@ -44,10 +55,11 @@ export function PriceStep(props: PriceStepProps): ReactNode {
     <Screen header={header} footer={<PriceFooter {...props} quote={quote} />}>
       <ScrollBody>
         <Section title={travelPackage.title}>
-          <DestinationAdvisories
-            destinationIds={travelPackage.destinationIds}
-          />
-          <PartyPicker {...pickerProps} maxTravellers={MAX_GROUP_TRAVELLERS} />
+          <PartyPicker {...pickerProps} maxTravellers={MAX_GROUP_TRAVELLERS}>
+            {party.travellers >= MIN_GROUP_SIZE && (
+              <AddGroupRow {...pickerProps} />
+            )}
+          </PartyPicker>
           <TierPicker
             tiers={travelPackage.tiers}
             tierId={party.tierId}
@@ -56,6 +68,7 @@ export function PriceStep(props: PriceStepProps): ReactNode {
           />
         </Section>
         {props.datePicker}
+        <DestinationAdvisories destinationIds={travelPackage.destinationIds} />
         <RoomPicker {...pickerProps} />
         <AddOnPicker {...pickerProps} />
         {tripDate && (
@@ -74,6 +87,30 @@ export function PriceStep(props: PriceStepProps): ReactNode {
         )}
       </ScrollBody>
     </Screen>
+  );
+}
+
+/** The stepper alone would take 58 taps for the largest group. */
+function AddGroupRow({ terms, party, onChange }: PartyPickerProps): ReactNode {
+  const isAllowed = party.travellers + GROUP_INCREMENT <= MAX_GROUP_TRAVELLERS;
+  const adultCount = countAdults(party) + GROUP_INCREMENT;
+  return (
+    <Touchable
+      isRepeatable
+      disabled={!isAllowed}
+      onPress={() =>
+        onChange(
+          changeTravellers(terms, party, adultCount, party.children ?? []),
+        )
+      }
+      style={styles.groupRow}
+    >
+      <Text
+        variant="bodyStrong"
+        color={isAllowed ? 'primary' : 'textSecondary'}
+        align="center"
+      >{`Add ${GROUP_INCREMENT} more`}</Text>
+    </Touchable>
   );
 }
 
@@ -124,3 +161,7 @@ function PriceFooter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  groupRow: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});
