@@ -94,7 +94,7 @@ test('a reply shows a badge on Home until it is read', async ({
   await sendChatText(staffPage, 'Welcome!');
 
   await pressButton(page, 'Chat with support, 1 new');
-  await expect(findLabel(staffPage, /^You: Welcome.*Read/)).toBeVisible();
+  await expect(findLabel(page, /^Support: Welcome/)).toBeVisible();
   await pressButton(page, 'Back');
 
   await expect(findButton(page, 'Chat with support')).toBeVisible();

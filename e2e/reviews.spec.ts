@@ -76,12 +76,12 @@ test("a hidden author's review returns after an undo", async ({
   await expect(findText(page, REVIEW_TEXT)).toBeVisible();
 });
 
-test('staff hide a reported review, and it leaves the average', async ({
+test("a report appears live in the staff's queue", async ({
   page,
   scenario,
   openSecondPhone,
 }) => {
-  const { packageId } = await createReview(scenario);
+  await createReview(scenario);
   const staffPage = await openSecondPhone();
   await signIn(staffPage, STAFF_EMAIL);
   await openModeration(staffPage);
@@ -90,13 +90,26 @@ test('staff hide a reported review, and it leaves the average', async ({
   await pressButton(page, 'Options for the review by Aarav S.');
   await pressButton(page, /Report this review/);
   await page.getByRole('radio', { name: 'Spam or advertising' }).click();
+
   await pressButton(page, 'Send report');
+
   await expect(findText(staffPage, '1 report')).toBeVisible();
+});
 
-  await pressButton(staffPage, 'Hide');
-  await pressButton(staffPage, 'Hide review');
+test('a review that staff hide leaves the average', async ({
+  page,
+  scenario,
+}) => {
+  const { id, packageId } = await createReview(scenario);
+  const reader = await scenario.signIn('sana@example.com');
+  await reader.post(`/reviews/${id}/reports`, { reason: 'spam' });
+  await signIn(page, STAFF_EMAIL);
+  await openModeration(page);
+  await pressButton(page, 'Hide');
 
-  await expect(findButton(staffPage, 'Restore')).toBeVisible();
+  await pressButton(page, 'Hide review');
+
+  await expect(findButton(page, 'Restore')).toBeVisible();
   expect(
     await scenario.staff.get(`/packages/${packageId}/review-summary`),
   ).toMatchObject({ ratingCount: 0 });

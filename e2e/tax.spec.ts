@@ -10,12 +10,14 @@ import { expect, test } from './support/fixtures';
 import { STAFF_EMAIL } from './support/scenario';
 import { fillCompany, registerOperator } from './support/taxActions';
 
-test("a company's details reach its invoice and the manager's register", async ({
+const COMPLETION_STATUSES = ['confirmed', 'on_trip', 'completed'];
+
+test.beforeEach(({ scenario }) => registerOperator(scenario.staff));
+
+test('a company downloads its invoice after the trip', async ({
   page,
   scenario,
-  openSecondPhone,
 }) => {
-  await registerOperator(scenario.staff);
   const booking = await scenario.createPaidBooking();
   await signIn(page);
   await openTracker(page);
@@ -23,23 +25,30 @@ test("a company's details reach its invoice and the manager's register", async (
   await fillCompany(page);
   await pressButton(page, 'Save details');
   await expect(findText(page, 'Billing details saved')).toBeVisible();
+  await scenario.moveBooking(booking, COMPLETION_STATUSES);
+  const download = page.waitForEvent('download');
 
-  await scenario.moveBooking(booking, ['confirmed', 'on_trip', 'completed']);
-
-  const invoiceDownload = page.waitForEvent('download');
   await pressButton(page, /^Tax invoice/);
-  expect((await invoiceDownload).suggestedFilename()).toMatch(
+
+  expect((await download).suggestedFilename()).toMatch(
     /^INV-\d\d-\d\d-0001\.pdf$/,
   );
+});
 
-  const staffPage = await openSecondPhone();
-  await signIn(staffPage, STAFF_EMAIL);
-  await openTab(staffPage, 'Bookings');
-  await pressButton(staffPage, 'Export');
-  await staffPage.getByRole('radio', { name: 'GST register' }).click();
-  const registerDownload = staffPage.waitForEvent('download');
-  await pressButton(staffPage, 'Export CSV');
-  expect(
-    await readFile(await (await registerDownload).path(), 'utf8'),
-  ).toContain('"27-Maharashtra","998555",5,24760,0,0,1238,25998,5200,');
+test("a manager exports this month's register", async ({ page, scenario }) => {
+  await scenario.moveBooking(
+    await scenario.createPaidBooking(),
+    COMPLETION_STATUSES,
+  );
+  await signIn(page, STAFF_EMAIL);
+  await openTab(page, 'Bookings');
+  await pressButton(page, 'Export');
+  await page.getByRole('radio', { name: 'GST register' }).click();
+  const download = page.waitForEvent('download');
+
+  await pressButton(page, 'Export CSV');
+
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    '"998555",5,24760,619,619,0,25998,5200,',
+  );
 });

@@ -36,10 +36,16 @@ test('replacing a closed day', async ({ page, scenario }) => {
     title: 'Sindh Valley Escape',
     destinationIds: ['sonmarg'],
   });
-  await scenario.createBooking(
-    scenario.staff,
-    await scenario.createDeparture({ packageId, startDate: getDateInDays(11) }),
-  );
+  const departure = await scenario.createDeparture({
+    packageId,
+    startDate: getDateInDays(11),
+  });
+  await scenario.staff.post('/staff/bookings', {
+    departureId: departure.id,
+    travellers: 4,
+    travellerNames: ['Sana Qureshi'],
+    leadPhone: '98765 43211',
+  });
   await scenario.staff.post('/staff/advisories', SONMARG_CLOSURE);
   await signIn(page, STAFF_EMAIL);
   await openAdvisories(page);

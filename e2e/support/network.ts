@@ -1,6 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 
+const WRITE_METHODS = ['POST', 'PUT', 'PATCH'];
+
 const offlinePages = new WeakSet<Page>();
 
 /** Runs in the page. `context.setOffline` would also block the app's own files. */
@@ -42,11 +44,11 @@ export function delayResponses(page: Page, url: string, delayMs: number) {
   });
 }
 
-/** The server handles the next POST to `url`, and the app never hears its answer. */
+/** The server handles the next write to `url`, and the app never hears its answer. */
 export function dropNextResponse(page: Page, url: string) {
   let hasDropped = false;
   return page.route(url, async (route) => {
-    if (hasDropped || route.request().method() !== 'POST')
+    if (hasDropped || !WRITE_METHODS.includes(route.request().method()))
       return route.fallback();
     hasDropped = true;
     await route.fetch();

@@ -1,4 +1,3 @@
-import { toIndiaDate } from '../../src/utils/calendarDates.ts';
 import { addCalendarDays, toIndiaDate } from '../../src/utils/calendarDates.ts';
 import { readBody } from '../support/serverClient.ts';
 import {
