@@ -61,14 +61,17 @@ export function App({ services, initialNavigationState }: AppProps): ReactNode {
   );
 }
 
-/** Keeps the splash screen up, so the first frame has the saved session and theme. */
+/**
+ * Keeps the splash screen up until rehydration, so the first frame has the persisted
+ * session and theme.
+ */
 function StartupGate({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const isRehydrated = useAppSelector((state) => state.isRehydrated);
   return isRehydrated && (areFontsLoaded || fontError) ? children : null;
 }
 
-/** A component of its own, so that the state which these hooks read renders nothing else. */
+/** A separate component, so that a change in these hooks' state re-renders nothing else. */
 function BackgroundSync(): ReactNode {
   useErasureSync();
   useLocaleSync();

@@ -8,7 +8,7 @@ import type { WeatherProvider } from './integrations/weather/weatherProvider.ts'
 import type { Clock } from './utils/clock.ts';
 import type { Locale } from './shared/locales.ts';
 
-/** What an entry point hands to the server, and the server to each use case. */
+/** The dependencies that an entry point passes to `createServer`, and each use case receives. */
 export interface Context {
   config: Config;
   pool: Pool;
@@ -27,7 +27,7 @@ export interface IdempotentRequest {
   userId: string;
   path: string;
   key: string;
-  /** Of the parsed body, or of an uploaded file's size. */
+  /** The SHA-256 of the parsed body, or of an uploaded file's size. */
   requestHash: string;
 }
 

@@ -14,7 +14,7 @@ import { startTopicListener } from './realtime/topicListener.ts';
 import { coreTopics } from './realtime/topics.ts';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
-// Long enough to upload a 200 MB video over a mobile connection.
+// Covers a 200 MB video upload over a mobile connection.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
 // Longer than a proxy's usual 60 s, so that the proxy closes idle connections.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;

@@ -148,14 +148,14 @@ export const chatSlice = createSlice({
     },
   },
   selectors: {
-    /** Everyone of whose thread the slice stores anything. */
+    /** The ids of the users whose threads have any state in this slice. */
     selectThreadOwnerIds: ({ drafts, recentMessages, outbox }) =>
       uniq([
         ...Object.keys(drafts),
         ...Object.keys(recentMessages),
         ...outbox.map(({ userId }) => userId),
       ]).sort(),
-    /** Counts what exists only on this phone. */
+    /** Counts the drafts and the messages in the outbox. */
     selectUnsentCount: ({ drafts, outbox }) =>
       outbox.length +
       Object.values(drafts).filter((text) => !isBlank(text)).length,

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isSessionEnd } from './sessionSlice';
 
-/** By package id, whether it should be saved, while a request for it is running. */
+/** By package id, the requested wishlist state while its request is running. */
 type PendingChoices = Record<string, boolean | undefined>;
 
 export const wishlistSlice = createSlice({

@@ -24,7 +24,8 @@ export function createPool(
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: POOL_WAIT_TIMEOUT_MS,
-    // Without these, requests that wait behind one transaction occupy the whole pool.
+    // Without these timeouts, requests that wait for one transaction's lock occupy the whole
+    // pool.
     lock_timeout: config.databaseLockTimeoutMs,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // PostgreSQL costs a generate_series of days as 1,000 rows, and would spend seconds

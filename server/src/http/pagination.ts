@@ -54,7 +54,7 @@ export function toPage<Row>(
   return { items, nextCursor: Buffer.from(cursorJson).toString('base64url') };
 }
 
-/** For a list that is short by nature and has one page. */
+/** Wraps all `items` of a bounded list in one page, with a null `nextCursor`. */
 export function toSinglePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
 }

@@ -24,7 +24,10 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** A function is translated for its reader. A string is for staff, and stays in English. */
+/**
+ * `renderText` calls a function with the reader's locale. A string is for staff, and stays
+ * in English.
+ */
 export type LocalizedText = string | ((t: TFunction, locale: Locale) => string);
 
 export function getTranslator(locale: Locale): TFunction {

@@ -62,7 +62,10 @@ function startHeartbeat(socket: WebSocket): void {
   socket.once('close', () => clearInterval(interval));
 }
 
-/** Covers what the rate limit does not: control frames, and messages after a close frame. */
+/**
+ * Limits the frames that the rate limiter does not see: control frames, and messages after
+ * a close frame.
+ */
 function limitUnhandledFrames(socket: WebSocket): void {
   let windowEndMs = 0;
   let frameCount = 0;

@@ -40,7 +40,7 @@ export function getStatusLabel(status: BookingStatus, locale: Locale): string {
   return (locale === 'hi' ? HINDI_STATUS_LABELS : STATUS_LABELS)[status];
 }
 
-/** A closed booking holds no seats and owes nothing. */
+/** True for `cancelled` and `expired`, which hold no seats and have nothing due. */
 export function isClosed({ status }: { status: BookingStatus }): boolean {
   return status === 'cancelled' || status === 'expired';
 }

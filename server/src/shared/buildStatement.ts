@@ -36,7 +36,10 @@ export interface StatementSource {
   }[];
 }
 
-/** The one place that explains a booking's money. Readers derive no sum of their own. */
+/**
+ * Derives every total of a booking from its lines and ledger entries. Callers compute no
+ * sum of their own.
+ */
 export function buildStatement(booking: StatementSource): Statement {
   const { totalPaise, paidPaise, duePaise, entries, refunds } = booking;
   const receivedPaise = sumAmounts(

@@ -48,7 +48,10 @@ export function findPartError(
     : errors.indivisible(formatRupees(duePaise));
 }
 
-/** An advance secures the seats, so only one that UPI cannot carry is paid in parts. */
+/**
+ * An advance can be paid in parts only above `MAX_UPI_PAISE`, and a balance above
+ * `MIN_PART_PAISE`.
+ */
 export function canPayInParts({
   purpose,
   duePaise,

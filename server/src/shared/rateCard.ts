@@ -40,7 +40,7 @@ export interface Season {
   surchargePercent: number;
 }
 
-/** Everything that prices a trip. A booking stores the one that it was sold on. */
+/** The input of `calculateBookingLines`. A booking stores a copy from the time of its sale. */
 export interface RateCard extends StayTerms {
   days: number;
   tiers: Tier[];
@@ -66,7 +66,7 @@ export interface AddOnChoice {
   quantity: number;
 }
 
-/** What a party chooses, with every default applied. */
+/** A `SelectionRequest` with its defaults applied. */
 export interface Selection {
   tierId: string;
   roomCount: number;

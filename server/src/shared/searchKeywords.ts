@@ -88,7 +88,7 @@ export const SPELLINGS_BY_SYMBOL: Record<string, string> = {
   mid: 'mid, middle, second week, 2nd week, third week, 3rd week',
   late: 'late, end, last week, 4th week',
 
-  // Words that every package satisfies, or that only hold a sentence together.
+  // Stop words, and words that match every package.
   filler: `*kashmir, kashmiri, cashmere, kashmir valley, jammu kashmir, jammu and kashmir,
     jk, india, *package, packages, pkg, *trip, trips, *tour, tours, *holiday, holidays,
     *vacation, getaway, getaways, travel, travelling, traveling, tourism, tourist,

@@ -37,7 +37,10 @@ export type FilterKind = keyof typeof FILTER_NAMES_BY_KIND;
 /** One condition of a search, which the user can remove. */
 export interface SearchPart {
   kind: FilterKind | 'word';
-  /** Where the phrase states it. Empty for a filter that is a parameter of its own. */
+  /**
+   * The character ranges of the phrase that state it. Empty for a filter from a query
+   * parameter.
+   */
   spans: TextSpan[];
   filters: SearchFilters;
 }

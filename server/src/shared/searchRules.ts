@@ -16,7 +16,7 @@ export interface SearchRule {
 
 const BOUND = 'under|less|over|more';
 const PREFIX = `(?:(${BOUND}|from|about|between) (?:for |in )?)?`;
-// In "5 days under 20000", the bound belongs to what follows it.
+// In "5 days under 20000", "under" applies to the amount and not to the days.
 const SUFFIX = `(?: (?:and |or )?(orless|ormore|(?:${BOUND})(?! (?:[₹\\d]|${PERIOD}))))?`;
 const RANGE = ' (?:to|and|or) ';
 

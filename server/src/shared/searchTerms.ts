@@ -129,7 +129,8 @@ function findMatches(text: string, candidates: Candidate[]): Match[] {
     ),
     ...translations.flatMap((word) => findWordMatches(word, candidates)),
   ];
-  // Every trip passes Srinagar's tulip garden, so only the text tells which ones stop.
+  // Every package has Srinagar's highlights, so a match in the package's own text excludes
+  // the highlight matches.
   return matches.some(({ source }) => source === 'text')
     ? matches.filter(({ source }) => source !== 'gateway_highlight')
     : matches;

@@ -10,6 +10,7 @@ import {
   saveTestVoucher,
   setUpTrip,
 } from '../support/trips.ts';
+import { toMessageKey } from '../../src/i18n/i18n.ts';
 
 function parsePickupTime(time: string) {
   return voucherInputSchema.safeParse({
@@ -32,7 +33,7 @@ test.for(['', '9', '25:00', '10:60', '14:30 pm', 'noon'])(
   'the pickup time %j is rejected',
   (time) => {
     expect(parsePickupTime(time).error.issues).toMatchObject([
-      { path: ['pickup', 'time'], message: 'Enter a time, such as 10:30 am.' },
+      { path: ['pickup', 'time'], message: toMessageKey('input.time') },
     ]);
   },
 );

@@ -4,7 +4,7 @@ import { Badge } from '../content/Badge';
 import { Row } from '../layout/Flex';
 import { describeAdvisory } from './describeAdvisory';
 
-/** Renders nothing unless the booking's saved voucher has a closure. */
+/** Renders nothing unless the booking's cached voucher has a closure. */
 export function ClosureBadge({ bookingId }: { bookingId: string }): ReactNode {
   const voucher = useCachedVouchers().find(
     (candidate) => candidate.bookingId === bookingId,

@@ -13,7 +13,7 @@ export function DestinationAdvisories({
 }): ReactNode {
   const today = useToday();
   const { data } = useQuery(api.endpoints.listAdvisories, undefined);
-  // A saved response can hold advisories that have ended since.
+  // A cached response can hold advisories that have ended since.
   const advisories = (data?.items ?? []).filter(
     ({ destinationId, endDate }) =>
       destinationIds.includes(destinationId) && endDate >= today,

@@ -19,7 +19,7 @@ interface BookingStatusBadgeProps {
   >;
 }
 
-/** The stage, or from the due date on, how late the balance is. */
+/** Shows `booking.status`, or the overdue balance from its due date on. */
 export function BookingStatusBadge({
   booking,
 }: BookingStatusBadgeProps): ReactNode {

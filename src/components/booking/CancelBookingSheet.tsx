@@ -28,7 +28,7 @@ interface CancelBookingSheetProps extends Pick<
   children?: ReactNode;
 }
 
-/** Shows the exact refund, and cancels only at that amount. */
+/** Sends the quoted refund as `expectedRefundPaise`, so the server rejects a changed amount. */
 export function CancelBookingSheet({
   bookingId,
   cancelledBy,

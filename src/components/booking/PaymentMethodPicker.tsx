@@ -70,7 +70,7 @@ function listMethodOptions(offers: MethodOffers): MethodOption[] {
   ];
 }
 
-/** Falls back to a card when the amount rules out the chosen method. */
+/** Falls back to `card` when the chosen method is unavailable for the amount. */
 export function resolvePaymentChoice(
   choice: PaymentChoice,
   offers: MethodOffers,

@@ -10,7 +10,7 @@ import { t } from '../../i18n/i18n';
 
 interface RefundTermsCardProps {
   windows: RefundWindow[];
-  /** Which payment the refunds assume. */
+  /** The amount for which the refunds are calculated. */
   paid: 'advance' | 'total';
 }
 

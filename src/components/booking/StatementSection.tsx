@@ -25,7 +25,7 @@ function getPurposeLabel({ purpose }: PaymentSummary): string {
     : t('bookingMoney.balance');
 }
 
-/** What a booking is charged, what has moved, and what is left. */
+/** Renders the booking's `statement`: its charges, ledger entries and amount due. */
 export function StatementSection({ booking }: { booking: Booking }): ReactNode {
   const styles = useStyles();
   const { entries, duePaise } = booking.statement;

@@ -22,7 +22,10 @@ export interface TravellerValues {
   leadPhone: string;
 }
 
-/** A value for every possible traveller, so that a smaller party loses no typed text. */
+/**
+ * Has a value for every possible index, so that lowering the traveller count keeps the
+ * typed text.
+ */
 export function buildTravellerValues(
   leadName = '',
   leadPhone = '',

@@ -17,7 +17,7 @@ export function isPast(booking: Pick<Booking, 'status'>): boolean {
   return isClosed(booking) || booking.status === 'completed';
 }
 
-/** Secured by its advance, and not over yet. */
+/** True from `advance_paid` until the trip is completed. */
 export function isUpcomingOrRunning(booking: Pick<Booking, 'status'>): boolean {
   return (
     !isClosed(booking) &&

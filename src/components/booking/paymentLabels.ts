@@ -46,7 +46,10 @@ export function getRefundDestinationLabel(
   return t(REFUND_DESTINATION_KEYS[destination]);
 }
 
-/** Staff approved ₹0, or spent rewards took the whole amount, so no money moved. */
+/**
+ * True for a succeeded refund of ₹0: staff approved nothing, or spent rewards were
+ * deducted in full.
+ */
 export function isEmptyRefund({ status, amountPaise }: Refund): boolean {
   return status === 'succeeded' && amountPaise === 0;
 }

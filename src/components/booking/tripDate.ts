@@ -53,7 +53,10 @@ export function isSameTripDate(left: TripDate, right: TripDate): boolean {
   return isEqual(toDateRequest(left), toDateRequest(right));
 }
 
-/** Whether a traveller has a calendar to choose from, even one whose days are all full. */
+/**
+ * True when the package has an availability that still covers a date, even if every day is
+ * full.
+ */
 export function offersAnyDate(
   { availability }: PackageSummary,
   today: CalendarDate,

@@ -15,7 +15,7 @@ interface ConversationProps extends ComposerProps {
   empty: ReactNode;
   /** Above the composer. */
   toolbar?: ReactNode;
-  /** Must keep its identity, or every row renders again. */
+  /** Must be referentially stable, or every row re-renders. */
   onOpenBooking: (bookingId: string) => void;
 }
 

@@ -24,7 +24,7 @@ interface MessageListProps {
   messages: DisplayedMessage[];
   history: ChatHistory;
   ownRole: Participant['role'];
-  /** Must keep its identity, or every row renders again. */
+  /** Must be referentially stable, or every row re-renders. */
   onOpenBooking: (bookingId: string) => void;
 }
 

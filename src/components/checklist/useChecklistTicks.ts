@@ -38,7 +38,10 @@ function applyUpdate(
   };
 }
 
-/** Two such updates could reach the server in either order. */
+/**
+ * True when two updates touch the same tick; sent concurrently, they could be applied in
+ * either order.
+ */
 function isOverlapping(
   left: ChecklistItemUpdate,
   right: ChecklistItemUpdate,

@@ -8,7 +8,7 @@ interface CountdownBadgeProps extends Omit<BadgeProps, 'label'> {
   formatLabel: (timeLeft: string) => string;
 }
 
-/** A tick renders only this badge. */
+/** Holds the ticking state, so that each second re-renders only this badge. */
 export function CountdownBadge({
   endsAt,
   formatLabel,

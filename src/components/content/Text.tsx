@@ -16,7 +16,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
-  /** Takes the free space of a row. */
+  /** Sets `flex: 1`. */
   grow?: boolean;
 }
 

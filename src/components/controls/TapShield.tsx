@@ -12,7 +12,8 @@ import { StyleSheet, View } from 'react-native';
 
 const SHIELD_RADIUS = 28;
 const AFTER_TAP_DURATION_MS = 600;
-// Longer, because the user cannot foresee when a response changes the screen.
+// Longer than the shield after a tap, because the user cannot predict when a response
+// changes the screen.
 const AFTER_REQUEST_DURATION_MS = 1_000;
 
 export interface TapPoint {

@@ -9,7 +9,7 @@ interface EditorScreenProps {
   header: ReactNode;
   submitLabel: string;
   submission: Submission<[]>;
-  /** Saving waits for it, or the file would be left out. */
+  /** Disables saving, which would omit the file. */
   isUploading?: boolean;
   children: ReactNode;
 }

@@ -14,7 +14,7 @@ interface LoadFailureProps {
   onRetry: () => void;
 }
 
-/** Takes the place of data that neither the server nor the phone's storage supplied. */
+/** Shown when a query has failed and has no cached data. */
 export function LoadFailure({
   failure,
   inline,
@@ -25,7 +25,7 @@ export function LoadFailure({
   const isInSheet = use(IsInSheetContext);
   const setBannerHidden = use(SetBannerHiddenContext);
 
-  // The banner would repeat this message, and claim that saved content is showing.
+  // The connection banner would repeat this message, and claim that cached content is shown.
   const replacesBanner = isUnreachable && (!inline || isInSheet);
   useEffect(() => {
     if (!replacesBanner) return;

@@ -13,7 +13,10 @@ interface QueryScreenProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** For a screen whose header, footer or form needs the data: covers the wait for it. */
+/**
+ * Renders the loading and failure states of a screen whose header, footer or form needs
+ * `query.data`.
+ */
 export function QueryScreen<Data>({
   query,
   title,

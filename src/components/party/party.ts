@@ -12,7 +12,7 @@ import {
   MIN_ADULT_AGE,
 } from '../../../server/src/shared/selection';
 
-/** Who travels and what they choose. It is also the body of a quote or calendar request. */
+/** The travellers and their selection. It is also the body of a quote or calendar request. */
 export type Party = SelectionRequest;
 
 /** A TravelPackage, or the rate card that a booking was sold on. */

@@ -41,7 +41,8 @@ export function CheckInButton({
     showSuccess(describeCheckIn(streakCount, rewards));
   }, showFailure);
 
-  // It stays enabled after a check-in: the server decides when the day ends, and says so.
+  // Stays enabled after a check-in: the server determines the day's end, and rejects a
+  // repeat with a message.
   return (
     <Button
       compact

@@ -35,7 +35,7 @@ export function getStreakProgress(
   const daysSinceCheckIn = rewards.lastCheckinDate
     ? countDaysBetween(rewards.lastCheckinDate, today)
     : Infinity;
-  // A saved response can be older than the day that broke the streak.
+  // A cached response can predate the day that broke the streak.
   const count = daysSinceCheckIn <= 1 ? rewards.streakCount : 0;
   return {
     count,

@@ -25,7 +25,8 @@ export function EditBillingSheet({
 }: EditBillingSheetProps): ReactNode {
   const [replaceBilling] = useReplaceBillingMutation();
   const { showSuccess } = useToast();
-  // The details are one field, because a mix of two users' buyers would name nobody.
+  // Edits `billing` as one field, so that two concurrent edits cannot merge into an invalid
+  // buyer.
   const saveEdit = useEdit({ billing }, { billing }, async (edit) => {
     if (!edit.billing) return;
     await replaceBilling({

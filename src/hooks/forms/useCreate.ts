@@ -20,7 +20,8 @@ export function useCreate<Input extends object, Result>(
   const [failedInputs] = useState<Input[]>([]);
 
   async function createRecord(input: Input): Promise<Result> {
-    // The server rejects every input but the one that it saved, and repeats that one's response.
+    // For a used key, the server rejects every input except the stored one, whose response
+    // it repeats.
     for (const candidate of [input, ...failedInputs]) {
       const created = await sendCreate(candidate, idempotencyKey).catch(
         (error: unknown) => {

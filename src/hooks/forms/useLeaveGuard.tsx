@@ -18,7 +18,7 @@ export interface LeaveGuard {
   leaveScreen: () => void;
 }
 
-/** Asks before the back button, gesture or key throws away what was typed. */
+/** Asks for confirmation before the back button, gesture or key discards typed text. */
 export function useLeaveGuard({
   hasUnsavedChanges,
   onStepBack,

@@ -30,7 +30,7 @@ interface UploadState {
   isBusy: boolean;
   progress?: UploadProgress;
   failure?: { message: string };
-  /** Those that failed for want of a connection. */
+  /** The files whose upload failed with a network error. */
   unsentFiles?: QueuedFile[];
 }
 

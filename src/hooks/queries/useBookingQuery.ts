@@ -7,7 +7,7 @@ import { getOpenHoldEnd } from '../../components/booking/bookingStatus';
 
 const ENDED_HOLD_POLL_INTERVAL_MS = 3_000;
 
-/** Until the server answers, a booking that was never opened comes from the saved list. */
+/** Until `getBooking` answers, falls back to the booking in the cached `listBookings` pages. */
 export function useBookingQuery(bookingId: string): Query<Booking> {
   const query = useQuery(api.endpoints.getBooking, { id: bookingId });
   const needsCachedData =

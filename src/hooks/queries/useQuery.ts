@@ -21,7 +21,7 @@ export interface QueryEndpoint<Args, Data> extends Endpoint<Args, Data> {
 }
 
 export interface Query<Data> {
-  /** The latest response, or else the one saved on the phone. */
+  /** The latest response, or else the cached one. */
   data: Data | undefined;
   /** Can be set beside `data`, when a refetch has failed. */
   failure: RequestFailure | undefined;

@@ -28,7 +28,8 @@ export function useVoucherSync(): void {
     try {
       await writeEntry('savedAccount', store.getState().savedAccount);
     } catch {
-      // Staff read an acknowledgement as "opens without a network", so send none.
+      // An acknowledgement means that the voucher is persisted, so none is sent after a
+      // failed write.
       return;
     }
     for (const { bookingId, version } of pendingVouchers) {

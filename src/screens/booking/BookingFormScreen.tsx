@@ -58,7 +58,7 @@ export function BookingFormScreen(
       {(travelPackage) => (
         <BookingForm
           {...props}
-          // A package that staff withdraw keeps its last response, but has no dates.
+          // An inactive package keeps its last response, without any date on sale.
           travelPackage={
             query.failure?.code === 'not_found'
               ? { ...travelPackage, departures: [], availability: null }

@@ -23,7 +23,7 @@ export interface DepartureFooterProps {
   travelPackage: TravelPackage;
   trip: TripChoice;
   quote: Query<Quote>;
-  /** The traveller's unpaid booking of this package, preferably on the chosen date. */
+  /** The user's unpaid booking of this package; the one on the chosen date if there is one. */
   ownHold: Booking | undefined;
   onOpenHold: (hold: Booking) => void;
   onOpenChat: () => void;

@@ -33,7 +33,7 @@ function getNoticeProps({ travellers, startDate }: Booking): NoticeProps {
   };
 }
 
-/** Precedes a second booking, which the traveller can still make. */
+/** A notice above the form, which can still make a second booking. */
 export function OwnHoldNotice({ hold, onOpenHold }: OwnHoldProps): ReactNode {
   return (
     <Notice

@@ -8,7 +8,10 @@ import { useToast } from '../../hooks/device/useToast';
 import { t } from '../../i18n/i18n';
 import { useWithdrawDeletionMutation } from '../../services/api/generatedApi';
 
-/** Precedes the form, because the server rejects a booking from such an account. */
+/**
+ * Replaces the form, because the server rejects a booking from an account that is pending
+ * deletion.
+ */
 export function PendingDeletionView({
   onBack,
 }: {

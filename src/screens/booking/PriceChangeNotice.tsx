@@ -17,7 +17,7 @@ interface PriceChange {
   acceptPrice: () => void;
 }
 
-/** Choosing another tier is no price change. */
+/** Compares prices within one tier, so that choosing another tier reports no change. */
 export function usePriceChange(
   travelPackage: TravelPackage,
   chosenTierId: string | undefined,

@@ -51,7 +51,10 @@ function getPayLabel(quote: Quote, choice: PaymentChoice): string {
     : t('bookingForm.payAdvance', { amount });
 }
 
-/** The terms are further down the page, so the best and the worst case show by the button. */
+/**
+ * Summarises the first and the last refund window beside the button; the full terms are
+ * below the fold.
+ */
 function describeHold({ refundWindows: [currentWindow] }: Quote): string {
   const minutes = HOLD_MINUTES;
   if (currentWindow?.feePct === 0 && currentWindow.lastDate) {
@@ -103,7 +106,7 @@ export function ReviewFooter({
   const isSoldOut =
     (failure?.code === 'not_enough_seats' || failure?.code === 'day_full') &&
     seatsLeft < request.travellers;
-  // Keeps that rejection from showing again once seats are free.
+  // Remembers the seat rejection, so that it is not shown again once seats are free.
   const [explainedFailure, setExplainedFailure] = useState<RequestFailure>();
   if (isSoldOut && failure !== explainedFailure) setExplainedFailure(failure);
 

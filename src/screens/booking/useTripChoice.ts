@@ -33,7 +33,7 @@ interface DateChoice {
 }
 
 export interface TripChoice extends DateChoice {
-  /** Holds only what the package still sells. */
+  /** Without the tier and add-ons that the package has withdrawn. */
   party: Party;
   /** A chosen tier or add-on was withdrawn. `setParty` resets it. */
   isChoiceWithdrawn: boolean;
@@ -90,7 +90,8 @@ function useDateChoice(
       departure: undefined,
       closedDate: undefined,
     };
-  // The availability ended while a private date was chosen: no departure replaces it unasked.
+  // The availability ended while a private date was chosen, so no departure is selected by
+  // default.
   if (isPrivatePreferred && privateDate)
     return {
       ...choice,

@@ -20,7 +20,8 @@ export function useTripQuote(
       : skipToken,
   );
 
-  // Without the socket, the quote is the first sign that the cached package is outdated.
+  // Without the socket, `hasWithdrawnChoice` is the first sign that the cached package is
+  // outdated.
   const isPackageOutdated = quote.data?.hasWithdrawnChoice;
   useEffect(() => {
     if (isPackageOutdated) dispatch(api.util.invalidateTags(['Packages']));

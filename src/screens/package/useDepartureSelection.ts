@@ -4,7 +4,7 @@ import type { CalendarDate } from '../../utils/dates';
 
 export interface DepartureSelection {
   selectedDeparture: DepartureOffer | undefined;
-  /** The party that the user came with, from a search or a waitlist. */
+  /** The traveller count from the search or the waitlist entry that opened the screen. */
   travellerCount: number | undefined;
   /** The departure that the user chose is no longer on sale. */
   isChoiceWithdrawn: boolean;

@@ -75,7 +75,7 @@ export function PaymentOptionsScreen(
 
 interface PaymentOptionsFormProps extends ScreenProps<'PaymentOptions'> {
   booking: Booking | undefined;
-  /** For all that is due. */
+  /** The options for the whole amount due. */
   fullOptions: PaymentOptions;
   /** Set when the booking stops being payable while the screen is open. */
   rejection: RequestFailure | undefined;

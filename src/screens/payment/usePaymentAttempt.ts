@@ -25,8 +25,8 @@ export interface PaymentAttempt {
 }
 
 /**
- * Starts a payment on mount and follows it. Only the server's status counts: the
- * browser's result says nothing about the money.
+ * Creates a payment on mount and polls its status. The browser session's result is
+ * ignored: only the server verifies a payment.
  */
 export function usePaymentAttempt(
   paymentRequest: PaymentRequest,

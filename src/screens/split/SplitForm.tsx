@@ -35,7 +35,7 @@ const MAX_SHARES = 5;
 const MIN_PHONE_WIDTH = 170;
 const MIN_AMOUNT_WIDTH = 110;
 
-/** As typed, under the request's field names, so that the server's errors find them. */
+/** The typed text, keyed by the request's field names, so that `fieldErrors` map to the fields. */
 type ShareValues = Record<'payerPhone' | 'amountPaise', string>;
 
 type EqualSplits = PaymentOptions['equalSplits'];

@@ -97,7 +97,8 @@ export function AddOnSheet({
     );
   }
 
-  // The booking has every choice, as after a save whose response was lost.
+  // A preview without lines means that the booking has every choice, as after a lost
+  // response.
   if (query.data?.lines.length === 0) {
     return (
       <Sheet worksOffline title={t('tripDetails.addExtra')} onClose={onClose}>

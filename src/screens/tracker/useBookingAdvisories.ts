@@ -7,7 +7,7 @@ import {
   type BookingAdvisories,
 } from '../../services/api/generatedApi';
 
-/** Until the server responds, the advisories come from the voucher, which syncs unopened. */
+/** Until `getBookingAdvisories` answers, uses the advisories of the cached voucher. */
 export function useBookingAdvisories(
   booking: Booking,
 ): BookingAdvisories & { refetch: () => Promise<unknown> } {

@@ -10,7 +10,7 @@ const timeoutsByRequestId = new Map<string, ReturnType<typeof setTimeout>>();
 
 type SendEvent = (event: ClientEvent) => boolean;
 
-/** A socket can deliver a message and lose its acknowledgement, so the history decides. */
+/** An acknowledgement can be lost after delivery, so this looks for the message in the history. */
 async function checkDelivery(
   dispatch: AppDispatch,
   { userId, senderRole, requestId }: UnsentMessage,

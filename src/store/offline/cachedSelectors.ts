@@ -47,7 +47,10 @@ function selectListedBooking(
   return undefined;
 }
 
-/** The newer of the booking's own saved response and its copy in the saved list. */
+/**
+ * The newer of the cached `getBooking` response and the booking in the cached
+ * `listBookings` pages.
+ */
 export function selectCachedBooking(
   state: AppState,
   bookingId: string,

@@ -28,7 +28,7 @@ const { downloadRequest } = api.injectEndpoints({
 
 export interface Download {
   store: AppStore;
-  /** Once it is aborted, the functions below return only what is already saved. */
+  /** After an abort, the functions below return only cached responses. */
   controller: AbortController;
 }
 

@@ -18,7 +18,7 @@ export type CachedScope = keyof typeof CACHED_SCOPES;
 
 interface OfflineRule {
   scope: CachedScope;
-  /** A query with any other argument, such as a search text, is not saved. */
+  /** A query with any other argument, such as a search text, is not cached. */
   argumentNames?: string[];
 }
 
@@ -57,7 +57,7 @@ const OFFLINE_RULES: Record<string, OfflineRule> = {
   listCheckIns: { scope: 'savedAccount', argumentNames: ['dateInMonth'] },
 } satisfies Partial<Record<keyof typeof api.endpoints, OfflineRule>>;
 
-/** Where a query's response is saved; undefined outside the offline set. */
+/** Returns the scope and key of a query's cached response; undefined outside the offline set. */
 export function getCachedLocation(
   endpointName: string,
   args: unknown,

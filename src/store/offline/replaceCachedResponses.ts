@@ -3,8 +3,8 @@ import type { AppStore } from '../store';
 import { cachedResponsesDiscarded } from './cachedResponses';
 
 /**
- * For recovery from a crash, which a malformed saved response would repeat forever.
- * While the server is out of reach they are the only copy, and so they stay.
+ * Discards the cached responses after a crash, which a malformed one would repeat on every
+ * launch. Keeps them while the server is unreachable.
  */
 export function replaceCachedResponses(store: AppStore): void {
   const { session, connection } = store.getState();

@@ -18,7 +18,7 @@ const webClientSchema = z
   .object({
     GOOGLE_WEB_CLIENT_ID: z.string(),
     GOOGLE_WEB_CLIENT_SECRET: z.string(),
-    // The redirect page's button needs it.
+    // `buildAndroidIntentLink` needs it for the redirect page.
     ANDROID_PACKAGE_NAME: z.string(),
   })
   .transform((variables): GoogleWebClient => ({

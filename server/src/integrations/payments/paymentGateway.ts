@@ -76,7 +76,7 @@ export type RefundResult =
   | { status: GatewayRefundStatus; refundRef: string }
   | { status: 'rejected'; reason: string };
 
-/** A webhook only names what to verify; its own status is not trusted. */
+/** A webhook only identifies the record to verify with the gateway; its status is not trusted. */
 export type WebhookEvent =
   | { kind: 'payment'; providerRef: string }
   | { kind: 'refund'; refundRef: string }

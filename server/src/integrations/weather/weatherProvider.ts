@@ -25,7 +25,7 @@ export interface WeatherReading {
   symbol: WeatherSymbol;
 }
 
-/** What the provider's licence requires beside its data. */
+/** The attribution that the provider's licence requires. */
 export interface WeatherCredit {
   text: string;
   url: string;

@@ -34,7 +34,7 @@ function listErasableEnquiries(
   );
 }
 
-/** Keeps the source, package, status and dates, for the operator's figures. */
+/** Clears the personal fields. The source, package, status and dates stay for reporting. */
 async function anonymiseEnquiry(
   transaction: Transaction,
   enquiryId: string,
@@ -52,7 +52,8 @@ async function anonymiseEnquiry(
     sql`
       UPDATE audit_events SET values_before = NULL, values_after = NULL
       WHERE record_type = 'enquiry' AND record_id = ${enquiryId}`,
-    // An unpaid hold has the enquiry's name and phone, and no account whose erasure covers it.
+    // An unpaid hold copies the enquiry's name and phone, and has no `user_id` through which
+    // erasure would reach it.
     sql`
       INSERT INTO pending_booking_erasures (booking_id)
       SELECT id FROM bookings
@@ -63,7 +64,10 @@ async function anonymiseEnquiry(
   for (const statement of statements) await writeRows(transaction, statement);
 }
 
-/** A step of its own, because the lock order puts quotations before bookings and users. */
+/**
+ * Runs in its own transactions, because the lock order puts quotations before bookings and
+ * users.
+ */
 export async function eraseDueEnquiries({
   pool,
   clock,

@@ -37,7 +37,7 @@ export async function lockUserBookings(
   );
 }
 
-/** Turns them into bookings without an account, which are erased once they end. */
+/** Sets `user_id` to null. `anonymiseBooking` erases each such booking once it has ended. */
 export async function detachUserBookings(
   transaction: Transaction,
   userId: string,
@@ -100,7 +100,10 @@ export function anonymiseUser(
   );
 }
 
-/** Staff need the names and phone until no money is owed in either direction. */
+/**
+ * Excludes a booking with a balance or a refund outstanding, for which staff need the
+ * names and phone.
+ */
 function buildIsErasableCondition(now: Date): Sql {
   return sql`(
     ${buildHasEndedCondition(now)} AND bookings.due_paise = 0 AND NOT EXISTS (

@@ -63,7 +63,10 @@ export async function applyAdvisory(
   }
 }
 
-/** Reaches the bookings that were made, paid or moved after an advisory was saved. */
+/**
+ * Runs `applyAdvisory` again, for bookings that were created, paid or moved after the
+ * advisory was saved.
+ */
 export async function applyCurrentAdvisories({
   pool,
   clock,

@@ -134,7 +134,7 @@ export function claimAffectedBookings(
   );
 }
 
-/** The live bookings that were told of the advisory, and that it still affects. */
+/** The live bookings that were notified of the advisory, and that it still affects. */
 export function listNotifiedBookings(
   database: Database,
   advisoryId: string,

@@ -9,7 +9,7 @@ import { listBookingAdvisories } from './queries.ts';
 import type { BookingAdvisories, StaffAdvisory } from './schemas.ts';
 import { findStaffAdvisory } from './staffQueries.ts';
 
-/** Excludes a traveller's own hold, which a closure ends. */
+/** False for a traveller's unpaid hold, which `applyAdvisory` expires. */
 export function canChooseUnderClosure(booking: BookingRow, now: Date): boolean {
   const { status } = booking;
   if (hasStartDatePassed(booking, now)) return false;

@@ -79,7 +79,8 @@ export function listFieldChanges(
       return {
         label: labels.join(' · '),
         before: textBefore,
-        // A replaced image leaves the count, and so the text, as it was.
+        // Replacing an image leaves the image count unchanged, so `textAfter` can equal
+        // `textBefore`.
         after: textAfter === textBefore ? `${textAfter}, changed` : textAfter,
       };
     });

@@ -72,7 +72,10 @@ async function listDocumentRows(
   ]);
 }
 
-/** Any app can register the link's scheme, so on Android the token goes to the named package alone. */
+/**
+ * Any app can register the `pamposh` scheme, so on Android the link is an intent for one
+ * package name.
+ */
 function buildClaimLink(
   config: Config,
   token: string,

@@ -45,7 +45,7 @@ function listTransportRows({ voucher }: PageData, locale: Locale): TripRow[] {
   ]);
 }
 
-/** The trip pass's stays, and until it has any, the hotels as sold. */
+/** Uses the voucher's stays, or the booking's sold hotels while the voucher has none. */
 function listStayRows(
   { booking, voucher }: PageData,
   locale: Locale,

@@ -27,14 +27,20 @@ const currentStays = sql`coalesce((
   WHERE tier ->> 'id' = terms.tier_id::text
 ), terms.stays)`;
 
-/** A hotel's new photo or spelling is no change of plan, so only ids and nights are compared. */
+/**
+ * Reduces `stays` to hotel ids and nights, so that a hotel's new image or name is no
+ * difference.
+ */
 function buildStayNights(stays: Sql): Sql {
   return sql`ARRAY(
     SELECT sold_stay - '{name,location,imageId}'::text[] FROM jsonb_array_elements(${stays}) AS sold_stay
   )`;
 }
 
-/** The upcoming bookings of a package whose terms differ from the package as it is now. A quotation's are its own. */
+/**
+ * Selects the upcoming bookings whose `booking_terms` differ from the current package,
+ * except those from a quotation.
+ */
 function buildOutdatedQuery(packageId: string, today: CalendarDate): Sql {
   return sql`
     SELECT bookings.id FROM ${bookingTables}
@@ -89,7 +95,10 @@ function copyPackageTerms(
   );
 }
 
-/** Gives upcoming bookings the package's current text and hotels, and tells them. Prices stay as sold. */
+/**
+ * Copies the package's current text and hotels to its upcoming bookings and notifies their
+ * users. No price changes.
+ */
 export function applyPackageToBookings(
   { pool, clock }: Context,
   session: Session,
@@ -107,7 +116,7 @@ export function applyPackageToBookings(
       const before = await getTerms(transaction, id);
       await copyPackageTerms(transaction, booking);
       const after = await getTerms(transaction, id);
-      // A colleague can have applied the same edit during the wait for the lock.
+      // A concurrent request can have applied the same edit during the lock wait.
       if (isEqual(before, after)) continue;
 
       bookingCount += 1;

@@ -83,7 +83,7 @@ export async function correctBooking(
       ['Bookings', 'Checklists', 'Vouchers'],
     );
     if (session.role === 'staff') return;
-    // Permits and tickets that staff have bought carry the old names.
+    // Staff may have bought permits and tickets under the previous names.
     await notifyStaff(transaction, {
       title: 'Names corrected',
       body: `The traveller corrected the names on ${booking.code}, ${booking.packageTitle}.`,

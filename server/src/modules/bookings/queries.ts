@@ -54,7 +54,7 @@ export interface BookingRow extends AgreedTerms {
   createdAt: Date;
 }
 
-/** Money is due on a booking that does not expire. Matches a partial index. */
+/** `due_paise` is positive and `hold_expires_at` is null. Matches a partial index. */
 export const hasOpenBalance = sql`(bookings.due_paise > 0 AND bookings.hold_expires_at IS NULL)`;
 
 export const leadName = sql`(
@@ -92,7 +92,7 @@ export const bookingTables = sql`
   JOIN departures ON departures.id = bookings.departure_id
   JOIN packages ON packages.id = departures.package_id`;
 
-/** A closure stops a trip that has not left, so its balance is not chased. */
+/** While true, the booking gets no balance reminder and is not overdue. */
 export const isAwaitingClosureChoice = sql`(
   bookings.status IN ('pending_payment', 'advance_paid', 'fully_paid', 'confirmed')
   AND EXISTS (SELECT FROM booking_advisories WHERE booking_id = bookings.id AND is_closure)

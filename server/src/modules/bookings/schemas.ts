@@ -125,7 +125,7 @@ export const travellerNamesSchema = z
   .max(MAX_GROUP_TRAVELLERS)
   .meta({ description: 'One for each traveller, the lead first.' });
 
-/** The fields that a traveller's request and a staff member's share. */
+/** The request fields that `POST /bookings` and `POST /staff/bookings` share. */
 export const bookingFieldsSchema = z.object({
   ...departureChoiceSchema.shape,
   travellers: travellerCountSchema,

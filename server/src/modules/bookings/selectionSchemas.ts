@@ -65,7 +65,7 @@ export const selectionQuerySchema = z
   })
   .partial();
 
-/** What a quote or booking is priced for. */
+/** The tier, rooms, children and add-ons for which a quote or booking is priced. */
 export const selectionSchema = z.object({
   tierId: z.string(),
   tierName: z

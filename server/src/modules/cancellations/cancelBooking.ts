@@ -46,7 +46,8 @@ export async function cancelBooking(
       cancelledBy: request.cancelledBy,
       now,
     });
-    // The quote reads the wallets, and the departure precedes them in the lock order.
+    // Locks the departure now: `calculateCancellationQuote` locks wallets, which follow it
+    // in the lock order.
     await findDepartureForUpdate(transaction, booking.departureId, now);
     await listWalletOwnersForUpdate(transaction, booking.userId);
     const quote = await calculateCancellationQuote(
@@ -103,7 +104,10 @@ export async function cancelBooking(
   return getBooking(context, session, bookingId);
 }
 
-/** Absorbs the refund of an overpayment, whose id the reward reversals so far name. */
+/**
+ * Updates an overpayment's requested refund if there is one, because earlier reward
+ * reversals refer to its id.
+ */
 async function saveRequestedRefund(
   transaction: Transaction,
   values: NewRefund,

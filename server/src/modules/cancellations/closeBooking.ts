@@ -18,7 +18,7 @@ export async function closeBooking(
   await expireOpenShares(transaction, booking.id);
 }
 
-/** Returns everything to the payers of an advance that was never completed. */
+/** Refunds every payment of a hold whose paid amount never reached its advance. */
 export async function refundIncompleteAdvance(
   transaction: Transaction,
   booking: BookingRow,

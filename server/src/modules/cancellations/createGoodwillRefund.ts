@@ -22,7 +22,7 @@ interface GoodwillRefundInput extends GoodwillRefund {
   bookingId: string;
 }
 
-/** Returns money that a cancelled booking retains. It needs no separate approval. */
+/** Creates an approved refund from the amount that a cancelled booking retains. */
 export async function createGoodwillRefund(
   context: Context,
   session: Session,
@@ -38,7 +38,7 @@ export async function createGoodwillRefund(
     const requestedRefund = await insertRequestedRefund(transaction, {
       bookingId,
       policyAmountPaise: 0,
-      // An amount that staff chose is final.
+      // Spent rewards are not deducted from an amount that staff entered.
       rewardDeductionPaise: 0,
       reason: getCancellationReason(refunds),
       createdAt: now,
@@ -62,7 +62,10 @@ export async function createGoodwillRefund(
   return getBooking(context, session, bookingId);
 }
 
-/** The operator charges no fee, so its cancellation of a paid booking has a refund. */
+/**
+ * An operator's cancellation of a paid booking always has a refund, so no refund means
+ * that the traveller cancelled.
+ */
 function getCancellationReason(refunds: RefundRow[]): RefundRow['reason'] {
   return refunds.some(({ reason }) => reason === 'operator_cancellation')
     ? 'operator_cancellation'

@@ -16,7 +16,7 @@ export async function expireEndedHold(
   now: Date,
 ): Promise<void> {
   const booking = await getBookingForUpdate(transaction, bookingId);
-  // A payment or another process can have changed it since the list was read.
+  // A payment or another process can have changed `booking` since the list was read.
   if (isClosed(booking) || !hasHoldEnded(booking, now)) return;
   await closeBooking(transaction, booking, {
     status: 'expired',

@@ -64,7 +64,10 @@ function assertNotRefundedByGateway(gatewayRefundedPaise: number | null): void {
   );
 }
 
-/** For money that staff recorded, and for a refund that the gateway cannot make. */
+/**
+ * Marks allocations as returned by hand: those of recorded payments, and those that the
+ * gateway rejected.
+ */
 export async function recordManualReturn(
   context: Context,
   session: Session,

@@ -26,7 +26,7 @@ export const REFUND_REASON_BY_PARTY: Record<
   operator: 'operator_cancellation',
 };
 
-/** Until the start date has passed, a closure makes every cancellation the operator's. */
+/** Returns `operator` for any cancellation under a closure, until the start date has passed. */
 export async function resolveCancellingParty(
   database: Database,
   booking: BookingRow,
@@ -74,7 +74,7 @@ export async function calculateCancellationQuote(
     : getCurrentRefundWindow(booking, now);
 
   const amountPaise = Math.max(0, booking.paidPaise - feePaise);
-  // The cancellation's refund absorbs that of an overpayment.
+  // The cancellation's refund replaces the requested refund of an overpayment.
   const requested = await findRequestedRefund(database, booking.id);
   const { rewardReversalPaise, rewardDeductionPaise } =
     await planRewardReversals(

@@ -68,7 +68,7 @@ export function approveRefund(
     const change = parseAmountChange(booking, refund, approval);
     if (change && refund.reason === 'booking_change')
       await chargeKeptOverpayment(transaction, refund, change, now);
-    // An amount that staff chose has no reward deduction.
+    // An amount that staff entered sets `rewardDeductionPaise` to 0.
     const approvedRefund = change
       ? {
           ...refund,

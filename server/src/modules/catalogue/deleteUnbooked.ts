@@ -87,7 +87,7 @@ async function assertNoReservations(
   );
 }
 
-/** The foreign key decides, because it also covers a concurrent booking. */
+/** Relies on the foreign key violation, which also covers a concurrent booking. */
 async function deleteUnbooked(
   { pool }: Context,
   resourceName: 'package' | 'departure',

@@ -22,7 +22,7 @@ export function calculateCurrentPrice({
   return calculateDealPrice(pricePerPersonPaise, discountPct);
 }
 
-/** What staff set in place of the standard terms. Null keeps the standard one. */
+/** Per-booking overrides of the payment terms. A null field uses the default. */
 export interface AgreedTerms {
   agreedAdvancePaise: number | null;
   /** Days before the start date; 0 is on arrival. */
@@ -38,7 +38,10 @@ export function calculateStandardAdvance(totalPaise: number): number {
   return ceilPercentToRupee(totalPaise, ADVANCE_PERCENT);
 }
 
-/** Once the balance's due date has passed, the whole total is due, unless an advance was agreed. */
+/**
+ * From the balance's due date on, the advance equals the total, unless staff agreed an
+ * advance.
+ */
 export function calculatePaymentSchedule(
   totalPaise: number,
   startDate: CalendarDate,

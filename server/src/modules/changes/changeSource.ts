@@ -36,7 +36,7 @@ export async function getChangeRowForUpdate(
   return getChangeRow(transaction, session, bookingId);
 }
 
-/** No fee applies where cancelling the whole booking would cost nothing. */
+/** Returns 0 when cancelling the whole booking today would have no fee. */
 function getFeePercent(row: ChangeRow, now: Date): number {
   const isUnderClosure =
     row.isAwaitingClosureChoice && !hasStartDatePassed(row, now);
@@ -62,7 +62,10 @@ export function buildChangeSource(row: ChangeRow, now: Date): ChangeSource {
   };
 }
 
-/** Covers what a change replaces as a whole, also where that leaves the total as it is. */
+/**
+ * Hashes the fields that a change overwrites, to detect a concurrent change that leaves
+ * the total equal.
+ */
 export function calculateVersion(row: ChangeRow): string {
   const content = pick(row, [
     'party',

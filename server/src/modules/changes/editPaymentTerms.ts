@@ -33,7 +33,10 @@ function summarizeTerms(
   };
 }
 
-/** A higher advance would take back the status and the voucher that the paid one gave. */
+/**
+ * Rejects an advance above `paidPaise`, which would revert a paid status and remove the
+ * voucher.
+ */
 function assertAdvanceStaysPaid(
   booking: BookingRow,
   advancePaise: number,

@@ -38,7 +38,7 @@ export interface ChangeSource {
     | 'agreedAdvancePaise'
   >;
   rateCard: RateCard;
-  /** The start date at the sale. A move keeps the price, and so the seasons of this date. */
+  /** The start date at the sale, which selects the seasons. Rescheduling does not change it. */
   pricedStartDate: CalendarDate;
   selection: PartySelection;
   /** Today's cancellation fee. */
@@ -50,7 +50,7 @@ export interface ChangePlan extends ChangePreview, PaymentSchedule {
   selection: PartySelection;
 }
 
-/** An absent field keeps its value, as far as the new party allows. */
+/** An absent field keeps its stored value, clamped to the limits of the new party. */
 function mergeSelection(
   { rateCard, selection }: ChangeSource,
   change: PriceChange,
@@ -101,7 +101,10 @@ function resolveNewSelection(
   };
 }
 
-/** The fee is on what the smaller party alone saves, whatever else the change does. */
+/**
+ * Applies `feePercent` to the reduction caused by the removed travellers only, ignoring
+ * other changes.
+ */
 function calculateRemovalFee(
   source: ChangeSource,
   { travellers, children, roomCount }: PartySelection,
@@ -144,11 +147,11 @@ function assertTotalInRange(
   );
 }
 
-/** An unpaid advance follows the total. A paid one stays paid. */
+/** Recalculates an unpaid advance from the new total. A paid advance does not rise. */
 function planAdvance({ booking }: ChangeSource, totalPaise: number): number {
   const { status, advancePaise, agreedAdvancePaise, paidPaise } = booking;
   if (status !== 'pending_payment') {
-    // A remainder under ₹1 can have been waived from an advance that was the whole total.
+    // When the advance was the whole total, a remainder under ₹1 can have been waived.
     return Math.min(
       advancePaise,
       totalPaise,
@@ -202,7 +205,7 @@ export function planChange(
 
   const unpaidPaise = totalPaise - booking.paidPaise;
   const duePaise = unpaidPaise < MIN_CHARGE_PAISE ? 0 : unpaidPaise;
-  // Otherwise a charge on a paid-up booking would be overdue from a date before it existed.
+  // A charge on a fully paid booking gets a new due date; the stored one can be in the past.
   const isNewlyDue =
     booking.duePaise === 0 && duePaise > 0 && booking.balanceDueDate < today;
   return {

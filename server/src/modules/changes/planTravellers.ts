@@ -46,7 +46,7 @@ function matchByIds(
   });
 }
 
-/** An equal name is the same person. Any other name corrects the next row that is left. */
+/** Matches equal names first, then pairs each other name with the next unmatched traveller. */
 function matchByNames(
   stored: StoredTraveller[],
   names: string[],

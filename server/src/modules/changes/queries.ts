@@ -28,7 +28,7 @@ export interface ChangeRow
   pricedStartDate: CalendarDate;
   minAge: number | null;
   maxAge: number | null;
-  /** The tiers and add-ons that the package no longer has. */
+  /** The ids of the tiers and add-ons that were removed from the package. */
   withdrawnIds: string[];
   isAwaitingClosureChoice: boolean;
 }
@@ -60,7 +60,10 @@ export function findChangeRow(
   );
 }
 
-/** A new tier brings its hotels as they were sold. The same tier keeps any later edit of them. */
+/**
+ * A changed tier resets the stays to those of the sold rate card. An unchanged tier keeps
+ * the stored stays.
+ */
 export function updateSelection(
   transaction: Transaction,
   { id, rateCard }: ChangeRow,

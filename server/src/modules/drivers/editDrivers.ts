@@ -107,7 +107,7 @@ export function removeDriver(
   });
 }
 
-/** The unique index decides, because it also covers a concurrent request. */
+/** Maps the unique violation, which also covers a concurrent request, to a field error. */
 function rejectRepeatedDriver(error: unknown): never {
   if (
     error instanceof pg.DatabaseError &&

@@ -133,7 +133,7 @@ async function assertHotelUnused(
   }
 }
 
-/** The unique index decides, because it also covers a concurrent request. */
+/** Maps the unique violation, which also covers a concurrent request, to a field error. */
 function rejectRepeatedName(error: unknown): never {
   if (
     error instanceof pg.DatabaseError &&

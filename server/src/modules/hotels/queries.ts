@@ -78,9 +78,9 @@ export function updateHotelRow(
 }
 
 export interface HotelUsage {
-  /** Of one package that has the hotel in a tier. */
+  /** The title of one package that has the hotel in a tier. */
   packageTitle: string | null;
-  /** Of one booking that stays there and has not ended. */
+  /** The code of one live booking that has a stay at the hotel. */
   bookingCode: string | null;
   hasReservations: boolean;
 }

@@ -14,7 +14,7 @@ export interface RefundTerms {
   minimumFeePct?: number;
 }
 
-/** Dates the cancellation fees. The first window is the one that applies today. */
+/** Converts the refund tiers to date ranges. The first window contains today. */
 export function listRefundWindows(
   {
     refundPolicy,

@@ -73,7 +73,7 @@ export const operatorChangesSchema = z
     address: createClearableSchema(createTextSchema(MAX_ADDRESS_LENGTH)),
     gstin: createClearableSchema(gstinSchema),
     gstRatePercent: gstRateSchema,
-    // The issuing departments share no format.
+    // Free text, because the issuing departments use different formats.
     tourismRegistrationNumber: createClearableSchema(createTextSchema(60)),
     aboutText: createClearableSchema(createTextSchema(2000)),
     refundPolicy: refundPolicySchema,

@@ -47,7 +47,10 @@ export function assertPayable(booking: BookingRow, now: Date): void {
   }
 }
 
-/** What a payment that starts now has to cover. Throws when nothing can be paid. */
+/**
+ * Returns the `AmountDue` of a payment that starts now. Throws a `ConflictError` when
+ * nothing can be paid.
+ */
 export function getAmountDue(
   booking: BookingRow,
   now: Date,

@@ -14,7 +14,7 @@ export const ATTEMPT_LIFETIME_MINUTES = 30;
 
 const LATE_AUTHORIZATION_HOURS = 72;
 
-/** The other shares are whole rupees, and the lead's takes the remainder. */
+/** Each share is rounded down to the rupee, and the lead's share adds the remainder. */
 export function buildEqualSplits(advancePaise: number): EqualSplit[] {
   return range(MIN_SHARE_COUNT, MAX_SHARE_COUNT + 1)
     .map((shareCount): EqualSplit => {
@@ -27,7 +27,7 @@ export function buildEqualSplits(advancePaise: number): EqualSplit[] {
     .filter((split) => split.otherSharePaise >= MIN_CHARGE_PAISE);
 }
 
-/** Leaves at least the gateway's minimum to charge. */
+/** The wallet debit is capped so that the remaining charge is at least the gateway's minimum. */
 export function calculateWalletLimitPaise(balancePaise: number): number {
   return Math.min(
     floorPercentToPaisa(balancePaise, WALLET_LIMIT_PERCENT),
@@ -45,7 +45,7 @@ export function isLinkMethod(method: PaymentSummary['method']): boolean {
   return method === 'split_share' || method === 'link';
 }
 
-/** A bank can authorize a payment this long after it was started. */
+/** The last instant at which a bank can authorize a payment that started at `createdAt`. */
 export function getLastCheckTime({ createdAt }: { createdAt: Date }): Date {
   return addHours(createdAt, LATE_AUTHORIZATION_HOURS);
 }
@@ -59,7 +59,10 @@ export interface PaymentTarget {
   partLinkId: string | null;
 }
 
-/** Each share and each link for an amount has its own payer, whose attempts replace only each other. */
+/**
+ * Compares the share or the link that two attempts pay. A new attempt replaces only one
+ * with the same target.
+ */
 export function hasSameTarget(
   first: PaymentTarget,
   second: PaymentTarget,

@@ -16,7 +16,7 @@ export interface PaymentRow extends PaymentSummary, PaymentTarget {
   captureRef: string | null;
   checkoutToken: string;
   createdBy: string | null;
-  /** Of the booking page to which the checkout returns. */
+  /** The token of the booking page to which the checkout returns. */
   pageToken?: string | null;
 }
 

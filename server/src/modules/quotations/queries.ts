@@ -136,7 +136,10 @@ export function insertQuotation(
   );
 }
 
-/** Reopens a withdrawn quotation. A late payment cannot reinstate an earlier revision's hold. */
+/**
+ * Clears `withdrawn_at` and the link to the booking, so a late payment cannot reinstate an
+ * earlier revision's hold.
+ */
 export function updateQuotation(
   transaction: Transaction,
   quotationId: string,

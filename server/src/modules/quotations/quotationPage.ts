@@ -143,7 +143,7 @@ async function buildState(
   };
 }
 
-/** The first hotel that no earlier option has, which shows what an option adds. */
+/** Returns the first hotel that no earlier option has, whose image distinguishes this option. */
 function findLeadStay(
   options: QuotationOption[],
   index: number,

@@ -80,7 +80,7 @@ export function buildQuotation(
   };
 }
 
-/** Differs after a revision, and once a passed due date has raised an advance. */
+/** Changes with `revision`, and when a passed due date raises an option's advance. */
 export function buildOfferVersion({ revision, options }: Quotation): string {
   return [revision, ...options.map(({ advancePaise }) => advancePaise)].join(
     '-',

@@ -21,7 +21,7 @@ export interface PdfSection {
   entries?: EntryRow[];
 }
 
-/** Everything that a receipt or a tax document says, from top to bottom, without its layout. */
+/** The text of a receipt or a tax document in reading order, without layout. */
 export interface PdfContent {
   title: string;
   /** The booking's code or the document's number, which each page repeats. */

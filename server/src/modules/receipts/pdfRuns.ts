@@ -50,7 +50,7 @@ function toPrintableWord(word: string, fontPath: string): string {
     .replace(LEADING_MARKS_PATTERN, '');
 }
 
-/** Of what no font can draw, decoration is dropped and the rest is transliterated. */
+/** Drops symbols that no font has, and transliterates such letters. */
 export function listPrintableWords(text: string, fontPath: string): string[] {
   return removeInvisibleExceptJoiners(text)
     .normalize('NFC')

@@ -43,7 +43,7 @@ import {
 import type { RescheduleRequest } from './schemas.ts';
 import { applyNewTerms } from '../payments/settlement/applyNewTerms.ts';
 
-/** An unlisted departure is also named by its date. */
+/** An unlisted departure also matches a request for its start date. */
 function isRequested(
   departure: DepartureTerms | undefined,
   { departureId, startDate }: RescheduleRequest,

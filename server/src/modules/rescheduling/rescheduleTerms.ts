@@ -23,7 +23,10 @@ import type { SaleContext } from '../catalogue/departures/saleWindow.ts';
 export interface RescheduleTerms {
   minimumFeePct: number;
   sale: SaleContext;
-  /** Set for staff, whose move back to this departure is an undo. */
+  /**
+   * The schedule before the last move. A staff move back to it is an undo; undefined for a
+   * traveller.
+   */
   previousSchedule: Schedule | undefined;
   /** The departure of `previousSchedule`, if it is unlisted. A move to its date reuses it. */
   previousUnlisted: DepartureTerms | undefined;
@@ -65,7 +68,10 @@ export interface PlannedMove extends Omit<Schedule, 'departureId'> {
   isUndo: boolean;
 }
 
-/** An advance that is already paid stays as it is. */
+/**
+ * Recalculates the due date and the hold's end for the target, and the advance unless it
+ * is paid.
+ */
 export function planMove(
   booking: BookingRow,
   target: { id?: string; startDate: CalendarDate },

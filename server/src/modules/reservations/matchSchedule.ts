@@ -8,8 +8,9 @@ import type { Schedule } from './schemas.ts';
 type Scheduled = Schedule & Pick<ReservationRow, 'kind' | 'tripState'>;
 
 /**
- * Shifts the dates as the trip's start date moved. A reservation that ended with the trip, or
- * would end after it, ends with it. One that had all of the trip's rooms has them all again.
+ * Shifts the reservation's dates by the change of the trip's start date. An end on or
+ * after the trip's end becomes the new end, and a room count equal to the trip's becomes
+ * the new count.
  */
 export function matchSchedule(
   { kind, tripState, startDate, endDate, roomCount }: Scheduled,

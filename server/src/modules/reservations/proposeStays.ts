@@ -24,7 +24,10 @@ function listSoldNights(party: PartyRow, startDate: CalendarDate): Night[] {
     });
 }
 
-/** A moved reservation covers the nights that it would move to. One without dates covers all. */
+/**
+ * A moved reservation is tested with the dates of `matchSchedule`. One without dates
+ * covers every night.
+ */
 function coversNight(reservation: Reservation, night: Night): boolean {
   const { hotel, status, outdatedReasons, matchingSchedule } = reservation;
   if (!hotel || status === 'cancelled') return false;
@@ -35,7 +38,10 @@ function coversNight(reservation: Reservation, night: Night): boolean {
   return startDate <= night.date && night.date < endDate;
 }
 
-/** The tier that most of the departure's bookings have. Its reservations are for those. */
+/**
+ * Returns the most frequent tier among `parties`, for which the departure's stays are
+ * proposed.
+ */
 function findGroupTierId(parties: PartyRow[]): string | undefined {
   const countByTierId = countBy(parties, ({ tierId }) => tierId);
   return maxBy(parties, ({ tierId }) => countByTierId[tierId] ?? 0)?.tierId;
@@ -48,7 +54,10 @@ function joinNights(nights: Night[]): ProposedStay[] {
   );
   const totals = nightGroups.flatMap(([first, ...others]) =>
     first
-      ? { ...first, roomCount: sumBy([first, ...others], (night) => night.roomCount) }
+      ? {
+          ...first,
+          roomCount: sumBy([first, ...others], (night) => night.roomCount),
+        }
       : [],
   );
   const stays: ProposedStay[] = [];

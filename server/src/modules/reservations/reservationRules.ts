@@ -24,7 +24,7 @@ export function assertTripNotCancelled(trip: TripRow): void {
   );
 }
 
-/** A reservation can start before its trip or end after it, but has to touch it. */
+/** Requires the reservation's dates to overlap the trip's; they can extend beyond them. */
 export function assertSchedule(
   kind: Reservation['kind'],
   { startDate, endDate }: Schedule,

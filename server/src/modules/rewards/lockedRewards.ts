@@ -7,8 +7,8 @@ import { listReferrerRewards } from './queries.ts';
 import type { LockedReward } from './schemas.ts';
 
 /**
- * The referral rewards that a free cancellation by the referred friend would still
- * reverse. They are in the wallet, but cannot be spent.
+ * Lists the referral rewards that a free cancellation by the referred user would still
+ * reverse. They count in the balance, but cannot be spent.
  */
 export async function listLockedRewards(
   database: Database,

@@ -67,7 +67,7 @@ export interface BookingReward {
   userId: string;
   refId: string;
   reason: 'upi_cashback' | 'referral';
-  /** What the reversals of other refunds and of voids have left. */
+  /** The reward less the reversals of earlier refunds and voids. */
   amountPaise: number;
   /** What the refund `refundId` has taken back so far. */
   reversedPaise: number;

@@ -48,7 +48,7 @@ export async function renderPackagePage(
     ...travelPackage,
     ...card,
     ...buildRateCardView(travelPackage),
-    // A chat keeps its preview after a deal ends, so it states the list price.
+    // Uses the list price, because a chat app caches the preview beyond the end of a deal.
     description: `${subtitle} · ${formatRupees(card.pricePerPersonPaise)} per person`,
     previewImageUrl: cover
       ? buildMediaUrl(config, getLinkPreviewPath(cover.id))

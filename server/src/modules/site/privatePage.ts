@@ -16,7 +16,7 @@ export interface PrivatePage {
   /** The hero's lines above and below `title`. */
   eyebrow: string;
   subtitle: string;
-  /** For link previews, which a chat keeps: it names no person and no amount that changes. */
+  /** For link previews, which chat apps cache: no personal name and no amount that changes. */
   description: string;
   coverImageId: string | null;
   /** A file name in `public/`. */

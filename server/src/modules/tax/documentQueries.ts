@@ -20,10 +20,10 @@ export interface DocumentReference {
   issuedOn: CalendarDate;
 }
 
-/** A document with those that it names. */
+/** An issued document with the references to its original and its advances. */
 export interface TaxDocumentDetail extends IssuedDocument, DocumentReference {
   original: DocumentReference | null;
-  /** What an invoice or a note took from each receipt voucher. */
+  /** The adjustment of each receipt voucher by this invoice or note. */
   advances: (DocumentReference & { amounts: TaxAmounts })[];
 }
 

@@ -16,7 +16,7 @@ import {
   insertSession,
 } from './queries.ts';
 
-// Long enough that a session opened to book a trip lasts until the trip.
+// Covers the longest time between a booking and its trip.
 const SESSION_LIFETIME_DAYS = 365;
 
 function hashToken(token: string): string {

@@ -129,7 +129,7 @@ async function queryVoucherRows(
   }));
 }
 
-/** Finds the booking at any stage. */
+/** Unlike the lists, ignores `VOUCHER_STATUSES`. */
 export async function findVoucherRow(
   database: Database,
   bookingId: string,

@@ -41,12 +41,12 @@ export function saveArrival(
       before: { arrival: row.arrival },
       after: { arrival },
     });
-    await publishInvalidation(transaction, { userId: row.userId, staff: true }, [
-      'Vouchers',
-      'Reservations',
-      'Bookings',
-    ]);
-    // A duty that the driver already has names the old arrival.
+    await publishInvalidation(
+      transaction,
+      { userId: row.userId, staff: true },
+      ['Vouchers', 'Reservations', 'Bookings'],
+    );
+    // Staff must resend the driver's duty, which contains the previous arrival.
     if (session.role === 'staff' || !mergeVoucherDetails(row).driver) return;
     await notifyStaff(transaction, {
       title: 'Arrival changed',

@@ -8,7 +8,10 @@ import type {
 } from './schemas.ts';
 import type { VoucherChanges, VoucherInput } from './staffSchemas.ts';
 import type { FieldSummaries } from '../../http/editConflicts.ts';
-import { formatTimeOfDay, type CalendarDate } from '../../utils/calendarDates.ts';
+import {
+  formatTimeOfDay,
+  type CalendarDate,
+} from '../../utils/calendarDates.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
 
 const EMPTY_VOUCHER_DETAILS: VoucherDetails = {
@@ -22,8 +25,10 @@ const EMPTY_VOUCHER_DETAILS: VoucherDetails = {
 /** The sections that staff type. The others come from reservations. */
 export type TypedDetails = Pick<VoucherDetails, 'pickup' | 'note'>;
 
-export interface ReservedTransport
-  extends Pick<VoucherDetails, 'driver' | 'vehicle'> {
+export interface ReservedTransport extends Pick<
+  VoucherDetails,
+  'driver' | 'vehicle'
+> {
   id: string;
   hotel: null;
   startDate: CalendarDate;
@@ -65,7 +70,7 @@ export function buildVoucherDetails({
   };
 }
 
-/** A stay without dates stands for the whole trip when it covers, and any stay covers it. */
+/** True when `own` overlaps `other`. A stay without dates overlaps every stay. */
 function coversStay(own: VoucherStay, other: VoucherStay): boolean {
   if (!own.startDate || !own.endDate || !other.startDate || !other.endDate)
     return true;

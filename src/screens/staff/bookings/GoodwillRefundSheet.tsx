@@ -49,7 +49,8 @@ export function GoodwillRefundSheet({
       const request = sendWithPaidAmount((expectedPaidPaise) =>
         createRefund({
           id: booking.id,
-          // One key for the sheet: an edit before a retry must not refund the money twice.
+          // One key for the booking, so that a retry with an edited amount cannot create a
+          // second refund.
           'Idempotency-Key': getKey(booking.id),
           goodwillRefund: { amountPaise, reason, expectedPaidPaise },
         }).unwrap(),

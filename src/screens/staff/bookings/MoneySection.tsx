@@ -33,7 +33,7 @@ interface MoneySectionProps {
   onGoodwillRefund: () => void;
 }
 
-/** While a refund awaits approval, staff change its amount instead. */
+/** False while a refund is `requested`, because staff can then change its amount. */
 function canRefundAsGoodwill({ status, paidPaise, refunds }: Booking): boolean {
   return (
     status === 'cancelled' &&

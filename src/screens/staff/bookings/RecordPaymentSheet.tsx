@@ -69,7 +69,7 @@ export function RecordPaymentSheet({
   const { confirmPayment, cashLimitSheet } = useCashLimitCheck(booking);
   const today = useToday();
   const { showSuccess } = useToast();
-  // The method and the amount start empty, so that staff enter what they really received.
+  // No default method or amount, so that staff enter the ones that they received.
   const form = useForm<PaymentValues>({
     defaultValues: { amount: '', receivedOn: today, reference: '' },
   });
@@ -87,7 +87,8 @@ export function RecordPaymentSheet({
       const request = sendWithPaidAmount((expectedPaidPaise) =>
         recordPayment({
           id: booking.id,
-          // One key for the sheet: an edit before a retry must not record the money twice.
+          // One key for the booking, so that a retry with an edited amount cannot record a
+          // second payment.
           'Idempotency-Key': getKey(booking.id),
           recordedPayment: {
             method: values.method,

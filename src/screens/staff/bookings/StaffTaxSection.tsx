@@ -49,7 +49,7 @@ function InvoiceActions({ booking, overview }: InvoiceProps): ReactNode {
   const closeSheet = (): void => setOpenSheet(undefined);
   const { chargedPaise } = booking.statement;
   const isPending = isInvoicePending(booking, overview);
-  // An invoice that is credited in full has nothing to replace.
+  // A fully credited invoice needs no replacement.
   const invoice = overview.items.find(
     ({ id }) => id === overview.invoiceId && chargedPaise > 0,
   );

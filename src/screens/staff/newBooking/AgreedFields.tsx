@@ -26,7 +26,7 @@ const optionalRupeeField = {
   rules: { validate: (text: string) => isBlank(text) || validateRupees(text) },
 };
 
-/** What staff agree on the phone in place of the catalogue's price and the standard terms. */
+/** The fields for an agreed total and payment terms, which override the package's. */
 export function AgreedFields(): ReactNode {
   const { control, getValues } = useFormContext<StaffBookingValues>();
   const [areTermsShown, setAreTermsShown] = useState(

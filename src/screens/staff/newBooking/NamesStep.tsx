@@ -68,7 +68,8 @@ export function NamesStep({
 
   async function bookSeats(values: StaffBookingValues): Promise<void> {
     const booking = await createBooking({
-      // One key for the date: an edit before a retry must not book the party twice.
+      // One key for the date, so that a retry with edited names cannot create a second
+      // booking.
       'Idempotency-Key': getIdempotencyKey(toDateRequest(tripDate)),
       staffBookingRequest: {
         ...toStaffBookingRequest(values, tripDate, party, travelPackage),

@@ -45,7 +45,7 @@ interface PriceStepProps {
   onContinue: () => void;
 }
 
-/** Everything that sets the price, so that staff can quote it before they ask for a name. */
+/** The step with every input of the price, which precedes the names. */
 export function PriceStep(props: PriceStepProps): ReactNode {
   const { header, travelPackage, party, tripDate, onPartyChange } = props;
   const deal = useActiveDeal(travelPackage.deal);

@@ -9,7 +9,7 @@ import {
 } from '../../../services/api/generatedApi';
 import { formatCount } from '../../../utils/text';
 
-/** An edit changes no booking until staff apply it here. */
+/** A package edit changes no booking's terms until staff apply it here. */
 export function OutdatedBookingsNotice({
   packageId,
 }: {

@@ -15,7 +15,7 @@ export interface PartyPriceValues {
   pricePerPersonPaise: string;
 }
 
-/** A field has the API's name, so that an error finds it, and holds rupees as typed. */
+/** Rupees as typed, keyed by the API's field names, so that `fieldErrors` map to the fields. */
 export interface TierValues {
   /** Null for a new tier. `useFieldArray` reserves `id`. */
   storedId: string | null;

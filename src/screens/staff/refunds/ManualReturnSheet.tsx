@@ -21,7 +21,10 @@ import { Text } from '../../../components/content/Text';
 import { ChipOptions } from '../../../components/operations/ChipOptions';
 import { RECORDED_METHOD_OPTIONS } from '../../../components/operations/recordedMethods';
 
-/** Asks the gateway first, so that staff do not return money that it has already sent. */
+/**
+ * Loads the gateway's refunds first, so that staff do not return money that it has already
+ * sent.
+ */
 export function ManualReturnSheet({
   item,
   onClose,

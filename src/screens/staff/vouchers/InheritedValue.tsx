@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text } from '../../../components/content/Text';
 
-/** What applies to a booking while its own section is empty. */
+/** Shows the departure's value, which applies while the booking's own section is empty. */
 export function InheritedValue({
   text,
 }: {

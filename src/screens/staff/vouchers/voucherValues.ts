@@ -5,7 +5,7 @@ import type {
 import { formatPhone } from '../../../utils/phoneNumbers';
 import { isBlank, trimText } from '../../../utils/text';
 
-/** As typed, under the request's field names, so that the server's errors find them. */
+/** The typed text, keyed by the request's field names, so that `fieldErrors` map to the fields. */
 export interface VoucherValues {
   pickup: Record<'time' | 'location', string>;
   driver: Record<'name' | 'phone', string>;

@@ -24,7 +24,7 @@ const CONTENT_SECURITY_POLICY = [
 const HEADERS = {
   // Helmet's `same-origin` would detach a bank's popup from this page.
   'Cross-Origin-Opener-Policy': 'same-origin-allow-popups',
-  // Names this site to Razorpay without the token in the path.
+  // Sends this origin as the referrer, without the token in the path.
   'Referrer-Policy': 'strict-origin',
 };
 

@@ -32,7 +32,8 @@ export async function createRefund(
   settings: RazorpaySettings,
   { amountPaise, idempotencyKey, ...capture }: RefundRequest,
 ): Promise<RefundResult> {
-  // Invalid credentials can also return 400. They throw here, so they are no rejection.
+  // Invalid credentials can also return status 400. `findCapturedPayment` throws on them, so
+  // they are not stored as a rejected refund.
   const payment = await findCapturedPayment(settings, capture);
   if (!payment)
     return { status: 'rejected', reason: 'The order has no captured payment.' };

@@ -10,7 +10,7 @@ import { isAppHold, isLive } from '../bookingQueries.ts';
 import type { ClosedDay } from './schemas.ts';
 
 export interface ClosedDayRow extends ClosedDay {
-  /** What the day names besides the closed destination. */
+  /** The day's destinations other than the closed one. */
   otherDestinationIds: string[];
 }
 

@@ -36,7 +36,7 @@ export async function createHold(
   return insertBooking(transaction, departure, booking);
 }
 
-/** The notice period applied when the hold was made, and does not apply again. */
+/** Skips `noticeDays`, which was checked when the hold was created. */
 function canReinstateOn(
   departure: DepartureTerms,
   { travellers, source }: BookingRow,
@@ -55,8 +55,8 @@ function canReinstateOn(
 }
 
 /**
- * Takes the seats of an expired booking again, for an advance that arrived late.
- * Returns the booking unchanged when too few seats are free or sales have closed.
+ * Reserves the seats of an expired booking again, for a late advance. Returns `booking`
+ * unchanged when too few seats are free or sales have closed.
  */
 export async function reinstateHold(
   transaction: Transaction,
@@ -71,12 +71,13 @@ export async function reinstateHold(
   if (!departure || !canReinstateOn(departure, booking, now)) return booking;
 
   await reserveSeats(transaction, departure, booking.travellers);
-  // No history entry: the same transaction goes on to record a paid status.
+  // `updateProgress` writes no status history; the caller records the paid status in this
+  // transaction.
   await updateProgress(transaction, booking.id, 'booked');
   return getBookingRow(transaction, booking.id);
 }
 
-/** No hold outlasts the start date of its trip. */
+/** Caps a hold's end at the end of the trip's start date. */
 export function limitHoldEnd(
   holdExpiresAt: Date,
   startDate: CalendarDate,
@@ -87,7 +88,10 @@ export function limitHoldEnd(
   ]);
 }
 
-/** A traveller's own hold is refunded in full when it expires, so cancelling it is free too. */
+/**
+ * True for an unpaid hold that a traveller created. Its cancellation has no fee, like its
+ * expiry.
+ */
 export function isTravellerHold({
   source,
   holdExpiresAt,

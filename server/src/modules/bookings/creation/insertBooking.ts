@@ -15,7 +15,7 @@ import { upsertTravellers, type Traveller } from '../travellers.ts';
 
 const BOOKING_CODE_LENGTH = 6;
 
-/** What a quotation promised, in place of the package as it is now. */
+/** The quoted values that `insertBooking` stores in place of the package's current ones. */
 export interface QuotedTrip {
   enquiryId: string;
   title: string;

@@ -52,7 +52,10 @@ export function priceSelection(
   };
 }
 
-/** A withdrawn choice is rejected at any total, because the party would get another trip. */
+/**
+ * `hasWithdrawnChoice` rejects the request even when the total matches, because the tier
+ * or add-ons differ.
+ */
 export function assertExpectedPrice(
   expectedTotalPaise: number | undefined,
   {

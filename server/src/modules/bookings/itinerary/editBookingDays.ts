@@ -13,9 +13,9 @@ import {
 export interface DayEdits {
   /** Each is merged into the stored day with its number. */
   days?: ItineraryDayInput[];
-  /** Ends the trip earlier or later. A day that returns has the package's plan. */
+  /** The trip's new length. A day that is added takes the package's itinerary for that day. */
   dayCount?: number;
-  /** A destination that the trip no longer visits, even if no stored day names it. */
+  /** A destination to add to `skippedDestinationIds`, even if no stored day lists it. */
   skippedDestinationId?: string;
 }
 
@@ -60,7 +60,8 @@ export async function editBookingDays(
     stored.editedDays,
     changedDays.map(({ day }) => day),
   ).filter((day) => day <= dayCount);
-  // Otherwise a destination that loses its last day would count on every day.
+  // A destination that no day lists counts on every day, so one that loses its last day is
+  // stored as skipped.
   const skippedDestinationIds = difference(
     union(stored.skippedDestinationIds, [
       ...listNamedDestinationIds(stored.itinerary),

@@ -11,11 +11,11 @@ import { bookingTables } from '../queries.ts';
 
 export interface BookingItinerary {
   dayCount: number;
-  /** In order. A day can be missing. */
+  /** Sorted by day number, which can have gaps. */
   itinerary: ItineraryDayInput[];
-  /** The numbers of the days that were written for this booking. */
+  /** The day numbers that `editBookingDays` wrote. A package edit does not overwrite them. */
   editedDays: number[];
-  /** Destinations of the trip that it no longer visits, unless a day names them. */
+  /** Destinations that no closure applies to, unless a day's `destinationIds` lists them. */
   skippedDestinationIds: string[];
 }
 

@@ -1,6 +1,9 @@
 import { sql } from '../../../database/query.ts';
 
-/** Holds an approved refund until its money is returned. Nothing really moves through it. */
+/**
+ * A clearing channel: an approved refund is debited here, and credited when a real channel
+ * returns it.
+ */
 export const REFUND_OWED_CHANNEL = 'refund_owed';
 
 /** No other entry reverses the row `entries`, and it reverses none. */

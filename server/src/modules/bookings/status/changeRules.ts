@@ -9,7 +9,7 @@ export function assertChangeable(booking: BookingRow, now: Date): void {
   throw new ConflictError('booking_ended', (t) => t('changes.bookingEnded'));
 }
 
-/** For a change that the traveller makes. */
+/** Rejects a traveller's change once the trip has started. */
 export function assertBeforeTrip(booking: BookingRow, now: Date): void {
   assertChangeable(booking, now);
   const isUpcoming =

@@ -26,7 +26,10 @@ export function getPreviousProgress({ progress }: BookingRow): Progress | null {
   return PREVIOUS_PROGRESS[progress] ?? null;
 }
 
-/** A booking that has not left loses its confirmation when it falls below its advance. */
+/**
+ * Returns the progress after a correction: `confirmed` reverts when the paid amount falls
+ * below the advance.
+ */
 export function getProgressAfterCorrection(
   { progress, advancePaise }: BookingRow,
   paidPaise: number,
@@ -44,7 +47,10 @@ export function assertExpectedStatus(
   throw new ConflictError('stale_stage', (t) => t('bookings.statusChanged'));
 }
 
-/** After the start date, the trip can have run even if staff never marked it. */
+/**
+ * Compares dates and ignores `progress`, because a trip can have run although staff never
+ * marked it.
+ */
 export function hasStartDatePassed(
   { startDate }: BookingRow,
   now: Date,

@@ -74,7 +74,10 @@ export function buildActiveDealJoin(now: Date): Sql {
       AND flash_deals.starts_at <= ${now} AND flash_deals.ends_at > ${now}`;
 }
 
-/** A departure with everything that decides whether and at what price it sells. */
+/**
+ * A departure with the package, deal and closure values that determine its price and
+ * whether it is on sale.
+ */
 export interface DepartureTerms extends Departure, RateCardRow {
   /** Active, and not stopped by a closure. */
   isOperating: boolean;

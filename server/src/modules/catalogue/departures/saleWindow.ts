@@ -11,7 +11,7 @@ import type { PackageAvailability } from './availabilitySchemas.ts';
 /** How far ahead staff can sell an unlisted date of a package without an availability. */
 const STAFF_HORIZON_DAYS = 730;
 
-/** Who chooses a date, and when. */
+/** The role of the caller and the time of the request. */
 export interface SaleContext {
   isStaff: boolean;
   now: Date;

@@ -33,7 +33,10 @@ export function assertOnSale(
   );
 }
 
-/** An unlisted departure grows with its party, but takes none on a full day. */
+/**
+ * An unlisted departure has room up to `MAX_GROUP_TRAVELLERS`, or none if it is empty and
+ * `isDayFull`.
+ */
 export function countFreeSeats(departure: DepartureTerms): number {
   if (!departure.isUnlisted) return departure.seatsLeft;
   if (departure.seatsBooked === 0 && departure.isDayFull) return 0;

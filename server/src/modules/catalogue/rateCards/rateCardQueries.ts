@@ -10,7 +10,7 @@ export interface PackageRateCard extends RateCard {
 
 export interface RateCardRow {
   rateCard: PackageRateCard;
-  /** Of the tiers and add-ons that the package no longer has. */
+  /** The ids of the tiers and add-ons that were removed from the package. */
   withdrawnIds: string[];
 }
 

@@ -65,7 +65,8 @@ async function readSearchResult(
   const page = await readPackagePage(context, parameters, parts, terms);
   if (page.totalCount > 0 || parameters.cursor) return page;
 
-  // A title can read like filters that its package fails, as "Snow in Spring" does.
+  // A package title can parse as filters that exclude that package, as "Snow in Spring"
+  // does.
   if (parts.length > 0 && (await hasActiveTitle(pool, phrase))) {
     const titleTerms = await resolveWords(pool, parseTitlePhrase(phrase));
     const titlePage = await readPackagePage(

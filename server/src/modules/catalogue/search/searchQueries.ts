@@ -27,7 +27,7 @@ import type {
 } from './searchSchemas.ts';
 import { buildTermCondition, buildTextMatchJoin } from './searchTextQueries.ts';
 
-/** A request with its phrase read. Every filter and term of it must hold. */
+/** A search request after its phrase is parsed. A package must match every filter and term. */
 export interface ResolvedSearch {
   parameters: PackageSearch;
   phraseFilters: SearchFilters;

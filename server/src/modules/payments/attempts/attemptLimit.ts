@@ -44,7 +44,7 @@ export async function consumeAttempt(
   );
 }
 
-/** For an attempt whose order the gateway did not create. */
+/** Reverses `consumeAttempt` when the gateway did not create the order. */
 export function restoreAttempt(
   database: Database,
   bookingId: string,

@@ -38,7 +38,7 @@ export interface AttemptRequest extends PaymentTarget {
   emiMonths?: number;
   walletDebitPaise: number;
   expectedAmountPaise?: number;
-  /** The part that the traveller chose. */
+  /** The part of the amount due that the payer chose; all of it when absent. */
   partPaise?: number;
   payerName: string;
   createdBy: string | null;

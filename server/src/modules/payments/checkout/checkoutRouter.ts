@@ -50,7 +50,10 @@ function countSecondsToPay(
   return differenceInSeconds(deadline, now);
 }
 
-/** The page on which a link payment began. A payment link never leads to the booking's page. */
+/**
+ * Returns the page on which a link payment began. A link's payer never gets the booking
+ * page's token.
+ */
 async function getOriginUrl(
   { pool, config }: Context,
   payment: PaymentRow,
@@ -83,7 +86,8 @@ export function createCheckoutRouter(context: Context): Router {
       description: `${booking.packageTitle} · ${booking.code}`,
       payer: {
         name: payment.payerName,
-        // Anyone with a link can open its checkout, so that one holds no phone number.
+        // Omits `phone` for a link method, because anyone with the link can open the
+        // checkout.
         phone: isLinkMethod(payment.method) ? undefined : booking.leadPhone,
       },
       timeoutSeconds,

@@ -101,7 +101,8 @@ async function applyNewPaidAmount(
     paidPaise - previous.paidPaise,
     now,
   );
-  // An expired hold keeps nothing, and has no requested refund to take the increase.
+  // An expired booking retains no money and has no requested refund, so the increase is
+  // refunded at once.
   if (booking.status === 'expired' && paidPaise > 0) {
     await createAutomaticRefund(transaction, booking, {
       reason: 'incomplete_advance',

@@ -18,7 +18,7 @@ import {
 } from '../../bookings/money/paymentSchemas.ts';
 import type { AllocationSummary } from '../../bookings/money/refundSchemas.ts';
 
-/** What is left of a successful payment after its earlier refunds. */
+/** A successful payment with its amounts less its earlier refund allocations. */
 export interface RefundablePayment {
   id: string;
   method: PaymentSummary['method'];

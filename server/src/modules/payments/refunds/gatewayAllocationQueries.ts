@@ -135,7 +135,10 @@ export async function markAllocationStalled(
   return rowCount === 1;
 }
 
-/** Only a rejected allocation gets a new key: a stalled one can have reached the gateway. */
+/**
+ * Only a rejected allocation gets a new idempotency key: a stalled request can have
+ * reached the gateway.
+ */
 export async function resetUnsentAllocations(
   transaction: Transaction,
   refundId: string,

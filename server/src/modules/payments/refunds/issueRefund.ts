@@ -22,7 +22,10 @@ import {
 import { refreshRefundStatus } from './refreshRefundStatus.ts';
 import { sendRefundJob } from './sendRefund.ts';
 
-/** After an undone claim, a wallet debit can belong to another account than the booking's. */
+/**
+ * False when the wallet debit came from another account than the booking's, as after a
+ * revoked claim.
+ */
 function canReturnToWallet(
   { userId }: BookingRow,
   payments: RefundablePayment[],
@@ -109,7 +112,10 @@ interface AutomaticRefund {
   now: Date;
 }
 
-/** A refund that needs no approval, of money that has earned no rewards. */
+/**
+ * Creates and issues a refund without approval. It reverses no rewards, because this money
+ * earned none.
+ */
 export async function createAutomaticRefund(
   transaction: Transaction,
   booking: BookingRow,

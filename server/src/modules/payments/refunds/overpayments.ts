@@ -49,7 +49,10 @@ export async function requestOverpaymentRefund(
   });
 }
 
-/** Charges the part of an overpayment that a manager does not approve, so the statement adds up. */
+/**
+ * Appends a `charge` line for the part of an overpayment that a manager did not approve,
+ * so that the total equals the paid amount.
+ */
 export async function chargeKeptOverpayment(
   transaction: Transaction,
   refund: RefundRow,

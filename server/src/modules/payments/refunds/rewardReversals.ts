@@ -79,9 +79,12 @@ async function listRewardLosses(
 }
 
 export interface ReversalPlan {
-  /** The part of the traveller's lost rewards that their wallet covers. */
+  /** The part of the reversed rewards that is debited from the traveller's wallet. */
   rewardReversalPaise: number;
-  /** The rest, which they have spent and which comes off the refund. */
+  /**
+   * The part of the reversed rewards that the wallet cannot cover, which is deducted from
+   * the refund.
+   */
   rewardDeductionPaise: number;
 }
 
@@ -156,8 +159,8 @@ export async function reverseRewards(
 }
 
 /**
- * Takes spent rewards off the wallet debits before the charges. Otherwise the
- * refund would put a reversed reward back in the wallet and withhold real money.
+ * Deducts spent rewards from the wallet allocations first. Otherwise the refund would
+ * credit a reversed reward to the wallet and withhold gateway money.
  */
 export function deductFromWalletDebits(
   payments: RefundablePayment[],

@@ -29,7 +29,7 @@ const BANK_FAILURE_REASON =
 const STALL_REASON =
   "The payment service isn't accepting our requests. We try again every minute.";
 
-/** The gateway's live refunds of the payment that no other allocation accounts for. */
+/** Lists the gateway's pending and processed refunds of the payment that match no allocation. */
 export async function listUnrecordedRefunds(
   { pool, paymentGateway }: Context,
   allocation: GatewayAllocation,
@@ -47,7 +47,10 @@ export async function listUnrecordedRefunds(
   );
 }
 
-/** Looks for an earlier refund first, which a restored database would not know of. */
+/**
+ * Adopts a matching gateway refund before it requests one, because a restored database can
+ * lack the record.
+ */
 async function requestRefund(
   context: Context,
   allocation: GatewayAllocation,
@@ -127,7 +130,10 @@ export const sendRefundJob: Job<{ refundId: string }> = {
   },
 };
 
-/** Covers a lost webhook, and a job that a crashed process left locked. */
+/**
+ * Runs `syncAllocation` for unfinished allocations, which covers a lost webhook and a job
+ * locked by a crashed process.
+ */
 export async function reconcileRefunds(context: Context): Promise<void> {
   const checkedBefore = subMinutes(
     context.clock.now(),

@@ -85,7 +85,10 @@ export async function applyPayment(
   await publishBookingChange(transaction, booking);
 }
 
-/** A hold that ended part-paid stays expired: its payers have been refunded. */
+/**
+ * False for a hold that expired part-paid, because `refundIncompleteAdvance` has refunded
+ * its payers.
+ */
 async function canReinstateHold(
   transaction: Transaction,
   booking: BookingRow,
@@ -132,7 +135,7 @@ async function getUnpaidPaise(
   return calculateUnpaidPaise(booking, payment.purpose, share);
 }
 
-/** Another open attempt for the same amount would now collect it a second time. */
+/** Fails the other open attempts for the same amount, which could otherwise collect it twice. */
 function failCompetingAttempts(
   transaction: Transaction,
   booking: BookingRow,

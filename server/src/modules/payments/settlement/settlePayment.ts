@@ -66,7 +66,10 @@ async function applyCapture(
   });
 }
 
-/** For a caller that answers a user: reconciliation repeats a failed settlement. */
+/**
+ * Logs a failure instead of throwing, for a caller that answers a user.
+ * `reconcilePayments` retries it.
+ */
 export async function trySettlePayment(
   context: Context,
   payment: PaymentRow,

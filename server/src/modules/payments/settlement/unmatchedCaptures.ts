@@ -28,7 +28,10 @@ export const unmatchedCaptureSchema = z
 
 export type UnmatchedCapture = z.output<typeof unmatchedCaptureSchema>;
 
-/** Tells staff of money on an order that no payment names, as after a restore from backup. */
+/**
+ * Records captures on an order that has no payment row, as after a restore from backup,
+ * and notifies staff.
+ */
 export async function reportUnmatchedCaptures(
   { pool, clock, logger, paymentGateway }: Context,
   providerRef: string,

@@ -19,7 +19,7 @@ import { listRegisterBatch, type RegisterDocument } from './queries.ts';
 
 interface RegisterRow extends RegisterDocument {
   status: string;
-  /** What the document adds to the period's supplies and advances, with its sign. */
+  /** The signed amounts that the document adds to the period's supplies and advances. */
   gross: TaxAmounts;
   /** The advances in `gross` whose tax a receipt voucher has counted. */
   adjusted: TaxAmounts;

@@ -17,7 +17,7 @@ const BATCH_SIZE = 500;
 
 export interface RegisterDocument extends TaxDocumentDetail {
   sequenceNumber: number;
-  /** What voided and corrected payments took from a receipt voucher, within the range. */
+  /** The adjustments of a receipt voucher by voids and corrections within the date range. */
   corrections: TaxAmounts[];
 }
 

@@ -16,7 +16,7 @@ import {
 /** A receipt voucher that is not cancelled. */
 export interface Advance {
   voucher: IssuedDocument;
-  /** The part that no adjustment has taken. */
+  /** The voucher's amounts less its adjustments. */
   openAmounts: TaxAmounts;
 }
 

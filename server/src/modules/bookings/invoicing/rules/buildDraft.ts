@@ -9,7 +9,7 @@ import type {
   TaxRecords,
 } from './taxRecords.ts';
 
-/** A receipt voucher or an invoice, for today's buyer and at today's rate. */
+/** Drafts a receipt voucher or an invoice with the current buyer and GST rate. */
 export function buildDraft(
   { supplier, buyer, trip, lines, ratePercent }: TaxRecords,
   kind: TaxDocumentKind,

@@ -38,7 +38,7 @@ function planInvoiceAdjustments(
   records: TaxRecords,
   amountPaise: number,
 ): AdvanceAdjustment[] {
-  // A payment that is being returned is last, which keeps it open for its refund voucher.
+  // Sorts `refundingPaymentIds` last, so that their advances stay open for a refund voucher.
   const advances = sortBy(listAdvances(records), [
     ({ voucher }) =>
       Number(
@@ -52,7 +52,7 @@ function planInvoiceAdjustments(
   return planAdjustments(advances, Math.min(amountPaise, excessPaise));
 }
 
-/** Invoices the whole charge, unless some of it is invoiced already. */
+/** Plans an invoice for the whole charge; undefined when any part is already invoiced. */
 export function planInvoice(records: TaxRecords): TaxStep | undefined {
   const { chargedPaise } = records.statement;
   if (chargedPaise === 0 || sumInvoicedAmounts(records).totalPaise > 0)
@@ -70,7 +70,10 @@ export function planInvoice(records: TaxRecords): TaxStep | undefined {
   };
 }
 
-/** An invoice is due when the booking ends, and after an earlier one was credited in full. */
+/**
+ * Plans an invoice when the booking has ended, or when the previous invoice was credited
+ * in full.
+ */
 export function planDueInvoice(records: TaxRecords): TaxStep | undefined {
   const isDue =
     records.status === 'completed' ||
@@ -87,7 +90,10 @@ function describeChange(records: TaxRecords, invoicedPaise: number): string {
     : `The trip total changed from ${before} to ${after}`;
 }
 
-/** The booking's new lines if they explain the change, with the signs of the note. */
+/**
+ * Lists the booking lines added since the last document if they sum to the note's amount,
+ * signed for the note.
+ */
 function listNoteItems(
   records: TaxRecords,
   invoicedPaise: number,
@@ -166,7 +172,10 @@ function planAdvanceRelease(
   );
 }
 
-/** Credits everything that is invoiced to a wrong buyer, which makes a new invoice due. */
+/**
+ * Plans a credit note for all that is invoiced to an outdated buyer. `planDueInvoice` then
+ * issues the new invoice.
+ */
 export function planInvoiceReversal(records: TaxRecords): TaxStep | undefined {
   const invoice = findLatestInvoice(records);
   const amounts = sumInvoicedAmounts(records);

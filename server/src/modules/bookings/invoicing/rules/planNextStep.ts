@@ -8,8 +8,8 @@ import {
 } from './voucherSteps.ts';
 
 /**
- * The next write that the booking's documents lack, or undefined when they are complete.
- * The order matters: each rule assumes that the rules before it have nothing left to do.
+ * Returns the next missing `TaxStep`, or undefined when the documents are complete. Each
+ * rule assumes that the rules before it return undefined.
  */
 export function planNextStep(records: TaxRecords): TaxStep | undefined {
   if (records.hasEndedBeforeRegistration && records.documents.length === 0)

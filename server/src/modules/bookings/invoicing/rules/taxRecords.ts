@@ -28,7 +28,7 @@ export interface TripSummary {
   endDate: CalendarDate;
 }
 
-/** What a document says, apart from its number, dates and amounts. Stored as JSON. */
+/** A document's content other than its number, dates and amounts. Stored as JSON. */
 export interface TaxSnapshot {
   supplier: Supplier;
   buyer: Buyer;
@@ -36,7 +36,7 @@ export interface TaxSnapshot {
   trip: TripSummary;
   /** They sum to the document's total. */
   items: StatementRow[];
-  /** How many lines the booking had. The next note lists the later ones. */
+  /** The number of booking lines at issue. The next note lists the lines after this index. */
   bookingLineCount: number;
 }
 
@@ -44,7 +44,7 @@ export interface DraftDocument {
   kind: TaxDocumentKind;
   amounts: TaxAmounts;
   snapshot: TaxSnapshot;
-  /** Of a receipt voucher. */
+  /** Set on a receipt voucher. */
   paymentId: string | null;
   receivedOn: CalendarDate | null;
   /** A refund voucher's receipt voucher, a note's invoice, or the invoice that an invoice replaces. */
@@ -56,7 +56,10 @@ export interface IssuedDocument extends DraftDocument {
   cancelledOn: CalendarDate | null;
 }
 
-/** A part of a receipt voucher, with its tax, that no longer counts as an advance. */
+/**
+ * The amounts of a receipt voucher that an invoice, a refund or a correction has deducted
+ * from the open advance.
+ */
 export interface AdvanceAdjustment {
   voucherId: string;
   amounts: TaxAmounts;
@@ -67,7 +70,7 @@ export interface StoredAdjustment extends AdvanceAdjustment {
   documentId: string | null;
 }
 
-/** Everything that decides which documents one booking is due. */
+/** The input of `planNextStep`, for one booking. */
 export interface TaxRecords {
   supplier: Supplier;
   ratePercent: number;
@@ -86,7 +89,7 @@ export interface TaxRecords {
   adjustments: StoredAdjustment[];
 }
 
-/** One write that brings the documents closer to the booking. */
+/** One write to the booking's tax documents. */
 export interface TaxStep {
   document?: DraftDocument;
   cancelledVoucherId?: string;

@@ -37,7 +37,7 @@ export function planVoucherCancellation(
   if (!advance) return undefined;
   return {
     cancelledVoucherId: advance.voucher.id,
-    // A part that was refunded or invoiced has already been deducted once.
+    // Deducts only `openAmounts`: an invoice or a refund voucher has deducted the rest.
     adjustments: planAdjustments([advance], advance.openAmounts.totalPaise),
   };
 }
@@ -81,7 +81,7 @@ function sumTotals(documents: IssuedDocument[]): number {
   return sumBy(documents, ({ amounts }) => amounts.totalPaise);
 }
 
-/** The voucher of the payment that was returned or, if an invoice took that one, the newest. */
+/** Returns the open advance of the refunded payment, or else the newest open advance. */
 function findRefundedAdvance(
   records: TaxRecords,
 ): { advance: Advance; maxPaise: number } | undefined {
@@ -100,7 +100,7 @@ function findRefundedAdvance(
   return advance && { advance, maxPaise: calculateCurrentExcessPaise(records) };
 }
 
-/** Returned money gets a refund voucher as far as it was an open advance. */
+/** Plans a refund voucher for the returned amount, up to the open advances. */
 export function planRefundVoucher(records: TaxRecords): TaxStep | undefined {
   const refunded = findRefundedAdvance(records);
   if (!refunded) return undefined;
@@ -125,8 +125,8 @@ export function planRefundVoucher(records: TaxRecords): TaxStep | undefined {
 }
 
 /**
- * When a voucher is cancelled after an invoice or a refund took from it, other
- * advances stand in for that money. This closes them, without a document.
+ * Cancelling a voucher that was already adjusted leaves the open advances too high. This
+ * deducts the excess from them, without a document.
  */
 export function planAdvanceCorrection(
   records: TaxRecords,
