@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { Text } from '../../../components/content/Text';
+import { Stepper } from '../../../components/controls/Stepper';
+import { FieldRow } from '../../../components/editor/FieldRow';
+import { rupeeField } from '../../../components/forms/fieldPresets';
+import { FormChipField } from '../../../components/forms/FormChipField';
+import { FormDateField } from '../../../components/forms/FormDateField';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { Column } from '../../../components/layout/Flex';
+import type { Reservation } from '../../../services/api/generatedApi';
+import { validateRupees } from '../../../utils/money';
+import { isBlank } from '../../../utils/text';
+import { vehicleField } from '../suppliers/DriverFields';
+import { STATUS_BADGES } from './reservationText';
+import { toCost, type ReservationValues } from './reservationValues';
+
+const MAX_ROOM_COUNT = 500;
+
+const STATUS_OPTIONS = (['to_request', 'requested', 'confirmed'] as const).map(
+  (value) => ({ value, label: STATUS_BADGES[value].label }),
+);
+
+interface FieldsProps {
+  control: Control<ReservationValues>;
+}
+
+export function ScheduleFields({
+  control,
+  kind,
+}: FieldsProps & Pick<Reservation, 'kind'>): ReactNode {
+  const isStay = kind === 'stay';
+  const startDate = useWatch({ control, name: 'startDate' });
+  const { field: rooms } = useController({ control, name: 'roomCount' });
+  return (
+    <>
+      <FormChipField
+        control={control}
+        name="status"
+        label="Status"
+        options={STATUS_OPTIONS}
+      />
+      <FormDateField
+        control={control}
+        name="startDate"
+        label={isStay ? 'Check-in' : 'First day'}
+      />
+      <FormDateField
+        control={control}
+        name="endDate"
+        label={isStay ? 'Check-out' : 'Last day'}
+        minimumDate={startDate || undefined}
+      />
+      {isStay ? (
+        <Stepper
+          label="Rooms"
+          min={1}
+          max={MAX_ROOM_COUNT}
+          value={rooms.value}
+          onChange={rooms.onChange}
+        />
+      ) : (
+        <FormTextField {...vehicleField} control={control} name="vehicle" />
+      )}
+    </>
+  );
+}
+
+function validateOptionalRupees(text: string): true | string {
+  return isBlank(text) || validateRupees(text);
+}
+
+function validatePaid(text: string, values: ReservationValues): true | string {
+  const { costPaise, paidPaise } = toCost(values);
+  if (costPaise !== null && paidPaise > costPaise)
+    return "What was paid can't be more than the cost.";
+  return validateOptionalRupees(text);
+}
+
+export function CostFields({ control }: FieldsProps): ReactNode {
+  return (
+    <Column gap={6}>
+      <FieldRow>
+        <FormTextField
+          {...rupeeField}
+          control={control}
+          name="costPaise"
+          label="Total cost"
+          rules={{ validate: validateOptionalRupees }}
+        />
+        <FormTextField
+          {...rupeeField}
+          control={control}
+          name="paidPaise"
+          label="Paid so far"
+          rules={{ validate: validatePaid }}
+        />
+      </FieldRow>
+      <Text variant="caption" color="textSecondary">
+        Only managers see these amounts.
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../../hooks/device/useIsOnline';
+import { useIsManager } from '../../../hooks/session/useSession';
+import type { Reservation } from '../../../services/api/generatedApi';
+import {
+  describeClashes,
+  describeCost,
+  describeOutdated,
+  describeReservation,
+  getSupplierName,
+  STATUS_BADGES,
+} from './reservationText';
+import { SupplierRow, type SupplierAction } from './SupplierRow';
+import type { QuickActions } from './useQuickActions';
+
+interface ReservationRowProps {
+  reservation: Reservation;
+  /** It belongs to the departure, and is shown on one of its bookings. */
+  isShared: boolean;
+  actions: QuickActions;
+  onPress: () => void;
+}
+
+function getNextAction(
+  reservation: Reservation,
+  actions: QuickActions,
+  isOnline: boolean,
+): SupplierAction | undefined {
+  const { status, hotel, driver, outdatedReasons } = reservation;
+  const onPress = (): void => actions.sendMessage(reservation);
+  if (outdatedReasons.length > 0 || (!hotel && !driver)) return undefined;
+  if (status === 'cancelled') return { label: 'Tell them', onPress };
+  if (status === 'requested')
+    return {
+      label: 'Confirm',
+      disabled: !isOnline,
+      onPress: () => actions.confirm([reservation], []),
+    };
+  if (driver) return { label: 'Send duty', onPress };
+  return status === 'to_request' ? { label: 'Request', onPress } : undefined;
+}
+
+export function ReservationRow({
+  reservation,
+  isShared,
+  actions,
+  onPress,
+}: ReservationRowProps): ReactNode {
+  const isOnline = useIsOnline();
+  const isManager = useIsManager();
+  const isOutdated = reservation.outdatedReasons.length > 0;
+  const cost = isManager ? describeCost(reservation) : undefined;
+  return (
+    <SupplierRow
+      kind={reservation.kind}
+      title={getSupplierName(reservation)}
+      subtitle={describeReservation(reservation)}
+      badge={
+        isOutdated
+          ? { label: 'Check this', tone: 'error' }
+          : STATUS_BADGES[reservation.status]
+      }
+      detail={isShared ? 'For the whole departure' : cost}
+      warning={`${describeOutdated(reservation)} ${describeClashes(reservation)}`.trim()}
+      action={isShared ? undefined : getNextAction(reservation, actions, isOnline)}
+      onPress={onPress}
+    />
+  );
+}

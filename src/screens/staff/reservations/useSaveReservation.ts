@@ -1,0 +1,54 @@
+import { useEdit } from '../../../hooks/forms/useEdit';
+import type { TripReservations } from '../../../services/api/generatedApi';
+import {
+  toCost,
+  toReservationFields,
+  toReservationValues,
+  type ReservationDraft,
+  type ReservationValues,
+} from './reservationValues';
+import { useReservationWrites } from './useTripReservations';
+
+function hasChanges({ expected = {} }: { expected?: object }): boolean {
+  return Object.keys(expected).length > 0;
+}
+
+/** Saving an outdated reservation records that it was checked against `trip.version`. */
+export function useSaveReservation(
+  trip: TripReservations,
+  draft: ReservationDraft,
+): (values: ReservationValues) => Promise<void> {
+  const { kind, hotel, driver, stored, replaced } = draft;
+  const writes = useReservationWrites(trip);
+  const storedValues = toReservationValues(draft, trip);
+  const isReview = Boolean(stored?.outdatedReasons.length) && !trip.isCancelled;
+
+  const saveFields = useEdit(
+    stored ?? {},
+    toReservationFields(kind, storedValues),
+    async (changes, id: string) => {
+      const reviewedVersion = isReview ? trip.version : undefined;
+      if (isReview || hasChanges(changes))
+        await writes.editReservation(id, { ...changes, reviewedVersion });
+    },
+  );
+  const saveCost = useEdit(
+    stored?.cost ?? {},
+    toCost(storedValues),
+    async (changes, id: string) => {
+      if (hasChanges(changes)) await writes.editCost(id, changes);
+    },
+  );
+
+  return async (values) => {
+    const fields = toReservationFields(kind, values);
+    if (!stored) {
+      const supplier = { hotelId: hotel?.id, driverId: driver?.id };
+      return writes.createReservations([
+        { ...fields, ...supplier, replacedId: replaced?.id },
+      ]);
+    }
+    await saveFields(fields, stored.id);
+    await saveCost(toCost(values), stored.id);
+  };
+}
