@@ -28,10 +28,17 @@ async function openVoucherEditor(page: Page) {
   await pressButton(page, /^Edit the trip pass/);
 }
 
-async function saveDriver(page: Page, name: string) {
-  await findLabel(page, "Driver's name").fill(name);
-  await findLabel(page, "Driver's mobile").fill('98765 43220');
+async function savePickupPoint(page: Page, location: string) {
+  await findLabel(page, 'Pickup point').fill(location);
   await pressButton(page, 'Save trip pass');
+}
+
+async function createDepartureWithPickup(scenario) {
+  const departure = await scenario.createDeparture();
+  await scenario.staff.patch(`/staff/departures/${departure.id}/voucher`, {
+    pickup: { time: '10:30', location: 'Srinagar airport' },
+  });
+  return departure;
 }
 
 test('on a slow connection, an itinerary, a price and Featured all survive each other', async ({
@@ -63,19 +70,19 @@ test('on a slow connection, an itinerary, a price and Featured all survive each 
   });
 });
 
-test('a message saved on one phone keeps the driver that another phone saved', async ({
+test('a message saved on one phone keeps the pickup that another phone saved', async ({
   page,
   scenario,
   openSecondPhone,
 }) => {
-  const { id } = await scenario.createDeparture();
+  const { id } = await createDepartureWithPickup(scenario);
   const colleaguePage = await openSecondPhone();
   await Promise.all([
     openVoucherEditor(page),
     openVoucherEditor(colleaguePage),
   ]);
   await findLabel(page, 'Message to travellers').fill('Bring boots.');
-  await saveDriver(colleaguePage, 'Imran');
+  await savePickupPoint(colleaguePage, 'Ghat 9');
   await expect(findText(colleaguePage, 'Trip pass saved')).toBeVisible();
 
   await pressButton(page, 'Save trip pass');
@@ -84,29 +91,29 @@ test('a message saved on one phone keeps the driver that another phone saved', a
   expect(
     await scenario.staff.get(`/staff/departures/${id}/voucher`),
   ).toMatchObject({
-    driver: { name: 'Imran' },
+    pickup: { location: 'Ghat 9' },
     note: { text: 'Bring boots.' },
   });
 });
 
-test("a second phone's driver is shown before it is replaced", async ({
+test("a second phone's pickup is shown before it is replaced", async ({
   page,
   scenario,
   openSecondPhone,
 }) => {
-  const { id } = await scenario.createDeparture();
+  const { id } = await createDepartureWithPickup(scenario);
   const colleaguePage = await openSecondPhone();
   await Promise.all([
     openVoucherEditor(page),
     openVoucherEditor(colleaguePage),
   ]);
-  await expect(findLabel(page, "Driver's name")).toBeVisible();
-  await saveDriver(colleaguePage, 'Imran');
+  await expect(findLabel(page, 'Pickup point')).toBeVisible();
+  await savePickupPoint(colleaguePage, 'Ghat 9');
   await expect(findText(colleaguePage, 'Trip pass saved')).toBeVisible();
 
-  await saveDriver(page, 'Farooq');
+  await savePickupPoint(page, 'Lal Chowk');
   await expect(page.getByRole('alert')).toContainText(
-    'Driver: Imran, +91 98765 43220',
+    'Pickup: 10:30 am, Ghat 9',
   );
   await pressButton(page, 'Save trip pass');
 
@@ -114,7 +121,7 @@ test("a second phone's driver is shown before it is replaced", async ({
   expect(
     await scenario.staff.get(`/staff/departures/${id}/voucher`),
   ).toMatchObject({
-    driver: { name: 'Farooq' },
+    pickup: { location: 'Lal Chowk' },
   });
 });
 

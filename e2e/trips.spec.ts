@@ -25,11 +25,14 @@ test('an unopened voucher shows its driver after an offline restart', async ({
   await signIn(page);
   const staffPage = await openSecondPhone();
   await signIn(staffPage, STAFF_EMAIL);
-  await staffPage.goto(`/staff/departures/${departureId}/pass`);
+  await staffPage.goto(`/staff/reservations?departureId=${departureId}`);
+  await pressButton(staffPage, 'Add a driver');
   await findLabel(staffPage, "Driver's name").fill('Bilal');
   await findLabel(staffPage, "Driver's mobile").fill('98765 43220');
-  await pressButton(staffPage, 'Save trip pass');
-  await expect(findButton(staffPage, 'Save trip pass')).toBeHidden();
+  await pressButton(staffPage, 'Save driver');
+  await staffPage.getByRole('radio', { name: 'Confirmed' }).click();
+  await pressButton(staffPage, 'Save reservation');
+  await expect(findButton(staffPage, 'Save reservation')).toBeHidden();
   await expect
     .poll(() =>
       scenario.staff.get(`/staff/departures/${departureId}/readiness`),

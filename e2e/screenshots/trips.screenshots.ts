@@ -99,7 +99,7 @@ test.describe('with demo data', () => {
     await signIn(page, STAFF_EMAIL);
     await page.goto(`/staff/departures/${departureId}/pass`);
     await captureWithText(page, 'Pickup', '16-voucher-editor');
-    await findLabel(page, 'Stay 1 phone').fill('2450');
+    await findLabel(page, 'Pickup point').fill('');
     await pressButton(page, 'Save trip pass');
     await findText(page, 'Update').scrollIntoViewIfNeeded();
     await captureWithText(page, /marked fields/, '17-voucher-editor-invalid');

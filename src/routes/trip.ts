@@ -1,4 +1,11 @@
+export type TripKey =
+  | { bookingId: string; departureId?: undefined }
+  | { departureId: string; bookingId?: undefined };
+
 export type TripParams = {
+  Reservations: TripKey;
+  Suppliers: undefined;
+  DriverEditor: { driverId?: string };
   Voucher: { bookingId: string };
   Checklist: { bookingId: string };
   Advisories: undefined;

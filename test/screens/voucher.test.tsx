@@ -5,6 +5,7 @@ import { buildPage } from '../support/builders';
 import { dropRequest, stallRequest } from '../support/fakeApi';
 import {
   advanceTime,
+  enterText,
   pressControl,
   renderApp,
   setOnline,
@@ -18,6 +19,7 @@ import {
 
 const ACKNOWLEDGE_ROUTE = 'PUT /bookings/booking-1/voucher/acknowledgement';
 const UPDATE_ITEM_ROUTE = 'PATCH /bookings/booking-1/checklist';
+const ARRIVAL_ROUTE = 'PUT /bookings/booking-1/arrival';
 const params = { bookingId: 'booking-1' };
 
 describe('trip pass', () => {
@@ -52,6 +54,31 @@ describe('trip pass', () => {
 
     expect(screen.getByText('Road blocked.')).toBeOnTheScreen();
     expect(screen.getByText('Lake view.')).toBeOnTheScreen();
+  });
+
+  test('shows the nights at a stay', async () => {
+    const stay = { name: 'Chinar Court', address: 'Srinagar', phone: null };
+    const stays = [{ ...stay, startDate: '2027-04-10', endDate: '2027-04-12' }];
+
+    await renderVoucher(buildPage([buildVoucher({ stays })]));
+
+    expect(screen.getByText(/^10–12 Apr · 2 nights/)).toBeOnTheScreen();
+  });
+
+  test('saves the arrival flight and time', async () => {
+    const { api } = await renderVoucher();
+    api.setRoutes({ [ARRIVAL_ROUTE]: null });
+    await pressControl(/Add your arrival/);
+    await pressControl('Arrival time: Choose a time');
+    await enterText('Arrival time picker', '11:05');
+    await enterText('Flight number', '6E 2134');
+
+    await pressControl('Save arrival');
+
+    expect(api.listRequests(ARRIVAL_ROUTE)[0].body).toEqual({
+      flight: '6E 2134',
+      time: '11:05',
+    });
   });
 
   test('explains a booking without a voucher', async () => {

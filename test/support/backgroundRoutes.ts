@@ -4,6 +4,7 @@ import { buildChangeOptions } from './changeBuilders';
 import { buildReviewSummary } from './communityBuilders';
 import { buildBookingCounts, buildTodaySummary } from './operationsBuilders';
 import { buildChecklist } from './tripBuilders';
+import { buildTripReservations } from './reservationBuilders';
 
 const EMPTY_PAGE = buildPage([]);
 
@@ -52,10 +53,14 @@ export const BACKGROUND_ROUTES = {
     voidablePayments: [],
     undo: null,
   },
+  'GET /staff/bookings/{id}/reservations': buildTripReservations(),
   'GET /staff/chats': buildPage([], { unansweredCount: 0 }),
   'GET /staff/deletion-requests': EMPTY_PAGE,
   'GET /staff/departures/{id}/readiness': EMPTY_PAGE,
   'GET /staff/enquiry-counts': { newCount: 0, dueCount: 0 },
+  'GET /staff/departures/{id}/reservations': buildTripReservations({
+    bookingId: null,
+  }),
   'GET /staff/erasures': { erasedUserIds: [], lastErasedAt: null },
   'GET /staff/packages/{id}/outdated-bookings': { bookingCount: 0 },
   'GET /staff/quotations': EMPTY_PAGE,

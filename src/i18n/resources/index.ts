@@ -30,5 +30,6 @@ export { tracker } from './tracker';
 export { travelPackage } from './travelPackage';
 export { tripDetails } from './tripDetails';
 export { trips } from './trips';
+export { voucher } from './voucher';
 export { weather } from './weather';
 export { wishlist } from './wishlist';

@@ -4,6 +4,9 @@ import { AdvisoryEditorScreen } from '../../screens/staff/advisories/AdvisoryEdi
 import { AdvisoryScreen } from '../../screens/staff/advisories/AdvisoryScreen';
 import { DaySubstitutionScreen } from '../../screens/staff/advisories/DaySubstitutionScreen';
 import { StaffChecklistScreen } from '../../screens/staff/checklist/StaffChecklistScreen';
+import { ReservationsScreen } from '../../screens/staff/reservations/ReservationsScreen';
+import { DriverEditorScreen } from '../../screens/staff/suppliers/DriverEditorScreen';
+import { SuppliersScreen } from '../../screens/staff/suppliers/SuppliersScreen';
 import { BookingVoucherEditorScreen } from '../../screens/staff/vouchers/BookingVoucherEditorScreen';
 import { DepartureVoucherEditorScreen } from '../../screens/staff/vouchers/DepartureVoucherEditorScreen';
 import { VoucherScreen } from '../../screens/voucher/VoucherScreen';
@@ -26,6 +29,17 @@ export const tripScreens: ScreenDefinitions<TripParams> = {
   AdvisoryEditor: { component: AdvisoryEditorScreen, access: 'staff' },
   DaySubstitution: { component: DaySubstitutionScreen, access: 'staff' },
   StaffChecklist: { component: StaffChecklistScreen, access: 'staff' },
+  Reservations: {
+    component: ReservationsScreen,
+    access: 'staff',
+    path: 'staff/reservations',
+  },
+  Suppliers: {
+    component: SuppliersScreen,
+    access: 'staff',
+    path: 'staff/suppliers',
+  },
+  DriverEditor: { component: DriverEditorScreen, access: 'staff' },
   DepartureVoucherEditor: {
     component: DepartureVoucherEditorScreen,
     access: 'staff',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/content/Badge';
 import { CoverImage } from '../../components/content/CoverImage';
@@ -9,31 +9,35 @@ import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
 import { useExternalLinks } from '../../hooks/device/useExternalLinks';
 import { useIsNarrow } from '../../hooks/device/useIsNarrow';
+import { useToday } from '../../hooks/device/useServerTime';
 import { useCachedVouchers } from '../../hooks/sync/useVoucherSync';
 import type { Voucher } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { formatPhone } from '../../utils/phoneNumbers';
+import { ArrivalSheet } from './ArrivalSheet';
 import {
+  buildArrivalEntry,
   listVoucherEntries,
   listVoucherFields,
   MAX_INLINE_NAME_COUNT,
   type VoucherEntry,
 } from './voucherText';
+import { t } from '../../i18n/i18n';
 
 export function VoucherCard({ voucher }: { voucher: Voucher }): ReactNode {
   const styles = useStyles();
   const isSingleColumn =
     useIsNarrow() || voucher.travellerNames.length > MAX_INLINE_NAME_COUNT;
-  const isWishlisted = useCachedVouchers().some(
+  const isSaved = useCachedVouchers().some(
     ({ version }) => version === voucher.version,
   );
   return (
     <Card style={styles.card}>
       <CoverImage gradient source={voucher.cover?.cardUrl} style={styles.cover}>
         <Row justify="flex-end">
-          {isWishlisted && (
-            <Badge icon="checkmark-circle" label="Saved on this phone" />
+          {isSaved && (
+            <Badge icon="checkmark-circle" label={t('voucher.saved')} />
           )}
         </Row>
         <Text role="heading" variant="heading" color="onHeader">
@@ -59,11 +63,12 @@ export function VoucherCard({ voucher }: { voucher: Voucher }): ReactNode {
         <View style={styles.divider} />
       </View>
       <View style={styles.entries}>
+        <ArrivalRow voucher={voucher} />
         {!voucher.pickup && (
           <ListRow
             icon="time-outline"
-            title="Pickup details to come"
-            subtitle="We add them before your trip and tell you."
+            title={t('voucher.pickupPending')}
+            subtitle={t('voucher.pickupPendingHint')}
           />
         )}
         {listVoucherEntries(voucher).map((entry, index) => (
@@ -71,6 +76,36 @@ export function VoucherCard({ voucher }: { voucher: Voucher }): ReactNode {
         ))}
       </View>
     </Card>
+  );
+}
+
+/** Asks for the arrival until the end of the first day. */
+function ArrivalRow({ voucher }: { voucher: Voucher }): ReactNode {
+  const today = useToday();
+  const [isEditing, setIsEditing] = useState(false);
+  const { bookingId, startDate, arrival } = voucher;
+  if (startDate < today) return null;
+  const entry = arrival
+    ? buildArrivalEntry(arrival)
+    : { title: t('voucher.addArrival'), subtitle: t('voucher.addArrivalHint') };
+  return (
+    <>
+      <ListRow
+        icon="airplane-outline"
+        title={entry.title}
+        titleColor={arrival ? undefined : 'primary'}
+        subtitle={entry.subtitle}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <ArrivalSheet
+          bookingId={bookingId}
+          startDate={startDate}
+          arrival={arrival}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -86,7 +121,7 @@ function EntryRow({ icon, title, subtitle, phone }: VoucherEntry): ReactNode {
       trailing={
         <IconButton
           icon="call"
-          label={`Call ${title}`}
+          label={t('voucher.call', { name: title })}
           onPress={() => callPhone(phone)}
         />
       }

@@ -9,12 +9,13 @@ import { useToday } from '../../hooks/device/useServerTime';
 import type { Voucher } from '../../services/api/generatedApi';
 import { addCalendarDays, formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { t } from '../../i18n/i18n';
 
 export function VoucherItinerary({ voucher }: { voucher: Voucher }): ReactNode {
   const today = useToday();
   if (voucher.itinerary.length === 0) return null;
   return (
-    <Section title="Day by day">
+    <Section title={t('voucher.itineraryTitle')}>
       <RowGroup>
         {voucher.itinerary.map(({ day, title, text }) => {
           const date = addCalendarDays(voucher.startDate, day - 1);
@@ -22,9 +23,12 @@ export function VoucherItinerary({ voucher }: { voucher: Voucher }): ReactNode {
             <Column key={day} accessible gap={2} style={styles.day}>
               <Row justify="space-between">
                 <Text variant="captionStrong" color="primary">
-                  {joinDetails(`Day ${day}`, formatDate(date))}
+                  {joinDetails(
+                    t('voucher.dayNumber', { day }),
+                    formatDate(date),
+                  )}
                 </Text>
-                {date === today && <Badge label="Today" />}
+                {date === today && <Badge label={t('common.today')} />}
               </Row>
               {title ? <Text variant="subheading">{title}</Text> : null}
               <Text color="textSecondary">{text}</Text>

@@ -21,6 +21,7 @@ import {
   listVoucherNotes,
   VoucherNote,
 } from './voucherText';
+import { t } from '../../i18n/i18n';
 
 function renderAdvisory(advisory: Advisory): ReactNode {
   return <AdvisoryNotice key={advisory.id} advisory={advisory} />;
@@ -36,7 +37,7 @@ export function VoucherScreen({
     <Screen
       header={
         <Header
-          title="Trip pass"
+          title={t('voucher.title')}
           onBack={navigation.goBack}
           actions={query.data && <ShareButton voucher={query.data} />}
         />
@@ -61,10 +62,10 @@ export function VoucherScreen({
           ) : (
             <EmptyState
               icon="ticket"
-              title="No pass for this booking"
-              message="A trip has a pass from when its advance is paid until it ends."
+              title={t('voucher.missingTitle')}
+              message={t('voucher.missingMessage')}
               action={{
-                label: 'View booking',
+                label: t('voucher.viewBooking'),
                 onPress: () => navigation.popTo('Tracker', { bookingId }),
               }}
             />
@@ -80,7 +81,7 @@ function ShareButton({ voucher }: { voucher: Voucher }): ReactNode {
   return (
     <IconButton
       icon="share-outline"
-      label="Share trip pass"
+      label={t('voucher.share')}
       variant="header"
       onPress={() => shareMessage(formatVoucherText(voucher))}
     />
@@ -89,17 +90,19 @@ function ShareButton({ voucher }: { voucher: Voucher }): ReactNode {
 
 function StaffNote({ text, updatedAt }: VoucherNote): ReactNode {
   const today = useToday();
-  const pattern =
-    toIndiaDate(updatedAt) === today ? "'Today,' h:mm aaa" : undefined;
+  const time =
+    toIndiaDate(updatedAt) === today
+      ? t('voucher.todayAt', { time: formatInstant(updatedAt, 'h:mm aaa') })
+      : formatInstant(updatedAt);
   return (
     <Notice
       tone="warning"
       icon="megaphone-outline"
-      title="Update from your team"
+      title={t('voucher.noteTitle')}
       message={text}
     >
       <Text variant="caption" color="warning">
-        {formatInstant(updatedAt, pattern)}
+        {time}
       </Text>
     </Notice>
   );

@@ -1,8 +1,10 @@
 import { compact } from 'es-toolkit';
 import { describeAdvisory } from '../../components/advisories/describeAdvisory';
 import type { IconName } from '../../components/content/Icon';
-import type { Voucher } from '../../services/api/generatedApi';
+import { t } from '../../i18n/i18n';
+import type { Arrival, Voucher } from '../../services/api/generatedApi';
 import {
+  countDaysBetween,
   formatDate,
   formatDateRange,
   formatTimeOfDay,
@@ -20,38 +22,74 @@ export interface VoucherEntry {
   phone?: string | null;
 }
 
-/** The pickup, transport, stays and helpline, without those that staff left empty. */
+export function buildArrivalEntry({ time, flight }: Arrival): VoucherEntry {
+  return {
+    icon: 'airplane-outline',
+    title: t('voucher.arrival', { time: formatTimeOfDay(time) }),
+    subtitle: flight ? t('voucher.flightNumber', { flight }) : undefined,
+  };
+}
+
+function buildTransportEntry(
+  { driver, vehicle }: Pick<Voucher, 'driver' | 'vehicle'>,
+  dates?: string,
+): VoucherEntry {
+  return {
+    icon: 'car-outline',
+    title: driver
+      ? t('voucher.driver', { name: driver.name })
+      : t('voucher.vehicle'),
+    subtitle: joinDetails(dates, vehicle),
+    phone: driver?.phone,
+  };
+}
+
+function buildStayEntry({
+  name,
+  address,
+  phone,
+  startDate,
+  endDate,
+}: Voucher['stays'][number]): VoucherEntry {
+  const nights =
+    startDate &&
+    endDate &&
+    joinDetails(
+      formatDateRange(startDate, endDate),
+      t('common.nightCount', { count: countDaysBetween(startDate, endDate) }),
+    );
+  const subtitle = compact([nights, address]).join('\n');
+  return { icon: 'bed-outline', title: name, subtitle, phone };
+}
+
+/** The pickup, transport, stays and helpline that the voucher has. */
 export function listVoucherEntries(voucher: Voucher): VoucherEntry[] {
-  const { pickup, driver, vehicle, stays, helplinePhone } = voucher;
+  const {
+    pickup,
+    driver,
+    vehicle,
+    otherTransport = [],
+    helplinePhone,
+  } = voucher;
   const entries: VoucherEntry[] = [];
   if (pickup) {
     entries.push({
       icon: 'location-outline',
-      title: `Pickup, ${formatTimeOfDay(pickup.time)}`,
+      title: t('voucher.pickup', { time: formatTimeOfDay(pickup.time) }),
       subtitle: pickup.location,
     });
   }
-  if (driver || vehicle) {
-    entries.push({
-      icon: 'car-outline',
-      title: driver ? `Driver ${driver.name}` : 'Your vehicle',
-      subtitle: vehicle ?? undefined,
-      phone: driver?.phone,
-    });
+  if (driver || vehicle) entries.push(buildTransportEntry(voucher));
+  for (const transport of otherTransport) {
+    const dates = formatDateRange(transport.startDate, transport.endDate);
+    entries.push(buildTransportEntry(transport, dates));
   }
-  for (const { name, address, phone } of stays) {
-    entries.push({
-      icon: 'bed-outline',
-      title: name,
-      subtitle: address,
-      phone,
-    });
-  }
+  entries.push(...voucher.stays.map(buildStayEntry));
   if (helplinePhone) {
     entries.push({
       icon: 'help-buoy-outline',
-      title: `${voucher.operatorName} helpline`,
-      subtitle: 'For help on your trip',
+      title: t('voucher.helpline', { name: voucher.operatorName }),
+      subtitle: t('voucher.helplineHint'),
       phone: helplinePhone,
     });
   }
@@ -77,40 +115,51 @@ export function listVoucherFields(
     travellerNames.length > MAX_INLINE_NAME_COUNT ? '\n' : ', ';
   const payment =
     duePaise === 0
-      ? 'Fully paid'
-      : `${formatRupees(duePaise)} due by ${formatDate(balanceDueDate)}`;
+      ? t('voucher.fullyPaid')
+      : t('voucher.dueBy', {
+          amount: formatRupees(duePaise),
+          date: formatDate(balanceDueDate),
+        });
   return [
-    { label: 'Booking', value: voucher.code },
+    { label: t('voucher.booking'), value: voucher.code },
     {
-      label: 'Dates',
+      label: t('voucher.dates'),
       value: formatDateRange(startDate, endDate, { withYear: true }),
     },
-    { label: 'Travellers', value: travellerNames.join(nameSeparator) },
-    { label: 'Payment', value: payment },
+    {
+      label: t('voucher.travellers'),
+      value: travellerNames.join(nameSeparator),
+    },
+    { label: t('voucher.payment'), value: payment },
   ];
 }
 
 /** The whole voucher as plain text, for SMS or a messaging app. */
 export function formatVoucherText(voucher: Voucher): string {
+  const entries = compact([
+    voucher.arrival && buildArrivalEntry(voucher.arrival),
+    ...listVoucherEntries(voucher),
+  ]);
   const paragraphs = [
     [
-      `Trip pass: ${voucher.packageTitle}`,
+      t('voucher.sharedTitle', { title: voucher.packageTitle }),
       ...listVoucherFields(voucher).map(
         ({ label, value }) => `${label}: ${value}`,
       ),
     ],
-    listVoucherEntries(voucher).map(({ title, subtitle, phone }) =>
-      joinDetails(title, subtitle, phone && formatPhone(phone)),
+    entries.map(({ title, subtitle = '', phone }) =>
+      joinDetails(title, ...subtitle.split('\n'), phone && formatPhone(phone)),
     ),
-    listVoucherNotes(voucher).map(
-      ({ text }) => `Update from the team: ${text}`,
+    listVoucherNotes(voucher).map(({ text }) =>
+      t('voucher.sharedNote', { text }),
     ),
     voucher.advisories.map((advisory) => {
       const { title, dates } = describeAdvisory(advisory);
       return `${title}, ${dates}: ${advisory.text}`;
     }),
     voucher.itinerary.map(
-      ({ day, title, text }) => `Day ${day}: ${title || text}`,
+      ({ day, title, text }) =>
+        `${t('voucher.dayNumber', { day })}: ${title || text}`,
     ),
   ];
   return paragraphs

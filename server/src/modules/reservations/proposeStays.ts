@@ -76,8 +76,9 @@ function joinNights(nights: Night[]): ProposedStay[] {
 }
 
 /**
- * The sold nights from `today` on that no reservation covers. `parties` and `reservations` are
- * those of the whole departure. A booking that sleeps with its group gets no proposal of its own.
+ * The sold nights from `today` on that no reservation covers. `parties` are those of the whole
+ * departure. The nights of a group's most common tier are proposed for the departure, and all
+ * others for their booking.
  */
 export function proposeStays(
   trip: Pick<TripRow, 'bookingId' | 'startDate' | 'isGroup'>,
@@ -90,7 +91,7 @@ export function proposeStays(
     const hasGroupTier = party.tierId === groupTierId;
     const isProposed = trip.bookingId
       ? party.bookingId === trip.bookingId && !(trip.isGroup && hasGroupTier)
-      : hasGroupTier;
+      : trip.isGroup && hasGroupTier;
     if (!isProposed) return [];
 
     const partyReservations = reservations.filter(({ bookingId }) =>

@@ -32,6 +32,14 @@ export function getRecordLink(
       onPress: () =>
         navigate('DepartureVoucherEditor', { departureId: recordId }),
     },
+    departureReservation: {
+      label: 'Open the reservations',
+      onPress: () => navigate('Reservations', { departureId: recordId }),
+    },
+    driver: {
+      label: 'Open the driver',
+      onPress: () => navigate('DriverEditor', { driverId: recordId }),
+    },
     destination: {
       label: 'Open the destination',
       onPress: () => navigate('DestinationEditor', { destinationId: recordId }),

@@ -35,6 +35,8 @@ import { VoucherSection } from './VoucherSection';
 import { StatementSection } from '../../../components/booking/StatementSection';
 import { useTaxQuery } from '../../../components/tax/TaxSection';
 import { StaffTaxSection } from './StaffTaxSection';
+import { ReservationsSection } from '../reservations/ReservationsSection';
+import { useTripReservations } from '../reservations/useTripReservations';
 
 const SOURCE_LABELS: Record<Booking['source'], string> = {
   app: 'In the app',
@@ -57,6 +59,7 @@ export function StaffBookingScreen({
   const advisories = useQuery(api.endpoints.getBookingAdvisories, {
     id: bookingId,
   }).data?.advisories;
+  const reservations = useTripReservations({ bookingId });
   const taxQuery = useTaxQuery(bookingId);
   const isNarrow = useIsNarrow();
   const [openSheet, setOpenSheet] = useState<SheetName>();
@@ -113,6 +116,7 @@ export function StaffBookingScreen({
               Promise.all([
                 query.refetch(),
                 activity.refetch(),
+                reservations.refetch(),
                 taxQuery.refetch(),
               ])
             }
@@ -166,7 +170,14 @@ export function StaffBookingScreen({
                 navigation.navigate('StaffChecklist', { bookingId })
               }
             />
+            <ReservationsSection
+              query={reservations}
+              onOpenDeparture={(departureId) =>
+                navigation.navigate('Reservations', { departureId })
+              }
+            />
             <VoucherSection
+              arrival={reservations.data?.parties[0]?.arrival}
               booking={booking}
               onEdit={() =>
                 navigation.navigate('BookingVoucherEditor', { bookingId })

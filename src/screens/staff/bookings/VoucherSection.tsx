@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   isPast,
   isUpcomingOrRunning,
@@ -10,18 +10,28 @@ import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useSubmit } from '../../../hooks/forms/useSubmit';
 import { useToast } from '../../../hooks/device/useToast';
-import { api, type Booking } from '../../../services/api/generatedApi';
+import {
+  api,
+  type Arrival,
+  type Booking,
+} from '../../../services/api/generatedApi';
 import { formatVoucherText } from '../../voucher/voucherText';
+import { ArrivalSheet } from '../../voucher/ArrivalSheet';
+import { describeArrival } from '../reservations/supplierMessages';
 
 interface VoucherSectionProps {
   booking: Booking;
+  /** Undefined while it loads. */
+  arrival: Arrival | null | undefined;
   onEdit: () => void;
 }
 
 export function VoucherSection({
   booking,
+  arrival,
   onEdit,
 }: VoucherSectionProps): ReactNode {
+  const [isEditingArrival, setIsEditingArrival] = useState(false);
   if (isPast(booking)) return null;
 
   return (
@@ -30,13 +40,31 @@ export function VoucherSection({
         {isUpcomingOrRunning(booking) && (
           <ShareVoucherRow bookingId={booking.id} />
         )}
+        {arrival !== undefined && (
+          <ListRow
+            icon="airplane-outline"
+            title="Arrival"
+            subtitle={
+              arrival ? describeArrival(arrival) : 'Add their flight and time'
+            }
+            onPress={() => setIsEditingArrival(true)}
+          />
+        )}
         <ListRow
           icon="ticket-outline"
           title="Edit for this booking"
-          subtitle="Their own pickup, driver or stay"
+          subtitle="Their own pickup, or a message"
           onPress={onEdit}
         />
       </RowGroup>
+      {isEditingArrival && (
+        <ArrivalSheet
+          bookingId={booking.id}
+          startDate={booking.startDate}
+          arrival={arrival}
+          onClose={() => setIsEditingArrival(false)}
+        />
+      )}
     </Section>
   );
 }

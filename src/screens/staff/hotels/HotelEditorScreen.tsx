@@ -73,7 +73,7 @@ function HotelEditor({
         <DestructiveButton
           label="Delete hotel"
           question={`Delete ${stored.name}?`}
-          consequence="It leaves your list. A hotel that a package or an upcoming booking uses can't be deleted."
+          consequence="It leaves your list. A hotel that a package, an upcoming booking or a reservation uses can't be deleted."
           onConfirm={async () => {
             await deleteHotel({ id: stored.id }).unwrap().catch(ignoreNotFound);
             finishEditing('Hotel deleted');

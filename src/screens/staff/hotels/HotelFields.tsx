@@ -40,6 +40,13 @@ export function HotelFields({
       />
       <FormTextField
         control={control}
+        name="address"
+        label="Address"
+        hint="Optional. For the trip pass."
+        maxLength={160}
+      />
+      <FormTextField
+        control={control}
         name="phone"
         label="Phone"
         hint="Optional. The package page never shows it."

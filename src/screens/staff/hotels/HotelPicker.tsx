@@ -16,7 +16,7 @@ interface HotelPickerProps {
   hotels: Hotel[];
   selectedId: string | undefined;
   prompt: string;
-  onSelect: (hotelId: string) => void;
+  onSelect: (hotel: Hotel) => void;
   onCancel: () => void;
 }
 
@@ -33,7 +33,7 @@ export function HotelPicker({
   if (isCreating) {
     return (
       <NewHotelForm
-        onSaved={({ id }) => onSelect(id)}
+        onSaved={onSelect}
         onCancel={hotels.length === 0 ? onCancel : () => setIsCreating(false)}
       />
     );
@@ -63,14 +63,14 @@ export function HotelPicker({
         <Notice message="No hotels match. Try another word, or add a new hotel." />
       ) : (
         <RowGroup>
-          {matchingHotels.map(({ id, name, location, image }) => (
+          {matchingHotels.map((hotel) => (
             <OptionRow
-              key={id}
-              title={name}
-              subtitle={location}
-              leading={<HotelThumbnail image={image} />}
-              selected={id === selectedId}
-              onPress={() => onSelect(id)}
+              key={hotel.id}
+              title={hotel.name}
+              subtitle={hotel.location}
+              leading={<HotelThumbnail image={hotel.image} />}
+              selected={hotel.id === selectedId}
+              onPress={() => onSelect(hotel)}
             />
           ))}
         </RowGroup>

@@ -13,6 +13,7 @@ import {
 import { formatPhone } from '../../../utils/phoneNumbers';
 
 type HotelValues = Pick<Hotel, 'name' | 'location' | 'image'> & {
+  address: string;
   phone: string;
 };
 
@@ -31,6 +32,7 @@ export function useHotelForm(stored: Hotel | undefined): HotelForm {
   const defaultValues: HotelValues = {
     name: stored?.name ?? '',
     location: stored?.location ?? '',
+    address: stored?.address ?? '',
     phone: formatPhone(stored?.phone ?? ''),
     image: stored?.image ?? null,
   };

@@ -20,6 +20,7 @@ import { formatCount } from '../../../utils/text';
 interface ManifestOverviewProps {
   manifest: Manifest;
   readinessByBookingId: Map<string, BookingReadiness>;
+  reservationsSection: ReactNode;
   onEditVoucher: () => void;
   onAddBooking: () => void;
   onEditDeparture: () => void;
@@ -35,7 +36,7 @@ function describePassDelivery(
     .flatMap(({ id }) => readinessByBookingId.get(id) ?? [])
     .filter(({ isVoucherEmpty }) => !isVoucherEmpty)
     .map(({ voucherState }) => voucherState);
-  if (states.length === 0) return 'Pickup, driver and stay';
+  if (states.length === 0) return 'Pickup and a message';
   const latestCount = states.filter((state) => state === 'latest').length;
   return `Latest pass saved on ${latestCount} of ${formatCount(states.length, 'phone')}`;
 }
@@ -43,6 +44,7 @@ function describePassDelivery(
 export function ManifestOverview({
   manifest,
   readinessByBookingId,
+  reservationsSection,
   onEditVoucher,
   onAddBooking,
   onEditDeparture,
@@ -99,6 +101,7 @@ export function ManifestOverview({
           />
         )}
       </RowGroup>
+      {reservationsSection}
       {bookings.length > 0 && (
         <Section title={formatCount(bookings.length, 'booking')} />
       )}

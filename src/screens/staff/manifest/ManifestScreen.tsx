@@ -23,6 +23,8 @@ import { DepartureStatusSheet } from './DepartureStatusSheet';
 import { ManifestCard } from './ManifestCard';
 import { ManifestOverview } from './ManifestOverview';
 import { buildManifestText, formatDepartureDates } from './manifestText';
+import { ReservationsSection } from '../reservations/ReservationsSection';
+import { useTripReservations } from '../reservations/useTripReservations';
 
 /** A manifest arrives whole, and is shown as a list of one page. */
 function toSinglePageQuery(
@@ -50,7 +52,15 @@ export function ManifestScreen({
   const [isChangingStatus, setIsChangingStatus] = useState(false);
 
   const manifest = query.data;
-  const { refetch } = combineQueries(query, readiness);
+  // A private trip's reservations are on its booking.
+  const isShared = manifest?.departure.isUnlisted === false;
+  const reservations = useTripReservations(
+    isShared ? { departureId } : undefined,
+  );
+  const { refetch } = combineQueries(
+    combineQueries(query, readiness),
+    reservations,
+  );
   const readinessByBookingId = new Map(
     readiness.data?.items.map((item) => [item.bookingId, item]),
   );
@@ -92,6 +102,9 @@ export function ManifestScreen({
               <ManifestOverview
                 manifest={manifest}
                 readinessByBookingId={readinessByBookingId}
+                reservationsSection={
+                  isShared && <ReservationsSection query={reservations} />
+                }
                 onEditVoucher={() =>
                   navigation.navigate('DepartureVoucherEditor', { departureId })
                 }

@@ -160,6 +160,12 @@ function BusinessGroup({ navigation }: MoreScreenProps): ReactNode {
         />
       )}
       <SettingsRow
+        icon="car-outline"
+        title="Suppliers"
+        subtitle="Drivers and hotels"
+        onPress={() => navigation.navigate('Suppliers')}
+      />
+      <SettingsRow
         icon="globe-outline"
         title="Your website"
         subtitle="Your details and packages, online"

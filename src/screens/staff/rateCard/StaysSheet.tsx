@@ -121,7 +121,7 @@ export function StaysSheet({
               hotels={hotels}
               selectedId={stays[pickingIndex]?.hotelId}
               prompt={`Choose the hotel from night ${countNights(stays.slice(0, pickingIndex)) + 1}.`}
-              onSelect={(hotelId) => chooseHotel(pickingIndex, hotelId)}
+              onSelect={({ id }) => chooseHotel(pickingIndex, id)}
               onCancel={
                 stays.length === 0 ? onClose : () => setPickingIndex(undefined)
               }

@@ -21,7 +21,7 @@ import { useQuickActions } from './useQuickActions';
 
 interface ReservationListProps {
   trip: TripReservations;
-  onOpenDeparture: (departureId: string) => void;
+  onOpenDeparture?: (departureId: string) => void;
 }
 
 /** A private party's driver is its booking's, and a group's is its departure's. */
@@ -72,7 +72,7 @@ export function ReservationList({
       onPress={() =>
         isOwn(reservation)
           ? setDraft({ ...reservation, stored: reservation })
-          : onOpenDeparture(trip.departureId)
+          : onOpenDeparture?.(trip.departureId)
       }
     />
   );
@@ -106,7 +106,7 @@ export function ReservationList({
         icon="people-outline"
         title="The group's reservations"
         subtitle="Hotels and a driver for everyone on this date"
-        onPress={() => onOpenDeparture(trip.departureId)}
+        onPress={() => onOpenDeparture?.(trip.departureId)}
       />
     ),
     ...(showsCancelled ? ownCancelled.map(renderReservation) : []),

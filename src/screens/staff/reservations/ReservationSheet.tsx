@@ -69,7 +69,9 @@ export function ReservationSheet({
         <HotelStep
           draft={schedule}
           onSelect={(hotel) =>
-            hotel.id === draft.hotel?.id ? showForm() : chooseSupplier({ hotel })
+            hotel.id === draft.hotel?.id
+              ? showForm()
+              : chooseSupplier({ hotel })
           }
           onCancel={leavePicker}
         />
@@ -129,7 +131,7 @@ function HotelStep({
           hotels={items}
           selectedId={draft.hotel?.id}
           prompt={describeStay(draft)}
-          onSelect={(_, hotel) => onSelect(hotel)}
+          onSelect={onSelect}
           onCancel={onCancel}
         />
       )}

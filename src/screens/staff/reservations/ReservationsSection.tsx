@@ -7,7 +7,8 @@ import { ReservationList } from './ReservationList';
 
 interface ReservationsSectionProps {
   query: Query<TripReservations>;
-  onOpenDeparture: (departureId: string) => void;
+  /** For a booking, whose list includes its departure's reservations. */
+  onOpenDeparture?: (departureId: string) => void;
 }
 
 export function ReservationsSection({
@@ -15,7 +16,10 @@ export function ReservationsSection({
   onOpenDeparture,
 }: ReservationsSectionProps): ReactNode {
   const { data } = query;
-  if (data?.isCancelled && !data.reservations.some(({ bookingId }) => bookingId))
+  if (
+    data?.isCancelled &&
+    !data.reservations.some(({ bookingId }) => bookingId)
+  )
     return null;
   return (
     <Section title="Hotels and driver">

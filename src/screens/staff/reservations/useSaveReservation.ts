@@ -1,5 +1,8 @@
 import { useEdit } from '../../../hooks/forms/useEdit';
-import type { TripReservations } from '../../../services/api/generatedApi';
+import type {
+  ReservationChanges,
+  TripReservations,
+} from '../../../services/api/generatedApi';
 import {
   toCost,
   toReservationFields,
@@ -23,9 +26,13 @@ export function useSaveReservation(
   const storedValues = toReservationValues(draft, trip);
   const isReview = Boolean(stored?.outdatedReasons.length) && !trip.isCancelled;
 
-  const saveFields = useEdit(
+  const saveFields = useEdit<ReservationChanges, void, [string]>(
     stored ?? {},
-    toReservationFields(kind, storedValues),
+    // A stay without rooms shows the trip's, which a save has to send.
+    {
+      ...toReservationFields(kind, storedValues),
+      roomCount: draft.roomCount ?? undefined,
+    },
     async (changes, id: string) => {
       const reviewedVersion = isReview ? trip.version : undefined;
       if (isReview || hasChanges(changes))

@@ -40,6 +40,9 @@ export function BookingVoucherEditorScreen({
           }
           details={overrideDetails}
           inheritedDetails={departureDetails}
+          onOpenReservations={() =>
+            navigation.navigate('Reservations', { bookingId: id })
+          }
           onSave={(voucherChanges) =>
             editOverride({ id, voucherChanges }).unwrap()
           }

@@ -45,6 +45,9 @@ export function DepartureVoucherEditorScreen({
             />
           }
           details={details}
+          onOpenReservations={() =>
+            navigation.navigate('Reservations', { departureId: id })
+          }
           onSave={(voucherChanges) =>
             editVoucher({ id, voucherChanges }).unwrap()
           }

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Text } from '../../../components/content/Text';
 import { Button } from '../../../components/controls/Button';
+import { ListRow } from '../../../components/controls/ListRow';
 import { FailureNotice, Notice } from '../../../components/feedback/Notice';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { Card } from '../../../components/layout/Card';
+import { Card, RowGroup } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Section } from '../../../components/layout/Section';
@@ -16,12 +17,11 @@ import type {
   VoucherDetails,
 } from '../../../services/api/generatedApi';
 import { InheritedValue } from './InheritedValue';
-import { StayFields } from './StayFields';
-import { DriverFields, PickupFields } from './TransportFields';
+import { PickupFields } from './PickupFields';
 import { toVoucherInput, toVoucherValues } from './voucherValues';
 import { useEdit } from '../../../hooks/forms/useEdit';
 
-export const VOUCHER_FORM_HEIGHTS = [200, 290, 52];
+export const VOUCHER_FORM_HEIGHTS = [200, 180, 60];
 
 interface VoucherFormProps {
   header: ReactNode;
@@ -29,6 +29,7 @@ interface VoucherFormProps {
   /** The departure's details, when `details` is a booking's override of them. */
   inheritedDetails?: VoucherDetails;
   onSave: (changes: VoucherChanges) => Promise<unknown>;
+  onOpenReservations: () => void;
 }
 
 export function VoucherForm({
@@ -36,6 +37,7 @@ export function VoucherForm({
   details,
   inheritedDetails,
   onSave,
+  onOpenReservations,
 }: VoucherFormProps): ReactNode {
   const { showSuccess } = useToast();
   const defaultValues = toVoucherValues(details);
@@ -86,8 +88,6 @@ export function VoucherForm({
             }
           />
           <PickupFields inherited={inherited} />
-          <DriverFields inherited={inherited} />
-          <StayFields inheritedStays={inherited?.stays ?? []} />
           <Section title="Update">
             <Card>
               <FormTextField
@@ -102,6 +102,14 @@ export function VoucherForm({
               <InheritedValue text={inherited?.note} />
             </Card>
           </Section>
+          <RowGroup>
+            <ListRow
+              icon="bed-outline"
+              title="Hotels and driver"
+              subtitle="The pass shows the confirmed reservations"
+              onPress={onOpenReservations}
+            />
+          </RowGroup>
         </ScrollBody>
         {discardSheet}
       </Screen>
