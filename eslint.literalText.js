@@ -33,7 +33,7 @@ module.exports = {
     'src/hooks/forms/useMediaUpload.ts',
     // Not translated yet.
     'src/components/{advisories,booking}/**',
-    'src/screens/{checklist,tracker,trips,voucher}/**',
+    'src/screens/{checklist,tracker,trips}/**',
   ],
   rules: {
     'no-restricted-syntax': [
