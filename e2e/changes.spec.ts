@@ -182,7 +182,7 @@ test('a traveller corrects a name and adds an extra', async ({
   await signIn(page);
   await openTracker(page);
 
-  await findText(page, 'Travellers').click();
+  await pressButton(page, /^Correct names/);
   await findLabel(page, 'Traveller 2').fill('Mira Sharma');
   await pressButton(page, 'Save names');
   await findText(page, 'Add an extra').click();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   findLabel,
   findText,
+  openTab,
   openTracker,
   pressButton,
   signIn,
@@ -18,7 +19,8 @@ import {
 import { test } from '../support/fixtures';
 import { dropNextResponse } from '../support/network';
 import { recordCashPayment } from '../support/staffBookingActions';
-import { captureScreen } from './capture';
+import { captureLargeText, captureScreen } from './capture';
+import { STAFF_EMAIL } from '../support/scenario';
 
 async function captureWithText(
   page: Page,
@@ -44,9 +46,7 @@ test('changing a booking', async ({ page, scenario }) => {
   await pressButton(page, 'Done');
   await findText(page, 'Days').click();
   await captureWithText(page, '04-days', 'Last day');
-  await findText(page, 'Houseboat on Dal Lake').click();
-  await captureWithText(page, '05-day', 'Plan');
-  await pressButton(page, 'Update');
+
   await pressButton(page, 'Done');
   await findText(page, 'Travellers').click();
   await captureWithText(page, '06-travellers', 'Add a traveller');
@@ -96,7 +96,7 @@ test("a traveller's own changes and a part payment", async ({
   await signIn(page);
   await openTracker(page);
   await captureWithText(page, '15-trip', 'Add an extra');
-  await findText(page, 'Travellers').click();
+  await pressButton(page, /^Correct names/);
   await captureWithText(page, '16-names', 'Save names');
   await pressButton(page, 'Close');
   await findText(page, 'Add an extra').click();
@@ -109,4 +109,43 @@ test("a traveller's own changes and a part payment", async ({
   await captureWithText(page, '18-part', 'Continue');
   await pressButton(page, 'Continue');
   await captureWithText(page, '19-part-chosen', 'Left for later');
+});
+
+test('ending a trip early', async ({ page, scenario }) => {
+  const booking = await createSoldBooking(scenario, {
+    daysAhead: 1,
+    paymentCount: 1,
+  });
+  await scenario.advanceClock(2 * 24 * 60 * 60);
+  await scenario.moveBooking(booking, ['confirmed', 'on_trip']);
+  await openAsStaff(page);
+  await captureWithText(page, '20-on-trip', 'End the trip early');
+  await findText(page, 'End the trip early').click();
+  await page.getByRole('radio', { name: 'End today' }).click();
+  await captureWithText(page, '21-end-today', 'End today');
+  await findText(page, 'Houseboat on Dal Lake').click();
+  await captureWithText(page, '05-day', 'This day visits');
+  await pressButton(page, 'Update');
+  await pressButton(page, 'Done');
+  await addAdjustment(page, 'Credit', 'Two unused nights', '9000');
+  await captureWithText(page, '22-ended-early', 'We will owe Aarav');
+  await captureLargeText(page, 'changes/23-change');
+});
+
+test.describe('with the demo data', () => {
+  test.use({ demoData: true });
+
+  test('a customer without an account', async ({ page }) => {
+    await signIn(page, STAFF_EMAIL);
+    await openTab(page, 'Bookings');
+    await page.getByPlaceholder(/phone/).fill('Sourav');
+    await findText(page, 'Sourav Banerjee + 1').click();
+    await findText(page, 'Change booking').click();
+    await addAdjustment(page, 'Charge', 'Airport drop', '1200');
+    await findLabel(page, 'Reason, which Sourav will see').fill(
+      'Asked by phone',
+    );
+    await pressButton(page, 'Save and tell Sourav');
+    await captureWithText(page, '24-message', 'The change is saved');
+  });
 });

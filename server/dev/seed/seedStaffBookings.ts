@@ -6,6 +6,8 @@ import type { DevContext } from '../devContext.ts';
 import { backdateContext } from './backdateContext.ts';
 import { signInDemoStaff } from './demoUsers.ts';
 import type { DemoCatalogue } from './seedCatalogue.ts';
+import { changeBooking } from '../../src/modules/changes/changeBooking.ts';
+import type { BookingChange } from '../../src/modules/changes/schemas.ts';
 
 type CashPayment = [daysAgo: number, amountPaise: number];
 
@@ -14,6 +16,9 @@ interface DemoStaffBooking {
   travellerNames: string[];
   leadPhone: string;
   agreedTotalPaise?: number;
+  isBalanceDueOnArrival?: boolean;
+  /** Made today, after the payments. */
+  change?: BookingChange;
   /** The booking is created at the time of the first payment. */
   payments: [CashPayment, ...CashPayment[]];
 }
@@ -40,6 +45,7 @@ const DEMO_STAFF_BOOKINGS: DemoStaffBooking[] = [
     packageTitle: 'Sacred Srinagar',
     travellerNames: ['रमेश गुप्ता', 'सुशीला गुप्ता', 'अनिल गुप्ता'],
     leadPhone: '+919876543231',
+    isBalanceDueOnArrival: true,
     payments: [
       [5, 5_000_00],
       [1, 8_000_00],
@@ -49,6 +55,15 @@ const DEMO_STAFF_BOOKINGS: DemoStaffBooking[] = [
     packageTitle: 'Dal Lake Romance',
     travellerNames: ['Sourav Banerjee', 'Paromita Banerjee'],
     leadPhone: '+919876543232',
+    change: {
+      reason: 'Agreed by phone',
+      adjustments: [
+        {
+          description: 'Flower decoration on the houseboat',
+          amountPaise: 2_500_00,
+        },
+      ],
+    },
     payments: [
       [4, 6_000_00],
       [2, 14_000_00],
@@ -59,7 +74,13 @@ const DEMO_STAFF_BOOKINGS: DemoStaffBooking[] = [
 async function seedStaffBooking(
   context: DevContext,
   catalogue: DemoCatalogue,
-  { packageTitle, payments, ...request }: DemoStaffBooking,
+  {
+    packageTitle,
+    payments,
+    isBalanceDueOnArrival,
+    change,
+    ...request
+  }: DemoStaffBooking,
 ): Promise<void> {
   const staff = await signInDemoStaff(context);
   const travellers = request.travellerNames.length;
@@ -80,6 +101,7 @@ async function seedStaffBooking(
     ...request,
     travellers,
     departureId: departure.id,
+    balanceDueDate: isBalanceDueOnArrival ? departure.startDate : undefined,
     holdExpiresAt: addDays(bookingContext.clock.now(), 1),
   });
   for (const [daysAgo, amountPaise] of payments) {
@@ -89,6 +111,7 @@ async function seedStaffBooking(
       amountPaise,
     });
   }
+  if (change) await changeBooking(context, staff, booking.id, change);
 }
 
 export async function seedStaffBookings(

@@ -28,7 +28,7 @@ export function AmountRow({
       accessible
       aria-label={`${label}: ${amount}`}
       wrap={isExtraNarrow}
-      gap={0}
+      gap={isExtraNarrow ? 0 : 12}
       justify="space-between"
       style={[styles.row, highlighted && styles.highlighted]}
     >

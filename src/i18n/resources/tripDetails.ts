@@ -22,6 +22,7 @@ export const tripDetails = {
     addNote:
       'It is added to what is left to pay. To take it off later, chat with us.',
     added: 'Added to your booking',
+    editNames: 'Correct names',
   },
   hi: {
     title: 'आपकी यात्रा',
@@ -43,5 +44,6 @@ export const tripDetails = {
     addFor: '{{amount}} में जोड़ें',
     addNote: 'यह आपकी बाकी रकम में जुड़ जाएगा। बाद में हटाने के लिए हमसे चैट करें।',
     added: 'आपकी बुकिंग में जुड़ गया',
+    editNames: 'नाम सुधारें',
   },
 } as const satisfies Resource;

@@ -49,13 +49,22 @@ export function TripDetailsSection({
   if (isClosed(booking)) return null;
 
   return (
-    <Section title={t('tripDetails.title')}>
+    <Section
+      title={t('tripDetails.title')}
+      action={
+        canChange
+          ? {
+              label: t('tripDetails.editNames'),
+              onPress: () => setOpenSheet('names'),
+            }
+          : undefined
+      }
+    >
       <RowGroup>
         <ListRow
           icon="people-outline"
           title={t('tripDetails.travellers')}
           subtitle={describeNames(booking.travellerNames)}
-          onPress={canChange ? () => setOpenSheet('names') : undefined}
         />
         {(tierName !== null || stays.length > 0) && (
           <ListRow

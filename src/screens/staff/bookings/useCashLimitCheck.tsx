@@ -50,7 +50,7 @@ export function useCashLimitCheck(
     <ConfirmSheet
       destructive
       title={`Take ${formatRupees(prompt.cashPaise)} in cash?`}
-      message={`That would be this booking's cash in all. Income-tax law penalises receiving ${formatRupees(CASH_LIMIT_PAISE)} or more in cash for one trip, even in parts. Ask for a transfer or send a payment link instead.`}
+      message={`This counts all the cash on this booking. Income-tax law penalises receiving ${formatRupees(CASH_LIMIT_PAISE)} or more in cash for one trip, even in parts. Ask for a transfer or send a payment link instead.`}
       confirmLabel="Record the cash anyway"
       cancelLabel="Go back"
       onConfirm={() => prompt.resolve(true)}

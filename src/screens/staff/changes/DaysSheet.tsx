@@ -18,6 +18,9 @@ import {
 import { isBlank, joinDetails } from '../../../utils/text';
 import { countDays, type DraftDay, type DraftSheetProps } from './changeDraft';
 import { MAX_DAYS } from '../../../../server/src/shared/bookingRules';
+import { DestinationChips } from '../../../components/editor/DestinationChips';
+import { useQuery } from '../../../hooks/queries/useQuery';
+import { api } from '../../../services/api/generatedApi';
 
 export function DaysSheet({
   draft,
@@ -111,7 +114,13 @@ interface DaySheetProps {
 
 function DaySheet({ title, item, onSave, onClose }: DaySheetProps): ReactNode {
   const form = useForm({ defaultValues: item });
-  const submit = form.handleSubmit((values) => onSave(values));
+  const destinations =
+    useQuery(api.endpoints.listDestinations, undefined).data?.items ?? [];
+  const [destinationIds, setDestinationIds] = useState(item.destinationIds);
+  // An untouched day has to equal `item`, so an undefined `destinationIds` adds no key.
+  const submit = form.handleSubmit((values) =>
+    onSave({ ...values, ...(destinationIds && { destinationIds }) }),
+  );
   return (
     <Sheet worksOffline title={title} onClose={onClose}>
       <FormTextField
@@ -128,6 +137,12 @@ function DaySheet({ title, item, onSave, onClose }: DaySheetProps): ReactNode {
         hint="Only this booking's trip pass changes."
         maxLength={2000}
         rules={{ validate: (text) => !isBlank(text) || 'Describe this day.' }}
+      />
+      <DestinationChips
+        label="This day visits"
+        destinations={destinations}
+        selectedIds={destinationIds ?? []}
+        onChange={setDestinationIds}
       />
       <Button label="Update" onPress={() => void submit()} />
     </Sheet>
