@@ -7,12 +7,15 @@ import {
   createTestBooking,
   createTestDeparture,
   createTestPackage,
+  HOLD_SECONDS,
   moveTestBooking,
   payTestBooking,
 } from '../support/builders.ts';
 import { setUpChat } from '../support/chat.ts';
 import { splitTestAdvance } from '../support/money.ts';
 import { recordPushes } from '../support/push.ts';
+import { postEnquiry } from '../support/enquiries.ts';
+import { openQuotationPage } from '../support/quotations.ts';
 import { postReview } from '../support/reviews.ts';
 import { requestVoid } from '../support/staffBuilders.ts';
 import type { TestServer } from '../support/testServer.ts';
@@ -38,6 +41,29 @@ async function listMatchingTables(
     if (rowCount > 0) tableNames.push(name);
   }
   return tableNames.sort();
+}
+
+async function addExpiredQuotedHold({ server, staff, traveller }) {
+  const departure = await createTestDeparture(server);
+  const enquiry = await readBody(
+    postEnquiry(traveller, { name: 'Aarav Sharma', phone: '9876543210' }),
+  );
+  const quotation = await readBody(
+    staff.post(`/staff/enquiries/${enquiry.id}/quotations`, {
+      departureId: departure.id,
+      travellers: 1,
+      options: [
+        {
+          adjustments: [{ description: PERSONAL_TEXT, amountPaise: -1_000_00 }],
+        },
+      ],
+      days: [{ day: 1, text: PERSONAL_TEXT }],
+      note: PERSONAL_TEXT,
+    }),
+  );
+  const page = await openQuotationPage(server, quotation);
+  await page.accept({ optionIndex: 0 }).expect(303);
+  await server.advanceClock(HOLD_SECONDS);
 }
 
 async function addStaffEntries({ server, staff }, booking) {
@@ -134,6 +160,7 @@ async function setUpUsedAccount() {
   await recordPushes(server, traveller);
   await traveller.sendMessage(PERSONAL_TEXT);
   await addExhaustedPushJob(fixture);
+  await addExpiredQuotedHold(fixture);
   await addCancelledBooking(fixture);
   await addReviewedBooking(fixture);
   await readBody(traveller.delete('/me'));
@@ -154,10 +181,12 @@ test('the scan finds personal data before erasure', async () => {
     'booking_travellers',
     'bookings',
     'chat_messages',
+    'enquiries',
     expect.stringMatching(/^graphile_worker\./),
     'identities',
     'ledger_entries',
     'payments',
+    'quotations',
     'refunds',
     'reviews',
     'split_shares',

@@ -22,6 +22,7 @@ import {
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import { fetchItems, readBody } from '../support/serverClient.ts';
 import { fetchPageHtml } from '../support/sitePages.ts';
+import { createTestAdvisory } from '../support/trips.ts';
 
 async function fetchQuotedBooking({ staff, fetchQuotation }) {
   return fetchBooking(staff, { id: (await fetchQuotation()).bookingId });
@@ -96,6 +97,26 @@ test("the booking has the option's own hotels", async () => {
   expect((await fetchQuotedBooking(fixture)).stays).toMatchObject([
     { name: 'Apharwat Chalet', nightCount: 2 },
   ]);
+});
+
+test('an advisory skips a destination whose day was replaced', async () => {
+  const { server, staff, postQuotation } = await setUpQuoting({
+    itinerary: [{ day: 1, text: 'The lake.', destinationIds: ['dal-lake'] }],
+  });
+  const quotation = await readBody(
+    postQuotation({
+      days: [{ day: 1, text: 'The old city.', destinationIds: ['srinagar'] }],
+    }),
+  );
+  await (await openQuotationPage(server, quotation)).pay();
+  const [{ id }] = await fetchBookings(staff);
+
+  await createTestAdvisory(staff, { destinationId: 'dal-lake' });
+
+  const { advisories } = await readBody(
+    staff.get(`/bookings/${id}/advisories`),
+  );
+  expect(advisories).toEqual([]);
 });
 
 test('the quoted price outlasts a price rise', async () => {

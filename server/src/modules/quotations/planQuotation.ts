@@ -1,4 +1,4 @@
-import { isEqual, mapKeys, pick, sortBy } from 'es-toolkit';
+import { difference, isEqual, mapKeys, pick, sortBy } from 'es-toolkit';
 import type { Database } from '../../database/query.ts';
 import { InvalidInputError, NotFoundError } from '../../http/errors.ts';
 import { MAX_AMOUNT_PAISE } from '../../http/inputSchemas.ts';
@@ -19,6 +19,7 @@ import {
 } from '../../utils/calendarDates.ts';
 import { assertEligibleChildren } from '../bookings/creation/eligibility.ts';
 import { priceSelection } from '../bookings/creation/priceSelection.ts';
+import { listNamedDestinationIds } from '../bookings/itinerary/editBookingDays.ts';
 import { parseAgreedTerms } from '../bookings/paymentTerms/planPaymentTerms.ts';
 import { getChosenDeparture } from '../catalogue/departures/chosenDeparture.ts';
 import type { DepartureTerms } from '../catalogue/departures/departureQueries.ts';
@@ -108,7 +109,16 @@ function priceOption(
 function planDays(
   travelPackage: PackageRow,
   { days = [], dayCount = travelPackage.days }: QuotationInput,
-): Pick<QuotationContent, 'days' | 'itinerary' | 'editedDays'> {
+): Pick<
+  QuotationContent,
+  'days' | 'itinerary' | 'editedDays' | 'destinationIds'
+> {
+  const { destinationIds } = travelPackage;
+  if (difference(listNamedDestinationIds(days), destinationIds).length > 0) {
+    throw new InvalidInputError({
+      days: "A day can visit only the package's destinations.",
+    });
+  }
   if (days.some(({ day }) => day > dayCount)) {
     throw new InvalidInputError({
       days: 'The itinerary has more days than the trip.',
@@ -132,8 +142,14 @@ function planDays(
   const itinerary = sortBy([...itemByDay.values()], ['day']).filter(
     ({ day }) => day <= dayCount,
   );
+  // Otherwise a destination that loses its last day would count on every day.
+  const skippedIds = difference(
+    listNamedDestinationIds(travelPackage.itinerary),
+    listNamedDestinationIds(itinerary),
+  );
   return {
     days: dayCount,
+    destinationIds: difference(destinationIds, skippedIds),
     itinerary,
     editedDays: itinerary
       .filter((item) => !isEqual(item, originalByDay.get(item.day)))
@@ -198,7 +214,6 @@ export async function planQuotation(
         'coverImageId',
         'inclusions',
         'exclusions',
-        'destinationIds',
         'meals',
         'transport',
         'minAge',

@@ -5,6 +5,7 @@ import { CoverImage } from '../../../components/content/CoverImage';
 import { Text } from '../../../components/content/Text';
 import { Button } from '../../../components/controls/Button';
 import { TextButton } from '../../../components/controls/TextButton';
+import { DestinationChips } from '../../../components/editor/DestinationChips';
 import { TextField } from '../../../components/forms/TextField';
 import { Card, RowGroup } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Flex';
@@ -12,7 +13,12 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { StepperRow } from '../../../components/party/StepperRow';
-import type { ItineraryDay } from '../../../services/api/generatedApi';
+import { useQuery } from '../../../hooks/queries/useQuery';
+import {
+  api,
+  type Destination,
+  type ItineraryDay,
+} from '../../../services/api/generatedApi';
 import { radii, sizes } from '../../../theme/metrics';
 import { addCalendarDays, formatDate } from '../../../utils/dates';
 import { isBlank, joinDetails } from '../../../utils/text';
@@ -34,6 +40,11 @@ export function DaysStep({
 }: DaysStepProps): ReactNode {
   const { startDate, editedDays } = draft;
   const dayCount = getDayCount(draft, travelPackage);
+
+  const { data } = useQuery(api.endpoints.listDestinations, undefined);
+  const destinations = (data?.items ?? []).filter(({ id }) =>
+    travelPackage.destinationIds.includes(id),
+  );
 
   function getPackageDay(dayNumber: number): ItineraryDay {
     return (
@@ -78,6 +89,7 @@ export function DaysStep({
                 startDate &&
                 formatDate(addCalendarDays(startDate, dayNumber - 1))
               }
+              destinations={destinations}
               onChange={setDay}
               onReset={editedDay && (() => setDay(getPackageDay(dayNumber)))}
             />
@@ -91,6 +103,7 @@ export function DaysStep({
 interface DayCardProps {
   item: ItineraryDay;
   dateText: string | undefined;
+  destinations: Destination[];
   onChange: (item: ItineraryDay) => void;
   /** Set while the day differs from the package's. */
   onReset: (() => void) | undefined;
@@ -99,6 +112,7 @@ interface DayCardProps {
 function DayCard({
   item,
   dateText,
+  destinations,
   onChange,
   onReset,
 }: DayCardProps): ReactNode {
@@ -139,6 +153,14 @@ function DayCard({
         }
         onChangeText={(newText) => onChange({ ...item, text: newText })}
       />
+      {onReset && (
+        <DestinationChips
+          label={`Day ${day} visits`}
+          destinations={destinations}
+          selectedIds={item.destinationIds ?? []}
+          onChange={(destinationIds) => onChange({ ...item, destinationIds })}
+        />
+      )}
       {picture && (
         <Row gap={12}>
           <CoverImage source={picture.thumbUrl} style={styles.picture} />

@@ -21,7 +21,9 @@ export interface DayEdits {
 
 type ItineraryValues = Pick<BookingItinerary, 'dayCount' | 'itinerary'>;
 
-function listNamedDestinationIds(itinerary: ItineraryDayInput[]): string[] {
+export function listNamedDestinationIds(
+  itinerary: ItineraryDayInput[],
+): string[] {
   return itinerary.flatMap(({ destinationIds = [] }) => destinationIds);
 }
 
