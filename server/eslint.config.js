@@ -36,6 +36,7 @@ const MODULE_ORDER = [
   'drivers',
   'reservations',
   'checklists',
+  'margins',
   'operations',
   'tax',
   'site',

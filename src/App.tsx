@@ -11,6 +11,7 @@ import { Provider } from 'react-redux';
 import { TapShield } from './components/controls/TapShield';
 import { Toast } from './components/feedback/Toast';
 import { useAppliedTheme } from './hooks/device/useAppliedTheme';
+import { useDaySheetSync } from './hooks/sync/useDaySheetSync';
 import { useErasureSync } from './hooks/sync/useErasureSync';
 import { useLocaleSync } from './hooks/sync/useLocaleSync';
 import { useOfflineSync } from './hooks/sync/useOfflineSync';
@@ -73,6 +74,7 @@ function StartupGate({ children }: { children: ReactNode }): ReactNode {
 
 /** A separate component, so that a change in these hooks' state re-renders nothing else. */
 function BackgroundSync(): ReactNode {
+  useDaySheetSync();
   useErasureSync();
   useLocaleSync();
   useOfflineSync();

@@ -40,7 +40,7 @@ test.describe('with demo data', () => {
 
   test('today, the manifest, the queue and a booking', async ({ page }) => {
     await captureWithText(page, '01-today', 'Needs you');
-    await pressButton(page, 'See all: Leaving soon');
+    await pressButton(page, 'See all: Starting soon');
     await captureWithText(page, '02-schedule', /of \d+\sseats$/);
     await findText(page, /^Lidder Valley/)
       .first()

@@ -38,7 +38,7 @@ test('the states of Today, a departure and the inbox', ({ page, server }) =>
     {
       name: 'schedule',
       requestPath: /^\/staff\/schedule/,
-      openScreen: () => pressButton(page, 'See all: Leaving soon'),
+      openScreen: () => pressButton(page, 'See all: Starting soon'),
       loadedText: 'Sacred Srinagar',
     },
     {

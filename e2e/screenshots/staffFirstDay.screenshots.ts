@@ -38,7 +38,7 @@ test('from nothing on sale to a walk-in under a closure', async ({
   server,
 }) => {
   await signIn(page, STAFF_EMAIL);
-  await pressButton(page, 'See all: Leaving soon');
+  await pressButton(page, 'See all: Starting soon');
   await captureWithText(page, '01-schedule-empty', 'Nobody is booked yet');
   await pressButton(page, 'Show all dates');
   await captureWithText(page, '02-all-dates-empty', 'No dates on sale');
@@ -65,7 +65,7 @@ test('from nothing on sale to a walk-in under a closure', async ({
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'See all: Leaving soon');
+  await pressButton(page, 'See all: Starting soon');
   await pressButton(page, 'Show all dates');
   await findText(page, 'Hidden Gurez').click();
   await captureWithText(page, '07-manifest-empty', 'Nobody has booked');

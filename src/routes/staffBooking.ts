@@ -1,4 +1,4 @@
-import type { BookingFilter } from '../services/api/generatedApi';
+import type { BookingFilter, TripNeed } from '../services/api/generatedApi';
 
 export type StaffTabParams = {
   Today: undefined;
@@ -15,6 +15,11 @@ export type StaffBookingParams = {
   NewStaffBooking: { departureId?: string } | undefined;
   Schedule: undefined;
   Manifest: { departureId: string };
+  DaySheet: { date?: string } | undefined;
+  UnreadyTrips: { need: TripNeed };
+  Margins: undefined;
+  SupplierBalances: undefined;
+  UnpaidReservations: { supplierId: string; supplierName: string };
   Alerts: undefined;
   Refunds: undefined;
 };

@@ -63,6 +63,7 @@ const FORMATS = {
   savedPackages: cachedResponsesFormat,
   savedReviews: cachedResponsesFormat,
   savedAccount: cachedResponsesFormat,
+  savedDaySheets: cachedResponsesFormat,
 } satisfies Record<string, EntryFormat>;
 
 type PersistedKey = keyof typeof FORMATS;

@@ -39,6 +39,7 @@ const rootReducer = combineSlices(
     savedPackages: createCachedResponsesReducer('savedPackages'),
     savedReviews: createCachedResponsesReducer('savedReviews'),
     savedAccount: createCachedResponsesReducer('savedAccount'),
+    savedDaySheets: createCachedResponsesReducer('savedDaySheets'),
     isRehydrated: (state: boolean = false, action: UnknownAction) =>
       state || action.type === REMEMBER_REHYDRATED,
   },

@@ -199,7 +199,7 @@ describe('Today', () => {
       ]),
     });
 
-    await pressControl('See all: Leaving soon');
+    await pressControl('See all: Starting soon');
 
     expect(
       await screen.findByText('Away until 3 Mar · 4 of 10 seats'),

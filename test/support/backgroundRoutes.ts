@@ -2,6 +2,7 @@ import { buildOperator, buildPage, buildRewards } from './builders';
 import { buildPackagePage } from './catalogueBuilders';
 import { buildChangeOptions } from './changeBuilders';
 import { buildReviewSummary } from './communityBuilders';
+import { buildBookingMargin } from './daySheetBuilders';
 import { buildBookingCounts, buildTodaySummary } from './operationsBuilders';
 import { buildChecklist } from './tripBuilders';
 import { buildTripReservations } from './reservationBuilders';
@@ -54,7 +55,9 @@ export const BACKGROUND_ROUTES = {
     undo: null,
   },
   'GET /staff/bookings/{id}/reservations': buildTripReservations(),
+  'GET /staff/bookings/{id}/margin': buildBookingMargin(),
   'GET /staff/chats': buildPage([], { unansweredCount: 0 }),
+  'GET /staff/day-sheet': ({ query }) => ({ date: query.date, parties: [] }),
   'GET /staff/deletion-requests': EMPTY_PAGE,
   'GET /staff/departures/{id}/readiness': EMPTY_PAGE,
   'GET /staff/enquiry-counts': { newCount: 0, dueCount: 0 },

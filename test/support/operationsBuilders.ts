@@ -56,6 +56,8 @@ export function buildTodaySummary(overrides = {}) {
     toStartCount: 0,
     toCompleteCount: 0,
     unansweredClosureCount: 0,
+    noDriverCount: 0,
+    unconfirmedStayCount: 0,
     failingServices: [],
     unmatchedCaptures: [],
     leavingSoon: [],

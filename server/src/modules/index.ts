@@ -16,6 +16,7 @@ import { driversModule } from './drivers/index.ts';
 import { enquiriesModule } from './enquiries/index.ts';
 import { healthModule } from './health/index.ts';
 import { hotelsModule } from './hotels/index.ts';
+import { marginsModule } from './margins/index.ts';
 import { mediaModule } from './media/index.ts';
 import { notificationsModule } from './notifications/index.ts';
 import { operationsModule } from './operations/index.ts';
@@ -61,6 +62,7 @@ const featureModules: ServerModule[] = [
   reviewsModule,
   accountsModule,
   operationsModule,
+  marginsModule,
   auditModule,
   vouchersModule,
   driversModule,

@@ -77,6 +77,7 @@ function buildIdsByResource(records) {
     refunds: records.refund.id,
     reviews: records.review.id,
     seasons: records.season.id,
+    'supplier-balances': records.hotel.id,
     'tax-documents': records.taxDocument.id,
     'unmatched-captures': records.unmatchedCapture.id,
     wishlist: records.departure.packageId,

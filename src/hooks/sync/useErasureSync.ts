@@ -6,7 +6,7 @@ import { selectThreadOwnerIds } from '../../store/chatSlice';
 import { cachedResponsesRemoved } from '../../store/offline/cachedResponses';
 import {
   selectOthersBookingKeys,
-  selectReviewKeysCachedBefore,
+  selectErasableKeysCachedBefore,
 } from '../../store/offline/cachedSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 import { skipToken, useQuery } from '../queries/useQuery';
@@ -14,8 +14,8 @@ import { useCurrentUser } from '../session/useSession';
 
 /**
  * Keeps an erased user's data out of the phone's storage. `chatSlice` drops their thread
- * when `getErasureStatus` answers. Saved reviews and shared files name no user id, so
- * all that predate an erasure are dropped. Other people's bookings are never kept.
+ * when `getErasureStatus` answers. Saved reviews, day sheets and shared files name no user
+ * id, so all that predate an erasure are dropped. Other people's bookings are never kept.
  */
 export function useErasureSync(): void {
   const dispatch = useAppDispatch();
@@ -31,7 +31,7 @@ export function useErasureSync(): void {
     (state) => [
       ...selectOthersBookingKeys(state),
       ...(lastErasedAt
-        ? selectReviewKeysCachedBefore(state, lastErasedAt)
+        ? selectErasableKeysCachedBefore(state, lastErasedAt)
         : []),
     ],
     shallowEqual,

@@ -17,8 +17,8 @@ export const addTagTypes = [
   'Chat',
   'Reviews',
   'Drivers',
-  'Enquiries',
   'Reservations',
+  'Enquiries',
   'Waitlist',
 ] as const;
 const injectedRtkApi = api
@@ -1416,7 +1416,13 @@ const injectedRtkApi = api
         GetTodaySummaryApiArg
       >({
         query: () => ({ url: `/staff/today` }),
-        providesTags: ['Bookings', 'Packages'],
+        providesTags: [
+          'Bookings',
+          'Drivers',
+          'Hotels',
+          'Packages',
+          'Reservations',
+        ],
       }),
       listSchedule: build.query<ListScheduleApiResponse, ListScheduleApiArg>({
         query: (queryArg) => ({
@@ -1455,6 +1461,35 @@ const injectedRtkApi = api
         }),
         providesTags: ['Bookings', 'Reviews'],
       }),
+      getDaySheet: build.query<GetDaySheetApiResponse, GetDaySheetApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/day-sheet`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: [
+          'Advisories',
+          'Bookings',
+          'Drivers',
+          'Hotels',
+          'Reservations',
+          'Vouchers',
+        ],
+      }),
+      listUnreadyTrips: build.query<
+        ListUnreadyTripsApiResponse,
+        ListUnreadyTripsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/unready-trips`,
+          params: {
+            need: queryArg.need,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Bookings', 'Drivers', 'Hotels', 'Reservations'],
+      }),
       exportBookings: build.query<
         ExportBookingsApiResponse,
         ExportBookingsApiArg
@@ -1480,6 +1515,47 @@ const injectedRtkApi = api
           },
         }),
         providesTags: [],
+      }),
+      getBookingMargin: build.query<
+        GetBookingMarginApiResponse,
+        GetBookingMarginApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/margin`,
+        }),
+        providesTags: ['Bookings', 'Operator', 'Reservations'],
+      }),
+      getMonthMargin: build.query<
+        GetMonthMarginApiResponse,
+        GetMonthMarginApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/margins`,
+          params: {
+            dateInMonth: queryArg.dateInMonth,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Bookings', 'Operator', 'Reservations'],
+      }),
+      listSupplierBalances: build.query<
+        ListSupplierBalancesApiResponse,
+        ListSupplierBalancesApiArg
+      >({
+        query: () => ({ url: `/staff/supplier-balances` }),
+        providesTags: ['Drivers', 'Hotels', 'Reservations'],
+      }),
+      listUnpaidReservations: build.query<
+        ListUnpaidReservationsApiResponse,
+        ListUnpaidReservationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/supplier-balances/${encodeURIComponent(String(queryArg.id))}/reservations`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Reservations'],
       }),
       listAuditEvents: build.query<
         ListAuditEventsApiResponse,
@@ -3042,6 +3118,18 @@ export type GetBookingActivityApiResponse =
 export type GetBookingActivityApiArg = {
   id: string;
 };
+export type GetDaySheetApiResponse = /** status 200 Success */ DaySheet;
+export type GetDaySheetApiArg = {
+  date: string;
+};
+export type ListUnreadyTripsApiResponse = /** status 200 Success */ {
+  items: UnreadyTrip[];
+  nextCursor: string | null;
+};
+export type ListUnreadyTripsApiArg = {
+  need: TripNeed;
+  cursor?: string;
+};
 export type ExportBookingsApiResponse = /** status 200 Success */ Blob;
 export type ExportBookingsApiArg = {
   startDate: string;
@@ -3051,6 +3139,29 @@ export type ExportPaymentsApiResponse = /** status 200 Success */ Blob;
 export type ExportPaymentsApiArg = {
   startDate: string;
   endDate: string;
+};
+export type GetBookingMarginApiResponse =
+  /** status 200 Success */ BookingMargin;
+export type GetBookingMarginApiArg = {
+  id: string;
+};
+export type GetMonthMarginApiResponse = /** status 200 Success */ MonthMargin;
+export type GetMonthMarginApiArg = {
+  dateInMonth: string;
+  cursor?: string;
+};
+export type ListSupplierBalancesApiResponse = /** status 200 Success */ {
+  items: SupplierBalance[];
+  nextCursor: string | null;
+};
+export type ListSupplierBalancesApiArg = void;
+export type ListUnpaidReservationsApiResponse = /** status 200 Success */ {
+  items: UnpaidReservation[];
+  nextCursor: string | null;
+};
+export type ListUnpaidReservationsApiArg = {
+  id: string;
+  cursor?: string;
 };
 export type ListAuditEventsApiResponse = /** status 200 Success */ {
   items: AuditLogEntry[];
@@ -5206,6 +5317,12 @@ export type TodaySummary = {
   toCompleteCount: number;
   /** Bookings, each counted once. */
   unansweredClosureCount: number;
+  /** Trips, as `listUnreadyTrips` lists them. */
+  noDriverCount: number;
+  /** Trips, as `listUnreadyTrips` lists them. */
+  unconfirmedStayCount: number;
+  /** Only for a manager. */
+  supplierOwedPaise?: number;
   failingServices: FailingService[];
   unmatchedCaptures: UnmatchedCapture[];
   leavingSoon: ScheduledDeparture[];
@@ -5281,6 +5398,159 @@ export type BookingActivity = {
     expectedStatus: BookingStatus;
     previousStatus: BookingStatus;
   } | null;
+};
+export type DaySheetStay = {
+  /** The reservation's id. */
+  id: string;
+  name: string;
+  phone: string | null;
+  status: 'to_request' | 'requested' | 'confirmed';
+  isOutdated: boolean;
+  roomCount: number | null;
+};
+export type DaySheetDriver = {
+  /** The reservation's id. */
+  id: string;
+  name: string;
+  phone: string | null;
+  status: 'to_request' | 'requested' | 'confirmed';
+  isOutdated: boolean;
+  vehicle: string | null;
+  /** The driver has another trip at the same time. */
+  hasOverlap: boolean;
+};
+export type DaySheetFlag =
+  | 'closure'
+  | 'no_driver'
+  | 'driver_to_confirm'
+  | 'driver_overlap'
+  | 'no_stay'
+  | 'stay_to_confirm'
+  | 'outdated_reservation';
+export type DaySheetParty = {
+  id: string;
+  code: string;
+  departureId: string;
+  packageTitle: string;
+  startDate: string;
+  endDate: string;
+  status: BookingStatus;
+  nextStage: StaffStatus | null;
+  travellers: number;
+  travellerNames: string[];
+  leadPhone: string;
+  duePaise: number;
+  /** A one-day trip is arriving. */
+  phase: 'arriving' | 'on_trip' | 'leaving';
+  dayNumber: number;
+  dayCount: number;
+  dayTitle: string | null;
+  /** `HH:mm`: the flight's time, or else the pickup's. */
+  arrivalTime: string | null;
+  flightNumber: string | null;
+  pickupLocation: string | null;
+  /** That night's hotels; on the last day, the night before's. */
+  stays: DaySheetStay[];
+  drivers: DaySheetDriver[];
+  flags: DaySheetFlag[];
+};
+export type DaySheet = {
+  date: string;
+  /** Arrivals by time, then those on trip, then those leaving. */
+  parties: DaySheetParty[];
+};
+export type UnreadyTrip = {
+  id: string;
+  /** Null for a group departure, which is listed once. */
+  bookingId: string | null;
+  departureId: string;
+  leadName: string;
+  packageTitle: string;
+  startDate: string;
+  endDate: string;
+  travellerCount: number;
+};
+export type TripNeed = 'driver' | 'stay';
+export type CostLine = {
+  /** The reservation's id. */
+  id: string;
+  kind: 'stay' | 'transport';
+  supplierName: string;
+  isCancelled: boolean;
+  costPaise: number | null;
+  owedPaise: number;
+};
+export type BookingMargin = {
+  id: string;
+  code: string;
+  packageTitle: string;
+  startDate: string;
+  status: BookingStatus;
+  travellers: number;
+  travellerNames: string[];
+  /** The total without GST; for a cancelled booking, what was kept. */
+  revenuePaise: number;
+  costPaise: number;
+  marginPaise: number;
+  /** A reservation has no cost, or a night or the transport is not reserved. */
+  hasMissingCosts: boolean;
+  chargedPaise: number;
+  gstRatePercent: number;
+  /** The booking's own reservations. */
+  costLines: CostLine[];
+  /** Its part, by travellers, of the departure's reservations. */
+  sharedCostPaise: number;
+};
+export type MarginSummary = {
+  id: string;
+  code: string;
+  packageTitle: string;
+  startDate: string;
+  status: BookingStatus;
+  travellers: number;
+  travellerNames: string[];
+  /** The total without GST; for a cancelled booking, what was kept. */
+  revenuePaise: number;
+  costPaise: number;
+  marginPaise: number;
+  /** A reservation has no cost, or a night or the transport is not reserved. */
+  hasMissingCosts: boolean;
+};
+export type MonthTotals = {
+  /** The total without GST; for a cancelled booking, what was kept. */
+  revenuePaise: number;
+  costPaise: number;
+  marginPaise: number;
+  bookingCount: number;
+  /** Bookings. */
+  missingCostCount: number;
+  /** The part of `costPaise` from departures that have no sold booking. */
+  unsharedCostPaise: number;
+  /** The unpaid part of `costPaise`. */
+  owedPaise: number;
+};
+export type MonthMargin = {
+  items: MarginSummary[];
+  nextCursor: string | null;
+  totals: MonthTotals;
+};
+export type SupplierBalance = {
+  /** A hotel's or a driver's id; the nil UUID for vehicles without a driver. */
+  id: string;
+  kind: 'stay' | 'transport';
+  name: string;
+  reservationCount: number;
+  owedPaise: number;
+};
+export type UnpaidReservation = {
+  id: string;
+  bookingId: string | null;
+  departureId: string;
+  /** The lead traveller, or a departure's package. */
+  tripName: string;
+  startDate: string;
+  costPaise: number;
+  owedPaise: number;
 };
 export type AuditKind =
   'bookings' | 'money' | 'catalogue' | 'trips' | 'customers' | 'settings';

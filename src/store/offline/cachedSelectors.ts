@@ -78,13 +78,13 @@ export function selectOthersBookingKeys({
     .map(([key]) => key);
 }
 
-/** `instant` is by the server's clock. */
-export function selectReviewKeysCachedBefore(
-  { savedReviews, serverClock }: AppState,
+/** The reviews and day sheets saved before `instant`, which is by the server's clock. */
+export function selectErasableKeysCachedBefore(
+  { savedReviews, savedDaySheets, serverClock }: AppState,
   instant: string,
 ): string[] {
   const cutoffMs = Date.parse(instant) - serverClock.offsetMs;
-  return Object.entries(savedReviews)
+  return Object.entries({ ...savedReviews, ...savedDaySheets })
     .filter(([, { savedAt }]) => savedAt < cutoffMs)
     .map(([key]) => key);
 }

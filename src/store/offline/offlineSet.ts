@@ -12,6 +12,7 @@ export const CACHED_SCOPES = {
   // Reviews carry the user's own votes and bookings.
   savedReviews: { maxBytes: 300_000, isPrivate: true },
   savedAccount: { maxBytes: 1_500_000, isPrivate: true },
+  savedDaySheets: { maxBytes: 800_000, isPrivate: true },
 };
 
 export type CachedScope = keyof typeof CACHED_SCOPES;
@@ -55,6 +56,7 @@ const OFFLINE_RULES: Record<string, OfflineRule> = {
   getRewards: { scope: 'savedAccount' },
   listWalletEntries: { scope: 'savedAccount' },
   listCheckIns: { scope: 'savedAccount', argumentNames: ['dateInMonth'] },
+  getDaySheet: { scope: 'savedDaySheets', argumentNames: ['date'] },
 } satisfies Partial<Record<keyof typeof api.endpoints, OfflineRule>>;
 
 /** Returns the scope and key of a query's cached response; undefined outside the offline set. */

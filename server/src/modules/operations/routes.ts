@@ -23,9 +23,9 @@ export const operationRoutes: Route[] = [
     method: 'get',
     path: '/staff/today',
     access: 'staff',
-    tags: ['Bookings', 'Packages'],
+    tags: ['Bookings', 'Drivers', 'Hotels', 'Packages', 'Reservations'],
     response: todaySummarySchema,
-    handle: (context) => getTodaySummary(context),
+    handle: (context, { session }) => getTodaySummary(context, session),
   }),
   defineRoute({
     operationId: 'listSchedule',

@@ -69,6 +69,16 @@ export const todaySummarySchema = z
     unansweredClosureCount: z
       .int()
       .meta({ description: 'Bookings, each counted once.' }),
+    noDriverCount: z
+      .int()
+      .meta({ description: 'Trips, as `listUnreadyTrips` lists them.' }),
+    unconfirmedStayCount: z
+      .int()
+      .meta({ description: 'Trips, as `listUnreadyTrips` lists them.' }),
+    supplierOwedPaise: z
+      .int()
+      .optional()
+      .meta({ description: 'Only for a manager.' }),
     failingServices: z.array(failingServiceSchema),
     unmatchedCaptures: z.array(unmatchedCaptureSchema),
     leavingSoon: z.array(scheduledDepartureSchema),

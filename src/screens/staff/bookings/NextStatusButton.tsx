@@ -29,7 +29,23 @@ const SHORT_ACTION_LABELS: Record<StaffStatus, string> = {
   completed: 'Complete',
 };
 
-export function NextStatusButton({ booking }: { booking: Booking }): ReactNode {
+interface NextStatusButtonProps {
+  booking: Pick<
+    Booking,
+    | 'id'
+    | 'status'
+    | 'nextStage'
+    | 'startDate'
+    | 'endDate'
+    | 'packageTitle'
+    | 'travellers'
+    | 'travellerNames'
+  >;
+}
+
+export function NextStatusButton({
+  booking,
+}: NextStatusButtonProps): ReactNode {
   const today = useToday();
   const isNarrow = useIsNarrow();
   const [changeStatus] = useChangeBookingStatusMutation();

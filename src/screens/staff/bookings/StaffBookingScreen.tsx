@@ -18,6 +18,7 @@ import { api, type Booking } from '../../../services/api/generatedApi';
 import { formatDateRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { ChecklistSection } from '../checklist/ChecklistSection';
+import { MarginSection } from '../margins/MarginSection';
 import { ActivitySection } from './ActivitySection';
 import { ContactBar } from './ContactBar';
 import { CorrectionSheet } from './CorrectionSheet';
@@ -199,6 +200,7 @@ export function StaffBookingScreen({
               onCancel={() => setOpenSheet('cancellation')}
             />
             <StatementSection booking={booking} />
+            <MarginSection bookingId={bookingId} />
             <StaffTaxSection booking={booking} query={taxQuery} />
             <ActivitySection query={activity} />
           </ScrollBody>

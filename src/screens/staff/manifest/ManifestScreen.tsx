@@ -7,37 +7,16 @@ import { Header } from '../../../components/layout/Header';
 import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
-import type { PagedQuery } from '../../../hooks/queries/usePagedQuery';
-import {
-  combineQueries,
-  useQuery,
-  type Query,
-} from '../../../hooks/queries/useQuery';
+import { toSinglePageQuery } from '../../../hooks/queries/toSinglePageQuery';
+import { combineQueries, useQuery } from '../../../hooks/queries/useQuery';
 import type { ScreenProps } from '../../../routes/screenProps';
-import {
-  api,
-  type Manifest,
-  type ManifestBooking,
-} from '../../../services/api/generatedApi';
+import { api } from '../../../services/api/generatedApi';
 import { DepartureStatusSheet } from './DepartureStatusSheet';
 import { ManifestCard } from './ManifestCard';
 import { ManifestOverview } from './ManifestOverview';
 import { buildManifestText, formatDepartureDates } from './manifestText';
 import { ReservationsSection } from '../reservations/ReservationsSection';
 import { useTripReservations } from '../reservations/useTripReservations';
-
-/** A manifest arrives whole, and is shown as a list of one page. */
-function toSinglePageQuery(
-  query: Query<Manifest>,
-): PagedQuery<{ items: ManifestBooking[]; nextCursor: null }> {
-  return {
-    ...query,
-    data: query.data && { items: query.data.bookings, nextCursor: null },
-    hasMore: false,
-    nextPageFailure: undefined,
-    loadNextPage: () => undefined,
-  };
-}
 
 export function ManifestScreen({
   navigation,
@@ -94,7 +73,10 @@ export function ManifestScreen({
   return (
     <Screen header={header} footer={footer}>
       <PagedList
-        query={toSinglePageQuery({ ...query, refetch })}
+        query={toSinglePageQuery(
+          { ...query, refetch },
+          ({ bookings }) => bookings,
+        )}
         itemHeight={170}
         header={
           manifest && (

@@ -89,6 +89,12 @@ function QueueGroup({ navigation }: MoreScreenProps): ReactNode {
   return (
     <SettingsGroup title="Daily work">
       <SettingsRow
+        icon="clipboard-outline"
+        title="Day sheet"
+        subtitle="Who arrives, stays and leaves"
+        onPress={() => navigation.navigate('DaySheet')}
+      />
+      <SettingsRow
         icon="arrow-undo-outline"
         title="Refunds"
         subtitle={
@@ -138,6 +144,14 @@ function BusinessGroup({ navigation }: MoreScreenProps): ReactNode {
   const needsHelpline = operator?.helplinePhone === null;
   return (
     <SettingsGroup title="Your business">
+      {isManager && (
+        <SettingsRow
+          icon="trending-up-outline"
+          title="Margins"
+          subtitle="What trips earn, and what you owe"
+          onPress={() => navigation.navigate('Margins')}
+        />
+      )}
       {isManager && (
         <SettingsRow
           icon="business-outline"

@@ -10,8 +10,10 @@ import {
   api,
   type BookingFilter,
   type TodaySummary,
+  type TripNeed,
 } from '../../../services/api/generatedApi';
 import type { Tone } from '../../../theme/colors';
+import { TRIP_NEED_TEXTS } from '../daySheet/UnreadyTripsScreen';
 import { FAILING_SERVICE_TEXTS } from './failingServices';
 import { usePendingClosureIds } from './usePendingClosureIds';
 import { useEnquiryCounts } from '../../../hooks/queries/useEnquiryCounts';
@@ -21,6 +23,7 @@ import { useIsManager } from '../../../hooks/session/useSession';
 interface AttentionListProps {
   summary: TodaySummary;
   onOpenQueue: (filter: BookingFilter) => void;
+  onOpenUnreadyTrips: (need: TripNeed) => void;
   onOpenRefunds: () => void;
   onOpenAlerts: () => void;
   onOpenInbox: () => void;
@@ -31,6 +34,7 @@ interface AttentionListProps {
 export function AttentionList({
   summary,
   onOpenQueue,
+  onOpenUnreadyTrips,
   onOpenRefunds,
   onOpenAlerts,
   onOpenInbox,
@@ -55,6 +59,24 @@ export function AttentionList({
             onPress={onOpenAlerts}
           />
         ))}
+        {summary.noDriverCount > 0 && (
+          <CountRow
+            icon="car-outline"
+            title={TRIP_NEED_TEXTS.driver.title}
+            tone="error"
+            count={summary.noDriverCount}
+            onPress={() => onOpenUnreadyTrips('driver')}
+          />
+        )}
+        {summary.unconfirmedStayCount > 0 && (
+          <CountRow
+            icon="bed-outline"
+            title={TRIP_NEED_TEXTS.stay.title}
+            tone="warning"
+            count={summary.unconfirmedStayCount}
+            onPress={() => onOpenUnreadyTrips('stay')}
+          />
+        )}
         {isManager && summary.unmatchedCaptures.length > 0 && (
           <CountRow
             icon="help-circle-outline"

@@ -14,15 +14,19 @@ import { CollectionsChart } from './CollectionsChart';
 interface CollectionsCardProps {
   summary: TodaySummary;
   onOpenBalances: () => void;
+  onOpenSupplierBalances: () => void;
 }
 
 export function CollectionsCard({
   summary,
   onOpenBalances,
+  onOpenSupplierBalances,
 }: CollectionsCardProps): ReactNode {
   const isExtraNarrow = useIsExtraNarrow();
   const collected = formatRupees(summary.collectedPaise);
   const due = formatRupees(summary.duePaise);
+  const { supplierOwedPaise = 0 } = summary;
+  const owed = formatRupees(supplierOwedPaise);
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -49,6 +53,19 @@ export function CollectionsCard({
         </Touchable>
       </Row>
       <CollectionsChart days={summary.collectedByDay} today={summary.date} />
+      {supplierOwedPaise > 0 && (
+        <Touchable
+          aria-label={`We owe suppliers: ${owed}`}
+          onPress={onOpenSupplierBalances}
+          style={styles.owed}
+        >
+          <Text grow color="textSecondary">
+            We owe suppliers
+          </Text>
+          <Text variant="subheading">{owed}</Text>
+          <Icon name="chevron-forward" size={16} />
+        </Touchable>
+      )}
     </Card>
   );
 }
@@ -59,6 +76,13 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: 'flex-end',
     gap: 2,
+  },
+  owed: {
+    minHeight: sizes.touchTarget,
+    marginBottom: -8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
   },
   dueBelow: { width: '100%', alignItems: 'flex-start' },
 });

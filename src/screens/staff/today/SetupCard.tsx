@@ -45,7 +45,7 @@ export function SetupCard({
           Get ready to sell
         </Text>
         <Text color="textSecondary" align="center">
-          After your first booking, the money you collect shows here.
+          After your first booking, each day's arrivals show here.
         </Text>
       </Column>
       <SetupRow

@@ -12,12 +12,14 @@ import {
 import { Section } from '../../../components/layout/Section';
 import { ScheduledDepartureCard } from '../../../components/operations/ScheduledDepartureCard';
 import { combineQueries, useQuery } from '../../../hooks/queries/useQuery';
+import { useIsManager } from '../../../hooks/session/useSession';
 import { useToday } from '../../../hooks/device/useServerTime';
 import type { TabScreenProps } from '../../../routes/screenProps';
 import { api, type BookingFilter } from '../../../services/api/generatedApi';
 import { formatDate } from '../../../utils/dates';
 import { AttentionList } from './AttentionList';
 import { CollectionsCard } from './CollectionsCard';
+import { DayCard } from './DayCard';
 import { SetupCard } from './SetupCard';
 import { useTodaySummary } from './useTodaySummary';
 
@@ -31,6 +33,10 @@ export function TodayScreen({
     useTodaySummary(),
     useQuery(api.endpoints.countStaffBookings, {}),
   );
+  const daySheetQuery = useQuery(api.endpoints.getDaySheet, { date: today });
+  const isManager = useIsManager();
+  const isNewOperator = query.data?.[1].items.every(({ count }) => count === 0);
+  const hasData = Boolean(query.data ?? daySheetQuery.data);
 
   const openQueue = (filter: BookingFilter): void =>
     navigation.navigate('Bookings', { filter });
@@ -47,7 +53,7 @@ export function TodayScreen({
     <ScrollingHeader
       title="Today"
       overline={formatDate(today, 'EEEE d MMMM')}
-      overlap={query.data ? CARD_OVERLAP : 0}
+      overlap={hasData ? CARD_OVERLAP : 0}
       actions={
         <IconButton
           icon="add"
@@ -59,70 +65,113 @@ export function TodayScreen({
     />
   );
 
+  if (!hasData) {
+    return (
+      <Screen isTab header={<StatusBarBackground />}>
+        {header}
+        <QueryView query={query} skeletonHeights={[150, 210, 180]}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+
   return (
     <Screen isTab header={<StatusBarBackground />}>
-      {!query.data && header}
-      <QueryView query={query} skeletonHeights={[180, 210, 106]}>
-        {([summary, counts]) => (
-          <ScrollBody top={header} onRefresh={query.refetch}>
-            <View style={styles.overlappingCard}>
-              {counts.items.some(({ count }) => count > 0) ? (
-                <CollectionsCard
-                  summary={summary}
-                  onOpenBalances={() => openQueue('balance_due')}
-                />
-              ) : (
-                <SetupCard
-                  onAddPackage={() => navigation.navigate('PackageEditor', {})}
-                  onAddDeparture={(packageId) =>
-                    navigation.navigate('DepartureEditor', { packageId })
-                  }
-                  onEditOperator={() => navigation.navigate('OperatorDetails')}
-                  onAddBooking={openNewStaffBooking}
-                />
-              )}
-            </View>
-            <AttentionList
-              summary={summary}
-              onOpenQueue={openQueue}
-              onOpenRefunds={() => navigation.navigate('Refunds')}
-              onOpenAlerts={() => navigation.navigate('Alerts')}
-              onOpenInbox={() =>
-                navigation.navigate('Inbox', { section: 'chats' })
+      <ScrollBody
+        top={header}
+        onRefresh={combineQueries(query, daySheetQuery).refetch}
+      >
+        <View style={styles.overlappingCard}>
+          {isNewOperator ? (
+            <SetupCard
+              onAddPackage={() => navigation.navigate('PackageEditor', {})}
+              onAddDeparture={(packageId) =>
+                navigation.navigate('DepartureEditor', { packageId })
               }
-              onOpenEnquiries={() =>
-                navigation.navigate('Inbox', { section: 'enquiries' })
-              }
-              onOpenClosures={openClosures}
+              onEditOperator={() => navigation.navigate('OperatorDetails')}
+              onAddBooking={openNewStaffBooking}
             />
-            <Section
-              title="Leaving soon"
-              action={{
-                label: 'See all',
-                onPress: () => navigation.navigate('Schedule'),
-              }}
-            >
-              {summary.leavingSoon.length === 0 && (
-                <Notice
-                  icon="calendar-outline"
-                  message="Nobody leaves in the next two weeks."
+          ) : (
+            <QueryView inline query={daySheetQuery} skeletonHeights={[150]}>
+              {(daySheet) => (
+                <DayCard
+                  daySheet={daySheet}
+                  onOpen={() => navigation.navigate('DaySheet')}
                 />
               )}
-              {summary.leavingSoon.map((departure) => (
-                <ScheduledDepartureCard
-                  key={departure.id}
-                  departure={departure}
-                  onPress={() =>
-                    navigation.navigate('Manifest', {
-                      departureId: departure.id,
-                    })
+            </QueryView>
+          )}
+        </View>
+        <QueryView inline query={query} skeletonHeights={[210, 180]}>
+          {([summary]) => (
+            <>
+              <AttentionList
+                summary={summary}
+                onOpenQueue={openQueue}
+                onOpenUnreadyTrips={(need) =>
+                  navigation.navigate('UnreadyTrips', { need })
+                }
+                onOpenRefunds={() => navigation.navigate('Refunds')}
+                onOpenAlerts={() => navigation.navigate('Alerts')}
+                onOpenInbox={() =>
+                  navigation.navigate('Inbox', { section: 'chats' })
+                }
+                onOpenEnquiries={() =>
+                  navigation.navigate('Inbox', { section: 'enquiries' })
+                }
+                onOpenClosures={openClosures}
+              />
+              {!isNewOperator && (
+                <Section
+                  title="Money"
+                  action={
+                    isManager
+                      ? {
+                          label: 'Margins',
+                          onPress: () => navigation.navigate('Margins'),
+                        }
+                      : undefined
                   }
-                />
-              ))}
-            </Section>
-          </ScrollBody>
-        )}
-      </QueryView>
+                >
+                  <CollectionsCard
+                    summary={summary}
+                    onOpenBalances={() => openQueue('balance_due')}
+                    onOpenSupplierBalances={() =>
+                      navigation.navigate('SupplierBalances')
+                    }
+                  />
+                </Section>
+              )}
+              <Section
+                title="Starting soon"
+                action={{
+                  label: 'See all',
+                  onPress: () => navigation.navigate('Schedule'),
+                }}
+              >
+                {summary.leavingSoon.length === 0 && (
+                  <Notice
+                    icon="calendar-outline"
+                    message="No trip starts in the next two weeks."
+                  />
+                )}
+                {summary.leavingSoon.map((departure) => (
+                  <ScheduledDepartureCard
+                    key={departure.id}
+                    departure={departure}
+                    onPress={() =>
+                      navigation.navigate('Manifest', {
+                        departureId: departure.id,
+                      })
+                    }
+                  />
+                ))}
+              </Section>
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
     </Screen>
   );
 }

@@ -11,7 +11,9 @@ const NEXT_PROGRESS: Partial<Record<BookingStatus, StaffStatus>> = {
   on_trip: 'completed',
 };
 
-export function getNextProgress({ status }: BookingRow): StaffStatus | null {
+export function getNextProgress({
+  status,
+}: Pick<BookingRow, 'status'>): StaffStatus | null {
   return NEXT_PROGRESS[status] ?? null;
 }
 
