@@ -31,9 +31,6 @@ module.exports = {
     'src/components/{editor,media,operations}/**',
     'src/components/forms/DateRangeFields.tsx',
     'src/hooks/forms/useMediaUpload.ts',
-    // Not translated yet.
-    'src/components/{advisories,booking}/**',
-    'src/screens/{checklist,tracker,trips}/**',
   ],
   rules: {
     'no-restricted-syntax': [

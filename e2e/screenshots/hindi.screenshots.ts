@@ -5,6 +5,7 @@ import {
   findText,
   launchApp,
   openTab,
+  payAtCheckout,
   pressButton,
   signIn,
   submitSignIn,
@@ -122,4 +123,94 @@ test('the account, chat and reviews', async ({ page, scenario }) => {
     hindi('reviews.ratingMissing'),
     '31-review-editor',
   );
+});
+
+async function openPackage(page: Page, title: string) {
+  await openTab(page, hindi('common.tabExplore'));
+  await page.getByRole('searchbox').fill(title);
+  await expect(findText(page, /^[1-4] पैकेज$/)).toBeVisible();
+  await findText(page, title).last().click();
+}
+
+test('booking, payment and a split', async ({ page }) => {
+  await signIn(page, 'kamla.devi@example.com');
+  await openPackage(page, 'Sacred Srinagar');
+  await captureWithText(page, hindi('travelPackage.departures'), '40-package');
+  await findText(
+    page,
+    hindi('travelPackage.refundPolicy'),
+  ).scrollIntoViewIfNeeded();
+  await captureWithText(
+    page,
+    hindi('travelPackage.refundPolicy'),
+    '41-package-terms',
+  );
+  await pressButton(page, hindi('bookingForm.book'));
+  await captureWithText(page, /देकर बुक करें/, '42-date');
+  await pressButton(page, hindi('common.continue'));
+  await pressButton(page, hindi('common.continue'));
+  await captureWithText(page, hindi('common.nameMissing'), '43-travellers');
+  await findLabel(page, hindi('party.mobileNumber')).fill('98765 43210');
+  await findLabel(page, hindi('party.numberedTraveller', { position: 2 })).fill(
+    'राम प्रसाद',
+  );
+  await pressButton(page, hindi('common.continue'));
+  await captureWithText(page, hindi('payment.payWith'), '44-review');
+  await payAtCheckout(page, /^(पूरे )?₹[\d,]+ (एडवांस )?दें$/, 'Fail');
+  await captureWithText(
+    page,
+    hindi('payment.failedTitle'),
+    '45-payment-failed',
+  );
+  await goBack(page);
+  await captureWithText(page, hindi('tracker.payAdvance'), '46-hold');
+  await pressButton(page, hindi('tracker.payAdvance'));
+  await page.getByRole('radio', { name: hindi('payment.split') }).click();
+  await pressButton(page, /^₹[\d,]+ बाँटें$/);
+  await findLabel(page, hindi('split.friendMobile', { index: 1 })).fill(
+    '98765 43211',
+  );
+  await captureWithText(page, hindi('split.payerCount'), '47-split-form');
+  await pressButton(page, hindi('split.createLinks'));
+  await captureWithText(page, hindi('split.collected'), '48-split-progress');
+});
+
+test('a private trip and an enquiry', async ({ page }) => {
+  await signIn(page);
+  await openPackage(page, 'Winter in Kashmir');
+  await captureWithText(
+    page,
+    hindi('travelPackage.whereYouStay'),
+    '50-private-trip',
+  );
+  await pressButton(page, hindi('bookingForm.book'));
+  await captureWithText(page, hindi('party.adults'), '51-calendar');
+  await goBack(page);
+  await findButton(page, /^पूछें या/)
+    .first()
+    .click();
+  await captureWithText(page, hindi('enquiry.send'), '52-enquiry');
+  await page.goto(`/claim/${'a'.repeat(43)}`);
+  await captureWithText(page, hindi('claim.title'), '53-claim');
+});
+
+test('a booked trip', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, hindi('common.tabTrips'));
+  await captureWithText(page, hindi('trips.upcoming'), '60-trips');
+  await findText(page, 'Dal Lake Romance').last().click();
+  await captureWithText(page, hindi('tracker.live'), '61-tracker');
+  await pressButton(page, matchPrefix(hindi('tracker.tripPass')));
+  await captureWithText(page, hindi('voucher.saved'), '62-pass');
+  await goBack(page);
+  await pressButton(page, matchPrefix(hindi('tracker.getReady')));
+  await captureWithText(page, hindi('checklist.privacyNote'), '63-checklist');
+  await goBack(page);
+  await pressButton(page, hindi('tracker.payBalance'));
+  await captureWithText(page, hindi('payment.payWith'), '64-balance');
+  await goBack(page);
+  await pressButton(page, hindi('tracker.cancelBooking'));
+  await captureWithText(page, 'अब तक जमा', '65-cancellation');
+  await pressButton(page, 'हाँ, बुकिंग रद्द करें');
+  await captureWithText(page, 'मंज़ूरी बाकी', '66-refund');
 });

@@ -48,7 +48,7 @@ test('the page follows Accept-Language', async () => {
     .get(page.path)
     .set('Accept-Language', 'hi');
 
-  expect(text).toContain('₹6,100 में बुक करें');
+  expect(text).toContain('₹6,100 देकर बुक करें');
 });
 
 test("staff's text is escaped", async () => {

@@ -3,7 +3,6 @@ import type { Resource } from '../../../server/src/shared/locales';
 export const common = {
   en: {
     back: 'Back',
-    cancel: 'Cancel',
     close: 'Close',
     continue: 'Continue',
     done: 'Done',
@@ -61,7 +60,6 @@ export const common = {
   },
   hi: {
     back: 'वापस',
-    cancel: 'रद्द करें',
     close: 'बंद करें',
     continue: 'आगे बढ़ें',
     done: 'हो गया',

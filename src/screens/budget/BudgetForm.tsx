@@ -68,12 +68,12 @@ export function BudgetForm({
           onBlur={() => budgetPaise && setAmount(budgetPaise)}
           style={styles.amount}
         />
-        {/* The Hindi labels are too long for one row. */}
+
         <Row
           wrap
-          gap={isHindi ? 6 : 0}
-          justify={isHindi ? undefined : 'space-between'}
-          style={styles.presets}
+          gap={0}
+          justify="space-between"
+          style={[styles.presets, isHindi && styles.wrappedPresets]}
         >
           {listPresets().map(({ label, amountPaise }) => (
             <Chip
@@ -105,6 +105,8 @@ const styles = StyleSheet.create({
   header: { marginTop: -16, marginHorizontal: -spacing.screen },
   card: { marginTop: -CARD_OVERLAP },
   presets: { columnGap: 2, marginVertical: -4 },
+  // The Hindi labels are too long for one row.
+  wrappedPresets: { justifyContent: 'flex-start', columnGap: 8 },
   amount: {
     paddingVertical: 8,
     fontFamily: typography.hero.fontFamily,

@@ -19,7 +19,7 @@ export const advisories = {
     closureEditedTitle: '{{destination}} बंद होने पर नया अपडेट',
     noticeTitle: '{{destination}} के लिए यात्रा अपडेट',
     noticeEditedTitle: '{{destination}} के लिए नया यात्रा अपडेट',
-    reopenedTitle: 'अब आपकी यात्रा पर बंदी का असर नहीं है',
+    reopenedTitle: 'जगह बंद होने का असर अब आपकी यात्रा पर नहीं है',
     substitutionTitle: 'आपकी यात्रा के दिन {{day}} का प्लान बदल गया है',
     substitutionBody: 'उस दिन {{destination}} बंद है। नया प्लान: {{plan}}',
   },

@@ -124,7 +124,7 @@ export const quotations = {
       'भुगतान के लिए हम आपकी बुकिंग {{minutes}} मिनट तक रोककर रखते हैं। बुक करके आप हमारी शर्तें मानते हैं।',
     readTerms: 'शर्तें पढ़ें',
     reserve: 'यह विकल्प बुक करें',
-    reserveWith: '{{amount}} में बुक करें',
+    reserveWith: '{{amount}} देकर बुक करें',
     askOnWhatsApp: 'WhatsApp पर पूछें',
     contactUs: 'हमसे संपर्क करें',
     changed:
