@@ -247,6 +247,11 @@ main {
   background: var(--surface);
 }
 
+/* The bar's button would pass for the form's, and cover a field above the keyboard. */
+main:has(.enquiry-form:focus-within) .action-bar {
+  position: static;
+}
+
 @media (max-width: 899.9px) {
   .wide-only {
     display: none !important;

@@ -135,3 +135,31 @@ test("undoing a claim removes the claimant's review", async () => {
     ratingCount: 0,
   });
 });
+
+async function setUpErasedClaimant() {
+  const fixture = await setUpClaimedBooking();
+  const { server, traveller, page } = fixture;
+  await payOnPage(server, page);
+  await readBody(traveller.delete('/me'));
+  await server.advanceClockTo('2027-03-16T00:00:00Z');
+  return fixture;
+}
+
+test("an erased claimant's booking cannot be claimed with the old link", async () => {
+  const { server, page } = await setUpErasedClaimant();
+
+  await requestClaim(await server.signIn('kabir@example.com'), page).expect(
+    409,
+  );
+});
+
+test("undoing an erased account's claim keeps the customer's phone after the trip", async () => {
+  const { server, staff, booking } = await setUpErasedClaimant();
+
+  await fetchPageLink(staff, booking, { replace: true });
+  await server.advanceClockTo('2027-09-01T00:00:00Z');
+
+  expect(await fetchBooking(await server.signInStaff(), booking)).toMatchObject(
+    { leadPhone: '+919876543210' },
+  );
+});

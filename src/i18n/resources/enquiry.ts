@@ -3,7 +3,7 @@ import type { Resource } from '../../../server/src/shared/locales';
 export const enquiry = {
   en: {
     title: 'Ask or customise',
-    subtitle: 'We reply with a price, free of charge',
+    subtitle: 'Get a free quotation',
     planForMe: 'Ask us to plan a trip',
     searchMessage: "I'm looking for: {{search}}",
     budgetMessage: 'My budget is {{amount}} in all.',
@@ -25,7 +25,7 @@ export const enquiry = {
   },
   hi: {
     title: 'पूछें या बदलवाएँ',
-    subtitle: 'हम कीमत बताएँगे, कोई शुल्क नहीं',
+    subtitle: 'मुफ़्त कोटेशन पाएँ',
     planForMe: 'हमसे यात्रा प्लान करवाएँ',
     searchMessage: 'मुझे चाहिए: {{search}}',
     budgetMessage: 'मेरा कुल बजट {{amount}} है।',

@@ -28,6 +28,8 @@ import { formatPhone, formatTypedPhone } from '../../utils/phoneNumbers';
 import { joinDetails } from '../../utils/text';
 import { formatDestinationNames } from '../../utils/destinations';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function EnquiryScreen(props: ScreenProps<'Enquiry'>): ReactNode {
   const isSignedIn = useIsSignedIn();
   const [sentPhone, setSentPhone] = useState<string>();
@@ -35,7 +37,7 @@ export function EnquiryScreen(props: ScreenProps<'Enquiry'>): ReactNode {
     return <EnquiryForm {...props} onSent={setSentPhone} />;
 
   const { goBack } = props.navigation;
-  const phone = formatTypedPhone(sentPhone);
+  const phone = formatTypedPhone(sentPhone).replace(/ /g, NO_BREAK_SPACE);
   return (
     <Screen header={<Header title={t('enquiry.title')} onBack={goBack} />}>
       <EmptyState

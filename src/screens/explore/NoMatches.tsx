@@ -94,8 +94,13 @@ export function NoMatches({
           <Text color="textSecondary">{t('explore.offlineNote')}</Text>
         )}
       </Column>
+      <Button
+        compact
+        label={t('enquiry.planForMe')}
+        variant="tonal"
+        onPress={onAsk}
+      />
       <TextButton {...clearAction} />
-      <TextButton label={t('enquiry.planForMe')} onPress={onAsk} />
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import {
   type LocalizedText,
 } from '../../i18n/i18n.ts';
 import { getStatusLabel, isClosed } from '../../shared/bookingStatuses.ts';
+import { translateDestinationText } from '../../shared/destinationText.ts';
 import type { Locale } from '../../shared/locales.ts';
 import { getMethodLabel } from '../../shared/paymentMethods.ts';
 import { listStatementRows } from '../../shared/statementRows.ts';
@@ -34,6 +35,21 @@ export interface PageRequest {
   partError?: LocalizedText;
 }
 
+interface DocumentRow {
+  icon: string;
+  label: string;
+  text: string;
+  url: string;
+}
+
+const ROW_ICONS: Record<TripRow['kind'], string> = {
+  arrival: 'airplane-outline',
+  pickup: 'location-outline',
+  transport: 'car-outline',
+  stay: 'bed-outline',
+  party: 'people-outline',
+};
+
 const TAX_DOCUMENT_KEYS = {
   receipt_voucher: 'bookingPage.receiptVoucher',
   refund_voucher: 'bookingPage.refundVoucher',
@@ -46,7 +62,7 @@ async function listDocumentRows(
   { pool }: Context,
   { token, booking, voucher }: PageData,
   locale: Locale,
-): Promise<(TripRow & { url: string })[]> {
+): Promise<DocumentRow[]> {
   const t = getTranslator(locale);
   const path = `/booking/${token}`;
   const { items } = await readTaxOverview(pool, booking.id);
@@ -66,7 +82,7 @@ async function listDocumentRows(
     ...items.map(({ id, kind, number, issuedOn }) => ({
       icon: 'document-text-outline',
       label: t(TAX_DOCUMENT_KEYS[kind]),
-      text: `${number} · ${formatCalendarDate(issuedOn, locale)}`,
+      text: `${number}\n${formatCalendarDate(issuedOn, locale)}`,
       url: `${path}/tax-documents/${id}`,
     })),
   ]);
@@ -123,9 +139,18 @@ export async function renderBookingPage(
     errorMessage: renderText(request.errorMessage ?? '', locale),
     partText: request.partText ?? '',
     partError: renderText(request.partError ?? '', locale),
-    advisories: voucher?.advisories,
+    advisories: voucher?.advisories.map((advisory) => ({
+      ...advisory,
+      destinationName: translateDestinationText(
+        advisory.destinationName,
+        locale,
+      ),
+    })),
     notes: compact([voucher?.note, voucher?.earlierNote]),
-    tripRows: listTripRows(data, locale),
+    tripRows: listTripRows(data, locale).map((tripRow) => ({
+      ...tripRow,
+      icon: ROW_ICONS[tripRow.kind],
+    })),
     documentRows: await listDocumentRows(context, data, locale),
     claimLink:
       row.userId === null &&

@@ -2,11 +2,7 @@ import { compact } from 'es-toolkit';
 import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { FileDownload } from '../../http/fileDownload.ts';
-import {
-  formatDateRange,
-  formatIndiaTime,
-  formatTimeOfDay,
-} from '../../utils/calendarDates.ts';
+import { formatDateRange, formatIndiaTime } from '../../utils/calendarDates.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
 import { getOperator } from '../operator/queries.ts';
 import {
@@ -17,31 +13,32 @@ import type { DetailRow } from '../receipts/pdfContent.ts';
 import { renderPdf } from '../receipts/renderPdf.ts';
 import type { VoucherContent } from '../vouchers/schemas.ts';
 import type { PageData } from './readPageData.ts';
+import { listTripRows, type TripRow } from './tripRows.ts';
+
+const ROW_HEADINGS: Record<TripRow['kind'], string> = {
+  arrival: 'Arrival',
+  pickup: 'Meeting',
+  transport: 'Transport',
+  stay: 'Stay',
+  party: 'Party',
+};
 
 function joinLines(lines: (string | null | undefined)[]): string {
   return compact(lines).join('\n');
 }
 
-function listDetails(voucher: VoucherContent): DetailRow[] {
-  const { pickup, driver } = voucher;
+function listDetails(
+  voucher: VoucherContent,
+  tripRows: TripRow[],
+): DetailRow[] {
   return [
     {
       label: 'Dates',
       text: formatDateRange(voucher.startDate, voucher.endDate),
     },
-    { label: 'Travellers', text: voucher.travellerNames.join(', ') },
-    {
-      label: 'Pickup',
-      text: pickup ? `${formatTimeOfDay(pickup.time)}, ${pickup.location}` : '',
-    },
-    {
-      label: 'Driver',
-      text: driver ? `${driver.name}, ${formatPhone(driver.phone)}` : '',
-    },
-    { label: 'Vehicle', text: voucher.vehicle ?? '' },
-    ...voucher.stays.map(({ name, address, phone }) => ({
-      label: 'Stay',
-      text: joinLines([name, address, phone && formatPhone(phone)]),
+    ...tripRows.map(({ kind, label, text, phone }) => ({
+      label: ROW_HEADINGS[kind],
+      text: joinLines([label, text, phone && formatPhone(phone)]),
     })),
     {
       label: 'From us',
@@ -61,8 +58,9 @@ function listDetails(voucher: VoucherContent): DetailRow[] {
 /** The caller has consumed `pdfLimiter`. */
 export async function renderTripPassPdf(
   { pool, clock }: Context,
-  { booking, voucher }: PageData,
+  data: PageData,
 ): Promise<FileDownload> {
+  const { booking, voucher } = data;
   if (!voucher) throw new NotFoundError('notFound.voucher');
   const operator = await getOperator(pool);
   const content = await renderPdf({
@@ -75,7 +73,7 @@ export async function renderTripPassPdf(
     issuerName: operator.name,
     issuerDetails: listOperatorDetails(operator),
     heading: booking.packageTitle,
-    details: listDetails(voucher),
+    details: listDetails(voucher, listTripRows(data, 'en')),
     sections: [],
     subtotals: [{ label: 'Paid', amountPaise: booking.paidPaise }],
     total: { label: getBalanceLabel(booking), amountPaise: booking.duePaise },

@@ -39,7 +39,7 @@ export function TripPageRow({ booking }: { booking: Booking }): ReactNode {
           subtitle={
             isSubmitting
               ? 'Preparing…'
-              : 'Payment, trip pass and receipts, without the app'
+              : 'Payment and trip pass, without the app'
           }
           disabled={!isOnline}
           onPress={submit}
