@@ -145,7 +145,8 @@ test('an advance of 10% with the rest on arrival gives a trip pass', async ({
     findLabel(travellerPage, 'Due on arrival: ₹31,500'),
   ).toBeVisible();
   await expect(findText(travellerPage, 'Balance due on arrival')).toBeVisible();
-  await expect(findText(travellerPage, 'Trip pass')).toBeVisible();
+  await findText(travellerPage, 'Trip pass').click();
+  await expect(findText(travellerPage, '₹31,500 due on arrival')).toBeVisible();
 });
 
 test('a balance over the UPI limit is paid in two parts, which share one cashback', async ({

@@ -21,6 +21,7 @@ import { dropNextResponse } from '../support/network';
 import { recordCashPayment } from '../support/staffBookingActions';
 import { captureLargeText, captureScreen } from './capture';
 import { STAFF_EMAIL } from '../support/scenario';
+import { hindi, matchPrefix } from '../support/hindi';
 
 async function captureWithText(
   page: Page,
@@ -147,5 +148,47 @@ test.describe('with the demo data', () => {
     );
     await pressButton(page, 'Save and tell Sourav');
     await captureWithText(page, '24-message', 'The change is saved');
+  });
+});
+
+test.describe('in Hindi', () => {
+  test.use({ locale: 'hi-IN' });
+
+  test('the tracker and its payment', async ({ page, scenario }) => {
+    const booking = await createSoldBooking(scenario, {
+      packageFields: TIERED_PACKAGE,
+      travellerNames: FOUR_NAMES,
+      paymentCount: 1,
+    });
+    await scenario.staff.post(`/staff/bookings/${booking.id}/changes`, {
+      reason: 'कबीर की परीक्षा है',
+      travellerNames: FOUR_NAMES.slice(0, 3),
+    });
+    await signIn(page);
+    await openTab(page, hindi('common.tabTrips'));
+    await findText(page, 'Dal Lake Romance').click();
+    await captureWithText(page, '30-hindi-tracker', hindi('bookingMoney.paid'));
+    await captureWithText(
+      page,
+      '31-hindi-statement',
+      hindi('tracker.cancelBooking'),
+    );
+    await pressButton(page, hindi('tracker.cancelBooking'));
+    await captureWithText(
+      page,
+      '32-hindi-cancel',
+      hindi('cancellation.paidSoFar'),
+    );
+    await pressButton(page, hindi('cancellation.keep'));
+    await pressButton(page, matchPrefix(hindi('tripDetails.addExtra')));
+    await page.getByRole('checkbox', { name: /Gondola/ }).click();
+    await captureWithText(
+      page,
+      '33-hindi-extra',
+      hindi('tripDetails.newTotal'),
+    );
+    await pressButton(page, hindi('common.close'));
+    await pressButton(page, hindi('tracker.payBalance'));
+    await captureWithText(page, '34-hindi-payment', hindi('payment.payPart'));
   });
 });

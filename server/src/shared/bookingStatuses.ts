@@ -28,7 +28,7 @@ export const STATUS_LABELS: Record<BookingStatus, string> = {
 const HINDI_STATUS_LABELS: Record<BookingStatus, string> = {
   pending_payment: 'सीटें होल्ड पर',
   advance_paid: 'एडवांस जमा',
-  fully_paid: 'पूरा भुगतान हुआ',
+  fully_paid: 'पूरा भुगतान',
   confirmed: 'कन्फ़र्म',
   on_trip: 'यात्रा जारी',
   completed: 'पूरी हुई',

@@ -12,6 +12,7 @@ import {
 import { formatRupees } from '../../utils/money';
 import { formatPhone } from '../../utils/phoneNumbers';
 import { joinDetails } from '../../utils/text';
+import { isDueOnArrival } from '../../../server/src/shared/paymentTerms';
 
 export const MAX_INLINE_NAME_COUNT = 3;
 
@@ -106,20 +107,21 @@ export function listVoucherNotes({
   return compact([note, earlierNote]);
 }
 
+function describePayment(voucher: Voucher): string {
+  if (voucher.duePaise === 0) return t('voucher.fullyPaid');
+  const amount = formatRupees(voucher.duePaise);
+  return isDueOnArrival(voucher)
+    ? t('voucher.dueOnArrival', { amount })
+    : t('voucher.dueBy', { amount, date: formatDate(voucher.balanceDueDate) });
+}
+
 export function listVoucherFields(
   voucher: Voucher,
 ): { label: string; value: string }[] {
-  const { startDate, endDate, duePaise, balanceDueDate, travellerNames } =
-    voucher;
+  const { startDate, endDate, travellerNames } = voucher;
   const nameSeparator =
     travellerNames.length > MAX_INLINE_NAME_COUNT ? '\n' : ', ';
-  const payment =
-    duePaise === 0
-      ? t('voucher.fullyPaid')
-      : t('voucher.dueBy', {
-          amount: formatRupees(duePaise),
-          date: formatDate(balanceDueDate),
-        });
+  const payment = describePayment(voucher);
   return [
     { label: t('voucher.booking'), value: voucher.code },
     {
