@@ -24,7 +24,6 @@ export const BACKGROUND_ROUTES = {
     items: [],
     completedCount: 0,
   }),
-  'GET /categories': EMPTY_PAGE,
   'GET /bookings/{id}/change-options': buildChangeOptions(),
   'GET /categories': EMPTY_PAGE,
   'GET /chat': { unreadCount: 0, lastSequenceNumber: 0 },
