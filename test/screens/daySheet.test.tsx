@@ -17,6 +17,10 @@ import {
   restartApp,
   setOnline,
 } from '../support/renderApp';
+import {
+  buildTransport,
+  buildTripReservations,
+} from '../support/reservationBuilders';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -68,7 +72,7 @@ describe('a party', () => {
     ['No stay', { stays: [], flags: ['no_stay'] }],
     ['Closure', { flags: ['closure'] }],
     ['Requested', { stays: [buildDaySheetStay({ status: 'requested' })] }],
-    ['Outdated', { stays: [buildDaySheetStay({ isOutdated: true })] }],
+    ['Check this', { stays: [buildDaySheetStay({ isOutdated: true })] }],
     ['Check reservations', { flags: ['outdated_reservation'] }],
     [
       'Also on another trip',
@@ -97,8 +101,36 @@ describe('a party', () => {
     expect(openURL).toHaveBeenCalledWith('tel:+911942501234');
   });
 
-  test("shares its driver's duty", async () => {
+  test("shares its driver's whole duty", async () => {
+    const { services } = await renderDaySheet(
+      {},
+      {
+        'GET /staff/bookings/booking-1/reservations': buildTripReservations({
+          reservations: [buildTransport()],
+        }),
+      },
+    );
+
+    await pressControl('Send duty to Imran Lone');
+
+    expect(services.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/^Duty: 10–13 Apr 2027/),
+    );
+  });
+
+  test('shares no duty with a driver who has just been replaced', async () => {
     const { services } = await renderDaySheet();
+
+    await pressControl('Send duty to Imran Lone');
+
+    expect(services.shareText).not.toHaveBeenCalled();
+  });
+
+  test("shares the day's duty when the server cannot be reached", async () => {
+    const { services } = await renderDaySheet(
+      {},
+      { 'GET /staff/bookings/booking-1/reservations': dropRequest },
+    );
 
     await pressControl('Send duty to Imran Lone');
 

@@ -18,6 +18,7 @@ export function buildDaySheetDriver(overrides = {}) {
     status: 'confirmed',
     isOutdated: false,
     vehicle: 'Ertiga',
+    isShared: false,
     hasOverlap: false,
     ...overrides,
   };

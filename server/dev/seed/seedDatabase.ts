@@ -4,6 +4,7 @@ import { signInDemoStaff } from './demoUsers.ts';
 import { seedBookings } from './seedBookings.ts';
 import { seedCatalogue } from './seedCatalogue.ts';
 import { seedChats } from './seedChats.ts';
+import { seedDaySheet } from './seedDaySheet.ts';
 import { seedDeals } from './seedDeals.ts';
 import { seedOperator } from './seedOperator.ts';
 import { seedStaffBookings } from './seedStaffBookings.ts';
@@ -35,6 +36,7 @@ export async function seedEmptyDatabase(
   await seedReviews(context, catalogue);
   await seedChats(context, catalogue);
   await seedTrips(context, catalogue);
+  await seedDaySheet(context, catalogue);
   await seedEnquiries(context, catalogue);
   await seedQuotations(context, catalogue);
   await seedDeals(context, catalogue);

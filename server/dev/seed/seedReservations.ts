@@ -99,7 +99,7 @@ function listTrips(context: Context): Promise<(TripKey & { title: string })[]> {
   );
 }
 
-async function seedCosts(
+export async function seedCosts(
   context: Context,
   staff: Session,
   { reservations }: TripReservations,

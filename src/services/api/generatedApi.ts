@@ -5416,6 +5416,8 @@ export type DaySheetDriver = {
   status: 'to_request' | 'requested' | 'confirmed';
   isOutdated: boolean;
   vehicle: string | null;
+  /** Reserved for the whole departure. */
+  isShared: boolean;
   /** The driver has another trip at the same time. */
   hasOverlap: boolean;
 };

@@ -35,12 +35,9 @@ import {
   filterParties,
   type PartyFilter,
 } from './DaySheetFilters';
-import {
-  buildDayDutyText,
-  buildDaySheetText,
-  PHASE_LABELS,
-} from './daySheetText';
+import { buildDaySheetText, PHASE_LABELS } from './daySheetText';
 import { DayStrip } from './DayStrip';
+import { useSendDuty } from './useSendDuty';
 
 const MIN_FILTERED_PARTY_COUNT = 5;
 
@@ -56,6 +53,7 @@ export function DaySheetScreen({
   const [payingBooking, setPayingBooking] = useState<Booking>();
   const query = useQuery(api.endpoints.getDaySheet, { date });
   const { shareMessage } = useExternalLinks();
+  const sendDuty = useSendDuty();
 
   const daySheet = query.data;
   const parties = daySheet?.parties ?? [];
@@ -135,7 +133,7 @@ export function DaySheetScreen({
                 navigation.navigate('Reservations', { bookingId: party.id })
               }
               onSendDuty={(driver) =>
-                daySheet && shareMessage(buildDayDutyText(daySheet, driver))
+                daySheet && sendDuty(daySheet, party, driver)
               }
               onRecordPayment={setPayingBooking}
             />

@@ -15,22 +15,17 @@ import type {
 import type { ColorName } from '../../../theme/colors';
 import { sizes } from '../../../theme/metrics';
 import { getLeadName } from '../../../components/operations/bookingLabels';
+import { STATUS_BADGES } from '../reservations/reservationText';
 import { describeDriver, describeStay } from './daySheetText';
 
 export type DaySheetReservation = DaySheetStay | DaySheetDriver;
-
-const STATUS_BADGES: Record<DaySheetStay['status'], BadgeProps> = {
-  to_request: { label: 'To request', tone: 'error' },
-  requested: { label: 'Requested', tone: 'warning' },
-  confirmed: { label: 'Confirmed', tone: 'success' },
-};
 
 export function getReservationBadge({
   status,
   isOutdated,
 }: DaySheetReservation): BadgeProps {
   return isOutdated
-    ? { label: 'Outdated', tone: 'error' }
+    ? { label: 'Check this', tone: 'error' }
     : STATUS_BADGES[status];
 }
 

@@ -57,7 +57,7 @@ export function SupplierSheet({
         <Text>No phone number is saved.</Text>
       )}
       <Button
-        label="Open stays and driver"
+        label="Open hotels and driver"
         variant="tonal"
         needsNetwork
         onPress={() => {

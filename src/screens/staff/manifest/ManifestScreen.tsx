@@ -6,7 +6,6 @@ import { FailureNotice } from '../../../components/feedback/Notice';
 import { Header } from '../../../components/layout/Header';
 import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
-import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import { toSinglePageQuery } from '../../../hooks/queries/toSinglePageQuery';
 import { combineQueries, useQuery } from '../../../hooks/queries/useQuery';
 import type { ScreenProps } from '../../../routes/screenProps';
@@ -14,7 +13,8 @@ import { api } from '../../../services/api/generatedApi';
 import { DepartureStatusSheet } from './DepartureStatusSheet';
 import { ManifestCard } from './ManifestCard';
 import { ManifestOverview } from './ManifestOverview';
-import { buildManifestText, formatDepartureDates } from './manifestText';
+import { formatDepartureDates } from './manifestText';
+import { ShareManifestSheet } from './ShareManifestSheet';
 import { ReservationsSection } from '../reservations/ReservationsSection';
 import { useTripReservations } from '../reservations/useTripReservations';
 
@@ -27,7 +27,7 @@ export function ManifestScreen({
   const readiness = useQuery(api.endpoints.listDepartureReadiness, {
     id: departureId,
   });
-  const { shareMessage } = useExternalLinks();
+  const [isSharing, setIsSharing] = useState(false);
   const [isChangingStatus, setIsChangingStatus] = useState(false);
 
   const manifest = query.data;
@@ -56,7 +56,7 @@ export function ManifestScreen({
             label="Share manifest"
             variant="header"
             disabled={manifest.bookings.length === 0}
-            onPress={() => shareMessage(buildManifestText(manifest))}
+            onPress={() => setIsSharing(true)}
           />
         )
       }
@@ -135,6 +135,12 @@ export function ManifestScreen({
           />
         }
       />
+      {manifest && isSharing && (
+        <ShareManifestSheet
+          manifest={manifest}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
       {manifest && isChangingStatus && (
         <DepartureStatusSheet
           manifest={manifest}

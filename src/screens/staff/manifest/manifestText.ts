@@ -1,13 +1,13 @@
-import { STATUS_LABELS } from '../../../components/booking/bookingStatus';
 import type {
   Manifest,
   ManifestBooking,
   ScheduledDeparture,
+  TripReservations,
 } from '../../../services/api/generatedApi';
 import { formatDateRange } from '../../../utils/dates';
 import { formatRupees } from '../../../utils/money';
-import { formatPhone } from '../../../utils/phoneNumbers';
 import { formatCount, joinDetails } from '../../../utils/text';
+import { buildTripDutyText } from '../reservations/reservationText';
 
 export function formatDepartureDates({
   startDate,
@@ -30,28 +30,29 @@ export function describeAmountDue(duePaise: number): string {
   return duePaise > 0 ? `${formatRupees(duePaise)} due` : 'Nothing due';
 }
 
-/** Plain text for a driver or a hotel, one paragraph for each booking. */
-export function buildManifestText({
+/** One line for each booking, without a phone or an amount. */
+export function buildTravellerListText({
   departure,
   bookings,
   travellerCount,
-  duePaise,
 }: Manifest): string {
-  const heading = [
+  return [
     joinDetails(departure.packageTitle, formatDepartureDates(departure)),
-    joinDetails(
-      formatCount(travellerCount, 'traveller'),
-      describeAmountDue(duePaise),
+    formatCount(travellerCount, 'traveller'),
+    '',
+    ...bookings.map(
+      (booking, index) =>
+        `${index + 1}. ${listTravellerLabels(booking).join(', ')}`,
     ),
-  ];
-  const paragraphs = bookings.map((booking, index) => [
-    `${index + 1}. ${listTravellerLabels(booking).join(', ')}`,
-    formatPhone(booking.leadPhone),
-    joinDetails(
-      booking.code,
-      STATUS_LABELS[booking.status],
-      describeAmountDue(booking.duePaise),
-    ),
-  ]);
-  return [heading, ...paragraphs].map((lines) => lines.join('\n')).join('\n\n');
+  ].join('\n');
+}
+
+/** The duty for all of the trip's days, also before a driver is chosen. */
+export function buildManifestDutyText(trip: TripReservations): string {
+  return buildTripDutyText(trip, {
+    startDate: trip.startDate,
+    endDate: trip.endDate,
+    vehicle: null,
+    departureId: trip.bookingId ? null : trip.departureId,
+  });
 }

@@ -14,6 +14,7 @@ import {
   buildCancellationText,
   buildDutyText,
   buildRoomRequestText,
+  type Duty,
 } from './supplierMessages';
 
 export const STATUS_BADGES: Record<
@@ -80,7 +81,10 @@ export function describeReservation(reservation: Reservation): string {
   );
 }
 
-export function describeCost({ cost, status }: Reservation): string | undefined {
+export function describeCost({
+  cost,
+  status,
+}: Reservation): string | undefined {
   if (!cost) return undefined;
   const { costPaise, paidPaise } = cost;
   const paid = paidPaise > 0 && `${formatRupees(paidPaise)} paid`;
@@ -118,6 +122,20 @@ export function buildSupplierText(
     const roomCount = reservation.roomCount ?? trip.roomCount;
     return buildProposalText(trip, { hotel, startDate, endDate, roomCount });
   }
+  return buildTripDutyText(trip, { startDate, endDate, vehicle, departureId });
+}
+
+/** With a `departureId`, it leaves out the parties that have their own driver. */
+export function buildTripDutyText(
+  trip: TripReservations,
+  {
+    startDate,
+    endDate,
+    vehicle,
+    departureId,
+  }: Pick<Duty, 'startDate' | 'endDate' | 'vehicle'> &
+    Pick<Reservation, 'departureId'>,
+): string {
   return buildDutyText({
     ...trip,
     startDate,

@@ -78,7 +78,10 @@ export function buildParty(
       ...stay,
       roomCount: stay.bookingId ? stay.roomCount : row.roomCount,
     })),
-    drivers,
+    drivers: drivers.map((driver) => ({
+      ...driver,
+      isShared: driver.departureId !== null,
+    })),
     flags:
       row.status === 'completed'
         ? []

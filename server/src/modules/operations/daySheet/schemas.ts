@@ -21,6 +21,9 @@ const daySheetDriverSchema = z
   .object({
     ...reservationFields,
     vehicle: z.string().nullable(),
+    isShared: z
+      .boolean()
+      .meta({ description: 'Reserved for the whole departure.' }),
     hasOverlap: z
       .boolean()
       .meta({ description: 'The driver has another trip at the same time.' }),
