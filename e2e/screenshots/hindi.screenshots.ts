@@ -125,16 +125,16 @@ test('the account, chat and reviews', async ({ page, scenario }) => {
   );
 });
 
-async function openPackage(page: Page, title: string) {
-  await openTab(page, hindi('common.tabExplore'));
-  await page.getByRole('searchbox').fill(title);
-  await expect(findText(page, /^[1-4] पैकेज$/)).toBeVisible();
-  await findText(page, title).last().click();
+async function openPackage(page: Page, scenario, title: string) {
+  const { items } = await scenario.guest.get(
+    `/packages?search=${encodeURIComponent(title)}`,
+  );
+  await page.goto(`/packages/${items.find((item) => item.title === title).id}`);
 }
 
-test('booking, payment and a split', async ({ page }) => {
+test('booking, payment and a split', async ({ page, scenario }) => {
   await signIn(page, 'kamla.devi@example.com');
-  await openPackage(page, 'Sacred Srinagar');
+  await openPackage(page, scenario, 'Sacred Srinagar');
   await captureWithText(page, hindi('travelPackage.departures'), '40-package');
   await findText(
     page,
@@ -175,9 +175,9 @@ test('booking, payment and a split', async ({ page }) => {
   await captureWithText(page, hindi('split.collected'), '48-split-progress');
 });
 
-test('a private trip and an enquiry', async ({ page }) => {
+test('a private trip and an enquiry', async ({ page, scenario }) => {
   await signIn(page);
-  await openPackage(page, 'Winter in Kashmir');
+  await openPackage(page, scenario, 'Winter in Kashmir');
   await captureWithText(
     page,
     hindi('travelPackage.whereYouStay'),

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { STATE_NAMES } from '../../../server/src/shared/gstStates';
 import { isBuyerAddressNeeded } from '../../../server/src/shared/taxDocuments';
 import { t } from '../../i18n/i18n';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../controls/ListRow';
 import type { Billing } from '../../services/api/generatedApi';
+import { getStateNames } from './stateNames';
 
 interface BillingRowProps {
   billing: Billing | null;
@@ -21,7 +21,7 @@ export function isAddressMissing(
 
 function describeBilling(billing: Billing | null): string {
   if (!billing) return t('tax.addBillingHint');
-  return joinDetails(billing.gstin, STATE_NAMES[billing.stateCode]);
+  return joinDetails(billing.gstin, getStateNames()[billing.stateCode]);
 }
 
 /** A row of a RowGroup, which names the buyer or offers to add one. */

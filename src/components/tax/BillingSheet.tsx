@@ -5,7 +5,6 @@ import {
   isValidGstin,
   normalizeGstin,
 } from '../../../server/src/shared/gstin';
-import { STATE_NAMES } from '../../../server/src/shared/gstStates';
 import {
   isBuyerAddressNeeded,
   MAX_ADDRESS_LENGTH,
@@ -24,6 +23,7 @@ import { SheetProps, Sheet } from '../layout/Sheet';
 import { ChipOptions } from '../operations/ChipOptions';
 import { StateField } from './StateField';
 import type { Billing } from '../../services/api/generatedApi';
+import { getStateNames } from './stateNames';
 
 /** Each kind of buyer has its own name, so that switching between them loses no text. */
 interface BillingValues {
@@ -176,7 +176,8 @@ function PersonFields({
 
 function CompanyFields({ control }: FieldsProps): ReactNode {
   const gstin = normalizeGstin(useWatch({ control, name: 'gstin' }));
-  const state = isValidGstin(gstin) && STATE_NAMES[getGstinStateCode(gstin)];
+  const state =
+    isValidGstin(gstin) && getStateNames()[getGstinStateCode(gstin)];
   return (
     <>
       <FormTextField

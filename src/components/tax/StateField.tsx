@@ -8,11 +8,19 @@ import { SearchField } from '../forms/SearchField';
 import { SelectField } from '../forms/SelectField';
 import { RowGroup } from '../layout/Card';
 import { Sheet } from '../layout/Sheet';
+import { getStateNames } from './stateNames';
 
-const STATES = sortBy(
-  Object.entries(STATE_NAMES).map(([code, name]) => ({ code, name })),
-  ['name'],
-);
+/** `search` is in lower case, and matches the shown name or the English one. */
+function findStates(search: string): { code: string; name: string }[] {
+  const matches = Object.entries(getStateNames())
+    .map(([code, name]) => ({ code, name }))
+    .filter(({ code, name }) =>
+      [name, STATE_NAMES[code]].some((text) =>
+        text?.toLowerCase().includes(search),
+      ),
+    );
+  return sortBy(matches, ['name']);
+}
 
 interface StateFieldProps {
   stateCode: string;
@@ -30,7 +38,7 @@ export function StateField({
     <>
       <SelectField
         label={t('tax.state')}
-        valueLabel={STATE_NAMES[stateCode]}
+        valueLabel={getStateNames()[stateCode]}
         placeholder={t('tax.chooseState')}
         error={error}
         onPress={() => setIsOpen(true)}
@@ -59,10 +67,7 @@ function StateOptions({
   onChange,
 }: Omit<StateFieldProps, 'error'>): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const search = searchText.trim().toLowerCase();
-  const states = STATES.filter(({ name }) =>
-    name.toLowerCase().includes(search),
-  );
+  const states = findStates(searchText.trim().toLowerCase());
   return (
     <>
       <SearchField

@@ -70,7 +70,7 @@ export const bookingForm = {
     book: 'बुक करें',
     dateStep: 'तारीख और यात्री',
     travellersStep: 'कौन जा रहा है?',
-    reviewStep: 'जाँचें और भुगतान करें',
+    reviewStep: 'जाँच और भुगतान',
     gotIt: 'ठीक है',
     priceChanged: 'प्रति व्यक्ति कीमत {{oldPrice}} से बदलकर {{newPrice}} हो गई है।',
     withdrawn: 'आपके चुने हुए होटल या कोई एक्स्ट्रा अब उपलब्ध नहीं हैं।',

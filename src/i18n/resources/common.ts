@@ -76,7 +76,7 @@ export const common = {
     seatCount_other: '{{count}} सीटें',
     travellerCount_one: '{{count}} यात्री',
     travellerCount_other: '{{count}} यात्री',
-    altitude: '{{metres}} मीटर',
+    altitude: '{{metres}} मी',
     countdownWithDays: '{{dayCount}} दिन {{time}}',
     amountInvalid: 'रकम रुपये में लिखें, जैसे 20,000।',
     nameMissing: 'नाम लिखें।',

@@ -49,9 +49,9 @@ export const refund = {
     processingHint: 'बैंक में 5 से 7 कामकाजी दिन लगते हैं।',
     failedHint:
       'बैंक ने यह रिफ़ंड स्वीकार नहीं किया। हमारी टीम को पता है और वह इसे दोबारा भेजेगी।',
-    stepRequested: 'अनुरोध हुआ',
-    stepApproved: 'मंज़ूर हुआ',
-    stepReturned: 'पैसे लौटाए गए',
+    stepRequested: 'अनुरोध',
+    stepApproved: 'मंज़ूरी',
+    stepReturned: 'पैसे की वापसी',
     keptForRewards: 'खर्च हो चुके इनामों के लिए काटा गया',
     note: 'हमारी टीम की ओर से: {{note}}',
   },

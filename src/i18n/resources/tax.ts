@@ -73,7 +73,7 @@ export const tax = {
     chooseState: 'राज्य चुनें',
     stateRequired: 'राज्य चुनें।',
     searchStates: 'राज्य खोजें',
-    noStates: 'कोई राज्य नहीं मिला। नाम अंग्रेज़ी में लिखें।',
+    noStates: 'कोई राज्य नहीं मिला। नाम जाँच लें।',
     address: 'पता',
     optionalAddress: 'पता (ज़रूरी नहीं)',
     companyAddressHint: 'GST में दर्ज पता, पिन कोड के साथ।',
