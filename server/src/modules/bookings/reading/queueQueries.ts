@@ -84,7 +84,7 @@ export function countQueueBookings(
     ? MAX_SEARCH_COUNT
     : MAX_QUEUE_COUNT;
   const selectMatches = sql`
-    SELECT status, due_paise, balance_due_date, hold_expires_at, departure_id, day_count
+    SELECT id, status, due_paise, balance_due_date, hold_expires_at, departure_id, day_count
     FROM bookings WHERE ${buildSearchCondition(search)}`;
   // A search runs once for all filters and stops at the cap, which makes every count
   // a lower bound. Without a search, each filter uses its own index.
