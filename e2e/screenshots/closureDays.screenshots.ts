@@ -45,6 +45,7 @@ test('replacing a closed day', async ({ page, scenario }) => {
     travellers: 4,
     travellerNames: ['Sana Qureshi'],
     leadPhone: '98765 43211',
+    holdExpiresAt: `${getDateInDays(2)}T12:00:00+05:30`,
   });
   await scenario.staff.post('/staff/advisories', SONMARG_CLOSURE);
   await signIn(page, STAFF_EMAIL);
