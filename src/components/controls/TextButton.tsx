@@ -5,6 +5,8 @@ import { sizes } from '../../theme/metrics';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
+import { t } from '../../i18n/i18n';
+import { Spinner } from '../feedback/Spinner';
 
 interface TextButtonProps {
   label: string;
@@ -12,6 +14,7 @@ interface TextButtonProps {
   icon?: IconName;
   color?: ColorName;
   disabled?: boolean;
+  loading?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -21,16 +24,19 @@ export function TextButton({
   icon,
   color = 'primary',
   disabled,
+  loading,
   accessibilityLabel = label,
 }: TextButtonProps): ReactNode {
   const foreground = disabled ? 'textSecondary' : color;
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      aria-busy={loading}
       disabled={disabled}
       onPress={onPress}
       style={styles.button}
     >
+      {loading && <Spinner label={t('common.loading')} />}
       {icon && <Icon name={icon} size={18} color={foreground} />}
       <Text variant="bodyStrong" color={foreground}>
         {label}

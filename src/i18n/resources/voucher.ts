@@ -31,7 +31,7 @@ export const voucher = {
     sharedTitle: 'Trip pass: {{title}}',
     sharedNote: 'Update from the team: {{text}}',
     addArrival: 'Add your arrival',
-    addArrivalHint: 'Your flight and time, so that the driver is waiting',
+    addArrivalHint: 'Your flight and time, for the driver',
     arrival: 'Arriving at {{time}}',
     flightNumber: 'Flight {{flight}}',
     arrivalTitle: 'Arrival',

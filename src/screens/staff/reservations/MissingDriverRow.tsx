@@ -8,12 +8,14 @@ import type { Driver } from '../../../services/api/generatedApi';
 
 interface MissingDriverRowProps {
   freeDrivers: Driver[];
+  busyDriverId: string | undefined;
   onAssign: (driverId: string) => void;
   onChoose: () => void;
 }
 
 export function MissingDriverRow({
   freeDrivers,
+  busyDriverId,
   onAssign,
   onChoose,
 }: MissingDriverRowProps): ReactNode {
@@ -43,6 +45,7 @@ export function MissingDriverRow({
               needsNetwork
               variant="tonal"
               label={name}
+              loading={id === busyDriverId}
               accessibilityLabel={`Assign ${name}`}
               onPress={() => onAssign(id)}
             />

@@ -5,7 +5,7 @@ import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { TextButton } from '../../../components/controls/TextButton';
 import { FailureNotice, Notice } from '../../../components/feedback/Notice';
-import { Row } from '../../../components/layout/Flex';
+import { Column, Row } from '../../../components/layout/Flex';
 import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import { useToast } from '../../../hooks/device/useToast';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
@@ -15,7 +15,6 @@ import type {
   TripReservations,
 } from '../../../services/api/generatedApi';
 import { formatPhone } from '../../../utils/phoneNumbers';
-import { joinDetails } from '../../../utils/text';
 import { CostFields, ScheduleFields } from './ReservationFields';
 import {
   describeClashes,
@@ -53,17 +52,24 @@ export function ReservationForm({
     defaultValues: toReservationValues(matchDraftToTrip(draft), trip),
   });
   const saveReservation = useSaveReservation(trip, draft);
-  const { submit, isSubmitting, failure } = useFormSubmit(form, async (values) => {
-    await saveReservation(values);
-    showSuccess('Reservation saved');
-    onSaved();
-  });
+  const { submit, isSubmitting, failure } = useFormSubmit(
+    form,
+    async (values) => {
+      await saveReservation(values);
+      showSuccess('Reservation saved');
+      onSaved();
+    },
+  );
   const isLive = stored?.status !== 'cancelled';
   const isReview = Boolean(stored?.outdatedReasons.length) && !trip.isCancelled;
 
   return (
     <>
-      <SupplierContact trip={trip} draft={draft} canSend={!form.formState.isDirty} />
+      <SupplierContact
+        trip={trip}
+        draft={draft}
+        canSend={!form.formState.isDirty}
+      />
       {stored && <ReservationNotices trip={trip} reservation={stored} />}
       {replaced && (
         <Notice
@@ -71,7 +77,9 @@ export function ReservationForm({
           message={`Saving cancels ${getSupplierName(replaced)}. Remember to tell them.`}
         />
       )}
-      {!trip.isCancelled && <ScheduleFields control={form.control} kind={kind} />}
+      {!trip.isCancelled && (
+        <ScheduleFields control={form.control} kind={kind} />
+      )}
       {showsCost && <CostFields control={form.control} />}
       <FailureNotice failure={failure} />
       {(showsCost || !trip.isCancelled) && (
@@ -117,9 +125,10 @@ function SupplierContact({
   if (!hotel && !driver) return null;
   return (
     <Row>
-      <Text grow color="textSecondary">
-        {joinDetails(hotel?.location, phone && formatPhone(phone))}
-      </Text>
+      <Column grow>
+        {hotel && <Text color="textSecondary">{hotel.location}</Text>}
+        {phone && <Text color="textSecondary">{formatPhone(phone)}</Text>}
+      </Column>
       {phone && (
         <IconButton icon="call" label="Call" onPress={() => callPhone(phone)} />
       )}

@@ -17,7 +17,11 @@ import { ReservationSheet } from './ReservationSheet';
 import { describeStay } from './reservationText';
 import { buildDraft, type ReservationDraft } from './reservationValues';
 import { SupplierRow } from './SupplierRow';
-import { useQuickActions } from './useQuickActions';
+import {
+  CONFIRM_ALL_KEY,
+  getStayKey,
+  useQuickActions,
+} from './useQuickActions';
 
 interface ReservationListProps {
   trip: TripReservations;
@@ -78,7 +82,8 @@ export function ReservationList({
   );
   const renderProposal = (stay: ProposedStay): ReactNode => (
     <SupplierRow
-      key={`${stay.hotel.id} ${stay.startDate}`}
+      key={getStayKey(stay)}
+      isBusy={actions.busyKey === getStayKey(stay)}
       kind="stay"
       title={stay.hotel.name}
       subtitle={describeStay(stay)}
@@ -96,6 +101,7 @@ export function ReservationList({
       <MissingDriverRow
         key="missingDriver"
         freeDrivers={trip.freeDrivers}
+        busyDriverId={actions.busyKey}
         onAssign={actions.assignDriver}
         onChoose={() => setDraft(buildDraft(trip, 'transport'))}
       />
@@ -122,8 +128,8 @@ export function ReservationList({
           variant="tonal"
           icon="checkmark-done"
           label={`Mark all ${unconfirmedCount} as confirmed`}
-          loading={actions.isBusy}
-          onPress={() => actions.confirm(unconfirmed, trip.proposedStays)}
+          loading={actions.busyKey === CONFIRM_ALL_KEY}
+          onPress={() => actions.confirmAll(unconfirmed, trip.proposedStays)}
         />
       )}
       <Row wrap gap={0} justify="space-evenly">

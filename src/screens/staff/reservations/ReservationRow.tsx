@@ -34,7 +34,7 @@ function getNextAction(
     return {
       label: 'Confirm',
       disabled: !isOnline,
-      onPress: () => actions.confirm([reservation], []),
+      onPress: () => actions.confirmReservation(reservation),
     };
   if (driver) return { label: 'Send duty', onPress };
   return status === 'to_request' ? { label: 'Request', onPress } : undefined;
@@ -62,7 +62,10 @@ export function ReservationRow({
       }
       detail={isShared ? 'For the whole departure' : cost}
       warning={`${describeOutdated(reservation)} ${describeClashes(reservation)}`.trim()}
-      action={isShared ? undefined : getNextAction(reservation, actions, isOnline)}
+      action={
+        isShared ? undefined : getNextAction(reservation, actions, isOnline)
+      }
+      isBusy={actions.busyKey === reservation.id}
       onPress={onPress}
     />
   );

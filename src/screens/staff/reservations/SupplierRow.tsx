@@ -25,6 +25,7 @@ interface SupplierRowProps {
   detail?: string;
   warning?: string;
   action?: SupplierAction;
+  isBusy: boolean;
   onPress: () => void;
 }
 
@@ -36,19 +37,22 @@ export function SupplierRow({
   detail,
   warning,
   action,
+  isBusy,
   onPress,
 }: SupplierRowProps): ReactNode {
   const isStacked = useIsExtraNarrow();
   const Layout = isStacked ? Column : Row;
   return (
-    <Layout gap={0} style={styles.row}>
+    <Layout gap={isStacked ? 0 : 8} style={styles.row}>
       <Touchable
         role="button"
         onPress={onPress}
         style={[styles.content, !isStacked && styles.grow]}
       >
         <Row grow gap={12} align="flex-start">
-          <FirstLineIcon name={kind === 'stay' ? 'bed-outline' : 'car-outline'} />
+          <FirstLineIcon
+            name={kind === 'stay' ? 'bed-outline' : 'car-outline'}
+          />
           <Column grow gap={2}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="textSecondary">
@@ -72,7 +76,13 @@ export function SupplierRow({
         {!action && <Icon name="chevron-forward" size={18} />}
       </Touchable>
       {action && (
-        <TextButton {...action} accessibilityLabel={`${action.label}: ${title}`} />
+        <Row style={isStacked && styles.stackedAction}>
+          <TextButton
+            {...action}
+            loading={isBusy}
+            accessibilityLabel={`${action.label}: ${title}`}
+          />
+        </Row>
       )}
     </Layout>
   );
@@ -87,5 +97,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   grow: { flex: 1 },
+  stackedAction: { paddingLeft: 34, paddingTop: 4, paddingBottom: 22 },
   badges: { marginVertical: 2, rowGap: 2 },
 });

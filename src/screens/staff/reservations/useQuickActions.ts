@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useToast } from '../../../hooks/device/useToast';
@@ -13,11 +14,20 @@ import { buildProposalText, buildSupplierText } from './reservationText';
 import { useReservationWrites } from './useTripReservations';
 
 export interface QuickActions {
-  isBusy: boolean;
+  /** Of the running action: a reservation's or a driver's id, `getStayKey` or `CONFIRM_ALL_KEY`. */
+  busyKey: string | undefined;
   requestStay: (stay: ProposedStay) => void;
   sendMessage: (reservation: Reservation) => void;
   assignDriver: (driverId: string) => void;
-  confirm: (reservations: Reservation[], stays: ProposedStay[]) => void;
+  confirmReservation: (reservation: Reservation) => void;
+  confirmAll: (reservations: Reservation[], stays: ProposedStay[]) => void;
+}
+
+export const CONFIRM_ALL_KEY = 'confirmAll';
+const CONFIRMED_MESSAGE = 'Confirmed, and on the trip pass';
+
+export function getStayKey({ hotel, startDate }: ProposedStay): string {
+  return `${hotel.id} ${startDate}`;
 }
 
 function toInput(
@@ -36,21 +46,25 @@ export function useQuickActions(trip: TripReservations): QuickActions {
   const isOnline = useIsOnline();
   const { shareMessage } = useExternalLinks();
   const { showSuccess, showFailure } = useToast();
+  const [lastKey, setLastKey] = useState<string>();
   const { submit, isSubmitting } = useSubmit(
-    (action: () => Promise<void>) => action(),
+    (key: string, action: () => Promise<void>) => {
+      setLastKey(key);
+      return action();
+    },
     showFailure,
   );
 
   return {
-    isBusy: isSubmitting,
+    busyKey: isSubmitting ? lastKey : undefined,
     requestStay: (stay) =>
-      submit(async () => {
+      submit(getStayKey(stay), async () => {
         if (isOnline)
           await writes.createReservations([toInput(stay, 'requested')]);
         shareMessage(buildProposalText(trip, stay));
       }),
     sendMessage: (reservation) =>
-      submit(async () => {
+      submit(reservation.id, async () => {
         if (isOnline && reservation.status === 'to_request')
           await writes.editReservation(reservation.id, {
             status: 'requested',
@@ -59,16 +73,21 @@ export function useQuickActions(trip: TripReservations): QuickActions {
         shareMessage(buildSupplierText(trip, reservation));
       }),
     assignDriver: (driverId) =>
-      submit(() => writes.createReservations([{ driverId }])),
-    confirm: (reservations, stays) =>
-      submit(async () => {
+      submit(driverId, () => writes.createReservations([{ driverId }])),
+    confirmReservation: ({ id }) =>
+      submit(id, async () => {
+        await writes.confirmReservations([id]);
+        showSuccess(CONFIRMED_MESSAGE);
+      }),
+    confirmAll: (reservations, stays) =>
+      submit(CONFIRM_ALL_KEY, async () => {
         if (reservations.length > 0)
           await writes.confirmReservations(reservations.map(({ id }) => id));
         if (stays.length > 0)
           await writes.createReservations(
             stays.map((stay) => toInput(stay, 'confirmed')),
           );
-        showSuccess('Confirmed, and on the trip pass');
+        showSuccess(CONFIRMED_MESSAGE);
       }),
   };
 }
