@@ -5,6 +5,7 @@ import { submitEnquiry } from '../../src/modules/enquiries/submitEnquiry.ts';
 import { createQuotation } from '../../src/modules/quotations/editQuotations.ts';
 import type { QuotationInput } from '../../src/modules/quotations/schemas.ts';
 import { MAX_OPTION_COUNT } from '../../src/shared/enquiryRules.ts';
+import { addCalendarDays } from '../../src/utils/calendarDates.ts';
 import type { DevContext } from '../devContext.ts';
 import { backdateContext } from './backdateContext.ts';
 import {
@@ -14,16 +15,22 @@ import {
 } from './demoUsers.ts';
 import type { DemoCatalogue } from './seedCatalogue.ts';
 
-/** Offers the package's tiers on the last date of its availability, which no demo booking fills. */
+const LEAD_DAYS = 45;
+
+/** Offers the package's tiers `LEAD_DAYS` into its availability, or on its last date. */
 async function buildInput(
   context: Context,
   packageId: string,
   travellers: number,
 ): Promise<QuotationInput> {
   const { availability, tiers } = await getPackage(context, packageId);
+  if (!availability)
+    throw new Error(`buildInput: no availability (packageId=${packageId})`);
+  const startDate = addCalendarDays(availability.startDate, LEAD_DAYS);
   return {
     packageId,
-    startDate: availability?.endDate,
+    startDate:
+      startDate < availability.endDate ? startDate : availability.endDate,
     travellers,
     options: tiers.slice(0, MAX_OPTION_COUNT).map(({ id }) => ({ tierId: id })),
   };

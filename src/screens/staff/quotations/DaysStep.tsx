@@ -72,7 +72,7 @@ export function DaysStep({
         <RowGroup>
           <StepperRow
             label="Days"
-            hint="For the price, add a charge or a discount to each option."
+            hint="The price stays the same"
             value={dayCount}
             min={1}
             max={MAX_DAY_COUNT}

@@ -73,8 +73,10 @@ export function OverviewStep({
   ...draftProps
 }: OverviewStepProps): ReactNode {
   const { draft, travelPackage, onChange } = draftProps;
-  const { startDate, party } = draft;
   const { data: preview, failure, isFetching, refetch } = previewQuery;
+  const { party } = draft;
+  // A quoted departure can have moved since the draft's date was chosen.
+  const startDate = preview?.startDate ?? draft.startDate;
   const dayCount = getDayCount(draft, travelPackage);
   const hasNewRates =
     sentOptions &&
@@ -127,7 +129,9 @@ export function OverviewStep({
                   )
                 : 'Choose a date',
               describeParty(party),
-              preview && dayCount > 1 && formatCount(preview.roomCount, 'room'),
+              preview &&
+                dayCount > 1 &&
+                formatCount(preview.roomCount, 'room').replace(' ', '\u00a0'),
             )}
             subtitleColor={startDate ? undefined : 'warning'}
             onPress={() => onOpenStep({ name: 'trip' })}

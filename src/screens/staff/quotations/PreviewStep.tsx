@@ -11,7 +11,7 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import type { QuotationPreview } from '../../../services/api/generatedApi';
-import { radii, spacing } from '../../../theme/metrics';
+import { radii } from '../../../theme/metrics';
 import {
   addCalendarDays,
   formatDate,
@@ -53,15 +53,13 @@ export function PreviewStep({
     <Screen header={<Header title="Preview" onBack={onBack} />} footer={footer}>
       <ScrollBody>
         <CoverImage
-          gradient
           source={travelPackage.cover?.cardUrl}
           style={styles.cover}
-        >
-          <Text color="onHeader">{`Made for ${customerName}`}</Text>
-          <Text variant="heading" color="onHeader">
-            {travelPackage.title}
-          </Text>
-          <Text color="onHeader">
+        />
+        <Column gap={2}>
+          <Text color="textSecondary">{`Made for ${customerName}`}</Text>
+          <Text variant="heading">{travelPackage.title}</Text>
+          <Text color="textSecondary">
             {joinDetails(
               formatDateRange(
                 startDate,
@@ -70,7 +68,7 @@ export function PreviewStep({
               describeParty(draft.party),
             )}
           </Text>
-        </CoverImage>
+        </Column>
         {!isBlank(draft.note) && (
           <Notice
             tone="success"
@@ -115,10 +113,5 @@ export function PreviewStep({
 }
 
 const styles = StyleSheet.create({
-  cover: {
-    minHeight: 190,
-    justifyContent: 'flex-end',
-    padding: spacing.card,
-    borderRadius: radii.card,
-  },
+  cover: { height: 150, borderRadius: radii.card },
 });
