@@ -7,6 +7,7 @@ import {
   signIn,
 } from '../support/actions';
 import { test } from '../support/fixtures';
+import { hindi } from '../support/hindi';
 import { addChild, findFirstOpenDay, findRadio } from '../support/privateTrips';
 import { STAFF_EMAIL } from '../support/scenario';
 import { captureLargeText, captureScreen } from './capture';
@@ -84,4 +85,33 @@ test('staff book a group on an unlisted date', async ({ page }) => {
   await pressButton(page, 'Book 15 seats');
   await pressButton(page, /^Move to another date/);
   await captureAt(page, '12-move', /everything paid carries over/);
+});
+
+test.describe('in Hindi', () => {
+  test.use({ locale: 'hi-IN' });
+
+  test('the package page and the booking form', async ({ page }) => {
+    await signIn(page);
+    await openTab(page, hindi('common.tabExplore'));
+    await page
+      .getByPlaceholder(/./)
+      .filter({ visible: true })
+      .first()
+      .fill(TITLE);
+    await findText(page, TITLE).last().click();
+    await captureAt(page, '13-hindi-package', hindi('travelPackage.ownCab'));
+    await pressButton(page, hindi('bookingForm.book'));
+    await page
+      .getByRole('radio', { name: /, ₹/ })
+      .filter({ visible: true })
+      .last()
+      .click();
+    await captureAt(page, '14-hindi-calendar', hindi('party.adults'));
+    await pressButton(page, hindi('common.continue'));
+    await findLabel(page, hindi('party.mobileNumber')).fill('98765 43210');
+    await findLabel(page, 'यात्री 2').fill('मीरा शर्मा');
+    await pressButton(page, hindi('common.continue'));
+    await page.getByRole('checkbox').first().click();
+    await captureAt(page, '15-hindi-lines', hindi('party.total'));
+  });
 });

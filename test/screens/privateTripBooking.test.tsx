@@ -156,6 +156,16 @@ test('lists the departures of a package that also sells any date', async () => {
   expect(screen.getByText('Until Tue 13 Apr')).toBeOnTheScreen();
 });
 
+test('offers a group quote at 10 travellers', async () => {
+  await renderBookingForm();
+  for (let count = 2; count < 10; count += 1)
+    await pressControl('More travellers');
+
+  await pressControl(/Get a group quote/);
+
+  expect(screen.getByText('Ask or customise')).toBeOnTheScreen();
+});
+
 test('offers GST details when the operator has a GSTIN', async () => {
   await renderAnyDateForm({
     'GET /operator': buildOperator({

@@ -156,6 +156,25 @@ test('corrects a name', async () => {
   });
 });
 
+test("fills a group's missing names from a pasted list", async () => {
+  const { api } = await renderBooking({
+    [BOOKING_ROUTE]: buildBooking({
+      travellerNames: ['Aarav Sharma', 'Traveller 2'],
+    }),
+  });
+  await pressControl('Correct: Travellers');
+  await pressControl('Paste a list of names');
+  await enterText('Names, one to a line', '1. Aarav Sharma\n\n2. Mira Sharma');
+  await pressControl('Fill in 2 names');
+
+  await pressControl('Save details');
+
+  expect(api.listRequests(CORRECTION_ROUTE)[0].body.travellerNames).toEqual([
+    'Aarav Sharma',
+    'Mira Sharma',
+  ]);
+});
+
 test('shares a payment link with its amount', async () => {
   const { services } = await renderBooking({
     'POST /staff/bookings/booking-1/payment-link': {

@@ -12,6 +12,9 @@ import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { formatDayTotal } from './formatDayTotal';
 
+// A no-break space keeps the caption's line height, which differs by script.
+const EMPTY_LINE = '\u00a0';
+
 export interface DayOffer {
   date: CalendarDate;
   status: DayStatus;
@@ -96,7 +99,7 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.caption}
         >
-          {describeOffer(offer, formatDayTotal)}
+          {describeOffer(offer, formatDayTotal) || EMPTY_LINE}
         </Text>
       </Touchable>
     </View>
@@ -113,5 +116,5 @@ const useStyles = createThemedStyles((colors) => ({
   day: { minHeight: 46, justifyContent: 'center', borderRadius: radii.field },
   selected: { backgroundColor: colors.primary },
   offSale: { opacity: 0.45 },
-  caption: { minHeight: 16, fontSize: 11 },
+  caption: { fontSize: 11 },
 }));
