@@ -23,18 +23,18 @@ export function FollowUpField({
   const today = useToday();
   return (
     <Column gap={8}>
+      <OptionalDateField
+        label="Follow up on"
+        placeholder="No date"
+        value={value}
+        onChange={onChange}
+      />
       <ChipOptions
         options={SHORTCUTS.map(({ label, dayCount }) => ({
           label,
           value: addCalendarDays(today, dayCount),
         }))}
         selectedValue={value ?? undefined}
-        onChange={onChange}
-      />
-      <OptionalDateField
-        label="Follow up on"
-        placeholder="No date"
-        value={value}
         onChange={onChange}
       />
     </Column>
