@@ -23,7 +23,7 @@ export function runBeforeCommit(
  * Commits when `operation` resolves and rolls back when it throws.
  *
  * Lock order: the idempotency key, quotations, advisories, bookings, departures, a package's calendar,
- * payments, users, enquiries, reviews, seasons, packages, then hotels, destinations, deals or videos,
+ * payments, users, enquiries, reviews, seasons, packages, then hotels, drivers, destinations, deals or videos,
  * then reels, and last the tax document counter; several rows of one table by id. Make no network
  * call and no query on the pool inside `operation`.
  */
