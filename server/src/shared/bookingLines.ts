@@ -44,7 +44,7 @@ export function buildLine(
 
 /** By the description that the server stores. What staff typed is shown as typed. */
 const HINDI_DESCRIPTIONS = new Map([
-  ['Extra bed', 'अतिरिक्त बेड'],
+  ['Extra bed', 'एक्स्ट्रा बेड'],
   ['Single room', 'सिंगल कमरा'],
   ['Child, no bed', 'बच्चा, बिना बेड'],
   ['Young child', 'छोटा बच्चा'],

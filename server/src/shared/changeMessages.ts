@@ -21,7 +21,7 @@ const OUTCOME_TEXT = {
   hi: {
     samePrice: 'आपकी कीमत वही रहेगी।',
     refund: (total: string, amount: string) =>
-      `कुल रकम अब ${total} है, इसलिए हमें आपको ${amount} लौटाने हैं।`,
+      `कुल रकम अब ${total} है, इसलिए हम आपको ${amount} लौटाएँगे।`,
     due: (total: string, amount: string) =>
       `कुल रकम अब ${total} है, जिसमें से ${amount} देना बाकी है।`,
     paid: (total: string) => `कुल रकम अब ${total} है, और पूरा भुगतान हो चुका है।`,

@@ -76,7 +76,7 @@ test("a status push is in the account's language", async () => {
 });
 
 test.each([
-  ['Extra bed', 'अतिरिक्त बेड'],
+  ['Extra bed', 'एक्स्ट्रा बेड'],
   ['Cancellation fee, 20%', 'रद्द करने का शुल्क, 20%'],
   ['Gondola', 'Gondola'],
 ])('the price line "%s" is "%s" in Hindi', (description, expectedText) => {

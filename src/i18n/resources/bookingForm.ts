@@ -73,9 +73,9 @@ export const bookingForm = {
     reviewStep: 'जाँच और भुगतान',
     gotIt: 'ठीक है',
     priceChanged: 'प्रति व्यक्ति कीमत {{oldPrice}} से बदलकर {{newPrice}} हो गई है।',
-    withdrawn: 'आपके चुने हुए होटल या कोई एक्स्ट्रा अब उपलब्ध नहीं हैं।',
+    withdrawn: 'आपके चुने हुए होटल या कोई एक्स्ट्रा सेवा अब उपलब्ध नहीं है।',
     withdrawnWithTotal:
-      'आपके चुने हुए होटल या कोई एक्स्ट्रा अब उपलब्ध नहीं हैं। अब कुल रकम {{total}} है।',
+      'आपके चुने हुए होटल या कोई एक्स्ट्रा सेवा अब उपलब्ध नहीं है। अब कुल रकम {{total}} है।',
     groupQuote: 'ग्रुप का कोटेशन लें',
     groupQuoteHint: '{{max}} से ज़्यादा यात्रियों के लिए',
     chooseDate: 'तारीख चुनें',
@@ -104,7 +104,7 @@ export const bookingForm = {
     accountKept: 'आपका अकाउंट बना रहेगा',
     deletionTitle: 'आपका अकाउंट डिलीट होने वाला है',
     deletionMessage: 'बुकिंग के लिए अकाउंट ज़रूरी है। अकाउंट रखें और तुरंत बुक करें।',
-    keepAccount: 'मेरा अकाउंट रखें',
+    keepAccount: 'मेरा अकाउंट रहने दें',
     payAdvanceNow: 'अभी दें ({{percent}}% एडवांस)',
     balanceDue: 'बाकी रकम, {{date}} तक',
     payNow: 'अभी दें',
@@ -115,7 +115,7 @@ export const bookingForm = {
     payAdvance: '{{amount}} एडवांस दें',
     hold: 'सीटें {{minutes}} मिनट तक होल्ड रहती हैं।',
     holdWithRefund:
-      'सीटें {{minutes}} मिनट तक होल्ड रहती हैं। {{date}} तक पूरा रिफ़ंड।',
+      'सीटें {{minutes}} मिनट तक होल्ड रहती हैं। {{date}} तक रद्द करने पर पूरा रिफ़ंड।',
     holdWithoutRefund:
       'सीटें {{minutes}} मिनट तक होल्ड रहती हैं। रद्द करने पर रिफ़ंड नहीं मिलेगा।',
     onlySeatsLeft: 'सिर्फ़ {{seatsLeft}} सीट बाकी',

@@ -26,7 +26,7 @@ export const bookingMoney = {
   },
   hi: {
     paid: 'जमा',
-    advanceDueNow: 'अभी देना है एडवांस',
+    advanceDueNow: 'एडवांस अभी देना है',
     tripTotal: 'यात्रा की कुल रकम',
     dueOn: '{{date}} तक देना है',
     dueOnArrival: 'पहुँचने पर देना है',

@@ -33,7 +33,7 @@ export const cancellation = {
     nothingPaid: 'कोई भुगतान नहीं हुआ है, और सीटें तुरंत छोड़ दी जाएँगी।',
     paidSoFar: 'अब तक जमा',
     fee: 'रद्द करने का शुल्क ({{percent}}%)',
-    cappedFee: 'रद्द करने का शुल्क ({{percent}}%, जमा रकम तक)',
+    cappedFee: 'रद्द करने का शुल्क ({{percent}}%, जमा रकम से ज़्यादा नहीं)',
     spentRewards: 'इस बुकिंग के इनाम, जो खर्च हो चुके हैं',
     rewardReversal: 'इस बुकिंग के {{amount}} के इनाम वॉलेट से हट जाएँगे।',
     nothingMoreOwed: 'आगे कुछ नहीं देना होगा, और सीटें तुरंत छोड़ दी जाएँगी।',

@@ -24,7 +24,7 @@ export const enquiry = {
       "We'll call or WhatsApp you on {{phone}}. Your quotation also appears under Trips.",
   },
   hi: {
-    title: 'पूछें या बदलवाएँ',
+    title: 'पूछें या बदलाव करवाएँ',
     subtitle: 'मुफ़्त कोटेशन पाएँ',
     planForMe: 'हमसे यात्रा प्लान करवाएँ',
     searchMessage: 'मुझे चाहिए: {{search}}',

@@ -37,7 +37,7 @@ export const tripDetails = {
     travellerNumber: 'यात्री {{number}}',
     saveNames: 'नाम सेव करें',
     namesSaved: 'नाम सेव हो गए',
-    addExtra: 'कुछ और जोड़ें',
+    addExtra: 'एक्स्ट्रा सेवा जोड़ें',
     alreadyBooked: 'पहले से बुक: {{names}}',
     newTotal: 'नई कुल रकम',
     add: 'मेरी बुकिंग में जोड़ें',

@@ -6,7 +6,7 @@ export const chat = {
     textRequired: 'Write a message.',
   },
   hi: {
-    pushTitle: 'सहायता टीम का नया संदेश',
-    textRequired: 'संदेश लिखें।',
+    pushTitle: 'सपोर्ट का नया मैसेज',
+    textRequired: 'मैसेज लिखें।',
   },
 } as const satisfies Resource;

@@ -19,8 +19,8 @@ export const errors = {
     fieldConflict: 'Someone else has changed this.',
   },
   hi: {
-    accountErased: 'आपका खाता हटा दिया गया है।',
-    busy: 'अभी बहुत भीड़ है। फिर से कोशिश करें।',
+    accountErased: 'आपका अकाउंट डिलीट हो चुका है।',
+    busy: 'हमारा सर्वर अभी व्यस्त है। फिर से कोशिश करें।',
     tooLarge: 'यह भेजने के लिए बहुत बड़ा है।',
     unreadable: 'हम यह अनुरोध पढ़ नहीं पाए।',
     internal: 'हमारी तरफ़ से कुछ गड़बड़ हो गई। फिर से कोशिश करें।',

@@ -32,7 +32,7 @@ export const notFound = {
     voucher: "We couldn't find that trip pass.",
   },
   hi: {
-    account: 'हमें वह खाता नहीं मिला।',
+    account: 'हमें वह अकाउंट नहीं मिला।',
     action: 'हमें वह काम नहीं मिला।',
     advisory: 'हमें वह सूचना नहीं मिली।',
     booking: 'हमें वह बुकिंग नहीं मिली।',
@@ -49,7 +49,7 @@ export const notFound = {
     package: 'हमें वह पैकेज नहीं मिला।',
     page: 'हमें वह पेज नहीं मिला।',
     payment: 'हमें वह भुगतान नहीं मिला।',
-    paymentLink: 'हमें वह पेमेंट लिंक नहीं मिला।',
+    paymentLink: 'हमें वह भुगतान लिंक नहीं मिला।',
     quotation: 'हमें वह कोटेशन नहीं मिला।',
     reel: 'हमें वह रील नहीं मिली।',
     refund: 'हमें वह रिफ़ंड नहीं मिला।',

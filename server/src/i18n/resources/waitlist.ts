@@ -16,7 +16,8 @@ export const waitlist = {
     seatsPushTitle: 'Seats have opened',
   },
   hi: {
-    seatsAvailable: 'इस तारीख पर अब पूरी सीटें हैं। आप अभी बुक कर सकते हैं।',
+    seatsAvailable:
+      'इस तारीख पर अब आपकी ज़रूरत जितनी सीटें खाली हैं। आप अभी बुक कर सकते हैं।',
     entryLimit: 'आप पहले से {{limit}} तारीखों की वेटलिस्ट में हैं। पहले कोई एक हटाएँ।',
     seatsPushBody_one:
       '{{date}} की {{packageTitle}} में आपके लिए जगह है। सीटें भरने से पहले बुक करें।',
