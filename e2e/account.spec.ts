@@ -19,7 +19,7 @@ const LIGHT_BACKGROUND = 'rgb(248, 250, 252)';
 const LIGHT_SURFACE = 'rgb(255, 255, 255)';
 
 async function expectDarkPalette(page) {
-  // A round control on a picture is white in both themes, and narrower than this.
+  // A round control on an image is white in both themes, and narrower than this.
   const backgroundColors = await page.evaluate(() =>
     [...document.querySelectorAll('#root *')]
       .filter((element) => element.clientWidth > 100)

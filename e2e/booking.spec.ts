@@ -91,7 +91,7 @@ test('acceptance 4, advance paid: paying in the sandbox leads to a tracker at ad
   await expect(findLabel(page, 'Paid: ₹5,200')).toBeVisible();
 });
 
-test("a stage change by staff appears live on the traveller's tracker", async ({
+test("a status change by staff appears live on the traveller's tracker", async ({
   page,
   scenario,
   openSecondPhone,

@@ -123,7 +123,7 @@ test('an added adult pays the price that the booking was sold at, while a seat i
   await expect(findButton(page, 'Save and tell Aarav')).toBeDisabled();
 });
 
-test('an advance of 10% with the rest on arrival gives a trip pass', async ({
+test('an advance of 10% with the rest on arrival gives a voucher', async ({
   page,
   scenario,
   openSecondPhone,

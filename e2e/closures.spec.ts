@@ -93,7 +93,7 @@ test('staff reschedule for a traveller who has not answered', async ({
   await expect(findText(page, 'Sana Qureshi')).toBeHidden();
 });
 
-test("a replaced day reaches the traveller's trip pass", async ({
+test("a replaced day reaches the traveller's voucher", async ({
   page,
   scenario,
 }) => {

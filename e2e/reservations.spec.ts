@@ -11,7 +11,7 @@ import { createDriver, createSoldTrip } from './support/reservationActions';
 import { STAFF_EMAIL } from './support/scenario';
 import { openStaffBooking } from './support/staffBookingActions';
 
-test('six taps and no typing reserve three hotels and a driver, and fill the trip pass', async ({
+test('six taps and no typing reserve three hotels and a driver, and fill the voucher', async ({
   page,
   scenario,
   openSecondPhone,

@@ -87,7 +87,7 @@ test("a refund approved at a changed amount reaches the traveller's tracker with
   ).toBeVisible();
 });
 
-test('undo returns a booking to its previous stage and lists the reason', async ({
+test('undo returns a booking to its previous status and lists the reason', async ({
   page,
   scenario,
 }) => {

@@ -61,7 +61,7 @@ async function publishReel(page: Page) {
   await expect(findButton(page, /Above the pines/)).toBeVisible();
 }
 
-test('from an empty catalogue, staff publish a package with a photo, departure, deal and reel that a traveller books', async ({
+test('from an empty catalogue, staff publish a package with an image, departure, deal and reel that a traveller books', async ({
   page,
   openSecondPhone,
 }) => {

@@ -101,7 +101,7 @@ function StartedApp({
     <ThemeContext value={theme}>
       <LocaleContext value={locale}>
         <SendEventContext value={liveUpdates.sendEvent}>
-          {/* Every screen starts with a dark header or a picture. */}
+          {/* Every screen starts with a dark header or an image. */}
           <StatusBar style="light" />
           <ErrorBoundary
             FallbackComponent={RecoveryScreen}

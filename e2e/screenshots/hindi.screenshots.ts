@@ -200,7 +200,7 @@ test('a booked trip', async ({ page }) => {
   await captureWithText(page, hindi('trips.upcoming'), '60-trips');
   await findText(page, 'Dal Lake Romance').last().click();
   await captureWithText(page, hindi('tracker.live'), '61-tracker');
-  await pressButton(page, matchPrefix(hindi('tracker.tripPass')));
+  await pressButton(page, matchPrefix(hindi('tracker.voucher')));
   await captureWithText(page, hindi('voucher.saved'), '62-pass');
   await goBack(page);
   await pressButton(page, matchPrefix(hindi('tracker.getReady')));

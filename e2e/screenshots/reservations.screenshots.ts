@@ -108,7 +108,7 @@ test('suppliers', async ({ page, scenario }) => {
   await captureWithText(page, 'Remove driver', '12-driver');
 });
 
-test('the trip pass and the arrival', async ({ page, scenario }) => {
+test('the voucher and the arrival', async ({ page, scenario }) => {
   const booking = await createSoldTrip(scenario);
   await confirmTrip(scenario, booking, await createDriver(scenario));
   await signIn(page);

@@ -103,7 +103,7 @@ test.describe('with demo data', () => {
   });
 });
 
-test('a new operator, a stage change for all, undo and an approval', async ({
+test('a new operator, a status change for all, undo and an approval', async ({
   page,
   scenario,
 }) => {

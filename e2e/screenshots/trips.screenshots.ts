@@ -36,7 +36,7 @@ async function findDemoBooking(scenario) {
 test.describe('with demo data', () => {
   test.use({ demoData: true });
 
-  test('trip pass and checklist', async ({ page, server }) => {
+  test('voucher and checklist', async ({ page, server }) => {
     await signIn(page);
     await openTracker(page);
     await findButton(page, /^Get ready/).scrollIntoViewIfNeeded();

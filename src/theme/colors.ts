@@ -6,7 +6,7 @@ const sharedColors = {
   onDeal: '#422006',
   star: '#f59e0b',
   heart: '#e11d48',
-  /** A control that floats on a picture, and its icon. */
+  /** A control that floats on an image, and its icon. */
   imageControl: '#ffffff',
   onImageControl: '#0f172a',
   scrim: 'rgba(4, 12, 10, 0.62)',

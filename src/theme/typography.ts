@@ -12,7 +12,7 @@ export const fontSources = {
 };
 
 export const MAX_FONT_SCALE = 2;
-/** For text whose container cannot scroll or grow much: a header, a picture, a tab. */
+/** For text whose container cannot scroll or grow much: a header, an image, a tab. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 
 function defineTextStyle(

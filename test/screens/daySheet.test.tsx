@@ -146,15 +146,15 @@ describe('a party', () => {
   });
 
   test('is started on its first day', async () => {
-    const stageRoute = 'POST /staff/bookings/booking-1/stage';
+    const statusRoute = 'POST /staff/bookings/booking-1/stage';
     const { api } = await renderDaySheet(
       {},
-      { [stageRoute]: buildBooking({ status: 'on_trip' }) },
+      { [statusRoute]: buildBooking({ status: 'on_trip' }) },
     );
 
     await pressControl('Start trip');
 
-    expect(api.listRequests(stageRoute)[0].body).toEqual({
+    expect(api.listRequests(statusRoute)[0].body).toEqual({
       status: 'on_trip',
       expectedStatus: 'confirmed',
     });

@@ -142,7 +142,7 @@ test("removes a guest's flash deal at zero", async () => {
   expect(dealPrice).not.toBeOnTheScreen();
 });
 
-test('loads no carousel picture before the first scroll', async () => {
+test('loads no carousel image before the first scroll', async () => {
   await renderHome(PROMOTED_ROUTES);
 
   expect(listRemoteImageUrls()).toEqual([
@@ -150,7 +150,7 @@ test('loads no carousel picture before the first scroll', async () => {
   ]);
 });
 
-test('loads the carousel pictures after a scroll', async () => {
+test('loads the carousel images after a scroll', async () => {
   await renderHome(PROMOTED_ROUTES);
 
   await act(async () => fireEvent.scroll(screen.getByText('Travel your way')));

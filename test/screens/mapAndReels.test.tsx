@@ -87,7 +87,7 @@ describe('Map', () => {
     expect(mockRedrawMarker.mock.calls).toEqual([['Gulmarg pin']]);
   });
 
-  test('redraws a marker when its picture has loaded', async () => {
+  test('redraws a marker when its image has loaded', async () => {
     const destinations = buildPage([
       buildDestination({ picture: buildStoredImage('gulmarg') }),
     ]);

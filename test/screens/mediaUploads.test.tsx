@@ -51,7 +51,7 @@ async function startVideoUpload() {
   return request;
 }
 
-test('uploads the converted picture with the session token', async () => {
+test('uploads the converted image with the session token', async () => {
   const { media } = await renderImages();
 
   await pressControl('Add photos');
@@ -65,7 +65,7 @@ test('uploads the converted picture with the session token', async () => {
   ]);
 });
 
-test('rejects a picture over 20 MB without uploading it', async () => {
+test('rejects an image over 20 MB without uploading it', async () => {
   const { media } = await renderImages();
   media.pickFiles.mockResolvedValue([
     buildLocalFile({ sizeBytes: 20 * BYTES_PER_MEGABYTE + 1 }),
@@ -79,7 +79,7 @@ test('rejects a picture over 20 MB without uploading it', async () => {
   expect(media.uploadFile).not.toHaveBeenCalled();
 });
 
-test('uploads a picture over 20 MB that the conversion shrinks', async () => {
+test('uploads an image over 20 MB that the conversion shrinks', async () => {
   const { media } = await renderImages();
   media.pickFiles.mockResolvedValue([
     buildLocalFile({ sizeBytes: 45 * BYTES_PER_MEGABYTE }),
@@ -107,7 +107,7 @@ test('rejects a video over 200 MB without uploading it', async () => {
   expect(media.uploadFile).not.toHaveBeenCalled();
 });
 
-test('reports a picture that the phone cannot decode', async () => {
+test('reports an image that the phone cannot decode', async () => {
   const { media } = await renderImages();
   media.convertImage.mockRejectedValue(new Error('Decoding failed'));
 
@@ -134,7 +134,7 @@ test("shows the server's reason for rejecting a file", async () => {
   );
 });
 
-test('retries only the photo that did not arrive', async () => {
+test('retries only the image that did not arrive', async () => {
   const { media } = await renderImages();
   media.pickFiles.mockResolvedValue([
     buildLocalFile({ uri: 'first' }),
@@ -154,7 +154,7 @@ test('retries only the photo that did not arrive', async () => {
   ]);
 });
 
-test('repeats the idempotency key of a photo that is retried', async () => {
+test('repeats the idempotency key of an image that is retried', async () => {
   const { media } = await renderImages();
   media.uploadFile.mockRejectedValueOnce(new Error('Connection reset'));
   await pressControl('Add photos');
@@ -168,7 +168,7 @@ test('repeats the idempotency key of a photo that is retried', async () => {
   expect(secondKey).toBe(firstKey);
 });
 
-test('names each photo that failed, with its reason', async () => {
+test('names each image that failed, with its reason', async () => {
   const { media } = await renderImages();
   media.pickFiles.mockResolvedValue([
     buildLocalFile({ fileName: 'IMG_7.heic' }),
@@ -351,7 +351,7 @@ test('removes a reel after confirmation', async () => {
   expect(screen.getByText('Reel removed')).toBeOnTheScreen();
 });
 
-test("saves a destination's picture and highlights", async () => {
+test("saves a destination's image and highlights", async () => {
   const { api, media } = await renderDestination();
   media.uploadFile.mockResolvedValue(imageResponse);
   await pressControl('Add a photo');

@@ -218,7 +218,7 @@ test.each([
   ['Make photo 3 the cover', ['c', 'a', 'b']],
   ['Move photo 1 down', ['b', 'a', 'c']],
   ['Remove photo 2', ['a', 'c']],
-])('saves the photo order after "%s"', async (buttonName, expectedIds) => {
+])('saves the image order after "%s"', async (buttonName, expectedIds) => {
   const { api } = await renderSection('images', {
     pictures: ['a', 'b', 'c'].map(buildUploadedImage),
   });

@@ -116,7 +116,7 @@ test('requires a reason to undo', async () => {
   expect(screen.getByText('Say why you are undoing this.')).toBeOnTheScreen();
 });
 
-test('undoes from the stage that the sheet opened on, also after a live update', async () => {
+test('undoes from the status that the sheet opened on, also after a live update', async () => {
   const { api, socket } = await renderBooking();
   await socket.openConnection();
   await pressControl('Undo');

@@ -128,7 +128,7 @@ test('keeps the travellers visible when the readiness request fails', async () =
   expect(screen.getByText('Aarav Sharma + 1')).toBeOnTheScreen();
 });
 
-test('moves all bookings to the earliest stage that one is ready for', async () => {
+test('moves all bookings to the earliest status that one is ready for', async () => {
   const { api } = await renderManifest();
   await pressControl('Change stage for all');
 

@@ -229,7 +229,7 @@ describe('the booking queue', () => {
     });
   });
 
-  test('sends the displayed stage with a stage change', async () => {
+  test('sends the displayed status with a status change', async () => {
     const { api } = await renderTab('Bookings');
 
     await pressControl('Confirm booking');
@@ -240,7 +240,7 @@ describe('the booking queue', () => {
     });
   });
 
-  test('shows why a stage change was rejected', async () => {
+  test('shows why a status change was rejected', async () => {
     await renderTab('Bookings', {
       [STATUS_ROUTE]: rejectRequest(409, {
         code: 'stale_stage',
@@ -279,7 +279,7 @@ describe('the booking queue', () => {
     expect(screen.getByLabelText('WhatsApp Aarav Sharma')).toBeOnTheScreen();
   });
 
-  test('disables stage changes while offline', async () => {
+  test('disables status changes while offline', async () => {
     await renderTab('Bookings');
 
     await setOnline(false);

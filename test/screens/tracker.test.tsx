@@ -206,7 +206,7 @@ test.each([
   },
 );
 
-test('opens the trip pass from its tile', async () => {
+test('opens the voucher from its tile', async () => {
   await renderTracker(buildBooking(), {
     'GET /vouchers': buildPage([buildVoucher()]),
   });

@@ -22,7 +22,7 @@ const UPDATE_ITEM_ROUTE = 'PATCH /bookings/booking-1/checklist';
 const ARRIVAL_ROUTE = 'PUT /bookings/booking-1/arrival';
 const params = { bookingId: 'booking-1' };
 
-describe('trip pass', () => {
+describe('voucher', () => {
   function renderVoucher(response = buildPage([buildVoucher()])) {
     return renderApp({
       route: { name: 'Voucher', params },

@@ -87,7 +87,7 @@ test('asks iOS to export a video as H.264', async () => {
   ]);
 });
 
-test('converts a HEIC picture to JPEG', async () => {
+test('converts a HEIC image to JPEG', async () => {
   const { image } = mockDecodedImage();
 
   const converted = await nativeMediaService.convertImage(heicFile);

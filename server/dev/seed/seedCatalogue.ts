@@ -44,7 +44,7 @@ const ARTWORK_BY_DESTINATION = {
 
 export interface DemoCatalogue {
   getPackageId(title: string): string;
-  /** Stores a picture of the artwork directory once, and returns its id. */
+  /** Stores an image of the artwork directory once, and returns its id. */
   storeArtwork: (name: string) => Promise<string>;
 }
 

@@ -83,7 +83,7 @@ async function createSuppliers(
   return idsByName;
 }
 
-/** The bookings that have a trip pass. A group has one key, for its departure. */
+/** The bookings that have a voucher. A group has one key, for its departure. */
 function listTrips(context: Context): Promise<(TripKey & { title: string })[]> {
   return queryRows(
     context.pool,

@@ -139,7 +139,7 @@ test('the second page continues among events of one instant', async () => {
   ]);
 });
 
-test("a payment and a stage change appear once in the booking's activity", async () => {
+test("a payment and a status change appear once in the booking's activity", async () => {
   const { server, booking } = await setUpPaidBooking();
   const staff = await server.signInStaff();
   const path = `/staff/bookings/${booking.id}`;

@@ -43,7 +43,7 @@ test('the page shows the statement without a session', async () => {
   );
 });
 
-test("the page shows the trip pass's pickup", async () => {
+test("the page shows the voucher's pickup", async () => {
   const { server, staff, departure, page } = await setUpBookingPage();
   await readBody(saveTestVoucher(staff, departure));
 
@@ -52,7 +52,7 @@ test("the page shows the trip pass's pickup", async () => {
   );
 });
 
-test('a hold has no trip pass', async () => {
+test('a hold has no voucher', async () => {
   const { server, page } = await setUpHoldPage();
 
   await server.guest.get(`${page.path}/trip-pass`).expect(404);
@@ -182,7 +182,7 @@ test('an outdated page starts no payment', async () => {
   expect(text).toContain('Pay ₹19,798');
 });
 
-test('the trip pass downloads as a PDF', async () => {
+test('the voucher downloads as a PDF', async () => {
   const { server, staff, departure, page } = await setUpBookingPage();
   await readBody(saveTestVoucher(staff, departure));
 

@@ -24,7 +24,7 @@ test('a second request returns the same link', async () => {
   expect((await fetchPageLink(staff, booking)).url).toBe(page.url);
 });
 
-test("a claim adds the booking's trip pass to the account", async () => {
+test("a claim adds the booking's voucher to the account", async () => {
   const { traveller, booking, page } = await setUpBookingPage();
 
   await requestClaim(traveller, page).expect(200);

@@ -18,7 +18,7 @@ function requestStatus(staff, booking, body) {
   return staff.post(`/staff/bookings/${booking.id}/stage`, body);
 }
 
-test('the history holds each stage in order', async () => {
+test('the history holds each status in order', async () => {
   const { traveller, booking } = await setUpProgressedBooking([
     'confirmed',
     'on_trip',

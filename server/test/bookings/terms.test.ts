@@ -19,7 +19,7 @@ async function setUpEditedPackage() {
   return { ...fixture, packagePath, applyEdit };
 }
 
-test("an edit of the package leaves a booking's trip pass as it was sold", async () => {
+test("an edit of the package leaves a booking's voucher as it was sold", async () => {
   const { traveller, booking } = await setUpEditedPackage();
 
   expect(await fetchVoucher(traveller, booking)).toMatchObject({
@@ -36,7 +36,7 @@ test('staff see how many bookings keep the earlier terms', async () => {
   expect(response.body).toEqual({ bookingCount: 1 });
 });
 
-test('applying the edit changes the trip pass', async () => {
+test('applying the edit changes the voucher', async () => {
   const { traveller, booking, applyEdit } = await setUpEditedPackage();
 
   await applyEdit();

@@ -23,7 +23,7 @@ test.each([
   expect(response.body.status).toBe(expectedStatus);
 });
 
-test('an undone stage leaves the history, and the earlier stages keep their times', async () => {
+test('an undone status leaves the history, and the earlier statuses keep their times', async () => {
   const { server, staff, booking } = await setUpProgressedBooking([
     'confirmed',
   ]);
@@ -55,7 +55,7 @@ test('returns to fully paid when the balance was paid after confirmation', async
   });
 });
 
-test('a second undo removes the stage before', async () => {
+test('a second undo removes the status before', async () => {
   const { staff, booking } = await setUpProgressedBooking([
     'confirmed',
     'on_trip',
@@ -100,7 +100,7 @@ test('the second of two simultaneous undos is rejected as stale', async () => {
   ]);
 });
 
-test('a stage that a payment set cannot be undone', async () => {
+test('a status that a payment set cannot be undone', async () => {
   const { staff, booking } = await setUpTrip();
 
   const response = await requestUndo(staff, booking, 'advance_paid');

@@ -34,7 +34,7 @@ test('a new operator has the eight destinations', async () => {
   );
 });
 
-test('changing the highlights keeps the picture', async () => {
+test('changing the highlights keeps the image', async () => {
   const { server, staff, picture } = await setUpDestinationImage();
 
   await readBody(
@@ -45,7 +45,7 @@ test('changing the highlights keeps the picture', async () => {
   expect(items[2]).toMatchObject({ highlights: ['Skiing', 'Golf'], picture });
 });
 
-test('a null imageId removes the picture', async () => {
+test('a null imageId removes the image', async () => {
   const { staff } = await setUpDestinationImage();
 
   const destination = await readBody(

@@ -131,7 +131,7 @@ test.each(['full.webp', 'preview.jpg'])(
   },
 );
 
-test('a picture of exactly 20 MB is accepted', async () => {
+test('an image of exactly 20 MB is accepted', async () => {
   const { staff } = await setUpStaff();
 
   const response = await postImage(
@@ -142,7 +142,7 @@ test('a picture of exactly 20 MB is accepted', async () => {
   expect(response.status).toBe(201);
 });
 
-test('a picture over 20 MB is rejected and leaves no file', async () => {
+test('an image over 20 MB is rejected and leaves no file', async () => {
   const { server, staff } = await setUpStaff();
 
   const response = await postImage(

@@ -15,7 +15,7 @@ async function recordPushMessages({ server, traveller }) {
   return server.context.pushSender.sentMessages;
 }
 
-test('a stage change notifies the traveller with a link to the booking', async () => {
+test('a status change notifies the traveller with a link to the booking', async () => {
   const { server, traveller, booking } = await setUpPaidBooking();
   const messages = await recordPushMessages({ server, traveller });
 

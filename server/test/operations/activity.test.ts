@@ -24,7 +24,7 @@ function fetchActivity(staff, booking) {
   return readBody(staff.get(`/staff/bookings/${booking.id}/activity`));
 }
 
-test('lists who made each payment and stage change, newest first', async () => {
+test('lists who made each payment and status change, newest first', async () => {
   const { server, staff, booking } = await setUpTrip();
   await server.advanceClock(60);
   await moveTestBooking(server, booking, ['confirmed']);
@@ -100,7 +100,7 @@ test('omits a failed payment', async () => {
   expect(items).toMatchObject([{ description: 'Seats held' }]);
 });
 
-test('keeps an undone stage, with who undid it and why', async () => {
+test('keeps an undone status, with who undid it and why', async () => {
   const { server, booking } = await setUpProgressedBooking(['confirmed']);
   const staff = await server.signInStaff('bilal.dar@example.com');
   await readBody(requestUndo(staff, booking, 'confirmed', 'No houseboat yet'));
@@ -175,7 +175,7 @@ test('omits a correction that changed nothing', async () => {
   expect(items[0].description).toBe('Advance paid');
 });
 
-test('offers the undo of a stage that staff set', async () => {
+test('offers the undo of a status that staff set', async () => {
   const { staff, booking } = await setUpProgressedBooking(['confirmed']);
 
   const { undo } = await fetchActivity(staff, booking);
@@ -186,7 +186,7 @@ test('offers the undo of a stage that staff set', async () => {
   });
 });
 
-test('offers no undo of a stage that a payment set', async () => {
+test('offers no undo of a status that a payment set', async () => {
   const { staff, booking } = await setUpTrip();
 
   expect((await fetchActivity(staff, booking)).undo).toBeNull();

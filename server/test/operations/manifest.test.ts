@@ -86,7 +86,7 @@ test('omits cancelled and expired bookings, and those of other departures', asyn
   expect((await fetchManifest(staff, departure)).bookings).toEqual([]);
 });
 
-test('one stage change moves every eligible booking', async () => {
+test('one status change moves every eligible booking', async () => {
   const { staff, departure } = await setUpTrip();
   await createPaidStaffBooking(staff, departure, iyerParty);
 
@@ -98,7 +98,7 @@ test('one stage change moves every eligible booking', async () => {
   ]);
 });
 
-test('a stage change reports an unpaid hold as skipped', async () => {
+test('a status change reports an unpaid hold as skipped', async () => {
   const { staff, departure } = await setUpTrip();
   const { id, code } = await createTestStaffBooking(
     staff,
@@ -141,7 +141,7 @@ test.each([
   },
 );
 
-test('simultaneous stage changes move each booking once', async () => {
+test('simultaneous status changes move each booking once', async () => {
   const { server, staff, departure, booking } = await setUpTrip();
   await createPaidStaffBooking(staff, departure, iyerParty);
   const confirmDeparture = () => moveDeparture(staff, departure, 'confirmed');
@@ -155,7 +155,7 @@ test('simultaneous stage changes move each booking once', async () => {
   expect(results).toMatchObject([{ changedCount: 2 }, { changedCount: 0 }]);
 });
 
-test('a stage change leaves out a booking whose cancellation overlaps it', async () => {
+test('a status change leaves out a booking whose cancellation overlaps it', async () => {
   const { server, staff, departure, booking } = await setUpTrip();
 
   await raceOnRow(server, { table: 'bookings', id: booking.id }, [

@@ -73,7 +73,7 @@ test('the activity keeps the payment, and shows who voided it, when and why', as
   );
 });
 
-test('the activity offers only recorded payments, each with the stage after its void', async () => {
+test('the activity offers only recorded payments, each with the status after its void', async () => {
   const { staff, booking, cashPayment } = await setUpCashPayment(20_798_00);
 
   const { voidablePayments } = await fetchActivity(staff, booking);
@@ -111,7 +111,7 @@ test('the payments export shows a voided payment with its reversal', async () =>
   ]);
 });
 
-test("a void refreshes the traveller's tracker when the stage stays", async () => {
+test("a void refreshes the traveller's tracker when the status stays", async () => {
   const { server, staff, traveller, cashPayment } = await setUpCashPayment();
   const { listEvents } = await openTestSocket(server, traveller);
 

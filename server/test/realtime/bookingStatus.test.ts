@@ -13,7 +13,7 @@ import {
 import { startTestServer } from '../support/testServer.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 
-test('a stage change reaches a socket on another server', async () => {
+test('a status change reaches a socket on another server', async () => {
   const { server, traveller, booking } = await setUpHold();
   const otherServer = await startTestServer({
     environment: { DATABASE_URL: server.context.config.databaseUrl },
@@ -29,7 +29,7 @@ test('a stage change reaches a socket on another server', async () => {
     ]);
 });
 
-test("staff receive the stage change of a traveller's booking", async () => {
+test("staff receive the status change of a traveller's booking", async () => {
   const { server, traveller, booking } = await setUpHold();
   const { listEvents } = await openTestSocket(
     server,
@@ -43,7 +43,7 @@ test("staff receive the stage change of a traveller's booking", async () => {
     .toMatchObject([{ bookingId: booking.id, status: 'advance_paid' }]);
 });
 
-test('a traveller receives only the stage changes of their own bookings', async () => {
+test('a traveller receives only the status changes of their own bookings', async () => {
   const { server, traveller, departure, booking } = await setUpHold();
   const otherTraveller = await server.signIn('rohan.iyer@example.com');
   const otherBooking = await createTestBooking(otherTraveller, departure);
@@ -59,7 +59,7 @@ test('a traveller receives only the stage changes of their own bookings', async 
     .toMatchObject([{ bookingId: booking.id }]);
 });
 
-test('an undo reaches the traveller as a change to the earlier stage', async () => {
+test('an undo reaches the traveller as a change to the earlier status', async () => {
   const { server, staff, traveller, booking } = await setUpProgressedBooking([
     'confirmed',
   ]);

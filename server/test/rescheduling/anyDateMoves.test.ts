@@ -116,7 +116,7 @@ test("a booking cannot move onto another party's departure", async () => {
   }).expect(404);
 });
 
-test("a move back to the old day is an undo, with that departure's trip pass", async () => {
+test("a move back to the old day is an undo, with that departure's voucher", async () => {
   const { staff, traveller, booking } = await setUpPrivateTrip();
   await saveTestVoucher(staff, { id: booking.departureId });
   await moveToDate(staff, booking, '2027-08-10');

@@ -51,7 +51,7 @@ test('a moved reservation is offered the same nights of the new dates', async ()
   });
 });
 
-test('a moved reservation leaves the trip pass', async () => {
+test('a moved reservation leaves the voucher', async () => {
   const { traveller, booking } = await setUpMovedTrip();
 
   expect(await fetchVoucher(traveller, booking)).toMatchObject({

@@ -34,7 +34,7 @@ test("transport defaults to the trip's days and the driver's vehicle", async () 
   ]);
 });
 
-test('the trip pass has the confirmed driver, and the nights of each stay', async () => {
+test('the voucher has the confirmed driver, and the nights of each stay', async () => {
   const { traveller, booking } = await setUpReservedTrip();
 
   expect(await fetchVoucher(traveller, booking)).toMatchObject({
@@ -47,7 +47,7 @@ test('the trip pass has the confirmed driver, and the nights of each stay', asyn
   });
 });
 
-test('a requested stay is not on the trip pass', async () => {
+test('a requested stay is not on the voucher', async () => {
   const { staff, traveller, booking, chinar } = await setUpSoldStays();
 
   await reserve(staff, booking, { hotelId: chinar.id, status: 'requested' });
@@ -74,7 +74,7 @@ test("a booking's own stay replaces only the departure's stay that it covers", a
   ]);
 });
 
-test('a second vehicle is on the trip pass', async () => {
+test('a second vehicle is on the voucher', async () => {
   const { staff, traveller, booking } = await setUpReservedTrip();
   const driver = await createTestDriver(staff, { name: 'Bilal Dar' });
 
@@ -115,10 +115,12 @@ test('a replacement cancels the reservation that it replaces', async () => {
     replacedId: transport.id,
   });
 
-  expect(reservations.filter(({ kind }) => kind === 'transport')).toMatchObject([
-    { driver: { name: 'Imran Lone' }, status: 'cancelled' },
-    { driver: { name: 'Bilal Dar' }, status: 'to_request' },
-  ]);
+  expect(reservations.filter(({ kind }) => kind === 'transport')).toMatchObject(
+    [
+      { driver: { name: 'Imran Lone' }, status: 'cancelled' },
+      { driver: { name: 'Bilal Dar' }, status: 'to_request' },
+    ],
+  );
 });
 
 test('two members who reserve the same stay at once create one', async () => {
@@ -131,7 +133,9 @@ test('two members who reserve the same stay at once create one', async () => {
     postStay,
   ]);
 
-  expect((await fetchReservations(staff, booking)).reservations).toHaveLength(1);
+  expect((await fetchReservations(staff, booking)).reservations).toHaveLength(
+    1,
+  );
 });
 
 test('a proposal from before a change of the booking is rejected', async () => {

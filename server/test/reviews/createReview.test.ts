@@ -13,7 +13,7 @@ import {
 test.each([
   [['confirmed'], false],
   [['confirmed', 'on_trip', 'completed'], true],
-])('after the stages %j, canReview is %s', async (statuses, canReview) => {
+])('after the statuses %j, canReview is %s', async (statuses, canReview) => {
   const { server, traveller, booking } = await setUpPaidBooking();
 
   await moveTestBooking(server, booking, statuses);
@@ -77,7 +77,7 @@ test('of two concurrent reviews of one booking, one counts', async () => {
   });
 });
 
-test('a review that loses a race with a stage undo is rejected', async () => {
+test('a review that loses a race with a status undo is rejected', async () => {
   const { server, traveller, booking } = await setUpCompletedBooking();
   const staff = await server.signInStaff();
   const undo = { expectedStatus: 'completed', reason: 'Wrong booking' };

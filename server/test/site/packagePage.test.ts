@@ -36,7 +36,7 @@ test('the link preview states the trip and its list price', async () => {
   );
 });
 
-test('the link preview picture is a 1200 × 630 JPEG under 300 kB', async () => {
+test('the link preview image is a 1200 × 630 JPEG under 300 kB', async () => {
   const server = await startTestServer();
   const imageId = await storeImage(
     server.context.config,

@@ -6,7 +6,7 @@ import { fetchVoucher, saveTestVoucher, setUpTrip } from '../support/trips.ts';
 
 const ARRIVAL = { flight: '6E 2134', time: '11:05' };
 
-test("a traveller's arrival is on the trip pass and reaches staff", async () => {
+test("a traveller's arrival is on the voucher and reaches staff", async () => {
   const { staff, traveller, booking } = await setUpTrip();
 
   await saveTestArrival(traveller, booking);

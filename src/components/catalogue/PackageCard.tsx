@@ -21,7 +21,7 @@ export const PACKAGE_CARD_HEIGHT = 328;
 
 interface PackageCardProps {
   travelPackage: PackageSummary;
-  /** Leaves the picture unloaded, for a card that is off screen. */
+  /** Leaves the image unloaded, for a card that is off screen. */
   isImageDeferred?: boolean;
   onPress: () => void;
 }

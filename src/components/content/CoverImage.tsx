@@ -12,7 +12,7 @@ const GRADIENT_COLORS = [
 ] as const;
 
 export interface CoverImageProps {
-  /** A URL or a bundled picture. Without one, the placeholder stays. */
+  /** A URL or a bundled image. Without one, the placeholder stays. */
   source: string | number | undefined;
   /** Shown when `source` fails to load: the thumbnail, which the offline set holds. */
   fallbackSource?: string;

@@ -14,7 +14,7 @@ const MIN_REGULAR_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
-  /** Shows the icon in a circle of this tone, in place of the pictures. */
+  /** Shows the icon in a circle of this tone, in place of the images. */
   tone?: Tone;
   title: string;
   message: string;

@@ -7,7 +7,7 @@ import { CoverImage, type CoverImageProps } from '../content/CoverImage';
 
 const SHADE_COLORS = ['rgba(4, 12, 10, 0.6)', 'rgba(4, 12, 10, 0)'] as const;
 
-/** Keeps the light status bar readable on a picture. */
+/** Keeps the light status bar readable on an image. */
 export function StatusBarShade(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
@@ -18,7 +18,7 @@ export function StatusBarShade(): ReactNode {
   );
 }
 
-/** A picture at the top of a screen, with its content below the status bar. */
+/** An image at the top of a screen, with its content below the status bar. */
 export function HeroImage({
   style,
   children,

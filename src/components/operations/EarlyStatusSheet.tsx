@@ -11,7 +11,7 @@ import { Notice } from '../feedback/Notice';
 
 type TripDates = Pick<Booking, 'startDate' | 'endDate'>;
 
-/** The stages that belong to a date of the trip. */
+/** The statuses that belong to a date of the trip. */
 export type DatedStatus = Exclude<StaffStatus, 'confirmed'>;
 
 const STATUS_RULES = {

@@ -37,7 +37,7 @@ export function describeAddOnPrice(
     : t('party.pricePerParty', { price });
 }
 
-export function AddOnPicture({
+export function AddOnImage({
   image,
 }: {
   image?: StoredImage | null;
@@ -65,7 +65,7 @@ export function AddOnPicker({
           <Column key={addOn.id}>
             <OptionRow
               role="checkbox"
-              leading={<AddOnPicture image={addOn.image} />}
+              leading={<AddOnImage image={addOn.image} />}
               title={addOn.name}
               subtitle={describeAddOnPrice(terms, addOn, party.tierId)}
               selected={choice !== undefined}

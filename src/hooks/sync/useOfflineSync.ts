@@ -8,7 +8,7 @@ import { skipToken } from '../queries/useQuery';
 import { useIsSignedIn } from '../session/useSession';
 import { useVoucherSync } from './useVoucherSync';
 
-// Leaves the network to the first screen's requests and pictures.
+// Leaves the network to the first screen's requests and images.
 const DOWNLOAD_DELAY_MS = 3_000;
 const DOWNLOAD_INTERVAL_MS = 5 * 60_000;
 

@@ -13,7 +13,7 @@ export const claim = {
     add: 'Add to my trips',
     signInToAdd: 'Sign in to add it',
     added: 'Trip added',
-    refusedTitle: "We couldn't add this trip",
+    rejectedTitle: "We couldn't add this trip",
   },
   hi: {
     header: 'अपनी यात्रा जोड़ें',
@@ -26,6 +26,6 @@ export const claim = {
     add: 'मेरी यात्राओं में जोड़ें',
     signInToAdd: 'जोड़ने के लिए साइन इन करें',
     added: 'यात्रा जुड़ गई',
-    refusedTitle: 'यह यात्रा नहीं जुड़ पाई',
+    rejectedTitle: 'यह यात्रा नहीं जुड़ पाई',
   },
 } as const satisfies Resource;

@@ -36,7 +36,7 @@ export const tracker = {
     holdEndedMessage:
       "The advance wasn't paid within {{minuteCount}} minutes. You can book again.",
     dueNow: 'Due now',
-    tripPass: 'Trip pass',
+    voucher: 'Trip pass',
     worksOffline: 'Works offline',
     getReady: 'Get ready',
     checklistProgress: '{{completedCount}} of {{itemCount}} done',
@@ -77,7 +77,7 @@ export const tracker = {
     holdEndedMessage:
       'एडवांस {{minuteCount}} मिनट में जमा नहीं हुआ। आप फिर से बुक कर सकते हैं।',
     dueNow: 'अभी देना है',
-    tripPass: 'ट्रिप पास',
+    voucher: 'ट्रिप पास',
     worksOffline: 'ऑफ़लाइन चलता है',
     getReady: 'तैयारी करें',
     checklistProgress: '{{itemCount}} में से {{completedCount}} पूरे',

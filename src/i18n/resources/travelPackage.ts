@@ -4,7 +4,7 @@ export const travelPackage = {
   en: {
     title: 'Trip',
     photos: 'Photos',
-    photoPosition: 'Photo {{position}} of {{total}}',
+    imagePosition: 'Photo {{position}} of {{total}}',
     privateBadge: 'Private · any date',
     reviewCount_one: '{{count}} verified review',
     reviewCount_other: '{{count}} verified reviews',
@@ -78,7 +78,7 @@ export const travelPackage = {
   hi: {
     title: 'यात्रा',
     photos: 'फ़ोटो',
-    photoPosition: '{{total}} में से फ़ोटो {{position}}',
+    imagePosition: '{{total}} में से फ़ोटो {{position}}',
     privateBadge: 'प्राइवेट · कोई भी तारीख',
     reviewCount_one: '{{count}} वेरिफ़ाइड रिव्यू',
     reviewCount_other: '{{count}} वेरिफ़ाइड रिव्यू',

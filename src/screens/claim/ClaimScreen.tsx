@@ -42,7 +42,7 @@ export function ClaimScreen({
         <EmptyState
           icon="link"
           tone="warning"
-          title={t('claim.refusedTitle')}
+          title={t('claim.rejectedTitle')}
           message={failure.message}
           action={{
             label: t('common.chatWithUs'),

@@ -63,7 +63,7 @@ export function NoMatches({
     );
   }
 
-  // Without a picture, so that the advice stays above the open keyboard.
+  // Without an image, so that the advice stays above the open keyboard.
   return (
     <Card style={styles.card}>
       <Column gap={12}>

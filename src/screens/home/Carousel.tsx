@@ -18,7 +18,7 @@ interface CarouselProps<Item> {
 
 /**
  * Must be a direct child of the vertical scroll view, whose offset `onLayout` reports.
- * Below the first screen, its pictures are deferred until that view scrolls.
+ * Below the first screen, its images are deferred until that view scrolls.
  */
 export function Carousel<Item extends { id: string }>({
   title,

@@ -4,7 +4,7 @@ import { ListRow } from '../../components/controls/ListRow';
 import { RowGroup } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
 import {
-  AddOnPicture,
+  AddOnImage,
   describeAddOnPrice,
 } from '../../components/party/AddOnPicker';
 import { t } from '../../i18n/i18n';
@@ -26,7 +26,7 @@ export function AddOnsSection({
         {travelPackage.addOns.map((addOn) => (
           <ListRow
             key={addOn.id}
-            leading={<AddOnPicture image={addOn.image} />}
+            leading={<AddOnImage image={addOn.image} />}
             title={addOn.name}
             subtitle={describeAddOnPrice(travelPackage, addOn, tierId)}
           />

@@ -61,7 +61,7 @@ export function Gallery({ pictures }: { pictures: StoredImage[] }): ReactNode {
           <Text
             variant="captionStrong"
             color="onHeader"
-            aria-label={t('travelPackage.photoPosition', {
+            aria-label={t('travelPackage.imagePosition', {
               position: activeIndex + 1,
               total: pictures.length,
             })}

@@ -31,7 +31,7 @@ export function TrackerTiles({
   if (isUpcomingOrRunning(booking)) {
     tiles.push({
       icon: 'ticket-outline',
-      title: t('tracker.tripPass'),
+      title: t('tracker.voucher'),
       subtitle: t('tracker.worksOffline'),
       onPress: onOpenVoucher,
     });

@@ -30,7 +30,7 @@ function findStatusTime(
   return stageHistory.findLast((entry) => entry.status === status)?.at;
 }
 
-/** Undefined for a stage that the booking has not reached. */
+/** Undefined for a status that the booking has not reached. */
 function findReachedTime(
   booking: Booking,
   status: BookingStatus,

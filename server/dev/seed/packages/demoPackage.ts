@@ -3,7 +3,7 @@ import type { CalendarDate } from '../../../src/utils/calendarDates.ts';
 
 export interface DemoPackage extends Partial<Omit<PackageInput, 'itinerary'>> {
   title: string;
-  /** The name of a picture in the artwork directory. */
+  /** The name of an image in the artwork directory. */
   cover: string;
   itinerary: [
     title: string,

@@ -69,8 +69,8 @@ async function listDocumentRows(
   return compact([
     voucher && {
       icon: 'ticket-outline',
-      label: t('bookingPage.tripPass'),
-      text: t('bookingPage.tripPassText'),
+      label: t('bookingPage.voucher'),
+      text: t('bookingPage.voucherText'),
       url: `${path}/trip-pass`,
     },
     booking.statement.receivedPaise > 0 && {

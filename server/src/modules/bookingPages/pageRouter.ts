@@ -18,7 +18,7 @@ import { setPrivateHeaders } from '../site/privatePage.ts';
 import { renderTaxDocument } from '../tax/readTaxDocuments.ts';
 import { renderBookingPage, type PageRequest } from './bookingPage.ts';
 import { readPageData, type PageData } from './readPageData.ts';
-import { renderTripPassPdf } from './renderTripPassPdf.ts';
+import { renderVoucherPdf } from './renderVoucherPdf.ts';
 import { startPageCheckout } from './startPageCheckout.ts';
 
 const paymentFormSchema = z.object({
@@ -93,7 +93,7 @@ export function createBookingPageRouter(context: Context): Router {
 
   router.get('/:token/trip-pass', async (request, response) => {
     const data = await readPdfData(request.params.token);
-    await sendFileDownload(response, await renderTripPassPdf(context, data));
+    await sendFileDownload(response, await renderVoucherPdf(context, data));
   });
 
   router.get('/:token/receipt', async (request, response) => {

@@ -74,7 +74,7 @@ export function updateClaimant(
   );
 }
 
-/** Deletes the claimant's trip pass acknowledgements, and an erasure that their account's deletion scheduled. */
+/** Deletes the claimant's voucher acknowledgements, and an erasure that their account's deletion scheduled. */
 export async function deleteClaimRecords(
   transaction: Transaction,
   bookingId: string,

@@ -11,7 +11,7 @@ import {
 import type { VoucherContent, VoucherStay } from '../vouchers/schemas.ts';
 import type { PageData } from './readPageData.ts';
 
-/** One fact of the trip pass, for the page and the PDF. */
+/** One fact of the voucher, for the page and the PDF. */
 export interface TripRow {
   kind: 'arrival' | 'pickup' | 'transport' | 'stay' | 'party';
   label: string;

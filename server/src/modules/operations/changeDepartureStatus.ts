@@ -26,7 +26,7 @@ function describeSkipReason(
     : 'Not on the trip yet';
 }
 
-/** Moves the bookings whose next stage is `status`, and reports the others. */
+/** Moves the bookings whose next status is `status`, and reports the others. */
 export function changeDepartureStatus(
   { pool, clock }: Context,
   session: Session,

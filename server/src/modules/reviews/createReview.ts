@@ -38,7 +38,7 @@ export async function createReview(
   assertNoObsceneWords(request.text);
   const { userId } = session;
   await createOnce(context, async (transaction) => {
-    // The lock excludes a concurrent undo of the `completed` stage.
+    // The lock excludes a concurrent undo of the `completed` status.
     const booking = await findBookingForUpdate(transaction, bookingId);
     assertBookingOwner(booking, session);
     if (booking.status !== 'completed') {

@@ -50,7 +50,7 @@ export function NextStatusButton({
   const isNarrow = useIsNarrow();
   const [changeStatus] = useChangeBookingStatusMutation();
   const { showSuccess, showFailure } = useToast();
-  // A copy, so that a live update cannot change which stage the open sheet confirms.
+  // A copy, so that a live update cannot change which status the open sheet confirms.
   const [earlyChange, setEarlyChange] = useState<{
     status: DatedStatus;
     expectedStatus: BookingStatus;

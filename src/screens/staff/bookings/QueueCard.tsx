@@ -27,7 +27,7 @@ import { useFontScale } from '../../../hooks/device/useFontScale';
 // Above this, the main action needs a line of its own.
 const MAX_INLINE_FONT_SCALE = 1.3;
 
-/** A card has one main action: the payment or the next stage. */
+/** A card has one main action: the payment or the next status. */
 function isPaymentMainAction(booking: Booking, filter: BookingFilter): boolean {
   if (booking.duePaise === 0 || filter === 'to_confirm') return false;
   return (

@@ -34,7 +34,7 @@ interface StatusCardProps {
 
 export function StatusCard({ booking, undo }: StatusCardProps): ReactNode {
   const isOnline = useIsOnline();
-  // A copy, so that a live update cannot change which stage the open sheet undoes.
+  // A copy, so that a live update cannot change which status the open sheet undoes.
   const [pendingUndo, setPendingUndo] = useState<BookingActivity['undo']>(null);
   return (
     <>

@@ -53,7 +53,7 @@ export function DaySheetCard({
   const isExtraNarrow = useIsExtraNarrow();
   const [reservation, setReservation] = useState<DaySheetReservation>();
   const { leadPhone, nextStage, duePaise } = party;
-  const isStageDue =
+  const isStatusDue =
     nextStage !== null && !isStatusEarly(nextStage, party, today);
   const isPaymentDue = duePaise > 0 && party.startDate <= today;
 
@@ -84,16 +84,16 @@ export function DaySheetCard({
         onSendDuty={onSendDuty}
         onOpenReservations={onOpenReservations}
       />
-      {(isPaymentDue || isStageDue) && (
+      {(isPaymentDue || isStatusDue) && (
         <Row wrap={isExtraNarrow} align="stretch">
           {isPaymentDue && (
             <CollectButton
               party={party}
-              isShort={isNarrow && isStageDue}
+              isShort={isNarrow && isStatusDue}
               onLoad={onRecordPayment}
             />
           )}
-          {isStageDue && <NextStatusButton booking={party} />}
+          {isStatusDue && <NextStatusButton booking={party} />}
         </Row>
       )}
       {reservation && (

@@ -22,7 +22,7 @@ export interface MapPin extends Coordinates {
 
 /**
  * Android shows a pin as a bitmap that it updates only after a layout, so a pin's
- * `content` calls this function when its colours or its picture change.
+ * `content` calls this function when its colours or its image change.
  */
 export const RedrawPinContext = createContext((): void => {});
 

@@ -22,7 +22,7 @@ export interface UploadResponse {
 export interface MediaService {
   /** Resolves to an empty list when the user cancels. */
   pickFiles(kind: MediaKind, maxCount: number): Promise<LocalFile[]>;
-  /** Returns the picture in a format that the server decodes. */
+  /** Returns the image in a format that the server decodes. */
   convertImage(image: LocalFile): Promise<LocalFile>;
   captureFirstFrame(video: LocalFile): Promise<LocalFile>;
   /** Sends `file` as the multipart part `file`. Resolves for every HTTP status. */

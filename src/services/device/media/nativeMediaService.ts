@@ -72,7 +72,7 @@ export const nativeMediaService: MediaService = {
     return (assets ?? []).slice(0, maxCount).map(toLocalFile);
   },
 
-  // Converts every picture: Android can name a HEIC file `.jpeg`, so its type proves nothing.
+  // Converts every image: Android can name a HEIC file `.jpeg`, so its type proves nothing.
   convertImage: ({ uri }) => encodeJpeg(uri),
 
   async captureFirstFrame({ uri }) {

@@ -56,7 +56,7 @@ function listDetails(
 }
 
 /** The caller has consumed `pdfLimiter`. */
-export async function renderTripPassPdf(
+export async function renderVoucherPdf(
   { pool, clock }: Context,
   data: PageData,
 ): Promise<FileDownload> {
