@@ -47,7 +47,7 @@ test('an arrival pays and starts from the day sheet, and its booking shows the m
   const { reservations } = await sellParty(0);
   await enterCosts(scenario, reservations);
   await signIn(page, STAFF_EMAIL);
-  await pressButton(page, /^Next: Rohit Verma/);
+  await pressButton(page, /Next: Rohit Verma/);
 
   await pressButton(page, 'Record a payment from Rohit Verma');
   await page.getByRole('radio', { name: 'Cash' }).click();

@@ -33,9 +33,9 @@ async function openMargins(page: Page) {
 test('a peak day of 30 parties', async ({ page, scenario }) => {
   await createPeakDay(scenario);
   await signIn(page, STAFF_EMAIL);
-  await captureWithText(page, /^Next: /, '01-today');
+  await captureWithText(page, 'Needs you', '01-today');
   await captureLargeText(page, 'day-sheet/01-today');
-  await pressButton(page, /^Next: /);
+  await pressButton(page, /^Arriving: /);
   await captureWithText(page, 'All 30', '02-arriving');
   await captureLargeText(page, 'day-sheet/02-arriving');
   await selectFilter(page, /^Needs you/);
@@ -107,4 +107,15 @@ test('the states of the day sheet and the margins', async ({
       loadedText: 'Sales without GST',
     },
   ]);
+});
+
+test.describe('with the demo data', () => {
+  test.use({ demoData: true });
+
+  test("the demo's day", async ({ page }) => {
+    await signIn(page, STAFF_EMAIL);
+    await captureWithText(page, 'Needs you', '17-demo-today');
+    await pressButton(page, /^Arriving: /);
+    await captureWithText(page, /to collect$/, '18-demo-day');
+  });
 });

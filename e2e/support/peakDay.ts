@@ -73,6 +73,10 @@ export async function setUpPartySales({ staff, createPackage }) {
       leadPhone: `98765 431${String(index).padStart(2, '0')}`,
       holdExpiresAt: new Date(Date.now() + 60_000).toISOString(),
     });
+    await staff.patch(`/staff/bookings/${booking.id}/terms`, {
+      advancePaise: 5_400_00,
+      balanceDueDate: booking.startDate,
+    });
     await staff.post(`/staff/bookings/${booking.id}/payments`, {
       method: 'cash',
       amountPaise: paidPaise,

@@ -22,7 +22,7 @@ import { notifyUser } from '../notifications/sendPush.ts';
 import { applyNewTerms } from '../payments/settlement/applyNewTerms.ts';
 import type { PaymentTermsChanges } from './schemas.ts';
 import { assertChangeable } from '../bookings/status/changeRules.ts';
-import type { LocalizedText } from '../../i18n/i18n.ts';
+import { renderText, type LocalizedText } from '../../i18n/i18n.ts';
 
 function summarizeTerms(
   stored: PaymentSchedule,
@@ -99,7 +99,7 @@ export async function editPaymentTerms(
 
     await recordAuditEvent(transaction, actor, {
       action: 'editPaymentTerms',
-      description: `Payment terms changed. ${describeTerms(booking)}`,
+      description: `Payment terms changed. ${renderText(describeTerms(booking), 'en')}`,
       recordType: 'booking',
       recordId: bookingId,
       bookingId,

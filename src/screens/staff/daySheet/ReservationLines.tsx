@@ -169,13 +169,14 @@ export function ReservationLines({
 
 const styles = StyleSheet.create({
   // A line's touch target is taller than its text.
-  lines: { marginVertical: -10 },
+  lines: { marginVertical: -6 },
   label: {
     flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
+    paddingVertical: 4,
   },
   stackedLine: { paddingBottom: 12 },
   stackedLabel: { flexBasis: '100%' },

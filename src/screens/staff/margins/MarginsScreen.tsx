@@ -48,7 +48,7 @@ export function MarginsScreen({
     <Header title="Margins" onBack={navigation.goBack}>
       <Row>
         <IconButton
-          icon="arrow-back"
+          icon="caret-back"
           label="Previous month"
           variant="header"
           isRepeatable
@@ -65,7 +65,7 @@ export function MarginsScreen({
           {formatDate(dateInMonth, 'MMMM yyyy')}
         </Text>
         <IconButton
-          icon="arrow-forward"
+          icon="caret-forward"
           label="Next month"
           variant="header"
           isRepeatable

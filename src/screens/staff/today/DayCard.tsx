@@ -7,6 +7,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { RowGroup } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Flex';
 import { describeParty } from '../../../components/operations/bookingLabels';
+import { useIsNarrow } from '../../../hooks/device/useIsNarrow';
 import type {
   DaySheet,
   DaySheetParty,
@@ -50,6 +51,7 @@ interface DayCardProps {
 }
 
 export function DayCard({ daySheet, onOpen }: DayCardProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const nextArrival = findNextArrival(daySheet);
   const counts = PHASES.map((phase) => ({
     label: PHASE_LABELS[phase],
@@ -79,12 +81,11 @@ export function DayCard({ daySheet, onOpen }: DayCardProps): ReactNode {
           </Column>
         ))}
       </Touchable>
-      {nextArrival ? (
+      {nextArrival && !isNarrow ? (
         <ListRow
           leading={<Icon name="airplane-outline" color="primary" />}
           title={`Next: ${describeParty(nextArrival)}`}
           subtitle={describePickup(nextArrival)}
-          canStack
           trailing={
             <Text variant="bodyStrong" color="primary">
               Day sheet
@@ -96,7 +97,14 @@ export function DayCard({ daySheet, onOpen }: DayCardProps): ReactNode {
         <ListRow
           leading={<Icon name="clipboard-outline" color="primary" />}
           title="Day sheet"
-          subtitle={describeDay(daySheet)}
+          subtitle={
+            nextArrival
+              ? joinDetails(
+                  `Next: ${describeParty(nextArrival)}`,
+                  describePickup(nextArrival),
+                )
+              : describeDay(daySheet)
+          }
           onPress={onOpen}
         />
       )}

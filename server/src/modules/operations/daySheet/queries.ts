@@ -46,9 +46,12 @@ export interface DayReservationRow extends DaySheetStay {
   hasOverlap: boolean;
 }
 
+// OFFSET 0 reads each departure's bookings by index. A plain join can scan all bookings.
 const tripTables = sql`
   departures
-  JOIN bookings ON bookings.departure_id = departures.id
+  CROSS JOIN LATERAL (
+    SELECT * FROM bookings WHERE departure_id = departures.id OFFSET 0
+  ) AS bookings
   JOIN booking_terms ON booking_terms.booking_id = bookings.id`;
 
 // An operator who has saved no hotel, or no driver, is not asked for one.
@@ -86,8 +89,9 @@ export function listPartyRows(
         ) AS day_title,
         coalesce(booking_arrivals.time, pickup ->> 'time') AS arrival_time,
         booking_arrivals.flight AS flight_number, pickup ->> 'location' AS pickup_location,
-        EXISTS (
-          SELECT FROM booking_advisories WHERE booking_id = bookings.id AND is_closure
+        -- PostgreSQL would hash an EXISTS, which reads the bookings of every closure.
+        (
+          SELECT count(*) > 0 FROM booking_advisories WHERE booking_id = bookings.id AND is_closure
         ) AS is_under_closure,
         ${hasHotels} AND ${dayNumber} <= ${stayNightCount} AS needs_stay,
         ${hasDrivers} AS needs_driver
