@@ -49,7 +49,9 @@ export function useDaySheetSync(): void {
     if (!isStaff || fetchedAt === undefined) return;
     const timeout = setTimeout(() => {
       for (const date of listCachedDates(today).slice(1))
-        dispatch(api.util.prefetch('getDaySheet', { date }, { force: true }));
+        void dispatch(
+          api.util.prefetch('getDaySheet', { date }, { force: true }),
+        );
     }, DOWNLOAD_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [dispatch, fetchedAt, isStaff, today]);

@@ -45,7 +45,7 @@ export function SetupCard({
           Get ready to sell
         </Text>
         <Text color="textSecondary" align="center">
-          After your first booking, each day's arrivals show here.
+          After your first booking, arrivals and departures show here.
         </Text>
       </Column>
       <SetupRow
