@@ -207,6 +207,10 @@ SELECT booking_id, departure_id, 'stay', save_typed_hotel(name, address, phone),
   trip_state
 FROM pass_stays ORDER BY position;
 
+-- A closed booking's pass was no longer in use, so its driver and hotels are free.
+UPDATE reservations SET status = 'cancelled'
+WHERE booking_id IN (SELECT id FROM bookings WHERE progress IN ('cancelled', 'expired'));
+
 -- details keeps the pickup and the note.
 UPDATE departure_vouchers SET details = details - '{driver,vehicle,stays}'::text[];
 UPDATE voucher_overrides SET details = details - '{driver,vehicle,stays}'::text[];

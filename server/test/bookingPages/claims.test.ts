@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   fetchPageLink,
   payOnPage,
@@ -12,7 +12,7 @@ import {
   startTestPayment,
 } from '../support/builders.ts';
 import { adjustWallet } from '../support/money.ts';
-import { raceOnRow } from '../support/races.ts';
+import { createBarrier, raceOnRow } from '../support/races.ts';
 import { fetchRating, postReview } from '../support/reviews.ts';
 import { fetchItems, readBody } from '../support/serverClient.ts';
 import { completeTestBooking } from '../support/tax.ts';
@@ -120,6 +120,34 @@ test("undoing a claim restores an open attempt's wallet debit", async () => {
   await fetchPageLink(staff, booking, { replace: true });
 
   expect(await fetchWalletPaise(traveller)).toBe(500_00);
+});
+
+test("a payment that starts while its claim is undone does not debit the next claimant's wallet", async () => {
+  const { server, staff, traveller, booking } = await setUpClaimedBooking();
+  const nextClaimant = await server.signIn('kabir@example.com');
+  await adjustWallet(server, nextClaimant, 500_00);
+  const barrier = createBarrier();
+  vi.spyOn(server.context.paymentGateway, 'createOrder').mockImplementationOnce(
+    async () => {
+      await barrier.waitForRelease();
+      return { providerRef: 'order_delayed' };
+    },
+  );
+  const response = Promise.resolve(
+    traveller.post('/payments', {
+      bookingId: booking.id,
+      method: 'upi',
+      walletDebitPaise: 500_00,
+    }),
+  );
+  await barrier.waitForArrival();
+  const page = await fetchPageLink(staff, booking, { replace: true });
+  await readBody(requestClaim(nextClaimant, page));
+
+  barrier.release();
+  await response;
+
+  expect(await fetchWalletPaise(nextClaimant)).toBe(500_00);
 });
 
 test("undoing a claim removes the claimant's review", async () => {

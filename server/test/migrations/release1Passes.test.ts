@@ -76,3 +76,23 @@ test('repeated stays, and stays that differ only in case or phone, keep their te
   const voucher = await fetchVoucher(await server.signInStaff(), booking);
   expect(voucher.stays).toEqual(stays);
 });
+
+test("a cancelled booking's pass reserves no driver or hotel", async () => {
+  const databaseUrl = await createStoredDatabase(19, 'release1/data.sql');
+  await runWithConnection(databaseUrl, (client) =>
+    client.query(
+      `UPDATE public.bookings SET status = 'cancelled' WHERE id = $1`,
+      [booking.id],
+    ),
+  );
+
+  await migrateDatabase(databaseUrl);
+
+  const { rows } = await runWithConnection(databaseUrl, (client) =>
+    client.query(
+      'SELECT DISTINCT status FROM reservations WHERE booking_id = $1',
+      [booking.id],
+    ),
+  );
+  expect(rows).toEqual([{ status: 'cancelled' }]);
+});

@@ -6,7 +6,12 @@ import {
   HOLD_SECONDS,
   settleTestPayment,
 } from '../support/builders.ts';
-import { fetchEnquiry, postEnquiry } from '../support/enquiries.ts';
+import { fetchPageLink } from '../support/bookingPages.ts';
+import {
+  fetchEnquiry,
+  markEnquiryLost,
+  postEnquiry,
+} from '../support/enquiries.ts';
 import {
   openQuotationPage,
   setUpQuotation,
@@ -21,6 +26,7 @@ import {
 } from '../support/rateCards.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import { fetchItems, readBody } from '../support/serverClient.ts';
+import { cancelAsOperator } from '../support/staffBuilders.ts';
 import { fetchPageHtml } from '../support/sitePages.ts';
 import { createTestAdvisory } from '../support/trips.ts';
 
@@ -239,6 +245,52 @@ test('releasing the hold lets the customer choose another option', async () => {
   await page.pay({ optionIndex: 2 });
 
   expect((await fetchQuotedBooking(fixture)).totalPaise).toBe(40_000_00);
+});
+
+test("a released hold's page says that the hold has ended", async () => {
+  const fixture = await setUpQuotation();
+  const { server, staff, page } = fixture;
+  await page.accept().expect(303);
+  const { path } = await fetchPageLink(
+    staff,
+    await fetchQuotedBooking(fixture),
+  );
+
+  await server.guest.post(`${page.path}/release`).expect(303);
+
+  expect(await fetchPageHtml(server, path)).toContain(
+    'Your seats are no longer held',
+  );
+});
+
+test('a departure that moves during an acceptance is not held', async () => {
+  const { server, staff, departure, page } = await setUpQuotation();
+
+  await raceOnRow(server, { table: 'departures', id: departure.id }, [
+    () =>
+      staff
+        .patch(`/staff/departures/${departure.id}`, { startDate: '2027-08-20' })
+        .expect(200),
+    () => page.accept(),
+  ]);
+
+  expect(await fetchBookings(staff)).toEqual([]);
+});
+
+test("erasing a lost enquiry erases its cancelled hold's phone", async () => {
+  const fixture = await setUpQuotation();
+  const { server, staff, enquiry, page } = fixture;
+  await page.accept().expect(303);
+  const hold = await fetchQuotedBooking(fixture);
+  await cancelAsOperator(staff, hold);
+  await markEnquiryLost(staff, enquiry);
+
+  await server.advanceClock(366 * secondsInDay);
+  await server.advanceClock(secondsInDay);
+
+  expect(await fetchBooking(await server.signInStaff(), hold)).toMatchObject({
+    leadPhone: '',
+  });
 });
 
 test('a paid booking is not released', async () => {

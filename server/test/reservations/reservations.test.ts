@@ -217,3 +217,16 @@ test("a driver typed by the first release's app replaces the reserved one, and k
     { hotel: { name: 'Lidder Lodge' }, status: 'confirmed' },
   ]);
 });
+
+test("a hotel's new phone is pushed to its guests", async () => {
+  const { server, staff, traveller, chinar } = await setUpReservedTrip();
+  const listPushes = await recordPushes(server, traveller);
+
+  await staff
+    .patch(`/staff/hotels/${chinar.id}`, { phone: '98765 43226' })
+    .expect(200);
+
+  expect(await listPushes()).toMatchObject([
+    { title: 'Your trip pass has been updated' },
+  ]);
+});

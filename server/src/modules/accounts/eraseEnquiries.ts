@@ -57,7 +57,8 @@ async function anonymiseEnquiry(
     sql`
       INSERT INTO pending_booking_erasures (booking_id)
       SELECT id FROM bookings
-      WHERE enquiry_id = ${enquiryId} AND progress = 'expired' AND user_id IS NULL AND lead_phone <> ''
+      WHERE enquiry_id = ${enquiryId} AND user_id IS NULL AND lead_phone <> ''
+        AND progress IN ('expired', 'cancelled') AND hold_expires_at IS NOT NULL
       ON CONFLICT DO NOTHING`,
     sql`DELETE FROM pending_enquiry_erasures WHERE enquiry_id = ${enquiryId}`,
   ];

@@ -14,6 +14,7 @@ import { publishInvalidation } from '../../realtime/topics.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { assertImageExists } from '../media/assertImageExists.ts';
+import { writeVouchers } from '../vouchers/writeVouchers.ts';
 import {
   deleteHotelRow,
   findHotelForUpdate,
@@ -60,7 +61,9 @@ export async function editHotel(
   await runInTransaction(context.pool, async (transaction) => {
     const before = await getHotelForUpdate(transaction, hotelId);
     const after = { ...before, ...changes };
-    await updateHotelRow(transaction, after).catch(rejectRepeatedName);
+    await writeVouchers(transaction, { hotelId }, () =>
+      updateHotelRow(transaction, after).catch(rejectRepeatedName),
+    );
     assertNoEditConflict(before, after, expected, summarizeHotel);
     await recordAuditEvent(transaction, toActor(session, context.clock.now()), {
       action: 'editHotel',

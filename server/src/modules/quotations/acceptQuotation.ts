@@ -13,10 +13,11 @@ import { upsertBookingPage } from '../bookingPages/queries.ts';
 import { startPageCheckout } from '../bookingPages/startPageCheckout.ts';
 import { assertNoDeletionRequest } from '../bookings/creation/createBooking.ts';
 import { parseEligibleAges } from '../bookings/creation/eligibility.ts';
+import { updateHoldEnd } from '../bookings/creation/holdQueries.ts';
 import { createHold, limitHoldEnd } from '../bookings/creation/holds.ts';
 import { getBookingRow } from '../bookings/queries.ts';
 import { buildTravellers, type Traveller } from '../bookings/travellers.ts';
-import { closeBooking } from '../cancellations/closeBooking.ts';
+import { expireEndedHold } from '../cancellations/expireHolds.ts';
 import { getChosenDepartureForUpdate } from '../catalogue/departures/chosenDeparture.ts';
 import { calculatePaymentSchedule } from '../catalogue/pricing.ts';
 import { publishEnquiryChange } from '../enquiries/enquiryEvents.ts';
@@ -68,8 +69,11 @@ async function createQuotedHold(
   const departure = await getChosenDepartureForUpdate(
     transaction,
     toDepartureChoice(quotation),
-    { isStaff: true, now },
+    { isStaff: true, now, tripDays: content },
   );
+  // Staff can move the departure after `isTripAvailable`, before the lock is granted.
+  if (departure.startDate !== startDate)
+    throw new ConflictError('sales_closed', (t) => t('departures.closed'));
   if (userId)
     assertNoDeletionRequest(await getUserForUpdate(transaction, userId));
 
@@ -195,10 +199,8 @@ export async function releaseQuotedHold(
     const page = await upsertBookingPage(transaction, booking.id);
     if (booking.paidPaise > 0 || page.isReplaced) return;
 
-    await closeBooking(transaction, booking, {
-      status: 'expired',
-      changedAt: now,
-    });
+    await updateHoldEnd(transaction, booking.id, now);
+    await expireEndedHold(transaction, booking.id, now);
     await publishEnquiryChange(transaction, quotation);
   });
 }

@@ -29,7 +29,7 @@ export async function isTripAvailable(
     const departure = await getChosenDeparture(
       database,
       toDepartureChoice(quotation),
-      { isStaff: true, now },
+      { isStaff: true, now, tripDays: content },
     );
     return (
       departure.startDate === startDate &&

@@ -21,7 +21,10 @@ import { assertEligibleChildren } from '../bookings/creation/eligibility.ts';
 import { priceSelection } from '../bookings/creation/priceSelection.ts';
 import { listNamedDestinationIds } from '../bookings/itinerary/editBookingDays.ts';
 import { parseAgreedTerms } from '../bookings/paymentTerms/planPaymentTerms.ts';
-import { getChosenDeparture } from '../catalogue/departures/chosenDeparture.ts';
+import {
+  assertTripOnSale,
+  getChosenTerms,
+} from '../catalogue/departures/chosenDeparture.ts';
 import type { DepartureTerms } from '../catalogue/departures/departureQueries.ts';
 import { assertSeatsAvailable } from '../catalogue/departures/seats.ts';
 import {
@@ -183,13 +186,12 @@ export async function planQuotation(
   now: Date,
 ): Promise<QuotationValues> {
   const today = toIndiaDate(now);
-  const departure = await getChosenDeparture(database, input, {
-    isStaff: true,
-    now,
-  });
+  const departure = await getChosenTerms(database, input, now);
   const { packageId, startDate, rateCard } = departure;
   const travelPackage = await findPackage(database, packageId, now);
   if (!travelPackage) throw new NotFoundError('notFound.trip');
+  const tripDays = planDays(travelPackage, input);
+  await assertTripOnSale(database, departure, { isStaff: true, now, tripDays });
 
   const hasOwnStays = input.options.some(({ stays }) => stays);
   const hotels = hasOwnStays ? await listHotelRows(database) : [];
@@ -220,7 +222,7 @@ export async function planQuotation(
         'maxAge',
         'refundPolicy',
       ]),
-      ...planDays(travelPackage, input),
+      ...tripDays,
       ...parseAgreedTerms(
         { totalPaise: lowestTotalPaise, startDate },
         input,

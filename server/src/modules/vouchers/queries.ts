@@ -40,8 +40,8 @@ export interface TripKey {
   departureId?: string | null;
 }
 
-/** The vouchers of a booking, of a departure, or that name a driver. */
-export type VoucherScope = TripKey & { driverId?: string };
+/** The vouchers of a booking, of a departure, or that name a driver or a hotel. */
+export type VoucherScope = TripKey & { driverId?: string; hotelId?: string };
 
 export interface VoucherRow
   extends
@@ -162,12 +162,16 @@ function buildScopeCondition({
   bookingId,
   departureId,
   driverId,
+  hotelId,
 }: VoucherScope): Sql {
   if (bookingId) return sql`bookings.id = ${bookingId}`;
   if (departureId) return sql`departures.id = ${departureId}`;
+  const isSupplier = hotelId
+    ? sql`hotel_id = ${hotelId}`
+    : sql`driver_id = ${driverId}`;
   return sql`bookings.id IN (
     SELECT coalesce(booking_id, members.id) FROM reservations
-    LEFT JOIN bookings AS members USING (departure_id) WHERE driver_id = ${driverId}
+    LEFT JOIN bookings AS members USING (departure_id) WHERE ${isSupplier}
   )`;
 }
 

@@ -58,6 +58,17 @@ export function clearHoldEnd(
   );
 }
 
+export function updateHoldEnd(
+  transaction: Transaction,
+  bookingId: string,
+  holdExpiresAt: Date,
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`UPDATE bookings SET hold_expires_at = ${holdExpiresAt} WHERE id = ${bookingId}`,
+  );
+}
+
 export function listEndedHolds(
   database: Database,
   now: Date,

@@ -1,6 +1,7 @@
 import { min } from 'date-fns/min';
 import type { Transaction } from '../../../database/transaction.ts';
 import { ConflictError } from '../../../http/errors.ts';
+import { isBookingUnderClosure } from '../../advisories/queries.ts';
 import {
   findDepartureForUpdate,
   type DepartureTerms,
@@ -42,12 +43,12 @@ function canReinstateOn(
   { travellers, source }: BookingRow,
   now: Date,
 ): boolean {
-  const { startDate, availability, isUnlisted, isOperating } = departure;
+  const { startDate, availability, isUnlisted, isActive } = departure;
   const isDateOffered = availability
     ? isInDateRange(startDate, availability)
     : source !== 'app';
   return (
-    isOperating &&
+    isActive &&
     startDate > toIndiaDate(now) &&
     (!isUnlisted || isDateOffered) &&
     countFreeSeats(departure) >= travellers
@@ -56,7 +57,7 @@ function canReinstateOn(
 
 /**
  * Reserves the seats of an expired booking again, for a late advance. Returns `booking`
- * unchanged when too few seats are free or sales have closed.
+ * unchanged when too few seats are free, sales have closed, or a closure affects its own days.
  */
 export async function reinstateHold(
   transaction: Transaction,
@@ -69,6 +70,7 @@ export async function reinstateHold(
     now,
   );
   if (!departure || !canReinstateOn(departure, booking, now)) return booking;
+  if (await isBookingUnderClosure(transaction, booking.id)) return booking;
 
   await reserveSeats(transaction, departure, booking.travellers);
   // `updateProgress` writes no status history; the caller records the paid status in this

@@ -35,6 +35,30 @@ export function buildClosureCondition(startDate: Sql): Sql {
   )`;
 }
 
+export interface TripDays {
+  days: number;
+  itinerary: { day: number; destinationIds?: string[] }[];
+  destinationIds: string[];
+}
+
+/** Whether a closure stops a trip of `tripDays` that starts on `startDate`. */
+export async function isTripUnderClosure(
+  database: Database,
+  startDate: CalendarDate,
+  { days, itinerary, destinationIds }: TripDays,
+): Promise<boolean> {
+  const closures = await queryRows(
+    database,
+    sql`
+      SELECT FROM advisories
+      WHERE is_closure AND lifted_at IS NULL AND visits_destination(
+        destination_id, start_date, end_date,
+        ${startDate}, ${days}, ${JSON.stringify(itinerary)}, ${destinationIds}
+      )`,
+  );
+  return closures.length > 0;
+}
+
 /** The count is derived from `seats_booked`, so a booking cannot be released from it twice. */
 export function buildFullDayCondition(startDate: Sql): Sql {
   return sql`EXISTS (

@@ -2,7 +2,10 @@ import type { Database } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 import { InvalidInputError, NotFoundError } from '../../../http/errors.ts';
 import type { CalendarDate } from '../../../utils/calendarDates.ts';
-import { lockPackageCalendar } from './availabilityQueries.ts';
+import {
+  isTripUnderClosure,
+  lockPackageCalendar,
+} from './availabilityQueries.ts';
 import type { DepartureChoice } from './availabilitySchemas.ts';
 import {
   findDeparture,
@@ -43,13 +46,41 @@ function parseChoice({
 }
 
 /** An unlisted departure belongs to its booking, so nobody can choose it by id. */
-function assertListedAndOnSale(
+function assertListed(
   departure: DepartureTerms | undefined,
-  sale: SaleContext,
 ): asserts departure is DepartureTerms {
   if (!departure || departure.isUnlisted)
     throw new NotFoundError('notFound.departure');
-  assertOnSale(departure, sale);
+}
+
+/** `assertOnSale`, with the closures of `sale.tripDays` when that is set. */
+export async function assertTripOnSale(
+  database: Database,
+  departure: DepartureTerms,
+  sale: SaleContext,
+): Promise<void> {
+  const isOperating = sale.tripDays
+    ? departure.isActive &&
+      !(await isTripUnderClosure(database, departure.startDate, sale.tripDays))
+    : departure.isOperating;
+  assertOnSale({ ...departure, isOperating }, sale);
+}
+
+/** The terms of a departure, on sale or not. For a `startDate`, no departure is stored. */
+export async function getChosenTerms(
+  database: Database,
+  request: DepartureChoice,
+  now: Date,
+): Promise<DepartureTerms> {
+  const choice = parseChoice(request);
+  if ('departureId' in choice) {
+    const listed = await findDeparture(database, choice.departureId, now);
+    assertListed(listed);
+    return listed;
+  }
+  const draft = await findUnlistedDraft(database, choice, now);
+  if (!draft) throw new NotFoundError('notFound.trip');
+  return draft;
 }
 
 /** The terms of a departure that is on sale. For a `startDate`, no departure is stored. */
@@ -58,16 +89,9 @@ export async function getChosenDeparture(
   request: DepartureChoice,
   sale: SaleContext,
 ): Promise<DepartureTerms> {
-  const choice = parseChoice(request);
-  if ('departureId' in choice) {
-    const listed = await findDeparture(database, choice.departureId, sale.now);
-    assertListedAndOnSale(listed, sale);
-    return listed;
-  }
-  const draft = await findUnlistedDraft(database, choice, sale.now);
-  if (!draft) throw new NotFoundError('notFound.trip');
-  assertOnSale(draft, sale);
-  return draft;
+  const departure = await getChosenTerms(database, request, sale.now);
+  await assertTripOnSale(database, departure, sale);
+  return departure;
 }
 
 /** Locks a departure that is on sale, for `reserveSeats`. A `startDate` stores an unlisted one. */
@@ -83,7 +107,8 @@ export async function getChosenDepartureForUpdate(
       choice.departureId,
       sale.now,
     );
-    assertListedAndOnSale(listed, sale);
+    assertListed(listed);
+    await assertTripOnSale(transaction, listed, sale);
     return listed;
   }
   await lockPackageCalendar(transaction, choice.packageId);

@@ -79,6 +79,8 @@ export function buildActiveDealJoin(now: Date): Sql {
  * whether it is on sale.
  */
 export interface DepartureTerms extends Departure, RateCardRow {
+  /** Both the departure and its package are active. */
+  isActive: boolean;
   /** Active, and not stopped by a closure. */
   isOperating: boolean;
   /** Made for one booking, on a date that its party chose. */
@@ -96,7 +98,7 @@ function buildDepartureTermsQuery(source: Sql, now: Date): Sql {
   return sql`
     SELECT ${departureColumns}, ${buildRateCardColumns(now)},
       packages.min_age, packages.max_age,
-      ${isOperating} AS is_operating,
+      departures.active AND packages.active AS is_active, ${isOperating} AS is_operating,
       departures.is_unlisted AND ${buildFullDayCondition(sql`departures.start_date`)} AS is_day_full,
       ${packageAvailability} AS availability,
       (SELECT refund_policy FROM operator_settings)

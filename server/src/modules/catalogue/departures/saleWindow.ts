@@ -6,6 +6,7 @@ import {
   toIndiaDate,
   type CalendarDate,
 } from '../../../utils/calendarDates.ts';
+import type { TripDays } from './availabilityQueries.ts';
 import type { PackageAvailability } from './availabilitySchemas.ts';
 
 /** How far ahead staff can sell an unlisted date of a package without an availability. */
@@ -15,6 +16,8 @@ const STAFF_HORIZON_DAYS = 730;
 export interface SaleContext {
   isStaff: boolean;
   now: Date;
+  /** Closures apply to these days in place of the package's. */
+  tripDays?: TripDays;
 }
 
 /** The start dates on which a private trip can be booked; null when there is none. */

@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../../../context.ts';
 import type { Database } from '../../../database/query.ts';
 import { type Transaction } from '../../../database/transaction.ts';
-import { ConflictError, UnavailableError } from '../../../http/errors.ts';
+import {
+  ConflictError,
+  NotFoundError,
+  UnavailableError,
+} from '../../../http/errors.ts';
 import { createOnce, findEarlierResult } from '../../../http/idempotency.ts';
 import type {
   GatewayMethod,
@@ -76,6 +80,9 @@ export async function startAttempt(
   const storedPaymentId = await createOnce(context, async (transaction) => {
     const now = clock.now();
     const lockedBooking = await getBookingForUpdate(transaction, booking.id);
+    // Staff can undo the payer's claim during `createOrder`.
+    if (request.createdBy && lockedBooking.userId !== booking.userId)
+      throw new NotFoundError('notFound.booking');
 
     const currentCharge = await calculateCharge(
       transaction,
