@@ -21,7 +21,9 @@ CREATE TABLE billing_details (
   name text NOT NULL,
   state_code text NOT NULL,
   address text,
-  gstin text CHECK (starts_with(gstin, state_code))
+  gstin text CHECK (starts_with(gstin, state_code)),
+  -- True when the account in bookings.claimed_by made the last change.
+  is_from_claimant boolean NOT NULL DEFAULT false
 );
 
 -- All kinds share a row, so that transactions that issue several kinds cannot deadlock.

@@ -15,8 +15,17 @@ import { adjustWallet } from '../support/money.ts';
 import { createBarrier, raceOnRow } from '../support/races.ts';
 import { fetchRating, postReview } from '../support/reviews.ts';
 import { fetchItems, readBody } from '../support/serverClient.ts';
-import { completeTestBooking } from '../support/tax.ts';
+import {
+  completeTestBooking,
+  DELHI_COMPANY,
+  requestBilling,
+} from '../support/tax.ts';
 import { setUpTrip } from '../support/trips.ts';
+
+async function fetchBilling(staff, booking) {
+  return (await readBody(staff.get(`/bookings/${booking.id}/tax-documents`)))
+    .billing;
+}
 
 test('a second request returns the same link', async () => {
   const { staff, booking, page } = await setUpBookingPage();
@@ -162,6 +171,24 @@ test("undoing a claim removes the claimant's review", async () => {
   expect(await fetchRating(server, departure)).toMatchObject({
     ratingCount: 0,
   });
+});
+
+test("undoing a claim removes the claimant's billing details", async () => {
+  const { staff, traveller, booking } = await setUpClaimedBooking();
+  await readBody(requestBilling(traveller, booking, DELHI_COMPANY));
+
+  await fetchPageLink(staff, booking, { replace: true });
+
+  expect(await fetchBilling(staff, booking)).toBeNull();
+});
+
+test('undoing a claim keeps the billing details that staff entered', async () => {
+  const { staff, booking } = await setUpClaimedBooking();
+  await readBody(requestBilling(staff, booking, DELHI_COMPANY));
+
+  await fetchPageLink(staff, booking, { replace: true });
+
+  expect(await fetchBilling(staff, booking)).toMatchObject(DELHI_COMPANY);
 });
 
 async function setUpErasedClaimant() {

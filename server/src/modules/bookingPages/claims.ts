@@ -8,6 +8,7 @@ import { publishInvalidation } from '../../realtime/topics.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
 import { assertNoDeletionRequest } from '../bookings/creation/createBooking.ts';
+import { deleteClaimantBilling } from '../bookings/invoicing/billingQueries.ts';
 import type { BookingRow } from '../bookings/queries.ts';
 import { getBooking } from '../bookings/reading/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
@@ -78,6 +79,7 @@ export async function undoClaim(
   );
   await updateClaimant(transaction, id, null);
   await deleteClaimRecords(transaction, id);
+  await deleteClaimantBilling(transaction, id);
   if (userId) await removeUserReviews(transaction, userId, id);
   await publishOwnerChange(transaction, userId);
 }

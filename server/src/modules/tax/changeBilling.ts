@@ -8,7 +8,10 @@ import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import { publishBookingChange } from '../bookings/status/statusChanges.ts';
-import { upsertBilling } from '../bookings/invoicing/billingQueries.ts';
+import {
+  updateBillingAuthor,
+  upsertBilling,
+} from '../bookings/invoicing/billingQueries.ts';
 import { issueTaxDocumentsAtCommit } from '../bookings/invoicing/issueTaxDocuments.ts';
 import { readTaxOverview } from './readTaxDocuments.ts';
 import { planInvoiceReversal } from '../bookings/invoicing/rules/invoiceSteps.ts';
@@ -68,6 +71,9 @@ export async function changeBilling(
       }),
     );
 
+    await updateBillingAuthor(transaction, bookingId, {
+      isFromClaimant: booking.isClaimed && booking.userId === session.userId,
+    });
     if (session.role === 'staff') {
       await recordAuditEvent(transaction, toActor(session, now), {
         action: 'replaceBilling',

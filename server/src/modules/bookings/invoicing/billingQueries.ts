@@ -2,6 +2,8 @@ import {
   queryOneRow,
   queryOptionalRow,
   sql,
+  writeOneRow,
+  writeRows,
   type Database,
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
@@ -36,5 +38,30 @@ export function upsertBilling(
       SET name = excluded.name, state_code = excluded.state_code,
         address = excluded.address, gstin = excluded.gstin
       RETURNING ${billingColumns}`,
+  );
+}
+
+export function updateBillingAuthor(
+  transaction: Transaction,
+  bookingId: string,
+  { isFromClaimant }: { isFromClaimant: boolean },
+): Promise<void> {
+  return writeOneRow(
+    transaction,
+    sql`UPDATE billing_details SET is_from_claimant = ${isFromClaimant} WHERE booking_id = ${bookingId}`,
+  );
+}
+
+/** Keeps the buyer of an issued invoice, which only `changeBilling` can replace. */
+export async function deleteClaimantBilling(
+  transaction: Transaction,
+  bookingId: string,
+): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`
+      DELETE FROM billing_details
+      WHERE booking_id = ${bookingId} AND is_from_claimant
+        AND NOT EXISTS (SELECT FROM tax_documents WHERE booking_id = ${bookingId} AND kind = 'invoice')`,
   );
 }
