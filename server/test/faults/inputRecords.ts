@@ -45,7 +45,11 @@ import { fetchPageLink } from '../support/bookingPages.ts';
 import { createTestEnquiry } from '../support/enquiries.ts';
 import { registerOperator, fetchTaxDocuments } from '../support/tax.ts';
 import { fetchChangeOptions } from '../support/changes.ts';
-import { createTestDriver, reserve, saveTestArrival } from '../support/reservations.ts';
+import {
+  createTestDriver,
+  reserve,
+  saveTestArrival,
+} from '../support/reservations.ts';
 
 async function createRateCardRecords({
   staff,

@@ -25,8 +25,9 @@ test('a manager reads the cost and what was paid', async () => {
   expect(reservations[1].cost).toEqual(COST);
 });
 
-test("no response about the booking shows a member or the traveller its cost", async () => {
-  const { member, traveller, booking, departure, firstStay } = await setUpCost();
+test('no response about the booking shows a member or the traveller its cost', async () => {
+  const { member, traveller, booking, departure, firstStay } =
+    await setUpCost();
 
   const bodies = await Promise.all(
     [
@@ -45,7 +46,10 @@ test("no response about the booking shows a member or the traveller its cost", a
 
 test("a member's socket gets only an invalidation when a cost changes", async () => {
   const { server, staff, firstStay } = await setUpReservedTrip();
-  const { listEvents } = await openTestSocket(server, await server.signInMember());
+  const { listEvents } = await openTestSocket(
+    server,
+    await server.signInMember(),
+  );
 
   await patchCost(staff, firstStay, COST);
 

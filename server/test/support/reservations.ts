@@ -1,5 +1,11 @@
 import { createPaidBooking } from './builders.ts';
-import { createTestHotel, DELUXE, LUXURY, PREMIUM, setUpRateCard } from './rateCards.ts';
+import {
+  createTestHotel,
+  DELUXE,
+  LUXURY,
+  PREMIUM,
+  setUpRateCard,
+} from './rateCards.ts';
 import { readBody } from './serverClient.ts';
 import type { TestUser } from './testServer.ts';
 

@@ -35,9 +35,7 @@ function listIds(records: { id: string }[]): string[] {
   return records.map(({ id }) => id);
 }
 
-async function downloadAccount(
-  download: Download,
-): Promise<{
+async function downloadAccount(download: Download): Promise<{
   openBookings: Booking[];
   bookings: Booking[];
   wishlist: PackageSummary[];

@@ -15,7 +15,8 @@ import {
 export const driverRoutes: Route[] = [
   defineRoute({
     operationId: 'listDrivers',
-    summary: 'List the drivers by name, and whether each has a trip on given days',
+    summary:
+      'List the drivers by name, and whether each has a trip on given days',
     method: 'get',
     path: '/staff/drivers',
     access: 'staff',
@@ -23,7 +24,8 @@ export const driverRoutes: Route[] = [
     query: driverListQuerySchema,
     response: createPageSchema(listedDriverSchema),
     handle: async ({ pool, clock }, { query }) => {
-      const { startDate = toIndiaDate(clock.now()), endDate = startDate } = query;
+      const { startDate = toIndiaDate(clock.now()), endDate = startDate } =
+        query;
       return toSinglePage(await listDrivers(pool, { startDate, endDate }));
     },
   }),
@@ -37,7 +39,8 @@ export const driverRoutes: Route[] = [
     body: driverInputSchema,
     status: 201,
     response: driverSchema,
-    handle: (context, { session, body }) => createDriver(context, session, body),
+    handle: (context, { session, body }) =>
+      createDriver(context, session, body),
   }),
   defineRoute({
     operationId: 'getDriver',

@@ -58,7 +58,8 @@ export const hotelRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'deleteHotel',
-    summary: 'Delete a hotel that no package, upcoming booking or reservation uses',
+    summary:
+      'Delete a hotel that no package, upcoming booking or reservation uses',
     method: 'delete',
     path: '/staff/hotels/:id',
     access: 'staff',

@@ -21,7 +21,9 @@ async function listFreeDrivers(
   trip: TripRow,
 ): Promise<Driver[]> {
   const drivers = await listDrivers(database, trip);
-  return drivers.filter(({ isBusy }) => !isBusy).slice(0, MAX_FREE_DRIVER_COUNT);
+  return drivers
+    .filter(({ isBusy }) => !isBusy)
+    .slice(0, MAX_FREE_DRIVER_COUNT);
 }
 
 /** The only response that holds a reservation's cost, which it leaves out unless `session.isManager`. */

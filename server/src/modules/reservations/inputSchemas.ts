@@ -48,7 +48,8 @@ export const reservationBatchSchema = z
     bookingId: z.uuid().optional(),
     departureId: z.uuid().optional(),
     tripVersion: tripVersionSchema.optional().meta({
-      description: 'If the trip has another `version`, the code is `trip_changed`.',
+      description:
+        'If the trip has another `version`, the code is `trip_changed`.',
     }),
     items: z.array(reservationInputSchema).min(1).max(MAX_BATCH_SIZE),
   })

@@ -28,7 +28,8 @@ const READ_TAGS: ResourceTag[] = [
 export const reservationRoutes: Route[] = [
   defineRoute({
     operationId: 'getBookingReservations',
-    summary: "Get a booking's reservations, its departure's, and the stays to reserve",
+    summary:
+      "Get a booking's reservations, its departure's, and the stays to reserve",
     method: 'get',
     path: '/staff/bookings/:id/reservations',
     access: 'staff',

@@ -12,7 +12,8 @@ const outdatedReasonSchema = z
   .enum(['cancelled', 'moved', 'closure', 'length', 'party', 'rooms', 'tier'])
   .meta({
     id: 'OutdatedReason',
-    description: 'What has changed on the trip since staff reviewed the reservation.',
+    description:
+      'What has changed on the trip since staff reviewed the reservation.',
   });
 
 const reservedHotelSchema = z
@@ -52,7 +53,8 @@ export const reservationSchema = z
     id: z.string(),
     bookingId: z.string().nullable(),
     departureId: z.string().nullable().meta({
-      description: 'Set, in place of `bookingId`, when it is for a whole departure.',
+      description:
+        'Set, in place of `bookingId`, when it is for a whole departure.',
     }),
     kind: z.enum(['stay', 'transport']),
     hotel: reservedHotelSchema.nullable(),
@@ -121,10 +123,13 @@ export const tripReservationsSchema = z
     isGroup: z.boolean(),
     isCancelled: z.boolean(),
     version: z.string().meta({
-      description: 'Opaque. It changes with anything that can outdate a reservation.',
+      description:
+        'Opaque. It changes with anything that can outdate a reservation.',
     }),
     operatorName: z.string(),
-    meals: z.enum(['breakfast', 'breakfast_and_dinner', 'all_meals']).nullable(),
+    meals: z
+      .enum(['breakfast', 'breakfast_and_dinner', 'all_meals'])
+      .nullable(),
     itinerary: z.array(z.object({ day: z.int(), title: z.string() })),
     parties: z.array(partySchema),
     reservations: z.array(reservationSchema).meta({
@@ -134,7 +139,8 @@ export const tripReservationsSchema = z
       description: 'The coming nights that were sold and have no reservation.',
     }),
     freeDrivers: z.array(driverSchema).meta({
-      description: 'A few drivers without a trip on these days, while this trip has none.',
+      description:
+        'A few drivers without a trip on these days, while this trip has none.',
     }),
   })
   .meta({ id: 'TripReservations' });

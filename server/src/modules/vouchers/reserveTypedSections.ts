@@ -103,7 +103,10 @@ function insertStay(
   );
 }
 
-function cancelReservation(transaction: Transaction, id: string): Promise<void> {
+function cancelReservation(
+  transaction: Transaction,
+  id: string,
+): Promise<void> {
   return writeOneRow(
     transaction,
     sql`UPDATE reservations SET status = 'cancelled' WHERE id = ${id}`,

@@ -4,7 +4,11 @@ import { createPageSchema, toSinglePage } from '../../http/pagination.ts';
 import { acknowledgeVoucher } from './acknowledgeVoucher.ts';
 import { getVoucher, listVouchers } from './readVouchers.ts';
 import { saveArrival } from './saveArrival.ts';
-import { arrivalInputSchema, voucherAcknowledgementSchema, voucherSchema } from './schemas.ts';
+import {
+  arrivalInputSchema,
+  voucherAcknowledgementSchema,
+  voucherSchema,
+} from './schemas.ts';
 
 export const voucherRoutes: Route[] = [
   defineRoute({

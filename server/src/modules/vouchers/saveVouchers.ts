@@ -49,7 +49,12 @@ export function saveDepartureVoucher(
 ): Promise<VoucherDetails> {
   const now = clock.now();
   return runInTransaction(pool, async (transaction) => {
-    const values = await saveDetails(transaction, { departureId }, changes, now);
+    const values = await saveDetails(
+      transaction,
+      { departureId },
+      changes,
+      now,
+    );
     await recordAuditEvent(transaction, toActor(session, now), {
       action: 'editDepartureVoucher',
       description: `Trip pass edited: ${await describeDeparture(transaction, departureId)}`,

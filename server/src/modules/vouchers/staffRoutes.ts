@@ -15,7 +15,8 @@ export const staffVoucherRoutes: Route[] = [
     tags: ['Vouchers'],
     params: idParamsSchema,
     response: voucherDetailsSchema,
-    handle: ({ pool }, { params }) => getVoucherDetails(pool, { departureId: params.id }),
+    handle: ({ pool }, { params }) =>
+      getVoucherDetails(pool, { departureId: params.id }),
   }),
   defineRoute({
     operationId: 'saveDepartureVoucher',

@@ -16,7 +16,10 @@ import { useTripReservations } from './useTripReservations';
 function describeTrip(trip: TripReservations): string {
   return joinDetails(
     formatDateRange(trip.startDate, trip.endDate),
-    formatCount(sumBy(trip.parties, ({ travellers }) => travellers), 'traveller'),
+    formatCount(
+      sumBy(trip.parties, ({ travellers }) => travellers),
+      'traveller',
+    ),
     formatCount(trip.roomCount, 'room'),
   );
 }

@@ -9,18 +9,17 @@ import { addCalendarDays } from '../../../utils/dates';
 import { formatAmount, parseRupees } from '../../../utils/money';
 
 /** What the sheet opens with. It asks for a supplier while it has no hotel, driver or vehicle. */
-export interface ReservationDraft
-  extends Pick<
-    Reservation,
-    | 'kind'
-    | 'hotel'
-    | 'driver'
-    | 'vehicle'
-    | 'startDate'
-    | 'endDate'
-    | 'roomCount'
-    | 'status'
-  > {
+export interface ReservationDraft extends Pick<
+  Reservation,
+  | 'kind'
+  | 'hotel'
+  | 'driver'
+  | 'vehicle'
+  | 'startDate'
+  | 'endDate'
+  | 'roomCount'
+  | 'status'
+> {
   /** The reservation that a save edits. */
   stored?: Reservation;
   /** The reservation that a save cancels. */

@@ -36,7 +36,10 @@ export interface RoomRequest extends Period {
   hotelName: string;
   roomCount: number;
   meals: TripReservations['meals'];
-  parties: Pick<TripParty, 'leadName' | 'travellers' | 'children' | 'roomCount'>[];
+  parties: Pick<
+    TripParty,
+    'leadName' | 'travellers' | 'children' | 'roomCount'
+  >[];
 }
 
 export interface Duty extends Period {
@@ -77,7 +80,8 @@ export function describeGuests(parties: { leadName: string }[]): string {
 function listOccupancyLines({ parties, roomCount }: RoomRequest): string[] {
   if (parties.length === 0) return [];
   const children = parties.flatMap((party) => party.children);
-  const adultCount = sumBy(parties, (party) => party.travellers) - children.length;
+  const adultCount =
+    sumBy(parties, (party) => party.travellers) - children.length;
   const extraBedCount = sumBy(parties, (party) => {
     const withoutBed = party.children.filter(({ hasBed }) => !hasBed);
     const bedCount = party.travellers - withoutBed.length;
@@ -91,7 +95,9 @@ function listOccupancyLines({ parties, roomCount }: RoomRequest): string[] {
   return compact([
     formatCount(adultCount, 'adult'),
     ...childLines,
-    hasSoldRooms && extraBedCount > 0 && formatCount(extraBedCount, 'extra bed'),
+    hasSoldRooms &&
+      extraBedCount > 0 &&
+      formatCount(extraBedCount, 'extra bed'),
   ]);
 }
 

@@ -85,7 +85,9 @@ function DriverEditor({
           question={`Remove ${stored.name}?`}
           consequence="They leave your list, and stay on their past trips. A driver with a coming trip can't be removed."
           onConfirm={async () => {
-            await removeDriver({ id: stored.id }).unwrap().catch(ignoreNotFound);
+            await removeDriver({ id: stored.id })
+              .unwrap()
+              .catch(ignoreNotFound);
             finishEditing('Driver removed');
           }}
         />

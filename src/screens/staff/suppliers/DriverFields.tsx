@@ -21,7 +21,12 @@ export function DriverFields({
 }): ReactNode {
   return (
     <>
-      <FormTextField {...nameField} control={control} name="name" label="Driver's name" />
+      <FormTextField
+        {...nameField}
+        control={control}
+        name="name"
+        label="Driver's name"
+      />
       <FormTextField
         {...mobilePhoneField}
         control={control}

@@ -70,7 +70,13 @@ function DriverOptions({
           label="New driver"
           onPress={() => setIsCreating(true)}
         />
-        <Button compact grow variant="tonal" label="Cancel" onPress={onCancel} />
+        <Button
+          compact
+          grow
+          variant="tonal"
+          label="Cancel"
+          onPress={onCancel}
+        />
       </Row>
       {searchField}
       {matchingDrivers.length === 0 ? (
@@ -85,7 +91,9 @@ function DriverOptions({
               leading={<InitialCircle name={driver.name} />}
               trailing={
                 driver.isBusy &&
-                driver.id !== selectedId && <Badge tone="warning" label="Busy" />
+                driver.id !== selectedId && (
+                  <Badge tone="warning" label="Busy" />
+                )
               }
               selected={driver.id === selectedId}
               onPress={() => onSelect(driver)}

@@ -44,7 +44,9 @@ export function SuppliersScreen({
       {section === 'Drivers' ? (
         <DriverList
           onAdd={addActions.Drivers.onPress}
-          onOpen={(driverId) => navigation.navigate('DriverEditor', { driverId })}
+          onOpen={(driverId) =>
+            navigation.navigate('DriverEditor', { driverId })
+          }
         />
       ) : (
         <HotelList

@@ -14,7 +14,8 @@ export function useDriverSearch(drivers: ListedDriver[]): DriverSearch {
   const [text, setText] = useState('');
   const words = text.toLowerCase().split(/\s+/);
   return {
-    searchField: (drivers.length > MAX_UNSEARCHED_DRIVER_COUNT || text !== '') && (
+    searchField: (drivers.length > MAX_UNSEARCHED_DRIVER_COUNT ||
+      text !== '') && (
       <SearchField
         placeholder="Search drivers or vehicles"
         value={text}
