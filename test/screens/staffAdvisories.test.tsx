@@ -270,6 +270,7 @@ describe('a closure where staff sell', () => {
     'GET /staff/packages': buildPage([buildPackageSummary(overrides)]),
     'GET /staff/packages/package-1': buildEditablePackage(overrides),
     'GET /staff/packages/package-1/preview': buildTravelPackage(overrides),
+    'GET /packages/package-1': buildTravelPackage(overrides),
     'GET /staff/deals': buildPage([]),
     'GET /staff/schedule': buildPage([]),
   };

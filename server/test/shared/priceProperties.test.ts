@@ -7,7 +7,6 @@ import {
   calculateListTotal,
 } from '../../src/shared/calculateBookingLines.ts';
 import { sumAmounts } from '../../src/shared/rupees.ts';
-import { findSelectionErrors } from '../../src/shared/selection.ts';
 import { findSelectionErrors } from '../../src/modules/bookings/creation/findSelectionErrors.ts';
 
 const rupees = fc

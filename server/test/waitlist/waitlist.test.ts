@@ -15,7 +15,6 @@ import {
   createAlternativeDeparture,
   createTestAdvisory,
   requestReschedule,
-  saveTestVoucher,
 } from '../support/trips.ts';
 
 function joinWaitlist(client, departure, travellers = 2) {
@@ -257,11 +256,13 @@ test('a user waits for at most 20 departures', async () => {
   expect(await fetchItems(subscriber, '/waitlist')).toHaveLength(20);
 });
 
-test('a waitlist and voucher details do not block deleting a departure', async () => {
+test("a waitlist and a voucher's note do not block deleting a departure", async () => {
   const { server, staff, subscriber } = await setUpWaitlist();
   const departure = await createTestDeparture(server, { seatsTotal: 1 });
   await joinWaitlist(subscriber, departure).expect(204);
-  await saveTestVoucher(staff, departure).expect(200);
+  await staff
+    .put(`/staff/departures/${departure.id}/voucher`, { note: 'Bring boots.' })
+    .expect(200);
 
   const response = await staff.delete(`/staff/departures/${departure.id}`);
 

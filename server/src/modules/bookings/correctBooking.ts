@@ -6,7 +6,7 @@ import { publishInvalidation } from '../../realtime/topics.ts';
 import { assertBookingAccess } from './access.ts';
 import { findBookingForUpdate, type BookingRow } from './queries.ts';
 import { getBooking } from './reading/readBookings.ts';
-import { NAME_COUNT_MESSAGE, type Booking } from './schemas.ts';
+import type { Booking } from './schemas.ts';
 import type { BookingCorrection } from './staffSchemas.ts';
 import {
   type FieldSummaries,
@@ -56,7 +56,9 @@ export async function correctBooking(
       leadPhone: correction.leadPhone ?? booking.leadPhone,
     };
     if (contact.travellerNames.length !== booking.travellers) {
-      throw new InvalidInputError({ travellerNames: NAME_COUNT_MESSAGE });
+      throw new InvalidInputError({
+        travellerNames: (t) => t('bookings.nameCount'),
+      });
     }
     const description = describeCorrection(booking, contact);
     if (!description) return;

@@ -95,7 +95,8 @@ export const bookingTables = sql`
 /** While true, the booking gets no balance reminder and is not overdue. */
 export const isAwaitingClosureChoice = sql`(
   bookings.status IN ('pending_payment', 'advance_paid', 'fully_paid', 'confirmed')
-  AND EXISTS (SELECT FROM booking_advisories WHERE booking_id = bookings.id AND is_closure)
+  -- PostgreSQL would hash an EXISTS, which reads the bookings of every closure.
+  AND (SELECT count(*) > 0 FROM booking_advisories WHERE booking_id = bookings.id AND is_closure)
 )`;
 
 export function findBooking(

@@ -61,6 +61,6 @@ export async function uploadMedia<Kind extends MediaKind>(
     })
     .then(({ status, body }) => ({ status, data: JSON.parse(body) as unknown }))
     .catch(() => Promise.reject(buildUnreachableFailure()));
-  if (status !== 201) throw toRequestFailure({ status, data });
+  if (status !== 201) throw toRequestFailure(data);
   return data as UploadedMedia[Kind];
 }

@@ -36,7 +36,9 @@ export function buildFilterCondition(
     to_start: sql`
       (bookings.status IN ('advance_paid', 'fully_paid', 'confirmed')
         OR (bookings.status = 'pending_payment' AND ${hasOpenBalance}))
-      AND (SELECT start_date FROM departures WHERE id = bookings.departure_id) <= ${today}`,
+      AND NOT EXISTS (
+        SELECT FROM departures WHERE id = bookings.departure_id AND start_date > ${today}
+      )`,
     to_complete: sql`
       bookings.status = 'on_trip' AND (SELECT ${endDate} FROM departures WHERE id = bookings.departure_id) <= ${today}`,
     to_confirm: sql`bookings.status IN ('advance_paid', 'fully_paid')`,
