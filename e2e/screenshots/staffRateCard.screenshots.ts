@@ -11,7 +11,7 @@ import { expect, test } from '../support/fixtures';
 import { captureLargeText, captureScreen } from './capture';
 import { captureStaffStates } from './captureStaffStates';
 
-function capture(page: Page, name: string) {
+function captureRateCardScreen(page: Page, name: string) {
   return captureScreen(page, `staff-rate-card/${name}`);
 }
 
@@ -33,40 +33,40 @@ test.describe('with the demo data', () => {
     await openCatalogue(page);
     await pressButton(page, /^Winter in Kashmir.*\sdays · /);
     await findButton(page, /^Seasons/).scrollIntoViewIfNeeded();
-    await capture(page, '01-package');
+    await captureRateCardScreen(page, '01-package');
     await pressButton(page, /^Tiers and prices/);
     await expect(findButton(page, /^Hotels Chinar Court/)).toBeVisible();
-    await capture(page, '02-prices');
+    await captureRateCardScreen(page, '02-prices');
     await findButton(page, 'Remove Deluxe').scrollIntoViewIfNeeded();
-    await capture(page, '03-preview');
+    await captureRateCardScreen(page, '03-preview');
     await pressButton(page, /^Larger parties/);
     await findLabel(page, 'Each pays').last().fill('12,000');
     await pressButton(page, 'Done');
-    await capture(page, '04-party-prices');
+    await captureRateCardScreen(page, '04-party-prices');
     await findLabel(page, 'Each pays').last().fill('10,500');
     await pressButton(page, 'Done');
     await pressButton(page, /^Hotels/);
-    await capture(page, '05-stays');
+    await captureRateCardScreen(page, '05-stays');
     await pressButton(page, /^Night 4/);
-    await capture(page, '06-hotel-picker');
+    await captureRateCardScreen(page, '06-hotel-picker');
     await pressButton(page, 'New hotel');
-    await capture(page, '07-new-hotel-sheet');
+    await captureRateCardScreen(page, '07-new-hotel-sheet');
     await pressButton(page, 'Close');
     await findLabel(page, 'Adult, two sharing').fill('16,000');
     await pressButton(page, 'Save prices');
     await findButton(page, 'Sort tiers by price').scrollIntoViewIfNeeded();
-    await capture(page, '08-first-tier-not-cheapest');
+    await captureRateCardScreen(page, '08-first-tier-not-cheapest');
   });
 
   test('any date, meals and a hotel in use', async ({ page }) => {
     await openCatalogue(page);
     await openPackageRow(page, /^Any date/);
     await expect(findLabel(page, 'Days of notice')).toBeVisible();
-    await capture(page, '09-any-date');
+    await captureRateCardScreen(page, '09-any-date');
     await pressButton(page, 'Back');
     await pressButton(page, /^Meals and transport/);
     await expect(findText(page, 'All meals')).toBeVisible();
-    await capture(page, '10-meals');
+    await captureRateCardScreen(page, '10-meals');
     await pressButton(page, 'Back');
     await pressButton(page, 'Back');
     await openTab(page, 'Hotels');
@@ -74,7 +74,7 @@ test.describe('with the demo data', () => {
     await pressButton(page, 'Delete hotel');
     await pressButton(page, 'Yes, delete hotel');
     await expect(findText(page, /uses this hotel/)).toBeVisible();
-    await capture(page, '11-hotel-in-use');
+    await captureRateCardScreen(page, '11-hotel-in-use');
   });
 
   test('the states of prices, extras, seasons and hotels', ({ page, server }) =>
@@ -115,7 +115,7 @@ test.describe('with the demo data', () => {
     await openCatalogue(page);
     await openPackageRow(page, /^Extras/);
     await expect(findText(page, 'Extra 1')).toBeVisible();
-    await capture(page, '12-extras');
+    await captureRateCardScreen(page, '12-extras');
     await captureLargeText(page, 'staff-rate-card/12-extras');
     await pressButton(page, 'Back');
     await pressButton(page, /^Tiers and prices/);
@@ -138,27 +138,27 @@ test('a package with one price, and a new destination', async ({
   ]) {
     await pressButton(page, rowName);
     await expect(findText(page, loadedText)).toBeVisible();
-    await capture(page, name);
+    await captureRateCardScreen(page, name);
     await pressButton(page, 'Back');
   }
   await pressButton(page, 'Back');
   await openTab(page, 'Hotels');
   await expect(findText(page, 'No hotels yet')).toBeVisible();
-  await capture(page, '16-no-hotels');
+  await captureRateCardScreen(page, '16-no-hotels');
 
   await openTab(page, 'Destinations');
   await pressButton(page, 'New destination');
   await findLabel(page, 'Name').fill('Katra');
   await findLabel(page, 'Highlight 1').fill('Vaishno Devi');
-  await capture(page, '17-new-destination');
+  await captureRateCardScreen(page, '17-new-destination');
   await findLabel(page, 'Latitude and longitude').fill('74.93, 32.99');
   await findLabel(page, 'Height, in metres').fill('875');
   await findLabel(page, 'When to go').fill('Good all year');
   await findLabel(page, 'Spelling 1').fill('Katara');
   await pressButton(page, 'Add destination');
-  await capture(page, '18-destination-outside-india');
+  await captureRateCardScreen(page, '18-destination-outside-india');
   await findLabel(page, 'Latitude and longitude').fill('32.99, 74.93');
   await pressButton(page, 'Add destination');
   await findButton(page, /^Katra/).scrollIntoViewIfNeeded();
-  await capture(page, '19-destination-added');
+  await captureRateCardScreen(page, '19-destination-added');
 });

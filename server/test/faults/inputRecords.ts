@@ -47,7 +47,7 @@ import { registerOperator, fetchTaxDocuments } from '../support/tax.ts';
 import { fetchChangeOptions } from '../support/changes.ts';
 import {
   createTestDriver,
-  reserve,
+  createTestReservations,
   saveTestArrival,
 } from '../support/reservations.ts';
 
@@ -249,9 +249,13 @@ async function createEnquiryRecords({ staff, departure }) {
 async function createReservationRecords({ staff, traveller, booking }) {
   await readBody(saveTestArrival(traveller, booking, { time: '08:15' }));
   const hotel = await createTestHotel(staff, { name: 'Reserved Lodge' });
-  const { reservations, version } = await reserve(staff, booking, {
-    hotelId: hotel.id,
-  });
+  const { reservations, version } = await createTestReservations(
+    staff,
+    booking,
+    {
+      hotelId: hotel.id,
+    },
+  );
   return {
     driver: await createTestDriver(staff),
     reservation: reservations.find(({ bookingId }) => bookingId),

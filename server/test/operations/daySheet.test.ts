@@ -7,7 +7,7 @@ import {
 import { setUpSuppliers } from '../support/daySheet.ts';
 import { createTestHotel } from '../support/rateCards.ts';
 import {
-  reserve,
+  createTestReservations,
   reserveForDeparture,
   saveTestArrival,
 } from '../support/reservations.ts';
@@ -40,7 +40,7 @@ function fetchToday(staff) {
 /** The trip of `setUpSuppliers`, with its hotel and driver confirmed for every day. */
 async function setUpReservedTrip() {
   const fixture = await setUpSuppliers();
-  await reserve(
+  await createTestReservations(
     fixture.staff,
     fixture.booking,
     { hotelId: fixture.hotel.id, status: 'confirmed' },
@@ -122,7 +122,7 @@ test.each([
 ])('on %s the stay is %s', async (date, expectedName) => {
   const { staff, booking, hotel } = await setUpSuppliers();
   const lodge = await createTestHotel(staff, { name: 'Lidder Lodge' });
-  await reserve(
+  await createTestReservations(
     staff,
     booking,
     { hotelId: hotel.id, endDate: '2027-03-04' },
@@ -143,7 +143,7 @@ test.each([
     const { staff, departure, booking, hotel } = await setUpSuppliers();
     const lodge = await createTestHotel(staff, { name: 'Lidder Lodge' });
     await reserveForDeparture(staff, departure, { hotelId: hotel.id });
-    await reserve(staff, booking, {
+    await createTestReservations(staff, booking, {
       hotelId: lodge.id,
       startDate: '2027-03-04',
     });
@@ -179,7 +179,7 @@ test('the last day needs no stay', async () => {
 test('a requested stay and driver are flagged', async () => {
   const { staff, booking, hotel, driver } = await setUpSuppliers();
 
-  await reserve(
+  await createTestReservations(
     staff,
     booking,
     { hotelId: hotel.id, status: 'requested' },
@@ -200,7 +200,7 @@ test('a driver on two trips is flagged', async () => {
   });
   const otherBooking = await createPaidBooking(traveller, otherDeparture);
 
-  await reserve(staff, otherBooking, { driverId: driver.id });
+  await createTestReservations(staff, otherBooking, { driverId: driver.id });
 
   expect(await fetchFlags(staff)).toEqual(['driver_overlap']);
 });
@@ -264,7 +264,7 @@ test('Today counts a trip whose driver and stay end before its last day', async 
   const { staff, booking, hotel, driver } = await setUpSuppliers();
   const shortReservation = { endDate: '2027-03-04', status: 'confirmed' };
 
-  await reserve(
+  await createTestReservations(
     staff,
     booking,
     { ...shortReservation, hotelId: hotel.id },
@@ -292,7 +292,10 @@ test('a group departure without a driver is listed once', async () => {
 
 test('a private trip with a requested stay is listed by its booking', async () => {
   const { staff, booking, hotel } = await setUpSuppliers();
-  await reserve(staff, booking, { hotelId: hotel.id, status: 'requested' });
+  await createTestReservations(staff, booking, {
+    hotelId: hotel.id,
+    status: 'requested',
+  });
 
   expect(
     await fetchItems(staff, '/staff/unready-trips?need=stay'),

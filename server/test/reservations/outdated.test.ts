@@ -6,7 +6,7 @@ import {
   fetchDepartureReservations,
   fetchReservations,
   patchReservation,
-  reserve,
+  createTestReservations,
   reserveForDeparture,
   setUpReservedTrip,
   setUpSoldStays,
@@ -209,7 +209,9 @@ test.for([
       await createAlternativeDeparture(server, departure, { startDate }),
     );
 
-    const trip = await reserve(staff, otherBooking, { driverId: driver.id });
+    const trip = await createTestReservations(staff, otherBooking, {
+      driverId: driver.id,
+    });
 
     expect(trip.reservations[0].clashes).toMatchObject(expectedClashes);
   },
@@ -224,9 +226,11 @@ test.for([
     const { staff, traveller, departure, booking, driver } =
       await setUpSoldStays({ fixedGroup });
     const otherBooking = await createPaidBooking(traveller, departure);
-    await reserve(staff, booking, { driverId: driver.id });
+    await createTestReservations(staff, booking, { driverId: driver.id });
 
-    const trip = await reserve(staff, otherBooking, { driverId: driver.id });
+    const trip = await createTestReservations(staff, otherBooking, {
+      driverId: driver.id,
+    });
 
     expect(trip.reservations[0].clashes).toHaveLength(expectedCount);
   },

@@ -5,7 +5,7 @@ import {
   fetchDepartureReservations,
   fetchReservations,
   patchReservation,
-  reserve,
+  createTestReservations,
   reserveForDeparture,
   setUpReservedTrip,
   setUpSoldStays,
@@ -32,7 +32,7 @@ test('the stays of the tier that was sold are proposed', async () => {
 test('nights that are reserved, at any hotel, are not proposed', async () => {
   const { staff, booking, nigeen } = await setUpSoldStays();
 
-  const trip = await reserve(staff, booking, {
+  const trip = await createTestReservations(staff, booking, {
     hotelId: nigeen.id,
     endDate: '2027-07-24',
   });

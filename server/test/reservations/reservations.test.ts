@@ -8,7 +8,7 @@ import {
   fetchReservations,
   patchReservation,
   postReservations,
-  reserve,
+  createTestReservations,
   reserveForDeparture,
   setUpReservedTrip,
   setUpSoldStays,
@@ -22,7 +22,9 @@ import {
 test("transport defaults to the trip's days and the driver's vehicle", async () => {
   const { staff, booking, driver } = await setUpSoldStays();
 
-  const trip = await reserve(staff, booking, { driverId: driver.id });
+  const trip = await createTestReservations(staff, booking, {
+    driverId: driver.id,
+  });
 
   expect(trip.reservations).toMatchObject([
     {
@@ -50,7 +52,10 @@ test('the voucher has the confirmed driver, and the nights of each stay', async 
 test('a requested stay is not on the voucher', async () => {
   const { staff, traveller, booking, chinar } = await setUpSoldStays();
 
-  await reserve(staff, booking, { hotelId: chinar.id, status: 'requested' });
+  await createTestReservations(staff, booking, {
+    hotelId: chinar.id,
+    status: 'requested',
+  });
 
   expect((await fetchVoucher(traveller, booking)).stays).toEqual([]);
 });
@@ -66,7 +71,10 @@ test("a booking's own stay replaces only the departure's stay that it covers", a
     { hotelId: lidder.id, startDate: '2027-07-23', status: 'confirmed' },
   );
 
-  await reserve(staff, booking, { hotelId: nigeen.id, ...firstNights });
+  await createTestReservations(staff, booking, {
+    hotelId: nigeen.id,
+    ...firstNights,
+  });
 
   expect((await fetchVoucher(traveller, booking)).stays).toMatchObject([
     { name: 'Nigeen Lotus' },
@@ -78,7 +86,10 @@ test('a second vehicle is on the voucher', async () => {
   const { staff, traveller, booking } = await setUpReservedTrip();
   const driver = await createTestDriver(staff, { name: 'Bilal Dar' });
 
-  await reserve(staff, booking, { driverId: driver.id, status: 'confirmed' });
+  await createTestReservations(staff, booking, {
+    driverId: driver.id,
+    status: 'confirmed',
+  });
 
   expect(await fetchVoucher(traveller, booking)).toMatchObject({
     driver: { name: 'Imran Lone' },
@@ -89,7 +100,7 @@ test('a second vehicle is on the voucher', async () => {
 test('confirming several reservations pushes once', async () => {
   const { server, staff, traveller, booking, chinar, driver } =
     await setUpSoldStays();
-  const { reservations } = await reserve(
+  const { reservations } = await createTestReservations(
     staff,
     booking,
     { hotelId: chinar.id },
@@ -110,7 +121,7 @@ test('a replacement cancels the reservation that it replaces', async () => {
   const { staff, booking, transport } = await setUpReservedTrip();
   const driver = await createTestDriver(staff, { name: 'Bilal Dar' });
 
-  const { reservations } = await reserve(staff, booking, {
+  const { reservations } = await createTestReservations(staff, booking, {
     driverId: driver.id,
     replacedId: transport.id,
   });

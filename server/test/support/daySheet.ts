@@ -4,7 +4,11 @@ import {
   createTestPackage,
 } from './builders.ts';
 import { createTestHotel } from './rateCards.ts';
-import { createTestDriver, patchCost, reserve } from './reservations.ts';
+import {
+  createTestDriver,
+  patchCost,
+  createTestReservations,
+} from './reservations.ts';
 import { readBody } from './serverClient.ts';
 import { setUpTrip } from './trips.ts';
 import { startTestServer, type TestUser } from './testServer.ts';
@@ -41,7 +45,7 @@ export async function setUpCostedBooking() {
   const booking = await createPaidBooking(traveller, departure);
   const hotel = await createTestHotel(staff);
   const driver = await createTestDriver(staff);
-  const trip = await reserve(
+  const trip = await createTestReservations(
     staff,
     booking,
     { hotelId: hotel.id, status: 'confirmed' },

@@ -25,7 +25,7 @@ export function postReservations(staff: TestUser, key: object, ...items) {
 }
 
 /** Returns the booking's TripReservations. */
-export function reserve(staff: TestUser, booking, ...items) {
+export function createTestReservations(staff: TestUser, booking, ...items) {
   return readBody(postReservations(staff, { bookingId: booking.id }, ...items));
 }
 
@@ -98,7 +98,7 @@ export async function setUpReservedTrip() {
   const fixture = await setUpSoldStays();
   const { staff, booking, chinar, lidder, driver } = fixture;
   const status = 'confirmed';
-  const { reservations } = await reserve(
+  const { reservations } = await createTestReservations(
     staff,
     booking,
     { driverId: driver.id, status },

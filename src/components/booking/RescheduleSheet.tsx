@@ -79,7 +79,7 @@ export function RescheduleSheet({
     },
   );
 
-  function choose(newChoice: RescheduleRequest): void {
+  function selectChoice(newChoice: RescheduleRequest): void {
     setChoice(newChoice);
     // The date of an undo can be in a month that is not loaded.
     if (
@@ -91,7 +91,7 @@ export function RescheduleSheet({
 
   function renderDates({ departures, calendar }: RescheduleOptions): ReactNode {
     if (!calendar)
-      return <DepartureList departures={departures} onChoose={choose} />;
+      return <DepartureList departures={departures} onChoose={selectChoice} />;
     const isPrivate =
       departures.length === 0 || (prefersPrivate ?? calendar.isAnyDate);
     return (
@@ -107,11 +107,11 @@ export function RescheduleSheet({
             isLoading={options.isStale}
             selectedDate={undefined}
             dayCount={1}
-            onSelect={(startDate) => choose({ startDate })}
+            onSelect={(startDate) => selectChoice({ startDate })}
             onMonthChange={setMonth}
           />
         ) : (
-          <DepartureList departures={departures} onChoose={choose} />
+          <DepartureList departures={departures} onChoose={selectChoice} />
         )}
       </>
     );
@@ -129,7 +129,7 @@ export function RescheduleSheet({
     }
     return (
       <>
-        {!target && <UndoButton options={data} onChoose={choose} />}
+        {!target && <UndoButton options={data} onChoose={selectChoice} />}
         <Text color="textSecondary">
           {describeTerms(data.minimumFeePct, target)}
         </Text>

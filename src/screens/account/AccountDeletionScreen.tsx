@@ -130,7 +130,7 @@ function DeletionAction({
   return (
     <>
       <Button
-        label={t('deletion.deleteAccount')}
+        label={t('deletion.confirmAction')}
         variant="danger"
         needsNetwork
         disabled={!preview.canDelete}

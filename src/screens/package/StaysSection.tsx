@@ -50,7 +50,7 @@ export function StaysSection({
           contentContainerStyle={styles.hotels}
         >
           {stays.map((stay, index) => (
-            <HotelCard key={index} stay={stay} />
+            <StayCard key={index} stay={stay} />
           ))}
         </ScrollView>
       )}
@@ -63,7 +63,7 @@ export function StaysSection({
   );
 }
 
-function HotelCard({
+function StayCard({
   stay: { name, location, image, nightCount },
 }: {
   stay: Stay;

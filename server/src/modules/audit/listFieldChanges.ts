@@ -26,14 +26,18 @@ function getItemLabel(item: Values, index: number): string {
   return typeof item.name === 'string' ? item.name : `Row ${index + 1}`;
 }
 
-function descend(parent: Location, key: string, label: string): Location {
+function buildChildLocation(
+  parent: Location,
+  key: string,
+  label: string,
+): Location {
   return { path: `${parent.path}/${key}`, labels: [...parent.labels, label] };
 }
 
 function listLeaves(record: Values, parent = ROOT): Leaf[] {
   return Object.entries(record).flatMap(([name, value]) => {
     if (HIDDEN_FIELD_NAMES.has(name)) return [];
-    const location = descend(parent, name, getFieldLabel(name));
+    const location = buildChildLocation(parent, name, getFieldLabel(name));
     if (isPlainObject(value)) return listLeaves(value, location);
 
     const items = [value].flat().filter((item) => item !== null && item !== '');
@@ -43,7 +47,7 @@ function listLeaves(record: Values, parent = ROOT): Leaf[] {
       const key = typeof item.id === 'string' ? item.id : String(index);
       return listLeaves(
         item,
-        descend(location, key, getItemLabel(item, index)),
+        buildChildLocation(location, key, getItemLabel(item, index)),
       );
     });
   });

@@ -11,14 +11,9 @@ import { MAX_NAME_LENGTH } from '../../shared/personNames.ts';
 import {
   formatCalendarDate,
   formatDateRange,
-  formatIndiaTime,
 } from '../../utils/calendarDates.ts';
-import { findBookingPage } from '../bookingPages/queries.ts';
-import { getBookingRow } from '../bookings/queries.ts';
 import { describeRefundTiers } from '../operator/describeRefundTiers.ts';
-import { buildBookingPageUrl } from '../payments/paymentUrls.ts';
 import { renderPrivatePage } from '../site/privatePage.ts';
-import { isTripAvailable } from './availability.ts';
 import type { QuotationRow } from './queries.ts';
 import {
   buildOfferVersion,
@@ -26,6 +21,7 @@ import {
   buildQuotationPath,
 } from './readQuotations.ts';
 import type { Quotation, QuotationOption } from './schemas.ts';
+import { buildState } from './pageState.ts';
 
 /** A form that was rejected, to show again as it was typed. */
 export interface RejectedForm {
@@ -33,22 +29,6 @@ export interface RejectedForm {
   names: string[];
   ages: string[];
   error: RequestError;
-}
-
-interface StateNotice {
-  tone: 'success' | 'warning';
-  icon: string;
-  title: string;
-  text: string;
-}
-
-interface StateView {
-  /** Null while an option can be accepted. */
-  notice: StateNotice | null;
-  bookingLink?: { label: string; url: string };
-  canRelease?: boolean;
-  /** A withdrawn quotation's prices are no longer shown. */
-  isHidden?: boolean;
 }
 
 const MEAL_KEYS = {
@@ -61,87 +41,6 @@ const TRANSPORT_KEYS = {
   private_cab: 'quotations.privateCab',
   shared_vehicle: 'quotations.sharedVehicle',
 } as const;
-
-function buildWarning(icon: string, title: string, text: string): StateNotice {
-  return { tone: 'warning', icon, title, text };
-}
-
-async function buildBookingState(
-  { pool, config }: Context,
-  bookingId: string,
-  locale: Locale,
-): Promise<StateView> {
-  const t = getTranslator(locale);
-  const { holdExpiresAt, paidPaise } = await getBookingRow(pool, bookingId);
-  const page = await findBookingPage(pool, bookingId);
-  const url =
-    page && !page.isReplaced
-      ? buildBookingPageUrl(config, page.token)
-      : undefined;
-  if (!holdExpiresAt) {
-    return {
-      notice: {
-        tone: 'success',
-        icon: 'checkmark-circle',
-        title: t('quotations.bookedTitle'),
-        text: url ? t('quotations.bookedText') : t('quotations.replacedText'),
-      },
-      bookingLink: url
-        ? { label: t('quotations.openBooking'), url }
-        : undefined,
-    };
-  }
-  const time = formatIndiaTime(holdExpiresAt, undefined, locale);
-  return {
-    notice: buildWarning(
-      'time-outline',
-      t('quotations.heldTitle'),
-      url ? t('quotations.heldText', { time }) : t('quotations.replacedText'),
-    ),
-    bookingLink: url ? { label: t('quotations.payNow'), url } : undefined,
-    canRelease: Boolean(url) && paidPaise === 0,
-  };
-}
-
-async function buildState(
-  context: Context,
-  row: QuotationRow,
-  locale: Locale,
-): Promise<StateView> {
-  const t = getTranslator(locale);
-  const { status, bookingId } = row;
-  if (status === 'withdrawn') {
-    return {
-      notice: buildWarning(
-        'close-circle-outline',
-        t('quotations.withdrawnTitle'),
-        t('quotations.withdrawnText'),
-      ),
-      isHidden: true,
-    };
-  }
-  if (status === 'expired') {
-    const date = formatCalendarDate(row.validUntil, locale);
-    return {
-      notice: buildWarning(
-        'time-outline',
-        t('quotations.expiredTitle'),
-        t('quotations.expiredText', { date }),
-      ),
-    };
-  }
-  if (status !== 'open' && bookingId)
-    return buildBookingState(context, bookingId, locale);
-  if (await isTripAvailable(context.pool, row, context.clock.now()))
-    return { notice: null };
-  return {
-    notice: buildWarning(
-      'calendar-outline',
-      t('quotations.soldOutTitle'),
-      t('quotations.soldOutText'),
-    ),
-  };
-}
 
 /** Returns the first hotel that no earlier option has, whose image distinguishes this option. */
 function findLeadStay(

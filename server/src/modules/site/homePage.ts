@@ -7,9 +7,9 @@ import { searchPackages } from '../catalogue/search/searchPackages.ts';
 import { listPackageReviews } from '../reviews/readReviews.ts';
 import {
   buildPackageCard,
-  buildReviewCard,
+  buildReviewView,
   type PackageCard,
-  type ReviewCard,
+  type ReviewView,
 } from './packageViews.ts';
 import { getBundledImage, renderSitePage } from './sitePage.ts';
 
@@ -22,7 +22,7 @@ const DESCRIPTION =
 async function listNewestReviews(
   context: Context,
   packages: PackageCard[],
-): Promise<(ReviewCard & { travelPackage: PackageCard })[]> {
+): Promise<(ReviewView & { travelPackage: PackageCard })[]> {
   const reviewedPackages = packages
     .filter(({ ratingCount }) => ratingCount > 0)
     .slice(0, REVIEW_COUNT);
@@ -35,7 +35,7 @@ async function listNewestReviews(
       );
       return items
         .slice(0, 1)
-        .map((review) => ({ ...buildReviewCard(review), travelPackage }));
+        .map((review) => ({ ...buildReviewView(review), travelPackage }));
     }),
   );
   return reviews.flat();

@@ -11,7 +11,7 @@ import type { TravelPackage } from '../catalogue/schemas.ts';
 import { buildMediaUrl, getLinkPreviewPath } from '../media/images.ts';
 import { listPackageReviews } from '../reviews/readReviews.ts';
 import { buildEnquiryFormView, type RejectedForm } from './enquiryForm.ts';
-import { buildPackageCard, buildReviewCard } from './packageViews.ts';
+import { buildPackageCard, buildReviewView } from './packageViews.ts';
 import { renderSitePage } from './sitePage.ts';
 import { buildRateCardView } from './rateCardView.ts';
 
@@ -66,6 +66,6 @@ export async function renderPackagePage(
       destinationIds.includes(destinationId),
     ),
     enquiryForm: buildEnquiryFormView(toIndiaDate(clock.now()), rejectedForm),
-    reviews: reviews.items.slice(0, REVIEW_COUNT).map(buildReviewCard),
+    reviews: reviews.items.slice(0, REVIEW_COUNT).map(buildReviewView),
   });
 }

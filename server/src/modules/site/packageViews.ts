@@ -18,7 +18,7 @@ export interface PackageCard extends PackageSummary {
   ratingText: string | null;
 }
 
-export interface ReviewCard extends Review {
+export interface ReviewView extends Review {
   stars: string;
   tripMonthText: string;
 }
@@ -49,7 +49,7 @@ export function buildPackageCard(summary: PackageSummary): PackageCard {
 }
 
 /** The values of the partial `review-card`. */
-export function buildReviewCard(review: Review): ReviewCard {
+export function buildReviewView(review: Review): ReviewView {
   return {
     ...review,
     stars: '★'.repeat(review.rating).padEnd(MAX_RATING, '☆'),

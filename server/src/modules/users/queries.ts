@@ -9,7 +9,7 @@ import {
   type Database,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import type { User, UserRole } from './schemas.ts';
+import type { User, RoleAssignment } from './schemas.ts';
 
 export const userColumns = sql`
   users.id, users.name, users.phone, users.email, users.role, users.is_manager,
@@ -92,7 +92,7 @@ export function updateUserSettings(
 export function updateUserRole(
   database: Database,
   userId: string,
-  { role, isManager }: UserRole,
+  { role, isManager }: RoleAssignment,
 ): Promise<void> {
   return writeOneRow(
     database,

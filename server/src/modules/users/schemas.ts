@@ -38,7 +38,7 @@ export const userSchema = z
 
 export type User = z.output<typeof userSchema>;
 
-export type UserRole = Pick<User, 'role' | 'isManager'>;
+export type RoleAssignment = Pick<User, 'role' | 'isManager'>;
 
 export const signInRequestSchema = z
   .object({

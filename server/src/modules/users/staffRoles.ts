@@ -15,7 +15,7 @@ import {
   publishInvalidation,
 } from '../../realtime/topics.ts';
 import { updateUserRole } from './queries.ts';
-import type { StaffGrant, User, UserRole } from './schemas.ts';
+import type { StaffGrant, User, RoleAssignment } from './schemas.ts';
 import {
   hasOtherManager,
   listUserIdsByVerifiedEmail,
@@ -59,8 +59,8 @@ export async function getRemovableUserForUpdate(
 }
 
 function describeRoleChange(
-  before: UserRole,
-  after: UserRole,
+  before: RoleAssignment,
+  after: RoleAssignment,
 ): Pick<AuditEvent, 'action' | 'description'> {
   if (before.role !== 'staff')
     return { action: 'grantStaff', description: 'Added to the staff' };
@@ -77,7 +77,7 @@ async function changeRole(
   transaction: Transaction,
   actor: AuditActor,
   user: User,
-  newRole: UserRole,
+  newRole: RoleAssignment,
 ): Promise<void> {
   if (user.role === newRole.role && user.isManager === newRole.isManager)
     return;

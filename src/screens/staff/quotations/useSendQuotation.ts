@@ -33,8 +33,8 @@ export function useSendQuotation({
   const [sendRevision] = useReviseQuotationMutation();
   const expectedRevision = useRef(quotation?.revision);
 
-  function revise(id: string): Promise<Quotation> {
-    if (!input) throw new Error(`revise: input is undefined (id=${id})`);
+  function saveRevision(id: string): Promise<Quotation> {
+    if (!input) throw new Error(`saveRevision: input is undefined (id=${id})`);
     return sendRevision({
       id,
       quotationRevision: {
@@ -51,13 +51,15 @@ export function useSendQuotation({
         'Idempotency-Key': idempotencyKey,
         quotationInput,
       }).unwrap(),
-    ({ id }) => revise(id),
+    ({ id }) => saveRevision(id),
   );
 
   return useSubmit(
     async (channel: SendChannel) => {
       if (!input) return;
-      const saved = await (quotation ? revise(quotation.id) : create(input));
+      const saved = await (quotation
+        ? saveRevision(quotation.id)
+        : create(input));
       const message = buildQuotationMessage(saved);
       if (channel === 'whatsapp') openWhatsApp(saved.customerPhone, message);
       else shareMessage(message);
