@@ -1,10 +1,12 @@
-import { sql, type Sql } from '../../database/query.ts';
+import { join, sql, type Sql } from '../../database/query.ts';
 
 /** True when `foldedColumn`, a result of `fold_name`, matches every LIKE pattern. */
 export function buildNameCondition(foldedColumn: Sql, patterns: string[]): Sql {
-  return sql`${foldedColumn} LIKE ALL (ARRAY(
-    SELECT fold_name(pattern) FROM unnest(${patterns}::text[]) AS pattern
-  ))`;
+  // Separate conditions, because the planner cannot estimate a subquery's patterns.
+  const conditions = patterns.map(
+    (pattern) => sql`${foldedColumn} LIKE fold_name(${pattern})`,
+  );
+  return sql`(${join([sql`true`, ...conditions], ' AND ')})`;
 }
 
 export function buildSubstringPattern(text: string): string {

@@ -68,16 +68,17 @@ function insertBookingRow(
   const { quotedTrip } = booking;
   const { stays = [] } =
     quotedTrip ?? getTier(booking.rateCard, booking.tierId);
-  const packageOverrides = JSON.stringify({
-    ...quotedTrip,
-    destination_ids: quotedTrip?.destinationIds,
-  });
   return queryOptionalRow(
     transaction,
     sql`
       WITH package AS (
-        SELECT sold.* FROM packages, jsonb_populate_record(packages, ${packageOverrides}) AS sold
-        WHERE packages.id = ${departure.packageId}
+        SELECT coalesce(${quotedTrip?.title}, title) AS title,
+          coalesce(${quotedTrip?.days}, days) AS days,
+          coalesce(${JSON.stringify(quotedTrip?.itinerary)}, itinerary) AS itinerary,
+          coalesce(${quotedTrip?.inclusions}, inclusions) AS inclusions,
+          coalesce(${quotedTrip?.exclusions}, exclusions) AS exclusions,
+          coalesce(${quotedTrip?.destinationIds}, destination_ids) AS destination_ids
+        FROM packages WHERE id = ${departure.packageId}
       ), inserted AS (
         INSERT INTO bookings (
           code, user_id, departure_id, package_title, day_count, travellers, lead_phone,

@@ -1,5 +1,6 @@
 import {
   buildLimit,
+  empty,
   join,
   queryRows,
   sql,
@@ -55,12 +56,9 @@ export function buildFilterCondition(
 
 function buildSearchCondition(search: string | undefined): Sql {
   if (!isSelectiveSearch(search)) return sql`true`;
-  const [firstPattern, ...otherPatterns] = buildSearchPatterns(search);
-  if (!firstPattern) return sql`false`;
-  // The trigram index serves a single pattern, but not ALL.
-  return sql`
-    bookings.search_text LIKE fold_name(${firstPattern})
-    AND ${buildNameCondition(sql`bookings.search_text`, otherPatterns)}`;
+  const patterns = buildSearchPatterns(search);
+  if (patterns.length === 0) return sql`false`;
+  return buildNameCondition(sql`bookings.search_text`, patterns);
 }
 
 export function listQueueBookings(
@@ -99,11 +97,12 @@ export function countQueueBookings(
         sql`NOT MATERIALIZED (${selectMatches})`,
         sql`match_count > ${maxCount}`,
       ];
+  // With a LIMIT, `to_start` looks up the departure of every upcoming booking in turn.
   const countRows = bookingFilterSchema.options.map(
     (filter) => sql`(${filter}, (
       SELECT count(*) FROM (
         SELECT FROM matches AS bookings WHERE ${buildFilterCondition(filter, today)}
-        ${buildLimit(maxCount + 1)}
+        ${filter === 'to_start' ? empty : buildLimit(maxCount + 1)}
       ) AS counted
     ))`,
   );
