@@ -9,7 +9,6 @@ const IDLE_DURATION_MS = 6_000;
 const DAY_MS = 24 * 3_600_000;
 const BYTES_PER_SECOND = 400_000 / 8;
 const WEAK_SIGNAL = {
-  offline: false,
   latency: 400,
   downloadThroughput: BYTES_PER_SECOND,
   uploadThroughput: BYTES_PER_SECOND,
@@ -73,19 +72,16 @@ async function measureTraffic(page: Page, serverUrl: string, action) {
   };
 }
 
-function measureSignIn(page: Page, serverUrl: string) {
-  return measureTraffic(page, serverUrl, () =>
-    pressButton(page, 'Demo traveller'),
-  );
+/** Includes the requests of the sign-in screen. */
+function measureFirstLaunch(page: Page, serverUrl: string) {
+  return measureTraffic(page, serverUrl, async () => {
+    await launchApp(page);
+    await pressButton(page, 'Demo traveller');
+  });
 }
 
-test.beforeEach(async ({ page }) => {
-  await launchApp(page);
-  await page.waitForLoadState('networkidle');
-});
-
 test('the first launch', async ({ page, server }) => {
-  const traffic = await measureSignIn(page, server.url);
+  const traffic = await measureFirstLaunch(page, server.url);
 
   console.log('First launch', traffic);
   expect(traffic.apiRequestCount).toBeLessThanOrEqual(30);
@@ -94,7 +90,7 @@ test('the first launch', async ({ page, server }) => {
 });
 
 test('a launch a day later with nothing changed', async ({ page, server }) => {
-  await measureSignIn(page, server.url);
+  await measureFirstLaunch(page, server.url);
   await page.clock.setSystemTime(Date.now() + DAY_MS);
 
   const traffic = await measureTraffic(page, server.url, () => launchApp(page));
@@ -106,9 +102,16 @@ test('a launch a day later with nothing changed', async ({ page, server }) => {
 
 test('the first launch on a weak signal', async ({ page, server }) => {
   const session = await page.context().newCDPSession(page);
-  await session.send('Network.emulateNetworkConditions', WEAK_SIGNAL);
+  // A phone has the app's own files, so only the server's address is throttled.
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditionsByRule', {
+    offline: false,
+    matchedNetworkConditions: [
+      { urlPattern: `${server.url}/*`, ...WEAK_SIGNAL },
+    ],
+  });
 
-  const traffic = await measureSignIn(page, server.url);
+  const traffic = await measureFirstLaunch(page, server.url);
 
   console.log('First launch at 400 kbit/s and 400 ms', traffic);
   expect(traffic.apiRequestCount).toBeLessThanOrEqual(30);

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { throttle } from 'es-toolkit';
+import { delay, throttle } from 'es-toolkit';
 import { AppState } from 'react-native';
 import {
   addTagTypes as allTags,
@@ -28,6 +28,7 @@ export interface LiveUpdates {
 
 const CHAT_REFETCH_DELAY_MS = 500;
 const INVALIDATION_INTERVAL_MS = 2_000;
+const MAX_SETTLE_WAIT_MS = 3_000;
 
 // By default, NetInfo polls a Google address to test for internet access.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -48,6 +49,16 @@ export function createLiveUpdates(
 
   function refetchAll(): void {
     store.dispatch(api.util.invalidateTags([...allTags]));
+  }
+
+  /** RTK Query repeats a running query by itself as it settles, which is outside the batch. */
+  async function refetchAllInOneBatch(): Promise<void> {
+    const runningQueries = store.dispatch(api.util.getRunningQueriesThunk());
+    await Promise.race([
+      Promise.all(runningQueries),
+      delay(MAX_SETTLE_WAIT_MS),
+    ]);
+    refetchAll();
   }
 
   // Staff receive the events of every booking, so a rush shares its refetches.
@@ -94,7 +105,7 @@ export function createLiveUpdates(
       resendOutbox(store, sendEvent);
     }
     // Events sent while the socket was closed are not replayed.
-    refetchAll();
+    void refetchAllInOneBatch();
   }
 
   function setSocketUrl(url: string | undefined): void {

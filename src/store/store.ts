@@ -22,7 +22,6 @@ import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
 import { wishlistSlice } from './wishlistSlice';
 import { createReadLoader } from '../services/api/readLoader';
-import { repeatRunningQueries } from './repeatRunningQueries';
 
 const rootReducer = combineSlices(
   api,
@@ -76,7 +75,7 @@ export function createAppStore({ apiBaseUrl }: ApiSettings): AppStore {
         // Both development checks walk the whole offline set on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(repeatRunningQueries, api.middleware, resetCacheOnSessionEnd),
+      }).concat(api.middleware, resetCacheOnSessionEnd),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers({ autoBatch: { type: 'tick' } }).concat(
         createPersistenceEnhancer(initialState),

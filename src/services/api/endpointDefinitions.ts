@@ -4,8 +4,6 @@ import { api, type ResourceTag } from './generatedApi';
 interface EndpointDefinition {
   query: (args: unknown) => ApiRequest;
   providesTags: ResourceTag[];
-  /** Only on a mutation. */
-  invalidatesTags?: ResourceTag[];
 }
 
 /** `enhanceEndpoints` is RTK Query's public access to an endpoint's definition. */
