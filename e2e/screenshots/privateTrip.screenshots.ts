@@ -36,6 +36,7 @@ test('a family books a private trip', async ({ page }) => {
   await captureScreen(page, 'private-trip/01-package');
   await captureAt(page, '02-stays', 'These hotels, or similar ones.');
   await pressButton(page, 'Book');
+  await pressButton(page, 'Next month');
   await findFirstOpenDay(page).click();
   await findText(page, /^Reserve with/).waitFor();
   await captureScreen(page, 'private-trip/03-calendar');

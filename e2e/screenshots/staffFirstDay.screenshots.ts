@@ -83,7 +83,7 @@ test('from nothing on sale to a walk-in under a closure', async ({
   await pressButton(page, /^Closure not answered/);
   await captureWithText(page, '08-closure', 'No app, so not notified');
   await pressButton(page, 'Move Imran Wani to another date');
-  await captureWithText(page, '09-no-other-date', 'No other date has room');
+  await captureWithText(page, '09-move', 'Choose another date');
   await pressButton(page, 'Close');
   await pressButton(page, 'Edit');
   await captureWithText(page, '10-edit-advisory', 'Edit advisory');
