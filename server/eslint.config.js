@@ -33,6 +33,7 @@ const MODULE_ORDER = [
   'chat',
   'waitlist',
   'vouchers',
+  'staffHotels',
   'drivers',
   'reservations',
   'checklists',

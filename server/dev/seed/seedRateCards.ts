@@ -3,7 +3,7 @@ import type { Context, Session } from '../../src/context.ts';
 import type { PackageAvailability } from '../../src/modules/catalogue/departures/availabilitySchemas.ts';
 import { updatePackage } from '../../src/modules/catalogue/packages/updatePackage.ts';
 import { packageChangesSchema } from '../../src/modules/catalogue/staffSchemas.ts';
-import { createHotel } from '../../src/modules/hotels/editHotels.ts';
+import { createHotel } from '../../src/modules/staffHotels/editHotels.ts';
 import { createSeason } from '../../src/modules/seasons/editSeasons.ts';
 import {
   addCalendarDays,

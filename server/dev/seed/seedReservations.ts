@@ -2,7 +2,7 @@ import type { Context, Session } from '../../src/context.ts';
 import { queryRows, sql } from '../../src/database/query.ts';
 import { createDriver } from '../../src/modules/drivers/editDrivers.ts';
 import { listDrivers } from '../../src/modules/drivers/queries.ts';
-import { createHotel } from '../../src/modules/hotels/editHotels.ts';
+import { createHotel } from '../../src/modules/staffHotels/editHotels.ts';
 import { createReservations } from '../../src/modules/reservations/createReservations.ts';
 import { editReservationCost } from '../../src/modules/reservations/editReservations.ts';
 import { getTripReservations } from '../../src/modules/reservations/getTripReservations.ts';

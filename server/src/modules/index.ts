@@ -15,7 +15,7 @@ import { dealsModule } from './deals/index.ts';
 import { driversModule } from './drivers/index.ts';
 import { enquiriesModule } from './enquiries/index.ts';
 import { healthModule } from './health/index.ts';
-import { hotelsModule } from './hotels/index.ts';
+import { staffHotelsModule } from './staffHotels/index.ts';
 import { marginsModule } from './margins/index.ts';
 import { mediaModule } from './media/index.ts';
 import { notificationsModule } from './notifications/index.ts';
@@ -54,7 +54,7 @@ const featureModules: ServerModule[] = [
   receiptsModule,
   taxModule,
   dealsModule,
-  hotelsModule,
+  staffHotelsModule,
   seasonsModule,
   reelsModule,
   wishlistModule,

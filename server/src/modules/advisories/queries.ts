@@ -82,14 +82,6 @@ export function listAdvisoriesByBooking(
   );
 }
 
-export async function isBookingUnderClosure(
-  database: Database,
-  bookingId: string,
-): Promise<boolean> {
-  const advisories = await listBookingAdvisories(database, bookingId);
-  return advisories.some((advisory) => advisory.isClosure);
-}
-
 export function insertAdvisory(
   transaction: Transaction,
   advisory: AdvisoryInput & { createdBy: string; createdAt: Date },

@@ -144,3 +144,14 @@ export function updateProgress(
     sql`UPDATE bookings SET progress = ${progress} WHERE id = ${bookingId}`,
   );
 }
+
+export async function isBookingUnderClosure(
+  database: Database,
+  bookingId: string,
+): Promise<boolean> {
+  const rows = await queryRows(
+    database,
+    sql`SELECT FROM booking_advisories WHERE booking_id = ${bookingId} AND is_closure`,
+  );
+  return rows.length > 0;
+}

@@ -2,10 +2,13 @@ import type { Context, Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
 import { assertStaff } from '../../http/authorizer.ts';
 import { ConflictError } from '../../http/errors.ts';
-import { isBookingUnderClosure } from '../advisories/queries.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { isTravellerHold } from '../bookings/creation/holds.ts';
-import { findBooking, type BookingRow } from '../bookings/queries.ts';
+import {
+  isBookingUnderClosure,
+  findBooking,
+  type BookingRow,
+} from '../bookings/queries.ts';
 import {
   assertTravellerCanDecide,
   hasStartDatePassed,

@@ -2,13 +2,12 @@ import type { Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { toIndiaDate, type CalendarDate } from '../../utils/calendarDates.ts';
-import { isBookingUnderClosure } from '../advisories/queries.ts';
 import {
   hasHoldEnded,
   isTravellerHold,
   limitHoldEnd,
 } from '../bookings/creation/holds.ts';
-import type { BookingRow } from '../bookings/queries.ts';
+import { isBookingUnderClosure, type BookingRow } from '../bookings/queries.ts';
 import { calculatePaymentSchedule } from '../catalogue/pricing.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
 import { assertTravellerCanDecide } from '../bookings/status/statusRules.ts';

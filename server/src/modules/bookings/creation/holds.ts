@@ -1,7 +1,6 @@
 import { min } from 'date-fns/min';
 import type { Transaction } from '../../../database/transaction.ts';
 import { ConflictError } from '../../../http/errors.ts';
-import { isBookingUnderClosure } from '../../advisories/queries.ts';
 import {
   findDepartureForUpdate,
   type DepartureTerms,
@@ -10,7 +9,12 @@ import {
   countFreeSeats,
   reserveSeats,
 } from '../../catalogue/departures/seats.ts';
-import { getBookingRow, updateProgress, type BookingRow } from '../queries.ts';
+import {
+  isBookingUnderClosure,
+  getBookingRow,
+  updateProgress,
+  type BookingRow,
+} from '../queries.ts';
 import { publishBookingChange } from '../status/statusChanges.ts';
 import {
   type CalendarDate,

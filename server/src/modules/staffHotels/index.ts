@@ -1,4 +1,4 @@
 import type { ServerModule } from '../../serverModule.ts';
 import { hotelRoutes } from './routes.ts';
 
-export const hotelsModule: ServerModule = { routes: hotelRoutes };
+export const staffHotelsModule: ServerModule = { routes: hotelRoutes };

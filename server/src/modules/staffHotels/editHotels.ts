@@ -22,9 +22,9 @@ import {
   insertHotel,
   updateHotelRow,
   type HotelRow,
-} from './queries.ts';
-import { getHotel } from './readHotels.ts';
-import type { Hotel, HotelChanges, HotelInput } from './schemas.ts';
+} from '../hotels/queries.ts';
+import { getHotel } from '../hotels/readHotels.ts';
+import type { Hotel, HotelChanges, HotelInput } from '../hotels/schemas.ts';
 
 const UNIQUE_NAME_CONSTRAINT = 'hotels_name_location_key';
 

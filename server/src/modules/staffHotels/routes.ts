@@ -2,12 +2,12 @@ import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createPageSchema, toSinglePage } from '../../http/pagination.ts';
 import { createHotel, deleteHotel, editHotel } from './editHotels.ts';
-import { getHotel, listHotels } from './readHotels.ts';
+import { getHotel, listHotels } from '../hotels/readHotels.ts';
 import {
   hotelChangesSchema,
   hotelInputSchema,
   hotelSchema,
-} from './schemas.ts';
+} from '../hotels/schemas.ts';
 
 export const hotelRoutes: Route[] = [
   defineRoute({
