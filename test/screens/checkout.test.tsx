@@ -4,13 +4,15 @@ import {
   buildBooking,
   buildHold,
   buildMethodOffers,
-  buildPaymentAttempt,
-  buildPaymentOptions,
-  buildPaymentOutcome,
   buildQuote,
   buildTravelPackage,
 } from '../support/builders';
 import { dropRequest, stallRequest } from '../support/fakeApi';
+import {
+  buildPaymentAttempt,
+  buildPaymentOptions,
+  buildPaymentOutcome,
+} from '../support/paymentBuilders';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 const openPayment = buildPaymentOutcome({ status: 'created' });

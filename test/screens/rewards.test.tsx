@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync } from 'expo-haptics';
-import { buildPage, buildRewards, buildUser } from '../support/builders';
+import { buildPage, buildUser } from '../support/builders';
 import { dropRequest, rejectRequest } from '../support/fakeApi';
+import { buildRewards } from '../support/paymentBuilders';
 import { pressControl, renderApp, setOnline } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildHold, buildPage, buildPaymentOptions } from '../support/builders';
+import { buildHold, buildPage } from '../support/builders';
 import { rejectRequest } from '../support/fakeApi';
+import { buildPaymentOptions } from '../support/paymentBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const SHARES_PATH = '/bookings/booking-1/split-shares';

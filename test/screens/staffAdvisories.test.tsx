@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { pickSchemaProperties } from '../support/apiContract';
 import {
   buildBooking,
-  buildCancellationQuote,
   buildPage,
   buildStaffUser,
   buildTravelPackage,
@@ -16,6 +15,7 @@ import {
   buildBookingCounts,
   buildTodaySummary,
 } from '../support/operationsBuilders';
+import { buildCancellationQuote } from '../support/paymentBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 import { buildEditablePackage } from '../support/staffCatalogue';
 import { buildAdvisory } from '../support/tripBuilders';

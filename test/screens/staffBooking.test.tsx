@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import {
-  buildBooking,
-  buildCancellationQuote,
-  buildHold,
-  buildStaffUser,
-} from '../support/builders';
+import { buildBooking, buildHold, buildStaffUser } from '../support/builders';
 import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import { buildRescheduleCandidate } from '../support/operationsBuilders';
+import { buildCancellationQuote } from '../support/paymentBuilders';
 import {
   advanceTime,
   enterText,

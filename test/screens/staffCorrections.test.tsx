@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildBooking,
-  buildHold,
-  buildRefund,
-  buildStaffUser,
-} from '../support/builders';
+import { buildBooking, buildHold, buildStaffUser } from '../support/builders';
 import { dropRequest, rejectRequest } from '../support/fakeApi';
+import { buildRefund } from '../support/paymentBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const VOID_ROUTE = 'POST /staff/payments/payment-2/void';

@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import {
   buildBooking,
-  buildCancellationQuote,
   buildHold,
   buildPage,
   buildPayment,
-  buildRefund,
 } from '../support/builders';
 import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import { buildRescheduleCandidate } from '../support/operationsBuilders';
+import {
+  buildCancellationQuote,
+  buildRefund,
+} from '../support/paymentBuilders';
 import {
   advanceTime,
   pressControl,

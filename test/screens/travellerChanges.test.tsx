@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildBooking,
-  buildMethodOffers,
-  buildPaymentOptions,
-} from '../support/builders';
+import { buildBooking, buildMethodOffers } from '../support/builders';
 import {
   buildChangeOptions,
   buildChangePreview,
   GONDOLA,
 } from '../support/changeBuilders';
 import { stallRequest } from '../support/fakeApi';
+import { buildPaymentOptions } from '../support/paymentBuilders';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const BOOKING_ROUTE = 'GET /bookings/booking-1';

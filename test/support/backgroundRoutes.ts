@@ -1,9 +1,10 @@
-import { buildOperator, buildPage, buildRewards } from './builders';
+import { buildOperator, buildPage } from './builders';
 import { buildPackagePage } from './catalogueBuilders';
 import { buildChangeOptions } from './changeBuilders';
 import { buildReviewSummary } from './communityBuilders';
 import { buildBookingMargin } from './daySheetBuilders';
 import { buildBookingCounts, buildTodaySummary } from './operationsBuilders';
+import { buildRewards } from './paymentBuilders';
 import { buildChecklist } from './tripBuilders';
 import { buildTripReservations } from './reservationBuilders';
 

@@ -1,5 +1,6 @@
 import { pickSchemaProperties } from './apiContract';
-import { buildDeparture, buildRefund } from './builders';
+import { buildDeparture } from './builders';
+import { buildRefund } from './paymentBuilders';
 
 /** `buildDeparture` without what only a package's page offers. */
 export function buildPlainDeparture(overrides = {}) {

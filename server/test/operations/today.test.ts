@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { fetchToday } from '../support/daySheet.ts';
 import { readBody } from '../support/serverClient.ts';
 import {
   createTestDeparture,
@@ -15,10 +16,6 @@ import {
 } from '../support/staffBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { setUpTrip } from '../support/trips.ts';
-
-function fetchToday(staff) {
-  return readBody(staff.get('/staff/today'));
-}
 
 test('a new operator has nothing collected, due or waiting', async () => {
   const server = await startTestServer();

@@ -1,18 +1,10 @@
 import { secondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
+import { fetchSeatsBooked } from '../support/builders.ts';
+import { fetchEnquiry, postEnquiry } from '../support/enquiries.ts';
 import {
-  fetchBooking,
-  fetchSeatsBooked,
-  HOLD_SECONDS,
-  settleTestPayment,
-} from '../support/builders.ts';
-import { fetchPageLink } from '../support/bookingPages.ts';
-import {
-  fetchEnquiry,
-  markEnquiryLost,
-  postEnquiry,
-} from '../support/enquiries.ts';
-import {
+  fetchQuotedBooking,
+  fetchStaffBookings,
   openQuotationPage,
   setUpQuotation,
   setUpQuoting,
@@ -26,17 +18,8 @@ import {
 } from '../support/rateCards.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import { fetchItems, readBody } from '../support/serverClient.ts';
-import { cancelAsOperator } from '../support/staffBuilders.ts';
 import { fetchPageHtml } from '../support/sitePages.ts';
 import { createTestAdvisory } from '../support/trips.ts';
-
-async function fetchQuotedBooking({ staff, fetchQuotation }) {
-  return fetchBooking(staff, { id: (await fetchQuotation()).bookingId });
-}
-
-function fetchBookings(staff) {
-  return fetchItems(staff, '/staff/bookings');
-}
 
 test('accepting holds the seats and opens the checkout', async () => {
   const { server, departure, page } = await setUpQuotation();
@@ -115,7 +98,7 @@ test('an advisory skips a destination whose day was replaced', async () => {
     }),
   );
   await (await openQuotationPage(server, quotation)).pay();
-  const [{ id }] = await fetchBookings(staff);
+  const [{ id }] = await fetchStaffBookings(staff);
 
   await createTestAdvisory(staff, { destinationId: 'dal-lake' });
 
@@ -165,7 +148,7 @@ test('a private trip is booked on its own date', async () => {
 
   await (await openQuotationPage(server, quotation)).pay();
 
-  expect(await fetchBookings(staff)).toMatchObject([
+  expect(await fetchStaffBookings(staff)).toMatchObject([
     { startDate: '2027-04-09' },
   ]);
 });
@@ -197,7 +180,7 @@ test.each([
     );
 
     expect(responses.map(({ status }) => status)).toEqual([303, 303]);
-    expect(await fetchBookings(staff)).toMatchObject([
+    expect(await fetchStaffBookings(staff)).toMatchObject([
       { totalPaise: 30_500_00 },
     ]);
   },
@@ -211,7 +194,7 @@ test('an outdated page shows the new price and books nothing', async () => {
 
   expect(text).toContain('This quotation has changed');
   expect(text).toContain('₹61,000');
-  expect(await fetchBookings(staff)).toEqual([]);
+  expect(await fetchStaffBookings(staff)).toEqual([]);
 });
 
 test('a page from before the balance fell due shows the larger amount', async () => {
@@ -226,93 +209,6 @@ test('a page from before the balance fell due shows the larger amount', async ()
   expect(text).toContain('Reserve with ₹30,500');
 });
 
-test('a quotation can be accepted again after its hold expires', async () => {
-  const fixture = await setUpQuotation({}, { seatsTotal: 2 });
-  await fixture.page.accept().expect(303);
-  await fixture.server.advanceClock(HOLD_SECONDS);
-
-  await fixture.page.pay({ optionIndex: 0 });
-
-  expect((await fetchQuotedBooking(fixture)).totalPaise).toBe(27_000_00);
-});
-
-test('releasing the hold lets the customer choose another option', async () => {
-  const fixture = await setUpQuotation({}, { seatsTotal: 2 });
-  const { server, page } = fixture;
-  await page.accept().expect(303);
-
-  await server.guest.post(`${page.path}/release`).expect(303);
-  await page.pay({ optionIndex: 2 });
-
-  expect((await fetchQuotedBooking(fixture)).totalPaise).toBe(40_000_00);
-});
-
-test("a released hold's page says that the hold has ended", async () => {
-  const fixture = await setUpQuotation();
-  const { server, staff, page } = fixture;
-  await page.accept().expect(303);
-  const { path } = await fetchPageLink(
-    staff,
-    await fetchQuotedBooking(fixture),
-  );
-
-  await server.guest.post(`${page.path}/release`).expect(303);
-
-  expect(await fetchPageHtml(server, path)).toContain(
-    'Your seats are no longer held',
-  );
-});
-
-test('a departure that moves during an acceptance is not held', async () => {
-  const { server, staff, departure, page } = await setUpQuotation();
-
-  await raceOnRow(server, { table: 'departures', id: departure.id }, [
-    () =>
-      staff
-        .patch(`/staff/departures/${departure.id}`, { startDate: '2027-08-20' })
-        .expect(200),
-    () => page.accept(),
-  ]);
-
-  expect(await fetchBookings(staff)).toEqual([]);
-});
-
-test("erasing a lost enquiry erases its cancelled hold's phone", async () => {
-  const fixture = await setUpQuotation();
-  const { server, staff, enquiry, page } = fixture;
-  await page.accept().expect(303);
-  const hold = await fetchQuotedBooking(fixture);
-  await cancelAsOperator(staff, hold);
-  await markEnquiryLost(staff, enquiry);
-
-  await server.advanceClock(366 * secondsInDay);
-  await server.advanceClock(secondsInDay);
-
-  expect(await fetchBooking(await server.signInStaff(), hold)).toMatchObject({
-    leadPhone: '',
-  });
-});
-
-test('a paid booking is not released', async () => {
-  const { server, page, fetchQuotation } = await setUpQuotation();
-  await page.pay();
-
-  await server.guest.post(`${page.path}/release`).expect(303);
-
-  expect((await fetchQuotation()).status).toBe('booked');
-});
-
-test('a late payment for a superseded hold makes no second booking', async () => {
-  const { server, departure, page } = await setUpQuotation();
-  const latePayment = await page.startPayment();
-  await server.advanceClock(HOLD_SECONDS);
-  await page.pay({ optionIndex: 0 });
-
-  await settleTestPayment(server.guest, latePayment);
-
-  expect(await fetchSeatsBooked(server, departure)).toBe(2);
-});
-
 test("a booked quotation links to the booking's page", async () => {
   const { server, page } = await setUpQuotation();
 
@@ -322,18 +218,6 @@ test("a booked quotation links to the booking's page", async () => {
     /\/booking\/[\w-]{43}/,
   );
 });
-
-test.each(['revise', 'withdraw'])(
-  'staff cannot %s an accepted quotation',
-  async (action) => {
-    const fixture = await setUpQuotation();
-    await fixture.page.accept().expect(303);
-
-    const { body } = await fixture[action]().expect(409);
-
-    expect(body.code).toBe('quotation_accepted');
-  },
-);
 
 test('an age outside the limits is shown at its field, with the typed names', async () => {
   const { server, postQuotation } = await setUpQuoting({

@@ -69,3 +69,5 @@ export async function setUpFamily() {
   );
   return { ...fixture, booking };
 }
+
+export const THREE_NAMES = FAMILY_NAMES.slice(0, 3);

@@ -65,3 +65,23 @@ export async function setUpCostedBooking() {
     }),
   };
 }
+
+export async function fetchParties(staff, date = '2027-03-02') {
+  return (await readBody(staff.get(`/staff/day-sheet?date=${date}`))).parties;
+}
+
+/** The trip of `setUpSuppliers`, with its hotel and driver confirmed for every day. */
+export async function setUpReservedTrip() {
+  const fixture = await setUpSuppliers();
+  await createTestReservations(
+    fixture.staff,
+    fixture.booking,
+    { hotelId: fixture.hotel.id, status: 'confirmed' },
+    { driverId: fixture.driver.id, status: 'confirmed' },
+  );
+  return fixture;
+}
+
+export function fetchToday(staff) {
+  return readBody(staff.get('/staff/today'));
+}

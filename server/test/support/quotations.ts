@@ -1,7 +1,7 @@
-import { settleTestPayment } from './builders.ts';
+import { fetchBooking, settleTestPayment } from './builders.ts';
 import { createTestEnquiry } from './enquiries.ts';
 import { setUpRateCard } from './rateCards.ts';
-import { readBody } from './serverClient.ts';
+import { fetchItems, readBody } from './serverClient.ts';
 import { fetchPageHtml } from './sitePages.ts';
 import type { TestServer } from './testServer.ts';
 
@@ -83,4 +83,12 @@ export async function setUpQuotation(overrides = {}, departureOverrides = {}) {
     revise: (changes = {}) => staff.put(path, buildInput(changes)),
     withdraw: () => staff.post(`${path}/withdraw`),
   };
+}
+
+export async function fetchQuotedBooking({ staff, fetchQuotation }) {
+  return fetchBooking(staff, { id: (await fetchQuotation()).bookingId });
+}
+
+export function fetchStaffBookings(staff) {
+  return fetchItems(staff, '/staff/bookings');
 }

@@ -126,3 +126,26 @@ export async function setUpStay() {
   await readBody(setStays([{ hotelId: hotel.id, nightCount: 3 }]));
   return { ...fixture, hotel, setStays };
 }
+
+export const FAMILY_SELECTION = {
+  travellers: 4,
+  children: [
+    { age: 4, hasBed: false },
+    { age: 9, hasBed: true },
+  ],
+};
+
+export function requestSelectionQuote(
+  client,
+  departure,
+  { children = [], addOns = [], ...request },
+  path = '/quotes',
+) {
+  return client.get(path).query({
+    departureId: departure.id,
+    travellers: 2,
+    children: JSON.stringify(children),
+    addOns: JSON.stringify(addOns),
+    ...request,
+  });
+}
