@@ -53,8 +53,11 @@ export async function captureStates(
     await expectState();
     await page.setViewportSize(SMALL_VIEWPORT);
     // A skeleton is often taller than the screen, and would scroll the header away.
+    // The refetch that follows the socket's opening can remount the element during the scroll.
     if (state !== 'loading')
-      await expectedElements[0].last().scrollIntoViewIfNeeded();
+      await expect(() =>
+        expectedElements[0].last().scrollIntoViewIfNeeded(),
+      ).toPass();
     await captureScreen(page, `${name}-${state}`);
     await expectState();
   }
