@@ -13,16 +13,24 @@ const packagesToTransform = [
   'standard-navigation',
 ];
 
+// Only the device adapters and the reels read `Platform`, so only their tests run twice.
+const testPatternsByPlatform = {
+  android: ['**/*.test.{ts,tsx}'],
+  ios: ['services/*.test.{ts,tsx}', 'screens/mapAndReels.test.tsx'],
+};
+
 module.exports = {
   testTimeout: 120_000,
-  projects: ['ios', 'android'].map((platform) => ({
-    preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/test', '<rootDir>/src'],
-    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    resolver: 'react-native-worklets/jest/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
-    transformIgnorePatterns: [
-      `/node_modules/(?!${packagesToTransform.join('|')})`,
-    ],
-  })),
+  projects: Object.entries(testPatternsByPlatform).map(
+    ([platform, patterns]) => ({
+      preset: `jest-expo/${platform}`,
+      roots: ['<rootDir>/test', '<rootDir>/src'],
+      testMatch: patterns.map((pattern) => `<rootDir>/test/${pattern}`),
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
+      transformIgnorePatterns: [
+        `/node_modules/(?!${packagesToTransform.join('|')})`,
+      ],
+    }),
+  ),
 };

@@ -6,6 +6,7 @@ const chromiumPath =
   execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 export default defineConfig({
+  globalSetup: './e2e/support/globalSetup.mts',
   fullyParallel: true,
   workers: '75%',
   forbidOnly: true,

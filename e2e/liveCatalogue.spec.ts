@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 import {
   browseAsGuest,
-  fillBookingForm,
   findButton,
   findText,
-  openBookingForm,
   openTab,
   pressButton,
   signIn,
@@ -71,21 +69,17 @@ test('a deal that ends during the sign-in is announced on the booking form', asy
   ).toBeVisible();
 });
 
-test("a guest's seat count follows a booking on another phone, with every response dropped", async ({
+test("a guest's seat count follows another traveller's booking, with every response dropped", async ({
   page,
   server,
   scenario,
-  openSecondPhone,
 }) => {
-  await scenario.createDeparture({ seatsTotal: 5 });
+  const departure = await scenario.createDeparture({ seatsTotal: 5 });
   await openPackageAsGuest(page);
-  const travellerPage = await openSecondPhone();
-  await signIn(travellerPage);
-  await openBookingForm(travellerPage);
-  await fillBookingForm(travellerPage);
+  await expect(findText(page, '5 seats left')).toBeVisible();
   await page.route(`${server.url}/**`, (route) => route.abort());
 
-  await pressButton(travellerPage, 'Pay advance ₹5,200');
+  await scenario.createBooking(await scenario.signIn(), departure);
 
   await expect(findText(page, '3 seats left')).toBeVisible(
     PUBLIC_CHANGE_OPTIONS,

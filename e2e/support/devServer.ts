@@ -4,12 +4,11 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import pg from 'pg';
 
-const POSTGRES_URL =
-  process.env.DATABASE_URL ??
-  'postgres://postgres:postgres@localhost:5432/pamposh_dev';
+// `globalSetup.mts` sets both.
+const { E2E_SERVER_DIRECTORY, E2E_TEMPLATE_URL } = process.env;
 
 async function findFreePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -19,10 +18,10 @@ async function findFreePort() {
   return port;
 }
 
-async function dropDatabase(name: string) {
-  const client = new pg.Client(new URL('/postgres', POSTGRES_URL).href);
+async function runAdminStatement(text: string) {
+  const client = new pg.Client(new URL('/postgres', E2E_TEMPLATE_URL).href);
   await client.connect();
-  await client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  await client.query(text);
   await client.end();
 }
 
@@ -30,30 +29,30 @@ async function dropDatabase(name: string) {
 export async function startDevServer({ demoData }: { demoData: boolean }) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const databaseName = `pamposh_e2e_${randomBytes(8).toString('hex')}`;
-  const databaseUrl = new URL(`/${databaseName}`, POSTGRES_URL).href;
+  const templateName = new URL(E2E_TEMPLATE_URL).pathname.slice(1);
+  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
+  const databaseUrl = new URL(`/${databaseName}`, E2E_TEMPLATE_URL).href;
+  await runAdminStatement(
+    `CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`,
+  );
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'pamposh-e2e-'));
   let serverProcess;
   let exited;
 
   function startProcess() {
-    serverProcess = spawn(
-      process.execPath,
-      ['--import', 'tsx', 'dev/main.ts'],
-      {
-        cwd: resolve('server'),
-        stdio: ['ignore', 'pipe', 'inherit'],
-        env: {
-          ...process.env,
-          HOST: '127.0.0.1',
-          PORT: String(port),
-          PUBLIC_BASE_URL: url,
-          DATABASE_URL: databaseUrl,
-          MEDIA_DIRECTORY: mediaDirectory,
-          SEED_DEMO_DATA: String(demoData),
-        },
+    serverProcess = spawn(process.execPath, ['dev/main.js'], {
+      cwd: E2E_SERVER_DIRECTORY,
+      stdio: ['ignore', 'pipe', 'inherit'],
+      env: {
+        ...process.env,
+        HOST: '127.0.0.1',
+        PORT: String(port),
+        PUBLIC_BASE_URL: url,
+        DATABASE_URL: databaseUrl,
+        MEDIA_DIRECTORY: mediaDirectory,
+        SEED_DEMO_DATA: String(demoData),
       },
-    );
+    });
     exited = once(serverProcess, 'exit');
     return new Promise<void>((resolveStart, rejectStart) => {
       serverProcess.stdout.on(
@@ -73,7 +72,7 @@ export async function startDevServer({ demoData }: { demoData: boolean }) {
 
   async function removeServer() {
     await stopProcess();
-    await dropDatabase(databaseName);
+    await runAdminStatement(`DROP DATABASE ${databaseName} WITH (FORCE)`);
     await rm(mediaDirectory, { recursive: true });
   }
 

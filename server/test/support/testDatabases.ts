@@ -15,6 +15,12 @@ export async function copyTemplateDatabase(
   const url = new URL(templateUrl);
   url.pathname += `_${randomBytes(4).toString('hex')}`;
   await createDatabaseIfMissing(url.href, templateUrl);
+  // A commit does not wait for the disk, which only a crash of PostgreSQL would show.
+  await runWithConnection(url.href, (client) =>
+    client.query(
+      `ALTER DATABASE ${url.pathname.slice(1)} SET synchronous_commit = off`,
+    ),
+  );
   return url.href;
 }
 
