@@ -1,13 +1,14 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import type { CalendarDate } from '../../server/src/shared/calendarDates';
 import { formatLocalizedDate } from '../i18n/formatLocalizedDate';
 import { t } from '../i18n/i18n';
 
-/** A `YYYY-MM-DD` date in India time. Two of them compare as strings. */
-export type CalendarDate = string;
+export {
+  addCalendarDays,
+  countDaysBetween,
+  type CalendarDate,
+} from '../../server/src/shared/calendarDates';
 
 // Hermes on iOS has rejected the zone name Asia/Kolkata.
 export const INDIA_OFFSET = '+05:30';
@@ -61,17 +62,6 @@ export function formatDateRange(
   return isSameMonth
     ? `${formatDate(startDate, 'd')}–${end}`
     : `${formatLocalizedDate(parseISO(startDate), 'd MMM')} – ${end}`;
-}
-
-export function addCalendarDays(
-  date: CalendarDate,
-  days: number,
-): CalendarDate {
-  return format(addDays(parseISO(date), days), CALENDAR_DATE_PATTERN);
-}
-
-export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
 }
 
 /** `11:24`, `05:42:18`, or `2d 05:42:18`. */

@@ -52,6 +52,15 @@ export function isDatabaseTimeout(error: unknown): boolean {
   );
 }
 
+export function isConstraintViolation(
+  error: unknown,
+  constraintName: string,
+): boolean {
+  return (
+    error instanceof pg.DatabaseError && error.constraint === constraintName
+  );
+}
+
 /** Runs a start-up or command-line step on a connection of its own. */
 export async function runWithConnection<Result>(
   databaseUrl: string,

@@ -66,6 +66,14 @@ export async function queryOneRow<Row>(
   return rows[0] as Row;
 }
 
+export async function hasRows(
+  database: Database,
+  statement: Sql,
+): Promise<boolean> {
+  const { rows } = await runStatement(database, statement);
+  return rows.length > 0;
+}
+
 /** Runs a write and returns the number of rows that it changed. */
 export async function writeRows(
   database: Database,

@@ -6,5 +6,4 @@ export const MAX_TRAVELLERS = 10;
 export const MAX_GROUP_TRAVELLERS = 60;
 /** The charges and credits of one request. */
 export const MAX_ADJUSTMENT_COUNT = 10;
-/** The longest trip. */
-export const MAX_DAYS = 30;
+export const MAX_TRIP_DAYS = 30;

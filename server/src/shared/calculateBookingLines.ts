@@ -1,4 +1,5 @@
 import { buildLine, type BookingLine } from './bookingLines.ts';
+import { countDaysBetween } from './calendarDates.ts';
 import type {
   PriceRequest,
   RateCard,
@@ -16,8 +17,6 @@ import {
   isFreeChild,
   resolveSelection,
 } from './selection.ts';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function calculateDealPrice(
   pricePaise: number,
@@ -107,10 +106,11 @@ function buildSeasonLine(
   { startDate, days }: { startDate: string; days: number },
 ): BookingLine {
   const nightCount = Math.max(1, days - 1);
-  const toNightIndex = (date: string): number =>
-    (Date.parse(date) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
-  const firstIndex = Math.max(0, toNightIndex(season.startDate));
-  const lastIndex = Math.min(nightCount - 1, toNightIndex(season.endDate));
+  const firstIndex = Math.max(0, countDaysBetween(startDate, season.startDate));
+  const lastIndex = Math.min(
+    nightCount - 1,
+    countDaysBetween(startDate, season.endDate),
+  );
   const seasonNightCount = Math.max(0, lastIndex - firstIndex + 1);
   const surchargePaise =
     (stayPaise * season.surchargePercent * seasonNightCount) /

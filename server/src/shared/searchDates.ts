@@ -1,4 +1,5 @@
-const DAY_MS = 86_400_000;
+import { addCalendarDays, toUtcDate } from './calendarDates.ts';
+
 /** Departures are weekly, so a single day stands for the week around it. */
 const DAY_TOLERANCE = 3;
 
@@ -26,22 +27,16 @@ export type Period = [startDate: string, endDate: string];
 
 /** `monthIndex` and `day` can overflow; day 0 is the last of the month before. */
 function buildDate(year: number, monthIndex: number, day: number): string {
-  return new Date(Date.UTC(year, monthIndex, day)).toISOString().slice(0, 10);
-}
-
-export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS)
-    .toISOString()
-    .slice(0, 10);
+  return toUtcDate(Date.UTC(year, monthIndex, day));
 }
 
 function getWeek(today: string, weekOffset: number): Period {
   // A week starts on Monday. On a Sunday, this week is the one that starts tomorrow.
-  const monday = addDays(
+  const monday = addCalendarDays(
     today,
     1 - new Date(today).getUTCDay() + 7 * weekOffset,
   );
-  return [monday, addDays(monday, 6)];
+  return [monday, addCalendarDays(monday, 6)];
 }
 
 function getMonths(name: string, today: string): [number, number] {
@@ -86,6 +81,9 @@ export function readPeriod(text: string, today: string): Period {
 
 export function widenSingleDay([startDate, endDate]: Period): Period {
   return startDate === endDate
-    ? [addDays(startDate, -DAY_TOLERANCE), addDays(endDate, DAY_TOLERANCE)]
+    ? [
+        addCalendarDays(startDate, -DAY_TOLERANCE),
+        addCalendarDays(endDate, DAY_TOLERANCE),
+      ]
     : [startDate, endDate];
 }

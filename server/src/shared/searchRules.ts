@@ -1,4 +1,5 @@
-import { addDays, PERIOD, readPeriod, widenSingleDay } from './searchDates.ts';
+import { addCalendarDays } from './calendarDates.ts';
+import { PERIOD, readPeriod, widenSingleDay } from './searchDates.ts';
 import type { FilterKind, SearchFilters } from './searchParts.ts';
 
 /** "Around ₹15,000" accepts this share more or less. */
@@ -71,14 +72,18 @@ function readDates(
   const period = readPeriod(first, today);
   const [startDate, endDate] = period;
   if (last) {
-    const [lastStart, lastEnd] = readPeriod(last, addDays(startDate, -1));
+    const [lastStart, lastEnd] = readPeriod(
+      last,
+      addCalendarDays(startDate, -1),
+    );
     return {
       minStartDate: lastStart < startDate ? lastStart : startDate,
       maxStartDate: lastEnd > endDate ? lastEnd : endDate,
     };
   }
-  if (prefix === 'less') return { maxStartDate: addDays(startDate, -1) };
-  if (prefix === 'more') return { minStartDate: addDays(endDate, 1) };
+  if (prefix === 'less')
+    return { maxStartDate: addCalendarDays(startDate, -1) };
+  if (prefix === 'more') return { minStartDate: addCalendarDays(endDate, 1) };
   if (isUpperBound(prefix ?? suffix)) return { maxStartDate: endDate };
   if (isLowerBound(prefix ?? suffix)) return { minStartDate: startDate };
   const [minStartDate, maxStartDate] = widenSingleDay(period);

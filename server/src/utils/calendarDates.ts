@@ -1,14 +1,18 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import type { Locale as DateLocale } from 'date-fns/locale';
 import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { type CalendarDate, toUtcDate } from '../shared/calendarDates.ts';
 import type { Locale } from '../shared/locales.ts';
 
-/** A `YYYY-MM-DD` date in India time. Two of them compare as strings. */
-export type CalendarDate = string;
+export {
+  addCalendarDays,
+  countDaysBetween,
+  type CalendarDate,
+} from '../shared/calendarDates.ts';
 
 // India has no daylight saving time.
 const INDIA_OFFSET_MS = 330 * millisecondsInMinute;
@@ -26,27 +30,12 @@ const DATE_LOCALES: Record<Locale, DateLocale> = {
   },
 };
 
-function toUtcDate(epochMs: number): CalendarDate {
-  return new Date(epochMs).toISOString().slice(0, 10);
-}
-
 export function toIndiaDate(instant: Date): CalendarDate {
   return toUtcDate(instant.getTime() + INDIA_OFFSET_MS);
 }
 
 export function getStartOfIndiaDay(date: CalendarDate): Date {
   return new Date(Date.parse(date) - INDIA_OFFSET_MS);
-}
-
-export function addCalendarDays(
-  date: CalendarDate,
-  days: number,
-): CalendarDate {
-  return toUtcDate(Date.parse(date) + days * millisecondsInDay);
-}
-
-export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
-  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 /** Formats a date for users: `20 Jul 2027`. */

@@ -13,16 +13,13 @@ import { setUpReview } from '../support/reviews.ts';
 import {
   cancelAsOperator,
   createPaidStaffBooking,
+  fetchActivity,
   recordCashPayment,
   requestUndo,
   setUpStaffDeparture,
   setUpProgressedBooking,
 } from '../support/staffBuilders.ts';
 import { setUpTrip } from '../support/trips.ts';
-
-function fetchActivity(staff, booking) {
-  return readBody(staff.get(`/staff/bookings/${booking.id}/activity`));
-}
 
 test('lists who made each payment and status change, newest first', async () => {
   const { server, staff, booking } = await setUpTrip();

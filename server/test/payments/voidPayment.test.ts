@@ -11,6 +11,7 @@ import { recordPushes } from '../support/push.ts';
 import { raceOnRow } from '../support/races.ts';
 import { findReconciliationErrors } from '../support/reconciliation.ts';
 import {
+  fetchActivity,
   recordAndVoidCash,
   recordCashPayment,
   requestVoid,
@@ -32,10 +33,6 @@ async function setUpCashPayment(
     amountPaise,
   );
   return { ...fixture, cashPayment: payments.at(-1) };
-}
-
-function fetchActivity(staff, booking) {
-  return readBody(staff.get(`/staff/bookings/${booking.id}/activity`));
 }
 
 test("a voided payment leaves the booking's payments and its paid amount", async () => {

@@ -142,3 +142,7 @@ export async function insertBookingCopies(
     [booking.id, copyCount],
   );
 }
+
+export function fetchActivity(staff, booking) {
+  return readBody(staff.get(`/staff/bookings/${booking.id}/activity`));
+}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { MAX_UPLOAD_MEGABYTES } from '../../../server/src/shared/inputLimits';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import type { MediaUpload } from '../../hooks/forms/useMediaUpload';
-import { MAX_UPLOAD_MEGABYTES } from '../../services/device/media/uploadMedia';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { IconCircle } from '../content/IconCircle';

@@ -1,12 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
+import { daysInWeek } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import { chunk, range } from 'es-toolkit';
 import { addCalendarDays, type CalendarDate } from '../../utils/dates';
-
-const DAYS_PER_WEEK = 7;
 
 /** `YYYY-MM`. */
 export function getMonth(date: CalendarDate): string {
@@ -22,10 +21,10 @@ export function listWeeks(month: string): CalendarDate[][] {
   const firstDate = `${month}-01`;
   const leadingDayCount = getISODay(parseISO(firstDate)) - 1;
   const weekCount = Math.ceil(
-    (leadingDayCount + getDaysInMonth(parseISO(firstDate))) / DAYS_PER_WEEK,
+    (leadingDayCount + getDaysInMonth(parseISO(firstDate))) / daysInWeek,
   );
-  const dates = range(weekCount * DAYS_PER_WEEK).map((index) =>
+  const dates = range(weekCount * daysInWeek).map((index) =>
     addCalendarDays(firstDate, index - leadingDayCount),
   );
-  return chunk(dates, DAYS_PER_WEEK);
+  return chunk(dates, daysInWeek);
 }

@@ -1,8 +1,9 @@
+import {
+  MAX_REVIEW_LENGTH,
+  MIN_REVIEW_LENGTH,
+} from '../../../server/src/shared/inputLimits';
 import { t } from '../../i18n/i18n';
 import { trimText } from '../../utils/text';
-
-const MIN_REVIEW_LENGTH = 10;
-const MAX_TEXT_LENGTH = 1000;
 
 /** Counts code points after trimming, as the server does. */
 function countCharacters(text: string): number {
@@ -11,15 +12,15 @@ function countCharacters(text: string): number {
 
 function validateMaxLength(text: string): true | string {
   return (
-    countCharacters(text) <= MAX_TEXT_LENGTH ||
-    t('reviews.tooLong', { maxLength: MAX_TEXT_LENGTH })
+    countCharacters(text) <= MAX_REVIEW_LENGTH ||
+    t('reviews.tooLong', { maxLength: MAX_REVIEW_LENGTH })
   );
 }
 
 export function formatCharacterCount(text: string): string {
   return t('reviews.characterCount', {
     length: countCharacters(text),
-    maxLength: MAX_TEXT_LENGTH,
+    maxLength: MAX_REVIEW_LENGTH,
   });
 }
 

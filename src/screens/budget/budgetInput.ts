@@ -1,9 +1,10 @@
+import {
+  MAX_BUDGET_PAISE,
+  MIN_BUDGET_PAISE,
+} from '../../../server/src/shared/inputLimits';
 import { t } from '../../i18n/i18n';
 import type { ListPackagesApiArg } from '../../services/api/generatedApi';
 import { formatRupees, parseRupees } from '../../utils/money';
-
-const MIN_BUDGET_PAISE = 1_000_00;
-const MAX_BUDGET_PAISE = 10_00_000_00;
 
 export function describeBudgetRange(): string {
   return t('budget.outOfRange', {

@@ -1,10 +1,14 @@
 import { parseInteger } from '../../../server/src/shared/amounts';
 import { t } from '../../i18n/i18n';
 import type { ListPackagesApiArg } from '../../services/api/generatedApi';
-import { formatAmount, parseRupees, validateRupees } from '../../utils/money';
+import {
+  formatAmount,
+  parseRupees,
+  validateOptionalRupees,
+} from '../../utils/money';
 import { isBlank } from '../../utils/text';
 
-const MAX_DAYS = 365;
+const MAX_FILTER_DAYS = 365;
 
 export type PackageFilters = Pick<
   ListPackagesApiArg,
@@ -33,7 +37,7 @@ function formatOptionalAmount(amountPaise: number | undefined): string {
 
 function parseDays(text: string): number | undefined {
   const days = parseInteger(text);
-  return Number.isInteger(days) && days >= 1 && days <= MAX_DAYS
+  return Number.isInteger(days) && days >= 1 && days <= MAX_FILTER_DAYS
     ? days
     : undefined;
 }
@@ -70,24 +74,20 @@ function isReversed<Bound extends number | string>(
   return min !== undefined && max !== undefined && min > max;
 }
 
-function validatePrice(text: string): true | string {
-  return isBlank(text) || validateRupees(text);
-}
-
 function validateDays(text: string): true | string {
   return (
     isBlank(text) ||
     parseDays(text) !== undefined ||
-    t('explore.daysInvalid', { maxDays: MAX_DAYS })
+    t('explore.daysInvalid', { maxDays: MAX_FILTER_DAYS })
   );
 }
 
 export const FILTER_VALIDATORS = {
-  minPrice: validatePrice,
+  minPrice: validateOptionalRupees,
   maxPrice: (text, { minPrice }) =>
     isReversed(parseRupees(minPrice), parseRupees(text))
       ? t('explore.priceRangeReversed')
-      : validatePrice(text),
+      : validateOptionalRupees(text),
   minDays: validateDays,
   maxDays: (text, { minDays }) =>
     isReversed(parseDays(minDays), parseDays(text))

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { Text } from '../../components/content/Text';
 import { TextButton } from '../../components/controls/TextButton';
@@ -11,13 +12,11 @@ import type { Rewards } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { DayCircle } from './DayCircle';
 
-const DAYS_PER_WEEK = 7;
-
 /** The streak's week that holds `dayNumber`: days 1 to 7, 8 to 14, and so on. */
 function listWeekDayNumbers(dayNumber: number): number[] {
-  const firstDayNumber = dayNumber - ((dayNumber - 1) % DAYS_PER_WEEK);
+  const firstDayNumber = dayNumber - ((dayNumber - 1) % daysInWeek);
   return Array.from(
-    { length: DAYS_PER_WEEK },
+    { length: daysInWeek },
     (_, index) => firstDayNumber + index,
   );
 }

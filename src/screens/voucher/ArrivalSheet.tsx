@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { MAX_FLIGHT_LENGTH } from '../../../server/src/shared/inputLimits';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { FailureNotice } from '../../components/feedback/Notice';
@@ -16,8 +17,6 @@ import {
   type Arrival,
 } from '../../services/api/generatedApi';
 import { formatDate, type CalendarDate } from '../../utils/dates';
-
-const MAX_FLIGHT_LENGTH = 20;
 
 interface ArrivalSheetProps {
   bookingId: string;

@@ -13,7 +13,7 @@ import {
   type BookingRow,
 } from '../bookings/queries.ts';
 import { buildOfferedDaysQuery } from '../catalogue/departures/availabilityQueries.ts';
-import { MAX_DAYS } from '../catalogue/staffSchemas.ts';
+import { MAX_TRIP_DAYS } from '../catalogue/staffSchemas.ts';
 import type { AdvisoryScope, PackageImpact } from './schemas.ts';
 
 export const isAppHold = sql`(bookings.source <> 'staff' AND bookings.hold_expires_at IS NOT NULL)`;
@@ -48,7 +48,7 @@ export function listPackageImpacts(
         FROM departures
         JOIN bookings ON bookings.departure_id = departures.id
         JOIN booking_terms AS terms ON terms.booking_id = bookings.id
-        WHERE departures.start_date BETWEEN ${firstDate} - ${MAX_DAYS}::integer AND ${lastDate}
+        WHERE departures.start_date BETWEEN ${firstDate} - ${MAX_TRIP_DAYS}::integer AND ${lastDate}
           AND ${isLive} AND visits_destination(
             ${scope.destinationId}, ${firstDate}, ${lastDate}, departures.start_date,
             bookings.day_count, terms.itinerary, terms.destination_ids, terms.skipped_destination_ids

@@ -1,4 +1,5 @@
 import {
+  hasRows,
   queryOneRow,
   queryOptionalRow,
   queryRows,
@@ -145,13 +146,12 @@ export function updateProgress(
   );
 }
 
-export async function isBookingUnderClosure(
+export function isBookingUnderClosure(
   database: Database,
   bookingId: string,
 ): Promise<boolean> {
-  const rows = await queryRows(
+  return hasRows(
     database,
     sql`SELECT FROM booking_advisories WHERE booking_id = ${bookingId} AND is_closure`,
   );
-  return rows.length > 0;
 }

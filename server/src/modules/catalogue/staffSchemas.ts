@@ -27,10 +27,10 @@ import {
   editableTierSchema,
   editableAddOnSchema,
 } from './rateCards/rateCardSchemas.ts';
-import { MAX_DAYS } from '../../shared/bookingRules.ts';
+import { MAX_TRIP_DAYS } from '../../shared/bookingRules.ts';
 
 export const MAX_TITLE_LENGTH = 80;
-export { MAX_DAYS };
+export { MAX_TRIP_DAYS };
 const MAX_DAY_TEXT_LENGTH = 2_000;
 
 const ageSchema = z.int().min(0).max(120);
@@ -41,7 +41,7 @@ const destinationIdsSchema = z
   .overwrite(uniq);
 
 export const itineraryDayInputSchema = z.object({
-  day: z.int().min(1).max(MAX_DAYS),
+  day: z.int().min(1).max(MAX_TRIP_DAYS),
   title: createTextSchema(80).default(''),
   text: createTextSchema(MAX_DAY_TEXT_LENGTH).min(1, 'Describe this day.'),
   imageId: z.uuid().nullish(),
@@ -66,11 +66,11 @@ const packageFieldsSchema = z.object({
   title: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
   summary: createTextSchema(400),
   category: categorySchema,
-  days: z.int('Enter the number of days.').min(1).max(MAX_DAYS),
+  days: z.int('Enter the number of days.').min(1).max(MAX_TRIP_DAYS),
   ...rateCardFieldsSchema.shape,
   meals: mealsSchema.nullable().optional(),
   transport: transportSchema.nullable().optional(),
-  itinerary: z.array(itineraryDayInputSchema).max(MAX_DAYS),
+  itinerary: z.array(itineraryDayInputSchema).max(MAX_TRIP_DAYS),
   inclusions: textListSchema,
   exclusions: textListSchema,
   destinationIds: destinationIdsSchema,

@@ -13,7 +13,7 @@ import { getBooking } from '../bookings/reading/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
 import { assertChangeable } from '../bookings/status/changeRules.ts';
 import type { PlannedTraveller } from '../bookings/travellers.ts';
-import { MAX_DAYS } from '../catalogue/staffSchemas.ts';
+import { MAX_TRIP_DAYS } from '../catalogue/staffSchemas.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import { assertExpectedPaidAmount } from '../payments/amountDue.ts';
 import { applyChange } from './applyChange.ts';
@@ -38,9 +38,9 @@ function parseDayEdits(
 ): DayEdits | undefined {
   if (!endDate) return days && { days };
   const dayCount = countDaysBetween(startDate, endDate) + 1;
-  if (dayCount >= 1 && dayCount <= MAX_DAYS) return { days, dayCount };
+  if (dayCount >= 1 && dayCount <= MAX_TRIP_DAYS) return { days, dayCount };
   throw new InvalidInputError({
-    endDate: `Choose a day from ${formatCalendarDate(startDate)} to ${formatCalendarDate(addCalendarDays(startDate, MAX_DAYS - 1))}.`,
+    endDate: `Choose a day from ${formatCalendarDate(startDate)} to ${formatCalendarDate(addCalendarDays(startDate, MAX_TRIP_DAYS - 1))}.`,
   });
 }
 

@@ -28,7 +28,7 @@ import { itineraryDaySchema } from '../catalogue/schemas.ts';
 import { booleanParameterSchema } from '../catalogue/search/searchSchemas.ts';
 import {
   itineraryDayInputSchema,
-  MAX_DAYS,
+  MAX_TRIP_DAYS,
 } from '../catalogue/staffSchemas.ts';
 import { expectedPaidSchema } from '../payments/schemas.ts';
 import { MAX_ADJUSTMENT_COUNT } from '../../shared/bookingRules.ts';
@@ -92,7 +92,7 @@ export const bookingChangeSchema = z
     }),
     days: z
       .array(itineraryDayInputSchema.omit({ imageId: true }))
-      .max(MAX_DAYS)
+      .max(MAX_TRIP_DAYS)
       .meta({ description: 'Only the days to replace.' }),
     expectedTotalPaise: expectedTotalSchema,
     expectedPaidPaise: expectedPaidSchema,

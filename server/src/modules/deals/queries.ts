@@ -1,6 +1,7 @@
 import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
   empty,
+  hasRows,
   queryOneRow,
   queryOptionalRow,
   queryRows,
@@ -96,15 +97,11 @@ export function listDealRows(
   );
 }
 
-export async function hasActiveDeal(
-  database: Database,
-  now: Date,
-): Promise<boolean> {
-  const row = await queryOptionalRow(
+export function hasActiveDeal(database: Database, now: Date): Promise<boolean> {
+  return hasRows(
     database,
     sql`SELECT FROM flash_deals WHERE starts_at <= ${now} AND ends_at > ${now} LIMIT 1`,
   );
-  return row !== undefined;
 }
 
 export function insertDeal(

@@ -1,5 +1,5 @@
-import pg from 'pg';
 import type { Context, Session } from '../../context.ts';
+import { isConstraintViolation } from '../../database/pool.ts';
 import {
   runInTransaction,
   type Transaction,
@@ -109,10 +109,7 @@ export function removeDriver(
 
 /** Maps the unique violation, which also covers a concurrent request, to a field error. */
 function rejectRepeatedDriver(error: unknown): never {
-  if (
-    error instanceof pg.DatabaseError &&
-    error.constraint === UNIQUE_DRIVER_CONSTRAINT
-  ) {
+  if (isConstraintViolation(error, UNIQUE_DRIVER_CONSTRAINT)) {
     const message = 'This driver is already saved.';
     throw new ConflictError('driver_exists', message, { name: message });
   }

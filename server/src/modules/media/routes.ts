@@ -1,4 +1,5 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { MAX_UPLOAD_MEGABYTES } from '../../shared/inputLimits.ts';
 import { storedImageSchema, videoSchema } from './schemas.ts';
 import { storeUploadedImage } from './storeUploadedImage.ts';
 import { storeVideo } from './storeVideo.ts';
@@ -8,8 +9,14 @@ import {
   type UploadLimit,
 } from './uploadParser.ts';
 
-const IMAGE_LIMIT: UploadLimit = { mediaName: 'photo', maxMegabytes: 20 };
-const VIDEO_LIMIT: UploadLimit = { mediaName: 'video', maxMegabytes: 200 };
+const IMAGE_LIMIT: UploadLimit = {
+  mediaName: 'photo',
+  maxMegabytes: MAX_UPLOAD_MEGABYTES.image,
+};
+const VIDEO_LIMIT: UploadLimit = {
+  mediaName: 'video',
+  maxMegabytes: MAX_UPLOAD_MEGABYTES.video,
+};
 
 export const mediaRoutes: Route[] = [
   defineRoute({

@@ -4,8 +4,8 @@ import type { RequestHandler } from 'express';
 import multer from 'multer';
 import type { Config } from '../../config.ts';
 import { InvalidInputError, RequestError } from '../../http/errors.ts';
+import { BYTES_PER_MEGABYTE } from '../../shared/inputLimits.ts';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 // Inside MEDIA_DIRECTORY, because the system temporary directory may be in memory.
 // express.static does not serve a directory whose name starts with a dot.
 const TEMPORARY_DIRECTORY_NAME = '.uploads';

@@ -1,4 +1,5 @@
 import {
+  hasRows,
   queryOneRow,
   queryOptionalRow,
   queryRows,
@@ -209,13 +210,12 @@ export function claimPaymentsToReconcile(
   );
 }
 
-export async function isCaptureRecorded(
+export function isCaptureRecorded(
   database: Database,
   captureRef: string,
 ): Promise<boolean> {
-  const row = await queryOptionalRow(
+  return hasRows(
     database,
     sql`SELECT FROM payments WHERE capture_ref = ${captureRef}`,
   );
-  return row !== undefined;
 }

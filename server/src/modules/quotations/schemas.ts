@@ -27,7 +27,7 @@ import {
 import { itineraryDaySchema } from '../catalogue/schemas.ts';
 import {
   itineraryDayInputSchema,
-  MAX_DAYS,
+  MAX_TRIP_DAYS,
 } from '../catalogue/staffSchemas.ts';
 import { adjustmentListSchema } from '../changes/schemas.ts';
 import { quotationStatusSchema } from '../enquiries/schemas.ts';
@@ -48,7 +48,7 @@ const optionInputSchema = z
 
 export type OptionInput = z.output<typeof optionInputSchema>;
 
-const dayCountSchema = z.int().min(1).max(MAX_DAYS);
+const dayCountSchema = z.int().min(1).max(MAX_TRIP_DAYS);
 
 const optionListSchema = z
   .array(optionInputSchema)
@@ -64,7 +64,7 @@ export const quotationInputSchema = z
     dayCount: dayCountSchema
       .optional()
       .meta({ description: "By default, the package's." }),
-    days: z.array(itineraryDayInputSchema).max(MAX_DAYS).optional().meta({
+    days: z.array(itineraryDayInputSchema).max(MAX_TRIP_DAYS).optional().meta({
       description: "Each is merged into the package's day with its number.",
     }),
     ...paymentTermsFieldsSchema.shape,

@@ -5,10 +5,10 @@ import {
   createTextSchema,
   paiseSchema,
 } from '../../http/inputSchemas.ts';
+import { MAX_RESERVED_ROOM_COUNT } from '../../shared/inputLimits.ts';
 import { vehicleSchema } from '../drivers/schemas.ts';
 import { reservationStatusSchema } from './schemas.ts';
 
-const MAX_ROOM_COUNT = 500;
 const MAX_BATCH_SIZE = 30;
 
 const tripVersionSchema = createTextSchema(64);
@@ -17,7 +17,7 @@ const reservationFieldsSchema = z
   .object({
     startDate: calendarDateSchema,
     endDate: calendarDateSchema,
-    roomCount: z.int().min(1).max(MAX_ROOM_COUNT),
+    roomCount: z.int().min(1).max(MAX_RESERVED_ROOM_COUNT),
     vehicle: vehicleSchema,
     status: reservationStatusSchema,
   })

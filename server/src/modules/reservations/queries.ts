@@ -1,4 +1,5 @@
 import {
+  hasRows,
   queryOneRow,
   queryRows,
   sql,
@@ -149,11 +150,11 @@ export function updateCost(
 }
 
 /** Whether the same trip has another live reservation with the same supplier and dates. */
-export async function hasDuplicate(
+export function hasDuplicate(
   database: Database,
   reservationId: string,
 ): Promise<boolean> {
-  const rows = await queryRows(
+  return hasRows(
     database,
     sql`
       SELECT FROM reservations AS own JOIN reservations AS other
@@ -163,5 +164,4 @@ export async function hasDuplicate(
       WHERE own.id = ${reservationId} AND other.id <> own.id
         AND own.status <> 'cancelled' AND other.status <> 'cancelled'`,
   );
-  return rows.length > 0;
 }

@@ -3,17 +3,19 @@ import { createTextSchema, instantSchema } from '../../http/inputSchemas.ts';
 import { createCursorSchema, createPageSchema } from '../../http/pagination.ts';
 import { expectedValuesSchema } from '../../http/editConflicts.ts';
 import { toMessageKey } from '../../i18n/i18n.ts';
+import {
+  MAX_REVIEW_LENGTH,
+  MIN_REVIEW_LENGTH,
+} from '../../shared/inputLimits.ts';
 
 const RATING_MESSAGE = 'Choose 1 to 5 stars.';
-const MIN_TEXT_LENGTH = 10;
-const MAX_TEXT_LENGTH = 1000;
 
 export const reviewRequestSchema = z
   .object({
     rating: z.int(RATING_MESSAGE).min(1, RATING_MESSAGE).max(5, RATING_MESSAGE),
-    text: createTextSchema(MAX_TEXT_LENGTH).min(
-      MIN_TEXT_LENGTH,
-      toMessageKey('reviews.minLength', { limit: MIN_TEXT_LENGTH }),
+    text: createTextSchema(MAX_REVIEW_LENGTH).min(
+      MIN_REVIEW_LENGTH,
+      toMessageKey('reviews.minLength', { limit: MIN_REVIEW_LENGTH }),
     ),
   })
   .meta({ id: 'ReviewRequest' });
@@ -99,7 +101,9 @@ export type ModerationAction = z.output<
 >['action'];
 
 export const replyRequestSchema = z
-  .object({ text: createTextSchema(MAX_TEXT_LENGTH).min(1, 'Write a reply.') })
+  .object({
+    text: createTextSchema(MAX_REVIEW_LENGTH).min(1, 'Write a reply.'),
+  })
   .meta({ id: 'ReplyRequest' });
 
 export const replyChangesSchema = z

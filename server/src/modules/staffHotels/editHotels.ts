@@ -1,5 +1,5 @@
-import pg from 'pg';
 import type { Context, Session } from '../../context.ts';
+import { isConstraintViolation } from '../../database/pool.ts';
 import {
   runInTransaction,
   type Transaction,
@@ -138,10 +138,7 @@ async function assertHotelUnused(
 
 /** Maps the unique violation, which also covers a concurrent request, to a field error. */
 function rejectRepeatedName(error: unknown): never {
-  if (
-    error instanceof pg.DatabaseError &&
-    error.constraint === UNIQUE_NAME_CONSTRAINT
-  ) {
+  if (isConstraintViolation(error, UNIQUE_NAME_CONSTRAINT)) {
     const message = 'This hotel is already saved.';
     throw new ConflictError('hotel_exists', message, { name: message });
   }

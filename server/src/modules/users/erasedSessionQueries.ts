@@ -1,5 +1,5 @@
 import {
-  queryOptionalRow,
+  hasRows,
   sql,
   writeRows,
   type Database,
@@ -18,15 +18,14 @@ export async function insertErasedSessions(
   );
 }
 
-export async function hasErasedSession(
+export function hasErasedSession(
   database: Database,
   tokenHash: string,
 ): Promise<boolean> {
-  const row = await queryOptionalRow(
+  return hasRows(
     database,
-    sql`SELECT expires_at FROM erased_sessions WHERE token_hash = ${tokenHash}`,
+    sql`SELECT FROM erased_sessions WHERE token_hash = ${tokenHash}`,
   );
-  return row !== undefined;
 }
 
 export async function deleteExpiredErasedSessions(

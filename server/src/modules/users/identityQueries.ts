@@ -1,4 +1,5 @@
 import {
+  hasRows,
   queryOneRow,
   queryOptionalRow,
   sql,
@@ -118,19 +119,16 @@ export async function insertErasedIdentityDigests(
 }
 
 /** True when an erased account had the same subject or the same address. */
-export async function wasIdentityErased(
+export function wasIdentityErased(
   database: Database,
   { provider, subject, email }: VerifiedIdentity,
 ): Promise<boolean> {
   const digests = buildDigestQuery(
     sql`VALUES (${provider}, ${subject}, ${email ?? null})`,
   );
-  const { wasErased } = await queryOneRow<{ wasErased: boolean }>(
+  return hasRows(
     database,
     sql`
-      SELECT EXISTS (
-        SELECT FROM erased_identity_digests WHERE digest IN (${digests})
-      ) AS was_erased`,
+      SELECT FROM erased_identity_digests WHERE digest IN (${digests})`,
   );
-  return wasErased;
 }

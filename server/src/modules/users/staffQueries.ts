@@ -1,7 +1,7 @@
 import { buildKeysetClauses } from '../../database/keyset.ts';
 import {
   empty,
-  queryOneRow,
+  hasRows,
   queryOptionalRow,
   queryRows,
   sql,
@@ -70,19 +70,16 @@ export function listStaffMembers(database: Database): Promise<StaffMember[]> {
 }
 
 /** A manager whose deletion is pending does not count, so erasure never removes the last. */
-export async function hasOtherManager(
+export function hasOtherManager(
   database: Database,
   userId: string,
 ): Promise<boolean> {
-  const { hasManager } = await queryOneRow<{ hasManager: boolean }>(
+  return hasRows(
     database,
     sql`
-      SELECT EXISTS (
-        SELECT FROM users
-        WHERE role = 'staff' AND is_manager AND deleted_requested_at IS NULL AND id <> ${userId}
-      ) AS has_manager`,
+      SELECT FROM users
+      WHERE role = 'staff' AND is_manager AND deleted_requested_at IS NULL AND id <> ${userId}`,
   );
-  return hasManager;
 }
 
 /** Locks all staff too, which serialises the changes that `hasOtherManager` guards. */

@@ -5,10 +5,9 @@ import {
   createTextSchema,
   timeOfDaySchema,
 } from '../../http/inputSchemas.ts';
+import { MAX_FLIGHT_LENGTH } from '../../shared/inputLimits.ts';
 import { advisorySchema } from '../advisories/schemas.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
-
-const MAX_FLIGHT_LENGTH = 20;
 
 const voucherNoteSchema = z.object({
   text: z.string(),

@@ -17,7 +17,7 @@ import {
 } from '../../../utils/dates';
 import { isBlank, joinDetails } from '../../../utils/text';
 import { countDays, type DraftDay, type DraftSheetProps } from './changeDraft';
-import { MAX_DAYS } from '../../../../server/src/shared/bookingRules';
+import { MAX_TRIP_DAYS } from '../../../../server/src/shared/bookingRules';
 import { DestinationChips } from '../../../components/editor/DestinationChips';
 import { useQuery } from '../../../hooks/queries/useQuery';
 import { api } from '../../../services/api/generatedApi';
@@ -49,9 +49,9 @@ export function DaysSheet({
   }
 
   function setEndDate(date: CalendarDate): void {
-    const isTooLong = countDaysBetween(base.startDate, date) >= MAX_DAYS;
+    const isTooLong = countDaysBetween(base.startDate, date) >= MAX_TRIP_DAYS;
     setDateError(
-      isTooLong ? `A trip lasts ${MAX_DAYS} days at most.` : undefined,
+      isTooLong ? `A trip lasts ${MAX_TRIP_DAYS} days at most.` : undefined,
     );
     if (!isTooLong) onChange({ ...draft, endDate: date });
   }

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { findRepetitionError } from '../../../../server/src/shared/weeklyRepetition';
 import type {
   EditableDeparture,
@@ -11,8 +12,6 @@ import {
   type CalendarDate,
 } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
-
-const DAYS_PER_WEEK = 7;
 
 export interface DepartureValues {
   startDate: CalendarDate;
@@ -54,9 +53,9 @@ export function describeRepetition(
   if (!startDate || !untilDate || findUntilDateError(startDate, untilDate))
     return undefined;
   const weekCount = Math.floor(
-    countDaysBetween(startDate, untilDate) / DAYS_PER_WEEK,
+    countDaysBetween(startDate, untilDate) / daysInWeek,
   );
-  const lastDate = addCalendarDays(startDate, weekCount * DAYS_PER_WEEK);
+  const lastDate = addCalendarDays(startDate, weekCount * daysInWeek);
   return `${formatCount(weekCount + 1, 'departure')}, every ${formatDate(startDate, 'EEEE')}. The last is on ${formatDate(lastDate, 'd MMMM')}.`;
 }
 

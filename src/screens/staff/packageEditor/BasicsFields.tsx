@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { MAX_TRIP_DAYS } from '../../../../server/src/shared/bookingRules';
 import {
   CATEGORIES,
   getCategoryLabel,
@@ -16,7 +17,6 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { useQuery } from '../../../hooks/queries/useQuery';
 import { api, EditablePackage } from '../../../services/api/generatedApi';
 import { formatCount, isBlank } from '../../../utils/text';
-import { MAX_TRIP_DAYS } from './packageValues';
 import type { PackageFieldsProps } from './usePackageForm';
 import { validateAdultPrice } from '../../../components/editor/priceField';
 import { FormChipField } from '../../../components/forms/FormChipField';

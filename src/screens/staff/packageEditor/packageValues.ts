@@ -1,4 +1,5 @@
 import { GATEWAY_DESTINATION_ID } from '../../../../server/src/shared/artwork';
+import { MAX_TRIP_DAYS } from '../../../../server/src/shared/bookingRules';
 import type {
   Category,
   Destination,
@@ -19,7 +20,6 @@ import {
   toAvailability,
 } from './availabilityValues';
 
-export const MAX_TRIP_DAYS = 30;
 const DEFAULT_TRIP_DAYS = 4;
 
 export type DayValues = Required<Omit<ItineraryDay, 'day'>>;

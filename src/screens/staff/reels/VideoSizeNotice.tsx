@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { BYTES_PER_MEGABYTE } from '../../../../server/src/shared/inputLimits';
 import { Notice } from '../../../components/feedback/Notice';
-import { BYTES_PER_MEGABYTE } from '../../../services/device/media/uploadMedia';
 
 // About 30 seconds of 720p H.264.
 const LARGE_VIDEO_MEGABYTES = 20;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
+import { MAX_RESERVED_ROOM_COUNT } from '../../../../server/src/shared/inputLimits';
 import { Text } from '../../../components/content/Text';
 import { Stepper } from '../../../components/controls/Stepper';
 import { FieldRow } from '../../../components/editor/FieldRow';
@@ -9,13 +10,10 @@ import { FormDateField } from '../../../components/forms/FormDateField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Column } from '../../../components/layout/Flex';
 import type { Reservation } from '../../../services/api/generatedApi';
-import { validateRupees } from '../../../utils/money';
-import { isBlank } from '../../../utils/text';
+import { validateOptionalRupees } from '../../../utils/money';
 import { vehicleField } from '../suppliers/DriverFields';
 import { STATUS_BADGES } from './reservationText';
 import { toCost, type ReservationValues } from './reservationValues';
-
-const MAX_ROOM_COUNT = 500;
 
 const STATUS_OPTIONS = (['to_request', 'requested', 'confirmed'] as const).map(
   (value) => ({ value, label: STATUS_BADGES[value].label }),
@@ -55,7 +53,7 @@ export function ScheduleFields({
         <Stepper
           label="Rooms"
           min={1}
-          max={MAX_ROOM_COUNT}
+          max={MAX_RESERVED_ROOM_COUNT}
           value={rooms.value}
           onChange={rooms.onChange}
         />
@@ -64,10 +62,6 @@ export function ScheduleFields({
       )}
     </>
   );
-}
-
-function validateOptionalRupees(text: string): true | string {
-  return isBlank(text) || validateRupees(text);
 }
 
 function validatePaid(text: string, values: ReservationValues): true | string {

@@ -1,3 +1,7 @@
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_UPLOAD_MEGABYTES,
+} from '../../../../server/src/shared/inputLimits';
 import type { StoredImage, Video } from '../../api/generatedApi';
 import {
   toRequestFailure,
@@ -11,11 +15,7 @@ import type {
   UploadRequest,
 } from './mediaService';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
 const UPLOAD_PATHS = { image: '/staff/pictures', video: '/staff/videos' };
-
-/** The server's limits. Checking them first saves an upload that would be rejected. */
-export const MAX_UPLOAD_MEGABYTES = { image: 20, video: 200 };
 
 const UNREADABLE_IMAGE_FAILURE: RequestFailure = {
   code: 'invalid_input',
@@ -45,7 +45,8 @@ export async function uploadMedia<Kind extends MediaKind>(
           .catch(() => Promise.reject(UNREADABLE_IMAGE_FAILURE))
       : file;
 
-  // After the conversion, which shrinks a camera's largest images below the limit.
+  // Saves an upload that the server would reject. It follows the conversion, which shrinks
+  // a camera's largest images below the limit.
   const maxMegabytes = MAX_UPLOAD_MEGABYTES[kind];
   if (uploadableFile.sizeBytes > maxMegabytes * BYTES_PER_MEGABYTE) {
     throw {

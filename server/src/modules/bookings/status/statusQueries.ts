@@ -1,5 +1,5 @@
 import {
-  queryOptionalRow,
+  hasRows,
   sql,
   writeOneRow,
   writeRows,
@@ -18,15 +18,14 @@ export interface StatusChange {
   reason?: string;
 }
 
-export async function hasReview(
+export function hasReview(
   database: Database,
   bookingId: string,
 ): Promise<boolean> {
-  const row = await queryOptionalRow(
+  return hasRows(
     database,
     sql`SELECT FROM reviews WHERE booking_id = ${bookingId}`,
   );
-  return row !== undefined;
 }
 
 export function insertStatusChange(

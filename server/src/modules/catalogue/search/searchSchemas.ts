@@ -8,12 +8,14 @@ import {
   createCursorSchema,
   createPageSchema,
 } from '../../../http/pagination.ts';
+import {
+  MAX_BUDGET_PAISE,
+  MIN_BUDGET_PAISE,
+} from '../../../shared/inputLimits.ts';
 import { categorySchema, packageSummarySchema } from '../schemas.ts';
 import { MAX_TRAVELLERS } from '../../../shared/bookingRules.ts';
 import { toMessageKey } from '../../../i18n/i18n.ts';
 
-const MIN_BUDGET_PAISE = 1_000_00;
-const MAX_BUDGET_PAISE = 10_00_000_00;
 const BUDGET_MESSAGE = toMessageKey('search.budget');
 
 /** An optional query parameter. A blank value counts as absent. */

@@ -1,6 +1,6 @@
 import {
   empty,
-  queryOptionalRow,
+  hasRows,
   queryRows,
   sql,
   type Database,
@@ -83,13 +83,12 @@ export function buildTermCondition({ lexemes }: SearchTerm): Sql {
     )`;
 }
 
-export async function hasActiveTitle(
+export function hasActiveTitle(
   database: Database,
   title: string,
 ): Promise<boolean> {
-  const row = await queryOptionalRow(
+  return hasRows(
     database,
     sql`SELECT FROM packages WHERE active AND lower(title) = lower(${title}) LIMIT 1`,
   );
-  return row !== undefined;
 }

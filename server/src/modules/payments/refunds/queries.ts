@@ -1,4 +1,5 @@
 import {
+  hasRows,
   queryOneRow,
   queryOptionalRow,
   queryRows,
@@ -46,17 +47,16 @@ export function findRequestedRefund(
   );
 }
 
-export async function hasIncompleteAdvanceRefund(
+export function hasIncompleteAdvanceRefund(
   database: Database,
   bookingId: string,
 ): Promise<boolean> {
-  const refund = await queryOptionalRow(
+  return hasRows(
     database,
     sql`
-      SELECT id FROM refunds
+      SELECT FROM refunds
       WHERE booking_id = ${bookingId} AND reason = 'incomplete_advance'`,
   );
-  return refund !== undefined;
 }
 
 export type NewRefund = Pick<
