@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useUnansweredChatCount } from '../hooks/queries/useChatCounts';
-import { useWaitingEnquiryCount } from '../hooks/queries/useEnquiryCounts';
+import { usePendingEnquiryCount } from '../hooks/queries/useEnquiryCounts';
 import { BookingQueueScreen } from '../screens/staff/bookings/BookingQueueScreen';
 import { CatalogueScreen } from '../screens/staff/catalogue/CatalogueScreen';
 import { InboxScreen } from '../screens/staff/inbox/InboxScreen';
@@ -23,7 +23,7 @@ const APPEARANCES: Record<keyof StaffTabParams, TabAppearance> = {
 
 export function StaffTabs(): ReactNode {
   const unansweredChatCount = useUnansweredChatCount();
-  const waitingEnquiryCount = useWaitingEnquiryCount();
+  const pendingEnquiryCount = usePendingEnquiryCount();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -35,7 +35,7 @@ export function StaffTabs(): ReactNode {
       <Tab.Screen
         name="Inbox"
         component={InboxScreen}
-        options={{ tabBarBadge: unansweredChatCount + waitingEnquiryCount }}
+        options={{ tabBarBadge: unansweredChatCount + pendingEnquiryCount }}
       />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

@@ -15,7 +15,7 @@ export const DELUXE_TIER = buildTier({
   ],
 });
 
-export const LUXURY_TIER = buildTier({
+const LUXURY_TIER = buildTier({
   id: 'tier-2',
   name: 'Luxury',
   pricePerPersonPaise: 20_500_00,

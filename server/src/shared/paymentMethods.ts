@@ -28,14 +28,14 @@ const HINDI_METHOD_LABELS: Record<string, string> = {
 };
 
 /** The methods that a payer chooses in the app, and can replace at checkout. */
-export const CHECKOUT_METHODS = ['upi', 'card', 'emi'];
+const CHECKOUT_METHODS = ['upi', 'card', 'emi'];
 
 export function getMethodLabel(method: string, locale: Locale = 'en'): string {
   if (locale === 'hi') return HINDI_METHOD_LABELS[method] ?? 'ऑनलाइन';
   return METHOD_LABELS[method] ?? 'Online';
 }
 
-/** The method after any change at checkout. `effectiveMethod` is the same rule in SQL. */
+/** The method after any change at checkout. */
 export function getEffectiveMethod({
   method,
   settledMethod,

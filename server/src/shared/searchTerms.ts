@@ -32,7 +32,7 @@ export interface VocabularyEntry {
   word: string;
   /** The key under which the packages that `word` finds are indexed. */
   lexeme: string;
-  /** A gateway is a destination that nearly every vouchers through. */
+  /** A gateway is a destination that nearly every trip passes through. */
   source: 'text' | 'destination' | 'highlight' | 'gateway_highlight';
 }
 

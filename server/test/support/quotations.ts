@@ -5,7 +5,7 @@ import { fetchItems, readBody } from './serverClient.ts';
 import { fetchPageHtml } from './sitePages.ts';
 import type { TestServer } from './testServer.ts';
 
-export const HONEYMOON_DISCOUNT = {
+const HONEYMOON_DISCOUNT = {
   description: 'Honeymoon offer',
   amountPaise: -1_000_00,
 };

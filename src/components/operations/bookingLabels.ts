@@ -4,6 +4,8 @@ import {
   formatDate,
   type CalendarDate,
 } from '../../utils/dates';
+import { formatCount, joinDetails } from '../../utils/text';
+import { countAdults, type Party } from '../party/party';
 
 export const STATUS_ACTION_LABELS: Record<StaffStatus, string> = {
   confirmed: 'Confirm booking',
@@ -35,4 +37,13 @@ export function describeStartDate(
   if (startDate === today) return 'Today';
   if (startDate === addCalendarDays(today, 1)) return 'Tomorrow';
   return formatDate(startDate, pattern);
+}
+
+/** `2 adults · 1 child`. */
+export function describePartySize(party: Party): string {
+  const childCount = party.children?.length ?? 0;
+  return joinDetails(
+    formatCount(countAdults(party), 'adult'),
+    childCount > 0 && formatCount(childCount, 'child', 'children'),
+  );
 }

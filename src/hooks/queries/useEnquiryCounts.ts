@@ -17,7 +17,7 @@ export function useEnquiryCounts(): EnquiryCounts | undefined {
 }
 
 /** The new enquiries and the follow-ups that are due. */
-export function useWaitingEnquiryCount(): number {
+export function usePendingEnquiryCount(): number {
   const counts = useEnquiryCounts();
   return counts ? counts.newCount + counts.dueCount : 0;
 }

@@ -8,7 +8,7 @@ import { t } from '../../i18n/i18n';
 import type { PackageMatch } from '../../services/api/generatedApi';
 import { formatRupees } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-import { describeObstacle } from './availabilityText';
+import { describeUnavailability } from './availabilityText';
 
 export function BudgetMatchCard({
   match,
@@ -21,7 +21,10 @@ export function BudgetMatchCard({
 }): ReactNode {
   const { cover, title, days, pricePerPersonPaise, budget } = match;
   const deal = useActiveDeal(match.deal);
-  const obstacle = describeObstacle(budget?.availability, travellerCount);
+  const unavailableReason = describeUnavailability(
+    budget?.availability,
+    travellerCount,
+  );
   return (
     <MediaCard
       picture={cover}
@@ -38,7 +41,7 @@ export function BudgetMatchCard({
         <Row wrap gap={4} justify="space-between">
           <Text variant="subheading">{formatRupees(budget.totalPaise)}</Text>
           <Badge
-            tone={obstacle ? 'neutral' : 'success'}
+            tone={unavailableReason ? 'neutral' : 'success'}
             label={
               budget.remainingPaise === 0
                 ? t('budget.exactMatch')
@@ -49,12 +52,16 @@ export function BudgetMatchCard({
           />
         </Row>
       )}
-      {obstacle && (
+      {unavailableReason && (
         <Row>
-          <Badge tone="warning" icon="calendar-outline" label={obstacle} />
+          <Badge
+            tone="warning"
+            icon="calendar-outline"
+            label={unavailableReason}
+          />
         </Row>
       )}
-      {deal && !obstacle && (
+      {deal && !unavailableReason && (
         <Text variant="captionStrong" color="warning">
           {t('budget.dealNote', { percent: deal.discountPct })}
         </Text>

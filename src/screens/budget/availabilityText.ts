@@ -2,7 +2,7 @@ import { t } from '../../i18n/i18n';
 import type { Availability } from '../../services/api/generatedApi';
 
 /** Undefined when the party can book. */
-export function describeObstacle(
+export function describeUnavailability(
   availability: Availability | undefined,
   travellerCount: number,
 ): string | undefined {

@@ -16,9 +16,9 @@ import { buildOfferedDaysQuery } from '../catalogue/departures/availabilityQueri
 import { MAX_TRIP_DAYS } from '../catalogue/staffSchemas.ts';
 import type { AdvisoryScope, PackageImpact } from './schemas.ts';
 
-export const isAppHold = sql`(bookings.source <> 'staff' AND bookings.hold_expires_at IS NOT NULL)`;
+export const isTravellerHold = sql`(bookings.source <> 'staff' AND bookings.hold_expires_at IS NOT NULL)`;
 export const isLive = sql`bookings.status NOT IN ('completed', 'cancelled', 'expired')`;
-const isAwaitingTrip = sql`(${isLive} AND bookings.status <> 'on_trip' AND NOT ${isAppHold})`;
+const isAwaitingTrip = sql`(${isLive} AND bookings.status <> 'on_trip' AND NOT ${isTravellerHold})`;
 
 /** Applies the rules for sales and of the booking_advisories view to a `scope` that is not stored. */
 export function listPackageImpacts(
@@ -43,7 +43,7 @@ export function listPackageImpacts(
           sum(travellers) FILTER (WHERE ${isAwaitingTrip}) AS traveller_count,
           sum(paid_paise) FILTER (WHERE ${isAwaitingTrip}) AS paid_paise,
           sum(due_paise) FILTER (WHERE ${isAwaitingTrip}) AS due_paise,
-          count(*) FILTER (WHERE ${isAppHold}) AS hold_count,
+          count(*) FILTER (WHERE ${isTravellerHold}) AS hold_count,
           sum(travellers) FILTER (WHERE bookings.status = 'on_trip') AS on_trip_traveller_count
         FROM departures
         JOIN bookings ON bookings.departure_id = departures.id
@@ -93,7 +93,7 @@ export async function endAffectedHolds(
       UPDATE bookings SET hold_expires_at = ${now}
       WHERE id IN (
         SELECT id FROM bookings
-        WHERE ${isLive} AND ${isAppHold} AND hold_expires_at > ${now}
+        WHERE ${isLive} AND ${isTravellerHold} AND hold_expires_at > ${now}
           AND id IN (SELECT booking_id FROM booking_advisories WHERE advisory_id = ${advisoryId})
         ORDER BY id FOR NO KEY UPDATE
       )`,
@@ -120,7 +120,7 @@ export function claimAffectedBookings(
         JOIN bookings ON bookings.id = affected.booking_id
         JOIN departures ON departures.id = bookings.departure_id
         WHERE affected.advisory_id = ${advisoryId}
-          AND ${isLive} AND (is_closure OR NOT ${isAppHold})
+          AND ${isLive} AND (is_closure OR NOT ${isTravellerHold})
         ON CONFLICT (advisory_id, booking_id)
           DO UPDATE SET closed_start_date = excluded.closed_start_date, is_substituted = false
           WHERE excluded.closed_start_date IS NOT NULL AND (

@@ -3,7 +3,7 @@ import { instantSchema } from '../../http/inputSchemas.ts';
 import { createCursorSchema } from '../../http/pagination.ts';
 import { auditKindSchema, recordTypeSchema } from './recordTypes.ts';
 
-export const fieldChangeSchema = z
+const fieldChangeSchema = z
   .object({
     label: z.string(),
     before: z.string().nullable(),

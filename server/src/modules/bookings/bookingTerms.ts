@@ -65,7 +65,10 @@ export function countOutdatedBookings(
   );
 }
 
-function getTerms(database: Database, bookingId: string): Promise<object> {
+function getBookingTerms(
+  database: Database,
+  bookingId: string,
+): Promise<object> {
   return queryOneRow(
     database,
     sql`
@@ -113,9 +116,9 @@ export function applyPackageToBookings(
     let bookingCount = 0;
     for (const { id } of outdatedBookings) {
       const booking = await getBookingForUpdate(transaction, id);
-      const before = await getTerms(transaction, id);
+      const before = await getBookingTerms(transaction, id);
       await copyPackageTerms(transaction, booking);
-      const after = await getTerms(transaction, id);
+      const after = await getBookingTerms(transaction, id);
       // A concurrent request can have applied the same edit during the lock wait.
       if (isEqual(before, after)) continue;
 

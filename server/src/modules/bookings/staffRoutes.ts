@@ -13,7 +13,7 @@ import {
   countQueueBookings,
   listQueueBookings,
 } from './reading/queueQueries.ts';
-import { buildBookingPage } from './reading/readBookings.ts';
+import { buildBookingListPage } from './reading/readBookings.ts';
 import {
   bookingSchema,
   quoteSchema,
@@ -47,7 +47,7 @@ export const staffBookingRoutes: Route[] = [
     handle: async (context, { query }) => {
       const today = toIndiaDate(context.clock.now());
       const rows = await listQueueBookings(context.pool, query, today);
-      return buildBookingPage(context, rows);
+      return buildBookingListPage(context, rows);
     },
   }),
   defineRoute({

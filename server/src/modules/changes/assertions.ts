@@ -6,7 +6,7 @@ import { calculateVersion } from './changeSource.ts';
 import type { ChangeRow } from './queries.ts';
 import type { PriceChange } from './schemas.ts';
 
-export function assertMayGiveMoney(
+export function assertCanGrantCredit(
   session: Session,
   { adjustments = [], waiveFee }: PriceChange,
 ): void {

@@ -18,7 +18,7 @@ import { notifyUser } from '../notifications/sendPush.ts';
 import { assertExpectedPaidAmount } from '../payments/amountDue.ts';
 import { applyChange } from './applyChange.ts';
 import {
-  assertMayGiveMoney,
+  assertCanGrantCredit,
   assertExpectedVersion,
   assertExpectedTotal,
 } from './assertions.ts';
@@ -62,7 +62,7 @@ export async function changeBooking(
   bookingId: string,
   change: BookingChange,
 ): Promise<Booking> {
-  assertMayGiveMoney(session, change);
+  assertCanGrantCredit(session, change);
   await createOnce(context, async (transaction) => {
     const now = context.clock.now();
     const row = await getChangeRowForUpdate(transaction, session, bookingId);

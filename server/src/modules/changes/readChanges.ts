@@ -5,7 +5,7 @@ import { findDeparture } from '../catalogue/departures/departureQueries.ts';
 import { assertSeatsAvailable } from '../catalogue/departures/seats.ts';
 import { attachImages } from '../media/images.ts';
 import { planAddedAddOns } from './addAddOns.ts';
-import { assertMayGiveMoney } from './assertions.ts';
+import { assertCanGrantCredit } from './assertions.ts';
 import {
   getChangeRow,
   calculateVersion,
@@ -46,7 +46,7 @@ export async function previewChange(
   bookingId: string,
   change: PriceChange,
 ): Promise<ChangePreview> {
-  assertMayGiveMoney(session, change);
+  assertCanGrantCredit(session, change);
   const now = clock.now();
   const row = await getChangeRow(pool, session, bookingId);
   assertChangeable(row, now);

@@ -6,7 +6,7 @@ import {
 } from '../../http/errors.ts';
 import { findEnquiryForUpdate } from './queries.ts';
 import type { EnquiryInput, Enquiry } from './schemas.ts';
-import { getReferences } from './writeQueries.ts';
+import { getReferenceValidity } from './writeQueries.ts';
 
 export function assertPartyHasAdult({
   travellers,
@@ -22,7 +22,7 @@ export async function assertEnquiryReferences(
   transaction: Transaction,
   input: Pick<EnquiryInput, 'packageId' | 'assigneeId'>,
 ): Promise<void> {
-  const { hasPackage, isAssigneeStaff } = await getReferences(
+  const { hasPackage, isAssigneeStaff } = await getReferenceValidity(
     transaction,
     input,
   );

@@ -22,12 +22,12 @@ import {
 
 const PARTY_SIZE_MESSAGE = toMessageKey('enquiries.partySize');
 
-export const partySizeSchema = z
+const partySizeSchema = z
   .int(PARTY_SIZE_MESSAGE)
   .min(1, PARTY_SIZE_MESSAGE)
   .max(MAX_ENQUIRY_PARTY_SIZE, PARTY_SIZE_MESSAGE);
 
-export const enquiryStatusSchema = z
+const enquiryStatusSchema = z
   .enum(['new', 'quoted', 'won', 'lost'])
   .meta({ id: 'EnquiryStatus' });
 

@@ -88,7 +88,7 @@ export async function listRecentRequestsForUpdate(
 }
 
 /** The key share lock blocks the deletion of the package until the commit. */
-export function getReferences(
+export function getReferenceValidity(
   transaction: Transaction,
   { packageId, assigneeId }: Pick<EnquiryInput, 'packageId' | 'assigneeId'>,
 ): Promise<{ hasPackage: boolean; isAssigneeStaff: boolean }> {

@@ -153,7 +153,7 @@ export function listMarginRows(
   );
 }
 
-export function sumMonth(
+export function sumMonthMargins(
   database: Database,
   month: DateRange,
 ): Promise<Omit<MonthTotals, 'marginPaise'>> {

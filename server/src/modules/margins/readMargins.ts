@@ -10,7 +10,7 @@ import {
   findMarginRow,
   listCostLines,
   listMarginRows,
-  sumMonth,
+  sumMonthMargins,
 } from './marginQueries.ts';
 import type {
   BookingMargin,
@@ -48,7 +48,7 @@ export async function getMonthMargin(
   const month = getMonthRange(dateInMonth);
   const [rows, totals] = await Promise.all([
     listMarginRows(pool, month, cursor),
-    sumMonth(pool, month),
+    sumMonthMargins(pool, month),
   ]);
   return {
     ...toPage(rows.map(addMargin), ({ startDate, id }) => ({ startDate, id })),

@@ -26,7 +26,7 @@ import { getQuotationForUpdate } from './lockQuotation.ts';
 import { planQuotation } from './planQuotation.ts';
 import {
   insertQuotation,
-  markWithdrawn,
+  markQuotationWithdrawn,
   type QuotationRow,
   updateQuotation,
 } from './queries.ts';
@@ -216,7 +216,7 @@ export async function withdrawQuotation(
     assertNoLiveBooking(stored);
     if (stored.status === 'withdrawn') return;
 
-    await markWithdrawn(transaction, quotationId, now);
+    await markQuotationWithdrawn(transaction, quotationId, now);
     await publishEnquiryChange(transaction, stored);
     await recordAuditEvent(transaction, actor, {
       action: 'withdrawQuotation',

@@ -68,7 +68,7 @@ async function buildBookingState(
   };
 }
 
-export async function buildState(
+export async function buildQuotationState(
   context: Context,
   row: QuotationRow,
   locale: Locale,

@@ -157,7 +157,7 @@ export function updateQuotation(
   );
 }
 
-export function markWithdrawn(
+export function markQuotationWithdrawn(
   transaction: Transaction,
   quotationId: string,
   now: Date,

@@ -21,7 +21,7 @@ import {
   buildQuotationPath,
 } from './readQuotations.ts';
 import type { Quotation, QuotationOption } from './schemas.ts';
-import { buildState } from './pageState.ts';
+import { buildQuotationState } from './pageState.ts';
 
 /** A form that was rejected, to show again as it was typed. */
 export interface RejectedForm {
@@ -157,7 +157,7 @@ export async function renderQuotationPage(
   const { content } = row;
   const { meals, transport } = content;
   const dates = formatDateRange(quotation.startDate, quotation.endDate, locale);
-  const state = await buildState(context, row, locale);
+  const state = await buildQuotationState(context, row, locale);
   const asksForAges = content.minAge !== null || content.maxAge !== null;
 
   return renderPrivatePage(context, locale, 'private/quotation', {

@@ -9,7 +9,7 @@ import { getDriverForKeyShare } from '../drivers/queries.ts';
 import { listHotelIdsForKeyShare } from '../hotels/queries.ts';
 import type { TripKey } from '../vouchers/queries.ts';
 import { lockTrip, writeVouchers } from '../vouchers/writeVouchers.ts';
-import { changeStatus } from './editReservations.ts';
+import { changeReservationStatus } from './editReservations.ts';
 import { getTripReservations } from './getTripReservations.ts';
 import type { ReservationBatch, ReservationInput } from './inputSchemas.ts';
 import {
@@ -42,7 +42,12 @@ export async function createReservations(
       const reservationIds = [];
       for (const input of items) {
         if (input.replacedId)
-          await cancelReplaced(transaction, actor, key, input.replacedId);
+          await cancelReplacedReservation(
+            transaction,
+            actor,
+            key,
+            input.replacedId,
+          );
         reservationIds.push(
           await createReservation(transaction, actor, { key, trip, input }),
         );
@@ -53,7 +58,7 @@ export async function createReservations(
   return getTripReservations(context, session, key);
 }
 
-async function cancelReplaced(
+async function cancelReplacedReservation(
   transaction: Transaction,
   actor: Actor,
   { bookingId = null, departureId = null }: TripKey,
@@ -63,7 +68,7 @@ async function cancelReplaced(
   const row = await getReservationRow(transaction, reservationId, today);
   if (row.bookingId !== bookingId || row.departureId !== departureId)
     throw new NotFoundError('notFound.reservation');
-  await changeStatus(transaction, actor, row, {
+  await changeReservationStatus(transaction, actor, row, {
     action: 'createReservations',
     status: 'cancelled',
   });

@@ -21,7 +21,7 @@ import { getTripReservations } from './getTripReservations.ts';
 import type { CostChanges, ReservationChanges } from './inputSchemas.ts';
 import {
   getReservationRow,
-  updateCost,
+  updateReservationCost,
   updateReservation,
   type ReservationFields,
   type ReservationRow,
@@ -92,21 +92,26 @@ export async function editReservation(
       updateReservation(transaction, reservationId, fields, isReviewed),
     );
     await assertNoDuplicate(transaction, reservationId);
-    await recordUpdate(transaction, actor, 'editReservation', before);
+    await recordReservationUpdate(
+      transaction,
+      actor,
+      'editReservation',
+      before,
+    );
     return before;
   });
   return getTripReservations(context, session, key);
 }
 
 /** Call inside `writeVouchers`, with the trip locked. */
-export async function changeStatus(
+export async function changeReservationStatus(
   transaction: Transaction,
   actor: Actor,
   before: ReservationRow,
   { action, status }: { action: string; status: ReservationStatus },
 ): Promise<void> {
   await updateReservation(transaction, before.id, { ...before, status }, false);
-  await recordUpdate(transaction, actor, action, before);
+  await recordReservationUpdate(transaction, actor, action, before);
 }
 
 /** All of `reservationIds` belong to one trip, whose travellers get one push. */
@@ -128,7 +133,7 @@ export async function confirmReservations(
       for (const id of [firstId, ...otherIds]) {
         const row = await getReservationRow(transaction, id, today);
         assertConfirmable(row, first);
-        await changeStatus(transaction, actor, row, {
+        await changeReservationStatus(transaction, actor, row, {
           action: 'confirmReservations',
           status: 'confirmed',
         });
@@ -172,7 +177,7 @@ export async function editReservationCost(
         paidPaise: "What was paid can't be more than the cost.",
       });
 
-    await updateCost(transaction, reservationId, cost);
+    await updateReservationCost(transaction, reservationId, cost);
     await recordReservationEvent(transaction, actor, {
       action: 'editReservationCost',
       summary: 'Cost edited',
@@ -185,7 +190,7 @@ export async function editReservationCost(
   return getTripReservations(context, session, key);
 }
 
-async function recordUpdate(
+async function recordReservationUpdate(
   transaction: Transaction,
   actor: Actor,
   action: string,

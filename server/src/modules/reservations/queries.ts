@@ -136,7 +136,7 @@ export function updateReservation(
   );
 }
 
-export function updateCost(
+export function updateReservationCost(
   transaction: Transaction,
   reservationId: string,
   { costPaise, paidPaise }: ReservationCost,
@@ -150,7 +150,7 @@ export function updateCost(
 }
 
 /** Whether the same trip has another live reservation with the same supplier and dates. */
-export function hasDuplicate(
+export function hasDuplicateReservation(
   database: Database,
   reservationId: string,
 ): Promise<boolean> {

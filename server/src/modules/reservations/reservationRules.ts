@@ -1,7 +1,7 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { ConflictError, InvalidInputError } from '../../http/errors.ts';
 import { formatCalendarDate } from '../../utils/calendarDates.ts';
-import { hasDuplicate } from './queries.ts';
+import { hasDuplicateReservation } from './queries.ts';
 import type { Reservation, Schedule } from './schemas.ts';
 import type { TripRow } from './tripQueries.ts';
 
@@ -54,7 +54,7 @@ export async function assertNoDuplicate(
   transaction: Transaction,
   reservationId: string,
 ): Promise<void> {
-  if (!(await hasDuplicate(transaction, reservationId))) return;
+  if (!(await hasDuplicateReservation(transaction, reservationId))) return;
   throw new ConflictError(
     'already_reserved',
     'This trip already has that reservation.',

@@ -48,7 +48,7 @@ const costSchema = z
 
 export type ReservationCost = z.output<typeof costSchema>;
 
-export const reservationSchema = z
+const reservationSchema = z
   .object({
     id: z.string(),
     bookingId: z.string().nullable(),

@@ -20,7 +20,7 @@ import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
 import { publishPackageChange } from '../catalogue/publishPackageChange.ts';
 import {
   deleteSeasonRow,
-  findOverlap,
+  findOverlappingSeason,
   findSeasonForUpdate,
   insertSeason,
   lockPackages,
@@ -127,7 +127,11 @@ async function assertDatesAvailable(
       packageIds: 'Choose packages from the list.',
     });
 
-  const overlap = await findOverlap(transaction, input, editedSeasonId);
+  const overlap = await findOverlappingSeason(
+    transaction,
+    input,
+    editedSeasonId,
+  );
   if (!overlap) return;
   const { packageTitle, name, startDate, endDate } = overlap;
   const message = `${packageTitle} already has the season ${name}, from ${formatCalendarDate(startDate)} to ${formatCalendarDate(endDate)}. Choose other dates, or leave that package out.`;

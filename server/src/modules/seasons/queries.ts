@@ -72,7 +72,7 @@ export interface SeasonOverlap extends Pick<
   packageTitle: string;
 }
 
-export function findOverlap(
+export function findOverlappingSeason(
   database: Database,
   { startDate, endDate, packageIds }: SeasonInput,
   editedSeasonId?: string,

@@ -95,7 +95,7 @@ export function listEditedDays(draft: ChangeDraft): DraftDay[] {
   );
 }
 
-export function hasNewTravellers({ base, travellers }: ChangeDraft): boolean {
+function hasNewTravellers({ base, travellers }: ChangeDraft): boolean {
   return !isEqual(travellers, base.party);
 }
 

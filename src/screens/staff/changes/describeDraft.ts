@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { getTier } from '../../../../server/src/shared/selection';
+import { describePartySize } from '../../../components/operations/bookingLabels';
 import {
   countDaysBetween,
   formatDate,
@@ -9,11 +10,9 @@ import { formatCount, joinDetails } from '../../../utils/text';
 import { countDays, listEditedDays, type ChangeDraft } from './changeDraft';
 
 export function describeTravellers({ selection }: ChangeDraft): string {
-  const { travellers, children, roomCount } = selection;
   return joinDetails(
-    formatCount(travellers - children.length, 'adult'),
-    children.length > 0 && formatCount(children.length, 'child', 'children'),
-    formatCount(roomCount, 'room'),
+    describePartySize(selection),
+    formatCount(selection.roomCount, 'room'),
   );
 }
 

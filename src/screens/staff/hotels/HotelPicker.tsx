@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Text } from '../../../components/content/Text';
 import { Button } from '../../../components/controls/Button';
 import { OptionRow } from '../../../components/controls/OptionRow';
 import { FailureNotice, Notice } from '../../../components/feedback/Notice';
 import { RowGroup } from '../../../components/layout/Card';
-import { Column, Row } from '../../../components/layout/Flex';
+import { Column } from '../../../components/layout/Flex';
 import type { Hotel } from '../../../services/api/generatedApi';
+import { SupplierPicker } from '../suppliers/SupplierPicker';
 import { HotelFields } from './HotelFields';
 import { HotelThumbnail } from './HotelThumbnail';
 import { useHotelForm } from './useHotelForm';
@@ -28,36 +29,17 @@ export function HotelPicker({
   onSelect,
   onCancel,
 }: HotelPickerProps): ReactNode {
-  const [isCreating, setIsCreating] = useState(hotels.length === 0);
   const { searchField, matchingHotels } = useHotelSearch(hotels);
-  if (isCreating) {
-    return (
-      <NewHotelForm
-        onSaved={onSelect}
-        onCancel={hotels.length === 0 ? onCancel : () => setIsCreating(false)}
-      />
-    );
-  }
   return (
-    <Column gap={12}>
-      <Text color="textSecondary">{prompt}</Text>
-      <Row wrap>
-        <Button
-          compact
-          grow
-          variant="tonal"
-          icon="add"
-          label="New hotel"
-          onPress={() => setIsCreating(true)}
-        />
-        <Button
-          compact
-          grow
-          variant="tonal"
-          label="Cancel"
-          onPress={onCancel}
-        />
-      </Row>
+    <SupplierPicker
+      hasSavedSuppliers={hotels.length > 0}
+      prompt={prompt}
+      createLabel="New hotel"
+      renderCreateForm={(closeForm) => (
+        <NewHotelForm onSaved={onSelect} onCancel={closeForm} />
+      )}
+      onCancel={onCancel}
+    >
       {searchField}
       {matchingHotels.length === 0 ? (
         <Notice message="No hotels match. Try another word, or add a new hotel." />
@@ -75,7 +57,7 @@ export function HotelPicker({
           ))}
         </RowGroup>
       )}
-    </Column>
+    </SupplierPicker>
   );
 }
 

@@ -3,7 +3,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { useUnansweredChatCount } from '../../../hooks/queries/useChatCounts';
-import { useWaitingEnquiryCount } from '../../../hooks/queries/useEnquiryCounts';
+import { usePendingEnquiryCount } from '../../../hooks/queries/useEnquiryCounts';
 import type { TabScreenProps } from '../../../routes/screenProps';
 import { SectionTabs } from '../catalogue/SectionTabs';
 import { EnquiryList } from '../enquiries/EnquiryList';
@@ -20,7 +20,7 @@ export function InboxScreen({
   const section = route.params?.section ?? 'chats';
   const labels = {
     chats: formatTabLabel('Chats', useUnansweredChatCount()),
-    enquiries: formatTabLabel('Enquiries', useWaitingEnquiryCount()),
+    enquiries: formatTabLabel('Enquiries', usePendingEnquiryCount()),
   };
   const addEnquiry = (): void => navigation.navigate('EnquiryEditor');
 

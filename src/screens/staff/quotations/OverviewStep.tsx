@@ -10,6 +10,7 @@ import { RowGroup } from '../../../components/layout/Card';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { describePartySize } from '../../../components/operations/bookingLabels';
 import type { Query } from '../../../hooks/queries/useQuery';
 import type {
   Enquiry,
@@ -29,7 +30,6 @@ import {
   listEditedDays,
   type QuotationDraft,
 } from './quotationDraft';
-import { describeParty } from './quotationText';
 import type { Step } from './steps';
 import { TermsSection } from './TermsSection';
 
@@ -128,7 +128,7 @@ export function OverviewStep({
                     addCalendarDays(startDate, dayCount - 1),
                   )
                 : 'Choose a date',
-              describeParty(party),
+              describePartySize(party),
               preview &&
                 dayCount > 1 &&
                 formatCount(preview.roomCount, 'room').replace(' ', '\u00a0'),

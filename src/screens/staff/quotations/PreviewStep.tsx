@@ -10,6 +10,7 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { describePartySize } from '../../../components/operations/bookingLabels';
 import type { QuotationPreview } from '../../../services/api/generatedApi';
 import { radii } from '../../../theme/metrics';
 import {
@@ -22,7 +23,7 @@ import { ItinerarySection } from '../../package/ItinerarySection';
 import { HotelThumbnail } from '../hotels/HotelThumbnail';
 import { OptionAmounts } from './OptionAmounts';
 import { type DraftProps, getDayCount, listEditedDays } from './quotationDraft';
-import { describeParty, getOptionName } from './quotationText';
+import { getOptionName } from './quotationText';
 
 interface PreviewStepProps extends DraftProps {
   customerName: string;
@@ -65,7 +66,7 @@ export function PreviewStep({
                 startDate,
                 addCalendarDays(startDate, dayCount - 1),
               ),
-              describeParty(draft.party),
+              describePartySize(draft.party),
             )}
           </Text>
         </Column>

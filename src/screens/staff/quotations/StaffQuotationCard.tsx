@@ -10,6 +10,7 @@ import { ConfirmSheet } from '../../../components/feedback/ConfirmSheet';
 import { Card } from '../../../components/layout/Card';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Sheet } from '../../../components/layout/Sheet';
+import { describePartySize } from '../../../components/operations/bookingLabels';
 import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import {
   type Quotation,
@@ -21,7 +22,6 @@ import { joinDetails } from '../../../utils/text';
 import { MessageActions } from '../bookings/MessageActions';
 import {
   buildQuotationMessage,
-  describeParty,
   describeStatus,
   getOptionName,
 } from './quotationText';
@@ -53,7 +53,7 @@ export function StaffQuotationCard({
           <Text variant="caption" color="textSecondary">
             {joinDetails(
               formatDateRange(quotation.startDate, quotation.endDate),
-              describeParty(quotation),
+              describePartySize(quotation),
               quotation.revision > 1 && 'revised',
             )}
           </Text>

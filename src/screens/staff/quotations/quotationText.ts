@@ -1,5 +1,4 @@
 import type { BadgeProps } from '../../../components/content/Badge';
-import { countAdults, type Party } from '../../../components/party/party';
 import type {
   Quotation,
   QuotationOption,
@@ -22,14 +21,6 @@ export function describeStatus({ status, validUntil }: Quotation): BadgeProps {
     label: `Valid until ${formatDate(validUntil, 'd MMM')}`,
     tone: 'warning',
   };
-}
-
-export function describeParty(party: Party): string {
-  const childCount = party.children?.length ?? 0;
-  return joinDetails(
-    formatCount(countAdults(party), 'adult'),
-    childCount > 0 && formatCount(childCount, 'child', 'children'),
-  );
 }
 
 /** The same name as on the customer's page. */

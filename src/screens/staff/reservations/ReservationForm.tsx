@@ -27,7 +27,7 @@ import {
   toReservationValues,
   type ReservationDraft,
 } from './reservationValues';
-import { useQuickActions } from './useQuickActions';
+import { useReservationActions } from './useReservationActions';
 import { useSaveReservation } from './useSaveReservation';
 
 interface ReservationFormProps {
@@ -120,7 +120,7 @@ function SupplierContact({
   canSend: boolean;
 }): ReactNode {
   const { callPhone } = useExternalLinks();
-  const { sendMessage } = useQuickActions(trip);
+  const { sendMessage } = useReservationActions(trip);
   const phone = hotel?.phone ?? driver?.phone;
   if (!hotel && !driver) return null;
   return (

@@ -20,8 +20,8 @@ import { SupplierRow } from './SupplierRow';
 import {
   CONFIRM_ALL_KEY,
   getStayKey,
-  useQuickActions,
-} from './useQuickActions';
+  useReservationActions,
+} from './useReservationActions';
 
 interface ReservationListProps {
   trip: TripReservations;
@@ -49,7 +49,7 @@ export function ReservationList({
   onOpenDeparture,
 }: ReservationListProps): ReactNode {
   const today = useToday();
-  const actions = useQuickActions(trip);
+  const actions = useReservationActions(trip);
   const [draft, setDraft] = useState<ReservationDraft>();
   const [showsCancelled, setShowsCancelled] = useState(false);
 

@@ -11,19 +11,19 @@ import {
   STATUS_BADGES,
 } from './reservationText';
 import { SupplierRow, type SupplierAction } from './SupplierRow';
-import type { QuickActions } from './useQuickActions';
+import type { ReservationActions } from './useReservationActions';
 
 interface ReservationRowProps {
   reservation: Reservation;
   /** It belongs to the departure, and is shown on one of its bookings. */
   isShared: boolean;
-  actions: QuickActions;
+  actions: ReservationActions;
   onPress: () => void;
 }
 
 function getNextAction(
   reservation: Reservation,
-  actions: QuickActions,
+  actions: ReservationActions,
   isOnline: boolean,
 ): SupplierAction | undefined {
   const { status, hotel, driver, outdatedReasons } = reservation;

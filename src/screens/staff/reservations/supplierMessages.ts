@@ -71,7 +71,7 @@ export function describeArrival({ flight, time }: Arrival): string {
   return joinDetails(formatTimeOfDay(time), flight);
 }
 
-export function describeGuests(parties: { leadName: string }[]): string {
+function describeGuests(parties: { leadName: string }[]): string {
   const [first, ...others] = parties;
   if (!first) return 'Our group';
   return others.length === 0 ? first.leadName : `${first.leadName}'s group`;

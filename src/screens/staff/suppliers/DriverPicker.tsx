@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Badge } from '../../../components/content/Badge';
 import { InitialCircle } from '../../../components/content/InitialCircle';
 import { Text } from '../../../components/content/Text';
@@ -8,7 +8,7 @@ import { OptionRow } from '../../../components/controls/OptionRow';
 import { FailureNotice, Notice } from '../../../components/feedback/Notice';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { RowGroup } from '../../../components/layout/Card';
-import { Column, Row } from '../../../components/layout/Flex';
+import { Column } from '../../../components/layout/Flex';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
 import { useQuery } from '../../../hooks/queries/useQuery';
 import {
@@ -18,6 +18,7 @@ import {
 } from '../../../services/api/generatedApi';
 import { formatDateRange, type CalendarDate } from '../../../utils/dates';
 import { DriverFields } from './DriverFields';
+import { SupplierPicker } from './SupplierPicker';
 import { useDriverForm } from './useDriverForm';
 import { useDriverSearch } from './useDriverSearch';
 
@@ -48,36 +49,17 @@ function DriverOptions({
   onSelect,
   onCancel,
 }: DriverPickerProps & { drivers: ListedDriver[] }): ReactNode {
-  const [isCreating, setIsCreating] = useState(drivers.length === 0);
   const { searchField, matchingDrivers } = useDriverSearch(drivers);
-  if (isCreating) {
-    return (
-      <NewDriverForm
-        onSaved={onSelect}
-        onCancel={drivers.length === 0 ? onCancel : () => setIsCreating(false)}
-      />
-    );
-  }
   return (
-    <Column gap={12}>
-      <Text color="textSecondary">{formatDateRange(startDate, endDate)}</Text>
-      <Row wrap>
-        <Button
-          compact
-          grow
-          variant="tonal"
-          icon="add"
-          label="New driver"
-          onPress={() => setIsCreating(true)}
-        />
-        <Button
-          compact
-          grow
-          variant="tonal"
-          label="Cancel"
-          onPress={onCancel}
-        />
-      </Row>
+    <SupplierPicker
+      hasSavedSuppliers={drivers.length > 0}
+      prompt={formatDateRange(startDate, endDate)}
+      createLabel="New driver"
+      renderCreateForm={(closeForm) => (
+        <NewDriverForm onSaved={onSelect} onCancel={closeForm} />
+      )}
+      onCancel={onCancel}
+    >
       {searchField}
       {matchingDrivers.length === 0 ? (
         <Notice message="No drivers match. Try another word, or add a new driver." />
@@ -101,7 +83,7 @@ function DriverOptions({
           ))}
         </RowGroup>
       )}
-    </Column>
+    </SupplierPicker>
   );
 }
 

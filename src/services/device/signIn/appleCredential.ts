@@ -11,7 +11,7 @@ import {
 } from 'expo-crypto';
 import type { Credential } from '../../services';
 
-/** Apple gives the name only once, so it is kept in case our sign-in is rejected. */
+/** Apple gives the name only once, so it is kept in case the server rejects the sign-in. */
 async function resolveName({
   user,
   fullName,

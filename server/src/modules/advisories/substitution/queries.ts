@@ -6,7 +6,7 @@ import {
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 import { leadName } from '../../bookings/queries.ts';
-import { isAppHold, isLive } from '../bookingQueries.ts';
+import { isTravellerHold, isLive } from '../bookingQueries.ts';
 import type { ClosedDay } from './schemas.ts';
 
 export interface ClosedDayRow extends ClosedDay {
@@ -34,7 +34,7 @@ export function listClosedDays(
       CROSS JOIN LATERAL (SELECT advisories.start_date - departures.start_date + 1 AS day) AS closed
       LEFT JOIN jsonb_array_elements(terms.itinerary) AS item ON (item ->> 'day')::integer = closed.day
       WHERE advisories.id = ${advisoryId} AND advisories.is_closure
-        AND advisories.start_date = advisories.end_date AND ${isLive} AND NOT ${isAppHold}
+        AND advisories.start_date = advisories.end_date AND ${isLive} AND NOT ${isTravellerHold}
       ORDER BY names_destination DESC, lead_name, bookings.id`,
   );
 }
@@ -50,7 +50,7 @@ export async function lockBookings(
 }
 
 /** Inserts the row if `applyAdvisory` has not reached the booking yet. */
-export async function markSubstituted(
+export async function markBookingSubstituted(
   transaction: Transaction,
   advisoryId: string,
   bookingId: string,

@@ -19,7 +19,11 @@ import { getAdvisoryForUpdate } from '../applyAdvisories.ts';
 import { listCurrentAdvisories, type AdvisoryRow } from '../queries.ts';
 import { getStaffAdvisory } from '../readAdvisories.ts';
 import type { StaffAdvisory } from '../schemas.ts';
-import { listClosedDays, lockBookings, markSubstituted } from './queries.ts';
+import {
+  listClosedDays,
+  lockBookings,
+  markBookingSubstituted,
+} from './queries.ts';
 import type { DaySubstitution } from './schemas.ts';
 
 function assertSubstitutable(
@@ -101,7 +105,7 @@ export async function substituteDay(
         ],
         skippedDestinationId: advisory.destinationId,
       });
-      await markSubstituted(transaction, advisoryId, id);
+      await markBookingSubstituted(transaction, advisoryId, id);
       await recordAuditEvent(transaction, actor, {
         action: 'substituteDay',
         description: `Day ${day} replaced, because ${advisory.destinationName} is closed`,

@@ -31,8 +31,7 @@ const documentJson = sql`
     'cancelledOn', cancelled_on
   )`;
 
-// A table of one row is never analysed. Without LIMIT, the planner expects thousands of
-// rows, and spends half a second on JIT compilation.
+// A table of one row is never analysed. Without LIMIT, the planner expects thousands of rows.
 const operatorTables = sql`
   (SELECT * FROM tax_registration LIMIT 1) AS registration,
   (SELECT * FROM operator_settings LIMIT 1) AS operator`;

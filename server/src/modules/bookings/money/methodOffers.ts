@@ -4,7 +4,6 @@ import { calculateCashbackPaise } from '../../rewards/rewardRules.ts';
 import { type MethodOffers, EMI_MONTH_OPTIONS } from './paymentSchemas.ts';
 import { renderText, type LocalizedText } from '../../../i18n/i18n.ts';
 
-/** `earlierUpiPaise` is the parts of the same advance or balance that have earned cashback. */
 export function findMethodError(
   method: string,
   amountPaise: number,
@@ -26,6 +25,7 @@ function findUnavailableReason(
   return error ? renderText(error, 'en') : null;
 }
 
+/** `earlierUpiPaise` sums the parts of the same advance or balance that have earned cashback. */
 export function buildMethodOffers(
   amountPaise: number,
   earlierUpiPaise = 0,

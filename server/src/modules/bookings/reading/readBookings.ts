@@ -49,7 +49,7 @@ export function buildBooking(
   };
 }
 
-export function buildBookingPage(
+export function buildBookingListPage(
   context: Context,
   rows: BookingDetailRow[],
   getCursorKey: (row: BookingDetailRow) => CreationKey = getCreationKey,
@@ -80,5 +80,5 @@ export async function listUserBookings(
   cursor?: UserBookingKey,
 ): Promise<Page<Booking>> {
   const rows = await listUserBookingDetails(context.pool, userId, cursor);
-  return buildBookingPage(context, rows, getUserBookingKey);
+  return buildBookingListPage(context, rows, getUserBookingKey);
 }

@@ -20,7 +20,7 @@ export const packageAvailabilitySchema = dateRangeSchema
 
 export type PackageAvailability = z.output<typeof packageAvailabilitySchema>;
 
-export const dayStatusSchema = z.enum(['open', 'full', 'closed']).meta({
+const dayStatusSchema = z.enum(['open', 'full', 'closed']).meta({
   id: 'DayStatus',
   description:
     '`full`: `maxBookingsPerDay` is reached. `closed`: a closure stops a trip that starts on the day.',

@@ -8,7 +8,7 @@ import {
   OUTSIDE_INDIA_MESSAGE,
 } from '../../../shared/coordinates.ts';
 
-export const MAX_DESTINATION_ID_LENGTH = 40;
+const MAX_DESTINATION_ID_LENGTH = 40;
 
 export const destinationParamsSchema = z.object({
   id: createTextSchema(MAX_DESTINATION_ID_LENGTH),

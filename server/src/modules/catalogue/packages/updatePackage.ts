@@ -36,7 +36,7 @@ export async function updatePackage(
     const values = { ...input, ...mergeRateCard(changes, input.days, before) };
     await assertPackageReferences(transaction, config, values);
 
-    // The end date of every booking, past ones included, derives from `days`.
+    // The end date of every departure, past ones included, derives from `days`.
     if (input.days !== before.days && before.hasBookedSeats) {
       throw new ConflictError('has_bookings', DAYS_FIXED_MESSAGE, {
         days: DAYS_FIXED_MESSAGE,

@@ -33,7 +33,7 @@ function coversDate(
 }
 
 /** The booking's own reservations replace its departure's. */
-function listCovering(
+function listCoveringReservations(
   { own, shared }: TripReservations,
   kind: DayReservationRow['kind'],
   date: CalendarDate,
@@ -56,8 +56,8 @@ export function buildParty(
 ): DaySheetParty {
   const phase = getPhase(row);
   const nightDate = phase === 'leaving' ? addCalendarDays(date, -1) : date;
-  const stays = listCovering(reservations, 'stay', nightDate);
-  const drivers = listCovering(reservations, 'transport', date);
+  const stays = listCoveringReservations(reservations, 'stay', nightDate);
+  const drivers = listCoveringReservations(reservations, 'transport', date);
   const isRaisedByFlag: Record<DaySheetFlag, boolean> = {
     closure: row.isUnderClosure,
     no_driver: row.needsDriver && drivers.length === 0,

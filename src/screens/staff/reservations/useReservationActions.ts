@@ -13,7 +13,7 @@ import type {
 import { buildProposalText, buildSupplierText } from './reservationText';
 import { useReservationWrites } from './useTripReservations';
 
-export interface QuickActions {
+export interface ReservationActions {
   /** Of the running action: a reservation's or a driver's id, `getStayKey` or `CONFIRM_ALL_KEY`. */
   busyKey: string | undefined;
   requestStay: (stay: ProposedStay) => void;
@@ -41,7 +41,9 @@ function toInput(
  * The one-tap actions, which run one at a time. A message opens after its reservation is saved
  * as requested, so that a rejected one is not sent. Offline it opens, and nothing is saved.
  */
-export function useQuickActions(trip: TripReservations): QuickActions {
+export function useReservationActions(
+  trip: TripReservations,
+): ReservationActions {
   const writes = useReservationWrites(trip);
   const isOnline = useIsOnline();
   const { shareMessage } = useExternalLinks();
