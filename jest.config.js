@@ -21,6 +21,7 @@ const testPatternsByPlatform = {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: Object.entries(testPatternsByPlatform).map(
     ([platform, patterns]) => ({
       preset: `jest-expo/${platform}`,
