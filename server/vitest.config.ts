@@ -6,8 +6,8 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // Every test has its own database and server, so files can share a process.
     isolate: false,
-    // A test mostly waits for PostgreSQL.
-    maxWorkers: '100%',
+    // More workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: 4,
     // The server's image subprocess runs from its TypeScript source.
     env: { NODE_OPTIONS: `--import ${import.meta.resolve('tsx')}` },
     testTimeout: 120_000,

@@ -12,6 +12,14 @@ SELECT
 CREATE TABLE test.initial_schema_version (LIKE test.schema_version);
 INSERT INTO test.initial_schema_version TABLE test.schema_version;
 
+CREATE FUNCTION test.switch_append_only_triggers(action text) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE (
+    SELECT string_agg(format('ALTER TABLE %s %s TRIGGER %I', tgrelid::regclass, action, tgname), '; ')
+    FROM pg_trigger WHERE tgname = 'reject_rewrite'
+  );
+END $$;
+
 -- Restores the rows of a new database. False when a test has changed the schema.
 CREATE FUNCTION test.reset_database() RETURNS boolean LANGUAGE plpgsql AS $$
 BEGIN
@@ -19,11 +27,8 @@ BEGIN
     RETURN false;
   END IF;
 
-  -- An append-only table rejects a DELETE.
-  EXECUTE (
-    SELECT 'TRUNCATE ' || string_agg(tgrelid::regclass::text, ', ')
-    FROM pg_trigger WHERE tgname = 'reject_rewrite'
-  );
+  -- An append-only table rejects a DELETE, and TRUNCATE would wait for the disk.
+  PERFORM test.switch_append_only_triggers('DISABLE');
 
   -- One statement, so that foreign keys are checked when every table is empty.
   EXECUTE (
@@ -33,6 +38,10 @@ BEGIN
     FROM pg_tables
     WHERE schemaname IN ('public', 'dev', 'graphile_worker') AND tablename <> 'migrations'
   );
+  PERFORM test.switch_append_only_triggers('ENABLE');
+  DELETE FROM test.initial_schema_version;
+  INSERT INTO test.initial_schema_version TABLE test.schema_version;
+
   INSERT INTO public.destinations TABLE test.destinations;
   INSERT INTO public.operator_settings TABLE test.operator_settings;
   RETURN true;
