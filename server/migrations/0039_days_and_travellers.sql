@@ -47,7 +47,9 @@ WHERE advisories.lifted_at IS NULL AND visits_destination(
 
 ALTER TABLE completed_checklist_items
   DROP CONSTRAINT completed_checklist_items_pkey,
-  ADD traveller_id uuid REFERENCES booking_travellers ON DELETE CASCADE;
+  ADD traveller_id uuid REFERENCES booking_travellers ON DELETE CASCADE,
+  -- True when only the account in bookings.claimed_by has ticked the item.
+  ADD is_from_claimant boolean NOT NULL DEFAULT false;
 
 -- A stored tick meant that the whole party had the item.
 INSERT INTO completed_checklist_items (booking_id, text, traveller_id)

@@ -17,7 +17,9 @@ CREATE TABLE booking_arrivals (
   -- Null for an arrival by road or train.
   flight text,
   -- HH:mm in India time, on the trip's start date.
-  time text NOT NULL
+  time text NOT NULL,
+  -- True when the account in bookings.claimed_by made the last change.
+  is_from_claimant boolean NOT NULL DEFAULT false
 );
 
 -- A reservation belongs to one booking or to a whole departure.

@@ -52,6 +52,8 @@ export interface Route<
   response?: Response;
   /** A route with 201 accepts an `Idempotency-Key`, and writes through `createOnce`. */
   status?: 200 | 201;
+  /** For a route without status 201 that writes through `createOnce`. */
+  acceptsIdempotencyKey?: boolean;
   /** Parses a multipart body whose one part is named `file`, instead of JSON. */
   createUploadParser?: (context: Context) => RequestHandler;
   handle(

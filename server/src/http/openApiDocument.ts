@@ -57,7 +57,9 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     requestParams: {
       ...(route.params && { path: route.params }),
       ...(route.query && { query: route.query }),
-      ...(route.status === 201 && { header: idempotencyHeaderSchema }),
+      ...((route.status === 201 || route.acceptsIdempotencyKey) && {
+        header: idempotencyHeaderSchema,
+      }),
     },
     requestBody: describeRequestBody(route),
     responses: {

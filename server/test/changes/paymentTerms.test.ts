@@ -77,7 +77,8 @@ test('the reminder follows the agreed due date', async () => {
 
   expect(await listPushes()).toMatchObject([
     {
-      title: 'Balance due in 3 days',
+      title: 'Balance due on arrival',
+      body: expect.stringMatching(/^Pay the remaining ₹31,500 .* on 20 Jul/),
       url: expect.stringContaining(booking.id),
     },
   ]);

@@ -2307,6 +2307,9 @@ const injectedRtkApi = api
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/page-link`,
           method: 'POST',
           body: queryArg.pageLinkRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['Bookings'],
       }),
@@ -3554,6 +3557,7 @@ export type ListMyQuotationsApiArg = {
 export type GetPageLinkApiResponse = /** status 200 Success */ PageLink;
 export type GetPageLinkApiArg = {
   id: string;
+  'Idempotency-Key'?: string;
   pageLinkRequest: PageLinkRequest;
 };
 export type ClaimBookingApiResponse = /** status 200 Success */ Booking;

@@ -25,6 +25,9 @@ export const bookings = {
     reminderTitle_one: 'Balance due tomorrow',
     reminderTitle_other: 'Balance due in {{count}} days',
     reminderBody: '{{amount}} is left to pay for {{packageTitle}}.',
+    arrivalReminderTitle: 'Balance due on arrival',
+    arrivalReminderBody:
+      'Pay the remaining {{amount}} for {{packageTitle}} when you arrive on {{date}}, or in the app before then.',
     travellerCount: 'Choose 1 to {{limit}} travellers.',
     age: 'Enter an age in years.',
     nameCount: 'Enter a name for each traveller.',
@@ -77,6 +80,9 @@ export const bookings = {
     reminderTitle_one: 'बाकी रकम कल तक देनी है',
     reminderTitle_other: 'बाकी रकम {{count}} दिन में देनी है',
     reminderBody: '{{packageTitle}} के लिए {{amount}} देना बाकी है।',
+    arrivalReminderTitle: 'बाकी रकम पहुँचने पर देनी है',
+    arrivalReminderBody:
+      '{{packageTitle}} के बाकी {{amount}} {{date}} को पहुँचने पर दें, या उससे पहले ऐप में भुगतान करें।',
     travellerCount: '1 से {{limit}} यात्री चुनें।',
     age: 'उम्र सालों में डालें।',
     nameCount: 'हर यात्री का नाम लिखें।',

@@ -26,6 +26,7 @@ function publishOwnerChange(
     'Bookings',
     'Vouchers',
     'Checklists',
+    'Reservations',
   ]);
 }
 
@@ -63,7 +64,7 @@ export async function claimBooking(
   return getBooking(context, session, bookingId);
 }
 
-/** Removes the locked `booking` from the account that claimed it. That account keeps its payments' rewards. */
+/** Removes the locked `booking` from the account that claimed it. That account keeps its rewards until a refund reverses them. */
 export async function undoClaim(
   transaction: Transaction,
   booking: BookingRow,

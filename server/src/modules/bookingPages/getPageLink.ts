@@ -1,8 +1,14 @@
 import type { Context, Session } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
+import type { Transaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
-import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
+import { createOnce } from '../../http/idempotency.ts';
+import {
+  recordAuditEvent,
+  toActor,
+  type Actor,
+} from '../audit/recordAuditEvent.ts';
 import { getBookingForUpdate } from '../bookings/access.ts';
+import { getBookingRow } from '../bookings/queries.ts';
 import { buildBookingPageUrl } from '../payments/paymentUrls.ts';
 import { undoClaim } from './claims.ts';
 import {
@@ -12,42 +18,53 @@ import {
 } from './queries.ts';
 import type { PageLink, PageLinkRequest } from './schemas.ts';
 
-/** The first call creates the page. `replace` gives it a new token, and undoes a claim. */
-export function getPageLink(
-  { pool, config, clock }: Context,
-  session: Session,
+function createErasedError(): ConflictError {
+  return new ConflictError(
+    'booking_erased',
+    "This customer's details have been erased, so the booking has no page.",
+  );
+}
+
+async function savePage(
+  transaction: Transaction,
+  actor: Actor,
   bookingId: string,
   { replace }: PageLinkRequest,
-): Promise<PageLink> {
-  const actor = toActor(session, clock.now());
-  return runInTransaction(pool, async (transaction) => {
-    const booking = await getBookingForUpdate(transaction, bookingId);
-    if (booking.leadPhone === '')
-      throw new ConflictError(
-        'booking_erased',
-        "This customer's details have been erased, so the booking has no page.",
-      );
+): Promise<void> {
+  const booking = await getBookingForUpdate(transaction, bookingId);
+  if (booking.leadPhone === '') throw createErasedError();
+  const storedPage = await findBookingPage(transaction, bookingId);
+  if (storedPage && !replace) return;
 
-    const storedPage = await findBookingPage(transaction, bookingId);
-    if (storedPage && !replace)
-      return {
-        url: buildBookingPageUrl(config, storedPage.token),
-        isClaimed: booking.isClaimed,
-      };
-
-    const { token } = storedPage
-      ? await replacePageToken(transaction, bookingId)
-      : await upsertBookingPage(transaction, bookingId);
-    if (booking.isClaimed) await undoClaim(transaction, booking, actor.now);
-    await recordAuditEvent(transaction, actor, {
-      action: 'getPageLink',
-      description: storedPage
-        ? 'Trip page link replaced'
-        : 'Trip page link made',
-      recordType: 'booking',
-      recordId: bookingId,
-      bookingId,
-    });
-    return { url: buildBookingPageUrl(config, token), isClaimed: false };
+  if (storedPage) await replacePageToken(transaction, bookingId);
+  else await upsertBookingPage(transaction, bookingId);
+  if (booking.isClaimed) await undoClaim(transaction, booking, actor.now);
+  await recordAuditEvent(transaction, actor, {
+    action: 'getPageLink',
+    description: storedPage ? 'Trip page link replaced' : 'Trip page link made',
+    recordType: 'booking',
+    recordId: bookingId,
+    bookingId,
   });
+}
+
+/**
+ * The first call creates the page. `replace` gives it a new token and undoes a claim, once
+ * for an `Idempotency-Key`.
+ */
+export async function getPageLink(
+  context: Context,
+  session: Session,
+  bookingId: string,
+  request: PageLinkRequest,
+): Promise<PageLink> {
+  const { pool, config, clock } = context;
+  const actor = toActor(session, clock.now());
+  await createOnce(context, (transaction) =>
+    savePage(transaction, actor, bookingId, request),
+  );
+  const page = await findBookingPage(pool, bookingId);
+  if (!page) throw createErasedError();
+  const { isClaimed } = await getBookingRow(pool, bookingId);
+  return { url: buildBookingPageUrl(config, page.token), isClaimed };
 }

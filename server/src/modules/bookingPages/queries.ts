@@ -74,11 +74,22 @@ export function updateClaimant(
   );
 }
 
-/** Deletes the claimant's voucher acknowledgements, and an erasure that their account's deletion scheduled. */
+/**
+ * Deletes the claimant's arrival, checklist ticks and voucher acknowledgements, and an erasure
+ * that their account's deletion scheduled.
+ */
 export async function deleteClaimRecords(
   transaction: Transaction,
   bookingId: string,
 ): Promise<void> {
+  await writeRows(
+    transaction,
+    sql`DELETE FROM booking_arrivals WHERE booking_id = ${bookingId} AND is_from_claimant`,
+  );
+  await writeRows(
+    transaction,
+    sql`DELETE FROM completed_checklist_items WHERE booking_id = ${bookingId} AND is_from_claimant`,
+  );
   await writeRows(
     transaction,
     sql`DELETE FROM voucher_acknowledgements WHERE booking_id = ${bookingId}`,

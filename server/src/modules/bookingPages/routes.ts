@@ -20,6 +20,7 @@ export const bookingPageRoutes: Route[] = [
     params: idParamsSchema,
     body: pageLinkRequestSchema,
     response: pageLinkSchema,
+    acceptsIdempotencyKey: true,
     handle: (context, { session, params, body }) =>
       getPageLink(context, session, params.id, body),
   }),

@@ -32,3 +32,8 @@ export async function getBookingForUpdate(
   if (!booking) throw new NotFoundError('notFound.booking');
   return booking;
 }
+
+/** Undoing the claim deletes what such a session entered. */
+export function isClaimant(booking: BookingRow, session: Session): boolean {
+  return booking.isClaimed && booking.userId === session.userId;
+}

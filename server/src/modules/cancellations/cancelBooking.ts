@@ -22,7 +22,7 @@ import {
   type RefundRow,
 } from '../payments/refunds/queries.ts';
 import { reverseRewards } from '../payments/refunds/rewardReversals.ts';
-import { listWalletOwnersForUpdate } from '../rewards/queries.ts';
+import { lockBookingWallets } from '../rewards/queries.ts';
 import { closeBooking, refundIncompleteAdvance } from './closeBooking.ts';
 import {
   calculateCancellationQuote,
@@ -49,7 +49,7 @@ export async function cancelBooking(
     // Locks the departure now: `calculateCancellationQuote` locks wallets, which follow it
     // in the lock order.
     await findDepartureForUpdate(transaction, booking.departureId, now);
-    await listWalletOwnersForUpdate(transaction, booking.userId);
+    await lockBookingWallets(transaction, booking);
     const quote = await calculateCancellationQuote(
       transaction,
       booking,

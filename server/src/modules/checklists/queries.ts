@@ -70,13 +70,16 @@ export async function insertCompletedItems(
   database: Database,
   travellerIds: string[],
   text: string,
+  { isFromClaimant }: { isFromClaimant: boolean },
 ): Promise<void> {
   await writeRows(
     database,
     sql`
-      INSERT INTO completed_checklist_items (booking_id, traveller_id, text)
-      SELECT booking_id, id, ${text} FROM booking_travellers WHERE id = ANY (${travellerIds})
-      ON CONFLICT DO NOTHING`,
+      INSERT INTO completed_checklist_items (booking_id, traveller_id, text, is_from_claimant)
+      SELECT booking_id, id, ${text}, ${isFromClaimant}
+      FROM booking_travellers WHERE id = ANY (${travellerIds})
+      ON CONFLICT (traveller_id, text) DO UPDATE SET is_from_claimant = false
+      WHERE NOT excluded.is_from_claimant`,
   );
 }
 

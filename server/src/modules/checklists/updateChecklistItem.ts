@@ -3,7 +3,7 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
-import { assertBookingAccess } from '../bookings/access.ts';
+import { assertBookingAccess, isClaimant } from '../bookings/access.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import {
   deleteCompletedItems,
@@ -46,7 +46,9 @@ export async function updateChecklistItem(
     const travellers = selectTravellers(row, travellerId);
     const travellerIds = travellers.map(({ id }) => id);
     if (isCompleted)
-      await insertCompletedItems(transaction, travellerIds, text);
+      await insertCompletedItems(transaction, travellerIds, text, {
+        isFromClaimant: isClaimant(row, session),
+      });
     else await deleteCompletedItems(transaction, travellerIds, text);
     if (session.role === 'staff') {
       await recordAuditEvent(

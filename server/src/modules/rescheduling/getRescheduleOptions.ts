@@ -27,11 +27,12 @@ async function listTargetDepartures(
   booking: BookingRow,
   terms: RescheduleTerms,
 ): Promise<RescheduleOptions['departures']> {
-  const { isStaff, now } = terms.sale;
+  const { isStaff, now, tripDays } = terms.sale;
   const departures = await listDeparturesOnSale(
     database,
     booking.packageId,
     isStaff ? subHours(now, STAFF_SALES_EXTENSION_HOURS) : now,
+    tripDays,
   );
   return departures
     .filter(
@@ -63,6 +64,7 @@ async function getTargetCalendar(
     booking.packageId,
     saleWindow,
     month,
+    terms.sale.tripDays,
   );
   const { previousUnlisted } = terms;
   return {

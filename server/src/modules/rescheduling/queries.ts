@@ -1,4 +1,5 @@
 import {
+  queryOneRow,
   queryOptionalRow,
   queryRows,
   sql,
@@ -8,6 +9,22 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { BookingRow } from '../bookings/queries.ts';
+import type { TripDays } from '../catalogue/departures/availabilityQueries.ts';
+
+/** The booking's own days, as the view `booking_advisories` reads them. */
+export function getTripDays(
+  database: Database,
+  bookingId: string,
+): Promise<TripDays> {
+  return queryOneRow(
+    database,
+    sql`
+      SELECT day_count AS days, itinerary,
+        ARRAY(SELECT unnest(destination_ids) EXCEPT SELECT unnest(skipped_destination_ids))
+          AS destination_ids
+      FROM bookings JOIN booking_terms ON booking_id = id WHERE id = ${bookingId}`,
+  );
+}
 
 export async function lockDepartures(
   transaction: Transaction,

@@ -17,11 +17,7 @@ import { getBooking } from '../bookings/reading/readBookings.ts';
 import type { Booking } from '../bookings/schemas.ts';
 import { publishBookingChange } from '../bookings/status/statusChanges.ts';
 import type { Departure } from '../catalogue/schemas.ts';
-import {
-  assertOnSale,
-  releaseSeats,
-  reserveSeats,
-} from '../catalogue/departures/seats.ts';
+import { releaseSeats, reserveSeats } from '../catalogue/departures/seats.ts';
 import { notifyUser } from '../notifications/sendPush.ts';
 import {
   deletePreviousSchedule,
@@ -34,7 +30,10 @@ import {
   planMove,
   type RescheduleTerms,
 } from './rescheduleTerms.ts';
-import { getChosenDepartureForUpdate } from '../catalogue/departures/chosenDeparture.ts';
+import {
+  assertTripOnSale,
+  getChosenDepartureForUpdate,
+} from '../catalogue/departures/chosenDeparture.ts';
 import {
   findDeparture,
   findDepartureForUpdate,
@@ -125,7 +124,7 @@ async function getTargetForUpdate(
     sale.now,
   );
   if (!target) throw new NotFoundError('notFound.departure');
-  assertOnSale(target, sale);
+  await assertTripOnSale(transaction, target, sale);
   return target;
 }
 

@@ -11,7 +11,7 @@ import { isBookingUnderClosure, type BookingRow } from '../bookings/queries.ts';
 import { calculatePaymentSchedule } from '../catalogue/pricing.ts';
 import { getCurrentRefundWindow } from '../operator/refundWindows.ts';
 import { assertTravellerCanDecide } from '../bookings/status/statusRules.ts';
-import { findPreviousSchedule, type Schedule } from './queries.ts';
+import { findPreviousSchedule, getTripDays, type Schedule } from './queries.ts';
 import { isClosed } from '../../shared/bookingStatuses.ts';
 import {
   type DepartureTerms,
@@ -56,7 +56,7 @@ export async function getRescheduleTerms(
       isUnderClosure || isTravellerHold(booking) || booking.paidPaise === 0
         ? booking.minimumFeePct
         : getCurrentRefundWindow(booking, now).feePct,
-    sale: { isStaff, now },
+    sale: { isStaff, now, tripDays: await getTripDays(database, booking.id) },
     previousSchedule,
     previousUnlisted: previous?.isUnlisted ? previous : undefined,
   };

@@ -49,7 +49,7 @@ export interface WalletOwner {
   isErased: boolean;
 }
 
-/** Locks the wallets that one booking can change: the user's and their referrer's. */
+/** Locks the wallets that a payment can change: the user's and their referrer's. */
 export function listWalletOwnersForUpdate(
   transaction: Transaction,
   userId: string | null,
@@ -63,8 +63,26 @@ export function listWalletOwnersForUpdate(
   );
 }
 
+/** Locks the wallets of `listWalletOwnersForUpdate`, and those of the booking's former claimants. */
+export async function lockBookingWallets(
+  transaction: Transaction,
+  { id, ownerId }: { id: string; ownerId: string | null },
+): Promise<void> {
+  await queryRows(
+    transaction,
+    sql`
+      SELECT FROM users
+      WHERE id = ANY (
+        ARRAY[${ownerId}::uuid, (SELECT referred_by FROM users WHERE id = ${ownerId})]
+          || ARRAY(SELECT user_id FROM wallet_entries WHERE booking_id = ${id})
+      )
+      ORDER BY id FOR NO KEY UPDATE`,
+  );
+}
+
 export interface BookingReward {
   userId: string;
+  isErased: boolean;
   refId: string;
   reason: 'upi_cashback' | 'referral';
   /** The reward less the reversals of earlier refunds and voids. */
@@ -83,6 +101,7 @@ export function listBookingRewards(
     database,
     sql`
       SELECT user_id, split_part(ref_id, ':', 1) AS ref_id,
+        (SELECT erased_at IS NOT NULL FROM users WHERE users.id = user_id) AS is_erased,
         min(reason) FILTER (WHERE amount_paise > 0) AS reason,
         sum(amount_paise) FILTER (WHERE (refund_id = ${refundId}) IS NOT TRUE)::bigint
           AS amount_paise,

@@ -5,7 +5,7 @@ import { assertNoEditConflict } from '../../http/editConflicts.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { STATE_NAMES } from '../../shared/gstStates.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
-import { assertBookingAccess } from '../bookings/access.ts';
+import { assertBookingAccess, isClaimant } from '../bookings/access.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import { publishBookingChange } from '../bookings/status/statusChanges.ts';
 import {
@@ -72,7 +72,7 @@ export async function changeBilling(
     );
 
     await updateBillingAuthor(transaction, bookingId, {
-      isFromClaimant: booking.isClaimed && booking.userId === session.userId,
+      isFromClaimant: isClaimant(booking, session),
     });
     if (session.role === 'staff') {
       await recordAuditEvent(transaction, toActor(session, now), {

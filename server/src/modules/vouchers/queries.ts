@@ -226,6 +226,7 @@ export async function replaceArrival(
   transaction: Transaction,
   bookingId: string,
   arrival: Arrival | null,
+  { isFromClaimant }: { isFromClaimant: boolean },
 ): Promise<void> {
   await writeRows(
     transaction,
@@ -235,8 +236,8 @@ export async function replaceArrival(
   await writeOneRow(
     transaction,
     sql`
-      INSERT INTO booking_arrivals (booking_id, flight, time)
-      VALUES (${bookingId}, ${arrival.flight}, ${arrival.time})`,
+      INSERT INTO booking_arrivals (booking_id, flight, time, is_from_claimant)
+      VALUES (${bookingId}, ${arrival.flight}, ${arrival.time}, ${isFromClaimant})`,
   );
 }
 

@@ -4,7 +4,7 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
-import { assertBookingAccess } from '../bookings/access.ts';
+import { assertBookingAccess, isClaimant } from '../bookings/access.ts';
 import { findBookingForUpdate } from '../bookings/queries.ts';
 import { notifyStaff } from '../notifications/sendPush.ts';
 import { replaceArrival } from './queries.ts';
@@ -31,7 +31,9 @@ export function saveArrival(
       );
     if (isEqual(row.arrival, arrival)) return;
 
-    await replaceArrival(transaction, bookingId, arrival);
+    await replaceArrival(transaction, bookingId, arrival, {
+      isFromClaimant: isClaimant(row, session),
+    });
     await recordAuditEvent(transaction, toActor(session, clock.now()), {
       action: arrival ? 'saveArrival' : 'deleteArrival',
       description: arrival ? 'Arrival saved' : 'Arrival removed',

@@ -12,6 +12,7 @@ import { getLeadName } from '../../../components/operations/bookingLabels';
 import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useToast } from '../../../hooks/device/useToast';
+import { useIdempotencyKey } from '../../../hooks/forms/useIdempotencyKey';
 import { useSubmit } from '../../../hooks/forms/useSubmit';
 import {
   useGetPageLinkMutation,
@@ -71,6 +72,7 @@ function TripPageSheet({
   const [link, setLink] = useState(initialLink);
   const [isConfirming, setIsConfirming] = useState(false);
   const [getPageLink] = useGetPageLinkMutation();
+  const { getKey } = useIdempotencyKey();
   const message = `Hello ${getLeadName(booking)}, here is your page for ${booking.packageTitle} (${booking.code}), with your payments and trip pass: ${link.url}`;
 
   if (isConfirming) {
@@ -89,6 +91,7 @@ function TripPageSheet({
             await getPageLink({
               id: booking.id,
               pageLinkRequest: { replace: true },
+              'Idempotency-Key': getKey(link.url),
             }).unwrap(),
           )
         }

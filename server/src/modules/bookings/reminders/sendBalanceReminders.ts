@@ -4,7 +4,9 @@ import {
   runInTransaction,
   type Transaction,
 } from '../../../database/transaction.ts';
+import { isDueOnArrival } from '../../../shared/paymentTerms.ts';
 import {
+  formatCalendarDate,
   getStartOfIndiaDay,
   toIndiaDate,
 } from '../../../utils/calendarDates.ts';
@@ -40,6 +42,18 @@ function sendReminder(
       title: 'Balance due today',
       body: `${amount} is unpaid on ${reminder.code}, ${reminder.packageTitle}.`,
       path: `staff/bookings/${reminder.id}`,
+    });
+  }
+  if (isDueOnArrival(reminder)) {
+    return notifyUser(transaction, reminder.userId, {
+      title: (t) => t('bookings.arrivalReminderTitle'),
+      body: (t, locale) =>
+        t('bookings.arrivalReminderBody', {
+          amount,
+          packageTitle: reminder.packageTitle,
+          date: formatCalendarDate(reminder.startDate, locale),
+        }),
+      path: `bookings/${reminder.id}`,
     });
   }
   return notifyUser(transaction, reminder.userId, {

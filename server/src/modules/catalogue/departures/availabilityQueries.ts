@@ -23,8 +23,30 @@ export const packageAvailability = sql`(
   FROM package_availabilities WHERE package_id = packages.id
 )`;
 
-/** Whether a closure stops a trip of the row of `packages` that starts on `startDate`. */
-export function buildClosureCondition(startDate: Sql): Sql {
+export interface TripDays {
+  days: number;
+  itinerary: { day: number; destinationIds?: string[] }[];
+  destinationIds: string[];
+}
+
+/**
+ * Whether a closure stops a trip that starts on `startDate`. Its days are `tripDays`, or else
+ * those of the row of `packages`.
+ */
+export function buildClosureCondition(
+  startDate: Sql,
+  tripDays?: TripDays,
+): Sql {
+  if (tripDays) {
+    const { days, itinerary, destinationIds } = tripDays;
+    return sql`EXISTS (
+      SELECT FROM advisories
+      WHERE is_closure AND lifted_at IS NULL AND visits_destination(
+        destination_id, advisories.start_date, advisories.end_date,
+        ${startDate}, ${days}, ${JSON.stringify(itinerary)}, ${destinationIds}
+      )
+    )`;
+  }
   return sql`EXISTS (
     SELECT FROM advisories
     WHERE is_closure AND lifted_at IS NULL AND advisories.end_date >= ${startDate}
@@ -35,28 +57,17 @@ export function buildClosureCondition(startDate: Sql): Sql {
   )`;
 }
 
-export interface TripDays {
-  days: number;
-  itinerary: { day: number; destinationIds?: string[] }[];
-  destinationIds: string[];
-}
-
 /** Whether a closure stops a trip of `tripDays` that starts on `startDate`. */
 export async function isTripUnderClosure(
   database: Database,
   startDate: CalendarDate,
-  { days, itinerary, destinationIds }: TripDays,
+  tripDays: TripDays,
 ): Promise<boolean> {
-  const closures = await queryRows(
+  const rows = await queryRows(
     database,
-    sql`
-      SELECT FROM advisories
-      WHERE is_closure AND lifted_at IS NULL AND visits_destination(
-        destination_id, start_date, end_date,
-        ${startDate}, ${days}, ${JSON.stringify(itinerary)}, ${destinationIds}
-      )`,
+    sql`SELECT WHERE ${buildClosureCondition(sql`${startDate}`, tripDays)}`,
   );
-  return closures.length > 0;
+  return rows.length > 0;
 }
 
 /** The count is derived from `seats_booked`, so a booking cannot be released from it twice. */
@@ -71,15 +82,21 @@ export function buildFullDayCondition(startDate: Sql): Sql {
   )`;
 }
 
-const dayStatus = sql`
-  CASE WHEN ${buildClosureCondition(sql`days.date`)} THEN 'closed'
-    WHEN ${buildFullDayCondition(sql`days.date`)} THEN 'full' ELSE 'open' END`;
+function buildDayStatus(tripDays?: TripDays): Sql {
+  return sql`
+    CASE WHEN ${buildClosureCondition(sql`days.date`, tripDays)} THEN 'closed'
+      WHEN ${buildFullDayCondition(sql`days.date`)} THEN 'full' ELSE 'open' END`;
+}
 
 /** Selects each Day from `firstDate` to `lastDate`, in order, for the row of `packages`. */
-function buildDaysQuery(firstDate: Sql, lastDate: Sql): Sql {
+function buildDaysQuery(
+  firstDate: Sql,
+  lastDate: Sql,
+  tripDays?: TripDays,
+): Sql {
   // In a select list, generate_series is lazy, so EXISTS and LIMIT stop at the first match.
   return sql`
-    SELECT days.date, ${dayStatus} AS status
+    SELECT days.date, ${buildDayStatus(tripDays)} AS status
     FROM (SELECT ${firstDate} + generate_series(0, ${lastDate} - ${firstDate}) AS date) AS days`;
 }
 
@@ -121,7 +138,7 @@ export function listUnlistedDays(
   return queryRows(
     database,
     sql`
-      SELECT days.package_id, days.date, ${dayStatus} AS status
+      SELECT days.package_id, days.date, ${buildDayStatus()} AS status
       FROM (
         SELECT DISTINCT package_id, start_date AS date FROM departures
         WHERE id = ANY (${departureIds}) AND is_unlisted
@@ -136,12 +153,13 @@ export function listDays(
   database: Database,
   packageId: string,
   { startDate, endDate }: DateRange,
+  tripDays?: TripDays,
 ): Promise<Day[]> {
   return queryRows(
     database,
     sql`
       SELECT days.date, days.status FROM packages,
-        LATERAL (${buildDaysQuery(sql`${startDate}::date`, sql`${endDate}::date`)}) AS days
+        LATERAL (${buildDaysQuery(sql`${startDate}::date`, sql`${endDate}::date`, tripDays)}) AS days
       WHERE packages.id = ${packageId} ORDER BY days.date`,
   );
 }

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Database } from '../../../database/query.ts';
 import type { DateRange } from '../../../http/inputSchemas.ts';
 import type { CalendarDate } from '../../../utils/calendarDates.ts';
-import { listDays } from './availabilityQueries.ts';
+import { listDays, type TripDays } from './availabilityQueries.ts';
 import type { CalendarMonth } from './availabilitySchemas.ts';
 
 export function getMonth(date: CalendarDate): string {
@@ -22,14 +22,20 @@ export async function getCalendarMonth(
   packageId: string,
   { startDate, endDate }: DateRange,
   requestedMonth = getMonth(startDate),
+  tripDays?: TripDays,
 ): Promise<CalendarMonth> {
   const firstMonth = getMonth(startDate);
   const lastMonth = getMonth(endDate);
   const month = clampText(requestedMonth, firstMonth, lastMonth);
   const monthEndDate = format(endOfMonth(parseISO(month)), 'yyyy-MM-dd');
-  const days = await listDays(database, packageId, {
-    startDate: clampText(`${month}-01`, startDate, endDate),
-    endDate: clampText(monthEndDate, startDate, endDate),
-  });
+  const days = await listDays(
+    database,
+    packageId,
+    {
+      startDate: clampText(`${month}-01`, startDate, endDate),
+      endDate: clampText(monthEndDate, startDate, endDate),
+    },
+    tripDays,
+  );
   return { month, firstMonth, lastMonth, days };
 }

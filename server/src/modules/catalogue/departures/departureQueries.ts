@@ -22,6 +22,7 @@ import {
   buildFullDayCondition,
   packageAvailability,
   lockPackageCalendar,
+  type TripDays,
 } from './availabilityQueries.ts';
 import type { PackageAvailability } from './availabilitySchemas.ts';
 
@@ -35,15 +36,20 @@ export const departureColumns = sql`
     AS fixed_group,
   departures.active, departures.is_unlisted`;
 
+function buildOperatingCondition(tripDays?: TripDays): Sql {
+  return sql`
+    departures.active AND packages.active
+    AND NOT ${buildClosureCondition(sql`departures.start_date`, tripDays)}`;
+}
+
 /** Active, and under no closure; needs `departures` joined to `packages`. */
-export const isOperating = sql`
-  departures.active AND packages.active 
-  AND NOT ${buildClosureCondition(sql`departures.start_date`)}`;
+export const isOperating = buildOperatingCondition();
 
 /** Whether travellers can book; needs `departures` joined to `packages`. */
-export function buildOnSaleCondition(now: Date): Sql {
+export function buildOnSaleCondition(now: Date, tripDays?: TripDays): Sql {
   return sql`(
-    departures.start_date > ${toIndiaDate(now)} AND NOT departures.is_unlisted AND ${isOperating}
+    departures.start_date > ${toIndiaDate(now)} AND NOT departures.is_unlisted
+    AND ${buildOperatingCondition(tripDays)}
   )`;
 }
 
@@ -163,13 +169,14 @@ export function listDeparturesOnSale(
   database: Database,
   packageId: string,
   now: Date,
+  tripDays?: TripDays,
 ): Promise<Departure[]> {
   return queryRows(
     database,
     sql`
       SELECT ${departureColumns}
       FROM departures JOIN packages ON packages.id = departures.package_id
-      WHERE departures.package_id = ${packageId} AND ${buildOnSaleCondition(now)}
+      WHERE departures.package_id = ${packageId} AND ${buildOnSaleCondition(now, tripDays)}
       ORDER BY departures.start_date, departures.id`,
   );
 }

@@ -26,7 +26,7 @@ import type { Booking } from '../../bookings/schemas.ts';
 import { getProgressAfterCorrection } from '../../bookings/status/statusRules.ts';
 import { publishBookingChange } from '../../bookings/status/statusChanges.ts';
 import { notifyUser } from '../../notifications/sendPush.ts';
-import { listWalletOwnersForUpdate } from '../../rewards/queries.ts';
+import { lockBookingWallets } from '../../rewards/queries.ts';
 import { withdrawReferral } from '../../rewards/withdrawReferral.ts';
 import { assertExpectedPaidAmount } from '../amountDue.ts';
 import { isRecordedMethod } from '../paymentRules.ts';
@@ -173,7 +173,7 @@ export async function correctPayment(
       payment.amountPaise + unpaidPaise,
     );
 
-    await listWalletOwnersForUpdate(transaction, booking.ownerId);
+    await lockBookingWallets(transaction, booking);
     await updateRecordedPayment(transaction, corrected);
     await limitAllocations(transaction, actor, booking, corrected);
     await replaceLedgerEntry(transaction, actor, { bookingId, reason }, [

@@ -5,14 +5,13 @@ import type { Transaction } from '../../../database/transaction.ts';
 import type { BookingRow } from '../../bookings/queries.ts';
 import {
   listBookingRewards,
-  listWalletOwnersForUpdate,
+  lockBookingWallets,
   type BookingReward,
 } from '../../rewards/queries.ts';
 import {
   debitAvailableBalance,
   applyWalletEntry,
 } from '../../rewards/wallet.ts';
-import { getSpendableWalletPaise } from '../attempts/attempts.ts';
 import {
   listRefundablePayments,
   type RefundablePayment,
@@ -21,6 +20,12 @@ import { planAllocations } from './planAllocations.ts';
 import type { RefundRow } from './queries.ts';
 import { sumAmounts } from '../../../shared/rupees.ts';
 import { calculateEarnedCashback } from './cashbackParts.ts';
+import {
+  isTravellerReward,
+  listAccountLosses,
+  splitDeduction,
+  type RewardLoss,
+} from './accountLosses.ts';
 
 const REVERSAL_REASONS = {
   upi_cashback: 'cashback_reversal',
@@ -32,11 +37,7 @@ interface GrossRefund extends Pick<RefundRow, 'reason' | 'amountPaise'> {
   id?: string;
 }
 
-interface RewardLoss extends BookingReward {
-  lostPaise: number;
-}
-
-/** Lists every reward of `booking` with the part that `refund` takes away. */
+/** Lists the rewards of `booking`, except an erased account's, with the part that `refund` takes away. */
 async function listRewardLosses(
   database: Database,
   booking: BookingRow,
@@ -72,17 +73,19 @@ async function listRewardLosses(
   }
 
   const rewards = await listBookingRewards(database, booking.id, refund.id);
-  return rewards.map((reward) => ({
-    ...reward,
-    lostPaise: calculateLostPaise(reward),
-  }));
+  return rewards
+    .filter(({ isErased }) => !isErased)
+    .map((reward) => ({
+      ...reward,
+      lostPaise: calculateLostPaise(reward),
+    }));
 }
 
 export interface ReversalPlan {
-  /** The part of the reversed rewards that is debited from the traveller's wallet. */
+  /** The part of the reversed rewards that is debited from the wallet of `booking.userId`. */
   rewardReversalPaise: number;
   /**
-   * The part of the reversed rewards that the wallet cannot cover, which is deducted from
+   * The part of the reversed rewards that the wallets cannot cover, which is deducted from
    * the refund.
    */
   rewardDeductionPaise: number;
@@ -96,16 +99,14 @@ export async function planRewardReversals(
   now: Date,
 ): Promise<ReversalPlan> {
   const losses = await listRewardLosses(database, booking, refund);
-  const lostPaise = sumBy(
-    losses.filter(({ userId }) => userId === booking.userId),
-    (loss) => loss.lostPaise - loss.reversedPaise,
-  );
-  const walletPaise = await getSpendableWalletPaise(database, booking, now);
-  const rewardReversalPaise = Math.min(lostPaise, walletPaise);
+  const accounts = await listAccountLosses(database, booking, losses, now);
   return {
-    rewardReversalPaise,
+    rewardReversalPaise: sumBy(
+      accounts.filter(({ userId }) => userId === booking.userId),
+      (account) => account.unreversedPaise - account.spentPaise,
+    ),
     rewardDeductionPaise: Math.min(
-      lostPaise - rewardReversalPaise,
+      sumBy(accounts, ({ spentPaise }) => spentPaise),
       refund.amountPaise,
     ),
   };
@@ -124,21 +125,22 @@ export async function reverseRewards(
   },
   now: Date,
 ): Promise<void> {
+  await lockBookingWallets(transaction, booking);
   const losses = await listRewardLosses(transaction, booking, {
     ...refund,
     amountPaise: refund.amountPaise + refund.rewardDeductionPaise,
   });
-  const owners = await listWalletOwnersForUpdate(transaction, booking.ownerId);
-  let remainingDeductionPaise = refund.rewardDeductionPaise;
+  const deductionByUser = splitDeduction(
+    await listAccountLosses(transaction, booking, losses, now),
+    refund.rewardDeductionPaise,
+  );
 
   for (const loss of losses) {
-    if (owners.some(({ id, isErased }) => id === loss.userId && isErased))
-      continue;
-    const deductedPaise =
-      loss.userId === booking.userId
-        ? Math.min(remainingDeductionPaise, loss.lostPaise)
-        : 0;
-    remainingDeductionPaise -= deductedPaise;
+    const remainingPaise = deductionByUser.get(loss.userId) ?? 0;
+    const deductedPaise = isTravellerReward(loss)
+      ? Math.min(remainingPaise, loss.lostPaise)
+      : 0;
+    deductionByUser.set(loss.userId, remainingPaise - deductedPaise);
 
     const debitPaise = loss.lostPaise - deductedPaise - loss.reversedPaise;
     const entry = {

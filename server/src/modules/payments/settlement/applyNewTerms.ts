@@ -1,7 +1,7 @@
 import type { Transaction } from '../../../database/transaction.ts';
 import { getBookingRow, type BookingRow } from '../../bookings/queries.ts';
 import type { StatusChange } from '../../bookings/status/statusQueries.ts';
-import { listWalletOwnersForUpdate } from '../../rewards/queries.ts';
+import { lockBookingWallets } from '../../rewards/queries.ts';
 import { failOpenAttempts } from '../attempts/attempts.ts';
 import { expireOpenShares } from '../links/queries.ts';
 import { recordPaidStatus } from './recordPaidStatus.ts';
@@ -16,7 +16,7 @@ export async function applyNewTerms(
   previous: BookingRow,
   change: StatusChange,
 ): Promise<BookingRow> {
-  await listWalletOwnersForUpdate(transaction, previous.userId);
+  await lockBookingWallets(transaction, previous);
   const { advancePaise } = await getBookingRow(transaction, previous.id);
   if (
     previous.status === 'pending_payment' &&
