@@ -51,10 +51,7 @@ function getPayLabel(quote: Quote, choice: PaymentChoice): string {
     : t('bookingForm.payAdvance', { amount });
 }
 
-/**
- * Summarises the first and the last refund window beside the button; the full terms are
- * below the fold.
- */
+/** Summarises the current refund window beside the button; `RefundTermsCard` has them all. */
 function describeHold({ refundWindows: [currentWindow] }: Quote): string {
   const minutes = HOLD_MINUTES;
   if (currentWindow?.feePct === 0 && currentWindow.lastDate) {

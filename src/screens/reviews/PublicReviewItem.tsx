@@ -45,8 +45,7 @@ export function PublicReviewItem({
         }
       />
       <Row wrap justify="space-between">
-        {/* The key resets the button's state when the list recycles this row. */}
-        <HelpfulButton key={review.id} review={review} />
+        <HelpfulButton review={review} />
         {review.isReportedByMe && (
           <Badge tone="neutral" icon="flag" label={t('reviews.reported')} />
         )}

@@ -68,7 +68,7 @@ export function ClosureBookingList({
   onOpenBooking,
 }: ClosureBookingListProps): ReactNode {
   const [answer, setAnswer] = useState<ClosureAnswer>('pending');
-  // The sheets are outside the list, which recycles and removes its items.
+  // The sheets are outside the list, which removes a booking once it is answered.
   const [reschedulingId, setReschedulingId] = useState<string>();
   const [cancellingId, setCancellingId] = useState<string>();
   const query = usePagedQuery(api.endpoints.listClosureBookings, {

@@ -94,7 +94,7 @@ export function DaysSheet({
       </RowGroup>
       <Button label="Done" onPress={onClose} />
       {editedDay && (
-        <DaySheet
+        <DayPlanSheet
           title={describeDay(editedDay)}
           item={editedDay}
           onSave={saveDay}
@@ -105,14 +105,19 @@ export function DaysSheet({
   );
 }
 
-interface DaySheetProps {
+interface DayPlanSheetProps {
   title: string;
   item: DraftDay;
   onSave: (item: DraftDay) => void;
   onClose: () => void;
 }
 
-function DaySheet({ title, item, onSave, onClose }: DaySheetProps): ReactNode {
+function DayPlanSheet({
+  title,
+  item,
+  onSave,
+  onClose,
+}: DayPlanSheetProps): ReactNode {
   const form = useForm({ defaultValues: item });
   const destinations =
     useQuery(api.endpoints.listDestinations, undefined).data?.items ?? [];

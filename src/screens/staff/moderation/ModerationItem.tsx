@@ -54,8 +54,7 @@ export function ModerationItem({
       <ReviewContent
         review={{ ...review, authorName: review.authorFullName }}
       />
-      {/* The key resets the buttons' state when the list recycles this row. */}
-      <Row key={review.id} wrap>
+      <Row wrap>
         <Button
           compact
           grow

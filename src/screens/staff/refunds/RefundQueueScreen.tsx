@@ -87,7 +87,6 @@ export function RefundQueueScreen({
           >
             {isManager && (
               <RefundActions
-                key={item.id}
                 item={item}
                 onOpenSheet={(name) => setOpenSheet({ name, item })}
               />
