@@ -166,7 +166,7 @@ test('booking, payment and a split', async ({ page, scenario }) => {
   await captureWithText(page, hindi('tracker.payAdvance'), '46-hold');
   await pressButton(page, hindi('tracker.payAdvance'));
   await page.getByRole('radio', { name: hindi('payment.split') }).click();
-  await pressButton(page, /^₹[\d,]+ बाँटें$/);
+  await pressButton(page, /^₹[\d,]+ आपस में बाँटें$/);
   await findLabel(page, hindi('split.friendMobile', { index: 1 })).fill(
     '98765 43211',
   );

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 import { pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
@@ -122,26 +123,38 @@ test('the checkout results', async ({ page, scenario }) => {
   await capturePage(page, '15-result-refunded', 'is coming back');
 });
 
+/**
+ * Renders in a child process: Playwright has loaded `server/src/shared/` as CommonJS for
+ * the app's modules, and the server's ES modules cannot import it in that form.
+ */
+function renderRazorpayPage(checkoutRequest: object) {
+  const script = `
+    import { renderCheckoutPage } from './src/integrations/payments/razorpay/checkoutPage.ts';
+    const page = renderCheckoutPage({ keyId: 'rzp_test_key' }, ${JSON.stringify(checkoutRequest)});
+    console.log(JSON.stringify(page));`;
+  return JSON.parse(
+    execFileSync(
+      process.execPath,
+      ['--import', 'tsx', '--input-type=module', '--eval', script],
+      { cwd: 'server', encoding: 'utf8' },
+    ),
+  );
+}
+
 // The dev server has a fake gateway, so the test renders Razorpay's page itself.
 test('the Razorpay checkout page', async ({ page, server }) => {
-  const { renderCheckoutPage } =
-    await import('../../server/src/integrations/payments/razorpay/checkoutPage.ts');
   const checkoutUrl = `${server.url}/checkout/razorpay`;
-  const { html, contentSecurityPolicy } = renderCheckoutPage(
-    { keyId: 'rzp_test_key' },
-    {
-      providerRef: 'order_1',
-      amountPaise: 10_00_000_00,
-      method: 'card',
-      operatorName: 'Pamposh',
-      description:
-        'Grand Kashmir Honeymoon with Gurez, Sonamarg and Doodhpathri',
-      payer: { name: 'Aarav Sharma' },
-      timeoutSeconds: HOLD_DURATION_SECONDS,
-      callbackUrl: `${checkoutUrl}/callback`,
-      cancelUrl: `${checkoutUrl}/result`,
-    },
-  );
+  const { html, contentSecurityPolicy } = renderRazorpayPage({
+    providerRef: 'order_1',
+    amountPaise: 10_00_000_00,
+    method: 'card',
+    operatorName: 'Pamposh',
+    description: 'Grand Kashmir Honeymoon with Gurez, Sonamarg and Doodhpathri',
+    payer: { name: 'Aarav Sharma' },
+    timeoutSeconds: HOLD_DURATION_SECONDS,
+    callbackUrl: `${checkoutUrl}/callback`,
+    cancelUrl: `${checkoutUrl}/result`,
+  });
   await page.route(checkoutUrl, (route) =>
     route.fulfill({
       body: html,

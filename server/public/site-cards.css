@@ -177,6 +177,32 @@
   border-radius: 12px;
 }
 
+.tier-prices {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(240px, 100%), 1fr));
+  gap: 6px 32px;
+  margin: 0;
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+  font-size: 14px;
+  line-height: 20px;
+}
+
+.tier-prices div {
+  display: flex;
+  justify-content: space-between;
+  gap: 12px;
+}
+
+.tier-prices dt {
+  color: var(--text-secondary);
+}
+
+.tier-prices dd {
+  margin: 0;
+  white-space: nowrap;
+}
+
 .gallery {
   display: grid;
   grid-template-columns: repeat(3, 1fr);

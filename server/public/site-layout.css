@@ -247,6 +247,10 @@ main {
   background: var(--surface);
 }
 
+.action-bar .button {
+  padding-inline: 8px;
+}
+
 /* The bar's button would pass for the form's, and cover a field above the keyboard. */
 main:has(.enquiry-form:focus-within) .action-bar {
   position: static;

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildBooking, buildPage } from '../support/builders';
 import { dropRequest } from '../support/fakeApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
@@ -31,6 +32,16 @@ test("sends a guest's enquiry with the date and party that opened the screen", a
   expect(api.listRequests('POST /enquiries')).toMatchObject([
     { body: { name: 'Neha Sethi', startDate: '2027-04-10', travellers: 16 } },
   ]);
+});
+
+test('fills in the phone number of the latest booking', async () => {
+  await renderEnquiry({
+    routes: { 'GET /bookings': buildPage([buildBooking()]) },
+  });
+
+  expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue(
+    '+91 98765 43210',
+  );
 });
 
 test('confirms the number that gets the reply', async () => {

@@ -1,5 +1,5 @@
 import { PERIOD } from './searchDates.ts';
-import type { SearchPart } from './searchParts.ts';
+import type { SearchFilters, SearchPart } from './searchParts.ts';
 import { SEARCH_RULES } from './searchRules.ts';
 import {
   isKeywordPrefix,
@@ -87,6 +87,16 @@ function listWords(tokens: Token[]): SearchWord[] {
   });
 }
 
+function isPeriodWithin(inner: SearchFilters, outer: SearchFilters): boolean {
+  if (!inner.minStartDate || !inner.maxStartDate) return false;
+  if (!outer.minStartDate || !outer.maxStartDate) return false;
+  return (
+    inner.minStartDate >= outer.minStartDate &&
+    inner.maxStartDate <= outer.maxStartDate
+  );
+}
+
+/** The earlier part of a kind wins, unless `part` narrows its period: "summer trip in June". */
 function addPart(parts: SearchPart[], part: SearchPart): void {
   const earlier = parts.find(({ kind }) => kind === part.kind);
   if (!earlier) {
@@ -94,7 +104,9 @@ function addPart(parts: SearchPart[], part: SearchPart): void {
     return;
   }
   earlier.spans.push(...part.spans);
-  earlier.filters = { ...part.filters, ...earlier.filters };
+  earlier.filters = isPeriodWithin(part.filters, earlier.filters)
+    ? part.filters
+    : { ...part.filters, ...earlier.filters };
 }
 
 /**

@@ -6,6 +6,7 @@ import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { type CalendarDate, toUtcDate } from '../shared/calendarDates.ts';
+import { toHindiTimePattern } from '../shared/hindiTime.ts';
 import type { Locale } from '../shared/locales.ts';
 
 export {
@@ -19,13 +20,12 @@ const INDIA_OFFSET_MS = 330 * millisecondsInMinute;
 
 const DATE_LOCALES: Record<Locale, DateLocale> = {
   en: enUS,
-  // Everyday Hindi writes a month's name in full, and keeps `am` and `pm`.
+  // Everyday Hindi writes a month's name in full.
   hi: {
     ...hi,
     localize: {
       ...hi.localize,
       month: (month) => hi.localize.month(month, { width: 'wide' }),
-      dayPeriod: enUS.localize.dayPeriod,
     },
   },
 };
@@ -62,18 +62,24 @@ export function formatDateRange(
   return `${formatStart(isSameYear ? 'd MMM' : 'd MMM yyyy')} – ${end}`;
 }
 
+function formatWithTime(date: Date, pattern: string, locale: Locale): string {
+  return format(
+    date,
+    locale === 'hi' ? toHindiTimePattern(pattern, date.getHours()) : pattern,
+    { locale: DATE_LOCALES[locale] },
+  );
+}
+
 /** Formats an instant for users, by default as `20 Jul, 9:41 am`. */
 export function formatIndiaTime(
   instant: Date,
   pattern = 'd MMM, h:mm aaa',
   locale: Locale = 'en',
 ): string {
-  return format(toZonedTime(instant, '+05:30'), pattern, {
-    locale: DATE_LOCALES[locale],
-  });
+  return formatWithTime(toZonedTime(instant, '+05:30'), pattern, locale);
 }
 
 /** Formats `HH:mm` for users: `2:30 pm`. */
-export function formatTimeOfDay(time: string): string {
-  return format(parseISO(`2000-01-01T${time}`), 'h:mm aaa');
+export function formatTimeOfDay(time: string, locale: Locale = 'en'): string {
+  return formatWithTime(parseISO(`2000-01-01T${time}`), 'h:mm aaa', locale);
 }

@@ -11,7 +11,7 @@ test('the package page shows each tier with its hotels, then extras and seasons'
   const text = await fetchPageText(server, `/trips/${travelPackage.id}`);
 
   expect(text).toContain(
-    'Where you stay Deluxe ₹13,500 per person, two sharing Chinar Court 3 nights · Srinagar ₹11,500 each from 4 guests',
+    'Where you stay Deluxe ₹13,500 per person, two sharing Chinar Court 3 nights · Srinagar 4 or more guests ₹11,500 each',
   );
   expect(text).toContain('Luxury ₹20,500');
   expect(text).toContain(

@@ -16,6 +16,7 @@ import { StepHeader } from '../../components/layout/StepHeader';
 import { toPartyRequest } from '../../components/party/party';
 import { useIdempotencyKey } from '../../hooks/forms/useIdempotencyKey';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useKnownPhone } from '../../hooks/queries/useKnownPhone';
 import { usePagedQuery } from '../../hooks/queries/usePagedQuery';
 import { useQuery } from '../../hooks/queries/useQuery';
 import { useCurrentUser } from '../../hooks/session/useSession';
@@ -28,7 +29,6 @@ import {
   type TravelPackage,
 } from '../../services/api/generatedApi';
 import type { RequestFailure } from '../../services/api/requestFailure';
-import { formatPhone } from '../../utils/phoneNumbers';
 import { DepartureStep } from './DepartureStep';
 import { isHoldOnDate } from './OwnHoldFooter';
 import {
@@ -90,18 +90,14 @@ function BookingForm({
 
   const bookings =
     usePagedQuery(api.endpoints.listBookings, {}).data?.items ?? [];
-  const [latestBooking] = bookings;
   const ownHolds = bookings.filter(
     ({ status, packageId }) =>
       status === 'pending_payment' && packageId === travelPackage.id,
   );
   const dateHold = ownHolds.find((hold) => isHoldOnDate(hold, tripDate));
+  const knownPhone = useKnownPhone();
   const form = useForm({
-    // Right after a sign-in, `latestBooking` arrives later than the first render.
-    values: buildTravellerValues(
-      user?.name,
-      formatPhone(user?.phone ?? latestBooking?.leadPhone ?? ''),
-    ),
+    values: buildTravellerValues(user?.name, knownPhone),
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { discardSheet } = useLeaveGuard({

@@ -19,12 +19,13 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useKnownPhone } from '../../hooks/queries/useKnownPhone';
 import { skipToken, useQuery } from '../../hooks/queries/useQuery';
 import { useCurrentUser, useIsSignedIn } from '../../hooks/session/useSession';
 import { t } from '../../i18n/i18n';
 import type { ScreenProps } from '../../routes/screenProps';
 import { api, useSubmitEnquiryMutation } from '../../services/api/generatedApi';
-import { formatPhone, formatTypedPhone } from '../../utils/phoneNumbers';
+import { formatTypedPhone } from '../../utils/phoneNumbers';
 import { joinDetails } from '../../utils/text';
 import { formatDestinationNames } from '../../utils/destinations';
 
@@ -71,16 +72,18 @@ function EnquiryForm({
     api.endpoints.getPackage,
     packageId ? { id: packageId } : skipToken,
   ).data;
+  const knownPhone = useKnownPhone();
   const form = useForm({
-    defaultValues: {
+    values: {
       message: message ?? '',
       startDate: startDate ?? null,
       party: travellers
         ? { travellers, children: children ?? [] }
         : DEFAULT_ENQUIRY_PARTY,
       name: user?.name ?? '',
-      phone: formatPhone(user?.phone ?? ''),
+      phone: knownPhone,
     },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { control } = form;
   const { discardSheet } = useLeaveGuard({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { describeAgeLimits } from '../../components/booking/ageLimits';
 import { AverageRating } from '../../components/catalogue/AverageRating';
 import { getCategoryLabel } from '../../components/catalogue/categories';
 import { DealBadge } from '../../components/catalogue/DealBadge';
@@ -33,6 +34,7 @@ export function PackageOverview({
   const { title, category, ratingAvg, ratingCount, destinationNames } =
     travelPackage;
   const deal = useActiveDeal(travelPackage.deal);
+  const ageLimits = describeAgeLimits(travelPackage);
   return (
     <Column gap={8}>
       <Row wrap justify="space-between">
@@ -72,6 +74,14 @@ export function PackageOverview({
           text={joinDetails(...destinationNames.map(formatDestinationText))}
         />
       )}
+      {ageLimits ? (
+        <IconLine
+          icon="person-outline"
+          iconColor="warning"
+          textColor="textPrimary"
+          text={t('travelPackage.forAges', { ages: ageLimits })}
+        />
+      ) : null}
       {deal && (
         <Row>
           <DealBadge deal={deal} />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { describeAgeLimits } from '../../components/booking/ageLimits';
 import { Card } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
 import { t } from '../../i18n/i18n';
@@ -11,19 +10,10 @@ export function RequirementsSection({
 }: {
   travelPackage: TravelPackage;
 }): ReactNode {
-  const ageLimits = describeAgeLimits(travelPackage);
-  if (!ageLimits && travelPackage.checklist.length === 0) return null;
+  if (travelPackage.checklist.length === 0) return null;
   return (
     <Section title={t('travelPackage.requirements')}>
       <Card>
-        {ageLimits ? (
-          <IconLine
-            icon="person-outline"
-            iconColor="warning"
-            textColor="textPrimary"
-            text={t('travelPackage.forAges', { ages: ageLimits })}
-          />
-        ) : null}
         {travelPackage.checklist.map((text, index) => (
           <IconLine
             key={index}

@@ -21,9 +21,10 @@ import {
 } from '../../utils/dates';
 import { DayCircle } from './DayCircle';
 
-/** Any week from Sunday to Saturday, for the names of its days. */
+const MONDAY = 1;
+/** Any week from Monday to Sunday, for the names of its days. */
 const WEEK_DATES = Array.from({ length: 7 }, (_, index) =>
-  addCalendarDays('2023-01-01', index),
+  addCalendarDays('2024-01-01', index),
 );
 // Six weeks, so that the sheet and its arrows stay put from month to month.
 const MONTH_HEIGHT = 288;
@@ -82,6 +83,7 @@ export function StreakCalendarSheet({
             <Calendar
               key={monthStart}
               current={monthStart}
+              firstDay={MONDAY}
               hideExtraDays
               markedDates={{
                 [today]: { today: true },

@@ -5,6 +5,7 @@ import { Text } from '../../components/content/Text';
 import { IconButton } from '../../components/controls/IconButton';
 import { Column, Row } from '../../components/layout/Flex';
 import { HeroImage } from '../../components/layout/HeroImage';
+import { useIsNarrow } from '../../hooks/device/useIsNarrow';
 import type { Booking } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/store';
 import { radii } from '../../theme/metrics';
@@ -22,6 +23,11 @@ export function TrackerHeader({
 }): ReactNode {
   const { height } = useWindowDimensions();
   const isLive = useAppSelector((state) => state.connection.isSocketOpen);
+  const isNarrow = useIsNarrow();
+  const details = joinDetails(
+    formatDateRange(booking.startDate, booking.endDate),
+    t('common.travellerCount', { count: booking.travellers }),
+  );
   return (
     <HeroImage
       gradient
@@ -50,11 +56,10 @@ export function TrackerHeader({
           {booking.packageTitle}
         </Text>
         <Text color="onHeader" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {joinDetails(
-            formatDateRange(booking.startDate, booking.endDate),
-            t('common.travellerCount', { count: booking.travellers }),
-            booking.code,
-          )}
+          {/* A narrow line would break the code at its hyphen. */}
+          {isNarrow
+            ? `${details}\n${booking.code}`
+            : joinDetails(details, booking.code)}
         </Text>
       </Column>
     </HeroImage>

@@ -8,10 +8,13 @@ import { Text } from '../../components/content/Text';
 import { ListRow } from '../../components/controls/ListRow';
 import { Card, RowGroup } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Flex';
+import { useFontScale } from '../../hooks/device/useFontScale';
 import { useShareReceipt } from '../../hooks/device/useShareFile';
 import { useChecklistQuery } from '../../hooks/queries/useTripQueries';
 import type { Booking } from '../../services/api/generatedApi';
 import { t } from '../../i18n/i18n';
+
+const MIN_TILE_WIDTH = 84;
 
 interface TrackerTilesProps {
   booking: Booking;
@@ -84,8 +87,9 @@ interface TileProps {
 }
 
 function Tile({ icon, title, subtitle, onPress }: TileProps): ReactNode {
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, { flexBasis }]}>
       <Icon name={icon} size={24} color="primary" />
       <Text variant="bodyStrong">{title}</Text>
       <Text variant="caption" color="textSecondary">
@@ -96,5 +100,5 @@ function Tile({ icon, title, subtitle, onPress }: TileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '30%', gap: 2, padding: 12 },
+  tile: { flexGrow: 1, gap: 2, padding: 12, paddingRight: 2 },
 });

@@ -26,7 +26,7 @@ export const paymentPages = {
     attemptFailed: "That payment didn't go through. You can try again.",
     cancelledTitle: 'This booking was cancelled',
     cancelledMessage:
-      'There is nothing to pay for {{title}}. Any refund goes back to the account that paid.',
+      'There is nothing to pay for {{title}}. Any refund of an online payment goes back to the account that paid.',
     expiredTitle: 'This link has expired',
     expiredMessage:
       'The seats on {{title}} are no longer held. Anyone who paid gets their money back in 5 to 7 working days.',
@@ -82,7 +82,7 @@ export const paymentPages = {
     attemptFailed: 'वह भुगतान नहीं हो पाया। आप फिर से कोशिश कर सकते हैं।',
     cancelledTitle: 'यह बुकिंग रद्द हो चुकी है',
     cancelledMessage:
-      '{{title}} के लिए कुछ नहीं देना है। कोई रिफ़ंड बनता है, तो वह उसी खाते में जाएगा जिससे भुगतान हुआ था।',
+      '{{title}} के लिए कुछ नहीं देना है। ऑनलाइन भुगतान का कोई रिफ़ंड बनता है, तो वह उसी खाते में जाएगा जिससे भुगतान हुआ था।',
     expiredTitle: 'इस लिंक का समय खत्म हो गया है',
     expiredMessage:
       '{{title}} की सीटें अब होल्ड पर नहीं हैं। जिन्होंने भुगतान किया है, उन्हें 5 से 7 कामकाजी दिनों में पैसे वापस मिल जाएँगे।',

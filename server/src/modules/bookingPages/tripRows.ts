@@ -28,13 +28,16 @@ function listPickupRows(
   const pickupRow: TripRow = {
     kind: 'pickup',
     label: pickup
-      ? t('bookingPage.pickup', { date, time: formatTimeOfDay(pickup.time) })
+      ? t('bookingPage.pickup', {
+          date,
+          time: formatTimeOfDay(pickup.time, locale),
+        })
       : t('bookingPage.pickupPendingTitle'),
     text: pickup?.location ?? t('bookingPage.pickupPendingText'),
   };
   if (!arrival) return [pickupRow];
   const label = t('bookingPage.arrival', {
-    time: formatTimeOfDay(arrival.time),
+    time: formatTimeOfDay(arrival.time, locale),
   });
   return [
     {

@@ -16,8 +16,13 @@ const TRANSPORT_TEXTS = {
   shared_vehicle: 'A shared vehicle',
 };
 
+interface PriceRow {
+  label: string;
+  price: string;
+}
+
 interface RateCardView {
-  tiers: (Tier & { priceNotes: string })[];
+  tiers: (Tier & { priceRows: PriceRow[] })[];
   hasTierChoice: boolean;
   hasStays: boolean;
   /** False for a package with one price and no hotels. */
@@ -28,19 +33,26 @@ interface RateCardView {
   transportText: string | null;
 }
 
-function describeTierPrices(tier: Tier): string {
+function listPriceRows(tier: Tier): PriceRow[] {
   const { extraBedPaise, childWithoutBedPaise, singleSupplementPaise } = tier;
   return compact([
-    ...tier.partyPrices.map(
-      ({ minGuestCount, pricePerPersonPaise }) =>
-        `${formatRupees(pricePerPersonPaise)} each from ${minGuestCount} guests`,
-    ),
-    extraBedPaise !== null && `Extra bed ${formatRupees(extraBedPaise)}`,
-    childWithoutBedPaise !== null &&
-      `Child without a bed ${formatRupees(childWithoutBedPaise)}`,
-    singleSupplementPaise &&
-      `Single room ${formatRupees(singleSupplementPaise)} more`,
-  ]).join(' · ');
+    ...tier.partyPrices.map(({ minGuestCount, pricePerPersonPaise }) => ({
+      label: `${minGuestCount} or more guests`,
+      price: `${formatRupees(pricePerPersonPaise)} each`,
+    })),
+    extraBedPaise !== null && {
+      label: 'Extra bed',
+      price: formatRupees(extraBedPaise),
+    },
+    childWithoutBedPaise !== null && {
+      label: 'Child without a bed',
+      price: formatRupees(childWithoutBedPaise),
+    },
+    singleSupplementPaise && {
+      label: 'Single room',
+      price: `${formatRupees(singleSupplementPaise)} more`,
+    },
+  ]);
 }
 
 function describeAddOn({
@@ -64,12 +76,14 @@ export function buildRateCardView(travelPackage: TravelPackage): RateCardView {
     travelPackage;
   const tiers = travelPackage.tiers.map((tier) => ({
     ...tier,
-    priceNotes: describeTierPrices(tier),
+    priceRows: listPriceRows(tier),
   }));
   const hasTierChoice = tiers.length > 1;
   const hasStays = tiers.some(({ stays }) => stays.length > 0);
   const hasTierDetails =
-    hasTierChoice || hasStays || tiers.some(({ priceNotes }) => priceNotes);
+    hasTierChoice ||
+    hasStays ||
+    tiers.some(({ priceRows }) => priceRows.length > 0);
   return {
     tiers,
     hasTierChoice,
