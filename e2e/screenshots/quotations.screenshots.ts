@@ -173,6 +173,12 @@ test('the editor', async ({ page, scenario }) => {
   await captureStep(page, '11-sent', 'Revise');
   await pressButton(page, 'Send again');
   await captureStep(page, '12-send-again', 'Send the quote');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Book it for them');
+  await page.getByRole('radio', { name: /^Premium/ }).click();
+  await captureStep(page, '13-book', 'Book for Neha');
+  await pressButton(page, 'Hold the seats');
+  await captureStep(page, '14-held', 'Record payment');
 });
 
 test("the traveller's card", async ({ page }) => {

@@ -89,6 +89,7 @@ test('a moved trip and a driver on two trips', async ({ page, scenario }) => {
 
 test("a group's manifest", async ({ page, scenario }) => {
   await createSoldTrip(scenario, { fixedGroup: true });
+  await createDriver(scenario);
   await signIn(page, STAFF_EMAIL);
   await openStaffBooking(page, /^Aarav Sharma/);
   await findText(page, 'Open the manifest').click();

@@ -57,7 +57,7 @@ test('correcting a payment', async ({ page, scenario }) => {
   await scenario.advanceClock(24 * 60 * 60);
   await signIn(page, STAFF_EMAIL);
   await openStaffBooking(page, 'Aarav Sharma + 1');
-  await pressButton(page, 'Correct');
+  await pressButton(page, 'Correct ₹5,200');
   await findText(page, 'Direct UPI').click();
   await findLabel(page, 'Reason').fill('It came by UPI');
   await captureWithText(page, '06-correct', 'Save correction');

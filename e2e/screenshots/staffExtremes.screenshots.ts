@@ -99,6 +99,8 @@ test('today, the manifest, the queue, a booking and its refund', async ({
   await findLabel(page, 'Amount received').fill('80,00,000');
   await captureExtreme(page, '08-record-payment', 'Record ₹80,00,000');
   await pressButton(page, 'Record ₹80,00,000');
+  await captureExtreme(page, '08-cash-limit', 'Record the cash anyway');
+  await pressButton(page, 'Record the cash anyway');
   await findText(page, 'Trip total').waitFor();
 
   await scenario.staff.post(`/bookings/${booking.id}/cancel`, {

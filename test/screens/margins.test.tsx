@@ -7,6 +7,10 @@ import {
 } from '../support/daySheetBuilders';
 import { buildTodaySummary } from '../support/operationsBuilders';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import {
+  buildTransport,
+  buildTripReservations,
+} from '../support/reservationBuilders';
 
 const MARGIN_ROUTE = 'GET /staff/bookings/booking-1/margin';
 const MONTH_ROUTE = 'GET /staff/margins';
@@ -26,12 +30,19 @@ const EXAMPLE_FIGURES = {
   marginPaise: 3_014_29,
 };
 
-function renderBooking({ isManager = true, ...marginOverrides } = {}) {
+function renderBooking({
+  isManager = true,
+  reservations = [buildTransport()],
+  ...marginOverrides
+} = {}) {
   return renderApp({
     user: buildStaffUser({ isManager }),
     route: { name: 'StaffBooking', params: { bookingId: 'booking-1' } },
     routes: {
       'GET /bookings/booking-1': buildBooking(),
+      'GET /staff/bookings/booking-1/reservations': buildTripReservations({
+        reservations,
+      }),
       'GET /staff/members': buildPage([]),
       'GET /staff/today': buildTodaySummary({ supplierOwedPaise: 12_000_00 }),
       [MARGIN_ROUTE]: buildBookingMargin({
@@ -86,6 +97,12 @@ describe('a booking', () => {
     expect(
       await screen.findByLabelText('Margin so far: ₹3,014.29'),
     ).toBeOnTheScreen();
+  });
+
+  test('requests no margin before its first reservation', async () => {
+    const { api } = await renderBooking({ reservations: [] });
+
+    expect(api.listRequests(MARGIN_ROUTE)).toEqual([]);
   });
 
   test('requests no margin for a member', async () => {

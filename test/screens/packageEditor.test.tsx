@@ -126,6 +126,27 @@ test('creates a package without its blank days and limits', async () => {
   });
 });
 
+test("a new package is not asked for each day's destinations", async () => {
+  await renderCatalogue({ route: { name: 'PackageEditor', params: {} } });
+  await enterText('Title', 'Gulmarg Snow');
+  await enterText('Price per person', '9,999');
+  await pressControl('Gulmarg', 'checkbox');
+
+  await pressControl('Continue');
+  await pressControl('Continue');
+
+  expect(screen.getByLabelText('Day 1 heading')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Day 1 visits')).toBeNull();
+});
+
+test('names the missing parts of a new package', async () => {
+  await renderReviewStep();
+
+  expect(
+    screen.getByText(/^Still missing: photos, an itinerary, inclusions\./),
+  ).toBeOnTheScreen();
+});
+
 test('keeps a new package on screen when its save fails', async () => {
   await renderReviewStep({ 'POST /staff/packages': dropRequest });
 

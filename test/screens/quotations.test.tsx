@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
-import { buildPage, buildStaffUser } from '../support/builders';
+import { buildBooking, buildPage, buildStaffUser } from '../support/builders';
 import {
   buildQuotableEnquiry,
   buildQuotation,
@@ -13,6 +13,7 @@ jest.mock('expo-web-browser', () => ({
   openBrowserAsync: jest.fn(async () => ({})),
 }));
 
+const ACCEPT_ROUTE = 'POST /staff/quotations/quotation-1/accept';
 const WITHDRAW_ROUTE = 'POST /staff/quotations/quotation-1/withdraw';
 
 function renderEnquiry(quotation) {
@@ -32,6 +33,12 @@ function renderEnquiry(quotation) {
         },
       }),
       'GET /staff/quotations': buildPage([quotation]),
+      [ACCEPT_ROUTE]: buildQuotation({
+        status: 'held',
+        bookingId: 'booking-1',
+        bookedOptionIndex: 1,
+      }),
+      'GET /bookings/booking-1': buildBooking({ status: 'pending_payment' }),
       [WITHDRAW_ROUTE]: buildQuotation({ status: 'withdrawn' }),
     },
   });
@@ -56,6 +63,22 @@ test('a push for a quotation that has closed leads to the trips', async () => {
   await pressControl('See my trips');
 
   expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+});
+
+test('staff hold an option, and continue to its payment', async () => {
+  const { api } = await renderEnquiry(buildQuotation());
+  await pressControl('Book it for them');
+  await pressControl(/^Premium/, 'radio');
+
+  await pressControl('Hold the seats');
+
+  expect(api.listRequests(ACCEPT_ROUTE)[0].body).toEqual({
+    optionIndex: 1,
+    expectedRevision: 1,
+  });
+  expect(
+    await screen.findByRole('button', { name: 'Record payment' }),
+  ).toBeOnTheScreen();
 });
 
 test('withdrawing asks first', async () => {

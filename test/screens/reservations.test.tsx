@@ -97,6 +97,20 @@ test('a duty can be shared offline', async () => {
   );
 });
 
+test('a trip without a driver is flagged', async () => {
+  await renderTrip({ hasSavedDrivers: true });
+
+  expect(await screen.findByText('No driver')).toBeOnTheScreen();
+});
+
+test('an operator with no saved driver gets no driver warning', async () => {
+  await renderTrip({ hasSavedDrivers: false });
+
+  await screen.findByRole('button', { name: 'Add a driver' });
+
+  expect(screen.queryByText('No driver')).toBeNull();
+});
+
 test("a driver's other trip is named", async () => {
   const clashes = [
     { title: 'Rohit Verma', startDate: '2027-04-12', endDate: '2027-04-15' },

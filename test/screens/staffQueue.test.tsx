@@ -314,3 +314,15 @@ describe('the export', () => {
     expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
   });
 });
+
+test('an overpaid booking shows the amount to refund', async () => {
+  const booking = buildBooking({
+    totalPaise: 31_000_00,
+    paidPaise: 33_000_00,
+    duePaise: 0,
+  });
+
+  await renderTab('Bookings', { [QUEUE_ROUTE]: buildPage([booking]) });
+
+  expect(await screen.findByText('₹2,000 to refund')).toBeOnTheScreen();
+});

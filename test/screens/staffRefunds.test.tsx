@@ -50,6 +50,12 @@ test('labels the reason of a goodwill refund', async () => {
   expect(screen.getByText('Goodwill: Illness')).toBeOnTheScreen();
 });
 
+test("does not attribute a change's refund to the policy", async () => {
+  await renderRefund({ reason: 'booking_change' });
+
+  expect(screen.getByText('The change returns')).toBeOnTheScreen();
+});
+
 test('requires a reason for a changed amount', async () => {
   await renderRefund();
   await pressControl('Change amount');

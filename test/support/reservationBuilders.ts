@@ -79,6 +79,7 @@ export function buildTripReservations(overrides = {}) {
     parties: [buildParty()],
     reservations: [],
     proposedStays: [],
+    hasSavedDrivers: true,
     freeDrivers: [],
     ...overrides,
   };

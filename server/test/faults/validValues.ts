@@ -111,6 +111,7 @@ export function buildOverridesByOperation(records) {
     previewQuotation: quotedTrip,
     createQuotation: quotedTrip,
     reviseQuotation: quotedTrip,
+    acceptQuotation: { optionIndex: 0, expectedRevision: 1 },
     createReservations: {
       departureId: undefined,
       hotelId: undefined,

@@ -109,6 +109,14 @@ test('quoting assigns the enquiry and sets a follow-up in 2 days', async () => {
   });
 });
 
+test('a quotation that expires sooner is followed up on its last day', async () => {
+  const { staff, enquiry } = await setUpQuotation({ validUntil: '2027-03-02' });
+
+  expect(await fetchEnquiry(staff, enquiry)).toMatchObject({
+    followUpDate: '2027-03-02',
+  });
+});
+
 test('quoting reopens a lost enquiry', async () => {
   const { staff, enquiry, postQuotation } = await setUpQuoting();
   await markEnquiryLost(staff, enquiry);

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createPaidBooking, createTestBooking } from '../support/builders.ts';
 import { changeTestBooking } from '../support/changes.ts';
+import { setUpRateCard } from '../support/rateCards.ts';
 import {
   fetchDepartureReservations,
   fetchReservations,
@@ -98,6 +99,15 @@ test("a booking in another tier than its group's gets its own proposal", async (
   expect(listProposals(await fetchReservations(staff, booking))).toEqual([
     ['Nigeen Lotus', '2027-07-20', '2027-07-25', 1],
   ]);
+});
+
+test('a trip reports that the operator has no saved driver', async () => {
+  const { staff, traveller, departure } = await setUpRateCard();
+  const booking = await createPaidBooking(traveller, departure);
+
+  const { hasSavedDrivers } = await fetchReservations(staff, booking);
+
+  expect(hasSavedDrivers).toBe(false);
 });
 
 test('a driver with another trip on those days is not offered', async () => {

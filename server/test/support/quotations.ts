@@ -81,6 +81,12 @@ export async function setUpQuotation(overrides = {}, departureOverrides = {}) {
     page: await openQuotationPage(fixture.server, quotation),
     fetchQuotation: () => readBody(staff.get(path)),
     revise: (changes = {}) => staff.put(path, buildInput(changes)),
+    acceptAsStaff: (overrides = {}) =>
+      staff.post(`${path}/accept`, {
+        optionIndex: 1,
+        expectedRevision: 1,
+        ...overrides,
+      }),
     withdraw: () => staff.post(`${path}/withdraw`),
   };
 }

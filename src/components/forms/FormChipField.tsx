@@ -15,6 +15,7 @@ interface FormChipFieldProps<
   Name extends FieldPath<Values>,
 > extends Pick<UseControllerProps<Values, Name>, 'control' | 'name'> {
   label: string;
+  hint?: string;
   options: ChipOption<FieldPathValue<Values, Name>>[];
 }
 
@@ -25,6 +26,7 @@ export function FormChipField<
   control,
   name,
   label,
+  hint,
   options,
 }: FormChipFieldProps<Values, Name>): ReactNode {
   const { field } = useController({ control, name });
@@ -36,6 +38,11 @@ export function FormChipField<
         selectedValue={field.value}
         onChange={field.onChange}
       />
+      {hint && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -38,3 +38,10 @@ export function needsStaffAction(refund: Refund): boolean {
   const state = getRefundState(refund);
   return state !== 'processing' && state !== 'succeeded';
 }
+
+/** Labels `policyAmountPaise`, which after a change is the overpayment, whatever the refund policy. */
+export function getRefundBasisLabel({ reason }: Refund): string {
+  return reason === 'booking_change'
+    ? 'The change returns'
+    : 'The policy returns';
+}

@@ -43,7 +43,7 @@ export function TaxDocumentRow({
       subtitle={
         isSubmitting
           ? t('tax.preparing')
-          : joinDetails(number, formatDate(issuedOn, 'd MMM yyyy'))
+          : joinDetails(number, formatDate(issuedOn, 'd\u00a0MMM\u00a0yyyy'))
       }
       trailing={<AmountOrStatus document={document} />}
       disabled={!isOnline}

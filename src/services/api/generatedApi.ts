@@ -2280,6 +2280,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Enquiries'],
       }),
+      acceptQuotation: build.mutation<
+        AcceptQuotationApiResponse,
+        AcceptQuotationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/quotations/${encodeURIComponent(String(queryArg.id))}/accept`,
+          method: 'POST',
+          body: queryArg.staffAcceptance,
+        }),
+        invalidatesTags: ['Enquiries', 'Bookings'],
+      }),
       withdrawQuotation: build.mutation<
         WithdrawQuotationApiResponse,
         WithdrawQuotationApiArg
@@ -3542,6 +3553,11 @@ export type ReviseQuotationApiResponse = /** status 200 Success */ Quotation;
 export type ReviseQuotationApiArg = {
   id: string;
   quotationRevision: QuotationRevision;
+};
+export type AcceptQuotationApiResponse = /** status 200 Success */ Quotation;
+export type AcceptQuotationApiArg = {
+  id: string;
+  staffAcceptance: StaffAcceptance;
 };
 export type WithdrawQuotationApiResponse = /** status 200 Success */ Quotation;
 export type WithdrawQuotationApiArg = {
@@ -5907,6 +5923,8 @@ export type TripReservations = {
   reservations: Reservation[];
   /** The coming nights that were sold and have no reservation. */
   proposedStays: ProposedStay[];
+  /** An operator with no saved driver is not asked for one. */
+  hasSavedDrivers: boolean;
   /** A few drivers without a trip on these days, while this trip has none. */
   freeDrivers: Driver[];
 };
@@ -6517,6 +6535,11 @@ export type QuotationRevision = {
   /** If another user has revised it since, the status is 409 and the code `edit_conflict`. */
   expectedRevision?: number;
 };
+export type StaffAcceptance = {
+  optionIndex: number;
+  /** If it was revised since, the status is 409 and the code `quotation_changed`. */
+  expectedRevision: number;
+};
 export type QuotationSummary = {
   id: string;
   /** The customer's private page. */
@@ -6669,6 +6692,7 @@ export const {
   useEditEnquiryMutation,
   useCreateQuotationMutation,
   useReviseQuotationMutation,
+  useAcceptQuotationMutation,
   useWithdrawQuotationMutation,
   useGetPageLinkMutation,
   useClaimBookingMutation,

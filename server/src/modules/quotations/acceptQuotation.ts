@@ -54,15 +54,21 @@ function buildParty(
   );
 }
 
-/** Returns the id of a new hold on the quoted prices, days and terms. */
-async function createQuotedHold(
+interface HoldRequest {
+  optionIndex: number;
+  travellers: Traveller[];
+  createdBy: string | null;
+}
+
+/** Returns the id of a new hold on the quoted prices, days and terms, and links it to the locked `quotation`. */
+export async function createQuotedHold(
   transaction: Transaction,
   quotation: QuotationRow,
-  acceptance: Acceptance,
+  { optionIndex, travellers, createdBy }: HoldRequest,
   now: Date,
 ): Promise<string> {
   const { content, startDate, userId, enquiryId } = quotation;
-  const option = content.options[acceptance.optionIndex];
+  const option = content.options[optionIndex];
   if (!option) throw new NotFoundError('notFound.quotation');
 
   // Staff chose the date, so the travellers' notice period does not apply.
@@ -77,7 +83,7 @@ async function createQuotedHold(
   if (userId)
     assertNoDeletionRequest(await getUserForUpdate(transaction, userId));
 
-  return createHold(transaction, departure, {
+  const bookingId = await createHold(transaction, departure, {
     ...pick(content, [
       'rateCard',
       'roomCount',
@@ -106,13 +112,19 @@ async function createQuotedHold(
       stays: option.stays,
     },
     userId,
-    travellers: buildParty(quotation, acceptance),
+    travellers,
     leadPhone: quotation.customerPhone,
     holdExpiresAt: limitHoldEnd(addMinutes(now, HOLD_MINUTES), startDate),
     source: 'quotation',
-    createdBy: userId,
+    createdBy,
     createdAt: now,
   });
+  await updateQuotationBooking(transaction, quotation.id, {
+    bookingId,
+    optionIndex,
+  });
+  await publishEnquiryChange(transaction, quotation);
+  return bookingId;
 }
 
 /** Returns the id of the option's hold, or undefined when the quotation cannot be accepted now. */
@@ -138,18 +150,16 @@ async function holdOption(
       : undefined;
   if (!(await isTripAvailable(transaction, quotation, now))) return undefined;
 
-  const holdId = await createQuotedHold(
+  return createQuotedHold(
     transaction,
     quotation,
-    acceptance,
+    {
+      optionIndex,
+      travellers: buildParty(quotation, acceptance),
+      createdBy: quotation.userId,
+    },
     now,
   );
-  await updateQuotationBooking(transaction, quotation.id, {
-    bookingId: holdId,
-    optionIndex,
-  });
-  await publishEnquiryChange(transaction, quotation);
-  return holdId;
 }
 
 /**

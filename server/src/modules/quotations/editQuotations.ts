@@ -88,10 +88,13 @@ async function recordQuotationSent(
   transaction: Transaction,
   { userId, now }: Actor,
   enquiry: Enquiry,
-  { content }: QuotationValues,
+  { content, validUntil }: QuotationValues,
 ): Promise<void> {
   const today = toIndiaDate(now);
   const hasFollowUp = (enquiry.followUpDate ?? today) > today;
+  const defaultFollowUpDate = addCalendarDays(today, DEFAULT_FOLLOW_UP_DAYS);
+  const followUpDate =
+    validUntil < defaultFollowUpDate ? validUntil : defaultFollowUpDate;
   await updateEnquiry(
     transaction,
     enquiry.id,
@@ -100,9 +103,7 @@ async function recordQuotationSent(
       status: enquiry.status === 'won' ? 'won' : 'quoted',
       lostReason: null,
       assigneeId: enquiry.assigneeId ?? userId,
-      followUpDate: hasFollowUp
-        ? enquiry.followUpDate
-        : addCalendarDays(today, DEFAULT_FOLLOW_UP_DAYS),
+      followUpDate: hasFollowUp ? enquiry.followUpDate : followUpDate,
     },
     now,
   );

@@ -5,6 +5,7 @@ import {
   createPageSchema,
   creationCursorSchema,
 } from '../../http/pagination.ts';
+import { acceptQuotationAsStaff } from './acceptQuotationAsStaff.ts';
 import {
   createQuotation,
   reviseQuotation,
@@ -24,6 +25,7 @@ import {
   quotationRevisionSchema,
   quotationSchema,
   quotationSummarySchema,
+  staffAcceptanceSchema,
 } from './schemas.ts';
 
 /** Thirty edited days of Devanagari text exceed the default limit. */
@@ -91,6 +93,19 @@ export const quotationRoutes: Route[] = [
     response: quotationSchema,
     handle: (context, { session, params, body }) =>
       reviseQuotation(context, session, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'acceptQuotation',
+    summary: 'Hold an option for a customer who pays staff directly',
+    method: 'post',
+    path: '/staff/quotations/:id/accept',
+    access: 'staff',
+    tags: ['Enquiries', 'Bookings'],
+    params: idParamsSchema,
+    body: staffAcceptanceSchema,
+    response: quotationSchema,
+    handle: (context, { session, params, body }) =>
+      acceptQuotationAsStaff(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'withdrawQuotation',

@@ -90,6 +90,21 @@ export const quotationRevisionSchema = quotationInputSchema
 
 export type QuotationRevision = z.output<typeof quotationRevisionSchema>;
 
+export const staffAcceptanceSchema = z
+  .object({
+    optionIndex: z
+      .int()
+      .min(0)
+      .max(MAX_OPTION_COUNT - 1),
+    expectedRevision: z.int().min(1).meta({
+      description:
+        'If it was revised since, the status is 409 and the code `quotation_changed`.',
+    }),
+  })
+  .meta({ id: 'StaffAcceptance' });
+
+export type StaffAcceptance = z.output<typeof staffAcceptanceSchema>;
+
 export const previewQuerySchema = z.object({
   ...staffQuoteRequestSchema.pick({
     departureId: true,

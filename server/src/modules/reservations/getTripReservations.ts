@@ -1,29 +1,17 @@
 import type { Context, Session } from '../../context.ts';
-import type { Database } from '../../database/query.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { listDrivers } from '../drivers/queries.ts';
-import type { Driver } from '../drivers/schemas.ts';
 import type { TripKey } from '../vouchers/queries.ts';
 import { matchSchedule } from './matchSchedule.ts';
 import { proposeStays } from './proposeStays.ts';
 import { listTripReservationRows } from './queries.ts';
 import type { Reservation, TripReservations } from './schemas.ts';
-import { getTripRow, listPartyRows, type TripRow } from './tripQueries.ts';
+import { getTripRow, listPartyRows } from './tripQueries.ts';
 
 const MAX_FREE_DRIVER_COUNT = 3;
 
 function hasDriver({ driver, status }: Reservation): boolean {
   return driver !== null && status !== 'cancelled';
-}
-
-async function listFreeDrivers(
-  database: Database,
-  trip: TripRow,
-): Promise<Driver[]> {
-  const drivers = await listDrivers(database, trip);
-  return drivers
-    .filter(({ isBusy }) => !isBusy)
-    .slice(0, MAX_FREE_DRIVER_COUNT);
 }
 
 /** The only response that holds a reservation's cost, which it leaves out unless `session.isManager`. */
@@ -57,6 +45,7 @@ export async function getTripReservations(
     ({ bookingId }) => !bookingId || bookingId === trip.bookingId,
   );
   const isOpen = !trip.isCancelled && trip.endDate >= today;
+  const drivers = await listDrivers(pool, trip);
   return {
     ...trip,
     parties: tripParties.map((party) => ({
@@ -69,9 +58,12 @@ export async function getTripReservations(
     proposedStays: isOpen
       ? proposeStays(trip, partyRows, allReservations, today)
       : [],
+    hasSavedDrivers: drivers.length > 0,
     freeDrivers:
       isOpen && !reservations.some(hasDriver)
-        ? await listFreeDrivers(pool, trip)
+        ? drivers
+            .filter(({ isBusy }) => !isBusy)
+            .slice(0, MAX_FREE_DRIVER_COUNT)
         : [],
   };
 }

@@ -138,6 +138,9 @@ export const tripReservationsSchema = z
     proposedStays: z.array(proposedStaySchema).meta({
       description: 'The coming nights that were sold and have no reservation.',
     }),
+    hasSavedDrivers: z.boolean().meta({
+      description: 'An operator with no saved driver is not asked for one.',
+    }),
     freeDrivers: z.array(driverSchema).meta({
       description:
         'A few drivers without a trip on these days, while this trip has none.',

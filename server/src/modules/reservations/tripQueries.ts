@@ -14,7 +14,11 @@ import type { Party, ReservedHotel, TripReservations } from './schemas.ts';
 
 export type TripRow = Omit<
   TripReservations,
-  'parties' | 'reservations' | 'proposedStays' | 'freeDrivers'
+  | 'parties'
+  | 'reservations'
+  | 'proposedStays'
+  | 'hasSavedDrivers'
+  | 'freeDrivers'
 >;
 
 export interface PartyRow extends Omit<Party, 'hasOwnDriver'> {

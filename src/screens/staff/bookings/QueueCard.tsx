@@ -77,7 +77,11 @@ export function QueueCard({
                 max={totalPaise}
               />
             </View>
-            <Text variant="captionStrong">{`${formatRupees(paidPaise)} of ${formatRupees(totalPaise)}`}</Text>
+            <Text variant="captionStrong">
+              {paidPaise > totalPaise
+                ? `${formatRupees(paidPaise - totalPaise)} to refund`
+                : `${formatRupees(paidPaise)} of ${formatRupees(totalPaise)}`}
+            </Text>
           </Row>
         )}
       </CardSummary>

@@ -61,6 +61,7 @@ export function StaffBookingScreen({
     id: bookingId,
   }).data?.advisories;
   const reservations = useTripReservations({ bookingId });
+  const hasReservations = Boolean(reservations.data?.reservations.length);
   const taxQuery = useTaxQuery(bookingId);
   const isNarrow = useIsNarrow();
   const [openSheet, setOpenSheet] = useState<SheetName>();
@@ -200,7 +201,7 @@ export function StaffBookingScreen({
               onCancel={() => setOpenSheet('cancellation')}
             />
             <StatementSection booking={booking} />
-            <MarginSection bookingId={bookingId} />
+            {hasReservations && <MarginSection bookingId={bookingId} />}
             <StaffTaxSection booking={booking} query={taxQuery} />
             <ActivitySection query={activity} />
           </ScrollBody>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/content/Text';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -19,8 +19,18 @@ export function SectionTabs<Label extends string>({
   onSelect,
 }: SectionTabsProps<Label>): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** Scrolls to the nearer end, so that the selected tab is not clipped. */
+  function selectTab(label: Label, index: number): void {
+    if (index < labels.length / 2) scrollRef.current?.scrollTo({ x: 0 });
+    else scrollRef.current?.scrollToEnd();
+    onSelect(label);
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}
@@ -28,14 +38,14 @@ export function SectionTabs<Label extends string>({
       style={styles.track}
       contentContainerStyle={styles.tabs}
     >
-      {labels.map((label) => {
+      {labels.map((label, index) => {
         const isSelected = label === selectedLabel;
         return (
           <Touchable
             key={label}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onSelect(label)}
+            onPress={() => selectTab(label, index)}
             style={styles.target}
           >
             <View style={[styles.tab, isSelected && styles.selected]}>

@@ -17,6 +17,10 @@ const SOURCE_LABELS: Record<Enquiry['source'], string> = {
 export function RequestCard({ enquiry }: { enquiry: Enquiry }): ReactNode {
   const { packageTitle, startDate, children, message, source, createdAt } =
     enquiry;
+  // Above a quotation, "No package chosen" would contradict it.
+  const showsTrip =
+    Boolean(packageTitle ?? startDate ?? describeEnquiryParty(enquiry)) ||
+    !enquiry.latestQuotation;
   const ages = children.map(({ age }) => age).join(', ');
   return (
     <Card>
@@ -26,16 +30,20 @@ export function RequestCard({ enquiry }: { enquiry: Enquiry }): ReactNode {
           {joinDetails(SOURCE_LABELS[source], formatInstant(createdAt))}
         </Text>
       </Row>
-      <Column gap={2}>
-        <Text variant="subheading">{packageTitle ?? 'No package chosen'}</Text>
-        <Text color="textSecondary">
-          {joinDetails(
-            startDate ? formatDate(startDate) : 'No date yet',
-            describeEnquiryParty(enquiry),
-            ages && `aged ${ages}`,
-          )}
-        </Text>
-      </Column>
+      {showsTrip && (
+        <Column gap={2}>
+          <Text variant="subheading">
+            {packageTitle ?? 'No package chosen'}
+          </Text>
+          <Text color="textSecondary">
+            {joinDetails(
+              startDate ? formatDate(startDate) : 'No date yet',
+              describeEnquiryParty(enquiry),
+              ages && `aged ${ages}`,
+            )}
+          </Text>
+        </Column>
+      )}
       {message !== '' && (
         <Text selectable variant="bodyLarge">{`“${message}”`}</Text>
       )}

@@ -60,7 +60,7 @@ function HotelEditor({
       header={
         <Header
           title={stored ? 'Edit hotel' : 'New hotel'}
-          subtitle="Shared by every package that uses it"
+          subtitle="Shared by its packages"
           onBack={onBack}
         />
       }

@@ -122,7 +122,9 @@ function describeQuote({
 }: RetainedQuery<Quote>): string {
   if (failure && !isFetching) return failure.message;
   if (!data || isStale) return 'Checking the price…';
-  return `${formatRupees(data.totalPaise)} in all, ${formatRupees(data.advancePaise)} now`;
+  const total = formatRupees(data.totalPaise);
+  if (data.advancePaise === data.totalPaise) return `${total}, all due now`;
+  return `${total} in all, ${formatRupees(data.advancePaise)} now`;
 }
 
 function PriceFooter({

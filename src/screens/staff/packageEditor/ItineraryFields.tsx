@@ -19,15 +19,19 @@ function validateDay(day: DayValues | undefined): true | string {
   return !isStarted || !isBlank(day?.text ?? '') || 'Describe this day.';
 }
 
-export function ItineraryFields({ control }: PackageFieldsProps): ReactNode {
+export function ItineraryFields({
+  control,
+  stored,
+}: PackageFieldsProps): ReactNode {
   const dayCount = useWatch({ control, name: 'days' });
   const { fields, swap } = useFieldArray({ control, name: 'itinerary' });
   return (
     <>
       <Text color="textSecondary">
         Say what happens on each day. Travellers see only the days that you
-        describe. Mark every day that visits a destination, and its closure
-        affects only those days.
+        describe.
+        {stored &&
+          ' Mark every day that visits a destination, and its closure affects only those days.'}
       </Text>
       {fields.slice(0, dayCount).map(({ id }, index) => {
         const dayNumber = index + 1;
@@ -75,7 +79,7 @@ export function ItineraryFields({ control }: PackageFieldsProps): ReactNode {
                   validateDay(itinerary[index]),
               }}
             />
-            <DayDestinationsField control={control} index={index} />
+            {stored && <DayDestinationsField control={control} index={index} />}
             <DayImageField control={control} index={index} />
           </Card>
         );

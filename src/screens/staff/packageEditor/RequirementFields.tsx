@@ -32,7 +32,10 @@ function validateAgeOrder(
   return !isReversed || "The oldest age can't be below the youngest.";
 }
 
-export function RequirementFields({ control }: PackageFieldsProps): ReactNode {
+export function RequirementFields({
+  control,
+  stored,
+}: PackageFieldsProps): ReactNode {
   return (
     <>
       <Section title="Who can go">
@@ -72,8 +75,9 @@ export function RequirementFields({ control }: PackageFieldsProps): ReactNode {
       </Section>
       <Section title="Get-ready checklist">
         <Text color="textSecondary">
-          Travellers tick these off after they book. A spelling correction keeps
-          their ticks, and a reworded item starts unticked.
+          Travellers tick these off after they book.
+          {stored?.hasBookings &&
+            ' A spelling correction keeps their ticks, and a reworded item starts unticked.'}
         </Text>
         <PackageListField
           control={control}

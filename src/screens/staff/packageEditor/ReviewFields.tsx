@@ -31,7 +31,7 @@ function listMissingParts({
   destinationIds,
 }: PackageInput): string[] {
   const itemsByPartName = {
-    images: images,
+    photos: images,
     'an itinerary': itinerary,
     inclusions,
     destinations: destinationIds,

@@ -20,6 +20,7 @@ import { radii } from '../../../theme/metrics';
 import { formatDateRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { MessageActions } from '../bookings/MessageActions';
+import { AcceptQuotationSheet } from './AcceptQuotationSheet';
 import {
   buildQuotationMessage,
   describeStatus,
@@ -40,7 +41,7 @@ export function StaffQuotationCard({
   const { id, status, options, bookingId, bookedOptionIndex } = quotation;
   const { openWebPage } = useExternalLinks();
   const [withdraw] = useWithdrawQuotationMutation();
-  const [openSheet, setOpenSheet] = useState<'send' | 'withdraw'>();
+  const [openSheet, setOpenSheet] = useState<'send' | 'accept' | 'withdraw'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const isOpen = status === 'open';
 
@@ -96,6 +97,14 @@ export function StaffQuotationCard({
           />
         </Row>
       )}
+      {isOpen && (
+        <Button
+          compact
+          needsNetwork
+          label="Book it for them"
+          onPress={() => setOpenSheet('accept')}
+        />
+      )}
       <Row wrap justify="space-between">
         <TextButton
           icon="open-outline"
@@ -117,6 +126,13 @@ export function StaffQuotationCard({
             message={buildQuotationMessage(quotation)}
           />
         </Sheet>
+      )}
+      {openSheet === 'accept' && (
+        <AcceptQuotationSheet
+          quotation={quotation}
+          onHeld={onOpenBooking}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'withdraw' && (
         <ConfirmSheet

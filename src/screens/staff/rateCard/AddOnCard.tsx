@@ -12,7 +12,7 @@ import { rupeeField } from '../../../components/forms/fieldPresets';
 import { FormChipField } from '../../../components/forms/FormChipField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Card } from '../../../components/layout/Card';
-import { Row } from '../../../components/layout/Flex';
+import { Column, Row } from '../../../components/layout/Flex';
 import {
   ChipOptions,
   type ChipOption,
@@ -99,11 +99,14 @@ export function AddOnCard({
         options={UNIT_OPTIONS}
       />
       {tiers.length > 1 && (
-        <ChipOptions
-          options={TIER_PRICE_OPTIONS}
-          selectedValue={hasTierPrices}
-          onChange={changePriceMode}
-        />
+        <Column gap={6}>
+          <Text color="textSecondary">Across the tiers</Text>
+          <ChipOptions
+            options={TIER_PRICE_OPTIONS}
+            selectedValue={hasTierPrices}
+            onChange={changePriceMode}
+          />
+        </Column>
       )}
       {!hasTierPrices && (
         <FormTextField

@@ -9,7 +9,10 @@ import { Text } from '../../../components/content/Text';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Flex';
 import { CardSummary } from '../../../components/operations/CardSummary';
-import { getStaffRefundBadge } from '../../../components/operations/refundState';
+import {
+  getRefundBasisLabel,
+  getStaffRefundBadge,
+} from '../../../components/operations/refundState';
 import type {
   RefundAllocation,
   RefundQueueItem,
@@ -65,7 +68,7 @@ export function RefundQueueCard({
         {!isGoodwill &&
           (isRequested || refund.policyAmountPaise !== refund.amountPaise) && (
             <AmountRow
-              label="The policy returns"
+              label={getRefundBasisLabel(refund)}
               amountPaise={refund.policyAmountPaise}
             />
           )}

@@ -8,6 +8,7 @@ import { rupeeField } from '../../../components/forms/fieldPresets';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Sheet } from '../../../components/layout/Sheet';
 import { reasonField } from '../../../components/operations/reasonField';
+import { getRefundBasisLabel } from '../../../components/operations/refundState';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
 import { useToast } from '../../../hooks/device/useToast';
 import {
@@ -46,7 +47,7 @@ export function ApproveRefundSheet({
 }
 
 function describePolicyAmount({ refund, paidPaise }: RefundQueueItem): string {
-  const policyText = `The policy returns ${formatRupees(refund.policyAmountPaise)} of the ${formatRupees(paidPaise)} paid`;
+  const policyText = `${getRefundBasisLabel(refund)} ${formatRupees(refund.policyAmountPaise)} of the ${formatRupees(paidPaise)} paid`;
   return refund.rewardDeductionPaise > 0
     ? `${policyText}, less ${formatRupees(refund.rewardDeductionPaise)} of rewards already spent.`
     : `${policyText}.`;

@@ -27,7 +27,7 @@ export function MissingDriverRow({
         icon="car-outline"
         title="No driver"
         titleColor="error"
-        subtitle={hasFreeDrivers ? 'Free on these days' : undefined}
+        subtitle={hasFreeDrivers ? 'These drivers are free' : undefined}
         trailing={
           <TextButton
             label={hasFreeDrivers ? 'See all' : 'Assign'}

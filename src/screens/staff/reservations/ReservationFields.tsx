@@ -36,6 +36,7 @@ export function ScheduleFields({
         control={control}
         name="status"
         label="Status"
+        hint="It shows on the trip pass once it is confirmed."
         options={STATUS_OPTIONS}
       />
       <FormDateField

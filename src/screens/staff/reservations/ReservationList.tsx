@@ -33,7 +33,7 @@ function needsDriver(trip: TripReservations): boolean {
   const hasDriver = trip.reservations.some(
     ({ driver, status }) => driver && status !== 'cancelled',
   );
-  if (hasDriver) return false;
+  if (hasDriver || !trip.hasSavedDrivers) return false;
   if (trip.bookingId) return !trip.isGroup;
   return trip.isGroup && trip.parties.some((party) => !party.hasOwnDriver);
 }
