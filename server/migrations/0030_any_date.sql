@@ -23,3 +23,6 @@ ALTER TABLE waitlist_entries
   ADD CONSTRAINT waitlist_entries_target_key
     UNIQUE NULLS NOT DISTINCT (user_id, departure_id, package_id, start_date);
 CREATE INDEX ON waitlist_entries (package_id);
+
+-- Lets the search for a category's cheapest bookable package stop at the first match.
+CREATE INDEX ON packages (category, price_per_person_paise) WHERE active;

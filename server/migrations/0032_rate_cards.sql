@@ -73,3 +73,8 @@ ALTER TABLE booking_terms
   ALTER priced_start_date SET NOT NULL,
   ALTER tier_id SET NOT NULL,
   ALTER room_count SET NOT NULL;
+
+-- These find what uses a hotel or a destination, before it is deleted.
+CREATE INDEX ON packages USING gin (tiers jsonb_path_ops) WITH (fastupdate = off);
+CREATE INDEX ON booking_terms USING gin (stays jsonb_path_ops) WITH (fastupdate = off);
+CREATE INDEX ON booking_terms USING gin (destination_ids) WITH (fastupdate = off);

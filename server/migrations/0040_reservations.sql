@@ -57,7 +57,9 @@ CREATE TABLE reservations (
       AND start_date IS NOT NULL AND end_date >= start_date
   END)
 );
-CREATE INDEX ON reservations (booking_id) WHERE booking_id IS NOT NULL;
+-- Lets a trip's nights and days be checked without reading the wide rows.
+CREATE INDEX ON reservations (booking_id) INCLUDE (kind, status, start_date, end_date, driver_id)
+  WHERE booking_id IS NOT NULL;
 CREATE INDEX ON reservations (departure_id) WHERE departure_id IS NOT NULL;
 CREATE INDEX ON reservations (hotel_id) WHERE hotel_id IS NOT NULL;
 CREATE INDEX ON reservations (driver_id, end_date) WHERE driver_id IS NOT NULL;

@@ -213,7 +213,7 @@ test('a category without open dates shows no price', async () => {
   const category = {
     category: 'yatra',
     packageCount: 1,
-    bookableCount: 0,
+    isBookable: false,
     fromPricePaise: 6_999_00,
   };
 

@@ -34,7 +34,7 @@ async function launchOnline(routes = {}) {
         {
           category: 'honeymoon',
           packageCount: 1,
-          bookableCount: 1,
+          isBookable: true,
           fromPricePaise: 9_999_00,
         },
       ]),

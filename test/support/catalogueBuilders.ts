@@ -93,7 +93,7 @@ export function buildCatalogueRoutes(overrides = {}) {
       {
         category: 'honeymoon',
         packageCount: 1,
-        bookableCount: 1,
+        isBookable: true,
         fromPricePaise: 12_999_00,
       },
     ]),

@@ -209,7 +209,7 @@ describe('search', () => {
     await createTestPackage(server, { pricePerPersonPaise: 5_000_00 });
 
     expect(await fetchItems(server.guest, '/categories')).toMatchObject([
-      { bookableCount: 1, fromPricePaise: 12_999_00 },
+      { isBookable: true, fromPricePaise: 12_999_00 },
     ]);
   });
 });

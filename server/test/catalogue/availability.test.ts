@@ -43,6 +43,43 @@ test('a package whose every date is under a closure is closed', async () => {
   expect(match.budget.availability).toBe('closed');
 });
 
+test.each([
+  ['2027-07-25', 'closed'],
+  ['2027-07-26', 'bookable'],
+])(
+  'under a closure until 25 July, a package that departs on %s is %s',
+  async (startDate, expectedAvailability) => {
+    const server = await startTestServer();
+    await createPricedPackage(server, 10_000_00, { startDate });
+    await createTestAdvisory(await server.signInStaff(), {
+      endDate: '2027-07-25',
+    });
+
+    const [match] = await fetchItems(server.guest, BUDGET_PATH);
+
+    expect(match.budget.availability).toBe(expectedAvailability);
+  },
+);
+
+test('a package is bookable when only its earlier departure has seats', async () => {
+  const server = await startTestServer();
+  const { id: packageId } = await createTestPackage(server);
+  await createTestDeparture(server, {
+    packageId,
+    startDate: '2027-07-20',
+    seatsTotal: 4,
+  });
+  await createTestDeparture(server, {
+    packageId,
+    startDate: '2027-08-20',
+    seatsTotal: 3,
+  });
+
+  const [match] = await fetchItems(server.guest, BUDGET_PATH);
+
+  expect(match.budget.availability).toBe('bookable');
+});
+
 test('a budget lists the bookable packages first, each group by price', async () => {
   const server = await startTestServer();
   await createPricedPackage(server, 6_000_00);
@@ -69,6 +106,6 @@ test("a dateless package does not set its category's price", async () => {
   await createPricedPackage(server, 9_000_00, {});
 
   expect(await fetchItems(server.guest, '/categories')).toMatchObject([
-    { packageCount: 2, bookableCount: 1, fromPricePaise: 9_000_00 },
+    { packageCount: 2, isBookable: true, fromPricePaise: 9_000_00 },
   ]);
 });

@@ -88,13 +88,13 @@ test('a category without dates starts at the lowest list price of its active pac
     {
       category: 'honeymoon',
       packageCount: 2,
-      bookableCount: 0,
+      isBookable: false,
       fromPricePaise: 12_999_00,
     },
     {
       category: 'yatra',
       packageCount: 1,
-      bookableCount: 0,
+      isBookable: false,
       fromPricePaise: 6_999_00,
     },
   ]);

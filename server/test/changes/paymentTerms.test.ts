@@ -150,6 +150,23 @@ test('from the start date on, the balance can be deferred past it', async () => 
   });
 });
 
+test('a trip whose balance is deferred past today is still to start', async () => {
+  const { server, traveller, booking } = await setUpTerms();
+  await payTestBooking(traveller, booking);
+  await server.advanceClockTo('2027-07-21T04:30:00Z');
+  const staff = await server.signInStaff();
+
+  await readBody(
+    staff.patch(`/staff/bookings/${booking.id}/terms`, {
+      balanceDueDate: '2027-07-25',
+    }),
+  );
+
+  expect(
+    await fetchItems(staff, '/staff/bookings?filter=to_start'),
+  ).toMatchObject([{ id: booking.id }]);
+});
+
 test('a paid advance cannot rise above what is paid', async () => {
   const { editTerms } = await setUpPaidTerms();
 

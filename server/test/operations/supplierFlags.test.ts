@@ -6,6 +6,7 @@ import {
   setUpReservedTrip,
   setUpSuppliers,
 } from '../support/daySheet.ts';
+import { setUpStay } from '../support/rateCards.ts';
 import { createTestReservations } from '../support/reservations.ts';
 import { fetchItems, readBody } from '../support/serverClient.ts';
 import {
@@ -141,6 +142,23 @@ test('Today counts a trip whose driver and stay end before its last day', async 
     noDriverCount: 1,
     unconfirmedStayCount: 1,
   });
+});
+
+test('Today needs no stay for the nights that the sold tier leaves out', async () => {
+  const { server, staff, traveller, departure, hotel } = await setUpStay();
+  const target = await createAlternativeDeparture(server, departure, {
+    startDate: '2027-03-02',
+  });
+  const booking = await createPaidBooking(traveller, target);
+
+  await createTestReservations(staff, booking, {
+    hotelId: hotel.id,
+    endDate: '2027-03-05',
+    status: 'confirmed',
+  });
+
+  expect(booking.endDate).toBe('2027-03-07');
+  expect((await fetchToday(staff)).unconfirmedStayCount).toBe(0);
 });
 
 test('a group departure without a driver is listed once', async () => {

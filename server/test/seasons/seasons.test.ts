@@ -14,7 +14,7 @@ import {
   createTestSeason,
   setUpRateCard,
 } from '../support/rateCards.ts';
-import { readBody } from '../support/serverClient.ts';
+import { fetchItems, readBody } from '../support/serverClient.ts';
 
 const DAY_SECONDS = 86_400;
 
@@ -203,4 +203,30 @@ test('an ended season is listed last, and leaves the package', async () => {
     'Almond blossom',
   ]);
   expect((await fetchPackage(server, travelPackage)).seasons).toHaveLength(2);
+});
+
+test('the list counts the packages of a season, and marks the requested one', async () => {
+  const { server, staff, travelPackage, postSeason } = await setUpSeason();
+  const otherPackages = [
+    await createTestPackage(server),
+    await createTestPackage(server),
+  ];
+  await readBody(
+    postSeason({
+      name: 'Tulips',
+      startDate: '2027-04-01',
+      endDate: '2027-04-20',
+      packageIds: otherPackages.map(({ id }) => id),
+    }),
+  );
+
+  const seasons = await fetchItems(
+    staff,
+    `/staff/seasons?packageId=${travelPackage.id}`,
+  );
+
+  expect(seasons).toMatchObject([
+    { name: 'Tulips', packageCount: 2, hasPackage: false },
+    { name: 'New Year', packageCount: 1, hasPackage: true },
+  ]);
 });

@@ -142,7 +142,7 @@ function NoMatches({
     return <EmptyCatalogue onOpenMap={onOpenMap} />;
 
   const fromPrices = (categories.data?.items ?? [])
-    .filter(({ bookableCount }) => bookableCount !== 0)
+    .filter(({ isBookable }) => isBookable)
     .map(({ fromPricePaise }) => fromPricePaise);
   const message =
     fromPrices.length > 0

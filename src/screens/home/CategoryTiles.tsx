@@ -34,15 +34,15 @@ export function CategoryTiles({
 }: CategoryTilesProps): ReactNode {
   return (
     <Row wrap gap={12}>
-      {categories.map(({ category, bookableCount, fromPricePaise }) => (
+      {categories.map(({ category, isBookable, fromPricePaise }) => (
         <View key={category} style={styles.tile}>
           <ImageTile
             source={IMAGES[category]}
             title={getCategoryLabel(category)}
             subtitle={
-              bookableCount === 0
-                ? t('catalogue.noOpenDates')
-                : t('home.fromPrice', { amount: formatRupees(fromPricePaise) })
+              isBookable
+                ? t('home.fromPrice', { amount: formatRupees(fromPricePaise) })
+                : t('catalogue.noOpenDates')
             }
             minHeight={CATEGORY_TILE_HEIGHT}
             onPress={() => onSelect(category)}

@@ -988,7 +988,12 @@ const injectedRtkApi = api
         invalidatesTags: ['Hotels'],
       }),
       listSeasons: build.query<ListSeasonsApiResponse, ListSeasonsApiArg>({
-        query: () => ({ url: `/staff/seasons` }),
+        query: (queryArg) => ({
+          url: `/staff/seasons`,
+          params: {
+            packageId: queryArg.packageId,
+          },
+        }),
         providesTags: ['Packages'],
       }),
       createSeason: build.mutation<CreateSeasonApiResponse, CreateSeasonApiArg>(
@@ -2884,10 +2889,12 @@ export type DeleteHotelApiArg = {
   id: string;
 };
 export type ListSeasonsApiResponse = /** status 200 Success */ {
-  items: Season[];
+  items: SeasonSummary[];
   nextCursor: string | null;
 };
-export type ListSeasonsApiArg = void;
+export type ListSeasonsApiArg = {
+  packageId?: string;
+};
 export type CreateSeasonApiResponse = /** status 201 Success */ Season;
 export type CreateSeasonApiArg = {
   'Idempotency-Key'?: string;
@@ -3935,8 +3942,8 @@ export type TravelPackage = {
 export type CategorySummary = {
   category: Category;
   packageCount: number;
-  /** The packages with a free seat on sale. */
-  bookableCount: number;
+  /** A package has a free seat on sale. */
+  isBookable: boolean;
   /** The lowest list price of the bookable packages, or of all when there is none. */
   fromPricePaise: number;
 };
@@ -5014,6 +5021,16 @@ export type HotelChanges = {
   expected?: {
     [key: string]: unknown;
   };
+};
+export type SeasonSummary = {
+  id: string;
+  name: string;
+  startDate: string;
+  endDate: string;
+  surchargePercent: number;
+  packageCount: number;
+  /** Whether it applies to the request's `packageId`. */
+  hasPackage: boolean;
 };
 export type Season = {
   id: string;

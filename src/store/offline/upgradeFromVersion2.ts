@@ -81,12 +81,10 @@ const UPGRADES: Record<string, (data: never) => unknown> = {
     ...buildPlainRateCard(travelPackage),
     ...upgradeSummary(travelPackage),
   }),
-  listCategories: (page: {
-    items: Omit<CategorySummary, 'bookableCount'>[];
-  }) => ({
+  listCategories: (page: { items: Omit<CategorySummary, 'isBookable'>[] }) => ({
     ...page,
     items: page.items.map((summary) => ({
-      bookableCount: summary.packageCount,
+      isBookable: true,
       ...summary,
     })),
   }),

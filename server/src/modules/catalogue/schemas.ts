@@ -22,9 +22,9 @@ export const categorySummarySchema = z
   .object({
     category: categorySchema,
     packageCount: z.int(),
-    bookableCount: z
-      .int()
-      .meta({ description: 'The packages with a free seat on sale.' }),
+    isBookable: z
+      .boolean()
+      .meta({ description: 'A package has a free seat on sale.' }),
     fromPricePaise: z.int().meta({
       description:
         'The lowest list price of the bookable packages, or of all when there is none.',

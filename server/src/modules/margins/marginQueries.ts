@@ -8,10 +8,7 @@ import {
   type Sql,
 } from '../../database/query.ts';
 import type { DateRange } from '../../http/inputSchemas.ts';
-import {
-  buildHasUnreservedNight,
-  isTripReservation,
-} from '../reservations/coverage.ts';
+import { buildNeedsStay, tripReservations } from '../reservations/coverage.ts';
 import { supplierName, supplierTables, owedPaise } from './balanceQueries.ts';
 import type {
   BookingMargin,
@@ -47,9 +44,9 @@ const hasMissingCosts = sql`(
     (
       SELECT count(*) FILTER (WHERE cost_paise IS NULL) > 0
         OR count(*) FILTER (WHERE kind = 'transport') = 0
-      FROM reservations WHERE ${isTripReservation}
+      FROM ${tripReservations}
     )
-    OR ${buildHasUnreservedNight(sql`departures.start_date`)}
+    OR ${buildNeedsStay(sql`departures.start_date`)}
   )
 )`;
 

@@ -9,25 +9,21 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { CalendarDate } from '../../utils/calendarDates.ts';
-import type { Season, SeasonInput } from './schemas.ts';
-
-const seasonQuery = sql`
-  SELECT seasons.id, name, start_date, end_date, surcharge_percent,
-    coalesce(package_ids, '{}') AS package_ids, coalesce(package_titles, '{}') AS package_titles
-  FROM seasons, LATERAL (
-    SELECT array_agg(id ORDER BY id) AS package_ids, array_agg(title ORDER BY id) AS package_titles
-    FROM package_seasons JOIN packages ON packages.id = package_id
-    WHERE season_id = seasons.id
-  ) AS members`;
+import type { Season, SeasonInput, SeasonSummary } from './schemas.ts';
 
 export function listSeasonRows(
   database: Database,
+  packageId: string | undefined,
   today: CalendarDate,
-): Promise<Season[]> {
+): Promise<SeasonSummary[]> {
   return queryRows(
     database,
-    sql`${seasonQuery}
-      ORDER BY CASE WHEN end_date >= ${today} THEN start_date END, end_date DESC, seasons.id`,
+    sql`
+      SELECT id, name, start_date, end_date, surcharge_percent,
+        (SELECT count(*) FROM package_seasons WHERE season_id = seasons.id) AS package_count,
+        id IN (SELECT season_id FROM package_seasons WHERE package_id = ${packageId}) AS has_package
+      FROM seasons
+      ORDER BY CASE WHEN end_date >= ${today} THEN start_date END, end_date DESC, id`,
   );
 }
 
@@ -37,7 +33,15 @@ export function findSeason(
 ): Promise<Season | undefined> {
   return queryOptionalRow(
     database,
-    sql`${seasonQuery} WHERE seasons.id = ${seasonId}`,
+    sql`
+      SELECT id, name, start_date, end_date, surcharge_percent,
+        coalesce(package_ids, '{}') AS package_ids, coalesce(package_titles, '{}') AS package_titles
+      FROM seasons, LATERAL (
+        SELECT array_agg(id ORDER BY id) AS package_ids, array_agg(title ORDER BY id) AS package_titles
+        FROM package_seasons JOIN packages ON packages.id = package_id
+        WHERE season_id = seasons.id
+      ) AS members
+      WHERE id = ${seasonId}`,
   );
 }
 

@@ -2,10 +2,13 @@ import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { toIndiaDate } from '../../utils/calendarDates.ts';
 import { findSeason, listSeasonRows } from './queries.ts';
-import type { Season } from './schemas.ts';
+import type { Season, SeasonSummary } from './schemas.ts';
 
-export function listSeasons({ pool, clock }: Context): Promise<Season[]> {
-  return listSeasonRows(pool, toIndiaDate(clock.now()));
+export function listSeasons(
+  { pool, clock }: Context,
+  packageId?: string,
+): Promise<SeasonSummary[]> {
+  return listSeasonRows(pool, packageId, toIndiaDate(clock.now()));
 }
 
 export async function getSeason(

@@ -6,7 +6,9 @@ import { getSeason, listSeasons } from './readSeasons.ts';
 import {
   seasonChangesSchema,
   seasonInputSchema,
+  seasonListRequestSchema,
   seasonSchema,
+  seasonSummarySchema,
 } from './schemas.ts';
 
 export const seasonRoutes: Route[] = [
@@ -17,8 +19,10 @@ export const seasonRoutes: Route[] = [
     path: '/staff/seasons',
     access: 'staff',
     tags: ['Packages'],
-    response: createPageSchema(seasonSchema),
-    handle: async (context) => toSinglePage(await listSeasons(context)),
+    query: seasonListRequestSchema,
+    response: createPageSchema(seasonSummarySchema),
+    handle: async (context, { query }) =>
+      toSinglePage(await listSeasons(context, query.packageId)),
   }),
   defineRoute({
     operationId: 'createSeason',

@@ -49,3 +49,20 @@ export const seasonSchema = z
   .meta({ id: 'Season' });
 
 export type Season = z.output<typeof seasonSchema>;
+
+export const seasonListRequestSchema = z.object({
+  packageId: z.uuid().optional(),
+});
+
+export const seasonSummarySchema = z
+  .object({
+    id: z.string(),
+    ...packageSeasonSchema.shape,
+    packageCount: z.int(),
+    hasPackage: z.boolean().meta({
+      description: "Whether it applies to the request's `packageId`.",
+    }),
+  })
+  .meta({ id: 'SeasonSummary' });
+
+export type SeasonSummary = z.output<typeof seasonSummarySchema>;

@@ -13,7 +13,7 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Section } from '../../../components/layout/Section';
 import { useQuery } from '../../../hooks/queries/useQuery';
 import type { ScreenProps } from '../../../routes/screenProps';
-import { api, type Season } from '../../../services/api/generatedApi';
+import { api, type SeasonSummary } from '../../../services/api/generatedApi';
 import { formatDateRange } from '../../../utils/dates';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useToday } from '../../../hooks/device/useServerTime';
@@ -26,10 +26,10 @@ export function PackageSeasonsScreen({
   const travelPackage = useQuery(api.endpoints.getEditablePackage, {
     id: packageId,
   }).data;
-  const query = useQuery(api.endpoints.listSeasons, undefined);
+  const query = useQuery(api.endpoints.listSeasons, { packageId });
   const [ownSeasons, otherSeasons] = partition(
     query.data?.items ?? [],
-    ({ packageIds }) => packageIds.includes(packageId),
+    ({ hasPackage }) => hasPackage,
   );
   const openSeason = (seasonId: string): void =>
     navigation.navigate('SeasonEditor', { seasonId });
@@ -87,21 +87,21 @@ function SeasonRows({
   seasons,
   onOpen,
 }: {
-  seasons: Season[];
+  seasons: SeasonSummary[];
   onOpen: (seasonId: string) => void;
 }): ReactNode {
   const today = useToday();
   return (
     <RowGroup>
       {seasons.map(
-        ({ id, name, startDate, endDate, surchargePercent, packageIds }) => (
+        ({ id, name, startDate, endDate, surchargePercent, packageCount }) => (
           <ListRow
             key={id}
             canStack
             title={name}
             subtitle={joinDetails(
               formatDateRange(startDate, endDate),
-              formatCount(packageIds.length, 'package'),
+              formatCount(packageCount, 'package'),
             )}
             trailing={
               endDate < today ? (

@@ -1,6 +1,5 @@
 import {
   buildLimit,
-  empty,
   join,
   queryRows,
   sql,
@@ -25,6 +24,23 @@ import {
   type QueueRequest,
 } from '../staffSchemas.ts';
 
+/**
+ * A balance is due by the start date, unless staff deferred it, which stores 0 in
+ * `agreed_due_days`. So the inner query, which matches bookings_awaiting_start_idx, drops
+ * most later trips, and OFFSET 0 reads a departure only for the rest.
+ */
+function buildStartableBookingIds(today: CalendarDate): Sql {
+  return sql`
+    SELECT id FROM (
+      SELECT id, departure_id FROM bookings
+      WHERE (status IN ('advance_paid', 'fully_paid', 'confirmed')
+          OR (status = 'pending_payment' AND ${hasOpenBalance}))
+        AND CASE WHEN agreed_due_days = 0 THEN '-infinity' ELSE balance_due_date END <= ${today}
+      OFFSET 0
+    ) AS candidates
+    WHERE (SELECT start_date FROM departures WHERE id = departure_id) <= ${today}`;
+}
+
 export function buildFilterCondition(
   filter: BookingFilter,
   today: CalendarDate,
@@ -34,12 +50,7 @@ export function buildFilterCondition(
     overdue: sql`
       ${hasOpenBalance} AND bookings.balance_due_date <= ${today}
       AND NOT ${isAwaitingClosureChoice}`,
-    to_start: sql`
-      (bookings.status IN ('advance_paid', 'fully_paid', 'confirmed')
-        OR (bookings.status = 'pending_payment' AND ${hasOpenBalance}))
-      AND NOT EXISTS (
-        SELECT FROM departures WHERE id = bookings.departure_id AND start_date > ${today}
-      )`,
+    to_start: sql`bookings.id = ANY (ARRAY(${buildStartableBookingIds(today)}))`,
     to_complete: sql`
       bookings.status = 'on_trip' AND (SELECT ${endDate} FROM departures WHERE id = bookings.departure_id) <= ${today}`,
     to_confirm: sql`bookings.status IN ('advance_paid', 'fully_paid')`,
@@ -97,12 +108,11 @@ export function countQueueBookings(
         sql`NOT MATERIALIZED (${selectMatches})`,
         sql`match_count > ${maxCount}`,
       ];
-  // With a LIMIT, `to_start` looks up the departure of every upcoming booking in turn.
   const countRows = bookingFilterSchema.options.map(
     (filter) => sql`(${filter}, (
       SELECT count(*) FROM (
         SELECT FROM matches AS bookings WHERE ${buildFilterCondition(filter, today)}
-        ${filter === 'to_start' ? empty : buildLimit(maxCount + 1)}
+        ${buildLimit(maxCount + 1)}
       ) AS counted
     ))`,
   );

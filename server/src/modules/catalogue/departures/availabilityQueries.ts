@@ -14,13 +14,26 @@ import {
 } from '../../../utils/calendarDates.ts';
 import type { Day, PackageAvailability } from './availabilitySchemas.ts';
 
+/** Joins the availability of `packages` as `offer`, which is null without one. */
+export const offerJoin = sql`
+  LEFT JOIN package_availabilities AS offer ON offer.package_id = packages.id`;
+
+/** The PackageAvailability of `offer`, or null. */
+export const offerAvailability = sql`
+  CASE WHEN offer.package_id IS NOT NULL THEN json_build_object(
+    'startDate', offer.start_date, 'endDate', offer.end_date,
+    'noticeDays', offer.notice_days, 'maxBookingsPerDay', offer.max_bookings_per_day
+  ) END`;
+
 /** The PackageAvailability of the row of `packages`, or null. */
 export const packageAvailability = sql`(
-  SELECT json_build_object(
-    'startDate', start_date, 'endDate', end_date,
-    'noticeDays', notice_days, 'maxBookingsPerDay', max_bookings_per_day
-  )
-  FROM package_availabilities WHERE package_id = packages.id
+  SELECT ${offerAvailability} FROM package_availabilities AS offer
+  WHERE offer.package_id = packages.id
+)`;
+
+const lastClosedDate = sql`(
+  SELECT coalesce(max(end_date), '-infinity') FROM advisories
+  WHERE is_closure AND lifted_at IS NULL
 )`;
 
 export interface TripDays {
@@ -47,14 +60,15 @@ export function buildClosureCondition(
       )
     )`;
   }
-  return sql`EXISTS (
+  // `lastClosedDate` is read once for a statement, and spares most rows the subquery.
+  return sql`(${startDate} <= ${lastClosedDate} AND EXISTS (
     SELECT FROM advisories
     WHERE is_closure AND lifted_at IS NULL AND advisories.end_date >= ${startDate}
       AND destination_id = ANY (packages.destination_ids) AND visits_destination(
         destination_id, advisories.start_date, advisories.end_date,
         ${startDate}, packages.days, packages.itinerary, packages.destination_ids
       )
-  )`;
+  ))`;
 }
 
 /** Whether a closure stops a trip of `tripDays` that starts on `startDate`. */
@@ -71,24 +85,30 @@ export async function isTripUnderClosure(
 }
 
 /** The count is derived from `seats_booked`, so a booking cannot be released from it twice. */
-export function buildFullDayCondition(startDate: Sql): Sql {
-  return sql`EXISTS (
-    SELECT FROM package_availabilities
-    WHERE package_id = packages.id AND max_bookings_per_day <= (
-      SELECT count(*) FROM departures AS booked
-      WHERE booked.package_id = packages.id AND booked.start_date = ${startDate}
-        AND booked.is_unlisted AND booked.seats_booked > 0
-    )
+function buildIsOfferFull(startDate: Sql): Sql {
+  return sql`offer.max_bookings_per_day <= (
+    SELECT count(*) FROM departures AS booked
+    WHERE booked.package_id = offer.package_id AND booked.start_date = ${startDate}
+      AND booked.is_unlisted AND booked.seats_booked > 0
   )`;
 }
 
+/** Whether the row of `packages` has reached its `maxBookingsPerDay` on `startDate`. */
+export function buildFullDayCondition(startDate: Sql): Sql {
+  return sql`EXISTS (
+    SELECT FROM package_availabilities AS offer
+    WHERE offer.package_id = packages.id AND ${buildIsOfferFull(startDate)}
+  )`;
+}
+
+/** Needs `packages` with `offerJoin`. */
 function buildDayStatus(tripDays?: TripDays): Sql {
   return sql`
     CASE WHEN ${buildClosureCondition(sql`days.date`, tripDays)} THEN 'closed'
-      WHEN ${buildFullDayCondition(sql`days.date`)} THEN 'full' ELSE 'open' END`;
+      WHEN ${buildIsOfferFull(sql`days.date`)} THEN 'full' ELSE 'open' END`;
 }
 
-/** Selects each Day from `firstDate` to `lastDate`, in order, for the row of `packages`. */
+/** Selects each Day from `firstDate` to `lastDate`, in order; needs `packages` with `offerJoin`. */
 function buildDaysQuery(
   firstDate: Sql,
   lastDate: Sql,
@@ -100,34 +120,42 @@ function buildDaysQuery(
     FROM (SELECT ${firstDate} + generate_series(0, ${lastDate} - ${firstDate}) AS date) AS days`;
 }
 
-/** Selects the Days that the row of `packages` offers to travellers, as `getSaleWindow` does. */
+/** Selects the Days that `offer` sells to travellers, as `getSaleWindow` does. */
+function buildOfferDaysQuery(now: Date, minDate: Sql, maxDate: Sql): Sql {
+  const firstDate = sql`greatest(
+    offer.start_date, ${toIndiaDate(now)}::date + greatest(offer.notice_days, 1), ${minDate}
+  )`;
+  return buildDaysQuery(firstDate, sql`least(offer.end_date, ${maxDate})`);
+}
+
+/** Selects the Days that the row of `packages` offers to travellers. */
 export function buildOfferedDaysQuery(
   now: Date,
   minDate: Sql = sql`NULL`,
   maxDate: Sql = sql`NULL`,
 ): Sql {
-  const firstDate = sql`greatest(
-    offer.start_date, ${toIndiaDate(now)}::date + greatest(offer.notice_days, 1), ${minDate}
-  )`;
-  const lastDate = sql`least(offer.end_date, ${maxDate})`;
   return sql`
     SELECT days.date, days.status
     FROM package_availabilities AS offer,
-      LATERAL (${buildDaysQuery(firstDate, lastDate)}) AS days
+      LATERAL (${buildOfferDaysQuery(now, minDate, maxDate)}) AS days
     WHERE offer.package_id = packages.id AND packages.active`;
 }
 
-/** The first date from `minDate` to `maxDate` that a traveller can choose, or null. */
+/**
+ * The first date from `minDate` to `maxDate` that a traveller can choose, or null.
+ * Needs `packages` with `offerJoin`.
+ */
 export function buildFirstOpenDate(
   now: Date,
   minDate?: CalendarDate,
   maxDate?: CalendarDate,
 ): Sql {
-  return sql`(
-    SELECT date
-    FROM (${buildOfferedDaysQuery(now, sql`${minDate}::date`, sql`${maxDate}::date`)}) AS offered
-    WHERE status = 'open' LIMIT 1
-  )`;
+  return sql`
+    CASE WHEN offer.package_id IS NOT NULL AND packages.active THEN (
+      SELECT date
+      FROM (${buildOfferDaysQuery(now, sql`${minDate}::date`, sql`${maxDate}::date`)}) AS offered
+      WHERE status = 'open' LIMIT 1
+    ) END`;
 }
 
 /** The days of the unlisted departures among `departureIds`. */
@@ -144,7 +172,7 @@ export function listUnlistedDays(
         WHERE id = ANY (${departureIds}) AND is_unlisted
       ) AS days
       JOIN packages ON packages.id = days.package_id AND packages.active
-      WHERE packages.id IN (SELECT package_id FROM package_availabilities)
+      JOIN package_availabilities AS offer ON offer.package_id = packages.id
       ORDER BY days.date`,
   );
 }
@@ -158,7 +186,7 @@ export function listDays(
   return queryRows(
     database,
     sql`
-      SELECT days.date, days.status FROM packages,
+      SELECT days.date, days.status FROM packages ${offerJoin},
         LATERAL (${buildDaysQuery(sql`${startDate}::date`, sql`${endDate}::date`, tripDays)}) AS days
       WHERE packages.id = ${packageId} ORDER BY days.date`,
   );

@@ -18,6 +18,7 @@ import type { Departure } from '../schemas.ts';
 import type { DepartureInput } from '../staffSchemas.ts';
 import {
   buildClosureCondition,
+  buildFirstOpenDate,
   buildOfferedDaysQuery,
   buildFullDayCondition,
   packageAvailability,
@@ -53,8 +54,24 @@ export function buildOnSaleCondition(now: Date, tripDays?: TripDays): Sql {
   )`;
 }
 
-/** The `Availability` of the row of `packages` for a party of `travellerCount`. */
-export function buildAvailability(travellerCount: number, now: Date): Sql {
+/**
+ * Whether the row of `packages` has a date on sale with seats for `travellerCount`.
+ * The last departure is the likeliest to have seats, so the search begins there.
+ */
+export function buildIsBookable(travellerCount: number, now: Date): Sql {
+  return sql`coalesce((
+    SELECT start_date FROM departures
+    WHERE package_id = packages.id AND ${buildOnSaleCondition(now)}
+      AND seats_total - seats_booked >= ${travellerCount}
+    ORDER BY start_date DESC LIMIT 1
+  ), (
+    SELECT ${buildFirstOpenDate(now)} FROM package_availabilities AS offer
+    WHERE offer.package_id = packages.id
+  )) IS NOT NULL`;
+}
+
+/** The `Availability` of a row of `packages` for which `buildIsBookable` is false. */
+export function buildUnbookableReason(now: Date): Sql {
   const upcomingDepartures = sql`
     SELECT FROM departures
     WHERE package_id = packages.id AND departures.active AND NOT is_unlisted
@@ -62,10 +79,6 @@ export function buildAvailability(travellerCount: number, now: Date): Sql {
   const offeredDays = sql`SELECT FROM (${buildOfferedDaysQuery(now)}) AS offered`;
   return sql`
     CASE
-      WHEN EXISTS (
-        ${upcomingDepartures} AND ${isOperating}
-          AND seats_total - seats_booked >= ${travellerCount}
-      ) OR EXISTS (${offeredDays} WHERE status = 'open') THEN 'bookable'
       WHEN EXISTS (${upcomingDepartures} AND ${isOperating})
         OR EXISTS (${offeredDays} WHERE status = 'full') THEN 'too_full'
       WHEN EXISTS (${upcomingDepartures}) OR EXISTS (${offeredDays}) THEN 'closed'

@@ -110,7 +110,8 @@ export async function isDestinationUsed(
     sql`
       SELECT WHERE EXISTS (SELECT FROM packages WHERE destination_ids @> ${[destinationId]})
         OR EXISTS (SELECT FROM advisories WHERE destination_id = ${destinationId})
-        OR EXISTS (SELECT FROM booking_terms WHERE destination_ids @> ${[destinationId]})`,
+        -- For an EXISTS, PostgreSQL expects an early match and scans the table in place of the index.
+        OR (SELECT count(*) > 0 FROM booking_terms WHERE destination_ids @> ${[destinationId]})`,
   );
   return row !== undefined;
 }

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import {
+  empty,
   queryOneRow,
   queryOptionalRow,
   queryRows,
@@ -10,19 +11,17 @@ import {
   type Sql,
 } from '../../../database/query.ts';
 import type { Transaction } from '../../../database/transaction.ts';
-import {
-  toIndiaDate,
-  type CalendarDate,
-} from '../../../utils/calendarDates.ts';
+import type { CalendarDate } from '../../../utils/calendarDates.ts';
 import { packageCoverId } from '../../media/artwork.ts';
 import type { RefundPolicy } from '../../operator/schemas.ts';
 import {
-  packageAvailability,
   buildFirstOpenDate,
+  offerAvailability,
+  offerJoin,
 } from '../departures/availabilityQueries.ts';
 import {
   buildActiveDealJoin,
-  buildAvailability,
+  buildIsBookable,
   buildOnSaleCondition,
 } from '../departures/departureQueries.ts';
 import {
@@ -63,20 +62,21 @@ export const packageSummaryColumns = sql`
   flash_deals.discount_pct, flash_deals.ends_at AS deal_ends_at,
   next_departure.start_date AS next_departure_date,
   coalesce(next_departure.seats_left, 0) AS seats_left,
-  any_date.first_open_date, ${packageAvailability} AS availability`;
+  any_date.first_open_date, ${offerAvailability} AS availability`;
 
 /** The next departure with free seats, and the first open date, count from `minStartDate` on. */
 export function buildPackageSummaryJoins(
   now: Date,
-  minStartDate: CalendarDate = toIndiaDate(now),
+  minStartDate?: CalendarDate,
 ): Sql {
   return sql`
-    ${buildActiveDealJoin(now)}
+    ${buildActiveDealJoin(now)} ${offerJoin}
     LEFT JOIN LATERAL (
       SELECT start_date, seats_total - seats_booked AS seats_left
       FROM departures
       WHERE departures.package_id = packages.id AND seats_booked < seats_total
-        AND start_date >= ${minStartDate} AND ${buildOnSaleCondition(now)}
+        AND ${buildOnSaleCondition(now)}
+        ${minStartDate ? sql`AND start_date >= ${minStartDate}` : empty}
       ORDER BY start_date LIMIT 1
     ) AS next_departure ON true
     CROSS JOIN LATERAL (SELECT ${buildFirstOpenDate(now, minStartDate)} AS first_open_date) AS any_date`;
@@ -140,19 +140,17 @@ export function listCategorySummaries(
   return queryRows(
     database,
     sql`
-      WITH offers AS MATERIALIZED (
-        SELECT category, price_per_person_paise,
-          ${buildAvailability(1, now)} = 'bookable' AS is_bookable
-        FROM packages WHERE active
-      )
-      SELECT category, count(*) AS package_count,
-        count(*) FILTER (WHERE is_bookable) AS bookable_count,
-        coalesce(
-          min(price_per_person_paise) FILTER (WHERE is_bookable),
-          min(price_per_person_paise)
-        ) AS from_price_paise
-      FROM offers
-      GROUP BY category
+      SELECT category, package_count, cheapest_bookable.price_paise IS NOT NULL AS is_bookable,
+        coalesce(cheapest_bookable.price_paise, min_price_paise) AS from_price_paise
+      FROM (
+        SELECT category, count(*) AS package_count, min(price_per_person_paise) AS min_price_paise
+        FROM packages WHERE active GROUP BY category
+      ) AS categories
+      LEFT JOIN LATERAL (
+        SELECT price_per_person_paise AS price_paise FROM packages
+        WHERE active AND packages.category = categories.category AND ${buildIsBookable(1, now)}
+        ORDER BY price_per_person_paise LIMIT 1
+      ) AS cheapest_bookable ON true
       ORDER BY array_position('{honeymoon,yatra,solo,group}', category)`,
   );
 }

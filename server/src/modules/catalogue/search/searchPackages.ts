@@ -152,6 +152,7 @@ function buildBudgetFit(
   }: MatchingPackageRow,
   { budgetPaise }: PackageSearch,
 ): BudgetFit | undefined {
-  if (budgetPaise === undefined || availability === null) return undefined;
+  if (!budgetPaise || !availability || totalPaise === undefined)
+    return undefined;
   return { totalPaise, remainingPaise: budgetPaise - totalPaise, availability };
 }

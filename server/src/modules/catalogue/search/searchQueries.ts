@@ -9,11 +9,15 @@ import {
 } from '../../../database/query.ts';
 import type { NearMiss, SearchFilters } from '../../../shared/searchParts.ts';
 import type { SearchTerm } from '../../../shared/searchTerms.ts';
-import { buildFirstOpenDate } from '../departures/availabilityQueries.ts';
+import {
+  buildFirstOpenDate,
+  offerJoin,
+} from '../departures/availabilityQueries.ts';
 import {
   buildActiveDealJoin,
-  buildAvailability,
+  buildIsBookable,
   buildOnSaleCondition,
+  buildUnbookableReason,
 } from '../departures/departureQueries.ts';
 import {
   buildPackageSummaryJoins,
@@ -42,12 +46,12 @@ interface NearMissSearch {
 
 export interface MatchingPackageRow extends PackageSummaryRow {
   sortKey: number[];
-  /** Null without a budget. */
-  budgetAvailability: Availability | null;
-  /** For `travellers` adults, at the first tier's list prices. */
-  adultTotalPaise: number;
   totalCount: number;
-  bookableCount: number;
+  /** This and the properties below are selected only with a budget. */
+  budgetAvailability?: Availability;
+  /** For `travellers` adults, at the first tier's list prices. */
+  adultTotalPaise?: number;
+  bookableCount?: number;
 }
 
 // Integer division rounds down to the rupee, as calculateDealPrice does.
@@ -75,7 +79,7 @@ function buildSortKey(
     rating: sql`-rating_sum * 100 / greatest(rating_count, 1), -rating_count`,
   };
   const keys = budgetPaise
-    ? sql`(availability <> 'bookable')::int, ${sortKeys[sort ?? 'price_asc']}`
+    ? sql`(NOT is_bookable)::int, ${sortKeys[sort ?? 'price_asc']}`
     : sortKeys[sort ?? 'recommended'];
   return sql`ARRAY[${keys}]::bigint[]`;
 }
@@ -108,12 +112,21 @@ function dependsOnDeals(search: PackageSearch): boolean {
   );
 }
 
-function buildStartDateCondition(
-  { minStartDate, maxStartDate }: PackageSearch,
-  now: Date,
-): Sql {
-  if (!minStartDate && !maxStartDate) return sql`true`;
-  // Uncorrelated, so that the closures are read once and not for each departure.
+function hasDateFilter(search: PackageSearch): boolean {
+  return Boolean(search.minStartDate ?? search.maxStartDate);
+}
+
+/** The joins that the conditions and the order of `searches` need. */
+function buildFilterJoins(searches: PackageSearch[], now: Date): Sql {
+  return sql`
+    ${searches.some(dependsOnDeals) ? buildActiveDealJoin(now) : empty}
+    ${searches.some(hasDateFilter) ? offerJoin : empty}`;
+}
+
+function buildStartDateCondition(search: PackageSearch, now: Date): Sql {
+  if (!hasDateFilter(search)) return sql`true`;
+  const { minStartDate, maxStartDate } = search;
+  // Uncorrelated, so that it reads only the departures between the dates, once.
   return sql`(
     packages.id IN (
       SELECT package_id FROM departures JOIN packages ON packages.id = package_id
@@ -132,6 +145,34 @@ function buildFilterCondition(filters: PackageSearch, now: Date): Sql {
   );
 }
 
+/** The fragments that a budget adds to the statement of `listMatchingPackages`. */
+interface BudgetClauses {
+  matchJoin: Sql;
+  matchColumns: Sql;
+  pageColumns: Sql;
+}
+
+function buildBudgetClauses(
+  { budgetPaise, travellers = 1 }: PackageSearch,
+  now: Date,
+): BudgetClauses {
+  if (!budgetPaise)
+    return { matchJoin: empty, matchColumns: empty, pageColumns: empty };
+  return {
+    // Without OFFSET 0, PostgreSQL evaluates `is_bookable` again for the sort key.
+    matchJoin: sql`
+      CROSS JOIN LATERAL (
+        SELECT ${buildIsBookable(travellers, now)} AS is_bookable OFFSET 0
+      ) AS party_fit`,
+    matchColumns: sql`, is_bookable`,
+    pageColumns: sql`,
+      ${buildAdultTotal(travellers)} AS adult_total_paise,
+      CASE WHEN page.is_bookable THEN 'bookable' ELSE ${buildUnbookableReason(now)} END
+        AS budget_availability,
+      (SELECT count(*) FROM matches WHERE is_bookable) AS bookable_count`,
+  };
+}
+
 export function listMatchingPackages(
   database: Database,
   { parameters, phraseFilters, terms }: ResolvedSearch,
@@ -139,9 +180,7 @@ export function listMatchingPackages(
 ): Promise<MatchingPackageRow[]> {
   const search = { ...phraseFilters, ...parameters };
   const { cursor, sort, minStartDate, maxStartDate } = search;
-  const availability = parameters.budgetPaise
-    ? buildAvailability(parameters.travellers ?? 1, now)
-    : sql`NULL::text`;
+  const budget = buildBudgetClauses(parameters, now);
   const { isAfterCursor, orderAndLimit } = buildKeysetClauses(
     'ascending',
     { sortKey: sql`sort_key`, id: sql`id` },
@@ -155,22 +194,17 @@ export function listMatchingPackages(
     database,
     sql`
       WITH matches AS (
-        SELECT packages.id, availability,
-          ${buildSortKey(search, terms.length > 0)} AS sort_key
+        SELECT packages.id, ${buildSortKey(search, terms.length > 0)} AS sort_key
+          ${budget.matchColumns}
         FROM packages ${buildTextMatchJoin(terms)}
-        CROSS JOIN LATERAL (SELECT ${availability} AS availability) AS party_fit
-        ${dependsOnDeals(search) ? buildActiveDealJoin(now) : empty}
+        ${buildFilterJoins([parameters, phraseFilters], now)} ${budget.matchJoin}
         WHERE active AND ${buildFilterCondition(parameters, now)}
           AND ${buildFilterCondition(phraseFilters, now)}
       ), page AS (
-        SELECT id, sort_key, availability FROM matches
-        WHERE ${isAfterCursor} ${orderAndLimit}
+        SELECT * FROM matches WHERE ${isAfterCursor} ${orderAndLimit}
       )
       SELECT ${packageSummaryColumns}, to_json(page.sort_key) AS sort_key,
-        ${buildAdultTotal(parameters.travellers)} AS adult_total_paise,
-        page.availability AS budget_availability,
-        (SELECT count(*) FROM matches) AS total_count,
-        (SELECT count(*) FROM matches WHERE availability = 'bookable') AS bookable_count
+        (SELECT count(*) FROM matches) AS total_count ${budget.pageColumns}
       FROM page JOIN packages USING (id)
       ${buildPackageSummaryJoins(now, minStartDate)}
       ORDER BY page.sort_key, page.id`,
@@ -192,7 +226,7 @@ export function listNearMisses(
     database,
     sql`
       SELECT ARRAY[${join(conditions)}] AS is_part_met, count(*) AS package_count
-      FROM packages ${filters.some(dependsOnDeals) ? buildActiveDealJoin(now) : empty}
+      FROM packages ${buildFilterJoins(filters, now)}
       WHERE active AND ${buildFilterCondition(fixedFilters, now)}
       GROUP BY 1 ORDER BY 1`,
     { forceCustomPlan: true },

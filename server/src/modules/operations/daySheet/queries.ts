@@ -14,8 +14,7 @@ import {
 import { endDate, leadName } from '../../bookings/queries.ts';
 import {
   buildHasDayWithoutDriver,
-  buildHasUnreservedNight,
-  isTripReservation,
+  buildNeedsStay,
   stayNightCount,
 } from '../../reservations/coverage.ts';
 import type {
@@ -51,8 +50,7 @@ const tripTables = sql`
   departures
   CROSS JOIN LATERAL (
     SELECT * FROM bookings WHERE departure_id = departures.id OFFSET 0
-  ) AS bookings
-  JOIN booking_terms ON booking_terms.booking_id = bookings.id`;
+  ) AS bookings`;
 
 // An operator who has saved no hotel, or no driver, is not asked for one.
 const hasHotels = sql`EXISTS (SELECT FROM hotels)`;
@@ -96,6 +94,7 @@ export function listPartyRows(
         ${hasHotels} AND ${dayNumber} <= ${stayNightCount} AS needs_stay,
         ${hasDrivers} AS needs_driver
       FROM ${tripTables}
+      JOIN booking_terms ON booking_terms.booking_id = bookings.id
       LEFT JOIN booking_arrivals ON booking_arrivals.booking_id = bookings.id,
       LATERAL (
         SELECT coalesce(
@@ -139,13 +138,10 @@ export function listDayReservationRows(
 /** Selects one row for each booking with `need`. A group's bookings share one `id`. */
 function buildUnreadyBookings(need: TripNeed, today: CalendarDate): Sql {
   const fromDate = sql`${today}::date`;
+  const isUnconfirmedStay = sql`status <> 'confirmed' AND end_date > ${today}`;
   const conditionByNeed: Record<TripNeed, Sql> = {
     driver: sql`${hasDrivers} AND ${buildHasDayWithoutDriver(fromDate)}`,
-    stay: sql`${hasHotels} AND (${buildHasUnreservedNight(fromDate)} OR EXISTS (
-      SELECT FROM reservations
-      WHERE ${isTripReservation} AND kind = 'stay' AND status <> 'confirmed'
-        AND reservations.end_date > ${today}
-    ))`,
+    stay: sql`${hasHotels} AND ${buildNeedsStay(fromDate, isUnconfirmedStay)}`,
   };
   const lastDate = addCalendarDays(today, TRIP_NEED_DAY_COUNTS[need] - 1);
   return sql`
