@@ -75,7 +75,7 @@ test('a moved trip and a driver on two trips', async ({ page, scenario }) => {
   await confirmTrip(scenario, otherBooking, driver);
   await signIn(page, STAFF_EMAIL);
   await page.goto(`/staff/reservations?bookingId=${booking.id}`);
-  await captureWithText(page, /^Also driving/, '06-clash');
+  await captureWithText(page, /^Also driving/, '06-overlap');
   const target = await scenario.createDeparture({
     packageId: booking.packageId,
   });

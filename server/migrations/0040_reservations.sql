@@ -135,7 +135,7 @@ END $$;
 
 -- The other reservations of the same driver on one of the same days. Reservations of one
 -- departure are one trip, unless they belong to two of its bookings and it is not a group.
-CREATE FUNCTION list_driver_clashes(reservation reservations)
+CREATE FUNCTION list_driver_overlaps(reservation reservations)
 RETURNS SETOF reservations LANGUAGE sql STABLE AS $$
   SELECT other.* FROM reservations AS other
   LEFT JOIN bookings ON bookings.id = other.booking_id

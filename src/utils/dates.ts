@@ -7,6 +7,7 @@ import { t } from '../i18n/i18n';
 export {
   addCalendarDays,
   countDaysBetween,
+  getMonth,
   type CalendarDate,
 } from '../../server/src/shared/calendarDates';
 

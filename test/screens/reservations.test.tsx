@@ -112,11 +112,11 @@ test('an operator with no saved driver gets no driver warning', async () => {
 });
 
 test("a driver's other trip is named", async () => {
-  const clashes = [
+  const overlaps = [
     { title: 'Rohit Verma', startDate: '2027-04-12', endDate: '2027-04-15' },
   ];
 
-  await renderTrip({ reservations: [buildTransport({ clashes })] });
+  await renderTrip({ reservations: [buildTransport({ overlaps })] });
 
   expect(
     screen.getByText('Also driving Rohit Verma, 12–15 Apr.'),

@@ -31,7 +31,7 @@ export function buildStay(overrides = {}) {
     status: 'confirmed',
     outdatedReasons: [],
     matchingSchedule: SCHEDULE,
-    clashes: [],
+    overlaps: [],
     ...overrides,
   };
 }

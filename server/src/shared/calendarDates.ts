@@ -17,3 +17,8 @@ export function addCalendarDays(
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
 }
+
+/** `YYYY-MM`. */
+export function getMonth(date: CalendarDate): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}

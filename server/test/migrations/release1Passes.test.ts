@@ -43,7 +43,7 @@ test("a booking's own vehicle becomes its own reservation", async () => {
   const { reservations } = await fetchReservations(staff, booking);
 
   expect(reservations.filter(({ bookingId }) => bookingId)).toMatchObject([
-    { driver: null, vehicle: 'Grey Ertiga', clashes: [] },
+    { driver: null, vehicle: 'Grey Ertiga', overlaps: [] },
   ]);
 });
 

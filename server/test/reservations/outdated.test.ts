@@ -200,8 +200,8 @@ test.for([
   ['2027-07-25', [{ title: 'Aarav Sharma', endDate: '2027-07-25' }]],
   ['2027-07-26', []],
 ])(
-  'a second trip of the driver from %s has the clashes %j',
-  async ([startDate, expectedClashes]) => {
+  'a second trip of the driver from %s has the overlaps %j',
+  async ([startDate, expectedOverlaps]) => {
     const { server, staff, traveller, departure, driver } =
       await setUpReservedTrip();
     const otherBooking = await createPaidBooking(
@@ -213,7 +213,7 @@ test.for([
       driverId: driver.id,
     });
 
-    expect(trip.reservations[0].clashes).toMatchObject(expectedClashes);
+    expect(trip.reservations[0].overlaps).toMatchObject(expectedOverlaps);
   },
 );
 
@@ -221,7 +221,7 @@ test.for([
   [false, 1],
   [true, 0],
 ])(
-  'with fixedGroup %s, one driver for two bookings of a departure has %i clashes',
+  'with fixedGroup %s, one driver for two bookings of a departure has %i overlaps',
   async ([fixedGroup, expectedCount]) => {
     const { staff, traveller, departure, booking, driver } =
       await setUpSoldStays({ fixedGroup });
@@ -232,6 +232,6 @@ test.for([
       driverId: driver.id,
     });
 
-    expect(trip.reservations[0].clashes).toHaveLength(expectedCount);
+    expect(trip.reservations[0].overlaps).toHaveLength(expectedCount);
   },
 );

@@ -11,7 +11,7 @@ import {
   type RescheduleOptions,
   type RescheduleRequest,
 } from '../../services/api/generatedApi';
-import { formatDate } from '../../utils/dates';
+import { formatDate, getMonth } from '../../utils/dates';
 import { DepartureOption } from '../catalogue/DepartureOption';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
@@ -23,7 +23,6 @@ import { Column } from '../layout/Flex';
 import { Sheet } from '../layout/Sheet';
 import { DateKindChips } from '../party/DateKindChips';
 import { MonthCalendar } from '../party/MonthCalendar';
-import { getMonth } from '../party/monthGrid';
 
 interface RescheduleSheetProps {
   bookingId: string;

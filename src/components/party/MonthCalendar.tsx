@@ -6,13 +6,14 @@ import {
   addCalendarDays,
   formatDate,
   type CalendarDate,
+  getMonth,
 } from '../../utils/dates';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
 import { CalendarDay, type DayOffer } from './CalendarDay';
-import { getMonth, listWeeks, shiftMonth } from './monthGrid';
+import { listWeeks, shiftMonth } from './monthGrid';
 
 export interface CalendarMonth {
   month: string;

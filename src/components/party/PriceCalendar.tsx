@@ -3,11 +3,11 @@ import { useQuery } from '../../hooks/queries/useQuery';
 import { t } from '../../i18n/i18n';
 import { api } from '../../services/api/generatedApi';
 import type { CalendarDate } from '../../utils/dates';
+import { getMonth } from '../../utils/dates';
 import { Text } from '../content/Text';
 import { LoadFailure } from '../feedback/LoadFailure';
 import { Skeleton } from '../feedback/Skeleton';
 import { MonthCalendar, type DateSelectionProps } from './MonthCalendar';
-import { getMonth } from './monthGrid';
 import { toPartyRequest, type Party } from './party';
 import { useLoadingMonth } from './useLoadingMonth';
 

@@ -7,11 +7,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { chunk, range } from 'es-toolkit';
 import { addCalendarDays, type CalendarDate } from '../../utils/dates';
 
-/** `YYYY-MM`. */
-export function getMonth(date: CalendarDate): string {
-  return date.slice(0, 'YYYY-MM'.length);
-}
-
 export function shiftMonth(month: string, monthCount: number): string {
   return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
 }

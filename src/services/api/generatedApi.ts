@@ -2318,7 +2318,10 @@ const injectedRtkApi = api
         }),
         providesTags: ['Enquiries', 'Bookings'],
       }),
-      getPageLink: build.mutation<GetPageLinkApiResponse, GetPageLinkApiArg>({
+      issuePageLink: build.mutation<
+        IssuePageLinkApiResponse,
+        IssuePageLinkApiArg
+      >({
         query: (queryArg) => ({
           url: `/staff/bookings/${encodeURIComponent(String(queryArg.id))}/page-link`,
           method: 'POST',
@@ -3577,8 +3580,8 @@ export type ListMyQuotationsApiResponse = /** status 200 Success */ {
 export type ListMyQuotationsApiArg = {
   cursor?: string;
 };
-export type GetPageLinkApiResponse = /** status 200 Success */ PageLink;
-export type GetPageLinkApiArg = {
+export type IssuePageLinkApiResponse = /** status 200 Success */ PageLink;
+export type IssuePageLinkApiArg = {
   id: string;
   'Idempotency-Key'?: string;
   pageLinkRequest: PageLinkRequest;
@@ -5903,7 +5906,7 @@ export type Reservation = {
   /** Its dates and rooms, adjusted to the trip as it is now. */
   matchingSchedule: ReservationSchedule;
   /** The driver's other trips on the same days. */
-  clashes: {
+  overlaps: {
     /** The lead traveller's name, or a departure's package. */
     title: string;
     startDate: string;
@@ -6711,7 +6714,7 @@ export const {
   useReviseQuotationMutation,
   useAcceptQuotationMutation,
   useWithdrawQuotationMutation,
-  useGetPageLinkMutation,
+  useIssuePageLinkMutation,
   useClaimBookingMutation,
   useReadBatchMutation,
 } = injectedRtkApi;

@@ -2,7 +2,7 @@ import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
 import { claimBooking } from './claims.ts';
-import { getPageLink } from './getPageLink.ts';
+import { issuePageLink } from './issuePageLink.ts';
 import {
   bookingClaimSchema,
   pageLinkRequestSchema,
@@ -11,7 +11,7 @@ import {
 
 export const bookingPageRoutes: Route[] = [
   defineRoute({
-    operationId: 'getPageLink',
+    operationId: 'issuePageLink',
     summary: "Get or replace the link to a booking's private page",
     method: 'post',
     path: '/staff/bookings/:id/page-link',
@@ -22,7 +22,7 @@ export const bookingPageRoutes: Route[] = [
     response: pageLinkSchema,
     acceptsIdempotencyKey: true,
     handle: (context, { session, params, body }) =>
-      getPageLink(context, session, params.id, body),
+      issuePageLink(context, session, params.id, body),
   }),
   defineRoute({
     operationId: 'claimBooking',

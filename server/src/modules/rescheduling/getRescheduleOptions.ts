@@ -1,12 +1,10 @@
 import { subHours } from 'date-fns/subHours';
 import type { Context, Session } from '../../context.ts';
 import type { Database } from '../../database/query.ts';
+import { getMonth } from '../../shared/calendarDates.ts';
 import { assertBookingAccess } from '../bookings/access.ts';
 import { findBooking, type BookingRow } from '../bookings/queries.ts';
-import {
-  getMonth,
-  getCalendarMonth,
-} from '../catalogue/departures/calendarMonth.ts';
+import { getCalendarMonth } from '../catalogue/departures/calendarMonth.ts';
 import {
   listDeparturesOnSale,
   findDeparture,

@@ -55,15 +55,15 @@ function queryReservationRows(
         to_json(ARRAY(
           SELECT json_build_object(
             'title', coalesce(${leadName}, packages.title),
-            'startDate', clash.start_date, 'endDate', clash.end_date
+            'startDate', overlap.start_date, 'endDate', overlap.end_date
           )
-          FROM list_driver_clashes(reservations) AS clash
-          LEFT JOIN bookings ON bookings.id = clash.booking_id
-          LEFT JOIN departures ON departures.id = clash.departure_id
+          FROM list_driver_overlaps(reservations) AS overlap
+          LEFT JOIN bookings ON bookings.id = overlap.booking_id
+          LEFT JOIN departures ON departures.id = overlap.departure_id
           LEFT JOIN packages ON packages.id = departures.package_id
-          WHERE clash.end_date >= ${today} AND reservations.end_date >= ${today}
-          ORDER BY clash.start_date
-        )) AS clashes
+          WHERE overlap.end_date >= ${today} AND reservations.end_date >= ${today}
+          ORDER BY overlap.start_date
+        )) AS overlaps
       FROM reservations WHERE ${condition}
       ORDER BY start_date, sequence_number`,
   );

@@ -68,7 +68,7 @@ const reservationSchema = z
     matchingSchedule: scheduleSchema.meta({
       description: 'Its dates and rooms, adjusted to the trip as it is now.',
     }),
-    clashes: z
+    overlaps: z
       .array(
         z.object({
           title: z.string().meta({

@@ -98,8 +98,7 @@ export function QueueCard({
             onPress={onRecordPayment}
           />
         ) : (
-          // The list recycles cards, and a pending request belongs to one booking.
-          <NextStatusButton key={booking.id} booking={booking} />
+          <NextStatusButton booking={booking} />
         )}
         {booking.duePaise === 0 && !booking.nextStage && (
           <Button

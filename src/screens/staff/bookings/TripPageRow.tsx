@@ -1,33 +1,29 @@
 import { useState, type ReactNode } from 'react';
-import { Text } from '../../../components/content/Text';
-import { Button } from '../../../components/controls/Button';
 import { ListRow } from '../../../components/controls/ListRow';
 import { TextButton } from '../../../components/controls/TextButton';
 import { ConfirmSheet } from '../../../components/feedback/ConfirmSheet';
 import { Notice } from '../../../components/feedback/Notice';
-import { Card, RowGroup } from '../../../components/layout/Card';
-import { Column } from '../../../components/layout/Flex';
+import { RowGroup } from '../../../components/layout/Card';
 import { Sheet } from '../../../components/layout/Sheet';
 import { getLeadName } from '../../../components/operations/bookingLabels';
-import { useExternalLinks } from '../../../hooks/device/useExternalLinks';
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useToast } from '../../../hooks/device/useToast';
 import { useIdempotencyKey } from '../../../hooks/forms/useIdempotencyKey';
 import { useSubmit } from '../../../hooks/forms/useSubmit';
 import {
-  useGetPageLinkMutation,
+  useIssuePageLinkMutation,
   type Booking,
   type PageLink,
 } from '../../../services/api/generatedApi';
-import { formatPhone } from '../../../utils/phoneNumbers';
+import { MessageActions } from './MessageActions';
 
 export function TripPageRow({ booking }: { booking: Booking }): ReactNode {
   const isOnline = useIsOnline();
   const { showFailure } = useToast();
-  const [getPageLink, { data: link, reset: clearLink }] =
-    useGetPageLinkMutation();
+  const [issuePageLink, { data: link, reset: clearLink }] =
+    useIssuePageLinkMutation();
   const { submit, isSubmitting } = useSubmit(
-    () => getPageLink({ id: booking.id, pageLinkRequest: {} }).unwrap(),
+    () => issuePageLink({ id: booking.id, pageLinkRequest: {} }).unwrap(),
     showFailure,
   );
   if (!booking.leadPhone) return null;
@@ -68,10 +64,9 @@ function TripPageSheet({
   initialLink,
   onClose,
 }: TripPageSheetProps): ReactNode {
-  const { openWhatsApp, shareMessage } = useExternalLinks();
   const [link, setLink] = useState(initialLink);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [getPageLink] = useGetPageLinkMutation();
+  const [issuePageLink] = useIssuePageLinkMutation();
   const { getKey } = useIdempotencyKey();
   const message = `Hello ${getLeadName(booking)}, here is your page for ${booking.packageTitle} (${booking.code}), with your payments and trip pass: ${link.url}`;
 
@@ -88,7 +83,7 @@ function TripPageSheet({
         confirmLabel="Replace the link"
         onConfirm={async () =>
           setLink(
-            await getPageLink({
+            await issuePageLink({
               id: booking.id,
               pageLinkRequest: { replace: true },
               'Idempotency-Key': getKey(link.url),
@@ -113,26 +108,7 @@ function TripPageSheet({
           message="This trip has been added to the app with this link."
         />
       )}
-      <Card>
-        <Text
-          variant="caption"
-          color="textSecondary"
-        >{`To ${formatPhone(booking.leadPhone)}`}</Text>
-        <Text selectable>{message}</Text>
-      </Card>
-      <Column gap={8}>
-        <Button
-          label="Send on WhatsApp"
-          icon="logo-whatsapp"
-          onPress={() => openWhatsApp(booking.leadPhone, message)}
-        />
-        <Button
-          label="Share another way"
-          icon="share-outline"
-          variant="tonal"
-          onPress={() => shareMessage(message)}
-        />
-      </Column>
+      <MessageActions phone={booking.leadPhone} message={message} />
       <TextButton
         label="Sent to the wrong person?"
         color="error"

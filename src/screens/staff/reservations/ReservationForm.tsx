@@ -17,7 +17,7 @@ import type {
 import { formatPhone } from '../../../utils/phoneNumbers';
 import { CostFields, ScheduleFields } from './ReservationFields';
 import {
-  describeClashes,
+  describeOverlaps,
   describeOutdated,
   describeReservation,
   getSupplierName,
@@ -163,11 +163,11 @@ function ReservationNotices({
           message={`Reserved for ${describeReservation(reservation)}. ${advice}`}
         />
       )}
-      {reservation.clashes.length > 0 && (
+      {reservation.overlaps.length > 0 && (
         <Notice
           tone="warning"
           icon="warning-outline"
-          message={describeClashes(reservation)}
+          message={describeOverlaps(reservation)}
         />
       )}
       {reservation.status === 'cancelled' && (

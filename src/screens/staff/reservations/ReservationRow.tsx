@@ -3,7 +3,7 @@ import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useIsManager } from '../../../hooks/session/useSession';
 import type { Reservation } from '../../../services/api/generatedApi';
 import {
-  describeClashes,
+  describeOverlaps,
   describeCost,
   describeOutdated,
   describeReservation,
@@ -61,7 +61,7 @@ export function ReservationRow({
           : STATUS_BADGES[reservation.status]
       }
       detail={isShared ? 'For the whole departure' : cost}
-      warning={`${describeOutdated(reservation)} ${describeClashes(reservation)}`.trim()}
+      warning={`${describeOutdated(reservation)} ${describeOverlaps(reservation)}`.trim()}
       action={
         isShared ? undefined : getNextAction(reservation, actions, isOnline)
       }

@@ -41,8 +41,8 @@ export function describeOutdated({ outdatedReasons }: Reservation): string {
   return outdatedReasons.map((reason) => OUTDATED_SENTENCES[reason]).join(' ');
 }
 
-export function describeClashes({ clashes }: Reservation): string {
-  return clashes
+export function describeOverlaps({ overlaps }: Reservation): string {
+  return overlaps
     .map(
       ({ title, startDate, endDate }) =>
         `Also driving ${title}, ${formatDateRange(startDate, endDate)}.`,

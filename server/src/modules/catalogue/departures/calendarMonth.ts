@@ -3,13 +3,9 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Database } from '../../../database/query.ts';
 import type { DateRange } from '../../../http/inputSchemas.ts';
-import type { CalendarDate } from '../../../utils/calendarDates.ts';
+import { getMonth } from '../../../shared/calendarDates.ts';
 import { listDays, type TripDays } from './availabilityQueries.ts';
 import type { CalendarMonth } from './availabilitySchemas.ts';
-
-export function getMonth(date: CalendarDate): string {
-  return date.slice(0, 'YYYY-MM'.length);
-}
 
 function clampText(text: string, min: string, max: string): string {
   if (text < min) return min;

@@ -120,8 +120,8 @@ export function listDayReservationRows(
         coalesce(hotels.name, drivers.name) AS name, coalesce(hotels.phone, drivers.phone) AS phone,
         list_outdated_reasons(reservations, ${today}) <> '{}' AS is_outdated,
         driver_id IS NOT NULL AND EXISTS (
-          SELECT FROM list_driver_clashes(reservations) AS clash
-          WHERE least(clash.end_date, reservations.end_date) >= ${today}
+          SELECT FROM list_driver_overlaps(reservations) AS overlap
+          WHERE least(overlap.end_date, reservations.end_date) >= ${today}
         ) AS has_overlap
       FROM reservations
       LEFT JOIN hotels ON hotels.id = hotel_id

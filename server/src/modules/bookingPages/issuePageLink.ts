@@ -40,7 +40,7 @@ async function savePage(
   else await upsertBookingPage(transaction, bookingId);
   if (booking.isClaimed) await undoClaim(transaction, booking, actor.now);
   await recordAuditEvent(transaction, actor, {
-    action: 'getPageLink',
+    action: 'issuePageLink',
     description: storedPage ? 'Trip page link replaced' : 'Trip page link made',
     recordType: 'booking',
     recordId: bookingId,
@@ -52,7 +52,7 @@ async function savePage(
  * The first call creates the page. `replace` gives it a new token and undoes a claim, once
  * for an `Idempotency-Key`.
  */
-export async function getPageLink(
+export async function issuePageLink(
   context: Context,
   session: Session,
   bookingId: string,
