@@ -43,7 +43,8 @@ export async function startRollbackServer(
   inspect = undefined,
 ) {
   const { databaseUrl, mediaDirectory } = server.context.config;
-  const client = new pg.Client(databaseUrl);
+  // With the pool's session settings: JIT compilation would add seconds to a package query.
+  const client = new pg.Client(server.context.pool.options);
   await client.connect();
   const pool = createSavepointPool(client);
   const { url } = await startTestServer({
