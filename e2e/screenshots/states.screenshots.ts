@@ -93,6 +93,18 @@ test('the booking screens', async ({ page, server, scenario }) => {
   };
 
   await captureStates(page, server, {
+    name: 'states/price-calendar',
+    requestPath: /^\/packages\/[^/]+\/calendar/,
+    async openScreen() {
+      const { items } = await scenario.guest.get(
+        '/packages?search=heated+rooms',
+      );
+      await page.goto(`/packages/${items[0].id}`);
+      await pressButton(page, 'Book');
+    },
+    loadedText: /^Totals for your party/,
+  });
+  await captureStates(page, server, {
     name: 'states/review-step',
     requestPath: /^\/quotes/,
     async openScreen() {

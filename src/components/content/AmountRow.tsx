@@ -28,7 +28,7 @@ export function AmountRow({
       accessible
       aria-label={`${label}: ${amount}`}
       wrap={isExtraNarrow}
-      gap={isExtraNarrow ? 0 : 12}
+      gap={12}
       justify="space-between"
       style={[styles.row, highlighted && styles.highlighted]}
     >
@@ -50,7 +50,7 @@ export function AmountRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { columnGap: 12 },
+  row: { rowGap: 0 },
   highlighted: {
     marginHorizontal: -8,
     paddingHorizontal: 8,

@@ -81,7 +81,7 @@ export const payment = {
     payAdvanceTitle: 'एडवांस दें',
     payBalanceTitle: 'बाकी रकम दें',
     payAmount: '{{amount}} का भुगतान करें',
-    splitAmount: '{{amount}} बाँटें',
+    splitAmount: '{{amount}} आपस में बाँटें',
     advanceDue: 'एडवांस बाकी',
     balanceDue: 'बाकी रकम',
     fromWallet: 'आपके वॉलेट से',

@@ -5,6 +5,7 @@ import { Chip } from '../../components/controls/Chip';
 import { FormTextField } from '../../components/forms/FormTextField';
 import type { TextFieldProps } from '../../components/forms/TextField';
 import { Column, Row } from '../../components/layout/Flex';
+import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import { t } from '../../i18n/i18n';
 import { FILTER_VALIDATORS, type FilterFormValues } from './packageFilters';
 
@@ -66,6 +67,9 @@ export function RangeFields({
     name: [minField.name, maxField.name],
   });
 
+  const isStacked = useIsExtraNarrow();
+  const FieldLayout = isStacked ? Column : Row;
+
   function setRange(min: string, max: string): void {
     setValue(minField.name, min, { shouldValidate: true });
     setValue(maxField.name, max, { shouldValidate: true });
@@ -89,9 +93,9 @@ export function RangeFields({
           );
         })}
       </Row>
-      <Row gap={12} align="flex-start">
+      <FieldLayout gap={12} align="stretch">
         {[minField, maxField].map(({ name, label }) => (
-          <Column key={name} grow>
+          <Column key={name} grow={!isStacked}>
             <FormTextField
               {...inputProps}
               control={control}
@@ -105,7 +109,7 @@ export function RangeFields({
             />
           </Column>
         ))}
-      </Row>
+      </FieldLayout>
     </Column>
   );
 }
