@@ -8,7 +8,8 @@ import { join } from 'node:path';
 import pg from 'pg';
 
 // `globalSetup.mts` sets both.
-const { E2E_SERVER_DIRECTORY, E2E_TEMPLATE_URL } = process.env;
+const SERVER_DIRECTORY = process.env.E2E_SERVER_DIRECTORY;
+const TEMPLATE_URL = process.env.E2E_TEMPLATE_URL;
 
 async function findFreePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -19,7 +20,7 @@ async function findFreePort() {
 }
 
 async function runAdminStatement(text: string) {
-  const client = new pg.Client(new URL('/postgres', E2E_TEMPLATE_URL).href);
+  const client = new pg.Client(new URL('/postgres', TEMPLATE_URL).href);
   await client.connect();
   await client.query(text);
   await client.end();
@@ -29,9 +30,9 @@ async function runAdminStatement(text: string) {
 export async function startDevServer({ demoData }: { demoData: boolean }) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const templateName = new URL(E2E_TEMPLATE_URL).pathname.slice(1);
+  const templateName = new URL(TEMPLATE_URL).pathname.slice(1);
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
-  const databaseUrl = new URL(`/${databaseName}`, E2E_TEMPLATE_URL).href;
+  const databaseUrl = new URL(`/${databaseName}`, TEMPLATE_URL).href;
   await runAdminStatement(
     `CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`,
   );
@@ -41,7 +42,7 @@ export async function startDevServer({ demoData }: { demoData: boolean }) {
 
   function startProcess() {
     serverProcess = spawn(process.execPath, ['dev/main.js'], {
-      cwd: E2E_SERVER_DIRECTORY,
+      cwd: SERVER_DIRECTORY,
       stdio: ['ignore', 'pipe', 'inherit'],
       env: {
         ...process.env,
