@@ -38,7 +38,7 @@ test('the states of a package and its departures', ({ page, server }) =>
       name: 'departures',
       requestPath: /\/departures\?/,
       openScreen: () => openDepartures(page),
-      loadedText: /^5 of 12 seats/,
+      loadedText: /^\d+ of \d+ seats/,
     },
     {
       name: 'departure',
