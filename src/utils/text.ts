@@ -23,6 +23,11 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Keeps "2 travellers" and "19 Jan" on one line, with a no-break space. */
+export function preventBreaksAfterNumbers(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 export function validateName(text: string): true | string {
   return normalizePersonName(text) !== '' || t('common.nameMissing');
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useIsExtraNarrow } from '../../hooks/device/useIsNarrow';
 import type { StoredImage } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
+import { preventBreaksAfterNumbers } from '../../utils/text';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Flex';
 import { CoverImage } from './CoverImage';
@@ -14,11 +15,6 @@ interface MediaCardProps {
   subtitle: string;
   onPress?: () => void;
   children?: ReactNode;
-}
-
-/** Keeps "2 travellers" and "19 Jan" on one line, with a no-break space. */
-function preventBreaksAfterNumbers(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00a0');
 }
 
 /** A thumbnail beside a title, for a package, a booking or a departure. */

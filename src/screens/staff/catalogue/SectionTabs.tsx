@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/content/Text';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -21,31 +21,33 @@ export function SectionTabs<Label extends string>({
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
 
-  /** Scrolls to the nearer end, so that the selected tab is not clipped. */
-  function selectTab(label: Label, index: number): void {
-    if (index < labels.length / 2) scrollRef.current?.scrollTo({ x: 0 });
+  const isInFirstHalf = labels.indexOf(selectedLabel) < labels.length / 2;
+  const revealSelectedTab = useCallback(() => {
+    if (isInFirstHalf) scrollRef.current?.scrollTo({ x: 0 });
     else scrollRef.current?.scrollToEnd();
-    onSelect(label);
-  }
+  }, [isInFirstHalf]);
+  useEffect(revealSelectedTab, [revealSelectedTab]);
 
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
+      onLayout={revealSelectedTab}
+      onContentSizeChange={revealSelectedTab}
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}
       keyboardShouldPersistTaps="handled"
       style={styles.track}
       contentContainerStyle={styles.tabs}
     >
-      {labels.map((label, index) => {
+      {labels.map((label) => {
         const isSelected = label === selectedLabel;
         return (
           <Touchable
             key={label}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => selectTab(label, index)}
+            onPress={() => onSelect(label)}
             style={styles.target}
           >
             <View style={[styles.tab, isSelected && styles.selected]}>

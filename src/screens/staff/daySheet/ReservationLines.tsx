@@ -15,6 +15,7 @@ import type {
 import type { ColorName } from '../../../theme/colors';
 import { sizes } from '../../../theme/metrics';
 import { getLeadName } from '../../../components/operations/bookingLabels';
+import { preventBreaksAfterNumbers } from '../../../utils/text';
 import { STATUS_BADGES } from '../reservations/reservationText';
 import { describeDriver, describeStay } from './daySheetText';
 
@@ -63,7 +64,7 @@ function ReservationLine({
         <Icon name={icon} size={20} color={labelColor ?? 'primary'} />
         <Column grow>
           <Text variant={labelColor ? 'bodyStrong' : 'body'} color={labelColor}>
-            {label}
+            {preventBreaksAfterNumbers(label)}
           </Text>
           {warning && (
             <Text variant="captionStrong" color="error">

@@ -18,6 +18,7 @@ import type {
   QuotationPreview,
   TravelPackage,
 } from '../../../services/api/generatedApi';
+import { COMPACT_MAX_FONT_SCALE } from '../../../theme/typography';
 import { isResultUnknown } from '../../../services/api/requestFailure';
 import { radii } from '../../../theme/metrics';
 import { addCalendarDays, formatDateRange } from '../../../utils/dates';
@@ -93,6 +94,7 @@ export function OverviewStep({
             <TextButton
               label="Preview"
               color="onHeader"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               disabled={!preview}
               onPress={() => onOpenStep({ name: 'preview' })}
             />

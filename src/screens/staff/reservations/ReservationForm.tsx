@@ -91,7 +91,7 @@ export function ReservationForm({
         />
       )}
       {isLive && (
-        <Row wrap gap={0} justify="space-evenly">
+        <Row wrap gap={20} justify="space-evenly">
           {!trip.isCancelled && (
             <TextButton
               label={kind === 'stay' ? 'Change hotel' : 'Change driver'}

@@ -132,7 +132,7 @@ export function ReservationList({
           onPress={() => actions.confirmAll(unconfirmed, trip.proposedStays)}
         />
       )}
-      <Row wrap gap={0} justify="space-evenly">
+      <Row wrap gap={20} justify="space-evenly">
         {!trip.isCancelled && (
           <TextButton
             icon="add"

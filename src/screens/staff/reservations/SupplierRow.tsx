@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { Column, Row } from '../../../components/layout/Flex';
 import { useIsExtraNarrow } from '../../../hooks/device/useIsNarrow';
 import type { Reservation } from '../../../services/api/generatedApi';
+import { preventBreaksAfterNumbers } from '../../../utils/text';
 
 export interface SupplierAction {
   label: string;
@@ -56,7 +57,7 @@ export function SupplierRow({
           <Column grow gap={2}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="textSecondary">
-              {subtitle}
+              {preventBreaksAfterNumbers(subtitle)}
             </Text>
             <Row wrap style={styles.badges}>
               <Badge {...badge} />
