@@ -48,17 +48,21 @@ export interface PackageSummaryRow extends Omit<
   dealEndsAt: Date | null;
 }
 
-/** Selects a PackageSummaryRow from `packages` with buildPackageSummaryJoins. */
+/**
+ * Selects a PackageSummaryRow from `packages` with buildPackageSummaryJoins. The arrays are
+ * JSON, which pg parses faster.
+ */
 export const packageSummaryColumns = sql`
   packages.id, packages.title, packages.category, packages.days,
   packages.price_per_person_paise, ${packageCoverId} AS cover_image_id,
-  packages.destination_ids, packages.featured, packages.active, packages.rating_count,
+  to_json(packages.destination_ids) AS destination_ids,
+  packages.featured, packages.active, packages.rating_count,
   round(packages.rating_sum::numeric / greatest(packages.rating_count, 1), 2)::float
     AS rating_avg,
-  ARRAY(
+  to_json(ARRAY(
     SELECT name FROM destinations WHERE id = ANY (packages.destination_ids)
     ORDER BY array_position(packages.destination_ids, id)
-  ) AS destination_names,
+  )) AS destination_names,
   flash_deals.discount_pct, flash_deals.ends_at AS deal_ends_at,
   next_departure.start_date AS next_departure_date,
   coalesce(next_departure.seats_left, 0) AS seats_left,
