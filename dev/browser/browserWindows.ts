@@ -5,8 +5,9 @@ export async function openCheckoutWindow(url: string): Promise<void> {
 }
 
 /** Replaces the share sheet: shows the text, ready to copy. */
-export async function copyText(message: string): Promise<void> {
+export async function copyText(message: string): Promise<'shared'> {
   window.prompt('Copy this to share it', message);
+  return 'shared';
 }
 
 export async function downloadFile({

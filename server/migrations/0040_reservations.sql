@@ -42,13 +42,16 @@ CREATE TABLE reservations (
   -- Null until a manager enters it.
   cost_paise bigint CHECK (cost_paise >= 0),
   paid_paise bigint NOT NULL DEFAULT 0 CHECK (paid_paise >= 0),
-  -- A cancelled reservation costs what the supplier kept.
+  -- Set only while the reservation is cancelled. Null means that the supplier kept paid_paise.
+  cancellation_fee_paise bigint CHECK (cancellation_fee_paise >= 0),
   effective_cost_paise bigint GENERATED ALWAYS AS (
-    CASE WHEN status = 'cancelled' THEN paid_paise ELSE cost_paise END
+    CASE WHEN status = 'cancelled' THEN coalesce(cancellation_fee_paise, paid_paise)
+      ELSE cost_paise END
   ) STORED,
   -- The result of get_trip_state when staff created or last reviewed the reservation.
   trip_state jsonb NOT NULL,
   CHECK (num_nonnulls(booking_id, departure_id) = 1),
+  CHECK (cancellation_fee_paise IS NULL OR status = 'cancelled'),
   CHECK ((start_date IS NULL) = (end_date IS NULL)),
   CHECK (CASE kind
     WHEN 'stay' THEN hotel_id IS NOT NULL AND num_nonnulls(driver_id, vehicle) = 0

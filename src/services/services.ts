@@ -49,7 +49,8 @@ export interface Services {
   push: PushService;
   /** Resolves when the payer is back, whatever the result. */
   openCheckout: (url: string) => Promise<void>;
-  shareText: (message: string) => Promise<void>;
+  /** Only iOS reports `dismissed`. Android reports `shared` as soon as its sheet opens. */
+  shareText: (message: string) => Promise<'shared' | 'dismissed'>;
   shareFile: (file: RemoteFile) => Promise<void>;
   /** Deletes the copies that `shareFile` left on the phone. */
   deleteSharedFiles: () => void;

@@ -82,7 +82,7 @@ describe('the claim screen', () => {
 
 describe("a staff booking's trip page", () => {
   async function openLinkSheet() {
-    await renderApp({
+    const view = await renderApp({
       user: buildStaffUser(),
       route: { name: 'StaffBooking', params: { bookingId: 'booking-1' } },
       routes: {
@@ -94,6 +94,7 @@ describe("a staff booking's trip page", () => {
       },
     });
     await pressControl(/Send their trip page/);
+    return view;
   }
 
   test('warns that a replacement undoes the claim', async () => {
@@ -102,6 +103,18 @@ describe("a staff booking's trip page", () => {
     await pressControl('Sent to the wrong person?');
 
     expect(screen.getByText(/the trip leaves the account/)).toBeOnTheScreen();
+  });
+
+  test('sends a replacement with an idempotency key', async () => {
+    const { api } = await openLinkSheet();
+    await pressControl('Sent to the wrong person?');
+
+    await pressControl('Replace the link');
+
+    const requests = api.listRequests(
+      'POST /staff/bookings/booking-1/page-link',
+    );
+    expect(requests[1].headers['idempotency-key']).toEqual(expect.any(String));
   });
 
   test('shows the new link after a replacement', async () => {

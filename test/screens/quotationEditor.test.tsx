@@ -227,3 +227,31 @@ test('a revision warns that the rates have changed', async () => {
 
   expect(await screen.findByText('The rates have changed')).toBeOnTheScreen();
 });
+
+test('an edited inclusion is sent, and a blank one is not', async () => {
+  const { api } = await renderEditor({
+    'GET /staff/packages/package-1/preview': {
+      ...buildTieredPackage(),
+      inclusions: ['Breakfast'],
+    },
+  });
+  await pressControl(/What's included/);
+  await enterText('Inclusion 1', 'All meals');
+  await pressControl('Add inclusion');
+  await pressControl('Done');
+
+  expect((await sendQuotation(api)).inclusions).toEqual(['All meals']);
+});
+
+test("a revision keeps the quotation's own inclusions", async () => {
+  const { api } = await renderRevision({
+    'GET /staff/quotations/quotation-1': buildQuotation({
+      inclusions: ['All meals'],
+      hasOwnInclusions: true,
+    }),
+  });
+
+  expect((await sendQuotation(api, REVISE_ROUTE)).inclusions).toEqual([
+    'All meals',
+  ]);
+});

@@ -21,7 +21,7 @@ const CREATE_ROUTE = 'POST /staff/reservations';
 const EDIT_ROUTE = 'PATCH /staff/reservations/reservation-1';
 const COST_ROUTE = 'PATCH /staff/reservations/reservation-1/cost';
 const proposedStays = [{ hotel: CHINAR_COURT, ...SCHEDULE }];
-const cost = { costPaise: null, paidPaise: 0 };
+const cost = { costPaise: null, paidPaise: 0, cancellationFeePaise: null };
 
 function renderTrip(overrides, { routes = {}, isManager = true } = {}) {
   const trip = buildTripReservations(overrides);
@@ -52,6 +52,46 @@ test('one tap saves a proposed stay as requested and shares its request', async 
     expect.stringContaining('Room request for Chinar Court'),
   );
 });
+
+const UNDONE_REQUEST = {
+  status: 'to_request',
+  expected: { status: 'requested' },
+};
+
+test('dismissing the share sheet leaves a proposed stay to request', async () => {
+  const savedTrip = buildTripReservations({
+    reservations: [buildStay({ status: 'requested' })],
+  });
+  const { api, services } = await renderTrip(
+    { proposedStays },
+    { routes: { [CREATE_ROUTE]: savedTrip } },
+  );
+  services.shareText.mockResolvedValue('dismissed');
+
+  await pressControl('Request: Chinar Court');
+
+  expect(getRequestBody(api, EDIT_ROUTE)).toEqual(UNDONE_REQUEST);
+});
+
+test.each([
+  ['shared', 'to_request', ['requested']],
+  ['dismissed', 'to_request', ['requested', 'to_request']],
+  ['dismissed', 'confirmed', []],
+])(
+  'a %s duty of status %s saves the statuses %j',
+  async (result, status, expectedStatuses) => {
+    const { api, services } = await renderTrip({
+      reservations: [buildTransport({ id: 'reservation-1', status })],
+    });
+    services.shareText.mockResolvedValue(result);
+
+    await pressControl('Send duty: Imran Lone');
+
+    expect(api.listRequests(EDIT_ROUTE).map(({ body }) => body.status)).toEqual(
+      expectedStatuses,
+    );
+  },
+);
 
 test('a request that the server rejects is not shared', async () => {
   const rejection = rejectRequest(409, {
@@ -156,6 +196,21 @@ test('a manager saves a cost without editing the reservation', async () => {
     expected: { costPaise: null },
   });
   expect(api.listRequests(EDIT_ROUTE)).toEqual([]);
+});
+
+test('a manager saves the fee of a cancelled reservation', async () => {
+  const { api } = await renderTrip({
+    reservations: [buildStay({ cost, status: 'cancelled' })],
+  });
+  await pressControl(/^Chinar Court/);
+  await enterText('Cancellation fee', '3,000');
+
+  await pressControl('Save reservation');
+
+  expect(getRequestBody(api, COST_ROUTE)).toEqual({
+    cancellationFeePaise: 3_000_00,
+    expected: { cancellationFeePaise: null },
+  });
 });
 
 test('a member has no cost fields', async () => {

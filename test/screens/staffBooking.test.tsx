@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildBooking, buildHold, buildStaffUser } from '../support/builders';
+import { buildChangeOptions } from '../support/changeBuilders';
 import { dropRequest, rejectRequest, stallRequest } from '../support/fakeApi';
 import { buildRescheduleCandidate } from '../support/operationsBuilders';
 import { buildCancellationQuote } from '../support/paymentBuilders';
@@ -168,6 +169,42 @@ test("fills a group's missing names from a pasted list", async () => {
   expect(api.listRequests(CORRECTION_ROUTE)[0].body.travellerNames).toEqual([
     'Aarav Sharma',
     'Mira Sharma',
+  ]);
+});
+
+async function pasteNameUnderAgeLimit() {
+  const view = await renderBooking({
+    [BOOKING_ROUTE]: buildBooking({
+      travellerNames: ['Aarav Sharma', 'Traveller 2'],
+    }),
+    'GET /bookings/booking-1/change-options': buildChangeOptions({
+      minAge: 13,
+    }),
+  });
+  await pressControl('Correct: Travellers');
+  await pressControl('Paste a list of names');
+  await enterText('Names, one to a line', 'Mira Sharma');
+  await pressControl('Fill in 1 name');
+  return view;
+}
+
+test('a pasted name needs an age on a package with age limits', async () => {
+  const { api } = await pasteNameUnderAgeLimit();
+
+  await pressControl('Save details');
+
+  expect(api.listRequests(CORRECTION_ROUTE)).toEqual([]);
+});
+
+test("sends a pasted name's age", async () => {
+  const { api } = await pasteNameUnderAgeLimit();
+  await enterText("Traveller 2's age", '38');
+
+  await pressControl('Save details');
+
+  expect(api.listRequests(CORRECTION_ROUTE)[0].body.travellerAges).toEqual([
+    null,
+    38,
   ]);
 });
 

@@ -29,7 +29,7 @@ export function createFakeServices(overrides = {}) {
     SignInButtons: DemoSignInButtons,
     push: createFakePushService(),
     openCheckout: jest.fn(async () => {}),
-    shareText: jest.fn(async () => {}),
+    shareText: jest.fn().mockResolvedValue('shared'),
     shareFile: jest.fn(async () => {}),
     deleteSharedFiles: jest.fn(),
     DatePicker: FakeDatePicker,

@@ -11,6 +11,10 @@ export function isPlaceholderName(name: string): boolean {
   return PLACEHOLDER_PATTERN.test(name);
 }
 
+export function isNewlyNamed(storedName: string, name: string): boolean {
+  return isPlaceholderName(storedName) && !isPlaceholderName(name);
+}
+
 /** Returns `travellerCount` names. A missing or blank one becomes `Traveller N`. */
 export function fillTravellerNames(
   names: string[],

@@ -117,6 +117,24 @@ test('a cancelled booking loses what was paid for its cancelled reservations', a
   });
 });
 
+test("a supplier's unpaid cancellation fee is a cost that is owed", async () => {
+  const { staff, booking, stay, transport } = await setUpCostedBooking();
+  await cancelAsOperator(staff, booking);
+  await readBody(patchReservation(staff, stay, { status: 'cancelled' }));
+  await readBody(patchReservation(staff, transport, { status: 'cancelled' }));
+
+  await readBody(
+    patchCost(staff, stay, { cancellationFeePaise: 3_000_00, paidPaise: 0 }),
+  );
+
+  expect(await fetchMargin(staff, booking)).toMatchObject({
+    marginPaise: -3_000_00,
+    costLines: [
+      { isCancelled: true, costPaise: 3_000_00, owedPaise: 3_000_00 },
+    ],
+  });
+});
+
 test("a departure's cost is shared by travellers, and a hold has no share", async () => {
   const { staff, traveller, departure, booking } = await setUpGroupCost();
   await createPaidBooking(traveller, departure, { travellers: 3 });

@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useFormContext, type FieldPath } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { parseInteger } from '../../../server/src/shared/amounts';
 import { MAX_GROUP_TRAVELLERS } from '../../../server/src/shared/bookingRules';
 import { t } from '../../i18n/i18n';
@@ -14,7 +13,8 @@ import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
 import { formatChildAge } from '../party/ChildAgeSheet';
 import { countAdults, type Party } from '../party/party';
-import { describeAgeLimits, validateAge, type AgeLimits } from './ageLimits';
+import { AgeField } from './AgeField';
+import { describeAgeLimits, type AgeLimits } from './ageLimits';
 
 export interface TravellerValues {
   travellerNames: string[];
@@ -164,23 +164,13 @@ function TravellerRow(props: TravellerRowProps): ReactNode {
         />
       </Column>
       {isAgeAsked(props) && (
-        <View style={styles.age}>
-          <FormTextField
-            control={control}
-            name={`travellerAges.${index}`}
-            rules={{
-              validate: (text) =>
-                (isSkipped() && isBlank(text)) || validateAge(text, ageLimits),
-            }}
-            label={t('party.age')}
-            aria-label={t('party.ageOf', { label })}
-            inputMode="numeric"
-            maxLength={3}
-          />
-        </View>
+        <AgeField
+          index={index}
+          nameLabel={label}
+          ageLimits={ageLimits}
+          isOptional={isSkipped}
+        />
       )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ age: { width: '26%' } });

@@ -13,7 +13,8 @@ export interface ExternalLinks {
   openWebPage: (url: string) => void;
   openServerPage: (path: string) => void;
   openPaymentPage: (url: string) => void;
-  shareMessage: (message: string) => void;
+  /** Calls `onUnsent` when the share sheet fails to open, or reports that it was dismissed. */
+  shareMessage: (message: string, onUnsent?: () => void) => void;
 }
 
 /** Opens another app, and shows a toast when that fails. */
@@ -49,7 +50,15 @@ export function useExternalLinks(): ExternalLinks {
     openServerPage: (path) => openWebPage(apiBaseUrl + path),
     openPaymentPage: (url) =>
       reportFailure(openCheckout(url), t('failures.openPaymentPage')),
-    shareMessage: (message) =>
-      reportFailure(shareText(message), t('failures.openShareSheet')),
+    shareMessage: (message, onUnsent) =>
+      void shareText(message).then(
+        (result) => {
+          if (result === 'dismissed') onUnsent?.();
+        },
+        () => {
+          showFailure({ message: t('failures.openShareSheet') });
+          onUnsent?.();
+        },
+      ),
   };
 }

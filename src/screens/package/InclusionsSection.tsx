@@ -10,7 +10,7 @@ import { IconLine } from './IconLine';
 export function InclusionsSection({
   travelPackage: { inclusions, exclusions },
 }: {
-  travelPackage: TravelPackage;
+  travelPackage: Pick<TravelPackage, 'inclusions' | 'exclusions'>;
 }): ReactNode {
   const cellStyle = useIsNarrow() ? styles.fullCell : styles.halfCell;
   if (inclusions.length + exclusions.length === 0) return null;

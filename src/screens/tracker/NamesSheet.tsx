@@ -1,10 +1,13 @@
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import {
+  buildNameValues,
+  NameCorrectionFields,
+  parseAges,
+} from '../../components/booking/NameCorrectionFields';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { FailureNotice } from '../../components/feedback/Notice';
-import { FormTextField } from '../../components/forms/FormTextField';
-import { nameField } from '../../components/forms/fieldPresets';
 import { Sheet } from '../../components/layout/Sheet';
 import { useToast } from '../../hooks/device/useToast';
 import { useEdit } from '../../hooks/forms/useEdit';
@@ -23,24 +26,27 @@ interface NamesSheetProps {
 export function NamesSheet({ booking, onClose }: NamesSheetProps): ReactNode {
   const [correctNames] = useCorrectNamesMutation();
   const { showSuccess } = useToast();
-  const [defaultValues] = useState({ travellerNames: booking.travellerNames });
-  const form = useForm({ defaultValues });
+  const form = useForm({ defaultValues: buildNameValues(booking) });
   const saveEdit = useEdit(
     booking,
-    defaultValues,
-    async ({ travellerNames, expected }) => {
+    { travellerNames: booking.travellerNames },
+    async ({ travellerNames, expected }, ageTexts: string[]) => {
       if (!travellerNames) return;
       await correctNames({
         id: booking.id,
-        nameCorrection: { travellerNames, expected },
+        nameCorrection: {
+          travellerNames,
+          travellerAges: parseAges(ageTexts),
+          expected,
+        },
       }).unwrap();
       showSuccess(t('tripDetails.namesSaved'));
     },
   );
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
-    async (values) => {
-      await saveEdit(values);
+    async ({ travellerAges, ...values }) => {
+      await saveEdit(values, travellerAges);
       onClose();
     },
   );
@@ -48,19 +54,9 @@ export function NamesSheet({ booking, onClose }: NamesSheetProps): ReactNode {
   return (
     <Sheet title={t('tripDetails.correctNames')} onClose={onClose}>
       <Text color="textSecondary">{t('tripDetails.namesHint')}</Text>
-      {defaultValues.travellerNames.map((_, index) => (
-        <FormTextField
-          key={index}
-          {...nameField}
-          control={form.control}
-          name={`travellerNames.${index}`}
-          label={
-            index === 0
-              ? t('tripDetails.leadTraveller')
-              : t('tripDetails.travellerNumber', { number: index + 1 })
-          }
-        />
-      ))}
+      <FormProvider {...form}>
+        <NameCorrectionFields booking={booking} />
+      </FormProvider>
       <FailureNotice failure={failure} />
       <Button
         label={t('tripDetails.saveNames')}

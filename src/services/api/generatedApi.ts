@@ -4652,6 +4652,8 @@ export type BookingCounts = {
 export type BookingCorrection = {
   /** One for each traveller, the lead first. */
   travellerNames?: string[];
+  /** In the order of the names. A package with age limits requires the age of an adult who was `Traveller N` and had none. The others are ignored. */
+  travellerAges?: (number | null)[];
   leadPhone?: string;
   /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
   expected?: {
@@ -5882,6 +5884,8 @@ export type ReservationSchedule = {
 export type ReservationCost = {
   costPaise: number | null;
   paidPaise: number;
+  /** What a cancelled reservation costs. While it is null, that is `paidPaise`. */
+  cancellationFeePaise: number | null;
 };
 export type Reservation = {
   id: string;
@@ -5985,6 +5989,8 @@ export type ReservationChanges = {
 export type ReservationCostChanges = {
   costPaise?: number | null;
   paidPaise?: number;
+  /** Only for a cancelled reservation. Restoring that clears it. */
+  cancellationFeePaise?: number | null;
   /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
   expected?: {
     [key: string]: unknown;
@@ -6199,6 +6205,8 @@ export type AddOnRequest = {
 export type NameCorrection = {
   /** One for each traveller, the lead first. */
   travellerNames: string[];
+  /** In the order of the names. A package with age limits requires the age of an adult who was `Traveller N` and had none. The others are ignored. */
+  travellerAges?: (number | null)[];
   /** Each changed field's value in the response that the editor opened; for an image, its id. If another user has changed one since, the status is 409 and the code `edit_conflict`. */
   expected?: {
     [key: string]: unknown;
@@ -6484,6 +6492,10 @@ export type Quotation = {
   dayCount: number;
   itinerary: ItineraryDay[];
   editedDays: number[];
+  inclusions: string[];
+  exclusions: string[];
+  /** `inclusions` or `exclusions` differed from the package's when it was sent. */
+  hasOwnInclusions: boolean;
   agreedAdvancePaise: number | null;
   /** Days before the start date; 0 is on arrival. */
   agreedDueDays: number | null;
@@ -6515,6 +6527,10 @@ export type QuotationInput = {
     /** An advisory for one of these counts only on the days that name it. */
     destinationIds?: string[];
   }[];
+  /** By default, the package's. */
+  inclusions?: string[];
+  /** By default, the package's. */
+  exclusions?: string[];
   advancePaise?: number;
   /** The start date means on arrival. */
   balanceDueDate?: string;
@@ -6545,6 +6561,10 @@ export type QuotationRevision = {
     /** An advisory for one of these counts only on the days that name it. */
     destinationIds?: string[];
   }[];
+  /** By default, the package's. */
+  inclusions?: string[];
+  /** By default, the package's. */
+  exclusions?: string[];
   advancePaise?: number;
   /** The start date means on arrival. */
   balanceDueDate?: string;

@@ -26,7 +26,8 @@ export const deviceServices: Omit<
   openCheckout: (url) => openCheckoutSession(url, CHECKOUT_RETURN_URL),
 
   async shareText(message) {
-    await Share.share({ message });
+    const { action } = await Share.share({ message });
+    return action === Share.dismissedAction ? 'dismissed' : 'shared';
   },
 
   async shareFile({ url, headers, fileName, mimeType }) {

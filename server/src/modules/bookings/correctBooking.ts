@@ -1,6 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import type { Context, Session } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
+import {
+  runInTransaction,
+  type Transaction,
+} from '../../database/transaction.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import { publishInvalidation } from '../../realtime/topics.ts';
 import { assertBookingAccess } from './access.ts';
@@ -14,13 +17,23 @@ import {
 } from '../../http/editConflicts.ts';
 import { formatPhone } from '../../utils/formatPhone.ts';
 import { recordAuditEvent, toActor } from '../audit/recordAuditEvent.ts';
-import { updateBookingContact, type BookingContact } from './travellers.ts';
+import {
+  getPartyWithAgeTerms,
+  updateBookingContact,
+  upsertTravellers,
+  type BookingContact,
+} from './travellers.ts';
+import { isNewlyNamed } from '../../shared/travellerNames.ts';
+import {
+  assertNoFieldErrors,
+  findAdultAgeError,
+} from './creation/eligibility.ts';
 import { notifyStaff } from '../notifications/sendPush.ts';
 import { assertBeforeTrip } from './status/changeRules.ts';
 
 function summarizeContact(
   stored: BookingContact,
-): FieldSummaries<BookingCorrection> {
+): FieldSummaries<BookingContact> {
   return {
     travellerNames: ['Travellers', stored.travellerNames.join(', ')],
     leadPhone: ['Mobile number', formatPhone(stored.leadPhone)],
@@ -37,6 +50,40 @@ function describeCorrection(
   if (hasNewNames && hasNewPhone) return 'Names and phone number corrected';
   if (hasNewNames) return 'Names corrected';
   return hasNewPhone ? 'Phone number corrected' : undefined;
+}
+
+/** Call before the names are written. A package with age limits needs each newly named adult's age. */
+async function saveNewAges(
+  transaction: Transaction,
+  bookingId: string,
+  { travellerNames = [], travellerAges = [] }: BookingCorrection,
+): Promise<void> {
+  const { party, ...terms } = await getPartyWithAgeTerms(
+    transaction,
+    bookingId,
+  );
+  if (terms.minAge === null && terms.maxAge === null) return;
+  const needsAge = party.map(
+    ({ name, age }, index) =>
+      age === null && isNewlyNamed(name, travellerNames[index] ?? name),
+  );
+  assertNoFieldErrors(
+    needsAge.map((isNeeded, index) => [
+      `travellerAges.${index}`,
+      isNeeded
+        ? findAdultAgeError(terms, travellerAges[index] ?? undefined)
+        : undefined,
+    ]),
+  );
+  await upsertTravellers(
+    transaction,
+    bookingId,
+    party.map((traveller, index) =>
+      needsAge[index]
+        ? { ...traveller, age: travellerAges[index] ?? null }
+        : traveller,
+    ),
+  );
 }
 
 /** A traveller can correct their own booking until its trip starts. */
@@ -63,13 +110,14 @@ export async function correctBooking(
     const description = describeCorrection(booking, contact);
     if (!description) return;
 
-    await updateBookingContact(transaction, bookingId, contact);
     assertNoEditConflict(
       booking,
       contact,
       correction.expected,
       summarizeContact,
     );
+    await saveNewAges(transaction, bookingId, correction);
+    await updateBookingContact(transaction, bookingId, contact);
     await recordAuditEvent(transaction, toActor(session, now), {
       action: 'correctBooking',
       description,

@@ -127,6 +127,14 @@ export type StaffBookingRequest = z.output<typeof staffBookingRequestSchema>;
 export const bookingCorrectionSchema = z
   .object({
     travellerNames: travellerNamesSchema.optional(),
+    travellerAges: z
+      .array(travellerAgeSchema.nullable())
+      .max(MAX_GROUP_TRAVELLERS)
+      .optional()
+      .meta({
+        description:
+          'In the order of the names. A package with age limits requires the age of an adult who was `Traveller N` and had none. The others are ignored.',
+      }),
     leadPhone: mobilePhoneSchema.optional(),
     expected: expectedValuesSchema,
   })

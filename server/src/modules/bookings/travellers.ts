@@ -1,7 +1,14 @@
-import { writeRows, sql, writeOneRow } from '../../database/query.ts';
+import {
+  queryOneRow,
+  writeRows,
+  sql,
+  writeOneRow,
+  type Database,
+} from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { Child } from '../../shared/rateCard.ts';
-import type { BookingRow } from './queries.ts';
+import type { AgeTerms } from './creation/eligibility.ts';
+import { bookingTables, type BookingRow } from './queries.ts';
 
 export interface Traveller {
   name: string;
@@ -16,6 +23,27 @@ export interface StoredTraveller extends Traveller {
 
 /** One without an `id` is new. */
 export type PlannedTraveller = Traveller & { id?: string };
+
+/** The StoredTravellers of the row of `bookings`, in order. */
+export const partyJson = sql`to_json(ARRAY(
+  SELECT json_build_object(
+    'id', id, 'name', name, 'age', age, 'hasBed', has_bed, 'isChild', is_child
+  )
+  FROM booking_travellers WHERE booking_id = bookings.id ORDER BY position
+))`;
+
+export function getPartyWithAgeTerms(
+  database: Database,
+  bookingId: string,
+): Promise<AgeTerms & { party: StoredTraveller[] }> {
+  return queryOneRow(
+    database,
+    sql`
+      SELECT ${partyJson} AS party, terms.rate_card, packages.min_age, packages.max_age
+      FROM ${bookingTables} JOIN booking_terms AS terms ON terms.booking_id = bookings.id
+      WHERE bookings.id = ${bookingId}`,
+  );
+}
 
 /** The last of `names` belong to `children`. */
 export function buildTravellers(

@@ -68,7 +68,7 @@ export function deleteDeparture(
   });
 }
 
-/** A departure's deletion cascades to its reservations, so only cancelled, unpaid ones may remain. */
+/** A departure's deletion cascades to its reservations, so only cancelled ones that cost nothing may remain. */
 async function assertNoReservations(
   transaction: Transaction,
   departureCondition: Sql,
@@ -77,7 +77,7 @@ async function assertNoReservations(
     transaction,
     sql`
       SELECT FROM reservations JOIN departures ON departures.id = departure_id
-      WHERE ${departureCondition} AND (status <> 'cancelled' OR paid_paise > 0)
+      WHERE ${departureCondition} AND (status <> 'cancelled' OR effective_cost_paise > 0)
         AND NOT EXISTS (SELECT FROM bookings WHERE bookings.departure_id = departures.id)`,
   );
   if (rows.length === 0) return;

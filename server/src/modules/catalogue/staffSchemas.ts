@@ -34,7 +34,7 @@ export { MAX_TRIP_DAYS };
 const MAX_DAY_TEXT_LENGTH = 2_000;
 
 const ageSchema = z.int().min(0).max(120);
-const textListSchema = z.array(createTextSchema(120).min(1)).max(30);
+export const textListSchema = z.array(createTextSchema(120).min(1)).max(30);
 const destinationIdsSchema = z
   .array(createTextSchema(40))
   .max(20)

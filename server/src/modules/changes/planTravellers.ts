@@ -1,6 +1,7 @@
 import { partition, uniq } from 'es-toolkit';
 import { InvalidInputError } from '../../http/errors.ts';
 import type { Child } from '../../shared/rateCard.ts';
+import { isNewlyNamed } from '../../shared/travellerNames.ts';
 import {
   type AgeTerms,
   assertNoFieldErrors,
@@ -96,8 +97,9 @@ export function planTravellers(
 }
 
 /**
- * Checks only those who are new or have a new age, because the package's limits can have
- * changed since the sale. Without limits, an adult's age is not stored.
+ * Checks only those who are new, newly named without an age or of a new age, because the
+ * package's limits can have changed since the sale. Without limits, an adult's age
+ * is not stored.
  */
 export function parseEligibleTravellers(
   terms: AgeTerms,
@@ -114,11 +116,14 @@ export function parseEligibleTravellers(
     );
   }
   assertNoFieldErrors(
-    travellers.map(({ id, age, isChild }, index) => {
+    travellers.map(({ id, name, age, isChild }, index) => {
       const path = `travellerAges.${index}`;
       const isUnchanged = stored.some(
         (other) =>
-          other.id === id && other.age === age && other.isChild === isChild,
+          other.id === id &&
+          other.age === age &&
+          other.isChild === isChild &&
+          (age !== null || !isNewlyNamed(other.name, name)),
       );
       if (isUnchanged) return [path];
       return [

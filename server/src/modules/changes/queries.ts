@@ -15,7 +15,7 @@ import {
   isAwaitingClosureChoice,
   bookingTables,
 } from '../bookings/queries.ts';
-import type { StoredTraveller } from '../bookings/travellers.ts';
+import { partyJson, type StoredTraveller } from '../bookings/travellers.ts';
 import type { StoredAddOn } from '../catalogue/rateCards/rateCardSchemas.ts';
 
 export interface ChangeRow
@@ -49,12 +49,7 @@ export function findChangeRow(
         terms.priced_start_date, terms.tier_id, terms.room_count, terms.add_ons,
         packages.min_age, packages.max_age, packages.withdrawn_ids,
         ${isAwaitingClosureChoice} AS is_awaiting_closure_choice,
-        to_json(ARRAY(
-          SELECT json_build_object(
-            'id', id, 'name', name, 'age', age, 'hasBed', has_bed, 'isChild', is_child
-          )
-          FROM booking_travellers WHERE booking_id = bookings.id ORDER BY position
-        )) AS party
+        ${partyJson} AS party
       FROM ${bookingTables} JOIN booking_terms AS terms ON terms.booking_id = bookings.id
       WHERE bookings.id = ${bookingId}`,
   );

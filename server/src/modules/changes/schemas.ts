@@ -20,6 +20,7 @@ import {
   selectionFieldsSchema,
   selectionSchema,
 } from '../bookings/selectionSchemas.ts';
+import { bookingCorrectionSchema } from '../bookings/staffSchemas.ts';
 import {
   tierSchema,
   addOnSchema,
@@ -189,6 +190,7 @@ export type AddOnRequest = z.output<typeof addOnRequestSchema>;
 export const nameCorrectionSchema = z
   .object({
     travellerNames: travellerNamesSchema,
+    travellerAges: bookingCorrectionSchema.shape.travellerAges,
     expected: expectedValuesSchema,
   })
   .meta({ id: 'NameCorrection' });

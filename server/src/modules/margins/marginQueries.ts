@@ -126,7 +126,7 @@ export function listCostLines(
         status = 'cancelled' AS is_cancelled, effective_cost_paise AS cost_paise,
         ${owedPaise} AS owed_paise
       FROM ${supplierTables}
-      WHERE booking_id = ${bookingId} AND (status <> 'cancelled' OR paid_paise > 0)
+      WHERE booking_id = ${bookingId} AND (status <> 'cancelled' OR effective_cost_paise > 0)
       ORDER BY kind, start_date, sequence_number`,
   );
 }

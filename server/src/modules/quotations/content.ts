@@ -37,6 +37,7 @@ export interface QuotationContent
   travellers: number;
   rateCard: RateCard;
   options: PricedOption[];
+  hasOwnInclusions: boolean;
   note: string;
 }
 

@@ -48,6 +48,8 @@ function buildAuditValues({
     packageTitle: content.title,
     startDate,
     ...pick(content, ['travellers', 'roomCount', 'children', 'days', 'note']),
+    ...(content.hasOwnInclusions &&
+      pick(content, ['inclusions', 'exclusions'])),
     options: content.options.map((option) => ({
       name: option.tierName,
       ...pick(option, ['totalPaise', 'adjustments']),

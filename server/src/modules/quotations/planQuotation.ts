@@ -160,6 +160,22 @@ function planDays(
   };
 }
 
+function planInclusions(
+  travelPackage: PackageRow,
+  {
+    inclusions = travelPackage.inclusions,
+    exclusions = travelPackage.exclusions,
+  }: QuotationInput,
+): Pick<QuotationContent, 'inclusions' | 'exclusions' | 'hasOwnInclusions'> {
+  return {
+    inclusions,
+    exclusions,
+    hasOwnInclusions:
+      !isEqual(inclusions, travelPackage.inclusions) ||
+      !isEqual(exclusions, travelPackage.exclusions),
+  };
+}
+
 /** The default is `DEFAULT_VALID_DAYS` ahead, and before `startDate` unless that is today. */
 function resolveValidUntil(
   validUntil: CalendarDate | undefined,
@@ -214,8 +230,6 @@ export async function planQuotation(
       ...pick(travelPackage, [
         'title',
         'coverImageId',
-        'inclusions',
-        'exclusions',
         'meals',
         'transport',
         'minAge',
@@ -223,6 +237,7 @@ export async function planQuotation(
         'refundPolicy',
       ]),
       ...tripDays,
+      ...planInclusions(travelPackage, input),
       ...parseAgreedTerms(
         { totalPaise: lowestTotalPaise, startDate },
         input,

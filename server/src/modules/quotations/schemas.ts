@@ -28,6 +28,7 @@ import { itineraryDaySchema } from '../catalogue/schemas.ts';
 import {
   itineraryDayInputSchema,
   MAX_TRIP_DAYS,
+  textListSchema,
 } from '../catalogue/staffSchemas.ts';
 import { adjustmentListSchema } from '../changes/schemas.ts';
 import { quotationStatusSchema } from '../enquiries/schemas.ts';
@@ -67,6 +68,12 @@ export const quotationInputSchema = z
     days: z.array(itineraryDayInputSchema).max(MAX_TRIP_DAYS).optional().meta({
       description: "Each is merged into the package's day with its number.",
     }),
+    inclusions: textListSchema
+      .optional()
+      .meta({ description: "By default, the package's." }),
+    exclusions: textListSchema
+      .optional()
+      .meta({ description: "By default, the package's." }),
     ...paymentTermsFieldsSchema.shape,
     validUntil: calendarDateSchema.optional().meta({
       description: 'The last day on which it can be accepted.',
@@ -190,6 +197,12 @@ export const quotationSchema = z
     dayCount: z.int(),
     itinerary: z.array(itineraryDaySchema),
     editedDays: z.array(z.int()),
+    inclusions: z.array(z.string()),
+    exclusions: z.array(z.string()),
+    hasOwnInclusions: z.boolean().meta({
+      description:
+        "`inclusions` or `exclusions` differed from the package's when it was sent.",
+    }),
     agreedAdvancePaise: z.int().nullable(),
     agreedDueDays: z
       .int()

@@ -31,6 +31,7 @@ import {
   STATUS_LABELS,
 } from './recordReservationEvent.ts';
 import {
+  assertCost,
   assertNoDuplicate,
   assertSchedule,
   assertTripNotCancelled,
@@ -172,10 +173,7 @@ export async function editReservationCost(
     );
     const cost = { ...before.cost, ...changes };
     assertNoEditConflict(before.cost, cost, expected, summarizeCost);
-    if (cost.costPaise !== null && cost.paidPaise > cost.costPaise)
-      throw new InvalidInputError({
-        paidPaise: "What was paid can't be more than the cost.",
-      });
+    assertCost(before.status, cost);
 
     await updateReservationCost(transaction, reservationId, cost);
     await recordReservationEvent(transaction, actor, {
@@ -221,12 +219,17 @@ function summarizeReservation(
   };
 }
 
-function summarizeCost({
-  costPaise,
-  paidPaise,
-}: ReservationCost): FieldSummaries<CostChanges> {
+function formatOptionalRupees(amountPaise: number | null): string | null {
+  return amountPaise === null ? null : formatRupees(amountPaise);
+}
+
+function summarizeCost(stored: ReservationCost): FieldSummaries<CostChanges> {
   return {
-    costPaise: ['Cost', costPaise === null ? null : formatRupees(costPaise)],
-    paidPaise: ['Paid', formatRupees(paidPaise)],
+    costPaise: ['Cost', formatOptionalRupees(stored.costPaise)],
+    paidPaise: ['Paid', formatRupees(stored.paidPaise)],
+    cancellationFeePaise: [
+      'Cancellation fee',
+      formatOptionalRupees(stored.cancellationFeePaise),
+    ],
   };
 }

@@ -81,6 +81,10 @@ export const costChangesSchema = z
   .object({
     costPaise: paiseSchema.nullable(),
     paidPaise: paiseSchema,
+    cancellationFeePaise: paiseSchema.nullable().meta({
+      description:
+        'Only for a cancelled reservation. Restoring that clears it.',
+    }),
     expected: expectedValuesSchema,
   })
   .partial()

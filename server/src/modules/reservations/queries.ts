@@ -46,7 +46,10 @@ function queryReservationRows(
     sql`
       SELECT id, booking_id, departure_id, kind, vehicle, start_date, end_date, room_count,
         status, trip_state, list_outdated_reasons(reservations, ${today}) AS outdated_reasons,
-        json_build_object('costPaise', cost_paise, 'paidPaise', paid_paise) AS cost,
+        json_build_object(
+          'costPaise', cost_paise, 'paidPaise', paid_paise,
+          'cancellationFeePaise', cancellation_fee_paise
+        ) AS cost,
         (SELECT ${reservedHotel} FROM hotels WHERE id = hotel_id) AS hotel,
         (
           SELECT json_build_object('id', id, 'name', name, 'phone', phone)
@@ -130,6 +133,8 @@ export function updateReservation(
       UPDATE reservations
       SET start_date = ${values.startDate}, end_date = ${values.endDate},
         room_count = ${values.roomCount}, vehicle = ${values.vehicle}, status = ${values.status},
+        cancellation_fee_paise =
+          CASE WHEN ${values.status === 'cancelled'} THEN cancellation_fee_paise END,
         trip_state = CASE WHEN ${isReviewed}
           THEN get_trip_state(booking_id, departure_id) ELSE trip_state END
       WHERE id = ${reservationId}`,
@@ -139,12 +144,13 @@ export function updateReservation(
 export function updateReservationCost(
   transaction: Transaction,
   reservationId: string,
-  { costPaise, paidPaise }: ReservationCost,
+  { costPaise, paidPaise, cancellationFeePaise }: ReservationCost,
 ): Promise<void> {
   return writeOneRow(
     transaction,
     sql`
-      UPDATE reservations SET cost_paise = ${costPaise}, paid_paise = ${paidPaise}
+      UPDATE reservations SET cost_paise = ${costPaise}, paid_paise = ${paidPaise},
+        cancellation_fee_paise = ${cancellationFeePaise}
       WHERE id = ${reservationId}`,
   );
 }

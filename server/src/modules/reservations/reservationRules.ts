@@ -1,8 +1,14 @@
 import type { Transaction } from '../../database/transaction.ts';
 import { ConflictError, InvalidInputError } from '../../http/errors.ts';
+import { findPaidError } from '../../shared/reservationCosts.ts';
 import { formatCalendarDate } from '../../utils/calendarDates.ts';
 import { hasDuplicateReservation } from './queries.ts';
-import type { Reservation, Schedule } from './schemas.ts';
+import type {
+  Reservation,
+  ReservationCost,
+  ReservationStatus,
+  Schedule,
+} from './schemas.ts';
 import type { TripRow } from './tripQueries.ts';
 
 export function assertTripVersion(
@@ -47,6 +53,19 @@ export function assertSchedule(
     throw new InvalidInputError({
       startDate: `The trip runs from ${formatCalendarDate(trip.startDate)} to ${formatCalendarDate(trip.endDate)}.`,
     });
+}
+
+export function assertCost(
+  status: ReservationStatus,
+  cost: ReservationCost,
+): void {
+  if (status !== 'cancelled' && cost.cancellationFeePaise !== null)
+    throw new ConflictError(
+      'reservation_changed',
+      "This reservation isn't cancelled, so it has no cancellation fee.",
+    );
+  const paidError = findPaidError(cost);
+  if (paidError) throw new InvalidInputError({ paidPaise: paidError });
 }
 
 /** Call after the write, with the trip locked. */

@@ -43,7 +43,14 @@ const scheduleSchema = z
 export type Schedule = z.output<typeof scheduleSchema>;
 
 const costSchema = z
-  .object({ costPaise: z.int().nullable(), paidPaise: z.int() })
+  .object({
+    costPaise: z.int().nullable(),
+    paidPaise: z.int(),
+    cancellationFeePaise: z.int().nullable().meta({
+      description:
+        'What a cancelled reservation costs. While it is null, that is `paidPaise`.',
+    }),
+  })
   .meta({ id: 'ReservationCost' });
 
 export type ReservationCost = z.output<typeof costSchema>;

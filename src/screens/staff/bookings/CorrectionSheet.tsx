@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
+import {
+  buildNameValues,
+  NameCorrectionFields,
+  parseAges,
+} from '../../../components/booking/NameCorrectionFields';
 import { Button } from '../../../components/controls/Button';
 import { FailureNotice } from '../../../components/feedback/Notice';
-import {
-  mobilePhoneField,
-  nameField,
-} from '../../../components/forms/fieldPresets';
+import { mobilePhoneField } from '../../../components/forms/fieldPresets';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Sheet } from '../../../components/layout/Sheet';
 import { PasteNamesField } from '../../../components/operations/PasteNamesField';
@@ -30,18 +32,23 @@ export function CorrectionSheet({
 }: CorrectionSheetProps): ReactNode {
   const [correctBooking] = useCorrectBookingMutation();
   const { showSuccess } = useToast();
-  const defaultValues = {
-    travellerNames: booking.travellerNames,
-    leadPhone: formatPhone(booking.leadPhone),
-  };
-  const form = useForm({ defaultValues });
-  const saveEdit = useEdit(booking, defaultValues, (bookingCorrection) =>
-    correctBooking({ id: booking.id, bookingCorrection }).unwrap(),
+  const leadPhone = formatPhone(booking.leadPhone);
+  const form = useForm({
+    defaultValues: { ...buildNameValues(booking), leadPhone },
+  });
+  const saveEdit = useEdit(
+    booking,
+    { travellerNames: booking.travellerNames, leadPhone },
+    (edit, ageTexts: string[]) =>
+      correctBooking({
+        id: booking.id,
+        bookingCorrection: { ...edit, travellerAges: parseAges(ageTexts) },
+      }).unwrap(),
   );
   const { submit, isSubmitting, failure } = useFormSubmit(
     form,
-    async (values) => {
-      await saveEdit(values);
+    async ({ travellerAges, ...values }) => {
+      await saveEdit(values, travellerAges);
       showSuccess('Details saved');
       onClose();
     },
@@ -63,15 +70,9 @@ export function CorrectionSheet({
           }
         />
       )}
-      {booking.travellerNames.map((_, index) => (
-        <FormTextField
-          key={index}
-          {...nameField}
-          control={form.control}
-          name={`travellerNames.${index}`}
-          label={index === 0 ? 'Lead traveller' : `Traveller ${index + 1}`}
-        />
-      ))}
+      <FormProvider {...form}>
+        <NameCorrectionFields booking={booking} />
+      </FormProvider>
       <FailureNotice failure={failure} />
       <Button
         label="Save details"

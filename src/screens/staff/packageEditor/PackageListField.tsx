@@ -3,6 +3,8 @@ import { useController, type Control } from 'react-hook-form';
 import { TextListField } from '../../../components/editor/TextListField';
 import type { PackageValues } from './packageValues';
 
+export const LIST_LIMITS = { maxItemCount: 30, maxItemLength: 120 };
+
 interface PackageListFieldProps {
   control: Control<PackageValues>;
   name: 'inclusions' | 'exclusions' | 'checklist';
@@ -21,9 +23,8 @@ export function PackageListField({
   return (
     <TextListField
       {...fieldProps}
+      {...LIST_LIMITS}
       items={value}
-      maxItemCount={30}
-      maxItemLength={120}
       onChange={onChange}
     />
   );

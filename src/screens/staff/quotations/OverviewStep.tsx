@@ -144,6 +144,16 @@ export function OverviewStep({
             subtitle={describeDays(draft, travelPackage)}
             onPress={() => onOpenStep({ name: 'days' })}
           />
+          <ListRow
+            icon="checkmark-circle-outline"
+            title="What's included"
+            subtitle={
+              draft.inclusionLists
+                ? 'Changed for this quote'
+                : 'As in the package'
+            }
+            onPress={() => onOpenStep({ name: 'inclusions' })}
+          />
         </RowGroup>
         <FailureNotice
           failure={failure}

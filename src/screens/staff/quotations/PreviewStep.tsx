@@ -19,10 +19,16 @@ import {
   formatDateRange,
 } from '../../../utils/dates';
 import { formatCount, isBlank, joinDetails } from '../../../utils/text';
+import { InclusionsSection } from '../../package/InclusionsSection';
 import { ItinerarySection } from '../../package/ItinerarySection';
 import { HotelThumbnail } from '../hotels/HotelThumbnail';
 import { OptionAmounts } from './OptionAmounts';
-import { type DraftProps, getDayCount, listEditedDays } from './quotationDraft';
+import {
+  type DraftProps,
+  getDayCount,
+  getInclusionLists,
+  listEditedDays,
+} from './quotationDraft';
 import { getOptionName } from './quotationText';
 
 interface PreviewStepProps extends DraftProps {
@@ -105,8 +111,11 @@ export function PreviewStep({
           </Card>
         ))}
         <ItinerarySection itinerary={itinerary} />
+        <InclusionsSection
+          travelPackage={getInclusionLists(draft, travelPackage)}
+        />
         <Text variant="caption" color="textSecondary" align="center">
-          Their page also lists what is included, and your refund policy.
+          Their page also shows your refund policy.
         </Text>
       </ScrollBody>
     </Screen>

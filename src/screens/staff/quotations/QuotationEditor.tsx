@@ -13,6 +13,7 @@ import {
 } from '../../../services/api/generatedApi';
 import { getFirstName } from '../../../utils/text';
 import { DaysStep } from './DaysStep';
+import { InclusionsStep } from './InclusionsStep';
 import { OptionStep } from './OptionStep';
 import { OverviewStep } from './OverviewStep';
 import { PreviewStep } from './PreviewStep';
@@ -118,6 +119,8 @@ export function QuotationEditor({
     }
     if (step.name === 'days')
       return <DaysStep {...draftProps} onDone={showOverview} />;
+    if (step.name === 'inclusions')
+      return <InclusionsStep {...draftProps} onDone={showOverview} />;
     if (step.name === 'option') {
       return (
         <OptionStep

@@ -1,5 +1,6 @@
 import { isEqual, pick } from 'es-toolkit';
 import { MAX_OPTION_COUNT } from '../../../../server/src/shared/enquiryRules';
+import { removeBlankItems } from '../../../components/editor/TextListField';
 import {
   changeTravellers,
   type Party,
@@ -21,6 +22,8 @@ import { isBlank, trimText } from '../../../utils/text';
 
 const DEFAULT_TRAVELLER_COUNT = 2;
 
+export type InclusionLists = Pick<TravelPackage, 'inclusions' | 'exclusions'>;
+
 export interface QuotationDraft {
   packageId?: string;
   startDate?: CalendarDate;
@@ -31,6 +34,8 @@ export interface QuotationDraft {
   options?: QuotationOptionInput[];
   dayCount?: number;
   editedDays: ItineraryDay[];
+  /** Undefined uses the package's. They can have blank items. */
+  inclusionLists?: InclusionLists;
   advancePaise?: number;
   /** Days before `startDate`; 0 is on arrival. */
   dueDays?: number;
@@ -97,6 +102,9 @@ export function buildRevisionDraft(
     editedDays: quotation.itinerary.filter(({ day }) =>
       editedDays.includes(day),
     ),
+    inclusionLists: quotation.hasOwnInclusions
+      ? pick(quotation, ['inclusions', 'exclusions'])
+      : undefined,
     advancePaise: quotation.agreedAdvancePaise ?? undefined,
     dueDays: quotation.agreedDueDays ?? undefined,
     validUntil: keepIfNotPast(quotation.validUntil, today),
@@ -104,7 +112,7 @@ export function buildRevisionDraft(
   };
 }
 
-/** Takes the package, days and options of `source`. The date, party and note stay those of `draft`. */
+/** Takes the package, days, inclusions and options of `source`. The date, party and note stay those of `draft`. */
 export function copyQuotation(
   draft: QuotationDraft,
   source: Quotation,
@@ -116,6 +124,7 @@ export function copyQuotation(
     ...changePackage(draft, source.packageId),
     dayCount: copy.dayCount,
     editedDays: copy.editedDays,
+    inclusionLists: copy.inclusionLists,
     dueDays: copy.dueDays,
     options: source.options.map((option) => ({
       ...toOptionInput(option),
@@ -144,6 +153,7 @@ export function changePackage(
     options: undefined,
     dayCount: undefined,
     editedDays: [],
+    inclusionLists: undefined,
   };
 }
 
@@ -220,6 +230,17 @@ export function listEditedDays(
     .sort((first, second) => first.day - second.day);
 }
 
+export function getInclusionLists(
+  { inclusionLists }: QuotationDraft,
+  travelPackage: TravelPackage,
+): InclusionLists {
+  const { inclusions, exclusions } = inclusionLists ?? travelPackage;
+  return {
+    inclusions: removeBlankItems(inclusions),
+    exclusions: removeBlankItems(exclusions),
+  };
+}
+
 /** The fields that decide the prices and terms. */
 export function buildPreviewRequest(
   draft: QuotationDraft,
@@ -254,6 +275,7 @@ export function buildQuotationInput(
       ...day,
       imageId: picture?.id ?? null,
     })),
+    ...(draft.inclusionLists && getInclusionLists(draft, travelPackage)),
     note: trimText(draft.note),
   };
 }

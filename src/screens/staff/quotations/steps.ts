@@ -2,6 +2,6 @@ export type SourceKind = 'package' | 'quotation';
 
 /** What the editor shows. Going back from any other step returns to the overview. */
 export type Step =
-  | { name: 'overview' | 'trip' | 'days' | 'preview' }
+  | { name: 'overview' | 'trip' | 'days' | 'inclusions' | 'preview' }
   | { name: 'source'; kind: SourceKind }
   | { name: 'option'; index: number };

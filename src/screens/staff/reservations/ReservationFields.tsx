@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { MAX_RESERVED_ROOM_COUNT } from '../../../../server/src/shared/inputLimits';
+import { findPaidError } from '../../../../server/src/shared/reservationCosts';
 import { Text } from '../../../components/content/Text';
 import { Stepper } from '../../../components/controls/Stepper';
 import { FieldRow } from '../../../components/editor/FieldRow';
@@ -66,21 +67,21 @@ export function ScheduleFields({
 }
 
 function validatePaid(text: string, values: ReservationValues): true | string {
-  const { costPaise, paidPaise } = toCost(values);
-  if (costPaise !== null && paidPaise > costPaise)
-    return "What was paid can't be more than the cost.";
-  return validateOptionalRupees(text);
+  return findPaidError(toCost(values)) ?? validateOptionalRupees(text);
 }
 
 export function CostFields({ control }: FieldsProps): ReactNode {
+  const isCancelled = useWatch({ control, name: 'status' }) === 'cancelled';
+  const costName = isCancelled ? 'cancellationFeePaise' : 'costPaise';
   return (
     <Column gap={6}>
       <FieldRow>
         <FormTextField
+          key={costName}
           {...rupeeField}
           control={control}
-          name="costPaise"
-          label="Total cost"
+          name={costName}
+          label={isCancelled ? 'Cancellation fee' : 'Total cost'}
           rules={{ validate: validateOptionalRupees }}
         />
         <FormTextField
@@ -92,6 +93,7 @@ export function CostFields({ control }: FieldsProps): ReactNode {
         />
       </FieldRow>
       <Text variant="caption" color="textSecondary">
+        {isCancelled && 'Without a fee, it costs what was paid. '}
         Only managers see these amounts.
       </Text>
     </Column>

@@ -86,12 +86,18 @@ export function describeCost({
   status,
 }: Reservation): string | undefined {
   if (!cost) return undefined;
-  const { costPaise, paidPaise } = cost;
+  const { paidPaise } = cost;
+  const isCancelled = status === 'cancelled';
+  const costPaise = isCancelled ? cost.cancellationFeePaise : cost.costPaise;
   const paid = paidPaise > 0 && `${formatRupees(paidPaise)} paid`;
-  if (status === 'cancelled') return paid || undefined;
-  if (costPaise === null) return joinDetails('No cost yet', paid);
+  if (costPaise === null)
+    return isCancelled ? paid || undefined : joinDetails('No cost yet', paid);
   const isSettled = paidPaise > 0 && paidPaise === costPaise;
-  return joinDetails(formatRupees(costPaise), isSettled ? 'paid' : paid);
+  const amount = formatRupees(costPaise);
+  return joinDetails(
+    isCancelled ? `${amount} fee` : amount,
+    isSettled ? 'paid' : paid,
+  );
 }
 
 /** Whether it still serves the trip's dates. */

@@ -34,6 +34,7 @@ export interface ReservationValues {
   status: ReservationStatus;
   costPaise: string;
   paidPaise: string;
+  cancellationFeePaise: string;
 }
 
 /** Covers the whole trip. */
@@ -71,7 +72,11 @@ export function toReservationValues(
   draft: ReservationDraft,
   trip: TripReservations,
 ): ReservationValues {
-  const { costPaise = null, paidPaise = 0 } = draft.stored?.cost ?? {};
+  const {
+    costPaise = null,
+    paidPaise = 0,
+    cancellationFeePaise = null,
+  } = draft.stored?.cost ?? {};
   return {
     startDate: draft.startDate ?? '',
     endDate: draft.endDate ?? '',
@@ -80,6 +85,8 @@ export function toReservationValues(
     status: draft.status,
     costPaise: costPaise === null ? '' : formatAmount(costPaise),
     paidPaise: paidPaise === 0 ? '' : formatAmount(paidPaise),
+    cancellationFeePaise:
+      cancellationFeePaise === null ? '' : formatAmount(cancellationFeePaise),
   };
 }
 
@@ -99,5 +106,9 @@ export function toCost(values: ReservationValues): ReservationCost {
   return {
     costPaise: parseRupees(values.costPaise) ?? null,
     paidPaise: parseRupees(values.paidPaise) ?? 0,
+    cancellationFeePaise:
+      values.status === 'cancelled'
+        ? (parseRupees(values.cancellationFeePaise) ?? null)
+        : null,
   };
 }

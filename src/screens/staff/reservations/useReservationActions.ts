@@ -10,6 +10,7 @@ import type {
   ReservationStatus,
   TripReservations,
 } from '../../../services/api/generatedApi';
+import { getFailure } from '../../../services/api/requestFailure';
 import { buildProposalText, buildSupplierText } from './reservationText';
 import { useReservationWrites } from './useTripReservations';
 
@@ -39,7 +40,8 @@ function toInput(
 
 /**
  * The one-tap actions, which run one at a time. A message opens after its reservation is saved
- * as requested, so that a rejected one is not sent. Offline it opens, and nothing is saved.
+ * as requested, so that a rejected one is not sent, and an unsent one undoes that status.
+ * Offline it opens, and nothing is saved.
  */
 export function useReservationActions(
   trip: TripReservations,
@@ -50,29 +52,55 @@ export function useReservationActions(
   const { showSuccess, showFailure } = useToast();
   const [lastKey, setLastKey] = useState<string>();
   const { submit, isSubmitting } = useSubmit(
-    (key: string, action: () => Promise<void>) => {
+    (key: string, action: () => Promise<unknown>) => {
       setLastKey(key);
       return action();
     },
     showFailure,
   );
 
+  function shareRequest(
+    message: string,
+    reservationId: string | undefined,
+  ): void {
+    shareMessage(message, () => {
+      if (!reservationId) return;
+      writes
+        .editReservation(reservationId, {
+          status: 'to_request',
+          expected: { status: 'requested' },
+        })
+        .catch((error: unknown) => showFailure(getFailure(error)));
+    });
+  }
+
   return {
     busyKey: isSubmitting ? lastKey : undefined,
     requestStay: (stay) =>
       submit(getStayKey(stay), async () => {
-        if (isOnline)
-          await writes.createReservations([toInput(stay, 'requested')]);
-        shareMessage(buildProposalText(trip, stay));
+        const message = buildProposalText(trip, stay);
+        if (!isOnline) return shareMessage(message);
+        const { reservations } = await writes.createReservations([
+          toInput(stay, 'requested'),
+        ]);
+        const created = reservations.find(
+          ({ status, hotel, startDate }) =>
+            status === 'requested' &&
+            hotel?.id === stay.hotel.id &&
+            startDate === stay.startDate,
+        );
+        shareRequest(message, created?.id);
       }),
     sendMessage: (reservation) =>
       submit(reservation.id, async () => {
-        if (isOnline && reservation.status === 'to_request')
-          await writes.editReservation(reservation.id, {
-            status: 'requested',
-            expected: { status: 'to_request' },
-          });
-        shareMessage(buildSupplierText(trip, reservation));
+        const message = buildSupplierText(trip, reservation);
+        if (!isOnline || reservation.status !== 'to_request')
+          return shareMessage(message);
+        await writes.editReservation(reservation.id, {
+          status: 'requested',
+          expected: { status: 'to_request' },
+        });
+        shareRequest(message, reservation.id);
       }),
     assignDriver: (driverId) =>
       submit(driverId, () => writes.createReservations([{ driverId }])),

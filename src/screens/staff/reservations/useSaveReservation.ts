@@ -51,9 +51,10 @@ export function useSaveReservation(
     const fields = toReservationFields(kind, values);
     if (!stored) {
       const supplier = { hotelId: hotel?.id, driverId: driver?.id };
-      return writes.createReservations([
+      await writes.createReservations([
         { ...fields, ...supplier, replacedId: replaced?.id },
       ]);
+      return;
     }
     await saveFields(fields, stored.id);
     await saveCost(toCost(values), stored.id);

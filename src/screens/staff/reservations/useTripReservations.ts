@@ -33,10 +33,16 @@ export function useTripReservations(
 }
 
 export interface ReservationWrites {
-  createReservations: (items: ReservationInput[]) => Promise<void>;
-  confirmReservations: (reservationIds: string[]) => Promise<void>;
-  editReservation: (id: string, changes: ReservationChanges) => Promise<void>;
-  editCost: (id: string, changes: ReservationCostChanges) => Promise<void>;
+  createReservations: (items: ReservationInput[]) => Promise<TripReservations>;
+  confirmReservations: (reservationIds: string[]) => Promise<TripReservations>;
+  editReservation: (
+    id: string,
+    changes: ReservationChanges,
+  ) => Promise<TripReservations>;
+  editCost: (
+    id: string,
+    changes: ReservationCostChanges,
+  ) => Promise<TripReservations>;
 }
 
 /** Each write shows its response at once, so that a second tap meets the new state. */
@@ -54,7 +60,7 @@ export function useReservationWrites({
 
   async function showResponse(request: {
     unwrap: () => Promise<TripReservations>;
-  }): Promise<void> {
+  }): Promise<TripReservations> {
     const trip = await request.unwrap();
     dispatch(
       api.util.updateQueryData(
@@ -63,19 +69,21 @@ export function useReservationWrites({
         () => trip,
       ),
     );
+    return trip;
   }
 
   return {
     async createReservations(items) {
       const key = bookingId ? { bookingId } : { departureId };
       const reservationBatch = { ...key, tripVersion: version, items };
-      await showResponse(
+      const trip = await showResponse(
         create({
           reservationBatch,
           'Idempotency-Key': getKey(reservationBatch),
         }),
       );
       resetKey();
+      return trip;
     },
     confirmReservations: (reservationIds) =>
       showResponse(confirm({ reservationConfirmation: { reservationIds } })),
