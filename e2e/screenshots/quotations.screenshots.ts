@@ -152,6 +152,10 @@ test('the editor', async ({ page, scenario }) => {
   await findLabel(page, 'Day 1 heading').fill('Straight to Gulmarg');
   await captureStep(page, '04-days', 'Undo');
   await pressButton(page, 'Done');
+  await pressButton(page, /What's included/);
+  await findLabel(page, 'Inclusion 1').fill('Candlelight dinner');
+  await captureStep(page, '04-inclusions', 'In the price');
+  await pressButton(page, 'Done');
   await captureStep(page, '05-overview', '₹40,000');
   await captureLargeText(page, 'quotations/staff-05-overview');
   await pressButton(page, /^Winter in Kashmir/);

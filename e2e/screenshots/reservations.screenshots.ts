@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
+  findLabel,
   findText,
   openTab,
   openTracker,
@@ -59,6 +60,12 @@ test('reserving a trip', async ({ page, scenario }) => {
   await captureWithText(page, 'Total cost', '04-sheet');
   await pressButton(page, 'Cancel reservation');
   await captureWithText(page, 'Keep it', '05-cancel');
+  await pressButton(page, 'Cancel reservation');
+  await pressButton(page, /^\W*Chinar Court.*Cancelled/);
+  await findLabel(page, 'Cancellation fee').fill('3000');
+  await captureWithText(page, 'Cancellation fee', '05-fee');
+  await pressButton(page, 'Save reservation');
+  await captureWithText(page, '₹3,000 fee', '05-fee-saved');
 });
 
 test('a moved trip and a driver on two trips', async ({ page, scenario }) => {
@@ -85,6 +92,11 @@ test('a moved trip and a driver on two trips', async ({ page, scenario }) => {
   await captureWithText(page, 'Check this', '07-moved');
   await pressButton(page, /^\W*Chinar Court/);
   await captureWithText(page, 'Save as checked', '08-moved-sheet');
+  await page.goto('/');
+  await findText(page, 'Reservations to check').scrollIntoViewIfNeeded();
+  await captureWithText(page, 'Reservations to check', '08-today');
+  await pressButton(page, /Reservations to check/);
+  await captureWithText(page, /^Aarav Sharma/, '08-to-check');
 });
 
 test("a group's manifest", async ({ page, scenario }) => {

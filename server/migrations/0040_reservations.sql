@@ -50,6 +50,8 @@ CREATE TABLE reservations (
   ) STORED,
   -- The result of get_trip_state when staff created or last reviewed the reservation.
   trip_state jsonb NOT NULL,
+  -- Set by mark_booking_changed, and cleared with a new trip_state. The change can be an undo.
+  has_booking_changed boolean NOT NULL DEFAULT false,
   CHECK (num_nonnulls(booking_id, departure_id) = 1),
   CHECK (cancellation_fee_paise IS NULL OR status = 'cancelled'),
   CHECK ((start_date IS NULL) = (end_date IS NULL)),
@@ -135,6 +137,33 @@ BEGIN
     CASE WHEN is_stay AND latest -> 'hotels' <> stored -> 'hotels' THEN 'tier' END
   ], NULL);
 END $$;
+
+-- list_outdated_reasons is too slow to run on every coming reservation, so a search for outdated
+-- ones starts from this index. The triggers cover each booking column that get_trip_state reads.
+CREATE INDEX reservations_to_compare_idx ON reservations (end_date)
+WHERE status <> 'cancelled' AND (has_booking_changed OR departure_id IS NOT NULL);
+
+CREATE FUNCTION mark_booking_changed() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  changed_id uuid;
+BEGIN
+  IF TG_TABLE_NAME = 'bookings' THEN changed_id := NEW.id; ELSE changed_id := NEW.booking_id; END IF;
+  UPDATE reservations SET has_booking_changed = true
+  WHERE booking_id = changed_id AND NOT has_booking_changed;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER mark_booking_changed
+AFTER UPDATE OF departure_id, day_count, travellers, progress ON bookings FOR EACH ROW
+WHEN (
+  (OLD.departure_id, OLD.day_count, OLD.travellers) <> (NEW.departure_id, NEW.day_count, NEW.travellers)
+  OR NEW.progress IN ('cancelled', 'expired')
+)
+EXECUTE FUNCTION mark_booking_changed();
+
+CREATE TRIGGER mark_booking_changed
+AFTER UPDATE OF room_count, tier_id, stays ON booking_terms FOR EACH ROW
+EXECUTE FUNCTION mark_booking_changed();
 
 -- The other reservations of the same driver on one of the same days. Reservations of one
 -- departure are one trip, unless they belong to two of its bookings and it is not a group.

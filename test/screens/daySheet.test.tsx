@@ -243,12 +243,14 @@ describe('Today', () => {
   test.each([
     [/Trips without a driver/, 'driver'],
     [/Stays to confirm/, 'stay'],
+    [/Reservations to check/, 'review'],
   ])('opens the list of %s', async (rowName, expectedNeed) => {
     const { api } = await renderStaffApp([], {
       routes: {
         'GET /staff/today': buildTodaySummary({
           noDriverCount: 1,
           unconfirmedStayCount: 4,
+          outdatedTripCount: 2,
         }),
         'GET /staff/unready-trips': buildPage([]),
       },

@@ -202,7 +202,8 @@ test('a manager saves the fee of a cancelled reservation', async () => {
   const { api } = await renderTrip({
     reservations: [buildStay({ cost, status: 'cancelled' })],
   });
-  await pressControl(/^Chinar Court/);
+  await pressControl('Show 1 cancelled');
+  await pressControl(/^\W*Chinar Court/);
   await enterText('Cancellation fee', '3,000');
 
   await pressControl('Save reservation');

@@ -59,6 +59,7 @@ export function buildTodaySummary(overrides = {}) {
     unansweredClosureCount: 0,
     noDriverCount: 0,
     unconfirmedStayCount: 0,
+    outdatedTripCount: 0,
     failingServices: [],
     unmatchedCaptures: [],
     leavingSoon: [],

@@ -100,6 +100,7 @@ export function buildOverridesByOperation(records) {
       expectedStatus: 'advance_paid',
     },
     createStaffBooking: { departureId: undefined },
+    editReservationCost: { cancellationFeePaise: undefined },
     getStaffQuote: { departureId: undefined },
     createGoodwillRefund: {
       expectedPaidPaise: 5_200_00,

@@ -1493,7 +1493,13 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['Bookings', 'Drivers', 'Hotels', 'Reservations'],
+        providesTags: [
+          'Advisories',
+          'Bookings',
+          'Drivers',
+          'Hotels',
+          'Reservations',
+        ],
       }),
       exportBookings: build.query<
         ExportBookingsApiResponse,
@@ -3151,6 +3157,7 @@ export type ListUnreadyTripsApiResponse = /** status 200 Success */ {
   nextCursor: string | null;
 };
 export type ListUnreadyTripsApiArg = {
+  /** `review` is an outdated reservation that has not ended, however far ahead. */
   need: TripNeed;
   cursor?: string;
 };
@@ -5363,6 +5370,8 @@ export type TodaySummary = {
   noDriverCount: number;
   /** Trips, as `listUnreadyTrips` lists them. */
   unconfirmedStayCount: number;
+  /** Trips, as `listUnreadyTrips` lists them. */
+  outdatedTripCount: number;
   /** Only for a manager. */
   supplierOwedPaise?: number;
   failingServices: FailingService[];
@@ -5514,7 +5523,7 @@ export type UnreadyTrip = {
   endDate: string;
   travellerCount: number;
 };
-export type TripNeed = 'driver' | 'stay';
+export type TripNeed = 'driver' | 'stay' | 'review';
 export type CostLine = {
   /** The reservation's id. */
   id: string;

@@ -75,6 +75,9 @@ export const todaySummarySchema = z
     unconfirmedStayCount: z
       .int()
       .meta({ description: 'Trips, as `listUnreadyTrips` lists them.' }),
+    outdatedTripCount: z
+      .int()
+      .meta({ description: 'Trips, as `listUnreadyTrips` lists them.' }),
     supplierOwedPaise: z
       .int()
       .optional()

@@ -135,6 +135,7 @@ export function updateReservation(
         room_count = ${values.roomCount}, vehicle = ${values.vehicle}, status = ${values.status},
         cancellation_fee_paise =
           CASE WHEN ${values.status === 'cancelled'} THEN cancellation_fee_paise END,
+        has_booking_changed = has_booking_changed AND NOT ${isReviewed},
         trip_state = CASE WHEN ${isReviewed}
           THEN get_trip_state(booking_id, departure_id) ELSE trip_state END
       WHERE id = ${reservationId}`,

@@ -22,15 +22,36 @@ import {
 import { addCalendarDays, formatDateRange } from '../../../utils/dates';
 import { formatCount, joinDetails } from '../../../utils/text';
 
+function describeDays(dayCount: number): {
+  subtitle: string;
+  emptyMessage: string;
+} {
+  return {
+    subtitle: `The next ${dayCount} days`,
+    emptyMessage: `Nothing is missing for the next ${dayCount} days.`,
+  };
+}
+
 export const TRIP_NEED_TEXTS: Record<
   TripNeed,
-  { title: string; emptyTitle: string }
+  Record<'title' | 'subtitle' | 'emptyTitle' | 'emptyMessage', string>
 > = {
   driver: {
     title: 'Trips without a driver',
     emptyTitle: 'Every trip has a driver',
+    ...describeDays(TRIP_NEED_DAY_COUNTS.driver),
   },
-  stay: { title: 'Stays to confirm', emptyTitle: 'Every stay is confirmed' },
+  stay: {
+    title: 'Stays to confirm',
+    emptyTitle: 'Every stay is confirmed',
+    ...describeDays(TRIP_NEED_DAY_COUNTS.stay),
+  },
+  review: {
+    title: 'Reservations to check',
+    subtitle: 'These trips have changed',
+    emptyTitle: 'Nothing to check',
+    emptyMessage: 'Every reservation matches its trip.',
+  },
 };
 
 export function UnreadyTripsScreen({
@@ -39,16 +60,11 @@ export function UnreadyTripsScreen({
 }: ScreenProps<'UnreadyTrips'>): ReactNode {
   const { need } = route.params;
   const query = usePagedQuery(api.endpoints.listUnreadyTrips, { need });
-  const { title, emptyTitle } = TRIP_NEED_TEXTS[need];
-  const dayCount = TRIP_NEED_DAY_COUNTS[need];
+  const { title, subtitle, emptyTitle, emptyMessage } = TRIP_NEED_TEXTS[need];
   return (
     <Screen
       header={
-        <Header
-          title={title}
-          subtitle={`The next ${dayCount} days`}
-          onBack={navigation.goBack}
-        />
+        <Header title={title} subtitle={subtitle} onBack={navigation.goBack} />
       }
     >
       <PagedList
@@ -57,6 +73,7 @@ export function UnreadyTripsScreen({
         renderItem={(trip) => (
           <UnreadyTripCard
             trip={trip}
+            need={need}
             onOpen={() =>
               navigation.navigate(
                 'Reservations',
@@ -72,7 +89,7 @@ export function UnreadyTripsScreen({
             icon="checkmark"
             tone="success"
             title={emptyTitle}
-            message={`Nothing is missing for the next ${dayCount} days.`}
+            message={emptyMessage}
           />
         }
       />
@@ -82,9 +99,11 @@ export function UnreadyTripsScreen({
 
 function UnreadyTripCard({
   trip,
+  need,
   onOpen,
 }: {
   trip: UnreadyTrip;
+  need: TripNeed;
   onOpen: () => void;
 }): ReactNode {
   const today = useToday();
@@ -109,14 +128,19 @@ function UnreadyTripCard({
         )}
         canStack
         trailing={
-          <Badge
-            tone={startDate <= addCalendarDays(today, 1) ? 'error' : 'neutral'}
-            label={
-              startDate < today
-                ? 'On trip'
-                : describeStartDate(startDate, today, 'EEE d')
-            }
-          />
+          // A trip to review can be cancelled, so its start date is no deadline.
+          need !== 'review' && (
+            <Badge
+              tone={
+                startDate <= addCalendarDays(today, 1) ? 'error' : 'neutral'
+              }
+              label={
+                startDate < today
+                  ? 'On trip'
+                  : describeStartDate(startDate, today, 'EEE d')
+              }
+            />
+          )
         }
         onPress={onOpen}
       />

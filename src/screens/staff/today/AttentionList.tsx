@@ -68,6 +68,15 @@ export function AttentionList({
             onPress={() => onOpenUnreadyTrips('driver')}
           />
         )}
+        {summary.outdatedTripCount > 0 && (
+          <CountRow
+            icon="sync-outline"
+            title={TRIP_NEED_TEXTS.review.title}
+            tone="error"
+            count={summary.outdatedTripCount}
+            onPress={() => onOpenUnreadyTrips('review')}
+          />
+        )}
         {summary.unconfirmedStayCount > 0 && (
           <CountRow
             icon="bed-outline"

@@ -17,6 +17,7 @@ import {
   buildNeedsStay,
   stayNightCount,
 } from '../../reservations/coverage.ts';
+import { buildOutdatedTripsQuery } from '../../reservations/outdatedTrips.ts';
 import type {
   DaySheetParty,
   DaySheetStay,
@@ -135,11 +136,27 @@ export function listDayReservationRows(
   );
 }
 
+/** Has the columns of `buildUnreadyBookings`. It includes cancelled bookings and empty departures. */
+function buildTripsToReview(today: CalendarDate): Sql {
+  return sql`
+    SELECT coalesce(bookings.id, departures.id) AS id, departures.id AS departure_id,
+      departures.start_date,
+      departures.start_date + coalesce(bookings.day_count, packages.days) - 1 AS end_date,
+      coalesce(bookings.package_title, packages.title) AS package_title,
+      coalesce(bookings.travellers, departures.seats_booked) AS travellers,
+      coalesce(${leadName}, '') AS lead_name
+    FROM (${buildOutdatedTripsQuery(today)}) AS outdated
+    LEFT JOIN bookings ON bookings.id = outdated.booking_id
+    JOIN departures ON departures.id = coalesce(outdated.departure_id, bookings.departure_id)
+    JOIN packages ON packages.id = departures.package_id`;
+}
+
 /** Selects one row for each booking with `need`. A group's bookings share one `id`. */
 function buildUnreadyBookings(need: TripNeed, today: CalendarDate): Sql {
+  if (need === 'review') return buildTripsToReview(today);
   const fromDate = sql`${today}::date`;
   const isUnconfirmedStay = sql`status <> 'confirmed' AND end_date > ${today}`;
-  const conditionByNeed: Record<TripNeed, Sql> = {
+  const conditionByNeed = {
     driver: sql`${hasDrivers} AND ${buildHasDayWithoutDriver(fromDate)}`,
     stay: sql`${hasHotels} AND ${buildNeedsStay(fromDate, isUnconfirmedStay)}`,
   };

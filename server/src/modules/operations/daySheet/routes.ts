@@ -32,11 +32,12 @@ export const daySheetRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'listUnreadyTrips',
-    summary: 'List the next trips without a driver or a confirmed stay',
+    summary:
+      'List the next trips without a driver or a confirmed stay, or with an outdated reservation',
     method: 'get',
     path: '/staff/unready-trips',
     access: 'staff',
-    tags: ['Bookings', 'Drivers', 'Hotels', 'Reservations'],
+    tags: ['Advisories', 'Bookings', 'Drivers', 'Hotels', 'Reservations'],
     query: unreadyTripRequestSchema,
     response: createPageSchema(unreadyTripSchema),
     handle: async ({ pool, clock }, { query }) =>
