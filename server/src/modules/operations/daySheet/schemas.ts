@@ -94,13 +94,11 @@ export const daySheetSchema = z
 
 export type DaySheet = z.output<typeof daySheetSchema>;
 
-const tripNeedSchema = z
-  .enum(['driver', 'stay', 'review'])
-  .meta({
-    id: 'TripNeed',
-    description:
-      '`review` is an outdated reservation that has not ended, however far ahead.',
-  });
+const tripNeedSchema = z.enum(['driver', 'stay', 'review']).meta({
+  id: 'TripNeed',
+  description:
+    '`review` is an outdated reservation that has not ended, however far ahead.',
+});
 
 export type TripNeed = z.output<typeof tripNeedSchema>;
 
