@@ -37,6 +37,7 @@ export function buildScheduledDeparture(overrides = {}) {
     maxAge: null,
     isOperating: true,
     isUnlisted: false,
+    leadName: null,
     ...overrides,
   });
 }

@@ -261,7 +261,12 @@ describe('an unlisted departure', () => {
     );
 
     expect(manifest).toMatchObject({
-      departure: { isUnlisted: true, seatsTotal: 2, seatsLeft: 0 },
+      departure: {
+        isUnlisted: true,
+        leadName: 'Aarav Sharma',
+        seatsTotal: 2,
+        seatsLeft: 0,
+      },
       bookings: [{ id: booking.id }],
     });
   });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { fetchPageLink, requestClaim } from '../support/bookingPages.ts';
 import { fetchEnquiry } from '../support/enquiries.ts';
 import { fetchQuotedBooking, setUpQuotation } from '../support/quotations.ts';
 import { readBody } from '../support/serverClient.ts';
@@ -27,6 +28,16 @@ test('a recorded advance wins the enquiry', async () => {
     .expect(201);
 
   expect(await fetchEnquiry(staff, enquiry)).toMatchObject({ status: 'won' });
+});
+
+test('the customer can add the booking to the app', async () => {
+  const { server, staff, acceptAsStaff } = await setUpQuotation();
+  const { bookingId } = await readBody(acceptAsStaff());
+  const link = await fetchPageLink(staff, { id: bookingId });
+
+  const booking = await readBody(requestClaim(await server.signIn(), link));
+
+  expect(booking.id).toBe(bookingId);
 });
 
 test('a repeated acceptance returns the same booking', async () => {

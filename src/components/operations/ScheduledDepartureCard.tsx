@@ -40,7 +40,10 @@ export function ScheduledDepartureCard({
       <View style={styles.seats}>
         {isUnlisted ? (
           <Row>
-            <Badge tone="neutral" label="Private trip" />
+            <Badge
+              tone="neutral"
+              label={joinDetails('Private trip', departure.leadName)}
+            />
           </Row>
         ) : (
           <ProgressBar

@@ -5338,6 +5338,8 @@ export type ScheduledDeparture = {
   active: boolean;
   /** A private trip of one booking. It cannot be edited or booked. */
   isUnlisted: boolean;
+  /** Set for an unlisted departure with a live booking. */
+  leadName: string | null;
   packageTitle: string;
   cover: StoredImage | null;
   minAge: number | null;

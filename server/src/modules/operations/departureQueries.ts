@@ -31,13 +31,16 @@ export interface ScheduledDepartureRow extends Omit<
   coverImageId: string | null;
 }
 
+const holdsSeats = sql`bookings.status NOT IN ('cancelled', 'expired')`;
+
 const selectDepartures = sql`
   SELECT ${departureColumns}, packages.title AS package_title,
     ${packageCoverId} AS cover_image_id, packages.min_age, packages.max_age,
-    ${isOperating} AS is_operating
+    ${isOperating} AS is_operating,
+    CASE WHEN departures.is_unlisted THEN (
+      SELECT ${leadName} FROM bookings WHERE departure_id = departures.id AND ${holdsSeats} LIMIT 1
+    ) END AS lead_name
   FROM departures JOIN packages ON packages.id = departures.package_id`;
-
-const holdsSeats = sql`bookings.status NOT IN ('cancelled', 'expired')`;
 
 export function findScheduledDeparture(
   database: Database,

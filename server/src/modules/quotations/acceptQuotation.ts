@@ -57,14 +57,13 @@ function buildParty(
 interface HoldRequest {
   optionIndex: number;
   travellers: Traveller[];
-  createdBy: string | null;
 }
 
 /** Returns the id of a new hold on the quoted prices, days and terms, and links it to the locked `quotation`. */
 export async function createQuotedHold(
   transaction: Transaction,
   quotation: QuotationRow,
-  { optionIndex, travellers, createdBy }: HoldRequest,
+  { optionIndex, travellers }: HoldRequest,
   now: Date,
 ): Promise<string> {
   const { content, startDate, userId, enquiryId } = quotation;
@@ -116,7 +115,8 @@ export async function createQuotedHold(
     leadPhone: quotation.customerPhone,
     holdExpiresAt: limitHoldEnd(addMinutes(now, HOLD_MINUTES), startDate),
     source: 'quotation',
-    createdBy,
+    // Also when staff accept: `createdBy` becomes the booking's `ownerId`.
+    createdBy: userId,
     createdAt: now,
   });
   await updateQuotationBooking(transaction, quotation.id, {
@@ -156,7 +156,6 @@ async function holdOption(
     {
       optionIndex,
       travellers: buildParty(quotation, acceptance),
-      createdBy: quotation.userId,
     },
     now,
   );

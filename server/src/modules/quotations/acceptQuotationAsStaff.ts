@@ -56,7 +56,7 @@ export async function acceptQuotationAsStaff(
     const bookingId = await createQuotedHold(
       transaction,
       quotation,
-      { optionIndex, travellers, createdBy: session.userId },
+      { optionIndex, travellers },
       now,
     );
     const booking = await getBookingRow(transaction, bookingId);
