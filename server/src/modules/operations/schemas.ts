@@ -19,12 +19,9 @@ export const scheduledDepartureSchema = z
       description:
         'A private trip of one booking. It cannot be edited or booked.',
     }),
-    leadName: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'Set for an unlisted departure with a live booking.',
-      }),
+    leadName: z.string().nullable().meta({
+      description: 'Set for an unlisted departure with a live booking.',
+    }),
     packageTitle: z.string(),
     cover: storedImageSchema.nullable(),
     minAge: z.int().nullable(),
