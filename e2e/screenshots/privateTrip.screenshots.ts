@@ -68,6 +68,9 @@ test('staff book a group on an unlisted date', async ({ page }) => {
   for (let count = 2; count < 5; count += 1)
     await pressButton(page, 'More adults');
   await pressButton(page, 'Add 10 more');
+  // A start within a week has no advance.
+  await pressButton(page, 'Next month');
+  await pressButton(page, 'Next month');
   await findFirstOpenDay(page).click();
   await findText(page, /in all, /).waitFor();
   await captureAt(page, '09-staff-date', 'Adults');
