@@ -50,7 +50,6 @@ test('a guest on a slow connection sees the end of a deal within 10 seconds', as
     ['₹20,000'],
     PUBLIC_CHANGE_OPTIONS,
   );
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a deal that ends during the sign-in is announced on the booking form', async ({

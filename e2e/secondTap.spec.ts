@@ -53,7 +53,6 @@ test('a second tap on Confirm booking does not confirm the next customer', async
   ).toMatchObject({
     status: 'advance_paid',
   });
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a trip that is 60 days away starts only after a question', async ({

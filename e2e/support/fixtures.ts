@@ -29,6 +29,11 @@ function connectToServer(context: BrowserContext, serverUrl: string) {
   );
 }
 
+/** A route handler that is still running when the server stops would fail a finished test. */
+function removeRoutes(page: Page) {
+  return page.unrouteAll({ behavior: 'ignoreErrors' });
+}
+
 export const test = base.extend<Fixtures, { appUrl: string }>({
   demoData: [false, { option: true }],
 
@@ -63,17 +68,20 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
     page.on('pageerror', (error) => uncaughtErrors.push(String(error.stack)));
     await connectToServer(context, server.url);
     await provide(page);
+    await removeRoutes(page);
     expect(uncaughtErrors).toEqual([]);
   },
 
   async openSecondPhone({ browser, server }, provide) {
-    const contexts: BrowserContext[] = [];
+    const pages: Page[] = [];
     await provide(async () => {
       const context = await browser.newContext();
-      contexts.push(context);
       await connectToServer(context, server.url);
-      return context.newPage();
+      const page = await context.newPage();
+      pages.push(page);
+      return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(pages.map(removeRoutes));
+    await Promise.all(pages.map((page) => page.context().close()));
   },
 });
