@@ -8,6 +8,7 @@ import {
 } from '@playwright/test';
 import serveFiles from 'serve-handler';
 import { startDevServer } from './devServer';
+import { rejectResponsesWhileOffline } from './network';
 import { createScenario } from './scenario';
 
 export { expect };
@@ -21,8 +22,9 @@ interface Fixtures {
   openSecondPhone: () => Promise<Page>;
 }
 
-function connectToServer(context: BrowserContext, serverUrl: string) {
-  return context.addInitScript(
+async function connectToServer(context: BrowserContext, serverUrl: string) {
+  await context.addInitScript(rejectResponsesWhileOffline, serverUrl);
+  await context.addInitScript(
     (url) =>
       location.protocol === 'http:' && localStorage.setItem('apiBaseUrl', url),
     serverUrl,

@@ -14,6 +14,17 @@ function reportNetworkState() {
   navigator.connection.dispatchEvent(new Event('change'));
 }
 
+/** Runs in the page. The route of `goOffline` misses a request that is already in flight. */
+export function rejectResponsesWhileOffline(serverUrl: string) {
+  const sendRequest = window.fetch;
+  window.fetch = async (...args) => {
+    const response = await sendRequest(...args);
+    if (!navigator.onLine && response.url.startsWith(serverUrl))
+      throw new TypeError('Failed to fetch');
+    return response;
+  };
+}
+
 /** Cuts the API and its socket. The app still launches, as on a phone. */
 export async function goOffline(page: Page, server: { url: string }) {
   offlinePages.add(page);
