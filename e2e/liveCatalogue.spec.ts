@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 import {
   browseAsGuest,
+  fillBookingForm,
   findButton,
   findText,
+  openBookingForm,
   openTab,
+  payAtCheckout,
   pressButton,
   signIn,
   submitSignIn,
@@ -68,17 +71,21 @@ test('a deal that ends during the sign-in is announced on the booking form', asy
   ).toBeVisible();
 });
 
-test("a guest's seat count follows another traveller's booking, with every response dropped", async ({
+test("a guest's seat count follows a booking on another phone, with every response dropped", async ({
   page,
   server,
   scenario,
+  openSecondPhone,
 }) => {
-  const departure = await scenario.createDeparture({ seatsTotal: 5 });
+  await scenario.createDeparture({ seatsTotal: 5 });
   await openPackageAsGuest(page);
-  await expect(findText(page, '5 seats left')).toBeVisible();
+  const travellerPage = await openSecondPhone();
+  await signIn(travellerPage);
+  await openBookingForm(travellerPage);
+  await fillBookingForm(travellerPage);
   await page.route(`${server.url}/**`, (route) => route.abort());
 
-  await scenario.createBooking(await scenario.signIn(), departure);
+  await payAtCheckout(travellerPage, 'Pay advance ₹5,200');
 
   await expect(findText(page, '3 seats left')).toBeVisible(
     PUBLIC_CHANGE_OPTIONS,
